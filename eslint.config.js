@@ -12,7 +12,14 @@ function forbidWorkspaces(workspaces, paths = []) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '{mobile,dev}/{ios,android}', 'dev/public', '**/test-results']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '{mobile,dev}/{ios,android}',
+    'dev/public',
+    '**/storybook.requires.ts',
+    '**/test-results',
+  ]),
   js.configs.recommended,
   tseslint.configs.strict,
   {
