@@ -1,0 +1,3 @@
+export * from './functions.ts';
+export * from './levels.ts';
+export * from './provinces.ts';

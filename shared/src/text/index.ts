@@ -1,0 +1,3 @@
+export * from './folding.ts';
+export * from './nationalId.ts';
+export * from './words.ts';
