@@ -1,0 +1,3 @@
+import type { Evaluation } from './evaluation.ts';
+
+export const evaluatePostingKeywords: Evaluation = async () => null;

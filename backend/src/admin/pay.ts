@@ -1,0 +1,3 @@
+import type { AdminCommand } from './adminCommand.ts';
+
+export const payCommands: AdminCommand[] = [];

@@ -1,0 +1,26 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies.ts';
+import { ApiError } from './errors.ts';
+import { createRouter } from './middleware/createRouter.ts';
+import { createErrorHandler } from './middleware/errorHandler.ts';
+import { createRequestLogger } from './middleware/requestLogger.ts';
+import { routes } from './routes/index.ts';
+
+export function createApp(dependencies: Dependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.TRUST_PROXY);
+  app.set('etag', false);
+  app.use(createRequestLogger(dependencies.logger), helmet());
+  app.use((_request, response, next) => {
+    // A response in the phone's HTTP cache would survive sign-out.
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(createRouter(dependencies, routes));
+  app.use((request) => {
+    throw new ApiError('not_found', `No ${request.method} route matches the path`);
+  });
+  app.use(createErrorHandler(dependencies.logger));
+  return app;
+}

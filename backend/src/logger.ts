@@ -1,0 +1,25 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+interface SerializedError {
+  type: string;
+  code?: string;
+  frames?: string[];
+  cause?: SerializedError;
+}
+
+/** Omits the message, because database and parser errors quote query parameters and user text. */
+function serializeError(error: unknown): SerializedError {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const stackLines = (error.stack ?? '').split('\n').slice(error.message.split('\n').length);
+  return {
+    type: error.constructor.name,
+    code: 'code' in error ? String(error.code) : undefined,
+    frames: stackLines.filter((line) => line.startsWith('    at ')).map((line) => line.trim()),
+    cause: error.cause === undefined ? undefined : serializeError(error.cause),
+  };
+}
+
+/** Log errors as `logger.error({ error }, 'fixed message')`. */
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, errorKey: 'error', serializers: { error: serializeError } }, destination);
+}

@@ -1,0 +1,68 @@
+import { Router, type Request, type Response } from 'express';
+import type { Dependencies, UserContext } from '../dependencies.ts';
+import { ApiError } from '../errors.ts';
+import type { PublicRoute, Route, UserRoute } from '../routes/defineRoute.ts';
+import { hashToken } from '../services/auth/hashing.ts';
+import { consumeRateLimit } from '../services/auth/rateLimits.ts';
+import { createAuthenticator, type Authenticator } from '../services/auth/sessions.ts';
+import { assertPlanFeature } from '../services/usage/usage.ts';
+import { runWithCoachDeadline } from './coachDeadline.ts';
+import { createInputReader } from './readInput.ts';
+
+type RouteRunner = (request: Request, response: Response) => Promise<unknown>;
+
+export function getBearerToken(request: Request): string {
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw new ApiError('unauthenticated', 'The Authorization header must hold a bearer token');
+  return token;
+}
+
+function getIdempotencyKey(request: Request): string | undefined {
+  const header = request.get('Idempotency-Key');
+  return header ? hashToken(`${request.path} ${header}`) : undefined;
+}
+
+function createPublicRunner(dependencies: Dependencies, route: PublicRoute): RouteRunner {
+  const readInput = createInputReader(route);
+  return async (request, response) => {
+    if (route.rateLimit) await consumeRateLimit(dependencies, route.rateLimit, request.ip ?? '');
+    return route.handle(dependencies, await readInput(request, response));
+  };
+}
+
+/** The order is: authenticate and limit, check the lock and the plan, validate, act. */
+function createUserRunner(dependencies: Dependencies, route: UserRoute, authenticate: Authenticator): RouteRunner {
+  const readInput = createInputReader(route);
+  return async (request, response) => {
+    const user = await authenticate(getBearerToken(request), route.isCoachAction ? 'coachActions' : 'userRequests');
+    const context: UserContext = { ...dependencies, user, idempotencyKey: getIdempotencyKey(request) };
+    if (user.deletionRequestedAt && route.method !== 'get' && !route.isAllowedWhenLocked) {
+      throw new ApiError('account_locked', 'The account is read-only because its deletion was requested');
+    }
+    if (route.feature) assertPlanFeature(context, route.feature);
+
+    const input = await readInput(request, response);
+    if (!route.isCoachAction) return route.handle(context, input);
+    const timeoutMs = dependencies.config.COACH_TIMEOUT_MS;
+    return runWithCoachDeadline(timeoutMs, response, (signal) => route.handle({ ...context, signal }, input));
+  };
+}
+
+export function createRouter(dependencies: Dependencies, routes: Route[]): Router {
+  const router = Router();
+  const authenticate = createAuthenticator(dependencies);
+  for (const route of routes) {
+    const runRoute =
+      route.access === 'public'
+        ? createPublicRunner(dependencies, route)
+        : createUserRunner(dependencies, route, authenticate);
+    router[route.method](route.path, async (request, response) => {
+      const result = await runRoute(request, response);
+      if (response.headersSent) return;
+      // Parsing removes every column that the response schema does not name.
+      if (route.response) response.json(route.response.parse(result));
+      else response.status(204).end();
+    });
+  }
+  return router;
+}

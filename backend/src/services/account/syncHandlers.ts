@@ -1,0 +1,3 @@
+import type { SyncHandler } from '../sync/syncHandler.ts';
+
+export const accountSyncHandlers: SyncHandler[] = [];

@@ -1,0 +1,65 @@
+import { and, desc, eq, getTableColumns, getTableName, inArray, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { UserContext } from '../../dependencies.ts';
+import { requireFound } from '../../errors.ts';
+
+/** A table built with `syncedColumns`. */
+export type SyncedTable = PgTable & Record<'id' | 'userId' | 'createdAt' | 'updatedAt' | 'isDeleted', PgColumn>;
+
+export type SyncedRow<Table extends SyncedTable> = Table['$inferSelect'] & {
+  id: string;
+  userId: string;
+  isDeleted: boolean;
+};
+
+/** Returns the condition that selects the user's rows that are not deleted. */
+export function buildOwnerFilter({ user }: UserContext, table: SyncedTable): SQL {
+  return sql`${eq(table.userId, user.id)} and not ${table.isDeleted}`;
+}
+
+/** Returns the user's rows, newest first. */
+export async function listRecords<Table extends SyncedTable>(
+  context: UserContext,
+  table: Table,
+): Promise<SyncedRow<Table>[]> {
+  const query = context.db.select().from<PgTable>(table);
+  return (await query
+    .where(buildOwnerFilter(context, table))
+    .orderBy(desc(table.createdAt), table.id)) as SyncedRow<Table>[];
+}
+
+/** Returns the user's row, or throws `not_found`. */
+export async function getRecord<Table extends SyncedTable>(
+  context: UserContext,
+  table: Table,
+  id: string,
+): Promise<SyncedRow<Table>> {
+  const query = context.db.select().from<PgTable>(table);
+  const [row] = await query.where(and(buildOwnerFilter(context, table), eq(table.id, id)));
+  return requireFound(row, `${getTableName(table)} ${id}`) as SyncedRow<Table>;
+}
+
+/** Locks and returns the rows with the given ids, including deleted rows and those of other users. */
+export async function lockRowsById<Table extends SyncedTable>(
+  { db }: UserContext,
+  table: Table,
+  ids: string[],
+): Promise<Map<string, SyncedRow<Table>>> {
+  const query = db.select().from<PgTable>(table).where(inArray(table.id, ids)).for('no key update');
+  return new Map(((await query) as SyncedRow<Table>[]).map((row) => [row.id, row]));
+}
+
+export async function upsertRows<Table extends SyncedTable>(
+  { db, user }: UserContext,
+  table: Table,
+  rows: SyncedRow<Table>[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columnKeys = Object.keys(getTableColumns(table)).filter((key) => !['id', 'userId', 'createdAt'].includes(key));
+  const set = Object.fromEntries(columnKeys.map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]));
+  await db
+    .insert<PgTable>(table)
+    .values(rows)
+    .onConflictDoUpdate({ target: table.id, set, setWhere: eq(table.userId, user.id) });
+}

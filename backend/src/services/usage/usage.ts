@@ -1,0 +1,31 @@
+import { getIstanbulMonth } from '@kerteriz/shared/locale';
+import { getRequiredPlan, hasFeature, type PlanFeature, type Usage } from '@kerteriz/shared/plans';
+import { and, count, eq } from 'drizzle-orm';
+import { usageRecords } from '../../db/schema/usage.ts';
+import type { UserContext } from '../../dependencies.ts';
+import { ApiError } from '../../errors.ts';
+
+export function assertPlanFeature({ user }: UserContext, feature: PlanFeature): void {
+  if (hasFeature(user.plan, feature)) return;
+  throw new ApiError('plan_required', `${feature} requires plan ${getRequiredPlan(feature)} or above`, { feature });
+}
+
+function getNextMonthStart(month: string): string {
+  const date = new Date(`${month}-01T00:00:00Z`);
+  date.setUTCMonth(date.getUTCMonth() + 1);
+  return date.toISOString().slice(0, 10);
+}
+
+/** Returns the committed uses of the current month in Europe/Istanbul. */
+export async function getUsage({ db, user, getNow }: UserContext): Promise<Usage> {
+  const month = getIstanbulMonth(getNow());
+  const rows = await db
+    .select({ meter: usageRecords.meter, usedCount: count() })
+    .from(usageRecords)
+    .where(and(eq(usageRecords.userId, user.id), eq(usageRecords.month, month), eq(usageRecords.status, 'committed')))
+    .groupBy(usageRecords.meter);
+
+  const counts = { tailoredCvs: 0, salaryLookups: 0, voiceMocks: 0 };
+  for (const { meter, usedCount } of rows) counts[meter] = usedCount;
+  return { userId: user.id, month, ...counts, resetDate: getNextMonthStart(month) };
+}

@@ -1,0 +1,3 @@
+import type { ScheduledTask } from './scheduledTask.ts';
+
+export const accountTasks: ScheduledTask[] = [];
