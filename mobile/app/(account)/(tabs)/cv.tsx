@@ -1,0 +1,1 @@
+export { CvStudioScreen as default } from '../../../src/features/cv-studio/CvStudioScreen';

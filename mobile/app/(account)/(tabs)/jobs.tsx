@@ -1,0 +1,1 @@
+export { JobsTabScreen as default } from '../../../src/features/tracker/JobsTabScreen';

@@ -1,0 +1,49 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { colors, MOTION, type ColorToken } from '../../theme';
+import { Text } from './Text';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  color?: ColorToken;
+}
+
+/** Decorative: the text beside it states the value. */
+export function ProgressBar({ fraction, color = 'foreground' }: ProgressBarProps): ReactElement {
+  const percent = useSharedValue(0);
+  useEffect(
+    () => percent.set(withTiming(100 * Math.min(1, Math.max(0, fraction || 0)), MOTION.figure)),
+    [percent, fraction],
+  );
+  const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
+  return (
+    <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-border">
+      <Animated.View style={[{ height: '100%', borderRadius: 3, backgroundColor: colors[color] }, fillStyle]} />
+    </View>
+  );
+}
+
+interface MeterProps extends ProgressBarProps {
+  label: string;
+  /** Such as `12 / 30`. */
+  valueText: string;
+  className?: string;
+}
+
+export function Meter({ label, valueText, className = '', ...bar }: MeterProps): ReactElement {
+  return (
+    <View accessible role="img" aria-label={`${label}: ${valueText}`} className={`gap-1.5 ${className}`}>
+      <View className="flex-row flex-wrap items-end justify-between gap-x-2">
+        <Text variant="small" color="secondary" className="shrink">
+          {label}
+        </Text>
+        <Text variant="small" weight="semibold">
+          {valueText}
+        </Text>
+      </View>
+      <ProgressBar {...bar} />
+    </View>
+  );
+}

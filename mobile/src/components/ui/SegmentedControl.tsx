@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { colors, SHADOWS } from '../../theme';
+import type { ChoiceGroupProps } from './choice';
+import { playHaptic } from './haptics';
+import { ScalePressable } from './ScalePressable';
+import { SlidingIndicator } from './SlidingIndicator';
+import { Text } from './Text';
+import { useSelectedFrame } from './useSelectedFrame';
+
+const TRACK_PADDING = 4;
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceGroupProps<Value>): ReactElement {
+  const { containerRef, selectedRef, frame, measureFrame } = useSelectedFrame(
+    [value, ...options.map((option) => option.label)].join(),
+  );
+  const selectValue = (selectedValue: Value): void => {
+    playHaptic('select');
+    onChange(selectedValue);
+  };
+  return (
+    <View
+      ref={containerRef}
+      onLayout={measureFrame}
+      role="tablist"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-hero bg-surface px-1"
+    >
+      {frame && (
+        <SlidingIndicator
+          frame={{ ...frame, y: frame.y + TRACK_PADDING, height: frame.height - 2 * TRACK_PADDING }}
+          style={{ backgroundColor: colors.background, boxShadow: SHADOWS.control }}
+        />
+      )}
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <View key={option.value} ref={isSelected ? selectedRef : undefined} collapsable={false} className="grow">
+            <ScalePressable
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => selectValue(option.value)}
+              className="min-h-11 min-w-11 items-center justify-center px-1.5"
+            >
+              <Text variant="small" weight="medium" color={isSelected ? 'foreground' : 'secondary'}>
+                {option.label}
+              </Text>
+            </ScalePressable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function ReadOnlyBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SettingsEffects(): null {
+  return null;
+}

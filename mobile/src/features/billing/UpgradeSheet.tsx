@@ -1,0 +1,3 @@
+export function UpgradeSheet(): null {
+  return null;
+}

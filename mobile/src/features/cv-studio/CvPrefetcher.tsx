@@ -1,0 +1,3 @@
+export function CvPrefetcher(): null {
+  return null;
+}

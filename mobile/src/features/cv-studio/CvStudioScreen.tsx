@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/ui';
+
+export function CvStudioScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen isTab title={t('tabs.cv')}>
+      <Skeleton />
+    </Screen>
+  );
+}

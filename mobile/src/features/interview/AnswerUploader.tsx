@@ -1,0 +1,3 @@
+export function AnswerUploader(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function IncomingShareListener(): null {
+  return null;
+}

@@ -1,0 +1,20 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Button, EmptyState } from '../../components/ui';
+
+/** The root error boundary. It renders outside RootLayout's providers. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  useEffect(() => void hideAsync(), []);
+  return (
+    <ScrollView className="bg-background" contentContainerClassName="grow px-5 py-16">
+      <EmptyState icon={TriangleAlert} tone="warning" title={t('crash.title')} message={t('crash.message')}>
+        <Button label={t('actions.retry')} onPress={retry} />
+      </EmptyState>
+    </ScrollView>
+  );
+}

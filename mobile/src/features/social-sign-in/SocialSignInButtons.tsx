@@ -1,0 +1,3 @@
+export function SocialSignInButtons(): null {
+  return null;
+}

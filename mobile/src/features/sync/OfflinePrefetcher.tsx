@@ -1,0 +1,3 @@
+export function OfflinePrefetcher(): null {
+  return null;
+}

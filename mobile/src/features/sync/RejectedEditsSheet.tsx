@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CopyButton } from '../../components/CopyButton';
+import { Button, Card, Sheet, Text } from '../../components/ui';
+import { useAccount } from '../../services/session/useAccount';
+import type { QueuedMutation } from '../../services/sync/queuedMutation';
+
+/** Fields that hold ids, timestamps and enum values rather than what the user typed. */
+const TECHNICAL_FIELD_PATTERN =
+  /^(id|type|kind|section|stage|status|outcome|source|origin|language)$|(Id|Type|Kind|At)$/;
+
+function collectTypedText(value: unknown): string[] {
+  if (typeof value === 'string' || typeof value === 'number') return value === '' ? [] : [String(value)];
+  if (typeof value !== 'object' || value === null) return [];
+  return Object.entries(value).flatMap(([name, child]) =>
+    TECHNICAL_FIELD_PATTERN.test(name) ? [] : collectTypedText(child),
+  );
+}
+
+function RejectedEdit({ mutation, onDiscard }: { mutation: QueuedMutation; onDiscard: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const code = mutation.rejection?.code ?? 'internal_error';
+  const typedText = collectTypedText(mutation.fields).join('\n');
+  return (
+    <Card className="gap-3">
+      <View>
+        <Text weight="semibold">{t(`errors.${code}.title`)}</Text>
+        <Text variant="small" color="secondary">
+          {t(`errors.${code}.message`, { minutes: 1 })}
+        </Text>
+      </View>
+      {typedText !== '' && (
+        <View className="rounded-tile bg-surface p-3">
+          <Text variant="small" numberOfLines={8}>
+            {typedText}
+          </Text>
+        </View>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {typedText !== '' && <CopyButton text={typedText} className="grow" />}
+        <Button label={t('sync.discard')} variant="danger" size="small" className="grow" onPress={onDiscard} />
+      </View>
+    </Card>
+  );
+}
+
+interface RejectedEditsSheetProps {
+  mutations: QueuedMutation[];
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function RejectedEditsSheet({ mutations, isOpen, onClose }: RejectedEditsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { removeMutations, retryRejectedMutations } = useAccount().queue.getState();
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('sync.rejectedTitle')} message={t('sync.rejectedMessage')}>
+      {mutations.map((mutation) => (
+        <RejectedEdit key={mutation.id} mutation={mutation} onDiscard={() => removeMutations([mutation.id])} />
+      ))}
+      <Button label={t('actions.retry')} onPress={retryRejectedMutations} />
+    </Sheet>
+  );
+}

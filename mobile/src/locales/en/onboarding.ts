@@ -1,0 +1,3 @@
+import type * as tr from '../tr';
+
+export const onboarding: typeof tr.onboarding = {};

@@ -1,0 +1,2 @@
+// The real module throws on import.
+jest.mock('expo-audio', () => ({ RecordingPresets: {}, useAudioRecorder: () => ({}) }));
