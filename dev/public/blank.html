@@ -1,0 +1,3 @@
+<!doctype html>
+<!-- End-to-end tests prepare the preview's storage from this page before the app starts. -->
+<title>Kerteriz</title>

@@ -1,0 +1,56 @@
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Language } from '@kerteriz/shared/locale';
+import { expect, type Page } from '@playwright/test';
+import type { AppDriver } from './appDriver.ts';
+import { PHONES } from './preview.ts';
+
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
+const LAYOUT_DELAY_MS = 350;
+const MAX_FULL_HEIGHT = 2400;
+
+/** A phone has no keyboard focus to give a scroll view. */
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .disableRules(BROWSER_ONLY_RULES)
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
+    );
+}
+
+function measureScrollOverflow(page: Page): Promise<number> {
+  return page.evaluate(() => {
+    const scrollViews = [...document.querySelectorAll('div')].filter(
+      (element) => getComputedStyle(element).overflowY === 'auto',
+    );
+    return Math.max(0, ...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
+  });
+}
+
+/** Saves the current state on both phones, and unscrolled when it overflows, then checks it with axe. */
+export async function captureScreen({ page, setPhone }: AppDriver, name: string, language: Language): Promise<void> {
+  async function saveScreenshot(suffix: string, phone: typeof PHONES.regular): Promise<void> {
+    await setPhone(phone);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${language}.${suffix}.png`) });
+  }
+
+  const { regular, small } = PHONES;
+  await saveScreenshot('390', regular);
+  expect.soft(await findSeriousViolations(page), `axe on ${name}`).toEqual([]);
+
+  const height = Math.min(regular.viewport.height + (await measureScrollOverflow(page)), MAX_FULL_HEIGHT);
+  if (height > regular.viewport.height)
+    await saveScreenshot('full', { ...regular, viewport: { ...regular.viewport, height } });
+  await saveScreenshot('320', small);
+  await setPhone(regular);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
