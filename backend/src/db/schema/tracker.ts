@@ -1,0 +1,29 @@
+import type { EventType, Outcome, Stage, StageChange } from '@kerteriz/shared/tracker';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isoTimestamp } from '../columns.ts';
+import { syncedColumns } from '../ownedColumns.ts';
+
+export const applications = pgTable(
+  'applications',
+  {
+    ...syncedColumns,
+    jobId: uuid(),
+    company: text().notNull(),
+    role: text().notNull(),
+    sourceUrl: text(),
+    stage: text().$type<Stage>().notNull(),
+    outcome: text().$type<Outcome>(),
+    directorNote: text().notNull(),
+    stageChangedAt: isoTimestamp().notNull(),
+    stageHistory: jsonb().$type<StageChange[]>().notNull().default([]),
+    notes: text().notNull().default(''),
+    contactName: text(),
+    contactEmail: text(),
+    contactPhone: text(),
+    nextEventAt: isoTimestamp(),
+    nextEventType: text().$type<EventType>(),
+    cvVersionId: uuid(),
+    followedUpAt: isoTimestamp(),
+  },
+  (table) => [index().on(table.userId), index().on(table.jobId), index().on(table.cvVersionId)],
+);

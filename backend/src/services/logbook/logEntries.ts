@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { isSalaryEntry, type LogEntry, type LogEntryFields, type SalaryEntry } from '@kerteriz/shared/logbook';
+import { desc } from 'drizzle-orm';
+import { logEntries } from '../../db/schema/logbook.ts';
+import type { UserContext } from '../../dependencies.ts';
+import { applyEdit } from '../sync/applyMutations.ts';
+import { buildOwnerFilter, getRecord } from '../sync/records.ts';
+import { logEntrySyncHandler } from './syncHandlers.ts';
+
+/** Returns the user's entries, latest `date` first. */
+export function listLogEntries(context: UserContext): Promise<LogEntry[]> {
+  return context.db
+    .select()
+    .from(logEntries)
+    .where(buildOwnerFilter(context, logEntries))
+    .orderBy(desc(logEntries.date), desc(logEntries.createdAt), logEntries.id);
+}
+
+/** Returns the salary entries that have an amount, latest `date` first. */
+export async function listSalaryEntries(context: UserContext): Promise<SalaryEntry[]> {
+  return (await listLogEntries(context)).filter(isSalaryEntry);
+}
+
+export async function addLogEntry(context: UserContext, fields: LogEntryFields): Promise<LogEntry> {
+  const recordId = randomUUID();
+  await applyEdit(context, logEntrySyncHandler, { recordId, operation: 'upsert', fields });
+  return getRecord(context, logEntries, recordId);
+}

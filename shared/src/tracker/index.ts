@@ -1,0 +1,3 @@
+export * from './application.ts';
+export * from './funnel.ts';
+export * from './stages.ts';
