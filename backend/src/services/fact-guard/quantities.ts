@@ -1,0 +1,106 @@
+import { detectLanguage } from '@kerteriz/shared/text';
+import { NUMBER_LEXICON } from './numberLexicon.ts';
+import { readNumber } from './numerals.ts';
+import { matchPhrase, splitTokens, type Token } from './tokens.ts';
+
+export interface Quantity {
+  /** With its scale applied: 1500000 for `1,5 milyon`. */
+  value: number;
+  /** `count`, `calendarYear`, or a key of `units` in content/fact-guard/numbers.yaml, such as `percent` or `TRY`. */
+  unit: string;
+  text: string;
+  start: number;
+  end: number;
+}
+
+type QuantityMatch = Pick<Quantity, 'value' | 'unit'> & { tokenCount: number };
+
+const { percentages, multiples, ordinals, idioms, homographs, prefixUnits, units } = NUMBER_LEXICON;
+const EXPRESSION_TABLES = Object.entries({ percent: percentages, multiple: multiples, ordinal: ordinals });
+const CASE_ENDING_PATTERNS = [
+  /(l[iu]k|[dt][iu]r|[dt][ae]n?|y?l[ae]|y?[aeiu])$/,
+  /n([aeiu]|d[ae]n?)$/,
+  /[iu]n([aeiu]|d[ae]n?)?$/,
+  /[aeiu]$/,
+];
+/** Numerals that are more often another word when they stand alone with no unit. */
+const AMBIGUOUS_NUMERAL_PATTERN = /^(bir|bire|one|ona|ondan|yuze)$/;
+const CALENDAR_YEAR_PATTERN = /^(19[5-9]|20[0-4])\d$/;
+
+function listUnitForms(phrase: string): string[] {
+  return [
+    phrase,
+    ...CASE_ENDING_PATTERNS.map((pattern) => phrase.replace(pattern, '')).filter((form) => form.length > 1),
+  ];
+}
+
+function readExpression(tokens: Token[], index: number): QuantityMatch | undefined {
+  for (const [unit, table] of EXPRESSION_TABLES) {
+    const match = matchPhrase(table, tokens, index);
+    if (match) return { ...match, unit };
+  }
+  return undefined;
+}
+
+function readNumberWithUnit(tokens: Token[], index: number): QuantityMatch | undefined {
+  const prefix = matchPhrase(prefixUnits, tokens, index);
+  const number = readNumber(tokens, index + (prefix?.tokenCount ?? 0));
+  if (!number) return undefined;
+
+  const unit = prefix ?? matchPhrase(units, tokens, index + number.tokenCount, listUnitForms);
+  const tokenCount = number.tokenCount + (unit?.tokenCount ?? 0);
+  const firstKey = tokens[index]?.key ?? '';
+  if (tokenCount === 1 && AMBIGUOUS_NUMERAL_PATTERN.test(firstKey)) return undefined;
+  const isYear = number.tokenCount === 1 && CALENDAR_YEAR_PATTERN.test(firstKey) && (unit?.value ?? 'year') === 'year';
+  return { value: number.value, unit: isYear ? 'calendarYear' : (unit?.value ?? 'count'), tokenCount };
+}
+
+function readQuantity(tokens: Token[], index: number): QuantityMatch | undefined {
+  const expression = readExpression(tokens, index);
+  const number = readNumberWithUnit(tokens, index);
+  return (expression?.tokenCount ?? 0) >= (number?.tokenCount ?? 0) ? expression : number;
+}
+
+/** Returns true when no quantity can continue from `previous` to `token`. */
+function isRunBoundary(text: string, previous: Token, token: Token): boolean {
+  const isPrefixOfNextNumber = /^(\s[%\p{Sc}]\d|\s(TRY|USD|EUR) \d)/u.test(text.slice(token.start - 1, token.end + 2));
+  return (
+    previous.suffix !== '' || isPrefixOfNextNumber || !/^(\p{Zs}*|-)$/u.test(text.slice(previous.end, token.start))
+  );
+}
+
+/** Splits the tokens of `text` at punctuation, and drops the words that only resemble a numeral. */
+function splitTokenRuns(text: string): Token[][] {
+  const nonNumerals = /\bon\b/i.test(text) && detectLanguage(text, 'en') === 'en' ? ['on'] : homographs;
+  const runs: Token[][] = [];
+  for (const token of splitTokens(text)) {
+    if (nonNumerals.includes(text.slice(token.start, token.end).toLowerCase())) continue;
+    const run = runs.at(-1);
+    const previous = run?.at(-1);
+    if (run && previous && !isRunBoundary(text, previous, token)) run.push(token);
+    else runs.push([token]);
+  }
+  return runs;
+}
+
+function findRunQuantities(text: string, tokens: Token[]): Quantity[] {
+  const quantities: Quantity[] = [];
+  let index = 0;
+  while (index < tokens.length) {
+    const idiom = matchPhrase(idioms, tokens, index);
+    const match = idiom ? undefined : readQuantity(tokens, index);
+    const start = tokens[index]?.start ?? 0;
+    index += (idiom ?? match)?.tokenCount ?? 1;
+    const end = tokens[index - 1]?.end ?? start;
+    // Digits that run into letters are part of a name, such as `S/4HANA` or `3PL`.
+    if (match && !/\p{L}/u.test(text.charAt(end))) {
+      quantities.push({ value: match.value, unit: match.unit, text: text.slice(start, end), start, end });
+    }
+  }
+  return quantities;
+}
+
+/** Finds the numbers in Turkish or English text, in digits or words: `%20`, `yüzde yirmi`, `₺1,5 milyon`, `doubled`. */
+export function findQuantities(text: string): Quantity[] {
+  return splitTokenRuns(text).flatMap((tokens) => findRunQuantities(text, tokens));
+}

@@ -1,0 +1,58 @@
+import { foldText } from '@kerteriz/shared/text';
+import { z } from 'zod';
+
+export interface Token {
+  /** The folded word, number or symbol, without its apostrophe suffix. */
+  key: string;
+  /** The folded letters after an apostrophe, such as `den` in `10'den`. */
+  suffix: string;
+  start: number;
+  end: number;
+}
+
+export interface PhraseMatch<Value> {
+  value: Value;
+  tokenCount: number;
+}
+
+/** Maps the space-separated keys of a phrase to its value. */
+export type PhraseTable<Value> = Map<string, Value>;
+
+const MAX_PHRASE_TOKEN_COUNT = 3;
+const TOKEN_PATTERN = /(\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{M}\p{N}]*(?:\+\+|#)?|[%\p{Sc}\p{N}×+])(?:['’‘`´ʼ](\p{L}+))?/gu;
+
+/** A comma-separated list in a content file. */
+export const termListSchema = z.string().transform((terms) => terms.split(',').map((term) => term.trim()));
+
+export function splitTokens(text: string): Token[] {
+  return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: match, 1: word = '', 2: suffix, index }) => ({
+    key: foldText(word),
+    suffix: suffix ? foldText(suffix) : '',
+    start: index,
+    end: index + match.length,
+  }));
+}
+
+function joinKeys(tokens: Token[]): string {
+  return tokens.map(({ key }) => key).join(' ');
+}
+
+export function createPhraseTable<Value>(entries: [value: Value, terms: string[]][]): PhraseTable<Value> {
+  return new Map(entries.flatMap(([value, terms]) => terms.map((term) => [joinKeys(splitTokens(term)), value])));
+}
+
+/** Returns the longest phrase of `table` that starts at `tokens[index]`, in any of the forms that `listForms` gives. */
+export function matchPhrase<Value>(
+  table: PhraseTable<Value>,
+  tokens: Token[],
+  index: number,
+  listForms = (phrase: string): string[] => [phrase],
+): PhraseMatch<Value> | undefined {
+  for (let tokenCount = Math.min(MAX_PHRASE_TOKEN_COUNT, tokens.length - index); tokenCount > 0; tokenCount--) {
+    for (const form of listForms(joinKeys(tokens.slice(index, index + tokenCount)))) {
+      const value = table.get(form);
+      if (value !== undefined) return { value, tokenCount };
+    }
+  }
+  return undefined;
+}
