@@ -1,11 +1,15 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import once from 'lodash/once.js';
 import type { Dependencies } from './dependencies.ts';
 import { ApiError } from './errors.ts';
 import { createRouter } from './middleware/createRouter.ts';
 import { createErrorHandler } from './middleware/errorHandler.ts';
 import { createRequestLogger } from './middleware/requestLogger.ts';
+import { createOpenApiDocument } from './openapi/createOpenApiDocument.ts';
 import { routes } from './routes/index.ts';
+
+const getOpenApiJson = once(() => JSON.stringify(createOpenApiDocument()));
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
@@ -18,6 +22,7 @@ export function createApp(dependencies: Dependencies): Express {
     next();
   });
   app.use(createRouter(dependencies, routes));
+  app.get('/openapi.json', (_request, response) => response.type('json').send(getOpenApiJson()));
   app.use((request) => {
     throw new ApiError('not_found', `No ${request.method} route matches the path`);
   });
