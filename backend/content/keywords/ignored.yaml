@@ -1,0 +1,1 @@
+- kariyer.net

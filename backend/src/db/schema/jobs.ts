@@ -1,0 +1,19 @@
+import type { PostingKeyword } from '@kerteriz/shared/jobs';
+import { index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import type { PostingFacts } from '../../services/jobs/postingAnalysis.ts';
+import { syncedColumns } from '../ownedColumns.ts';
+
+/** The match is not stored: each read computes it against the active CV. */
+export const jobs = pgTable(
+  'jobs',
+  {
+    ...syncedColumns,
+    company: text().notNull(),
+    role: text().notNull(),
+    sourceUrl: text(),
+    postingText: text().notNull(),
+    keywords: jsonb().$type<PostingKeyword[]>().notNull(),
+    facts: jsonb().$type<PostingFacts>().notNull(),
+  },
+  (table) => [index().on(table.userId, table.createdAt)],
+);

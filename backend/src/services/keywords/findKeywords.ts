@@ -1,0 +1,95 @@
+import { findIndexEntry, IGNORED_PHRASE, isKeyPrefix, type IndexEntry } from './spellingIndex.ts';
+import type { Keyword, Spelling } from './taxonomy.ts';
+import { CONJUNCTION_KEY, tokenizeText, type Token } from './tokens.ts';
+
+export interface KeywordMatch {
+  keyword: Keyword;
+  /** The taxonomy's spelling of what the text wrote, without inflection. */
+  term: string;
+  /** Offsets in the original text. They include an attached suffix, but not one after an apostrophe. */
+  start: number;
+  end: number;
+}
+
+type Candidate = Spelling & KeywordMatch;
+
+const MAX_CONTEXT_DISTANCE = 30;
+const MIN_EMBEDDED_LENGTH = 3;
+const SEPARATOR_PATTERN = /^(?:[^\S\n]{0,3}|[.\-‐‑–_]|[^\S\n]?\/[^\S\n]?)$/;
+const WORD_CHARACTER_PATTERN = /[\p{L}\d&+#]/u;
+const TOOL_NOUN_PATTERN = /^\S{0,5} (?:program|yazılım|muhasebe|paket|dil|developer|language|framework)/i;
+
+function hasCapitalsOf(term: string, writtenText: string): boolean {
+  const writtenLetters = writtenText.replace(/\P{L}/gu, '');
+  return term === term.toUpperCase() ? !/\p{Ll}/u.test(writtenLetters) : /^\p{Lu}/u.test(writtenLetters);
+}
+
+function isValidSpelling(text: string, start: number, end: number, entry: IndexEntry): boolean {
+  if (entry === IGNORED_PHRASE || end - start === text.length) return true;
+  if (entry.needsCapitals && !hasCapitalsOf(entry.term, text.slice(start, end))) return false;
+  const needsWholeWord = entry.needsContext || end - start < MIN_EMBEDDED_LENGTH;
+  return !needsWholeWord || !WORD_CHARACTER_PATTERN.test(text.charAt(start - 1) + text.charAt(end));
+}
+
+/** Returns the longest term that starts at `tokens[firstIndex]`. */
+function findLongestTerm(
+  text: string,
+  tokens: Token[],
+  firstIndex: number,
+): { entry: IndexEntry; end: number } | undefined {
+  const start = tokens[firstIndex]?.start ?? 0;
+  let longestTerm;
+  let key = '';
+  for (let index = firstIndex, token = tokens[index]; token; token = tokens[++index]) {
+    key += token.key;
+    const entry = findIndexEntry(key, token.key.length);
+    if (entry && isValidSpelling(text, start, token.end, entry)) longestTerm = { entry, end: token.end };
+
+    const nextStart = tokens[index + 1]?.start;
+    const isSplitByCase = nextStart === token.end && index === firstIndex;
+    if (!isSplitByCase && !(isKeyPrefix(key) && SEPARATOR_PATTERN.test(text.slice(token.end, nextStart)))) break;
+  }
+  return longestTerm;
+}
+
+/** Finds "stok yönetimi" in "stok ve depo yönetimi", where two modifiers share one noun. */
+function findCoordinatedTerm(tokens: Token[], index: number): { entry: IndexEntry; end: number } | undefined {
+  const [modifier, noun] = [tokens[index], tokens[index + 3]];
+  if (!modifier || !noun || tokens[index + 1]?.key !== CONJUNCTION_KEY || !isKeyPrefix(modifier.key)) return undefined;
+  const entry = findIndexEntry(modifier.key + noun.key, noun.key.length);
+  const isSkill = entry !== undefined && entry !== IGNORED_PHRASE && entry.keyword.category === 'skill';
+  return isSkill && entry.term.includes(' ') ? { entry, end: modifier.end } : undefined;
+}
+
+function findCandidates(text: string): Candidate[] {
+  const tokens = tokenizeText(text);
+  const candidates: Candidate[] = [];
+  let consumedOffset = 0;
+  tokens.forEach(({ start }, index) => {
+    if (start < consumedOffset) return;
+    const found = findLongestTerm(text, tokens, index) ?? findCoordinatedTerm(tokens, index);
+    if (!found) return;
+    consumedOffset = found.end;
+    if (found.entry !== IGNORED_PHRASE) candidates.push({ start, end: found.end, ...found.entry });
+  });
+  return candidates;
+}
+
+function hasToolContext(text: string, { start, end }: Candidate, neighbors: (Candidate | undefined)[]): boolean {
+  const isBesideTool = neighbors.some(
+    (other) =>
+      other?.keyword.category === 'tool' && Math.max(other.start - end, start - other.end) <= MAX_CONTEXT_DISTANCE,
+  );
+  const isWholeText = end - start === text.length;
+  return isBesideTool || isWholeText || TOOL_NOUN_PATTERN.test(text.slice(end, end + MAX_CONTEXT_DISTANCE));
+}
+
+/** Returns every occurrence of a taxonomy keyword in `text`, in order. The longest term wins and none overlap. */
+export function findKeywords(text: string): KeywordMatch[] {
+  return findCandidates(text)
+    .filter(
+      (candidate, index, candidates) =>
+        !candidate.needsContext || hasToolContext(text, candidate, [candidates[index - 1], candidates[index + 1]]),
+    )
+    .map(({ keyword, term, start, end }) => ({ keyword, term, start, end }));
+}

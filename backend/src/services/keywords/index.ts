@@ -1,0 +1,9 @@
+export { findKeywords, type KeywordMatch } from './findKeywords.ts';
+export {
+  getCoreKeywords,
+  getImpliedKeywordIds,
+  getKeyword,
+  listKeywords,
+  type Keyword,
+  type KeywordCategory,
+} from './taxonomy.ts';

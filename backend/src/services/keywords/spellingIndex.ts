@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { loadContent } from '../../loadContent.ts';
+import { isInflection, listBoundStems } from './suffixes.ts';
+import { SPELLINGS, type Spelling } from './taxonomy.ts';
+import { tokenizeText } from './tokens.ts';
+
+const MIN_STEM_LENGTH = 4;
+
+/** A phrase that contains a keyword's spelling and means something else, such as "kariyer.net". */
+export const IGNORED_PHRASE = 'ignored';
+export type IndexEntry = Spelling | typeof IGNORED_PHRASE;
+
+// A key is a term's tokens without separators, so "Power BI", "Power-BI" and "PowerBI" share one.
+const entriesByKey = new Map<string, IndexEntry>();
+const entriesByStem = new Map<string, IndexEntry>();
+const keyPrefixes = new Set<string>();
+const stemBeginnings = new Set<string>();
+
+function addTerm(term: string, entry: IndexEntry): void {
+  let key = '';
+  for (const token of tokenizeText(term)) {
+    keyPrefixes.add(key);
+    key += token.key;
+  }
+  if (!entriesByKey.has(key)) entriesByKey.set(key, entry);
+
+  // An acronym or a name that is also a word takes its suffix after an apostrophe, which ends the token.
+  const isInflectable = /\p{Ll}{2}$/u.test(term) && (entry === IGNORED_PHRASE || !entry.needsCapitals);
+  if (!isInflectable || entriesByKey.get(key) !== entry) return;
+  entriesByStem.set(key, entry);
+  stemBeginnings.add(key.slice(0, MIN_STEM_LENGTH));
+  for (const stem of listBoundStems(key, term.includes(' '))) {
+    if (!entriesByStem.has(stem)) entriesByStem.set(stem, entry);
+  }
+}
+
+for (const spelling of SPELLINGS) addTerm(spelling.term, spelling);
+for (const phrase of loadContent('keywords/ignored.yaml', z.array(z.string()))) addTerm(phrase, IGNORED_PHRASE);
+
+/** Returns true when a longer term starts with the tokens in `key`. */
+export function isKeyPrefix(key: string): boolean {
+  return keyPrefixes.has(key);
+}
+
+/** Returns the entry that `key` spells, with an inflection of fewer than `lastTokenLength` characters. */
+export function findIndexEntry(key: string, lastTokenLength: number): IndexEntry | undefined {
+  const exactEntry = entriesByKey.get(key);
+  if (exactEntry || !stemBeginnings.has(key.slice(0, MIN_STEM_LENGTH))) return exactEntry;
+
+  const minStemLength = Math.max(MIN_STEM_LENGTH, key.length - lastTokenLength + 2);
+  for (let length = key.length - 1; length >= minStemLength; length -= 1) {
+    const stem = key.slice(0, length);
+    const entry = entriesByStem.get(stem);
+    if (entry && isInflection(stem, key.slice(length))) return entry;
+  }
+  return undefined;
+}
