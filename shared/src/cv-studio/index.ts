@@ -1,0 +1,3 @@
+export * from './fixes.ts';
+export * from './report.ts';
+export * from './versions.ts';

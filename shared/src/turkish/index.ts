@@ -1,0 +1,3 @@
+export * from './cases.ts';
+export * from './harmony.ts';
+export * from './verbs.ts';
