@@ -63,6 +63,34 @@ CREATE TABLE "cv_versions" (
 	"advice_language" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "mock_recordings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"turn_index" integer NOT NULL,
+	"audio" "bytea" NOT NULL,
+	"format" text NOT NULL,
+	"language" text NOT NULL,
+	"lease_expires_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "mock_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"role" text NOT NULL,
+	"question_set_id" text NOT NULL,
+	"title" jsonb NOT NULL,
+	"mode" text NOT NULL,
+	"language" text NOT NULL,
+	"turns" jsonb NOT NULL,
+	"score" integer,
+	"previous_score" integer,
+	"verdict" jsonb,
+	"verdict_text" text
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -87,6 +115,16 @@ CREATE TABLE "log_entries" (
 	"title" text NOT NULL,
 	"amount" integer,
 	"date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "speech_clips" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"text_hash" text NOT NULL,
+	"audio" "bytea" NOT NULL,
+	"duration_ms" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "applied_mutations" (
@@ -146,8 +184,12 @@ ALTER TABLE "cv_fixes" ADD CONSTRAINT "cv_fixes_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "cv_fixes" ADD CONSTRAINT "cv_fixes_cv_version_id_cv_versions_id_fk" FOREIGN KEY ("cv_version_id") REFERENCES "public"."cv_versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cv_versions" ADD CONSTRAINT "cv_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cv_versions" ADD CONSTRAINT "cv_versions_parent_id_cv_versions_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."cv_versions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mock_recordings" ADD CONSTRAINT "mock_recordings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mock_recordings" ADD CONSTRAINT "mock_recordings_session_id_mock_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."mock_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mock_sessions" ADD CONSTRAINT "mock_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "speech_clips" ADD CONSTRAINT "speech_clips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_clocks" ADD CONSTRAINT "record_clocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -158,8 +200,13 @@ CREATE UNIQUE INDEX "cv_fixes_version_index" ON "cv_fixes" USING btree ("cv_vers
 CREATE INDEX "cv_fixes_user_index" ON "cv_fixes" USING btree ("user_id","status");--> statement-breakpoint
 CREATE INDEX "cv_versions_user_index" ON "cv_versions" USING btree ("user_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "cv_versions_parent_index" ON "cv_versions" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "mock_recordings_user_id_index" ON "mock_recordings" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "mock_recordings_session_id_turn_index_index" ON "mock_recordings" USING btree ("session_id","turn_index");--> statement-breakpoint
+CREATE INDEX "mock_sessions_user_id_created_at_index" ON "mock_sessions" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "jobs_user_id_created_at_index" ON "jobs" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "log_entries_user_id_date_index" ON "log_entries" USING btree ("user_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "speech_clips_user_id_text_hash_index" ON "speech_clips" USING btree ("user_id","text_hash");--> statement-breakpoint
+CREATE INDEX "speech_clips_expires_at_index" ON "speech_clips" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "applications_user_id_index" ON "applications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "applications_job_id_index" ON "applications" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "applications_cv_version_id_index" ON "applications" USING btree ("cv_version_id");--> statement-breakpoint
