@@ -1,1 +1,5 @@
-export const speech = {};
+export const speech = {
+  pause: 'Duraklat',
+  preparing: 'Ses hazırlanıyor…',
+  failed: 'Ses açılamadı. Yeniden deneyin.',
+};

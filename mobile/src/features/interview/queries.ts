@@ -1,0 +1,64 @@
+import type { List } from '@kerteriz/shared/api';
+import type {
+  MockMode,
+  MockSession,
+  MockSessionInput,
+  MockSessionSummary,
+  QuestionSet,
+} from '@kerteriz/shared/interview';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { AxiosRequestConfig } from 'axios';
+import { useApiQuery } from '../../services/api/useApiQuery';
+import { useOnlineAction, type OnlineAction } from '../../services/api/useOnlineAction';
+
+type OnSession = (session: MockSession) => void;
+
+export function getSessionPath(sessionId: string): string {
+  return `/mock-sessions/${encodeURIComponent(sessionId)}`;
+}
+
+export function useQuestionSets(): UseQueryResult<List<QuestionSet>> {
+  return useApiQuery('/question-sets');
+}
+
+/** Newest first. An unfinished session has a null `score`. */
+export function useMockSessions(): UseQueryResult<List<MockSessionSummary>> {
+  return useApiQuery('/mock-sessions');
+}
+
+export function useMockSession(sessionId: string): UseQueryResult<MockSession> {
+  return useApiQuery(getSessionPath(sessionId));
+}
+
+/** Caches the returned session, so that its screen opens with no further request. */
+function useSessionAction<Input = void>(
+  buildRequest: (input: Input) => AxiosRequestConfig,
+  onSuccess?: OnSession,
+): OnlineAction<Input, MockSession> {
+  const queryClient = useQueryClient();
+  return useOnlineAction<MockSession, Input>(async (api, input) => {
+    const session = (await api.request<MockSession>({ method: 'post', data: {}, ...buildRequest(input) })).data;
+    queryClient.setQueryData([getSessionPath(session.id)], session);
+    return session;
+  }, onSuccess);
+}
+
+export function useStartSession(onSuccess: OnSession): OnlineAction<MockSessionInput, MockSession> {
+  return useSessionAction((data) => ({ url: '/mock-sessions', data }), onSuccess);
+}
+
+export function useRetryWeakestQuestion(sessionId: string, onSuccess: OnSession): OnlineAction<MockMode, MockSession> {
+  return useSessionAction((mode) => ({ url: `${getSessionPath(sessionId)}/retry`, data: { mode } }), onSuccess);
+}
+
+export function useSwitchToTextMode(sessionId: string): OnlineAction<void, MockSession> {
+  return useSessionAction(() => ({ method: 'put', url: getSessionPath(sessionId), data: { mode: 'text' } }));
+}
+
+export function useCompleteSession(sessionId: string): OnlineAction<void, MockSession> {
+  return useSessionAction(() => ({ url: `${getSessionPath(sessionId)}/complete` }));
+}
+
+export function useDeleteSession(sessionId: string, onSuccess: () => void): OnlineAction<void, unknown> {
+  return useOnlineAction<unknown>((api) => api.delete(getSessionPath(sessionId)), onSuccess);
+}

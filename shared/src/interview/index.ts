@@ -1,0 +1,3 @@
+export * from './levels.ts';
+export * from './sessions.ts';
+export * from './verdict.ts';
