@@ -1,0 +1,117 @@
+import range from 'lodash/range.js';
+import sumBy from 'lodash/sumBy.js';
+import { roundToKurus, type AmountType } from './amounts.ts';
+
+export const MONTHS_PER_YEAR = 12;
+
+/** Deductions never take three quarters of a salary, so this multiple of a net amount bounds its gross amount. */
+const MAX_GROSS_TO_NET_RATIO = 4;
+
+export interface PayrollParameters {
+  year: number;
+  minimumGross: number;
+  sgkCeiling: number;
+  sgkRate: number;
+  unemploymentRate: number;
+  stampTaxRate: number;
+  /** In ascending order. A `rate` applies to the cumulative tax base above its `threshold`. */
+  brackets: { threshold: number; rate: number }[];
+}
+
+export interface Salary {
+  amountType: AmountType;
+  monthlyAmount: number;
+}
+
+export interface PayrollStart {
+  /** The first paid month, from 1 to 12. */
+  startMonth: number;
+  /** The cumulative income tax base carried over from the previous employer. */
+  carriedTaxBase: number;
+}
+
+export interface Payslip {
+  month: number;
+  gross: number;
+  taxBase: number;
+  net: number;
+}
+
+function calculateCumulativeTax(taxBase: number, { brackets }: PayrollParameters): number {
+  return brackets.reduce((tax, { threshold, rate }, index) => {
+    const upperLimit = brackets[index + 1]?.threshold ?? Infinity;
+    return tax + rate * Math.max(0, Math.min(taxBase, upperLimit) - threshold);
+  }, 0);
+}
+
+function calculateIncomeTax(taxBase: number, previousTaxBase: number, parameters: PayrollParameters): number {
+  const previousTax = calculateCumulativeTax(previousTaxBase, parameters);
+  return roundToKurus(calculateCumulativeTax(previousTaxBase + taxBase, parameters) - previousTax);
+}
+
+function calculateTaxBase(gross: number, { sgkCeiling, sgkRate, unemploymentRate }: PayrollParameters): number {
+  const premiumBase = Math.min(gross, sgkCeiling);
+  return roundToKurus(gross - roundToKurus(premiumBase * sgkRate) - roundToKurus(premiumBase * unemploymentRate));
+}
+
+function calculatePayslip(
+  gross: number,
+  month: number,
+  previousTaxBase: number,
+  parameters: PayrollParameters,
+): Payslip {
+  const taxBase = calculateTaxBase(gross, parameters);
+  const incomeTax = calculateIncomeTax(taxBase, previousTaxBase, parameters);
+  const minimumTaxBase = calculateTaxBase(parameters.minimumGross, parameters);
+  const exemption = calculateIncomeTax(minimumTaxBase, (month - 1) * minimumTaxBase, parameters);
+  const stampTax = roundToKurus(parameters.stampTaxRate * Math.max(0, gross - parameters.minimumGross));
+  return { month, gross, taxBase, net: roundToKurus(taxBase - Math.max(0, incomeTax - exemption) - stampTax) };
+}
+
+/** Returns the gross amount for which `calculateNet` reaches `net`, by binary search over whole kuruş. */
+function solveGross(net: number, calculateNet: (gross: number) => number): number {
+  let lowerKurus = Math.floor(net * 100);
+  let upperKurus = lowerKurus * MAX_GROSS_TO_NET_RATIO;
+  while (lowerKurus < upperKurus) {
+    const middleKurus = Math.floor((lowerKurus + upperKurus) / 2);
+    if (calculateNet(middleKurus / 100) < net) lowerKurus = middleKurus + 1;
+    else upperKurus = middleKurus;
+  }
+  return lowerKurus / 100;
+}
+
+/** Returns one payslip per month from `startMonth` to December. `getSalary` returns the agreed pay of a month. */
+export function calculatePayslips(
+  getSalary: (month: number) => Salary,
+  parameters: PayrollParameters,
+  { startMonth, carriedTaxBase }: PayrollStart = { startMonth: 1, carriedTaxBase: 0 },
+): Payslip[] {
+  const payslips: Payslip[] = [];
+  for (const month of range(startMonth, MONTHS_PER_YEAR + 1)) {
+    const previousTaxBase = carriedTaxBase + sumBy(payslips, 'taxBase');
+    const calculateNet = (gross: number): number => calculatePayslip(gross, month, previousTaxBase, parameters).net;
+    const { amountType, monthlyAmount } = getSalary(month);
+    const gross = amountType === 'gross' ? monthlyAmount : solveGross(monthlyAmount, calculateNet);
+    payslips.push(calculatePayslip(gross, month, previousTaxBase, parameters));
+  }
+  return payslips;
+}
+
+/** Returns the mean monthly net pay of `salary` over a full calendar year. */
+export function calculateAverageNet(salary: Salary, parameters: PayrollParameters): number {
+  if (salary.amountType === 'net') return salary.monthlyAmount;
+  const payslips = calculatePayslips(() => salary, parameters);
+  return roundToKurus(sumBy(payslips, 'net') / MONTHS_PER_YEAR);
+}
+
+/** Returns the constant monthly gross salary that pays `averageNet` a month over a full calendar year. */
+export function calculateEquivalentGross(averageNet: number, parameters: PayrollParameters): number {
+  return solveGross(averageNet, (monthlyAmount) =>
+    calculateAverageNet({ amountType: 'gross', monthlyAmount }, parameters),
+  );
+}
+
+/** The minimum wage is exempt from income tax and stamp tax, so its net amount is its tax base. */
+export function calculateMinimumNet(parameters: PayrollParameters): number {
+  return calculateTaxBase(parameters.minimumGross, parameters);
+}
