@@ -117,6 +117,61 @@ CREATE TABLE "log_entries" (
 	"date" date NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL,
+	"kind" text NOT NULL,
+	"company" text NOT NULL,
+	"role" text NOT NULL,
+	"amount_type" text NOT NULL,
+	"monthly_amount" numeric(12, 2) NOT NULL,
+	"payments_per_year" integer NOT NULL,
+	"annual_bonus" numeric(12, 2) NOT NULL,
+	"monthly_meal_card" numeric(12, 2) NOT NULL,
+	"monthly_transport" numeric(12, 2) NOT NULL,
+	"has_health_insurance" boolean NOT NULL,
+	"raises_per_year" integer NOT NULL,
+	"benefits" text NOT NULL,
+	"deadline" date,
+	"start_month" integer NOT NULL,
+	"carried_tax_base" numeric(12, 2) NOT NULL,
+	"band_query" jsonb,
+	"application_id" uuid,
+	"includes_other_offers" boolean NOT NULL,
+	"current_salary" jsonb,
+	"can_keep_searching" boolean NOT NULL,
+	"alternatives" text NOT NULL,
+	"script_rewrites" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "onboarding_profiles" (
+	"user_id" uuid NOT NULL,
+	"function" text NOT NULL,
+	"years_exp" integer NOT NULL,
+	"city" text NOT NULL,
+	"target" text NOT NULL,
+	"target_function" text,
+	"band_query" jsonb NOT NULL,
+	"recalculation_month" text NOT NULL,
+	"recalculation_count" integer NOT NULL,
+	CONSTRAINT "onboarding_profiles_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pay_datasets" (
+	"name" text PRIMARY KEY NOT NULL,
+	"entries" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "salary_lookups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"band" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "speech_clips" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -189,6 +244,10 @@ ALTER TABLE "mock_recordings" ADD CONSTRAINT "mock_recordings_session_id_mock_se
 ALTER TABLE "mock_sessions" ADD CONSTRAINT "mock_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_profiles" ADD CONSTRAINT "onboarding_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "salary_lookups" ADD CONSTRAINT "salary_lookups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "speech_clips" ADD CONSTRAINT "speech_clips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_clocks" ADD CONSTRAINT "record_clocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -205,6 +264,9 @@ CREATE UNIQUE INDEX "mock_recordings_session_id_turn_index_index" ON "mock_recor
 CREATE INDEX "mock_sessions_user_id_created_at_index" ON "mock_sessions" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "jobs_user_id_created_at_index" ON "jobs" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "log_entries_user_id_date_index" ON "log_entries" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "offers_user_id_index" ON "offers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "offers_application_id_index" ON "offers" USING btree ("application_id");--> statement-breakpoint
+CREATE INDEX "salary_lookups_user_id_created_at_index" ON "salary_lookups" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "speech_clips_user_id_text_hash_index" ON "speech_clips" USING btree ("user_id","text_hash");--> statement-breakpoint
 CREATE INDEX "speech_clips_expires_at_index" ON "speech_clips" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "applications_user_id_index" ON "applications" USING btree ("user_id");--> statement-breakpoint
