@@ -102,7 +102,8 @@ CREATE TABLE "jobs" (
 	"source_url" text,
 	"posting_text" text NOT NULL,
 	"keywords" jsonb NOT NULL,
-	"facts" jsonb NOT NULL
+	"facts" jsonb NOT NULL,
+	"idempotency_key" text
 );
 --> statement-breakpoint
 CREATE TABLE "log_entries" (
@@ -263,6 +264,7 @@ CREATE INDEX "mock_recordings_user_id_index" ON "mock_recordings" USING btree ("
 CREATE UNIQUE INDEX "mock_recordings_session_id_turn_index_index" ON "mock_recordings" USING btree ("session_id","turn_index");--> statement-breakpoint
 CREATE INDEX "mock_sessions_user_id_created_at_index" ON "mock_sessions" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "jobs_user_id_created_at_index" ON "jobs" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "jobs_user_id_idempotency_key_index" ON "jobs" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "log_entries_user_id_date_index" ON "log_entries" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "offers_user_id_index" ON "offers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "offers_application_id_index" ON "offers" USING btree ("application_id");--> statement-breakpoint
