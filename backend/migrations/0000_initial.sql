@@ -22,9 +22,33 @@ CREATE TABLE "users" (
 	"phone" text,
 	"language" text DEFAULT 'tr' NOT NULL,
 	"plan" text DEFAULT 'free' NOT NULL,
+	"is_crash_reporting_enabled" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"deletion_requested_at" timestamp with time zone,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "plan_grants" (
+	"user_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "plan_grants_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"store" text NOT NULL,
+	"purchase_token" text NOT NULL,
+	"plan" text NOT NULL,
+	"is_active" boolean NOT NULL,
+	"will_renew" boolean NOT NULL,
+	"is_sandbox" boolean NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"checked_at" timestamp with time zone NOT NULL,
+	"next_check_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "cv_fixes" (
@@ -61,6 +85,17 @@ CREATE TABLE "cv_versions" (
 	"verdict" text NOT NULL,
 	"report" jsonb NOT NULL,
 	"advice_language" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "expert_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"topic" text NOT NULL,
+	"preferred_times" text NOT NULL,
+	"scheduled_at" timestamp with time zone,
+	"meeting_url" text,
+	"cancelled_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "mock_recordings" (
@@ -173,6 +208,33 @@ CREATE TABLE "salary_lookups" (
 	"band" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "authorization_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"code_verifier_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "authorization_requests" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"app_redirect_uri" text NOT NULL,
+	"app_state" text NOT NULL,
+	"code_verifier_hash" text NOT NULL,
+	"language" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"provider" text NOT NULL,
+	"issuer" text NOT NULL,
+	"subject" text NOT NULL,
+	"encrypted_refresh_token" text
+);
+--> statement-breakpoint
 CREATE TABLE "speech_clips" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -236,10 +298,13 @@ CREATE TABLE "usage_records" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_grants" ADD CONSTRAINT "plan_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cv_fixes" ADD CONSTRAINT "cv_fixes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cv_fixes" ADD CONSTRAINT "cv_fixes_cv_version_id_cv_versions_id_fk" FOREIGN KEY ("cv_version_id") REFERENCES "public"."cv_versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cv_versions" ADD CONSTRAINT "cv_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cv_versions" ADD CONSTRAINT "cv_versions_parent_id_cv_versions_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."cv_versions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expert_sessions" ADD CONSTRAINT "expert_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mock_recordings" ADD CONSTRAINT "mock_recordings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mock_recordings" ADD CONSTRAINT "mock_recordings_session_id_mock_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."mock_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mock_sessions" ADD CONSTRAINT "mock_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -249,6 +314,8 @@ ALTER TABLE "offers" ADD CONSTRAINT "offers_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "offers" ADD CONSTRAINT "offers_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "onboarding_profiles" ADD CONSTRAINT "onboarding_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "salary_lookups" ADD CONSTRAINT "salary_lookups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "speech_clips" ADD CONSTRAINT "speech_clips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_clocks" ADD CONSTRAINT "record_clocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -256,10 +323,14 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOR
 ALTER TABLE "usage_records" ADD CONSTRAINT "usage_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_deletion_requested_at_index" ON "users" USING btree ("deletion_requested_at") WHERE deletion_requested_at is not null;--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "subscriptions_store_purchase_token_index" ON "subscriptions" USING btree ("store","purchase_token");--> statement-breakpoint
+CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at") WHERE next_check_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "cv_fixes_version_index" ON "cv_fixes" USING btree ("cv_version_id","fingerprint");--> statement-breakpoint
 CREATE INDEX "cv_fixes_user_index" ON "cv_fixes" USING btree ("user_id","status");--> statement-breakpoint
 CREATE INDEX "cv_versions_user_index" ON "cv_versions" USING btree ("user_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "cv_versions_parent_index" ON "cv_versions" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "expert_sessions_user_id_index" ON "expert_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "mock_recordings_user_id_index" ON "mock_recordings" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "mock_recordings_session_id_turn_index_index" ON "mock_recordings" USING btree ("session_id","turn_index");--> statement-breakpoint
 CREATE INDEX "mock_sessions_user_id_created_at_index" ON "mock_sessions" USING btree ("user_id","created_at");--> statement-breakpoint
@@ -269,6 +340,9 @@ CREATE INDEX "log_entries_user_id_date_index" ON "log_entries" USING btree ("use
 CREATE INDEX "offers_user_id_index" ON "offers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "offers_application_id_index" ON "offers" USING btree ("application_id");--> statement-breakpoint
 CREATE INDEX "salary_lookups_user_id_created_at_index" ON "salary_lookups" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "authorization_codes_user_id_index" ON "authorization_codes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "identities_issuer_subject_index" ON "identities" USING btree ("issuer","subject");--> statement-breakpoint
 CREATE UNIQUE INDEX "speech_clips_user_id_text_hash_index" ON "speech_clips" USING btree ("user_id","text_hash");--> statement-breakpoint
 CREATE INDEX "speech_clips_expires_at_index" ON "speech_clips" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "applications_user_id_index" ON "applications" USING btree ("user_id");--> statement-breakpoint
