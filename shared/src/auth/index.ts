@@ -12,6 +12,7 @@ export const userSchema = z.object({
   phone: z.string().nullable(),
   language: languageSchema,
   plan: planSchema,
+  isCrashReportingEnabled: z.boolean(),
   createdAt: timestampSchema,
   deletionRequestedAt: timestampSchema.nullable(),
 });

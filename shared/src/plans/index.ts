@@ -29,6 +29,10 @@ export const PLAN_ENTITLEMENTS: Record<Plan, Entitlements> = {
   premium: { features: PREMIUM_FEATURES, monthlyLimits: { tailoredCvs: 30, salaryLookups: 50, voiceMocks: 8 } },
 };
 
+export function isHigherPlan(plan: Plan, otherPlan: Plan): boolean {
+  return PLANS.indexOf(plan) > PLANS.indexOf(otherPlan);
+}
+
 export function hasFeature(plan: Plan, feature: PlanFeature): boolean {
   return PLAN_ENTITLEMENTS[plan].features.includes(feature);
 }

@@ -1,7 +1,7 @@
 import type { Language } from '@kerteriz/shared/locale';
 import type { Plan } from '@kerteriz/shared/plans';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../columns.ts';
 
 export const users = pgTable(
@@ -11,7 +11,9 @@ export const users = pgTable(
     email: text().notNull().unique(),
     phone: text(),
     language: text().$type<Language>().notNull().default('tr'),
+    /** The highest of the user's active subscriptions and plan grant. */
     plan: text().$type<Plan>().notNull().default('free'),
+    isCrashReportingEnabled: boolean().notNull().default(true),
     createdAt: isoTimestamp()
       .notNull()
       .default(sql`now()`),
