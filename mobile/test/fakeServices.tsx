@@ -1,8 +1,10 @@
 import { View } from 'react-native';
+import { createStoreBilling } from '../src/services/billing/createStoreBilling';
 import type { SecureStore } from '../src/services/device/secureStore';
 import type { Services } from '../src/services/services';
 import type { FakeApi } from './fakeApi';
 import { createFakeNotifications } from './fakeNotifications';
+import { createFakeStoreModule } from './fakeStoreModule';
 
 function createMemorySecureStore(): SecureStore {
   const values = new Map<string, string>();
@@ -30,5 +32,8 @@ export function createFakeServices(api: FakeApi): Services {
     notifications: createFakeNotifications(),
     incomingShare: { takeSharedText: jest.fn(() => null) },
     DatePicker: (props) => (props.isOpen ? <View testID="date-picker" {...props} /> : null),
+    promptAuthRequest: jest.fn(async () => ({ type: 'cancel' as const })),
+    createBilling: (account) => createStoreBilling(createFakeStoreModule(), account),
+    crashReporter: { setEnabled: jest.fn(), reportError: jest.fn() },
   };
 }

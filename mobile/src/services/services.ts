@@ -1,5 +1,8 @@
 import type { AxiosAdapter } from 'axios';
 import { createContext, use, type ComponentType } from 'react';
+import type { Billing, BillingAccount } from './billing/billing';
+import type { CrashReporter } from './crash-reports/crashReporter';
+import type { AuthPrompt } from './device/authPrompt';
 import type { DatePickerProps } from './device/DatePicker';
 import type { FileService } from './device/files';
 import type { IncomingShare } from './device/incomingShare';
@@ -15,6 +18,9 @@ export interface Services {
   notifications: NotificationService;
   incomingShare: IncomingShare;
   DatePicker: ComponentType<DatePickerProps>;
+  promptAuthRequest: AuthPrompt;
+  createBilling: (account: BillingAccount) => Billing;
+  crashReporter: CrashReporter;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

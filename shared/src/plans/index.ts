@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getIstanbulMonth } from '../locale/index.ts';
 
 /** In ascending order of price. */
 export const PLANS = ['free', 'standard', 'pro', 'premium'] as const;
@@ -49,6 +50,13 @@ export function getRequiredPlan(feature: PlanFeature): Plan {
 /** Returns the cheapest plan with a higher limit for `meter`, or undefined when no plan offers more. */
 export function findPlanWithHigherLimit(currentPlan: Plan, meter: Meter): Plan | undefined {
   return PLANS.find((plan) => getMonthlyLimit(plan, meter) > getMonthlyLimit(currentPlan, meter));
+}
+
+/** Returns the `YYYY-MM-DD` date on which the counters next reset: the 1st, in Europe/Istanbul. */
+export function getUsageResetDate(now: Date): string {
+  const date = new Date(`${getIstanbulMonth(now)}-01T00:00:00Z`);
+  date.setUTCMonth(date.getUTCMonth() + 1);
+  return date.toISOString().slice(0, 10);
 }
 
 export const usageSchema = z.object({

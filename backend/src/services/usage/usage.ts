@@ -1,5 +1,5 @@
 import { getIstanbulMonth } from '@kerteriz/shared/locale';
-import { getRequiredPlan, hasFeature, type PlanFeature, type Usage } from '@kerteriz/shared/plans';
+import { getRequiredPlan, getUsageResetDate, hasFeature, type PlanFeature, type Usage } from '@kerteriz/shared/plans';
 import { and, count, eq } from 'drizzle-orm';
 import { usageRecords } from '../../db/schema/usage.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -10,15 +10,10 @@ export function assertPlanFeature({ user }: UserContext, feature: PlanFeature): 
   throw new ApiError('plan_required', `${feature} requires plan ${getRequiredPlan(feature)} or above`, { feature });
 }
 
-function getNextMonthStart(month: string): string {
-  const date = new Date(`${month}-01T00:00:00Z`);
-  date.setUTCMonth(date.getUTCMonth() + 1);
-  return date.toISOString().slice(0, 10);
-}
-
 /** Returns the committed uses of the current month in Europe/Istanbul. */
 export async function getUsage({ db, user, getNow }: UserContext): Promise<Usage> {
-  const month = getIstanbulMonth(getNow());
+  const now = getNow();
+  const month = getIstanbulMonth(now);
   const rows = await db
     .select({ meter: usageRecords.meter, usedCount: count() })
     .from(usageRecords)
@@ -27,5 +22,5 @@ export async function getUsage({ db, user, getNow }: UserContext): Promise<Usage
 
   const counts = { tailoredCvs: 0, salaryLookups: 0, voiceMocks: 0 };
   for (const { meter, usedCount } of rows) counts[meter] = usedCount;
-  return { userId: user.id, month, ...counts, resetDate: getNextMonthStart(month) };
+  return { userId: user.id, month, ...counts, resetDate: getUsageResetDate(now) };
 }

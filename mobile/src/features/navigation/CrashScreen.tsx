@@ -5,11 +5,14 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button, EmptyState } from '../../components/ui';
+import { useServices } from '../../services/services';
 
 /** The root error boundary. It renders outside RootLayout's providers. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
+  const { crashReporter } = useServices();
   useEffect(() => void hideAsync(), []);
+  useEffect(() => crashReporter.reportError(error), [crashReporter, error]);
   return (
     <ScrollView className="bg-background" contentContainerClassName="grow px-5 py-16">
       <EmptyState icon={TriangleAlert} tone="warning" title={t('crash.title')} message={t('crash.message')}>

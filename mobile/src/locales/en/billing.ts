@@ -1,3 +1,114 @@
 import type * as tr from '../tr';
 
-export const billing: typeof tr.billing = {};
+export const billing: typeof tr.billing = {
+  title: 'Plan',
+  stores: { apple: 'the App Store', google: 'Google Play' },
+  periods: { month: '/ month', year: '/ year' },
+  usage: {
+    myPlan: 'My plan',
+    title: 'Used this month',
+    resets: 'Resets on {{date}}',
+    notIncluded: 'Comes with {{plan}}',
+    unavailable: 'The counters did not load. They update when you reconnect.',
+  },
+  entitlements: {
+    tailoredCvs: 'Tailored CVs',
+    salaryLookups: 'Salary lookups',
+    voiceMocks: 'Voice mocks',
+    profileAudit: 'Profile audit',
+    casePractice: 'Case practice',
+    negotiation: 'Negotiation coach',
+    signals: 'Company signals',
+    expertSession: 'One expert session a year',
+  },
+  benefits: {
+    lowerPlan: 'Everything in {{plan}}',
+    tailoredCvs: '{{limit}} tailored CVs a month',
+    salaryLookups: '{{limit}} salary lookups a month',
+    voiceMocks: '{{limit}} voice mocks a month',
+  },
+  upgrade: {
+    features: {
+      salaryLookup: 'Salary lookups are not in your plan',
+      profileAudit: 'The profile audit is not in your plan',
+      mockInterview: 'Mock interviews are not in your plan',
+      casePractice: 'Case practice is not in your plan',
+      negotiation: 'The negotiation coach is not in your plan',
+      signals: 'Company signals are not in your plan',
+      expertSession: 'The expert session is not in your plan',
+    },
+    meters: {
+      tailoredCvs: 'No tailored CVs left this month',
+      salaryLookups: 'No salary lookups left this month',
+      voiceMocks: 'No voice mocks left this month',
+    },
+    featureMessage: 'Upgrade and carry on where you left off.',
+    meterMessage: 'Your work is saved. Upgrade, or wait until {{date}}.',
+    highestLimitMessage: 'No plan offers more. The counter resets on {{date}}.',
+    compare: 'Compare plans',
+    notNow: 'Not now',
+  },
+  current: {
+    label: 'Your current plan',
+    free: 'The CV studio, posting analysis, tracker, skills, logbook and Academy are free.',
+    granted: 'The Kerteriz team gave you this plan. No store charges you for it.',
+    renews: 'Your {{plan}} subscription renews on {{date}} through {{store}}.',
+    ends: 'Cancelled. Your {{plan}} subscription lasts until {{date}}.',
+  },
+  picker: {
+    title: 'Plans',
+    standard: 'For applying every week',
+    pro: 'For interviews and offers',
+    premium: 'Pro plus an expert session',
+  },
+  comparison: {
+    title: 'Comparison',
+    detail: 'Numbers are per month',
+    included: 'included',
+    notIncluded: 'not included',
+  },
+  purchase: {
+    standard: 'Switch to Standard',
+    pro: 'Switch to Pro',
+    premium: 'Switch to Premium',
+    terms: {
+      month: 'Renews every month through {{store}}. Cancel at any time.',
+      year: 'Renews every year through {{store}}. Cancel at any time.',
+    },
+    purchased: '{{plan}} is now active',
+    deferred: '{{plan}} starts at the next renewal',
+    pending: 'The store has yet to approve the payment',
+    storeUnavailable: 'Plans are not on sale on this phone right now.',
+    otherStore: 'You subscribed through {{store}}. Change your plan there, so that you do not pay twice.',
+    reloadPrices: 'Price did not load, try again',
+  },
+  manage: {
+    restore: 'Restore purchases',
+    restoreHint: 'If a plan you paid for is missing',
+    restored: '{{plan}} has been restored',
+    nothingToRestore: 'No active subscription found',
+    cancel: 'Cancel subscription',
+    cancelHint: 'You keep it until the period ends',
+    cancelTitle: 'Cancel your subscription?',
+    cancelMessage: 'Your plan lasts until {{date}}. After that you can still read your saved results.',
+    cancelInStore: 'Cancel in {{store}}',
+  },
+  errors: {
+    store_failed: {
+      title: 'The store could not finish this',
+      message: 'Check your connection and your store account, then try again.',
+    },
+    purchase_unconfirmed: {
+      title: 'Paid, but the plan is not active yet',
+      message: 'Do not pay again. Restore your purchases on the Plan screen.',
+    },
+    purchase_invalid: {
+      title: 'The store did not confirm this purchase',
+      message: 'If you were charged, ask the store for a refund.',
+    },
+    purchase_of_other_account: {
+      title: 'This subscription belongs to another account',
+      message: 'Sign in with the Kerteriz account that you bought it with.',
+    },
+  },
+};
