@@ -180,6 +180,7 @@ CREATE TABLE "offers" (
 	"current_salary" jsonb,
 	"can_keep_searching" boolean NOT NULL,
 	"alternatives" text NOT NULL,
+	"idempotency_key" text,
 	"script_rewrites" jsonb DEFAULT '[]'::jsonb NOT NULL
 );
 --> statement-breakpoint
@@ -337,7 +338,7 @@ CREATE INDEX "mock_sessions_user_id_created_at_index" ON "mock_sessions" USING b
 CREATE INDEX "jobs_user_id_created_at_index" ON "jobs" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_user_id_idempotency_key_index" ON "jobs" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "log_entries_user_id_date_index" ON "log_entries" USING btree ("user_id","date");--> statement-breakpoint
-CREATE INDEX "offers_user_id_index" ON "offers" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_user_id_idempotency_key_index" ON "offers" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "offers_application_id_index" ON "offers" USING btree ("application_id");--> statement-breakpoint
 CREATE INDEX "salary_lookups_user_id_created_at_index" ON "salary_lookups" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "authorization_codes_user_id_index" ON "authorization_codes" USING btree ("user_id");--> statement-breakpoint
