@@ -62,6 +62,7 @@ CREATE TABLE "cv_fixes" (
 	"kind" text NOT NULL,
 	"suggestion" text NOT NULL,
 	"status" text NOT NULL,
+	"accepted_text" text,
 	"rule" text NOT NULL,
 	"fingerprint" text NOT NULL,
 	"rank" integer NOT NULL,
