@@ -30,7 +30,7 @@ export const numberPromptSchema = z.object({
 });
 export type NumberPrompt = z.infer<typeof numberPromptSchema>;
 
-const fixDetailsSchema = z.object({
+export const fixDetailsSchema = z.object({
   /** The critique and its fix, in the user's language. */
   advice: z.string(),
   lineText: z.string(),
@@ -46,7 +46,7 @@ const fixDetailsSchema = z.object({
       id: z.string(),
       label: z.string(),
       /** The lines that the keyword can be added to, best first. */
-      placements: z.array(z.object({ lineId: z.string(), lineText: z.string(), suggestion: z.string() })),
+      placements: z.array(z.object({ lineId: z.string(), suggestion: z.string(), scoreGain: z.int() })),
     })
     .optional(),
 });
@@ -88,4 +88,9 @@ export const cvFixEntity: Entity<CvFix, z.infer<typeof cvFixFieldsSchema>> = {
 /** Returns the fixes that "Fix next" steps through, highest score gain first. */
 export function selectQueuedFixes<Fix extends Pick<CvFix, 'status' | 'isOptional'>>(fixes: Fix[]): Fix[] {
   return fixes.filter((fix) => fix.status === 'open' && !fix.isOptional);
+}
+
+/** Returns true when a language model may word the fix: it rewrites one line and needs no fact from the user. */
+export function isRewordable({ kind, operation }: CvFix): boolean {
+  return kind === 'clarity' && operation.type === 'replace';
 }

@@ -47,7 +47,12 @@ const atsBreakdownSchema = z.object({
   points: z.record(z.enum(ATS_COMPONENTS), z.int()),
   keywords: z.object({ targetCount: z.int(), items: z.array(keywordEvidenceSchema) }),
   structure: z.array(z.object({ check: z.enum(STRUCTURE_CHECKS), isPassed: z.boolean(), maxPoints: z.int() })),
-  quantification: z.object({ bulletCount: z.int(), targetCount: z.int(), quantifiedLineIds: z.array(z.string()) }),
+  quantification: z.object({
+    bulletCount: z.int(),
+    quantifiedCount: z.int(),
+    targetCount: z.int(),
+    quantifiedLineIds: z.array(z.string()),
+  }),
   readability: z.array(z.object({ lineId: z.string(), issue: z.enum(READABILITY_ISSUES) })),
 });
 export type AtsBreakdown = z.infer<typeof atsBreakdownSchema>;

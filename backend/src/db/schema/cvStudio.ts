@@ -50,6 +50,7 @@ export const cvFixes = pgTable(
     kind: text().$type<CvFixKind>().notNull(),
     suggestion: text().notNull(),
     status: text().$type<CvFix['status']>().notNull(),
+    acceptedText: text(),
     rule: text().notNull(),
     /** Identifies the same fix in another version. */
     fingerprint: text().notNull(),

@@ -1,0 +1,802 @@
+# The Numbers coach. A bullet gets the first subject that has a term starting one of its words, so specific subjects come first.
+# `phrase` is added to the bullet and claims nothing beyond the user's answer.
+# `ownerSentence` replaces a bullet that says only that the user was responsible for the subject.
+sourceHints:
+  records:
+    tr: Sıradan bir ayın kayıtlarına ya da eski raporlarınıza bakın. Mülakatta savunabileceğiniz yuvarlak bir rakam yeter.
+    en: Check the records of an ordinary month, or your old reports. A round figure that you can defend in an interview is enough.
+  dashboard:
+    tr: Ekibin panosuna ya da dönem sonu sunumuna bakın. Erişiminiz kalmadıysa eski ekip arkadaşınıza sorun.
+    en: Check the team's dashboard or a quarterly review deck. If you have lost access, ask a former teammate.
+  review:
+    tr: Performans değerlendirmenize ya da prim yazınıza bakın. Bu rakam çoğunlukla orada yazar.
+    en: Check your performance review or bonus letter. This figure is usually in one of them.
+  calendar:
+    tr: Takviminizde ya da gönderdiğiniz e-postalarda sıradan bir dönemi sayın.
+    en: Count an ordinary stretch in your calendar or your sent mail.
+  colleague:
+    tr: O işte birlikte çalıştığınız birine bugün sorun. İkinizin de doğrulayacağı rakamı yazın.
+    en: Ask someone who worked on it with you today. Use the figure that you would both confirm.
+
+subjects:
+  close:
+    type: decrease
+    source: records
+    tr:
+      terms: kapanış
+      question: Kapanış kaç günden kaça indi?
+      unit: gün
+      phrase: kapanış {before} günden {after} güne indi
+      ownerSentence: '{object} {before} günden {after} güne indirdim.'
+    en:
+      terms: month-end, year-end clos, financial close, monthly clos, period-end
+      question: How many days did the close take before, and after?
+      unit: days
+      phrase: the close went from {before} to {after} {day/days}
+      ownerSentence: Cut {object} from {before} to {after} {day/days}.
+  downtime:
+    type: decrease
+    source: dashboard
+    tr:
+      terms: arıza, duruş, kesinti
+      question: Aylık duruş kaç saatten kaça indi?
+      unit: saat
+      phrase: aylık duruş {before} saatten {after} saate indi
+    en:
+      terms: downtime, outage, breakdown
+      question: How many hours of downtime a month before, and after?
+      unit: hours
+      phrase: monthly downtime fell from {before} to {after} {hour/hours}
+  automation:
+    type: decrease
+    source: colleague
+    tr:
+      terms: otomatikleş, otomatize, otomatik hale
+      question: İş elle kaç saat sürüyordu, kaça indi?
+      unit: saat
+      phrase: işin süresi {before} saatten {after} saate indi
+    en:
+      terms: automated, automating, streamlin
+      question: How many hours did it take by hand, and how many after?
+      unit: hours
+      phrase: the work went from {before} to {after} {hour/hours}
+  incident:
+    type: decrease
+    source: dashboard
+    tr:
+      terms: müdahale süre, olay yönetim, çözüm süre
+      question: Müdahale süresi kaç dakikadan kaça indi?
+      unit: dk
+      phrase: müdahale süresi {before} dakikadan {after} dakikaya indi
+    en:
+      terms: incident, on-call
+      question: How many minutes did a response take before, and after?
+      unit: min
+      phrase: responses went from {before} to {after} {minute/minutes}
+  latency:
+    type: decrease
+    source: dashboard
+    tr:
+      terms: yanıt süre, yüklenme süre, sorgu optimiz, önbellek
+      question: Yanıt süresi kaç milisaniyeden kaça indi?
+      unit: ms
+      phrase: yanıt süresi {before} milisaniyeden {after} milisaniyeye indi
+    en:
+      terms: latency, load time, query optimi, caching, application performance
+      question: What was the response time before, and after?
+      unit: ms
+      phrase: response time fell from {before} to {after} ms
+  scrap:
+    type: decrease
+    source: dashboard
+    tr:
+      terms: fire oran, fireyi, hurda, hata oran, ıskarta
+      question: Oran yüzde kaçtan kaça indi?
+      unit: '%'
+      phrase: oran %{before:ablative} %{after:dative} indi
+    en:
+      terms: scrap rate, defect rate, error rate, rework
+      question: What was the rate before, and after?
+      unit: '%'
+      phrase: the rate fell from {before}% to {after}%
+  saving:
+    type: amount
+    source: review
+    tr:
+      terms: tasarruf, maliyet düşür, maliyet azalt, maliyetleri düşür, maliyetleri azalt, maliyetlerini düşür, maliyetlerini azalt, pazarlık
+      question: Yılda kaç lira tasarruf çıktı?
+      unit: ₺
+      phrase: yılda {value} tasarruf
+    en:
+      terms: saving, cost reduction, reduced cost, reducing cost, cut cost
+      question: How much did it save in a year?
+      unit: ₺
+      phrase: '{value} saved a year'
+  satisfaction:
+    type: increase
+    source: dashboard
+    tr:
+      terms: memnuniyet
+      question: Memnuniyet yüzde kaçtan kaça çıktı?
+      unit: '%'
+      phrase: memnuniyet %{before:ablative} %{after:dative} çıktı
+    en:
+      terms: satisfaction, csat
+      question: What was satisfaction before, and after?
+      unit: '%'
+      phrase: satisfaction rose from {before}% to {after}%
+  conversion:
+    type: increase
+    source: dashboard
+    tr:
+      terms: dönüşüm oran
+      question: Dönüşüm oranı yüzde kaçtan kaça çıktı?
+      unit: '%'
+      phrase: oran %{before:ablative} %{after:dative} çıktı
+    en:
+      terms: conversion rate, funnel
+      question: What was the conversion rate before, and after?
+      unit: '%'
+      phrase: conversion rose from {before}% to {after}%
+  efficiency:
+    type: percent
+    source: review
+    tr:
+      terms: verimlili, kaizen, yalın üretim, süreç iyileştir
+      question: Verimlilik yüzde kaç arttı?
+      unit: '%'
+      phrase: '%{value} verimlilik artışı'
+    en:
+      terms: efficiency, productivity, kaizen, process improvement
+      question: By what percentage did efficiency rise?
+      unit: '%'
+      phrase: '{value}% efficiency gain'
+  quota:
+    type: percent
+    source: review
+    tr:
+      terms: satış hedef, kota
+      question: Hedefin yüzde kaçını gerçekleştirdiniz?
+      unit: '%'
+      phrase: hedef gerçekleşmesi %{value}
+    en:
+      terms: quota, sales target
+      question: What percentage of the target did you reach?
+      unit: '%'
+      phrase: '{value}% of target'
+  reconciliation:
+    type: count
+    source: records
+    tr:
+      terms: mutabakat
+      question: Ayda kaç hesabın mutabakatı sizden geçiyordu?
+      unit: hesap
+      phrase: ayda {value} hesap
+    en:
+      terms: reconcil
+      question: How many accounts did you reconcile a month?
+      unit: accounts
+      phrase: '{value} {account/accounts} a month'
+  tax:
+    type: count
+    source: records
+    tr:
+      terms: beyanname
+      question: Ayda kaç beyanname çıkıyordu?
+      unit: beyanname
+      phrase: ayda {value} beyanname
+    en:
+      terms: tax return, vat return, tax filing, declaration
+      question: How many returns went out a month?
+      unit: returns
+      phrase: '{value} {return/returns} a month'
+  invoice:
+    type: count
+    source: records
+    tr:
+      terms: faturalar, fatura kes, fatura giriş, fatura kontrol, e-fatura, irsaliye
+      question: Ayda kaç fatura elinizden geçiyordu?
+      unit: fatura
+      phrase: ayda {value} fatura
+    en:
+      terms: invoice, accounts payable
+      question: How many invoices did you handle a month?
+      unit: invoices
+      phrase: '{value} {invoice/invoices} a month'
+  receivables:
+    type: amount
+    source: records
+    tr:
+      terms: tahsilat, alacak
+      question: Takip ettiğiniz alacak kaç liraydı?
+      unit: ₺
+      phrase: '{value} alacak'
+    en:
+      terms: receivable, collections
+      question: How large were the receivables?
+      unit: ₺
+      phrase: '{value} in receivables'
+  payroll:
+    type: count
+    source: records
+    tr:
+      terms: bordro, özlük, puantaj
+      question: Kaç çalışanın işlemi sizdeydi?
+      unit: çalışan
+      phrase: '{value} çalışan'
+    en:
+      terms: payroll, personnel file
+      question: How many employees did it cover?
+      unit: employees
+      phrase: '{value} {employee/employees}'
+  budget:
+    type: amount
+    source: records
+    tr:
+      terms: bütçe
+      question: Bütçe kaç liraydı?
+      unit: ₺
+      phrase: '{value} bütçe'
+    en:
+      terms: budget
+      question: How large was the budget?
+      unit: ₺
+      phrase: '{value} budget'
+  cash:
+    type: amount
+    source: records
+    tr:
+      terms: nakit, hazine, ödemeler
+      question: Ayda kaç liralık akış söz konusuydu?
+      unit: ₺
+      phrase: ayda {value}
+    en:
+      terms: cash flow, cash management, treasury
+      question: How much cash moved in a month?
+      unit: ₺
+      phrase: '{value} a month'
+  transactions:
+    type: count
+    source: records
+    tr:
+      terms: banka hareket, kasa hareket, muhasebe kay, yevmiye, veri giriş
+      question: Günde kaç kayıt işliyordunuz?
+      unit: kayıt
+      phrase: günde {value} kayıt
+    en:
+      terms: journal entr, bookkeeping, data entry, ledger
+      question: How many entries did you post a day?
+      unit: entries
+      phrase: '{value} {entry/entries} a day'
+  hiring:
+    type: count
+    source: records
+    tr:
+      terms: işe alım, mülakat
+      question: Yılda kaç pozisyon kapandı?
+      unit: pozisyon
+      phrase: yılda {value} işe alım
+    en:
+      terms: recruit, hiring, hired, talent acquisition
+      question: How many roles were filled a year?
+      unit: hires
+      phrase: '{value} {hire/hires} a year'
+  experiment:
+    type: count
+    source: dashboard
+    tr:
+      terms: a/b
+      question: Kaç test sonuçlandı?
+      unit: test
+      phrase: '{value} test'
+    en:
+      terms: a/b, experiment
+      question: How many experiments reached a result?
+      unit: experiments
+      phrase: '{value} {experiment/experiments}'
+  segmentation:
+    type: count
+    source: dashboard
+    tr:
+      terms: segmentasyon, churn, müşteri kayb
+      question: Çalışma kaç müşteriyi kapsıyordu?
+      unit: müşteri
+      phrase: '{value} müşteri'
+    en:
+      terms: segmentation, churn
+      question: How many customers did it cover?
+      unit: customers
+      phrase: '{value} {customer/customers}'
+  model:
+    type: percent
+    source: dashboard
+    tr:
+      terms: tahmin model, analizi model, skorlama, sınıflandırma model
+      question: Modelin doğruluğu yüzde kaçtı?
+      unit: '%'
+      phrase: '%{value} doğruluk'
+    en:
+      terms: machine learning, deep learning, predictive model, classifier, detection system
+      question: How accurate was it?
+      unit: '%'
+      phrase: '{value}% accuracy'
+  pipeline:
+    type: count
+    source: dashboard
+    tr:
+      terms: etl, veri hat, veri ambar, veri taşı
+      question: Günde kaç kayıt işleniyordu?
+      unit: kayıt
+      phrase: günde {value} kayıt
+    en:
+      terms: etl, data pipeline, data warehouse
+      question: How many records went through a day?
+      unit: records
+      phrase: '{value} {record/records} a day'
+  deployment:
+    type: count
+    source: dashboard
+    tr:
+      terms: ci/cd, deploy, canlıya al
+      question: Ayda kaç sürüm çıkıyordu?
+      unit: sürüm
+      phrase: ayda {value} sürüm
+    en:
+      terms: ci/cd, deployment, release
+      question: How many releases went out a month?
+      unit: releases
+      phrase: '{value} {release/releases} a month'
+  api:
+    type: count
+    source: dashboard
+    tr:
+      terms: mikroservis, api, backend, web servis
+      question: Servisler günde kaç istek karşılıyordu?
+      unit: istek
+      phrase: günde {value} istek
+    en:
+      terms: microservice, api, backend, back-end
+      question: How many requests did it serve a day?
+      unit: requests
+      phrase: '{value} {request/requests} a day'
+  testCoverage:
+    type: percent
+    source: dashboard
+    tr:
+      terms: test yaz, birim test, test otomasyon
+      question: Test kapsamı yüzde kaçtı?
+      unit: '%'
+      phrase: '%{value} test kapsamı'
+    en:
+      terms: unit test, test automation, wrote tests, test suite
+      question: What was the test coverage?
+      unit: '%'
+      phrase: '{value}% coverage'
+  integration:
+    type: count
+    source: colleague
+    tr:
+      terms: entegrasyon, entegre
+      question: Kaç sistem birbirine bağlandı?
+      unit: sistem
+      phrase: '{value} sistem'
+    en:
+      terms: integration
+      question: How many systems were connected?
+      unit: systems
+      phrase: '{value} {system/systems}'
+  security:
+    type: count
+    source: dashboard
+    tr:
+      terms: siber, sızma test, bilgi güvenli, güvenlik duvar
+      question: Kaç sistem kapsamdaydı?
+      unit: sistem
+      phrase: '{value} sistem'
+    en:
+      terms: security, penetration, vulnerabilit
+      question: How many systems were in scope?
+      unit: systems
+      phrase: '{value} {system/systems}'
+  infrastructure:
+    type: count
+    source: dashboard
+    tr:
+      terms: sunucu, aws, azure, kubernetes, sanallaştır
+      question: Ortamda kaç sunucu vardı?
+      unit: sunucu
+      phrase: '{value} sunucu'
+    en:
+      terms: server, infrastructure, kubernetes, virtual machine
+      question: How many servers did it run on?
+      unit: servers
+      phrase: '{value} {server/servers}'
+  rollout:
+    type: count
+    source: colleague
+    tr:
+      terms: geçiş, devreye al
+      question: Geçiş kaç kullanıcıyı etkiledi?
+      unit: kullanıcı
+      phrase: '{value} kullanıcı'
+    en:
+      terms: migrat, rollout, rolled out, go-live
+      question: How many users did the change reach?
+      unit: users
+      phrase: '{value} {user/users}'
+  socialMedia:
+    type: count
+    source: dashboard
+    tr:
+      terms: sosyal medya, instagram
+      question: Hesapların kaç takipçisi vardı?
+      unit: takipçi
+      phrase: '{value} takipçi'
+    en:
+      terms: social media, instagram
+      question: How many followers did the accounts have?
+      unit: followers
+      phrase: '{value} {follower/followers}'
+  traffic:
+    type: count
+    source: dashboard
+    tr:
+      terms: seo, web site, organik
+      question: Siteye ayda kaç ziyaret geliyordu?
+      unit: ziyaret
+      phrase: ayda {value} ziyaret
+    en:
+      terms: seo, website, organic traffic
+      question: How many visits did the site get a month?
+      unit: visits
+      phrase: '{value} {visit/visits} a month'
+  campaign:
+    type: count
+    source: dashboard
+    tr:
+      terms: kampanya, reklam, lansman
+      question: Kaç kişiye ulaştı?
+      unit: kişi
+      phrase: '{value} kişilik erişim'
+    en:
+      terms: campaign, advertising
+      question: How many people did it reach?
+      unit: people
+      phrase: '{value} {person/people} reached'
+  rootCause:
+    type: count
+    source: records
+    tr:
+      terms: kök neden, kalite problem, uygunsuzluk
+      question: Yılda kaç problem kapandı?
+      unit: problem
+      phrase: yılda {value} problem
+    en:
+      terms: root cause, nonconform, troubleshoot, bug
+      question: How many problems were closed a year?
+      unit: problems
+      phrase: '{value} {problem/problems} a year'
+  documents:
+    type: count
+    source: records
+    tr:
+      terms: belge, evrak, arşivle
+      question: Ayda kaç belge elinizden geçiyordu?
+      unit: belge
+      phrase: ayda {value} belge
+    en:
+      terms: paperwork, documents, archiv
+      question: How many documents did you handle a month?
+      unit: documents
+      phrase: '{value} {document/documents} a month'
+  audit:
+    type: count
+    source: calendar
+    tr:
+      terms: denetim, denetle, teftiş
+      question: Yılda kaç denetim yapıldı?
+      unit: denetim
+      phrase: yılda {value} denetim
+    en:
+      terms: audit, inspection
+      question: How many audits were there a year?
+      unit: audits
+      phrase: '{value} {audit/audits} a year'
+  safety:
+    type: count
+    source: records
+    tr:
+      terms: iş sağlığı, iş güvenliği, isg
+      question: Sahada kaç çalışan vardı?
+      unit: çalışan
+      phrase: '{value} çalışanlı saha'
+    en:
+      terms: health and safety, occupational safety, hse
+      question: How many people worked on the site?
+      unit: people
+      phrase: '{value} {person/people} on site'
+  production:
+    type: count
+    source: dashboard
+    tr:
+      terms: üretim hat, üretim plan, montaj hat, imalat
+      question: Günlük üretim kaç adetti?
+      unit: adet
+      phrase: günde {value} adet üretim
+    en:
+      terms: production line, production plan, assembly line, manufactur
+      question: How many units were made a day?
+      unit: units
+      phrase: '{value} {unit/units} a day'
+  parts:
+    type: count
+    source: records
+    tr:
+      terms: parça, teknik resim, prototip, kalıp
+      question: Kaç farklı parça üzerinde çalıştınız?
+      unit: parça
+      phrase: '{value} farklı parça'
+    en:
+      terms: technical drawing, tooling, parts
+      question: How many different parts did you work on?
+      unit: parts
+      phrase: '{value} {part/parts}'
+  purchasing:
+    type: amount
+    source: records
+    tr:
+      terms: satın alma, satınalma, ihale
+      question: Yıllık alım hacmi kaç liraydı?
+      unit: ₺
+      phrase: yılda {value} alım
+    en:
+      terms: procure, purchas, tender
+      question: How much was bought in a year?
+      unit: ₺
+      phrase: '{value} annual spend'
+  suppliers:
+    type: count
+    source: records
+    tr:
+      terms: tedarikçi
+      question: Kaç tedarikçiyle çalıştınız?
+      unit: tedarikçi
+      phrase: '{value} tedarikçi'
+    en:
+      terms: supplier, vendor
+      question: How many suppliers did you work with?
+      unit: suppliers
+      phrase: '{value} {supplier/suppliers}'
+  inventory:
+    type: count
+    source: records
+    tr:
+      terms: stok, envanter, depo
+      question: Stokta kaç kalem ürün vardı?
+      unit: kalem
+      phrase: '{value} kalem'
+    en:
+      terms: inventory, warehouse, stock count, stock level
+      question: How many items were in stock?
+      unit: SKUs
+      phrase: '{value} {SKU/SKUs}'
+  shipments:
+    type: count
+    source: records
+    tr:
+      terms: sevkiyat, ithalat, ihracat, gümrük, nakliye
+      question: Ayda kaç sevkiyat çıkıyordu?
+      unit: sevkiyat
+      phrase: ayda {value} sevkiyat
+    en:
+      terms: shipment, customs, freight, logistics
+      question: How many shipments were there a month?
+      unit: shipments
+      phrase: '{value} {shipment/shipments} a month'
+  orders:
+    type: count
+    source: records
+    tr:
+      terms: sipariş
+      question: Ayda kaç sipariş geliyordu?
+      unit: sipariş
+      phrase: ayda {value} sipariş
+    en:
+      terms: orders, order processing
+      question: How many orders came in a month?
+      unit: orders
+      phrase: '{value} {order/orders} a month'
+  contracts:
+    type: count
+    source: records
+    tr:
+      terms: sözleşme
+      question: Yılda kaç sözleşme sizden geçti?
+      unit: sözleşme
+      phrase: yılda {value} sözleşme
+    en:
+      terms: contracts, agreement
+      question: How many contracts did you handle a year?
+      unit: contracts
+      phrase: '{value} {contract/contracts} a year'
+  litigation:
+    type: count
+    source: records
+    tr:
+      terms: dava, icra takip, icra dosya, arabulucu
+      question: Aynı anda kaç dosyanız vardı?
+      unit: dosya
+      phrase: '{value} dosya'
+    en:
+      terms: litigation, lawsuit, dispute
+      question: How many cases did you carry at once?
+      unit: cases
+      phrase: '{value} {case/cases}'
+  tickets:
+    type: count
+    source: dashboard
+    tr:
+      terms: çağrı, şikayet, talepler, teknik destek
+      question: Ayda kaç talep kapatıyordunuz?
+      unit: talep
+      phrase: ayda {value} talep
+    en:
+      terms: ticket, complaint, help desk, customer support, inquir, enquir
+      question: How many requests did you close a month?
+      unit: requests
+      phrase: '{value} {request/requests} a month'
+  visits:
+    type: count
+    source: calendar
+    tr:
+      terms: ziyaret
+      question: Haftada kaç ziyaret yapıyordunuz?
+      unit: ziyaret
+      phrase: haftada {value} ziyaret
+    en:
+      terms: visit
+      question: How many visits did you make a week?
+      unit: visits
+      phrase: '{value} {visit/visits} a week'
+  training:
+    type: count
+    source: calendar
+    tr:
+      terms: eğitim, eğittim, oryantasyon, mentor
+      question: Kaç kişi eğitim aldı?
+      unit: kişi
+      phrase: '{value} katılımcı'
+    en:
+      terms: trained, training, mentor, coached, onboard, taught
+      question: How many people did you train?
+      unit: people
+      phrase: '{value} {person/people}'
+  research:
+    type: count
+    source: records
+    tr:
+      terms: anket, araştırma
+      question: Araştırmaya kaç kişi katıldı?
+      unit: kişi
+      phrase: '{value} katılımcı'
+    en:
+      terms: survey, user research, market research, usability
+      question: How many people took part?
+      unit: people
+      phrase: '{value} {participant/participants}'
+  events:
+    type: count
+    source: calendar
+    tr:
+      terms: etkinlikler, fuar, konferans, zirve
+      question: Kaç kişi katıldı?
+      unit: kişi
+      phrase: '{value} katılımcı'
+    en:
+      terms: events, conference, trade show
+      question: How many people attended?
+      unit: people
+      phrase: '{value} {attendee/attendees}'
+  reports:
+    type: count
+    source: calendar
+    tr:
+      terms: rapor, dashboard, sunum
+      question: Bunları kaç yönetici kullanıyordu?
+      unit: yönetici
+      phrase: '{value} yönetici için'
+    en:
+      terms: reports, reporting, dashboard, presentation
+      question: How many people relied on it?
+      unit: people
+      phrase: used by {value} {person/people}
+  content:
+    type: count
+    source: calendar
+    tr:
+      terms: içerik, video, animasyon, görsel, bülten
+      question: Ayda kaç iş teslim ediyordunuz?
+      unit: iş
+      phrase: ayda {value} içerik
+    en:
+      terms: content, video, animation, article, newsletter
+      question: How many pieces did you deliver a year?
+      unit: pieces
+      phrase: '{value} {piece/pieces} a year'
+  sales:
+    type: amount
+    source: review
+    tr:
+      terms: satış, ciro
+      question: Yıllık satış hacmi kaç liraydı?
+      unit: ₺
+      phrase: yılda {value} ciro
+    en:
+      terms: sales, revenue, sold
+      question: How much did you sell in a year?
+      unit: ₺
+      phrase: '{value} in annual sales'
+  application:
+    type: count
+    source: dashboard
+    tr:
+      terms: mobil uygulama, web uygulama, arayüz, ön yüz, yazılım, platform, panel
+      question: Kaç kişi kullanıyordu?
+      unit: kullanıcı
+      phrase: '{value} kullanıcı'
+    en:
+      terms: application, mobile app, web app, interface, platform, framework, tools
+      question: How many people used it?
+      unit: users
+      phrase: '{value} {user/users}'
+  customers:
+    type: count
+    source: records
+    tr:
+      terms: müşteri, portföy, bayi
+      question: Kaç müşteriyle çalışıyordunuz?
+      unit: müşteri
+      phrase: '{value} müşteri'
+    en:
+      terms: client, customer, key account, dealer
+      question: How many clients did it involve?
+      unit: clients
+      phrase: '{value} {client/clients}'
+  team:
+    type: count
+    source: colleague
+    tr:
+      terms: ekip, ekib, takım, personel
+      question: Ekip kaç kişiydi?
+      unit: kişi
+      phrase: '{value} kişilik ekip'
+    en:
+      terms: team, staff
+      question: How many people were on the team?
+      unit: people
+      phrase: team of {value}
+  project:
+    type: count
+    source: calendar
+    tr:
+      terms: proje
+      question: Proje kaç ay sürdü?
+      unit: ay
+      phrase: '{value} aylık proje'
+    en:
+      terms: project
+      question: How many months did the work run?
+      unit: months
+      phrase: over {value} {month/months}
+
+fallback:
+  type: count
+  source: calendar
+  tr:
+    question: Bu işi ayda kaç kez yapıyordunuz?
+    unit: kez
+    phrase: ayda {value} kez
+  en:
+    question: How many times a month did you do this?
+    unit: times
+    phrase: '{value} {time/times} a month'

@@ -1,0 +1,43 @@
+# fillers: removed wherever they stand alone.
+# replacements: a shorter way to say the same.
+# vagueRoles: hide what the writer did. Only the writer can reword them, since a rewrite would claim more.
+# cliches: self-praise in a summary.
+# unneededLabels: start a line that a recruiter does not need.
+tr:
+  fillers: >-
+    başarılı bir şekilde, başarılı şekilde, etkin bir şekilde, etkin şekilde, etkili bir şekilde, aktif bir şekilde,
+    aktif olarak, etkin olarak, yoğun olarak, genel olarak, başarıyla, başarı ile, titizlikle, özveriyle, çeşitli, muhtelif, son derece
+  replacements:
+    vasıtasıyla: ile
+    vasıtası ile: ile
+    kullanmak suretiyle: kullanarak
+  vagueRoles: >-
+    destek verdim, destek oldum, destek veriyorum, destek oluyorum, yardımcı oldum, yardımcı oluyorum, görev aldım,
+    görev alıyorum, rol aldım, yer aldım, yer alıyorum, dahil oldum, katkı sağladım, katkıda bulundum, ilgilendim
+  cliches: >-
+    takım çalışması, ekip çalışması, takım oyuncusu, sonuç odaklı, çözüm odaklı, dinamik, yenilikçi, öğrenmeye açık,
+    gelişime açık, iletişimi güçlü, iletişimi kuvvetli, analitik düşünme, sorumluluk sahibi, çalışkan, özverili, kendimi geliştirmek,
+    motivasyonu yüksek, yoğun tempo
+  unneededLabels: medeni durum, medeni hal, doğum tarihi, doğum yeri, cinsiyet, anne adı, baba adı, referanslar istendiğinde, istenildiğinde verilecek, talep edilmesi halinde
+en:
+  fillers: >-
+    successfully, effectively, efficiently, actively, diligently, extremely, various, a variety of, a wide range of, stunning,
+    comprehensive, innovative, cutting-edge, state-of-the-art, world-class, high-quality
+  replacements:
+    in order to: to
+    utilized: used
+    utilised: used
+    utilizing: using
+    utilising: using
+    leveraging: using
+    spearheaded: led
+    on a daily basis: daily
+    on a weekly basis: weekly
+    on a monthly basis: monthly
+    on a regular basis: regularly
+    used software such as: used
+  vagueRoles: helped, assisted, worked on, involved in, participated in, took part in, contributed to
+  cliches: >-
+    team player, results-oriented, results-driven, detail-oriented, hard-working, hardworking, self-motivated, highly motivated,
+    proven track record, passionate, fast learner, quick learner, think outside, excited to, go-getter, excellent communication
+  unneededLabels: marital status, date of birth, place of birth, gender, references available, available upon request, available on request

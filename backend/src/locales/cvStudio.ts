@@ -1,0 +1,104 @@
+import type { Localized } from '@kerteriz/shared/locale';
+
+const turkishAdvice = {
+  duplicate: 'Bu madde yukarıda aynen var. Tekrarı silin.',
+  unneeded: (quote: string) => `“${quote}” sizi mülakata çağırtmaz. Satırı silin.`,
+  cliche: (quote: string) => `“${quote}” her CV'de yazıyor. Özette yalnızca kanıtı olanı bırakın.`,
+  paragraph: (wordCount: number) => `${wordCount} kelimelik paragraf okunmaz. Maddelere bölün.`,
+  longSentence: (wordCount: number, limit: number) =>
+    `${wordCount} kelimelik cümle okunmaz. İşi ve sonucu bırakın, ${limit} kelimeyi geçmeyin.`,
+  dutyWording: (quote: string) => `“${quote}” görev tanımı dilidir. Ne yaptığınızı fiille söyleyin.`,
+  dutyRewording: (quote: string) =>
+    `“${quote}” görev tanımı dilidir. Cümleyi “kurdum”, “hazırladım” gibi kendi fiilinizle bitirin.`,
+  wordy: (quote: string) => `“${quote}” cümleyi uzatıyor, bilgi katmıyor. Kısasını yazın.`,
+  vagueRole: (quote: string) => `“${quote}” payınızı gizliyor. İşin hangi kısmını siz yaptıysanız onu yazın.`,
+  notAResult: (quote: string) => `“${quote}” sonuç değildir.`,
+  listedKeyword: (label: string) => `“${label}” CV'nizde geçiyor ama deneyiminizde yok. Kullandığınız işe yazın.`,
+  missingKeyword: (label: string) => `Alanınızda “${label}” aranıyor, CV'nizde yok. Biliyorsanız ekleyin.`,
+  buriedResult: (quote: string) => `En iyi sonucunuz görülmüyor. “${quote}” maddesini ilk sıraya alın.`,
+  buriedEarlierResult: (role: string) => `${role} rakamsız bir maddeyle açılıyor. Rakamlı maddeyi başa alın.`,
+  buriedExperience: 'Deneyiminiz aşağıda kalıyor. Bölümü sayfanın üstüne taşıyın.',
+  buriedRole: (role: string) => `Son işiniz ilk sırada değil. ${role} deneyimini başa alın.`,
+  missingDates: (role: string) => `${role} için tarih yok. Başlangıç ve bitiş ayını yazın.`,
+  missingBullets: (role: string) => `${role} altında tek madde yok. Orada aldığınız bir sonucu yazın.`,
+  missing: {
+    name: 'Adınız görünmüyor. En üste adınızı ve soyadınızı yazın.',
+    headline: 'Adınızın altında ne iş yaptığınız yazmıyor. Son unvanınızı ekleyin.',
+    email: 'E-posta adresiniz görünmüyor. Adınızın altına ekleyin.',
+    phone: 'Aranabilecek bir numaranız yok. Adınızın altına ekleyin.',
+    summary: 'Özet yok, ilk bakış boşa gidiyor. İşinizi ve uzmanlığınızı en üste yazın.',
+    experience: 'Tek bir iş, staj ya da proje görünmüyor. Yaptığınız bir işi tek cümleyle yazın.',
+    education: 'Eğitiminiz görünmüyor. Bölümü, okulu ve mezuniyet yılını yazın.',
+    skills: 'Yetkinlik bölümü yok. Deneyiminizde geçenleri tek satırda toplayın.',
+  },
+  verdicts: {
+    noNumbers: (count: number) => `Görev saymışsınız, sonuç yok. ${count} maddeye rakam ekleyin.`,
+    fewNumbers: (bareCount: number, count: number) =>
+      `${bareCount} maddeniz rakamsız. En az ${count} tanesine rakam ekleyin.`,
+    unclear: (count: number, quote: string) => `${count} satır zor okunuyor. Önce “${quote}” satırını düzeltin.`,
+    thin: 'Bu CV az şey kanıtlıyor. Son işinize aracı ve sonucu belli iki madde ekleyin.',
+    finished: 'Satırlarda iş kalmadı ama bu hâlâ genel bir CV. Başvuracağınız ilana uyarlayın.',
+  },
+};
+
+/** Written in the user's language. */
+export const CV_ADVICE: Localized<typeof turkishAdvice> = {
+  tr: turkishAdvice,
+  en: {
+    duplicate: 'This bullet already appears above. Delete the repeat.',
+    unneeded: (quote) => `“${quote}” wins no interview. Delete the line.`,
+    cliche: (quote) => `“${quote}” is on every CV. Keep only what you can prove.`,
+    paragraph: (wordCount) => `Nobody reads a paragraph of ${wordCount} words. Split it into bullets.`,
+    longSentence: (wordCount, limit) =>
+      `Nobody finishes a sentence of ${wordCount} words. Keep the work and the result, in ${limit} words at most.`,
+    dutyWording: (quote) => `“${quote}” reads like a job description. Lead with what you did.`,
+    dutyRewording: (quote) =>
+      `“${quote}” reads like a job description. Start with your own verb, such as “Built” or “Prepared”.`,
+    wordy: (quote) => `“${quote}” adds length and no fact. Use the plain version.`,
+    vagueRole: (quote) => `“${quote}” hides your part. Name the piece of the work that you did yourself.`,
+    notAResult: (quote) => `“${quote}” is not a result.`,
+    listedKeyword: (label) => `You name “${label}”, but no job backs it. Add it where you used it.`,
+    missingKeyword: (label) => `Your field asks for “${label}” and your CV lacks it. Add it if you have it.`,
+    buriedResult: (quote) => `Your best result goes unseen. Move “${quote}” to the top.`,
+    buriedEarlierResult: (role) => `${role} opens with no number. Move the bullet that has one to the top.`,
+    buriedExperience: 'Your experience sits too low. Move the section to the top of the page.',
+    buriedRole: (role) => `Your latest job is not first. Move ${role} to the top.`,
+    missingDates: (role) => `${role} has no dates. Add the start and end month.`,
+    missingBullets: (role) => `${role} has no bullets. Write one result that you got there.`,
+    missing: {
+      name: 'Your name is missing. Put your full name at the top.',
+      headline: 'Nothing under your name says what you do. Add your latest title.',
+      email: 'Your e-mail address is missing. Add it under your name.',
+      phone: 'There is no number to call. Add one under your name.',
+      summary: 'With no summary, the first glance is wasted. Put your role and your strengths at the top.',
+      experience: 'There is no job, internship or project here. Describe one piece of your work in a sentence.',
+      education: 'Your education is missing. Add the subject, school and graduation year.',
+      skills: 'There is no skills section. Collect the ones from your experience on one line.',
+    },
+    verdicts: {
+      noNumbers: (count) => `You list duties, not results. Put a number in ${count} of your bullets.`,
+      fewNumbers: (bareCount, count) =>
+        `There is no number in ${bareCount} of your bullets. Add one to at least ${count}.`,
+      unclear: (count, quote) => `${count} lines are hard to read. Fix “${quote}” first.`,
+      thin: 'This CV proves little. Add two bullets to your latest job, each with a tool and a result.',
+      finished: 'The lines are done, but this is still a general CV. Tailor it to the next posting.',
+    },
+  },
+};
+
+interface CvWording {
+  headings: Record<'summary' | 'projects' | 'education' | 'skills', string>;
+  summary: (title: string, skills: string) => string;
+}
+
+/** Written into the CV, in the CV's language. */
+export const CV_WORDING: Localized<CvWording> = {
+  tr: {
+    headings: { summary: 'Özet', projects: 'Projeler', education: 'Eğitim', skills: 'Yetkinlikler' },
+    summary: (title, skills) => `${skills} deneyimi olan ${title}.`,
+  },
+  en: {
+    headings: { summary: 'Summary', projects: 'Projects', education: 'Education', skills: 'Skills' },
+    summary: (title, skills) => `${title} with experience in ${skills}.`,
+  },
+};

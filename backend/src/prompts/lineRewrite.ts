@@ -1,0 +1,11 @@
+import { fixWordingSchema, type FixWording } from '@kerteriz/shared/cv-studio';
+import type { Prompt } from './prompt.ts';
+
+export const LINE_REWRITE_PROMPT: Prompt<FixWording> = {
+  name: 'line_rewrite',
+  instructions: {
+    tr: '"line" bir CV satırı, "advice" onun eleştirisidir. Satırı birinci tekil şahısla, kısa ve etken çatıda yeniden yazıp "suggestion" alanına koyun. Rakam, araç, işveren ya da sonuç eklemeyin. Adayın payını büyütmeyin: destek verdiyse yönetmiş olmasın.',
+    en: '"line" is a CV line and "advice" is its critique. Rewrite the line briefly, in the active voice with no pronoun, and return it as "suggestion". Add no number, tool, employer or result. Do not enlarge the candidate\'s part: someone who helped did not lead.',
+  },
+  outputSchema: fixWordingSchema,
+};

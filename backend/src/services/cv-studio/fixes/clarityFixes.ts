@@ -1,0 +1,72 @@
+import type { ReadabilityIssue } from '@kerteriz/shared/cv-studio';
+import { splitWords } from '@kerteriz/shared/text';
+import { CV_ADVICE } from '../../../locales/cvStudio.ts';
+import { scoreReadability } from '../scoring/bullets.ts';
+import type { LineFacts } from '../scoring/lineFacts.ts';
+import { MAX_BULLET_WORD_COUNT } from '../wording/diagnoseLine.ts';
+import { convertToPoints } from '../atsScore.ts';
+import { splitSentences } from '../wording/sentences.ts';
+import {
+  createFixDraft,
+  findBulletRewrite,
+  formatQuote,
+  MAX_FIXES_PER_KIND,
+  type FixDraft,
+  type ScoredCv,
+} from './fixDraft.ts';
+import { composeSummary } from './summary.ts';
+
+function buildAdvice(cv: ScoredCv, { line, diagnosis }: LineFacts, issue: ReadabilityIssue): string {
+  const advice = CV_ADVICE[cv.adviceLanguage];
+  const quote = formatQuote(diagnosis?.quote ?? line.text, cv.language);
+  if (issue === 'duplicate') return advice.duplicate;
+  if (issue === 'tooLong') {
+    const wordCount = splitWords(line.text).length;
+    return diagnosis?.rewrite ? advice.paragraph(wordCount) : advice.longSentence(wordCount, MAX_BULLET_WORD_COUNT);
+  }
+  return issue === 'dutyWording' && !diagnosis?.rewrite ? advice.dutyRewording(quote) : advice[issue](quote);
+}
+
+function findRewrite(cv: ScoredCv, lineFacts: LineFacts): string | null {
+  if (lineFacts.isBullet) return findBulletRewrite(cv, lineFacts);
+  const { line, diagnosis } = lineFacts;
+  // A composed summary replaces only a single sentence with no number, so that no fact of the user's is dropped.
+  const summaryLineCount = cv.lines.filter(({ section, kind }) => section === 'summary' && kind !== 'heading').length;
+  const isReplaceable = summaryLineCount === 1 && splitSentences(line.text).length === 1 && !/\d/.test(line.text);
+  return diagnosis?.rewrite ?? (isReplaceable ? composeSummary(cv) : null);
+}
+
+/** Returns the points that the CV gains once the user's own wording clears the line's issue. */
+function measureRewordingGain({ facts, atsScore }: ScoredCv, lineFacts: LineFacts): number {
+  const { ratio } = scoreReadability(
+    facts.map((other) => (other === lineFacts ? { ...other, diagnosis: null } : other)),
+  );
+  return convertToPoints('readability', ratio) - atsScore.points.readability;
+}
+
+function draftClarityFix(cv: ScoredCv, lineFacts: LineFacts, issue: ReadabilityIssue): FixDraft {
+  const { line } = lineFacts;
+  const fields = {
+    rule: issue,
+    kind: 'clarity',
+    advice: buildAdvice(cv, lineFacts, issue),
+    suggestion: line.text,
+  } as const;
+  if (issue === 'duplicate' || issue === 'unneeded')
+    return createFixDraft(cv, line, { ...fields, operation: { type: 'remove' } });
+
+  const rewrite = findRewrite(cv, lineFacts);
+  if (rewrite) return createFixDraft(cv, line, { ...fields, suggestion: rewrite });
+  return createFixDraft(cv, line, { ...fields, hasRewrite: false, scoreGain: measureRewordingGain(cv, lineFacts) });
+}
+
+/** Returns one fix for each readability finding. */
+export function draftClarityFixes(cv: ScoredCv): FixDraft[] {
+  const issuesByLineId = new Map(
+    cv.atsScore.readability.slice(0, MAX_FIXES_PER_KIND).map(({ lineId, issue }) => [lineId, issue]),
+  );
+  return cv.facts.flatMap((lineFacts) => {
+    const issue = issuesByLineId.get(lineFacts.line.id);
+    return issue ? draftClarityFix(cv, lineFacts, issue) : [];
+  });
+}

@@ -1,0 +1,54 @@
+import { formatList, type Language } from '@kerteriz/shared/locale';
+import { capitalizeFirstLetter, toLowerCase } from '@kerteriz/shared/text';
+import maxBy from 'lodash/maxBy.js';
+import { CV_WORDING } from '../../../locales/cvStudio.ts';
+import { getKeyword, type Keyword } from '../../keywords/index.ts';
+import type { LineFacts } from '../scoring/lineFacts.ts';
+import { removeFinalPunctuation } from '../wording/sentences.ts';
+import { getCorrectedText, type ScoredCv } from './fixDraft.ts';
+
+const SUMMARY_KEYWORD_COUNT = 3;
+
+/** Returns the label as it is written inside a sentence: a skill loses its capital and a product keeps it. */
+export function formatInlineLabel({ label, category }: Keyword, language: Language): string {
+  const text = label[language];
+  const isCommonNoun = (category === 'skill' || category === 'field') && /^\p{Lu}\P{Lu}+$/u.test(text);
+  return isCommonNoun ? toLowerCase(text, label.tr === label.en ? 'en' : language) : text;
+}
+
+/** Returns the skills and tools that the bullets name, without the broader ones that they only imply. */
+export function listBulletKeywords({ facts }: ScoredCv): Keyword[] {
+  const ids = new Set(facts.flatMap(({ isBullet, keywordIds }) => (isBullet ? keywordIds : [])));
+  const keywords = [...ids].flatMap((id) => getKeyword(id) ?? []);
+  const impliedIds = new Set(keywords.flatMap(({ parentIds }) => parentIds));
+  return keywords.filter(({ id, category }) => !impliedIds.has(id) && category !== 'field' && category !== 'language');
+}
+
+/** Returns the quantified bullet of an entry that says most: a change outranks an amount, which outranks a count. */
+export function findBestResult({ facts }: ScoredCv, entryId: string): LineFacts | undefined {
+  const results = facts.filter(
+    ({ line, quantifiedSentenceCount }) => line.entryId === entryId && quantifiedSentenceCount > 0,
+  );
+  return maxBy(
+    results,
+    ({ line }) => 2 * Number(/%|from \d|[dt][ae]n \d/.test(line.text)) + Number(/[₺$€]|\b(TL|TRY)\b/.test(line.text)),
+  );
+}
+
+/** Builds a summary from the CV's own title, skills and best result. Returns null when it has too few of them. */
+export function composeSummary(cv: ScoredCv): string | null {
+  const role = cv.latestJob;
+  const scoredIds = new Set(cv.atsScore.keywords.items.map(({ id }) => id));
+  const keywords = listBulletKeywords(cv)
+    .filter(({ id }) => scoredIds.has(id))
+    .slice(0, SUMMARY_KEYWORD_COUNT);
+  if (!role?.title || keywords.length === 0) return null;
+
+  const skills = formatList(
+    keywords.map((keyword) => formatInlineLabel(keyword, cv.language)),
+    cv.language,
+  );
+  const opening = capitalizeFirstLetter(CV_WORDING[cv.language].summary(role.title.text, skills), cv.language);
+  const result = findBestResult(cv, role.id);
+  return result?.sentenceCount === 1 ? `${opening} ${removeFinalPunctuation(getCorrectedText(cv, result))}.` : opening;
+}

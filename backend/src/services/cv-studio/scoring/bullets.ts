@@ -1,0 +1,56 @@
+import type { AtsBreakdown, ReadabilityIssue } from '@kerteriz/shared/cv-studio';
+import clamp from 'lodash/clamp.js';
+import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import type { ComponentScore } from './componentScore.ts';
+import type { LineFacts } from './lineFacts.ts';
+
+const MIN_QUANTIFIED_COUNT = 2;
+const MAX_QUANTIFIED_COUNT = 8;
+/** A CV with fewer sentences than this is too thin for full readability points. */
+const MIN_SENTENCE_COUNT = 4;
+/** The share of a sentence's readability credit that an issue costs. */
+const PENALTIES: Record<ReadabilityIssue, number> = {
+  duplicate: 1,
+  tooLong: 0.7,
+  dutyWording: 0.7,
+  vagueRole: 0.5,
+  cliche: 0.7,
+  wordy: 0.4,
+  unneeded: 0.4,
+};
+
+export function listDistinctBullets(facts: LineFacts[]): LineFacts[] {
+  return uniqBy(
+    facts.filter(({ isBullet }) => isBullet),
+    'contentKey',
+  );
+}
+
+/** Half of the bullets need a number. Each sentence of a paragraph counts as a bullet. */
+export function scoreQuantification(facts: LineFacts[]): ComponentScore<AtsBreakdown['quantification']> {
+  const bullets = listDistinctBullets(facts);
+  const bulletCount = sumBy(bullets, 'sentenceCount');
+  const quantifiedCount = sumBy(bullets, 'quantifiedSentenceCount');
+  const targetCount = clamp(Math.ceil(bulletCount / 2), MIN_QUANTIFIED_COUNT, MAX_QUANTIFIED_COUNT);
+  const quantifiedLineIds = bullets.filter((bullet) => bullet.quantifiedSentenceCount > 0).map(({ line }) => line.id);
+  return {
+    ratio: Math.min(1, quantifiedCount / targetCount),
+    evidence: { bulletCount, quantifiedCount, targetCount, quantifiedLineIds },
+  };
+}
+
+export function scoreReadability(facts: LineFacts[]): ComponentScore<AtsBreakdown['readability']> {
+  const distinctBullets = new Set(listDistinctBullets(facts));
+  const findings = facts.flatMap((lineFacts) => {
+    const issue = lineFacts.isBullet && !distinctBullets.has(lineFacts) ? 'duplicate' : lineFacts.diagnosis?.issue;
+    return issue
+      ? [{ lineId: lineFacts.line.id, issue, penalty: PENALTIES[issue] * Math.max(1, lineFacts.sentenceCount) }]
+      : [];
+  });
+  const sentenceCount = sumBy([...distinctBullets], 'sentenceCount');
+  return {
+    ratio: Math.max(0, sentenceCount - sumBy(findings, 'penalty')) / Math.max(sentenceCount, MIN_SENTENCE_COUNT),
+    evidence: findings.map(({ lineId, issue }) => ({ lineId, issue })),
+  };
+}

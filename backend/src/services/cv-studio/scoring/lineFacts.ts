@@ -1,0 +1,80 @@
+import type { CvLine } from '@kerteriz/shared/cv';
+import type { Language } from '@kerteriz/shared/locale';
+import { detectLanguage, foldText, splitWords } from '@kerteriz/shared/text';
+import memoize from 'lodash/memoize.js';
+import sumBy from 'lodash/sumBy.js';
+import { findKeywords, getImpliedKeywordIds } from '../../keywords/index.ts';
+import { diagnoseBullet, diagnoseDetail, diagnoseSummary, type Diagnosis } from '../wording/diagnoseLine.ts';
+import { splitSentences } from '../wording/sentences.ts';
+import { isQuantified } from './quantification.ts';
+
+/** What scoring needs to know about one line, apart from its neighbours. */
+export interface LineFacts {
+  line: CvLine;
+  /** The line describes work done in a job, an internship or a project. */
+  isBullet: boolean;
+  keywordIds: string[];
+  /** The line is little more than keywords, so it backs none of them wherever it stands. */
+  isKeywordList: boolean;
+  sentenceCount: number;
+  quantifiedSentenceCount: number;
+  diagnosis: Diagnosis | null;
+  /** Equal for two bullets that say the same. */
+  contentKey: string;
+}
+
+export type LineAnalyzer = (line: CvLine) => LineFacts;
+
+const MIN_PARAGRAPH_WORD_COUNT = 5;
+const MIN_KEYWORD_LIST_LENGTH = 6;
+
+export function detectCvLanguage(lines: CvLine[]): Language {
+  return detectLanguage(lines.map((line) => line.text).join('\n'));
+}
+
+export function isWorkLine({ section }: CvLine): boolean {
+  return section === 'experience' || section === 'projects';
+}
+
+export function isBodyLine({ kind }: CvLine): boolean {
+  return kind === 'bullet' || kind === 'text';
+}
+
+function isBulletLine(line: CvLine): boolean {
+  // A link, a lead-in or a labelled detail such as "Şehir: Bursa" describes no work.
+  const isDetail = /^\S+$|:$/.test(line.text) || (line.kind === 'text' && /^[^:]{1,20}:/.test(line.text));
+  if (!isWorkLine(line) || !isBodyLine(line) || isDetail) return false;
+  return line.kind === 'bullet' || splitWords(line.text).length >= MIN_PARAGRAPH_WORD_COUNT;
+}
+
+function diagnoseLine(line: CvLine, language: Language): Diagnosis | null {
+  if (isBulletLine(line)) return diagnoseBullet(line.text, language);
+  if (line.kind === 'heading' || line.entryId) return null;
+  return line.section === 'summary' ? diagnoseSummary(line.text, language) : diagnoseDetail(line.text, language);
+}
+
+function analyzeLine(line: CvLine, language: Language): LineFacts {
+  const isBullet = isBulletLine(line);
+  const sentences = isBullet ? splitSentences(line.text) : [];
+  const quantifiedSentenceCount = sentences.filter(isQuantified).length;
+  const diagnosis = diagnoseLine(line, language);
+  const matches = isBodyLine(line) || line.kind === 'title' ? findKeywords(line.text) : [];
+  return {
+    line,
+    isBullet,
+    keywordIds: [...new Set(matches.flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id)))],
+    isKeywordList:
+      matches.length >= MIN_KEYWORD_LIST_LENGTH &&
+      sumBy(matches, ({ start, end }) => end - start) > line.text.length * 0.6,
+    sentenceCount: sentences.length,
+    quantifiedSentenceCount,
+    // A supporting role is concrete enough once it has a number.
+    diagnosis: diagnosis?.issue === 'vagueRole' && quantifiedSentenceCount > 0 ? null : diagnosis,
+    contentKey: splitWords(foldText(diagnosis?.rewrite ?? line.text)).join(' '),
+  };
+}
+
+/** The analyzer caches by line identity, so scoring a CV with one fix applied analyzes only the changed lines. */
+export function createLineAnalyzer(language: Language): LineAnalyzer {
+  return memoize((line: CvLine) => analyzeLine(line, language));
+}

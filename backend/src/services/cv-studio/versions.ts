@@ -1,0 +1,148 @@
+import type { JobFunction } from '@kerteriz/shared/career';
+import type { CvLine } from '@kerteriz/shared/cv';
+import {
+  cvVersionSummarySchema,
+  selectQueuedFixes,
+  type CvFix,
+  type CvOrigin,
+  type CvVersion,
+  type CvVersionSummary,
+} from '@kerteriz/shared/cv-studio';
+import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import pick from 'lodash/pick.js';
+import { getOnlyRow } from '../../db/connection.ts';
+import { cvVersions } from '../../db/schema/cvStudio.ts';
+import type { UserContext } from '../../dependencies.ts';
+import { findOnboardingProfile } from '../onboarding/profiles.ts';
+import { runWithSyncLock } from '../sync/applyMutations.ts';
+import { buildOwnerFilter, getRecord } from '../sync/records.ts';
+import { analyzeCv } from './analyzeCv.ts';
+import { deleteObsoleteFixes, listFixes, resolveDismissals, saveFixes, type ResolvedFix } from './storedFixes.ts';
+import { composeVerdict } from './verdict.ts';
+
+export type VersionRow = typeof cvVersions.$inferSelect;
+
+export interface NewCvVersion {
+  lines: CvLine[];
+  title: string;
+  origin: CvOrigin;
+  parentId?: string | null;
+  /** Makes the version a variant, which is never the active CV. */
+  jobId?: string | null;
+}
+
+interface Review {
+  columns: Pick<VersionRow, 'language' | 'atsScore' | 'report' | 'verdict' | 'adviceLanguage'>;
+  fixes: ResolvedFix[];
+}
+
+type ReviewSettings = Pick<VersionRow, 'adviceLanguage'> & { report: { jobFunction: JobFunction } };
+
+const SUMMARY_FIELDS = cvVersionSummarySchema.keyof().options;
+const NEWEST_FIRST = [desc(cvVersions.createdAt), desc(cvVersions.sequence)];
+
+function toCvVersion(row: VersionRow, fixes: CvFix[]): CvVersion {
+  return { ...pick(row, SUMMARY_FIELDS), lines: row.lines, report: row.report, fixes };
+}
+
+/** A switcher's CV is measured against the function that they are moving to. */
+async function findTargetFunction(context: UserContext): Promise<JobFunction | undefined> {
+  const profile = await findOnboardingProfile(context);
+  return profile?.targetFunction ?? profile?.function;
+}
+
+async function isReviewCurrent(context: UserContext, { adviceLanguage, report }: ReviewSettings): Promise<boolean> {
+  const jobFunction = (await findTargetFunction(context)) ?? report.jobFunction;
+  return adviceLanguage === context.user.language && report.jobFunction === jobFunction;
+}
+
+/** Analyzes `lines` for this user: against their function, in their language, and with their dismissals. */
+export async function reviewLines(
+  context: UserContext,
+  lines: CvLine[],
+  previousVersionId: string | null,
+): Promise<Review> {
+  const adviceLanguage = context.user.language;
+  const { drafts, ...analysis } = analyzeCv(lines, { jobFunction: await findTargetFunction(context), adviceLanguage });
+  const fixes = await resolveDismissals(context, drafts, previousVersionId);
+  const verdict = composeVerdict(analysis.report, selectQueuedFixes(fixes), adviceLanguage);
+  return { columns: { ...analysis, verdict, adviceLanguage }, fixes };
+}
+
+/** Analyzes a stored version again and stores the result. */
+export function refreshReview(
+  userContext: UserContext,
+  row: VersionRow,
+  previousVersionId = row.id,
+): Promise<CvVersion> {
+  return runWithSyncLock(userContext, async (context) => {
+    const { columns, fixes } = await reviewLines(context, row.lines, previousVersionId);
+    await context.db
+      .update(cvVersions)
+      .set(columns)
+      .where(and(buildOwnerFilter(context, cvVersions), eq(cvVersions.id, row.id)));
+    const savedFixes = await saveFixes(context, row.id, fixes);
+    await deleteObsoleteFixes(context, row.id, savedFixes);
+    return toCvVersion({ ...row, ...columns }, savedFixes);
+  });
+}
+
+/** Returns the newest variant for `jobId`, or the active CV when `jobId` is null. */
+export async function findLatestVersionRow(
+  context: UserContext,
+  jobId: string | null,
+): Promise<VersionRow | undefined> {
+  const isForJob = jobId ? eq(cvVersions.jobId, jobId) : isNull(cvVersions.jobId);
+  const [row] = await context.db
+    .select()
+    .from(cvVersions)
+    .where(and(buildOwnerFilter(context, cvVersions), isForJob))
+    .orderBy(...NEWEST_FIRST)
+    .limit(1);
+  return row;
+}
+
+/** Returns the newest version that is not a variant. It is reviewed again after the user changes language or function. */
+export async function findActiveCv(context: UserContext): Promise<CvVersion | undefined> {
+  const row = await findLatestVersionRow(context, null);
+  if (!row) return undefined;
+  return (await isReviewCurrent(context, row))
+    ? toCvVersion(row, await listFixes(context, row.id))
+    : refreshReview(context, row);
+}
+
+/** Returns the version with its fixes, or throws `not_found`. */
+export async function getCvVersion(context: UserContext, id: string): Promise<CvVersion> {
+  const row = await getRecord(context, cvVersions, id);
+  const activeCv = (await isReviewCurrent(context, row)) ? undefined : await findActiveCv(context);
+  return activeCv?.id === id ? activeCv : toCvVersion(row, await listFixes(context, id));
+}
+
+/** Returns every version and variant, newest first. */
+export async function listCvVersions(context: UserContext): Promise<CvVersionSummary[]> {
+  const { adviceLanguage, report } = cvVersions;
+  const rows = await context.db
+    .select({
+      ...pick(getTableColumns(cvVersions), SUMMARY_FIELDS),
+      adviceLanguage,
+      report: { jobFunction: sql<JobFunction>`${report}->>'jobFunction'` },
+    })
+    .from(cvVersions)
+    .where(buildOwnerFilter(context, cvVersions))
+    .orderBy(...NEWEST_FIRST);
+  const activeRow = rows.find(({ jobId }) => !jobId);
+  const activeCv = activeRow && !(await isReviewCurrent(context, activeRow)) ? await findActiveCv(context) : undefined;
+  return rows.map((row) => pick(row.id === activeCv?.id ? activeCv : row, SUMMARY_FIELDS));
+}
+
+/** Scores and stores a version. Without `jobId` it becomes the active CV. */
+export function createCvVersion(userContext: UserContext, version: NewCvVersion): Promise<CvVersion> {
+  return runWithSyncLock(userContext, async (context) => {
+    // An import numbers its lines anew, so its ids say nothing about the lines of its parent.
+    const previousVersionId = version.origin === 'import' ? null : (version.parentId ?? null);
+    const { columns, fixes } = await reviewLines(context, version.lines, previousVersionId);
+    const values = { ...version, ...columns, userId: context.user.id, createdAt: context.getNow().toISOString() };
+    const row = getOnlyRow(await context.db.insert(cvVersions).values(values).returning());
+    return toCvVersion(row, await saveFixes(context, row.id, fixes));
+  });
+}

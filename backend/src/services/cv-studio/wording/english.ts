@@ -1,0 +1,60 @@
+import { ENGLISH } from './lexicon.ts';
+
+const PAST_FORMS_BY_GERUND = new Map([
+  ...ENGLISH.verbs.map((verb): [string, string] => [verb.replace(/ied$/, 'yed').replace(/ed$/, 'ing'), verb]),
+  ...ENGLISH.irregularVerbs,
+]);
+const DUTY_PATTERN =
+  /^(?:I )?(?:was |am )?(responsible for|in charge of|accountable for|tasked with|(?:duties|responsibilities) included?):? /i;
+const ACTION_NOUN_PATTERN = /^(?:the )?([a-z]+)(?: and ([a-z]+))? of (.+)$/i;
+const OBJECT_START_PATTERN = /^(the|an?|all|new|them|it|to|with|\d.*)$/;
+
+function isGerund(word = ''): boolean {
+  return /^[a-z]{3,}ing,?$/i.test(word);
+}
+
+/** Turns the opening gerund, and those coordinated with it, into past forms. Returns null when one is uncertain. */
+function conjugateGerunds(phrase: string): string | null {
+  const words = phrase.split(' ');
+  // Without "and", a gerund after a comma is a participle that states a result.
+  const isList = words.some((word, index) => word === 'and' && isGerund(words[index + 1]));
+  const conjugatedWords = words.map((word, index) => {
+    const previousWord = words[index - 1];
+    const isVerbPosition = !previousWord || previousWord === 'and' || (isList && previousWord.endsWith(','));
+    if (!isVerbPosition || !isGerund(word)) return word;
+
+    const gerund = word.toLowerCase().replace(',', '');
+    const pastForm = PAST_FORMS_BY_GERUND.get(gerund);
+    const isClearlyVerb = OBJECT_START_PATTERN.test(words[index + 1] ?? '') || (index === 2 && previousWord === 'and');
+    if (!pastForm || (ENGLISH.ambiguousGerunds.includes(gerund) && !isClearlyVerb)) return null;
+    return pastForm + (word.endsWith(',') ? ',' : '');
+  });
+  return isGerund(words[0]) && words[1] !== 'of' && !conjugatedWords.includes(null) ? conjugatedWords.join(' ') : null;
+}
+
+/** `Preparation and review of reports` becomes `prepared and reviewed reports`. */
+function conjugateActionNouns(phrase: string): string | null {
+  const [, firstNoun, secondNoun, object] = ACTION_NOUN_PATTERN.exec(phrase) ?? [];
+  if (!object || /(,| and) (\w+ of|\w+ing) /.test(object)) return null;
+  const verbs = [firstNoun, secondNoun].flatMap((noun) => (noun ? [ENGLISH.actionNouns.get(noun.toLowerCase())] : []));
+  return verbs.includes(undefined) ? null : `${verbs.join(' and ')} ${object}`;
+}
+
+/** Returns the noun phrase that `sentence` says the user was responsible for. */
+function readResponsibility(sentence: string): string | null {
+  const object = sentence.replace(DUTY_PATTERN, '');
+  return object === sentence || /(^|, |and )\w+ing (?!and)/.test(object) ? null : object;
+}
+
+function rewriteDuty(sentence: string): string | null {
+  const phrase = sentence.replace(DUTY_PATTERN, '');
+  const object = readResponsibility(sentence);
+  return conjugateActionNouns(phrase) ?? conjugateGerunds(phrase) ?? (object && `handled ${object}`);
+}
+
+export const englishGrammar = {
+  rewriteDuty,
+  findDutyPhrase: (sentence: string): string | undefined => DUTY_PATTERN.exec(sentence)?.[1],
+  shortenSentence: (sentence: string): string => sentence.replace(/^I (?:have )?(?=[a-z]+ed |built )/, ''),
+  readResponsibility,
+};

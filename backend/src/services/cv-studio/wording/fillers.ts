@@ -1,0 +1,29 @@
+import type { Language, Localized } from '@kerteriz/shared/locale';
+import { toLowerCase } from '@kerteriz/shared/text';
+import { PHRASES } from './lexicon.ts';
+
+/** Words that tie a filler to its neighbours, so that removing it would break the sentence. */
+const LINKING_WORDS = 'and|or|but|more|most|very|highly|as|is|are|was|were|ve|veya|daha|en|çok';
+
+function buildPattern(language: Language): RegExp {
+  const { fillers, replacements } = PHRASES[language];
+  const filler = `(?<!(?:^| )(?:${LINKING_WORDS}) |, )(?:(an?) )?(${fillers.join('|')}) (?!(?:${LINKING_WORDS}) )(?=(\\S+))`;
+  const replaceable = `(${[...replacements.keys()].join('|')})(?![\\p{L}-])`;
+  return new RegExp(`(?<=^| )(?:${filler}|${replaceable})`, 'giu');
+}
+
+const PATTERNS: Localized<RegExp> = { tr: buildPattern('tr'), en: buildPattern('en') };
+
+/** Returns null when the spelling of `word` does not show its first sound: `user`, `hour`, `SQL`. */
+function chooseArticle(word: string): string | null {
+  if (!/^(?!eu|one)[a-gi-tv-z]/.test(word)) return null;
+  return /^[aeio]/.test(word) ? 'an ' : 'a ';
+}
+
+/** Removes the words of `sentence` that carry no fact and shortens its long-winded phrases. */
+export function removeFillers(sentence: string, language: Language): string {
+  return sentence.replace(PATTERNS[language], (match, article?: string, filler?: string, nextWord?: string) => {
+    if (!filler) return PHRASES[language].replacements.get(toLowerCase(match, language)) ?? match;
+    return article ? (chooseArticle(nextWord ?? '') ?? match) : '';
+  });
+}

@@ -1,0 +1,29 @@
+import { foldText } from '@kerteriz/shared/text';
+import memoize from 'lodash/memoize.js';
+
+const SENTENCE_BOUNDARY_PATTERN =
+  /(?<=[.!?])(?<!(?:^|[ .])(?:\p{L}|\d{1,2}|Ltd|Şti|San|Tic|Inc|Co|Dr|Prof|vb|vs|örn)\.) (?=\p{Lu})/u;
+
+// The terms come from content files, so the cache is bounded.
+const foldTerm = memoize((term: string) => ` ${foldText(term)}`);
+
+export function splitSentences(text: string): string[] {
+  return text.replace(/\s+/g, ' ').trim().split(SENTENCE_BOUNDARY_PATTERN);
+}
+
+/** Removes the closing punctuation, but not the period of an abbreviation such as `A.Ş.`. */
+export function removeFinalPunctuation(sentence: string): string {
+  return sentence.replace(/(?<!\.\p{L}| (?:Ltd|Şti|Inc|etc|vb))[.;,!]$/u, '');
+}
+
+/** Adds `note` in parentheses at the end, joining a closing parenthesis that is already there. */
+export function appendNote(sentence: string, note: string): string {
+  const body = removeFinalPunctuation(sentence);
+  return body.endsWith(')') ? `${body.slice(0, -1)}; ${note}).` : `${body} (${note}).`;
+}
+
+/** Returns a test for whether a term starts a word of `text`, ignoring case and diacritics. */
+export function createTermMatcher(text: string): (term: string) => boolean {
+  const foldedText = ` ${foldText(text).replace(/[\s("“]/g, ' ')}`;
+  return (term) => foldedText.includes(foldTerm(term));
+}
