@@ -6,6 +6,7 @@ import { COACH_VOICE } from '../../prompts/coachVoice.ts';
 import type { Prompt } from '../../prompts/prompt.ts';
 import type { CompletionRequest, LanguageModel } from '../../providers/languageModel.ts';
 import { createPersonalDataMask } from './personalData.ts';
+import { listUserNames } from './userNames.ts';
 
 export interface Validation<Result> {
   /** What the user may see: the output without its invented facts and its critiques that have no fix. */
@@ -47,7 +48,7 @@ async function createOutputGenerator<Output>(
   languageModel: LanguageModel,
   { prompt, language = context.user.language, input, otherNames = [] }: RewriteOptions<Output, unknown>,
 ): Promise<() => Promise<Output | null>> {
-  const mask = createPersonalDataMask(otherNames);
+  const mask = createPersonalDataMask([...(await listUserNames(context)), ...otherNames]);
   const request = createRequest(prompt, language, mask.maskValue(input));
   const signal = context.signal ?? AbortSignal.timeout(context.config.COACH_TIMEOUT_MS);
   return async () => {

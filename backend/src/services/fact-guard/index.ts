@@ -1,15 +1,27 @@
-import { findQuantities } from './quantities.ts';
+import uniqBy from 'lodash/uniqBy.js';
+import { parseSentences } from './clauses.ts';
+import { findDroppedQualifiers } from './droppedQualifiers.ts';
+import { parseEvidence, type InventedFact } from './evidence.ts';
+import { findMovedClaims } from './movedClaims.ts';
+import { findUnsupportedFigures } from './unsupportedFigures.ts';
+import { findUnsupportedTerms } from './unsupportedTerms.ts';
 
-export interface InventedFact {
-  category: string;
-  /** The words of the rewrite that the evidence does not support. */
-  text: string;
+export type { InventedFact };
+export type FactGuard = (rewrite: string) => InventedFact[];
+
+const RULES = [findUnsupportedTerms, findUnsupportedFigures, findMovedClaims, findDroppedQualifiers];
+
+/** Parses `evidenceTexts` once, for checking several rewrites. */
+export function createFactGuard(evidenceTexts: string[]): FactGuard {
+  const evidence = parseEvidence(evidenceTexts);
+  return (rewrite) =>
+    uniqBy(
+      parseSentences(rewrite).flatMap((sentence) => RULES.flatMap((findFacts) => findFacts(sentence, evidence))),
+      'text',
+    );
 }
 
 /** Returns the claims in `rewrite` that `evidence` does not support; empty when the rewrite is faithful. */
 export function findInventedFacts(rewrite: string, evidence: string[]): InventedFact[] {
-  const knownQuantities = new Set(evidence.flatMap(findQuantities).map(({ value, unit }) => `${value} ${unit}`));
-  return findQuantities(rewrite)
-    .filter(({ value, unit }) => !knownQuantities.has(`${value} ${unit}`))
-    .map(({ text }) => ({ category: 'number', text }));
+  return createFactGuard(evidence)(rewrite);
 }

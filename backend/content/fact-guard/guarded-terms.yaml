@@ -1,0 +1,123 @@
+# Terms that carry a claim. The format is that of synonyms.yaml.
+
+leadership:
+  - lead, led, head, headed, directed, directing, spearhead, manage, management, oversee, oversaw, supervise, steer,
+    orchestrate, leadership, yönetmek, yönetim, liderlik, önderlik, öncülük, başkanlık, idare etmek, başında > ran, run,
+    drove, drive, guide, coordinate, koordine, koordinasyon, yönlendirmek, yön vermek
+  - responsible, responsibility, in charge, own, ownership, accountable, manage, management, oversee, oversaw, led,
+    sorumlu, sorumluluk, üstlenmek, sahiplenmek, yönetmek, yönetim > ran, run, administer, maintain, look after
+  - approve, approval, sign off, authorise, onay, onaylamak
+  - hire, recruit, recruitment, işe almak, işe alım, istihdam > fill, bring on, brought on
+
+# Leading these needs evidence of leading people.
+staff:
+  - employee, staff, personnel, worker, colleague, workforce, headcount, team member, staff member, coworker, çalışan,
+    personel, eleman, işçi, iş arkadaşı, çalışma arkadaşı, ekip arkadaşı, ekip üyesi, kadro
+  - team, squad, crew, ekip, takım > group, grup, kadro, strong, member
+
+# A rewrite keeps a supporting role, a negation and each limitation that the evidence states.
+support:
+  - assist, assistance, help, support, aid, contribute, contribution, contributor, participate, participant, take part,
+    took part, part of, member, involved, involvement, attend, join, shadow, observe, co, jointly, exposure, play a part,
+    play a role, destek, desteklemek, yardım, yardımcı olmak, katkı, katılmak, katılım, katılımcı, yer almak, görev almak,
+    rol almak, rol oynamak, dahil olmak, üye, parçası, eşlik, asiste, gözlemlemek, ortaklaşa, iştirak etmek > together,
+    collaborate, collaboration, alongside, partnered, work on, work with, work in, serve on, birlikte, beraber, iş birliği,
+    işbirliği, üzerinde çalışmak, çalıştım, çalışarak, eğitim almak, course, çalışıyorum, görev yapmak, ortak
+negation:
+  - no, not, never, without, none, neither, nor, free, değil, yok, hiç, hiçbir, olmadan, olmaksızın
+limitation:
+  - intern, internship, trainee, apprentice, staj, stajyer
+  - junior, jr, assistant, deputy, associate, asistan, yardımcısı, yardımcılığı
+  - acting, interim, temporary, temporarily, vekil, vekaleten, geçici
+  - part time, yarı zamanlı
+  - volunteer, voluntary, gönüllü
+  - partly, partial, partially, portion, kısmen, kısmi, bazı, kısmı
+  - candidate for, pursuing, studying, student of, in progress, ongoing, preparing for, working toward, working towards,
+    enrolled, expected, adayıyım, hazırlanıyorum, devam ediyor, devam ediyorum, öğrencisiyim, okuyorum, sürüyor,
+    sürdürüyorum, öğreniyorum
+  - propose, proposal, suggest, suggestion, recommend, recommendation, put forward, önermek, öneri, tavsiye
+  - aim, aimed, intended, projected, potential, estimated, hedeflemek, amaçlamak, öngörülen, potansiyel, beklenen > target,
+    goal, hedef, prospective, amaç
+  - pilot, prototype, proof of concept, poc, trial, prototip, deneme
+  - nominated, nominee, shortlisted, finalist, aday gösterilmek, finale kalmak
+
+increase:
+  - increase, raise, grow, grew, grown, growth, boost, lift, uplift, rise, rose, expand, expansion, scale, higher, elevate, double, triple, quadruple, katlamak,
+    drive up, drove up, push up, extend, widen, broaden, artırmak, arttırmak, artmak, artış, yükseltmek, yükselmek,
+    büyütmek, büyümek, genişletmek, çoğaltmak > improve, improvement, enhance, strengthen, çıkarmak, taşımak,
+    ulaştırmak, iyileştirmek, iyileşmek, yukarı çekmek, geliştirmek, drove, drive, push
+decrease:
+  - decrease, reduce, reduction, cut, lower, shorten, trim, shrink, shrank, slash, drop, fall, fell, decline, fewer, down,
+    minimise, halve, shave, curb, azaltmak, azalmak, düşürmek, düşmek, düşüş, indirmek, inmek, kısaltmak, kısalmak, geriletmek,
+    gerilemek, kısmak, aşağı çekmek, save, saving, tasarruf > çekmek, free up, freed, kazandırmak, kazanç, hızlandırmak,
+    accelerate, speed up, sped up, faster, drove, drive
+
+level:
+  - basic, beginner, elementary, foundational, introductory, familiar, familiarity, temel, başlangıç, aşina
+  - intermediate, moderate, conversational, orta
+  - good, iyi
+  - very good, çok iyi
+  - advanced, proficient, ileri
+  - fluent, fluency, akıcı
+  - native, mother tongue, bilingual, ana dil, anadil
+  - a1
+  - a2
+  - b1
+  - b2
+  - c1
+  - c2
+
+credential:
+  - bachelor, bsc, ba, bs, undergraduate, lisans > degree, graduate, mezun, derece, diploma
+  - master, msc, yüksek lisans > degree, graduate, mezun, derece, diploma
+  - mba > degree, derece
+  - phd, doctorate, doctoral, doktora > degree, derece
+  - associate degree, ön lisans, önlisans
+  - certificate, certification, certified, credential, sertifika, sertifikasyon > belge
+  - licence, license, licensed, ruhsat, ehliyet, sürücü belgesi > belge
+
+title:
+  - manager, müdür, yönetici
+  - director, direktör
+  - head of, başkan
+  - leader, team lead, tech lead, technical lead, project lead, as lead, as the lead, as a lead, lider
+  - supervisor, şef, amir, süpervizör
+  - sorumlusu
+  - senior, sr, kıdemli, üst düzey, üst
+  - specialist, expert, uzman
+  - analyst, analist
+  - engineer, mühendis
+  - architect, mimar
+  - owner, sahibi olarak
+  - founder, kurucu
+  - consultant, adviser, advisor, danışman
+  - coordinator, koordinatör
+  - auditor, denetçi
+  - accountant, muhasebeci
+  - controller, kontrolör
+  - developer, programmer, geliştirici, yazılımcı
+  - designer, tasarımcı
+  - trainer, instructor, eğitmen
+  - teacher, öğretmen
+  - lawyer, attorney, avukat
+  - doctor, physician, doktor, hekim
+  - nurse, hemşire
+  - technician, teknisyen
+  - officer, yetkili
+  - ceo, genel müdür, general manager
+  - cfo
+  - cto
+  - vp, vice president
+
+scope:
+  - all, entire, whole, every, each, full, fully, tüm, bütün, tamamı, tamamen, her, hepsi
+  - company wide, companywide, organisation wide, enterprise wide, firm wide, across the company, across the organisation,
+    across the business, throughout the company, şirket geneli, şirket çapı, kurum geneli, kurum çapı
+  - group wide, across the group, grup geneli, grup çapı, holding geneli
+  - national, nationwide, countrywide, across the country, across türkiye, across turkey, ulusal, ülke geneli, ülke çapı,
+    türkiye geneli, türkiye çapı, yurt geneli
+  - global, worldwide, küresel, dünya geneli, dünya çapı
+  - international, overseas, abroad, foreign, uluslararası, yurt dışı, yurtdışı, yabancı
+  - end to end, start to finish, uçtan uca, baştan sona
+  - single handedly, singlehandedly, alone, solely, sole, independently, on my own, tek başıma, tek başına, bizzat
+  - from scratch, ground up, sıfırdan

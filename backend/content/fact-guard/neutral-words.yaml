@@ -1,0 +1,50 @@
+# Words that state no fact of their own, so a rewrite may add them.
+
+# Matched exactly.
+functionWords:
+  a, an, the, of, in, on, at, to, for, from, by, with, within, into, onto, via, through, throughout, across,
+  over, under, per, as, that, which, who, whom, whose, where, when, this, these, those, it, its, their, them, they, i, me,
+  my, we, our, you, your, is, am, are, was, were, be, been, being, has, have, had, having, do, did, done, doing, will,
+  would, can, could, also, both, than, more, less, least, up, out, off, about, around, approximately, roughly, nearly,
+  almost, during, after, before, between, among, against, along, toward, towards, upon, since, until, so, such, well,
+  there, here, thereby, thus, how, what, or, other, back, away, behind, above, below, upwards, if, much, one, bir, bu, şu, o,
+  bunu, bunun, bunlar, bunları, bunların, bunlara, ben, benim, siz, size, sizin, sizinle, ile, için, olarak, olan, da, de,
+  ki, ya, veya, ise, gibi, göre, kadar, üzere, daha, fazla, aşkın, aşan, üzeri, üzerinde, üzerindeki, üzerinden, üzerine,
+  altında, altına, yaklaşık, civarı, civarında, yakın, içinde, içindeki, içerisinde, boyunca, süresince, sırasında, sonra,
+  sonrası, sonrasında, önce, ardından, arası, arasında, arasındaki, yönelik, ilişkin, ait, dair, ilgili, karşı,
+  aracılığıyla, vasıtasıyla, yoluyla, yardımıyla, sayesinde, sayede, böylece, ayrıca, hem, yanı, sıra, yanında, şekilde,
+  biçimde, doğrultusunda, çerçevesinde, amacıyla, adına, bünyesinde, bünyesindeki, tarafından, tarafında, beri, itibaren,
+  başına, dahil, sahip, sahibim, var, yana, aynı, zamanda, en, az
+
+# These also end a clause.
+conjunctions: and, but, while, then, plus, whilst, ve, ama, ancak, fakat
+
+# Matched with any inflection. A Turkish verb is listed as its infinitive.
+neutralWords:
+  - perform, conduct, carry out, execute, handle, complete, deliver, provide, make, made, take, took, give, gave, get, got,
+    bring, brought, put, keep, kept, hold, held, use, utilise, leverage, apply, employ, work, serve, act, undertake,
+    undertook, achieve, reach, attain, accomplish, ensure, enable, allow, result, lead to, led to, yield, cover, include,
+    involve, comprise, consist, span, total, amount, focus, base, relate, regard, concern, deal with, dealt with, offer,
+    finish, finalise, earn, gain, obtain, receive, go, went, see, saw, let, spent, rely, draw on, drew on, come, came,
+    successfully, effectively, actively, regularly, consistently, directly, currently, previously, overall, closely
+  - process, activity, task, duty, effort, operation, workflow, procedure, cycle, routine, practice, approach, method,
+    time, duration, period, rate, level, number, count, volume, value, worth, size, figure, area, field, experience,
+    background, knowledge, skill, tool, system, platform, software, solution, environment, role, project, initiative,
+    average, order to, use of, means, basis, hands on, day to day, relevant, associated, various, different, separate,
+    existing, incoming, behalf, line with, thanks, purpose, stage, phase, step, way, data, information, proficiency
+  - yapmak, etmek, olmak, vermek, almak, sağlamak, gerçekleştirmek, gerçekleşmek, yürütmek, tamamlamak, kullanmak,
+    çalışmak, bulunmak, yararlanmak, faydalanmak, elde etmek, ulaşmak, yakalamak, kapsamak, içermek, oluşmak, dayanmak,
+    hale getirmek, haline getirmek, yerine getirmek, ele almak, ilgilenmek, sürdürmek, sonuçlandırmak, bitirmek, tutmak,
+    odaklanmak, edinmek, göstermek, kazanmak, gelen, süren, duymak, imza atmak, başarıyla, başarılı, etkin, aktif,
+    düzenli, doğrudan, toplam, halen, şu an, yakından
+  - süreç, faaliyet, işlem, iş, görev, operasyon, akış, yöntem, süre, zaman, dönem, oran, düzey, seviye, sayı, adet,
+    hacim, hacmi, tutar, değer, büyüklük, miktar, alan, konu, kapsam, deneyim, tecrübe, bilgi, beceri, yetkinlik, sistem,
+    platform, ortam, rol, proje, ortalama, sonuç, aşama, adım, taban, baz, odak, çeşitli, farklı, ayrı, mevcut, genelinde,
+    genelindeki, pozisyon, veri, kişi, person, people, yapı
+
+# Clause splitting recognises a finite verb by its ending; these are the exceptions.
+irregularVerbs: led, ran, built, wrote, cut, grew, drove, won, made, took, gave, set, sold, taught, oversaw, kept, held,
+  brought, put, did, met, drew, rebuilt, rewrote, undertook, sped
+nonVerbs: yardım, kredi, adım, maddi, ciddi, şimdi, kendi, girdi, çıktı, ekip, takip, sahip, rakip, grup, kayıp, kalıp,
+  olarak, speed, based, related, need, feed, group, setup, startup, backup, leadership, relationship, partnership,
+  internship, membership, ownership, advanced, experienced

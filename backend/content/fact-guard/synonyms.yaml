@@ -1,0 +1,268 @@
+# Each item is one class of interchangeable terms, matched with any inflection. A Turkish verb is listed as its infinitive.
+# Terms after ">" may replace those before it, but not the reverse.
+
+# Creating
+- build, built, create, creation, develop, set up, setup, establish, implement, construct, engineered, put in place, stood
+  up, introduce, devise, formed, kurmak, kurulum, oluşturmak, geliştirmek, inşa, hayata geçirmek, kurgulamak, yaratmak >
+  produce, prepare, generate, put together, write, wrote, code, craft, hazırlamak, yazmak, kodlamak, üretmek, kazandırmak
+- prepare, preparation, produce, compile, draft, draw up, drew up, put together, generate, write, wrote, written, author,
+  assemble, compose, craft, hazırlamak, hazırlık, derlemek, yazmak, kaleme almak, üretmek > create, build, built, develop,
+  implement, issue, oluşturmak, geliştirmek, düzenlemek, çıkarmak, hazır
+- design, architected, devise, tasarlamak, tasarım, kurgulamak, dizayn > create, develop, produce, craft, build, built,
+  oluşturmak, hazırlamak, geliştirmek
+- code, program, programmed, script, kod, kodlamak, programlamak, betik > write, wrote, develop, yazmak, geliştirmek
+- launch, roll out, rollout, introduce, deploy, release, ship, implement, go live, went live, start, initiate, kick off,
+  began, commission, başlatmak, devreye almak, hayata geçirmek, yayına almak, canlıya almak, kullanıma sunmak, kullanıma
+  açmak, kullanıma almak, uygulamaya koymak, uygulamaya almak, uygulamak, lansman, piyasaya sürmek, pazara sunmak, açmak,
+  open
+- redesign, revamp, rework, overhaul, rebuild, rebuilt, restructure, reorganise, refactor, rewrite, rewrote, modernise,
+  renew, refresh, reengineer, yenilemek, yeniden, baştan, yapılandırmak, modernize > tasarlamak, düzenlemek, kurgulamak
+- update, revise, revision, refresh, amend, up to date, güncellemek, güncel, revize, revizyon, yenilemek > current
+- publish, post, release, issue, yayımlamak, yayınlamak, yayın, paylaşım > share, paylaşmak
+- install, configure, set up, setup, kurmak, kurulum, yapılandırmak, konfigüre
+- draw, drew, drawing, çizmek, çizim > prepare, produce, create, hazırlamak, oluşturmak
+- model, modellemek > build, built, create, kurmak, oluşturmak
+
+# Changing
+- improve, enhance, optimise, streamline, strengthen, refine, upgrade, tune, better, iyileştirmek, iyileşmek, optimize,
+  optimizasyon, güçlendirmek > geliştirmek, boost, raise, increase, lift, artırmak, yükseltmek, artış
+- çıkarmak, taşımak, ulaştırmak > artırmak, yükseltmek, büyütmek, artış
+- simplify, streamline, ease, facilitate, easier, sadeleştirmek, basitleştirmek, kolaylaştırmak, yalınlaştırmak
+- accelerate, speed up, sped up, speed, fast, faster, quick, quicker, expedite, hızlandırmak, hızlanmak, hız, hızlı, çabuk
+- automate, automation, automatic, automatically, otomasyon, otomatik, otomatikleştirmek, otomatize > bağlamak, geçirmek
+- migrate, move, transition, transfer, port, switch, shift, convert, relocate, taşımak, geçiş, geçirmek, geçmek, aktarmak,
+  aktarım, migrasyon, göç
+- transform, convert, turn, change, replace, dönüştürmek, dönüşüm, çevirmek, değiştirmek, değişim, değişiklik
+- digitise, digitalise, digital, dijital, dijitalleştirmek, elektronik, electronic > taşımak, aktarmak
+- integrate, connect, link, entegre, entegrasyon, bağlamak, bütünleştirmek
+- consolidate, merge, combine, unify, centralise, birleştirmek, konsolide, konsolidasyon, bir araya getirmek > toplamak
+- eliminate, remove, clear, ortadan kaldırmak, kaldırmak, gidermek
+- standardise, standard, standart, standartlaştırmak, standardize, standardizasyon
+- prevent, avoid, stop, önlemek, engellemek, önüne geçmek
+- clean, cleanse, temizlemek, temizlik
+- add, eklemek, ek, ilave, additional, extra
+- adapt, tailor, customise, localise, uyarlamak, özelleştirmek
+
+# Examining
+- analyse, analysis, analytics, analytical, examine, study, assess, evaluate, review, investigate, research, look into,
+  appraise, analiz, incelemek, değerlendirmek, araştırmak, gözden geçirmek, çözümlemek, irdelemek
+- check, verify, verification, validate, review, inspect, control, confirm, kontrol, doğrulamak, denetlemek, teyit, gözden
+  geçirmek, incelemek, muayene
+- audit, denetim, denetlemek, teftiş, tetkik > review, inspect, check, examine, incelemek, kontrol
+- test, sınamak, denemek
+- track, monitor, follow, follow up, watch, chase, keep track, kept track, takip, izlemek, gözlem
+- measure, quantify, gauge, ölçmek, ölçüm, ölçümlemek
+- identify, identification, find, found, detect, spot, uncover, discover, pinpoint, determine, flag, diagnose, catch,
+  caught, surface, tespit, belirlemek, saptamak, bulmak, ortaya çıkarmak, ortaya koymak
+- define, set, specify, determine, tanımlamak, belirlemek
+- calculate, compute, work out, hesaplamak, hesap
+- forecast, project, projection, predict, estimate, tahmin, öngörü, öngörmek, projeksiyon > prepare, produce, hazırlamak
+- compare, comparison, benchmark, versus, vs, karşılaştırmak, kıyaslamak
+- reconcile, reconciliation, match, mutabakat, eşleştirmek
+- collect, gather, compile, capture, elicit, toplamak, derlemek
+- screen, filter, shortlist, vet, taramak, elemek, ön eleme > review, incelemek, değerlendirmek
+- classify, categorise, segment, group, sort, sınıflandırmak, segmentasyon, segmente, gruplamak, ayırmak
+
+# Communicating and organising
+- report, rapor, raporlamak > create, oluşturmak, üretmek
+- document, record, log, register, enter, entry, write up, wrote up, belgelemek, doküman, dokümante, dokümantasyon, belge,
+  evrak, kayıt, kaydı, kaydetmek, kayıt altına almak, girmek, giriş, işlemek, paperwork > write, wrote, hazırlamak, yazmak
+- present, presentation, brief, pitch, showcase, demonstrate, demo, sunmak, sunum, tanıtmak > share, report, aktarmak,
+  paylaşmak, anlatmak
+- send, sent, submit, file, forward, share, communicate, distribute, circulate, göndermek, iletmek, paylaşmak, bildirmek,
+  sunmak, teslim, aktarmak, dağıtmak
+- sağlamak, vermek, önermek > sunmak
+- provide, give, gave > supply
+- conduct, perform, carry out, execute, deliver, hold, held, organise, process, facilitate, host, test, operate > run, ran
+- yapmak, gerçekleştirmek, vermek > düzenlemek, uygulamak
+- organise, arrange, coordinate, host, schedule, plan, facilitate, düzenlemek, organize, organizasyon, koordine,
+  koordinasyon, planlamak, ayarlamak, eşgüdüm
+- plan, planlamak > prepare, hazırlamak, oluşturmak
+- train, teach, taught, educate, instruct, coach, upskill, tutor, eğitmek, eğitim, öğretmek, yetiştirmek, ders > session
+- mentor, mentorship, coach, guide, guidance, mentorluk, mentörlük, koçluk, rehberlik, yol göstermek
+- advise, advice, advisory, consult, counsel, danışmanlık, tavsiye > guide, guidance
+- inform, notify, explain, brief, bilgilendirmek, bilgi vermek, açıklamak, anlatmak
+- answer, respond, response, reply, address, yanıtlamak, yanıt, cevaplamak, cevap, karşılamak, dönüş
+- handle, ran, run, administer, look after, yürütmek > manage, yönetmek, üstlenmek, sorumlu, responsible
+- handle, take, took > answer, respond, address
+- resolve, resolution, solve, fix, troubleshoot, address, settle, correct, repair, debug, remediate, close, çözmek, çözüm,
+  gidermek, düzeltmek, çözümlemek, çözüme kavuşturmak, çözüme ulaştırmak, onarmak, onarım, kapatmak, sonuçlandırmak
+- negotiate, renegotiate, bargain, müzakere, pazarlık > görüşmek, talks
+- meet, met, meeting, session, toplantı, görüşmek, oturum, bir araya gelmek
+- interview, mülakat, görüşmek
+- collaborate, partner, cooperate, liaise, work with, together, alongside, team up, with, ile, birlikte, beraber, iş
+  birliği, işbirliği, ortak, çalışmak
+- communicate, communication, contact, liaise, correspondence, iletişim, temas, irtibat, yazışmak > kurmak
+- maintain, maintenance, sustain, keep, kept, preserve, uphold, upkeep, retain, hold, held, bakım, korumak, sürdürmek,
+  tutmak, idame
+- onboard, induction, orientation, oryantasyon, işe uyum, uyum
+- win, won, acquire, acquisition, secure, land, sign, close, bring in, brought in, gain, attract, earn, kazanmak,
+  kazandırmak, kazanım, edinmek > add, katmak, eklemek
+- generate, bring in, brought in, produce, deliver, yield, achieve, yaratmak, sağlamak, elde etmek, üretmek
+- sign, conclude, imzalamak, imza, bağlamak
+- exceed, surpass, beat, outperform, overachieve, top, aşmak, geçmek, üzerine çıkmak, üzerinde, above
+- meet, met, hit, reach, achieve, attain, fulfil, fulfill, tutturmak, ulaşmak, karşılamak, gerçekleştirmek, erişmek
+- sell, sold, sale, satmak, satış
+- buy, bought, purchase, procure, source, satın almak, satın alım, satınalma, tedarik, temin, alım
+- select, choose, chose, pick, seçmek, seçim
+- translate, çeviri, çevirmek, tercüme
+- visit, ziyaret, call on
+- graduate, graduation, degree, mezun, mezuniyet, bitirmek, diploma > eğitim, öğrenim, study, bölüm
+- speak, spoke, speaker, know, command, konuşmak, bilmek, dil, language
+- english, ingilizce > speak, speaker, command, language, konuşmak, bilmek, dil
+- german, almanca > speak, speaker, command, language, konuşmak, bilmek, dil
+- learn, öğrenmek
+- operate, run, ran, use, çalıştırmak, işletmek, kullanmak
+- edit, proofread, düzenlemek, redaksiyon, kurgu
+- promote, promotion, terfi, yükselmek
+
+# People and organisations
+- customer, client, account, müşteri
+- new hire, new employee, new starter, new joiner, newcomer, new staff, new recruit, yeni çalışan, yeni başlayan, işe yeni
+  başlayan, yeni personel
+- company, firm, business, organisation, enterprise, corporate, şirket, firma, kurum, kuruluş, işletme
+- department, unit, division, function, departman, birim, bölüm > team, ekip
+- supplier, vendor, provider, tedarikçi, satıcı, sağlayıcı > firma
+- senior management, senior leadership, top management, upper management, executive, leadership team, management team,
+  senior leader, üst yönetim, üst düzey yönetici, üst düzey yönetim > management, leadership, yönetim
+- to management, for management, yönetime > to leadership, for leadership
+- management report, yönetim raporu, yönetim raporları, yönetim raporlaması > for management, to management, yönetime
+- management system, management tool, management software, yönetim sistemi, yönetim aracı
+- board, board of directors, yönetim kurulu
+- candidate, applicant, aday
+- user, end user, kullanıcı, son kullanıcı
+- student, pupil, learner, öğrenci
+- representative, rep, agent, temsilci
+- dealer, dealership, distributor, reseller, bayi, distribütör
+- store, shop, outlet, mağaza, dükkan, satış noktası > location, site
+- branch, şube > location, office, site, lokasyon
+- factory, plant, facility, site, fabrika, tesis
+- warehouse, depot, depo, ambar
+- region, territory, bölge, bölgesel
+- city, province, şehir, şehri, il, kent
+- guest, visitor, misafir, konuk, ziyaretçi
+- attendee, participant, delegate, katılımcı
+
+# Money
+- cost, expense, spend, expenditure, outlay, maliyet, gider, masraf, harcamak
+- revenue, turnover, sale, income, ciro, gelir, hasılat
+- profit, profitability, kâr, kârlılık
+- finance, financial, fiscal, finans, finansal, mali
+- invoice, bill, fatura, faturalamak > issue, kesmek, düzenlemek
+- budget, bütçe, bütçelemek
+- close, closing, kapanış, kapatmak, kapamak
+- collect, collection, recover, tahsilat, tahsil
+- overdue, late, past due, delay, outstanding, gecikmek, gecikme, vadesi geçmek, geç
+- variance, deviation, discrepancy, difference, gap, mismatch, sapma, fark, tutarsızlık, uyumsuzluk
+- price, pricing, fiyat, fiyatlamak
+- salary, pay, wage, compensation, maaş, ücret
+- contract, agreement, deal, sözleşme, anlaşma, anlaşmak, kontrat
+- quote, quotation, bid, tender, teklif, ihale
+- return, declaration, filing, beyanname, beyan
+- inventory, stock, stok, envanter
+- statement, table, tablo
+
+# Work products and measures
+- error, mistake, defect, bug, fault, flaw, inaccuracy, hata, kusur, yanlış > issue, problem, sorun
+- problem, issue, incident, failure, breakdown, sorun, arıza, aksaklık, olay
+- request, ticket, inquiry, enquiry, query, question, case, support ticket, support request, talep, istek, soru, destek
+  talebi, destek kaydı, başvuru > kayıt, kaydı
+- complaint, grievance, şikayet
+- call, phone call, phone, telephone, çağrı, arama, telefon
+- dashboard, panel, pano, gösterge paneli, gösterge tablosu, gösterge panosu
+- application, app, uygulama > yazılım, program
+- software, yazılım, program, programme, scheme > araç
+- website, web site, site, web sitesi, internet sitesi, web
+- online, internet, çevrim içi, çevrimiçi
+- email, e mail, mail, e posta, eposta
+- ecommerce, e commerce, e ticaret, eticaret
+- backend, back end, server side, arka uç, sunucu tarafı
+- frontend, front end, ön yüz, önyüz, arayüz, interface, ui
+- database, veritabanı, veri tabanı
+- feature, functionality, capability, özellik, işlev
+- service, hizmet, servis
+- product, item, goods, sku, ürün, mal, kalem
+- material, malzeme, materyal
+- machine, machinery, equipment, device, makine, ekipman, cihaz, teçhizat
+- production, manufacture, üretim, imalat
+- shipment, delivery, dispatch, shipping, consignment, sevkiyat, teslimat, gönderi, sevk, teslim
+- transport, transportation, freight, shipping, haulage, nakliye, taşımacılık, navlun, taşımak
+- route, rota, güzergah
+- waste, scrap, wastage, fire, hurda, israf, atık
+- downtime, outage, stoppage, interruption, duruş, kesinti
+- campaign, kampanya
+- ad, advert, advertise, reklam
+- event, etkinlik, organizasyon
+- workshop, atölye, çalıştay > session
+- course, kurs, training, eğitim > program, programme
+- survey, questionnaire, poll, anket
+- target, goal, objective, quota, hedef, kota
+- metric, kpi, indicator, key performance indicator, metrik, gösterge, performans göstergesi
+- efficiency, efficient, productivity, verimlilik, verim, üretkenlik
+- accuracy, accurate, precision, doğruluk, doğru, isabet
+- satisfaction, memnuniyet, tatmin
+- churn, attrition, loss, turnover, kayıp, kaybı, terk, devir, sirkülasyon
+- retention, retain, elde tutmak, bağlılık, sadakat, loyalty
+- engagement, interaction, etkileşim
+- awareness, recognition, bilinirlik, farkındalık
+- requirement, need, specification, gereksinim, ihtiyaç, gereklilik, gerek, şartname
+- regulation, regulatory, legislation, law, legal, statutory, mevzuat, yasa, yasal, kanun, yönetmelik, hukuki
+- comply, compliance, compliant, accordance, according, adhere, conform, align, line with, under, uyum, uygun, göre
+- policy, guideline, rule, politika, kural, yönerge
+- guide, manual, handbook, kılavuz, rehber, el kitabı
+- manual, manually, by hand, manuel, elle
+- finding, insight, outcome, result, bulgu, içgörü, çıktı, sonuç
+- feedback, geri bildirim, geribildirim
+- relationship, relation, ilişki
+- market, pazar, piyasa
+- sector, industry, sektör, endüstri
+- competitor, competition, competitive, rival, rakip, rekabet
+- accident, incident, injury, kaza
+- award, prize, ödül > layık görülmek
+- cv, resume, özgeçmiş
+- article, post, piece, makale, yazı
+- latency, response time, gecikme, yanıt süresi
+- load, loading, yüklenmek, açılış, açılmak
+- infrastructure, altyapı
+- portfolio, book, portföy
+- expertise, specialise, uzmanlık, uzmanlaşmak
+
+# Time and other modifiers
+- daily, day, each day, every day, günlük, gün, her gün
+- weekly, week, each week, every week, haftalık, hafta, her hafta
+- monthly, month, each month, every month, month end, aylık, ay, her ay, ay sonu
+- quarterly, quarter, each quarter, every quarter, çeyreklik, çeyrek, her çeyrek
+- annual, annually, yearly, year, annum, each year, every year, yıllık, yıl, sene, her yıl, her sene
+- on time, on schedule, timely, punctual, deadline, zamanında, süresinde, vaktinde, takvime uygun
+- early, ahead of schedule, ahead, erken, önce, öncesi, before, prior
+- to present, to the present, to date, bugüne, günümüze
+- consumption, consume, usage, use, tüketim, tüketmek, kullanım, sarfiyat
+- new, newly, yeni
+- key, main, major, core, primary, kilit, ana, başlıca, önemli
+- large, big, büyük, geniş
+- internal, in house, iç, dahili, şirket içi, kurum içi
+- external, outside, independent, dış, harici, bağımsız
+- multiple, several, numerous, birden fazla, birçok, birkaç
+- single, one, tek
+- first, initial, ilk
+- real time, live, gerçek zamanlı, anlık, canlı
+- periodic, recurring, regular, periyodik, düzenli, rutin
+
+# Subjects and wording variants
+- for approval, onaya, onayına > for sign off
+- mathematics, maths, math, matematik
+- follower, following, takipçi
+- layout, arrangement, yerleşim, düzen
+- appointment, booking, reservation, randevu, rezervasyon
+- advertisement, posting, vacancy, opening, position, ilan, pozisyon
+- photo, photograph, image, visual, picture, graphic, fotoğraf, görsel, resim, grafik
+- vehicle, car, truck, araç, taşıt
+- payment, pay, paid, ödemek
+- loan, credit, lending, kredi
+- safety, safe, security, secure, güvenlik, emniyet
+- lawsuit, case, litigation, dava
+- child, children, kid, çocuk
+- parent, family, veli, aile
+- thesis, dissertation, tez
+- legacy, old, outdated, eski
+- excel > spreadsheet, workbook

@@ -1,0 +1,62 @@
+import { foldText } from '@kerteriz/shared/text';
+import sortedLastIndex from 'lodash/sortedLastIndex.js';
+import { describeFigures, type Figure } from './figures.ts';
+import { WORD_LISTS } from './lexicon.ts';
+import { findQuantities } from './quantities.ts';
+import { findTerms, type Term } from './terms.ts';
+import { splitTokens, type Token } from './tokens.ts';
+
+export interface Clause {
+  terms: Term[];
+  figures: Figure[];
+}
+
+export interface Sentence extends Clause {
+  text: string;
+  clauses: Clause[];
+  /** The words inside quantities, such as `days` in `6 days`. */
+  unitTerms: Term[];
+}
+
+const SENTENCE_END_PATTERN = /(?<=[^\s.]{4}[.!?])\s|\n/;
+const CLAUSE_PUNCTUATION_PATTERN = /[;|·•]|,(?!\d)|\s(?=by \p{L}{2,20}ing\b)/giu;
+const TURKISH_CONVERB_PATTERN = /([ae]r[ae]k|[iu]p)$/;
+
+/** Splits at line breaks and sentence punctuation, but not after a short abbreviation such as `A.Ş.` */
+export function splitSentences(text: string): string[] {
+  return text.split(SENTENCE_END_PATTERN).flatMap((sentence) => sentence.trim() || []);
+}
+
+function findClauseOffsets(text: string, tokens: Token[], terms: Term[]): number[] {
+  return [
+    ...Array.from(text.matchAll(CLAUSE_PUNCTUATION_PATTERN), ({ index }) => index),
+    ...tokens.filter(({ key }) => WORD_LISTS.conjunctions.has(key)).map(({ start }) => start),
+    ...terms.filter((term) => term.isVerb && TURKISH_CONVERB_PATTERN.test(foldText(term.text))).map(({ end }) => end),
+  ].sort((first, second) => first - second);
+}
+
+function parseSentence(text: string): Sentence {
+  const tokens = splitTokens(text);
+  const quantities = findQuantities(text);
+  const quantityOffsets = quantities.flatMap(({ start, end }) => [start, end]);
+  const isInQuantity = ({ start }: Token): boolean => sortedLastIndex(quantityOffsets, start) % 2 === 1;
+  const terms = findTerms(
+    text,
+    tokens.filter((token) => !isInQuantity(token)),
+  );
+  const figures = describeFigures(text, quantities, terms);
+
+  const clauseOffsets = findClauseOffsets(text, tokens, terms);
+  const getClauseIndex = ({ start }: { start: number }): number => sortedLastIndex(clauseOffsets, start);
+  const termsByClause = Map.groupBy(terms, getClauseIndex);
+  const figuresByClause = Map.groupBy(figures, getClauseIndex);
+  const clauses = Array.from({ length: clauseOffsets.length + 1 }, (_, index) => ({
+    terms: termsByClause.get(index) ?? [],
+    figures: figuresByClause.get(index) ?? [],
+  }));
+  return { text, terms, figures, clauses, unitTerms: findTerms(text, tokens.filter(isInQuantity)) };
+}
+
+export function parseSentences(text: string): Sentence[] {
+  return splitSentences(text).map(parseSentence);
+}

@@ -1,0 +1,47 @@
+import type { Clause, Sentence } from './clauses.ts';
+import { hasConceptOf, selectTopicTerms, type Evidence, type EvidenceClause, type InventedFact } from './evidence.ts';
+import type { TermClass } from './lexicon.ts';
+import { hasGroup, type Term } from './terms.ts';
+
+/** Returns true for `helped build a report`, and false for `built a report that helped`. */
+function statesSupportingRole({ terms }: Clause): boolean {
+  const firstClaim = terms.find((term) => hasGroup(term, 'support') || (term.isVerb && !term.isNeutral));
+  return firstClaim !== undefined && hasGroup(firstClaim, 'support');
+}
+
+function listOwnQualifiers(clause: Clause): TermClass[] {
+  return clause.terms
+    .flatMap((term) => term.providedClasses)
+    .filter(
+      ({ group }) =>
+        group === 'negation' || group === 'limitation' || (group === 'support' && statesSupportingRole(clause)),
+    );
+}
+
+/** A clause that is only a qualifier, such as `As an intern,`, applies to its whole sentence. */
+function listQualifiers(clause: EvidenceClause): TermClass[] {
+  return clause.sentence.clauses
+    .filter((other) => other.terms === clause.terms || selectTopicTerms(other).length === 0)
+    .flatMap(listOwnQualifiers);
+}
+
+function keepsQualifier(qualifier: TermClass, clause: Clause, sentence: Sentence): boolean {
+  const isQualifier = (term: Term): boolean => term.acceptedClasses.includes(qualifier);
+  if (qualifier.group !== 'support') return sentence.terms.some(isQualifier);
+  // A list of skills has no verb and claims no role.
+  return clause.terms.some(isQualifier) || !clause.terms.some((term) => term.isVerb);
+}
+
+function dropsQualifier(term: Term, clause: Clause, sentence: Sentence, evidence: Evidence): boolean {
+  const sources = evidence.clauses.filter(({ concepts }) => hasConceptOf(concepts, term));
+  const hasDroppedQualifier = (source: EvidenceClause): boolean =>
+    listQualifiers(source).some((qualifier) => !keepsQualifier(qualifier, clause, sentence));
+  return sources.length > 0 && sources.every(hasDroppedQualifier);
+}
+
+/** Finds a clause that states outright what the evidence only states as assisted, negated, partial or planned. */
+export function findDroppedQualifiers(sentence: Sentence, evidence: Evidence): InventedFact[] {
+  return sentence.clauses
+    .filter((clause) => selectTopicTerms(clause).some((term) => dropsQualifier(term, clause, sentence, evidence)))
+    .map(({ terms }) => ({ category: 'ownership', text: sentence.text.slice(terms[0]?.start, terms.at(-1)?.end) }));
+}

@@ -1,0 +1,99 @@
+import { foldText } from '@kerteriz/shared/text';
+import type { Quantity } from './quantities.ts';
+import type { Term } from './terms.ts';
+
+/** A quantity with what its sentence says about it. */
+export interface Figure extends Quantity {
+  /** Undefined when the wording allows both an exact value and a lower bound, as in `over 6 months`. */
+  bound: 'exact' | 'lower' | 'upper' | undefined;
+  /** Its part in a change: `from 12% to 4%`, `by 8%`. */
+  role: 'from' | 'to' | 'by' | undefined;
+  /** What a plain number counts: `users` in `14 users`. */
+  countedTerms: Term[];
+}
+
+const CONTEXT_LENGTH = 24;
+const MAX_COUNTED_TERM_COUNT = 3;
+const TIME_UNIT_PATTERN = /^(year|quarter|month|week|day)$/;
+
+// These patterns match the folded words around a quantity, with `#` in its position.
+const LOWER_BOUND_PATTERN =
+  /\b(over|more than|at least|upwards of|above|exceeding|in excess of|en az) #|# ?(\+|-?plus\b)|# (fazla|askin|asan|uzeri|ustu|or more)/;
+const UPPER_BOUND_PATTERN =
+  /\b(up to|under|less than|fewer than|below|at most|as much as|en fazla) #|# (varan|kadar|az\b|altin)/;
+const TURKISH_ABLATIVE_PATTERN = /\S[dt][ae]n$/;
+const TURKISH_DATIVE_PATTERN =
+  /(['’]y?|y|gun|saat|yil|milyon|milyar|bin|uc|dord|bes|sekiz|dokuz|otuz|kirk|mis|s[ae]n)[ae]$/;
+const TURKISH_CASE_ENDING_PATTERN = /(y[aeiu]|l[ae]|[dt][ae]n|d[ae]|n[iu]n?)$/;
+
+function getSurroundings(sentence: string, { start, end }: Quantity): string {
+  const before = sentence.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+  return foldText(`${before}#${sentence.slice(end, end + CONTEXT_LENGTH)}`).replace(/\s+/g, ' ');
+}
+
+/** In `from 45% up to 80%`, `up to` is not a bound. */
+function isEndOfRise(surroundings: string): boolean {
+  return /\bfrom .* up to #|up to # from\b/.test(surroundings);
+}
+
+function getBound(quantity: Quantity, surroundings: string): Figure['bound'] {
+  if (TIME_UNIT_PATTERN.test(quantity.unit) && surroundings.includes('over #')) return undefined;
+  if (isEndOfRise(surroundings)) return 'exact';
+  if (UPPER_BOUND_PATTERN.test(surroundings)) return 'upper';
+  return LOWER_BOUND_PATTERN.test(surroundings) ? 'lower' : 'exact';
+}
+
+function getRole(quantity: Quantity, surroundings: string): Figure['role'] {
+  const words = foldText(quantity.text);
+  // "iki katına" and "yarıya" state the size of a change in the dative.
+  if (quantity.unit === 'multiple' || /^(yari|hal[fv])/.test(words)) return undefined;
+  if (/\bfrom #/.test(surroundings)) return 'from';
+  if (isEndOfRise(surroundings) || /(?<!up )\bto #|# (seviye|duzey)\w*[ae]\b/.test(surroundings)) return 'to';
+  if (/\bby #/.test(surroundings)) return 'by';
+  if (getBound(quantity, surroundings) !== 'exact' || surroundings.includes('# yakin')) return undefined;
+  if (TURKISH_ABLATIVE_PATTERN.test(words)) return 'from';
+  if (TURKISH_DATIVE_PATTERN.test(words)) return 'to';
+  return /# (oraninda )?(art|azal|dus|kisal|yuksel|buyu|increase|reduction|decrease|growth)/.test(surroundings)
+    ? 'by'
+    : undefined;
+}
+
+function findCountedTerms(sentence: string, quantity: Quantity, terms: Term[], surroundings: string): Term[] {
+  const nextIndex = terms.findIndex((term) => term.start >= quantity.end);
+  const previousTerm = /\b(of|sayisi\w*) #/.test(surroundings)
+    ? terms.findLast((term) => term.end <= quantity.start)
+    : undefined;
+  const countedTerms = previousTerm ? [previousTerm] : [];
+  let offset = quantity.end;
+  for (const term of nextIndex < 0 ? [] : terms.slice(nextIndex, nextIndex + MAX_COUNTED_TERM_COUNT)) {
+    if (!/^[\s+-]*$/.test(sentence.slice(offset, term.start))) break;
+    countedTerms.push(term);
+    offset = term.end;
+    if (!term.isNeutral && TURKISH_CASE_ENDING_PATTERN.test(foldText(term.text))) break;
+  }
+  return countedTerms.filter((term) => !term.isNeutral && !term.isVerb);
+}
+
+/** Gives a bare number the unit of the other end of its range, as in `from 10 to 6 days`. */
+function inheritUnit(figure: Figure, index: number, figures: Figure[]): Figure {
+  const otherEnd = figures[figure.role === 'from' ? index + 1 : index - 1];
+  const isRange = [figure.role, otherEnd?.role].sort().join() === 'from,to';
+  return otherEnd && isRange && figure.unit === 'count' ? { ...figure, unit: otherEnd.unit, countedTerms: [] } : figure;
+}
+
+export function describeFigures(sentence: string, quantities: Quantity[], terms: Term[]): Figure[] {
+  const statesChange = terms.some((term) =>
+    term.acceptedClasses.some(({ group }) => group === 'increase' || group === 'decrease'),
+  );
+  return quantities
+    .map((quantity) => {
+      const surroundings = getSurroundings(sentence, quantity);
+      return {
+        ...quantity,
+        bound: getBound(quantity, surroundings),
+        role: statesChange ? getRole(quantity, surroundings) : undefined,
+        countedTerms: quantity.unit === 'count' ? findCountedTerms(sentence, quantity, terms, surroundings) : [],
+      };
+    })
+    .map(inheritUnit);
+}

@@ -1,0 +1,66 @@
+import { findLexiconEntry, WORD_LISTS, type LexiconEntry, type TermGroup } from './lexicon.ts';
+import { listStems } from './stems.ts';
+import type { Token } from './tokens.ts';
+
+/** A content word, or a phrase that the lexicon lists. `stems` holds the possible stems of all its words. */
+export interface Term extends LexiconEntry {
+  text: string;
+  start: number;
+  end: number;
+  stemsByWord: string[][];
+  isVerb: boolean;
+}
+
+const FINITE_VERB_PATTERN = /..(ed|d[iu][mk]?|yorum|[ae]r[ae]k|[iu]p)$|.[cfhkpst]t[iu]m?$/;
+const NEGATIVE_SUFFIX_PATTERN = /(?<=...)s[iu]z$|(?<=..m[ae])(d[iu][mk]?|y[ae]n|m[iu]s)$|(?<=..)m([iu]yor(um)?)$/;
+
+/** Splits a negated word into its root and a negation word: `hatasız`, `kullanmadım`, `didn't`. */
+function splitNegation(token: Token): Token[] {
+  const negation = { ...token, key: 'not' };
+  if (token.suffix === 't') return [negation];
+  const root = token.key.replace(NEGATIVE_SUFFIX_PATTERN, '$2');
+  return root === token.key ? [token] : [{ ...token, key: root }, negation];
+}
+
+export function isFunctionWord(key: string): boolean {
+  return WORD_LISTS.functionWords.has(key) || WORD_LISTS.conjunctions.has(key) || key === '+';
+}
+
+function isFiniteVerb({ key }: Token): boolean {
+  return WORD_LISTS.irregularVerbs.has(key) || (FINITE_VERB_PATTERN.test(key) && !WORD_LISTS.nonVerbs.has(key));
+}
+
+export function hasGroup(term: Term, ...groups: TermGroup[]): boolean {
+  return term.providedClasses.some(({ group }) => groups.includes(group));
+}
+
+/** Returns the terms that `textTokens`, a subset of the tokens of `text`, contain. */
+export function findTerms(text: string, textTokens: Token[]): Term[] {
+  const tokens = textTokens.flatMap(splitNegation);
+  const stemsByToken = tokens.map(({ key }) => listStems(key).slice(0, isFunctionWord(key) ? 1 : undefined));
+  const terms: Term[] = [];
+  let nextIndex = 0;
+  for (const [index, { key, start }] of tokens.entries()) {
+    if (index < nextIndex) continue;
+    const entry = findLexiconEntry(stemsByToken, index);
+    if (!entry && isFunctionWord(key)) continue;
+
+    nextIndex = index + (entry?.stems.length ?? 1);
+    const words = tokens.slice(index, nextIndex);
+    const stemsByWord = stemsByToken.slice(index, nextIndex);
+    const end = words.at(-1)?.end ?? start;
+    terms.push({
+      text: text.slice(start, end),
+      start,
+      end,
+      stemsByWord,
+      stems: stemsByWord.flat(),
+      isVerb: words.some(isFiniteVerb),
+      isNeutral: Boolean(entry?.isNeutral) || (words.length === 1 && isFunctionWord(key)),
+      isGeneral: Boolean(entry?.isGeneral),
+      providedClasses: entry?.providedClasses ?? [],
+      acceptedClasses: entry?.acceptedClasses ?? [],
+    });
+  }
+  return terms;
+}
