@@ -1,3 +1,4 @@
+# What employers expect of each function, most important first. A CV with no posting is measured against these.
 finance:
   [
     excel,
@@ -11,34 +12,278 @@ finance:
     management-reporting,
     sap,
     variance-analysis,
+    financial-modelling,
+    power-bi,
     consolidation,
+    english,
   ]
 accounting:
   [
+    general-ledger,
+    reconciliation,
+    tax-returns,
     excel,
-    budgeting,
-    financial-reporting,
-    financial-analysis,
     erp,
+    month-end-close,
+    tax-legislation,
+    e-invoice,
+    current-accounts,
+    financial-statements,
+    vat,
+    uniform-chart-of-accounts,
+    cost-accounting,
+    e-ledger,
     ifrs,
-    cash-flow,
-    forecasting,
-    management-reporting,
-    sap,
-    variance-analysis,
-    consolidation,
   ]
-sales: [english, ms-office, reporting]
-marketing: [english, ms-office, reporting]
-hr: [english, ms-office, reporting]
-software: [english, ms-office, reporting]
-data: [english, ms-office, reporting]
-it: [english, ms-office, reporting]
-product: [english, ms-office, reporting]
-design: [english, ms-office, reporting]
-engineering: [english, ms-office, reporting]
-supply_chain: [english, ms-office, reporting]
-operations: [english, ms-office, reporting]
-customer_service: [english, ms-office, reporting]
-legal: [english, ms-office, reporting]
-consulting: [english, ms-office, reporting]
+sales:
+  [
+    crm,
+    customer-portfolio,
+    b2b-sales,
+    customer-acquisition,
+    field-sales,
+    proposal-preparation,
+    negotiation,
+    customer-relations,
+    key-account-management,
+    business-development,
+    excel,
+    collections,
+    market-analysis,
+    pricing,
+    english,
+  ]
+marketing:
+  [
+    digital-marketing,
+    campaign-management,
+    social-media-management,
+    google-analytics,
+    google-ads,
+    seo,
+    meta-ads,
+    content-creation,
+    brand-management,
+    market-research,
+    crm,
+    e-commerce,
+    email-marketing,
+    budgeting,
+    english,
+  ]
+hr:
+  [
+    recruitment,
+    labour-law,
+    payroll,
+    performance-management,
+    personnel-administration,
+    sgk,
+    interviewing,
+    onboarding,
+    learning-and-development,
+    excel,
+    talent-management,
+    hris,
+    employee-engagement,
+    compensation-and-benefits,
+    english,
+  ]
+software:
+  [
+    git,
+    sql,
+    rest-api,
+    agile,
+    unit-testing,
+    ci-cd,
+    docker,
+    microservices,
+    object-oriented-programming,
+    cloud-computing,
+    relational-databases,
+    code-review,
+    design-patterns,
+    nosql,
+    english,
+  ]
+data:
+  [
+    sql,
+    python,
+    data-analysis,
+    data-visualization,
+    power-bi,
+    excel,
+    etl,
+    machine-learning,
+    dashboard,
+    data-modelling,
+    data-warehouse,
+    statistical-analysis,
+    cloud-computing,
+    a-b-testing,
+    english,
+  ]
+it:
+  [
+    linux,
+    windows-server,
+    active-directory,
+    network-administration,
+    virtualization,
+    firewall,
+    backup,
+    technical-support,
+    cloud-computing,
+    tcp-ip,
+    microsoft-365,
+    cybersecurity,
+    itil,
+    iso-27001,
+    english,
+  ]
+product:
+  [
+    project-management,
+    agile,
+    jira,
+    scrum,
+    product-management,
+    product-roadmap,
+    requirements-analysis,
+    stakeholder-management,
+    backlog-management,
+    user-stories,
+    sql,
+    data-analysis,
+    uat,
+    a-b-testing,
+    english,
+  ]
+design:
+  [
+    figma,
+    photoshop,
+    illustrator,
+    ui-design,
+    ux-design,
+    prototyping,
+    graphic-design,
+    user-research,
+    design-systems,
+    wireframing,
+    usability-testing,
+    typography,
+    brand-identity,
+    after-effects,
+    english,
+  ]
+engineering:
+  [
+    cad,
+    project-management,
+    technical-drawing,
+    lean-manufacturing,
+    iso-9001,
+    quality-control,
+    root-cause-analysis,
+    erp,
+    production-planning,
+    process-improvement,
+    kaizen,
+    fmea,
+    occupational-health-and-safety,
+    excel,
+    english,
+  ]
+supply_chain:
+  [
+    procurement,
+    erp,
+    inventory-management,
+    excel,
+    supplier-management,
+    logistics,
+    supply-chain-management,
+    demand-planning,
+    sap,
+    negotiation,
+    mrp,
+    warehouse-management,
+    foreign-trade,
+    cost-analysis,
+    english,
+  ]
+operations:
+  [
+    ms-office,
+    process-improvement,
+    operations-management,
+    excel,
+    reporting,
+    erp,
+    kpi,
+    budgeting,
+    team-management,
+    procurement,
+    supplier-management,
+    contract-management,
+    document-management,
+    project-management,
+    english,
+  ]
+customer_service:
+  [
+    customer-service,
+    crm,
+    customer-relations,
+    call-centre,
+    complaint-management,
+    ms-office,
+    customer-experience,
+    sla,
+    after-sales-service,
+    nps,
+    reporting,
+    live-chat,
+    customer-retention,
+    order-management,
+    english,
+  ]
+legal:
+  [
+    contract-drafting,
+    litigation,
+    commercial-law,
+    labour-law,
+    kvkk,
+    legal-advice,
+    corporate-law,
+    compliance,
+    enforcement-and-bankruptcy-law,
+    uyap,
+    bar-admission,
+    legal-research,
+    mediation,
+    competition-law,
+    english,
+  ]
+consulting:
+  [
+    excel,
+    powerpoint,
+    project-management,
+    data-analysis,
+    financial-modelling,
+    strategic-planning,
+    market-analysis,
+    process-improvement,
+    stakeholder-management,
+    benchmarking,
+    business-case,
+    digital-transformation,
+    change-management,
+    due-diligence,
+    english,
+  ]

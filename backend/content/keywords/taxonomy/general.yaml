@@ -115,3 +115,13 @@ entries:
     KPI | key performance indicator, temel performans göstergeleri
     Sustainability = Sürdürülebilirlik
     Automation = Otomasyon
+  certificate: |
+    TOEFL > english
+    IELTS > english
+    TOEIC > english
+    YDS
+    YÖKDİL
+    CELTA > english
+    TestDaF > german
+    DELF > french
+    GMAT

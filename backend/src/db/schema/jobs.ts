@@ -1,5 +1,5 @@
 import type { PostingKeyword } from '@kerteriz/shared/jobs';
-import { index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import type { PostingFacts } from '../../services/jobs/postingAnalysis.ts';
 import { syncedColumns } from '../ownedColumns.ts';
 
@@ -14,6 +14,7 @@ export const jobs = pgTable(
     postingText: text().notNull(),
     keywords: jsonb().$type<PostingKeyword[]>().notNull(),
     facts: jsonb().$type<PostingFacts>().notNull(),
+    idempotencyKey: text(),
   },
-  (table) => [index().on(table.userId, table.createdAt)],
+  (table) => [index().on(table.userId, table.createdAt), uniqueIndex().on(table.userId, table.idempotencyKey)],
 );

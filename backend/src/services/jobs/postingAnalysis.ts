@@ -15,7 +15,6 @@ export const POSTING_TOPICS = [
   'longHours',
   'shifts',
   'fixedTerm',
-  'internship',
   'agency',
   'teamLead',
   'reportingLine',

@@ -1,0 +1,3 @@
+# Folded words that stand capitalized in lists of tools and are not tools.
+>-
+  microsoft google adobe apache

@@ -1,0 +1,136 @@
+# Each value is a list of regular expressions over folded text: lower case, no diacritics, and ı as i.
+headings:
+  duties:
+    - (genel )?nitelikler ve is tanimi|is tanimi|is aciklamasi|gorev tanimi|is ilani hakkinda|pozisyon hakkinda
+    - (temel |ana |baslica )?(gorev(ler)? ve sorumluluklar|sorumluluklar|gorevler)(iniz|in|i)?
+    - (seni |sizi )?neler (bekliyor|yapacaksin(iz)?)
+    - (key |main |your |job |core )?(duties and |roles? and |roles? & )?(responsibilities|duties|accountabilities)
+    - job (description|summary|purpose)|about (the|this) (job|role|position)|(the|your) role|role (description|overview)
+    - what you(.ll| will) (do|be doing)|your tasks
+  requirements:
+    - (genel |aranan |aranilan |istenen |gerekli |beklenen |aradigimiz |teknik |zorunlu )?(nitelikler|yetkinlikler)
+    - (genel|aranan|istenen|aradigimiz) (ozellikler|kriterler|sartlar)|gereksinimler|beklentilerimiz|kimi ariyoruz
+    - aday kriterleri|istenen yetenek ve uzmanliklar
+    - (required |minimum |basic |general |key |job |expected |your )?(qualifications|requirements)
+    - (required|technical) skills|must.haves?|who you are|about you|your profile
+    - (what|who) (we.re|we are|are we) looking for|what you(.ll| will)? (need|bring)|what we expect
+  preferred:
+    - tercih (edilen( nitelikler| ozellikler| yetkinlikler|ler)|sebepleri|nedenleri|sebebi(?= ?:))|olsa iyi olur
+    - (preferred|desired|desirable) (qualifications|skills|experience)|(nice|good).to.haves?|bonus points
+    - (preferred|tercihen)(?= ?(:|\n))
+  ignored:
+    - yan haklar(imiz)?|sunduklarimiz|neler sunuyoruz|(sundugumuz )?(imkanlar|olanaklar)(imiz)?|firsatlarimiz
+    - what we offer|we offer|(our |perks (and|&) )?benefits|perks|why join us|what.s in it for you
+  introduction:
+    - (sirket|firma) hakkinda|hakkimizda|biz kimiz|about us|about the (company|team)|who we are|company description
+  footer:
+    - benzer (is )?ilanlar(i)?|ilginizi cekebilecek|(sirketin |firmanin )?diger ilanlar(i)?|populer aramalar|onerilen ilanlar
+    - similar jobs|people also viewed|similar searches|more jobs|show more\s+show less
+
+clauses:
+  # The last word of a Turkish list item, and the first word of an item, where line breaks were lost.
+  itemEnd:
+    - olan|sahip|sahibi|bilen|hakim|deneyimli|tecrubeli|bilgili|mezunu?|yatkin|eden|veren|odakli|yuksek|guclu|kuvvetli
+    - deneyimi?|tecrubesi|bilgisi|hakimiyeti?|[a-z]{2,20}(m[ae]k|m[ae]si|bilen|[ae]c[ae]k|m[iu]s|m[ae]y[ae]n|[dt]ir)
+  itemStart:
+    - tercihen|en az|erkek aday|universitelerin|(cok )?iyi (derece|seviye)|ileri (derece|seviye|duzey)
+    - experienced? (in|with)|familiar|strong|knowledge of|proficien|excellent|ability|good |very good|hands.on
+    - understanding|bachelor|minimum|at least|proven|fluen|solid (und|know|exp)|preferably|previous|prior
+  requirement:
+    - bilen|bilgisi|bilgili|bilgi sahibi|hakim|deneyim|tecrube|kullanabil|kullanmis|calismis|mezun|sertifika|belgesi
+    - derecede|seviyede|duzeyde|sart|zorunlu|gerekmekte|bekliyoruz|beklen|bilmek|bilmesi
+    - experienced? (in|with|is)|years|knowledge|proficien|familiar|command of|fluen|required|must|skills
+  preferredBefore:
+    - tercihen|tercihan|mumkunse|preferabl[ye]|ideally
+  preferredAfter:
+    - tercih (sebeb|neden|edil)|avantaj|arti(dir| olarak| deger| puan)
+    - (a|big|strong|as) plus|an? (added |strong |distinct )?(asset|advantage)\b|preferred|desirable|nice.to.have|a bonus|advantageous
+  waived:
+    - aranmamakta|aranmaz|aranmiyor|(sart|zorunlu|gerekli) degil|gerekmez|gerekmiyor|gerekmemekte|not (required|necessary|needed)
+  boilerplate:
+    - iskur|turkiye is kurumu|ozel istihdam|izin belgesi ile|aydinlatma metni|kisisel verileriniz|veri sorumlusu sifati
+    - acik riza(niz)|ucret alinmasi|your personal data|privacy (notice|policy)|equal opportunit|regardless of|sexual orientation
+    - cerez|we use cookies|tum haklari|all rights reserved|(facebook|linkedin|twitter).{0,4} paylas
+  companyDescription:
+    - faaliyet goster|kurulmus|kurulan|yilindan|yilinda|oncu|lider (bir|konum)|onde gelen|hizmet ver|misyon|vizyon|sirketidir|firmasidir
+    - '[a-z]{2,20}(?<!ar|bekl)[iu]yoruz|[a-z]{2,20}(?<!aran|beklen|gerek)m[ae]kt[ae](dir|yiz)'
+    - founded|leading|headquarter|established|our (mission|vision|purpose|company|customers|clients)|we(?! are (looking|seeking|hiring)| need)\b|is (a|an|the|one)\b
+  studyFieldsEnd:
+    - bolum(ler|u|unden)|mezun|fakulte|(on ?)?lisans (derece|egitim|diploma)
+  studyFieldsStart:
+    - degree|bachelor|graduated?|[bm]\.?sc?\b(?= (in|or|degree)|/)|major
+
+conditions:
+  experience: [deneyim, tecrube, calismis, gorev (almis|yapmis), exp(e)?rience]
+  military: [askerli[kg], military]
+  licence: [ehliyet, surucu belge, driv(ing|er.?s?) licen[cs]e]
+  travel: ['sey[ae]hat(e| engel| ed| kisit| et)', '(to|can) travel', 'travel (restriction|require|up to|frequently)']
+  residence: [ikamet, oturan, 'resid(e|es|ing|ent|ence|ency)\b', '(live|living) in']
+
+degrees:
+  highSchool: ['lise(si|lerin|den)?\b', high school]
+  associate: ['on ?lisans', 'meslek yuksek ?okul', 'yuksek ?okul', 'myo\b', associate.{0,2} degree]
+  bachelor:
+    - (?<!on |yuksek )lisans\b|universite|fakulte|bolum(ler)?[iu]nden mezun
+    - bachelor|university|undergraduate|b\.?(sc?|a|ba|eng)\b
+  master: [yuksek lisans, 'master.{0,2} (degree|of|in)', 'm\.?(sc|ba|a)\b']
+  doctorate: [doktora, 'ph\.?d', doctorate]
+
+languageLevels:
+  basic: [temel, baslangic, 'az\b', basic, beginner, elementary, 'a[12]\b']
+  intermediate: ['orta\b', '(?<!upper.)intermediate', limited working, 'b1\b']
+  good: ['(?<!cok )iyi\b', '(?<!very )good', upper.intermediate, professional working, working proficiency, 'b2\b']
+  advanced:
+    - cok iyi|ileri|akici|ana ?dil|mukemmel
+    - advanced|fluen|excellent|very good|native|full professional|proficient|c[12]\b
+
+workModels:
+  hybrid: ['hibrit(?! (bulut|arac|uygulama|mobil))', 'hybrid(?! (cloud|app|mobile|vehicle|environment))']
+  remote: ['uzaktan(?! (destek|erisim|baglanti|egitim|izleme|yonet))', 'remote(?! (support|access|desktop|team|sens))']
+  onsite: ['is yerinde(?=\s*(\n|$|[·•(]))', 'calisma sekli\W{1,3}is yerinde', ofisten calis, 'on-?site(?! (support|visit))']
+
+topics:
+  pay: ['\d[\d.,]{3,9} ?(tl|try|₺|usd|eur)\b', '(₺|try |\$|€) ?\d[\d.,]{4,9}', asgari ucret]
+  bonus: ['(?<!sgk |sigorta )prim(li)?\b(?! (bildirge|hesap))', 'bonus(?! point)', 'commission\b']
+  benefits: [yan hak, saglik sigortasi, yemek (karti|ucreti), benefits, health insurance, meal (card|allowance)]
+  longHours:
+    - esnek (calisma|mesai) saatlerine uyum|yogun (is |calisma )?tempo[a-z]*|(baski|stres) altinda
+    - fast.paced|under pressure|tight deadlines
+  shifts: ['vardiya[a-z]*', '(night|rotating|in) shifts?', shift (work|system)]
+  fixedTerm: ['belirli sureli', 'proje bazli', 'donemsel olarak (calis|gorev)', 'fixed.term', maternity cover]
+  agency: [danismanligini yap, ozel istihdam, 'for our ([a-z]+ )?client\b', on behalf of our, gizli firma]
+  teamLead: ['ekib(i|ini) yonet', ekip yonetimi, ekibe liderlik, '(lead|manage) (a|the) team', people management]
+  reportingLine: ['(mudur|direktor|yonetici)[a-z]* bagli', 'report(s|ing)? (directly )?to']
+  officeDays: ['(\d|bir|iki|uc|dort) gun[u]? (ofis|uzaktan|evden)', '(\d|one|two|three|four) days? (a week |per week )?(in|at|from|remote)']
+
+names:
+  managerRole: ['yoneticisi|mudur|direktor|lideri|sefi|manager|director|head of|lead|supervisor']
+  internRole: [staj, 'intern(ship)?\b']
+  roleNoun:
+    - (uzman|mudur|yonetmen|direktor|denetci) yardimcisi|takim lideri|ekip lideri|mali musavir|is ortagi
+    - uzmani?|yoneticisi|muduru|sorumlusu|muhendisi?|elemani|personeli|temsilcisi|danismani|asistani|analisti?|sefi|lideri
+    - direktoru|koordinatoru|teknisyeni|teknikeri|operatoru|gelistirici(si)?|tasarimci(si)?|yetkilisi|gorevlisi|stajyeri?
+    - kontroloru?|denetci(si)?|avukati?|muhasebeci(si)?|yazilimci(si)?|mimari?|musaviri|yonetmeni|bilimci(si)?|editoru?|sekreteri?
+    - specialist|manager|engineer|developer|analyst|consultant|director|lead(er)?|executive|associate|assistant|designer
+    - architect|scientist|accountant|auditor|controller|officer|representative|coordinator|administrator|supervisor
+    - intern|owner|expert|counsel|lawyer|recruiter|planner|buyer|technician|business partner|scrum master|generalist
+  roleBefore:
+    - (pozisyon|pozisyon adi|unvan|is ilani|ilan basligi|position|job title|role|title) ?:\s*
+    - (looking for|seeking|hiring|searching for|as|position of|role of):? ((an?|our|the) )?([a-z,-]+ ){0,4}
+  roleAfter:
+    - ' ?(ariyor|aran|arayis|aramakta|alinacak|alimi|istihdam|pozisyon|rolu|kadro|olarak (gorev|calis|ekib|istihdam|yetis))'
+    - ' ?((ekip|takim|calisma) arkadas|position|role|to join)'
+  # Page controls, departments and pronouns that stand where a company name can.
+  notCompany:
+    - (ekibi|birimi|bolumu|mudurlugu|direktorlugu|team)$
+    - gizli firma|confidential|kolay basvuru|easy apply|basvur|apply|kaydet|save\b|paylas|share\b|giris|uye ol|sign in|ana ?sayfa
+    - is ilan|ilan|jobs\b|home\b|calisma sekli|tam zamanli|yari zamanli|full.time|part.time|hibrit|hybrid|remote|uzaktan|is yerinde
+    - on-?site|show more|daha fazla|lokasyon|location|departman|pozisyon|kariyer\.net|linkedin|secretcv|yenibiris|turkiye$|turkey$
+    - (firma|sirket|grubu|ekibi|ailesi|kurumu|banka)(m[iu]z)[a-z]*|biz\b|we\b|our\b|this\b|the (role|job|team|company|position)|us\b|you\b|it\b
+
+cv:
+  unfinishedDegree: [terk\b, ogrenci, devam, expected, dropped out, student]
+  militaryDone: [yapildi, yapti, tamamla, muaf, terhis, bedelli, ilisigi (yok|bulunm), completed, exempt, done]
+  militaryPending: [tecil, yapilmadi, yapmadi, tamamla(n)?madi, postponed, deferred, not completed]
+  negation: ['yok', 'bulunm[au]', 'no\b', 'none\b', 'not\b', cannot, unable, 'edem(em|iyor)']
+  restriction: [engel, kisit, restriction]

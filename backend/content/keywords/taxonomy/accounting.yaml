@@ -1,0 +1,87 @@
+functions: [accounting, finance]
+entries:
+  field: |
+    Accounting = Muhasebe
+    Audit = Denetim | auditing
+  skill: |
+    General ledger = Genel muhasebe | general accounting, financial accounting, finansal muhasebe, defteri kebir > accounting
+    Bookkeeping = Ön muhasebe | pre-accounting > accounting
+    Cost accounting = Maliyet muhasebesi > accounting
+    Management accounting = Yönetim muhasebesi | managerial accounting > accounting
+    Inflation accounting = Enflasyon muhasebesi | enflasyon düzeltmesi, TMS 29, IAS 29 > accounting
+    Construction accounting = İnşaat muhasebesi > accounting
+    Foreign trade accounting = Dış ticaret muhasebesi > accounting
+    Journal entries = Muhasebe kayıtları | muhasebe kaydı, yevmiye kaydı, yevmiye kayıtları, muhasebe fişi, mahsup fişi, journal entry, accounting entries, accounting record > accounting
+    Trial balance = Mizan
+    Month-end close = Ay sonu kapanışı | dönem sonu işlemleri, aylık kapanış, dönem sonu kapanış, dönem kapanışı, kapanış işlemleri, kapanış süreçleri, mali kapanış, finansal kapanış, yıl sonu kapanış, yıllık kapanış, month-end closing, monthly closing, monthly close, year-end close, year-end closing, financial close, financial closing, period-end close, closing process
+    Reconciliation = Mutabakat | hesap mutabakatı, cari mutabakat, cari hesap mutabakatı, account reconciliation, reconciled
+    Bank reconciliation = Banka mutabakatı > reconciliation
+    Current accounts = Cari hesap | cari hesap takibi, cari takip, cari işlemler, cari kayıt
+    Accounts payable = Borç hesapları | account payable, payables, satıcı hesapları
+    Accounts receivable = Alacak takibi | alacak yönetimi, account receivable, receivables
+    Collections = Tahsilat | tahsilat takibi, tahsilat yönetimi, debt collection, cash collection
+    Payment processing = Ödeme takibi | ödeme planı, ödeme planlaması, ödeme işlemleri
+    Invoicing = Fatura | faturalama, faturalandırma, fatura kesme, fatura takibi, fatura kontrolü, fatura işlemleri, invoice, billing
+    Waybill = İrsaliye | delivery note
+    Bank transactions = Banka işlemleri | banka hareketleri, banka kayıtları, banka ekstresi, banka takibi
+    Cash handling = Kasa işlemleri | kasa takibi, kasa yönetimi, kasa hareketleri, petty cash
+    Cheques and notes = Çek senet | çek ve senet, çek takibi
+    Fixed assets = Sabit kıymet | duran varlık, fixed asset
+    Depreciation = Amortisman
+    Accruals = Tahakkuk | accrual
+    Expense management = Masraf yönetimi | masraf takibi, masraf formu, expense report
+    Intercompany accounting = Grup içi işlemler | intercompany
+    Tax returns = Beyanname | vergi beyannamesi, tax return, tax declaration, tax filing
+    VAT = KDV | katma değer vergisi
+    VAT refund = KDV iadesi | KDV iade > vat
+    Withholding tax = Muhtasar | stopaj, MUHSGK
+    Corporate tax = Kurumlar vergisi | corporate income tax
+    Provisional tax = Geçici vergi
+    Income tax = Gelir vergisi
+    Stamp duty = Damga vergisi | stamp tax
+    Special consumption tax = ÖTV
+    VAT withholding = Tevkifat > vat
+    Tax planning = Vergi planlaması
+    Tax audit = Vergi denetimi | vergi incelemesi, tam tasdik > audit
+    Transfer pricing = Transfer fiyatlandırması
+    BA-BS forms = BA-BS | BA ve BS
+    Statutory reporting = Yasal raporlama | regulatory reporting > reporting
+    Statutory books = Yasal defterler
+    Internal audit = İç denetim | internal auditing > audit
+    External audit = Bağımsız denetim | independent audit, statutory audit > audit
+    Internal control = İç kontrol
+    Financial audit = Mali denetim | finansal denetim > audit
+    Forensic accounting = Adli muhasebe
+    Progress payment = Hakediş
+  tool: |
+    e-Invoice = e-Fatura | e-invoicing, elektronik fatura > invoicing
+    e-Archive = e-Arşiv | e-Arşiv fatura
+    e-Ledger = e-Defter
+    e-Waybill = e-İrsaliye > waybill
+    e-Declaration = e-Beyanname > tax-returns
+    e-Transformation = e-Dönüşüm
+    Luca
+    ~Zirve
+    ^ETA | ETA SQL
+    ^Orka
+    Datasoft
+    ~Paraşüt
+    ~Vega
+    QuickBooks
+    Xero
+    ~Sage
+    CaseWare
+    TeamMate Audit
+  standard: |
+    Tax legislation = Vergi mevzuatı | vergi kanunları, mali mevzuat, vergi uygulamaları, tax regulation, tax law, tax compliance, taxation
+    Tax Procedure Law = VUK | Vergi Usul Kanunu > tax-legislation
+    Uniform chart of accounts = Tek düzen hesap planı | tek düzen muhasebe, TDHP
+    Turkish Accounting Standards = TMS | Türkiye Muhasebe Standartları, Turkish GAAP, local GAAP
+  certificate: |
+    SMMM | serbest muhasebeci mali müşavir, mali müşavirlik belgesi, mali müşavirlik ruhsatı
+    CPA | certified public accountant
+    YMM
+    ^CIA | certified internal auditor
+    CFE
+    CRMA
+    KGK licence = Bağımsız denetçi belgesi

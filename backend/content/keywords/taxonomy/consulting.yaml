@@ -1,0 +1,53 @@
+functions: [consulting]
+entries:
+  skill: |
+    Strategic planning = Stratejik planlama | stratejik plan
+    Corporate strategy = Kurumsal strateji | business strategy, iş stratejisi
+    Management consulting = Yönetim danışmanlığı | strategy consulting, strateji danışmanlığı
+    Business case = İş gerekçesi
+    Business planning = İş planı hazırlama | business plan
+    Business model design = İş modeli tasarımı | business model canvas
+    Market sizing = Pazar büyüklüğü tahmini
+    Market entry = Pazar giriş analizi
+    Growth strategy = Büyüme stratejisi | growth strategies
+    Benchmarking = Kıyaslama analizi | benchmark
+    SWOT analysis = SWOT analizi | SWOT
+    PESTLE | PESTEL
+    Five forces = Beş güç analizi
+    Value chain analysis = Değer zinciri analizi
+    Gap analysis = Boşluk analizi | gap analizi, fit-gap
+    Cost-benefit analysis = Fayda maliyet analizi | maliyet fayda analizi
+    Operating model design = Operasyon modeli tasarımı | target operating model
+    Digital transformation = Dijital dönüşüm
+    Change management = Değişim yönetimi | değişiklik yönetimi
+    Restructuring = Yeniden yapılandırma
+    Post-merger integration = Birleşme sonrası entegrasyon
+    Balanced scorecard = Kurumsal karne
+    Innovation management = İnovasyon yönetimi
+    Workshop facilitation = Çalıştay yönetimi
+    Presentation preparation = Sunum hazırlama | executive presentation, yönetim sunumu
+    ESG
+    Sustainability reporting = Sürdürülebilirlik raporlaması | sürdürülebilirlik raporu > sustainability
+    Carbon footprint = Karbon ayak izi | carbon accounting
+    Life cycle assessment = Yaşam döngüsü analizi | LCA
+    TÜBİTAK projects = TÜBİTAK projeleri | TEYDEB
+    KOSGEB
+    EU projects = AB projeleri | Horizon Europe, Horizon 2020
+  tool: |
+    think-cell
+    Euromonitor
+    Statista
+    Celonis
+    Signavio
+    ^ARIS
+  standard: |
+    ^GRI
+    TSRS
+    CSRD
+    CBAM = SKDM
+    CDP
+    EcoVadis
+    EFQM
+    ISO 14064
+  certificate: |
+    Prosci | ADKAR

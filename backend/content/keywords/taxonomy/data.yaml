@@ -1,0 +1,211 @@
+functions: [data]
+entries:
+  skill: |
+    Data analysis = Veri analizi | veri analitiği, data analytics, data analyses, data analizi, verilerin analizi
+    Data science = Veri bilimi
+    Data engineering = Veri mühendisliği
+    Data visualization = Veri görselleştirme | data visualisation
+    Data modelling = Veri modelleme | data modeling, veri modeli, data model
+    Data mining = Veri madenciliği
+    Data warehouse = Veri ambarı | data warehousing, DWH
+    Data lake = Veri gölü | lakehouse
+    Data mart
+    Data pipelines = Veri hatları | data pipeline, veri pipeline
+    Data integration = Veri entegrasyonu
+    Data migration = Veri taşıma | veri migrasyonu
+    Data quality = Veri kalitesi
+    Data governance = Veri yönetişimi
+    Data management = Veri yönetimi
+    Data architecture = Veri mimarisi
+    Master data management = Ana veri yönetimi | master data, ana veri
+    Data cleaning = Veri temizleme | data cleansing, veri ön işleme, data preprocessing, data wrangling
+    Big data = Büyük veri
+    Business intelligence = İş zekası | ^BI
+    Dashboard | gösterge paneli, dashboarding
+    ETL
+    ELT
+    OLAP
+    Dimensional modelling = Boyutsal modelleme | star schema, dimensional modeling > data-modelling
+    Stream processing = Akan veri işleme | data streaming
+    Machine learning = Makine öğrenmesi | makine öğrenimi, ^ML > artificial-intelligence
+    Deep learning = Derin öğrenme > machine-learning
+    Artificial intelligence = Yapay zeka | ^AI
+    Generative AI = Üretken yapay zeka | GenAI > artificial-intelligence
+    LLM | large language model, büyük dil modeli > generative-ai
+    ^RAG | retrieval-augmented generation
+    Prompt engineering = Prompt mühendisliği
+    AI agents = Yapay zeka ajanları | agentic AI, AI agent
+    Fine-tuning
+    NLP | doğal dil işleme, natural language processing
+    Computer vision = Bilgisayarlı görü
+    Image processing = Görüntü işleme
+    Object detection = Nesne tespiti
+    Speech recognition = Konuşma tanıma
+    OCR
+    Reinforcement learning = Pekiştirmeli öğrenme > machine-learning
+    Neural networks = Yapay sinir ağları | neural network, sinir ağları
+    CNN
+    RNN | LSTM
+    Recommender systems = Öneri sistemleri | recommendation system
+    Anomaly detection = Anomali tespiti
+    Feature engineering = Öznitelik mühendisliği | özellik mühendisliği
+    MLOps
+    Predictive analytics = Tahmine dayalı analitik | predictive modeling, predictive modelling, predictive model
+    Statistical analysis = İstatistiksel analiz | istatistiksel modelleme, istatistiksel yöntem, statistical modeling, statistical modelling, statistical method, statistical model
+    Regression analysis = Regresyon | regression
+    Classification = Sınıflandırma modelleri
+    Clustering = Kümeleme
+    Time series = Zaman serisi
+    Hypothesis testing = Hipotez testi
+    Causal inference = Nedensel çıkarım
+    Bayesian statistics = Bayesçi istatistik | Bayesian
+    Decision trees = Karar ağaçları
+    Random forest
+    Econometrics = Ekonometri
+    Operations research = Yöneylem araştırması | linear programming, mathematical optimization, matematiksel modelleme
+    Monte Carlo
+    Database design = Veri tabanı tasarımı
+    Database administration = Veri tabanı yönetimi | database management
+    Relational databases = İlişkisel veri tabanı | relational database, RDBMS
+    Vector databases = Vektör veri tabanı | vector database
+    Stored procedures = Stored procedure | saklı yordam
+    GIS = CBS | coğrafi bilgi sistemleri
+  tool: |
+    SQL
+    PL/SQL > sql
+    T-SQL | Transact-SQL > sql
+    SQL Server | MS SQL, MS SQL Server, Microsoft SQL Server, Microsoft SQL > sql, relational-databases
+    PostgreSQL | Postgres, Postgre > sql, relational-databases
+    MySQL > sql, relational-databases
+    MariaDB > sql, relational-databases
+    SQLite > sql
+    Oracle | Oracle Database, Oracle DB
+    DB2 > sql
+    Sybase > sql
+    Teradata > sql
+    Vertica
+    Exadata > oracle
+    SAP HANA | ^HANA > sap
+    NoSQL
+    MongoDB | Mongo > nosql
+    Redis > nosql
+    Cassandra > nosql
+    Couchbase > nosql
+    DynamoDB > nosql
+    Cosmos DB > nosql
+    Neo4j > nosql
+    HBase > nosql
+    Elasticsearch | Elastic Search
+    OpenSearch
+    Solr
+    Memcached
+    Hazelcast
+    ClickHouse
+    InfluxDB
+    PostGIS
+    Snowflake > data-warehouse
+    BigQuery | Google BigQuery > data-warehouse
+    Redshift | Amazon Redshift, AWS Redshift > data-warehouse
+    Databricks
+    Azure Synapse | Synapse > azure
+    Microsoft Fabric
+    Azure Data Factory | ADF > azure, etl
+    Azure ML | Azure Machine Learning > azure
+    AWS Glue | ~Glue > aws, etl
+    ~Athena
+    SageMaker | AWS SageMaker > aws
+    Vertex AI
+    ^Spark | Apache Spark > big-data
+    PySpark > spark, python
+    Hadoop | HDFS > big-data
+    ^Hive
+    ^Impala
+    Flink
+    Trino | ~Presto
+    Airflow | Apache Airflow
+    Dagster
+    NiFi
+    dbt
+    Airbyte
+    Fivetran
+    Debezium
+    Delta Lake
+    Apache Iceberg
+    Informatica > etl
+    Talend > etl
+    Pentaho > etl
+    DataStage > etl
+    ODI | Oracle Data Integrator > etl
+    SSIS | SQL Server Integration Services > etl
+    SSRS | SQL Server Reporting Services
+    SSAS | SQL Server Analysis Services
+    ^Toad
+    Power BI | Microsoft Power BI, MS Power BI > business-intelligence, data-visualization
+    Tableau > business-intelligence, data-visualization
+    Qlik > business-intelligence
+    Qlik Sense > qlik
+    QlikView > qlik
+    Looker > business-intelligence
+    Looker Studio | Google Data Studio, Data Studio > data-visualization
+    Metabase
+    Superset
+    MicroStrategy
+    Cognos
+    OBIEE | Oracle BI
+    SAP BW > sap
+    SAP BusinessObjects | SAP BO, Business Objects > sap
+    SAP Analytics Cloud | SAP SAC > sap
+    Crystal Reports | Crystal Report
+    DAX
+    MDX
+    Power Query
+    Power Pivot
+    Alteryx
+    KNIME
+    RapidMiner
+    Dataiku
+    ~R | RStudio
+    ^SAS
+    SPSS
+    Stata
+    EViews
+    pandas > python
+    NumPy > python
+    SciPy > python
+    Polars
+    scikit-learn | sklearn, scikit > machine-learning
+    TensorFlow > deep-learning
+    PyTorch > deep-learning
+    Keras > deep-learning
+    XGBoost
+    LightGBM
+    CatBoost
+    Matplotlib
+    Seaborn
+    Plotly
+    Streamlit
+    Jupyter
+    OpenCV
+    YOLO
+    spaCy
+    NLTK
+    Hugging Face
+    ~Transformers
+    ^BERT
+    LangChain
+    LangGraph
+    LlamaIndex
+    OpenAI | OpenAI API
+    Pinecone
+    FAISS
+    Qdrant
+    Weaviate
+    Milvus
+    MLflow
+    Kubeflow
+    ONNX
+    TensorRT
+    Gurobi
+    CPLEX
+    ArcGIS > gis
+    QGIS > gis

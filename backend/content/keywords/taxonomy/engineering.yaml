@@ -1,0 +1,248 @@
+functions: [engineering]
+entries:
+  skill: |
+    R&D = Ar-Ge | research and development, araştırma geliştirme, araştırma ve geliştirme
+    Production management = Üretim yönetimi | manufacturing management
+    Manufacturing methods = İmalat yöntemleri | üretim yöntemleri, üretim teknikleri
+    Process engineering = Proses geliştirme | proses tasarımı, process development
+    Lean manufacturing = Yalın üretim | ^Lean, lean production, yalın yönetim, yalın dönüşüm
+    Six Sigma = Altı Sigma | 6 Sigma, Lean Six Sigma, Yalın Altı Sigma, DMAIC
+    Kaizen
+    5S
+    TPM | toplam verimli bakım
+    SMED
+    Poka-yoke
+    OEE
+    WCM
+    Value stream mapping = Değer akış haritalama | VSM
+    Time study = Zaman etüdü | iş etüdü, metot etüdü, zaman etütleri, MTM
+    Line balancing = Hat dengeleme
+    Bill of materials = Ürün ağacı | ^BOM
+    Industry 4.0 = Endüstri 4.0
+    Technical drawing = Teknik resim | teknik çizim, teknik resmi, imalat resmi, imalat resimleri, engineering drawing
+    Mechanical design = Mekanik tasarım | makine tasarımı, machine design
+    Mould design = Kalıp tasarımı | mold design
+    Fixture design = Fikstür tasarımı | aparat tasarımı, fikstür
+    GD&T | geometrik tolerans, geometrik toleranslandırma, tolerans analizi
+    Finite element analysis = Sonlu elemanlar analizi | sonlu elemanlar, FEA, ^FEM
+    CFD | hesaplamalı akışkanlar dinamiği
+    Structural analysis = Yapısal analiz | statik analiz, statik proje, statik hesap, mukavemet
+    Thermal analysis = Termal analiz | ısı transferi, heat transfer
+    Thermodynamics = Termodinamik
+    Vibration analysis = Titreşim analizi | NVH
+    Aerodynamics = Aerodinamik
+    Reverse engineering = Tersine mühendislik
+    Systems engineering = Sistem mühendisliği | MBSE
+    Machining = Talaşlı imalat | talaşlı üretim
+    CNC | CNC programlama
+    Lathe work = Torna
+    Milling = Freze
+    Sheet metal = Sac metal | sac şekillendirme, sac işleme
+    Welding = Kaynaklı imalat | kaynakçılık, gazaltı kaynak, argon kaynağı, kaynak yöntemleri, kaynak teknolojisi
+    Laser cutting = Lazer kesim
+    Press brake = Abkant
+    Casting = Döküm
+    Forging = Sıcak dövme
+    Heat treatment = Isıl işlem
+    Surface treatment = Yüzey işlem | yüzey kaplama
+    Injection moulding = Plastik enjeksiyon | injection molding, plastic injection
+    Extrusion = Ekstrüzyon
+    Composites = Kompozit
+    Additive manufacturing = Eklemeli imalat | 3D printing, 3D yazıcı
+    Hydraulics = Hidrolik | hydraulic
+    Pneumatics = Pnömatik | pneumatic, pinomatik
+    HVAC | iklimlendirme, havalandırma
+    Refrigeration = Soğutma sistemleri | chiller, VRF
+    Mechanical installation = Mekanik tesisat | sıhhi tesisat
+    Piping = Borulama
+    Pressure vessels = Basınçlı kaplar
+    Fire protection systems = Yangın algılama | yangın söndürme, yangın tesisatı
+    Maintenance and repair = Bakım onarım | bakım ve onarım, bakım yönetimi, bakım planlama, bakım planı, maintenance management, maintenance planning
+    Preventive maintenance = Önleyici bakım | periyodik bakım, koruyucu bakım, planlı bakım
+    Predictive maintenance = Kestirimci bakım
+    Fault diagnosis = Arıza tespiti | arıza analizi, arıza giderme
+    Commissioning = Devreye alma | devreye alınması
+    Industrial automation = Endüstriyel otomasyon | otomasyon sistemleri, automation system > automation
+    Control systems = Kontrol teorisi
+    PID control = PID kontrol | PID
+    P&ID
+    Instrumentation = Enstrümantasyon
+    Robotics = Robotik | robot programlama, endüstriyel robot
+    Servo systems = Servo | motion control
+    Variable frequency drives = Frekans konvertörü | inverter, invertör, VFD
+    Electrical design = Elektrik projesi | elektrik proje, elektrik şeması
+    Electrical installation = Elektrik tesisatı
+    Panel design = Pano tasarımı | elektrik panosu, pano montajı
+    Low voltage = Alçak gerilim | AG/OG, OG/AG
+    Medium voltage = Orta gerilim
+    High voltage = Yüksek gerilim
+    Low-current systems = Zayıf akım
+    Power electronics = Güç elektroniği
+    Power systems = Güç sistemleri
+    Motor control = Motor kontrol
+    Battery management systems = Batarya yönetim sistemi | BMS
+    Solar power = Güneş enerjisi | ^GES, fotovoltaik, photovoltaic
+    Wind power = Rüzgar enerjisi | ^RES
+    Energy efficiency = Enerji verimliliği | enerji yönetimi, energy management
+    Embedded systems = Gömülü sistemler | gömülü yazılım, embedded software, embedded system, firmware
+    Embedded Linux = Gömülü Linux > linux, embedded-systems
+    Microcontrollers = Mikrodenetleyici | microcontroller, mikro denetleyici, mikroişlemci, mikro işlemci, MCU
+    Circuit design = Devre tasarımı | donanım tasarımı, hardware design, elektronik tasarım
+    PCB design = PCB tasarımı | PCB, baskı devre, kart tasarımı
+    Signal processing = Sinyal işleme | işaret işleme, DSP
+    RF design = RF tasarım | ^RF
+    Antenna design = Anten tasarımı
+    EMC | EMI/EMC
+    Soldering = Lehim | lehimleme
+    Avionics = Aviyonik
+    IoT | nesnelerin interneti, internet of things
+    Sensor fusion = Sensör füzyonu | Kalman
+    ^SLAM
+    ADAS
+    Hardware-in-the-loop | ^HIL
+    Site management = Şantiye yönetimi | construction management
+    Quantity surveying = Metraj | quantity take-off
+    Cost estimation = Yaklaşık maliyet | birim fiyat analizi
+    Reinforced concrete = Betonarme
+    Steel structures = Çelik konstrüksiyon | çelik yapı
+    Finishing works = İnce işler
+    Structural works = Kaba inşaat
+    Geotechnics = Geoteknik | zemin etüdü
+    Land surveying = Topografya | total station
+    Shop drawings = Uygulama projesi | shop drawing, as-built
+  tool: |
+    ^CAD | bilgisayar destekli tasarım
+    ^CAM
+    ^CAE
+    AutoCAD > cad
+    SolidWorks | Solidwork > cad
+    CATIA > cad
+    Siemens NX | ^NX, Unigraphics > cad
+    Creo | Pro/Engineer > cad
+    ^Inventor | Autodesk Inventor > cad
+    Solid Edge > cad
+    Fusion 360 > cad
+    ZWCAD > cad
+    Mastercam > cam
+    SolidCAM > cam
+    PowerMill > cam
+    hyperMILL > cam
+    ANSYS
+    Abaqus
+    Nastran
+    HyperMesh | HyperWorks
+    LS-DYNA
+    COMSOL
+    Moldflow
+    AutoForm
+    MATLAB
+    Simulink
+    LabVIEW
+    PLM
+    Teamcenter > plm
+    Windchill > plm
+    Revit > bim
+    ^BIM
+    Navisworks
+    Tekla
+    SAP2000
+    ETABS
+    ideCAD
+    Sta4CAD
+    Netcad
+    Civil 3D
+    DIALux
+    PVsyst
+    ~ETAP
+    DIgSILENT
+    EPLAN | E-Plan
+    PLC | PLC programlama, PLC programming
+    SCADA
+    HMI
+    DCS
+    TIA Portal | Step 7 > siemens, plc
+    WinCC > scada
+    ~Siemens
+    ~Schneider | Schneider Electric
+    Allen-Bradley | Rockwell
+    Beckhoff | TwinCAT
+    Omron
+    ~Mitsubishi
+    ~ABB
+    ^KUKA
+    Fanuc
+    Heidenhain
+    CODESYS
+    ^MES
+    CMMS | Maximo
+    SAP PM | PM modülü > sap
+    Altium | Altium Designer > pcb-design
+    KiCad > pcb-design
+    OrCAD > pcb-design
+    Proteus
+    LTspice | PSpice
+    FPGA
+    VHDL
+    Verilog | SystemVerilog
+    Vivado | Xilinx
+    STM32 > microcontrollers
+    ^ARM | ARM Cortex
+    ^PIC > microcontrollers
+    ESP32 > microcontrollers
+    Arduino
+    Raspberry Pi
+    RTOS | gerçek zamanlı işletim sistemi
+    FreeRTOS > rtos
+    VxWorks > rtos
+    Yocto
+    Keil
+    ^ROS | ROS2
+    CANoe | CANalyzer
+    dSPACE
+    Oscilloscope = Osiloskop
+    Multimeter = Multimetre
+    AnyLogic
+    Arena Simulation
+  standard: |
+    CAN bus | ~CAN
+    Modbus
+    Profinet
+    Profibus
+    EtherCAT
+    OPC UA | OPC
+    MQTT
+    UART
+    SPI
+    I2C
+    RS-485
+    RS-232
+    Ethernet
+    Bluetooth | BLE
+    LoRa | LoRaWAN
+    Zigbee
+    KNX
+    BACnet
+    AUTOSAR
+    ISO 26262
+    ASPICE | Automotive SPICE
+    MISRA
+    DO-178 | DO-178C
+    DO-254
+    MIL-STD
+    IEC 61850
+    ASME
+    ASTM
+    NFPA
+    ATEX
+    EN 1090
+    ISO 3834
+    Eurocode
+    LEED | BREEAM
+    FIDIC
+    CE marking = CE belgelendirme | CE işareti, CE belgesi
+  certificate: |
+    Six Sigma Green Belt = Yeşil kuşak | Green Belt > six-sigma
+    Six Sigma Black Belt = Kara kuşak | Black Belt > six-sigma
+    EKAT
+    International Welding Engineer = Kaynak mühendisliği sertifikası | IWE
+    Energy manager certificate = Enerji yöneticisi sertifikası

@@ -1,0 +1,260 @@
+functions: [it]
+entries:
+  skill: |
+    DevOps
+    DevSecOps > devops
+    Site reliability engineering | SRE
+    CI/CD | sürekli entegrasyon, continuous integration, continuous delivery, continuous deployment
+    Infrastructure as Code | IaC
+    GitOps
+    Cloud computing = Bulut bilişim | cloud, bulut
+    Containerization = Konteyner teknolojileri
+    Virtualization = Sanallaştırma | virtualisation
+    Observability = Gözlemlenebilirlik
+    System administration = Sistem yönetimi | systems administration
+    Server administration = Sunucu yönetimi | server management, sunucu kurulumu, sunucu sistemleri
+    Network administration = Ağ yönetimi | network yönetimi, network management, ağ altyapısı, network altyapısı, network bilgisi, ağ bilgisi, ağ sistemleri, ağ teknolojileri, ağ protokolleri, networking, network protocol
+    Routing and switching = Yönlendirme ve anahtarlama | routing, switching, router, ~Switch
+    Wireless networks = Kablosuz ağ | Wi-Fi, WLAN, access point
+    Load balancing = Yük dengeleme | load balancer
+    Structured cabling = Yapısal kablolama
+    Fibre optics = Fiber optik
+    Backup = Yedekleme
+    Disaster recovery = Felaket kurtarma
+    High availability = Yüksek erişilebilirlik
+    Storage systems = Depolama sistemleri | ~Storage, ^NAS, ~SAN
+    Data centre operations = Veri merkezi | data center
+    Technical support = Teknik destek | IT support, BT destek, IT destek, kullanıcı desteği, kullanıcı destek, end-user support
+    Help desk = Yardım masası | service desk > technical-support
+    Troubleshooting = Sorun giderme
+    Computer hardware = Bilgisayar donanımı | donanım bilgisi
+    ITSM | IT service management, BT hizmet yönetimi
+    Incident management = Olay yönetimi
+    Configuration management = Konfigürasyon yönetimi
+    IT asset management = BT envanter yönetimi
+    IT audit = BT denetimi | bilgi sistemleri denetimi > audit
+    IT governance = BT yönetişimi
+    FinOps
+    Mobile device management = Mobil cihaz yönetimi | MDM
+    Cybersecurity = Siber güvenlik | cyber security
+    Information security = Bilgi güvenliği | IT security
+    Network security = Ağ güvenliği | network güvenliği > cybersecurity
+    Application security = Uygulama güvenliği | secure coding, güvenli kodlama, güvenli yazılım geliştirme > cybersecurity
+    Cloud security = Bulut güvenliği > cybersecurity
+    Endpoint security = Uç nokta güvenliği | antivirüs
+    Penetration testing = Sızma testi | pentest, penetrasyon testi, penetration test > cybersecurity
+    Vulnerability management = Zafiyet yönetimi | zafiyet tarama, zafiyet analizi, vulnerability assessment, vulnerability scanning
+    Incident response = Olay müdahale
+    Threat intelligence = Tehdit istihbaratı
+    Threat hunting = Tehdit avcılığı
+    Threat modelling = Tehdit modelleme | threat modeling
+    Malware analysis = Zararlı yazılım analizi
+    Digital forensics = Adli bilişim
+    Cryptography = Kriptografi | encryption
+    Identity and access management = Kimlik ve erişim yönetimi | ^IAM
+    Log management = Log yönetimi | log analizi, log analysis
+    ^SOC
+    Zero trust
+  tool: |
+    AWS | Amazon Web Services > cloud-computing
+    Azure | Microsoft Azure, MS Azure > cloud-computing
+    Google Cloud | GCP, Google Cloud Platform > cloud-computing
+    Oracle Cloud > cloud-computing
+    OpenStack
+    EC2 > aws
+    Amazon S3 | ~S3 > aws
+    AWS Lambda | ~Lambda > aws
+    EKS > aws, kubernetes
+    ^AKS > azure, kubernetes
+    GKE > google-cloud, kubernetes
+    ECS > aws
+    RDS
+    SQS > aws
+    CloudFormation > aws
+    CloudWatch > aws
+    Cloudflare
+    Docker | Docker Compose > containerization
+    Podman > containerization
+    Kubernetes | K8s > containerization
+    OpenShift > kubernetes
+    Rancher
+    ^Helm
+    Istio
+    Terraform > infrastructure-as-code
+    Pulumi > infrastructure-as-code
+    Ansible
+    ^Puppet
+    ~Chef
+    Jenkins > ci-cd
+    GitLab CI > ci-cd, gitlab
+    GitHub Actions > ci-cd, github
+    Azure DevOps
+    Argo CD > ci-cd
+    TeamCity > ci-cd
+    CircleCI > ci-cd
+    ~Bamboo
+    ~Nexus
+    Artifactory | JFrog
+    HashiCorp Vault | ~Vault
+    ~Consul
+    Prometheus
+    Grafana
+    ELK | ELK Stack, Elastic Stack
+    Kibana
+    Logstash
+    Graylog
+    ~Loki
+    Jaeger
+    OpenTelemetry
+    Datadog
+    New Relic
+    Dynatrace
+    AppDynamics
+    ~Sentry
+    Zabbix
+    Nagios
+    PRTG
+    SolarWinds
+    Nginx
+    HAProxy
+    Tomcat
+    IIS
+    WebLogic
+    WebSphere
+    JBoss | WildFly
+    Linux
+    Unix
+    Ubuntu > linux
+    Red Hat | RHEL > linux
+    CentOS > linux
+    Debian > linux
+    AIX > unix
+    Solaris > unix
+    ^Windows
+    Windows Server | Windows sunucu > windows
+    macOS
+    AS/400
+    Mainframe | z/OS
+    Active Directory
+    Entra ID | Azure AD, Azure Active Directory
+    Group Policy | GPO
+    Microsoft Exchange | Exchange Server, ~Exchange
+    Intune
+    SCCM
+    SCOM
+    WSUS
+    Jamf
+    VMware | vSphere, ESXi, vCenter > virtualization
+    Hyper-V > virtualization
+    Citrix > virtualization
+    Proxmox > virtualization
+    KVM > virtualization
+    Nutanix
+    VDI
+    Veeam > backup
+    Commvault > backup
+    NetBackup > backup
+    Acronis > backup
+    NetApp
+    Cisco
+    Juniper
+    Aruba
+    MikroTik
+    ~Huawei
+    ^F5
+    Firewall = Güvenlik duvarı
+    Fortinet | FortiGate > firewall
+    Palo Alto > firewall
+    Check Point > firewall
+    Sophos
+    pfSense > firewall
+    SIEM
+    SOAR
+    Splunk > siem
+    QRadar > siem
+    ArcSight > siem
+    Wazuh > siem
+    Microsoft Sentinel > siem
+    EDR
+    XDR
+    DLP
+    WAF
+    NAC
+    ^PAM
+    IDS/IPS | IPS/IDS, ^IPS, ^IDS
+    CrowdStrike
+    Microsoft Defender
+    Trend Micro
+    Kaspersky
+    CyberArk
+    Okta
+    Nessus | Tenable
+    Qualys
+    Burp Suite
+    Metasploit
+    Nmap
+    Wireshark
+    Kali Linux > linux
+    ~Fortify
+    SAST
+    DAST
+    ServiceNow
+    ManageEngine
+    TeamViewer
+    AnyDesk
+    SAP Basis > sap
+    VoIP | IP santral, IP telefon
+    CCTV | kamera sistemleri, IP kamera
+  standard: |
+    TCP/IP | TCP
+    UDP
+    HTTP
+    DNS
+    DHCP
+    VPN
+    VLAN
+    ^LAN
+    ^WAN
+    SD-WAN
+    BGP
+    OSPF
+    MPLS
+    IPsec
+    SNMP
+    ^SIP
+    LDAP
+    SAML
+    SSO | single sign-on
+    SSL/TLS | SSL, TLS
+    PKI
+    LTE
+    5G
+    ITIL
+    COBIT
+    TOGAF
+    ISO 27001 | ISO/IEC 27001, 27001, BGYS
+    ISO 20000
+    ISO 22301 | 22301
+    ISO 27701
+    PCI DSS
+    SOC 2
+    NIST
+    OWASP
+    MITRE ATT&CK | MITRE
+    CMMI
+  certificate: |
+    CCNA > cisco
+    CCNP > cisco
+    CCIE > cisco
+    MCSE
+    MCSA
+    RHCE | RHCSA > red-hat
+    CKA | CKAD > kubernetes
+    CISSP
+    CISA
+    CISM
+    CRISC
+    CEH
+    OSCP
+    CompTIA Security+ | CompTIA
+    Fortinet NSE | NSE > fortinet

@@ -1,0 +1,150 @@
+functions: [marketing]
+entries:
+  field: |
+    Marketing = Pazarlama
+  skill: |
+    Digital marketing = Dijital pazarlama | online marketing, online pazarlama > marketing
+    Performance marketing = Performans pazarlaması | performans pazarlama > digital-marketing
+    Growth marketing = Büyüme pazarlaması | growth hacking > digital-marketing
+    Digital advertising = Dijital reklam | dijital reklamcılık, online reklam, paid media, online advertising, paid advertising
+    Social media management = Sosyal medya yönetimi | sosyal medya, social media, sosyal medya pazarlaması, social media marketing
+    Paid social = Sosyal medya reklamları | social media ads, social media advertising > digital-advertising
+    Content creation = İçerik üretimi | içerik oluşturma, içerik üretme, içerik hazırlama, içerik geliştirme, content production, content development
+    Content marketing = İçerik pazarlaması
+    Content strategy = İçerik stratejisi | içerik planı, içerik planlama, içerik takvimi, content calendar, content strategies
+    Content management = İçerik yönetimi
+    Copywriting = Metin yazarlığı | metin yazımı, reklam yazarlığı, içerik yazarlığı, content writing
+    Email marketing = E-posta pazarlaması | e-mail marketing, e-mail pazarlama, e-posta pazarlama, e-posta kampanyası, email campaign, mailing
+    SMS marketing = SMS pazarlama
+    Mobile marketing = Mobil pazarlama
+    Influencer marketing = Influencer pazarlaması | influencer
+    Affiliate marketing = Satış ortaklığı | ^Affiliate
+    Marketing automation = Pazarlama otomasyonu
+    Product marketing = Ürün pazarlaması
+    Trade marketing = Ticari pazarlama
+    Shopper marketing
+    Account-based marketing | ABM
+    Inbound marketing
+    Lifecycle marketing
+    Omnichannel = Çok kanallı pazarlama | omni-channel
+    SEO | arama motoru optimizasyonu, search engine optimization
+    ^SEM | arama motoru pazarlaması, search engine marketing, paid search
+    ^ASO | app store optimization
+    PPC | pay per click
+    Programmatic advertising = Programatik reklam | programmatic, programatik
+    Remarketing = Yeniden pazarlama | retargeting
+    Keyword research = Anahtar kelime analizi | anahtar kelime araştırması
+    Link building | backlink
+    Conversion rate optimization = Dönüşüm optimizasyonu | CRO, dönüşüm oranı optimizasyonu, conversion optimization
+    User acquisition = Kullanıcı edinimi | kullanıcı kazanımı
+    Attribution modelling = İlişkilendirme modelleri | attribution
+    Web analytics = Web analitiği | web analiz, digital analytics
+    Marketing analytics = Pazarlama analitiği
+    Marketing mix modelling | marketing mix modeling
+    ROAS
+    Customer lifetime value = Müşteri yaşam boyu değeri | LTV, CLV, CLTV
+    Campaign management = Kampanya yönetimi | kampanya planlama, reklam kampanyaları, pazarlama kampanyaları, reklam yönetimi, kampanya kurgusu, marketing campaign, campaign planning, advertising campaign
+    Brand management = Marka yönetimi | marka stratejisi, brand strategy, branding, marka konumlandırma, brand positioning
+    Marketing strategy = Pazarlama stratejisi | marketing strategies, pazarlama planı, marketing plan
+    Marketing communications = Pazarlama iletişimi | marka iletişimi, marketing communication, brand communication
+    Corporate communications = Kurumsal iletişim | corporate communication
+    Public relations = Halkla ilişkiler | ^PR
+    Media relations = Medya ilişkileri | basın ilişkileri, basın bülteni, press release
+    Crisis communication = Kriz iletişimi
+    Media planning = Medya planlama | media plan, medya planı
+    Media buying = Medya satın alma
+    Event management = Etkinlik yönetimi | etkinlik organizasyonu, etkinlik planlama, event planning
+    Trade fairs = Fuar organizasyonu | fuar yönetimi, trade show
+    Sponsorship = Sponsorluk
+    Community management = Topluluk yönetimi
+    ATL
+    BTL
+    Market research = Pazar araştırması | pazar araştırma, piyasa araştırması, pazarlama araştırması
+    Market analysis = Pazar analizi | piyasa analizi, market analyses
+    Competitor analysis = Rakip analizi | rekabet analizi, competitive analysis, competitive intelligence, competitor research
+    Consumer insights = Tüketici içgörüsü | consumer insight, consumer research, tüketici araştırması
+    Segmentation = Segmentasyon | müşteri segmentasyonu, customer segmentation
+    Audience analysis = Hedef kitle analizi
+    Loyalty programmes = Sadakat programı | loyalty program
+    Product launch = Ürün lansmanı | lansman
+    Go-to-market = Pazara giriş stratejisi
+    E-commerce = E-ticaret | elektronik ticaret
+    Cross-border e-commerce = E-ihracat > e-commerce
+    Marketplace management = Pazaryeri yönetimi | pazar yeri, pazaryeri, marketplaces > e-commerce
+    Category management = Kategori yönetimi
+  tool: |
+    Google Ads | Google AdWords, AdWords, Google reklamları > digital-advertising
+    Meta Ads | Facebook Ads, Instagram Ads, Meta reklamları, Facebook reklamları, Instagram reklamları, Meta Business, Meta Business Suite, Facebook Business Manager, ~Meta > digital-advertising
+    TikTok Ads > digital-advertising
+    LinkedIn Ads > digital-advertising
+    Apple Search Ads
+    YouTube Ads
+    Amazon Ads
+    Bing Ads | Microsoft Ads
+    Yandex Direct
+    Yandex Metrica | Yandex Metrika
+    Google Analytics | GA4, Google Analytics 4 > web-analytics
+    Google Tag Manager | GTM, Tag Manager
+    Google Search Console | Search Console
+    Google Merchant Center | Merchant Center
+    Google Trends
+    Adobe Analytics > web-analytics
+    DV360 | Display & Video 360
+    Campaign Manager 360 | CM360
+    Search Ads 360 | SA360
+    Criteo
+    RTB House
+    Taboola
+    AdMob
+    AppLovin
+    ironSource
+    Unity Ads
+    Semrush
+    Ahrefs
+    ^Moz
+    Screaming Frog
+    Similarweb
+    Hotjar
+    Microsoft Clarity
+    AppsFlyer
+    ~Adjust
+    Sensor Tower
+    App Annie
+    AppTweak
+    Mailchimp
+    Klaviyo
+    Braze
+    ~Insider
+    Euromessage
+    Emarsys
+    Marketo
+    Salesforce Marketing Cloud | Pardot > salesforce
+    CleverTap
+    MoEngage
+    OneSignal
+    Hootsuite
+    Sprout Social
+    Brandwatch
+    Optimizely
+    VWO
+    Nielsen | NielsenIQ
+    Ipsos
+    WordPress > cms
+    Drupal > cms
+    CMS | içerik yönetim sistemi, content management system
+    Shopify > e-commerce
+    WooCommerce > e-commerce
+    Magento > e-commerce
+    OpenCart > e-commerce
+    Ticimax > e-commerce
+    IdeaSoft > e-commerce
+    T-Soft > e-commerce
+    ~İkas > e-commerce
+    ~Trendyol
+    ~Hepsiburada
+    N11
+    ~Amazon | Amazon Seller Central, Amazon FBA
+    Etsy
+    eBay
+    ~Alibaba
+    ~Çiçeksepeti

@@ -1,0 +1,53 @@
+functions: [operations]
+entries:
+  skill: |
+    Operations management = Operasyon yönetimi
+    Process improvement = Süreç iyileştirme | süreç geliştirme, süreç optimizasyonu, process optimization, proses iyileştirme, proses optimizasyonu
+    Process management = Süreç yönetimi | BPM, business process management
+    Continuous improvement = Sürekli iyileştirme
+    Operational excellence = Operasyonel mükemmellik
+    Administrative affairs = İdari işler
+    Office management = Ofis yönetimi | office administration
+    Facility management = Tesis yönetimi | facilities management, bina yönetimi
+    Executive assistance = Yönetici asistanlığı | sekreterlik, sekreterya
+    Calendar management = Ajanda yönetimi | takvim yönetimi, ajanda takibi, randevu takibi, randevu planlama
+    Travel arrangements = Seyahat organizasyonu | seyahat planlama, travel management
+    Meeting organization = Toplantı organizasyonu
+    Business correspondence = Resmi yazışma | ticari yazışma, yazışma kuralları
+    Document management = Doküman yönetimi | evrak takibi, belge yönetimi, evrak yönetimi, document control
+    Archiving = Arşivleme | dosyalama, arşiv yönetimi
+    Data entry = Veri girişi
+    Touch typing = On parmak klavye | 10 parmak, F klavye
+    Switchboard = Telefon santrali
+    Front office = Ön büro | resepsiyon
+    Reservations = Rezervasyon
+    Ticketing = Biletleme
+    Visa procedures = Vize işlemleri
+    Housekeeping = Kat hizmetleri
+    Food and beverage management = Yiyecek içecek yönetimi | F&B
+    Shift planning = Vardiya planlama | vardiya planı
+    Subcontractor management = Taşeron yönetimi | alt yüklenici yönetimi
+    Field operations = Saha operasyonları | saha yönetimi
+    Asset tracking = Demirbaş takibi | zimmet
+    Business continuity = İş sürekliliği
+    Crisis management = Kriz yönetimi
+    Standard operating procedures = Standart operasyon prosedürleri | SOP
+    Translation = Çeviri | tercüme
+    Team management = Ekip yönetimi | people management, takım yönetimi
+  tool: |
+    Opera PMS | ~Opera
+    Fidelio
+    ~Elektra | ElektraWeb
+    Sedna
+    Amadeus
+    ~Galileo
+    ~Sabre
+    QDMS
+    M-Files
+    Arvento
+  certificate: |
+    Private security licence = Özel güvenlik kimlik kartı | 5188
+    First aid = İlk yardım
+    MYK certificate = Mesleki yeterlilik belgesi | MYK
+    Master craftsman certificate = Ustalık belgesi
+    Teaching certificate = Pedagojik formasyon

@@ -1,0 +1,81 @@
+functions: [product]
+entries:
+  skill: |
+    Project management = Proje yönetimi | proje yönetim
+    Project planning = Proje planlama | proje planı, project plan > project-management
+    Programme management = Program yönetimi | program management > project-management
+    PMO | proje yönetim ofisi > project-management
+    Product management = Ürün yönetimi | product ownership, ürün sahipliği
+    Product development = Ürün geliştirme | Ür-Ge, NPD
+    Product strategy = Ürün stratejisi | product vision, ürün vizyonu
+    Product roadmap = Ürün yol haritası | roadmap, yol haritası, roadmapping
+    Product discovery = Ürün keşfi
+    Product analytics = Ürün analitiği
+    Product life cycle = Ürün yaşam döngüsü
+    Backlog management = Backlog yönetimi | backlog, product backlog
+    User stories = Kullanıcı hikayeleri | user story
+    Use cases = Kullanım senaryoları
+    Acceptance criteria = Kabul kriterleri
+    Business analysis = İş analizi | iş analistliği
+    Requirements analysis = Gereksinim analizi | ihtiyaç analizi, iş gereksinimleri, gereksinim toplama, gereksinim yönetimi, requirement analysis, requirements gathering, requirement gathering, requirements management, requirements elicitation
+    Process analysis = Süreç analizi | iş süreçleri analizi, business process analysis
+    Process modelling = Süreç modelleme | süreç tasarımı, süreç haritalama, process mapping, process modeling, process design, iş akış şeması
+    Systems analysis = Sistem analizi | system analysis
+    Functional specification = Analiz dokümanı | BRD, FRD, fonksiyonel analiz
+    PRD | product requirements document
+    UAT | kullanıcı kabul testi, user acceptance testing, user acceptance test, kabul testi
+    Stakeholder management = Paydaş yönetimi
+    Resource planning = Kaynak planlama
+    Scope management = Kapsam yönetimi
+    Earned value management = Kazanılmış değer analizi | EVM
+    Gantt chart = Gantt şeması | Gantt
+    Sprint planning = Sprint planlama > scrum
+    Release management = Sürüm yönetimi
+    OKR
+    A/B testing = A/B testi | A/B test
+    Funnel analysis = Huni analizi | funnel analizi
+    Cohort analysis = Kohort analizi
+    Monetization = Gelir modeli tasarımı
+    Technical writing = Teknik dokümantasyon | technical documentation
+  standard: |
+    Agile | çevik metodoloji, çevik yöntem, çevik yazılım, çevik proje yönetimi, çevik çalışma
+    Scrum > agile
+    Kanban
+    Scaled Agile | ~SAFe > agile
+    Waterfall | şelale modeli
+    BPMN
+    UML
+    PMBOK | PMI
+  tool: |
+    Jira
+    Confluence
+    Trello
+    ^Asana
+    Monday.com
+    ClickUp
+    Wrike
+    Smartsheet
+    Basecamp
+    Redmine
+    MS Project | Microsoft Project
+    Primavera | Primavera P6
+    ^Miro
+    Lucidchart
+    Draw.io
+    Bizagi
+    Productboard
+    Mixpanel
+    ^Amplitude
+    Pendo
+    IBM DOORS | ^DOORS
+    Polarion
+  certificate: |
+    PMP > project-management
+    PRINCE2 > project-management
+    CAPM
+    PMI-ACP > agile
+    PSM | Professional Scrum Master > scrum
+    CSM | Certified Scrum Master > scrum
+    PSPO > scrum
+    CSPO > scrum
+    CBAP | BABOK, IIBA

@@ -1,0 +1,79 @@
+functions: [sales]
+entries:
+  field: |
+    Sales = Satış
+  skill: |
+    B2B sales = B2B satış | B2B > sales
+    B2C sales = B2C satış | B2C > sales
+    Corporate sales = Kurumsal satış | enterprise sales > b2b-sales
+    Field sales = Saha satış | sahada satış, saha satışı > sales
+    Active selling = Aktif satış > sales
+    Van sales = Sıcak satış > field-sales
+    Cold calling = Soğuk arama | cold call, soğuk satış, cold outreach
+    Telesales = Telefonda satış | tele satış, telefonla satış, telefon ile satış, telemarketing, tele marketing, tele pazarlama > sales
+    Inside sales = İç satış > sales
+    Retail sales = Perakende satış | mağaza satış > sales, retail
+    Wholesale = Toptan satış > sales
+    Technical sales = Teknik satış | sales engineering, satış mühendisliği > sales
+    Project sales = Proje satışı > sales
+    Direct sales = Doğrudan satış | direkt satış > sales
+    Solution selling = Çözüm satışı | solution sales, consultative selling, consultative sales > sales
+    Pre-sales = Satış öncesi destek | ön satış
+    Cross-selling = Çapraz satış | cross-sell
+    Upselling = Ek satış | up-sell, up-selling
+    Sales management = Satış yönetimi > sales
+    Sales strategy = Satış stratejisi | sales strategies
+    Sales techniques = Satış teknikleri
+    Sales forecasting = Satış tahmini | sales forecast > forecasting
+    Sales planning = Satış planlama | satış planı, sales plan
+    Sales analysis = Satış analizi | sales analytics
+    Sales reporting = Satış raporlama | satış raporu, sales report > reporting
+    Sales operations = Satış operasyonları | satış destek, sales support
+    Sales pipeline = Satış hunisi | pipeline management, sales funnel, fırsat yönetimi
+    Deal closing = Satış kapama | satış kapatma, closing deals
+    Sales enablement
+    Key account management = Kilit müşteri yönetimi | key account, kilit müşteri, anahtar müşteri > account-management
+    Account management = Müşteri yönetimi
+    Customer portfolio = Müşteri portföyü | müşteri portföy yönetimi, client portfolio, portföy oluşturma, portföy geliştirme
+    Customer acquisition = Yeni müşteri kazanımı | müşteri kazanımı, yeni müşteri bulma, yeni müşteri kazanma, yeni müşteriler kazanma, yeni müşteriler bulma, yeni müşteri kazandırma, yeni müşteriler kazandırma, client acquisition
+    Customer visits = Müşteri ziyareti | customer visit, client visit
+    Lead generation = Potansiyel müşteri bulma | prospecting, lead qualification
+    Business development = İş geliştirme
+    Partnership management = İş ortaklığı yönetimi | partner management
+    Dealer management = Bayi yönetimi | bayi ağı, bayi kanalı, bayi satış, bayi ilişkileri, dealer network
+    Distributor management = Distribütör yönetimi | distribütör kanalı
+    Channel management = Kanal yönetimi | channel sales, kanal satış
+    Territory management = Bölge yönetimi
+    Modern trade = Modern kanal | ulusal zincir, zincir market
+    Traditional trade = Geleneksel kanal
+    HORECA | ev dışı tüketim
+    Franchising | franchise
+    Proposal preparation = Teklif hazırlama | teklif hazırlığı, fiyat teklifi, teklif yönetimi, teklif süreçleri, tekliflendirme, tekliflerin hazırlanması, teklifleri hazırlama, teklif hazırlanması, teklifler hazırlama, teklif oluşturma, proposal writing, quotation
+    Tender management = İhale | ihale süreçleri, ihale yönetimi, tender, tendering, bid management
+    RFP | RFQ
+    Pricing = Fiyatlandırma | fiyatlama, pricing strategy
+    Negotiation = Müzakere | pazarlık
+    Merchandising = Tanzim teşhir | tanzim ve teşhir, teşhir tanzim
+    Visual merchandising = Görsel düzenleme
+    Store management = Mağaza yönetimi | mağaza operasyonları, store operations
+    Medical sales = Medikal satış | tıbbi satış, tıbbi tanıtım > sales
+    Insurance sales = Sigorta satışı > sales
+    Property sales = Gayrimenkul satışı | konut satışı > sales
+    Vehicle sales = Araç satışı | otomotiv satış > sales
+  tool: |
+    CRM | customer relationship management
+    Salesforce | SFDC > crm
+    HubSpot > crm
+    Dynamics CRM | Microsoft Dynamics CRM, Microsoft CRM > crm, microsoft-dynamics
+    Zoho > crm
+    Pipedrive > crm
+    Bitrix24 | Bitrix > crm
+    Siebel > crm
+    Veeva > crm
+    SAP CRM | SAP C4C > crm, sap
+    SAP SD | SD modülü, ~SD > sap
+    Sales Navigator | LinkedIn Sales Navigator
+    Salesloft
+    ZoomInfo
+    ~Panorama
+    EKAP

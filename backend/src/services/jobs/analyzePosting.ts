@@ -1,0 +1,51 @@
+import type { Province } from '@kerteriz/shared/career';
+import { workModelSchema } from '@kerteriz/shared/jobs';
+import { splitClauses } from './clauses.ts';
+import { CUES, foldCharacters } from './cues.ts';
+import { POSTING_TOPICS, type PostingAnalysis, type PostingFacts } from './postingAnalysis.ts';
+import { extractConditions } from './postingConditions.ts';
+import { extractPostingKeywords } from './postingKeywords.ts';
+import { detectNames } from './postingNames.ts';
+import { findProvinces } from './provinces.ts';
+import { splitSections } from './sections.ts';
+
+function normalizeSpacing(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, (spacing) => (/[\n\r]/.test(spacing) ? '\n' : ' '));
+}
+
+function findTopics(text: string, foldedText: string): PostingFacts['topics'] {
+  const topics: PostingFacts['topics'] = {};
+  for (const topic of POSTING_TOPICS) {
+    const match = CUES.topics[topic].exec(foldedText);
+    if (match) topics[topic] = text.slice(match.index, match.index + match[0].length);
+  }
+  return topics;
+}
+
+/** A posting that names several provinces has no single city. */
+function findCity(text: string): Province | null {
+  const [province = null, ...otherProvinces] = findProvinces(text);
+  return otherProvinces.length === 0 ? province : null;
+}
+
+/** Reads a pasted posting, page chrome included. The result depends on nothing else. */
+export function analyzePosting(postingText: string): PostingAnalysis {
+  const sections = splitSections(normalizeSpacing(postingText));
+  const clauses = splitClauses(sections);
+  const names = detectNames(sections);
+  const text = sections.map((section) => section.text).join('\n');
+  const foldedText = foldCharacters(text);
+  return {
+    ...names,
+    keywords: extractPostingKeywords(clauses).filter(({ term }) => term !== names.company),
+    facts: {
+      city: findCity(text.replaceAll(names.company, '')),
+      workModel: workModelSchema.options.find((model) => CUES.workModels[model].test(foldedText)) ?? null,
+      conditions: extractConditions(clauses),
+      topics: findTopics(text, foldedText),
+    },
+  };
+}

@@ -1,0 +1,169 @@
+import { groupCvEntries, type CvEntry, type CvLine } from '@kerteriz/shared/cv';
+import type { JobCondition } from '@kerteriz/shared/jobs';
+import type { Language } from '@kerteriz/shared/locale';
+import { truncateText } from '@kerteriz/shared/text';
+import { JOB_CONDITION_MESSAGES, type JobConditionMessages } from '../../locales/jobConditions.ts';
+import { findKeywords, getKeyword } from '../keywords/index.ts';
+import { CUES, foldCharacters } from './cues.ts';
+import { countExperienceMonths } from './experienceMonths.ts';
+import { findLanguageLevel } from './languageLevel.ts';
+import { findLicenceClass } from './licenceClass.ts';
+import { DEGREE_LEVELS, LANGUAGE_LEVELS, type PostingCondition, type Requirement } from './postingAnalysis.ts';
+import { findProvinces } from './provinces.ts';
+
+interface CheckInput {
+  lines: CvLine[];
+  now: Date;
+  language: Language;
+  messages: JobConditionMessages;
+}
+
+/** `isMet` is undefined when the CV does not say. */
+interface Check {
+  label: string;
+  isMet?: boolean;
+  finding?: string;
+}
+
+type RequirementOf<Kind> = Extract<Requirement, { kind: Kind }>;
+
+const MAX_FINDING_LENGTH = 40;
+
+function checkExperience({ minYears }: RequirementOf<'experience'>, { lines, now, messages }: CheckInput): Check {
+  const label = messages.minYears(minYears);
+  const monthCount = countExperienceMonths(lines, now);
+  if (monthCount === undefined) return { label };
+  return {
+    label,
+    isMet: monthCount >= minYears * 12,
+    finding: monthCount > 0 ? messages.duration(monthCount) : messages.onlyInternships,
+  };
+}
+
+function checkDegree({ level }: RequirementOf<'degree'>, { lines, now, messages }: CheckInput): Check {
+  const label = messages.minDegree[level];
+  const isUnfinished = ({ period, lines: entryLines }: CvEntry): boolean =>
+    (period !== null && (period.end === null || new Date(period.end) > now)) ||
+    entryLines.some(({ kind, text }) => kind !== 'bullet' && CUES.cv.unfinishedDegree.test(foldCharacters(text)));
+  const educationLines = lines.filter(({ section }) => section === 'education');
+  const unfinishedLines = new Set(
+    groupCvEntries(educationLines)
+      .filter(isUnfinished)
+      .flatMap((entry) => entry.lines),
+  );
+  const finishedText = foldCharacters(
+    educationLines.map((line) => (unfinishedLines.has(line) ? '' : line.text)).join('\n'),
+  );
+
+  const cvLevel = DEGREE_LEVELS.findLast((candidate) => CUES.degrees[candidate].test(finishedText));
+  const isMet = cvLevel && DEGREE_LEVELS.indexOf(cvLevel) >= DEGREE_LEVELS.indexOf(level);
+  if (!isMet && unfinishedLines.size > 0) return { label, isMet: false, finding: messages.unfinishedDegree };
+  return { label, isMet, finding: cvLevel && messages.degrees[cvLevel] };
+}
+
+function checkLanguage(
+  { keywordId, level }: RequirementOf<'language'>,
+  { lines, language, messages }: CheckInput,
+): Check {
+  const label = messages.minLanguageLevel(
+    messages.languageLevels[level],
+    getKeyword(keywordId)?.label[language] ?? keywordId,
+  );
+  const levels = lines.flatMap(({ text }) =>
+    findKeywords(text)
+      .filter(({ keyword }) => keyword.id === keywordId)
+      .map((match) => findLanguageLevel(foldCharacters(text), match)),
+  );
+  const cvLevel = LANGUAGE_LEVELS.findLast((candidate) => levels.includes(candidate));
+  if (!cvLevel) return { label, finding: levels.length > 0 ? messages.noLanguageLevel : undefined };
+  const isMet = LANGUAGE_LEVELS.indexOf(cvLevel) >= LANGUAGE_LEVELS.indexOf(level);
+  return { label, isMet, finding: messages.languageLevels[cvLevel] };
+}
+
+function checkResidence({ provinces }: RequirementOf<'residence'>, { lines, messages }: CheckInput): Check {
+  const label = messages.residence(provinces.join(' / '));
+  const [province] = lines
+    .filter(({ section, kind }) => kind === 'contact' || (section === 'header' && kind === 'text'))
+    .flatMap(({ text }) => findProvinces(text));
+  return {
+    label,
+    isMet: province && provinces.length > 0 ? provinces.includes(province) : undefined,
+    finding: province,
+  };
+}
+
+/** Quotes the part of the CV that mentions `kind`, and lets `evaluate` judge its folded text. */
+function checkStatement(
+  kind: 'military' | 'licence' | 'travel',
+  { lines }: CheckInput,
+  evaluate: (foldedText: string) => boolean | undefined,
+): Omit<Check, 'label'> {
+  const statement = lines
+    .filter(({ section }) => !['experience', 'projects', 'education'].includes(section))
+    .map((line, index, all) => (line.kind === 'heading' ? `${line.text}: ${all[index + 1]?.text ?? ''}` : line.text))
+    .flatMap((text) => text.split(/[|;·•]|[.,] (?=\p{L}{3})/u))
+    .findLast((text) => CUES.conditions[kind].test(foldCharacters(text)));
+  if (!statement) return {};
+  return { isMet: evaluate(foldCharacters(statement)), finding: truncateText(statement.trim(), MAX_FINDING_LENGTH) };
+}
+
+function hasCompletedService(foldedText: string): boolean | undefined {
+  if (CUES.cv.militaryPending.test(foldedText)) return false;
+  return CUES.cv.militaryDone.test(foldedText) || undefined;
+}
+
+function holdsLicence(foldedText: string, licenceClass: string | null): boolean | undefined {
+  if (CUES.cv.negation.test(foldedText)) return false;
+  if (!licenceClass || foldedText.toUpperCase().split(/\W/).includes(licenceClass)) return true;
+  const cvClass = findLicenceClass(foldedText);
+  // Lorry and bus licences include class B.
+  return cvClass ? licenceClass === 'B' && /^[CDE]/.test(cvClass) : undefined;
+}
+
+/** "Seyahat engelim yok" negates a restriction, and "seyahat edemem" negates travel. */
+function canTravel(foldedText: string): boolean {
+  return CUES.cv.negation.test(foldedText) === CUES.cv.restriction.test(foldedText);
+}
+
+function checkRequirement(requirement: Requirement, input: CheckInput): Check {
+  const { messages } = input;
+  switch (requirement.kind) {
+    case 'experience':
+      return checkExperience(requirement, input);
+    case 'degree':
+      return checkDegree(requirement, input);
+    case 'language':
+      return checkLanguage(requirement, input);
+    case 'residence':
+      return checkResidence(requirement, input);
+    case 'military':
+      return { label: messages.military, ...checkStatement('military', input, hasCompletedService) };
+    case 'travel':
+      return { label: messages.travel, ...checkStatement('travel', input, canTravel) };
+    case 'licence':
+      return {
+        label: messages.licence(requirement.licenceClass),
+        ...checkStatement('licence', input, (text) => holdsLicence(text, requirement.licenceClass)),
+      };
+  }
+}
+
+/** Marks each condition as met, unmet or not stated in the CV. Silence is never read as a no. */
+export function checkConditions(
+  conditions: PostingCondition[],
+  lines: CvLine[],
+  language: Language,
+  now: Date,
+): JobCondition[] {
+  const messages = JOB_CONDITION_MESSAGES[language];
+  return conditions.map((condition) => {
+    const {
+      label,
+      isMet,
+      finding = messages.notStated,
+    } = checkRequirement(condition, { lines, now, language, messages });
+    const statedStatus = isMet ? 'met' : 'unmet';
+    const status = isMet === undefined ? 'not_stated' : statedStatus;
+    return { kind: condition.kind, isPreferred: condition.isPreferred, status, label, finding };
+  });
+}

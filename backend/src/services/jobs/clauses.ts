@@ -1,0 +1,83 @@
+import { CUES, foldCharacters, type SectionKind } from './cues.ts';
+import type { Section } from './sections.ts';
+
+/** One sentence or list item of a posting. */
+export interface Clause {
+  section: SectionKind;
+  text: string;
+  foldedText: string;
+  isRequirement: boolean;
+}
+
+const SEPARATOR_PATTERN =
+  /[\n•·▪●◦*\uf0a7\uf0b7]|\p{Emoji_Presentation}|(?<=[^\d] |[,.:])[-–] ?(?=[\p{Lu}\d])|(?<=[\p{Ll})]{2}|\p{Lu}{3})(?<!\bvb|\bvs|\börn)[.!?](?!N[Ee][Tt]) ?(?=[\p{Lu}"“])/u;
+const CAPITALIZED_WORD_PATTERN = /(?<=[\p{Ll})][,;]? {0,2})(?:\p{Lu}|(?<=, )\d)/gu;
+const URL_PATTERN = /https?:\/\/\S+|www\.\S+|(?<![\w.-])[\w.-]{1,64}@\S+/g;
+const ITEM_END_PATTERN = new RegExp(`${CUES.clauses.itemEnd.source}(?:[,;] {0,2})?$`);
+const ITEM_START_PATTERN = new RegExp(`^${CUES.clauses.itemStart.source}`);
+const CUE_WINDOW_LENGTH = 30;
+/** A marker such as "tercihen" reaches no further than this many characters. */
+const MAX_MARKER_DISTANCE = 200;
+
+/** Splits list items that lost their line breaks, such as "İngilizce bilenErkek adaylar için". */
+function splitJoinedItems(text: string): string[] {
+  const foldedText = foldCharacters(text);
+  const itemStarts = [...text.matchAll(CAPITALIZED_WORD_PATTERN)]
+    .map(({ index }) => index)
+    .filter((index) => {
+      const precedingText = foldedText.slice(Math.max(0, index - CUE_WINDOW_LENGTH), index);
+      const startsItem = ITEM_START_PATTERN.test(foldedText.slice(index, index + CUE_WINDOW_LENGTH));
+      return (startsItem && !precedingText.endsWith('tercihen ')) || ITEM_END_PATTERN.test(precedingText);
+    });
+  return [0, ...itemStarts].map((start, index) => text.slice(start, itemStarts[index]));
+}
+
+function createClause(text: string, section: SectionKind): Clause {
+  const foldedText = foldCharacters(text);
+  const isRequirement =
+    section === 'requirements' || section === 'preferred' || CUES.clauses.requirement.test(foldedText);
+  return { section, text, foldedText, isRequirement };
+}
+
+function describesJob({ section, foldedText, isRequirement }: Clause): boolean {
+  if (foldedText === '' || CUES.clauses.boilerplate.test(foldedText)) return false;
+  return section !== 'introduction' || isRequirement || !CUES.clauses.companyDescription.test(foldedText);
+}
+
+/** Returns the clauses about the job, without benefits, legal notices and the company's description of itself. */
+export function splitClauses(sections: Section[]): Clause[] {
+  return sections
+    .filter(({ kind }) => kind !== 'ignored' && kind !== 'footer')
+    .flatMap(({ kind, text }) =>
+      text
+        .replace(URL_PATTERN, ' ')
+        .split(SEPARATOR_PATTERN)
+        .flatMap(splitJoinedItems)
+        .map((item) => createClause(item.trim(), kind)),
+    )
+    .filter(describesJob);
+}
+
+/** Returns the folded text before and after `offset`, without the parentheses that do not contain it. */
+export function getSurroundingText({ foldedText }: Clause, offset: number): { before: string; after: string } {
+  const before = foldedText.slice(Math.max(0, offset - MAX_MARKER_DISTANCE), offset);
+  const after = foldedText.slice(offset, offset + MAX_MARKER_DISTANCE);
+  return {
+    before: before.replace(/\([^()]*\)/g, ''),
+    after: after.replace(/\(tercihen\)/, 'preferred').replace(/\((?!tercih [sne]|preferred\))[^()]*\)|;.*/g, ''),
+  };
+}
+
+/** Returns true when "tercihen" precedes the text at `offset`, or "is a plus" follows it. */
+export function isPreferredAt(clause: Clause, offset: number): boolean {
+  if (clause.section === 'preferred') return true;
+  const { before, after } = getSurroundingText(clause, offset);
+  const [ownStatement = ''] = after.split(/(?:required|a must|sart(?:tir)?|zorunlu(?:dur)?)\b/);
+  return CUES.clauses.preferredBefore.test(before) || CUES.clauses.preferredAfter.test(ownStatement);
+}
+
+/** Returns true when the posting says that the text at `offset` is not needed. */
+export function isWaivedAt(clause: Clause, offset: number): boolean {
+  const [ownStatement = ''] = clause.foldedText.slice(offset, offset + MAX_MARKER_DISTANCE).split(/[,;]/, 1);
+  return CUES.clauses.waived.test(ownStatement) && !isPreferredAt(clause, offset);
+}

@@ -1,0 +1,53 @@
+import { workModelSchema } from '@kerteriz/shared/jobs';
+import { foldText } from '@kerteriz/shared/text';
+import memoize from 'lodash/memoize.js';
+import { z } from 'zod';
+import { loadContent } from '../../loadContent.ts';
+import { DEGREE_LEVELS, LANGUAGE_LEVELS, POSTING_TOPICS } from './postingAnalysis.ts';
+
+export const SECTION_KINDS = ['duties', 'requirements', 'preferred', 'ignored', 'introduction', 'footer'] as const;
+export type SectionKind = (typeof SECTION_KINDS)[number];
+
+const sourceSchema = z.array(z.string()).transform((sources) => `(?:${sources.join('|')})`);
+const wordStartPatternSchema = sourceSchema.transform((source) => new RegExp(`(?<![a-z])${source}`));
+
+function createGroupSchema<const Name extends string>(names: readonly Name[]): z.ZodType<Record<Name, RegExp>> {
+  return z.record(z.enum(names), wordStartPatternSchema);
+}
+
+/** Patterns over text from `foldCharacters`. All but the headings match only at the start of a word. */
+export const CUES = loadContent(
+  'jobs/cues.yaml',
+  z.object({
+    headings: z.record(
+      z.enum(SECTION_KINDS),
+      sourceSchema.transform((source) => new RegExp(source, 'g')),
+    ),
+    clauses: createGroupSchema([
+      'itemEnd',
+      'itemStart',
+      'requirement',
+      'preferredBefore',
+      'preferredAfter',
+      'waived',
+      'boilerplate',
+      'companyDescription',
+      'studyFieldsEnd',
+      'studyFieldsStart',
+    ]),
+    conditions: createGroupSchema(['experience', 'military', 'licence', 'travel', 'residence']),
+    degrees: createGroupSchema(DEGREE_LEVELS),
+    languageLevels: createGroupSchema(LANGUAGE_LEVELS),
+    workModels: createGroupSchema(workModelSchema.options),
+    topics: createGroupSchema(POSTING_TOPICS),
+    names: createGroupSchema(['roleNoun', 'roleBefore', 'roleAfter', 'notCompany', 'managerRole', 'internRole']),
+    cv: createGroupSchema(['unfinishedDegree', 'militaryDone', 'militaryPending', 'negation', 'restriction']),
+  }),
+);
+
+const foldCharacter = memoize((character: string) => foldText(character).charAt(0) || character);
+
+/** Folds `text` like `foldText`, but keeps every character at its index. */
+export function foldCharacters(text: string): string {
+  return text.replace(/[\u00a0-\u017f]/g, (character) => foldCharacter(character)).toLowerCase();
+}

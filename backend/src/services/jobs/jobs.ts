@@ -1,0 +1,95 @@
+import type { CvLine } from '@kerteriz/shared/cv';
+import type { CreateJobRequest, Job, JobDetail, JobKeyword } from '@kerteriz/shared/jobs';
+import { desc, getTableColumns } from 'drizzle-orm';
+import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
+import { jobs } from '../../db/schema/jobs.ts';
+import type { UserContext } from '../../dependencies.ts';
+import { ApiError, requireFound } from '../../errors.ts';
+import { findActiveCv } from '../cv-studio/versions.ts';
+import { buildOwnerFilter, getRecord } from '../sync/records.ts';
+import { analyzePosting } from './analyzePosting.ts';
+import { checkConditions } from './checkConditions.ts';
+import { calculateMatchScore, createEvidenceFinder, type KeywordEvidence } from './keywordMatch.ts';
+import { createQuestions } from './questions.ts';
+import { createVerdict } from './verdict.ts';
+
+const MAX_JOB_COUNT = 2000;
+
+type JobRow = typeof jobs.$inferSelect;
+export type MatchedJob = Job & { keywords: JobKeyword[] };
+
+async function loadCvLines(context: UserContext): Promise<CvLine[]> {
+  return (await findActiveCv(context))?.lines ?? [];
+}
+
+function buildMatchedJob(row: Omit<JobRow, 'postingText'>, keywords: KeywordEvidence[], hasCv: boolean): MatchedJob {
+  return {
+    ...pick(row, ['id', 'userId', 'company', 'role', 'sourceUrl', 'createdAt']),
+    city: row.facts.city,
+    workModel: row.facts.workModel,
+    isScored: hasCv && keywords.length > 0,
+    matchScore: calculateMatchScore(keywords),
+    matchedKeywords: keywords.filter(({ line }) => line).map(({ term }) => term),
+    missingKeywords: keywords.filter(({ line }) => !line).map(({ term }) => term),
+    keywords: keywords.map(({ id, term, importance, line }) => ({
+      id,
+      term,
+      importance,
+      isMatched: line !== undefined,
+      evidence: line?.text ?? null,
+    })),
+  };
+}
+
+function buildJobDetail({ user: { language }, getNow }: UserContext, row: JobRow, cvLines: CvLine[]): JobDetail {
+  const hasCv = cvLines.length > 0;
+  const keywords = row.keywords.map(createEvidenceFinder(cvLines));
+  const conditions = checkConditions(row.facts.conditions, cvLines, language, getNow());
+  return {
+    ...buildMatchedJob(row, keywords, hasCv),
+    postingText: row.postingText,
+    hasCv,
+    conditions,
+    verdict: createVerdict({ keywords, conditions, cvLines, language }),
+    questions: createQuestions({ ...row, keywords, conditions }, language),
+  };
+}
+
+/** Returns the user's jobs, newest first, matched against the active CV. */
+export async function listJobs(context: UserContext): Promise<MatchedJob[]> {
+  const rows = await context.db
+    .select(omit(getTableColumns(jobs), 'postingText'))
+    .from(jobs)
+    .where(buildOwnerFilter(context, jobs))
+    .orderBy(desc(jobs.createdAt), jobs.id);
+  if (rows.length === 0) return [];
+
+  const cvLines = await loadCvLines(context);
+  const findEvidence = createEvidenceFinder(cvLines);
+  return rows.map((row) => buildMatchedJob(row, row.keywords.map(findEvidence), cvLines.length > 0));
+}
+
+/** Returns one job matched against the active CV, or throws `not_found`. */
+export async function getJob(context: UserContext, id: string): Promise<JobDetail> {
+  return buildJobDetail(context, await getRecord(context, jobs, id), await loadCvLines(context));
+}
+
+/** Analyses and stores a posting. A retry with the same `Idempotency-Key` returns the first job. */
+export async function createJob(
+  context: UserContext,
+  { postingText, sourceUrl }: CreateJobRequest,
+): Promise<JobDetail> {
+  const { db, user, idempotencyKey } = context;
+  if ((await db.$count(jobs, buildOwnerFilter(context, jobs))) >= MAX_JOB_COUNT) {
+    throw new ApiError('payload_too_large', `job is limited to ${MAX_JOB_COUNT} records per user`, {
+      reason: 'record_limit',
+    });
+  }
+  const [row] = await db
+    .insert(jobs)
+    .values({ userId: user.id, idempotencyKey, postingText, sourceUrl, ...analyzePosting(postingText) })
+    .onConflictDoUpdate({ target: [jobs.userId, jobs.idempotencyKey], set: { idempotencyKey: idempotencyKey ?? null } })
+    .returning();
+  return buildJobDetail(context, requireFound(row, 'job'), await loadCvLines(context));
+}

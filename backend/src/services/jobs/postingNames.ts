@@ -1,0 +1,87 @@
+import { findProvince } from '@kerteriz/shared/career';
+import { MAX_JOB_NAME_LENGTH } from '@kerteriz/shared/jobs';
+import { splitWords } from '@kerteriz/shared/text';
+import { findKeywords } from '../keywords/index.ts';
+import { CUES, foldCharacters } from './cues.ts';
+import type { Section } from './sections.ts';
+
+const MAX_NAME_WORD_COUNT = 9;
+const CONTEXT_LENGTH = 70;
+
+const WORD = String.raw`(?:\.?\p{Lu}[\p{L}\d+#&-]{0,25}(?:\.\p{L}{1,3}\b\.?)?|(?:Jr|Sr|San|Tic|Ltd|SAN|TİC|LTD)\.)`;
+const PHRASE = String.raw`(?<![\p{L}\d.'’-])${WORD}(?: (?:(?:ve|and|of|&|/) )?${WORD}){0,${MAX_NAME_WORD_COUNT}}`;
+const PHRASE_PATTERN = new RegExp(PHRASE, 'gu');
+const ROLE_END_PATTERN = new RegExp(String.raw`${CUES.names.roleNoun.source}(?: ?\(.*\)| [-–] .*)?$|^head of `);
+const ROLE_BEFORE_PATTERN = new RegExp(`${CUES.names.roleBefore.source}["“‘']?$`);
+const ROLE_AFTER_PATTERN = new RegExp(`^["”’']{0,2}${CUES.names.roleAfter.source}`);
+const LEGAL_FORM = String.raw`(?:A\. ?Ş\.?|L(?:td|TD)\.? ?Ş(?:ti|Tİ)\.?|(?:ANONİM|LİMİTED) ŞİRKETİ|(?:Anonim|Limited) Şirketi|Holding|Inc\.|GmbH)`;
+/** The ways that a posting names its employer, most certain first. */
+const COMPANY_PATTERNS = [
+  String.raw`(?:Şirket|Firma|Company)(?: [Aa]dı| [Nn]ame)? ?: ?(${PHRASE})(?=\n|$)`,
+  String.raw`(${PHRASE}? ${LEGAL_FORM})`,
+  String.raw`(${PHRASE})(?: ailesi)? olarak(?! görev| çalış| yetiş| en az)`,
+  String.raw`\b(?:At|As) (${PHRASE}), (?:we|our)\b`,
+  String.raw`(${PHRASE}) is (?:looking|seeking|hiring|(?:a|the|one of the) (?:leading|global|largest|world))`,
+  String.raw`(?:^|\n|\. )(${PHRASE})(?:,[^.\n]{0,160} arıyor\b(?!uz)| bünyesinde)`,
+].map((source) => new RegExp(source, 'gu'));
+
+function isShortName(text: string): boolean {
+  return (
+    /^\.?[\p{L}\d]/u.test(text) &&
+    text.length <= MAX_JOB_NAME_LENGTH &&
+    splitWords(text).length <= MAX_NAME_WORD_COUNT + 2
+  );
+}
+
+function isRoleName(text: string): boolean {
+  return isShortName(text) && !/[:,]/.test(text) && ROLE_END_PATTERN.test(foldCharacters(text));
+}
+
+function isCompanyName(text: string): boolean {
+  if (!isShortName(text) || isRoleName(text) || /[:,]|^\d+ /.test(text)) return false;
+  const isLocation = findProvince(text.replace(/ ?[(/-].*| (?:Avrupa|Anadolu|Asya)\b.*/, '')) !== undefined;
+  const isSkill = findKeywords(text).some(
+    ({ start, end, keyword }) => end - start === text.length && keyword.category !== 'tool',
+  );
+  return !isLocation && !isSkill && !CUES.names.notCompany.test(foldCharacters(text));
+}
+
+/** Reads the top card of a job site, where the role has its own line and the company is next to it. */
+function readTopCard(introduction: string): { role?: string; company?: string } {
+  const lines = introduction.split('\n').flatMap((line) => line.replace(/ [·•|] .*| logo(?:su)?$/, '').trim() || []);
+  const roleIndex = lines.findIndex((line) => isRoleName(line) && !CUES.names.roleBefore.test(foldCharacters(line)));
+  if (roleIndex < 0) return {};
+  const company = [lines[roleIndex + 1], lines[roleIndex - 1]].find(
+    (line) => line !== undefined && isCompanyName(line) && !/ \p{Ll}{4}/u.test(line),
+  );
+  return { role: lines[roleIndex], company };
+}
+
+function findRoleInProse(text: string): string | undefined {
+  return [...text.matchAll(PHRASE_PATTERN)].find(({ 0: phrase, index }) => {
+    if (!isRoleName(phrase)) return false;
+    const before = foldCharacters(text.slice(Math.max(0, index - CONTEXT_LENGTH), index));
+    const after = foldCharacters(text.slice(index + phrase.length, index + phrase.length + CONTEXT_LENGTH));
+    const isQuoted = /["“‘'] ?$/.test(before) && /^ ?["”’']/.test(after);
+    return isQuoted || ROLE_BEFORE_PATTERN.test(before) || ROLE_AFTER_PATTERN.test(after);
+  })?.[0];
+}
+
+function findCompanyInProse(text: string): string | undefined {
+  // A recruitment agency names itself and hides the employer.
+  if (CUES.topics.agency.test(foldCharacters(text))) return undefined;
+  return COMPANY_PATTERNS.values()
+    .flatMap((pattern) => text.matchAll(pattern))
+    .map(([, name = '']) => name)
+    .find(isCompanyName);
+}
+
+/** Returns the company and the role, each empty unless the posting states it. */
+export function detectNames(sections: Section[]): { company: string; role: string } {
+  const topCard = readTopCard(sections[0]?.text ?? '');
+  const prose = sections.map(({ text }) => text.trim()).join('\n');
+  return {
+    company: topCard.company ?? findCompanyInProse(prose) ?? '',
+    role: topCard.role ?? findRoleInProse(prose) ?? '',
+  };
+}
