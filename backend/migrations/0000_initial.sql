@@ -45,6 +45,7 @@ CREATE TABLE "subscriptions" (
 	"is_active" boolean NOT NULL,
 	"will_renew" boolean NOT NULL,
 	"is_sandbox" boolean NOT NULL,
+	"is_replaced" boolean DEFAULT false NOT NULL,
 	"started_at" timestamp with time zone NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
 	"checked_at" timestamp with time zone NOT NULL,
