@@ -1,3 +1,5 @@
+import { foldInPlace } from './foldInPlace.ts';
+
 export interface DateRange {
   /** `YYYY-MM`. A year with no month starts in January. */
   start: string;
@@ -18,7 +20,7 @@ const MONTH_NAMES = [
   'mart|march|mar|spring|ilkbahar|bahar',
   'nisan|nis|april|apr',
   'mayis|may',
-  'haziran|haz|june|jun|summer|yaz',
+  'haziran|haz|june|jun|summer|yazi|yaz',
   'temmuz|tem|july|jul',
   'agustos|agu|august|aug',
   'eylul|eyl|september|sept|sep|fall|autumn|sonbahar|guz',
@@ -28,7 +30,7 @@ const MONTH_NAMES = [
 ];
 const MONTH_NUMBERS = new Map(MONTH_NAMES.flatMap((names, index) => names.split('|').map((name) => [name, index + 1])));
 
-const MONTH_NAME = `(?:${MONTH_NAMES.join('|')})(?![a-z])\\.?`;
+const MONTH_NAME = `(?:${MONTH_NAMES.join('|')})(?![a-z])(?:\\.| donemi)?`;
 const MONTH = '(?:1[0-2]|0?[1-9])';
 const DAY = '(?:3[01]|[12]\\d|0?[1-9])';
 const YEAR = '(?:19[4-9]\\d|20[0-4]\\d)';
@@ -41,28 +43,21 @@ const DATE = [
   YEAR,
 ].join('|');
 const SHORT_DATE = `${MONTH}/\\d\\d|${MONTH_NAME} \\d\\d`;
+// The end of "2018-19". Up to 12, the number is a month.
+const SHORT_END_YEAR = '(?<=\\d{4} ?[-–/] ?)(?:1[3-9]|[2-4]\\d)';
 const CURRENT =
   'halen(?: (?:devam ediyor|calisiyor)(?:um)?)?|hala|devam(?: ediyor(?:um)?| etmekte(?:dir)?)?|gunumuze?|guncel|su ?an(?:da)?|simdi|bugun|mevcut|suruyor|calisiyor(?:um)?|present|currently|current|now|today|ongoing|date';
 const SEPARATOR = ' ?(?:[-‐‑‒–—―−~→]{1,3}|to |until |till |ile |/) ?';
 
 const RANGE_PATTERN = new RegExp(
   `(?<![a-z\\d]|\\d[.,/])(?:${[
-    `(${DATE}|${SHORT_DATE}|${MONTH_NAME})${SEPARATOR}(?:(${DATE}|${SHORT_DATE}|[0-4]\\d)|${CURRENT})(?<!^${YEAR}[/-]${MONTH})`,
+    `(${DATE}|${SHORT_DATE}|${MONTH_NAME})${SEPARATOR}(?:(${DATE}|${SHORT_DATE}|${SHORT_END_YEAR})|${CURRENT})`,
     `since (${DATE})`,
     `(${DATE})(?:['’]?[dt][ae]n (?:beri|bu yana|itibaren)| (?:${CURRENT})| ?[-–—](?: ?(?:\\.{3}|…))?$)`,
     `(${DATE})`,
   ].join('|')})(?![a-z\\d]|[.,]\\d)`,
   'g',
 );
-const ASCII_LETTERS: Record<string, string> = { ı: 'i', ş: 's', ğ: 'g', ü: 'u', ö: 'o', ç: 'c', â: 'a' };
-
-/** Unlike `foldText`, this keeps every character at its index. */
-function foldInPlace(text: string): string {
-  return text
-    .replace(/İ/g, 'i')
-    .toLowerCase()
-    .replace(/[ışğüöçâ]/g, (letter) => ASCII_LETTERS[letter] ?? letter);
-}
 
 function parseDate(text: string): { year?: number; month?: number } {
   const numbers = (text.match(/\d+/g) ?? []).map(Number);

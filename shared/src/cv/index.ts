@@ -1,3 +1,4 @@
 export * from './dateRange.ts';
 export * from './entries.ts';
 export * from './lines.ts';
+export * from './foldInPlace.ts';

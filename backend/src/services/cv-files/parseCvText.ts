@@ -1,38 +1,31 @@
-import { parseDateRange, type CvLine, type CvLineKind, type CvSection } from '@kerteriz/shared/cv';
-import { foldText } from '@kerteriz/shared/text';
+import { assertTextLength, parseDocument, type ParsedCv } from './parseDocument.ts';
+import { collapseLetterSpacing, repairText } from './repairText.ts';
+import { createSourceLine, hasContent, type SourceLine } from './sourceDocument.ts';
 
-const HEADING_PATTERNS: [CvSection, RegExp][] = [
-  ['summary', /^(ozet|summary)$/],
-  ['experience', /^((is )?deneyimi?|(work )?experience)$/],
-  ['education', /^(egitim|education)$/],
-  ['skills', /^(yetkinlikler|beceriler|skills)$/],
-  ['languages', /^(yabanci dil|diller|languages)$/],
-  ['certifications', /^(sertifikalar|certifications)$/],
-  ['projects', /^(projeler|projects)$/],
-];
-const BULLET_PATTERN = /^[•*-] /;
+const MARKDOWN_HEADING_PATTERN = /^#{1,6} /;
+const RULE_PATTERN = /[=_*~─━-]{3,}|\*\*/g;
 
-function getEntryLineKind(text: string, previousKind: CvLineKind | undefined): CvLineKind {
-  if (BULLET_PATTERN.test(text)) return 'bullet';
-  if (parseDateRange(text)) return 'dateRange';
-  return previousKind === 'title' ? 'organization' : 'title';
+function createTextLine(row: string, blankRowCount: number): SourceLine {
+  const text = collapseLetterSpacing(repairText(row).replace(MARKDOWN_HEADING_PATTERN, '').replace(RULE_PATTERN, ''));
+  return createSourceLine(text, {
+    style: MARKDOWN_HEADING_PATTERN.exec(row)?.[0] ?? '',
+    gapBefore: blankRowCount,
+    continuation: blankRowCount > 0 ? 'no' : 'unknown',
+  });
 }
 
-export function parseCvText(cvText: string): { lines: CvLine[] } {
-  const lines: CvLine[] = [];
-  let section: CvSection = 'header';
-  let entryCount = 0;
-  for (const text of cvText.split('\n').filter((row) => row.trim())) {
-    const headingSection = HEADING_PATTERNS.find(([, pattern]) => pattern.test(foldText(text)))?.[0];
-    section = headingSection ?? section;
-    const line = { id: `l${lines.length + 1}`, text: text.replace(BULLET_PATTERN, ''), section };
-    if (headingSection) lines.push({ ...line, kind: 'heading' });
-    else if (lines.length === 0) lines.push({ ...line, kind: 'name' });
-    else if (['experience', 'education', 'projects'].includes(section)) {
-      const kind = getEntryLineKind(text, lines.at(-1)?.kind);
-      if (kind === 'title') entryCount += 1;
-      lines.push({ ...line, kind, entryId: `e${entryCount}` });
-    } else lines.push({ ...line, kind: text.includes('@') ? 'contact' : 'text' });
+/** Parses a CV pasted as plain text or Markdown. */
+export function parseCvText(text: string): ParsedCv {
+  assertTextLength(text.length);
+  const lines: SourceLine[] = [];
+  let blankRowCount = 0;
+  for (const row of text.split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)) {
+    const isBlank = !hasContent({ text: row });
+    if (!isBlank) lines.push(createTextLine(row, blankRowCount));
+    blankRowCount = isBlank ? blankRowCount + 1 : 0;
   }
-  return { lines };
+  // In double-spaced text, one blank row is no gap.
+  const usualGap = lines.slice(1).every((line) => line.gapBefore > 0) ? 1 : 0;
+  const flow = lines.filter(hasContent).map((line) => ({ ...line, gapBefore: Math.max(0, line.gapBefore - usualGap) }));
+  return parseDocument({ flows: [flow], footer: [], taggedTexts: [] });
 }

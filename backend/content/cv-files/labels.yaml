@@ -1,0 +1,188 @@
+# Field labels of form-like CVs such as Kariyer.net's and Europass. Case and diacritics are ignored.
+fields:
+  name:
+    [
+      ad soyad,
+      adı soyadı,
+      ad ve soyad,
+      adı ve soyadı,
+      isim,
+      isim soyisim,
+      name,
+      full name,
+      name surname,
+      first name(s) / surname(s),
+    ]
+  title:
+    [
+      pozisyon,
+      pozisyonu,
+      firmadaki pozisyon,
+      unvan,
+      unvanı,
+      görev,
+      görevi,
+      meslek veya pozisyon,
+      position,
+      job title,
+      title,
+      role,
+      designation,
+      occupation or position held,
+    ]
+  organization:
+    [
+      firma,
+      firma adı,
+      şirket,
+      şirket adı,
+      kurum,
+      kurum adı,
+      iş yeri,
+      işveren,
+      işverenin adı ve adresi,
+      okul,
+      okul adı,
+      üniversite,
+      company,
+      company name,
+      employer,
+      organization,
+      organisation,
+      name and address of employer,
+    ]
+  date:
+    [
+      tarih,
+      tarihler,
+      tarih aralığı,
+      dönem,
+      süre,
+      yıl,
+      çalışma süresi,
+      çalışma tarihleri,
+      başlangıç,
+      başlangıç tarihi,
+      giriş tarihi,
+      mezuniyet,
+      mezuniyet tarihi,
+      date,
+      dates,
+      period,
+      duration,
+      start date,
+    ]
+  endDate: [bitiş, bitiş tarihi, çıkış tarihi, ayrılış tarihi, end date]
+  detail:
+    [
+      şehir,
+      il,
+      ülke,
+      yer,
+      konum,
+      sektör,
+      firma sektörü,
+      departman,
+      bölüm,
+      iş alanı,
+      çalışma şekli,
+      iş tanımı,
+      ayrılma nedeni,
+      doğum tarihi,
+      doğum yeri,
+      medeni durum,
+      medeni durumu,
+      medeni hali,
+      cinsiyet,
+      uyruk,
+      uyruğu,
+      askerlik,
+      askerlik durumu,
+      ehliyet,
+      sürücü belgesi,
+      adres,
+      telefon,
+      cep telefonu,
+      tel,
+      e-posta,
+      city,
+      country,
+      location,
+      sector,
+      industry,
+      department,
+      type of business or sector,
+      main activities and responsibilities,
+      date of birth,
+      marital status,
+      gender,
+      nationality,
+      address,
+      phone,
+      mobile,
+      email,
+    ]
+# Special categories of personal data (KVKK article 6) and the national ID. The label and its value are removed.
+sensitiveFields:
+  national_id:
+    [
+      t.c. kimlik numarası,
+      t.c. kimlik no,
+      t.c. kimlik,
+      t.c. no,
+      tckn,
+      kimlik numarası,
+      kimlik no,
+      national id number,
+      national id no,
+      national id,
+      identity number,
+      id number,
+    ]
+  blood_group: [kan grubu, kan grubum, blood group, blood type]
+  religion: [dini, dini inanç, dini inancı, mezhep, mezhebi, religion, religious belief, religious affiliation]
+  health:
+    [
+      sağlık durumu,
+      sağlık bilgisi,
+      sağlık bilgileri,
+      sağlık sorunu,
+      sağlık problemi,
+      sağlık raporu,
+      engel durumu,
+      engellilik durumu,
+      engel oranı,
+      kronik hastalık,
+      kronik hastalığı,
+      kronik rahatsızlık,
+      kullandığı ilaçlar,
+      health status,
+      health condition,
+      medical condition,
+      medical conditions,
+      medical history,
+      disability status,
+    ]
+  criminal_record:
+    [
+      adli sicil,
+      adli sicil kaydı,
+      adli sicil durumu,
+      sabıka,
+      sabıka kaydı,
+      sabıka durumu,
+      criminal record,
+      criminal history,
+      convictions,
+    ]
+  ethnicity: [ırkı, etnik köken, etnik kökeni, ethnicity, ethnic origin]
+  political_opinion:
+    [siyasi görüş, siyasi görüşü, parti üyeliği, political views, political opinion, political affiliation]
+  union_membership: [sendika üyeliği, union membership, trade union membership]
+  sexual_orientation: [cinsel yönelim, sexual orientation]
+# These also name a sector or a standard, so they count only at the start of a field that has a value.
+ambiguousSensitiveFields:
+  religion: [din, inanç]
+  health: [sağlık, engel, engellilik, hastalık, alerji, health, disability, allergies]
+  ethnicity: [ırk, race]
+  union_membership: [sendika]

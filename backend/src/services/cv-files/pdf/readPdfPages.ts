@@ -1,0 +1,76 @@
+import { MAX_CV_PAGE_COUNT } from '@kerteriz/shared/cv-files';
+import sumBy from 'lodash/sumBy.js';
+import { getDocumentProxy } from 'unpdf';
+import { ApiError } from '../../../errors.ts';
+import { isLineTag } from '../lineTags.ts';
+import { assertTextLength } from '../parseDocument.ts';
+import { createRefusal } from '../refusal.ts';
+import type { TaggedText } from '../sourceDocument.ts';
+
+/** A run of glyphs. Coordinates are points from the page's top left corner. */
+export interface PdfItem extends TaggedText {
+  left: number;
+  right: number;
+  baseline: number;
+  fontName: string;
+  fontSize: number;
+}
+
+export interface PdfPage {
+  width: number;
+  height: number;
+  /** In the order in which the file draws them. */
+  items: PdfItem[];
+}
+
+type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
+
+async function readPage(document: PdfDocument, pageNumber: number): Promise<PdfPage> {
+  const page = await document.getPage(pageNumber);
+  const viewport = page.getViewport({ scale: 1 });
+  const items: PdfItem[] = [];
+  let tag: string | undefined;
+  for (const item of (await page.getTextContent({ includeMarkedContent: true })).items) {
+    if (!('str' in item)) {
+      // pdf.js reports the `tag` of marked content, but its types leave it out.
+      tag = 'tag' in item && isLineTag(String(item.tag)) ? String(item.tag) : undefined;
+    } else if (item.str) {
+      const [, , skew, scale, x, y] = item.transform;
+      const [left, baseline] = viewport.convertToViewportPoint(x, y);
+      const fontSize = Math.round(10 * Math.hypot(skew, scale)) / 10 || 1;
+      items.push({ text: item.str, tag, left, right: left + item.width, baseline, fontName: item.fontName, fontSize });
+    }
+  }
+  return { width: viewport.width, height: viewport.height, items };
+}
+
+async function readPages(document: PdfDocument): Promise<PdfPage[]> {
+  if (document.numPages > MAX_CV_PAGE_COUNT) {
+    throw createRefusal('too_many_pages', `The PDF has ${document.numPages} pages; the limit is ${MAX_CV_PAGE_COUNT}`);
+  }
+  const pages: PdfPage[] = [];
+  let characterCount = 0;
+  for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
+    const page = await readPage(document, pageNumber);
+    characterCount += sumBy(page.items, (item) => item.text.length);
+    assertTextLength(characterCount);
+    pages.push(page);
+  }
+  return pages;
+}
+
+export async function readPdfPages(bytes: Uint8Array): Promise<PdfPage[]> {
+  let document: PdfDocument | undefined;
+  try {
+    // pdf.js takes ownership of its input, and its warnings can quote the file.
+    document = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+    return await readPages(document);
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    if (error instanceof Error && error.name === 'PasswordException')
+      throw createRefusal('encrypted', 'The PDF needs a password');
+    throw createRefusal('corrupt', 'The PDF structure is invalid');
+  } finally {
+    await document?.loadingTask.destroy();
+  }
+}

@@ -1,0 +1,135 @@
+import maxBy from 'lodash/maxBy.js';
+import { collapseLetterSpacing, repairText } from '../repairText.ts';
+import { hasContent } from '../sourceDocument.ts';
+import { findHeadingSection } from '../structure/headingWords.ts';
+import { findDateField, isDateOnly } from '../structure/textShape.ts';
+import type { PdfItem } from './readPdfPages.ts';
+
+/** Text on one baseline with no wide gap in it. */
+export interface Span {
+  text: string;
+  left: number;
+  /** Where the text starts after a bullet glyph. */
+  textLeft: number;
+  right: number;
+  baseline: number;
+  fontSize: number;
+  style: string;
+  styleRuns: string[];
+  /** The position in the file's drawing order. */
+  drawIndex: number;
+  isHeading: boolean;
+  isDate: boolean;
+}
+
+// Distances are multiples of the font size.
+const MIN_SPACE_WIDTH = 0.14;
+const MAX_SPACE_WIDTH = 0.75;
+const MAX_BULLET_INDENT = 3;
+export const BASELINE_TOLERANCE = 0.45;
+const MAX_DATE_LENGTH = 60;
+
+/** An icon font maps its pictures to arbitrary letters. It shows itself by never drawing two in a row. */
+export function findIconFonts(items: PdfItem[]): Set<string> {
+  const iconFonts = new Set(items.map((item) => item.fontName));
+  const touches = (first?: PdfItem, second?: PdfItem): boolean =>
+    Boolean(
+      first?.text.trim() &&
+      second?.text.trim() &&
+      Math.abs(second.left - first.right) < MIN_SPACE_WIDTH * first.fontSize,
+    );
+  for (const [index, item] of items.entries()) {
+    const isInWord = /\p{L}/u.test(item.text) && (touches(items[index - 1], item) || touches(item, items[index + 1]));
+    if (isInWord || /\S.*\S|[\d|/&,:()–—-]/u.test(item.text.slice(0, 8))) iconFonts.delete(item.fontName);
+  }
+  return iconFonts;
+}
+
+function cleanItem(item: PdfItem, iconFonts: Set<string>): PdfItem {
+  // Font Awesome for TeX maps one glyph to the icon's whole name.
+  const width = item.right - item.left;
+  const isNamedIcon =
+    item.text.length > 4 && width > 0 && width < item.fontSize * Math.min(1.3, 0.23 * item.text.length);
+  const isIcon = isNamedIcon || (iconFonts.has(item.fontName) && item.text !== '\0');
+  return { ...item, text: isIcon ? '•' : collapseLetterSpacing(item.text) };
+}
+
+function continuesSpan(group: PdfItem[], item: PdfItem): boolean {
+  const previous = group.at(-1);
+  if (!previous) return false;
+  const fontSize = Math.max(previous.fontSize, item.fontSize);
+  const gap = (item.left - previous.right) / fontSize;
+  const maxGap =
+    group.length === 1 && previous.text.length === 1 && !hasContent(previous) ? MAX_BULLET_INDENT : MAX_SPACE_WIDTH;
+  return Math.abs(item.baseline - previous.baseline) < BASELINE_TOLERANCE * fontSize && gap > -1 && gap < maxGap;
+}
+
+function classifyText(text: string): Pick<Span, 'text' | 'isHeading' | 'isDate'> {
+  const isDate = text.length <= MAX_DATE_LENGTH && findDateField(text) !== null;
+  return { text, isDate, isHeading: !isDate && !text.includes(':') && findHeadingSection(text) !== undefined };
+}
+
+function createSpan(items: [PdfItem, ...PdfItem[]], drawIndex: number): Span {
+  const runs: string[] = [];
+  for (const [index, item] of items.entries()) {
+    const previous = items[index - 1];
+    const space =
+      previous && item.left - previous.right > MIN_SPACE_WIDTH * Math.min(item.fontSize, previous.fontSize) ? ' ' : '';
+    const isSameRun = previous && (previous.fontName === item.fontName || !space);
+    runs.push((isSameRun ? runs.pop() : '') + space + item.text);
+  }
+  const textItems = items.filter(hasContent);
+  const [firstItem = items[0]] = textItems;
+  const { fontSize } = maxBy(textItems, 'fontSize') ?? firstItem;
+  // A letter such as İ can come from a fallback font, so a longer item names the style.
+  const { fontName } = textItems.find((item) => item.text.length > 1) ?? firstItem;
+  return {
+    ...classifyText(repairText(runs.join(''))),
+    left: items[0].left,
+    textLeft: firstItem.left,
+    right: (items.at(-1) ?? firstItem).right,
+    baseline: firstItem.baseline,
+    fontSize,
+    style: `${fontName} ${fontSize}`,
+    styleRuns: runs.length > 1 ? runs.map((run) => repairText(run).trim()) : [],
+    drawIndex,
+  };
+}
+
+/** Returns the joined text when a narrow cell has wrapped one date or heading onto two rows. */
+function joinWrappedCell(upper: Span, lower: Span): string | undefined {
+  const distance = (lower.baseline - upper.baseline) / upper.fontSize;
+  const isDirectlyBelow = distance > 0.5 && distance < 2 && lower.left < upper.right && upper.left < lower.right;
+  const text = `${upper.text} ${lower.text}`;
+  if (!isDirectlyBelow || text.length > MAX_DATE_LENGTH) return undefined;
+  if (
+    isDateOnly(text) ||
+    (upper.style === lower.style && !(upper.isHeading && lower.isHeading) && findHeadingSection(text))
+  )
+    return text;
+  return [`${upper.text} – ${lower.text}`, `${lower.text} – ${upper.text}`].find(
+    (range) => lower.isDate && isDateOnly(range),
+  );
+}
+
+export function createSpans(items: PdfItem[], iconFonts: Set<string>): Span[] {
+  const groups: [PdfItem, ...PdfItem[]][] = [];
+  for (const item of items.filter(({ text }) => text.trim()).map((visibleItem) => cleanItem(visibleItem, iconFonts))) {
+    const group = groups.at(-1);
+    const previous = group?.at(-1);
+    // Some producers fake bold type by drawing the text twice.
+    if (previous?.text === item.text && Math.hypot(previous.left - item.left, previous.baseline - item.baseline) < 1)
+      continue;
+    if (group && continuesSpan(group, item)) group.push(item);
+    else groups.push([item]);
+  }
+
+  const spans: Span[] = [];
+  for (const span of groups.map(createSpan)) {
+    const previous = spans.at(-1);
+    const joinedText = previous && joinWrappedCell(previous, span);
+    if (previous && joinedText) Object.assign(previous, classifyText(joinedText));
+    else spans.push(span);
+  }
+  return spans;
+}

@@ -1,0 +1,43 @@
+/** One visual row or paragraph of a CV in any format, before it has a section or kind. */
+export interface SourceLine {
+  /** Has single spaces and no bullet glyph. A tab separates cells. */
+  text: string;
+  isBullet: boolean;
+  /** Equal for lines that start in the same font, size and weight. Empty in plain text. */
+  style: string;
+  /** In points; 0 in plain text. */
+  fontSize: number;
+  /** The blank space above the line, as a multiple of the font size. */
+  gapBefore: number;
+  /** The parts of the line that have one style each. */
+  styleRuns: string[];
+  /** Whether the layout shows that the line continues the previous one. `unknown` leaves it to the wording. */
+  continuation: 'no' | 'unknown' | 'likely' | 'yes';
+}
+
+/** A piece of text with the line tag that our own export puts around it, if any. */
+export interface TaggedText {
+  text: string;
+  tag: string | undefined;
+}
+
+export interface SourceDocument {
+  /** Independent reading sequences, such as the main column and a sidebar. */
+  flows: SourceLine[][];
+  footer: SourceLine[];
+  taggedTexts: TaggedText[];
+}
+
+const BULLET_PATTERN = /^(?:[•·∙⋅‣⁃→⇒»›]\s?|(?:[-–—−*+>§]|o(?=\t| \p{Lu})|\d{1,2}[.)](?=\s\p{Lu}))\s|[-–*](?=\p{L}))+/u;
+
+/** Builds a line from repaired text, normalizing its white space and taking off its bullet glyph. */
+export function createSourceLine(rawText: string, layout: Partial<SourceLine> = {}): SourceLine {
+  const spacedText = rawText.replace(/\s+/g, (space) => (space.length > 2 || space.includes('\t') ? '\t' : ' ')).trim();
+  const text = spacedText.replace(BULLET_PATTERN, '').replace(/\s?[•|]$/, '');
+  const isBullet = Boolean(layout.isBullet) || BULLET_PATTERN.test(spacedText);
+  return { style: '', fontSize: 0, gapBefore: 0, styleRuns: [], continuation: 'unknown', ...layout, text, isBullet };
+}
+
+export function hasContent({ text }: { text: string }): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
+}

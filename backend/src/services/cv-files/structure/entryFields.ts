@@ -1,0 +1,103 @@
+import { hasContent, type SourceLine } from '../sourceDocument.ts';
+import { findFieldName, parseLabelledField } from './fieldLabels.ts';
+import { hasWordOfClass, isLocation, isStateCode, isWorkArrangement, splitLookupWords } from './lexicon.ts';
+import { FIELD_SEPARATOR_PATTERN, findDateField, hasContactDetail, isDuration, startsWithLabel } from './textShape.ts';
+
+/** What stands before a field, from the strongest boundary to the weakest. */
+export type Boundary = 'at' | 'line' | 'cell' | 'dash' | 'comma' | 'style' | 'parenthesis';
+
+/** The smallest part of an entry's head that can be a title, an employer or a detail such as a city. */
+export interface EntryField {
+  text: string;
+  /** The source text between the previous field of the cell and this one. */
+  separator: string;
+  boundary: Boundary;
+  /** `name` is a title or an employer that no label identifies. */
+  role: 'name' | 'title' | 'organization' | 'detail';
+}
+
+const INNER_SEPARATOR_PATTERN = /( (?:[-–—]{1,2}|\/{1,2}|at) | ?@ ?|—|[,;:] | (?=\())(?![^()]{0,80}\))/;
+const GRADE_PATTERN = /^(?:c?gpa|gno|agno|not ortalaması|ortalama|grade)\b/i;
+
+function getBoundary(separator: string, text: string): Boundary {
+  if (/at|@/.test(separator)) return 'at';
+  if (/[,;]/.test(separator)) return 'comma';
+  if (separator.trim()) return 'dash';
+  return text.startsWith('(') ? 'parenthesis' : 'style';
+}
+
+function isDetail(text: string): boolean {
+  const bareText = text.replace(/^\(|\)$/g, '');
+  return (
+    isLocation(bareText) ||
+    isWorkArrangement(bareText) ||
+    isDuration(bareText) ||
+    GRADE_PATTERN.test(bareText) ||
+    !/\p{L}/u.test(text)
+  );
+}
+
+/** Splits `text` where its font changes, or after a legal form that more words follow. */
+function splitAtStyleChange(text: string, styleRuns: string[]): string[] {
+  const run = styleRuns.find(
+    (candidate) => candidate.length > 2 && (text.startsWith(`${candidate} `) || text.endsWith(` ${candidate}`)),
+  );
+  const styleIndex = run && (text.startsWith(run) ? run.length : text.length - run.length - 1);
+  const index = styleIndex || text.search(/(?<= (?:A\.Ş\.|Şti\.|Inc\.|LLC|GmbH)) /);
+  return index > 0 ? [text.slice(0, index), ' ', text.slice(index + 1)] : [text];
+}
+
+function splitCell(cell: string, styleRuns: string[]): EntryField[] {
+  const labelled = parseLabelledField(cell);
+  const labelledRole =
+    labelled?.fieldName === 'title' || labelled?.fieldName === 'organization' ? labelled.fieldName : undefined;
+  const isOtherLabel = startsWithLabel(cell) && !hasWordOfClass(splitLookupWords(cell), 'jobTitles');
+  if (
+    !labelledRole &&
+    (labelled || isOtherLabel || isDetail(cell) || (hasContactDetail(cell) && !cell.includes(' ')))
+  ) {
+    return [{ text: cell, separator: '', boundary: 'cell', role: 'detail' }];
+  }
+
+  const value = labelled && labelledRole ? labelled.value : cell;
+  const pieces = value
+    .split(INNER_SEPARATOR_PATTERN)
+    .flatMap((piece, index) => (index % 2 ? [piece] : splitAtStyleChange(piece, styleRuns)));
+  const fields: EntryField[] = [];
+  for (let index = 0; index < pieces.length; index += 2) {
+    const [separator = '', text = '', nextText = ''] = [pieces[index - 1], pieces[index], pieces[index + 2]];
+    const previous = fields.at(-1);
+    const words = splitLookupWords(text);
+    const isPlace = index > 0 && (isStateCode(text) || (isStateCode(nextText) && isLocation(`${text}, ${nextText}`)));
+    if (previous && !isPlace && words.length > 0 && words.every((word) => hasWordOfClass([word], 'legalForms')))
+      previous.text += separator + text;
+    else if (text) {
+      const role = isPlace || isDetail(text) || hasContactDetail(text) ? 'detail' : 'name';
+      fields.push({
+        text,
+        separator,
+        boundary: index ? getBoundary(separator, text) : 'cell',
+        role: (!previous && labelledRole) || role,
+      });
+    }
+  }
+  return fields;
+}
+
+function trimSeparators(cell: string): string {
+  return cell.replace(/^[ ,;:/)\]–—-]+/, '').replace(/[ ,;/([–—-]{1,6}$/, '');
+}
+
+/** Splits a line of an entry's head into its date and its other fields. */
+export function splitEntryFields({ text, styleRuns }: SourceLine): { date: string | undefined; fields: EntryField[] } {
+  const match = findDateField(text);
+  const undatedText = match ? `${text.slice(0, match.startIndex)}\t${text.slice(match.endIndex)}` : text;
+  const fields = undatedText
+    .split(FIELD_SEPARATOR_PATTERN)
+    .map(trimSeparators)
+    .filter((cell) => hasContent({ text: cell }) && !(match && findFieldName(cell) === 'date'))
+    .flatMap((cell) => splitCell(cell, styleRuns));
+  const firstName = fields.find((field) => field.role !== 'detail');
+  if (firstName && firstName.boundary !== 'at') firstName.boundary = 'line';
+  return { date: match ? text.slice(match.startIndex, match.endIndex).replaceAll('\t', ' ') : undefined, fields };
+}

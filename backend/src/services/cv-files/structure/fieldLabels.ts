@@ -1,0 +1,79 @@
+import { REMOVED_DATA_KINDS } from '@kerteriz/shared/cv-files';
+import { z } from 'zod';
+import { loadContent } from '../../../loadContent.ts';
+import type { SourceLine } from '../sourceDocument.ts';
+import { toLookupKey, wordListSchema } from './lexicon.ts';
+
+const FIELD_NAMES = ['name', 'title', 'organization', 'date', 'endDate', 'detail'] as const;
+export type FieldName = (typeof FIELD_NAMES)[number];
+const MAX_LABEL_LENGTH = 40;
+
+const sensitiveLabelsSchema = z.partialRecord(z.enum(REMOVED_DATA_KINDS), wordListSchema);
+export const LABELS = loadContent(
+  'cv-files/labels.yaml',
+  z.object({
+    fields: z.record(z.enum(FIELD_NAMES), wordListSchema),
+    sensitiveFields: sensitiveLabelsSchema,
+    ambiguousSensitiveFields: sensitiveLabelsSchema,
+  }),
+);
+
+/** Returns a function that gives the group whose list holds a label. */
+export function createLabelLookup<Group extends string>(
+  labelsByGroup: Partial<Record<Group, string[]>>,
+): (label: string) => Group | undefined {
+  const entries = Object.entries(labelsByGroup) as [Group, string[]][];
+  const groups = new Map(entries.flatMap(([group, labels]) => labels.map((label) => [toLookupKey(label), group])));
+  return (label) => (label.length > MAX_LABEL_LENGTH ? undefined : groups.get(toLookupKey(label)));
+}
+
+export const findFieldName = createLabelLookup(LABELS.fields);
+export const findSensitiveKind = createLabelLookup(LABELS.sensitiveFields);
+
+export function isKnownLabel(text: string): boolean {
+  return Boolean(findFieldName(text) ?? findSensitiveKind(text));
+}
+
+/** Splits "Pozisyon: Uzman" into the field that the label names and its value. */
+export function parseLabelledField(text: string): { fieldName: FieldName; value: string } | undefined {
+  const colonIndex = text.indexOf(':');
+  const fieldName = colonIndex > 0 ? findFieldName(text.slice(0, colonIndex)) : undefined;
+  return fieldName && { fieldName, value: text.slice(colonIndex + 1).trim() };
+}
+
+/** Rewrites "label, tab, value" as "label: value". */
+function attachLabelCells(text: string): string {
+  const cells = text.replace(/\s:/g, ':').replaceAll(':\t', ': ').split('\t');
+  const getSeparator = (cell: string, next: string | undefined): string => {
+    if (next === undefined) return '';
+    return isKnownLabel(cell) && !isKnownLabel(next) && !isUnfilledName(cell, next) ? ': ' : '\t';
+  };
+  return cells.map((cell, index) => cell + getSeparator(cell, cells[index + 1])).join('');
+}
+
+/** A template's "Job Title" beside a date is a value, not a label. */
+function isUnfilledName(cell: string, next: string): boolean {
+  return ['title', 'organization'].includes(findFieldName(cell) ?? '') && /\d{2}/.test(next);
+}
+
+/** Returns the text of a row of labels merged with the row of values under it. */
+function mergeLabelRow(labelRow: string, valueRow: string): string | undefined {
+  const labels = labelRow.split('\t');
+  if (!labels.every(isKnownLabel)) return undefined;
+  const values = valueRow.split('\t');
+  if (labels.length !== values.length || values.some(isKnownLabel) || isUnfilledName(labelRow, valueRow))
+    return undefined;
+  return labels.map((label, index) => `${label.replace(/:$/, '')}: ${values[index]}`).join('\t');
+}
+
+/** Brings every labelled field to the form "label: value", whether the value stood beside or under its label. */
+export function attachLabels(lines: SourceLine[]): SourceLine[] {
+  const result: SourceLine[] = [];
+  for (const line of lines) {
+    const previous = result.at(-1);
+    const mergedText = previous && !line.isBullet ? mergeLabelRow(previous.text, line.text) : undefined;
+    if (previous && mergedText) previous.text = mergedText;
+    else result.push({ ...line, text: attachLabelCells(line.text) });
+  }
+  return result;
+}

@@ -1,0 +1,103 @@
+import type { CvSection } from '@kerteriz/shared/cv';
+import maxBy from 'lodash/maxBy.js';
+import sumBy from 'lodash/sumBy.js';
+import type { SourceLine } from '../sourceDocument.ts';
+import { findSensitiveKind, isKnownLabel } from './fieldLabels.ts';
+import { findHeadingSection, MAX_HEADING_LENGTH } from './headingWords.ts';
+import { mentionsAny } from './lexicon.ts';
+
+export interface Heading {
+  section: CvSection;
+  /** The start of the line's text; content can follow it on the same line. */
+  text: string;
+}
+
+interface Candidate extends Heading {
+  line: SourceLine;
+  /** Equal for headings that look alike. */
+  appearance: string;
+  isAlone: boolean;
+}
+
+const ENTRY_SECTIONS: CvSection[] = ['experience', 'education'];
+
+function getAppearance(line: SourceLine, text: string): string {
+  return [line.style, text === text.toUpperCase(), text.endsWith(':'), line.isBullet].join();
+}
+
+function findCandidate(line: SourceLine): Candidate | undefined {
+  const firstField = /^[^\t:]*:?/.exec(line.text)?.[0] ?? '';
+  const text = [line.text, firstField].find((option) => !/:./.test(option) && findHeadingSection(option));
+  const section = text && findHeadingSection(text);
+  return section
+    ? { section, text, line, appearance: getAppearance(line, text), isAlone: text === line.text }
+    : undefined;
+}
+
+function scoreGroup(group: Candidate[]): number {
+  const sections = [...new Set(group.map((candidate) => candidate.section))];
+  return sumBy(sections, (section) => (ENTRY_SECTIONS.includes(section) ? 3 : 1));
+}
+
+/** Decides on a heading word that looks unlike the main headings: a sidebar's heading, or only a label in a list. */
+function isSecondaryHeading(candidate: Candidate, mainGroup: Candidate[], bodyStyle: string | undefined): boolean {
+  const { line, section, isAlone, text } = candidate;
+  const isNewSection = section === 'other' || !mainGroup.some((heading) => heading.section === section);
+  if (line.isBullet && line.style === bodyStyle) return false;
+  if (!isAlone || text.endsWith(':')) return isNewSection && section !== 'other' && line.gapBefore >= 1;
+  if (line.style === bodyStyle)
+    return isNewSection && (line.gapBefore >= 1 || text === text.toUpperCase() || ENTRY_SECTIONS.includes(section));
+  const isAsLarge = mainGroup.every((heading) => line.fontSize >= heading.line.fontSize);
+  return (isNewSection && section !== 'other') || (isAsLarge && line.gapBefore >= 0.5);
+}
+
+function selectCandidates(candidates: Candidate[], bodyStyle: string | undefined): Candidate[] {
+  const groups = [...Map.groupBy(candidates, (candidate) => candidate.appearance).values()];
+  const mainGroup = maxBy(groups, scoreGroup) ?? [];
+  const mainSamples = [...new Map(mainGroup.map((heading) => [heading.section, heading])).values()];
+  // Where the main headings stand alone, a look-alike with text beside it is a label, as in "Tools: Excel".
+  const allowsInline = mainGroup.some((heading) => !heading.isAlone && ENTRY_SECTIONS.includes(heading.section));
+  const isMainHeading = ({ appearance, isAlone, line }: Candidate): boolean =>
+    appearance === mainGroup[0]?.appearance && (isAlone || allowsInline || line.gapBefore >= 1);
+  return candidates.filter(
+    (candidate) =>
+      isMainHeading(candidate) ||
+      (!isKnownLabel(candidate.text) && isSecondaryHeading(candidate, mainSamples, bodyStyle)),
+  );
+}
+
+/** Returns the styles that mostly headings use, so that another line in one of them is a heading too. */
+function findHeadingStyles(linesByStyle: Map<string, SourceLine[]>, headings: Map<SourceLine, Heading>): Set<string> {
+  const styles = [...linesByStyle].filter(([, lines]) => {
+    const headingCount = lines.filter((line) => headings.has(line)).length;
+    return headingCount >= 2 && headingCount >= 0.5 * lines.length;
+  });
+  return new Set(styles.map(([style]) => style).filter(Boolean));
+}
+
+function guessSection(text: string): CvSection {
+  return text.split(' ').map(findHeadingSection).findLast(Boolean) ?? 'other';
+}
+
+/** Finds the section headings of one flow, from their words and from looking like each other. */
+export function findHeadings(lines: SourceLine[]): Map<SourceLine, Heading> {
+  const linesByStyle = Map.groupBy(lines, (line) => line.style);
+  const bodyStyle = maxBy([...linesByStyle], ([, group]) => sumBy(group, (line) => line.text.length))?.[0];
+  const candidates = selectCandidates(
+    lines.flatMap((line) => findCandidate(line) ?? []),
+    bodyStyle,
+  );
+  const headings = new Map<SourceLine, Heading>(candidates.map((candidate) => [candidate.line, candidate]));
+
+  const headingStyles = findHeadingStyles(linesByStyle, headings);
+  const appearances = new Set(candidates.map((candidate) => candidate.appearance));
+  for (const line of lines.slice(lines.findIndex((line) => headings.has(line)))) {
+    const { text, style } = line;
+    if (headings.has(line) || text.length > MAX_HEADING_LENGTH || !appearances.has(getAppearance(line, text))) continue;
+    const isStyledHeading =
+      headingStyles.has(style) && !/[\d\t@|]/.test(text) && !mentionsAny(text, 'jobTitles', 'legalForms', 'schools');
+    if (isStyledHeading || (line.gapBefore >= 1 && findSensitiveKind(text)))
+      headings.set(line, { section: guessSection(text), text });
+  }
+  return headings;
+}

@@ -1,0 +1,34 @@
+import { CV_SECTIONS, type CvSection } from '@kerteriz/shared/cv';
+import { z } from 'zod';
+import { loadContent } from '../../../loadContent.ts';
+import { toLookupKey, wordListSchema } from './lexicon.ts';
+
+export const MAX_HEADING_LENGTH = 60;
+
+const sectionSchema = z.enum(CV_SECTIONS);
+const headings = loadContent(
+  'cv-files/headings.yaml',
+  z.object({
+    sections: z.record(sectionSchema, wordListSchema),
+    qualifiers: wordListSchema,
+    exceptions: z.record(z.string(), sectionSchema),
+  }),
+);
+
+const SECTIONS_BY_WORD = new Map<string, CvSection>([
+  ...CV_SECTIONS.flatMap((section) => headings.sections[section].map((word) => [toLookupKey(word), section] as const)),
+  ...Object.entries(headings.exceptions).map(([phrase, section]) => [toLookupKey(phrase), section] as const),
+]);
+const WORDS_LONGEST_FIRST = [...SECTIONS_BY_WORD.keys(), ...headings.qualifiers.map(toLookupKey)].sort(
+  (first, second) => second.length - first.length,
+);
+const WORD_PATTERN = new RegExp(WORDS_LONGEST_FIRST.join('|'), 'gy');
+
+/** Returns the section that `text` names when it consists of heading words only. Spacing does not matter. */
+export function findHeadingSection(text: string): CvSection | undefined {
+  if (text.length > MAX_HEADING_LENGTH || /[.,]$/.test(text)) return undefined;
+  const key = toLookupKey(text).replace(/^\d{1,2}/, '');
+  const words = key.match(WORD_PATTERN) ?? [];
+  if (words.join('') !== key) return undefined;
+  return words.map((word) => SECTIONS_BY_WORD.get(word)).find(Boolean);
+}

@@ -1,0 +1,58 @@
+import { MAX_CV_LINE_LENGTH } from '@kerteriz/shared/cv';
+import type { SourceLine } from '../sourceDocument.ts';
+import { findHeadingSection } from './headingWords.ts';
+import { endsSentence, findDateField, hasContactDetail, isProse, startsWithLabel } from './textShape.ts';
+
+const OPEN_ENDING_PATTERN = /(?:[,&]|\p{L}-| (?:and|or|of|the|to|for|with|in|by|a|an|ve|veya|ile|için))$/u;
+/** A shorter line ended before the margin, so it did not wrap. */
+const MIN_WRAPPED_LENGTH = 45;
+/** Prefixes whose hyphen belongs to the word, also at the end of a row. */
+const COMPOUND_PREFIX_PATTERN =
+  /(?:^|[ -])(?:\p{L}|\p{Lu}+|cross|self|full|part|high|low|real|end|front|back|long|short|well|non|user|data|large|open|third|month|year|to)-$/u;
+
+function isSplitAddress(previous: string, text: string): boolean {
+  const ending = previous.slice(previous.lastIndexOf(' ') + 1);
+  if (/@[\w-]*\.?$|@[\w.-]+\.\w$/.test(ending)) return /^[a-z.][\w.-]*$/.test(text);
+  if (/@[\w.-]+\.co$/.test(ending)) return /^m(?:\.tr)?$/.test(text);
+  return /^@[\w-]+\.\w/.test(text) || (hasContactDetail(ending) && /-$|\/in\/$/.test(ending) && /^[a-z\d]/.test(text));
+}
+
+function continuesLine(previous: SourceLine, line: SourceLine): boolean {
+  if (line.isBullet || line.continuation === 'no' || previous.text.length > MAX_CV_LINE_LENGTH) return false;
+  if (line.continuation === 'yes') return true;
+  if (startsWithLabel(line.text) || previous.text.endsWith(':') || findHeadingSection(previous.text)) return false;
+  if (OPEN_ENDING_PATTERN.test(previous.text.slice(-8))) return true;
+  if (hasContactDetail(line.text) || hasContactDetail(previous.text)) return false;
+
+  const isLikely = line.continuation === 'likely';
+  const hasDateRange = [previous, line].some(
+    ({ text }) => findDateField(text)?.isSingleDate === false && !isProse(text),
+  );
+  if (hasDateRange) return false;
+  if (/^[\p{Ll}%(]/u.test(line.text)) {
+    return (
+      isLikely ||
+      (previous.text.length >= MIN_WRAPPED_LENGTH && !endsSentence(previous.text) && !findHeadingSection(line.text))
+    );
+  }
+  return isLikely && !endsSentence(previous.text) && (isProse(previous.text) || previous.text.split(',').length > 3);
+}
+
+function joinTexts(previous: string, text: string): string {
+  const ending = previous.slice(-12);
+  if (!/\p{L}[-‐]$/u.test(ending)) return `${previous} ${text}`;
+  const isHyphenation = /^\p{Ll}/u.test(text) && !COMPOUND_PREFIX_PATTERN.test(ending);
+  return (isHyphenation ? previous.slice(0, -1) : previous) + text;
+}
+
+/** Joins the rows of each wrapped bullet, paragraph or address into one line. */
+export function joinWrappedLines(lines: SourceLine[]): SourceLine[] {
+  const result: SourceLine[] = [];
+  for (const line of lines) {
+    const previous = result.at(-1);
+    if (previous && isSplitAddress(previous.text.slice(-100), line.text)) previous.text += line.text;
+    else if (previous && continuesLine(previous, line)) previous.text = joinTexts(previous.text, line.text);
+    else result.push({ ...line });
+  }
+  return result;
+}

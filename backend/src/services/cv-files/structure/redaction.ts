@@ -1,0 +1,67 @@
+import type { RemovedDataKind } from '@kerteriz/shared/cv-files';
+import { containsNationalId, removeNationalIds } from '@kerteriz/shared/text';
+import { hasContent } from '../sourceDocument.ts';
+import { createLabelLookup, findSensitiveKind, isKnownLabel, LABELS } from './fieldLabels.ts';
+
+const findAmbiguousKind = createLabelLookup(LABELS.ambiguousSensitiveFields);
+const MAX_LABEL_WORD_COUNT = 4;
+// A field ends before a separator, or before a comma or full stop that a new label follows.
+const FIELD_START_PATTERN = /(?=[\t|•·]|(?:[,;]|(?<=\p{Ll}{2})\.| [-–/]) \p{L}[\p{L} .-]{1,30}:)/u;
+const LEADING_SEPARATOR_PATTERN = /^[\s|•·,;./–-]+/;
+const BLOOD_GROUP_PATTERN =
+  /(?:(?:kan grubum?|blood (?:group|type)) |\b(?=(?:AB|[AB0O]) ?\(?Rh))(?:AB|[AB0O]) ?\(?(?:Rh)? ?\(?(?:[+−-]|po[sz]iti(?:f|ve)|negati(?:f|ve))\)?/giu;
+
+/** Returns the index at which a known label ends `text`, or -1. */
+function findTrailingLabelIndex(text: string): number {
+  const words = text.split(' ').slice(-MAX_LABEL_WORD_COUNT);
+  const label = words.map((_word, index) => words.slice(index).join(' ')).find(isKnownLabel);
+  return label === undefined ? -1 : text.length - label.length;
+}
+
+/** Splits fields that only a space separates, as in "Kan grubu: A Rh+ Ehliyet: B". */
+function splitAtKnownLabels(text: string): string[] {
+  const fields = [''];
+  for (const piece of text.split(/(?<=:)/)) {
+    const labelIndex = piece.endsWith(':') ? findTrailingLabelIndex(piece) : -1;
+    const splitIndex = labelIndex > 0 ? labelIndex - 1 : piece.length;
+    fields.push(fields.pop() + piece.slice(0, splitIndex));
+    if (splitIndex < piece.length) fields.push(piece.slice(splitIndex));
+  }
+  return fields;
+}
+
+function findFieldKind(field: string): RemovedDataKind | undefined {
+  const [label = '', value] = field.replace(LEADING_SEPARATOR_PATTERN, '').split(/[:=]| [-–—] /, 2);
+  if (value === undefined) return undefined;
+  return findSensitiveKind(label) ?? (field.includes(`${label}:`) ? findAmbiguousKind(label) : undefined);
+}
+
+function redactField(field: string, removedKinds: Set<RemovedDataKind>): string {
+  const kind = findFieldKind(field);
+  if (kind) {
+    removedKinds.add(kind);
+    return '';
+  }
+  let text = field.replace(BLOOD_GROUP_PATTERN, '');
+  if (text !== field) removedKinds.add('blood_group');
+  if (!containsNationalId(text)) return text;
+
+  removedKinds.add('national_id');
+  text = removeNationalIds(text);
+  return findSensitiveKind(text) || /^\W*T\.? ?C\W*$/i.test(text) ? '' : text;
+}
+
+/** Removes national IDs and labelled special-category fields from `text`, and adds their kinds to `removedKinds`. */
+export function redactText(text: string, removedKinds: Set<RemovedDataKind>): string {
+  const [firstCell = '', ...otherCells] = text.split('\t');
+  const labelledText = otherCells.length === 1 && findAmbiguousKind(firstCell) ? text.replace('\t', ': ') : text;
+  const fields = labelledText.split(FIELD_START_PATTERN).flatMap(splitAtKnownLabels);
+  const keptFields = fields.map((field) => redactField(field, removedKinds));
+  if (keptFields.every((field, index) => field === fields[index])) return text;
+  return keptFields
+    .filter((field) => hasContent({ text: field }))
+    .join('')
+    .replace(LEADING_SEPARATOR_PATTERN, '')
+    .replace(/ +/g, ' ')
+    .trim();
+}

@@ -1,0 +1,115 @@
+import maxBy from 'lodash/maxBy.js';
+import range from 'lodash/range.js';
+import { getNameFields, namesRoleOrEmployer, type EntryRow } from './entryRows.ts';
+import { mentionsAny } from './lexicon.ts';
+
+export interface EntrySegment {
+  /** The rows with the title, employer and date. Empty for the text before the first entry. */
+  head: EntryRow[];
+  body: EntryRow[];
+}
+
+const MAX_ROWS_ABOVE_DATE = 4;
+const MAX_HEAD_ROW_COUNT = 8;
+/** Gaps that differ by less than this many font sizes count as equal. */
+const GAP_TOLERANCE = 0.12;
+
+/** Returns the indexes at which the entry dated at `dateIndex` can start, nearest first. */
+function listPossibleStarts(rows: EntryRow[], dateIndex: number): number[] {
+  const isHeadRow = (row: EntryRow | undefined): boolean =>
+    row !== undefined && row.type !== 'description' && !row.date;
+  let first = dateIndex;
+  while (dateIndex - first < MAX_ROWS_ABOVE_DATE && isHeadRow(rows[first - 1])) first -= 1;
+  return range(dateIndex, first - 1, -1).filter((index) => index === dateIndex || rows[index]?.type === 'name');
+}
+
+/** Each date belongs to one entry, which starts where the spacing, the font and the first entry's pattern agree. */
+function findDatedStarts(rows: EntryRow[]): number[] {
+  const dateIndexes = rows.flatMap((row, index) => (row.date ? [index] : []));
+  const [firstDateIndex] = dateIndexes;
+  if (firstDateIndex === undefined) return [];
+  const firstStart = listPossibleStarts(rows, firstDateIndex).at(-1) ?? firstDateIndex;
+
+  const findStart = (dateIndex: number): number => {
+    const starts = listPossibleStarts(rows, dateIndex);
+    const getGap = (index: number): number => rows[index]?.line.gapBefore ?? 0;
+    const largestGap = Math.max(...starts.map(getGap));
+    const scoreStart = (index: number): number =>
+      2.5 * Number(getGap(index) > largestGap - GAP_TOLERANCE) +
+      2 * Number(rows[index]?.line.style === rows[firstStart]?.line.style) +
+      1.5 * Number(dateIndex - index === firstDateIndex - firstStart) +
+      Number(rows[index - 1]?.type !== 'name') +
+      0.75 * Number(index < dateIndex && namesRoleOrEmployer(rows[index]?.line.text ?? ''));
+    return maxBy(starts, scoreStart) ?? dateIndex;
+  };
+  return [firstStart, ...dateIndexes.slice(1).map(findStart)];
+}
+
+/** Returns true when the head already has both a title and an employer. */
+function isHeadComplete(head: EntryRow[]): boolean {
+  const names = getNameFields(head);
+  const separateCount = names.filter((field) => ['line', 'cell', 'at'].includes(field.boundary)).length;
+  const hasEmployer = names.some(
+    (field) =>
+      mentionsAny(field.text, 'legalForms', 'organizations', 'schools') && !mentionsAny(field.text, 'jobTitles'),
+  );
+  const hasTitle = names.some((field) => mentionsAny(field.text, 'jobTitles', 'degrees'));
+  const lineCount = head.filter((row) => row.type === 'name').length;
+  return hasTitle ? separateCount >= 2 || (hasEmployer && names.length >= 2) : lineCount >= 2;
+}
+
+function countHeadRows(rows: EntryRow[], startIndex: number): number {
+  const candidates = rows.slice(startIndex, startIndex + MAX_HEAD_ROW_COUNT);
+  const head = candidates.slice(
+    0,
+    Math.max(
+      0,
+      candidates.findIndex((row) => row.date),
+    ) + 1,
+  );
+  for (const row of candidates.slice(head.length)) {
+    const lacksTitle = !head.some(({ line }) => mentionsAny(line.text, 'jobTitles', 'degrees'));
+    const isNeeded =
+      row.fields.some((field) => field.role === 'title' || field.role === 'organization') ||
+      (lacksTitle && mentionsAny(row.line.text, 'jobTitles', 'degrees'));
+    if (row.type === 'description' || (row.type === 'name' && !isNeeded && isHeadComplete(head))) break;
+    head.push(row);
+  }
+  return head.findLastIndex((row) => row.type === 'name' || row.date) + 1;
+}
+
+/** An entry with no date starts in the style of the other heads, or names a role above its own bullets. */
+function startsUndatedEntry(rows: EntryRow[], index: number, headStyle: string | undefined): boolean {
+  const [row, ...nextRows] = rows.slice(index, index + 4);
+  if (row?.type !== 'name' || row.line.text.endsWith(':') || nextRows.length === 0) return false;
+  if (headStyle) return row.line.style === headStyle;
+  const isSetApart = row.line.gapBefore >= 1 || (rows[index - 1]?.line.isBullet ?? false);
+  return isSetApart && (namesRoleOrEmployer(row.line.text) || nextRows.some((next) => next.line.isBullet));
+}
+
+function splitUndatedEntries(rows: EntryRow[], headStyle: string | undefined): EntrySegment[] {
+  const segments: EntrySegment[] = [{ head: [], body: [] }];
+  let nextIndex = 0;
+  for (const [index, row] of rows.entries()) {
+    if (index < nextIndex) continue;
+    const isStart = index === 0 ? row.type === 'name' || row.date : startsUndatedEntry(rows, index, headStyle);
+    if (isStart) {
+      nextIndex = index + countHeadRows(rows, index);
+      segments.push({ head: rows.slice(index, nextIndex), body: [] });
+    } else segments.at(-1)?.body.push(row);
+  }
+  return segments.filter(({ head, body }) => head.length + body.length > 0);
+}
+
+/** Splits the rows of a section into its jobs, degrees or projects. */
+export function segmentEntries(rows: EntryRow[]): EntrySegment[] {
+  const datedStarts = findDatedStarts(rows);
+  const firstStyle = rows[datedStarts[0] ?? 0]?.line.style;
+  const isBodyStyle =
+    rows.some((row) => row.type === 'description' && !row.line.isBullet && row.line.style === firstStyle) ||
+    rows.every((row) => row.line.style === firstStyle);
+  const starts = [...new Set([0, ...datedStarts])];
+  return starts.flatMap((start, index) =>
+    splitUndatedEntries(rows.slice(start, starts[index + 1]), isBodyStyle ? undefined : firstStyle),
+  );
+}

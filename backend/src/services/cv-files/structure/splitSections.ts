@@ -1,0 +1,36 @@
+import type { CvSection } from '@kerteriz/shared/cv';
+import { createSourceLine, hasContent, type SourceLine } from '../sourceDocument.ts';
+import { findHeadings } from './findHeadings.ts';
+import type { NameMatch } from './findName.ts';
+
+export interface SectionBlock {
+  section: CvSection;
+  heading?: string;
+  lines: SourceLine[];
+}
+
+function createRemainderLines(line: SourceLine, remainder: string): SourceLine[] {
+  const text = remainder.replace(/^[\s|·,:–—/-]+/, '');
+  return [createSourceLine(text, { ...line, style: '', isBullet: false })].filter(hasContent);
+}
+
+/** Splits one flow at its headings. The text before the first heading and after the name is the header. */
+export function splitSections(lines: SourceLine[], nameMatch: NameMatch | undefined): SectionBlock[] {
+  const headings = findHeadings(lines);
+  const blocks: SectionBlock[] = [{ section: 'header', lines: [] }];
+  for (const line of lines) {
+    const heading = headings.get(line);
+    if (nameMatch?.lines.includes(line)) {
+      if (line === nameMatch.lines[0])
+        blocks.push({ section: 'header', lines: createRemainderLines(line, nameMatch.remainder) });
+    } else if (heading) {
+      const remainderLines = createRemainderLines(line, line.text.slice(heading.text.length));
+      blocks.push({
+        section: heading.section,
+        heading: heading.text.replace(/ ?:$/, '').replaceAll('\t', ' '),
+        lines: remainderLines,
+      });
+    } else blocks.at(-1)?.lines.push(line);
+  }
+  return blocks;
+}

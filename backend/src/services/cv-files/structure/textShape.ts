@@ -1,0 +1,69 @@
+import { findDateRange, foldInPlace, type DateRangeMatch } from '@kerteriz/shared/cv';
+import { mentionsAny } from './lexicon.ts';
+
+export const EMAIL_PATTERN = /[\p{L}\d._%+-]{1,64}@[\p{L}\d-]{1,63}(?:\.[\p{L}\d-]{1,63}){1,5}/u;
+export const PHONE_PATTERN = /(?<![\w/.-])\(?\+?\(?\d(?:[ ().-]{0,3}\d){9,14}(?!\d)/;
+export const URL_PATTERN = /(?<!\S)(?:(?:https?:\/\/|www\.)\S+|[\w.-]{1,63}\.(?:com|net|org|io|dev|me|tr)\/\S*)/i;
+/** What separates fields on one line. */
+export const FIELD_SEPARATOR_PATTERN = / ?[\t|•·∙⋅⋄][\t|•·∙⋅⋄ ]*/;
+
+const DURATION = '(?:less than a year|bir yildan az|(?:\\d{1,2} ?(?:years?|yrs?|months?|mos?|yil|sene|ay),? ?){1,2})';
+const DURATION_PATTERN = new RegExp(`^\\(?${DURATION}\\)?$`);
+const TRAILING_DURATION_PATTERN = new RegExp(`^ ?(?:\\(${DURATION}\\)|[·•] ${DURATION}(?![a-z]))`);
+const UNFILLED_YEAR_PATTERN = /\b(?:(?:19|20)xx|yyyy|year(?= ?[-–] ?year)|(?<=year ?[-–] ?)year)\b/gi;
+const TURKISH_PREDICATE_PATTERN =
+  /(?:^| )\p{Ll}{2,30}(?:[dt][ıiuü][mk]|[ln]d[ıiuü]|m[ae]s[ıi]|m[ae]k|yorum|[ıiuü]yor)$/u;
+const MINOR_WORD_PATTERN = /^(?:and|of|the|for|in|at|to|on|de|ve|ile)$/;
+const MAX_NAME_WORD_COUNT = 14;
+
+export function hasContactDetail(text: string): boolean {
+  if (text.includes('@') && EMAIL_PATTERN.test(text)) return true;
+  return URL_PATTERN.test(text) || (PHONE_PATTERN.test(text) && findDateRange(text)?.isSingleDate !== false);
+}
+
+export function isDuration(text: string): boolean {
+  return DURATION_PATTERN.test(foldInPlace(text));
+}
+
+/** Finds a date that stands as a field of its own, with any duration after it. A template's "20XX" counts. */
+export function findDateField(text: string): DateRangeMatch | null {
+  const match = findDateRange(text.replace(UNFILLED_YEAR_PATTERN, '2000').replaceAll('\t', ' '));
+  if (!match) return null;
+  const duration = TRAILING_DURATION_PATTERN.exec(foldInPlace(text.slice(match.endIndex)))?.[0] ?? '';
+  const endIndex = match.endIndex + duration.trimEnd().length;
+  const opensField = /(?:^|[\t|•·,:([/–—-]|expected|beklenen) ?$/i.test(text.slice(0, match.startIndex));
+  const closesField = /^ ?(?:\.?$|[\t|•·,:()\]/–—-])/.test(text.slice(endIndex));
+  const isBareYear = endIndex - match.startIndex === 4;
+  const isField = isBareYear ? opensField && closesField : opensField || closesField || !match.isSingleDate;
+  return isField ? { ...match, endIndex } : null;
+}
+
+export function isDateOnly(text: string): boolean {
+  const match = findDateField(text);
+  return match !== null && match.endIndex - match.startIndex >= text.length - 2;
+}
+
+/** Returns true when `text` ends in sentence punctuation or in a Turkish verb. */
+export function endsSentence(text: string): boolean {
+  const ending = text.slice(-40);
+  return /[.!?;]$/.test(ending) || TURKISH_PREDICATE_PATTERN.test(ending);
+}
+
+/** Returns true when `text` reads as a sentence or a duty, not as the name of a role or an employer. */
+export function isProse(text: string): boolean {
+  const [firstField = ''] = text.split(/[\t|•·(]| [-–—@] /, 1);
+  const words = firstField.split(' ').filter((word) => /^\p{L}/u.test(word) && !MINOR_WORD_PATTERN.test(word));
+  const lowerCaseCount = words.filter((word) => /^\p{Ll}/u.test(word)).length;
+  if (words.length > MAX_NAME_WORD_COUNT) return true;
+  if (lowerCaseCount === 0 || words.length < 2) return false;
+  if (TURKISH_PREDICATE_PATTERN.test(firstField.replace(/\.$/, ''))) return true;
+  if (lowerCaseCount < 0.4 * words.length) return false;
+  if (words.length > 6 || /^\p{L}{2,}ed /u.test(firstField)) return true;
+  if (endsSentence(firstField)) return !mentionsAny(firstField, 'legalForms');
+  return words.length > 2 && !mentionsAny(firstField, 'jobTitles', 'legalForms', 'schools', 'degrees');
+}
+
+/** Returns true for a line such as "Şehir: Ankara" or "Achievements:". */
+export function startsWithLabel(text: string): boolean {
+  return /^\p{L}[\p{L} ./&-]{0,35}:(?!\/\/)/u.test(text);
+}

@@ -1,0 +1,38 @@
+import type { SourceLine } from '../sourceDocument.ts';
+import { namesRoleOrEmployer } from './entryRows.ts';
+import { mentionsAny } from './lexicon.ts';
+import type { SectionBlock } from './splitSections.ts';
+import { findDateField, hasContactDetail, isProse } from './textShape.ts';
+
+const HEAD_REACH = 2;
+
+/** Returns the index of the first job in `lines`: a date range with a job title near it. */
+function findFirstJobIndex(lines: SourceLine[]): number {
+  const dateIndex = lines.findIndex(({ text }) => findDateField(text)?.isSingleDate === false && !isProse(text));
+  if (dateIndex < 0) return -1;
+  const firstIndex = Math.max(0, dateIndex - HEAD_REACH);
+  const nearbyLines = lines.slice(firstIndex, dateIndex + HEAD_REACH + 1);
+  if (!nearbyLines.some(({ text }) => mentionsAny(text, 'jobTitles'))) return -1;
+
+  const continuesHead = (index: number): boolean => {
+    const text = lines[index - 1]?.text ?? '';
+    const isHeadText = !isProse(text) && !hasContactDetail(text) && (index === dateIndex || namesRoleOrEmployer(text));
+    return isHeadText && (lines[index]?.gapBefore ?? 0) < 1;
+  };
+  let startIndex = dateIndex;
+  while (startIndex > firstIndex && continuesHead(startIndex)) startIndex -= 1;
+  return startIndex;
+}
+
+/** Finds the jobs of a CV that has no experience heading, where they follow the header or the summary. */
+export function splitUnheadedExperience(blocks: SectionBlock[]): SectionBlock[] {
+  if (blocks.some((block) => block.section === 'experience')) return blocks;
+  return blocks.flatMap((block) => {
+    const index = ['header', 'summary'].includes(block.section) ? findFirstJobIndex(block.lines) : -1;
+    if (index < 0) return [block];
+    return [
+      { ...block, lines: block.lines.slice(0, index) },
+      { section: 'experience', lines: block.lines.slice(index) },
+    ];
+  });
+}
