@@ -211,6 +211,15 @@ CREATE TABLE "salary_lookups" (
 	"band" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "profile_audits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"headline" jsonb NOT NULL,
+	"about" jsonb NOT NULL,
+	"activity" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "authorization_codes" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -261,6 +270,28 @@ CREATE TABLE "record_clocks" (
 	"record_id" uuid NOT NULL,
 	"clocks" jsonb NOT NULL,
 	CONSTRAINT "record_clocks_user_id_entity_record_id_pk" PRIMARY KEY("user_id","entity","record_id")
+);
+--> statement-breakpoint
+CREATE TABLE "cover_letters" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"job_id" uuid NOT NULL,
+	"text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tailorings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"job_id" uuid NOT NULL,
+	"cv_version_id" uuid NOT NULL,
+	"source_lines" jsonb NOT NULL,
+	"changes" jsonb NOT NULL,
+	"removed_suggestions" jsonb NOT NULL,
+	"score_before" integer NOT NULL,
+	"score_after" integer NOT NULL,
+	"advice" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "applications" (
@@ -318,11 +349,17 @@ ALTER TABLE "offers" ADD CONSTRAINT "offers_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "offers" ADD CONSTRAINT "offers_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "onboarding_profiles" ADD CONSTRAINT "onboarding_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "salary_lookups" ADD CONSTRAINT "salary_lookups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_audits" ADD CONSTRAINT "profile_audits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "speech_clips" ADD CONSTRAINT "speech_clips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_clocks" ADD CONSTRAINT "record_clocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cover_letters" ADD CONSTRAINT "cover_letters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cover_letters" ADD CONSTRAINT "cover_letters_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tailorings" ADD CONSTRAINT "tailorings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tailorings" ADD CONSTRAINT "tailorings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tailorings" ADD CONSTRAINT "tailorings_cv_version_id_cv_versions_id_fk" FOREIGN KEY ("cv_version_id") REFERENCES "public"."cv_versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_cv_version_id_cv_versions_id_fk" FOREIGN KEY ("cv_version_id") REFERENCES "public"."cv_versions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -346,11 +383,17 @@ CREATE INDEX "log_entries_user_id_date_index" ON "log_entries" USING btree ("use
 CREATE UNIQUE INDEX "offers_user_id_idempotency_key_index" ON "offers" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "offers_application_id_index" ON "offers" USING btree ("application_id");--> statement-breakpoint
 CREATE INDEX "salary_lookups_user_id_created_at_index" ON "salary_lookups" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "profile_audits_user_id_created_at_index" ON "profile_audits" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "authorization_codes_user_id_index" ON "authorization_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "identities_issuer_subject_index" ON "identities" USING btree ("issuer","subject");--> statement-breakpoint
 CREATE UNIQUE INDEX "speech_clips_user_id_text_hash_index" ON "speech_clips" USING btree ("user_id","text_hash");--> statement-breakpoint
 CREATE INDEX "speech_clips_expires_at_index" ON "speech_clips" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "cover_letters_user_id_index" ON "cover_letters" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cover_letters_job_id_index" ON "cover_letters" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "tailorings_user_id_index" ON "tailorings" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "tailorings_job_id_index" ON "tailorings" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "tailorings_cv_version_id_index" ON "tailorings" USING btree ("cv_version_id");--> statement-breakpoint
 CREATE INDEX "applications_user_id_index" ON "applications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "applications_job_id_index" ON "applications" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "applications_cv_version_id_index" ON "applications" USING btree ("cv_version_id");--> statement-breakpoint
