@@ -1,0 +1,3 @@
+export * from './changes.ts';
+export * from './highlights.ts';
+export * from './schemas.ts';
