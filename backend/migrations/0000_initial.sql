@@ -220,6 +220,31 @@ CREATE TABLE "profile_audits" (
 	"activity" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "company_follows" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL,
+	"company" text NOT NULL,
+	"ticker_code" text
+);
+--> statement-breakpoint
+CREATE TABLE "signals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"content_hash" text NOT NULL,
+	"link_hash" text NOT NULL,
+	"subject_keys" text[] NOT NULL,
+	"topic" text NOT NULL,
+	"title" text NOT NULL,
+	"date" date NOT NULL,
+	"source_url" text NOT NULL,
+	"origin" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "signals_contentHash_unique" UNIQUE("content_hash"),
+	CONSTRAINT "signals_linkHash_unique" UNIQUE("link_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "authorization_codes" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -350,6 +375,7 @@ ALTER TABLE "offers" ADD CONSTRAINT "offers_application_id_applications_id_fk" F
 ALTER TABLE "onboarding_profiles" ADD CONSTRAINT "onboarding_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "salary_lookups" ADD CONSTRAINT "salary_lookups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_audits" ADD CONSTRAINT "profile_audits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "company_follows" ADD CONSTRAINT "company_follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "speech_clips" ADD CONSTRAINT "speech_clips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -384,6 +410,8 @@ CREATE UNIQUE INDEX "offers_user_id_idempotency_key_index" ON "offers" USING btr
 CREATE INDEX "offers_application_id_index" ON "offers" USING btree ("application_id");--> statement-breakpoint
 CREATE INDEX "salary_lookups_user_id_created_at_index" ON "salary_lookups" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "profile_audits_user_id_created_at_index" ON "profile_audits" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "company_follows_user_id_index" ON "company_follows" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "signals_subject_keys_index" ON "signals" USING gin ("subject_keys");--> statement-breakpoint
 CREATE INDEX "authorization_codes_user_id_index" ON "authorization_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "identities_issuer_subject_index" ON "identities" USING btree ("issuer","subject");--> statement-breakpoint
