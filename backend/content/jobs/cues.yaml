@@ -62,14 +62,14 @@ clauses:
 
 conditions:
   experience: [deneyim, tecrube, calismis, gorev (almis|yapmis), exp(e)?rience]
-  military: [askerli[kg], military]
-  licence: [ehliyet, surucu belge, driv(ing|er.?s?) licen[cs]e]
+  military: ['askerli[kg]', military]
+  licence: [ehliyet, surucu belge, 'driv(ing|er.?s?) licen[cs]e']
   travel: ['sey[ae]hat(e| engel| ed| kisit| et)', '(to|can) travel', 'travel (restriction|require|up to|frequently)']
   residence: [ikamet, oturan, 'resid(e|es|ing|ent|ence|ency)\b', '(live|living) in']
 
 degrees:
   highSchool: ['lise(si|lerin|den)?\b', high school]
-  associate: ['on ?lisans', 'meslek yuksek ?okul', 'yuksek ?okul', 'myo\b', associate.{0,2} degree]
+  associate: ['on ?lisans', 'meslek yuksek ?okul', 'yuksek ?okul', 'myo\b', 'associate.{0,2} degree']
   bachelor:
     - (?<!on |yuksek )lisans\b|universite|fakulte|bolum(ler)?[iu]nden mezun
     - bachelor|university|undergraduate|b\.?(sc?|a|ba|eng)\b
@@ -87,7 +87,8 @@ languageLevels:
 workModels:
   hybrid: ['hibrit(?! (bulut|arac|uygulama|mobil))', 'hybrid(?! (cloud|app|mobile|vehicle|environment))']
   remote: ['uzaktan(?! (destek|erisim|baglanti|egitim|izleme|yonet))', 'remote(?! (support|access|desktop|team|sens))']
-  onsite: ['is yerinde(?=\s*(\n|$|[·•(]))', 'calisma sekli\W{1,3}is yerinde', ofisten calis, 'on-?site(?! (support|visit))']
+  onsite:
+    ['is yerinde(?=\s*(\n|$|[·•(]))', 'calisma sekli\W{1,3}is yerinde', ofisten calis, 'on-?site(?! (support|visit))']
 
 topics:
   pay: ['\d[\d.,]{3,9} ?(tl|try|₺|usd|eur)\b', '(₺|try |\$|€) ?\d[\d.,]{4,9}', asgari ucret]
@@ -101,7 +102,11 @@ topics:
   agency: [danismanligini yap, ozel istihdam, 'for our ([a-z]+ )?client\b', on behalf of our, gizli firma]
   teamLead: ['ekib(i|ini) yonet', ekip yonetimi, ekibe liderlik, '(lead|manage) (a|the) team', people management]
   reportingLine: ['(mudur|direktor|yonetici)[a-z]* bagli', 'report(s|ing)? (directly )?to']
-  officeDays: ['(\d|bir|iki|uc|dort) gun[u]? (ofis|uzaktan|evden)', '(\d|one|two|three|four) days? (a week |per week )?(in|at|from|remote)']
+  officeDays:
+    [
+      '(\d|bir|iki|uc|dort) gun[u]? (ofis|uzaktan|evden)',
+      '(\d|one|two|three|four) days? (a week |per week )?(in|at|from|remote)',
+    ]
 
 names:
   managerRole: ['yoneticisi|mudur|direktor|lideri|sefi|manager|director|head of|lead|supervisor']
@@ -116,7 +121,7 @@ names:
     - intern|owner|expert|counsel|lawyer|recruiter|planner|buyer|technician|business partner|scrum master|generalist
   roleBefore:
     - (pozisyon|pozisyon adi|unvan|is ilani|ilan basligi|position|job title|role|title) ?:\s*
-    - (looking for|seeking|hiring|searching for|as|position of|role of):? ((an?|our|the) )?([a-z,-]+ ){0,4}
+    - '(looking for|seeking|hiring|searching for|as|position of|role of):? ((an?|our|the) )?([a-z,-]+ ){0,4}'
   roleAfter:
     - ' ?(ariyor|aran|arayis|aramakta|alinacak|alimi|istihdam|pozisyon|rolu|kadro|olarak (gorev|calis|ekib|istihdam|yetis))'
     - ' ?((ekip|takim|calisma) arkadas|position|role|to join)'

@@ -3,10 +3,11 @@ import type { CreateJobRequest, Job, JobDetail, JobKeyword } from '@kerteriz/sha
 import { desc, getTableColumns } from 'drizzle-orm';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
+import { getOnlyRow } from '../../db/connection.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { ApiError, requireFound } from '../../errors.ts';
-import { findActiveCv } from '../cv-studio/versions.ts';
+import { ApiError } from '../../errors.ts';
+import { findLatestVersionRow } from '../cv-studio/versions.ts';
 import { buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { analyzePosting } from './analyzePosting.ts';
 import { checkConditions } from './checkConditions.ts';
@@ -20,7 +21,7 @@ type JobRow = typeof jobs.$inferSelect;
 export type MatchedJob = Job & { keywords: JobKeyword[] };
 
 async function loadCvLines(context: UserContext): Promise<CvLine[]> {
-  return (await findActiveCv(context))?.lines ?? [];
+  return (await findLatestVersionRow(context, null))?.lines ?? [];
 }
 
 function buildMatchedJob(row: Omit<JobRow, 'postingText'>, keywords: KeywordEvidence[], hasCv: boolean): MatchedJob {
@@ -86,10 +87,17 @@ export async function createJob(
       reason: 'record_limit',
     });
   }
-  const [row] = await db
+  const rows = await db
     .insert(jobs)
-    .values({ userId: user.id, idempotencyKey, postingText, sourceUrl, ...analyzePosting(postingText) })
+    .values({
+      userId: user.id,
+      createdAt: context.getNow().toISOString(),
+      idempotencyKey,
+      postingText,
+      sourceUrl,
+      ...analyzePosting(postingText),
+    })
     .onConflictDoUpdate({ target: [jobs.userId, jobs.idempotencyKey], set: { idempotencyKey: idempotencyKey ?? null } })
     .returning();
-  return buildJobDetail(context, requireFound(row, 'job'), await loadCvLines(context));
+  return buildJobDetail(context, getOnlyRow(rows), await loadCvLines(context));
 }
