@@ -14,11 +14,12 @@ const SAMPLE_PRODUCTS = [
 /** Switches plans at no charge: the app's real billing logic, over the dev API's store in place of the native module. */
 export function createFakeBilling(account: BillingAccount): Billing {
   const { api } = account;
+  const store = Platform.OS === 'android' ? 'google' : 'apple';
   const getPurchases = async (): Promise<StorePurchase[]> =>
     (await api.get<List<StorePurchase>>('/dev/store/purchases')).data.items;
 
   const storeModule: StoreModule = {
-    store: Platform.OS === 'android' ? 'google' : 'apple',
+    store,
     getProducts: async () => SAMPLE_PRODUCTS,
     async purchaseProduct({ productId }) {
       const { data } = await api.post<StorePurchase>('/dev/store/purchases', { plan: findPlanByProductId(productId) });
@@ -27,7 +28,7 @@ export function createFakeBilling(account: BillingAccount): Billing {
     getPurchases,
     restorePurchases: getPurchases,
     finishPurchase: async () => undefined,
-    openSubscriptionSettings: async () => void (await api.post('/dev/store/cancellation')),
+    openSubscriptionSettings: async () => void (await api.post('/dev/store/cancellation', { store })),
     addListener: () => ({ remove: () => undefined }),
   };
   return createStoreBilling(storeModule, account);

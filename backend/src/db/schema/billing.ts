@@ -16,6 +16,8 @@ export const subscriptions = pgTable(
     isActive: boolean().notNull(),
     willRenew: boolean().notNull(),
     isSandbox: boolean().notNull(),
+    /** A plan change issued a new purchase token. This one never grants a plan again. */
+    isReplaced: boolean().notNull().default(false),
     startedAt: isoTimestamp().notNull(),
     expiresAt: isoTimestamp().notNull(),
     checkedAt: isoTimestamp().notNull(),

@@ -1,3 +1,4 @@
 import type { SyncHandler } from '../sync/syncHandler.ts';
+import { settingsSyncHandler } from './settings.ts';
 
-export const accountSyncHandlers: SyncHandler[] = [];
+export const accountSyncHandlers: SyncHandler[] = [settingsSyncHandler];

@@ -1,0 +1,58 @@
+import { timestampSchema } from '@kerteriz/shared/api';
+import { userSchema } from '@kerteriz/shared/auth';
+import { eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import camelCase from 'lodash/camelCase.js';
+import partition from 'lodash/partition.js';
+import { z } from 'zod';
+import type { Database } from '../../db/connection.ts';
+import { usageRecords } from '../../db/schema/usage.ts';
+import type { UserContext } from '../../dependencies.ts';
+import { loadOwnedTables, type OwnedTable } from './ownedTables.ts';
+
+type Row = Record<string, unknown>;
+
+/** Each further key is a table's name in camelCase, with the user's rows. */
+export const dataExportSchema = z.looseObject({
+  exportedAt: timestampSchema,
+  user: userSchema,
+  /** Rows that the user deleted and that are still held for Undo, by collection. */
+  recentlyDeleted: z.record(z.string(), z.array(z.unknown())),
+});
+
+const CREDENTIAL_COLUMN_PATTERN = /(hash|token|secret)$/i;
+/** A cached copy of a response whose records are exported from their own tables. */
+const REPLAY_COLUMNS: PgColumn[] = [usageRecords.idempotencyKey, usageRecords.result];
+
+/** Leaves out credentials. Audio is held only briefly and its text is exported, so it is given as a byte count. */
+function selectExportedColumns(table: OwnedTable): Record<string, PgColumn | SQL> {
+  const selection: Record<string, PgColumn | SQL> = {};
+  for (const [key, column] of Object.entries<PgColumn>(getTableColumns(table))) {
+    if (CREDENTIAL_COLUMN_PATTERN.test(key) || REPLAY_COLUMNS.includes(column)) continue;
+    if (column.getSQLType() === 'bytea') selection[`${key}ByteCount`] = sql`octet_length(${column})`;
+    else selection[key] = column;
+  }
+  return selection;
+}
+
+function listOwnedRows(db: Database, table: OwnedTable, userId: string): Promise<Row[]> {
+  const query = db.select(selectExportedColumns(table)).from(table);
+  return query.where(eq(table.userId, userId)).orderBy(table.createdAt ?? table.userId);
+}
+
+/** Returns everything that is stored about the user, from one snapshot of the database. */
+export async function exportUserData({ db, user, getNow }: UserContext): Promise<z.infer<typeof dataExportSchema>> {
+  const tables = await loadOwnedTables();
+  const collections: Record<string, Row[]> = {};
+  const recentlyDeleted: Record<string, Row[]> = {};
+  async function readTables(transaction: Database): Promise<void> {
+    for (const table of tables) {
+      const name = camelCase(getTableName(table));
+      const [deletedRows, rows] = partition(await listOwnedRows(transaction, table, user.id), 'isDeleted');
+      collections[name] = rows;
+      if (deletedRows.length > 0) recentlyDeleted[name] = deletedRows;
+    }
+  }
+  await db.transaction(readTables, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+  return { exportedAt: getNow().toISOString(), user, ...collections, recentlyDeleted };
+}

@@ -1,0 +1,54 @@
+import type { BillingStatus } from '@kerteriz/shared/billing';
+import { PLANS, type Plan } from '@kerteriz/shared/plans';
+import { and, desc, eq, ne } from 'drizzle-orm';
+import maxBy from 'lodash/maxBy.js';
+import type { Database } from '../../db/connection.ts';
+import { users } from '../../db/schema/auth.ts';
+import { planGrants, subscriptions } from '../../db/schema/billing.ts';
+import type { UserContext } from '../../dependencies.ts';
+
+export type SubscriptionRow = typeof subscriptions.$inferSelect;
+
+function findHighest<Item extends { plan: Plan }>(items: Item[]): Item | undefined {
+  return maxBy(items, ({ plan }) => PLANS.indexOf(plan));
+}
+
+function listActiveSubscriptions(db: Database, userId: string): Promise<SubscriptionRow[]> {
+  const isActive = and(eq(subscriptions.userId, userId), eq(subscriptions.isActive, true));
+  return db.select().from(subscriptions).where(isActive).orderBy(desc(subscriptions.expiresAt));
+}
+
+/** Returns the active subscription or grant with the highest plan, or undefined when the user has neither. */
+export async function findEntitlement(
+  db: Database,
+  userId: string,
+): Promise<{ plan: Plan; startedAt: string } | undefined> {
+  const grants = await db.select().from(planGrants).where(eq(planGrants.userId, userId));
+  return findHighest([...(await listActiveSubscriptions(db, userId)), ...grants]);
+}
+
+/** Stores the plan that the user is entitled to. The row lock orders concurrent recalculations. */
+export async function recalculatePlan(transaction: Database, userId: string): Promise<Plan> {
+  await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+  const plan = (await findEntitlement(transaction, userId))?.plan ?? 'free';
+  await transaction.update(users).set({ plan }).where(eq(users.id, userId));
+  return plan;
+}
+
+/** Gives `plan` without a purchase; `free` removes the grant. Returns the resulting plan, which a subscription can exceed. */
+export function grantPlan({ db, user, getNow }: UserContext, plan: Plan): Promise<Plan> {
+  return db.transaction(async (transaction) => {
+    if (plan === 'free') {
+      await transaction.delete(planGrants).where(eq(planGrants.userId, user.id));
+    } else {
+      const grant = { userId: user.id, plan, startedAt: getNow().toISOString() };
+      const update = { target: planGrants.userId, set: grant, setWhere: ne(planGrants.plan, plan) };
+      await transaction.insert(planGrants).values(grant).onConflictDoUpdate(update);
+    }
+    return recalculatePlan(transaction, user.id);
+  });
+}
+
+export async function getBillingStatus({ db, user }: UserContext): Promise<BillingStatus> {
+  return { plan: user.plan, subscription: findHighest(await listActiveSubscriptions(db, user.id)) ?? null };
+}
