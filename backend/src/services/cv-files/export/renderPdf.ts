@@ -1,0 +1,85 @@
+import { readFileSync } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import memoize from 'lodash/memoize.js';
+import sumBy from 'lodash/sumBy.js';
+import PDFDocument from 'pdfkit';
+import {
+  createParagraphs,
+  getDocumentTitle,
+  PAGE,
+  RULE_COLOR,
+  type ExportedCv,
+  type ExportParagraph,
+} from './paragraphs.ts';
+import { layOutRows, type PlacedText } from './pdfRows.ts';
+
+function readFont(variant: string): Buffer {
+  return readFileSync(new URL(import.meta.resolve(`@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`)));
+}
+
+const FONTS = { regular: readFont('400Regular'), bold: readFont('600SemiBold') };
+const LINE_HEIGHT = 1.4;
+const PAGE_BOTTOM = PAGE.height - PAGE.margin;
+/** A heading, a title, an employer and the first bullet. */
+const MAX_KEPT_PARAGRAPH_COUNT = 4;
+
+/** Inter's contextual alternates would draw "3x4" as "3×4". The types omit the object form, which turns features off. */
+function createTextOptions(): PDFKit.Mixins.TextOptions {
+  return { lineBreak: false, features: { calt: false, liga: false } as unknown as PDFKit.Mixins.OpenTypeFeatures[] };
+}
+
+/** Returns the height that the first paragraph needs on the page, so that no heading is left at the bottom. */
+function measureKeptHeight([paragraph, ...following]: ExportParagraph[]): number {
+  if (!paragraph) return 0;
+  const { spaceBefore, fontSize, keepsWithNext } = paragraph.style;
+  return spaceBefore + LINE_HEIGHT * fontSize + (keepsWithNext ? measureKeptHeight(following) : 0);
+}
+
+function drawRow(document: PDFKit.PDFDocument, row: PlacedText[], height: number): void {
+  if (document.y + height > PAGE_BOTTOM) document.addPage();
+  const top = document.y;
+  for (const { text, tag, offset } of row) {
+    if (tag) document.markContent(tag);
+    document.text(text, PAGE.margin + offset, top, createTextOptions());
+    if (tag) document.endMarkedContent();
+  }
+  document.y = top + height;
+}
+
+function drawParagraph(document: PDFKit.PDFDocument, paragraph: ExportParagraph): void {
+  const { fontSize, isBold, color } = paragraph.style;
+  document
+    .font(isBold ? 'bold' : 'regular')
+    .fontSize(fontSize)
+    .fillColor(color);
+  const measureWord = memoize((word: string) => document.widthOfString(word, createTextOptions()));
+  const rows = layOutRows(paragraph, (text) => sumBy(text.split(/( )/), measureWord));
+  for (const row of rows) drawRow(document, row, LINE_HEIGHT * fontSize);
+  if (paragraph.kind === 'heading') {
+    const ruleY = document.y + 1;
+    document
+      .moveTo(PAGE.margin, ruleY)
+      .lineTo(PAGE.width - PAGE.margin, ruleY)
+      .lineWidth(0.6)
+      .stroke(RULE_COLOR);
+  }
+}
+
+export function renderPdf(cv: ExportedCv): Promise<Buffer> {
+  const document = new PDFDocument({
+    size: 'A4',
+    margin: PAGE.margin,
+    lang: cv.language,
+    info: { Title: getDocumentTitle(cv) },
+  });
+  document.registerFont('regular', FONTS.regular).registerFont('bold', FONTS.bold);
+  const paragraphs = createParagraphs(cv.lines);
+  for (const [index, paragraph] of paragraphs.entries()) {
+    const keptHeight = measureKeptHeight(paragraphs.slice(index, index + MAX_KEPT_PARAGRAPH_COUNT));
+    if (document.y + keptHeight > PAGE_BOTTOM) document.addPage();
+    else document.y += paragraph.style.spaceBefore;
+    drawParagraph(document, paragraph);
+  }
+  document.end();
+  return buffer(document);
+}
