@@ -45,6 +45,11 @@ interface Batch<Row> {
   changes: RecordChange<Row>[];
 }
 
+/** Returns 1 for a creation or a restore, -1 for a deletion and 0 otherwise. */
+function getRecordCountDelta({ previous, next }: RecordChange<{ isDeleted: boolean }>): number {
+  return Number(!next.isDeleted) - Number(previous?.isDeleted === false);
+}
+
 /** Returns the handler of an entity that has one row per record. */
 export function createRecordSyncHandler<Table extends SyncedTable>(options: RecordSyncOptions<Table>): SyncHandler {
   type Row = SyncedRow<Table>;
@@ -55,13 +60,7 @@ export function createRecordSyncHandler<Table extends SyncedTable>(options: Reco
   function parseFields(batch: Batch<Row>, mutation: ClockedMutation): Record<string, unknown> {
     if (mutation.operation === 'delete') return { isDeleted: true };
 
-    const isNewRecord = !batch.rowsById.has(mutation.recordId);
-    if (isNewRecord && batch.recordCount >= maxRecordCount) {
-      throw new ApiError('payload_too_large', `${entity.name} is limited to ${maxRecordCount} records per user`, {
-        reason: 'record_limit',
-      });
-    }
-    const fields = parseInput(isNewRecord ? creationSchema : updateSchema, mutation.fields);
+    const fields = parseInput(batch.rowsById.has(mutation.recordId) ? updateSchema : creationSchema, mutation.fields);
     for (const [field, ownedIds] of batch.ownedIdsByField) {
       if (fields[field] && !ownedIds.has(fields[field])) {
         throw new ApiError('not_found', `${field} ${String(fields[field])} does not exist`, { field });
@@ -70,30 +69,29 @@ export function createRecordSyncHandler<Table extends SyncedTable>(options: Reco
     return { ...fields, isDeleted: false };
   }
 
+  function assertWithinRecordLimit(batch: Batch<Row>, change: RecordChange<Row>): void {
+    if (getRecordCountDelta(change) <= 0 || batch.recordCount < maxRecordCount) return;
+    throw new ApiError('payload_too_large', `${entity.name} is limited to ${maxRecordCount} records per user`, {
+      reason: 'record_limit',
+    });
+  }
+
   async function applyMutation(context: UserContext, batch: Batch<Row>, mutation: ClockedMutation): Promise<void> {
     const { recordId: id, clock } = mutation;
     const previous = batch.rowsById.get(id);
     const isWritable = previous ? previous.userId === context.user.id : initialValues !== undefined;
     if (!isWritable) throw new ApiError('not_found', `${entity.name} ${id} does not exist`);
 
-    const { newerFields, clocks } = mergeFields(
-      batch.clocksByRecordId.get(id) ?? {},
-      parseFields(batch, mutation),
-      clock,
-    );
+    const fields = parseFields(batch, mutation);
+    const { newerFields, clocks } = mergeFields(batch.clocksByRecordId.get(id) ?? {}, fields, clock);
     if (previous || mutation.operation === 'upsert') {
       const editedAt = new Date(clock.editedAt).toISOString();
-      // A new row stays deleted when a newer deletion reached the server before it.
-      const baseRow = previous ?? {
-        ...initialValues,
-        id,
-        userId: context.user.id,
-        createdAt: editedAt,
-        isDeleted: true,
-      };
-      const mergedRow = { ...baseRow, ...newerFields, updatedAt: context.getNow().toISOString() } as Row;
-      const derivedColumns = await options.deriveColumns?.(context, { previous, next: mergedRow, editedAt });
-      recordChange(batch, { previous, next: { ...mergedRow, ...derivedColumns }, editedAt });
+      // Clocks outlive a purged row, so a new row takes every field. It stays deleted when its deletion is newer.
+      const newRow = { ...initialValues, ...fields, id, userId: context.user.id, createdAt: editedAt, isDeleted: true };
+      const mergedRow = { ...(previous ?? newRow), ...newerFields, updatedAt: context.getNow().toISOString() } as Row;
+      const change = { previous, next: mergedRow, editedAt };
+      assertWithinRecordLimit(batch, change);
+      recordChange(batch, { ...change, next: { ...mergedRow, ...(await options.deriveColumns?.(context, change)) } });
     }
     batch.clocksByRecordId.set(id, clocks);
   }
@@ -101,7 +99,7 @@ export function createRecordSyncHandler<Table extends SyncedTable>(options: Reco
   function recordChange(batch: Batch<Row>, change: RecordChange<Row>): void {
     batch.changes.push(change);
     batch.rowsById.set(change.next.id, change.next);
-    if (!change.previous) batch.recordCount += 1;
+    batch.recordCount += getRecordCountDelta(change);
     for (const [field, ownedIds] of batch.ownedIdsByField) {
       if (references[field] === table) ownedIds.add(change.next.id);
     }

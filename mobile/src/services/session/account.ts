@@ -18,7 +18,7 @@ export interface Account {
   queue: MutationQueue;
   draftStore: DraftStore;
   flushQueue(): Promise<void>;
-  /** Aborts requests and refuses further storage writes, so that a late response cannot write data back. */
+  /** Aborts requests, empties the cache and refuses storage writes, so that a late response cannot write data back. */
   close(): Promise<void>;
 }
 
@@ -47,10 +47,11 @@ export async function openAccount(
     queue,
     draftStore,
     flushQueue: synchronizer.flushQueue,
-    close() {
+    async close() {
       synchronizer.stop();
       abortController.abort();
-      return storage.close();
+      await storage.close();
+      queryClient.clear();
     },
   };
 }

@@ -20,10 +20,20 @@ export interface SessionState {
 
 export function createSessionStore(services: Services): StoreApi<SessionState> {
   const publicApi = createApiClient(services);
+  let lastTransition = Promise.resolve();
+
+  /** Runs transitions one at a time, so that an unfinished wipe cannot delete the next account's session. */
+  function runTransition(transition: () => Promise<void>): Promise<void> {
+    lastTransition = lastTransition.then(transition, transition);
+    return lastTransition;
+  }
 
   return createStore<SessionState>((setState, getState) => {
+    let token: string | undefined;
+
     async function closeAccount(): Promise<void> {
       const { account } = getState();
+      token = undefined;
       setState({ account: null, isRestored: true });
       closeUpgradePrompt();
       await account?.close();
@@ -31,7 +41,11 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
     }
 
     async function openSession(session: StoredSession): Promise<void> {
-      const account = await openAccount(services, session, () => void closeAccount());
+      async function closeRefusedSession(): Promise<void> {
+        if (token === session.token) await closeAccount();
+      }
+      const account = await openAccount(services, session, () => void runTransition(closeRefusedSession));
+      token = session.token;
       setAppLanguage((account.queryClient.getQueryData<User>(['/me']) ?? session.user).language);
       setState({ account, isRestored: true });
     }
@@ -40,21 +54,24 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       isRestored: false,
       account: null,
       publicApi,
-      async restoreSession() {
-        const session = await readSession(services);
-        // Wiping also finishes a sign-out that an app kill interrupted.
-        await (session ? openSession(session) : closeAccount());
-      },
-      async signIn(result) {
-        await getState().account?.close();
-        await openSession(await replaceSession(services, result));
-      },
-      async signOut() {
-        const headers = { Authorization: `Bearer ${(await readSession(services))?.token}` };
-        // Offline, the token cannot be revoked. It is deleted from the phone and expires on the server.
-        publicApi.delete('/auth/session', { headers }).catch(() => undefined);
-        await closeAccount();
-      },
+      restoreSession: () =>
+        runTransition(async () => {
+          const session = await readSession(services);
+          // Wiping also finishes a sign-out that an app kill interrupted.
+          await (session ? openSession(session) : closeAccount());
+        }),
+      signIn: (result) =>
+        runTransition(async () => {
+          await getState().account?.close();
+          await openSession(await replaceSession(services, result));
+        }),
+      signOut: () =>
+        runTransition(() => {
+          const headers = { Authorization: `Bearer ${token}` };
+          // Offline, the token cannot be revoked. It is deleted from the phone and expires on the server.
+          if (token) publicApi.delete('/auth/session', { headers }).catch(() => undefined);
+          return closeAccount();
+        }),
     };
   });
 }

@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { countEntryParts, getPartKeys, listKeys, readJsonEntry, removeKeys, writeJsonEntry } from './jsonEntries';
 
 /** Part of every key. A release that changes a stored shape raises it and migrates the older keys. */
 const STORAGE_FORMAT_VERSION = 1;
@@ -17,30 +17,19 @@ export interface AccountStorage {
   close(): Promise<void>;
 }
 
-async function listKeys(prefix: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-}
-
-async function removeKeys(prefix: string): Promise<void> {
-  const keys = await listKeys(prefix);
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-}
-
-async function readJson(key: string): Promise<unknown> {
-  try {
-    return JSON.parse((await AsyncStorage.getItem(key)) ?? '');
-  } catch {
-    return undefined;
-  }
+interface StoredEntry {
+  value: unknown;
+  partCount: number;
 }
 
 /** Removes the entries of every account. */
-export function clearAppStorage(): Promise<void> {
-  return removeKeys(APP_KEY_PREFIX);
+export async function clearAppStorage(): Promise<void> {
+  await removeKeys(await listKeys(APP_KEY_PREFIX));
 }
 
 export function createAccountStorage(userId: string): AccountStorage {
   const getPrefix = (area: StorageArea): string => `${APP_KEY_PREFIX}${STORAGE_FORMAT_VERSION}:${userId}:${area}:`;
+  const storedEntries = new Map<string, StoredEntry>();
   let isClosed = false;
   let lastWrite = Promise.resolve(true);
 
@@ -53,25 +42,39 @@ export function createAccountStorage(userId: string): AccountStorage {
     return lastWrite;
   }
 
+  async function storeValue(key: string, value: unknown): Promise<void> {
+    const partCount = await writeJsonEntry(key, value, storedEntries.get(key)?.partCount ?? 0);
+    storedEntries.set(key, { value, partCount });
+  }
+
+  async function removeValues(keys: string[]): Promise<void> {
+    await removeKeys(keys.flatMap((key) => getPartKeys(key, storedEntries.get(key)?.partCount ?? 1)));
+    for (const key of keys) storedEntries.delete(key);
+  }
+
+  function evictQueries(): Promise<void> {
+    return removeValues([...storedEntries.keys()].filter((key) => key.startsWith(getPrefix('query'))));
+  }
+
   return {
     async readArea(area) {
       const prefix = getPrefix(area);
-      const keys = await listKeys(prefix);
-      const entries = await Promise.all(
-        keys.map(async (key) => [key.slice(prefix.length), await readJson(key)] as const),
-      );
-      return new Map(entries.filter(([, value]) => value !== undefined));
+      const reads = [...(await countEntryParts(prefix))].map(async ([key, partCount]) => {
+        const value = await readJsonEntry(key, partCount);
+        storedEntries.set(key, { value, partCount });
+        return [key.slice(prefix.length), value] as const;
+      });
+      return new Map((await Promise.all(reads)).filter(([, value]) => value !== undefined));
     },
     writeEntry: (area, name, value) =>
       enqueueWrite(async () => {
-        const storeValue = (): Promise<void> => AsyncStorage.setItem(getPrefix(area) + name, JSON.stringify(value));
-        if (area === 'query') return storeValue();
-        await storeValue().catch(() => removeKeys(getPrefix('query')).then(storeValue));
+        const key = getPrefix(area) + name;
+        if (area !== 'query')
+          return storeValue(key, value).catch(() => evictQueries().then(() => storeValue(key, value)));
+        // React Query keeps the identity of data that a refetch did not change.
+        if (storedEntries.get(key)?.value !== value) await storeValue(key, value);
       }),
-    removeEntries: (area, names) =>
-      enqueueWrite(async () => {
-        if (names.length > 0) await AsyncStorage.multiRemove(names.map((name) => getPrefix(area) + name));
-      }),
+    removeEntries: (area, names) => enqueueWrite(() => removeValues(names.map((name) => getPrefix(area) + name))),
     async close() {
       isClosed = true;
       await lastWrite;

@@ -9,13 +9,9 @@ export async function persistQueries(queryClient: QueryClient, storage: AccountS
 
   queryClient.getQueryCache().subscribe((event) => {
     const path = String(event.query.queryKey[0]);
-    const data: unknown = event.query.state.data;
-    if (event.type === 'removed') {
-      storedDataByPath.delete(path);
-      void storage.removeEntries('query', [path]);
-    } else if (event.type === 'updated' && event.action.type === 'success' && storedDataByPath.get(path) !== data) {
-      storedDataByPath.set(path, data);
-      void storage.writeEntry('query', path, data);
+    if (event.type === 'removed') void storage.removeEntries('query', [path]);
+    if (event.type === 'updated' && event.action.type === 'success') {
+      void storage.writeEntry('query', path, event.query.state.data);
     }
   });
 }

@@ -4,7 +4,7 @@ import { generateId } from '../generateId';
 import type { AccountStorage } from '../storage/accountStorage';
 import { queuedMutationSchema, type QueuedMutation } from './queuedMutation';
 
-export type NewMutation = Omit<QueuedMutation, 'id' | 'editedAt' | 'sequence' | 'rejection'>;
+export type NewMutation = Omit<QueuedMutation, 'id' | 'editedAt' | 'sequence' | 'rejection' | 'isRetry'>;
 
 interface QueueState {
   /** Oldest first. A rejected mutation stays until the user retries or discards it. */
@@ -28,9 +28,14 @@ export async function loadMutationQueue(storage: AccountStorage): Promise<Mutati
     .sort((first, second) => first.sequence - second.sequence);
 
   return createStore<QueueState>((setState, getState) => {
+    const unstoredIds = new Set<string>();
+
     function storeMutation(mutation: QueuedMutation): QueuedMutation {
       void storage.writeEntry('mutation', mutation.id, mutation).then((isStored) => {
-        if (!isStored) setState({ hasStorageFailure: true });
+        if (isStored) unstoredIds.delete(mutation.id);
+        else if (getState().mutations.some(({ id }) => id === mutation.id)) unstoredIds.add(mutation.id);
+        const hasStorageFailure = unstoredIds.size > 0;
+        if (hasStorageFailure !== getState().hasStorageFailure) setState({ hasStorageFailure });
       });
       return mutation;
     }
@@ -41,6 +46,7 @@ export async function loadMutationQueue(storage: AccountStorage): Promise<Mutati
       hasSendFailure: false,
       appendMutation(newMutation) {
         const { mutations } = getState();
+        for (const mutation of mutations) if (unstoredIds.has(mutation.id)) storeMutation(mutation);
         const sequence = (mutations.at(-1)?.sequence ?? 0) + 1;
         const mutation = storeMutation({
           ...newMutation,
@@ -60,8 +66,8 @@ export async function loadMutationQueue(storage: AccountStorage): Promise<Mutati
         getState().removeMutations(results.filter(({ status }) => status === 'applied').map(({ id }) => id));
       },
       retryRejectedMutations() {
-        const mutations = getState().mutations.map(({ rejection, ...mutation }) =>
-          rejection ? storeMutation(mutation) : mutation,
+        const mutations = getState().mutations.map((mutation) =>
+          mutation.rejection ? storeMutation({ ...mutation, rejection: undefined, isRetry: true }) : mutation,
         );
         setState({ mutations });
       },
@@ -69,7 +75,8 @@ export async function loadMutationQueue(storage: AccountStorage): Promise<Mutati
         void storage.removeEntries('mutation', ids);
         const removedIds = new Set(ids);
         const mutations = getState().mutations.filter((mutation) => !removedIds.has(mutation.id));
-        setState({ mutations, hasStorageFailure: getState().hasStorageFailure && mutations.length > 0 });
+        for (const id of ids) unstoredIds.delete(id);
+        setState({ mutations, hasStorageFailure: unstoredIds.size > 0 });
       },
     };
   });

@@ -12,6 +12,8 @@ export const queuedMutationSchema = mutationSchema.extend({
   /** The whole record, shown when the cache has no row for it: on creation and on Undo. */
   baseRecord: z.record(z.string(), z.unknown()).optional(),
   rejection: errorBodySchema.optional(),
+  /** Set when the user retries a rejected mutation, which later mutations may have overtaken. */
+  isRetry: z.boolean().optional(),
 });
 export type QueuedMutation = z.infer<typeof queuedMutationSchema>;
 

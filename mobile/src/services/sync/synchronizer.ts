@@ -1,14 +1,11 @@
 import type { List } from '@kerteriz/shared/api';
-import { mutationSchema, type MutationResult, type SyncRequest, type SyncResponse } from '@kerteriz/shared/sync';
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
-import { getErrorCode, type ApiClient } from '../api/apiClient';
+import type { ApiClient } from '../api/apiClient';
 import { refreshQueries } from '../api/queryClient';
+import { selectBatch, sendBatch } from './batches';
 import type { MutationQueue } from './mutationQueue';
 import { applyQueuedMutations, type QueuedMutation } from './queuedMutation';
 
-const MAX_BATCH_COUNT = 500;
-/** In UTF-16 code units. Even at three bytes each, a batch stays under the server's 2 MB limit. */
-const MAX_BATCH_LENGTH = 500_000;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
@@ -23,28 +20,6 @@ interface SynchronizerOptions {
   queue: MutationQueue;
   queryClient: QueryClient;
   deviceId: string;
-}
-
-function selectBatch(queue: MutationQueue): QueuedMutation[] {
-  const pendingMutations = queue.getState().mutations.filter((mutation) => !mutation.rejection);
-  let totalLength = 0;
-  return pendingMutations.slice(0, MAX_BATCH_COUNT).filter(({ fields }, index) => {
-    totalLength += JSON.stringify(fields).length;
-    return index === 0 || totalLength <= MAX_BATCH_LENGTH;
-  });
-}
-
-async function sendBatch({ api, deviceId }: SynchronizerOptions, batch: QueuedMutation[]): Promise<MutationResult[]> {
-  const mutations = batch.map((mutation) => mutationSchema.parse(mutation));
-  const request: SyncRequest = { sentAt: new Date().toISOString(), deviceId, mutations };
-  try {
-    return (await api.post<SyncResponse>('/sync', request)).data.results;
-  } catch (error) {
-    const code = getErrorCode(error);
-    const isPermanent = code === 'account_locked' || code === 'payload_too_large' || code === 'validation_failed';
-    if (!isPermanent) throw error;
-    return batch.map(({ id }) => ({ id, status: 'rejected', error: { code, message: 'POST /sync was refused' } }));
-  }
 }
 
 /** Writes applied mutations into the cached rows, so that they stay visible until the refetch arrives. */
@@ -67,20 +42,18 @@ function updateCachedRecords(queryClient: QueryClient, mutations: QueuedMutation
 }
 
 /** Flushes the queue now, after each edit, on reconnect and on foreground, and backs off after a failure. */
-export function startSynchronizer(options: SynchronizerOptions): Synchronizer {
-  const { queue, queryClient } = options;
+export function startSynchronizer({ api, queue, queryClient, deviceId }: SynchronizerOptions): Synchronizer {
   let lastFlush = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isStopped = false;
 
   async function sendPendingMutations(): Promise<void> {
-    for (
-      let batch = selectBatch(queue);
-      batch.length > 0 && !isStopped && onlineManager.isOnline();
-      batch = selectBatch(queue)
-    ) {
-      const results = await sendBatch(options, batch);
+    while (!isStopped && onlineManager.isOnline()) {
+      const batch = selectBatch(queue.getState().mutations);
+      if (batch.length === 0) return;
+      const results = await sendBatch(api, deviceId, batch);
+      if (isStopped) return;
       const appliedIds = new Set(results.filter(({ status }) => status === 'applied').map(({ id }) => id));
       updateCachedRecords(
         queryClient,
