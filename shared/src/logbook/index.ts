@@ -1,1 +1,2 @@
 export * from './logEntry.ts';
+export * from './salaryHistory.ts';

@@ -1,16 +1,17 @@
 import { z } from 'zod';
 import { calendarDateSchema, createFreeTextSchema } from '../api/index.ts';
+import { MAX_AMOUNT } from '../pay/index.ts';
 import type { Entity } from '../sync/index.ts';
 
 export const LOG_ENTRY_TYPES = ['persona', 'salary', 'course', 'cert'] as const;
 export const logEntryTypeSchema = z.enum(LOG_ENTRY_TYPES);
 export type LogEntryType = z.infer<typeof logEntryTypeSchema>;
 
-const MAX_AMOUNT = 100_000_000;
+export const MAX_LOG_TITLE_LENGTH = 200;
 
 export const logEntryFieldsSchema = z.object({
   type: logEntryTypeSchema,
-  title: createFreeTextSchema(200, 1),
+  title: createFreeTextSchema(MAX_LOG_TITLE_LENGTH, 1),
   amount: z.number().min(1).max(MAX_AMOUNT).overwrite(Math.round).nullish(),
   date: calendarDateSchema,
 });
@@ -39,5 +40,5 @@ export const logEntryEntity: Entity<LogEntry, LogEntryFields> = {
 export type SalaryEntry = LogEntry & { amount: number };
 
 export function isSalaryEntry<Entry extends LogEntry>(entry: Entry): entry is Entry & SalaryEntry {
-  return entry.type === 'salary' && entry.amount !== null;
+  return entry.type === 'salary' && typeof entry.amount === 'number';
 }

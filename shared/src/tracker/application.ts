@@ -24,25 +24,25 @@ export const MAX_NOTES_LENGTH = 5000;
 const stageChangeSchema = z.object({ stage: stageSchema, changedAt: z.string() });
 export type StageChange = z.infer<typeof stageChangeSchema>;
 
+export const APPLICATION_FIELD_SCHEMAS = {
+  jobId: idSchema.nullable(),
+  company: createFreeTextSchema(200, 1),
+  role: createFreeTextSchema(200, 1),
+  sourceUrl: webUrlSchema.nullable(),
+  stage: stageSchema,
+  outcome: outcomeSchema.nullable(),
+  notes: createFreeTextSchema(MAX_NOTES_LENGTH),
+  contactName: createFreeTextSchema(120).nullable(),
+  contactEmail: emailSchema.nullable(),
+  contactPhone: createFreeTextSchema(40).nullable(),
+  nextEventAt: timestampSchema.nullable(),
+  nextEventType: eventTypeSchema.nullable(),
+  cvVersionId: idSchema.nullable(),
+  followedUpAt: timestampSchema.nullable(),
+};
+
 /** A new application needs `jobId`, or `company` and `role`. */
-export const applicationFieldsSchema = z
-  .object({
-    jobId: idSchema.nullable(),
-    company: createFreeTextSchema(200, 1),
-    role: createFreeTextSchema(200, 1),
-    sourceUrl: webUrlSchema.nullable(),
-    stage: stageSchema,
-    outcome: outcomeSchema.nullable(),
-    notes: createFreeTextSchema(MAX_NOTES_LENGTH),
-    contactName: createFreeTextSchema(120).nullable(),
-    contactEmail: emailSchema.nullable(),
-    contactPhone: createFreeTextSchema(40).nullable(),
-    nextEventAt: timestampSchema.nullable(),
-    nextEventType: eventTypeSchema.nullable(),
-    cvVersionId: idSchema.nullable(),
-    followedUpAt: timestampSchema.nullable(),
-  })
-  .partial();
+export const applicationFieldsSchema = z.object(APPLICATION_FIELD_SCHEMAS).partial();
 export type ApplicationFields = z.infer<typeof applicationFieldsSchema>;
 
 export const applicationSchema = z.object({

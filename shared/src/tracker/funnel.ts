@@ -1,3 +1,4 @@
+import minBy from 'lodash/minBy.js';
 import { BOARD_STAGES, type Application, type BoardStage } from './application.ts';
 import { getStageIndex } from './stages.ts';
 
@@ -28,4 +29,16 @@ export function calculateFunnel(applications: (StagedApplication & Pick<Applicat
     const previousCount = stage === 'applied' ? 0 : countReached(getStageIndex(stage) - 1);
     return { stage, count, conversionPercent: previousCount > 0 ? Math.round((100 * count) / previousCount) : null };
   });
+}
+
+/** A conversion rate over fewer applications than this is not worth advice. */
+export const MIN_FUNNEL_SAMPLE_SIZE = 5;
+
+/** Returns the step with the lowest conversion below 100%, among those with a large enough previous step. */
+export function findWeakestStep(steps: FunnelStep[]): FunnelStep | undefined {
+  const measuredSteps = steps.filter((step, index) => {
+    const previousCount = steps[index - 1]?.count ?? 0;
+    return previousCount >= MIN_FUNNEL_SAMPLE_SIZE && step.count < previousCount;
+  });
+  return minBy(measuredSteps, 'conversionPercent');
 }

@@ -1,3 +1,4 @@
+import orderBy from 'lodash/orderBy.js';
 import { countDaysBetween, getIstanbulDate } from '../locale/index.ts';
 import { BOARD_STAGES, type Application, type BoardStage, type Stage, type StageChange } from './application.ts';
 
@@ -15,6 +16,11 @@ export function getStageIndex(stage: Stage): number {
 
 export function appendStageChange(history: StageChange[], change: StageChange): StageChange[] {
   return [...history, change].slice(-MAX_STAGE_HISTORY_LENGTH);
+}
+
+/** Returns the applications with the latest stage change first. */
+export function sortByStageChange<Item extends { stageChangedAt: string }>(applications: Item[]): Item[] {
+  return orderBy(applications, 'stageChangedAt', 'desc');
 }
 
 export function groupByStage<Item extends { stage: Stage }>(applications: Item[]): Record<Stage, Item[]> {

@@ -1,10 +1,15 @@
+import { formatDate } from '@kerteriz/shared/locale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CopyButton } from '../../components/CopyButton';
 import { Button, Card, Sheet, Text } from '../../components/ui';
+import { useLanguage } from '../../locales';
 import { useAccount } from '../../services/session/useAccount';
 import type { QueuedMutation } from '../../services/sync/queuedMutation';
+
+/** The sheet is not virtualized. Further edits appear as earlier ones are discarded. */
+const MAX_VISIBLE_EDIT_COUNT = 30;
 
 /** Fields that hold ids, timestamps and enum values rather than what the user typed. */
 const TECHNICAL_FIELD_PATTERN =
@@ -20,11 +25,15 @@ function collectTypedText(value: unknown): string[] {
 
 function RejectedEdit({ mutation, onDiscard }: { mutation: QueuedMutation; onDiscard: () => void }): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const code = mutation.rejection?.code ?? 'internal_error';
   const typedText = collectTypedText(mutation.fields).join('\n');
   return (
     <Card className="gap-3">
       <View>
+        <Text variant="caption" color="secondary">
+          {formatDate(mutation.editedAt, language, 'dateTime')}
+        </Text>
         <Text weight="semibold">{t(`errors.${code}.title`)}</Text>
         <Text variant="small" color="secondary">
           {t(`errors.${code}.message`, { minutes: 1 })}
@@ -56,7 +65,7 @@ export function RejectedEditsSheet({ mutations, isOpen, onClose }: RejectedEdits
   const { removeMutations, retryRejectedMutations } = useAccount().queue.getState();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('sync.rejectedTitle')} message={t('sync.rejectedMessage')}>
-      {mutations.map((mutation) => (
+      {mutations.slice(0, MAX_VISIBLE_EDIT_COUNT).map((mutation) => (
         <RejectedEdit key={mutation.id} mutation={mutation} onDiscard={() => removeMutations([mutation.id])} />
       ))}
       <Button label={t('actions.retry')} onPress={retryRejectedMutations} />

@@ -1,3 +1,4 @@
+import { jobEntity, type Job } from '@kerteriz/shared/jobs';
 import {
   appendStageChange,
   applicationEntity,
@@ -9,22 +10,32 @@ import {
   type StageChange,
 } from '@kerteriz/shared/tracker';
 import { useMemo } from 'react';
+import { RequestError } from '../../services/api/apiClient';
 import { useRecords, type QueryState } from '../../services/sync/useRecords';
 import { useRecordWriter, type RecordWriter } from '../../services/sync/useRecordWriter';
 
-export interface TrackableJob {
-  id: string;
-  company: string | null;
-  role: string | null;
-  sourceUrl?: string | null;
-}
+type TrackableJob = Pick<Job, 'id' | 'company' | 'role' | 'sourceUrl'>;
 
 interface ApplicationWriter extends RecordWriter<Application, ApplicationFields> {
+  /** Returns false when nothing changes. */
   moveApplication(application: Application, stage: Stage, outcome?: Outcome | null): boolean;
 }
 
 export function useApplications(): QueryState<Application[]> & { pendingIds: Set<string> } {
   return useRecords(applicationEntity);
+}
+
+/** Reads from the list, which holds every field, so that any application opens offline. */
+export function useApplication(id: string): QueryState<Application> {
+  const query = useApplications();
+  const application = query.data?.find((candidate) => candidate.id === id);
+  const isMissing = query.data !== undefined && !application;
+  return { ...query, data: application, error: query.error ?? (isMissing ? new RequestError('not_found') : null) };
+}
+
+/** Returns undefined when the application has no posting, or its posting was deleted. */
+export function useLinkedJob({ jobId }: Application): Job | undefined {
+  return useRecords(jobEntity).data?.find((job) => job.id === jobId);
 }
 
 /** Returns what the server will compute for a move, except the note, which is empty until the server writes it. */
@@ -48,9 +59,10 @@ export function useApplicationWriter(): ApplicationWriter {
           ...predictStageChange([], fields.stage ?? 'saved'),
           ...optimisticFields,
         }),
-      moveApplication({ id, stage: currentStage, stageHistory }, stage, outcome = null) {
-        const optimisticFields = stage === currentStage ? {} : predictStageChange(stageHistory, stage);
-        return writer.updateRecord(id, { stage, outcome }, { ...optimisticFields, directorNote: '' });
+      moveApplication(application, stage, outcome = null) {
+        if (stage === application.stage && outcome === application.outcome) return false;
+        const optimisticFields = stage === application.stage ? {} : predictStageChange(application.stageHistory, stage);
+        return writer.updateRecord(application.id, { stage, outcome }, { ...optimisticFields, directorNote: '' });
       },
     }),
     [writer],
@@ -64,7 +76,7 @@ export function useApplicationWriter(): ApplicationWriter {
 export function useSaveToTracker(): (job: TrackableJob, fields?: ApplicationFields) => string | null {
   const applications = useApplications().data;
   const writer = useApplicationWriter();
-  return ({ id: jobId, company, role, sourceUrl = null }, fields) =>
+  return ({ id: jobId, company, role, sourceUrl }, fields) =>
     applications?.find((application) => application.jobId === jobId)?.id ??
-    writer.createRecord({ jobId, stage: 'saved', ...fields }, { company: company ?? '', role: role ?? '', sourceUrl });
+    writer.createRecord({ jobId, stage: 'saved', ...fields }, { company, role, sourceUrl });
 }

@@ -1,1 +1,40 @@
-export const logbook = {};
+export const logbook = {
+  title: 'Kariyer defteri',
+  add: 'Kayıt ekle',
+  edit: 'Kaydı düzenle',
+  delete: 'Kaydı sil',
+  deleted: 'Kayıt silindi',
+  filter: 'Gösterilen kayıtlar',
+  types: { all: 'Tümü', persona: 'Rol', salary: 'Maaş', course: 'Eğitim', cert: 'Sertifika' },
+  netAmount: '{{amount}} net',
+  empty: {
+    title: 'Defteriniz boş',
+    filteredTitle: 'Bu türde kayıt yok',
+    message: 'Zam görüşmesi ezberden yapılmaz. Maaş, terfi, eğitim ve sertifikalarınızı tarihiyle yazın.',
+  },
+  form: {
+    type: 'Kayıt türü',
+    titles: {
+      persona: 'Yeni rolünüz',
+      salary: 'Açıklama (isteğe bağlı)',
+      course: 'Eğitimin adı',
+      cert: 'Sertifikanın adı',
+    },
+    amount: 'Aylık net maaş',
+    amountHint: 'Elinize geçen tutar',
+    date: 'Tarih',
+  },
+  salary: {
+    title: 'Aylık net maaş',
+    real: 'Reel {{percent}}',
+    partialReal: 'Reel {{percent}}*',
+    nominalLegend: 'Ödenen',
+    realLegend: '{{month}} fiyatlarıyla',
+    source: 'Enflasyon: TÜİK TÜFE, son ay {{month}}.',
+    partialSource: '* TÜİK TÜFE verisinin son ayı {{month}}. Sonraki ayların enflasyonu hesapta yok.',
+    indexMissing: 'Enflasyon verisi inince reel değerler de görünür.',
+    addPrevious: 'Tek maaş bir şey söylemez. Önceki maaşınızı ekleyin; zammın enflasyonu geçip geçmediğini göstereyim.',
+    belowInflation:
+      'Son değişiklik enflasyonun altında kaldı. Alım gücünüzü korumak {{amount}} gerektiriyordu; pazarlığı bu rakamdan açın.',
+  },
+};

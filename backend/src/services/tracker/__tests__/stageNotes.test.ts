@@ -1,0 +1,44 @@
+import { LANGUAGES } from '@kerteriz/shared/locale';
+import { OUTCOMES, STAGES } from '@kerteriz/shared/tracker';
+import { describe, expect, it } from 'vitest';
+import { renderStageNote } from '../stageNotes.ts';
+
+const JOB = { isScored: true, matchScore: 70, matchedKeywords: ['IFRS'], missingKeywords: ['Power BI'] };
+const STATUSES = [...STAGES.map((stage) => [[stage], null]), ...OUTCOMES.map((outcome) => [['closed'], outcome])];
+
+function buildApplication(stages, outcome = null) {
+  const stageHistory = stages.map((stage) => ({ stage, changedAt: '2027-01-08T09:00:00.000Z' }));
+  return { company: 'Kuzey Sigorta', role: 'Analist', stage: stages.at(-1), outcome, stageHistory };
+}
+
+describe.each(LANGUAGES)('in %s', (language) => {
+  it.each([JOB, undefined])('writes a different note about the company for each stage and outcome (%#)', (job) => {
+    const notes = STATUSES.map((status) => renderStageNote(buildApplication(...status), job, language));
+
+    expect(new Set(notes).size).toBe(STATUSES.length);
+    expect(notes.filter((note) => !note.includes('Kuzey Sigorta'))).toEqual([]);
+  });
+});
+
+it('claims no gap when there was no CV to compare with', () => {
+  expect(renderStageNote(buildApplication(['recruiter']), { ...JOB, isScored: false }, 'en')).not.toContain('Power BI');
+});
+
+it('advises against applying with a low match', () => {
+  expect(renderStageNote(buildApplication(['saved']), { ...JOB, matchScore: 25 }, 'tr')).toContain('uyum %25');
+});
+
+it('uses a generic subject when the posting hides the company', () => {
+  const application = { ...buildApplication(['recruiter']), company: '', role: '' };
+
+  expect(renderStageNote(application, undefined, 'en')).toMatch(/^The employer .* this role today\.$/);
+});
+
+it.each([
+  [['hm', 'applied'], null, /^Moved back\./],
+  [['closed', 'hm'], null, /^Reopened\./],
+  [['hm', 'closed'], 'rejected', /after meeting you/],
+  [['applied', 'closed'], 'rejected', /did not interview you.*Power BI/],
+])('reads the history %j', (stages, outcome, expectedPattern) => {
+  expect(renderStageNote(buildApplication(stages, outcome), JOB, 'en')).toMatch(expectedPattern);
+});

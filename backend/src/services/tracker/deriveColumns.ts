@@ -1,0 +1,53 @@
+import { appendStageChange } from '@kerteriz/shared/tracker';
+import type { applications } from '../../db/schema/tracker.ts';
+import type { UserContext } from '../../dependencies.ts';
+import { ApiError } from '../../errors.ts';
+import type { RecordChange } from '../sync/recordSyncHandler.ts';
+import { findJobIdentity, findMatchedJob } from './linkedJobs.ts';
+import { renderStageNote } from './stageNotes.ts';
+
+export type ApplicationRow = typeof applications.$inferSelect;
+type Change = RecordChange<ApplicationRow>;
+
+const NOTE_INPUT_COLUMNS = ['stage', 'outcome', 'company', 'role', 'jobId'] as const;
+
+/** Copies the job's company, role and link, so that the application keeps them when the job is deleted. */
+async function deriveIdentity(context: UserContext, { previous, next }: Change): Promise<Partial<ApplicationRow>> {
+  if (previous && previous.jobId === next.jobId) return {};
+  const job = next.jobId === null ? undefined : await findJobIdentity(context, next.jobId);
+  if (job)
+    return {
+      company: next.company || job.company,
+      role: next.role || job.role,
+      sourceUrl: next.sourceUrl ?? job.sourceUrl,
+    };
+  if (previous || (next.company && next.role)) return {};
+  throw new ApiError('validation_failed', 'A new application needs jobId, or company and role', {
+    field: next.company ? 'role' : 'company',
+  });
+}
+
+function deriveStageChange({ previous, next, editedAt }: Change): Partial<ApplicationRow> {
+  if (previous?.stage === next.stage) return {};
+  // Network latency can date a device's edit before its previous one.
+  const changedAt = previous && previous.stageChangedAt > editedAt ? previous.stageChangedAt : editedAt;
+  return {
+    stageChangedAt: changedAt,
+    stageHistory: appendStageChange(next.stageHistory, { stage: next.stage, changedAt }),
+  };
+}
+
+export async function deriveApplicationColumns(context: UserContext, change: Change): Promise<ApplicationRow> {
+  const { previous, next } = change;
+  const row = {
+    ...next,
+    ...(await deriveIdentity(context, change)),
+    ...deriveStageChange(change),
+    outcome: next.stage === 'closed' ? next.outcome : null,
+  };
+  if (NOTE_INPUT_COLUMNS.every((column) => row[column] === previous?.[column])) return row;
+
+  const job = row.jobId === null ? undefined : await findMatchedJob(context, row.jobId);
+  const translations = { tr: renderStageNote(row, job, 'tr'), en: renderStageNote(row, job, 'en') };
+  return { ...row, directorNote: translations[context.user.language], directorNoteTranslations: translations };
+}

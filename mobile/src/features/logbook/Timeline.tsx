@@ -1,0 +1,62 @@
+import { calculateSalarySteps, LOG_ENTRY_TYPES, type LogEntry, type LogEntryType } from '@kerteriz/shared/logbook';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RecordList } from '../../components/RecordList';
+import { ChipGroup } from '../../components/ui';
+import { LogEntryRow } from './LogEntryRow';
+import { usePriceIndex } from './queries';
+import { SalaryCard } from './SalaryCard';
+
+export type TypeFilter = LogEntryType | 'all';
+const TYPE_FILTERS: TypeFilter[] = ['all', ...LOG_ENTRY_TYPES];
+
+interface TimelineProps {
+  entries: LogEntry[];
+  pendingIds: Set<string>;
+  filter: TypeFilter;
+  emptyState: ReactElement;
+  onFilterChange: (filter: TypeFilter) => void;
+  onEdit: (entry: LogEntry) => void;
+}
+
+export function Timeline({
+  entries,
+  pendingIds,
+  filter,
+  emptyState,
+  onFilterChange,
+  onEdit,
+}: TimelineProps): ReactElement {
+  const { t } = useTranslation('logbook');
+  const priceIndex = usePriceIndex();
+  const salarySteps = calculateSalarySteps(entries, priceIndex);
+  const visibleEntries = entries.filter((entry) => filter === 'all' || entry.type === filter);
+  return (
+    <RecordList
+      data={visibleEntries}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          <SalaryCard steps={salarySteps} priceIndex={priceIndex} />
+          <ChipGroup
+            isScrollable
+            label={t('filter')}
+            options={TYPE_FILTERS.map((type) => ({ value: type, label: t(`types.${type}`) }))}
+            value={filter}
+            onChange={onFilterChange}
+          />
+        </View>
+      }
+      ListEmptyComponent={emptyState}
+      renderItem={({ item, index }) => (
+        <LogEntryRow
+          entry={item}
+          salaryStep={salarySteps.find((step) => step.entry.id === item.id)}
+          isPending={pendingIds.has(item.id)}
+          isLast={index === visibleEntries.length - 1}
+          onPress={() => onEdit(item)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { logEntryEntity, type LogEntry } from '@kerteriz/shared/logbook';
+import type { PriceIndex } from '@kerteriz/shared/pay';
+import orderBy from 'lodash/orderBy';
+import { useMemo } from 'react';
+import { useApiQuery } from '../../services/api/useApiQuery';
+import { useRecords, type QueryState } from '../../services/sync/useRecords';
+
+export const PRICE_INDEX_PATH = '/price-index';
+
+/** Returns the entries with the latest `date` first. */
+export function useLogEntries(): QueryState<LogEntry[]> & { pendingIds: Set<string> } {
+  const query = useRecords(logEntryEntity);
+  const data = useMemo(() => query.data && orderBy(query.data, ['date', 'createdAt'], ['desc', 'desc']), [query.data]);
+  return { ...query, data };
+}
+
+export function usePriceIndex(): PriceIndex | undefined {
+  return useApiQuery<PriceIndex>(PRICE_INDEX_PATH).data;
+}

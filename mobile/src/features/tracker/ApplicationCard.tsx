@@ -1,0 +1,76 @@
+import { formatDate } from '@kerteriz/shared/locale';
+import { countOverdueDays, type Application } from '@kerteriz/shared/tracker';
+import { isFuture } from 'date-fns/isFuture';
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, CoachNote, Icon, ScalePressable, Text, type ScalePressableProps } from '../../components/ui';
+import { useLanguage } from '../../locales';
+import { PendingBadge } from '../sync/PendingBadge';
+import { CompanyTile } from './CompanyTile';
+import { formatPastDate, formatStatus } from './labels';
+
+interface CardContentProps {
+  application: Application;
+  isPending?: boolean;
+  /** For lists that mix stages. */
+  showsStatus?: boolean;
+}
+
+export const CARD_CLASSES = 'gap-2.5 rounded-card border border-border bg-background p-3.5';
+
+export function ApplicationCardContent({ application, isPending, showsStatus }: CardContentProps): ReactElement {
+  const { t } = useTranslation('tracker');
+  const language = useLanguage();
+  const { company, role, stage, outcome, stageChangedAt, directorNote, nextEventAt, nextEventType } = application;
+  const overdueDays = countOverdueDays(application, new Date());
+  const note = overdueDays ? t('card.overdueNote', { days: overdueDays }) : directorNote;
+  const dateBadge = overdueDays ? (
+    <Badge icon={Clock} tone="warning" label={t('card.overdueDays', { days: overdueDays })} />
+  ) : (
+    <Badge label={formatPastDate(stageChangedAt, language, 'dayShortMonth')} />
+  );
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <CompanyTile company={company} />
+        <View className="min-w-24 flex-1">
+          <Text weight="medium" numberOfLines={2}>
+            {company || t('unknownCompany')}
+          </Text>
+          <Text variant="small" color="secondary" numberOfLines={2}>
+            {role || t('unknownRole')}
+          </Text>
+        </View>
+        <View className="items-end gap-1">
+          {showsStatus && (
+            <Badge label={formatStatus(application)} tone={outcome === 'accepted' ? 'success' : 'dark'} />
+          )}
+          {isPending ? <PendingBadge /> : dateBadge}
+        </View>
+      </View>
+      {nextEventAt !== null && stage !== 'closed' && isFuture(nextEventAt) && (
+        <View className="flex-row items-center gap-2 px-3">
+          <Icon icon={CalendarClock} />
+          <Text variant="small" weight="medium" className="flex-1">
+            {t(`event.types.${nextEventType ?? 'interview'}`)} · {formatDate(nextEventAt, language, 'dateTime')}
+          </Text>
+        </View>
+      )}
+      <CoachNote isMuted text={note || t('card.pendingNote')} />
+    </>
+  );
+}
+
+type ApplicationCardProps = CardContentProps & Omit<ScalePressableProps, 'children'>;
+
+export function ApplicationCard({ application, isPending, showsStatus, ...props }: ApplicationCardProps): ReactElement {
+  return (
+    <ScalePressable className={CARD_CLASSES} onPress={() => router.push(`/applications/${application.id}`)} {...props}>
+      <ApplicationCardContent {...{ application, isPending, showsStatus }} />
+    </ScalePressable>
+  );
+}

@@ -1,0 +1,39 @@
+import type { BoardStage } from '@kerteriz/shared/tracker';
+import { router } from 'expo-router';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { QueryView } from '../../components/QueryView';
+import { Button, EmptyState, useTabBarClearance } from '../../components/ui';
+import { PAGE_INSET } from '../../theme';
+import { Board } from './board/Board';
+import { useApplications } from './queries';
+
+interface TrackerPaneProps {
+  stage: BoardStage | undefined;
+  onStageChange: (stage: BoardStage) => void;
+}
+
+/** The board, or the state that stands in for it while there is no card to show. */
+export function TrackerPane(props: TrackerPaneProps): ReactElement {
+  const { t } = useTranslation('tracker');
+  const query = useApplications();
+  const paddingBottom = useTabBarClearance();
+  if (query.data?.length) return <Board applications={query.data} pendingIds={query.pendingIds} {...props} />;
+  return (
+    <ScrollView
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ flexGrow: 1, padding: PAGE_INSET, paddingBottom }}
+    >
+      <QueryView query={query}>
+        {() => (
+          <EmptyState icon={BriefcaseBusiness} title={t('empty.title')} message={t('empty.message')}>
+            <Button label={t('add.analyse')} icon={ClipboardPaste} onPress={() => router.push('/postings/new')} />
+          </EmptyState>
+        )}
+      </QueryView>
+    </ScrollView>
+  );
+}

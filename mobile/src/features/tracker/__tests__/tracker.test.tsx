@@ -1,0 +1,172 @@
+import { DAY_MS } from '@kerteriz/shared/locale';
+import { applicationEntity } from '@kerteriz/shared/tracker';
+import '@shopify/flash-list/jestSetup';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildApplication } from '../../../../test/fixtures/tracker';
+import { createTestApp } from '../../../../test/testApp';
+import { findDropStage } from '../board/dropTarget';
+import { buildMailtoUrl } from '../detail/emailDrafts';
+
+async function launchTracker(applications, url = '/jobs', userFields = {}) {
+  const app = await createTestApp(userFields);
+  app.api.setRecords(applicationEntity, applications);
+  await app.launch(url);
+  return app;
+}
+
+function launchDetail(overrides = {}, { query = '', userFields } = {}) {
+  const application = buildApplication(overrides);
+  return launchTracker([application], `/applications/${application.id}${query}`, userFields);
+}
+
+async function pressControl(role, name) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function expectOnServer({ api }, expectedFields) {
+  await waitFor(() => expect(api.getRecords(applicationEntity)).toMatchObject([expectedFields]));
+}
+
+describe('board', () => {
+  it('suggests analysing a posting when it is empty', async () => {
+    await launchTracker([]);
+
+    expect(await screen.findByRole('button', { name: 'Analyse a posting' })).toBeOnTheScreen();
+  });
+
+  it('opens on the stage that a link names', async () => {
+    await launchTracker([buildApplication(), buildApplication({ stage: 'offer' })], '/jobs?stage=offer');
+
+    expect(await screen.findByRole('tab', { name: 'Offer: 1' })).toBeSelected();
+  });
+
+  it('keeps an offline move across an app kill, with its note pending', async () => {
+    const app = await launchTracker([buildApplication()]);
+    const card = await screen.findByRole('button', { name: /Boğaziçi Enerji/ });
+    await app.setOnline(false);
+
+    await fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName: 'pickStage' } });
+    await pressControl('radio', 'Recruiter screen');
+    await app.launch('/jobs');
+
+    expect(await screen.findByRole('tab', { name: 'Recruiter screen: 1' })).toBeSelected();
+    expect(await screen.findByText(/note arrives once this change syncs/)).toBeOnTheScreen();
+  });
+
+  it('adds a job with no posting while offline', async () => {
+    const app = await launchTracker([]);
+    await pressControl('button', 'Add a job');
+    await app.setOnline(false);
+    await pressControl('button', /Add without a posting/);
+
+    await fireEvent.changeText(await screen.findByLabelText('Company'), 'Sedir Yazılım');
+    await fireEvent.changeText(screen.getByLabelText('Role'), 'Analyst');
+    await pressControl('button', 'Save to tracker');
+
+    expect(await screen.findByRole('button', { name: /Sedir Yazılım/ })).toHaveTextContent(/Pending/);
+  });
+
+  it('renders only a window of 1,000 cards', async () => {
+    await launchTracker(Array.from({ length: 1000 }, () => buildApplication()));
+
+    expect(await screen.findByRole('tab', { name: 'Applied: 1000' })).toBeOnTheScreen();
+    expect((await screen.findAllByText('Boğaziçi Enerji')).length).toBeLessThan(40);
+  });
+
+  it('searches closed applications too, ignoring case and diacritics', async () => {
+    await launchTracker([buildApplication({ company: 'Kuzey Sigorta' }), buildApplication({ stage: 'closed' })]);
+    await pressControl('button', 'Search applications');
+
+    await fireEvent.changeText(screen.getByLabelText('Search applications'), 'BOGAZICI');
+
+    await waitFor(() => expect(screen.queryByText('Kuzey Sigorta')).toBeNull());
+    expect(screen.getByText('Boğaziçi Enerji')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ x: 170, y: 40 }, 'recruiter'],
+    [{ x: 0, y: -30 }, 'saved'],
+    [{ x: 400, y: 40 }, 'offer'],
+    [{ x: 170, y: 69 }, null],
+  ])('drops a card at %j on %s', (point, expectedStage) => {
+    expect(findDropStage(point, { x: 20, y: 12, width: 360, height: 56 })).toBe(expectedStage);
+  });
+});
+
+describe('detail', () => {
+  it('closes with an outcome', async () => {
+    const app = await launchDetail();
+
+    await pressControl('button', /^Change stage/);
+    await pressControl('radio', 'No response');
+
+    await expectOnServer(app, { stage: 'closed', outcome: 'no_response' });
+  });
+
+  it('reopens in the stage that it was closed in', async () => {
+    const stageHistory = ['hm', 'closed'].map((stage) => ({ stage, changedAt: '2026-12-01T09:00:00.000Z' }));
+    const app = await launchDetail({ stage: 'closed', outcome: 'rejected', stageHistory });
+
+    await pressControl('button', 'Reopen');
+
+    await expectOnServer(app, { stage: 'hm', outcome: null });
+  });
+
+  it('keeps unsaved notes across an app kill', async () => {
+    const app = await launchDetail();
+    await pressControl('button', 'Edit notes');
+    await fireEvent.changeText(await screen.findByPlaceholderText(/What was asked/), 'Team of four');
+
+    await app.launch(`/applications/${app.api.getRecords(applicationEntity)[0].id}`);
+    await pressControl('button', 'Edit notes');
+
+    expect(await screen.findByDisplayValue('Team of four')).toBeOnTheScreen();
+  });
+
+  it('saves the next interview', async () => {
+    const app = await launchDetail();
+    await pressControl('button', /Next date/);
+    await pressControl('button', /^Date/);
+
+    await fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date('2030-01-12T11:00:00.000Z'));
+    await pressControl('button', 'Save');
+
+    await expectOnServer(app, { nextEventAt: '2030-01-12T11:00:00.000Z', nextEventType: 'interview' });
+  });
+
+  it('drafts a follow-up to the contact, and stops reminding once it is sent', async () => {
+    const stageChangedAt = new Date(Date.now() - 9 * DAY_MS).toISOString();
+    await launchDetail({ contactName: 'Selin Aydın', stageChangedAt }, { query: '?draft=followUp' });
+    await screen.findByDisplayValue(/Dear Selin Aydın,\s+I applied for the Financial Controller position/);
+
+    await pressControl('button', 'I sent it');
+
+    expect(await screen.findByText('Last sent: Today')).toBeOnTheScreen();
+    expect(screen.queryByText(/9 days without movement/)).toBeNull();
+  });
+
+  it('keeps typed text out of the header fields of a mailto link', () => {
+    expect(buildMailtoUrl('ik@example.com', { subject: 'R&D', body: 'a\n&bcc=b' })).toBe(
+      'mailto:ik@example.com?subject=R%26D&body=a%0D%0A%26bcc%3Db',
+    );
+  });
+
+  it('offers no source link unless it is http or https', async () => {
+    await launchDetail({ sourceUrl: 'javascript:alert(1)' });
+
+    await screen.findByText('Financial Controller');
+    expect(screen.queryByText('Open the original posting')).toBeNull();
+  });
+
+  it('queues nothing while the account is read-only', async () => {
+    const { api } = await launchDetail(
+      { stage: 'saved' },
+      { userFields: { deletionRequestedAt: new Date().toISOString() } },
+    );
+
+    await pressControl('button', 'I have applied');
+
+    expect(screen.getByRole('button', { name: 'Change stage: Saved' })).toBeOnTheScreen();
+    expect(api.getRequests('POST /sync')).toEqual([]);
+  });
+});

@@ -1,0 +1,62 @@
+import { formatPercent } from '@kerteriz/shared/locale';
+import { BOARD_STAGES, countOverdueDays, getLastBoardStage, getStageIndex } from '@kerteriz/shared/tracker';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, CoachNote, Icon, InlineAlert, ScoreRing, StepProgress, Text } from '../../../components/ui';
+import { useLanguage } from '../../../locales';
+import { formatStatus } from '../labels';
+import { useLinkedJob } from '../queries';
+import type { DetailSectionProps } from './DetailSheets';
+
+/** The role, the match, the stage and the coach's note. */
+export function DetailSummary({ application, onOpenSheet }: DetailSectionProps): ReactElement {
+  const { t } = useTranslation('tracker');
+  const language = useLanguage();
+  const job = useLinkedJob(application);
+  const status = formatStatus(application);
+  const position = getStageIndex(getLastBoardStage(application)) + 1;
+  const overdueDays = countOverdueDays(application, new Date());
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <Text role="heading" variant="title" className="flex-1">
+          {application.role || t('unknownRole')}
+        </Text>
+        {job?.isScored && (
+          <ScoreRing
+            size="small"
+            score={job.matchScore}
+            label={t('detail.match')}
+            formatScore={(score) => formatPercent(score, language)}
+          />
+        )}
+      </View>
+      <Card
+        variant="filled"
+        className="gap-3"
+        accessibilityLabel={`${t('stagePicker.title')}: ${status}`}
+        onPress={() => onOpenSheet('stage')}
+      >
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text weight="semibold">{status}</Text>
+          <View className="flex-row items-center gap-1">
+            <Text variant="small" weight="medium">
+              {t('stagePicker.title')}
+            </Text>
+            <Icon icon={ChevronDown} size={16} />
+          </View>
+        </View>
+        <StepProgress
+          stepCount={BOARD_STAGES.length}
+          completedCount={position}
+          label={t('detail.progress', { position, total: BOARD_STAGES.length })}
+        />
+      </Card>
+      <CoachNote text={application.directorNote || t('card.pendingNote')} isMuted={!application.directorNote} />
+      {overdueDays !== null && <InlineAlert icon={Clock} title={t('card.overdueNote', { days: overdueDays })} />}
+    </>
+  );
+}
