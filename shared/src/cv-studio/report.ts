@@ -75,3 +75,6 @@ export const cvReportSchema = atsBreakdownSchema.extend({
   skimStops: z.array(skimStopSchema),
 });
 export type CvReport = z.infer<typeof cvReportSchema>;
+
+/** A CV with no fixes left and at least this score is ready to be tailored. */
+export const FINISHED_ATS_SCORE = 70;

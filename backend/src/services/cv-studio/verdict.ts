@@ -1,10 +1,9 @@
-import type { CvFix, CvReport } from '@kerteriz/shared/cv-studio';
+import { FINISHED_ATS_SCORE, type CvFix, type CvReport } from '@kerteriz/shared/cv-studio';
 import type { Language } from '@kerteriz/shared/locale';
 import { truncateText } from '@kerteriz/shared/text';
 import sum from 'lodash/sum.js';
 import { CV_ADVICE } from '../../locales/cvStudio.ts';
 
-const FINISHED_SCORE = 70;
 const MAX_QUOTE_LENGTH = 28;
 
 /** Returns one critique and one step. The step is the first of `queuedFixes`, which "Fix next" opens. */
@@ -15,7 +14,7 @@ export function composeVerdict(
 ): string {
   const { verdicts } = CV_ADVICE[language];
   const [nextFix] = queuedFixes;
-  if (!nextFix) return sum(Object.values(report.points)) >= FINISHED_SCORE ? verdicts.finished : verdicts.thin;
+  if (!nextFix) return sum(Object.values(report.points)) >= FINISHED_ATS_SCORE ? verdicts.finished : verdicts.thin;
 
   const fixCount = queuedFixes.filter(({ kind }) => kind === nextFix.kind).length;
   if (nextFix.kind === 'quantify') {

@@ -1,13 +1,60 @@
-import type { ReactElement } from 'react';
+import type { CvFix } from '@kerteriz/shared/cv-studio';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/ui';
+import { PageIntro, type ScreenScrollView } from '../../components/ui';
+import { CvImportPanel } from '../cv-files/CvImportPanel';
+import { FixSheet, type FixSelection } from './fix/FixSheet';
+import { useActiveCv } from './queries';
+import { HeaderActions, MainButton } from './StudioActions';
+import { STUDIO_TABS, StudioContent } from './StudioContent';
 
+/** The CV tab. `tab` selects a pane and `fixId` opens a fix. */
 export function CvStudioScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation('cvStudio');
+  const params = useLocalSearchParams<{ tab?: string; fixId?: string }>();
+  const query = useActiveCv();
+  const scrollRef = useRef<ScreenScrollView>(null);
+  const [selection, setSelection] = useState<FixSelection | null>(null);
+
+  const cv = query.data;
+  const tab = STUDIO_TABS.find((name) => name === params.tab) ?? 'ats';
+  const linkedFix = cv?.fixes.find(({ id, status }) => id === params.fixId && status === 'open');
+  const openFix = (fix: CvFix): void => setSelection(cv ? { cv, fix } : null);
+  const closeFix = (): void => {
+    setSelection(null);
+    if (params.fixId) router.setParams({ fixId: undefined });
+  };
+
   return (
-    <Screen isTab title={t('tabs.cv')}>
-      <Skeleton />
+    <Screen
+      isTab
+      title={t('title')}
+      scrollRef={scrollRef}
+      headerActions={cv && <HeaderActions cv={cv} />}
+      footer={cv && <MainButton cv={cv} onOpenFix={openFix} />}
+    >
+      <QueryView query={query}>
+        {(activeCv) =>
+          activeCv ? (
+            <StudioContent
+              cv={activeCv}
+              tab={tab}
+              scrollRef={scrollRef}
+              onSelectTab={(name) => router.setParams({ tab: name })}
+              onOpenFix={openFix}
+            />
+          ) : (
+            <>
+              <PageIntro title={t('empty.title')} message={t('empty.message')} />
+              <CvImportPanel onImported={query.refetch} />
+            </>
+          )
+        }
+      </QueryView>
+      <FixSheet selection={selection ?? (cv && linkedFix ? { cv, fix: linkedFix } : null)} onClose={closeFix} />
     </Screen>
   );
 }

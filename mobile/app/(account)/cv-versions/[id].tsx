@@ -1,0 +1,1 @@
+export { VersionScreen as default } from '../../../src/features/cv-studio/versions/VersionScreen';

@@ -1,0 +1,56 @@
+import type { CvFix, CvVersion } from '@kerteriz/shared/cv-studio';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactElement, RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconTile, ScoreRing, SegmentedControl, Text, type ScreenScrollView } from '../../components/ui';
+import { CvDocument } from './CvDocument';
+import { NumbersPane } from './NumbersPane';
+import { ScorePane } from './score/ScorePane';
+import { SkimPane } from './skim/SkimPane';
+import { VersionsPane } from './versions/VersionsPane';
+
+export const STUDIO_TABS = ['ats', 'numbers', 'skim', 'versions'] as const;
+export type StudioTab = (typeof STUDIO_TABS)[number];
+
+interface StudioContentProps {
+  cv: CvVersion;
+  tab: StudioTab;
+  scrollRef: RefObject<ScreenScrollView | null>;
+  onSelectTab: (tab: StudioTab) => void;
+  onOpenFix: (fix: CvFix) => void;
+}
+
+function Pane({ cv, tab, scrollRef, onOpenFix }: StudioContentProps): ReactElement {
+  if (tab === 'versions') return <VersionsPane activeId={cv.id} />;
+  if (!cv.report) return <CvDocument lines={cv.lines} />;
+  const paneProps = { cv, report: cv.report, onOpenFix };
+  if (tab === 'skim') return <SkimPane {...paneProps} scrollRef={scrollRef} />;
+  return tab === 'numbers' ? <NumbersPane {...paneProps} /> : <ScorePane {...paneProps} />;
+}
+
+export function StudioContent(props: StudioContentProps): ReactElement {
+  const { cv, tab, onSelectTab } = props;
+  const { t } = useTranslation('cvStudio');
+  return (
+    <>
+      <View className="min-h-[72px] flex-row items-center gap-4">
+        {cv.report ? (
+          <ScoreRing score={cv.atsScore} label={t('atsScore')} />
+        ) : (
+          <IconTile icon={CloudUpload} tone="neutral" />
+        )}
+        <Text weight="semibold" className="flex-1">
+          {cv.report ? cv.verdict : t('unscored')}
+        </Text>
+      </View>
+      <SegmentedControl
+        label={t('title')}
+        options={STUDIO_TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+        value={tab}
+        onChange={onSelectTab}
+      />
+      <Pane {...props} />
+    </>
+  );
+}

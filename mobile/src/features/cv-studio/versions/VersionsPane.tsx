@@ -1,0 +1,87 @@
+import type { CvVersionSummary } from '@kerteriz/shared/cv-studio';
+import { formatDate } from '@kerteriz/shared/locale';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, IconTile, ListGroup, ListRow, Section, TrendChart } from '../../../components/ui';
+import { useLanguage } from '../../../locales';
+import { useCvVersions } from '../queries';
+import { ScoreDelta } from '../ScoreDelta';
+
+const PAGE_SIZE = 20;
+const TREND_POINT_COUNT = 12;
+
+/** A version that is waiting to sync has no verdict and no score of its own. */
+function isScored({ verdict }: CvVersionSummary): boolean {
+  return verdict !== '';
+}
+
+function VersionList({
+  title,
+  versions,
+  activeId,
+}: {
+  title: string;
+  versions: CvVersionSummary[];
+  activeId: string;
+}): ReactElement {
+  const { t } = useTranslation('cvStudio');
+  const language = useLanguage();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  return (
+    <Section title={title} detail={String(versions.length)}>
+      <ListGroup>
+        {versions.slice(0, visibleCount).map((version, index) => {
+          const { id, jobId, origin, atsScore, createdAt } = version;
+          const gain = jobId ? 0 : atsScore - (versions[index + 1]?.atsScore ?? atsScore);
+          const time = `${formatDate(createdAt, language, 'dayShortMonth')} ${formatDate(createdAt, language, 'time')}`;
+          return (
+            <ListRow
+              key={id}
+              leading={
+                <IconTile text={isScored(version) ? String(atsScore) : '…'} tone={id === activeId ? 'dark' : 'plain'} />
+              }
+              title={version.title}
+              subtitle={`${t(id === activeId ? 'versions.active' : `versions.origins.${origin}`)} · ${time}`}
+              trailing={gain === 0 ? undefined : <ScoreDelta points={gain} />}
+              onPress={() => router.push(`/cv-versions/${id}`)}
+            />
+          );
+        })}
+      </ListGroup>
+      {versions.length > visibleCount && (
+        <Button
+          label={t('versions.showMore')}
+          variant="ghost"
+          size="small"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function VersionsPane({ activeId }: { activeId: string }): ReactElement {
+  const { t } = useTranslation('cvStudio');
+  const versions = useCvVersions().data ?? [];
+  const history = versions.filter(({ jobId }) => !jobId);
+  const variants = versions.filter(({ jobId }) => jobId);
+  const scores = history
+    .filter(isScored)
+    .slice(0, TREND_POINT_COUNT)
+    .map(({ atsScore }) => atsScore)
+    .reverse();
+  return (
+    <>
+      {scores.length > 1 && (
+        <Card>
+          <Section title={t('versions.trend')} detail={`${scores[0]} → ${scores.at(-1)}`}>
+            <TrendChart scores={scores} label={t('versions.trend')} />
+          </Section>
+        </Card>
+      )}
+      <VersionList title={t('versions.history')} versions={history} activeId={activeId} />
+      {variants.length > 0 && <VersionList title={t('versions.variants')} versions={variants} activeId={activeId} />}
+    </>
+  );
+}
