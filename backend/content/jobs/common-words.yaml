@@ -1,3 +1,5 @@
 # Folded words that stand capitalized in lists of tools and are not tools.
 >-
-  microsoft google adobe apache
+  microsoft google adobe apache ibm dell facebook instagram tiktok youtube twitter linkedin internet web mobile net iso
+  network container authentication product drawing data server framework cloud security design analytics tools software
+  etc windows maliye hijyen helal bilgisayar mail mobil myo mis meb tercihen

@@ -55,6 +55,10 @@ clauses:
     - faaliyet goster|kurulmus|kurulan|yilindan|yilinda|oncu|lider (bir|konum)|onde gelen|hizmet ver|misyon|vizyon|sirketidir|firmasidir
     - '[a-z]{2,20}(?<!ar|bekl)[iu]yoruz|[a-z]{2,20}(?<!aran|beklen|gerek)m[ae]kt[ae](dir|yiz)'
     - founded|leading|headquarter|established|our (mission|vision|purpose|company|customers|clients)|we(?! are (looking|seeking|hiring)| need)\b|is (a|an|the|one)\b
+  otherTeamBefore:
+    - '(collaborat|work|partner|liais|coordinat|align)[a-z]* ([a-z-]+ly )?with ((?!\b(to|on|for|in)\b)[^.]){0,90}$'
+  otherTeamAfter:
+    - '^((,| ve| veya) [a-z-]+( [a-z]+)?){0,4}( gibi)?( ilgili| diger)? (eki[pb]|departman|birim|bolum)[a-z]*(l[ae]| ile| arasi[a-z]*)\b'
   studyFieldsEnd:
     - bolum(ler|u|unden)|mezun|fakulte|(on ?)?lisans (derece|egitim|diploma)
   studyFieldsStart:

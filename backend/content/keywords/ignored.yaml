@@ -1,1 +1,51 @@
+# Phrases that contain a keyword's spelling and mean something else.
 - kariyer.net
+- eleman.net
+- behance.net
+- github.com
+- github.io
+- to excel
+- you excel
+- who excel
+- excels
+- excel at
+- go live
+- word of mouth
+- back office
+- head office
+- home office
+- satın alma gücü
+- satın alma kararı
+- satın alma davranışı
+- satın alma deneyimi
+- purchasing power
+- purchasing decision
+- within budget
+- on budget
+- mülakata davet
+- mülakata çağrılacaktır
+- mülakatta
+- mülakat sonrası
+- mülakat sırasında
+- mülakat esnasında
+- yol ve SGK
+- yemek ve SGK
+- yemek + SGK
+- maaş + SGK
+- prim + SGK
+- SGK + yemek
+- SGK + yol
+- SGK + prim
+- iş güvenliği kuralları
+- iş sağlığı ve güvenliği kuralları
+- İSG kuralları
+- hesap dökümü
+- hizmet dökümü
+- data retention
+- employee retention
+- customer onboarding
+- client onboarding
+- event sourcing
+- networking events
+- networking skills
+- networking opportunities

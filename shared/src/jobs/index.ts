@@ -30,13 +30,15 @@ export type JobFields = z.infer<typeof jobFieldsSchema>;
 export const workModelSchema = z.enum(['hybrid', 'remote', 'onsite']);
 export type WorkModel = z.infer<typeof workModelSchema>;
 
+/** In descending order. `duty` is a keyword that only the description of the work names. */
+export const KEYWORD_IMPORTANCES = ['required', 'preferred', 'duty'] as const;
+
 const postingKeywordSchema = z.object({
   /** The taxonomy id, or null for a tool name that the taxonomy lacks. */
   id: z.string().nullable(),
   /** The posting's own term, without inflection. */
   term: z.string(),
-  /** `duty` is a keyword that only the description of the work names. */
-  importance: z.enum(['required', 'preferred', 'duty']),
+  importance: z.enum(KEYWORD_IMPORTANCES),
 });
 export type PostingKeyword = z.infer<typeof postingKeywordSchema>;
 export type KeywordImportance = PostingKeyword['importance'];

@@ -13,17 +13,18 @@ entries:
     Foreign trade accounting = Dış ticaret muhasebesi > accounting
     Journal entries = Muhasebe kayıtları | muhasebe kaydı, yevmiye kaydı, yevmiye kayıtları, muhasebe fişi, mahsup fişi, journal entry, accounting entries, accounting record > accounting
     Trial balance = Mizan
-    Month-end close = Ay sonu kapanışı | dönem sonu işlemleri, aylık kapanış, dönem sonu kapanış, dönem kapanışı, kapanış işlemleri, kapanış süreçleri, mali kapanış, finansal kapanış, yıl sonu kapanış, yıllık kapanış, month-end closing, monthly closing, monthly close, year-end close, year-end closing, financial close, financial closing, period-end close, closing process
-    Reconciliation = Mutabakat | hesap mutabakatı, cari mutabakat, cari hesap mutabakatı, account reconciliation, reconciled
+    Month-end close = Ay sonu kapanışı | dönem sonu işlemleri, aylık kapanış, dönem sonu kapanış, dönem kapanışı, *kapanış işlemleri, *kapanış süreçleri, mali kapanış, finansal kapanış, month-end closing, monthly closing, monthly close, financial close, financial closing, period-end close, *closing process
+    Year-end close = Yıl sonu kapanış | yıllık kapanış, year-end closing
+    Reconciliation = Mutabakat | hesap mutabakatı, cari mutabakat, cari hesap mutabakatı, account reconciliation, *reconciled, *reconcile
     Bank reconciliation = Banka mutabakatı > reconciliation
-    Current accounts = Cari hesap | cari hesap takibi, cari takip, cari işlemler, cari kayıt
+    Current accounts = Cari hesap | cari hesap takibi, cari takip, *cari işlemler, *cari kayıt
     Accounts payable = Borç hesapları | account payable, payables, satıcı hesapları
     Accounts receivable = Alacak takibi | alacak yönetimi, account receivable, receivables
     Collections = Tahsilat | tahsilat takibi, tahsilat yönetimi, debt collection, cash collection
     Payment processing = Ödeme takibi | ödeme planı, ödeme planlaması, ödeme işlemleri
-    Invoicing = Fatura | faturalama, faturalandırma, fatura kesme, fatura takibi, fatura kontrolü, fatura işlemleri, invoice, billing
+    Invoicing = Fatura | faturalama, faturalandırma, fatura kesme, fatura takibi, fatura kontrolü, fatura işlemleri, *invoice, billing
     Waybill = İrsaliye | delivery note
-    Bank transactions = Banka işlemleri | banka hareketleri, banka kayıtları, banka ekstresi, banka takibi
+    Bank transactions = Banka işlemleri | banka hareketleri, banka kayıtları, banka ekstresi, banka takibi, *bankacılık işlemleri
     Cash handling = Kasa işlemleri | kasa takibi, kasa yönetimi, kasa hareketleri, petty cash
     Cheques and notes = Çek senet | çek ve senet, çek takibi
     Fixed assets = Sabit kıymet | duran varlık, fixed asset
@@ -31,7 +32,7 @@ entries:
     Accruals = Tahakkuk | accrual
     Expense management = Masraf yönetimi | masraf takibi, masraf formu, expense report
     Intercompany accounting = Grup içi işlemler | intercompany
-    Tax returns = Beyanname | vergi beyannamesi, tax return, tax declaration, tax filing
+    Tax returns = Beyanname | vergi beyannamesi, tax return, tax declaration, tax filing, *beyannamelerin hazırlanması
     VAT = KDV | katma değer vergisi
     VAT refund = KDV iadesi | KDV iade > vat
     Withholding tax = Muhtasar | stopaj, MUHSGK
@@ -73,9 +74,9 @@ entries:
     CaseWare
     TeamMate Audit
   standard: |
-    Tax legislation = Vergi mevzuatı | vergi kanunları, mali mevzuat, vergi uygulamaları, tax regulation, tax law, tax compliance, taxation
+    Tax legislation = Vergi mevzuatı | *vergi kanunları, mali mevzuat, *vergi uygulamaları, *tax regulation, tax law, tax compliance, taxation
     Tax Procedure Law = VUK | Vergi Usul Kanunu > tax-legislation
-    Uniform chart of accounts = Tek düzen hesap planı | tek düzen muhasebe, TDHP
+    Uniform chart of accounts = Tek düzen hesap planı | *tek düzen muhasebe, TDHP
     Turkish Accounting Standards = TMS | Türkiye Muhasebe Standartları, Turkish GAAP, local GAAP
   certificate: |
     SMMM | serbest muhasebeci mali müşavir, mali müşavirlik belgesi, mali müşavirlik ruhsatı

@@ -1,15 +1,17 @@
 functions: [consulting]
 entries:
+  field: |
+    Growth strategy = Büyüme stratejisi | growth strategies
+    Corporate strategy = Kurumsal strateji | business strategy, iş stratejisi
+    Digital transformation = Dijital dönüşüm
   skill: |
     Strategic planning = Stratejik planlama | stratejik plan
-    Corporate strategy = Kurumsal strateji | business strategy, iş stratejisi
     Management consulting = Yönetim danışmanlığı | strategy consulting, strateji danışmanlığı
     Business case = İş gerekçesi
     Business planning = İş planı hazırlama | business plan
     Business model design = İş modeli tasarımı | business model canvas
     Market sizing = Pazar büyüklüğü tahmini
     Market entry = Pazar giriş analizi
-    Growth strategy = Büyüme stratejisi | growth strategies
     Benchmarking = Kıyaslama analizi | benchmark
     SWOT analysis = SWOT analizi | SWOT
     PESTLE | PESTEL
@@ -18,7 +20,6 @@ entries:
     Gap analysis = Boşluk analizi | gap analizi, fit-gap
     Cost-benefit analysis = Fayda maliyet analizi | maliyet fayda analizi
     Operating model design = Operasyon modeli tasarımı | target operating model
-    Digital transformation = Dijital dönüşüm
     Change management = Değişim yönetimi | değişiklik yönetimi
     Restructuring = Yeniden yapılandırma
     Post-merger integration = Birleşme sonrası entegrasyon

@@ -2,12 +2,12 @@ functions: [customer_service]
 entries:
   skill: |
     Customer service = Müşteri hizmetleri | customer care
-    Customer relations = Müşteri ilişkileri | müşteri ilişkileri yönetimi, client relations, client relationship management
+    Customer relations = Müşteri ilişkileri | müşteri ilişkileri yönetimi, client relations, client relationship management, *müşterilerle ilişkiler
     Customer support = Müşteri desteği | müşteri destek > customer-service
     Customer experience = Müşteri deneyimi | CX
     Customer success = Müşteri başarısı
     Call centre = Çağrı merkezi | call center, contact center, contact centre > customer-service
-    Complaint management = Şikayet yönetimi | müşteri şikayetleri, customer complaint, complaint handling
+    Complaint management = Şikayet yönetimi | *müşteri şikayetleri, *customer complaint, complaint handling
     Inbound calls = Gelen çağrı | inbound, çağrı karşılama
     Outbound calls = Dış arama | outbound
     Live chat = Canlı destek
@@ -28,7 +28,7 @@ entries:
     Warranty management = Garanti süreçleri | garanti işlemleri
     Guest relations = Misafir ilişkileri
     Patient admission = Hasta kabul | hasta kayıt
-    Ticket management = Çağrı kaydı yönetimi | ticketing system, ticket sistemi, ticketing tool
+    Ticket management = Çağrı kaydı yönetimi | ticketing system, ticket sistemi, *ticketing tool
   tool: |
     Zendesk
     Freshdesk

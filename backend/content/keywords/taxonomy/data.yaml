@@ -1,10 +1,10 @@
 functions: [data]
 entries:
   skill: |
-    Data analysis = Veri analizi | veri analitiği, data analytics, data analyses, data analizi, verilerin analizi
+    Data analysis = Veri analizi | veri analitiği, data analytics, data analyses, *data analizi, *verilerin analizi, *verileri analiz, *verilerini analiz, *analyze data, *analyzing data
     Data science = Veri bilimi
     Data engineering = Veri mühendisliği
-    Data visualization = Veri görselleştirme | data visualisation
+    Data visualization = Veri görselleştirme | data visualisation, *verileri görselleştirme, *visualization tool
     Data modelling = Veri modelleme | data modeling, veri modeli, data model
     Data mining = Veri madenciliği
     Data warehouse = Veri ambarı | data warehousing, DWH
@@ -45,13 +45,14 @@ entries:
     Reinforcement learning = Pekiştirmeli öğrenme > machine-learning
     Neural networks = Yapay sinir ağları | neural network, sinir ağları
     CNN
-    RNN | LSTM
+    RNN
+    LSTM > rnn
     Recommender systems = Öneri sistemleri | recommendation system
     Anomaly detection = Anomali tespiti
     Feature engineering = Öznitelik mühendisliği | özellik mühendisliği
     MLOps
-    Predictive analytics = Tahmine dayalı analitik | predictive modeling, predictive modelling, predictive model
-    Statistical analysis = İstatistiksel analiz | istatistiksel modelleme, istatistiksel yöntem, statistical modeling, statistical modelling, statistical method, statistical model
+    Predictive analytics = Tahmine dayalı analitik | predictive modeling, predictive modelling, *predictive model, *predictive analysis
+    Statistical analysis = İstatistiksel analiz | istatistiksel modelleme, istatistiksel yöntem, statistical modeling, statistical modelling, *statistical method, *statistical model
     Regression analysis = Regresyon | regression
     Classification = Sınıflandırma modelleri
     Clustering = Kümeleme
@@ -66,16 +67,21 @@ entries:
     Monte Carlo
     Database design = Veri tabanı tasarımı
     Database administration = Veri tabanı yönetimi | database management
-    Relational databases = İlişkisel veri tabanı | relational database, RDBMS
+    Relational databases = İlişkisel veri tabanı | relational database, RDBMS > database
     Vector databases = Vektör veri tabanı | vector database
     Stored procedures = Stored procedure | saklı yordam
     GIS = CBS | coğrafi bilgi sistemleri
+    Advanced analytics = İleri analitik
+    Quantitative analysis = Nicel analiz
+    Customer analytics = Müşteri analitiği
+    DataOps
+    Trend analysis = Trend analizi
   tool: |
-    SQL
+    SQL > database
     PL/SQL > sql
     T-SQL | Transact-SQL > sql
-    SQL Server | MS SQL, MS SQL Server, Microsoft SQL Server, Microsoft SQL > sql, relational-databases
-    PostgreSQL | Postgres, Postgre > sql, relational-databases
+    SQL Server | MS SQL, MS SQL Server, Microsoft SQL Server, Microsoft SQL, *MSQL > sql, relational-databases
+    PostgreSQL | Postgres, *Postgre > sql, relational-databases
     MySQL > sql, relational-databases
     MariaDB > sql, relational-databases
     SQLite > sql
@@ -86,8 +92,8 @@ entries:
     Vertica
     Exadata > oracle
     SAP HANA | ^HANA > sap
-    NoSQL
-    MongoDB | Mongo > nosql
+    NoSQL > database
+    MongoDB | *Mongo > nosql
     Redis > nosql
     Cassandra > nosql
     Couchbase > nosql
@@ -117,11 +123,13 @@ entries:
     Vertex AI
     ^Spark | Apache Spark > big-data
     PySpark > spark, python
-    Hadoop | HDFS > big-data
+    Hadoop > big-data
+    HDFS > hadoop
     ^Hive
     ^Impala
     Flink
-    Trino | ~Presto
+    Trino
+    ~Presto
     Airflow | Apache Airflow
     Dagster
     NiFi
@@ -155,7 +163,7 @@ entries:
     SAP BW > sap
     SAP BusinessObjects | SAP BO, Business Objects > sap
     SAP Analytics Cloud | SAP SAC > sap
-    Crystal Reports | Crystal Report
+    Crystal Reports | *Crystal Report
     DAX
     MDX
     Power Query
@@ -173,7 +181,7 @@ entries:
     NumPy > python
     SciPy > python
     Polars
-    scikit-learn | sklearn, scikit > machine-learning
+    scikit-learn | sklearn, *scikit > machine-learning
     TensorFlow > deep-learning
     PyTorch > deep-learning
     Keras > deep-learning
@@ -209,3 +217,11 @@ entries:
     CPLEX
     ArcGIS > gis
     QGIS > gis
+    Kinesis > aws
+    Amazon EMR | ~EMR > aws
+    QuickSight
+    IQVIA
+    DVC
+    Druid
+  standard: |
+    Model Context Protocol | ~MCP

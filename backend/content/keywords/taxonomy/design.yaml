@@ -9,7 +9,7 @@ entries:
     User research = Kullanıcı araştırması | UX research, user interview
     Usability testing = Kullanılabilirlik testi | usability test, user testing, kullanıcı testi
     Wireframing = Wireframe
-    Prototyping = Prototipleme | prototip, prototype
+    Prototyping = Prototipleme | prototip, *prototype
     Mockup | mock-up
     Interaction design = Etkileşim tasarımı
     Information architecture = Bilgi mimarisi
@@ -20,7 +20,7 @@ entries:
     Product design = Ürün tasarımı
     Industrial design = Endüstriyel tasarım
     Web design = Web tasarım
-    Responsive design = Responsive tasarım | duyarlı tasarım, responsive web
+    Responsive design = Responsive tasarım | duyarlı tasarım, *responsive web
     Typography = Tipografi
     Colour theory = Renk teorisi | color theory
     Illustration = İllüstrasyon
@@ -28,7 +28,7 @@ entries:
     Logo design = Logo tasarımı
     Packaging design = Ambalaj tasarımı
     Catalogue design = Katalog tasarımı | mizanpaj
-    Prepress = Baskı öncesi hazırlık | baskı öncesi, baskı teknikleri, baskı süreçleri, baskıya hazırlık, matbaa
+    Prepress = Baskı öncesi hazırlık | baskı öncesi, baskı teknikleri, *baskı süreçleri, baskıya hazırlık, matbaa
     Motion graphics = Hareketli grafik | motion design, motion graphic
     Animation = Animasyon
     Video editing = Video kurgu | video düzenleme, video montaj, video edit, kurgu montaj, kurgu ve montaj
@@ -41,7 +41,8 @@ entries:
     Rendering = Render
     VFX
     Sound design = Ses tasarımı
-    Game design = Oyun tasarımı | level design
+    Game design = Oyun tasarımı
+    Level design = Bölüm tasarımı > game-design
     Character design = Karakter tasarımı
     Art direction = Sanat yönetimi
     Interior design = İç mekan tasarımı
@@ -51,11 +52,11 @@ entries:
     Pattern making = Modelistlik | kalıp çıkarma
     Textile pattern design = Desen tasarımı
   tool: |
-    Adobe Creative Suite | Adobe Creative Cloud, Adobe CC, Adobe programları, Adobe Suite
+    Adobe Creative Suite | Adobe Creative Cloud, Adobe CC, *Adobe programları, Adobe Suite
     Photoshop | Adobe Photoshop > adobe-creative-suite
-    Illustrator | Adobe Illustrator, Ilustrator > adobe-creative-suite
+    Illustrator | Adobe Illustrator, *Ilustrator > adobe-creative-suite
     InDesign | Adobe InDesign > adobe-creative-suite
-    After Effects | Adobe After Effects, After Effect > adobe-creative-suite
+    After Effects | Adobe After Effects, *After Effect > adobe-creative-suite
     Premiere Pro | Adobe Premiere, Adobe Premiere Pro, Premiere, ~Premier > adobe-creative-suite
     Lightroom > adobe-creative-suite
     Adobe XD | ~XD

@@ -1,12 +1,14 @@
 functions: [engineering]
 entries:
-  skill: |
+  field: |
     R&D = Ar-Ge | research and development, araştırma geliştirme, araştırma ve geliştirme
+  skill: |
     Production management = Üretim yönetimi | manufacturing management
     Manufacturing methods = İmalat yöntemleri | üretim yöntemleri, üretim teknikleri
     Process engineering = Proses geliştirme | proses tasarımı, process development
     Lean manufacturing = Yalın üretim | ^Lean, lean production, yalın yönetim, yalın dönüşüm
-    Six Sigma = Altı Sigma | 6 Sigma, Lean Six Sigma, Yalın Altı Sigma, DMAIC
+    Six Sigma = Altı Sigma | 6 Sigma, Lean Six Sigma, Yalın Altı Sigma
+    DMAIC > six-sigma
     Kaizen
     5S
     TPM | toplam verimli bakım
@@ -24,9 +26,10 @@ entries:
     Mould design = Kalıp tasarımı | mold design
     Fixture design = Fikstür tasarımı | aparat tasarımı, fikstür
     GD&T | geometrik tolerans, geometrik toleranslandırma, tolerans analizi
-    Finite element analysis = Sonlu elemanlar analizi | sonlu elemanlar, FEA, ^FEM
+    Finite element analysis = Sonlu elemanlar analizi | *sonlu elemanlar, FEA, ^FEM
     CFD | hesaplamalı akışkanlar dinamiği
-    Structural analysis = Yapısal analiz | statik analiz, statik proje, statik hesap, mukavemet
+    Structural analysis = Yapısal analiz | statik analiz, statik proje, statik hesap
+    Strength of materials = Mukavemet
     Thermal analysis = Termal analiz | ısı transferi, heat transfer
     Thermodynamics = Termodinamik
     Vibration analysis = Titreşim analizi | NVH
@@ -50,18 +53,26 @@ entries:
     Composites = Kompozit
     Additive manufacturing = Eklemeli imalat | 3D printing, 3D yazıcı
     Hydraulics = Hidrolik | hydraulic
-    Pneumatics = Pnömatik | pneumatic, pinomatik
-    HVAC | iklimlendirme, havalandırma
-    Refrigeration = Soğutma sistemleri | chiller, VRF
-    Mechanical installation = Mekanik tesisat | sıhhi tesisat
+    Pneumatics = Pnömatik | pneumatic, *pinomatik
+    HVAC | iklimlendirme
+    Ventilation = Havalandırma > hvac
+    Heating systems = Isıtma sistemleri > hvac
+    Refrigeration = Soğutma sistemleri
+    Chiller > refrigeration
+    VRF | VRV > refrigeration
+    Industrial refrigeration = Endüstriyel soğutma > refrigeration
+    Mechanical installation = Mekanik tesisat
+    Plumbing = Sıhhi tesisat > mechanical-installation
+    Gas installation = Doğalgaz tesisatı > mechanical-installation
     Piping = Borulama
     Pressure vessels = Basınçlı kaplar
-    Fire protection systems = Yangın algılama | yangın söndürme, yangın tesisatı
-    Maintenance and repair = Bakım onarım | bakım ve onarım, bakım yönetimi, bakım planlama, bakım planı, maintenance management, maintenance planning
+    Fire protection systems = Yangın algılama
+    Fire suppression = Yangın söndürme | yangın tesisatı
+    Maintenance and repair = Bakım onarım | bakım ve onarım, bakım yönetimi, bakım planlama, bakım planı, maintenance management, maintenance planning, *bakım ve tamir
     Preventive maintenance = Önleyici bakım | periyodik bakım, koruyucu bakım, planlı bakım
     Predictive maintenance = Kestirimci bakım
-    Fault diagnosis = Arıza tespiti | arıza analizi, arıza giderme
-    Commissioning = Devreye alma | devreye alınması
+    Fault diagnosis = Arıza tespiti | arıza analizi, arıza giderme, *arızaların giderilmesi, *arızaları tespit, *arıza tespit
+    Commissioning = Devreye alma | *devreye alınması
     Industrial automation = Endüstriyel otomasyon | otomasyon sistemleri, automation system > automation
     Control systems = Kontrol teorisi
     PID control = PID kontrol | PID
@@ -110,12 +121,17 @@ entries:
     Geotechnics = Geoteknik | zemin etüdü
     Land surveying = Topografya | total station
     Shop drawings = Uygulama projesi | shop drawing, as-built
+    Technical service = Teknik servis
+    Generators = Jeneratör
+    Power factor correction = Kompanzasyon
+    Power transformers = Trafo
+    Building automation = Bina otomasyonu
   tool: |
     ^CAD | bilgisayar destekli tasarım
     ^CAM
     ^CAE
     AutoCAD > cad
-    SolidWorks | Solidwork > cad
+    SolidWorks | *Solidwork > cad
     CATIA > cad
     Siemens NX | ^NX, Unigraphics > cad
     Creo | Pro/Engineer > cad
@@ -156,11 +172,12 @@ entries:
     ~ETAP
     DIgSILENT
     EPLAN | E-Plan
-    PLC | PLC programlama, PLC programming
+    PLC | *PLC programlama, *PLC programming
     SCADA
     HMI
     DCS
-    TIA Portal | Step 7 > siemens, plc
+    TIA Portal > siemens, plc
+    Step 7 > siemens, plc
     WinCC > scada
     ~Siemens
     ~Schneider | Schneider Electric
@@ -169,21 +186,23 @@ entries:
     Omron
     ~Mitsubishi
     ~ABB
-    ^KUKA
+    KUKA
     Fanuc
     Heidenhain
     CODESYS
     ^MES
     CMMS | Maximo
-    SAP PM | PM modülü > sap
+    SAP PM | *PM modülü > sap
     Altium | Altium Designer > pcb-design
     KiCad > pcb-design
     OrCAD > pcb-design
     Proteus
-    LTspice | PSpice
+    LTspice
+    PSpice
     FPGA
     VHDL
-    Verilog | SystemVerilog
+    Verilog
+    SystemVerilog > verilog
     Vivado | Xilinx
     STM32 > microcontrollers
     ^ARM | ARM Cortex
@@ -196,15 +215,17 @@ entries:
     VxWorks > rtos
     Yocto
     Keil
-    ^ROS | ROS2
-    CANoe | CANalyzer
+    ^ROS
+    ROS2 > ros
+    CANoe
+    CANalyzer
     dSPACE
     Oscilloscope = Osiloskop
     Multimeter = Multimetre
     AnyLogic
     Arena Simulation
   standard: |
-    CAN bus | ~CAN
+    CAN bus | ~CAN, *CAN protokolü
     Modbus
     Profinet
     Profibus
@@ -217,7 +238,8 @@ entries:
     RS-485
     RS-232
     Ethernet
-    Bluetooth | BLE
+    Bluetooth
+    BLE > bluetooth
     LoRa | LoRaWAN
     Zigbee
     KNX
@@ -237,9 +259,11 @@ entries:
     EN 1090
     ISO 3834
     Eurocode
-    LEED | BREEAM
+    LEED
+    BREEAM
     FIDIC
     CE marking = CE belgelendirme | CE işareti, CE belgesi
+    ASHRAE
   certificate: |
     Six Sigma Green Belt = Yeşil kuşak | Green Belt > six-sigma
     Six Sigma Black Belt = Kara kuşak | Black Belt > six-sigma

@@ -11,16 +11,16 @@ entries:
     Forecasting = Tahminleme | forecast, rolling forecast, finansal tahmin, financial forecasting, tahmin modelleri
     Cash flow = Nakit akışı | nakit akış, nakit akım, cash flow management, nakit akış yönetimi, nakit akış tablosu
     Cash management = Nakit yönetimi
-    Variance analysis = Sapma analizi | varyans analizi, fark analizi, variance analyses, bütçe sapması > financial-analysis
+    Variance analysis = Sapma analizi | varyans analizi, fark analizi, variance analyses, *bütçe sapması > financial-analysis
     Consolidation = Konsolidasyon | konsolide mali tablo, konsolide finansal tablo, konsolide rapor, consolidated financial statement
     Financial statements = Mali tablolar | mali tablo, finansal tablo, financial statement
     Balance sheet = Bilanço > financial-statements
     Income statement = Gelir tablosu > financial-statements
     P&L | profit and loss, kâr zarar, kâr ve zarar, PnL
-    Cost analysis = Maliyet analizi | maliyetlendirme, maliyet hesaplama, maliyet hesabı, costing, cost analyses, maliyet çalışmaları
+    Cost analysis = Maliyet analizi | maliyetlendirme, maliyet hesaplama, maliyet hesabı, costing, cost analyses, maliyet çalışmaları, *maliyet kârlılık, *maliyetlerin analizi, *maliyetlerinin hesaplanması
     Cost control = Maliyet kontrolü | maliyet kontrol, maliyet yönetimi, maliyet takibi, cost management, cost controlling
     Cost reduction = Maliyet düşürme | maliyet iyileştirme, maliyet optimizasyonu, maliyet azaltma, cost optimization, cost saving
-    Profitability analysis = Kârlılık analizi | profitability analyses > financial-analysis
+    Profitability analysis = Kârlılık analizi | profitability analyses, *kârlılık çalışması, *kârlılık raporu > financial-analysis
     Financial control = Finansal kontrol | financial controlling, mali kontrol
     Treasury = Hazine | hazine yönetimi, treasury management
     Corporate finance = Kurumsal finansman | kurumsal finans
@@ -58,8 +58,8 @@ entries:
     Credit analysis = Kredi analizi | kredi değerlendirme
     Credit allocation = Kredi tahsis
     Credit scoring = Kredi skorlama
-    Loan operations = Kredi işlemleri | kredi süreçleri, banka kredileri, kredi yönetimi, kredi takibi, kredi kullanımı
-    Bank relations = Banka ilişkileri | bankalarla ilişkiler, banking relationship, bank relationship
+    Loan operations = Kredi işlemleri | *kredi süreçleri, banka kredileri, kredi yönetimi, kredi takibi, kredi kullanımı
+    Bank relations = Banka ilişkileri | *bankalarla ilişkiler, banking relationship, bank relationship
     Letter of credit = Akreditif | letters of credit
     Letter of guarantee = Teminat mektubu | letters of guarantee
     Leasing | finansal kiralama
@@ -77,7 +77,7 @@ entries:
     Actuarial science = Aktüerya | actuarial
     Underwriting
     Reinsurance = Reasürans
-    Claims management = Hasar yönetimi | hasar süreçleri, hasar dosyası
+    Claims management = Hasar yönetimi | *hasar süreçleri, *hasar dosyası
     Policy issuance = Poliçe | poliçe üretimi
     Non-life insurance = Elementer
     Payment systems = Ödeme sistemleri
@@ -90,9 +90,11 @@ entries:
     Fraud detection = Suistimal önleme | fraud, fraud prevention
     Investment incentives = Yatırım teşvik | teşvik mevzuatı, devlet teşvikleri, devlet destekleri, teşvik belgesi, hibe ve teşvik
     Turquality
+    ROI analysis = Yatırım getirisi analizi
+    Stress testing = Stres testi
   tool: |
-    SAP FI | SAP FICO, FI modülü, ~FI > sap
-    SAP CO | CO modülü, ~CO > sap
+    SAP FI | *FI modülü, ~FI > sap
+    SAP CO | *CO modülü, ~CO > sap
     SAP BPC | ^BPC > sap
     SAP TRM > sap
     Hyperion | Oracle Hyperion, HFM
@@ -110,6 +112,7 @@ entries:
     Capital IQ
     Findeks
     SAP Concur > sap
+    SAP FICO | SAP FI/CO > sap-fi, sap-co
   standard: |
     IFRS = UFRS | Uluslararası Finansal Raporlama Standartları, International Financial Reporting Standards
     TFRS | Türkiye Finansal Raporlama Standartları > ifrs
@@ -117,7 +120,8 @@ entries:
     IFRS 15 = UFRS 15 | TFRS 15 > ifrs
     IFRS 16 = UFRS 16 | TFRS 16 > ifrs
     IFRS 17 = UFRS 17 | TFRS 17 > ifrs
-    US GAAP | GAAP
+    US GAAP
+    GAAP
     BOBİ FRS
     Basel III | Basel II
     Solvency II
@@ -133,5 +137,6 @@ entries:
     ^CMA
     ACCA
     CIMA
-    CMB licence = SPK lisansı | SPL, SPK Düzey 3, Sermaye Piyasası Faaliyetleri Düzey 3
+    CMB licence = SPK lisansı | SPL
+    CMB Level 3 licence = SPK Düzey 3 | Sermaye Piyasası Faaliyetleri Düzey 3 > cmb-licence
     SEGEM

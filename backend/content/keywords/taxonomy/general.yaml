@@ -1,7 +1,7 @@
 functions: []
 entries:
   language: |
-    English = İngilizce | İnglizce, İngilizcem
+    English = İngilizce | *İnglizce, *İngilizcem
     German = Almanca
     French = Fransızca
     Spanish = İspanyolca
@@ -39,8 +39,8 @@ entries:
     Urdu = Urduca
     Sign language = İşaret dili
   tool: |
-    MS Office | Microsoft Office, MS Ofis, Microsoft Ofis, Office programları, ofis programları, Office uygulamaları, ofis uygulamaları, Office program, Office application, Office tool, Office suite, Office araçları, ofis yazılımları, MS Ofice, MS Offıce, M.S. Office, ~Office
-    Excel | MS Excel, Microsoft Excel, Excell, Exel > ms-office
+    MS Office | Microsoft Office, *MS Ofis, *Microsoft Ofis, *Office programları, *ofis programları, *Office uygulamaları, *ofis uygulamaları, *Office program, *Office application, *Office tool, *Office suite, *Office araçları, *ofis yazılımları, *MS Ofice, ~Office, *M.Office, *Ofis araçları, *MS Ofiice, *Office yazılımları
+    Excel | MS Excel, Microsoft Excel, *Excell, *Exel > ms-office
     ~Word | MS Word, Microsoft Word > ms-office
     PowerPoint | MS PowerPoint, Microsoft PowerPoint > ms-office
     ^Outlook | MS Outlook > ms-office
@@ -60,22 +60,29 @@ entries:
     Airtable
     Zapier
     n8n
-    VBA | Excel VBA, Excel makro, Excel macro, ~Makro, ~Macro, macros > excel
+    VBA | Excel VBA > excel
+    Excel macros = Excel makro | Excel macro, ~Makro, ~Macro, *macros > excel
     Pivot table = Pivot tablo | ^Pivot, özet tablo > excel
-    VLOOKUP = Düşeyara | XLOOKUP > excel
+    VLOOKUP = Düşeyara > excel
+    XLOOKUP = Çaprazara > excel
     LaTeX
     ChatGPT
     Copilot | GitHub Copilot
     DocuSign
     ERP | kurumsal kaynak planlama, enterprise resource planning
-    SAP | SAP ERP, SAP R/3, SAP ECC > erp
+    SAP | SAP ERP > erp
+    SAP ECC | SAP R/3 > sap
     SAP S/4HANA | S/4HANA > sap
     SAP Business One | SAP B1 > sap
-    Oracle ERP | Oracle EBS, Oracle E-Business Suite, Oracle Fusion > erp, oracle
+    Oracle ERP > erp, oracle
+    Oracle EBS | Oracle E-Business Suite > oracle-erp
+    Oracle Fusion > oracle-erp
     NetSuite > erp
-    Microsoft Dynamics | Dynamics 365, MS Dynamics, D365, Microsoft Dynamics 365 > erp
+    Microsoft Dynamics | MS Dynamics > erp
+    Dynamics 365 | D365, Microsoft Dynamics 365 > microsoft-dynamics
     Axapta | Dynamics AX, Microsoft Dynamics AX > microsoft-dynamics
-    Navision | Dynamics NAV, Business Central > microsoft-dynamics
+    Navision | Dynamics NAV > microsoft-dynamics
+    Business Central > microsoft-dynamics
     ~Logo | Logo ERP > erp
     Logo Tiger | ~Tiger > logo
     Logo Go > logo
@@ -96,12 +103,15 @@ entries:
     Epicor > erp
     ^Abas > erp
     EBYS | elektronik belge yönetim sistemi
+    ^Claude | Claude Code
+    ^Cursor
+    ~Gemini
   field: |
     Reporting = Raporlama
     Banking = Bankacılık
     Insurance industry = Sigortacılık | sigorta sektörü
     Retail = Perakende | perakendecilik
-    FMCG | hızlı tüketim, FMGC, fast moving consumer goods
+    FMCG | hızlı tüketim, *FMGC, fast moving consumer goods
     Automotive = Otomotiv
     Textile = Tekstil
     Telecommunications = Telekomünikasyon | telecom, telecommunication
@@ -115,6 +125,8 @@ entries:
     KPI | key performance indicator, temel performans göstergeleri
     Sustainability = Sürdürülebilirlik
     Automation = Otomasyon
+    Store retail = Mağazacılık > retail
+    Database = Veri tabanı
   certificate: |
     TOEFL > english
     IELTS > english

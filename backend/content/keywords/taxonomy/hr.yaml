@@ -3,26 +3,27 @@ entries:
   field: |
     Human resources = İnsan kaynakları
   skill: |
-    Recruitment = İşe alım | seçme ve yerleştirme, seçme yerleştirme, işe alma, recruiting, talent acquisition, personel alımı, yetenek kazanımı > human-resources
+    Recruitment = İşe alım | seçme ve yerleştirme, seçme yerleştirme, *işe alma, recruiting, talent acquisition, *personel alımı, yetenek kazanımı > human-resources
     Technical recruitment = Teknik işe alım | IT recruitment, tech recruitment, technical recruiting, BT işe alım > recruitment
     High-volume recruitment = Toplu işe alım | mass recruitment > recruitment
     Executive search = Üst düzey işe alım | headhunting > recruitment
     Campus recruitment = Kampüs işe alım > recruitment
-    Candidate sourcing = Aday araştırma | aday arama, talent sourcing, aday havuzu
+    Candidate sourcing = Aday araştırma | aday arama, talent sourcing, *aday havuzu
     Candidate screening = Aday tarama | CV tarama, özgeçmiş tarama, CV screening, resume screening
-    Interviewing = Mülakat | mülakat teknikleri, interview technique, conduct interviews, conducting interviews
+    Interviewing = Mülakat | mülakat teknikleri, *interview technique, *conduct interviews, *conducting interviews
     Competency-based interviewing = Yetkinlik bazlı mülakat | competency-based interview > interviewing
     Assessment centre = Değerlendirme merkezi | assessment center
     Personality inventories = Kişilik envanteri | psychometric test
     Onboarding = Oryantasyon
     Payroll = Bordro | bordrolama, maaş hesaplama, ücret hesaplama
-    Personnel administration = Özlük | özlük işleri, özlük işlemleri, özlük dosyası, personnel affairs, personnel file
+    Personnel administration = Özlük | özlük işleri, özlük işlemleri, *özlük dosyası, personnel affairs, *personnel file
     Timekeeping = Puantaj | time and attendance
-    Entry and exit procedures = İşe giriş çıkış işlemleri | işe giriş çıkış, işe giriş ve çıkış, işe giriş ve işten çıkış, offboarding
+    Entry and exit procedures = İşe giriş çıkış işlemleri | işe giriş çıkış, işe giriş ve çıkış, işe giriş ve işten çıkış
+    Offboarding
     Severance pay = Kıdem ve ihbar tazminatı | kıdem tazminatı, ihbar tazminatı, kıdem ihbar
     Leave management = İzin takibi | izin yönetimi
     Employment incentives = SGK teşvikleri | istihdam teşvikleri > sgk
-    Performance management = Performans yönetimi | performans değerlendirme, performans yönetim sistemi, performans sistemi, performance appraisal, performance evaluation
+    Performance management = Performans yönetimi | performans değerlendirme, performans yönetim sistemi, *performans sistemi, performance appraisal, performance evaluation
     Talent management = Yetenek yönetimi | talent development
     Career management = Kariyer yönetimi | kariyer planlama, career planning
     Succession planning = Yedekleme planlaması
@@ -30,7 +31,7 @@ entries:
     Training needs analysis = Eğitim ihtiyaç analizi
     Instructional design = Eğitim tasarımı | öğretim tasarımı
     E-learning = E-öğrenme
-    Compensation and benefits = Ücret ve yan haklar yönetimi | ücret yönetimi, ücretlendirme, yan haklar yönetimi, C&B, total rewards, compensation management
+    Compensation and benefits = Ücret ve yan haklar yönetimi | ücret yönetimi, yan haklar yönetimi, C&B, total rewards, compensation management
     Job evaluation = İş değerleme | job grading, kademelendirme
     Workforce planning = İş gücü planlama | norm kadro, headcount planning, manpower planning
     Organizational development = Organizasyonel gelişim | organizational design, organizasyon tasarımı, organization design
@@ -52,7 +53,8 @@ entries:
     SAP HR | SAP HCM, SAP İK > sap, hris
     SuccessFactors | SAP SuccessFactors > hris
     ^Workday > hris
-    Oracle HCM | PeopleSoft > hris
+    Oracle HCM > hris
+    PeopleSoft > hris
     HRIS | HRMS, İK yazılımı
     BambooHR > hris
     Kolay İK > hris
@@ -72,11 +74,13 @@ entries:
     Korn Ferry Hay | Hay metodolojisi
     Mercer IPE
   standard: |
-    Labour law = İş hukuku | İş Kanunu, 4857, çalışma mevzuatı, iş mevzuatı, labor law, employment law, labor legislation
-    SGK | SGK mevzuatı, SGK işlemleri, sosyal güvenlik mevzuatı, sosyal güvenlik, SSK, 5510, social security, e-Bildirge
+    Labour law = İş hukuku | İş Kanunu, *4857, çalışma mevzuatı, iş mevzuatı, labor law, employment law, labor legislation
+    SGK | SGK mevzuatı, SGK işlemleri, sosyal güvenlik mevzuatı, sosyal güvenlik, SSK, *5510, social security
+    e-Bildirge > sgk
   certificate: |
     SHRM
     CIPD
-    PHR | SPHR
+    PHR
+    SPHR
     ICF coaching = ICF koçluk | ICF
     Train the trainer = Eğiticinin eğitimi

@@ -8,13 +8,15 @@ entries:
     Infrastructure as Code | IaC
     GitOps
     Cloud computing = Bulut bilişim | cloud, bulut
-    Containerization = Konteyner teknolojileri
+    Containerization | *konteyner teknolojileri, *container technologies, *container teknolojileri, *konteyner mimarisi
     Virtualization = Sanallaştırma | virtualisation
     Observability = Gözlemlenebilirlik
     System administration = Sistem yönetimi | systems administration
     Server administration = Sunucu yönetimi | server management, sunucu kurulumu, sunucu sistemleri
-    Network administration = Ağ yönetimi | network yönetimi, network management, ağ altyapısı, network altyapısı, network bilgisi, ağ bilgisi, ağ sistemleri, ağ teknolojileri, ağ protokolleri, networking, network protocol
-    Routing and switching = Yönlendirme ve anahtarlama | routing, switching, router, ~Switch
+    Network administration = Ağ yönetimi | network yönetimi, network management, ağ altyapısı, network altyapısı, *network bilgisi, *ağ bilgisi, ağ sistemleri, ağ teknolojileri, ağ protokolleri, networking, network protocol
+    Routing and switching = Yönlendirme ve anahtarlama | routing, switching
+    Router > routing-and-switching
+    ~Switch > routing-and-switching
     Wireless networks = Kablosuz ağ | Wi-Fi, WLAN, access point
     Load balancing = Yük dengeleme | load balancer
     Structured cabling = Yapısal kablolama
@@ -22,12 +24,14 @@ entries:
     Backup = Yedekleme
     Disaster recovery = Felaket kurtarma
     High availability = Yüksek erişilebilirlik
-    Storage systems = Depolama sistemleri | ~Storage, ^NAS, ~SAN
+    Storage systems = Depolama sistemleri | ~Storage
+    ^NAS > storage-systems
+    ~SAN > storage-systems
     Data centre operations = Veri merkezi | data center
     Technical support = Teknik destek | IT support, BT destek, IT destek, kullanıcı desteği, kullanıcı destek, end-user support
     Help desk = Yardım masası | service desk > technical-support
-    Troubleshooting = Sorun giderme
-    Computer hardware = Bilgisayar donanımı | donanım bilgisi
+    Troubleshooting = Sorun giderme | *troubleshoot
+    Computer hardware = Bilgisayar donanımı | *donanım bilgisi
     ITSM | IT service management, BT hizmet yönetimi
     Incident management = Olay yönetimi
     Configuration management = Konfigürasyon yönetimi
@@ -41,7 +45,8 @@ entries:
     Network security = Ağ güvenliği | network güvenliği > cybersecurity
     Application security = Uygulama güvenliği | secure coding, güvenli kodlama, güvenli yazılım geliştirme > cybersecurity
     Cloud security = Bulut güvenliği > cybersecurity
-    Endpoint security = Uç nokta güvenliği | antivirüs
+    Endpoint security = Uç nokta güvenliği
+    Antivirus = Antivirüs > endpoint-security
     Penetration testing = Sızma testi | pentest, penetrasyon testi, penetration test > cybersecurity
     Vulnerability management = Zafiyet yönetimi | zafiyet tarama, zafiyet analizi, vulnerability assessment, vulnerability scanning
     Incident response = Olay müdahale
@@ -73,7 +78,8 @@ entries:
     CloudFormation > aws
     CloudWatch > aws
     Cloudflare
-    Docker | Docker Compose > containerization
+    Docker > containerization
+    Docker Compose > docker
     Podman > containerization
     Kubernetes | K8s > containerization
     OpenShift > kubernetes
@@ -144,7 +150,10 @@ entries:
     SCOM
     WSUS
     Jamf
-    VMware | vSphere, ESXi, vCenter > virtualization
+    VMware > virtualization
+    vSphere > vmware
+    ESXi > vmware
+    vCenter > vmware
     Hyper-V > virtualization
     Citrix > virtualization
     Proxmox > virtualization
@@ -188,9 +197,10 @@ entries:
     Kaspersky
     CyberArk
     Okta
-    Nessus | Tenable
+    Nessus
+    Tenable
     Qualys
-    Burp Suite
+    Burp Suite | ^Burp
     Metasploit
     Nmap
     Wireshark
@@ -232,9 +242,9 @@ entries:
     ITIL
     COBIT
     TOGAF
-    ISO 27001 | ISO/IEC 27001, 27001, BGYS
+    ISO 27001 | ISO/IEC 27001, *27001, BGYS
     ISO 20000
-    ISO 22301 | 22301
+    ISO 22301 | *22301
     ISO 27701
     PCI DSS
     SOC 2
@@ -242,19 +252,25 @@ entries:
     OWASP
     MITRE ATT&CK | MITRE
     CMMI
+    QoS
+    SMTP
+    RBAC
   certificate: |
     CCNA > cisco
     CCNP > cisco
     CCIE > cisco
     MCSE
     MCSA
-    RHCE | RHCSA > red-hat
-    CKA | CKAD > kubernetes
+    RHCE > red-hat
+    RHCSA > red-hat
+    CKA > kubernetes
+    CKAD > kubernetes
     CISSP
     CISA
     CISM
     CRISC
     CEH
     OSCP
-    CompTIA Security+ | CompTIA
+    CompTIA Security+
+    CompTIA
     Fortinet NSE | NSE > fortinet

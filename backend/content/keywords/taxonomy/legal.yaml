@@ -1,14 +1,15 @@
 functions: [legal]
 entries:
   skill: |
-    Contract management = Sözleşme yönetimi | kontrat yönetimi, sözleşme süreçleri, sözleşme takibi, contract administration
-    Contract drafting = Sözleşme hazırlama | sözleşme inceleme, sözleşmelerin hazırlanması, sözleşmelerin incelenmesi, sözleşmeleri hazırlama, contract review, drafting contracts
+    Contract management = Sözleşme yönetimi | kontrat yönetimi, *sözleşme süreçleri, sözleşme takibi, contract administration, *tedarikçi sözleşmesi, *sözleşmelerin takibi
+    Contract drafting = Sözleşme hazırlama | sözleşme inceleme, sözleşmelerin hazırlanması, *sözleşmelerin incelenmesi, sözleşmeleri hazırlama, contract review, *drafting contracts
     Contract negotiation = Sözleşme müzakeresi > negotiation
     Contract law = Sözleşmeler hukuku | sözleşme hukuku
     Commercial law = Ticaret hukuku | Türk Ticaret Kanunu, TTK
     Corporate law = Şirketler hukuku
     Law of obligations = Borçlar hukuku | Borçlar Kanunu
-    Enforcement and bankruptcy law = İcra ve iflas hukuku | icra iflas, icra hukuku, icra takibi, icra takipleri, icra dosyası, icra işlemleri
+    Enforcement and bankruptcy law = İcra ve iflas hukuku | icra iflas, icra hukuku, icra takibi
+    Enforcement proceedings = İcra takibi | icra takipleri, *icra dosyası, icra işlemleri > enforcement-and-bankruptcy-law
     Competition law = Rekabet hukuku | antitrust
     Consumer law = Tüketici hukuku | tüketici hakem heyeti
     Administrative law = İdare hukuku
@@ -30,17 +31,19 @@ entries:
     Intellectual property = Fikri mülkiyet | fikri ve sınai, sınai mülkiyet, fikri haklar
     Trademark registration = Marka tescili | trademark
     Patents = Patent
-    Litigation = Dava takibi | dava süreçleri, dava dosyası, dava yönetimi, duruşma
+    Litigation = Dava takibi | *dava süreçleri, *dava dosyası, dava yönetimi
+    Court hearings = Duruşma > litigation
     Arbitration = Tahkim
     Mediation = Arabuluculuk
     Dispute resolution = Uyuşmazlık çözümü
     Legal research = Hukuki araştırma | içtihat
     Legal advice = Hukuki danışmanlık | hukuki görüş, legal opinion, hukuk danışmanlığı
     Pleadings = Dilekçe yazımı | dilekçe, ihtarname
+    Legal notices = İhtarname
     Corporate governance = Kurumsal yönetim
     General assembly procedures = Genel kurul
     Compliance = Mevzuata uyum | regulatory compliance, yasal uyum, mevzuat uyumu, uyum yönetimi, uyum programı
-    AML | anti-money laundering, kara para
+    AML | anti-money laundering, *kara para
     KYC | know your customer, müşterini tanı
     Sanctions compliance = Yaptırım uyumu | sanctions
     Anti-corruption = Yolsuzlukla mücadele | anti-bribery, FCPA
@@ -48,22 +51,24 @@ entries:
     Data privacy = Veri gizliliği | data protection, veri koruma
     Export controls = İhracat kontrolü | ITAR
   standard: |
-    KVKK | kişisel verilerin korunması, 6698, VERBİS > data-privacy
+    KVKK | kişisel verilerin korunması, *6698 > data-privacy
+    VERBİS > kvkk
     GDPR > data-privacy
     MASAK > aml
     FATCA
     PSD2
-    Public procurement law = Kamu ihale mevzuatı | Kamu İhale Kanunu, 4734
+    Public procurement law = Kamu ihale mevzuatı | Kamu İhale Kanunu, *4734
   tool: |
     UYAP
     MERSİS
-    ^KEP | UETS
+    ^KEP
+    UETS
     Lexpera
     Westlaw
     LexisNexis
     İcraPro
     OneTrust
   certificate: |
-    Bar admission = Avukatlık ruhsatı | baro kaydı, baroya kayıtlı
+    Bar admission = Avukatlık ruhsatı | baro kaydı, *baroya kayıtlı
     CAMS | ACAMS
     CIPP

@@ -7,14 +7,14 @@ entries:
     Performance marketing = Performans pazarlaması | performans pazarlama > digital-marketing
     Growth marketing = Büyüme pazarlaması | growth hacking > digital-marketing
     Digital advertising = Dijital reklam | dijital reklamcılık, online reklam, paid media, online advertising, paid advertising
-    Social media management = Sosyal medya yönetimi | sosyal medya, social media, sosyal medya pazarlaması, social media marketing
+    Social media management = Sosyal medya yönetimi | sosyal medya, social media, sosyal medya pazarlaması, social media marketing, *sosyal medya hesapları
     Paid social = Sosyal medya reklamları | social media ads, social media advertising > digital-advertising
-    Content creation = İçerik üretimi | içerik oluşturma, içerik üretme, içerik hazırlama, içerik geliştirme, content production, content development
+    Content creation = İçerik üretimi | içerik oluşturma, içerik üretme, *içerik hazırlama, içerik geliştirme, content production, content development, *içerik oluşturulması, *içerik üretebilen, *içerikler üretme, *içerikler oluşturma, *içeriklerin hazırlanması, *içeriklerin oluşturulması, *içerikleri hazırlama, *içerik üretilmesi, *içerikler hazırlama
     Content marketing = İçerik pazarlaması
     Content strategy = İçerik stratejisi | içerik planı, içerik planlama, içerik takvimi, content calendar, content strategies
     Content management = İçerik yönetimi
     Copywriting = Metin yazarlığı | metin yazımı, reklam yazarlığı, içerik yazarlığı, content writing
-    Email marketing = E-posta pazarlaması | e-mail marketing, e-mail pazarlama, e-posta pazarlama, e-posta kampanyası, email campaign, mailing
+    Email marketing = E-posta pazarlaması | e-mail marketing, e-mail pazarlama, e-posta pazarlama, *e-posta kampanyası, *email campaign, mailing
     SMS marketing = SMS pazarlama
     Mobile marketing = Mobil pazarlama
     Influencer marketing = Influencer pazarlaması | influencer
@@ -43,13 +43,15 @@ entries:
     Marketing mix modelling | marketing mix modeling
     ROAS
     Customer lifetime value = Müşteri yaşam boyu değeri | LTV, CLV, CLTV
-    Campaign management = Kampanya yönetimi | kampanya planlama, reklam kampanyaları, pazarlama kampanyaları, reklam yönetimi, kampanya kurgusu, marketing campaign, campaign planning, advertising campaign
-    Brand management = Marka yönetimi | marka stratejisi, brand strategy, branding, marka konumlandırma, brand positioning
+    Campaign management = Kampanya yönetimi | kampanya planlama, *reklam kampanyaları, *pazarlama kampanyaları, reklam yönetimi, *kampanya kurgusu, *marketing campaign, campaign planning, *advertising campaign
+    Brand management = Marka yönetimi | branding
+    Brand strategy = Marka stratejisi | marka konumlandırma, brand positioning
     Marketing strategy = Pazarlama stratejisi | marketing strategies, pazarlama planı, marketing plan
     Marketing communications = Pazarlama iletişimi | marka iletişimi, marketing communication, brand communication
     Corporate communications = Kurumsal iletişim | corporate communication
     Public relations = Halkla ilişkiler | ^PR
-    Media relations = Medya ilişkileri | basın ilişkileri, basın bülteni, press release
+    Media relations = Medya ilişkileri | basın ilişkileri
+    Press releases = Basın bülteni | press release
     Crisis communication = Kriz iletişimi
     Media planning = Medya planlama | media plan, medya planı
     Media buying = Medya satın alma
@@ -59,9 +61,9 @@ entries:
     Community management = Topluluk yönetimi
     ATL
     BTL
-    Market research = Pazar araştırması | pazar araştırma, piyasa araştırması, pazarlama araştırması
+    Market research = Pazar araştırması | pazar araştırma, piyasa araştırması, pazarlama araştırması, *pazar ve rakip araştırması
     Market analysis = Pazar analizi | piyasa analizi, market analyses
-    Competitor analysis = Rakip analizi | rekabet analizi, competitive analysis, competitive intelligence, competitor research
+    Competitor analysis = Rakip analizi | rekabet analizi, competitive analysis, competitive intelligence, competitor research, *rakip firma analizi, *rakip takibi, *rakipleri analiz
     Consumer insights = Tüketici içgörüsü | consumer insight, consumer research, tüketici araştırması
     Segmentation = Segmentasyon | müşteri segmentasyonu, customer segmentation
     Audience analysis = Hedef kitle analizi
@@ -74,7 +76,10 @@ entries:
     Category management = Kategori yönetimi
   tool: |
     Google Ads | Google AdWords, AdWords, Google reklamları > digital-advertising
-    Meta Ads | Facebook Ads, Instagram Ads, Meta reklamları, Facebook reklamları, Instagram reklamları, Meta Business, Meta Business Suite, Facebook Business Manager, ~Meta > digital-advertising
+    Meta Ads | Meta reklamları, ~Meta > digital-advertising
+    Facebook Ads | *Facebook reklamları > meta-ads
+    Instagram Ads | *Instagram reklamları > meta-ads
+    Meta Business Suite | Meta Business, Facebook Business Manager > digital-advertising
     TikTok Ads > digital-advertising
     LinkedIn Ads > digital-advertising
     Apple Search Ads
@@ -118,7 +123,8 @@ entries:
     Euromessage
     Emarsys
     Marketo
-    Salesforce Marketing Cloud | Pardot > salesforce
+    Salesforce Marketing Cloud > salesforce
+    Pardot > salesforce
     CleverTap
     MoEngage
     OneSignal

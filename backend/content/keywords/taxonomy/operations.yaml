@@ -1,10 +1,12 @@
 functions: [operations]
 entries:
+  field: |
+    Team management = Ekip yönetimi | people management, takım yönetimi, *ekip yönetme
+    Process management = Süreç yönetimi | BPM, business process management
+    Continuous improvement = Sürekli iyileştirme
   skill: |
     Operations management = Operasyon yönetimi
     Process improvement = Süreç iyileştirme | süreç geliştirme, süreç optimizasyonu, process optimization, proses iyileştirme, proses optimizasyonu
-    Process management = Süreç yönetimi | BPM, business process management
-    Continuous improvement = Sürekli iyileştirme
     Operational excellence = Operasyonel mükemmellik
     Administrative affairs = İdari işler
     Office management = Ofis yönetimi | office administration
@@ -33,7 +35,6 @@ entries:
     Crisis management = Kriz yönetimi
     Standard operating procedures = Standart operasyon prosedürleri | SOP
     Translation = Çeviri | tercüme
-    Team management = Ekip yönetimi | people management, takım yönetimi
   tool: |
     Opera PMS | ~Opera
     Fidelio
@@ -46,8 +47,9 @@ entries:
     M-Files
     Arvento
   certificate: |
-    Private security licence = Özel güvenlik kimlik kartı | 5188
+    Private security licence = Özel güvenlik kimlik kartı | *5188
     First aid = İlk yardım
     MYK certificate = Mesleki yeterlilik belgesi | MYK
     Master craftsman certificate = Ustalık belgesi
-    Teaching certificate = Pedagojik formasyon
+    Teaching certificate = Pedagojik formasyon | *formasyon
+    Hygiene certificate = Hijyen belgesi | hijyen sertifikası

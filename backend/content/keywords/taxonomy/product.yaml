@@ -1,5 +1,9 @@
 functions: [product]
 entries:
+  field: |
+    Stakeholder management = Paydaş yönetimi
+    Technical writing = Teknik dokümantasyon | technical documentation
+    Use cases = Kullanım senaryoları
   skill: |
     Project management = Proje yönetimi | proje yönetim
     Project planning = Proje planlama | proje planı, project plan > project-management
@@ -7,24 +11,23 @@ entries:
     PMO | proje yönetim ofisi > project-management
     Product management = Ürün yönetimi | product ownership, ürün sahipliği
     Product development = Ürün geliştirme | Ür-Ge, NPD
-    Product strategy = Ürün stratejisi | product vision, ürün vizyonu
+    Product strategy = Ürün stratejisi
+    Product vision = Ürün vizyonu
     Product roadmap = Ürün yol haritası | roadmap, yol haritası, roadmapping
     Product discovery = Ürün keşfi
     Product analytics = Ürün analitiği
     Product life cycle = Ürün yaşam döngüsü
     Backlog management = Backlog yönetimi | backlog, product backlog
     User stories = Kullanıcı hikayeleri | user story
-    Use cases = Kullanım senaryoları
     Acceptance criteria = Kabul kriterleri
-    Business analysis = İş analizi | iş analistliği
-    Requirements analysis = Gereksinim analizi | ihtiyaç analizi, iş gereksinimleri, gereksinim toplama, gereksinim yönetimi, requirement analysis, requirements gathering, requirement gathering, requirements management, requirements elicitation
+    Business analysis = İş analizi | *iş analistliği
+    Requirements analysis = Gereksinim analizi | ihtiyaç analizi, *iş gereksinimleri, gereksinim toplama, gereksinim yönetimi, requirement analysis, requirements gathering, requirement gathering, requirements management, requirements elicitation
     Process analysis = Süreç analizi | iş süreçleri analizi, business process analysis
     Process modelling = Süreç modelleme | süreç tasarımı, süreç haritalama, process mapping, process modeling, process design, iş akış şeması
     Systems analysis = Sistem analizi | system analysis
     Functional specification = Analiz dokümanı | BRD, FRD, fonksiyonel analiz
     PRD | product requirements document
-    UAT | kullanıcı kabul testi, user acceptance testing, user acceptance test, kabul testi
-    Stakeholder management = Paydaş yönetimi
+    UAT | kullanıcı kabul testi, user acceptance testing, *user acceptance test, kabul testi
     Resource planning = Kaynak planlama
     Scope management = Kapsam yönetimi
     Earned value management = Kazanılmış değer analizi | EVM
@@ -36,9 +39,8 @@ entries:
     Funnel analysis = Huni analizi | funnel analizi
     Cohort analysis = Kohort analizi
     Monetization = Gelir modeli tasarımı
-    Technical writing = Teknik dokümantasyon | technical documentation
   standard: |
-    Agile | çevik metodoloji, çevik yöntem, çevik yazılım, çevik proje yönetimi, çevik çalışma
+    Agile | *çevik metodoloji, *çevik yöntem, *çevik yazılım, *çevik proje yönetimi, *çevik çalışma, *çevik geliştirme
     Scrum > agile
     Kanban
     Scaled Agile | ~SAFe > agile
@@ -57,7 +59,7 @@ entries:
     Smartsheet
     Basecamp
     Redmine
-    MS Project | Microsoft Project
+    MS Project | Microsoft Project, ~Project
     Primavera | Primavera P6
     ^Miro
     Lucidchart
@@ -78,4 +80,6 @@ entries:
     CSM | Certified Scrum Master > scrum
     PSPO > scrum
     CSPO > scrum
-    CBAP | BABOK, IIBA
+    CBAP
+    BABOK
+    IIBA

@@ -1,13 +1,13 @@
 functions: [engineering, operations]
 entries:
   skill: |
-    Quality management system = Kalite yönetim sistemi | kalite yönetimi, kalite sistemleri, quality management, quality system, QMS, KYS, toplam kalite
+    Quality management system = Kalite yönetim sistemi | kalite yönetimi, *kalite sistemleri, quality management, *quality system, QMS, KYS, toplam kalite
     Integrated management system = Entegre yönetim sistemi
     Quality control = Kalite kontrol
     Quality assurance = Kalite güvence | ^QA
     Supplier quality = Tedarikçi kalitesi
     Quality audit = İç tetkik | kalite denetimi, proses denetimi, process audit
-    Root cause analysis = Kök neden analizi | kök neden, kök sebep, root cause
+    Root cause analysis = Kök neden analizi | *kök neden, *kök sebep, *root cause
     Corrective action = Düzeltici ve önleyici faaliyet | DÖF, ^CAPA, düzeltici faaliyet, düzeltici önleyici faaliyet
     8D
     5 Whys = 5 neden analizi | 5 Why
@@ -19,13 +19,16 @@ entries:
     SPC | istatistiksel proses kontrol, statistical process control
     MSA
     Control plan = Kontrol planı
-    Design of experiments = Deney tasarımı | ^DOE
+    Design of experiments = Deney tasarımı | ^DOE, experimental design, experiment design
     Calibration = Kalibrasyon
-    Metrology = Ölçüm aletleri | ölçü aletleri, kumpas, mikrometre
+    Metrology = Ölçüm aletleri | ölçü aletleri
+    Calipers = Kumpas > metrology
+    Micrometer = Mikrometre > metrology
     Non-destructive testing = Tahribatsız muayene | NDT
-    Process validation = Validasyon | method validation
+    Process validation = Validasyon
+    Method validation = Metot validasyonu
     Risk assessment = Risk değerlendirme | risk analizi, risk analysis
-    Occupational health and safety = İş sağlığı ve güvenliği | İSG, iş güvenliği, HSE, EHS, OHS, health and safety
+    Occupational health and safety = İş sağlığı ve güvenliği | İSG, iş güvenliği, HSE, EHS, OHS, health and safety, *işçi sağlığı ve iş güvenliği, *iş sağlığı güvenliği
     Emergency planning = Acil durum planı
     Environmental management = Çevre yönetimi | çevre mevzuatı
     Waste management = Atık yönetimi
@@ -40,7 +43,7 @@ entries:
   tool: |
     Minitab
     CMM
-    SAP QM | QM modülü, ~QM > sap
+    SAP QM | *QM modülü, ~QM > sap
     HPLC
     GC-MS | gaz kromatografisi
     FTIR
@@ -48,17 +51,18 @@ entries:
     LIMS
     ÜTS
   standard: |
-    ISO 9001 | 9001 > quality-management-system
-    ISO 14001 | 14001
-    ISO 45001 | 45001, OHSAS 18001, OHSAS
-    ISO 50001 | 50001
+    ISO 9001 | *9001 > quality-management-system
+    ISO 14001 | *14001
+    ISO 45001 | *45001
+    OHSAS 18001 | OHSAS
+    ISO 50001 | *50001
     ISO 22000
-    ISO 13485 | 13485
-    ISO 17025 | 17025
-    ISO 10002 | 10002
+    ISO 13485 | *13485
+    ISO 17025 | *17025
+    ISO 10002 | *10002
     ISO 22716
     ISO 31000
-    IATF 16949 | 16949, IATF > quality-management-system
+    IATF 16949 | *16949, IATF > quality-management-system
     VDA | VDA 6.3
     AS9100
     FSSC 22000 | FSSC

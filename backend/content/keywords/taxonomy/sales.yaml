@@ -3,10 +3,12 @@ entries:
   field: |
     Sales = Satış
   skill: |
-    B2B sales = B2B satış | B2B > sales
-    B2C sales = B2C satış | B2C > sales
+    B2B sales = B2B satış > sales
+    B2B
+    B2C sales = B2C satış > sales
+    B2C
     Corporate sales = Kurumsal satış | enterprise sales > b2b-sales
-    Field sales = Saha satış | sahada satış, saha satışı > sales
+    Field sales = Saha satış | *sahada satış, saha satışı > sales
     Active selling = Aktif satış > sales
     Van sales = Sıcak satış > field-sales
     Cold calling = Soğuk arama | cold call, soğuk satış, cold outreach
@@ -34,8 +36,8 @@ entries:
     Sales enablement
     Key account management = Kilit müşteri yönetimi | key account, kilit müşteri, anahtar müşteri > account-management
     Account management = Müşteri yönetimi
-    Customer portfolio = Müşteri portföyü | müşteri portföy yönetimi, client portfolio, portföy oluşturma, portföy geliştirme
-    Customer acquisition = Yeni müşteri kazanımı | müşteri kazanımı, yeni müşteri bulma, yeni müşteri kazanma, yeni müşteriler kazanma, yeni müşteriler bulma, yeni müşteri kazandırma, yeni müşteriler kazandırma, client acquisition
+    Customer portfolio = Müşteri portföyü | müşteri portföy yönetimi, client portfolio, *portföy oluşturma, *portföy geliştirme
+    Customer acquisition = Yeni müşteri kazanımı | müşteri kazanımı, *yeni müşteri bulma, yeni müşteri kazanma, yeni müşteriler kazanma, *yeni müşteriler bulma, yeni müşteri kazandırma, yeni müşteriler kazandırma, client acquisition, *yeni müşteri edinme, *yeni müşterilerin kazanılması, *yeni müşteriler edinme
     Customer visits = Müşteri ziyareti | customer visit, client visit
     Lead generation = Potansiyel müşteri bulma | prospecting, lead qualification
     Business development = İş geliştirme
@@ -48,11 +50,12 @@ entries:
     Traditional trade = Geleneksel kanal
     HORECA | ev dışı tüketim
     Franchising | franchise
-    Proposal preparation = Teklif hazırlama | teklif hazırlığı, fiyat teklifi, teklif yönetimi, teklif süreçleri, tekliflendirme, tekliflerin hazırlanması, teklifleri hazırlama, teklif hazırlanması, teklifler hazırlama, teklif oluşturma, proposal writing, quotation
-    Tender management = İhale | ihale süreçleri, ihale yönetimi, tender, tendering, bid management
-    RFP | RFQ
+    Proposal preparation = Teklif hazırlama | teklif hazırlığı, fiyat teklifi, teklif yönetimi, *teklif süreçleri, *tekliflendirme, tekliflerin hazırlanması, teklifleri hazırlama, teklif hazırlanması, teklifler hazırlama, *teklif oluşturma, proposal writing, quotation
+    Tender management = İhale | *ihale süreçleri, ihale yönetimi, tender, tendering, bid management
+    RFP
+    RFQ
     Pricing = Fiyatlandırma | fiyatlama, pricing strategy
-    Negotiation = Müzakere | pazarlık
+    Negotiation = Müzakere | pazarlık, *negotiating
     Merchandising = Tanzim teşhir | tanzim ve teşhir, teşhir tanzim
     Visual merchandising = Görsel düzenleme
     Store management = Mağaza yönetimi | mağaza operasyonları, store operations
@@ -71,7 +74,7 @@ entries:
     Siebel > crm
     Veeva > crm
     SAP CRM | SAP C4C > crm, sap
-    SAP SD | SD modülü, ~SD > sap
+    SAP SD | *SD modülü, ~SD > sap
     Sales Navigator | LinkedIn Sales Navigator
     Salesloft
     ZoomInfo

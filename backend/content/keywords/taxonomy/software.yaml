@@ -1,12 +1,13 @@
 functions: [software]
 entries:
   field: |
+    Algorithms = Algoritma
     Software development = Yazılım geliştirme
   tool: |
     Java
     JavaScript | ^JS, ECMAScript, ES6
     TypeScript > javascript
-    Python | Phyton, Phython, Pyhton
+    Python | *Phyton, *Phython, *Pyhton
     C# | C Sharp
     C++
     ~C
@@ -39,7 +40,7 @@ entries:
     X++
     PL/I
     Bash
-    Shell scripting | shell script, ~Shell
+    Shell scripting | *shell script, ~Shell
     PowerShell
     HTML | HTML5
     CSS | CSS3
@@ -53,12 +54,14 @@ entries:
     jQuery > javascript
     AJAX
     ^React | React.js > javascript
-    Angular | AngularJS, Angular.js > javascript
+    Angular > javascript
+    AngularJS | Angular.js > angular
     Vue.js | Vue > javascript
     Svelte > javascript
     Next.js > react
     Nuxt.js | Nuxt > vue.js
-    Redux | Redux Toolkit
+    Redux
+    Redux Toolkit > redux
     MobX
     Zustand
     Vuex
@@ -78,8 +81,10 @@ entries:
     WebGL
     ~Electron
     Ext JS
-    Kendo UI | Telerik
-    DevExpress | DevExtreme
+    Kendo UI
+    Telerik
+    DevExpress
+    DevExtreme > devexpress
     Node.js | ~Node > javascript
     Express.js | ~Express > node.js
     NestJS | Nest.js > node.js
@@ -88,7 +93,7 @@ entries:
     TypeORM
     Sequelize
     .NET | dotnet, .NET Framework
-    .NET Core | Net Core > .net
+    .NET Core | *Net Core > .net
     ASP.NET > .net
     ASP.NET Core > asp.net, .net-core
     ASP.NET MVC | .NET MVC > asp.net, mvc
@@ -101,12 +106,13 @@ entries:
     ~Razor
     WPF
     WCF
-    WinForms | Windows Forms, WinForm
+    WinForms | Windows Forms, *WinForm
     Web Forms
     SignalR
     MediatR
     Hangfire
-    ~Spring | Spring Framework, Spring MVC > java
+    ~Spring | Spring Framework > java
+    Spring MVC > spring
     Spring Boot > spring
     Spring Cloud > spring
     Spring Security > spring
@@ -115,7 +121,8 @@ entries:
     JPA
     JDBC
     Java EE | J2EE, JEE, Jakarta EE > java
-    JSF | PrimeFaces
+    JSF
+    PrimeFaces > jsf
     JSP
     JavaFX
     JMS
@@ -131,7 +138,8 @@ entries:
     Symfony > php
     CodeIgniter > php
     Ruby on Rails | ~Rails > ruby
-    Qt | QML
+    Qt
+    QML > qt
     ~Boost
     STL
     CMake
@@ -161,7 +169,8 @@ entries:
     Coroutines
     RxJava
     ^Retrofit
-    ^Dagger | ^Hilt
+    ^Dagger
+    ^Hilt > dagger
     Fastlane
     Firebase
     Supabase
@@ -176,7 +185,8 @@ entries:
     IntelliJ IDEA | IntelliJ
     ^Eclipse
     Postman
-    Swagger | OpenAPI
+    Swagger
+    OpenAPI
     SoapUI
     SonarQube | ~Sonar
     Kafka | Apache Kafka > message-queues
@@ -197,13 +207,15 @@ entries:
     Blue Prism > rpa
     Automation Anywhere > rpa
     SAP Fiori | Fiori, SAPUI5 > sap
-    SAP PI/PO | SAP PO, SAP PI, SAP CPI > sap
+    SAP PI/PO | SAP PO, SAP PI > sap
+    SAP CPI > sap
     SAP BTP > sap
     Selenium > test-automation
     Cypress > test-automation
     Playwright > test-automation
     Appium > test-automation
-    Cucumber | Gherkin
+    Cucumber
+    Gherkin
     Robot Framework > test-automation
     Katalon > test-automation
     REST Assured
@@ -226,22 +238,23 @@ entries:
     ~Xray
     ~Zephyr
     BrowserStack
+    XAML
   skill: |
-    Object-oriented programming = Nesne yönelimli programlama | OOP, nesne tabanlı programlama, nesneye yönelik programlama, nesneye dayalı programlama, nesne yönelimli, object-oriented, object-oriented design
+    Object-oriented programming = Nesne yönelimli programlama | OOP, nesne tabanlı programlama, nesneye yönelik programlama, nesneye dayalı programlama, *nesne yönelimli, *object-oriented, *object-oriented design
     Functional programming = Fonksiyonel programlama
     Design patterns = Tasarım desenleri | design pattern, tasarım kalıpları, tasarım örüntüleri
     ^SOLID
     Clean code = Temiz kod
     Clean architecture = Temiz mimari
     Data structures = Veri yapıları
-    Algorithms = Algoritma
-    Multithreading = Çoklu iş parçacığı | multi-threading, multi-threaded, concurrency
+    Multithreading = Çoklu iş parçacığı | multi-threading, *multi-threaded
+    Concurrency = Eşzamanlılık
     Asynchronous programming = Asenkron programlama
     Software architecture = Yazılım mimarisi
     System design = Sistem tasarımı
-    Microservices = Mikroservis | microservice, micro-service, mikro servis, mikroservis mimarisi, microservis
+    Microservices = Mikroservis | microservice, micro-service, mikro servis, *mikroservis mimarisi, *microservis
     Distributed systems = Dağıtık sistemler
-    Event-driven architecture = Olay güdümlü mimari | event-driven
+    Event-driven architecture = Olay güdümlü mimari | *event-driven
     Domain-driven design | DDD
     CQRS
     SOA | service-oriented architecture, servis odaklı mimari
@@ -257,7 +270,7 @@ entries:
     PWA
     Serverless
     API | API geliştirme, API entegrasyonu, API development, API integration, API design
-    REST API | ^REST, RESTful, RESTful API, Rest servis, Rest service, ~Rest > api
+    REST API | ^REST, RESTful, RESTful API, *Rest servis, *Rest service, ~Rest > api
     Web API > api
     Web services = Web servisleri | web service, web servis
     Backend development = Backend | back-end
@@ -282,21 +295,26 @@ entries:
     Software testing = Yazılım testi
     Unit testing = Birim testi | unit test, birim test > software-testing
     Integration testing = Entegrasyon testi | integration test > software-testing
-    Test automation = Test otomasyonu | automated testing, automation testing, otomasyon testi, automated test > software-testing
+    Test automation = Test otomasyonu | automated testing, automation testing, otomasyon testi, *automated test > software-testing
     Manual testing = Manuel test | manual test > software-testing
     Regression testing = Regresyon testi | regression test > software-testing
     Performance testing = Performans testi | load testing, yük testi, performance test > software-testing
     Functional testing = Fonksiyonel test | functional test > software-testing
     End-to-end testing = Uçtan uca test | E2E test > software-testing
     API testing = API testi > software-testing
-    Test cases = Test senaryoları | test case, test scenario, test planı, test plan
+    Test cases = Test senaryoları | test case, test scenario
+    Test planning = Test planı | test plan
     TDD | test-driven development
     BDD | behavior-driven development
+    Single-page applications | ~SPA
+    Layered architecture = Katmanlı mimari | N-tier
+    Systems integration = Sistem entegrasyonu | system integration
   standard: |
-    ^SOAP
+    ^SOAP | *soap servis
     GraphQL
     gRPC
-    WebSocket | Socket.io
+    WebSocket
+    Socket.io > websocket
     WebRTC
     JSON
     XML
@@ -308,7 +326,8 @@ entries:
     JWT
     Protobuf
     ^EDI
-    HL7 | FHIR
+    HL7
+    FHIR > hl7
     ISO 8583
   certificate: |
     ISTQB

@@ -1,25 +1,27 @@
 functions: [supply_chain, operations]
 entries:
+  field: |
+    Logistics = Lojistik | lojistik yönetimi, lojistik operasyonları, logistics management
   skill: |
     Supply chain management = Tedarik zinciri yönetimi | tedarik zinciri, supply chain, SCM
     Procurement = Satın alma | purchasing
     Strategic sourcing = Stratejik satın alma | sourcing > procurement
     Indirect procurement = Endirekt satın alma | indirect purchasing > procurement
-    Supplier management = Tedarikçi yönetimi | tedarikçi değerlendirme, tedarikçi ilişkileri, tedarikçi performansı, tedarikçi seçimi, tedarikçi geliştirme, vendor management, supplier evaluation, supplier relationship, supplier performance, supplier selection, supplier development
-    Supplier research = Tedarikçi araştırması | alternatif tedarikçi, yeni tedarikçi
+    Supplier management = Tedarikçi yönetimi | tedarikçi değerlendirme, tedarikçi ilişkileri, *tedarikçi performansı, tedarikçi seçimi, tedarikçi geliştirme, vendor management, supplier evaluation, *supplier relationship, *supplier performance, supplier selection, supplier development, *tedarikçi performans değerlendirme, *tedarikçilerin değerlendirilmesi, *tedarikçilerle ilişkiler, *vendor relationship
+    Supplier research = Tedarikçi araştırması | *alternatif tedarikçi, *yeni tedarikçi
     Supplier audit = Tedarikçi denetimi
-    Bid evaluation = Teklif toplama | teklif alma, teklif değerlendirme, teklif karşılaştırma, tekliflerin alınması, tekliflerin toplanması
+    Bid evaluation = Teklif toplama | teklif alma, teklif değerlendirme, teklif karşılaştırma, *tekliflerin alınması, tekliflerin toplanması
     Price analysis = Fiyat analizi | fiyat araştırması
     Spend analysis = Harcama analizi
     Total cost of ownership = Toplam sahip olma maliyeti | TCO
     Procure-to-pay | purchase-to-pay
     Order-to-cash | O2C
-    Inventory management = Stok yönetimi | stok takibi, stok takip, stok kontrolü, stok kontrol, envanter yönetimi, stok planlama, stok optimizasyonu, stok hareketleri, stok seviyeleri, stock management, inventory control, stock control, inventory planning, inventory optimization
+    Inventory management = Stok yönetimi | stok takibi, stok takip, stok kontrolü, stok kontrol, envanter yönetimi, stok planlama, stok optimizasyonu, *stok hareketleri, *stok seviyeleri, stock management, inventory control, stock control, inventory planning, inventory optimization, *envanter takibi, *stokların takibi
     Stocktaking = Stok sayımı | sayım, cycle count, stock count
-    Warehouse management = Depo yönetimi | depo operasyonları, depo süreçleri, depoculuk, warehousing, warehouse operations
+    Warehouse management = Depo yönetimi | depo operasyonları, *depo süreçleri, depoculuk, warehousing, warehouse operations
     Goods receipt = Mal kabul
-    Order management = Sipariş yönetimi | sipariş takibi, sipariş takip, sipariş süreçleri, sipariş girişi, order processing, order fulfillment
-    Returns management = İade yönetimi | iade süreçleri, reverse logistics
+    Order management = Sipariş yönetimi | sipariş takibi, sipariş takip, *sipariş süreçleri, sipariş girişi, order processing, order fulfillment
+    Returns management = İade yönetimi | *iade süreçleri, reverse logistics
     Demand planning = Talep planlama | talep tahmini, demand forecasting, demand forecast
     Supply planning = Tedarik planlama
     Material planning = Malzeme planlama
@@ -29,15 +31,15 @@ entries:
     Allocation planning = Alokasyon
     S&OP | sales and operations planning
     MRP | malzeme ihtiyaç planlaması, material requirements planning, MRP II
-    FIFO | FEFO
+    FIFO
+    FEFO
     Just in time = Tam zamanında üretim | JIT
     ABC analysis = ABC analizi
-    Logistics = Lojistik | lojistik yönetimi, lojistik operasyonları, logistics management
     Shipment planning = Sevkiyat | sevkiyat planlama, sevkiyat takibi, shipment
     Transport management = Nakliye | taşımacılık, transportation management
     Route planning = Rota planlama | rota optimizasyonu, route optimization, rut planı
     Distribution planning = Dağıtım planlama | dağıtım yönetimi
-    Fleet management = Filo yönetimi | araç filosu, filo takibi
+    Fleet management = Filo yönetimi | *araç filosu, filo takibi
     Freight forwarding = Navlun | forwarder, freight
     Sea freight = Deniz yolu taşımacılığı | deniz yolu, ocean freight > logistics
     Air freight = Hava kargo | hava yolu taşımacılığı > logistics
@@ -48,21 +50,24 @@ entries:
     Cold chain = Soğuk zincir
     Bonded warehouse = Antrepo
     Foreign trade = Dış ticaret | international trade, uluslararası ticaret
-    Export = İhracat | ihracat satış, yurt dışı satış, export sales, international sales, ihracat operasyonu > foreign-trade
-    Import = İthalat | ithalat operasyonu > foreign-trade
-    Customs clearance = Gümrük | gümrükleme, gümrük işlemleri, gümrük süreçleri, gümrük mevzuatı, gümrük beyannamesi, customs
+    Export = İhracat | ihracat satış, yurt dışı satış, export sales, international sales, *ihracat operasyonu > foreign-trade
+    Import = İthalat | *ithalat operasyonu > foreign-trade
+    Customs clearance = Gümrük | gümrükleme, gümrük işlemleri, *gümrük süreçleri, gümrük mevzuatı, gümrük beyannamesi, customs
     Inward processing = Dahilde işleme | DİİB
     Tariff classification = GTİP | HS code
     Bill of lading = Konşimento
-    Certificate of origin = Menşe şahadetnamesi | EUR.1, ^ATR
-    Export documentation = İhracat evrakları | ihracat belgeleri, export document > export
+    Certificate of origin = Menşe şahadetnamesi
+    Movement certificate = Dolaşım belgesi | EUR.1, ^ATR
+    Export documentation = İhracat evrakları | ihracat belgeleri, *export document > export
     Free zone procedures = Serbest bölge mevzuatı
   tool: |
-    SAP MM | MM modülü, ~MM > sap
-    SAP PP | PP modülü, ~PP > sap
-    SAP WM | SAP EWM, EWM, ~WM > sap
+    SAP MM | *MM modülü, ~MM > sap
+    SAP PP | *PP modülü, ~PP > sap
+    SAP WM | ~WM > sap
+    SAP EWM | EWM > sap-wm
     SAP Ariba | Ariba > sap
-    SAP IBP | SAP APO > sap
+    SAP IBP > sap
+    SAP APO > sap
     SAP TM > sap
     WMS | depo yönetim sistemi, warehouse management system
     Coupa
@@ -83,10 +88,13 @@ entries:
     IMDG
     Authorized economic operator = Yetkilendirilmiş yükümlü | YYS
   certificate: |
-    APICS | CPIM, CSCP
+    APICS
+    CPIM > apics
+    CSCP > apics
     CIPS
     SRC certificate = SRC belgesi | SRC
     Psychotechnical certificate = Psikoteknik
-    ODY | ÜDY
+    ODY
+    ÜDY
     Customs broker licence = Gümrük müşavirliği karnesi
     TMGD

@@ -34,6 +34,8 @@ export const CUES = loadContent(
       'companyDescription',
       'studyFieldsEnd',
       'studyFieldsStart',
+      'otherTeamBefore',
+      'otherTeamAfter',
     ]),
     conditions: createGroupSchema(['experience', 'military', 'licence', 'travel', 'residence']),
     degrees: createGroupSchema(DEGREE_LEVELS),

@@ -1,4 +1,5 @@
-import type { KeywordImportance, PostingKeyword } from '@kerteriz/shared/jobs';
+import { KEYWORD_IMPORTANCES, type KeywordImportance, type PostingKeyword } from '@kerteriz/shared/jobs';
+import type { Language } from '@kerteriz/shared/locale';
 import { capitalizeFirstLetter, detectLanguage, foldText } from '@kerteriz/shared/text';
 import sortBy from 'lodash/sortBy.js';
 import { findKeywords, getKeyword, type KeywordMatch } from '../keywords/index.ts';
@@ -7,7 +8,6 @@ import { CUES } from './cues.ts';
 import { findUnlistedTools } from './unlistedTools.ts';
 
 const MAX_KEYWORD_COUNT = 80;
-const IMPORTANCE_ORDER: KeywordImportance[] = ['required', 'preferred', 'duty'];
 
 /** Returns true for "Dış Ticaret" in "İşletme, Dış Ticaret bölümlerinden mezun". */
 function isStudyField(clause: Clause, { start }: KeywordMatch): boolean {
@@ -18,12 +18,21 @@ function isStudyField(clause: Clause, { start }: KeywordMatch): boolean {
   return startIndex >= 0 && !CUES.clauses.requirement.test(before.slice(startIndex));
 }
 
+/** Returns true for "satın alma" in "satın alma ve üretim ekipleriyle çalışmak". */
+function isOtherTeam(clause: Clause, { end }: KeywordMatch): boolean {
+  const { before, after } = getSurroundingText(clause, end);
+  return (
+    CUES.clauses.otherTeamAfter.test(after) || (CUES.clauses.otherTeamBefore.test(before) && !clause.isRequirement)
+  );
+}
+
 function isAskedFor(clause: Clause, match: KeywordMatch): boolean {
   const { category } = match.keyword;
   // A sector or discipline is named in passing everywhere. It counts only as the subject of experience.
   if (category === 'field' && !(clause.isRequirement && CUES.conditions.experience.test(clause.foldedText)))
     return false;
-  return !((category === 'field' || category === 'skill') && isStudyField(clause, match));
+  if (category !== 'field' && category !== 'skill') return true;
+  return !isStudyField(clause, match) && !isOtherTeam(clause, match);
 }
 
 function getImportance(clause: Clause, offset: number): KeywordImportance {
@@ -31,11 +40,11 @@ function getImportance(clause: Clause, offset: number): KeywordImportance {
   return clause.isRequirement ? 'required' : 'duty';
 }
 
-function findOccurrences(clause: Clause): PostingKeyword[] {
+function findOccurrences(clause: Clause, language: Language): PostingKeyword[] {
   const matches = findKeywords(clause.text);
   const listedTerms = matches
     .filter((match) => isAskedFor(clause, match))
-    .map(({ keyword, term, start }) => ({ id: keyword.id, term, start }));
+    .map(({ keyword, name, start }) => ({ id: keyword.id, term: name ?? keyword.label[language], start }));
   const unlistedTerms = findUnlistedTools(clause.text, matches).map(({ term, start }) => ({ id: null, term, start }));
   return [...listedTerms, ...unlistedTerms]
     .filter(({ start }) => !isWaivedAt(clause, start))
@@ -49,8 +58,9 @@ function isLabel({ id, term }: PostingKeyword): boolean {
 /** Returns each keyword once, with its highest importance, most important first. */
 export function extractPostingKeywords(clauses: Clause[]): PostingKeyword[] {
   const language = detectLanguage(clauses.map(({ text }) => text).join(' '));
-  const occurrences = sortBy(clauses.flatMap(findOccurrences), ({ importance }) =>
-    IMPORTANCE_ORDER.indexOf(importance),
+  const occurrences = sortBy(
+    clauses.flatMap((clause) => findOccurrences(clause, language)),
+    ({ importance }) => KEYWORD_IMPORTANCES.indexOf(importance),
   );
   const groups = Map.groupBy(occurrences, ({ id, term }) => id ?? foldText(term));
   return [...groups.values()].slice(0, MAX_KEYWORD_COUNT).flatMap(([first, ...others]) => {

@@ -18,11 +18,11 @@ const LEGAL_FORM = String.raw`(?:A\. ?Ş\.?|L(?:td|TD)\.? ?Ş(?:ti|Tİ)\.?|(?:AN
 /** The ways that a posting names its employer, most certain first. */
 const COMPANY_PATTERNS = [
   String.raw`(?:Şirket|Firma|Company)(?: [Aa]dı| [Nn]ame)? ?: ?(${PHRASE})(?=\n|$)`,
-  String.raw`(${PHRASE}? ${LEGAL_FORM})`,
   String.raw`(${PHRASE})(?: ailesi)? olarak(?! görev| çalış| yetiş| en az)`,
   String.raw`\b(?:At|As) (${PHRASE}), (?:we|our)\b`,
   String.raw`(${PHRASE}) is (?:looking|seeking|hiring|(?:a|the|one of the) (?:leading|global|largest|world))`,
   String.raw`(?:^|\n|\. )(${PHRASE})(?:,[^.\n]{0,160} arıyor\b(?!uz)| bünyesinde)`,
+  String.raw`(${PHRASE} ${LEGAL_FORM})`,
 ].map((source) => new RegExp(source, 'gu'));
 
 function isShortName(text: string): boolean {

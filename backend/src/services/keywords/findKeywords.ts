@@ -6,6 +6,8 @@ export interface KeywordMatch {
   keyword: Keyword;
   /** The taxonomy's spelling of what the text wrote, without inflection. */
   term: string;
+  /** The name to show for `term`; undefined when the text only paraphrases the keyword. */
+  name: string | undefined;
   /** Offsets in the original text. They include an attached suffix, but not one after an apostrophe. */
   start: number;
   end: number;
@@ -91,5 +93,5 @@ export function findKeywords(text: string): KeywordMatch[] {
       (candidate, index, candidates) =>
         !candidate.needsContext || hasToolContext(text, candidate, [candidates[index - 1], candidates[index + 1]]),
     )
-    .map(({ keyword, term, start, end }) => ({ keyword, term, start, end }));
+    .map(({ keyword, term, name, start, end }) => ({ keyword, term, name, start, end }));
 }

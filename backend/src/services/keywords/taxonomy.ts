@@ -25,6 +25,8 @@ export interface Keyword {
 export interface Spelling {
   keyword: Keyword;
   term: string;
+  /** The form to show: "Proje yönetimi" for "proje yönetim". Undefined for a paraphrase that is not a name. */
+  name: string | undefined;
   /** The term is an everyday word unless it has its capitals ("SOLID"). */
   needsCapitals: boolean;
   /** The term names a tool only beside other tools ("Go"). */
@@ -32,7 +34,7 @@ export interface Spelling {
 }
 
 const TAXONOMY_DIRECTORY = 'keywords/taxonomy';
-const MARKER_PATTERN = /^[~^]/;
+const MARKER_PATTERN = /^[~^*]/;
 
 // English label = Turkish label | alias, alias > parent-id, parent-id
 const ENTRY_PATTERN = /^([^=|>]+)(?:=([^=|>]+))?(?:\|([^=|>]+))?(?:>([^=|>]+))?$/;
@@ -53,15 +55,28 @@ function removeMarker(term: string): string {
   return term.trim().replace(MARKER_PATTERN, '');
 }
 
+/** Grammatical variants of one name have the same abbreviation. */
+function abbreviateWords(term: string): string {
+  return foldText(term).replace(/(?<=[a-z]{4})[a-z]+(?= |$)/g, '');
+}
+
+function findName(term: string, names: string[], category: KeywordCategory): string | undefined {
+  const abbreviation = abbreviateWords(term);
+  return names.find((name) => (category === 'tool' ? name === term : abbreviateWords(name) === abbreviation));
+}
+
 function parseEntry(entry: string, category: KeywordCategory, functions: JobFunction[]): Spelling[] {
   const [, english = '', turkish = english, aliases, parentIds] = ENTRY_PATTERN.exec(entry) ?? [];
   const label = { en: removeMarker(english), tr: removeMarker(turkish) };
   const id = foldText(label.en).replace(/[^a-z\d+#.]+/g, '-');
   const keyword = { id, label, category, functions, parentIds: splitList(parentIds) };
-  return [...new Set([english.trim(), turkish.trim(), ...splitList(aliases)])].map((term) => ({
+  const terms = [...new Set([english.trim(), turkish.trim(), ...splitList(aliases)])];
+  const names = terms.filter((term) => !term.startsWith('*')).map(removeMarker);
+  return terms.map((term) => ({
     keyword,
     term: removeMarker(term),
-    needsCapitals: MARKER_PATTERN.test(term),
+    name: findName(removeMarker(term), names, category),
+    needsCapitals: /^[~^]/.test(term),
     needsContext: term.startsWith('~'),
   }));
 }

@@ -1,0 +1,1 @@
+export { NewPostingScreen as default } from '../../../src/features/jobs/NewPostingScreen';

@@ -1,0 +1,27 @@
+import { jobEntity, jobFieldsSchema, type Job } from '@kerteriz/shared/jobs';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../components/forms';
+import { Button } from '../../components/ui';
+import { pickChangedFields, useRecordWriter } from '../../services/sync/useRecordWriter';
+import { JobFields } from '../tracker/JobFields';
+
+export function EditJobForm({ job, onSaved }: { job: Job; onSaved: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const writer = useRecordWriter(jobEntity);
+  const { id, company, role, sourceUrl } = job;
+  const form = useSchemaForm(jobFieldsSchema, { company, role, sourceUrl }, `jobs.edit.${id}`);
+  const saveFields = form.handleSubmit((fields) => {
+    if (!writer.updateRecord(id, pickChangedFields(job, fields))) return;
+    form.clearDraft();
+    onSaved();
+  });
+
+  return (
+    <FormProvider {...form}>
+      <JobFields />
+      <Button label={t('actions.save')} onPress={saveFields} />
+    </FormProvider>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Job } from '@kerteriz/shared/jobs';
+import { router } from 'expo-router';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Card, Text } from '../../components/ui';
+import { useLanguage } from '../../locales';
+import { formatPastDate } from '../tracker/labels';
+import { JobHeading } from './JobHeading';
+
+export function JobCard({ job, isTracked }: { job: Job; isTracked: boolean }): ReactElement {
+  const { t } = useTranslation('jobs');
+  const language = useLanguage();
+  const terms = job.missingKeywords.join(', ');
+  return (
+    <Card className="gap-3" containerClassName="mb-2" onPress={() => router.push(`/postings/${job.id}`)}>
+      <JobHeading job={job} isCompact />
+      <View className="flex-row flex-wrap items-center gap-2">
+        {job.isScored && (
+          <Text variant="small" color={terms ? 'warning' : 'success'} numberOfLines={1} className="min-w-32 flex-1">
+            {terms ? t('list.missing', { terms }) : t('keywords.noneMissing')}
+          </Text>
+        )}
+        {isTracked && <Badge label={t('list.tracked')} icon={Bookmark} tone="tint" />}
+        <Badge label={formatPastDate(job.createdAt, language, 'dayShortMonth')} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Job } from '@kerteriz/shared/jobs';
+import { formatPercent } from '@kerteriz/shared/locale';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconTile, ScoreRing, Text } from '../../components/ui';
+import { useLanguage } from '../../locales';
+
+/** The match ring beside the role, company and location. `isCompact` is for a list. */
+export function JobHeading({ job, isCompact }: { job: Job; isCompact?: boolean }): ReactElement {
+  const { t } = useTranslation('jobs');
+  const language = useLanguage();
+  const details = [job.company, job.city, job.workModel && t(`workModels.${job.workModel}`)].filter(Boolean);
+  const lineLimit = isCompact ? 2 : undefined;
+  return (
+    <View className="flex-row items-center gap-3">
+      {job.isScored ? (
+        <ScoreRing
+          score={job.matchScore}
+          label={t('match')}
+          size={isCompact ? 'small' : 'large'}
+          formatScore={(score) => formatPercent(score, language)}
+        />
+      ) : (
+        <View accessible role="img" aria-label={t('unscored')}>
+          <IconTile icon={ScanSearch} tone="neutral" />
+        </View>
+      )}
+      <View className="flex-1">
+        <Text
+          variant={isCompact ? 'body' : 'heading'}
+          weight="semibold"
+          color={job.role ? 'foreground' : 'secondary'}
+          numberOfLines={lineLimit}
+        >
+          {job.role || t('untitledRole')}
+        </Text>
+        {details.length > 0 && (
+          <Text variant="small" color="secondary" numberOfLines={lineLimit}>
+            {details.join(' · ')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
