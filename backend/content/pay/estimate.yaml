@@ -46,4 +46,4 @@ provinceMultipliers:
       Antalya: 0.85,
     }
   other: 0.75
-rangeMultipliers: { low: 0.75, typical: 1, high: 1.3 }
+rangeMultipliers: { low: 0.7, typical: 1, high: 1.35 }

@@ -1,1 +1,3 @@
+export * from './coaching.ts';
+export * from './comparison.ts';
 export * from './offers.ts';

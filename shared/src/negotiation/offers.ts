@@ -96,7 +96,7 @@ export const offerSchema = offerTermsSchema.extend({
   payrollYear: z.int(),
   /** The net salary of January to December; 0 before `startMonth`. */
   monthlyNetAmounts: z.array(z.number()),
-  /** Over a full calendar year, so that offers with different start months are comparable. */
+  /** Salary and extra payments over a full calendar year, so that any two offers are comparable. */
   averageMonthlyNet: z.number(),
   annualPackage: annualPackageSchema,
   band: payBandSchema,

@@ -65,3 +65,8 @@ export function getTargetBandQuery(answers: OnboardingAnswers): BandQuery {
   if (answers.target !== 'switch') return current;
   return { ...current, function: answers.targetFunction ?? current.function, grade: shiftGrade(current.grade, -1) };
 }
+
+/** Returns the band that a lookup or an offer starts from. */
+export function getDefaultBandQuery(answers: OnboardingAnswers | null | undefined): BandQuery {
+  return answers ? getTargetBandQuery(answers) : { function: 'operations', grade: 'G3', city: 'İstanbul' };
+}

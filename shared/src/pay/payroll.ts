@@ -80,9 +80,9 @@ function solveGross(net: number, calculateNet: (gross: number) => number): numbe
   return lowerKurus / 100;
 }
 
-/** Returns one payslip per month from `startMonth` to December. `getSalary` returns the agreed pay of a month. */
+/** Returns one payslip per month from `startMonth` to December. */
 export function calculatePayslips(
-  getSalary: (month: number) => Salary,
+  { amountType, monthlyAmount }: Salary,
   parameters: PayrollParameters,
   { startMonth, carriedTaxBase }: PayrollStart = { startMonth: 1, carriedTaxBase: 0 },
 ): Payslip[] {
@@ -90,18 +90,20 @@ export function calculatePayslips(
   for (const month of range(startMonth, MONTHS_PER_YEAR + 1)) {
     const previousTaxBase = carriedTaxBase + sumBy(payslips, 'taxBase');
     const calculateNet = (gross: number): number => calculatePayslip(gross, month, previousTaxBase, parameters).net;
-    const { amountType, monthlyAmount } = getSalary(month);
     const gross = amountType === 'gross' ? monthlyAmount : solveGross(monthlyAmount, calculateNet);
     payslips.push(calculatePayslip(gross, month, previousTaxBase, parameters));
   }
   return payslips;
 }
 
+export function calculateAnnualNet(salary: Salary, parameters: PayrollParameters): number {
+  if (salary.amountType === 'net') return roundToKurus(salary.monthlyAmount * MONTHS_PER_YEAR);
+  return roundToKurus(sumBy(calculatePayslips(salary, parameters), 'net'));
+}
+
 /** Returns the mean monthly net pay of `salary` over a full calendar year. */
 export function calculateAverageNet(salary: Salary, parameters: PayrollParameters): number {
-  if (salary.amountType === 'net') return salary.monthlyAmount;
-  const payslips = calculatePayslips(() => salary, parameters);
-  return roundToKurus(sumBy(payslips, 'net') / MONTHS_PER_YEAR);
+  return roundToKurus(calculateAnnualNet(salary, parameters) / MONTHS_PER_YEAR);
 }
 
 /** Returns the constant monthly gross salary that pays `averageNet` a month over a full calendar year. */

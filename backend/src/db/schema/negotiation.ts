@@ -1,6 +1,6 @@
 import type { OfferTerms } from '@kerteriz/shared/negotiation';
 import type { AmountType, BandQuery, Salary } from '@kerteriz/shared/pay';
-import { boolean, date, index, integer, jsonb, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, jsonb, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { syncedColumns } from '../ownedColumns.ts';
 import { applications } from './tracker.ts';
 
@@ -31,8 +31,9 @@ export const offers = pgTable(
     currentSalary: jsonb().$type<Salary>(),
     canKeepSearching: boolean().notNull(),
     alternatives: text().notNull(),
+    idempotencyKey: text(),
     /** The language model's wording of a script. It applies only while the template text is the same. */
     scriptRewrites: jsonb().$type<{ template: string; rewrite: string }[]>().notNull().default([]),
   },
-  (table) => [index().on(table.userId), index().on(table.applicationId)],
+  (table) => [uniqueIndex().on(table.userId, table.idempotencyKey), index().on(table.applicationId)],
 );

@@ -1,4 +1,4 @@
-import { getIstanbulMonth } from '@kerteriz/shared/locale';
+import { getIstanbulDate, getIstanbulMonth } from '@kerteriz/shared/locale';
 import {
   buildBandQuery,
   estimateGrade,
@@ -11,9 +11,11 @@ import { eq } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
 import { onboardingProfiles } from '../../db/schema/onboarding.ts';
 import type { UserContext } from '../../dependencies.ts';
+import { addLogEntry } from '../logbook/logEntries.ts';
 import { calculatePayBand } from '../pay/bands.ts';
 import { loadPayData } from '../pay/payData.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
+import { getPersonas } from './persona.ts';
 
 type ProfileRow = typeof onboardingProfiles.$inferSelect;
 type BandState = Pick<ProfileRow, 'bandQuery' | 'recalculationMonth' | 'recalculationCount'>;
@@ -49,6 +51,21 @@ async function buildProfile(context: UserContext, row: ProfileRow): Promise<Onbo
   };
 }
 
+async function logPersonaChange(
+  context: UserContext,
+  previous: OnboardingAnswers,
+  next: OnboardingAnswers,
+): Promise<void> {
+  const previousTitle = getPersonas(previous, context.user.language).current.title;
+  const nextTitle = getPersonas(next, context.user.language).current.title;
+  if (previousTitle === nextTitle) return;
+  await addLogEntry(context, {
+    type: 'persona',
+    title: `${previousTitle} → ${nextTitle}`,
+    date: getIstanbulDate(context.getNow()),
+  });
+}
+
 export async function findOnboardingProfile(context: UserContext): Promise<OnboardingProfile | undefined> {
   const row = await findProfileRow(context);
   return row && buildProfile(context, row);
@@ -70,6 +87,7 @@ export function saveOnboardingProfile(
       .insert(onboardingProfiles)
       .values(row)
       .onConflictDoUpdate({ target: onboardingProfiles.userId, set: row });
+    if (previousRow) await logPersonaChange(context, previousRow, row);
     return buildProfile(context, row);
   });
 }

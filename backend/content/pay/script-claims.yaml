@@ -1,0 +1,19 @@
+# Folded word stems that carry a claim. A reworded script must use each as often as its template does.
+- brut
+- gross
+- net
+- teklif
+- offer
+- baska
+- diger
+- rakip
+- alternatif
+- firma
+- sirket
+- another
+- other
+- competing
+- competitor
+- elsewhere
+- alternative
+- compan

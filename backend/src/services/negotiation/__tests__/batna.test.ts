@@ -1,0 +1,108 @@
+import { DEFAULT_OFFER_TERMS } from '@kerteriz/shared/negotiation';
+import * as fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { createNegotiator, GROSS_OFFER, postOffer } from '../../../../test/factories/negotiation.ts';
+import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { addLogEntry } from '../../logbook/logEntries.ts';
+import { calculatePayBand } from '../../pay/bands.ts';
+import { loadPayData } from '../../pay/payData.ts';
+import { buildOffer } from '../offers.ts';
+import { calculateStrategy } from '../strategy.ts';
+
+const backend = await setUpBackend({ overrides: { getNow: () => new Date('2027-01-08') } });
+
+it('says that a gross offer wins January and loses the year', async () => {
+  const user = await createNegotiator(backend);
+  await postOffer(user);
+
+  const { batna } = await postOffer(user, GROSS_OFFER);
+
+  expect(batna.verdict).toContain(
+    'Do not be fooled by January’s net pay. Poyraz Ambalaj pays ₺30,198 net more a year.',
+  );
+});
+
+it.each([
+  [70_000, 'below the band'],
+  [105_000, 'below typical pay'],
+  [130_000, 'upper half of the band'],
+  [190_000, 'above the band'],
+  [30_000, 'below the net minimum wage'],
+])('calls %d net "%s"', async (monthlyAmount, expected) => {
+  expect((await postOffer(await createNegotiator(backend), { monthlyAmount })).batna.verdict).toContain(expected);
+});
+
+it('tells a user with no alternative not to walk away', async () => {
+  const { batna } = await postOffer(await createNegotiator(backend));
+
+  expect(batna).toMatchObject({
+    bestAlternative: 'none',
+    asks: { walkAway: { monthlyAmount: 105_000, reason: expect.stringContaining('Do not walk away') } },
+  });
+});
+
+it('takes the walk-away point from the most valuable alternative', async () => {
+  const user = await createNegotiator(backend);
+  await postOffer(user, GROSS_OFFER);
+
+  const { batna } = await postOffer(user, {
+    canKeepSearching: true,
+    currentSalary: { amountType: 'net', monthlyAmount: 112_000 },
+  });
+
+  expect(batna).toMatchObject({ bestAlternative: 'current_job', asks: { walkAway: { averageMonthlyNet: 112_000 } } });
+});
+
+it('values a continued search at the low end of the band', async () => {
+  const { batna, bandMin } = await postOffer(await createNegotiator(backend), { canKeepSearching: true });
+
+  expect(batna.asks.walkAway.averageMonthlyNet).toBe(bandMin);
+});
+
+it('starts a raise request from the recent salary with the highest real value', async () => {
+  const user = await createNegotiator(backend, 'promotion');
+  for (const [date, amount] of [
+    ['2022-01-01', 40_000],
+    ['2026-01-01', 88_000],
+    ['2027-01-01', 100_000],
+  ]) {
+    await addLogEntry(user.context, { type: 'salary', title: 'Raise', date, amount });
+  }
+
+  const { batna, scripts } = await postOffer(user, { kind: 'raise', monthlyAmount: 100_000 });
+
+  expect(batna.asks.walkAway.averageMonthlyNet).toBe(109_000);
+  expect(scripts.email).toContain('23% since January 2026. The ₺88,000 net that I earned then equals ₺108,226 today.');
+});
+
+it('orders the asks and always targets more than the offer', async () => {
+  const payData = await loadPayData(backend.dependencies);
+  const band = calculatePayBand({ function: 'sales', grade: 'G4', city: 'İzmir' }, payData);
+  const salaryFields = {
+    amountType: fc.constantFrom('gross', 'net'),
+    monthlyAmount: fc.integer({ min: 1000, max: 400_000 }),
+  };
+  const termsArbitrary = fc.record({
+    ...salaryFields,
+    kind: fc.constantFrom('offer', 'raise'),
+    paymentsPerYear: fc.integer({ min: 12, max: 18 }),
+    currentSalary: fc.option(fc.record(salaryFields)),
+    canKeepSearching: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(termsArbitrary, (terms) => {
+      const offer = buildOffer({ ...DEFAULT_OFFER_TERMS, ...terms }, band, payData.payroll);
+
+      const { walkAway, target, opening } = calculateStrategy({
+        offer,
+        salaryHistory: [],
+        payData,
+        today: '2027-01-08',
+      });
+
+      expect(target.monthlyAmount).toBeGreaterThan(Math.max(walkAway.monthlyAmount, terms.monthlyAmount));
+      expect(opening.monthlyAmount).toBeGreaterThan(target.monthlyAmount);
+    }),
+    { numRuns: 500 },
+  );
+});

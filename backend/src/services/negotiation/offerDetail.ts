@@ -1,0 +1,75 @@
+import { getIstanbulDate, type Language } from '@kerteriz/shared/locale';
+import { formatCallScript, type OfferDetail, type Scripts } from '@kerteriz/shared/negotiation';
+import { getDefaultBandQuery } from '@kerteriz/shared/onboarding';
+import type { BandQuery } from '@kerteriz/shared/pay';
+import { offers } from '../../db/schema/negotiation.ts';
+import type { UserContext } from '../../dependencies.ts';
+import { findActiveCv } from '../cv-studio/versions.ts';
+import { listSalaryEntries } from '../logbook/logEntries.ts';
+import { findOnboardingProfile } from '../onboarding/profiles.ts';
+import { calculatePayBand } from '../pay/bands.ts';
+import { loadPayData } from '../pay/payData.ts';
+import { getRecord } from '../sync/records.ts';
+import { selectAchievements } from './achievements.ts';
+import { buildBatna } from './batna.ts';
+import { findCompetingOffer } from './competingOffers.ts';
+import type { NegotiationInput } from './negotiationInput.ts';
+import { buildOffer, type OfferRow } from './offers.ts';
+import { buildScripts, type CvFacts } from './scripts.ts';
+import { calculateStrategy } from './strategy.ts';
+
+async function loadNegotiationInput(
+  context: UserContext,
+  row: OfferRow,
+  bandQuery: BandQuery,
+): Promise<NegotiationInput> {
+  const today = getIstanbulDate(context.getNow());
+  const payData = await loadPayData(context);
+  const salaries = row.kind === 'raise' ? await listSalaryEntries(context) : [];
+  return {
+    offer: buildOffer(row, calculatePayBand(bandQuery, payData), payData.payroll),
+    competingOffer: await findCompetingOffer(context, row, payData.payroll),
+    salaryHistory: salaries.filter(({ date }) => date <= today),
+    payData,
+    today,
+  };
+}
+
+async function findCvFacts(context: UserContext, { kind }: OfferRow): Promise<CvFacts | undefined> {
+  const cv = await findActiveCv(context);
+  if (!cv) return undefined;
+  const name = cv.lines.find((line) => line.kind === 'name')?.text;
+  return { name, language: cv.language, achievements: selectAchievements(cv.lines, kind) };
+}
+
+function applyRewrites(scripts: Scripts, { scriptRewrites }: OfferRow): Scripts {
+  const getWording = (text: string): string =>
+    scriptRewrites.find(({ template }) => template === text)?.rewrite ?? text;
+  return {
+    ...scripts,
+    email: getWording(scripts.email),
+    callSections: scripts.callSections.map(({ title, text }) => ({ title, text: getWording(text) })),
+  };
+}
+
+/** The coaching is computed on each read, so it follows the user's other offers, CV and logbook. */
+export async function buildOfferDetail(context: UserContext, row: OfferRow): Promise<OfferDetail> {
+  const profile = await findOnboardingProfile(context);
+  const input = await loadNegotiationInput(context, row, row.bandQuery ?? getDefaultBandQuery(profile));
+  const cvFacts = await findCvFacts(context, row);
+  const strategy = calculateStrategy(input);
+  const getScripts = (language: Language): Scripts =>
+    applyRewrites(buildScripts({ ...input, strategy, profile, language }, cvFacts), row);
+  const scriptsByLanguage = { tr: getScripts('tr'), en: getScripts('en') };
+  const scripts = scriptsByLanguage[context.user.language];
+  return {
+    ...input.offer,
+    batna: buildBatna(input, strategy, context.user.language),
+    scripts: { email: scripts.email, call: formatCallScript(scripts) },
+    scriptsByLanguage,
+  };
+}
+
+export async function getOfferDetail(context: UserContext, id: string): Promise<OfferDetail> {
+  return buildOfferDetail(context, await getRecord(context, offers, id));
+}

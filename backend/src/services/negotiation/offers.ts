@@ -1,0 +1,80 @@
+import { DEFAULT_OFFER_TERMS, type Offer, type OfferFields } from '@kerteriz/shared/negotiation';
+import { getDefaultBandQuery } from '@kerteriz/shared/onboarding';
+import {
+  calculateEquivalentGross,
+  getBandPosition,
+  type BandQuery,
+  type PayBand,
+  type PayrollParameters,
+} from '@kerteriz/shared/pay';
+import { and, eq } from 'drizzle-orm';
+import memoize from 'lodash/memoize.js';
+import { getOnlyRow } from '../../db/connection.ts';
+import { offers } from '../../db/schema/negotiation.ts';
+import { applications } from '../../db/schema/tracker.ts';
+import type { UserContext } from '../../dependencies.ts';
+import { ApiError } from '../../errors.ts';
+import { findOnboardingProfile } from '../onboarding/profiles.ts';
+import { calculatePayBand } from '../pay/bands.ts';
+import { loadPayData } from '../pay/payData.ts';
+import { runWithSyncLock } from '../sync/applyMutations.ts';
+import { buildOwnerFilter, getRecord, listRecords } from '../sync/records.ts';
+import { calculateOfferPay } from './offerPay.ts';
+
+const MAX_OFFER_COUNT = 500;
+
+export type OfferRow = typeof offers.$inferSelect;
+
+export function buildOffer(row: OfferRow, band: PayBand, payroll: PayrollParameters): Offer {
+  const pay = calculateOfferPay(row, payroll);
+  const gross = row.amountType === 'gross' ? row.monthlyAmount : calculateEquivalentGross(row.monthlyAmount, payroll);
+  return {
+    ...row,
+    ...pay,
+    grossMonthly: Math.round(gross),
+    payrollYear: payroll.year,
+    band,
+    bandMin: band.net.low,
+    bandMax: band.net.high,
+    bandPosition: getBandPosition(pay.averageMonthlyNet, band.net),
+  };
+}
+
+export async function listOffers(context: UserContext): Promise<Offer[]> {
+  const rows = await listRecords(context, offers);
+  if (rows.length === 0) return [];
+  const payData = await loadPayData(context);
+  const defaultQuery = getDefaultBandQuery(await findOnboardingProfile(context));
+  const getBand = memoize(
+    (query: BandQuery) => calculatePayBand(query, payData),
+    (query) => JSON.stringify(query),
+  );
+  return rows.map((row) => buildOffer(row, getBand(row.bandQuery ?? defaultQuery), payData.payroll));
+}
+
+async function findRetriedOffer({ db, user, idempotencyKey }: UserContext): Promise<OfferRow | undefined> {
+  if (!idempotencyKey) return undefined;
+  const [row] = await db
+    .select()
+    .from(offers)
+    .where(and(eq(offers.userId, user.id), eq(offers.idempotencyKey, idempotencyKey)));
+  return row;
+}
+
+/** A retry with the same `idempotencyKey` returns the stored row. */
+export function createOffer(userContext: UserContext, fields: OfferFields): Promise<OfferRow> {
+  return runWithSyncLock(userContext, async (context) => {
+    const { db, user, idempotencyKey } = context;
+    const retriedOffer = await findRetriedOffer(context);
+    if (retriedOffer) return retriedOffer;
+
+    if ((await db.$count(offers, buildOwnerFilter(context, offers))) >= MAX_OFFER_COUNT) {
+      throw new ApiError('payload_too_large', `offer is limited to ${MAX_OFFER_COUNT} records per user`, {
+        reason: 'record_limit',
+      });
+    }
+    if (fields.applicationId) await getRecord(context, applications, fields.applicationId);
+    const values = { ...DEFAULT_OFFER_TERMS, ...fields, userId: user.id, idempotencyKey };
+    return getOnlyRow(await db.insert(offers).values(values).returning());
+  });
+}
