@@ -1,3 +1,24 @@
+import { globSync } from 'node:fs';
+import path from 'node:path';
+import { readCsvTable } from '../src/readCsvTable.ts';
+import { classifyTitle, getSignalType } from '../src/services/signals/classifyTitle.ts';
 import type { Evaluation } from './evaluation.ts';
 
-export const evaluateSignalClassifier: Evaluation = async () => null;
+const RISK_LABELS = ['layoff', 'insolvency', 'production_halt'];
+
+export const evaluateSignalClassifier: Evaluation = async (directory) => {
+  const [fileName] = globSync('**/filings-labelled.csv', { cwd: directory });
+  if (!fileName) return null;
+
+  const results = readCsvTable(path.join(directory, fileName), ['title', 'label'])
+    .filter(({ cells }) => cells.label !== 'ambiguous')
+    .map(({ cells }) => ({
+      isRisk: RISK_LABELS.includes(cells.label),
+      isFlagged: getSignalType(classifyTitle(cells.title)) === 'layoff',
+    }));
+  const formatFlaggedCount = (isRisk: boolean): string => {
+    const group = results.filter((result) => result.isRisk === isRisk);
+    return `${group.filter((result) => result.isFlagged).length} of ${group.length}`;
+  };
+  return `Signal classifier\n  employment risks flagged: ${formatFlaggedCount(true)}\n  other filings flagged: ${formatFlaggedCount(false)}`;
+};

@@ -1,0 +1,70 @@
+import { describe, expect, it } from 'vitest';
+import { classifyTitle, getSignalType } from '../classifyTitle.ts';
+import { searchListedCompanies } from '../listedCompanies.ts';
+import { classifyHeadline, resolveCompanyKeys } from '../subjectKeys.ts';
+
+describe('classifyTitle', () => {
+  it.each([
+    'ÇALIŞAN SAYISININ KADEMELİ OLARAK AZALTILMASI',
+    'Toros Ambalaj 300 işçiyi işten çıkardı',
+    'Toros Ambalaj 120 çalışanıyla yollarını ayırıyor',
+    'Mahkemece geçici mühlet kararı verilmesi',
+    'Gebze fabrikasının kapatılmasına karar verilmesi',
+    'Talep daralması nedeniyle üretime ara verilmesi',
+    'Toros Packaging to cut 400 jobs',
+  ])('classifies %j as an employment risk', (title) => {
+    expect(getSignalType(classifyTitle(title))).toBe('layoff');
+  });
+
+  it.each([
+    'Yıllık bakım nedeniyle üretime ara verilmesi',
+    'Durdurulan hatta üretimin yeniden başlaması',
+    'Toros Ambalaj işten çıkarmıyor',
+    'Toros Ambalaj konkordato iddialarını yalanladı',
+    'Toros Ambalaj: Fabrika kapatılmayacak',
+    'Konkordato projesi kapsamında taksit ödemesi',
+    'Müşterimizin konkordato başvurusu',
+    'İşlem sırasının kapatılması',
+    'Toros Packaging denies layoffs',
+  ])('classifies %j as no risk', (title) => {
+    expect(getSignalType(classifyTitle(title))).toBe('filing');
+  });
+});
+
+describe('classifyHeadline', () => {
+  const isAbout = (title, company) =>
+    classifyHeadline(title).subjectKeys.includes(resolveCompanyKeys(company).companyKey);
+
+  it.each([
+    ['THY’den yeni hat duyurusu', 'türk hava yolları a.o.'],
+    ['Tofaş Yeni Modelini Tanıttı', 'TOASO'],
+    ["Bursa'da Marmara Gıda'nın yeni deposu açıldı", 'MARMARA GIDA SAN. VE TİC. A.Ş.'],
+  ])('matches %j to %j', (title, company) => {
+    expect(isAbout(title, company)).toBe(true);
+  });
+
+  it.each([
+    ['Türk Hava Kurumu yeni uçak aldı', 'THY'],
+    ['Vestel Beyaz Eşya yeni hattını tanıttı', 'Vestel'],
+    ['Mavi yakalı çalışan aranıyor', 'MAVI'],
+    ['Marmara Denizi’nde fırtına', 'Marmara Gıda'],
+  ])('does not match %j to %j', (title, company) => {
+    expect(isAbout(title, company)).toBe(false);
+  });
+
+  it('treats a sector word inside a company name as no trend', () => {
+    expect(classifyHeadline('Marmara Gıda üretimi durdurdu').topic).toBe('productionHalt');
+  });
+});
+
+describe('searchListedCompanies', () => {
+  it.each([
+    ['thy', 'THYAO'],
+    ['BEKO', 'ARCLK'],
+    ['is bankasi', 'ISCTR'],
+    ['tuprs', 'TUPRS'],
+    ['şişe', 'SISE'],
+  ])('ranks the company that %j names first', (query, expectedTicker) => {
+    expect(searchListedCompanies(query)[0].tickers[0]).toBe(expectedTicker);
+  });
+});

@@ -1,0 +1,91 @@
+import path from 'node:path';
+import { capitalizeFirstLetter, toLowerCase } from '@kerteriz/shared/text';
+import sortBy from 'lodash/sortBy.js';
+import { CONTENT_DIRECTORY } from '../../loadContent.ts';
+import { readCsvTable } from '../../readCsvTable.ts';
+import { foldWords, listNamePrefixes, normalizeCompanyName } from './companyNames.ts';
+
+const MAX_SEARCH_RESULT_COUNT = 8;
+
+export interface ListedCompany {
+  key: string;
+  displayName: string;
+  tickers: string[];
+  sectorId: string | undefined;
+  hasBrand: boolean;
+  /** The legal name and the brands, normalized. */
+  names: string[];
+}
+
+function formatLegalName(legalName: string): string {
+  const shortName = legalName.replace(/( (SANAYİİ?|TİCARET|VE))* (T\.)?A\.[ŞO]\.?$/, '');
+  return toLowerCase(shortName, 'tr').replace(/\p{L}+/gu, (word) =>
+    word === 've' ? word : capitalizeFirstLetter(word, 'tr'),
+  );
+}
+
+const COMPANIES = readCsvTable(path.join(CONTENT_DIRECTORY, 'signals/listed-companies.csv'), [
+  'name',
+  'tickers',
+  'sector',
+  'brands',
+]).map(({ cells }): ListedCompany => {
+  const brands = cells.brands.split('|').filter(Boolean);
+  return {
+    key: `listed:${normalizeCompanyName(cells.name)}`,
+    displayName: brands[0] ?? formatLegalName(cells.name),
+    tickers: cells.tickers.split(' '),
+    sectorId: cells.sector || undefined,
+    hasBrand: brands.length > 0,
+    names: [cells.name, ...brands].map(normalizeCompanyName),
+  };
+});
+
+/** Maps each key to its company. A key that two companies share maps to undefined. */
+function indexCompanies(listKeys: (company: ListedCompany) => string[]): Map<string, ListedCompany | undefined> {
+  const companiesByKey = new Map<string, ListedCompany | undefined>();
+  for (const company of COMPANIES) {
+    for (const key of new Set(listKeys(company)))
+      companiesByKey.set(key, companiesByKey.has(key) ? undefined : company);
+  }
+  return companiesByKey;
+}
+
+const COMPANIES_BY_TICKER = indexCompanies((company) => company.tickers.map(foldWords));
+const COMPANIES_BY_NAME = indexCompanies((company) => company.names);
+const COMPANIES_BY_PREFIX = indexCompanies((company) => company.names.flatMap(listNamePrefixes));
+
+export function findCompanyByTicker(ticker: string): ListedCompany | undefined {
+  return COMPANIES_BY_TICKER.get(foldWords(ticker));
+}
+
+export function findCompanyByFullName(normalizedName: string): ListedCompany | undefined {
+  return COMPANIES_BY_NAME.get(normalizedName);
+}
+
+/** Also accepts the first words of a name when only one company starts with them. */
+export function findCompanyByName(normalizedName: string): ListedCompany | undefined {
+  return COMPANIES_BY_NAME.get(normalizedName) ?? COMPANIES_BY_PREFIX.get(normalizedName);
+}
+
+export function findListedCompany(name: string, tickerCode?: string | null): ListedCompany | undefined {
+  return (
+    findCompanyByTicker(tickerCode ?? '') ?? findCompanyByName(normalizeCompanyName(name)) ?? findCompanyByTicker(name)
+  );
+}
+
+/** Returns the companies in which every word of `query` starts a word of a name, brand or ticker; best match first. */
+export function searchListedCompanies(query: string): ListedCompany[] {
+  const normalizedQuery = normalizeCompanyName(query);
+  if (!normalizedQuery) return [];
+  const exactMatch = findListedCompany(query);
+  const matches = COMPANIES.filter(({ names, tickers }) => {
+    const searchText = ` ${names.join(' ')} ${tickers.join(' ').toLowerCase()}`;
+    return normalizedQuery.split(' ').every((word) => searchText.includes(` ${word}`));
+  });
+  return sortBy(matches, [
+    (company) => company !== exactMatch,
+    (company) => !company.names.some((name) => name.startsWith(normalizedQuery)),
+    (company) => !company.hasBrand,
+  ]).slice(0, MAX_SEARCH_RESULT_COUNT);
+}

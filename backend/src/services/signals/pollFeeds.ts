@@ -1,0 +1,47 @@
+import { getIstanbulDate } from '@kerteriz/shared/locale';
+import { DomUtils, parseDocument, parseFeed } from 'htmlparser2';
+import type { Dependencies } from '../../dependencies.ts';
+import { sourceItemSchema, storeSignals, type SourceItem } from './storeSignals.ts';
+
+const FEED_TIMEOUT_MS = 15_000;
+const MAX_FEED_BYTES = 5 * 1024 * 1024;
+const MAX_FEED_ITEM_COUNT = 1000;
+
+async function downloadFeed(url: string): Promise<string> {
+  const response = await fetch(url, { signal: AbortSignal.timeout(FEED_TIMEOUT_MS) });
+  if (!response.ok || !response.body) {
+    throw Object.assign(new Error(`The feed answered ${response.status}`), { code: `HTTP_${response.status}` });
+  }
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  for await (const chunk of response.body) {
+    byteCount += chunk.length;
+    if (byteCount > MAX_FEED_BYTES) throw new RangeError(`The feed exceeds ${MAX_FEED_BYTES} bytes`);
+    chunks.push(chunk);
+  }
+  return new TextDecoder('utf-8', { fatal: true }).decode(Buffer.concat(chunks));
+}
+
+/** Skips items without a title, a date or a web link, because a signal shows all three from its source. */
+function parseFeedItems(xml: string): SourceItem[] {
+  const feed = parseFeed(xml);
+  if (!feed) throw new SyntaxError('The document is neither RSS nor Atom');
+  return feed.items.slice(0, MAX_FEED_ITEM_COUNT).flatMap(({ title = '', link, pubDate }) => {
+    if (!pubDate || Number.isNaN(pubDate.getTime())) return [];
+    // Publishers put HTML entities and tags inside CDATA titles.
+    const item = { title: DomUtils.textContent(parseDocument(title)), sourceUrl: link, date: getIstanbulDate(pubDate) };
+    return sourceItemSchema.safeParse(item).data ?? [];
+  });
+}
+
+/** Stores the items of every configured feed. A broken feed is logged by its index and does not stop the others. */
+export async function pollFeeds(dependencies: Dependencies): Promise<void> {
+  const polls = dependencies.config.SIGNAL_FEED_URLS.map(async (url, feedIndex) => {
+    try {
+      await storeSignals(dependencies, parseFeedItems(await downloadFeed(url)), 'feed');
+    } catch (error) {
+      dependencies.logger.warn({ error, feedIndex }, 'signal feed failed');
+    }
+  });
+  await Promise.all(polls);
+}

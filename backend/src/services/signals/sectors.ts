@@ -1,0 +1,32 @@
+import { localizedTextSchema, type Language } from '@kerteriz/shared/locale';
+import { z } from 'zod';
+import { loadContent } from '../../loadContent.ts';
+import { foldWords } from './companyNames.ts';
+
+export const wordPatternSchema = z.string().transform((source) => new RegExp(`\\b(?:${source})`));
+
+const { trendMarker, sectors } = loadContent(
+  'signals/sectors.yaml',
+  z.object({
+    trendMarker: wordPatternSchema,
+    sectors: z.record(z.string(), z.object({ label: localizedTextSchema, pattern: wordPatternSchema })),
+  }),
+);
+
+/** Returns the ids of the sectors that a headline or a company name mentions. */
+export function findSectorIds(text: string): string[] {
+  const foldedText = foldWords(text);
+  return Object.entries(sectors).flatMap(([id, { pattern }]) => (pattern.test(foldedText) ? [id] : []));
+}
+
+export function hasTrendMarker(title: string): boolean {
+  return trendMarker.test(foldWords(title));
+}
+
+export function findSectorLabel(sectorId: string | undefined, language: Language): string | undefined {
+  return sectors[sectorId ?? '']?.label[language];
+}
+
+export function getSectorKey(sectorId: string): string {
+  return `sector:${sectorId}`;
+}

@@ -1,0 +1,25 @@
+import { drainServer, startServer } from '../src/httpServer.ts';
+
+export interface FeedServer {
+  url: string;
+  /** Response bodies by path. Any other path answers 500. */
+  documents: Map<string, string>;
+  close(): Promise<void>;
+}
+
+export function buildRssFeed(titles: string[]): string {
+  const items = titles.map(
+    (title) => `<item><title><![CDATA[${title}]]></title><link>https://haber.example/${encodeURIComponent(title)}</link>
+      <pubDate>${new Date().toUTCString()}</pubDate></item>`,
+  );
+  return `<?xml version="1.0" encoding="utf-8"?><rss version="2.0"><channel>${items.join('')}</channel></rss>`;
+}
+
+export async function startFeedServer(): Promise<FeedServer> {
+  const documents = new Map<string, string>();
+  const { server, port } = await startServer({ port: 0, host: '127.0.0.1' }, (request, response) => {
+    const document = documents.get(request.url ?? '');
+    response.writeHead(document === undefined ? 500 : 200).end(document);
+  });
+  return { url: `http://127.0.0.1:${port}`, documents, close: () => drainServer(server) };
+}
