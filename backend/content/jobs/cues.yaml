@@ -6,11 +6,11 @@ headings:
     - (seni |sizi )?neler (bekliyor|yapacaksin(iz)?)
     - (key |main |your |job |core )?(duties and |roles? and |roles? & )?(responsibilities|duties|accountabilities)
     - job (description|summary|purpose)|about (the|this) (job|role|position)|(the|your) role|role (description|overview)
-    - what you(.ll| will) (do|be doing)|your tasks
+    - what (you.ll|you will|will you) (do|be doing)|your tasks|(basic|essential) functions
   requirements:
     - (genel |aranan |aranilan |istenen |gerekli |beklenen |aradigimiz |teknik |zorunlu )?(nitelikler|yetkinlikler)
     - (genel|aranan|istenen|aradigimiz) (ozellikler|kriterler|sartlar)|gereksinimler|beklentilerimiz|kimi ariyoruz
-    - aday kriterleri|istenen yetenek ve uzmanliklar
+    - nitelik(?=:)|aday kriterleri|istenen yetenek ve uzmanliklar
     - (required |minimum |basic |general |key |job |expected |your )?(qualifications|requirements)
     - (required|technical) skills|must.haves?|who you are|about you|your profile
     - (what|who) (we.re|we are|are we) looking for|what you(.ll| will)? (need|bring)|what we expect
@@ -20,6 +20,7 @@ headings:
     - (preferred|tercihen)(?= ?(:|\n))
   ignored:
     - yan haklar(imiz)?|sunduklarimiz|neler sunuyoruz|(sundugumuz )?(imkanlar|olanaklar)(imiz)?|firsatlarimiz
+    - calisma kosullari|what you.ll (achieve|get)|(hiring|recruitment|interview) process(?= ?(:|\n))
     - what we offer|we offer|(our |perks (and|&) )?benefits|perks|why join us|what.s in it for you
   introduction:
     - (sirket|firma) hakkinda|hakkimizda|biz kimiz|about us|about the (company|team)|who we are|company description
@@ -38,22 +39,28 @@ clauses:
     - understanding|bachelor|minimum|at least|proven|fluen|solid (und|know|exp)|preferably|previous|prior
   requirement:
     - bilen|bilgisi|bilgili|bilgi sahibi|hakim|deneyim|tecrube|kullanabil|kullanmis|calismis|mezun|sertifika|belgesi
-    - derecede|seviyede|duzeyde|sart|zorunlu|gerekmekte|bekliyoruz|beklen|bilmek|bilmesi
-    - experienced? (in|with|is)|years|knowledge|proficien|familiar|command of|fluen|required|must|skills
+    - derecede|seviyede|duzeyde|sart(tir)?\b|beceri sahibi|asina|konusabil|zorunlu|gerekmekte|bekliyoruz|beklen|bilmek|bilmesi
+    - experienced? (in|with|is)|years|knowledge|proficien|familiar|command of|fluen|required|must\b|skills
+  duty:
+    - '[a-z]{3,20}(?<!ol|bil)(m[ae]k|m[ae]si)[,.;]?$'
+    - ^(design|develop|prepar|conduct|support|manag|monitor|execut|contribut|coordinat|maintain|creat|build|lead|ensur|perform)(e|ing)?\b
   preferredBefore:
     - tercihen|tercihan|mumkunse|preferabl[ye]|ideally
   preferredAfter:
     - tercih (sebeb|neden|edil)|avantaj|arti(dir| olarak| deger| puan)
-    - (a|big|strong|as) plus|an? (added |strong |distinct )?(asset|advantage)\b|preferred|desirable|nice.to.have|a bonus|advantageous
+    - (a|big|strong|as) plus|an? (added |strong |distinct )?(asset|advantage)\b|preferred|desirable|nice.to.have|a bonus|(is|be) advantageous
   waived:
     - aranmamakta|aranmaz|aranmiyor|(sart|zorunlu|gerekli) degil|gerekmez|gerekmiyor|gerekmemekte|not (required|necessary|needed)
   boilerplate:
     - iskur|turkiye is kurumu|ozel istihdam|izin belgesi ile|aydinlatma metni|kisisel verileriniz|veri sorumlusu sifati
     - acik riza(niz)|ucret alinmasi|your personal data|privacy (notice|policy)|equal opportunit|regardless of|sexual orientation
+    - ayrimcilik|(firsat|cinsiyet) esitligi|without regard to|discriminat|ise alim surec(imiz|lerimiz|iniz)|our (recruitment|hiring) process
     - cerez|we use cookies|tum haklari|all rights reserved|(facebook|linkedin|twitter).{0,4} paylas
   companyDescription:
     - faaliyet goster|kurulmus|kurulan|yilindan|yilinda|oncu|lider (bir|konum)|onde gelen|hizmet ver|misyon|vizyon|sirketidir|firmasidir
     - '[a-z]{2,20}(?<!ar|bekl)[iu]yoruz|[a-z]{2,20}(?<!aran|beklen|gerek)m[ae]kt[ae](dir|yiz)'
+    - '[a-z]{2,20}(?<!ar|aran)[iu]yor\b|biridir|kurulusudur|markasidir|[a-z]{2,20}m[iu]st[iu]r'
+    - (offers|provides|helps|builds|creates|operates|serves|its|has become|have become)\b
     - founded|leading|headquarter|established|our (mission|vision|purpose|company|customers|clients)|we(?! are (looking|seeking|hiring)| need)\b|is (a|an|the|one)\b
   otherTeamBefore:
     - '(collaborat|work|partner|liais|coordinat|align)[a-z]* ([a-z-]+ly )?with ((?!\b(to|on|for|in)\b)[^.]){0,90}$'
@@ -76,7 +83,7 @@ degrees:
   associate: ['on ?lisans', 'meslek yuksek ?okul', 'yuksek ?okul', 'myo\b', 'associate.{0,2} degree']
   bachelor:
     - (?<!on |yuksek )lisans\b|universite|fakulte|bolum(ler)?[iu]nden mezun
-    - bachelor|university|undergraduate|b\.?(sc?|a|ba|eng)\b
+    - bachelor|universit(y|ies)|undergraduate|b\.?(sc?|a|ba|eng)\b
   master: [yuksek lisans, 'master.{0,2} (degree|of|in)', 'm\.?(sc|ba|a)\b']
   doctorate: [doktora, 'ph\.?d', doctorate]
 
@@ -95,8 +102,11 @@ workModels:
     ['is yerinde(?=\s*(\n|$|[·•(]))', 'calisma sekli\W{1,3}is yerinde', ofisten calis, 'on-?site(?! (support|visit))']
 
 topics:
-  pay: ['\d[\d.,]{3,9} ?(tl|try|₺|usd|eur)\b', '(₺|try |\$|€) ?\d[\d.,]{4,9}', asgari ucret]
-  bonus: ['(?<!sgk |sigorta )prim(li)?\b(?! (bildirge|hesap))', 'bonus(?! point)', 'commission\b']
+  pay:
+    - '(\d[\d.,]{3,9} ?(tl ?)?[-–] ?)?\d(?<=(maas|ucret|salary).{1,40})[\d.,]{3,9} ?(tl\b|try\b|₺|usd|eur)'
+    - '\d[\d.,]{3,9} ?(tl|₺)(?= (net |brut )?(maas|ucret))'
+    - '(₺|try |\$|€)(?<=(maas|ucret|salary).{1,40}) ?\d[\d.,]{3,8}\d|asgari ucret(?! (destek|hesap))'
+  bonus: ['(?<!sgk |sigorta )prim(li)?\b(?! (bildirge|hesap))', 'bonus(?! point)', sales commission]
   benefits: [yan hak, saglik sigortasi, yemek (karti|ucreti), benefits, health insurance, meal (card|allowance)]
   longHours:
     - esnek (calisma|mesai) saatlerine uyum|yogun (is |calisma )?tempo[a-z]*|(baski|stres) altinda
@@ -105,7 +115,7 @@ topics:
   fixedTerm: ['belirli sureli', 'proje bazli', 'donemsel olarak (calis|gorev)', 'fixed.term', maternity cover]
   agency: [danismanligini yap, ozel istihdam, 'for our ([a-z]+ )?client\b', on behalf of our, gizli firma]
   teamLead: ['ekib(i|ini) yonet', ekip yonetimi, ekibe liderlik, '(lead|manage) (a|the) team', people management]
-  reportingLine: ['(mudur|direktor|yonetici)[a-z]* bagli', 'report(s|ing)? (directly )?to']
+  reportingLine: ['(mudur|direktor|yonetici)[a-z]* bagli', 'report(s|ing)? (directly )?to (the|our)']
   officeDays:
     [
       '(\d|bir|iki|uc|dort) gun[u]? (ofis|uzaktan|evden)',
@@ -117,25 +127,30 @@ names:
   internRole: [staj, 'intern(ship)?\b']
   roleNoun:
     - (uzman|mudur|yonetmen|direktor|denetci) yardimcisi|takim lideri|ekip lideri|mali musavir|is ortagi
+    - ogretmeni|grafiker|merchandiser|resepsiyonist
     - uzmani?|yoneticisi|muduru|sorumlusu|muhendisi?|elemani|personeli|temsilcisi|danismani|asistani|analisti?|sefi|lideri
     - direktoru|koordinatoru|teknisyeni|teknikeri|operatoru|gelistirici(si)?|tasarimci(si)?|yetkilisi|gorevlisi|stajyeri?
     - kontroloru?|denetci(si)?|avukati?|muhasebeci(si)?|yazilimci(si)?|mimari?|musaviri|yonetmeni|bilimci(si)?|editoru?|sekreteri?
     - specialist|manager|engineer|developer|analyst|consultant|director|lead(er)?|executive|associate|assistant|designer
     - architect|scientist|accountant|auditor|controller|officer|representative|coordinator|administrator|supervisor
     - intern|owner|expert|counsel|lawyer|recruiter|planner|buyer|technician|business partner|scrum master|generalist
+  # Words that end the phrase before a name, where capitals do not show the boundary.
+  leadIn:
+    - '(sirketimiz|firmamiz|yilinda|calisacak|edecek|uzere|icin|deneyimli|tecrubeli|bayan|^as|^about) '
   roleBefore:
     - (pozisyon|pozisyon adi|unvan|is ilani|ilan basligi|position|job title|role|title) ?:\s*
-    - '(looking for|seeking|hiring|searching for|as|position of|role of):? ((an?|our|the) )?([a-z,-]+ ){0,4}'
+    - '(looking for|seeking|seek|hiring|searching for|(?<![a-z] )as|position of|role of):? ((an?|our|the) )?([a-z,-]+ ){0,4}'
   roleAfter:
     - ' ?(ariyor|aran|arayis|aramakta|alinacak|alimi|istihdam|pozisyon|rolu|kadro|olarak (gorev|calis|ekib|istihdam|yetis))'
     - ' ?((ekip|takim|calisma) arkadas|position|role|to join)'
   # Page controls, departments and pronouns that stand where a company name can.
   notCompany:
-    - (ekibi|birimi|bolumu|mudurlugu|direktorlugu|team)$
+    - (ekibi|birimi|bolumu|mudur|mudurlu[kg]u?|direktorlugu|baskanligi|bilen|team)$
     - gizli firma|confidential|kolay basvuru|easy apply|basvur|apply|kaydet|save\b|paylas|share\b|giris|uye ol|sign in|ana ?sayfa
     - is ilan|ilan|jobs\b|home\b|calisma sekli|tam zamanli|yari zamanli|full.time|part.time|hibrit|hybrid|remote|uzaktan|is yerinde
     - on-?site|show more|daha fazla|lokasyon|location|departman|pozisyon|kariyer\.net|linkedin|secretcv|yenibiris|turkiye$|turkey$
-    - (firma|sirket|grubu|ekibi|ailesi|kurumu|banka)(m[iu]z)[a-z]*|biz\b|we\b|our\b|this\b|the (role|job|team|company|position)|us\b|you\b|it\b
+    - (?<=^)(firma|sirket|otel|takim|topluluk|kurum|aktif|duzenli|genel|oncelikli|san\..*)$|[a-z]{3,20}m[iu]z(in)?\b
+    - biz\b|we\b|our\b|this\b|the (role|job|team|company|position)|us\b|you\b|it\b
 
 cv:
   unfinishedDegree: [terk\b, ogrenci, devam, expected, dropped out, student]

@@ -49,3 +49,12 @@
 - networking events
 - networking skills
 - networking opportunities
+- Canvas
+- Lucas
+- Hazine ve Maliye
+- pazarlık usulü
+- business performance evaluation
+- SLA compliance
+- in compliance
+- ensure compliance
+- ensuring compliance

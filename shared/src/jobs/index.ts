@@ -30,8 +30,11 @@ export type JobFields = z.infer<typeof jobFieldsSchema>;
 export const workModelSchema = z.enum(['hybrid', 'remote', 'onsite']);
 export type WorkModel = z.infer<typeof workModelSchema>;
 
-/** In descending order. `duty` is a keyword that only the description of the work names. */
-export const KEYWORD_IMPORTANCES = ['required', 'preferred', 'duty'] as const;
+/**
+ * In descending order. A `duty` is named only in the description of the work. An `alternative` is missing from the
+ * CV, which shows another keyword that the posting accepts in its place.
+ */
+export const KEYWORD_IMPORTANCES = ['required', 'preferred', 'duty', 'alternative'] as const;
 
 const postingKeywordSchema = z.object({
   /** The taxonomy id, or null for a tool name that the taxonomy lacks. */
@@ -40,7 +43,10 @@ const postingKeywordSchema = z.object({
   term: z.string(),
   importance: z.enum(KEYWORD_IMPORTANCES),
 });
-export type PostingKeyword = z.infer<typeof postingKeywordSchema>;
+export type PostingKeyword = z.infer<typeof postingKeywordSchema> & {
+  /** The keywords that the posting accepts in place of this one. */
+  alternativeIds?: string[];
+};
 export type KeywordImportance = PostingKeyword['importance'];
 
 const jobKeywordSchema = postingKeywordSchema.extend({

@@ -90,7 +90,7 @@ entries:
     Sybase > sql
     Teradata > sql
     Vertica
-    Exadata > oracle
+    Exadata | Oracle Exadata > oracle
     SAP HANA | ^HANA > sap
     NoSQL > database
     MongoDB | *Mongo > nosql
@@ -223,5 +223,7 @@ entries:
     IQVIA
     DVC
     Druid
+    PowerDesigner | SAP Power Designer
+    erwin | Erwin Data Modeler
   standard: |
     Model Context Protocol | ~MCP

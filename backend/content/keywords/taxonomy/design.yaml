@@ -6,7 +6,7 @@ entries:
     UI design = Arayüz tasarımı | ^UI, user interface design, kullanıcı arayüzü tasarımı, UI tasarım
     UX design = Kullanıcı deneyimi tasarımı | UX, user experience design, UX tasarım
     UI/UX | UX/UI > ui-design, ux-design
-    User research = Kullanıcı araştırması | UX research, user interview
+    User research = Kullanıcı araştırması | UX research, *user interview
     Usability testing = Kullanılabilirlik testi | usability test, user testing, kullanıcı testi
     Wireframing = Wireframe
     Prototyping = Prototipleme | prototip, *prototype

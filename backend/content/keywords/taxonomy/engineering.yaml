@@ -126,6 +126,9 @@ entries:
     Power factor correction = Kompanzasyon
     Power transformers = Trafo
     Building automation = Bina otomasyonu
+    Mechanical maintenance = Mekanik bakım > maintenance-and-repair
+    Electrical maintenance = Elektrik bakım > maintenance-and-repair
+    Tender specifications = Teknik şartname
   tool: |
     ^CAD | bilgisayar destekli tasarım
     ^CAM

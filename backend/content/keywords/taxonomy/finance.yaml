@@ -137,6 +137,6 @@ entries:
     ^CMA
     ACCA
     CIMA
-    CMB licence = SPK lisansı | SPL
+    CMB licence = SPK lisansı | SPL, CMB license
     CMB Level 3 licence = SPK Düzey 3 | Sermaye Piyasası Faaliyetleri Düzey 3 > cmb-licence
     SEGEM

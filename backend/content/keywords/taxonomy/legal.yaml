@@ -8,7 +8,7 @@ entries:
     Commercial law = Ticaret hukuku | Türk Ticaret Kanunu, TTK
     Corporate law = Şirketler hukuku
     Law of obligations = Borçlar hukuku | Borçlar Kanunu
-    Enforcement and bankruptcy law = İcra ve iflas hukuku | icra iflas, icra hukuku, icra takibi
+    Enforcement and bankruptcy law = İcra ve iflas hukuku | icra iflas, icra hukuku
     Enforcement proceedings = İcra takibi | icra takipleri, *icra dosyası, icra işlemleri > enforcement-and-bankruptcy-law
     Competition law = Rekabet hukuku | antitrust
     Consumer law = Tüketici hukuku | tüketici hakem heyeti
@@ -38,7 +38,7 @@ entries:
     Dispute resolution = Uyuşmazlık çözümü
     Legal research = Hukuki araştırma | içtihat
     Legal advice = Hukuki danışmanlık | hukuki görüş, legal opinion, hukuk danışmanlığı
-    Pleadings = Dilekçe yazımı | dilekçe, ihtarname
+    Pleadings = Dilekçe yazımı | dilekçe
     Legal notices = İhtarname
     Corporate governance = Kurumsal yönetim
     General assembly procedures = Genel kurul

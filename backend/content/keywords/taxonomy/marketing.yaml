@@ -79,7 +79,7 @@ entries:
     Meta Ads | Meta reklamları, ~Meta > digital-advertising
     Facebook Ads | *Facebook reklamları > meta-ads
     Instagram Ads | *Instagram reklamları > meta-ads
-    Meta Business Suite | Meta Business, Facebook Business Manager > digital-advertising
+    Meta Business Suite | *Meta Business, Facebook Business Manager, Meta Business Manager > digital-advertising
     TikTok Ads > digital-advertising
     LinkedIn Ads > digital-advertising
     Apple Search Ads

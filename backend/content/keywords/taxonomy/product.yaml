@@ -21,7 +21,7 @@ entries:
     User stories = Kullanıcı hikayeleri | user story
     Acceptance criteria = Kabul kriterleri
     Business analysis = İş analizi | *iş analistliği
-    Requirements analysis = Gereksinim analizi | ihtiyaç analizi, *iş gereksinimleri, gereksinim toplama, gereksinim yönetimi, requirement analysis, requirements gathering, requirement gathering, requirements management, requirements elicitation
+    Requirements analysis = Gereksinim analizi | ihtiyaç analizi, *iş gereksinimleri, gereksinim toplama, gereksinim yönetimi, requirement analysis, requirements gathering, requirement gathering, requirements management, requirements elicitation, *gather business requirements, *gathering requirements, *gather requirements
     Process analysis = Süreç analizi | iş süreçleri analizi, business process analysis
     Process modelling = Süreç modelleme | süreç tasarımı, süreç haritalama, process mapping, process modeling, process design, iş akış şeması
     Systems analysis = Sistem analizi | system analysis

@@ -309,6 +309,7 @@ entries:
     Single-page applications | ~SPA
     Layered architecture = Katmanlı mimari | N-tier
     Systems integration = Sistem entegrasyonu | system integration
+    Computer graphics = Bilgisayar grafikleri
   standard: |
     ^SOAP | *soap servis
     GraphQL

@@ -10,10 +10,10 @@ export interface Clause {
 }
 
 const SEPARATOR_PATTERN =
-  /[\n•·▪●◦*\uf0a7\uf0b7]|\p{Emoji_Presentation}|(?<=[^\d] |[,.:])[-–] ?(?=[\p{Lu}\d])|(?<=[\p{Ll})]{2}|\p{Lu}{3})(?<!\bvb|\bvs|\börn)[.!?](?!N[Ee][Tt]) ?(?=[\p{Lu}"“])/u;
+  /[\n•·▪●◦*\uf0a7\uf0b7]|\p{Emoji_Presentation}|(?<=[^\d] |[,.:])[-–] ?(?=[\p{Lu}\d])|(?<=[\p{Ll})]{2}|\p{Lu}{3})(?<!\bvb|\bvs|örn)[.!?](?!N[Ee][Tt]) ?(?=[\p{Lu}"“])/u;
 const CAPITALIZED_WORD_PATTERN = /(?<=[\p{Ll})][,;]? {0,2})(?:\p{Lu}|(?<=, )\d)/gu;
 const URL_PATTERN = /https?:\/\/\S+|www\.\S+|(?<![\w.-])[\w.-]{1,64}@\S+/g;
-const ITEM_END_PATTERN = new RegExp(`${CUES.clauses.itemEnd.source}(?:[,;] {0,2})?$`);
+const ITEM_END_PATTERN = new RegExp(`${CUES.clauses.itemEnd.source}[,;]? {0,2}$`);
 const ITEM_START_PATTERN = new RegExp(`^${CUES.clauses.itemStart.source}`);
 const CUE_WINDOW_LENGTH = 30;
 /** A marker such as "tercihen" reaches no further than this many characters. */
@@ -34,8 +34,9 @@ function splitJoinedItems(text: string): string[] {
 
 function createClause(text: string, section: SectionKind): Clause {
   const foldedText = foldCharacters(text);
-  const isRequirement =
-    section === 'requirements' || section === 'preferred' || CUES.clauses.requirement.test(foldedText);
+  const isListedRequirement =
+    (section === 'requirements' || section === 'preferred') && !CUES.clauses.duty.test(foldedText);
+  const isRequirement = isListedRequirement || CUES.clauses.requirement.test(foldedText);
   return { section, text, foldedText, isRequirement };
 }
 

@@ -45,7 +45,7 @@ function buildMatchedJob(row: Omit<JobRow, 'postingText'>, keywords: KeywordEvid
 
 function buildJobDetail({ user: { language }, getNow }: UserContext, row: JobRow, cvLines: CvLine[]): JobDetail {
   const hasCv = cvLines.length > 0;
-  const keywords = row.keywords.map(createEvidenceFinder(cvLines));
+  const keywords = createEvidenceFinder(cvLines)(row.keywords);
   const conditions = checkConditions(row.facts.conditions, cvLines, language, getNow());
   return {
     ...buildMatchedJob(row, keywords, hasCv),
@@ -68,7 +68,7 @@ export async function listJobs(context: UserContext): Promise<MatchedJob[]> {
 
   const cvLines = await loadCvLines(context);
   const findEvidence = createEvidenceFinder(cvLines);
-  return rows.map((row) => buildMatchedJob(row, row.keywords.map(findEvidence), cvLines.length > 0));
+  return rows.map((row) => buildMatchedJob(row, findEvidence(row.keywords), cvLines.length > 0));
 }
 
 /** Returns one job matched against the active CV, or throws `not_found`. */

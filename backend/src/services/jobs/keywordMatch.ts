@@ -1,11 +1,11 @@
 import type { CvLine } from '@kerteriz/shared/cv';
-import type { KeywordImportance, PostingKeyword } from '@kerteriz/shared/jobs';
+import { KEYWORD_IMPORTANCES, type KeywordImportance, type PostingKeyword } from '@kerteriz/shared/jobs';
 import { foldText } from '@kerteriz/shared/text';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { findKeywords, getImpliedKeywordIds } from '../keywords/index.ts';
 
-const WEIGHTS: Record<KeywordImportance, number> = { required: 3, preferred: 1, duty: 1 };
+const WEIGHTS: Record<KeywordImportance, number> = { required: 3, preferred: 1, duty: 1, alternative: 0 };
 
 export interface KeywordEvidence extends PostingKeyword {
   /** The CV line that shows the keyword; undefined when the CV lacks it. */
@@ -16,8 +16,8 @@ function joinWords(text: string): string {
   return ` ${foldText(text).replace(/[^a-z\d]+/g, ' ')} `;
 }
 
-/** Scans a CV once and returns the function that finds a keyword in it. A bullet is better evidence than a list. */
-export function createEvidenceFinder(cvLines: CvLine[]): (keyword: PostingKeyword) => KeywordEvidence {
+/** Scans a CV once and returns the function that finds keywords in it. A bullet is better evidence than a list. */
+export function createEvidenceFinder(cvLines: CvLine[]): (keywords: PostingKeyword[]) => KeywordEvidence[] {
   const contentLines = cvLines.filter(({ kind }) => kind === 'bullet' || kind === 'text' || kind === 'title');
   const lines = sortBy(contentLines, [({ section }) => section !== 'experience', ({ kind }) => kind !== 'bullet']);
   const searchableTexts = lines.map(({ text }) => joinWords(text));
@@ -27,11 +27,19 @@ export function createEvidenceFinder(cvLines: CvLine[]): (keyword: PostingKeywor
     for (const id of ids) linesByKeywordId.set(id, line);
   }
 
-  return (keyword) => {
-    if (keyword.id) return { ...keyword, line: linesByKeywordId.get(keyword.id) };
-    const words = joinWords(keyword.term);
-    return { ...keyword, line: lines[searchableTexts.findIndex((text) => text.includes(words))] };
-  };
+  function findLine({ id, term }: PostingKeyword): CvLine | undefined {
+    if (id) return linesByKeywordId.get(id);
+    const words = joinWords(term);
+    return lines[searchableTexts.findIndex((text) => text.includes(words))];
+  }
+
+  function findEvidence(keyword: PostingKeyword): KeywordEvidence {
+    const line = findLine(keyword);
+    const isReplaced = !line && keyword.alternativeIds?.some((id) => linesByKeywordId.has(id));
+    return { ...keyword, line, importance: isReplaced ? 'alternative' : keyword.importance };
+  }
+
+  return (keywords) => sortBy(keywords.map(findEvidence), ({ importance }) => KEYWORD_IMPORTANCES.indexOf(importance));
 }
 
 /** Returns the weighted share of the keywords that the CV shows, from 0 to 100. */

@@ -3,11 +3,14 @@ import type { Language } from '@kerteriz/shared/locale';
 import { capitalizeFirstLetter, detectLanguage, foldText } from '@kerteriz/shared/text';
 import sortBy from 'lodash/sortBy.js';
 import { findKeywords, getKeyword, type KeywordMatch } from '../keywords/index.ts';
+import { findAlternativeLists } from './alternatives.ts';
 import { getSurroundingText, isPreferredAt, isWaivedAt, type Clause } from './clauses.ts';
 import { CUES } from './cues.ts';
 import { findUnlistedTools } from './unlistedTools.ts';
 
 const MAX_KEYWORD_COUNT = 80;
+
+type Mention = Pick<PostingKeyword, 'id' | 'term'> & { start: number; end: number };
 
 /** Returns true for "Dış Ticaret" in "İşletme, Dış Ticaret bölümlerinden mezun". */
 function isStudyField(clause: Clause, { start }: KeywordMatch): boolean {
@@ -21,8 +24,10 @@ function isStudyField(clause: Clause, { start }: KeywordMatch): boolean {
 /** Returns true for "satın alma" in "satın alma ve üretim ekipleriyle çalışmak". */
 function isOtherTeam(clause: Clause, { end }: KeywordMatch): boolean {
   const { before, after } = getSurroundingText(clause, end);
+  const isListItem = /^(?:,| and | teams?| departments?| to |$)/.test(after);
   return (
-    CUES.clauses.otherTeamAfter.test(after) || (CUES.clauses.otherTeamBefore.test(before) && !clause.isRequirement)
+    CUES.clauses.otherTeamAfter.test(after) ||
+    (isListItem && !clause.isRequirement && CUES.clauses.otherTeamBefore.test(before))
   );
 }
 
@@ -35,20 +40,33 @@ function isAskedFor(clause: Clause, match: KeywordMatch): boolean {
   return !isStudyField(clause, match) && !isOtherTeam(clause, match);
 }
 
-function getImportance(clause: Clause, offset: number): KeywordImportance {
-  if (isPreferredAt(clause, offset)) return 'preferred';
-  return clause.isRequirement ? 'required' : 'duty';
+function getImportance(clause: Clause, { id, start }: Mention): KeywordImportance {
+  if (isPreferredAt(clause, start)) return 'preferred';
+  return clause.isRequirement || getKeyword(id ?? '')?.category === 'language' ? 'required' : 'duty';
+}
+
+function findMentions(clause: Clause, language: Language): Mention[] {
+  const matches = findKeywords(clause.text);
+  const listedMentions = matches
+    .filter((match) => isAskedFor(clause, match))
+    .map(({ keyword, name, start, end }) => ({ id: keyword.id, term: name ?? keyword.label[language], start, end }));
+  const unlistedMentions = findUnlistedTools(clause.text, matches).map((name) => ({ id: null, ...name }));
+  return sortBy([...listedMentions, ...unlistedMentions], 'start').filter(({ start }) => !isWaivedAt(clause, start));
 }
 
 function findOccurrences(clause: Clause, language: Language): PostingKeyword[] {
-  const matches = findKeywords(clause.text);
-  const listedTerms = matches
-    .filter((match) => isAskedFor(clause, match))
-    .map(({ keyword, name, start }) => ({ id: keyword.id, term: name ?? keyword.label[language], start }));
-  const unlistedTerms = findUnlistedTools(clause.text, matches).map(({ term, start }) => ({ id: null, term, start }));
-  return [...listedTerms, ...unlistedTerms]
-    .filter(({ start }) => !isWaivedAt(clause, start))
-    .map(({ id, term, start }) => ({ id, term, importance: getImportance(clause, start) }));
+  const mentions = findMentions(clause, language);
+  const alternativeIdsByMention = new Map(
+    findAlternativeLists(clause.foldedText, mentions).flatMap((list) =>
+      list.map((mention) => [mention, list.flatMap(({ id }) => (id && id !== mention.id ? id : []))]),
+    ),
+  );
+  return mentions.map((mention) => ({
+    id: mention.id,
+    term: mention.term,
+    importance: getImportance(clause, mention),
+    alternativeIds: alternativeIdsByMention.get(mention),
+  }));
 }
 
 function isLabel({ id, term }: PostingKeyword): boolean {
@@ -66,6 +84,11 @@ export function extractPostingKeywords(clauses: Clause[]): PostingKeyword[] {
   return [...groups.values()].slice(0, MAX_KEYWORD_COUNT).flatMap(([first, ...others]) => {
     if (!first) return [];
     const label = [first, ...others].find(isLabel)?.term;
-    return { ...first, term: label ?? capitalizeFirstLetter(first.term, language) };
+    const isAlsoAskedAlone = others.some((other) => other.importance === first.importance && !other.alternativeIds);
+    return {
+      ...first,
+      term: label ?? capitalizeFirstLetter(first.term, detectLanguage(first.term, language)),
+      alternativeIds: isAlsoAskedAlone ? undefined : first.alternativeIds,
+    };
   });
 }

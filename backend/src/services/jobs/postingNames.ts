@@ -9,21 +9,30 @@ const MAX_NAME_WORD_COUNT = 9;
 const CONTEXT_LENGTH = 70;
 
 const WORD = String.raw`(?:\.?\p{Lu}[\p{L}\d+#&-]{0,25}(?:\.\p{L}{1,3}\b\.?)?|(?:Jr|Sr|San|Tic|Ltd|SAN|TİC|LTD)\.)`;
-const PHRASE = String.raw`(?<![\p{L}\d.'’-])${WORD}(?: (?:(?:ve|and|of|&|/) )?${WORD}){0,${MAX_NAME_WORD_COUNT}}`;
+const PHRASE = String.raw`(?<![\p{L}\d-]|\p{L}['’])${WORD}(?: (?:(?:ve|and|of|&|/) )?${WORD}){0,${MAX_NAME_WORD_COUNT}}`;
 const PHRASE_PATTERN = new RegExp(PHRASE, 'gu');
 const ROLE_END_PATTERN = new RegExp(String.raw`${CUES.names.roleNoun.source}(?: ?\(.*\)| [-–] .*)?$|^head of `);
 const ROLE_BEFORE_PATTERN = new RegExp(`${CUES.names.roleBefore.source}["“‘']?$`);
 const ROLE_AFTER_PATTERN = new RegExp(`^["”’']{0,2}${CUES.names.roleAfter.source}`);
+const ROLE_LEAD_IN_PATTERN = new RegExp(`^.*${CUES.names.leadIn.source}`);
+const COMPANY_LEAD_IN_PATTERN = new RegExp(`^.*(?:${CUES.names.leadIn.source}| ${CUES.names.roleNoun.source}-? )`);
 const LEGAL_FORM = String.raw`(?:A\. ?Ş\.?|L(?:td|TD)\.? ?Ş(?:ti|Tİ)\.?|(?:ANONİM|LİMİTED) ŞİRKETİ|(?:Anonim|Limited) Şirketi|Holding|Inc\.|GmbH)`;
 /** The ways that a posting names its employer, most certain first. */
 const COMPANY_PATTERNS = [
   String.raw`(?:Şirket|Firma|Company)(?: [Aa]dı| [Nn]ame)? ?: ?(${PHRASE})(?=\n|$)`,
-  String.raw`(${PHRASE})(?: ailesi)? olarak(?! görev| çalış| yetiş| en az)`,
+  String.raw`(${PHRASE})(?: ailesi)? olarak(?! görev| çalış| yetiş)(?=[^.\n]{0,250}(?:yoruz|m[ıiuü]z|[ae]y[ıi]z))`,
   String.raw`\b(?:At|As) (${PHRASE}), (?:we|our)\b`,
   String.raw`(${PHRASE}) is (?:looking|seeking|hiring|(?:a|the|one of the) (?:leading|global|largest|world))`,
   String.raw`(?:^|\n|\. )(${PHRASE})(?:,[^.\n]{0,160} arıyor\b(?!uz)| bünyesinde)`,
   String.raw`(${PHRASE} ${LEGAL_FORM})`,
 ].map((source) => new RegExp(source, 'gu'));
+
+/** Removes the words before a name, and the second copy of a name that a page printed twice. */
+function trimName(phrase: string, leadInPattern: RegExp): string {
+  const name = phrase.slice(leadInPattern.exec(foldCharacters(phrase))?.[0].length);
+  const firstHalf = name.slice(0, (name.length - 1) / 2);
+  return name === `${firstHalf} ${firstHalf}` ? firstHalf : name;
+}
 
 function isShortName(text: string): boolean {
   return (
@@ -34,11 +43,14 @@ function isShortName(text: string): boolean {
 }
 
 function isRoleName(text: string): boolean {
-  return isShortName(text) && !/[:,]/.test(text) && ROLE_END_PATTERN.test(foldCharacters(text));
+  const foldedText = foldCharacters(text);
+  // "Uzmanı" alone is the end of a title whose start is not capitalized.
+  const isFragment = /^[a-z]+[iu]$/.test(foldedText) && !foldedText.endsWith('ci');
+  return isShortName(text) && !isFragment && !/[:,]/.test(text) && ROLE_END_PATTERN.test(foldedText);
 }
 
 function isCompanyName(text: string): boolean {
-  if (!isShortName(text) || isRoleName(text) || /[:,]|^\d+ /.test(text)) return false;
+  if (!isShortName(text) || isRoleName(text) || /[:,]|^\d+ |^\p{Ll}+[.!]$/u.test(text)) return false;
   const isLocation = findProvince(text.replace(/ ?[(/-].*| (?:Avrupa|Anadolu|Asya)\b.*/, '')) !== undefined;
   const isSkill = findKeywords(text).some(
     ({ start, end, keyword }) => end - start === text.length && keyword.category !== 'tool',
@@ -72,7 +84,7 @@ function findCompanyInProse(text: string): string | undefined {
   if (CUES.topics.agency.test(foldCharacters(text))) return undefined;
   return COMPANY_PATTERNS.values()
     .flatMap((pattern) => text.matchAll(pattern))
-    .map(([, name = '']) => name)
+    .map(([, phrase = '']) => trimName(phrase, COMPANY_LEAD_IN_PATTERN))
     .find(isCompanyName);
 }
 
@@ -82,6 +94,6 @@ export function detectNames(sections: Section[]): { company: string; role: strin
   const prose = sections.map(({ text }) => text.trim()).join('\n');
   return {
     company: topCard.company ?? findCompanyInProse(prose) ?? '',
-    role: topCard.role ?? findRoleInProse(prose) ?? '',
+    role: trimName(topCard.role ?? findRoleInProse(prose) ?? '', ROLE_LEAD_IN_PATTERN),
   };
 }

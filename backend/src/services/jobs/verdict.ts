@@ -57,7 +57,8 @@ function suggestImprovement({ keywords, conditions, cvLines, language }: Verdict
 
 /** Decides whether to apply, and names the one thing to do about it. */
 export function createVerdict(input: VerdictInput): JobVerdict {
-  const { keywords, conditions, cvLines, language } = input;
+  const { conditions, cvLines, language } = input;
+  const keywords = input.keywords.filter(({ importance }) => importance !== 'alternative');
   const { texts, fixes } = JOB_VERDICT_MESSAGES[language];
   if (keywords.length === 0) return { decision: 'undecided', text: texts.noKeywords, fix: fixes.pasteWholePosting };
   if (cvLines.length === 0)

@@ -19,7 +19,8 @@ const MAX_CONTEXT_DISTANCE = 30;
 const MIN_EMBEDDED_LENGTH = 3;
 const SEPARATOR_PATTERN = /^(?:[^\S\n]{0,3}|[.\-‐‑–_]|[^\S\n]?\/[^\S\n]?)$/;
 const WORD_CHARACTER_PATTERN = /[\p{L}\d&+#]/u;
-const TOOL_NOUN_PATTERN = /^\S{0,5} (?:program|yazılım|muhasebe|paket|dil|developer|language|framework)/i;
+const TOOL_NOUN_PATTERN =
+  /^\S{0,5} (?:program|yazılım|muhasebe|paket|dil|developer|language|framework|sertifika|certif|licen)/i;
 
 function hasCapitalsOf(term: string, writtenText: string): boolean {
   const writtenLetters = writtenText.replace(/\P{L}/gu, '');
@@ -77,10 +78,15 @@ function findCandidates(text: string): Candidate[] {
   return candidates;
 }
 
-function hasToolContext(text: string, { start, end }: Candidate, neighbors: (Candidate | undefined)[]): boolean {
+function hasToolContext(
+  text: string,
+  { keyword, start, end }: Candidate,
+  neighbors: (Candidate | undefined)[],
+): boolean {
   const isBesideTool = neighbors.some(
     (other) =>
-      other?.keyword.category === 'tool' && Math.max(other.start - end, start - other.end) <= MAX_CONTEXT_DISTANCE,
+      other?.keyword.category === (keyword.category === 'skill' ? 'tool' : keyword.category) &&
+      Math.max(other.start - end, start - other.end) <= MAX_CONTEXT_DISTANCE,
   );
   const isWholeText = end - start === text.length;
   return isBesideTool || isWholeText || TOOL_NOUN_PATTERN.test(text.slice(end, end + MAX_CONTEXT_DISTANCE));

@@ -60,22 +60,32 @@ function abbreviateWords(term: string): string {
   return foldText(term).replace(/(?<=[a-z]{4})[a-z]+(?= |$)/g, '');
 }
 
-function findName(term: string, names: string[], category: KeywordCategory): string | undefined {
-  const abbreviation = abbreviateWords(term);
-  return names.find((name) => (category === 'tool' ? name === term : abbreviateWords(name) === abbreviation));
+function findName(term: string, aliases: string[], { label, category }: Keyword): string | undefined {
+  const labels = [...new Set([label.en, label.tr])];
+  if (labels.includes(term)) return term;
+  const isVariant = (name: string): boolean =>
+    category === 'tool' ? name === term : abbreviateWords(name) === abbreviateWords(term);
+  const [labelVariant, secondLabelVariant] = labels.filter(isVariant);
+  if (secondLabelVariant) return undefined;
+  return (
+    labelVariant ??
+    aliases
+      .filter((alias) => !alias.startsWith('*'))
+      .map(removeMarker)
+      .find(isVariant)
+  );
 }
 
 function parseEntry(entry: string, category: KeywordCategory, functions: JobFunction[]): Spelling[] {
-  const [, english = '', turkish = english, aliases, parentIds] = ENTRY_PATTERN.exec(entry) ?? [];
+  const [, english = '', turkish = english, aliasList, parentIds] = ENTRY_PATTERN.exec(entry) ?? [];
   const label = { en: removeMarker(english), tr: removeMarker(turkish) };
   const id = foldText(label.en).replace(/[^a-z\d+#.]+/g, '-');
   const keyword = { id, label, category, functions, parentIds: splitList(parentIds) };
-  const terms = [...new Set([english.trim(), turkish.trim(), ...splitList(aliases)])];
-  const names = terms.filter((term) => !term.startsWith('*')).map(removeMarker);
-  return terms.map((term) => ({
+  const aliases = splitList(aliasList);
+  return [...new Set([english.trim(), turkish.trim(), ...aliases])].map((term) => ({
     keyword,
     term: removeMarker(term),
-    name: findName(removeMarker(term), names, category),
+    name: findName(removeMarker(term), aliases, keyword),
     needsCapitals: /^[~^]/.test(term),
     needsContext: term.startsWith('~'),
   }));

@@ -15,7 +15,8 @@ interface KeywordChipProps {
 
 function KeywordChip({ keyword, hasCv, onPress }: KeywordChipProps): ReactElement {
   const { t } = useTranslation('jobs');
-  const { term, isMatched } = keyword;
+  const { term, isMatched, importance } = keyword;
+  const missingTone = importance === 'alternative' ? 'neutral' : 'warning';
   if (!hasCv) return <Badge label={term} size="large" className="my-1" />;
   return (
     <ScalePressable
@@ -24,7 +25,7 @@ function KeywordChip({ keyword, hasCv, onPress }: KeywordChipProps): ReactElemen
       containerClassName="max-w-full"
       className="min-h-11 justify-center"
     >
-      <Badge label={term} size="large" icon={isMatched ? Check : Minus} tone={isMatched ? 'success' : 'warning'} />
+      <Badge label={term} size="large" icon={isMatched ? Check : Minus} tone={isMatched ? 'success' : missingTone} />
     </ScalePressable>
   );
 }

@@ -49,11 +49,17 @@ export const jobs: typeof tr.jobs = {
     missingFix:
       'If you have this experience, add a bullet that says “{{term}}” under the job where you used it. If not, leave it out; the interviewer will ask.',
     editCv: 'Edit CV',
-    importance: { required: 'Required', preferred: 'Preferred', duty: 'In the duties' },
+    importance: {
+      required: 'Required',
+      preferred: 'Preferred',
+      duty: 'In the duties',
+      alternative: 'Your CV has an accepted alternative',
+    },
     explanations: {
       required: 'The posting requires this. It counts three times in the score.',
       preferred: 'The posting counts this as a plus.',
       duty: 'It is not a requirement, but the duties name it.',
+      alternative: 'Your CV shows another of the options that the posting lists. Lacking this one costs no points.',
     },
   },
   conditionStatuses: { met: 'Met', unmet: 'Not met', not_stated: 'Unclear' },

@@ -47,11 +47,17 @@ export const jobs = {
     missingFix:
       'Bu deneyiminiz varsa, kullandığınız işin altına “{{term}}” geçen bir madde ekleyin. Yoksa yazmayın; mülakatta sorulur.',
     editCv: 'CV’yi düzenle',
-    importance: { required: 'Zorunlu', preferred: 'Tercihen', duty: 'İş tanımında' },
+    importance: {
+      required: 'Zorunlu',
+      preferred: 'Tercihen',
+      duty: 'İş tanımında',
+      alternative: 'Yerine geçeni CV’nizde var',
+    },
     explanations: {
       required: 'İlan bunu şart koşuyor. Puanda üç kat ağırlığı var.',
       preferred: 'İlan bunu tercih sebebi sayıyor.',
       duty: 'Şartlarda yok, iş tanımında geçiyor.',
+      alternative: 'İlanın saydığı seçeneklerden biri CV’nizde var. Bunun eksikliği puanı düşürmez.',
     },
   },
   conditionStatuses: { met: 'Karşılanıyor', unmet: 'Karşılanmıyor', not_stated: 'Belirsiz' },
