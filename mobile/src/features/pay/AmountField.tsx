@@ -10,7 +10,7 @@ import { useLanguage } from '../../locales';
 export function AmountField<Input extends FieldValues, Output>(
   props: ComponentProps<typeof FormTextField<Input, Output>>,
 ): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation('pay');
   const language = useLanguage();
   const amount = parseAmount(useWatch({ control: props.control, name: props.name }) ?? '');
   return (
@@ -19,7 +19,7 @@ export function AmountField<Input extends FieldValues, Output>(
       placeholder="₺"
       {...props}
       hint={amount === undefined ? props.hint : formatLira(amount, language, Number.isInteger(amount) ? 0 : 2)}
-      errorMessages={{ [INVALID_AMOUNT_ISSUE]: t('pay.invalidAmount'), ...props.errorMessages }}
+      errorMessages={{ [INVALID_AMOUNT_ISSUE]: t('invalidAmount'), ...props.errorMessages }}
     />
   );
 }

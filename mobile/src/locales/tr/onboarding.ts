@@ -1,1 +1,40 @@
-export const onboarding = {};
+export const onboarding = {
+  progress: '{{total}} adımdan {{step}}. adım',
+  switchAccount: 'Başka bir hesapla gir',
+  years_one: '{{count}} yıl',
+  years_other: '{{count}} yıl',
+  steps: {
+    function: { title: 'Hangi alandasınız?', message: 'Henüz çalışmıyorsanız başlamak istediğiniz alanı seçin.' },
+    yearsExp: { title: 'Kaç yıldır çalışıyorsunuz?', message: 'Tam zamanlı işleri sayın, stajları saymayın.' },
+    city: { title: 'Hangi şehirde?', message: 'Çalışacağınız şehir maaş bandını değiştirir.' },
+    target: { title: 'Hedefiniz ne?', message: 'Günlük adımlarınızı buna göre seçeceğim.' },
+    targetFunction: { title: 'Hangi alana geçeceksiniz?', message: 'Eksiklerinizi bu alana göre çıkaracağım.' },
+    cv: { title: 'CV’nizi görelim', message: 'PDF veya DOCX, en fazla 5 MB.' },
+  },
+  targets: {
+    new_job: { title: 'Yeni iş', subtitle: 'Aynı alanda daha iyi bir şirket' },
+    promotion: { title: 'Terfi', subtitle: 'Bir üst kademeye geçiş' },
+    switch: { title: 'Alan değiştirme', subtitle: 'Başka bir fonksiyona geçiş' },
+    first_job: { title: 'İlk iş', subtitle: '12 haftalık rota ile' },
+  },
+  skipCv: 'Şimdilik geç',
+  result: {
+    title: 'Bugün buradasınız',
+    grade: 'Tahmini kademe',
+    ladder: 'G1 ile G8 arasındaki kademeniz: {{grade}}',
+    withCv: 'CV’nizin ATS puanı {{score}}. {{verdict}}',
+    withoutCv: 'Bu kademe yalnızca deneyim yılınıza dayanıyor. İşveren CV’nize bakar; ilk iş onu ekleyin.',
+    finish: 'Bugünün adımına geç',
+  },
+  profile: {
+    title: 'Kariyer profili',
+    yearsExp: 'Deneyim',
+    target: 'Hedef',
+    targetFunction: 'Geçeceğiniz alan',
+    saved: 'Profiliniz güncellendi',
+    recalculations_one: 'Alan, kademe veya şehir değişince bant yeniden hesaplanır. Bu ay {{count}} hakkınız kaldı.',
+    recalculations_other: 'Alan, kademe veya şehir değişince bant yeniden hesaplanır. Bu ay {{count}} hakkınız kaldı.',
+    limitTitle: 'Bant bu ay {{limit}} kez yeniden hesaplandı',
+    limitMessage: 'Yanıtlarınız yine kaydedilir. Bant ayın 1’inde güncellenir; o güne kadar şunu gösterir: {{band}}.',
+  },
+};

@@ -1,0 +1,1 @@
+export { NegotiationScreen as default } from '../../../src/features/negotiation/NegotiationScreen';

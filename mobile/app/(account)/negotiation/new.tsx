@@ -1,0 +1,1 @@
+export { NewOfferScreen as default } from '../../../src/features/negotiation/NewOfferScreen';

@@ -1,0 +1,50 @@
+import { offerEntity, type Offer, type OfferTerms } from '@kerteriz/shared/negotiation';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../components/forms';
+import { navigateBack } from '../../components/navigateBack';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Button } from '../../components/ui';
+import { useLanguage } from '../../locales';
+import { useHasFeature } from '../../services/api/accountQueries';
+import { useRecordDetail } from '../../services/sync/useRecords';
+import { pickChangedFields, useRecordWriter } from '../../services/sync/useRecordWriter';
+import { LockedNegotiationScreen } from './LockedNegotiationScreen';
+import { buildOfferFormValues, offerFormSchema } from './offerForm';
+import { OfferFormLayout } from './OfferFormLayout';
+
+function EditOfferForm({ offer }: { offer: Offer }): ReactElement {
+  const { t } = useTranslation();
+  // Changes are measured against the offer as it was opened, so that another device's edits are not overwritten.
+  const [openedOffer] = useState(offer);
+  const form = useSchemaForm(offerFormSchema, buildOfferFormValues(openedOffer, useLanguage()), `offer.${offer.id}`);
+  const writer = useRecordWriter(offerEntity);
+  const saveTerms = (terms: OfferTerms): void => {
+    if (!writer.updateRecord(offer.id, pickChangedFields(openedOffer, terms))) return;
+    form.clearDraft();
+    navigateBack();
+  };
+  return (
+    <OfferFormLayout
+      title={t('actions.edit')}
+      form={form}
+      onSubmit={saveTerms}
+      renderFooter={(submitForm) => <Button label={t('actions.save')} onPress={submitForm} />}
+    />
+  );
+}
+
+export function EditOfferScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRecordDetail<Offer>(offerEntity, id);
+  if (!useHasFeature('negotiation')) return <LockedNegotiationScreen />;
+  if (query.data) return <EditOfferForm offer={query.data} />;
+  return (
+    <Screen title={t('actions.edit')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { formatLira, formatPercent } from '@kerteriz/shared/locale';
+import { getNetDecline, type Offer } from '@kerteriz/shared/negotiation';
+import { MONTHS_PER_YEAR } from '@kerteriz/shared/pay';
+import sum from 'lodash/sum';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { Badge, Button, Card, Sheet, Text, useAnimatedNumber } from '../../components/ui';
+import { useLanguage } from '../../locales';
+import { colors } from '../../theme';
+import { PayrollYearNote } from '../pay/PayrollYearNote';
+import { FigureRow } from './FigureRow';
+import { describeMonthlyAmounts, formatMonthName } from './formatting';
+import { MonthAxis } from './MonthAxis';
+
+const CHART_HEIGHT = 72;
+const COLUMN_PERCENT = 100 / MONTHS_PER_YEAR;
+const GAP_PERCENT = 1.2;
+
+function MonthBar({ index, fraction, isFirst }: { index: number; fraction: number; isFirst: boolean }): ReactElement {
+  const height = useAnimatedNumber(Math.max(2, CHART_HEIGHT * fraction));
+  return (
+    <Rect
+      x={`${index * COLUMN_PERCENT + GAP_PERCENT / 2}%`}
+      y={CHART_HEIGHT - height}
+      width={`${COLUMN_PERCENT - GAP_PERCENT}%`}
+      height={height}
+      rx={7}
+      fill={isFirst ? colors.foreground : colors['border-strong']}
+    />
+  );
+}
+
+/** Pressing the card lists every month to the kuruş. */
+export function MonthlyNetCard({ offer }: { offer: Offer }): ReactElement {
+  const { t } = useTranslation(['negotiation', 'common']);
+  const language = useLanguage();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { monthlyNetAmounts: amounts, startMonth } = offer;
+  const { firstNet, lastNet, percent } = getNetDecline(offer);
+  const formatMonthNet = (monthIndex: number, net: number): string =>
+    `${formatMonthName(monthIndex, language)} ${formatLira(net, language)}`;
+  return (
+    <>
+      <Card
+        className="gap-2"
+        accessibilityLabel={`${t('chart.title')}, ${offer.payrollYear}: ${describeMonthlyAmounts(amounts, language)}`}
+        onPress={() => setIsSheetOpen(true)}
+      >
+        <View className="mb-1 flex-row flex-wrap items-center justify-between gap-2">
+          <Text weight="semibold">{t('chart.title')}</Text>
+          {percent > 0 && (
+            <Badge
+              icon={TrendingDown}
+              tone="warning"
+              label={t('chart.decline', { percent: formatPercent(-percent, language) })}
+            />
+          )}
+        </View>
+        <Svg width="100%" height={CHART_HEIGHT}>
+          {amounts.map((amount, index) => (
+            <MonthBar
+              key={index}
+              index={index}
+              fraction={amount / Math.max(...amounts)}
+              isFirst={index === startMonth - 1}
+            />
+          ))}
+        </Svg>
+        <MonthAxis />
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="small" weight="medium">
+            {formatMonthNet(startMonth - 1, firstNet)}
+          </Text>
+          <Text variant="small" weight="medium">
+            {formatMonthNet(MONTHS_PER_YEAR - 1, lastNet)}
+          </Text>
+        </View>
+        <PayrollYearNote year={offer.payrollYear} />
+      </Card>
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('chart.title')}
+        message={offer.company}
+      >
+        <View className="gap-2.5">
+          {amounts.map(
+            (amount, index) =>
+              amount > 0 && (
+                <FigureRow
+                  key={index}
+                  label={formatMonthName(index, language)}
+                  value={formatLira(amount, language, 2)}
+                />
+              ),
+          )}
+          <FigureRow isTotal label={t('package.total')} value={formatLira(sum(amounts), language, 2)} />
+        </View>
+        <Button label={t('common:actions.done')} variant="secondary" onPress={() => setIsSheetOpen(false)} />
+      </Sheet>
+    </>
+  );
+}

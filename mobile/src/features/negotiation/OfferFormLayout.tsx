@@ -1,0 +1,75 @@
+import type { OfferTerms } from '@kerteriz/shared/negotiation';
+import X from 'lucide-react-native/icons/x';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useController, useWatch, type FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DateField, FormTextField, type SchemaForm } from '../../components/forms';
+import { Screen } from '../../components/Screen';
+import { IconButton, playHaptic, useToast, type ScreenScrollView } from '../../components/ui';
+import { AmountField } from '../pay/AmountField';
+import { AlternativeFields } from './AlternativeFields';
+import { AmountTypeField } from './AmountTypeField';
+import { BenefitFields } from './BenefitFields';
+import { BandFields, StartFields } from './CalculationFields';
+import type { OfferFormControl, OfferFormValues } from './offerForm';
+
+function DeadlineField({ control }: { control: OfferFormControl }): ReactElement {
+  const { t } = useTranslation('negotiation');
+  const { field } = useController({ control, name: 'deadline' });
+  return (
+    <View className="flex-row items-end gap-1">
+      <DateField label={t('form.deadline')} value={field.value} onChange={field.onChange} className="flex-1" />
+      {field.value !== null && (
+        <View className="pb-1">
+          <IconButton icon={X} variant="plain" label={t('form.clearDeadline')} onPress={() => field.onChange(null)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface OfferFormLayoutProps {
+  title: string;
+  form: SchemaForm<OfferFormValues, OfferTerms>;
+  intro?: ReactNode;
+  onSubmit: (terms: OfferTerms) => void;
+  renderFooter: (submitForm: () => void) => ReactNode;
+}
+
+export function OfferFormLayout({ title, form, intro, onSubmit, renderFooter }: OfferFormLayoutProps): ReactElement {
+  const { t } = useTranslation('negotiation');
+  const showToast = useToast();
+  const scrollRef = useRef<ScreenScrollView>(null);
+  const { control } = form;
+  const [kind, amountType] = useWatch({ control, name: ['kind', 'amountType'] });
+  const reportErrors = (errors: FieldErrors<OfferFormValues>): void => {
+    playHaptic('reject');
+    if (errors.company ?? errors.role ?? errors.monthlyAmount) scrollRef.current?.scrollTo({ y: 0 });
+    else showToast(t('form.invalid'));
+  };
+  return (
+    <Screen
+      title={title}
+      scrollRef={scrollRef}
+      footer={renderFooter(() => void form.handleSubmit(onSubmit, reportErrors)())}
+    >
+      {intro}
+      <FormTextField control={control} name="company" label={t('form.company')} autoCapitalize="words" />
+      {kind === 'offer' && (
+        <FormTextField control={control} name="role" label={t('form.role')} autoCapitalize="words" />
+      )}
+      <View className="gap-2">
+        <AmountTypeField control={control} name="amountType" label={t('form.amountType')} />
+        <AmountField control={control} name="monthlyAmount" label={t(`form.monthlyAmount.${amountType}`)} />
+      </View>
+      {kind === 'offer' && <DeadlineField control={control} />}
+      <View className="gap-2">
+        <BenefitFields control={control} />
+        <BandFields control={control} />
+        {kind === 'offer' && <StartFields control={control} />}
+      </View>
+      <AlternativeFields control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { JobFunction } from '@kerteriz/shared/career';
+import Calculator from 'lucide-react-native/icons/calculator';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import CodeXml from 'lucide-react-native/icons/code-xml';
+import Compass from 'lucide-react-native/icons/compass';
+import Factory from 'lucide-react-native/icons/factory';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Headset from 'lucide-react-native/icons/headset';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import PenTool from 'lucide-react-native/icons/pen-tool';
+import Scale from 'lucide-react-native/icons/scale';
+import Server from 'lucide-react-native/icons/server';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import Truck from 'lucide-react-native/icons/truck';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Icon, Text, type ChoiceGroupProps, type IconGlyph } from '../../components/ui';
+import { ChoiceTile } from './ChoiceTile';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+
+const FUNCTION_ICONS: Record<JobFunction, IconGlyph> = {
+  finance: Landmark,
+  accounting: Calculator,
+  sales: Handshake,
+  marketing: Megaphone,
+  hr: Users,
+  software: CodeXml,
+  data: ChartColumn,
+  it: Server,
+  product: SquareKanban,
+  design: PenTool,
+  engineering: Factory,
+  supply_chain: Truck,
+  operations: ClipboardList,
+  customer_service: Headset,
+  legal: Scale,
+  consulting: Compass,
+};
+
+export function FunctionGrid({ label, options, value, onChange }: ChoiceGroupProps<JobFunction>): ReactElement {
+  const hasLargeText = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {options.map((option) => (
+        <ChoiceTile
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          containerClassName={hasLargeText ? 'w-full' : 'grow basis-[45%]'}
+          className="min-h-16 flex-row items-center gap-2 px-2.5 py-2"
+        >
+          <Icon icon={FUNCTION_ICONS[option.value]} />
+          <Text variant="small" weight="medium" className="flex-1">
+            {option.label}
+          </Text>
+        </ChoiceTile>
+      ))}
+    </View>
+  );
+}
