@@ -1,3 +1,54 @@
 import type * as tr from '../tr';
 
-export const signals: typeof tr.signals = {};
+export const signals: typeof tr.signals = {
+  title: 'Company signals',
+  all: 'All',
+  filterLabel: 'Company',
+  source: 'Source',
+  linkFailed: 'The link could not be opened.',
+  types: {
+    layoff: 'Employment risk',
+    filing: 'Public filing',
+    news: 'Company news',
+    trend: 'Sector trend',
+  },
+  routine: 'Routine notices',
+  showMore: 'Show more',
+  noFollows: {
+    title: 'You follow no companies',
+    message: 'Add the companies you apply to. If a risk comes up, I will tell you unasked.',
+  },
+  noSignals: {
+    title: 'No signals yet',
+    message: 'Our sources have nothing on them. That does not mean there is no risk.',
+  },
+  follow: {
+    open: 'Follow a company',
+    title: 'Followed companies',
+    search: 'Company, brand or ticker',
+    results: 'Results',
+    typedName: 'Follow it by the name you typed',
+    fromTracker: 'From your applications',
+    following: 'Following',
+    add: 'Follow {{company}}',
+    remove: 'Unfollow {{company}}',
+    removed: 'Unfollowed',
+    alreadyFollowing: 'You already follow this company.',
+    hint: 'Search listed companies, or type the name of any company.',
+  },
+  locked: {
+    title: 'Know what is going on before you sign',
+    risk: {
+      title: 'Employment risks',
+      subtitle: 'Headcount cuts, plant closures, insolvency',
+    },
+    filings: {
+      title: 'Public filings',
+      subtitle: 'With the source and a question to ask',
+    },
+    trends: {
+      title: 'Sector trends',
+      subtitle: 'From the sectors of the companies you follow',
+    },
+  },
+};

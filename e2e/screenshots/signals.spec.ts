@@ -1,0 +1,46 @@
+import { seedSignals } from '../../dev/server/seed/signals.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { loadMessages } from '../support/messages.ts';
+
+test('signal feed and followed companies', async ({ app, page, language, capture, createUser }) => {
+  const { signals } = loadMessages(language);
+  await app.open('/signals', await createUser({ plan: 'pro', seed: 'history' }));
+  await expect(page.getByText(signals.types.layoff)).toBeVisible();
+  await capture('signals/feed');
+
+  await page.getByRole('button', { name: signals.follow.title }).click();
+  await expect(page.getByText(signals.follow.fromTracker)).toBeVisible();
+  await capture('signals/companies');
+
+  await page.getByRole('textbox').fill('koç');
+  await expect(page.getByText('Koç Holding')).toBeVisible();
+  await capture('signals/search');
+
+  await app.setOffline(true);
+  const company = 'Güneydoğu Anadolu Yenilenebilir Enerji Sistemleri Mühendislik ve Danışmanlık';
+  await page.getByRole('textbox').fill(company);
+  await page.getByRole('button', { name: company }).click();
+  await capture('signals/offline-long-name');
+});
+
+test('signal states', async ({ app, page, backend, language, capture, createUser }) => {
+  const { signals, common } = loadMessages(language);
+  await app.open('/signals', await createUser());
+  await expect(page.getByText(signals.locked.title)).toBeVisible();
+  await capture('signals/locked');
+
+  const user = await createUser({ plan: 'pro' });
+  await app.open('/signals', user);
+  await expect(page.getByText(signals.noFollows.title)).toBeVisible();
+  await capture('signals/empty');
+
+  await seedSignals(user.context);
+  const failure = Promise.withResolvers();
+  await page.route(`${backend.url}/signals`, (route) => failure.promise.then(() => route.abort()));
+  await app.open('/signals', user);
+  await expect(page.getByText(signals.title)).toBeVisible();
+  await capture('signals/loading');
+  failure.resolve();
+  await expect(page.getByText(common.states.errorTitle)).toBeVisible();
+  await capture('signals/error');
+});

@@ -1,0 +1,1 @@
+export { FollowedCompaniesScreen as default } from '../../../src/features/signals/FollowedCompaniesScreen';

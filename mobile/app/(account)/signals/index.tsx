@@ -1,0 +1,1 @@
+export { SignalsScreen as default } from '../../../src/features/signals/SignalsScreen';

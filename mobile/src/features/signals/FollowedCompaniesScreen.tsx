@@ -1,0 +1,106 @@
+import { companyFollowEntity, companyNameSchema, type CompanySuggestion } from '@kerteriz/shared/signals';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FreeTextField } from '../../components/forms';
+import { Screen } from '../../components/Screen';
+import { AnimatedItem, IconButton, ListGroup, ListRow, playHaptic, Section, Text } from '../../components/ui';
+import { useHasFeature } from '../../services/api/accountQueries';
+import { useRecords } from '../../services/sync/useRecords';
+import { useRecordWriter } from '../../services/sync/useRecordWriter';
+import { useApplications } from '../tracker/queries';
+import { createNamedSuggestion, selectNewCompanies } from './companySuggestions';
+import { LockedSignalsScreen } from './LockedSignalsScreen';
+import { useCompanySearch } from './queries';
+
+const MAX_RESULT_COUNT = 10;
+const MAX_TRACKER_SUGGESTION_COUNT = 4;
+
+export function FollowedCompaniesScreen(): ReactElement {
+  const { t } = useTranslation(['signals', 'common']);
+  const [searchText, setSearchText] = useState('');
+  const typedName = companyNameSchema.safeParse(searchText).data ?? '';
+  const listedCompanies = useCompanySearch(typedName);
+  const openApplications = useApplications().data?.filter(({ stage }) => stage !== 'closed') ?? [];
+  const { data: follows = [], pendingIds } = useRecords(companyFollowEntity);
+  const writer = useRecordWriter(companyFollowEntity);
+  if (!useHasFeature('signals')) return <LockedSignalsScreen />;
+
+  const suggestions = typedName
+    ? selectNewCompanies([...listedCompanies, createNamedSuggestion(typedName)], follows, MAX_RESULT_COUNT)
+    : selectNewCompanies(
+        openApplications.map(({ company }) => createNamedSuggestion(company)),
+        follows,
+        MAX_TRACKER_SUGGESTION_COUNT,
+      );
+
+  function followCompany({ company, tickerCode }: CompanySuggestion): void {
+    if (!writer.createRecord({ company, tickerCode })) return;
+    playHaptic('accept');
+    setSearchText('');
+  }
+
+  function describeSuggestion({ tickerCode, sector }: CompanySuggestion): string | undefined {
+    if (tickerCode) return [tickerCode, sector].filter(Boolean).join(' · ');
+    return typedName ? t('follow.typedName') : undefined;
+  }
+
+  return (
+    <Screen title={t('follow.title')}>
+      <FreeTextField
+        label={t('follow.search')}
+        hint={t('follow.hint')}
+        icon={Search}
+        autoCorrect={false}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      {typedName !== '' && suggestions.length === 0 && <Text color="secondary">{t('follow.alreadyFollowing')}</Text>}
+      {suggestions.length > 0 && (
+        <Section title={t(typedName ? 'follow.results' : 'follow.fromTracker')}>
+          <ListGroup>
+            {suggestions.map((suggestion) => (
+              <ListRow
+                key={suggestion.company}
+                title={suggestion.company}
+                subtitle={describeSuggestion(suggestion)}
+                trailing={
+                  <IconButton
+                    icon={Plus}
+                    variant="plain"
+                    label={t('follow.add', suggestion)}
+                    onPress={() => followCompany(suggestion)}
+                  />
+                }
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      {follows.length > 0 && (
+        <Section title={t('follow.following')} detail={String(follows.length)}>
+          <ListGroup>
+            {follows.map((follow) => (
+              <AnimatedItem key={follow.id}>
+                <ListRow
+                  title={follow.company}
+                  value={pendingIds.has(follow.id) ? t('common:states.pending') : (follow.tickerCode ?? undefined)}
+                  trailing={
+                    <IconButton
+                      icon={X}
+                      variant="plain"
+                      label={t('follow.remove', follow)}
+                      onPress={() => writer.deleteRecord(follow, t('follow.removed'))}
+                    />
+                  }
+                />
+              </AnimatedItem>
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { companyFollowEntity } from '@kerteriz/shared/signals';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestApp } from '../../../../test/testApp';
+import { buildSignal } from '../../../../test/fixtures/signals';
+import { generateId } from '../../../services/generateId';
+
+const buildFollow = (company) => ({ id: generateId(), company, tickerCode: null });
+
+it('shows a Free user the plan that signals need', async () => {
+  const app = await createTestApp();
+
+  await app.launch('/signals');
+
+  expect(await screen.findByText('Needs the Pro plan')).toBeOnTheScreen();
+  expect(app.api.getRequests('GET /signals')).toEqual([]);
+});
+
+it('filters the feed by company', async () => {
+  const app = await createTestApp({ plan: 'pro' });
+  const follows = [buildFollow('Marmara Gıda'), buildFollow('Kuzey Sigorta')];
+  app.api.setRecords(companyFollowEntity, follows);
+  app.api.setResponse('GET /signals', { items: [buildSignal({ followIds: [follows[0].id] })] });
+  await app.launch('/signals');
+  await screen.findByText('Employment risk');
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Kuzey Sigorta' }));
+
+  expect(screen.getByText('No signals yet')).toBeOnTheScreen();
+});
+
+it('follows a listed company found by its brand', async () => {
+  const app = await createTestApp({ plan: 'pro' });
+  app.api.setRecords(companyFollowEntity, []);
+  app.api.setResponse('GET /companies?query=thy', {
+    items: [{ company: 'Türk Hava Yolları', tickerCode: 'THYAO', sector: null }],
+  });
+  await app.launch('/signals/companies');
+
+  await fireEvent.changeText(await screen.findByLabelText('Company, brand or ticker'), 'thy');
+  await fireEvent.press(await screen.findByRole('button', { name: 'Follow Türk Hava Yolları' }));
+
+  await waitFor(() => expect(app.api.getRecords(companyFollowEntity)).toMatchObject([{ tickerCode: 'THYAO' }]));
+});
+
+it('unfollows a company', async () => {
+  const app = await createTestApp({ plan: 'pro' });
+  app.api.setRecords(companyFollowEntity, [buildFollow('Marmara Gıda')]);
+  await app.launch('/signals/companies');
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Unfollow Marmara Gıda' }));
+
+  await waitFor(() => expect(app.api.getRecords(companyFollowEntity)).toEqual([]));
+});
