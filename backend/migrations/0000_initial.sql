@@ -100,6 +100,20 @@ CREATE TABLE "expert_sessions" (
 	"cancelled_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "daily_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL,
+	"date" date NOT NULL,
+	"kind" text NOT NULL,
+	"subject_key" text NOT NULL,
+	"text" text NOT NULL,
+	"target" text NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "mock_recordings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -365,6 +379,7 @@ ALTER TABLE "cv_fixes" ADD CONSTRAINT "cv_fixes_cv_version_id_cv_versions_id_fk"
 ALTER TABLE "cv_versions" ADD CONSTRAINT "cv_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cv_versions" ADD CONSTRAINT "cv_versions_parent_id_cv_versions_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."cv_versions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expert_sessions" ADD CONSTRAINT "expert_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_actions" ADD CONSTRAINT "daily_actions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mock_recordings" ADD CONSTRAINT "mock_recordings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mock_recordings" ADD CONSTRAINT "mock_recordings_session_id_mock_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."mock_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mock_sessions" ADD CONSTRAINT "mock_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -400,6 +415,7 @@ CREATE INDEX "cv_fixes_user_index" ON "cv_fixes" USING btree ("user_id","status"
 CREATE INDEX "cv_versions_user_index" ON "cv_versions" USING btree ("user_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "cv_versions_parent_index" ON "cv_versions" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "expert_sessions_user_id_index" ON "expert_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "daily_actions_user_id_date_index" ON "daily_actions" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "mock_recordings_user_id_index" ON "mock_recordings" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "mock_recordings_session_id_turn_index_index" ON "mock_recordings" USING btree ("session_id","turn_index");--> statement-breakpoint
 CREATE INDEX "mock_sessions_user_id_created_at_index" ON "mock_sessions" USING btree ("user_id","created_at");--> statement-breakpoint
