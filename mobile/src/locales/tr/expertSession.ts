@@ -1,1 +1,36 @@
-export const expertSession = {};
+export const expertSession = {
+  title: 'Uzman görüşmesi',
+  locked: {
+    title: 'En zor kararınızı bir uzmanla konuşun.',
+    topic: { title: 'Konuyu siz seçin', subtitle: 'Teklif, terfi veya alan değişikliği' },
+    time: { title: 'Size uyan saatte', subtitle: 'Çevrim içi ve bire bir' },
+    allowance: { title: 'Her abonelik yılında bir kez', subtitle: 'İptal ederseniz hakkınız yanmaz' },
+  },
+  form: {
+    title: 'Neyi çözmek istiyorsunuz?',
+    message: 'Bu abonelik yılında bir görüşme hakkınız var.',
+    advice: '“Kariyerim” konu değildir. Vermeniz gereken tek kararı ve tarihini yazın.',
+    topic: 'Konu',
+    topicPlaceholder: 'İki teklif arasında ay sonuna kadar karar vereceğim.',
+    preferredTimes: 'Size uyan zamanlar',
+    preferredTimesPlaceholder: 'Salı veya perşembe, 19.00’dan sonra',
+    preferredTimesHint: 'Türkiye saatiyle yazın. E-posta adresiniz ve bu iki alan uzmana iletilir.',
+    submit: 'Görüşme iste',
+  },
+  statuses: {
+    requested: 'Saat bekleniyor',
+    scheduled: 'Planlandı',
+    completed: 'Kullanıldı',
+    cancelled: 'İptal edildi',
+  },
+  requestedTitle: 'Talebiniz alındı',
+  requestedMessage: 'Saat belirlenince e-posta göndereceğiz. Bağlantı burada görünecek.',
+  preparation: 'Görüşmeye üç yazılı soruyla girin. İlkini en zor olana ayırın.',
+  join: 'Görüşme bağlantısını aç',
+  nextAvailable: 'Yeni hakkınız {{date}} günü başlar.',
+  history: 'Önceki talepler',
+  cancel: 'Görüşmeyi iptal et',
+  cancelTitle: 'Görüşme iptal edilsin mi?',
+  cancelMessage: 'Hakkınız yanmaz. Premium planınız sürdükçe yeni bir talep gönderebilirsiniz.',
+  cancelConfirm: 'Evet, iptal et',
+};

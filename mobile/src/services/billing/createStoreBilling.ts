@@ -29,7 +29,7 @@ export function createStoreBilling(storeModule: StoreModule, { api, userId }: Bi
     const replacedPurchase = (await storeModule.getPurchases()).find((purchase) => purchase.productId !== productId);
     const replacedPlan = findPlanByProductId(replacedPurchase?.productId ?? '') ?? 'free';
     const isDowngrade = isHigherPlan(replacedPlan, plan);
-    return { productId, accountId: userId, replacedToken: replacedPurchase?.token, isDowngrade };
+    return { productId, accountId: userId, replacedPurchase, isDowngrade };
   }
 
   async function purchase(plan: PaidPlan): Promise<PurchaseOutcome> {

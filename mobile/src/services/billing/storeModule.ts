@@ -13,7 +13,7 @@ export interface PurchaseOptions {
   /** The store records it with the purchase, which binds the purchase to this user. */
   accountId: string;
   /** Play Billing needs the subscription to replace. StoreKit replaces within the subscription group. */
-  replacedToken?: string;
+  replacedPurchase?: StorePurchase;
   isDowngrade: boolean;
 }
 

@@ -1,0 +1,1 @@
+export { ExpertSessionScreen as default } from '../../src/features/expert-session/ExpertSessionScreen';

@@ -1,0 +1,1 @@
+export { SocialRedirectScreen as default } from '../../src/features/social-sign-in/SocialRedirectScreen';
