@@ -1,5 +1,6 @@
 import { foldText } from '@kerteriz/shared/text';
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
+import { splitSentences } from '../cv-studio/wording/sentences.ts';
 import { describeFigures, type Figure } from './figures.ts';
 import { WORD_LISTS } from './lexicon.ts';
 import { findQuantities } from './quantities.ts';
@@ -18,14 +19,8 @@ export interface Sentence extends Clause {
   unitTerms: Term[];
 }
 
-const SENTENCE_END_PATTERN = /(?<=[^\s.]{4}[.!?])\s|\n/;
 const CLAUSE_PUNCTUATION_PATTERN = /[;|·•]|,(?!\d)|\s(?=by \p{L}{2,20}ing\b)/giu;
 const TURKISH_CONVERB_PATTERN = /([ae]r[ae]k|[iu]p)$/;
-
-/** Splits at line breaks and sentence punctuation, but not after a short abbreviation such as `A.Ş.` */
-export function splitSentences(text: string): string[] {
-  return text.split(SENTENCE_END_PATTERN).flatMap((sentence) => sentence.trim() || []);
-}
 
 function findClauseOffsets(text: string, tokens: Token[], terms: Term[]): number[] {
   return [
@@ -58,5 +53,5 @@ function parseSentence(text: string): Sentence {
 }
 
 export function parseSentences(text: string): Sentence[] {
-  return splitSentences(text).map(parseSentence);
+  return text.split('\n').flatMap(splitSentences).filter(Boolean).map(parseSentence);
 }

@@ -39,9 +39,16 @@ export function hasConceptOf(concepts: Concepts, term: Term): boolean {
   return hasClassOf(concepts, term) || hasStemsOf(concepts, term);
 }
 
+/** Returns true for a term that shares the credit, such as `helped` or `together`. */
+export function isModestTerm(term: Term): boolean {
+  return term.acceptedClasses.some(({ group }) => group === 'support');
+}
+
 /** Returns the terms that say what a clause is about, without those that say how much of it the user did. */
 export function selectTopicTerms({ terms }: Clause): Term[] {
-  return terms.filter((term) => !term.isNeutral && !hasGroup(term, 'support', 'negation', 'limitation', 'level'));
+  return terms.filter(
+    (term) => !term.isNeutral && !isModestTerm(term) && !hasGroup(term, 'negation', 'limitation', 'level'),
+  );
 }
 
 export function parseEvidence(texts: string[]): Evidence {

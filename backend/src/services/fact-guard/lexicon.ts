@@ -1,8 +1,9 @@
 import { foldText } from '@kerteriz/shared/text';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
+import { termListSchema } from '../cv-studio/wording/lexicon.ts';
 import { getDictionaryStem } from './stems.ts';
-import { splitTokens, termListSchema } from './tokens.ts';
+import { splitTokens } from './tokens.ts';
 
 const guardedGroupSchema = z.enum([
   'leadership',

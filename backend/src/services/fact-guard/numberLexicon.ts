@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
-import { createPhraseTable, termListSchema } from './tokens.ts';
+import { termListSchema } from '../cv-studio/wording/lexicon.ts';
+import { createPhraseTable } from './tokens.ts';
 
 const termsByKeySchema = z.record(z.string(), termListSchema);
 const unitTableSchema = termsByKeySchema.transform((terms) => createPhraseTable(Object.entries(terms)));

@@ -1,5 +1,4 @@
 import { foldText } from '@kerteriz/shared/text';
-import { z } from 'zod';
 
 export interface Token {
   /** The folded word, number or symbol, without its apostrophe suffix. */
@@ -20,9 +19,6 @@ export type PhraseTable<Value> = Map<string, Value>;
 
 const MAX_PHRASE_TOKEN_COUNT = 3;
 const TOKEN_PATTERN = /(\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{M}\p{N}]*(?:\+\+|#)?|[%\p{Sc}\p{N}×+])(?:['’‘`´ʼ](\p{L}+))?/gu;
-
-/** A comma-separated list in a content file. */
-export const termListSchema = z.string().transform((terms) => terms.split(',').map((term) => term.trim()));
 
 export function splitTokens(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: match, 1: word = '', 2: suffix, index }) => ({

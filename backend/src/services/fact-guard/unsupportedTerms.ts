@@ -2,7 +2,7 @@ import { foldText } from '@kerteriz/shared/text';
 import difference from 'lodash/difference.js';
 import { findKeywords, type KeywordCategory, type KeywordMatch } from '../keywords/index.ts';
 import type { Sentence } from './clauses.ts';
-import { hasClassOf, hasConceptOf, hasStemsOf, type Evidence, type InventedFact } from './evidence.ts';
+import { hasClassOf, hasConceptOf, hasStemsOf, isModestTerm, type Evidence, type InventedFact } from './evidence.ts';
 import type { TermGroup } from './lexicon.ts';
 import { hasGroup, isFunctionWord, type Term } from './terms.ts';
 
@@ -64,8 +64,7 @@ function findTermCategory(
   if (isUsedAsName(sentence, term) || (keyword && NAMED_KEYWORD_CATEGORIES.includes(keyword.category))) {
     return hasStemsOf(evidence.concepts, term) ? undefined : 'name';
   }
-  const isModest = term.acceptedClasses.some(({ group }) => group === 'support');
-  return term.isNeutral || isModest || hasConceptOf(evidence.concepts, term) ? undefined : 'claim';
+  return term.isNeutral || isModestTerm(term) || hasConceptOf(evidence.concepts, term) ? undefined : 'claim';
 }
 
 /** The closed-world rule: each content word needs a stem, synonym or taxonomy alias in the evidence, or is neutral. */

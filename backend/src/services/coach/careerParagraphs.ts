@@ -1,0 +1,44 @@
+import { formatList, type Language } from '@kerteriz/shared/locale';
+import { CAREER_WORDING } from '../../locales/career.ts';
+import { formatInlineLabel } from '../cv-studio/fixes/summary.ts';
+import type { Keyword } from '../keywords/index.ts';
+import type { Achievement, CareerFacts } from './careerFacts.ts';
+
+export function describeSkills(skills: Keyword[], language: Language): string[] {
+  const { areas, tools } = Object.groupBy(skills, ({ category }) => (category === 'tool' ? 'tools' : 'areas'));
+  const formatLabels = (keywords: Keyword[]): string =>
+    formatList(
+      keywords.map((keyword) => formatInlineLabel(keyword, language)),
+      language,
+    );
+  const wording = CAREER_WORDING[language];
+  return [areas && wording.areas(formatLabels(areas)), tools && wording.tools(formatLabels(tools))].flatMap(
+    (text) => text ?? [],
+  );
+}
+
+function composeParagraph(introduction: string, achievements: Achievement[]): string {
+  const texts = [introduction, ...achievements.map(({ text }) => text)];
+  return texts.join(achievements.every(({ isSentence }) => isSentence) ? ' ' : '\n• ');
+}
+
+/**
+ * Returns a paragraph on the latest job, or on the degree when there is no job, and one for each other job among
+ * `achievements`, so that every result stays with the job that it came from.
+ */
+export function describeCareer(
+  { position: latestPosition, education, language }: CareerFacts,
+  achievements: Achievement[],
+): string[] {
+  const wording = CAREER_WORDING[language];
+  const achievementsByPosition = Map.groupBy(achievements, ({ position }) => position);
+  const positions = new Set([...(latestPosition ? [latestPosition] : []), ...achievementsByPosition.keys()]);
+  const paragraphs = Array.from(positions, (position) =>
+    composeParagraph(
+      position ? wording.position(position) : wording.otherWork,
+      achievementsByPosition.get(position) ?? [],
+    ),
+  );
+  if (latestPosition || !education) return paragraphs;
+  return [wording.education([education.title, education.organization].filter(Boolean).join(', ')), ...paragraphs];
+}

@@ -1,0 +1,61 @@
+import type { Language } from '@kerteriz/shared/locale';
+import type { CoverLetter } from '@kerteriz/shared/tailoring';
+import { and, eq } from 'drizzle-orm';
+import { coverLetters } from '../../db/schema/tailoring.ts';
+import type { UserContext } from '../../dependencies.ts';
+import { ApiError, requireFound } from '../../errors.ts';
+import { LETTER_WORDING } from '../../locales/tailoring.ts';
+import { coverLetterPrompt } from '../../prompts/coverLetter.ts';
+import { rewriteWithModel } from '../coach/rewriteWithModel.ts';
+import { findInventedFacts } from '../fact-guard/index.ts';
+import { getJob } from '../jobs/jobs.ts';
+import { composeLetterBody } from './letterBody.ts';
+import { requireActiveCv } from './requireActiveCv.ts';
+
+/** Each rewording is checked against the paragraph that it replaces, so a result cannot move to another employer. */
+function rewordBody(context: UserContext, drafts: string[], language: Language): Promise<string[]> {
+  return rewriteWithModel(context, {
+    prompt: coverLetterPrompt,
+    language,
+    input: { paragraphs: drafts },
+    template: drafts,
+    validate: ({ paragraphs }) => ({
+      result: drafts.map((draft, index) => {
+        const rewording = paragraphs[index]?.trim();
+        return rewording && findInventedFacts(rewording, [draft]).length === 0 ? rewording : draft;
+      }),
+    }),
+  });
+}
+
+/** Writes a letter from the active CV, in the CV's language, and stores it in place of the job's previous one. */
+export async function writeCoverLetter(context: UserContext, jobId: string): Promise<CoverLetter> {
+  const job = await getJob(context, jobId);
+  const { lines, language } = await requireActiveCv(context);
+  const drafts = composeLetterBody(lines, job.keywords);
+  if (drafts.length === 0) {
+    throw new ApiError('validation_failed', 'The active CV has no job, degree or matching skill', {
+      reason: 'cv_required',
+    });
+  }
+
+  const [introduction, ...results] = await rewordBody(context, drafts, language);
+  const { greeting, application, closing, signOff } = LETTER_WORDING[language];
+  const signature = `${signOff}\n${lines.find(({ kind }) => kind === 'name')?.text ?? ''}`.trim();
+  const text = [greeting, `${application(job)} ${introduction}`, ...results, closing, signature].join('\n\n');
+
+  const letter = { jobId, text, createdAt: context.getNow().toISOString() };
+  await context.db
+    .insert(coverLetters)
+    .values({ ...letter, userId: context.user.id })
+    .onConflictDoUpdate({ target: coverLetters.jobId, set: letter });
+  return letter;
+}
+
+export async function getCoverLetter({ db, user }: UserContext, jobId: string): Promise<CoverLetter> {
+  const [letter] = await db
+    .select({ jobId: coverLetters.jobId, text: coverLetters.text, createdAt: coverLetters.createdAt })
+    .from(coverLetters)
+    .where(and(eq(coverLetters.userId, user.id), eq(coverLetters.jobId, jobId)));
+  return requireFound(letter, 'cover letter');
+}

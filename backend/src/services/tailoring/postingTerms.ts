@@ -1,0 +1,65 @@
+import { capitalizeFirstLetter, foldText } from '@kerteriz/shared/text';
+import { GRAMMATICAL_CASES, inflectName } from '@kerteriz/shared/turkish';
+import { findKeywords, type KeywordMatch } from '../keywords/index.ts';
+import type { TailoringInput } from './draft.ts';
+
+export interface TermReplacement {
+  start: number;
+  cvTerm: string;
+  postingTerm: string;
+}
+
+const SUFFIX_PATTERN = /^['’]\p{L}+/u;
+const ACRONYM_PATTERN = /^[\p{Lu}&]{2,6}$/u;
+
+function isListItem(text: string, { start, end }: KeywordMatch): boolean {
+  return (
+    /(^|[,;:|·•] )$/.test(text.slice(Math.max(0, start - 2), start)) &&
+    /^(\.?$| ?[,;|·•(])/.test(text.slice(end, end + 2))
+  );
+}
+
+/** A skill's spellings differ in grammar and language, so one replaces another only where that cannot show. */
+function isReplaceable(text: string, match: KeywordMatch, postingTerm: string, input: TailoringInput): boolean {
+  const writtenTerm = foldText(text.slice(match.start, match.end));
+  if (writtenTerm !== foldText(match.term) || writtenTerm.includes(foldText(postingTerm))) return false;
+  if (/\ban? $/i.test(text.slice(Math.max(0, match.start - 4), match.start))) return false;
+
+  const { category, label } = match.keyword;
+  const isSameLanguage = input.cvLanguage === input.postingLanguage;
+  if (ACRONYM_PATTERN.test(match.term) && ACRONYM_PATTERN.test(postingTerm)) return true;
+  if (category === 'tool' || category === 'standard') return isSameLanguage || label.tr === label.en;
+  return category === 'skill' && isSameLanguage && isListItem(text, match);
+}
+
+/** Carries a Turkish case suffix over with the new term's harmony. Returns undefined for any other suffix. */
+function transferSuffix(cvName: string, suffix: string, postingName: string): string | undefined {
+  if (!suffix) return postingName;
+  const grammaticalCase = GRAMMATICAL_CASES.find(
+    (name) => inflectName(cvName, name).slice(cvName.length + 1) === suffix.slice(1),
+  );
+  return grammaticalCase && inflectName(postingName, grammaticalCase);
+}
+
+/** Finds each skill that `text` and the posting spell differently, such as IFRS and UFRS. */
+export function findTermReplacements(text: string, input: TailoringInput): TermReplacement[] {
+  return findKeywords(text).flatMap((match) => {
+    const term = input.keywords.find(({ id }) => id === match.keyword.id)?.term;
+    if (!term || foldText(text).includes(foldText(term)) || !isReplaceable(text, match, term, input)) return [];
+
+    const cvName = text.slice(match.start, match.end);
+    const suffix = SUFFIX_PATTERN.exec(text.slice(match.end))?.[0] ?? '';
+    const postingName =
+      /^\p{Lu}/u.test(cvName) && !/\p{Lu}/u.test(term) ? capitalizeFirstLetter(term, input.cvLanguage) : term;
+    const postingTerm = transferSuffix(cvName, suffix, postingName);
+    return postingTerm ? { start: match.start, cvTerm: cvName + suffix, postingTerm } : [];
+  });
+}
+
+export function applyTermReplacements(text: string, replacements: TermReplacement[]): string {
+  return replacements.reduceRight(
+    (result, { start, cvTerm, postingTerm }) =>
+      result.slice(0, start) + postingTerm + result.slice(start + cvTerm.length),
+    text,
+  );
+}
