@@ -1,20 +1,26 @@
 import { idSchema } from '@kerteriz/shared/api';
 import { z } from 'zod';
+import type { Dependencies } from '../dependencies.ts';
 import { sendAudio } from '../services/speech/sendAudio.ts';
 import { assertValidSignature, signatureQuerySchema } from '../services/speech/signedPaths.ts';
 import { readClipAudio } from '../services/speech/speechClips.ts';
-import { definePublicRoute } from './defineRoute.ts';
+import { definePublicRoute, type Route } from './defineRoute.ts';
 
-export const speechRoutes = [
-  definePublicRoute({
+export function defineSignedAudioRoute(
+  path: string,
+  readAudio: (dependencies: Dependencies, id: string) => Promise<Buffer>,
+): Route {
+  return definePublicRoute({
     method: 'get',
-    path: '/speech-clips/:id/audio.mp3',
+    path,
     summary: 'Sends synthesized speech to the holder of a signed URL, with range support.',
     params: z.object({ id: idSchema }),
     query: signatureQuerySchema,
     async handle(dependencies, { params, query, request, response }) {
       assertValidSignature(dependencies, request.path, query);
-      sendAudio(request, response, await readClipAudio(dependencies, params.id));
+      sendAudio(request, response, await readAudio(dependencies, params.id));
     },
-  }),
-];
+  });
+}
+
+export const speechRoutes = [defineSignedAudioRoute('/speech-clips/:id/audio.mp3', readClipAudio)];

@@ -32,15 +32,20 @@ export const mockSessionInputSchema = z.object({
 });
 export type MockSessionInput = z.infer<typeof mockSessionInputSchema>;
 
-export const transcriptSchema = createFreeTextSchema(MAX_ANSWER_LENGTH, 1);
+export const typedAnswerSchema = z.object({ transcript: createFreeTextSchema(MAX_ANSWER_LENGTH, 1) });
 
 /** A typed answer, or the recorder's measurements beside a multipart `file`. */
-export const answerInputSchema = z.object({
-  transcript: transcriptSchema.optional(),
+export const answerInputSchema = typedAnswerSchema.partial().extend({
   durationMs: z.coerce.number().int().min(1).max(HOUR_MS).optional(),
   longPauseCount: z.coerce.number().int().min(0).max(1000).optional(),
 });
 export type AnswerInput = z.infer<typeof answerInputSchema>;
+
+export const completionOptionsSchema = z.object({
+  /** Refuses with reason `inaudible_answer`, counting nothing, instead of leaving such an answer out of the verdict. */
+  requiresAudibleAnswers: z.boolean().optional(),
+});
+export type CompletionOptions = z.infer<typeof completionOptionsSchema>;
 
 const mockTurnSchema = z.object({
   questionId: z.string(),

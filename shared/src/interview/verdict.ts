@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { scoreSchema } from '../api/index.ts';
+import { languageSchema } from '../locale/index.ts';
 
 export const questionKindSchema = z.enum(['story', 'introduction', 'motivation', 'salary']);
 export type QuestionKind = z.infer<typeof questionKindSchema>;
@@ -45,6 +46,8 @@ const deliverySchema = z.object({
 export type Delivery = z.infer<typeof deliverySchema>;
 
 export const verdictSchema = z.object({
+  /** The user's language at completion, which can differ from the interview's. */
+  language: languageSchema,
   headline: z.string(),
   criteria: z.array(criterionScoreSchema),
   delivery: deliverySchema,

@@ -1,0 +1,90 @@
+# The syntax is explained in tr.yaml. Apostrophes are ignored, so `im` also matches "I'm".
+stopWords: >-
+  a, an, the, and, or, but, so, of, to, in, on, at, for, with, by, from, as, into, about, over, up, out, off, that, this, these, those, it,
+  its, i, im, id, ive, me, my, myself, we, our, us, you, your, he, she, him, her, his, they, them, their, is, am, are, was, were, be, been,
+  being, have, has, had, do, does, did, done, dont, didnt, wasnt, not, no, yes, yeah, will, would, could, should, can, there, then, than, when, what,
+  which, who, how, why, where, if, because, also, just, very, really, some, all, any, each, every*, more, most, much, lot, lots, one, thing*,
+  something, get, got, go, went, make, made, take, took, time, well, good, great, big, important, like, tell, describe, example, after, before, while, okay, ok, think, people, thats
+fillers: >-
+  um, umm, uh, uhh, uhm, er, erm, hmm, mm, you know, i mean, basically, actually, literally, honestly, kind of, sort of, kinda, like,
+  !would like, !id like, !i like, !we like, !really like, !not like, !dont like, !didnt like, !look* like, !feel* like, !felt like,
+  !seem* like, !like this, !like that, !like to, !like a, !like the, !like yours, !tools like, !things like, !something like, !roles like,
+  !this kind of, !that kind of, !the kind of, !what kind of, !same kind of, !the sort of, !do you know, !as you know
+vague: >-
+  somehow, stuff, some things, a few things, my best, our best, worked out, work out, figured it out, sorted it out, went well, went fine, went ok*, was fine,
+  was ok*, turned out, got better, much better, i guess, i suppose, maybe, probably, dont know, not sure, dont remember, cant think, a bit, pretty,
+  a lot, significantly, whatever, and so on, or something, middle ground, up to you, doesnt matter, anything is, havent thought
+generalities: >-
+  usually, generally, in general, always, normally, typically, sometimes, i try, i just try, i tend, i would just, i would try, i would probably,
+  kind of person, type of person, is important, its important, you have to, you need to, you should, i believe, the key is, i would talk,
+  i would first, i would say, whenever, i like to, i make sure
+cliches: >-
+  hard worker, hard working, hardworking, perfectionist, team player, dynamic, passionate, results driven, results oriented, people person,
+  great company, good company, big company, well known, prestigious, market leader, great opportunity, good opportunity, good reputation,
+  new challenge*, need a job, close to my, pays well, pay is good, develop myself, improve myself, proactive, synerg*, fast learner, good fit
+cues: >-
+  star, situation*, task, tasks, action*, result, results, context, impact*, outcome*, success*, leadership, measurable, concrete, initiative,
+  motivation, communication, strategy, teamwork, problem solving, responsibility, challenge, ownership, achievement*
+timeAnchors: >-
+  last year, last month, last quarter, last spring, last summer, last autumn, last fall, last winter, ago, january, february, march, april,
+  in may, june, july, august, september, october, november, december, quarter, q1, q2, q3, q4, during, when i was, while i was, while working, previous,
+  last job, last role, last company, first job, old job, final year, third year, second year, first year, semester, this year, year end, current*, for the past, for the last, years, once, one time, season
+settings: >-
+  compan*, firm*, bank*, factory, plant, team*, department*, project*, client*, customer*, agency, store*, warehouse*, branch*, university,
+  club*, intern, internship*, startup*, hospital*, office*, retailer*, manufacturer*, distributor*, employer*, business*, centre, center, region*, platform*, school*, job
+problems: >-
+  problem*, issue*, delay*, error*, mistake*, complain*, crisis, risk*, oppos*, object*, missing, miss, missed, los*, dropp*, fall*, late, behind, fail*,
+  outage*, disagree*, wrong*, resign*, quit, difficult*, slow*, refus*, reject*, pressure, broke*, crash*, cancel*, manual*, by hand, over budget, backlog*,
+  struggl*, threat*, was taking, pushed back, conflict*, gap*, short*, stuck, down, churn*, too
+goals: >-
+  goal*, target*, objective*, aim*, had to, needed to, wanted, required, expected to, supposed to, deadline*, brief was, mandate, challenge was
+ownership: >-
+  my job, my task, my role, my responsibilit*, my goal, my target, my aim, my objective, my brief, responsible for, accountable for, in charge of,
+  asked me, i was asked, tasked, gave me, i was given, assigned, i owned, i had to, i needed to, up to me, fell to me, i took on, i took over, i volunteered, on me, was mine
+deadlines: within, by the end, deadline*, before, until, by friday, by monday, in time
+reasons: because, so that, since, in order to, thats why, that is why, which is why, instead of, rather than, realised, realized, noticed, found that, reason*, which showed, which meant, exactly
+resultMarkers: as a result, result, in the end, eventually, ultimately, finally, outcome, thanks to, which led to, by the end, ended up, since then
+changes: >-
+  reduc*, cut, cutting, increas*, grew, rose, fell, dropped, decreas*, improved, improving, saved, saving*, shortened, doubled, tripled, halved, raised, lowered,
+  boosted, climbed, jumped, lifted, shrank, went from, went up, went down, came down, down to, up from, down from, recovered
+outcomes: >-
+  reached, won, approv*, accepted, agreed, signed, renewed, extended, completed, finished, delivered, closed, resolved, solved, fixed, achieved, kept, exceeded,
+  beat, hit, met, promot*, award*, happy, happier, satisfied, thanked, launched, shipped, went live, on time, early, ahead of, passed, adopted, generated,
+  brought, avoided, prevented, stayed, landed, got, received, scored, placed, came in, secured, retained, stopped, faster, zero,
+  better, liked, pleased, back to normal, successful*, arrived, appreciated, praised, smoother, fewer, submitted
+lessons: >-
+  learned, learnt, lesson*, taught me, since, still, now, today, standard, rolled out, other teams, template for, adopted
+weakVerbs: >-
+  wanted, tried, worked, thought, felt, liked, loved, hated, hoped, needed, seemed, happened, guessed, used to, waited, faced, experienced, struggled,
+  believed, learned, learnt, handled it, managed to, ended, stayed, enjoyed, panicked, supposed, forgot, worried, stressed, tired
+nonVerbs: need, speed, feed, indeed, exceed, succeed, proceed, hundred, red, bed
+irregularVerbs: >-
+  built, rebuilt, wrote, rewrote, led, ran, reran, set, cut, made, took, gave, sent, spoke, met, found, drew, drove, brought, chose, put, sat, split, taught,
+  told, held, kept, sold, won, broke, began, spent, dug, read, grew, paid, bought, shut, laid, sought, oversaw, undertook, went through, went to, went back, did, got, saw, flew, caught, froze,
+  run, redrew, redid, withdrew, overcame, stood, rode, came up, left, swept, hid, spun, threw, understood, went over
+adverbs: then, also, first, just, even, later, next, still, soon, had, have, therefore, myself, now, once, um, uh, re, co
+determiners: the, a, an, our, their, his, her, my, them, it, him, each, every, all, up, out, with, that, two, three, four, five, both, those, this
+singularPronouns: i, im, id, ive, my, me, myself
+pluralPronouns: we, weve, our, us, ourselves
+complaints: >-
+  hate*, terrible, awful, useless, incompetent, idiot*, stupid, fed up, sick of, bored, boring, his fault, her fault, their fault, not my fault, wasnt my fault,
+  toxic, bad boss, bad manager, cant stand, dont appreciate
+employer: your, yours, youre, youve, you are, you have, this role, this position, this job, this team, this company, this field, this programme, this program, the role, the posting, here, with you
+research: i read, ive read, i saw, followed, following, i spoke, i talked, researched, report*, announce*, invest*, launch*, posting, job description, expan*, i use, i tried, blog*
+aspirations: i want, id like, i would like, i aim, my goal, i plan, looking for, looking to, contribute, next step, applied, applying, bring, ready to, i hope, i can help, i see myself
+experience: >-
+  years, experience*, i work, i worked, i manage, i lead, i run, i own, responsible for, graduat*, intern, internship*, certif*, speciali*, current*, ive been, ive spent, track record, background
+market: market*, research*, similar, comparable, survey*, benchmark*, industry, average, median, another offer, other offer*, scope, report*
+payBasis: net, gross, after tax, before tax, take home, base
+payPeriod: month, monthly, a year, per year, annual*, per annum
+benefits: benefit*, bonus*, package*, insurance, meal*, review*, hybrid, remote, equity, stock, pension, car, total compensation
+work: >-
+  work*, manag*, director*, boss*, colleague*, coworker*, meeting*, report*, budget*, sale*, process*, system*, data*, analy*, product*, supplier*, vendor*,
+  order*, invoice*, cost*, revenue*, contract*, campaign*, present*, deliver*, deadline*, code*, test*, server*, service*, user*, software, design*, stock*,
+  shipment*, quality, audit*, perform*, candidate*, staff*, employee*, training, payment*, cash*, account*, financ*, marketing, operat*, shift*, machine*,
+  ticket*, legal, assignment*, course*, professor*, lecturer*, exam, exams, thesis, sponsor*, event, volunteer*, student*, career*, position*, role*,
+  industr*, engineer*, salar*, stakeholder*, propos*, pric*, spreadsheet*, dashboard*, model*, release*, deploy*, feature*, patient*, nurse*, graduat*, forecast*, ceo, cfo
+leisure: >-
+  holiday*, vacation*, beach*, sea, pool, dinner*, recipe*, pasta, soup, onion*, tomato*, garlic, oven, cook*, bak*, cake*, dough, sauce, delicious, breakfast,
+  football, soccer, movie*, film*, cinema, netflix, cat, cats, dog*, puppy, weather, rain*, sunny, mother, mom, mum, father, dad, family, wife, husband, sister, brother, cousin*,
+  garden*, picnic*, swim*, swam, hik*, weekend*, birthday*, wedding*, fishing, camping, music, concert*, tea, coffee, marathon*, gym, kitchen, balcony, hotel*, pizza*, trip, friends, guitar

@@ -1,0 +1,142 @@
+import { readFileSync } from 'node:fs';
+import { answerGradeSchema } from '@kerteriz/shared/interview';
+import { foldText, toLowerCase, toUpperCase } from '@kerteriz/shared/text';
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { parse } from 'yaml';
+import { STRONG_ANSWER } from '../../../../test/factories/interview.ts';
+import { buildVerdict } from '../buildVerdict.ts';
+import { createTurn } from '../questionSets.ts';
+
+const EXAMPLES = parse(readFileSync(new URL('./gradedExamples.yaml', import.meta.url), 'utf8'));
+const TURKISH_STORY = EXAMPLES.find(({ topicId }) => topicId === 'conflict');
+const ENGLISH_STORY = {
+  language: 'en',
+  topicId: 'problem-solving',
+  question: 'Tell me about a problem you solved when nobody knew its cause.',
+};
+
+function gradeSession({ language, topicId, question }, answers) {
+  const turns = answers.map((answer) => ({
+    ...createTurn({ questionId: 'test', question, topicId }),
+    status: 'answered',
+    ...answer,
+  }));
+  return buildVerdict({ language, turns }, language);
+}
+
+function gradeTranscript(question, transcript) {
+  return gradeSession(question, [{ transcript }]).turns[0].grade;
+}
+
+describe.each(EXAMPLES)('$language $topicId', (example) => {
+  it.each([
+    ['as written', (text) => text],
+    ['in lower case with no punctuation', (text) => toLowerCase(text, example.language).replace(/[.,;](?!\d)/g, '')],
+    ['in upper case', (text) => toUpperCase(text, example.language)],
+    ['with no diacritics', foldText],
+  ])('ranks strong, medium and weak in that order %s', (_, transformText) => {
+    const [strong, medium, weak] = ['strong', 'medium', 'weak'].map(
+      (level) => gradeTranscript(example, transformText(example[level])).score,
+    );
+
+    expect(strong).toBeGreaterThanOrEqual(Math.max(75, medium + 10));
+    expect(medium).toBeGreaterThanOrEqual(weak + 10);
+  });
+});
+
+it.each([
+  ['No substance', ENGLISH_STORY, 'situation task action result impact outcome'],
+  [
+    'No substance',
+    ENGLISH_STORY,
+    'The situation was a challenge. My task was the task. I took action and as a result the result increased by 50 percent.',
+  ],
+  ['Repetition', ENGLISH_STORY, 'I analysed the customer problem and increased sales by 20 percent. '.repeat(4)],
+  ['No answer', ENGLISH_STORY, ENGLISH_STORY.question],
+  [
+    'Off topic',
+    ENGLISH_STORY,
+    'Last summer my job was to cook dinner for the family. I bought tomatoes, chopped onions and boiled pasta. As a result we saved 500 lira.',
+  ],
+  [
+    'No example',
+    ENGLISH_STORY,
+    'I believe problems at work are natural in any company. I usually stay calm, consult my manager and focus on what the customer needs.',
+  ],
+  [
+    'İçerik yok',
+    TURKISH_STORY,
+    'durum görevim hedef eylem analiz ettim planladım uyguladım sonuç olarak yüzde 30 artırdım',
+  ],
+  ['Tekrar', TURKISH_STORY, 'Müşteri sorununu analiz ettim ve satışları yüzde 20 artırdım. '.repeat(4)],
+  ['Yanıt yok', TURKISH_STORY, TURKISH_STORY.question],
+  [
+    'Konu dışı',
+    TURKISH_STORY,
+    'Geçen yaz ailemle tatile gittik. Görevim plajda yer bulmaktı. Erken kalktım, havluları serdim, kahvaltıyı hazırladım. Masraf yüzde 20 azaldı.',
+  ],
+])('scores a non-answer at most 20 and labels it "%s"', (label, question, transcript) => {
+  const { score, critiques } = gradeTranscript(question, transcript);
+
+  expect(score).toBeLessThanOrEqual(20);
+  expect(critiques[0].label).toBe(label);
+});
+
+it('quotes a vague result and asks for the number', () => {
+  const transcript =
+    'Pazarlama müdürü bütçe kesintisine karşı çıktı. Harcamaları inceledim ve kendisine gösterdim. Sonunda bir şekilde orta yolu bulduk.';
+
+  expect(gradeTranscript(TURKISH_STORY, transcript).critiques[0]).toMatchObject({
+    quote: 'Sonunda bir şekilde orta yolu bulduk',
+    fix: '“Bir şekilde” demeyin. Ne, kaçtan kaça değişti, onu söyleyin.',
+  });
+});
+
+it('scores a story told as "we" below the same story told as "I"', () => {
+  const groupGrade = gradeTranscript(ENGLISH_STORY, STRONG_ANSWER.replace('I timed', 'We timed'));
+
+  expect(groupGrade.score).toBeLessThan(gradeTranscript(ENGLISH_STORY, STRONG_ANSWER).score);
+  expect(groupGrade.critiques[0].label).toBe('Your part is unclear');
+});
+
+it('does not take a number in the problem for a result', () => {
+  const transcript =
+    'Last year sales in our region dropped by 20 percent and nobody knew the cause. My job was to find it, so I interviewed the dealers and compared price lists.';
+
+  expect(gradeTranscript(ENGLISH_STORY, transcript).critiques[0].label).toBe('No result');
+});
+
+it('reports pace, fillers, pauses and grammatical person', () => {
+  const transcript = 'Yani ben raporu hazırladım, şey, sonra biz her şeyi sunduk';
+
+  expect(gradeSession(TURKISH_STORY, [{ transcript, durationMs: 6000, longPauseCount: 2 }]).verdict.delivery).toEqual({
+    wordsPerMinute: 100,
+    fillerCount: 2,
+    longPauseCount: 2,
+    singularCount: 2,
+    pluralCount: 2,
+  });
+});
+
+it('notes a story that answers two questions', () => {
+  const { verdict } = gradeSession(ENGLISH_STORY, [{ transcript: STRONG_ANSWER }, { transcript: STRONG_ANSWER }]);
+
+  expect(verdict.notes).toEqual([expect.stringContaining('questions 1 and 2')]);
+});
+
+it('gives any text a valid grade whose quotes are its own words', () => {
+  const words = EXAMPLES.flatMap(({ strong, weak }) => `${strong} ${weak}`.split(' '));
+  const transcripts = fc.array(fc.oneof(fc.constantFrom(...words), fc.string({ minLength: 1 })), {
+    minLength: 1,
+    size: 'medium',
+  });
+  fc.assert(
+    fc.property(fc.constantFrom(...EXAMPLES), transcripts, (question, parts) => {
+      const transcript = parts.join(' ').replace(/\s+/g, ' ');
+      const { critiques } = answerGradeSchema.parse(gradeTranscript(question, transcript));
+
+      for (const { quote } of critiques) expect(transcript).toContain(quote.replaceAll('…', ''));
+    }),
+  );
+});

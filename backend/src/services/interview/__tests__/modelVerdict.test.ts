@@ -1,0 +1,25 @@
+import { afterAll, expect, it } from 'vitest';
+import { createCompletedSession } from '../../../../test/factories/interview.ts';
+import { startLanguageModelServer } from '../../../../test/languageModelServer.ts';
+import { setUpBackend } from '../../../../test/setUpBackend.ts';
+
+const model = await startLanguageModelServer();
+const backend = await setUpBackend({ environment: model.environment });
+afterAll(() => model.close());
+
+async function completeWithRemark(remark) {
+  model.setReplies({ json: { remarks: [remark] } });
+  return createCompletedSession(await backend.createUser({ plan: 'pro', language: 'en' }));
+}
+
+it("puts the computed score before the model's wording", async () => {
+  const { score, verdictText } = await completeWithRemark({ critique: 'You stop early.', fix: 'Say what lasted.' });
+
+  expect(verdictText).toBe(`You scored ${score} out of 100. You stop early. Say what lasted.`);
+});
+
+it('keeps the template when the model invents a number', async () => {
+  const { verdict, verdictText } = await completeWithRemark({ critique: 'You saved 7500 lira.', fix: 'Say so first.' });
+
+  expect(verdictText).toContain(verdict.headline);
+});

@@ -1,0 +1,125 @@
+import type { Language } from '@kerteriz/shared/locale';
+import { detectLanguage } from '@kerteriz/shared/text';
+import sortedIndexBy from 'lodash/sortedIndexBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { findQuantities, type Quantity } from '../../fact-guard/quantities.ts';
+import { findTerms, type TermSpans } from './lexicon.ts';
+import { findPastVerbs, type PastVerbs } from './pastVerbs.ts';
+import { collectIndexes, getStem, isNear, locateWords, type Span, type Word } from './terms.ts';
+
+type QuantitySpan = Span & Pick<Quantity, 'value' | 'unit'>;
+
+/** What an answer contains. Positions are word indexes, so punctuation and letter case change nothing. */
+export interface AnswerAnalysis {
+  text: string;
+  language: Language;
+  words: Word[];
+  terms: TermSpans;
+  verbs: PastVerbs;
+  /** The first use of each word that is not a function word, a cue word, a number or a first-person verb. */
+  details: Span[];
+  years: Span[];
+  quantities: QuantitySpan[];
+  /** Distinct things that the speaker did, each with an object. */
+  ownActions: Span[];
+  groupActions: Span[];
+  /** Where the last part of the answer starts. */
+  closingIndex: number;
+  outcomes: Span[];
+  /** The quantities that measure an outcome. */
+  measurements: Span[];
+}
+
+const CLOSING_FRACTION = 0.6;
+const OBJECT_DISTANCE = 4;
+const MEASUREMENT_DISTANCE = 7;
+
+function locateQuantities(text: string, words: Word[]): QuantitySpan[] {
+  const countWordsBefore = (offset: number): number =>
+    sortedIndexBy<Pick<Word, 'start'>>(words, { start: offset }, 'start');
+  return findQuantities(text).map(({ start, end, value, unit }) => ({
+    first: countWordsBefore(start),
+    last: countWordsBefore(end) - 1,
+    key: String(value),
+    value,
+    unit,
+  }));
+}
+
+function findDetails(words: Word[], terms: TermSpans, otherSpans: Span[]): Span[] {
+  const { stopWords, fillers, vague, generalities, cliches, cues, goals, ownership, resultMarkers, changes } = terms;
+  const excludedIndexes = collectIndexes(
+    [
+      stopWords,
+      fillers,
+      vague,
+      generalities,
+      cliches,
+      cues,
+      goals,
+      ownership,
+      resultMarkers,
+      changes,
+      otherSpans,
+    ].flat(),
+  );
+  const spans = words.map(({ key }, index) => ({ first: index, last: index, key }));
+  return uniqBy(
+    spans.filter(({ first }) => !excludedIndexes.has(first)),
+    getStem,
+  );
+}
+
+/** A change counts once the speaker has acted; before that it describes the problem. */
+function findOutcomes(terms: TermSpans, actions: Span[], closingIndex: number): Span[] {
+  const firstActionIndex = Math.min(closingIndex, ...actions.map(({ first }) => first));
+  return [
+    ...terms.outcomes.filter(({ first }) => first >= closingIndex),
+    ...terms.changes.filter(({ first }) => first >= firstActionIndex),
+  ];
+}
+
+export function analyzeAnswer(text: string, expectedLanguage: Language): AnswerAnalysis {
+  const language = detectLanguage(text, expectedLanguage);
+  const words = locateWords(text);
+  const terms = findTerms(words, language);
+  const verbs = findPastVerbs(words, terms, language);
+  const numbers = locateQuantities(text, words);
+  const details = findDetails(words, terms, [...numbers, ...verbs.singular, ...verbs.plural]);
+
+  const weakIndexes = collectIndexes([...terms.weakVerbs, ...terms.vague]);
+  const selectActions = (spans: Span[]): Span[] =>
+    uniqBy(
+      spans.filter((verb) => !weakIndexes.has(verb.first) && isNear(verb, details, OBJECT_DISTANCE)),
+      getStem,
+    );
+  const ownActions = selectActions(verbs.singular);
+  const groupActions = selectActions(verbs.plural);
+
+  const resultMarker = terms.resultMarkers.find(({ first }) => first >= words.length * (1 - CLOSING_FRACTION));
+  const closingIndex = Math.min(Math.floor(words.length * CLOSING_FRACTION), resultMarker?.first ?? Infinity);
+  const outcomes = findOutcomes(terms, [...ownActions, ...groupActions], closingIndex);
+  const years = numbers.filter(({ unit }) => unit === 'calendarYear');
+  const quantities = numbers.filter(({ unit }) => unit !== 'calendarYear' && unit !== 'ordinal');
+  // "One day" and "bir kere" usually open a story instead of measuring it.
+  const measurements = quantities.filter(
+    (quantity) =>
+      (quantity.value !== 1 || quantity.unit === 'percent') && isNear(quantity, outcomes, MEASUREMENT_DISTANCE),
+  );
+
+  return {
+    text,
+    language,
+    words,
+    terms,
+    verbs,
+    details,
+    years,
+    quantities,
+    ownActions,
+    groupActions,
+    closingIndex,
+    outcomes,
+    measurements,
+  };
+}

@@ -1,0 +1,76 @@
+import type { MockTurn } from '@kerteriz/shared/interview';
+import { findKeywords } from '../../keywords/index.ts';
+import { getTopic } from '../topics.ts';
+import type { AnswerAnalysis } from './analyzeAnswer.ts';
+import { findSalaryAmounts } from './criteria.ts';
+import { countDistinct, getStem, locateWords } from './terms.ts';
+
+export type GradedQuestion = Pick<MockTurn, 'question' | 'kind' | 'topicId'>;
+
+/** A defect of the whole answer multiplies every criterion by its factor. */
+export const DEFECT_FACTORS = {
+  echo: 0.1,
+  repetition: 0.2,
+  wordList: 0.15,
+  offTopic: 0.2,
+  noExample: 0.4,
+  otherQuestion: 0.8,
+};
+export type Defect = keyof typeof DEFECT_FACTORS;
+
+const MIN_WORK_SHARE = 0.1;
+
+function isEcho({ words, details }: AnswerAnalysis, questionStems: Set<string>): boolean {
+  const echoedCount = words.filter((word) => questionStems.has(getStem(word))).length;
+  const newDetailCount = details.filter((detail) => !questionStems.has(getStem(detail))).length;
+  return echoedCount >= 0.7 * questionStems.size && echoedCount >= 0.5 * words.length && newDetailCount < 4;
+}
+
+function isRepetition({ words }: AnswerAnalysis): boolean {
+  const trigrams = words.slice(2).map((word, index) => `${words[index]?.key} ${words[index + 1]?.key} ${word.key}`);
+  return trigrams.length >= 6 && new Set(trigrams).size < 0.6 * trigrams.length;
+}
+
+function isWordList({ words, terms, verbs, details, language }: AnswerAnalysis): boolean {
+  const { cues, goals, ownership, resultMarkers, changes, stopWords, market, payBasis, payPeriod, benefits } = terms;
+  const cueCount = countDistinct([cues, goals, ownership, resultMarkers, changes].flat());
+  const payCueCount = countDistinct([market, payBasis, payPeriod, benefits].flat());
+  if (payCueCount >= 6 && payCueCount > 0.5 * words.length) return true;
+
+  const verbCount = verbs.singular.length + verbs.plural.length;
+  const isMostlyCues = (cueCount >= 4 || verbCount > 0.5 * words.length) && cueCount + verbCount > details.length;
+  // Turkish needs few function words, so there a list is also known by its cue words and its lack of verbs.
+  const lacksGrammar =
+    stopWords.length < 0.1 * words.length && (language === 'en' || (countDistinct(cues) >= 4 && verbCount < 2));
+  return words.length >= 4 && (isMostlyCues || (words.length >= 10 && lacksGrammar));
+}
+
+function isOutsideWork({ text, terms, details }: AnswerAnalysis, topicCount: number): boolean {
+  const keywordCount = new Set(findKeywords(text).map(({ keyword }) => keyword.id)).size;
+  const workCount = countDistinct([...terms.work, ...terms.settings]) + keywordCount;
+  const leisureCount = countDistinct(terms.leisure);
+  if (leisureCount > workCount + 1 + topicCount / 2) return true;
+  return details.length >= 12 && workCount + topicCount / 2 < MIN_WORK_SHARE * details.length;
+}
+
+function lacksEvent({ terms, ownActions, groupActions, measurements }: AnswerAnalysis): boolean {
+  const actionCount = ownActions.length + groupActions.length;
+  return measurements.length === 0 && actionCount < 2 && terms.generalities.length > actionCount;
+}
+
+export function findDefect(analysis: AnswerAnalysis, { question, kind, topicId }: GradedQuestion): Defect | undefined {
+  const { words, details, language } = analysis;
+  const questionStems = new Set(locateWords(question).map(getStem));
+  const hasSalaryAmount = kind === 'salary' && findSalaryAmounts(analysis).length > 0;
+  if (!hasSalaryAmount && isEcho(analysis, questionStems)) return 'echo';
+  if (isRepetition(analysis)) return 'repetition';
+  if (isWordList(analysis)) return 'wordList';
+
+  const questionDetails = details.filter((detail) => questionStems.has(getStem(detail)));
+  const topicCount = countDistinct([...getTopic(topicId).terms[language](words), ...questionDetails]);
+  const missesTopic = topicCount === 0 && details.length >= 12;
+  if (kind === 'salary') return missesTopic ? 'offTopic' : undefined;
+  if (isOutsideWork(analysis, topicCount)) return 'offTopic';
+  if (kind === 'story' && lacksEvent(analysis)) return 'noExample';
+  return missesTopic ? 'otherQuestion' : undefined;
+}

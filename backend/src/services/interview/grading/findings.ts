@@ -1,0 +1,122 @@
+import type { CriterionId, QuestionKind } from '@kerteriz/shared/interview';
+import maxBy from 'lodash/maxBy.js';
+import type { AnswerAnalysis } from './analyzeAnswer.ts';
+import { findSalaryAmounts, selectClosing } from './criteria.ts';
+import { DEFECT_FACTORS, type Defect } from './defects.ts';
+import type { Span, Word } from './terms.ts';
+
+type Scores = Partial<Record<CriterionId, number>>;
+/** Returns the words that show the problem, or nothing when the answer does not have it. */
+type Rule = (analysis: AnswerAnalysis, scores: Scores) => Span | false | undefined;
+
+const MIN_WORD_COUNT = 15;
+const MAX_WORD_COUNT = 380;
+const PASSING_SCORE = 60;
+const OPENING: Span = { first: 0, last: 0, key: '' };
+
+function getEnding({ words }: AnswerAnalysis): Span {
+  return { first: words.length - 1, last: words.length - 1, key: '' };
+}
+
+/** Turns a bare verb into a quotable phrase, such as "we reviewed". */
+function includePreviousWord(words: Word[], span: Span | undefined): Span | undefined {
+  if (!span) return undefined;
+  const isInSameClause = words[span.first]?.start === (words[span.first - 1]?.end ?? NaN) + 1;
+  return isInSameClause ? { ...span, first: span.first - 1 } : span;
+}
+
+function isFailing(score: number | undefined): boolean {
+  return score !== undefined && score < PASSING_SCORE;
+}
+
+const RULES = {
+  tooShort: ({ words }) => words.length < MIN_WORD_COUNT && OPENING,
+  tooLong: ({ words }) => words.length > MAX_WORD_COUNT && OPENING,
+  complaint: ({ terms, ownActions }) => ownActions.length < 3 && terms.complaints[0],
+  cliche: ({ terms }) => terms.cliches[0],
+
+  groupVoice: ({ ownActions, groupActions, words }) =>
+    ownActions.length < 3 &&
+    groupActions.length > ownActions.length + 1 &&
+    includePreviousWord(words, maxBy(groupActions, 'key.length')),
+  vagueResult: (analysis) => analysis.measurements.length === 0 && selectClosing(analysis.terms.vague, analysis)[0],
+  unmeasuredResult: (analysis) =>
+    analysis.measurements.length === 0 &&
+    selectClosing(analysis.terms.vague, analysis).length === 0 &&
+    includePreviousWord(analysis.words, analysis.outcomes.at(-1)),
+  noResult: (analysis) =>
+    analysis.outcomes.length === 0 && selectClosing(analysis.terms.vague, analysis).length === 0 && getEnding(analysis),
+  fewActions: ({ ownActions }) => ownActions.length < 3 && (ownActions[0] ?? OPENING),
+  noTask: ({ terms }, { task }) => isFailing(task) && terms.ownership.length === 0 && (terms.problems[0] ?? OPENING),
+  noTimeAnchor: ({ terms, years }) => terms.timeAnchors.length + years.length === 0 && OPENING,
+  noScale: ({ quantities, closingIndex, terms }) =>
+    quantities.every(({ first }) => first >= closingIndex) && (terms.problems[0] ?? OPENING),
+  noBaseline: ({ measurements, quantities }) => quantities.length === 1 && measurements[0],
+  noReasoning: ({ terms, ownActions }) => terms.reasons.length === 0 && ownActions[1],
+  noLesson: (analysis) => selectClosing(analysis.terms.lessons, analysis).length === 0 && analysis.measurements.at(-1),
+  thinBackground: (_, { background }) => isFailing(background) && OPENING,
+  genericReason: ({ terms }, { reason }) => isFailing(reason) && (terms.reasons[0] ?? OPENING),
+  noEvidence: ({ terms, measurements }) => measurements.length === 0 && (terms.experience[0] ?? OPENING),
+  noDirection: (analysis, { direction }) => isFailing(direction) && getEnding(analysis),
+  noFigure: (analysis) => findSalaryAmounts(analysis).length === 0 && (analysis.terms.vague[0] ?? OPENING),
+  hedgedFigure: (analysis) => findSalaryAmounts(analysis).length > 0 && analysis.terms.vague[0],
+  noPayBasis: (analysis) => analysis.terms.payBasis.length === 0 && findSalaryAmounts(analysis)[0],
+  noRationale: (analysis, { rationale }) => isFailing(rationale) && findSalaryAmounts(analysis)[0],
+  noBenefits: (analysis) => analysis.terms.benefits.length === 0 && getEnding(analysis),
+} satisfies Record<string, Rule>;
+
+type RuleId = keyof typeof RULES;
+
+/** In order of importance. */
+const RULES_BY_KIND: Record<QuestionKind, RuleId[]> = {
+  story: [
+    'tooShort',
+    'complaint',
+    'groupVoice',
+    'vagueResult',
+    'noResult',
+    'unmeasuredResult',
+    'fewActions',
+    'noTask',
+    'tooLong',
+    'noScale',
+    'noTimeAnchor',
+    'noBaseline',
+    'noReasoning',
+    'noLesson',
+  ],
+  introduction: ['tooShort', 'complaint', 'cliche', 'thinBackground', 'noEvidence', 'noDirection', 'tooLong'],
+  motivation: ['tooShort', 'complaint', 'cliche', 'genericReason', 'noEvidence', 'noDirection', 'tooLong'],
+  salary: ['noFigure', 'hedgedFigure', 'noPayBasis', 'noRationale', 'noBenefits', 'tooLong'],
+};
+
+export type FindingId = RuleId | Defect | 'followUp' | 'counterOffer';
+export const FINDING_IDS = [...Object.keys({ ...RULES, ...DEFECT_FACTORS }), 'followUp', 'counterOffer'] as FindingId[];
+
+export interface Finding {
+  id: FindingId;
+  span: Span;
+}
+
+/** Returns at least one finding. An answer with no problem gets the follow-up that it should expect. */
+export function listFindings(
+  analysis: AnswerAnalysis,
+  kind: QuestionKind,
+  scores: Scores,
+  defect: Defect | undefined,
+): [Finding, ...Finding[]] {
+  if (defect === 'noExample') return [{ id: defect, span: analysis.terms.generalities[0] ?? OPENING }];
+  if (defect && defect !== 'otherQuestion') return [{ id: defect, span: OPENING }];
+  const findings = RULES_BY_KIND[kind].flatMap((id): Finding[] => {
+    const span = RULES[id](analysis, scores);
+    return span ? [{ id, span }] : [];
+  });
+  if (defect) return [{ id: defect, span: OPENING }, ...findings];
+
+  const nextStep: Finding =
+    kind === 'salary'
+      ? { id: 'counterOffer', span: findSalaryAmounts(analysis)[0] ?? OPENING }
+      : { id: 'followUp', span: analysis.measurements.at(-1) ?? OPENING };
+  const [mainFinding = nextStep, ...otherFindings] = findings;
+  return mainFinding.id === 'tooShort' ? [mainFinding] : [mainFinding, ...otherFindings];
+}

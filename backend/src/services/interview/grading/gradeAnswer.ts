@@ -1,0 +1,57 @@
+import { CRITERIA_BY_KIND, type AnswerGrade, type QuestionKind } from '@kerteriz/shared/interview';
+import type { Language } from '@kerteriz/shared/locale';
+import { capitalizeFirstLetter } from '@kerteriz/shared/text';
+import clamp from 'lodash/clamp.js';
+import sumBy from 'lodash/sumBy.js';
+
+import type { AnswerAnalysis } from './analyzeAnswer.ts';
+import { CRITERIA } from './criteria.ts';
+import { DEFECT_FACTORS, findDefect, type GradedQuestion } from './defects.ts';
+import { listFindings, type FindingId } from './findings.ts';
+import { FINDING_TEXTS } from './findingTexts.ts';
+import { getSpanText, quoteSpan } from './quotes.ts';
+
+const MAX_CRITIQUE_COUNT = 3;
+/** Rules cannot tell whether a story is true or impressive, so none earns 100. */
+const MAX_SCORE = 95;
+/** The number of distinct details at which an answer is no longer marked down as thin. */
+const FULL_DETAIL_COUNTS: Record<QuestionKind, number> = { story: 20, introduction: 20, motivation: 16, salary: 8 };
+
+/** The first evidence for a criterion is worth more than the last. */
+function scalePoints(points: number): number {
+  return MAX_SCORE * (clamp(points, 0, 100) / 100) ** 0.7;
+}
+
+function calculateSubstanceFactor({ details, terms, words }: AnswerAnalysis, kind: QuestionKind): number {
+  const depthFactor = 0.55 + 0.45 * Math.min(1, details.length / FULL_DETAIL_COUNTS[kind]);
+  const emptyPhraseCount = terms.vague.length + terms.cliches.length + 2 * terms.complaints.length;
+  return depthFactor * (1 - Math.min(0.3, (2 * emptyPhraseCount) / Math.max(1, words.length)));
+}
+
+/** Grades one answer, with critiques written in `language`. */
+export function gradeAnswer(
+  analysis: AnswerAnalysis,
+  question: GradedQuestion,
+  language: Language,
+): { grade: AnswerGrade; mainFindingId: FindingId } {
+  const defect = findDefect(analysis, question);
+  const factor = calculateSubstanceFactor(analysis, question.kind) * (defect ? DEFECT_FACTORS[defect] : 1);
+  const criteria = CRITERIA_BY_KIND[question.kind].map((id) => ({
+    id,
+    score: Math.round(factor * scalePoints(CRITERIA[id].calculateScore(analysis))),
+  }));
+  const totalWeight = sumBy(criteria, ({ id }) => CRITERIA[id].weight);
+  const score = Math.round(
+    sumBy(criteria, (criterion) => criterion.score * CRITERIA[criterion.id].weight) / totalWeight,
+  );
+
+  const scores = Object.fromEntries(criteria.map((criterion) => [criterion.id, criterion.score]));
+  const findings = listFindings(analysis, question.kind, scores, defect);
+  const critiques = findings.slice(0, MAX_CRITIQUE_COUNT).map(({ id, span }) => {
+    const { label, fix } = FINDING_TEXTS[id][language];
+    const spanText = getSpanText(analysis, span);
+    const term = fix.startsWith('“{term}') ? capitalizeFirstLetter(spanText, analysis.language) : spanText;
+    return { label, quote: quoteSpan(analysis, span), fix: fix.replace('{term}', () => term) };
+  });
+  return { grade: { score, criteria, critiques }, mainFindingId: findings[0].id };
+}

@@ -1,0 +1,64 @@
+import type { MockSession, MockSessionInput, MockMode } from '@kerteriz/shared/interview';
+import { getMonthlyLimit } from '@kerteriz/shared/plans';
+import { and, eq, isNull } from 'drizzle-orm';
+import { getOnlyRow } from '../../db/connection.ts';
+import { mockSessions } from '../../db/schema/interview.ts';
+import type { UserContext } from '../../dependencies.ts';
+import { ApiError } from '../../errors.ts';
+import { POSTING_SET_TITLE, RETRY_TITLE } from '../../locales/interview.ts';
+import { createQuotaError } from '../usage/meteredAction.ts';
+import { getUsage } from '../usage/usage.ts';
+import { buildPostingTurns } from './postingQuestions.ts';
+import { createTurn, getQuestionSet, selectTurns } from './questionSets.ts';
+import { getSessionRow, presentSession } from './sessions.ts';
+
+type SessionFields = Omit<typeof mockSessions.$inferInsert, 'userId'>;
+
+/** Refuses before the first question, although the use is counted only with the verdict. */
+async function assertVoiceAvailable(context: UserContext): Promise<void> {
+  const { voiceMocks } = await getUsage(context);
+  if (voiceMocks >= getMonthlyLimit(context.user.plan, 'voiceMocks')) throw createQuotaError(context, 'voiceMocks');
+  if (!context.transcriber) throw new ApiError('coach_unavailable', 'mode "voice" requires TRANSCRIPTION_URL');
+}
+
+async function insertSession(context: UserContext, fields: SessionFields): Promise<MockSession> {
+  if (fields.mode === 'voice') await assertVoiceAvailable(context);
+  const values = { ...fields, userId: context.user.id, createdAt: context.getNow().toISOString() };
+  return presentSession(context, getOnlyRow(await context.db.insert(mockSessions).values(values).returning()));
+}
+
+export async function startSession(context: UserContext, input: MockSessionInput): Promise<MockSession> {
+  const { role, mode, questionSetId, applicationId, language = context.user.language } = input;
+  const previousCount = await context.db.$count(
+    mockSessions,
+    and(
+      eq(mockSessions.userId, context.user.id),
+      eq(mockSessions.questionSetId, questionSetId),
+      isNull(mockSessions.previousScore),
+    ),
+  );
+  const fields = { role, mode, questionSetId, language };
+  if (applicationId) {
+    const turns = await buildPostingTurns(context, applicationId, language, previousCount);
+    return insertSession(context, { ...fields, title: POSTING_SET_TITLE, turns });
+  }
+  const set = getQuestionSet(questionSetId);
+  return insertSession(context, { ...fields, title: set.title, turns: selectTurns(set, language, previousCount) });
+}
+
+/** Starts a one-question session with the weakest question of a completed one. */
+export async function startRetry(context: UserContext, sessionId: string, mode: MockMode): Promise<MockSession> {
+  const { role, questionSetId, language, turns, verdict } = await getSessionRow(context, sessionId);
+  const weakestTurn = verdict && turns[verdict.weakestTurnIndex];
+  if (!weakestTurn?.grade) throw new ApiError('conflict', `mock session ${sessionId} has no verdict yet`);
+  const previousScore = weakestTurn.grade.score;
+  return insertSession(context, {
+    role,
+    mode,
+    questionSetId,
+    language,
+    previousScore,
+    title: RETRY_TITLE,
+    turns: [createTurn(weakestTurn)],
+  });
+}
