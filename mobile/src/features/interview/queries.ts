@@ -1,13 +1,16 @@
 import type { List } from '@kerteriz/shared/api';
 import type {
+  CompletionOptions,
   MockMode,
   MockSession,
   MockSessionInput,
   MockSessionSummary,
   QuestionSet,
 } from '@kerteriz/shared/interview';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { AxiosRequestConfig } from 'axios';
+import { useState } from 'react';
+import { getErrorCode } from '../../services/api/apiClient';
 import { useApiQuery } from '../../services/api/useApiQuery';
 import { useOnlineAction, type OnlineAction } from '../../services/api/useOnlineAction';
 
@@ -30,6 +33,13 @@ export function useMockSession(sessionId: string): UseQueryResult<MockSession> {
   return useApiQuery(getSessionPath(sessionId));
 }
 
+/** Discards a read that is still on its way, which would bring back an answered question. */
+export async function cacheSession(queryClient: QueryClient, session: MockSession): Promise<void> {
+  const queryKey = [getSessionPath(session.id)];
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, session);
+}
+
 /** Caches the returned session, so that its screen opens with no further request. */
 function useSessionAction<Input = void>(
   buildRequest: (input: Input) => AxiosRequestConfig,
@@ -38,7 +48,7 @@ function useSessionAction<Input = void>(
   const queryClient = useQueryClient();
   return useOnlineAction<MockSession, Input>(async (api, input) => {
     const session = (await api.request<MockSession>({ method: 'post', data: {}, ...buildRequest(input) })).data;
-    queryClient.setQueryData([getSessionPath(session.id)], session);
+    await cacheSession(queryClient, session);
     return session;
   }, onSuccess);
 }
@@ -55,8 +65,23 @@ export function useSwitchToTextMode(sessionId: string): OnlineAction<void, MockS
   return useSessionAction(() => ({ method: 'put', url: getSessionPath(sessionId), data: { mode: 'text' } }));
 }
 
-export function useCompleteSession(sessionId: string): OnlineAction<void, MockSession> {
-  return useSessionAction(() => ({ url: `${getSessionPath(sessionId)}/complete` }));
+/** `hasFailed` also covers a quota refusal and a dismissed error, which leave no `error`. */
+export function useCompleteSession(sessionId: string): OnlineAction<CompletionOptions, void> & { hasFailed: boolean } {
+  const queryClient = useQueryClient();
+  const [hasFailed, setHasFailed] = useState(false);
+  const path = getSessionPath(sessionId);
+  const action = useOnlineAction<void, CompletionOptions>(async (api, options) => {
+    setHasFailed(false);
+    try {
+      await cacheSession(queryClient, (await api.post<MockSession>(`${path}/complete`, options)).data);
+    } catch (error) {
+      // The session says which answers were inaudible.
+      if (getErrorCode(error) === 'conflict') await queryClient.refetchQueries({ queryKey: [path] });
+      setHasFailed(true);
+      throw error;
+    }
+  });
+  return { ...action, hasFailed };
 }
 
 export function useDeleteSession(sessionId: string, onSuccess: () => void): OnlineAction<void, unknown> {

@@ -1,0 +1,71 @@
+import type { AnswerGrade, MockTurn } from '@kerteriz/shared/interview';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Button, Card, CoachNote, ScoreRing, Text } from '../../components/ui';
+import { useLanguage } from '../../locales';
+import { CriteriaMeters } from './CriteriaMeters';
+
+const STRONG_SCORE_THRESHOLD = 75;
+
+interface AnswerCardProps {
+  turn: MockTurn;
+  grade: AnswerGrade;
+  turnIndex: number;
+}
+
+/** Shows the main critique, and on request the others with the whole transcript. */
+export function AnswerCard({ turn, grade, turnIndex }: AnswerCardProps): ReactElement {
+  const { t } = useTranslation('interview');
+  const language = useLanguage();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1 gap-1">
+          <Text role="heading" weight="semibold">
+            {t('verdict.answerTitle', { number: turnIndex + 1, topic: turn.topic[language] })}
+          </Text>
+          <Text variant="small" color="secondary">
+            {turn.question}
+          </Text>
+        </View>
+        <ScoreRing score={grade.score} label={t('verdict.answerScore')} size="small" />
+      </View>
+      <CriteriaMeters criteria={grade.criteria} />
+      {grade.critiques.slice(0, isExpanded ? undefined : 1).map(({ label, quote, fix }) => (
+        <View key={fix} className="gap-2 pt-1">
+          <Badge
+            label={label}
+            tone={grade.score < STRONG_SCORE_THRESHOLD ? 'warning' : 'neutral'}
+            className="self-start"
+          />
+          <Text variant="small" color="secondary">
+            “{quote}”
+          </Text>
+          <CoachNote text={fix} />
+        </View>
+      ))}
+      {isExpanded && (
+        <View className="gap-1 rounded-input bg-surface p-3">
+          <Text variant="caption" weight="medium" color="secondary">
+            {t('question.answerLabel')}
+          </Text>
+          <Text variant="small" selectable>
+            {turn.transcript}
+          </Text>
+        </View>
+      )}
+      <Button
+        label={t(isExpanded ? 'verdict.hideDetails' : 'verdict.showDetails')}
+        icon={isExpanded ? ChevronUp : ChevronDown}
+        variant="ghost"
+        size="small"
+        className="-my-2"
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useHasFeature } from '../../services/api/accountQueries';
+import { useApplications } from '../tracker/queries';
+import { LockedInterview } from './LockedInterview';
+import { useMockSessions, useQuestionSets } from './queries';
+import { SessionHistory } from './SessionHistory';
+import { SetupView } from './SetupView';
+
+export function InterviewScreen(): ReactElement {
+  const { t } = useTranslation('interview');
+  const { applicationId } = useLocalSearchParams<{ applicationId?: string }>();
+  const setsQuery = useQuestionSets();
+  const sessionsQuery = useMockSessions();
+  const applicationsQuery = useApplications();
+  const sessions = sessionsQuery.data?.items ?? [];
+
+  if (!useHasFeature('mockInterview')) {
+    return (
+      <LockedInterview>
+        <SessionHistory sessions={sessions} />
+      </LockedInterview>
+    );
+  }
+
+  // The form takes its defaults from these, so it waits for them.
+  const requiredQueries = [setsQuery, sessionsQuery, ...(applicationId ? [applicationsQuery] : [])];
+  const awaitedQuery = requiredQueries.find(({ data }) => data === undefined);
+  if (awaitedQuery) {
+    return (
+      <Screen title={t('title')}>
+        <QueryView<unknown> query={awaitedQuery}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  const application = applicationsQuery.data?.find(({ id }) => id === applicationId);
+  return (
+    <SetupView key={application?.id} sets={setsQuery.data?.items ?? []} sessions={sessions} application={application} />
+  );
+}

@@ -1,0 +1,110 @@
+import {
+  mockModeSchema,
+  mockSessionInputSchema,
+  POSTING_SET_ID,
+  type MockMode,
+  type MockSessionSummary,
+  type QuestionSet,
+} from '@kerteriz/shared/interview';
+import { LANGUAGES } from '@kerteriz/shared/locale';
+import type { Application } from '@kerteriz/shared/tracker';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionError } from '../../components/ActionError';
+import { FormTextField, useSchemaForm } from '../../components/forms';
+import { CoachButton } from '../../components/OnlineButton';
+import { Screen } from '../../components/Screen';
+import { Field, SegmentedControl, SelectField, type ChoiceGroupProps } from '../../components/ui';
+import { useLanguage } from '../../locales';
+import { useStartSession } from './queries';
+import { SessionHistory, SessionList } from './SessionHistory';
+import { SetupIntro } from './SetupIntro';
+import { useQuestionSetChoices } from './useQuestionSetChoices';
+import { useVoiceAllowance } from './useVoiceAllowance';
+
+const roleFormSchema = mockSessionInputSchema.pick({ role: true });
+
+interface SetupViewProps {
+  sets: QuestionSet[];
+  sessions: MockSessionSummary[];
+  application?: Application;
+}
+
+function SegmentedField<Value extends string>(props: ChoiceGroupProps<Value>): ReactElement {
+  return (
+    <Field label={props.label} className="grow basis-36">
+      <SegmentedControl {...props} />
+    </Field>
+  );
+}
+
+export function SetupView({ sets, sessions, application }: SetupViewProps): ReactElement {
+  const { t } = useTranslation(['interview', 'common']);
+  const appLanguage = useLanguage();
+  const allowance = useVoiceAllowance();
+  const { choices, defaultId } = useQuestionSetChoices(sets, application);
+  const [questionSetId = defaultId, setQuestionSetId] = useState<string>();
+  const defaultMode = allowance.isOffered && allowance.remainingCount > 0 ? 'voice' : 'text';
+  const [mode = defaultMode, setMode] = useState<MockMode>();
+  const [language, setLanguage] = useState(appLanguage);
+  const form = useSchemaForm(roleFormSchema, { role: application?.role ?? sessions[0]?.role ?? '' });
+
+  const start = useStartSession(({ id }) => router.push(`/interview/${id}`));
+  const posting = questionSetId === POSTING_SET_ID ? application : undefined;
+  const startSession = form.handleSubmit(({ role }) =>
+    start.run({ role, questionSetId, mode, language, applicationId: posting?.id }),
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <>
+          <ActionError action={start} />
+          <CoachButton label={t(`setup.start.${mode}`)} isLoading={start.isPending} onPress={startSession} />
+        </>
+      }
+    >
+      <SetupIntro allowance={allowance} company={posting?.company} />
+      <SessionList
+        title={t('history.unfinished')}
+        sessions={sessions.filter(({ score }) => score === null)}
+        collapsedCount={1}
+      />
+      <FormTextField
+        control={form.control}
+        name="role"
+        label={t('setup.role')}
+        placeholder={t('setup.rolePlaceholder')}
+        autoCapitalize="words"
+        textContentType="jobTitle"
+      />
+      <SelectField
+        label={t('setup.questionSet')}
+        hint={sets.find(({ id }) => id === questionSetId)?.description[appLanguage]}
+        options={choices}
+        value={questionSetId}
+        onChange={setQuestionSetId}
+      />
+      <View className="flex-row flex-wrap gap-3">
+        <SegmentedField
+          label={t('setup.language')}
+          options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
+          value={language}
+          onChange={setLanguage}
+        />
+        {allowance.isOffered && (
+          <SegmentedField
+            label={t('setup.mode')}
+            options={mockModeSchema.options.map((value) => ({ value, label: t(`modes.${value}`) }))}
+            value={mode}
+            onChange={setMode}
+          />
+        )}
+      </View>
+      <SessionHistory sessions={sessions} />
+    </Screen>
+  );
+}

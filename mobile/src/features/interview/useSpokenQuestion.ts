@@ -1,0 +1,26 @@
+import type { Language, Localized } from '@kerteriz/shared/locale';
+import { setAudioModeAsync } from 'expo-audio';
+import * as Speech from 'expo-speech';
+import { useCallback, useEffect } from 'react';
+
+const VOICE_LANGUAGES: Localized = { tr: 'tr-TR', en: 'en-US' };
+
+export function stopSpeaking(): Promise<void> {
+  return Speech.stop();
+}
+
+/** Speaks each new question with the phone's own voice, also on a silenced iPhone. Returns the function that repeats it. */
+export function useSpokenQuestion(question: string, language: Language): () => void {
+  const speakQuestion = useCallback(() => {
+    Promise.all([setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false }), stopSpeaking()])
+      .then(() => Speech.speak(question, { language: VOICE_LANGUAGES[language] }))
+      // The question is on screen, so the interview goes on without a voice.
+      .catch(() => undefined);
+  }, [question, language]);
+
+  useEffect(() => {
+    speakQuestion();
+    return () => void stopSpeaking();
+  }, [speakQuestion]);
+  return speakQuestion;
+}
