@@ -1,6 +1,7 @@
 # The Numbers coach. A bullet gets the first subject that has a term starting one of its words, so specific subjects come first.
 # `phrase` is added to the bullet and claims nothing beyond the user's answer.
 # `ownerSentence` replaces a bullet that says only that the user was responsible for the subject.
+# `relatedKeywords` are the taxonomy ids that a keyword fix proposes for a bullet of this subject.
 sourceHints:
   records:
     tr: Sıradan bir ayın kayıtlarına ya da eski raporlarınıza bakın. Mülakatta savunabileceğiniz yuvarlak bir rakam yeter.
@@ -22,6 +23,7 @@ subjects:
   close:
     type: decrease
     source: records
+    relatedKeywords: ifrs, erp
     tr:
       terms: kapanış
       question: Kapanış kaç günden kaça indi?
@@ -167,6 +169,7 @@ subjects:
   reconciliation:
     type: count
     source: records
+    relatedKeywords: erp, excel
     tr:
       terms: mutabakat
       question: Ayda kaç hesabın mutabakatı sizden geçiyordu?
@@ -193,6 +196,7 @@ subjects:
   invoice:
     type: count
     source: records
+    relatedKeywords: erp
     tr:
       terms: faturalar, fatura kes, fatura giriş, fatura kontrol, e-fatura, irsaliye
       question: Ayda kaç fatura elinizden geçiyordu?
@@ -207,7 +211,7 @@ subjects:
     type: amount
     source: records
     tr:
-      terms: tahsilat, alacak
+      terms: tahsilat, alacak, cari hesap
       question: Takip ettiğiniz alacak kaç liraydı?
       unit: ₺
       phrase: '{value} alacak'
@@ -219,8 +223,9 @@ subjects:
   payroll:
     type: count
     source: records
+    relatedKeywords: sgk, erp
     tr:
-      terms: bordro, özlük, puantaj
+      terms: bordro, özlük, puantaj, işe giriş
       question: Kaç çalışanın işlemi sizdeydi?
       unit: çalışan
       phrase: '{value} çalışan'
@@ -232,6 +237,7 @@ subjects:
   budget:
     type: amount
     source: records
+    relatedKeywords: excel, variance-analysis
     tr:
       terms: bütçe
       question: Bütçe kaç liraydı?
@@ -245,6 +251,7 @@ subjects:
   cash:
     type: amount
     source: records
+    relatedKeywords: excel
     tr:
       terms: nakit, hazine, ödemeler
       question: Ayda kaç liralık akış söz konusuydu?
@@ -258,6 +265,7 @@ subjects:
   transactions:
     type: count
     source: records
+    relatedKeywords: erp
     tr:
       terms: banka hareket, kasa hareket, muhasebe kay, yevmiye, veri giriş
       question: Günde kaç kayıt işliyordunuz?
@@ -271,6 +279,7 @@ subjects:
   hiring:
     type: count
     source: records
+    relatedKeywords: interviewing
     tr:
       terms: işe alım, mülakat
       question: Yılda kaç pozisyon kapandı?
@@ -297,6 +306,7 @@ subjects:
   segmentation:
     type: count
     source: dashboard
+    relatedKeywords: sql, python
     tr:
       terms: segmentasyon, churn, müşteri kayb
       question: Çalışma kaç müşteriyi kapsıyordu?
@@ -310,6 +320,7 @@ subjects:
   model:
     type: percent
     source: dashboard
+    relatedKeywords: python
     tr:
       terms: tahmin model, analizi model, skorlama, sınıflandırma model
       question: Modelin doğruluğu yüzde kaçtı?
@@ -323,6 +334,7 @@ subjects:
   pipeline:
     type: count
     source: dashboard
+    relatedKeywords: sql, python
     tr:
       terms: etl, veri hat, veri ambar, veri taşı
       question: Günde kaç kayıt işleniyordu?
@@ -336,6 +348,7 @@ subjects:
   deployment:
     type: count
     source: dashboard
+    relatedKeywords: git, docker, jenkins
     tr:
       terms: ci/cd, deploy, canlıya al
       question: Ayda kaç sürüm çıkıyordu?
@@ -349,6 +362,7 @@ subjects:
   api:
     type: count
     source: dashboard
+    relatedKeywords: rest-api, sql, node.js, java, python
     tr:
       terms: mikroservis, api, backend, web servis
       question: Servisler günde kaç istek karşılıyordu?
@@ -401,6 +415,7 @@ subjects:
   infrastructure:
     type: count
     source: dashboard
+    relatedKeywords: linux, docker
     tr:
       terms: sunucu, aws, azure, kubernetes, sanallaştır
       question: Ortamda kaç sunucu vardı?
@@ -433,13 +448,14 @@ subjects:
       unit: takipçi
       phrase: '{value} takipçi'
     en:
-      terms: social media, instagram
+      terms: social media account, social media channel, managed social media, instagram
       question: How many followers did the accounts have?
       unit: followers
       phrase: '{value} {follower/followers}'
   traffic:
     type: count
     source: dashboard
+    relatedKeywords: google-analytics
     tr:
       terms: seo, web site, organik
       question: Siteye ayda kaç ziyaret geliyordu?
@@ -453,6 +469,7 @@ subjects:
   campaign:
     type: count
     source: dashboard
+    relatedKeywords: google-ads
     tr:
       terms: kampanya, reklam, lansman
       question: Kaç kişiye ulaştı?
@@ -466,6 +483,7 @@ subjects:
   rootCause:
     type: count
     source: records
+    relatedKeywords: fmea
     tr:
       terms: kök neden, kalite problem, uygunsuzluk
       question: Yılda kaç problem kapandı?
@@ -492,6 +510,7 @@ subjects:
   audit:
     type: count
     source: calendar
+    relatedKeywords: iso-9001
     tr:
       terms: denetim, denetle, teftiş
       question: Yılda kaç denetim yapıldı?
@@ -531,6 +550,7 @@ subjects:
   parts:
     type: count
     source: records
+    relatedKeywords: cad
     tr:
       terms: parça, teknik resim, prototip, kalıp
       question: Kaç farklı parça üzerinde çalıştınız?
@@ -544,6 +564,7 @@ subjects:
   purchasing:
     type: amount
     source: records
+    relatedKeywords: erp
     tr:
       terms: satın alma, satınalma, ihale
       question: Yıllık alım hacmi kaç liraydı?
@@ -570,6 +591,7 @@ subjects:
   inventory:
     type: count
     source: records
+    relatedKeywords: erp
     tr:
       terms: stok, envanter, depo
       question: Stokta kaç kalem ürün vardı?
@@ -596,6 +618,7 @@ subjects:
   orders:
     type: count
     source: records
+    relatedKeywords: erp
     tr:
       terms: sipariş
       question: Ayda kaç sipariş geliyordu?
@@ -609,6 +632,7 @@ subjects:
   contracts:
     type: count
     source: records
+    relatedKeywords: negotiation
     tr:
       terms: sözleşme
       question: Yılda kaç sözleşme sizden geçti?
@@ -635,6 +659,7 @@ subjects:
   tickets:
     type: count
     source: dashboard
+    relatedKeywords: crm
     tr:
       terms: çağrı, şikayet, talepler, teknik destek
       question: Ayda kaç talep kapatıyordunuz?
@@ -662,7 +687,7 @@ subjects:
     type: count
     source: calendar
     tr:
-      terms: eğitim, eğittim, oryantasyon, mentor
+      terms: eğitim, eğittim, eğitil, oryantasyon, mentor
       question: Kaç kişi eğitim aldı?
       unit: kişi
       phrase: '{value} katılımcı'
@@ -700,13 +725,14 @@ subjects:
   reports:
     type: count
     source: calendar
+    relatedKeywords: excel, power-bi, tableau, sql
     tr:
       terms: rapor, dashboard, sunum
       question: Bunları kaç yönetici kullanıyordu?
       unit: yönetici
       phrase: '{value} yönetici için'
     en:
-      terms: reports, reporting, dashboard, presentation
+      terms: reports, financial reporting, management reporting, dashboard, presentation
       question: How many people relied on it?
       unit: people
       phrase: used by {value} {person/people}
@@ -726,6 +752,7 @@ subjects:
   sales:
     type: amount
     source: review
+    relatedKeywords: crm
     tr:
       terms: satış, ciro
       question: Yıllık satış hacmi kaç liraydı?
@@ -739,6 +766,7 @@ subjects:
   application:
     type: count
     source: dashboard
+    relatedKeywords: react, angular, vue.js, typescript, html, css
     tr:
       terms: mobil uygulama, web uygulama, arayüz, ön yüz, yazılım, platform, panel
       question: Kaç kişi kullanıyordu?
@@ -752,6 +780,7 @@ subjects:
   customers:
     type: count
     source: records
+    relatedKeywords: crm
     tr:
       terms: müşteri, portföy, bayi
       question: Kaç müşteriyle çalışıyordunuz?
@@ -791,12 +820,12 @@ subjects:
 
 fallback:
   type: count
-  source: calendar
+  source: colleague
   tr:
-    question: Bu işi ayda kaç kez yapıyordunuz?
-    unit: kez
-    phrase: ayda {value} kez
+    question: Bu işin sonucundan kaç kişi yararlandı?
+    unit: kişi
+    phrase: '{value} kişi için'
   en:
-    question: How many times a month did you do this?
-    unit: times
-    phrase: '{value} {time/times} a month'
+    question: How many people did this work serve?
+    unit: people
+    phrase: for {value} {person/people}

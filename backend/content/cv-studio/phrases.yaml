@@ -31,6 +31,8 @@ en:
     utilising: using
     leveraging: using
     spearheaded: led
+    a proven track record: experience
+    proven track record: experience
     on a daily basis: daily
     on a weekly basis: weekly
     on a monthly basis: monthly

@@ -8,7 +8,7 @@ verbs: >-
   kapat, karşıla, karşılaştır, kaydet, kazandır, kes, kısalt, kodla, kontrol et, koordine et, koru, kur, kurgula, modelle,
   muhasebeleştir, oluştur, onayla, optimize et, organize et, otomatikleştir, öde, ölç, ölçümle, önle, planla, raporla,
   revize et, sağla, sat, seç, sınıflandır, sonuçlandır, sun, sürdür, tahsil et, takip et, tamamla, tanımla, tanıt, tasarla,
-  taşı, temin et, temizle, tespit et, test et, topla, tut, uygula, üret, ver, yanıtla, yap, yapılandır, yayımla, yayınla,
+  taşı, temin et, temizle, teslim et, tespit et, test et, topla, tut, uygula, üret, ver, yanıtla, yap, yapılandır, yayımla, yayınla,
   yaz, yenile, yönet, yönlendir, yürüt
 
 # A noun that ends a duty, and the verb that says the same.
@@ -39,7 +39,7 @@ nouns: >-
   akış, alacak, altyapı, analiz, anket, araç, arayüz, bakım, banka, bayi, belge, beyanname, bilanço, bilgi, bordro, bölge,
   bütçe, çağrı, depo, doküman, dosya, eğitim, ekip, ekipman, envanter, etkinlik, evrak, fatura, firma, fiyat, gelir, gider,
   hat, hesap, hizmet, içerik, kalite, kasa, kayıt, kod, kredi, kullanıcı, maliyet, marka, masraf, mimari, model, müşteri,
-  nakit, ödeme, performans, personel, plan, portföy, rapor, risk, sevkiyat, sipariş, sistem, sözleşme, stok, strateji,
+  nakit, ödeme, performans, personel, plan, portföy, rapor, reklam, risk, sevkiyat, sipariş, sistem, sözleşme, stok, strateji,
   sunucu, sunum, şirket, tablo, talep, tedarikçi, teklif, test, toplantı, uygulama, üretim, ürün, vergi, veri, yazılım,
   yönetici, yönetim
 
@@ -47,7 +47,7 @@ nouns: >-
 bareObjects: bilgi, cevap, çözüm, danışmanlık, destek, eğitim, hizmet, içgörü, katkı, yanıt
 
 postpositions: ile, için, göre, uygun, yönelik, ilişkin, ait, ilgili, olarak, şekilde, üzerinden, üzerinde, kapsamında, kullanılarak
-adverbs: aylık, birlikte, düzenli, eksiksiz, günlük, haftalık, periyodik, sürekli, yeni, yeniden, yıllık
+adverbs: aylık, birlikte, düzenli, eksiksiz, günlük, haftalık, periyodik, sürekli, uca, yeni, yeniden, yıllık
 
 # Words that end like a genitive and are not one.
 genitiveLookalikes: basın, bin, bütün, etkin, gün, için, ilişkin, izin, oyun, satın, sorun, tahmin, uygun, uzun, ürün, yakın, yayın, yoğun

@@ -7,7 +7,7 @@ const turkishAdvice = {
   paragraph: (wordCount: number) => `${wordCount} kelimelik paragraf okunmaz. Maddelere bölün.`,
   longSentence: (wordCount: number, limit: number) =>
     `${wordCount} kelimelik cümle okunmaz. İşi ve sonucu bırakın, ${limit} kelimeyi geçmeyin.`,
-  dutyWording: (quote: string) => `“${quote}” görev tanımı dilidir. Ne yaptığınızı fiille söyleyin.`,
+  dutyWording: (quote: string, verb: string) => `“${quote}” görev tanımı dilidir. “${verb}” deyin.`,
   dutyRewording: (quote: string) =>
     `“${quote}” görev tanımı dilidir. Cümleyi “kurdum”, “hazırladım” gibi kendi fiilinizle bitirin.`,
   wordy: (quote: string) => `“${quote}” cümleyi uzatıyor, bilgi katmıyor. Kısasını yazın.`,
@@ -34,7 +34,7 @@ const turkishAdvice = {
   verdicts: {
     noNumbers: (count: number) => `Görev saymışsınız, sonuç yok. ${count} maddeye rakam ekleyin.`,
     fewNumbers: (bareCount: number, count: number) =>
-      `${bareCount} maddeniz rakamsız. En az ${count} tanesine rakam ekleyin.`,
+      `${bareCount} maddeniz rakamsız. En az ${count === 1 ? 'birine' : `${count} tanesine`} rakam ekleyin.`,
     unclear: (count: number, quote: string) => `${count} satır zor okunuyor. Önce “${quote}” satırını düzeltin.`,
     thin: 'Bu CV az şey kanıtlıyor. Son işinize aracı ve sonucu belli iki madde ekleyin.',
     finished: 'Satırlarda iş kalmadı ama bu hâlâ genel bir CV. Başvuracağınız ilana uyarlayın.',
@@ -51,14 +51,14 @@ export const CV_ADVICE: Localized<typeof turkishAdvice> = {
     paragraph: (wordCount) => `Nobody reads a paragraph of ${wordCount} words. Split it into bullets.`,
     longSentence: (wordCount, limit) =>
       `Nobody finishes a sentence of ${wordCount} words. Keep the work and the result, in ${limit} words at most.`,
-    dutyWording: (quote) => `“${quote}” reads like a job description. Lead with what you did.`,
+    dutyWording: (quote, verb) => `“${quote}” reads like a job description. Write “${verb}”.`,
     dutyRewording: (quote) =>
       `“${quote}” reads like a job description. Start with your own verb, such as “Built” or “Prepared”.`,
-    wordy: (quote) => `“${quote}” adds length and no fact. Use the plain version.`,
+    wordy: (quote) => `“${quote}” is padding. Use the plain version.`,
     vagueRole: (quote) => `“${quote}” hides your part. Name the piece of the work that you did yourself.`,
     notAResult: (quote) => `“${quote}” is not a result.`,
     listedKeyword: (label) => `You name “${label}”, but no job backs it. Add it where you used it.`,
-    missingKeyword: (label) => `Your field asks for “${label}” and your CV lacks it. Add it if you have it.`,
+    missingKeyword: (label) => `Your field asks for “${label}” and your CV lacks it. Add it only if it is true.`,
     buriedResult: (quote) => `Your best result goes unseen. Move “${quote}” to the top.`,
     buriedEarlierResult: (role) => `${role} opens with no number. Move the bullet that has one to the top.`,
     buriedExperience: 'Your experience sits too low. Move the section to the top of the page.',
@@ -78,7 +78,7 @@ export const CV_ADVICE: Localized<typeof turkishAdvice> = {
     verdicts: {
       noNumbers: (count) => `You list duties, not results. Put a number in ${count} of your bullets.`,
       fewNumbers: (bareCount, count) =>
-        `There is no number in ${bareCount} of your bullets. Add one to at least ${count}.`,
+        `There is no number in ${bareCount} of your bullets. Add one to at least ${count} of them.`,
       unclear: (count, quote) => `${count} lines are hard to read. Fix “${quote}” first.`,
       thin: 'This CV proves little. Add two bullets to your latest job, each with a tool and a result.',
       finished: 'The lines are done, but this is still a general CV. Tailor it to the next posting.',

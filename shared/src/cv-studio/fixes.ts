@@ -35,7 +35,7 @@ export const fixDetailsSchema = z.object({
   advice: z.string(),
   lineText: z.string(),
   operation: fixOperationSchema,
-  /** False when no rule can word the line, so the user has to. */
+  /** False when `suggestion` is not a rewrite: the user has to word the line, or choose a keyword's placement. */
   hasRewrite: z.boolean(),
   scoreGain: z.int(),
   /** An optional fix is offered in its own tab, and has no marker and no position in "Fix next". */
@@ -45,7 +45,7 @@ export const fixDetailsSchema = z.object({
     .object({
       id: z.string(),
       label: z.string(),
-      /** The lines that the keyword can be added to, best first. */
+      /** The lines that the keyword can be added to. */
       placements: z.array(z.object({ lineId: z.string(), suggestion: z.string(), scoreGain: z.int() })),
     })
     .optional(),

@@ -16,13 +16,14 @@ export function composeVerdict(
   const [nextFix] = queuedFixes;
   if (!nextFix) return sum(Object.values(report.points)) >= FINISHED_ATS_SCORE ? verdicts.finished : verdicts.thin;
 
-  const fixCount = queuedFixes.filter(({ kind }) => kind === nextFix.kind).length;
   if (nextFix.kind === 'quantify') {
-    const { bulletCount, quantifiedCount } = report.quantification;
+    const { bulletCount, quantifiedCount, targetCount } = report.quantification;
+    const neededCount = Math.min(targetCount, bulletCount) - quantifiedCount;
     return quantifiedCount === 0
-      ? verdicts.noNumbers(fixCount)
-      : verdicts.fewNumbers(bulletCount - quantifiedCount, fixCount);
+      ? verdicts.noNumbers(neededCount)
+      : verdicts.fewNumbers(bulletCount - quantifiedCount, neededCount);
   }
+  const fixCount = queuedFixes.filter(({ kind }) => kind === 'clarity').length;
   if (nextFix.kind === 'clarity' && fixCount > 1)
     return verdicts.unclear(fixCount, truncateText(nextFix.lineText, MAX_QUOTE_LENGTH));
   return nextFix.advice;

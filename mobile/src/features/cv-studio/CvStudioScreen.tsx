@@ -2,6 +2,7 @@ import type { CvFix } from '@kerteriz/shared/cv-studio';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { PageIntro, type ScreenScrollView } from '../../components/ui';
@@ -10,6 +11,18 @@ import { FixSheet, type FixSelection } from './fix/FixSheet';
 import { useActiveCv } from './queries';
 import { HeaderActions, MainButton } from './StudioActions';
 import { STUDIO_TABS, StudioContent } from './StudioContent';
+
+/** Stays mounted after the CV appears, until the user has read the panel's notice of what the import removed. */
+function FirstImportPanel({ isVisible }: { isVisible: boolean }): ReactElement | null {
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isVisible && !isMounted) setIsMounted(true);
+  if (!isMounted) return null;
+  return (
+    <View style={{ display: isVisible ? 'flex' : 'none' }}>
+      <CvImportPanel onImported={() => setIsMounted(false)} />
+    </View>
+  );
+}
 
 /** The CV tab. `tab` selects a pane and `fixId` opens a fix. */
 export function CvStudioScreen(): ReactElement {
@@ -47,13 +60,11 @@ export function CvStudioScreen(): ReactElement {
               onOpenFix={openFix}
             />
           ) : (
-            <>
-              <PageIntro title={t('empty.title')} message={t('empty.message')} />
-              <CvImportPanel onImported={query.refetch} />
-            </>
+            <PageIntro title={t('empty.title')} message={t('empty.message')} />
           )
         }
       </QueryView>
+      <FirstImportPanel isVisible={cv === null} />
       <FixSheet selection={selection ?? (cv && linkedFix ? { cv, fix: linkedFix } : null)} onClose={closeFix} />
     </Screen>
   );

@@ -19,7 +19,7 @@ export const cvStudio: typeof tr.cvStudio = {
     components: { keywords: 'Keywords', structure: 'Sections', quantification: 'Numbers', readability: 'Readability' },
     methods: {
       keywords:
-        '{{keywordCount}} backed keywords from {{jobFunction}} earn full points. One that no job or project shows counts for less than half.',
+        '{{keywordCount}} backed keywords from {{jobFunction}}, mostly its core ones, earn full points. One that no job or project shows counts for less than half.',
       structure: 'Tracking systems split a CV into these fields. Internships and projects count as experience.',
       quantification:
         'Bullets with a number: {{quantifiedCount}} of {{bulletCount}}. Full points need {{targetCount}}. Dates, phone numbers and versions do not count.',

@@ -22,7 +22,7 @@ export const cvStudio = {
     },
     methods: {
       keywords:
-        '{{jobFunction}} alanından {{keywordCount}} kanıtlı kelime tam puan getirir. Deneyimde ya da projede geçmeyen kelime yarımdan az sayılır.',
+        '{{jobFunction}} alanından {{keywordCount}} kanıtlı kelime tam puan getirir; çoğu alanın temel kelimelerinden olmalı. Deneyimde ya da projede geçmeyen kelime yarımdan az sayılır.',
       structure: 'Başvuru sistemleri CV’yi bu alanlara ayırır. Staj ve projeler de deneyim sayılır.',
       quantification:
         'Rakamlı madde: {{quantifiedCount}} / {{bulletCount}}. Tam puan için {{targetCount}} gerekir. Tarih, telefon ve sürüm numarası sayılmaz.',

@@ -1,9 +1,10 @@
 import type { ReadabilityIssue } from '@kerteriz/shared/cv-studio';
+import type { Language } from '@kerteriz/shared/locale';
 import { splitWords } from '@kerteriz/shared/text';
 import { CV_ADVICE } from '../../../locales/cvStudio.ts';
 import { scoreReadability } from '../scoring/bullets.ts';
 import type { LineFacts } from '../scoring/lineFacts.ts';
-import { MAX_BULLET_WORD_COUNT } from '../wording/diagnoseLine.ts';
+import { findRemovedPhrases, MAX_BULLET_WORD_COUNT } from '../wording/diagnoseLine.ts';
 import { convertToPoints } from '../atsScore.ts';
 import { splitSentences } from '../wording/sentences.ts';
 import {
@@ -16,7 +17,21 @@ import {
 } from './fixDraft.ts';
 import { composeSummary } from './summary.ts';
 
-function buildAdvice(cv: ScoredCv, { line, diagnosis }: LineFacts, issue: ReadabilityIssue): string {
+/** Returns the verb that `rewrite` brings in, with its noun when the two form a Turkish compound verb. */
+function findNewVerb(text: string, rewrite: string, language: Language): string | undefined {
+  const newWords = splitWords(findRemovedPhrases(rewrite, text).join(' '));
+  if (language === 'en') return newWords[0];
+  const verb = newWords.at(-1) ?? '';
+  const words = splitWords(rewrite);
+  return /^(ett|edi|yap|sağl|old|olu|ver)/.test(verb) ? `${words[words.lastIndexOf(verb) - 1]} ${verb}` : verb;
+}
+
+function buildAdvice(
+  cv: ScoredCv,
+  { line, diagnosis }: LineFacts,
+  issue: ReadabilityIssue,
+  rewrite: string | null,
+): string {
   const advice = CV_ADVICE[cv.adviceLanguage];
   const quote = formatQuote(diagnosis?.quote ?? line.text, cv.language);
   if (issue === 'duplicate') return advice.duplicate;
@@ -24,7 +39,9 @@ function buildAdvice(cv: ScoredCv, { line, diagnosis }: LineFacts, issue: Readab
     const wordCount = splitWords(line.text).length;
     return diagnosis?.rewrite ? advice.paragraph(wordCount) : advice.longSentence(wordCount, MAX_BULLET_WORD_COUNT);
   }
-  return issue === 'dutyWording' && !diagnosis?.rewrite ? advice.dutyRewording(quote) : advice[issue](quote);
+  if (issue !== 'dutyWording') return advice[issue](quote);
+  const verb = rewrite && findNewVerb(line.text, rewrite, cv.language);
+  return verb ? advice.dutyWording(quote, formatQuote(verb, cv.language)) : advice.dutyRewording(quote);
 }
 
 function findRewrite(cv: ScoredCv, lineFacts: LineFacts): string | null {
@@ -46,16 +63,16 @@ function measureRewordingGain({ facts, atsScore }: ScoredCv, lineFacts: LineFact
 
 function draftClarityFix(cv: ScoredCv, lineFacts: LineFacts, issue: ReadabilityIssue): FixDraft {
   const { line } = lineFacts;
+  const isRemoval = issue === 'duplicate' || issue === 'unneeded';
+  const rewrite = isRemoval ? null : findRewrite(cv, lineFacts);
   const fields = {
     rule: issue,
     kind: 'clarity',
-    advice: buildAdvice(cv, lineFacts, issue),
+    advice: buildAdvice(cv, lineFacts, issue, rewrite),
     suggestion: line.text,
   } as const;
-  if (issue === 'duplicate' || issue === 'unneeded')
-    return createFixDraft(cv, line, { ...fields, operation: { type: 'remove' } });
+  if (isRemoval) return createFixDraft(cv, line, { ...fields, operation: { type: 'remove' } });
 
-  const rewrite = findRewrite(cv, lineFacts);
   if (rewrite) return createFixDraft(cv, line, { ...fields, suggestion: rewrite });
   return createFixDraft(cv, line, { ...fields, hasRewrite: false, scoreGain: measureRewordingGain(cv, lineFacts) });
 }

@@ -1,21 +1,23 @@
 import type { CvLine } from '@kerteriz/shared/cv';
-import { ATS_WEIGHTS, type KeywordEvidence } from '@kerteriz/shared/cv-studio';
+import { ATS_WEIGHTS } from '@kerteriz/shared/cv-studio';
 import type { Language } from '@kerteriz/shared/locale';
 import { foldText, splitWords, toLowerCase } from '@kerteriz/shared/text';
 import sortBy from 'lodash/sortBy.js';
 import { CV_ADVICE } from '../../../locales/cvStudio.ts';
-import { getKeyword, type Keyword } from '../../keywords/index.ts';
+import { getImpliedKeywordIds, getKeyword, type Keyword } from '../../keywords/index.ts';
 import { listDistinctBullets } from '../scoring/bullets.ts';
 import { isBodyLine, type LineFacts } from '../scoring/lineFacts.ts';
 import { appendNote, removeFinalPunctuation } from '../wording/sentences.ts';
 import { isCommonWord } from '../wording/turkishObjects.ts';
 import { createFixDraft, getCorrectedText, type FixDraft, type ScoredCv } from './fixDraft.ts';
+import { findNumberSubjects } from './numberSubjects.ts';
 import { formatInlineLabel } from './summary.ts';
 
-const MAX_KEYWORD_FIX_COUNT = 8;
-const QUEUED_KEYWORD_FIX_COUNT = 2;
-const MAX_BULLET_PLACEMENT_COUNT = 6;
+const MAX_KEYWORD_FIX_COUNT = 3;
+
+const MAX_BULLET_PLACEMENT_COUNT = 10;
 const STEM_LENGTH = 5;
+const GENERIC_STEM_PATTERN = /yonet|manag|anal[iy]|surec|takib|finan|devel|gelis|s[iy]ste|desig|tasar/;
 
 interface Placement {
   line: CvLine;
@@ -43,72 +45,81 @@ function placeInSkills({ lines, language }: ScoredCv, { label }: Keyword): Place
   return [{ line, suggestion }];
 }
 
-/** Returns true when the bullet shares a word stem with the keyword, other than "management" and its like. */
-function isRelated({ contentKey }: LineFacts, label: string): boolean {
-  const stems = splitWords(foldText(label)).map((word) => word.slice(0, STEM_LENGTH));
+/** Returns true when the bullet's subject usually involves the keyword, or the two share a telling word stem. */
+function isRelated({ line, contentKey }: LineFacts, keyword: Keyword, language: Language): boolean {
+  const impliedIds = getImpliedKeywordIds(keyword.id);
+  const [subject] = findNumberSubjects(line.text, language);
+  if (subject?.relatedKeywords.some((id) => impliedIds.includes(id))) return true;
+  const stems = splitWords(foldText(keyword.label[language])).map((word) => word.slice(0, STEM_LENGTH));
   return stems.some(
-    (stem) =>
-      stem.length === STEM_LENGTH &&
-      !/yonet|manag|anal[iy]|surec|takib/.test(stem) &&
-      ` ${contentKey}`.includes(` ${stem}`),
+    (stem) => stem.length === STEM_LENGTH && !GENERIC_STEM_PATTERN.test(stem) && ` ${contentKey}`.includes(` ${stem}`),
   );
 }
 
-function listPlacements(cv: ScoredCv, keyword: Keyword, { label, status }: KeywordEvidence): Placement[] {
-  const skillPlacements = status === 'missing' ? placeInSkills(cv, keyword) : [];
-  if (keyword.category === 'certificate') return skillPlacements;
-
+/** Returns the lines that could take the keyword, and the one to propose when a line is clearly apt. */
+function listPlacements(
+  cv: ScoredCv,
+  keyword: Keyword,
+  isMissing: boolean,
+): { candidates: Placement[]; proposal: Placement | undefined } {
+  const skillPlacements = isMissing ? placeInSkills(cv, keyword) : [];
   // A bullet that only the user can reword is left out, since a note at its end would hide its issue.
-  const bullets = listDistinctBullets(cv.facts).filter(
-    ({ diagnosis, isKeywordList }) => !isKeywordList && diagnosis?.rewrite !== null,
-  );
-  const bulletPlacements = sortBy(bullets, (bullet) => !isRelated(bullet, label))
-    .slice(0, MAX_BULLET_PLACEMENT_COUNT)
-    .map((bullet) => ({
-      line: bullet.line,
-      suggestion: addKeywordToBullet(getCorrectedText(cv, bullet), keyword, cv.language),
-    }));
-  return [...skillPlacements, ...bulletPlacements];
+  const bullets = listDistinctBullets(cv.facts)
+    .filter(
+      ({ diagnosis, isKeywordList }) =>
+        keyword.category !== 'certificate' && !isKeywordList && diagnosis?.rewrite !== null,
+    )
+    .slice(0, MAX_BULLET_PLACEMENT_COUNT);
+  const bulletPlacements = bullets.map((bullet) => ({
+    line: bullet.line,
+    suggestion: addKeywordToBullet(getCorrectedText(cv, bullet), keyword, cv.language),
+  }));
+  const relatedIndex = bullets.findIndex((bullet) => isRelated(bullet, keyword, cv.language));
+  return {
+    candidates: [...bulletPlacements, ...skillPlacements],
+    proposal: bulletPlacements[relatedIndex] ?? skillPlacements[0],
+  };
 }
 
-function draftKeywordFix(cv: ScoredCv, keyword: Keyword, evidence: KeywordEvidence): FixDraft[] {
-  const candidates = listPlacements(cv, keyword, evidence);
-  if (!candidates[0]) return [];
-  const { id, label, status } = evidence;
-  const placements = candidates.map(({ line, suggestion }) => ({
-    lineId: line.id,
+function draftKeywordFix(cv: ScoredCv, keyword: Keyword, namingLine: CvLine | undefined): FixDraft[] {
+  const { candidates, proposal } = listPlacements(cv, keyword, !namingLine);
+  const line = proposal?.line ?? namingLine;
+  if (!line || candidates.length === 0) return [];
+
+  const label = keyword.label[cv.language];
+  const placements = candidates.map(({ line: { id: lineId }, suggestion }) => ({
+    lineId,
     suggestion,
-    scoreGain: cv.measureGain({ operation: { type: 'replace' }, lineId: line.id, text: suggestion }),
+    scoreGain: cv.measureGain({ operation: { type: 'replace' }, lineId, text: suggestion }),
   }));
+  const fix = createFixDraft(cv, line, {
+    rule: `keyword:${keyword.id}`,
+    isAboutLine: false,
+    kind: 'keyword',
+    advice: CV_ADVICE[cv.adviceLanguage][namingLine ? 'listedKeyword' : 'missingKeyword'](label),
+    suggestion: proposal?.suggestion ?? line.text,
+    keyword: { id: keyword.id, label, placements },
+  });
   return [
-    createFixDraft(cv, candidates[0].line, {
-      rule: `keyword:${id}`,
-      isAboutLine: false,
-      kind: 'keyword',
-      advice: CV_ADVICE[cv.adviceLanguage][status === 'listed' ? 'listedKeyword' : 'missingKeyword'](label),
-      suggestion: candidates[0].suggestion,
-      keyword: { id, label, placements },
-    }),
+    proposal
+      ? fix
+      : { ...fix, hasRewrite: false, scoreGain: Math.min(...placements.map(({ scoreGain }) => scoreGain)) },
   ];
 }
 
-/** Offers the keywords that the CV names with no backing, then those that it lacks. The user confirms each one. */
+/** Offers the skills that the CV claims with no backing, then those that it lacks. The user confirms each one. */
 export function draftKeywordFixes(cv: ScoredCv): FixDraft[] {
-  const candidates = cv.atsScore.keywords.items.flatMap((evidence) => {
-    const keyword = getKeyword(evidence.id);
+  if (cv.atsScore.points.keywords === ATS_WEIGHTS.keywords) return [];
+  const claims = cv.facts.filter(({ line }) => line.section === 'skills' || line.section === 'summary');
+  const candidates = cv.atsScore.keywords.items.flatMap(({ id, status }) => {
+    const keyword = getKeyword(id);
+    const namingLine = claims.findLast(({ keywordIds }) => keywordIds.includes(id))?.line;
     const isAddable = keyword && keyword.category !== 'language' && keyword.category !== 'field';
-    return isAddable && evidence.status !== 'backed' ? [{ keyword, evidence }] : [];
+    return isAddable && status === (namingLine ? 'listed' : 'missing') ? [{ keyword, namingLine }] : [];
   });
-  // Backing "Logo Tiger" also backs "Logo" and "ERP", which the user may never have written.
-  const impliedIds = new Set(
-    cv.facts.flatMap(({ keywordIds }) => keywordIds.flatMap((id) => getKeyword(id)?.parentIds ?? [])),
-  );
-  return sortBy(candidates, ({ evidence }) => evidence.status === 'missing')
-    .filter(({ keyword }) => !impliedIds.has(keyword.id))
+  const fixes = candidates
     .slice(0, MAX_KEYWORD_FIX_COUNT)
-    .flatMap(({ keyword, evidence }) => draftKeywordFix(cv, keyword, evidence))
-    .map((fix, index) => ({
-      ...fix,
-      isOptional: index >= QUEUED_KEYWORD_FIX_COUNT || cv.atsScore.points.keywords === ATS_WEIGHTS.keywords,
-    }));
+    .flatMap(({ keyword, namingLine }) => draftKeywordFix(cv, keyword, namingLine));
+  // One question at a time: the next keyword joins the queue once this one is in the CV.
+  return sortBy(fixes, ({ hasRewrite }) => !hasRewrite).map((fix, index) => ({ ...fix, isOptional: index > 0 }));
 }

@@ -18,6 +18,7 @@ import { FALLBACK_SUBJECT, findNumberSubjects, SOURCE_HINTS, type NumberSubject 
 
 /** Stands in for the user's answer while the score gain is measured. It is never shown or stored. */
 const SIMULATED_ANSWER = { value: 12, before: 12, after: 6 };
+const MAX_QUEUED_QUESTION_COUNT = 3;
 
 function addPhrase(sentence: string, subject: NumberSubject, language: Language): string {
   const { phrase } = subject[language];
@@ -65,7 +66,7 @@ function draftNumberFix(cv: ScoredCv, bullet: LineFacts, subject: NumberSubject)
   );
 }
 
-/** Asks a question for every bullet with no number. Those beyond what full points need are optional. */
+/** Asks a question for every bullet with no number. A repeated question, or one that full points do not need, is optional. */
 export function draftNumberFixes(cv: ScoredCv): FixDraft[] {
   const bullets = listDistinctBullets(cv.facts).filter(
     (bullet) => bullet.quantifiedSentenceCount === 0 && !bullet.isKeywordList,
@@ -79,8 +80,9 @@ export function draftNumberFixes(cv: ScoredCv): FixDraft[] {
   });
 
   const { targetCount, quantifiedCount } = cv.atsScore.quantification;
-  return sortBy(candidates, 'isWeakQuestion').map(({ fix }, index) => ({
+  const queuedCount = Math.min(targetCount - quantifiedCount, MAX_QUEUED_QUESTION_COUNT);
+  return sortBy(candidates, 'isWeakQuestion').map(({ fix, isWeakQuestion }, index) => ({
     ...fix,
-    isOptional: index >= targetCount - quantifiedCount,
+    isOptional: index >= queuedCount || (isWeakQuestion && index > 0),
   }));
 }

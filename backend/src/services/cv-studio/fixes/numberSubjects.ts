@@ -16,6 +16,7 @@ const wordingSchema = z.strictObject({
 const subjectSchema = z.strictObject({
   type: numberPromptSchema.shape.type,
   source: sourceSchema,
+  relatedKeywords: termListSchema.default([]),
   tr: wordingSchema,
   en: wordingSchema,
 });

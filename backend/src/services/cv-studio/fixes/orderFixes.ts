@@ -5,6 +5,8 @@ import { findBestResult } from './summary.ts';
 
 /** A skim reaches the first bullet of this many roles. */
 export const SKIMMED_ROLE_COUNT = 2;
+/** A section this short does not push experience out of sight. */
+const MAX_LINES_BEFORE_EXPERIENCE = 3;
 
 interface Move {
   rule: string;
@@ -54,7 +56,8 @@ function draftExperienceMove(cv: ScoredCv): FixDraft[] {
   );
   if (jobs.length < 2 || beforeLine?.section === 'experience') return [];
   const lines = cv.lines.filter(({ section }) => section === 'experience');
-  const isBuried = beforeLine && lines[0] && cv.lines.indexOf(beforeLine) < cv.lines.indexOf(lines[0]);
+  const isBuried =
+    beforeLine && lines[0] && cv.lines.indexOf(lines[0]) - cv.lines.indexOf(beforeLine) > MAX_LINES_BEFORE_EXPERIENCE;
   return isBuried
     ? draftMove(cv, {
         rule: 'buriedExperience',

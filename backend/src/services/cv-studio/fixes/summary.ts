@@ -1,8 +1,9 @@
 import { formatList, type Language } from '@kerteriz/shared/locale';
-import { capitalizeFirstLetter, toLowerCase } from '@kerteriz/shared/text';
+import { capitalizeFirstLetter, foldText, toLowerCase } from '@kerteriz/shared/text';
 import maxBy from 'lodash/maxBy.js';
 import { CV_WORDING } from '../../../locales/cvStudio.ts';
-import { getKeyword, type Keyword } from '../../keywords/index.ts';
+import type { Keyword } from '../../keywords/index.ts';
+import { listNamedKeywords } from '../scoring/keywordCoverage.ts';
 import type { LineFacts } from '../scoring/lineFacts.ts';
 import { removeFinalPunctuation } from '../wording/sentences.ts';
 import { getCorrectedText, type ScoredCv } from './fixDraft.ts';
@@ -16,12 +17,14 @@ export function formatInlineLabel({ label, category }: Keyword, language: Langua
   return isCommonNoun ? toLowerCase(text, label.tr === label.en ? 'en' : language) : text;
 }
 
-/** Returns the skills and tools that the bullets name, without the broader ones that they only imply. */
-export function listBulletKeywords({ facts }: ScoredCv): Keyword[] {
-  const ids = new Set(facts.flatMap(({ isBullet, keywordIds }) => (isBullet ? keywordIds : [])));
-  const keywords = [...ids].flatMap((id) => getKeyword(id) ?? []);
-  const impliedIds = new Set(keywords.flatMap(({ parentIds }) => parentIds));
-  return keywords.filter(({ id, category }) => !impliedIds.has(id) && category !== 'field' && category !== 'language');
+/** Returns the skills and tools whose label is in a bullet, so that repeating the label adds no claim. */
+export function listBulletKeywords({ facts, language }: ScoredCv): Keyword[] {
+  const bullets = facts.filter(({ isBullet }) => isBullet);
+  const foldedText = foldText(bullets.map(({ line }) => line.text).join('\n'));
+  return listNamedKeywords(bullets).filter(
+    ({ label, category }) =>
+      ['skill', 'tool', 'standard'].includes(category) && foldedText.includes(foldText(label[language])),
+  );
 }
 
 /** Returns the quantified bullet of an entry that says most: a change outranks an amount, which outranks a count. */
@@ -38,11 +41,12 @@ export function findBestResult({ facts }: ScoredCv, entryId: string): LineFacts 
 /** Builds a summary from the CV's own title, skills and best result. Returns null when it has too few of them. */
 export function composeSummary(cv: ScoredCv): string | null {
   const role = cv.latestJob;
-  const scoredIds = new Set(cv.atsScore.keywords.items.map(({ id }) => id));
-  const keywords = listBulletKeywords(cv)
-    .filter(({ id }) => scoredIds.has(id))
+  const scoredIds = cv.atsScore.keywords.items.map(({ id }) => id);
+  const bulletKeywords = listBulletKeywords(cv);
+  const keywords = scoredIds
+    .flatMap((id) => bulletKeywords.find((keyword) => keyword.id === id) ?? [])
     .slice(0, SUMMARY_KEYWORD_COUNT);
-  if (!role?.title || keywords.length === 0) return null;
+  if (!role?.title || keywords.length < 2) return null;
 
   const skills = formatList(
     keywords.map((keyword) => formatInlineLabel(keyword, cv.language)),

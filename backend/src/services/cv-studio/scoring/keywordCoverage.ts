@@ -2,7 +2,8 @@ import { JOB_FUNCTIONS, type JobFunction } from '@kerteriz/shared/career';
 import type { AtsBreakdown, KeywordEvidence } from '@kerteriz/shared/cv-studio';
 import type { Language } from '@kerteriz/shared/locale';
 import maxBy from 'lodash/maxBy.js';
-import sum from 'lodash/sum.js';
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { getCoreKeywords, getKeyword, type Keyword } from '../../keywords/index.ts';
 import type { ComponentScore } from './componentScore.ts';
@@ -11,24 +12,57 @@ import { isWorkLine, type LineFacts } from './lineFacts.ts';
 export type KeywordTarget = { jobFunction: JobFunction } | { keywordIds: string[] };
 
 /** With no posting, this many backed keywords of the function earn full points. */
-const FUNCTION_TARGET_COUNT = 10;
+const FUNCTION_TARGET_COUNT = 15;
+/** The rest must be core keywords of the function, which most of its postings ask for. */
+const MAX_SPECIALIST_COUNT = 5;
 const MAX_MISSING_COUNT = 8;
 const CREDITS: Record<KeywordEvidence['status'], number> = { backed: 1, listed: 0.4, missing: 0 };
 
-function collectKeywordIds(facts: LineFacts[]): Set<string> {
-  return new Set(facts.flatMap(({ keywordIds }) => keywordIds));
+type KeywordGrader = (keyword: Keyword) => KeywordEvidence;
+
+function getKeywords(ids: string[]): Keyword[] {
+  return [...new Set(ids)].flatMap((id) => getKeyword(id) ?? []);
 }
 
-function getKeywords(ids: Iterable<string>): Keyword[] {
-  return [...ids].flatMap((id) => getKeyword(id) ?? []);
+export function listNamedKeywords(facts: LineFacts[]): Keyword[] {
+  return getKeywords(facts.flatMap(({ keywordIds }) => keywordIds));
 }
 
-function listExpectedKeywords(target: KeywordTarget, presentIds: Set<string>): Keyword[] {
-  if ('keywordIds' in target) return getKeywords(new Set(target.keywordIds));
-  const ownKeywords = getKeywords(presentIds).filter(({ functions }) => functions.includes(target.jobFunction));
-  const keywords = [...new Set([...getCoreKeywords(target.jobFunction), ...ownKeywords])];
-  const missingKeywords = keywords.filter(({ id }) => !presentIds.has(id)).slice(0, MAX_MISSING_COUNT);
-  return keywords.filter((keyword) => presentIds.has(keyword.id) || missingKeywords.includes(keyword));
+function createKeywordGrader(facts: LineFacts[], language: Language): KeywordGrader {
+  const statusesById = new Map<string, KeywordEvidence['status']>();
+  for (const { line, isKeywordList, provenKeywordIds } of facts) {
+    const status = isWorkLine(line) && !isKeywordList ? 'backed' : 'listed';
+    for (const id of provenKeywordIds) {
+      if (statusesById.get(id) !== 'backed') statusesById.set(id, status);
+    }
+  }
+  return ({ id, label, category }) => {
+    const status = statusesById.get(id) ?? 'missing';
+    // A language or a certificate is a fact in itself.
+    const needsNoBacking = status === 'listed' && (category === 'language' || category === 'certificate');
+    return { id, label: label[language], status: needsNoBacking ? 'backed' : status };
+  };
+}
+
+function selectBestCredited(items: KeywordEvidence[], count: number): KeywordEvidence[] {
+  return sortBy(items, ({ status }) => -CREDITS[status]).slice(0, count);
+}
+
+function gradeFunctionKeywords(
+  facts: LineFacts[],
+  jobFunction: JobFunction,
+  gradeKeyword: KeywordGrader,
+): KeywordEvidence[] {
+  const coreKeywords = getCoreKeywords(jobFunction);
+  const specialistKeywords = listNamedKeywords(facts).filter(
+    (keyword) => keyword.functions.includes(jobFunction) && !coreKeywords.includes(keyword),
+  );
+  const [missingItems, presentItems] = partition(coreKeywords.map(gradeKeyword), ({ status }) => status === 'missing');
+  return [
+    ...presentItems,
+    ...selectBestCredited(specialistKeywords.map(gradeKeyword), MAX_SPECIALIST_COUNT),
+    ...missingItems.slice(0, MAX_MISSING_COUNT),
+  ];
 }
 
 export function scoreKeywords(
@@ -36,23 +70,19 @@ export function scoreKeywords(
   target: KeywordTarget,
   language: Language,
 ): ComponentScore<AtsBreakdown['keywords']> {
-  const presentIds = collectKeywordIds(facts);
-  const backedIds = collectKeywordIds(facts.filter(({ line, isKeywordList }) => isWorkLine(line) && !isKeywordList));
-  const items = listExpectedKeywords(target, presentIds).map(({ id, label, category }): KeywordEvidence => {
-    // A language or a certificate is a fact in itself.
-    const isBacked = backedIds.has(id) || category === 'language' || category === 'certificate';
-    const presentStatus = isBacked ? 'backed' : 'listed';
-    return { id, label: label[language], status: presentIds.has(id) ? presentStatus : 'missing' };
-  });
-
-  const targetCount = 'keywordIds' in target ? items.length : FUNCTION_TARGET_COUNT;
-  const credits = items.map(({ status }) => CREDITS[status]).sort((first, second) => second - first);
-  return { ratio: sum(credits.slice(0, targetCount)) / Math.max(targetCount, 1), evidence: { targetCount, items } };
+  const gradeKeyword = createKeywordGrader(facts, language);
+  const isPosting = 'keywordIds' in target;
+  const items = isPosting
+    ? getKeywords(target.keywordIds).map(gradeKeyword)
+    : gradeFunctionKeywords(facts, target.jobFunction, gradeKeyword);
+  const targetCount = isPosting ? items.length : FUNCTION_TARGET_COUNT;
+  const credit = sumBy(selectBestCredited(items, targetCount), ({ status }) => CREDITS[status]);
+  return { ratio: credit / Math.max(targetCount, 1), evidence: { targetCount, items } };
 }
 
 /** Returns the function that the CV's keywords point to, for a user who has not chosen one. */
 export function inferJobFunction(facts: LineFacts[]): JobFunction {
-  const keywords = getKeywords(collectKeywordIds(facts)).filter(({ functions }) => functions.length > 0);
+  const keywords = listNamedKeywords(facts).filter(({ functions }) => functions.length > 0);
   const countVotes = (jobFunction: JobFunction): number =>
     sumBy(keywords, ({ functions }) => (functions.includes(jobFunction) ? 1 / functions.length : 0));
   return (keywords.length > 0 && maxBy(JOB_FUNCTIONS, countVotes)) || 'operations';

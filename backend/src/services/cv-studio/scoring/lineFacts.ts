@@ -13,7 +13,10 @@ export interface LineFacts {
   line: CvLine;
   /** The line describes work done in a job, an internship or a project. */
   isBullet: boolean;
+  /** The keywords that the line names. */
   keywordIds: string[];
+  /** `keywordIds` and the broader keywords that they prove. */
+  provenKeywordIds: string[];
   /** The line is little more than keywords, so it backs none of them wherever it stands. */
   isKeywordList: boolean;
   sentenceCount: number;
@@ -62,7 +65,8 @@ function analyzeLine(line: CvLine, language: Language): LineFacts {
   return {
     line,
     isBullet,
-    keywordIds: [...new Set(matches.flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id)))],
+    keywordIds: matches.map(({ keyword }) => keyword.id),
+    provenKeywordIds: matches.flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id)),
     isKeywordList:
       matches.length >= MIN_KEYWORD_LIST_LENGTH &&
       sumBy(matches, ({ start, end }) => end - start) > line.text.length * 0.6,

@@ -35,11 +35,14 @@ export interface Diagnosis {
 function rewriteBody(sentence: string, language: Language, rewrite: (body: string) => string | null): string {
   const body = removeFinalPunctuation(sentence);
   const newBody = rewrite(body) ?? body;
-  return newBody === body ? sentence : `${capitalizeFirstLetter(newBody, language).replace(/\.$/, '')}.`;
+  if (newBody === body) return sentence;
+  // An unchanged first word keeps its letter case: "e-Fatura", "iOS".
+  const isStartUnchanged = newBody.split(' ')[0] === body.split(' ')[0];
+  return `${(isStartUnchanged ? newBody : capitalizeFirstLetter(newBody, language)).replace(/\.$/, '')}.`;
 }
 
 /** Returns the runs of consecutive words of `text` that `rewrite` no longer has. */
-function findRemovedPhrases(text: string, rewrite: string): string[] {
+export function findRemovedPhrases(text: string, rewrite: string): string[] {
   const keptWords = new Set(rewrite.split(' ').map((word) => foldText(removeFinalPunctuation(word))));
   const words = text.split(' ').map(removeFinalPunctuation);
   const maskedText = words.map((word) => (keptWords.has(foldText(word)) ? '\n' : word)).join(' ');
@@ -88,18 +91,21 @@ export function diagnoseBullet(bulletText: string, language: Language, tense: Te
   return vagueRole ? { issue: 'vagueRole', quote: vagueRole, rewrite: null } : null;
 }
 
-/** Finds self-praise in a summary. The rewrite drops each sentence that has some and no fact. */
+/** Finds self-praise in a summary. The rewrite puts it plainly, or drops a sentence that has nothing else. */
 export function diagnoseSummary(text: string, language: Language): Diagnosis | null {
-  const findCliche = (sentence: string): string | undefined =>
-    PHRASES[language].cliches.find(createTermMatcher(sentence));
-  const sentences = splitSentences(text);
-  const emptySentences = sentences.filter(
-    (sentence) => findCliche(sentence) && !/\d/.test(sentence) && findKeywords(sentence).length === 0,
-  );
-  const quote = findCliche(emptySentences[0] ?? text);
-  if (!quote) return null;
-  const rewrite = sentences.filter((sentence) => !emptySentences.includes(sentence)).join(' ');
-  return { issue: 'cliche', quote, rewrite: emptySentences.length > 0 && rewrite ? rewrite : null };
+  const listCliches = (passage: string): string[] => PHRASES[language].cliches.filter(createTermMatcher(passage));
+  const cliches = listCliches(text);
+  if (!cliches[0]) return null;
+
+  const sentences = splitSentences(text).flatMap((sentence) => {
+    const plainSentence = rewriteBody(sentence, language, (body) => removeFillers(body, language));
+    const isOnlyPraise =
+      listCliches(plainSentence).length > 0 && !/\d/.test(sentence) && findKeywords(sentence).length === 0;
+    return isOnlyPraise ? [] : plainSentence;
+  });
+  const rewrite = sentences.join(' ');
+  const removedCliche = rewrite && cliches.find((cliche) => !listCliches(rewrite).includes(cliche));
+  return { issue: 'cliche', quote: removedCliche || cliches[0], rewrite: removedCliche ? rewrite : null };
 }
 
 /** Finds a line that holds only a personal detail or "references on request". */

@@ -7,6 +7,9 @@ const PAST_FORMS_BY_GERUND = new Map([
 const DUTY_PATTERN =
   /^(?:I )?(?:was |am )?(responsible for|in charge of|accountable for|tasked with|(?:duties|responsibilities) included?):? /i;
 const ACTION_NOUN_PATTERN = /^(?:the )?([a-z]+)(?: and ([a-z]+))? of (.+)$/i;
+/** A person is not "handled", and neither is a result. */
+const UNHANDLEABLE_PATTERN =
+  /%|\b(increase|growth|reduction|improvement|success|safety|quality|teams?|staff|people|employees|engineers)\b/i;
 const OBJECT_START_PATTERN = /^(the|an?|all|new|them|it|to|with|\d.*)$/;
 
 function isGerund(word = ''): boolean {
@@ -49,12 +52,17 @@ function readResponsibility(sentence: string): string | null {
 function rewriteDuty(sentence: string): string | null {
   const phrase = sentence.replace(DUTY_PATTERN, '');
   const object = readResponsibility(sentence);
-  return conjugateActionNouns(phrase) ?? conjugateGerunds(phrase) ?? (object && `handled ${object}`);
+  return (
+    conjugateActionNouns(phrase) ??
+    conjugateGerunds(phrase) ??
+    (object && !UNHANDLEABLE_PATTERN.test(object) ? `handled ${object}` : null)
+  );
 }
 
 export const englishGrammar = {
   rewriteDuty,
   findDutyPhrase: (sentence: string): string | undefined => DUTY_PATTERN.exec(sentence)?.[1],
-  shortenSentence: (sentence: string): string => sentence.replace(/^I (?:have )?(?=[a-z]+ed |built )/, ''),
+  shortenSentence: (sentence: string): string =>
+    sentence.includes(' I ') ? sentence : sentence.replace(/^I (?:have )?(?=[a-z]+ed |built )/, ''),
   readResponsibility,
 };

@@ -1,3 +1,4 @@
+import { toLowerCase } from '@kerteriz/shared/text';
 import { conjugateFirstPerson, inflectPossessive, type Tense } from '@kerteriz/shared/turkish';
 import { TURKISH } from './lexicon.ts';
 import { conjugateClauses, VERBS_BY_PASSIVE_STEM } from './turkishClauses.ts';
@@ -23,12 +24,14 @@ function readResponsibility(sentence: string, form: 'nominative' | 'accusative')
   return convertedWords.join(' ');
 }
 
+function isTaskNoun(word = ''): boolean {
+  return TURKISH.taskNouns.includes(word) || TURKISH.actionNouns.has(word);
+}
+
 /** `Stok takibi` becomes `Stok takibi yaptım`. */
 const completeTaskNoun: Rule = (sentence, tense) => {
   const words = sentence.split(' ');
-  const noun = words.at(-1) ?? '';
-  const isTask = TURKISH.taskNouns.includes(noun) || TURKISH.actionNouns.has(noun);
-  if (!isTask || /[;:]|[ln]m[ae]s[ıi](,| ve )/.test(sentence)) return null;
+  if (!isTaskNoun(words.at(-1)) || /[;:]|[ln]m[ae]s[ıi](,| ve )/.test(sentence)) return null;
   const verb = conjugateFirstPerson('yap', tense);
   if (!words.some(isGenitive)) return `${sentence} ${verb}`;
   const hasOtherTask = words.some((word, index) => isGenitive(word) && isBeforeConjunction(words, index + 1));
@@ -64,9 +67,16 @@ const removeLightVerb: Rule = (sentence) => {
   return conjugateClauses(phrase, match[1] ? 'past' : 'present');
 };
 
+function hasNounClause(sentence: string): boolean {
+  const words = sentence.split(' ');
+  const conjuncts = words.filter((_, index) => isBeforeConjunction(words, index)).map((word) => normalizeWord(word));
+  return conjuncts.some((word) => /m[ae]s[ıi]$/.test(word) || isTaskNoun(word));
+}
+
 /** `Raporları hazırlamak` and `hazırlamaktayım` become `hazırladım` and `hazırlıyorum`. */
 const conjugateInfinitives: Rule = (sentence, tense) => {
-  if (!/m[ae]k(t[ae]y[ıi]m)?$/.test(sentence) || /m[ae]k (için|üzere|amacıyla)/.test(sentence)) return null;
+  const hasPurposeList = /m[ae]k(,| ve) /.test(sentence) && /m[ae]k (için|üzere|amacıyla)/.test(sentence);
+  if (!/m[ae]k(t[ae]y[ıi]m)?$/.test(sentence) || hasPurposeList || hasNounClause(sentence)) return null;
   const rewrite = sentence.replace(INFINITIVE_PATTERN, (_, stem: string, continuousSuffix?: string) =>
     conjugateFirstPerson(stem, continuousSuffix ? 'present' : tense),
   );
@@ -98,8 +108,10 @@ const DUTY_RULES = [
 export const turkishGrammar = {
   rewriteDuty: (sentence: string, tense: Tense): string | null =>
     DUTY_RULES.reduce<string | null>((rewrite, rule) => rewrite ?? rule(sentence, tense), null),
-  findDutyPhrase: (sentence: string): string | undefined =>
-    (RESPONSIBILITY_PATTERN.exec(sentence) ?? VERBAL_NOUN_PATTERN.exec(sentence))?.[1],
+  findDutyPhrase(sentence: string): string | undefined {
+    const lowerCaseSentence = toLowerCase(sentence, 'tr');
+    return (RESPONSIBILITY_PATTERN.exec(lowerCaseSentence) ?? VERBAL_NOUN_PATTERN.exec(lowerCaseSentence))?.[1];
+  },
   shortenSentence: (sentence: string): string => removeLightVerb(sentence, 'past') ?? sentence,
   readResponsibility: (sentence: string): string | null => readResponsibility(sentence, 'accusative'),
 };

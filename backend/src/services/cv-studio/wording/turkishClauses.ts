@@ -54,10 +54,21 @@ function splitClauses(words: string[]): Clause[] | null {
   return clauses;
 }
 
+/** In `modelin başarısının izlenmesi ve eğitilmesi`, the second verb may take either genitive. */
+function hasAmbiguousSharedObject(clauses: Clause[]): boolean {
+  return clauses.some(({ words }, index) => {
+    const previousWords = clauses[index - 1]?.words ?? [];
+    const genitives = previousWords.filter(
+      (word, wordIndex) => isGenitive(word) && !isBeforeConjunction(previousWords, wordIndex),
+    );
+    return genitives.length > 1 && !words.some(isGenitive);
+  });
+}
+
 /** Turns `raporların hazırlanması ve takibi` into `raporları hazırladım ve takip ettim`, or returns null. */
 export function conjugateClauses(phrase: string, tense: Tense): string | null {
   const clauses = splitClauses(phrase.split(' '));
-  if (!clauses?.[0]?.words.length) return null;
+  if (!clauses?.[0]?.words.length || hasAmbiguousSharedObject(clauses)) return null;
 
   let sentence = '';
   for (const clause of clauses) {
@@ -67,6 +78,6 @@ export function conjugateClauses(phrase: string, tense: Tense): string | null {
     if (clause !== clauses.at(-1)) sentence += clause.separator;
   }
   // A passive converb cannot modify an active verb.
-  const activeSentence = sentence.replaceAll('kullanılarak', 'kullanarak');
-  return /([ıiuü]l|l[ae]n|[ıiuü]n)[ae]r[ae]k/.test(activeSentence) ? null : activeSentence;
+  const hasPassiveConverb = /([ıiuü]l|(?<!kul)l[ae]n|[ıiuü]n)[ae]r[ae]k/.test(sentence.replaceAll('kullanılarak', ''));
+  return hasPassiveConverb ? null : sentence.replaceAll('kullanılarak', 'kullanarak');
 }

@@ -78,6 +78,11 @@ export function parseAblative(word: string): { nominative: string; accusative: s
     : null;
 }
 
+/** Returns the index after the last postposition, where the closing noun phrase starts. */
+function findPhraseStart(words: string[]): number {
+  return words.findLastIndex((word) => TURKISH.postpositions.includes(word)) + 1;
+}
+
 /** Converts the last word of `phrase` and the genitives that are coordinated with it. */
 function convertNounPhrase(phrase: string[]): string[] | null {
   const conjuncts = phrase.slice(0, -1).filter((_, index) => isBeforeConjunction(phrase, index));
@@ -100,16 +105,16 @@ function convertNounPhrase(phrase: string[]): string[] | null {
  * becomes an accusative object. Returns null when the roles of the words are uncertain.
  */
 export function convertSubjectToObject(words: string[]): string[] | null {
-  const lastWord = normalizeWord(words.at(-1));
+  const lastWord = normalizeWord(words.findLast((word) => !/^\(.*\)$/.test(word)));
   const objectIndex = words.findLastIndex(isGenitive);
   if (objectIndex < 0) {
-    const hasSecondDuty = words.some((word, index) => /[ıiuü],?$/.test(word) && isBeforeConjunction(words, index));
+    const hasSecondDuty = words.slice(findPhraseStart(words)).some((word) => word === 've' || word.endsWith(','));
     return hasSecondDuty ? null : words;
   }
   if (TURKISH.bareObjects.includes(lastWord)) return words;
   if (objectIndex < words.length - 1 && !isAdverbial(lastWord)) return null;
 
-  const startIndex = words.slice(0, objectIndex).findLastIndex((word) => TURKISH.postpositions.includes(word)) + 1;
+  const startIndex = findPhraseStart(words.slice(0, objectIndex));
   const object = convertNounPhrase(words.slice(startIndex, objectIndex + 1));
   return object && [...words.slice(0, startIndex), ...object, ...words.slice(objectIndex + 1)];
 }

@@ -40,6 +40,7 @@ export function FixForm({ cv, fix, onAccepted, onDismiss, onPostpone }: FixFormP
     if (answer.isValid) accept.run({ text: answer.text, lineId: answer.lineId });
     else playHaptic('reject');
   };
+  const needsPlacement = fix.keyword && !fix.hasRewrite && !input.lineId;
   const textError = isSubmitted && answer.textError ? t(`fix.errors.${answer.textError}`) : undefined;
 
   return (
@@ -71,7 +72,9 @@ export function FixForm({ cv, fix, onAccepted, onDismiss, onPostpone }: FixFormP
           onChangeText={editText}
         />
       ) : (
-        <FixPreview fix={fix} answer={answer} atsScore={cv.atsScore} onEdit={() => editText(answer.text)} />
+        !needsPlacement && (
+          <FixPreview fix={fix} answer={answer} atsScore={cv.atsScore} onEdit={() => editText(answer.text)} />
+        )
       )}
       <RewordButton fix={fix} onReworded={editText} />
       {accept.error?.details.reason === 'stale_fix' ? (
@@ -85,6 +88,7 @@ export function FixForm({ cv, fix, onAccepted, onDismiss, onPostpone }: FixFormP
           icon={Check}
           className="grow"
           isLoading={accept.isPending}
+          isDisabled={needsPlacement}
           onPress={submitAnswer}
         />
       </FixActions>

@@ -70,7 +70,7 @@ export function resolveFixAnswer(cv: CvVersion, fix: CvFix, input: FixInput): Fi
   const { lineId, suggestion, scoreGain } =
     fix.keyword?.placements.find((placement) => placement.lineId === input.lineId) ?? fix;
   const originalText = fix.operation.type === 'insert' ? '' : (cv.lines.find(({ id }) => id === lineId)?.text ?? '');
-  const isEditing = input.editedText !== undefined || !fix.hasRewrite;
+  const isEditing = input.editedText !== undefined || (!fix.hasRewrite && !fix.keyword);
   const prompt = isEditing ? undefined : fix.numberPrompt;
   const { numbers, errors: numberErrors } = prompt ? parseNumbers(prompt, input) : { numbers: {}, errors: {} };
   const text = prompt

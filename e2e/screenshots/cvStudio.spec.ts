@@ -1,0 +1,110 @@
+import { CV_TEXTS } from '../../backend/test/factories/cvText.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { loadMessages } from '../support/messages.ts';
+
+test('tabs', async ({ app, page, language, capture, createUser }) => {
+  const { tabs, fixNext, skim } = loadMessages(language).cvStudio;
+  await app.open('/cv', await createUser({ seed: 'cv' }));
+  await expect(page.getByRole('button', { name: fixNext })).toBeVisible();
+  for (const tab of ['ats', 'numbers', 'versions', 'skim']) {
+    await page.getByRole('tab', { name: tabs[tab] }).click();
+    await capture(`cv-studio/tab-${tab}`);
+  }
+
+  await page.getByRole('button', { name: skim.play }).click();
+  await expect(page.getByRole('button', { name: skim.stop })).toBeAttached();
+  await expect(page.getByText(/^Excel, SAP FI/).first()).toBeInViewport();
+  await capture('cv-studio/replay');
+});
+
+test('evidence', async ({ app, page, language, capture, createUser }) => {
+  const { cvStudio, common } = loadMessages(language);
+  await app.open('/cv', await createUser({ seed: 'cv' }));
+  for (const [component, label] of Object.entries(cvStudio.score.components)) {
+    await page.getByRole('button', { name: new RegExp(`^${label}: \\d`) }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await capture(`cv-studio/evidence-${component}`);
+    await page.getByRole('button', { name: common.actions.close }).click({ position: { x: 5, y: 5 } });
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+});
+
+test('number fix', async ({ app, page, language, capture, createUser }) => {
+  const { fix, fixNext } = loadMessages(language).cvStudio;
+  await app.open('/cv', await createUser({ seed: 'cv' }));
+  await page.getByRole('button', { name: fixNext }).click();
+  await page.getByRole('textbox', { name: fix.fields.before }).fill('9');
+  await page.getByRole('button', { name: fix.accept }).click();
+  await expect(page.getByText(fix.errors.required)).toBeVisible();
+  await capture('cv-studio/fix-number-missing');
+
+  await page.getByRole('textbox', { name: fix.fields.after }).fill('5');
+  await capture('cv-studio/fix-number');
+
+  await page.getByRole('button', { name: fix.unknown }).click();
+  await app.setOffline(true);
+  await capture('cv-studio/fix-number-unknown-offline');
+});
+
+const FIX_SELECTORS = {
+  rewrite: (fix) => fix.kind === 'clarity' && fix.hasRewrite,
+  reword: (fix) => fix.kind === 'clarity' && !fix.hasRewrite,
+  move: (fix) => fix.kind === 'skim',
+  keyword: (fix) => fix.kind === 'keyword',
+};
+
+test('other fixes', async ({ app, page, language, capture, createUser }) => {
+  const user = await createUser({ seed: 'cv' });
+  const { body: fixes } = await user.client.get('/cv-fixes');
+  for (const [name, isSelected] of Object.entries(FIX_SELECTORS)) {
+    await app.open(`/cv?fixId=${fixes.items.find(isSelected).id}`, user);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await capture(`cv-studio/fix-${name}`);
+  }
+  await page.getByRole('button', { name: loadMessages(language).cvStudio.fix.confirmSkill }).click();
+  await capture('cv-studio/fix-keyword-placement');
+});
+
+test('version', async ({ app, page, language, capture, createUser }) => {
+  const {
+    cvStudio: { versions, unscored },
+    common,
+  } = loadMessages(language);
+  await app.open('/cv?tab=versions', await createUser({ seed: 'cv' }));
+  await page.getByRole('button', { name: `${versions.origins.edit} ·` }).click();
+  await expect(page.getByRole('button', { name: versions.restore })).toBeVisible();
+  await capture('cv-studio/version');
+
+  await page.getByRole('tab', { name: versions.views.parent }).click();
+  await capture('cv-studio/version-diff');
+
+  await page.getByRole('button', { name: versions.rename }).click();
+  await page
+    .getByRole('textbox')
+    .fill('Uluslararası bağımsız denetim ve danışmanlık şirketleri için hazırlanan uzun sürüm');
+  await capture('cv-studio/version-rename');
+  await page.getByRole('button', { name: common.actions.save }).click();
+
+  await app.setOffline(true);
+  await page.getByRole('button', { name: versions.restore }).click();
+  await expect(page.getByText(unscored)).toBeVisible();
+  await capture('cv-studio/restored-offline');
+});
+
+test('first CV', async ({ app, page, language, capture, createUser }) => {
+  const { cvStudio, cvFiles, common } = loadMessages(language);
+  await app.open('/cv', await createUser());
+  await expect(page.getByText(cvStudio.empty.title)).toBeVisible();
+  await capture('cv-studio/empty');
+
+  await page.getByRole('button', { name: cvFiles.panel.paste }).click();
+  await page.getByRole('textbox').fill(`${CV_TEXTS[language]}\nKan grubu: A Rh+`);
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await expect(page.getByText(cvStudio.fixNext)).toBeVisible();
+  await expect(page.getByRole('textbox')).toBeHidden();
+  await capture('cv-studio/first-import-notice');
+
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await page.getByRole('button', { name: common.actions.edit, exact: true }).click();
+  await capture('cv-studio/edit-menu');
+});
