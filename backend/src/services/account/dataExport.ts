@@ -20,15 +20,18 @@ export const dataExportSchema = z.looseObject({
   recentlyDeleted: z.record(z.string(), z.array(z.unknown())),
 });
 
-const CREDENTIAL_COLUMN_PATTERN = /(hash|token|secret)$/i;
-/** A cached copy of a response whose records are exported from their own tables. */
-const REPLAY_COLUMNS: PgColumn[] = [usageRecords.idempotencyKey, usageRecords.result];
+const CREDENTIAL_COLUMN_PATTERN = /(hash|token|secret|idempotencyKey)$/i;
 
-/** Leaves out credentials. Audio is held only briefly and its text is exported, so it is given as a byte count. */
+/** `usageRecords.result` is a cached response, whose records are exported from their own tables. */
+function isExportedColumn(key: string, column: PgColumn): boolean {
+  return !CREDENTIAL_COLUMN_PATTERN.test(key) && column !== usageRecords.result;
+}
+
+/** Audio is held only briefly and its text is exported, so it is given as a byte count. */
 function selectExportedColumns(table: OwnedTable): Record<string, PgColumn | SQL> {
   const selection: Record<string, PgColumn | SQL> = {};
   for (const [key, column] of Object.entries<PgColumn>(getTableColumns(table))) {
-    if (CREDENTIAL_COLUMN_PATTERN.test(key) || REPLAY_COLUMNS.includes(column)) continue;
+    if (!isExportedColumn(key, column)) continue;
     if (column.getSQLType() === 'bytea') selection[`${key}ByteCount`] = sql`octet_length(${column})`;
     else selection[key] = column;
   }

@@ -1,13 +1,60 @@
+import { getRequiredPlan, hasFeature, type PlanFeature } from '@kerteriz/shared/plans';
+import { router } from 'expo-router';
+import ChartColumns from 'lucide-react-native/icons/chart-no-axes-column-increasing';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Lock from 'lucide-react-native/icons/lock';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Radar from 'lucide-react-native/icons/radar';
+import Settings from 'lucide-react-native/icons/settings';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/ui';
+import { Badge, IconButton, ListGroup, ListRow, type ListRowProps } from '../../components/ui';
+import { useUser } from '../../services/api/accountQueries';
+import { PlanSummaryCard } from '../billing/PlanSummaryCard';
+import { ProfileHeader } from './ProfileHeader';
+
+interface FeatureRowProps extends Pick<ListRowProps, 'icon' | 'subtitle' | 'trailing'> {
+  name: 'skills' | 'logbook' | 'academy' | 'signals' | 'expertSession';
+  href: string;
+  /** While the user's plan lacks this feature, a badge names the plan needed. */
+  feature?: PlanFeature;
+}
+
+function FeatureRow({ name, href, feature, icon, subtitle, trailing }: FeatureRowProps): ReactElement {
+  const { t } = useTranslation(['account', 'common']);
+  const { plan } = useUser();
+  const isLocked = feature !== undefined && !hasFeature(plan, feature);
+  return (
+    <ListRow
+      icon={icon}
+      title={t(`me.${name}.title`)}
+      subtitle={subtitle ?? t(`me.${name}.subtitle`)}
+      trailing={
+        isLocked ? <Badge icon={Lock} tone="plain" label={t(`common:plans.${getRequiredPlan(feature)}`)} /> : trailing
+      }
+      onPress={() => router.push(href)}
+    />
+  );
+}
 
 export function MeScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['account', 'common']);
+  const settingsButton = (
+    <IconButton icon={Settings} label={t('settings.title')} onPress={() => router.push('/settings')} />
+  );
   return (
-    <Screen isTab title={t('tabs.me')}>
-      <Skeleton />
+    <Screen isTab title={t('common:tabs.me')} headerActions={settingsButton}>
+      <ProfileHeader />
+      <PlanSummaryCard />
+      <ListGroup>
+        <FeatureRow name="skills" icon={ChartColumns} href="/skills" />
+        <FeatureRow name="logbook" icon={NotebookPen} href="/logbook" />
+        <FeatureRow name="academy" icon={GraduationCap} href="/academy" />
+        <FeatureRow name="signals" icon={Radar} href="/signals" feature="signals" />
+        <FeatureRow name="expertSession" icon={UserRoundCheck} href="/expert-session" feature="expertSession" />
+      </ListGroup>
     </Screen>
   );
 }

@@ -1,0 +1,59 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestApp } from '../../../../test/testApp';
+
+const REQUEST = { topic: 'Choosing between two offers', preferredTimes: 'Tuesday evening' };
+const SESSION = {
+  ...REQUEST,
+  id: '1',
+  status: 'requested',
+  scheduledAt: null,
+  meetingUrl: null,
+  createdAt: '2027-01-08T12:00:00Z',
+};
+const TAKEN_LIST = { items: [SESSION], nextAvailableAt: '2027-09-01T12:00:00Z' };
+
+async function openScreen(plan, list = { items: [], nextAvailableAt: null }) {
+  const app = await createTestApp({ plan });
+  app.api.setResponse('GET /expert-sessions', list);
+  await app.launch('/expert-session');
+  return app;
+}
+
+async function submitRequest() {
+  await fireEvent.changeText(await screen.findByLabelText('Topic'), REQUEST.topic);
+  await fireEvent.changeText(screen.getByLabelText('Preferred times'), REQUEST.preferredTimes);
+  await fireEvent.press(screen.getByRole('button', { name: 'Request the session' }));
+}
+
+it('is locked below Premium', async () => {
+  await openScreen('pro');
+
+  expect(await screen.findByRole('button', { name: /Premium/ })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Topic')).toBeNull();
+});
+
+it('shows the status after a request', async () => {
+  const { api } = await openScreen('premium');
+  api.setHandler('POST /expert-sessions', () => api.setResponse('GET /expert-sessions', TAKEN_LIST));
+
+  await submitRequest();
+
+  expect(await screen.findByText('Awaiting a time')).toBeOnTheScreen();
+  expect(api.getRequests('POST /expert-sessions')[0].body).toEqual(REQUEST);
+});
+
+it('keeps the typed text after a failure', async () => {
+  const { api } = await openScreen('premium');
+  api.setError('POST /expert-sessions', 'service_unavailable');
+
+  await submitRequest();
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Topic')).toHaveDisplayValue(REQUEST.topic);
+});
+
+it('keeps a session readable after a downgrade', async () => {
+  await openScreen('free', TAKEN_LIST);
+
+  expect(await screen.findByText(REQUEST.topic)).toBeOnTheScreen();
+});
