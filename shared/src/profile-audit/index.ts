@@ -44,3 +44,10 @@ export const profileAuditSchema = z.object({
   createdAt: timestampSchema,
 });
 export type ProfileAudit = z.infer<typeof profileAuditSchema>;
+
+export const BLANK_PATTERN = /\[[^[\]]{1,120}\]/g;
+
+/** Returns the parts of a rewrite in square brackets, which the user has to fill in. */
+export function findBlanks(text: string): string[] {
+  return text.match(BLANK_PATTERN) ?? [];
+}

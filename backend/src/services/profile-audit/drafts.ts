@@ -18,6 +18,7 @@ export interface DraftInput {
 const HEADLINE_SKILL_COUNT = 3;
 const ABOUT_SKILL_COUNT = 6;
 const ABOUT_ACHIEVEMENT_COUNT = 3;
+const MAX_LEAD_IN_LENGTH = 140;
 const MAX_KEPT_TEXT_LENGTH = 1200;
 
 /** Joins as many whole `parts` as fit in `maxLength`. */
@@ -88,8 +89,10 @@ function draftAbout({ texts, facts, isFaithful }: DraftInput): string {
 
   const career = describeCareer(facts, achievements).filter(isFaithful);
   const [opening = wording.positionBlank, ...otherJobs] = career;
+  const opensWithOwnText =
+    hasRoleNoun(ownSentences[0] ?? '') || (career.length > 0 && ownText.length <= MAX_LEAD_IN_LENGTH);
   const paragraphs = [
-    ...(hasRoleNoun(ownSentences[0] ?? '') ? [ownText, ...career] : [opening, ...otherJobs, ownText]),
+    ...(opensWithOwnText ? [ownText, ...career] : [opening, ...otherJobs, ownText]),
     hasResult ? undefined : wording.resultBlank,
     describeSkills(skills, facts.language).join(' '),
     ownSentences.find(hasContactInvitation) ?? wording.invitation,

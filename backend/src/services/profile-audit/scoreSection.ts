@@ -1,5 +1,5 @@
 import type { Language } from '@kerteriz/shared/locale';
-import type { AuditReason, ProfileSection } from '@kerteriz/shared/profile-audit';
+import { BLANK_PATTERN, type AuditReason, type ProfileSection } from '@kerteriz/shared/profile-audit';
 import clamp from 'lodash/clamp.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
@@ -8,9 +8,6 @@ import type { CareerFacts } from '../coach/careerFacts.ts';
 import { formatQuotes } from '../coach/quotes.ts';
 import { MEASURES, SECTION_CHECKS } from './checks.ts';
 import { measureText, type TextFeatures } from './textFeatures.ts';
-
-/** A blank in square brackets earns nothing until the user fills it in. */
-const BLANK_PATTERN = /\[[^[\]]{1,120}\]/g;
 
 function collectCritiqueValues(features: TextFeatures, facts: CareerFacts, language: Language): CritiqueValues {
   const quote = (...texts: (string | undefined)[]): string =>
@@ -47,6 +44,7 @@ export function scoreSection(
       reasons: [{ label: messages.emptyLabel, points: 0, maxPoints: 100, problem: messages.empty[section] }],
     };
 
+  // A blank earns nothing until the user fills it in.
   const features = measureText(text.replace(BLANK_PATTERN, ''), facts.language);
   const values = collectCritiqueValues(features, facts, language);
   const reasons = SECTION_CHECKS[section].map(([name, maxPoints]) => {

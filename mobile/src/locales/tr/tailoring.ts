@@ -1,1 +1,59 @@
-export const tailoring = {};
+export const tailoring = {
+  title: 'Uyarlanmış CV',
+  noCv: {
+    title: 'Önce deneyiminiz gerekli',
+    message: 'Yalnızca CV’nizde yazanı kullanırım. İşlerinizi ya da eğitiminizi gösteren bir CV ekleyin.',
+    action: 'CV ekle',
+  },
+  start: {
+    title: 'CV’nizi bu ilana uyarlayın',
+    message: 'İlanın istediklerini öne alır, onun terimleriyle yazarım. Yeni bilgi eklemem.',
+    action: 'CV’yi uyarla',
+    progress: 'CV’nizi ilanla satır satır karşılaştırıyorum.',
+  },
+  score: {
+    label: 'Bu ilan için ATS puanı',
+    description: 'Bu ilan için ATS puanı: önce {{before}}, sonra {{after}}',
+    nothingAdded: 'Yeni bilgi eklenmedi',
+    updatesOnSave: 'Puan, kaydettiğinizde yeniden hesaplanır.',
+  },
+  panes: { label: 'Görünüm', changes: 'Değişiklikler ({{total}})', document: 'CV’nin tamamı' },
+  kinds: {
+    move: 'Yukarı taşındı',
+    reorder: 'Yeniden sıralandı',
+    term: 'İlanın terimiyle yazıldı',
+    reword: 'Yeniden yazıldı',
+    highlight: 'Öne çıkarıldı',
+  },
+  removed: 'Çıkarıldı: CV’nizde yok',
+  noChanges: {
+    title: 'Uyarlanacak satır bulamadım',
+    message: 'CV’niz aynı kaldı, hakkınızdan düşmedi.',
+    action: 'CV’mi aç',
+  },
+  outdated: {
+    title: 'CV’niz bu uyarlamadan sonra değişti',
+    message: 'Güncel CV’nizle yeniden uyarlamak bir hak kullanır.',
+    action: 'Yeniden uyarla',
+  },
+  save: 'Sürümü kaydet',
+  saved: 'Sürüm bu ilana kaydedildi',
+  export: 'PDF ya da DOCX olarak paylaş',
+  letter: {
+    title: 'Ön yazı',
+    subtitle: 'CV’nizdeki bilgilerle, bu ilana özel',
+    start: {
+      title: 'Kısa bir ön yazı hazırlayın',
+      message: 'İlanla eşleşen sonuçlarınızı seçerim. Uyarlama hakkınızdan düşmez.',
+      action: 'Ön yazıyı yaz',
+      progress: 'Bu ilana en uygun sonuçlarınızı seçiyorum.',
+    },
+    advice: 'Neden bu şirketi istediğiniz yazmıyor; onu ben uyduramam. İlk paragrafa tek cümleyle ekleyin.',
+    field: 'Ön yazı metni',
+    hint_one: '{{count}} kelime · Düzenlemeleriniz bu telefonda saklanır',
+    hint_other: '{{count}} kelime · Düzenlemeleriniz bu telefonda saklanır',
+    rewrite: 'Yeniden yaz',
+    rewriteTitle: 'Ön yazı yeniden yazılsın mı?',
+    rewriteMessage: 'Güncel CV’nizden yeniden yazarım. Kendi düzenlemeleriniz silinir.',
+  },
+};

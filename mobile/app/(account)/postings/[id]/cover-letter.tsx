@@ -1,0 +1,1 @@
+export { CoverLetterScreen as default } from '../../../../src/features/tailoring/CoverLetterScreen';

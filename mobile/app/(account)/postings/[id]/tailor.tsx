@@ -1,0 +1,1 @@
+export { TailoringScreen as default } from '../../../../src/features/tailoring/TailoringScreen';

@@ -1,0 +1,1 @@
+export { ProfileAuditScreen as default } from '../../../src/features/profile-audit/ProfileAuditScreen';

@@ -1,0 +1,1 @@
+export { NewAuditScreen as default } from '../../../src/features/profile-audit/NewAuditScreen';

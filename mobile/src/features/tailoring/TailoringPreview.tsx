@@ -1,0 +1,83 @@
+import type { Tailoring } from '@kerteriz/shared/tailoring';
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import Mail from 'lucide-react-native/icons/mail';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CoachButton } from '../../components/OnlineButton';
+import { CoachNote, InlineAlert, ListGroup, ListRow, SegmentedControl } from '../../components/ui';
+import { ChangeCard, RemovedSuggestionCard } from './ChangeCard';
+import { ScoreChangeCard } from './ScoreChangeCard';
+import { TailoredDocument } from './TailoredDocument';
+import type { ChangeSelectionState } from './useChangeSelection';
+
+const PANES = ['changes', 'document'] as const;
+
+interface TailoringPreviewProps {
+  jobId: string;
+  tailoring: Tailoring;
+  selection: ChangeSelectionState;
+  onTailorAgain: () => void;
+}
+
+export function TailoringPreview({ jobId, tailoring, selection, onTailorAgain }: TailoringPreviewProps): ReactElement {
+  const { t } = useTranslation('tailoring');
+  const [pane, setPane] = useState<(typeof PANES)[number]>('changes');
+  const { changes, selectedChangeIds, unsavedChanges, toggleChange } = selection;
+  const paneOptions = PANES.map((value) => ({
+    value,
+    label: t(`panes.${value}`, { total: selectedChangeIds.length }),
+  }));
+  const hasChanges = changes.length > 0;
+  return (
+    <>
+      {tailoring.isOutdated && (
+        <InlineAlert icon={RefreshCw} tone="info" title={t('outdated.title')} message={t('outdated.message')}>
+          <CoachButton
+            label={t('outdated.action')}
+            variant="dark"
+            size="small"
+            className="grow"
+            onPress={onTailorAgain}
+          />
+        </InlineAlert>
+      )}
+      <ScoreChangeCard
+        before={tailoring.scoreBefore}
+        after={tailoring.scoreAfter}
+        isStale={unsavedChanges.some(({ kind }) => kind === 'reword')}
+      />
+      {!hasChanges && (
+        <InlineAlert icon={Info} tone="info" title={t('noChanges.title')} message={t('noChanges.message')} />
+      )}
+      <CoachNote text={tailoring.advice} />
+      {hasChanges && (
+        <SegmentedControl label={t('panes.label')} options={paneOptions} value={pane} onChange={setPane} />
+      )}
+      {pane === 'document' ? (
+        <TailoredDocument sourceLines={tailoring.sourceLines} changes={changes} />
+      ) : (
+        <View className="gap-2">
+          {changes.map((change) => (
+            <ChangeCard key={change.id} change={change} onToggle={() => toggleChange(change.id)} />
+          ))}
+          {tailoring.removedSuggestions.map((suggestion, index) => (
+            <RemovedSuggestionCard key={index} suggestion={suggestion} />
+          ))}
+        </View>
+      )}
+      {hasChanges && (
+        <ListGroup>
+          <ListRow
+            icon={Mail}
+            title={t('letter.title')}
+            subtitle={t('letter.subtitle')}
+            onPress={() => router.push(`/postings/${jobId}/cover-letter`)}
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}

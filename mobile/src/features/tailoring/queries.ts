@@ -1,0 +1,72 @@
+import type { ChangeSelection, CoverLetter, Tailoring } from '@kerteriz/shared/tailoring';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useIsReadOnly } from '../../services/api/accountQueries';
+import { useOptionalApiQuery } from '../../services/api/useApiQuery';
+import { useOnlineAction, type OnlineAction } from '../../services/api/useOnlineAction';
+import type { QueryState } from '../../services/sync/useRecords';
+
+/** Something that the coach makes for one job: the stored result, and the action that makes it anew. */
+export interface JobResult<Result> {
+  query: QueryState<Result | null>;
+  action: OnlineAction<void, Result>;
+}
+
+function getJobPath(jobId: string, resource: string): string {
+  return `/jobs/${encodeURIComponent(jobId)}/${resource}`;
+}
+
+/** Runs the action once when the server confirms that nothing is stored, so reopening a result costs nothing. */
+function useJobResult<Result>(
+  queryPath: string,
+  actionPath: string,
+  onCreated: (result: Result) => void,
+): JobResult<Result> {
+  const queryClient = useQueryClient();
+  const query = useOptionalApiQuery<Result>(queryPath, { refetchOnMount: 'always' });
+  const action = useOnlineAction<Result>(
+    async (api, _input, config) => (await api.post<Result>(actionPath, {}, config)).data,
+    (result) => {
+      queryClient.setQueryData([queryPath], result);
+      onCreated(result);
+    },
+  );
+
+  const isReadOnly = useIsReadOnly();
+  const hasStarted = useRef(false);
+  const isAnswered = query.isSuccess && query.isFetchedAfterMount;
+  useEffect(() => {
+    if (!isAnswered || hasStarted.current) return;
+    hasStarted.current = true;
+    if (query.data === null && !isReadOnly) action.run();
+  });
+  return { query, action };
+}
+
+export function useTailoring(jobId: string, onCreated: (tailoring: Tailoring) => void): JobResult<Tailoring> {
+  const { query, action } = useJobResult(getJobPath(jobId, 'tailoring'), getJobPath(jobId, 'tailor'), onCreated);
+  // A run that changed nothing is not stored, so only the action has it.
+  return { action, query: action.data?.id === null ? { ...query, data: action.data } : query };
+}
+
+export function useCoverLetter(jobId: string, onCreated: () => void): JobResult<CoverLetter> {
+  const path = getJobPath(jobId, 'cover-letter');
+  return useJobResult<CoverLetter>(path, path, onCreated);
+}
+
+export type SaveRequest = ChangeSelection & { nextStep: 'close' | 'export' };
+
+export function useSaveSelection(
+  jobId: string,
+  onSaved: (request: SaveRequest) => void,
+): OnlineAction<SaveRequest, Tailoring> {
+  const queryClient = useQueryClient();
+  const path = getJobPath(jobId, 'tailoring');
+  return useOnlineAction(
+    async (api, { selectedChangeIds }: SaveRequest) => (await api.put<Tailoring>(path, { selectedChangeIds })).data,
+    (tailoring, request) => {
+      queryClient.setQueryData([path], tailoring);
+      onSaved(request);
+    },
+  );
+}
