@@ -5,13 +5,14 @@ import { migrateDatabase } from './db/setup.ts';
 import { createDependencies } from './dependencies.ts';
 import { drainServer, startServer } from './httpServer.ts';
 import { runCommand } from './runCommand.ts';
+import { warmUpCvWorker } from './services/cv-files/cvWorkerPool.ts';
 import { startWorkers } from './workers/startWorkers.ts';
 
 await runCommand(async () => {
   const config = loadConfig();
   await migrateDatabase(config.DATABASE_URL);
   const dependencies = createDependencies(config);
-  const stopWorkers = await startWorkers(dependencies);
+  const [stopWorkers] = await Promise.all([startWorkers(dependencies), warmUpCvWorker()]);
   const { server, port } = await startServer({ port: config.PORT }, createApp(dependencies));
   dependencies.logger.info({ port }, 'listening');
 

@@ -1,0 +1,64 @@
+import type { Localized } from '@kerteriz/shared/locale';
+
+interface DailyActionMessages {
+  unnamedApplication: string;
+  describeDay(daysAhead: number): string;
+  offerDeadline(company: string, day: string): string;
+  interview(company: string, day: string): string;
+  applicationDeadline(company: string, day: string): string;
+  companyRisk(company: string, title: string): string;
+  uploadCv: string;
+  buildCv: string;
+  followUp(company: string, dayCount: number): string;
+  cvFix(lineText: string, advice: string): string;
+  sendApplication(company: string, dayCount: number): string;
+  analysePosting(persona: string): string;
+  analyseAnyPosting: string;
+  logSalary: string;
+  logProgress: string;
+}
+
+export const DAILY_ACTION_MESSAGES: Localized<DailyActionMessages> = {
+  tr: {
+    unnamedApplication: 'Adsız başvuru',
+    describeDay: (daysAhead) => ['bugün', 'yarın'][daysAhead] ?? `${daysAhead} gün sonra`,
+    offerDeadline: (company, day) =>
+      `${company} teklifinin süresi ${day} doluyor. Alt sınırınıza bakın ve yanıtınızı yazın.`,
+    interview: (company, day) => `${company} görüşmesi ${day}. Rakamla biten üç örneği sesli prova edin.`,
+    applicationDeadline: (company, day) => `${company} için son gün ${day}. İstenenleri şimdi gönderin.`,
+    companyRisk: (company, title) => `${company}: “${title}”. Başvurunuz açık; kaynağı okuyun, kadroyu sorun.`,
+    uploadCv: 'CV’nizi görmeden yol gösteremem. Elinizdeki son sürümü yükleyin.',
+    buildCv: 'CV olmadan başvuru olmaz. Okulunuzu ve bir projenizi yazarak başlayın.',
+    followUp: (company, dayCount) => `${company} ${dayCount} gündür sessiz. Beklemeyin, takip e-postası gönderin.`,
+    cvFix: (lineText, advice) => `CV’nizde “${lineText}” yazıyor. ${advice}`,
+    sendApplication: (company, dayCount) =>
+      `${company} ${dayCount} gündür kayıtlı duruyor. Bugün başvurun ya da kartı kapatın.`,
+    analysePosting: (persona) => `Hedefiniz: ${persona}. Bu düzeyde bir ilan yapıştırın, eksiklerinizi çıkarayım.`,
+    analyseAnyPosting: 'İstediğiniz işin bir ilanını yapıştırın, eksiklerinizi çıkarayım.',
+    logSalary: 'Defterde maaşınız yok. Son net maaşınızı yazın; pazarlık o rakamdan başlar.',
+    logProgress: 'Son aldığınız zammı, eğitimi veya sertifikayı deftere yazın. Görüşmede kanıt gerekir.',
+  },
+  en: {
+    unnamedApplication: 'An unnamed application',
+    describeDay: (daysAhead) => ['today', 'tomorrow'][daysAhead] ?? `in ${daysAhead} days`,
+    offerDeadline: (company, day) =>
+      `The ${company} offer expires ${day}. Check your walk-away point and write your answer.`,
+    interview: (company, day) =>
+      `${company}: your interview is ${day}. Rehearse three examples aloud, each ending in a number.`,
+    applicationDeadline: (company, day) => `${company}: the deadline is ${day}. Send what they asked for now.`,
+    companyRisk: (company, title) =>
+      `${company}: “${title}”. Your application is open; read the source and ask about the role.`,
+    uploadCv: 'I cannot coach a CV I have not seen. Upload your latest one.',
+    buildCv: 'No CV, no application. Start with your degree and one project.',
+    followUp: (company, dayCount) =>
+      `${company} has been silent for ${dayCount} days. Stop waiting and send a follow-up.`,
+    cvFix: (lineText, advice) => `Your CV says “${lineText}”. ${advice}`,
+    sendApplication: (company, dayCount) =>
+      `${company} has sat in Saved for ${dayCount} days. Apply today or close the card.`,
+    analysePosting: (persona) =>
+      `Your target: ${persona}. Paste one posting at that level and I will list what you lack.`,
+    analyseAnyPosting: 'Paste one posting for the job you want and I will list what you lack.',
+    logSalary: 'Your logbook has no salary. Enter your latest net pay; every negotiation starts there.',
+    logProgress: 'Log your latest raise, course or certificate. You will need proof in the interview.',
+  },
+};

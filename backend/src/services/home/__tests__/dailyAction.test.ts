@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, getIstanbulDate } from '@kerteriz/shared/locale';
+import { expect, it } from 'vitest';
+import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
+import { setUpBackend } from '../../../../test/setUpBackend.ts';
+
+const backend = await setUpBackend();
+const addDays = (dayCount) => new Date(Date.now() + dayCount * DAY_MS);
+const getAction = async (user) => (await user.client.get('/daily-action').expect(200)).body;
+const importCv = (user) => user.client.post('/cv-versions/import').send({ text: CV_TEXTS.en }).expect(200);
+
+async function createUser(target = 'new_job') {
+  const user = await backend.createUser({ plan: 'pro', language: 'en' });
+  await user.client
+    .put('/onboarding-profile')
+    .send({ function: 'finance', yearsExp: 6, city: 'İstanbul', target })
+    .expect(200);
+  return user;
+}
+
+async function createUserWithCv(target) {
+  const user = await createUser(target);
+  await importCv(user);
+  return user;
+}
+
+async function addApplication(user, fields) {
+  const body = { company: 'Marmara Gıda', role: 'Analist', ...fields };
+  return (await user.client.put(`/applications/${randomUUID()}`).send(body).expect(200)).body;
+}
+
+it('returns one action per day, also to concurrent requests', async () => {
+  const user = await createUser();
+
+  const actions = await Promise.all([getAction(user), getAction(user), getAction(user)]);
+
+  expect(new Set(actions.map(({ id }) => id)).size).toBe(1);
+});
+
+it('starts a new day at midnight in Istanbul', async () => {
+  backend.setNow('2027-01-08T20:59:00Z');
+  const user = await createUser();
+  const lateAction = await getAction(user);
+  backend.setNow('2027-01-08T21:01:00Z');
+
+  expect([lateAction.date, (await getAction(user)).date]).toEqual(['2027-01-08', '2027-01-09']);
+});
+
+it('replaces the request for a CV with its best fix once one is uploaded', async () => {
+  const user = await createUser();
+  expect((await getAction(user)).kind).toBe('uploadCv');
+
+  const { body: cv } = await importCv(user);
+
+  expect((await getAction(user)).target).toBe(`/cv?fixId=${cv.fixes[0].id}`);
+});
+
+it('puts an offer deadline before an interview', async () => {
+  const user = await createUserWithCv();
+  await addApplication(user, { stage: 'hm', nextEventType: 'interview', nextEventAt: addDays(1).toISOString() });
+  const offer = {
+    company: 'Kuzey Sigorta',
+    amountType: 'net',
+    monthlyAmount: 105_000,
+    deadline: getIstanbulDate(addDays(1)),
+  };
+  const { body } = await user.client.post('/offers').send(offer).expect(200);
+
+  expect(await getAction(user)).toMatchObject({
+    text: expect.stringContaining('Kuzey Sigorta offer expires tomorrow'),
+    target: `/negotiation/${body.id}`,
+  });
+});
+
+it('names a silent application and opens its draft', async () => {
+  const user = await createUserWithCv();
+  const { id } = await addApplication(user, { stage: 'applied' });
+  backend.setNow(addDays(9));
+
+  expect(await getAction(user)).toMatchObject({
+    text: expect.stringContaining('Marmara Gıda has been silent for 9 days'),
+    target: `/applications/${id}?draft=followUp`,
+  });
+});
+
+it('marks the action done when the user has followed up', async () => {
+  const user = await createUserWithCv();
+  const { id } = await addApplication(user, { stage: 'applied' });
+  backend.setNow(addDays(9));
+  await getAction(user);
+
+  await user.client
+    .put(`/applications/${id}`)
+    .send({ followedUpAt: addDays(9).toISOString() })
+    .expect(200);
+
+  expect((await getAction(user)).status).toBe('done');
+});
+
+it('keeps a skipped action for the rest of the day', async () => {
+  const user = await createUserWithCv();
+  const { id } = await getAction(user);
+
+  await user.client.put(`/daily-actions/${id}`).send({ status: 'skipped' }).expect(200);
+
+  expect(await getAction(user)).toMatchObject({ id, status: 'skipped' });
+});
+
+it('follows the target', async () => {
+  const users = [await createUserWithCv('promotion'), await createUserWithCv('new_job')];
+
+  expect((await Promise.all(users.map(getAction))).map(({ kind }) => kind)).toEqual(['updateLogbook', 'cvFix']);
+});
+
+it.each([
+  ['with a CV', createUserWithCv],
+  ['without a CV', createUser],
+])('never repeats on consecutive days for an idle user %s', async (_name, createIdleUser) => {
+  const user = await createIdleUser();
+  const texts = [];
+  for (let day = 0; day < 21; day += 1) {
+    backend.setNow(addDays(day));
+    texts.push((await getAction(user)).text);
+  }
+
+  expect(texts.filter((text, index) => text === texts[index - 1])).toEqual([]);
+});

@@ -1,0 +1,52 @@
+import type { CareerTarget } from '@kerteriz/shared/career';
+import type { DailyActionKind } from '@kerteriz/shared/home';
+import type { CandidateFinder } from './candidate.ts';
+import { findCvFixes, findLogbookUpdate, findMissingCv, findPostingToAnalyse } from './growthCandidates.ts';
+import {
+  findApplicationDeadlines,
+  findCompanyRisks,
+  findFollowUps,
+  findInterviews,
+  findOfferDeadlines,
+  findUnsentApplications,
+} from './pipelineCandidates.ts';
+
+interface ActionRule {
+  findCandidates: CandidateFinder;
+  priority: number;
+  priorityByTarget?: Partial<Record<CareerTarget, number>>;
+  /** The number of days after which the same subject may return. */
+  repeatAfterDays: number;
+  /** True when the subject disappears because the user did the action. Otherwise another action replaces it. */
+  isDoneWhenGone?: boolean;
+}
+
+export const ACTION_RULES: Record<DailyActionKind, ActionRule> = {
+  offerDeadline: { findCandidates: findOfferDeadlines, priority: 200, repeatAfterDays: 2 },
+  interview: { findCandidates: findInterviews, priority: 180, repeatAfterDays: 2 },
+  applicationDeadline: { findCandidates: findApplicationDeadlines, priority: 160, repeatAfterDays: 2 },
+  companyRisk: { findCandidates: findCompanyRisks, priority: 110, repeatAfterDays: 31 },
+  uploadCv: { findCandidates: findMissingCv, priority: 100, repeatAfterDays: 2 },
+  followUp: { findCandidates: findFollowUps, priority: 80, repeatAfterDays: 5, isDoneWhenGone: true },
+  cvFix: { findCandidates: findCvFixes, priority: 60, repeatAfterDays: 7, isDoneWhenGone: true },
+  sendApplication: {
+    findCandidates: findUnsentApplications,
+    priority: 50,
+    priorityByTarget: { new_job: 65, promotion: 25 },
+    repeatAfterDays: 5,
+    isDoneWhenGone: true,
+  },
+  analysePosting: {
+    findCandidates: findPostingToAnalyse,
+    priority: 40,
+    priorityByTarget: { new_job: 50, promotion: 20 },
+    repeatAfterDays: 2,
+  },
+  updateLogbook: {
+    findCandidates: findLogbookUpdate,
+    priority: 15,
+    priorityByTarget: { promotion: 65 },
+    repeatAfterDays: 14,
+    isDoneWhenGone: true,
+  },
+};

@@ -1,0 +1,42 @@
+import type { DailyActionKind } from '@kerteriz/shared/home';
+import { countDaysBetween } from '@kerteriz/shared/locale';
+import orderBy from 'lodash/orderBy.js';
+import { getOnlyRow } from '../../db/connection.ts';
+import { ACTION_RULES } from './actionRules.ts';
+import type { Candidate, CandidateContext } from './candidate.ts';
+
+/** Subtracted from a kind's priority when it was yesterday's action; half as much a day later, and so on. */
+const REPEATED_KIND_PENALTY = 45;
+
+export type ChosenAction = Candidate & { kind: DailyActionKind };
+type PastAction = Pick<ChosenAction, 'kind' | 'subjectKey'> & { date: string };
+
+function rankCandidate(
+  { today, profile }: CandidateContext,
+  history: PastAction[],
+  action: ChosenAction,
+): { readiness: number; priority: number } {
+  const countDaysSince = (pastAction?: PastAction): number =>
+    pastAction ? countDaysBetween(pastAction.date, today) : Infinity;
+  const kindHistory = history.filter(({ kind }) => kind === action.kind);
+  const daysSinceSubject = countDaysSince(kindHistory.find(({ subjectKey }) => subjectKey === action.subjectKey));
+  const rule = ACTION_RULES[action.kind];
+  const priority = (profile && rule.priorityByTarget?.[profile.target]) ?? rule.priority;
+  return {
+    // When every subject was shown recently, the one shown longest ago wins.
+    readiness: daysSinceSubject >= rule.repeatAfterDays ? Infinity : daysSinceSubject,
+    priority: priority - REPEATED_KIND_PENALTY / countDaysSince(kindHistory[0]),
+  };
+}
+
+/** Returns the best candidate across the app. `history` holds the earlier days' actions, newest first. */
+export async function chooseAction(context: CandidateContext, history: PastAction[]): Promise<ChosenAction> {
+  const rankedActions = [];
+  for (const kind of Object.keys(ACTION_RULES) as DailyActionKind[]) {
+    for (const candidate of await ACTION_RULES[kind].findCandidates(context)) {
+      const action = { ...candidate, kind };
+      rankedActions.push({ action, ...rankCandidate(context, history, action) });
+    }
+  }
+  return getOnlyRow(orderBy(rankedActions, ['readiness', 'priority'], ['desc', 'desc']).slice(0, 1)).action;
+}

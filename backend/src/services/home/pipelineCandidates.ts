@@ -1,0 +1,104 @@
+import { countDaysBetween, getIstanbulDate } from '@kerteriz/shared/locale';
+import { hasFeature } from '@kerteriz/shared/plans';
+import { truncateText } from '@kerteriz/shared/text';
+import { countOverdueDays, type Application, type EventType } from '@kerteriz/shared/tracker';
+import { and, eq, gte, isNull, ne, or, type SQL } from 'drizzle-orm';
+import { offers } from '../../db/schema/negotiation.ts';
+import { applications } from '../../db/schema/tracker.ts';
+import { DAILY_ACTION_MESSAGES } from '../../locales/home.ts';
+import { listSignalAlerts } from '../signals/listSignals.ts';
+import { buildOwnerFilter } from '../sync/records.ts';
+import type { Candidate, CandidateContext } from './candidate.ts';
+
+const LOOK_AHEAD_DAYS = 2;
+const MIN_SAVED_DAYS = 2;
+const MAX_QUOTE_LENGTH = 70;
+
+async function listOpenApplications(context: CandidateContext, filter: SQL | undefined): Promise<Application[]> {
+  const rows = await context.db
+    .select()
+    .from(applications)
+    .where(and(buildOwnerFilter(context, applications), ne(applications.stage, 'closed'), filter))
+    .orderBy(applications.nextEventAt, applications.stageChangedAt);
+  const { unnamedApplication } = DAILY_ACTION_MESSAGES[context.user.language];
+  return rows.map((row) => ({
+    ...row,
+    company: truncateText(row.company || row.role || unnamedApplication, MAX_QUOTE_LENGTH),
+  }));
+}
+
+async function listUpcomingEvents(
+  context: CandidateContext,
+  eventType: EventType,
+): Promise<(Application & { day: string })[]> {
+  const isUpcoming = and(
+    eq(applications.nextEventType, eventType),
+    gte(applications.nextEventAt, context.getNow().toISOString()),
+  );
+  return (await listOpenApplications(context, isUpcoming)).flatMap((application) => {
+    const daysAhead = countDaysBetween(context.today, getIstanbulDate(new Date(application.nextEventAt ?? 0)));
+    const day = DAILY_ACTION_MESSAGES[context.user.language].describeDay(daysAhead);
+    return daysAhead <= LOOK_AHEAD_DAYS ? [{ ...application, day }] : [];
+  });
+}
+
+export async function findOfferDeadlines(context: CandidateContext): Promise<Candidate[]> {
+  const messages = DAILY_ACTION_MESSAGES[context.user.language];
+  const isUndecided = or(isNull(applications.stage), ne(applications.stage, 'closed'));
+  const rows = await context.db
+    .select({ id: offers.id, company: offers.company, deadline: offers.deadline })
+    .from(offers)
+    .leftJoin(applications, eq(applications.id, offers.applicationId))
+    .where(and(buildOwnerFilter(context, offers), gte(offers.deadline, context.today), isUndecided))
+    .orderBy(offers.deadline);
+  return rows.flatMap(({ id, company, deadline }) => {
+    const daysAhead = countDaysBetween(context.today, deadline ?? context.today);
+    const text = messages.offerDeadline(company, messages.describeDay(daysAhead));
+    return daysAhead <= LOOK_AHEAD_DAYS ? [{ subjectKey: id, text, target: `/negotiation/${id}` }] : [];
+  });
+}
+
+export async function findInterviews(context: CandidateContext): Promise<Candidate[]> {
+  const { language, plan } = context.user;
+  return (await listUpcomingEvents(context, 'interview')).map(({ id, company, day }) => ({
+    subjectKey: id,
+    text: DAILY_ACTION_MESSAGES[language].interview(company, day),
+    target: hasFeature(plan, 'mockInterview') ? `/interview?applicationId=${id}` : `/applications/${id}`,
+  }));
+}
+
+export async function findApplicationDeadlines(context: CandidateContext): Promise<Candidate[]> {
+  return (await listUpcomingEvents(context, 'deadline')).map(({ id, company, day }) => ({
+    subjectKey: id,
+    text: DAILY_ACTION_MESSAGES[context.user.language].applicationDeadline(company, day),
+    target: `/applications/${id}`,
+  }));
+}
+
+export async function findCompanyRisks(context: CandidateContext): Promise<Candidate[]> {
+  const alerts = (await listSignalAlerts(context)).filter(({ applicationIds }) => applicationIds.length > 0);
+  return alerts.map(({ id, company, title, applicationIds }) => ({
+    subjectKey: id,
+    text: DAILY_ACTION_MESSAGES[context.user.language].companyRisk(company, truncateText(title, MAX_QUOTE_LENGTH)),
+    target: `/applications/${applicationIds[0]}`,
+  }));
+}
+
+export async function findFollowUps(context: CandidateContext): Promise<Candidate[]> {
+  return (await listOpenApplications(context, ne(applications.stage, 'saved'))).flatMap((application) => {
+    const dayCount = countOverdueDays(application, context.getNow());
+    if (dayCount === null) return [];
+    const text = DAILY_ACTION_MESSAGES[context.user.language].followUp(application.company, dayCount);
+    return [{ subjectKey: application.id, text, target: `/applications/${application.id}?draft=followUp` }];
+  });
+}
+
+export async function findUnsentApplications(context: CandidateContext): Promise<Candidate[]> {
+  return (await listOpenApplications(context, eq(applications.stage, 'saved'))).flatMap(
+    ({ id, company, stageChangedAt }) => {
+      const dayCount = countDaysBetween(getIstanbulDate(new Date(stageChangedAt)), context.today);
+      const text = DAILY_ACTION_MESSAGES[context.user.language].sendApplication(company, dayCount);
+      return dayCount >= MIN_SAVED_DAYS ? [{ subjectKey: id, text, target: `/applications/${id}` }] : [];
+    },
+  );
+}
