@@ -6,12 +6,13 @@ import { Icon, type IconGlyph } from './Icon';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 
-type ButtonVariant = 'primary' | 'secondary' | 'dark' | 'danger' | 'ghost';
+type ButtonVariant = 'primary' | 'secondary' | 'dark' | 'inverse' | 'danger' | 'ghost';
 
 const APPEARANCES: Record<ButtonVariant | 'disabled', { className: string; color: ColorToken; boxShadow?: string }> = {
   primary: { className: 'bg-primary', color: 'foreground', boxShadow: SHADOWS.primary },
   secondary: { className: 'border border-border bg-background', color: 'foreground', boxShadow: SHADOWS.control },
   dark: { className: 'bg-foreground', color: 'inverse' },
+  inverse: { className: 'bg-inverse-surface', color: 'inverse' },
   danger: { className: 'bg-danger-tint', color: 'danger' },
   ghost: { className: '', color: 'secondary' },
   disabled: { className: 'bg-border', color: 'secondary' },

@@ -1,13 +1,66 @@
+import { dailyActionEntity, type PersonaMap } from '@kerteriz/shared/home';
+import { formatDate } from '@kerteriz/shared/locale';
+import { router } from 'expo-router';
+import Radar from 'lucide-react-native/icons/radar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/ui';
+import { IconButton, Skeleton } from '../../components/ui';
+import { useLanguage } from '../../locales';
+import { useApiQuery } from '../../services/api/useApiQuery';
+import { useRecords } from '../../services/sync/useRecords';
+import { useActiveCv } from '../cv-studio/queries';
+import { useOnboardingProfile } from '../onboarding/queries';
+import { PayBandCard } from '../pay/PayBandCard';
+import { useSignalAlerts, useUnseenSignalCount } from '../signals/queries';
+import { SignalCard } from '../signals/SignalCard';
+import { useApplications } from '../tracker/queries';
+import { AtsScoreCard, MissingCvCard } from './AtsScoreCard';
+import { DailyActionCard } from './DailyActionCard';
+import { findFirstName, getDayPeriod } from './homeSummary';
+import { PersonaMapCard } from './PersonaMapCard';
+import { PipelineChart } from './PipelineChart';
+
+function SignalsButton(): ReactElement {
+  const { t } = useTranslation('home');
+  const unseenCount = useUnseenSignalCount();
+  const label = unseenCount > 0 ? t('unseenSignals', { unseenCount }) : t('signals');
+  return (
+    <IconButton icon={Radar} label={label} hasIndicator={unseenCount > 0} onPress={() => router.push('/signals')} />
+  );
+}
 
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation('home');
+  const language = useLanguage();
+  const actionsQuery = useRecords(dailyActionEntity);
+  const cv = useActiveCv().data;
+  const applications = useApplications().data;
+  const profile = useOnboardingProfile().data;
+  const personaMap = useApiQuery<PersonaMap>('/persona-map').data;
+  const [newestAlert] = useSignalAlerts();
+  const now = new Date();
+  const greeting = [t(`greetings.${getDayPeriod(now)}`), cv && findFirstName(cv.lines, cv.language)]
+    .filter(Boolean)
+    .join(', ');
+
   return (
-    <Screen isTab title={t('tabs.index')}>
-      <Skeleton />
+    <Screen
+      isTab
+      title={greeting}
+      subtitle={formatDate(now, language, 'dayMonthWeekday')}
+      headerActions={<SignalsButton />}
+    >
+      <QueryView query={actionsQuery} skeleton={<Skeleton count={1} />}>
+        {([action]) => action && <DailyActionCard action={action} />}
+      </QueryView>
+      {cv && <AtsScoreCard cv={cv} />}
+      {cv === null && <MissingCvCard />}
+      {applications && <PipelineChart applications={applications} />}
+      {newestAlert && <SignalCard signal={newestAlert} />}
+      {personaMap && <PersonaMapCard personaMap={personaMap} />}
+      {profile && <PayBandCard band={profile.payBand} />}
     </Screen>
   );
 }

@@ -1,1 +1,52 @@
-export const home = {};
+export const home = {
+  greetings: {
+    morning: 'Günaydın',
+    afternoon: 'İyi günler',
+    evening: 'İyi akşamlar',
+  },
+  signals: 'Şirket sinyalleri',
+  unseenSignals: 'Şirket sinyalleri: {{unseenCount}} yeni',
+  action: {
+    open: 'Bugünün adımı',
+    done: 'Bugünün adımı tamam',
+    skipped: 'Bugünün adımını geçtiniz',
+    nextTomorrow: 'Sıradaki adım yarın burada.',
+    markDone: 'Yaptım',
+    skip: 'Geç',
+    remindDaily: 'Her gün hatırlat',
+    earlier: '{{date}} adımı',
+    buttons: {
+      offerDeadline: 'Teklifi aç',
+      interview: 'Hazırlan',
+      applicationDeadline: 'Başvuruyu aç',
+      companyRisk: 'Sinyali aç',
+      uploadCv: 'CV ekle',
+      followUp: 'Taslağı aç',
+      cvFix: 'Satırı düzelt',
+      sendApplication: 'Başvuruyu aç',
+      analysePosting: 'İlan analiz et',
+      updateLogbook: 'Defteri aç',
+    },
+  },
+  ats: {
+    title: 'ATS puanı',
+    openFixes_one: '{{count}} düzeltme bekliyor',
+    openFixes_other: '{{count}} düzeltme bekliyor',
+    noFixes: 'Bekleyen düzeltme yok',
+    weeklyChange: '{{change}} bu hafta',
+    unscored: 'Son değişiklik eşitlenince hesaplanır',
+    noCvTitle: 'CV’nizi yükleyin',
+    noCvMessage: 'ATS puanınızı ve düzeltilecek satırları görün.',
+  },
+  pipeline: {
+    title: 'Başvurular',
+    openCount: '{{openCount}} açık',
+  },
+  map: {
+    title: 'Kariyer haritası',
+    current: 'Şimdi',
+    target: 'Hedef',
+    gaps: 'Hedefle aranızdaki eksikler: {{gaps}}',
+    noGaps: 'Eksikleri görmek için becerilerinizi açın',
+  },
+};

@@ -1,0 +1,52 @@
+import { selectQueuedFixes, type CvVersion } from '@kerteriz/shared/cv-studio';
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Card, ListGroup, ListRow, ScoreRing, Text } from '../../components/ui';
+import { useCvVersions } from '../cv-studio/queries';
+import { calculateWeeklyScoreChange } from './homeSummary';
+
+export function MissingCvCard(): ReactElement {
+  const { t } = useTranslation('home');
+  return (
+    <ListGroup>
+      <ListRow
+        icon={FileUp}
+        iconTone="primary"
+        title={t('ats.noCvTitle')}
+        subtitle={t('ats.noCvMessage')}
+        onPress={() => router.push('/cv-import')}
+      />
+    </ListGroup>
+  );
+}
+
+export function AtsScoreCard({ cv }: { cv: CvVersion }): ReactElement {
+  const { t } = useTranslation('home');
+  const scoreChange = calculateWeeklyScoreChange(useCvVersions().data ?? [], new Date());
+  const fixCount = selectQueuedFixes(cv.fixes).length;
+  const fixSummary = fixCount > 0 ? t('ats.openFixes', { count: fixCount }) : t('ats.noFixes');
+  return (
+    <Card variant="filled" className="flex-row items-center gap-3" onPress={() => router.navigate('/cv')}>
+      {cv.report && <ScoreRing score={cv.atsScore} label={t('ats.title')} />}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
+        <View className="shrink">
+          <Text weight="medium">{t('ats.title')}</Text>
+          <Text variant="small" color="secondary">
+            {cv.report ? fixSummary : t('ats.unscored')}
+          </Text>
+        </View>
+        {scoreChange > 0 && (
+          <Badge tone="success" icon={TrendingUp} label={t('ats.weeklyChange', { change: `+${scoreChange}` })} />
+        )}
+        {scoreChange < 0 && (
+          <Badge tone="warning" icon={TrendingDown} label={t('ats.weeklyChange', { change: `−${-scoreChange}` })} />
+        )}
+      </View>
+    </Card>
+  );
+}

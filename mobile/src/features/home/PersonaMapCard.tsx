@@ -1,0 +1,55 @@
+import { GRADE_LABELS, JOB_FUNCTION_LABELS } from '@kerteriz/shared/career';
+import type { PersonaMap } from '@kerteriz/shared/home';
+import { formatList } from '@kerteriz/shared/locale';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Icon, Text } from '../../components/ui';
+import { useLanguage } from '../../locales';
+import { PersonaPath } from './PersonaPath';
+
+const ENDS = ['current', 'target'] as const;
+
+export function PersonaMapCard({ personaMap }: { personaMap: PersonaMap }): ReactElement {
+  const { t } = useTranslation('home');
+  const language = useLanguage();
+  const { current, target, gaps } = personaMap;
+  const gapSummary = gaps.length > 0 ? t('map.gaps', { gaps: formatList(gaps, language) }) : t('map.noGaps');
+  const description = [
+    t('map.title'),
+    ...ENDS.map((end) => `${t(`map.${end}`)}: ${personaMap[end].title}`),
+    gapSummary,
+  ].join('. ');
+  return (
+    <Card className="gap-2" accessibilityLabel={description} onPress={() => router.push('/skills')}>
+      <View className="flex-row items-center justify-between">
+        <Text weight="semibold">{t('map.title')}</Text>
+        <Icon icon={ChevronRight} size={18} color="inactive" />
+      </View>
+      <PersonaPath gaps={gaps} />
+      <View className="flex-row justify-between gap-3">
+        {ENDS.map((end) => {
+          const persona = personaMap[end];
+          const alignment = end === 'target' ? 'text-right' : '';
+          return (
+            <View key={end} className="shrink">
+              <Text variant="caption" color="secondary" className={alignment}>
+                {t(`map.${end}`)} · {persona.grade}
+              </Text>
+              <Text variant="small" weight="semibold" className={alignment}>
+                {GRADE_LABELS[persona.grade][language]}
+              </Text>
+              {current.function !== target.function && (
+                <Text variant="caption" className={alignment}>
+                  {JOB_FUNCTION_LABELS[persona.function][language]}
+                </Text>
+              )}
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
+import { dailyActionEntity } from '@kerteriz/shared/home';
+import { getIstanbulDate } from '@kerteriz/shared/locale';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestApp } from '../../../../test/testApp';
+import { generateId } from '../../../services/generateId';
+
+const ACTION_TEXT = 'Paste one posting for the job you want.';
+
+async function launchHome() {
+  const app = await createTestApp();
+  const action = { id: generateId(), date: getIstanbulDate(new Date()), kind: 'analysePosting', status: 'open' };
+  app.api.setRecords(dailyActionEntity, [{ ...action, text: ACTION_TEXT, target: '/postings/new' }]);
+  app.api.setRecords(cvVersionEntity, []);
+  const router = await app.launch();
+  await screen.findByText(ACTION_TEXT);
+  return { ...app, router };
+}
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+it('opens the target of the daily action', async () => {
+  const { router } = await launchHome();
+
+  await pressButton('Analyse a posting');
+
+  await waitFor(() => expect(router.getPathname()).toBe('/postings/new'));
+});
+
+it.each([
+  ['Done', 'done'],
+  ['Skip', 'skipped'],
+])('syncs the action after %s', async (label, status) => {
+  const { api } = await launchHome();
+
+  await pressButton(label);
+
+  await waitFor(() => expect(api.getRecords(dailyActionEntity)).toMatchObject([{ status }]));
+});
+
+it('asks for a CV when there is none', async () => {
+  await launchHome();
+
+  expect(await screen.findByText('Upload your CV')).toBeOnTheScreen();
+});
+
+it('draws from the cache after a cold start while every request hangs', async () => {
+  const { api, launch } = await launchHome();
+  for (const { route } of api.requests) api.setHandler(route, () => new Promise(() => undefined));
+
+  await launch();
+
+  expect(await screen.findByText(ACTION_TEXT)).toBeOnTheScreen();
+});
+
+it('asks for notification permission only when the first reminder is set', async () => {
+  const { notifications } = (await launchHome()).services;
+  await pressButton('Done');
+  expect(notifications.requestPermission).not.toHaveBeenCalled();
+
+  await pressButton('Remind me daily');
+
+  const expectedReminder = { message: 'Today’s step is ready.', path: '/', schedule: { hour: 8, minute: 30 } };
+  await waitFor(() => expect(notifications.replaceReminders).toHaveBeenLastCalledWith([expectedReminder], 'Reminders'));
+  expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+it('opens the screen of a tapped notification', async () => {
+  const { services, router } = await launchHome();
+  const [reportTap] = services.notifications.subscribeToTaps.mock.lastCall;
+
+  await act(() => reportTap('/logbook'));
+
+  await waitFor(() => expect(router.getPathname()).toBe('/logbook'));
+});
+
+it('links to the phone’s settings when notifications are permanently denied', async () => {
+  const app = await createTestApp();
+  app.services.notifications.getPermission.mockResolvedValue('denied');
+
+  await app.launch('/settings/notifications');
+
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
