@@ -40,7 +40,7 @@ clauses:
   requirement:
     - bilen|bilgisi|bilgili|bilgi sahibi|hakim|deneyim|tecrube|kullanabil|kullanmis|calismis|mezun|sertifika|belgesi
     - derecede|seviyede|duzeyde|sart(tir)?\b|beceri sahibi|asina|konusabil|zorunlu|gerekmekte|bekliyoruz|beklen|bilmek|bilmesi
-    - experienced? (in|with|is)|years|knowledge|proficien|familiar|command of|fluen|required|must\b|skills
+    - experienced? (in|with|is)|years|knowledge|proficien|familiar|command of|fluen|required|must\b|skills|a plus|preferred|tercih
   duty:
     - '[a-z]{3,20}(?<!ol|bil)(m[ae]k|m[ae]si)[,.;]?$'
     - ^(design|develop|prepar|conduct|support|manag|monitor|execut|contribut|coordinat|maintain|creat|build|lead|ensur|perform)(e|ing)?\b
@@ -50,29 +50,35 @@ clauses:
     - tercih (sebeb|neden|edil)|avantaj|arti(dir| olarak| deger| puan)
     - (a|big|strong|as) plus|an? (added |strong |distinct )?(asset|advantage)\b|preferred|desirable|nice.to.have|a bonus|(is|be) advantageous
   waived:
-    - aranmamakta|aranmaz|aranmiyor|(sart|zorunlu|gerekli) degil|gerekmez|gerekmiyor|gerekmemekte|not (required|necessary|needed)
+    - fark ?etmez|aranmamakta|aranmaz|aranmiyor|(sart|zorunlu|gerekli) degil|gerekmez|gerekmiyor|gerekmemekte|not (required|necessary|needed)
   boilerplate:
     - iskur|turkiye is kurumu|ozel istihdam|izin belgesi ile|aydinlatma metni|kisisel verileriniz|veri sorumlusu sifati
     - acik riza(niz)|ucret alinmasi|your personal data|privacy (notice|policy)|equal opportunit|regardless of|sexual orientation
     - ayrimcilik|(firsat|cinsiyet) esitligi|without regard to|discriminat|ise alim surec(imiz|lerimiz|iniz)|our (recruitment|hiring) process
     - cerez|we use cookies|tum haklari|all rights reserved|(facebook|linkedin|twitter).{0,4} paylas
+  hiring:
+    - ariyor|araniyor|aramakta|aranmakta|arayis|alinacak|bekliyoruz|looking for|seeking
+  # A company statement is dropped wherever it stands, and a weaker description only before the first heading.
+  companyStatement:
+    - (faaliyet goster|hizmet ver|devam et|faaliyetlerini surdur)mekte(dir|yiz)|kurulmustur|(sirketi|firmasi|markasi|biri)dir|kurulusudur
+    - founded in|headquartered|is (a|the|one of the) (leading|global|largest|world)
   companyDescription:
     - faaliyet goster|kurulmus|kurulan|yilindan|yilinda|oncu|lider (bir|konum)|onde gelen|hizmet ver|misyon|vizyon|sirketidir|firmasidir
-    - '[a-z]{2,20}(?<!ar|bekl)[iu]yoruz|[a-z]{2,20}(?<!aran|beklen|gerek)m[ae]kt[ae](dir|yiz)'
+    - '[a-z]{2,20}(?<!ar|bekl|kullan)[iu]yoruz|[a-z]{2,20}(?<!aran|beklen|gerek)m[ae]kt[ae](dir|yiz)'
     - '[a-z]{2,20}(?<!ar|aran)[iu]yor\b|biridir|kurulusudur|markasidir|[a-z]{2,20}m[iu]st[iu]r'
     - (offers|provides|helps|builds|creates|operates|serves|its|has become|have become)\b
-    - founded|leading|headquarter|established|our (mission|vision|purpose|company|customers|clients)|we(?! are (looking|seeking|hiring)| need)\b|is (a|an|the|one)\b
+    - founded|leading|headquarter|established|our (mission|vision|purpose|company|customers|clients)|we(?! are (looking|seeking|hiring)| need| use| expect| work with)\b|is (a|an|the|one)\b
   otherTeamBefore:
     - '(collaborat|work|partner|liais|coordinat|align)[a-z]* ([a-z-]+ly )?with ((?!\b(to|on|for|in)\b)[^.]){0,90}$'
   otherTeamAfter:
     - '^((,| ve| veya) [a-z-]+( [a-z]+)?){0,4}( gibi)?( ilgili| diger)? (eki[pb]|departman|birim|bolum)[a-z]*(l[ae]| ile| arasi[a-z]*)\b'
   studyFieldsEnd:
-    - bolum(ler|u|unden)|mezun|fakulte|(on ?)?lisans (derece|egitim|diploma)
+    - bolum(ler)?([iu]nden|[iu]n[iu]n|[iu]? )|mezun|fakulte|(on ?)?lisans (derece|egitim|diploma)
   studyFieldsStart:
     - degree|bachelor|graduated?|[bm]\.?sc?\b(?= (in|or|degree)|/)|major
 
 conditions:
-  experience: [deneyim, tecrube, calismis, gorev (almis|yapmis), exp(e)?rience]
+  experience: ['deneyim(?!imiz)', 'tecrube(?!miz)', calismis, gorev (almis|yapmis), exp(e)?rience]
   military: ['askerli[kg]', military]
   licence: [ehliyet, surucu belge, 'driv(ing|er.?s?) licen[cs]e']
   travel: ['sey[ae]hat(e| engel| ed| kisit| et)', '(to|can) travel', 'travel (restriction|require|up to|frequently)']
@@ -153,7 +159,7 @@ names:
     - biz\b|we\b|our\b|this\b|the (role|job|team|company|position)|us\b|you\b|it\b
 
 cv:
-  unfinishedDegree: [terk\b, ogrenci, devam, expected, dropped out, student]
+  unfinishedDegree: [terk\b, 'ogrenci(si)?\b(?! (kulu|top|kon|tem|deg))', devam, expected, dropped out, student]
   militaryDone: [yapildi, yapti, tamamla, muaf, terhis, bedelli, ilisigi (yok|bulunm), completed, exempt, done]
   militaryPending: [tecil, yapilmadi, yapmadi, tamamla(n)?madi, postponed, deferred, not completed]
   negation: ['yok', 'bulunm[au]', 'no\b', 'none\b', 'not\b', cannot, unable, 'edem(em|iyor)']

@@ -9,7 +9,6 @@
 - who excel
 - excels
 - excel at
-- go live
 - word of mouth
 - back office
 - head office
@@ -45,7 +44,6 @@
 - employee retention
 - customer onboarding
 - client onboarding
-- event sourcing
 - networking events
 - networking skills
 - networking opportunities

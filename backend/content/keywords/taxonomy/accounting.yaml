@@ -13,14 +13,14 @@ entries:
     Foreign trade accounting = Dış ticaret muhasebesi > accounting
     Journal entries = Muhasebe kayıtları | muhasebe kaydı, yevmiye kaydı, yevmiye kayıtları, muhasebe fişi, mahsup fişi, journal entry, accounting entries, accounting record > accounting
     Trial balance = Mizan
-    Month-end close = Ay sonu kapanışı | dönem sonu işlemleri, aylık kapanış, dönem sonu kapanış, dönem kapanışı, *kapanış işlemleri, *kapanış süreçleri, mali kapanış, finansal kapanış, month-end closing, monthly closing, monthly close, financial close, financial closing, period-end close, *closing process
+    Month-end close = Ay sonu kapanışı | dönem sonu işlemleri, aylık kapanış, dönem sonu kapanış, dönem kapanışı, *kapanış işlemleri, *kapanış süreçleri, mali kapanış, finansal kapanış, month-end closing, monthly closing, monthly close, financial close, financial closing, period-end close, *closing process, *ay kapama, *ay sonu işlemleri
     Year-end close = Yıl sonu kapanış | yıllık kapanış, year-end closing
     Reconciliation = Mutabakat | hesap mutabakatı, cari mutabakat, cari hesap mutabakatı, account reconciliation, *reconciled, *reconcile
     Bank reconciliation = Banka mutabakatı > reconciliation
     Current accounts = Cari hesap | cari hesap takibi, cari takip, *cari işlemler, *cari kayıt
     Accounts payable = Borç hesapları | account payable, payables, satıcı hesapları
-    Accounts receivable = Alacak takibi | alacak yönetimi, account receivable, receivables
-    Collections = Tahsilat | tahsilat takibi, tahsilat yönetimi, debt collection, cash collection
+    Accounts receivable = Alacak takibi | alacak yönetimi, account receivable, receivables, *alacak takip, *vadesi geçen alacaklar
+    Collections = Tahsilat | tahsilat takibi, tahsilat yönetimi, debt collection, cash collection, *tahsil edilmesi
     Payment processing = Ödeme takibi | ödeme planı, ödeme planlaması, ödeme işlemleri
     Invoicing = Fatura | faturalama, faturalandırma, fatura kesme, fatura takibi, fatura kontrolü, fatura işlemleri, *invoice, billing
     Waybill = İrsaliye | delivery note
@@ -35,7 +35,7 @@ entries:
     Tax returns = Beyanname | vergi beyannamesi, tax return, tax declaration, tax filing, *beyannamelerin hazırlanması
     VAT = KDV | katma değer vergisi
     VAT refund = KDV iadesi | KDV iade > vat
-    Withholding tax = Muhtasar | stopaj, MUHSGK
+    Withholding tax = Muhtasar | stopaj, MUHSGK, WHT
     Corporate tax = Kurumlar vergisi | corporate income tax
     Provisional tax = Geçici vergi
     Income tax = Gelir vergisi
@@ -53,7 +53,14 @@ entries:
     Internal control = İç kontrol
     Financial audit = Mali denetim | finansal denetim > audit
     Forensic accounting = Adli muhasebe
-    Progress payment = Hakediş
+    Progress payment = Hakediş | *hak ediş
+    Expense vouchers = Gider pusulası
+    Income and expense tracking = Gelir gider takibi
+    Inventory accounting = Stok muhasebesi > accounting
+    Deferred tax = Ertelenmiş vergi
+    Chart of accounts = Hesap planı
+    Risk-based auditing = Risk odaklı denetim > audit
+    Inspection = Teftiş > audit
   tool: |
     e-Invoice = e-Fatura | e-invoicing, elektronik fatura > invoicing
     e-Archive = e-Arşiv | e-Arşiv fatura
@@ -73,6 +80,9 @@ entries:
     ~Sage
     CaseWare
     TeamMate Audit
+    Luca Koza > luca
+    e-Receipt = e-SMM
+    Mikro Müşavir > mikro
   standard: |
     Tax legislation = Vergi mevzuatı | *vergi kanunları, mali mevzuat, *vergi uygulamaları, *tax regulation, tax law, tax compliance, taxation
     Tax Procedure Law = VUK | Vergi Usul Kanunu > tax-legislation

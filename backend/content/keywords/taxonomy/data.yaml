@@ -76,6 +76,31 @@ entries:
     Customer analytics = Müşteri analitiği
     DataOps
     Trend analysis = Trend analizi
+    Text mining = Metin madenciliği
+    Sentiment analysis = Duygu analizi
+    Supervised learning = Denetimli öğrenme > machine-learning
+    Unsupervised learning = Denetimsiz öğrenme > machine-learning
+    Logistic regression = Lojistik regresyon > regression-analysis
+    Gradient boosting
+    SVM | support vector machine
+    Exploratory data analysis = Keşifsel veri analizi | ^EDA > data-analysis
+    Model deployment = Model canlıya alma
+    Information retrieval = Bilgi erişimi
+    Embeddings
+    Data mesh
+    Data vault
+    Data lineage = Veri soy ağacı
+    Data catalogue = Veri kataloğu | data catalog
+    Metadata management = Meta veri yönetimi
+    Semantic layer = Anlamsal katman | semantic model
+    Medallion architecture
+    Data storytelling = Veriyle hikaye anlatımı
+    Data security = Veri güvenliği
+    Data preparation = Veri hazırlama
+    Business analytics = İş analitiği
+    Replication = Replikasyon
+    Sharding
+    Change data capture | ~CDC
   tool: |
     SQL > database
     PL/SQL > sql
@@ -114,8 +139,8 @@ entries:
     Redshift | Amazon Redshift, AWS Redshift > data-warehouse
     Databricks
     Azure Synapse | Synapse > azure
-    Microsoft Fabric
-    Azure Data Factory | ADF > azure, etl
+    Microsoft Fabric | MS Fabric
+    Azure Data Factory | ADF, Data Factory > azure, etl
     Azure ML | Azure Machine Learning > azure
     AWS Glue | ~Glue > aws, etl
     ~Athena
@@ -225,5 +250,14 @@ entries:
     Druid
     PowerDesigner | SAP Power Designer
     erwin | Erwin Data Modeler
+    Cloudera
+    SHAP
+    Oracle RAC > oracle
+    Data Guard > oracle
+    GoldenGate
+    RMAN
+    SAS Enterprise Guide > sas
+    ~Dataflow
+    ~Segment
   standard: |
     Model Context Protocol | ~MCP

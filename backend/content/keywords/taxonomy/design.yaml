@@ -51,6 +51,18 @@ entries:
     Fashion design = Moda tasarımı | koleksiyon hazırlama
     Pattern making = Modelistlik | kalıp çıkarma
     Textile pattern design = Desen tasarımı
+    3D visualization = 3D görselleştirme | mimari görselleştirme
+    Vector graphics = Vektörel çizim | vektörel tasarım
+    Banner design = Banner tasarımı
+    Colour management = Renk yönetimi
+    Furniture design = Mobilya tasarımı
+    Exhibition stand design = Stand tasarımı
+    Concept design = Konsept tasarım
+    Cinematography = Sinematografi
+    User-centred design = Kullanıcı odaklı tasarım | user-centered design
+    Digital printing = Dijital baskı
+    Offset printing = Ofset baskı
+    Flexography = Flekso
   tool: |
     Adobe Creative Suite | Adobe Creative Cloud, Adobe CC, *Adobe programları, Adobe Suite
     Photoshop | Adobe Photoshop > adobe-creative-suite
@@ -102,6 +114,9 @@ entries:
     Gerber
     Lectra
     CLO 3D
+    FreeHand
+    Sony Vegas
+    Edius
   standard: |
     WCAG | web accessibility
     Material Design

@@ -72,7 +72,7 @@ entries:
     Preventive maintenance = Önleyici bakım | periyodik bakım, koruyucu bakım, planlı bakım
     Predictive maintenance = Kestirimci bakım
     Fault diagnosis = Arıza tespiti | arıza analizi, arıza giderme, *arızaların giderilmesi, *arızaları tespit, *arıza tespit
-    Commissioning = Devreye alma | *devreye alınması
+    Commissioning = Devreye alma | *devreye alınması, *devreye alım
     Industrial automation = Endüstriyel otomasyon | otomasyon sistemleri, automation system > automation
     Control systems = Kontrol teorisi
     PID control = PID kontrol | PID
@@ -129,6 +129,72 @@ entries:
     Mechanical maintenance = Mekanik bakım > maintenance-and-repair
     Electrical maintenance = Elektrik bakım > maintenance-and-repair
     Tender specifications = Teknik şartname
+    Metallurgy = Metalurji
+    Materials knowledge = Malzeme bilgisi | materials science, malzeme bilimi
+    Measurement techniques = Ölçüm teknikleri | ölçme teknikleri
+    Validation testing = Doğrulama testleri | validation test
+    Verification and validation = Doğrulama ve geçerleme
+    Test specification = Test şartnamesi
+    Environmental testing = Çevresel testler | çevre koşulları testleri
+    Mechanical testing = Mekanik testler | çekme testi
+    Fatigue analysis = Yorulma analizi
+    Failure analysis = Hata analizi | hasar analizi
+    Reliability engineering = Güvenilirlik analizi
+    Design for manufacturing = Üretilebilirlik | DFM
+    Fluid mechanics = Akışkanlar mekaniği
+    Kinematics = Kinematik
+    Mechanism design = Mekanizma tasarımı
+    Data acquisition = Veri toplama sistemleri | DAQ
+    Mechanical assembly = Mekanik montaj | makine montajı
+    Toolmaking = Kalıpçılık | kalıp imalatı
+    Stamping dies = Sac kalıp
+    Grinding = Taşlama
+    Rolling = Hadde | haddeleme
+    Powder coating = Toz boya
+    Wire harness = Kablaj
+    Cabling = Kablolama
+    Control circuits = Kumanda devreleri | kumanda sistemleri
+    Lighting systems = Aydınlatma sistemleri
+    Earthing = Topraklama
+    Power distribution = Güç dağıtımı
+    Switchgear = Şalt
+    Protection relays = Koruma rölesi
+    Uninterruptible power supplies = Kesintisiz güç kaynağı | ^UPS
+    Electric motors = Elektrik motoru
+    Compressors = Kompresör
+    Boilers = Buhar kazanı | kazan dairesi, kazan sistemleri
+    Pumps = Pompa
+    Heat pumps = Isı pompası
+    Air handling units = Klima santrali > hvac
+    Air conditioning = Klima sistemleri > hvac
+    Blueprint reading = Proje okuma
+    Final account = Kesin hesap
+    Bill of quantities = Keşif | BOQ
+    Site measurement records = Ataşman
+    Construction scheduling = İş programı
+    Production tracking = Üretim takibi | üretim takip
+    Process control = Proses kontrol
+    Productivity analysis = Verimlilik analizi
+    Plant layout = Yerleşim planı
+    Ergonomics = Ergonomi
+    Standardized work = Standart iş
+    Fabric knowledge = Kumaş bilgisi
+    Knitting = Örme
+    Weaving = Dokuma
+    Textile dyeing = Boyahane | kumaş boyama
+    Garment production = Konfeksiyon
+    Irrigation systems = Sulama sistemleri
+    Plant nutrition = Bitki besleme
+    Fermentation = Fermantasyon
+    Analog design = Analog devre tasarımı
+    Digital logic design = Sayısal tasarım
+    Communication protocols = Haberleşme protokolleri
+    Device drivers = Aygıt sürücüsü | device driver
+    Bootloader
+    Board bring-up
+    Functional safety = Fonksiyonel güvenlik
+    Electro-optics = Elektro-optik
+    Radar systems = Radar sistemleri
   tool: |
     ^CAD | bilgisayar destekli tasarım
     ^CAM
@@ -193,7 +259,7 @@ entries:
     Fanuc
     Heidenhain
     CODESYS
-    ^MES
+    ^MES | manufacturing execution system
     CMMS | Maximo
     SAP PM | *PM modülü > sap
     Altium | Altium Designer > pcb-design
@@ -227,6 +293,25 @@ entries:
     Multimeter = Multimetre
     AnyLogic
     Arena Simulation
+    ADC
+    DAC
+    PWM
+    GPIO
+    DMA
+    Opamp | op-amp
+    LCD
+    Logic analyzer = Lojik analizör
+    Spectrum analyzer = Spektrum analizör
+    Signal generator = Sinyal üreteci
+    Gazebo
+    Cimatron
+    Oska
+    ~AMP
+    Carrier HAP | ^HAP
+    Xsteel > tekla
+    Dewesoft
+    Sinamics
+    ~Delta
   standard: |
     CAN bus | ~CAN, *CAN protokolü
     Modbus
@@ -237,7 +322,7 @@ entries:
     MQTT
     UART
     SPI
-    I2C
+    I2C | *IIC
     RS-485
     RS-232
     Ethernet
@@ -267,6 +352,18 @@ entries:
     FIDIC
     CE marking = CE belgelendirme | CE işareti, CE belgesi
     ASHRAE
+    ~USB
+    PCIe
+    JTAG
+    LIN bus | ~LIN
+    J1939
+    UDS
+    ARINC 429
+    MIL-STD-1553
+    IPC-A-610
+    IEC 62304 | EN 62304
+    IEC 60601
+    IEC 61508
   certificate: |
     Six Sigma Green Belt = Yeşil kuşak | Green Belt > six-sigma
     Six Sigma Black Belt = Kara kuşak | Black Belt > six-sigma

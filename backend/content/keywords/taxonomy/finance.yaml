@@ -19,7 +19,7 @@ entries:
     P&L | profit and loss, kâr zarar, kâr ve zarar, PnL
     Cost analysis = Maliyet analizi | maliyetlendirme, maliyet hesaplama, maliyet hesabı, costing, cost analyses, maliyet çalışmaları, *maliyet kârlılık, *maliyetlerin analizi, *maliyetlerinin hesaplanması
     Cost control = Maliyet kontrolü | maliyet kontrol, maliyet yönetimi, maliyet takibi, cost management, cost controlling
-    Cost reduction = Maliyet düşürme | maliyet iyileştirme, maliyet optimizasyonu, maliyet azaltma, cost optimization, cost saving
+    Cost reduction = Maliyet düşürme | maliyet iyileştirme, maliyet optimizasyonu, maliyet azaltma, cost optimization, cost saving, *maliyetleri düşürme, *maliyetlerini düşürücü, *maliyet düşürücü
     Profitability analysis = Kârlılık analizi | profitability analyses, *kârlılık çalışması, *kârlılık raporu > financial-analysis
     Financial control = Finansal kontrol | financial controlling, mali kontrol
     Treasury = Hazine | hazine yönetimi, treasury management
@@ -58,7 +58,7 @@ entries:
     Credit analysis = Kredi analizi | kredi değerlendirme
     Credit allocation = Kredi tahsis
     Credit scoring = Kredi skorlama
-    Loan operations = Kredi işlemleri | *kredi süreçleri, banka kredileri, kredi yönetimi, kredi takibi, kredi kullanımı
+    Loan operations = Kredi işlemleri | *kredi süreçleri, banka kredileri, kredi yönetimi, kredi kullanımı
     Bank relations = Banka ilişkileri | *bankalarla ilişkiler, banking relationship, bank relationship
     Letter of credit = Akreditif | letters of credit
     Letter of guarantee = Teminat mektubu | letters of guarantee
@@ -87,11 +87,39 @@ entries:
     Investment banking = Yatırım bankacılığı > banking
     Participation banking = Katılım bankacılığı | Islamic finance > banking
     Open banking = Açık bankacılık
-    Fraud detection = Suistimal önleme | fraud, fraud prevention
+    Fraud detection = Suistimal önleme | fraud, fraud prevention, *dolandırıcılık tespiti
     Investment incentives = Yatırım teşvik | teşvik mevzuatı, devlet teşvikleri, devlet destekleri, teşvik belgesi, hibe ve teşvik
     Turquality
     ROI analysis = Yatırım getirisi analizi
     Stress testing = Stres testi
+    Risk monitoring = Risk izleme > risk-management
+    Loan monitoring = Kredi takibi | kredi takip, kredi izleme
+    Financial management = Finans yönetimi | finansal yönetim, mali yönetim, finansman yönetimi
+    Financial markets = Finansal piyasalar
+    Investment products = Yatırım ürünleri
+    Commercial lending = Ticari krediler
+    Collateral management = Teminat yönetimi | teminat takibi
+    Credit intelligence = Kredi istihbaratı | istihbarat
+    Card payments = Kartlı ödeme sistemleri | card payment > payment-systems
+    Virtual POS = Sanal POS > payment-systems
+    Chargeback = Ters ibraz
+    Clearing and settlement = Takas işlemleri
+    Core banking = Temel bankacılık > banking
+    Digital banking = Dijital bankacılık > banking
+    Risk modelling = Risk modelleme | risk modeling, risk model
+    LGD
+    EAD
+    Probability of default = Temerrüt olasılığı | ^PD
+    Model validation = Model validasyonu
+    Algorithmic trading = Algoritmik işlem | trading system
+    Quantitative finance = Kantitatif finans
+    Revenue recognition = Hasılat muhasebesi
+    Standard costing = Standart maliyet
+    Motor insurance = Kasko
+    Loss adjusting = Ekspertiz
+    Private pensions = Bireysel emeklilik satışı
+    Finance business partnering = Finans iş ortaklığı
+    SWIFT payments = SWIFT işlemleri | SWIFT mesajları, SWIFT transfer, SWIFT message, SWIFT ödemeleri
   tool: |
     SAP FI | *FI modülü, ~FI > sap
     SAP CO | *CO modülü, ~CO > sap
@@ -131,6 +159,10 @@ entries:
     BRSA regulations = BDDK | BRSA, BDDK mevzuatı, bankacılık mevzuatı
     Foreign exchange regulations = Kambiyo mevzuatı | kambiyo
     UCP 600
+    3D Secure
+    EMV
+    International Accounting Standards = Uluslararası muhasebe standartları | ~IAS, UMS > ifrs
+    Accounting standards = Muhasebe standartları | muhasebe ilkeleri, accounting principles, muhasebe mevzuatı
   certificate: |
     CFA
     FRM
@@ -140,3 +172,5 @@ entries:
     CMB licence = SPK lisansı | SPL, CMB license
     CMB Level 3 licence = SPK Düzey 3 | Sermaye Piyasası Faaliyetleri Düzey 3 > cmb-licence
     SEGEM
+    Private pension licence = BES lisansı
+    Property appraisal licence = Gayrimenkul değerleme lisansı

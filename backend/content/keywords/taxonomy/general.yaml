@@ -50,7 +50,7 @@ entries:
     Microsoft Teams | MS Teams, ~Teams
     SharePoint
     Google Workspace | G Suite
-    Google Sheets | Google E-Tablolar
+    Google Sheets | Google E-Tablolar, *gsheet
     Google Docs
     Google Slides
     ^Keynote
@@ -84,7 +84,7 @@ entries:
     Navision | Dynamics NAV > microsoft-dynamics
     Business Central > microsoft-dynamics
     ~Logo | Logo ERP > erp
-    Logo Tiger | ~Tiger > logo
+    Logo Tiger > logo
     Logo Go > logo
     Logo j-Platform | j-Guar > logo
     Netsis | Logo Netsis > erp
@@ -137,3 +137,5 @@ entries:
     TestDaF > german
     DELF > french
     GMAT
+    TEFL > english
+    TESOL > english

@@ -36,7 +36,7 @@ entries:
     Workforce planning = İş gücü planlama | norm kadro, headcount planning, manpower planning
     Organizational development = Organizasyonel gelişim | organizational design, organizasyon tasarımı, organization design
     Employee relations = Çalışan ilişkileri
-    Employee engagement = Çalışan bağlılığı
+    Employee engagement = Çalışan bağlılığı | *çalışan bağlılık
     Employee experience = Çalışan deneyimi
     Employer branding = İşveren markası | employer brand
     Industrial relations = Endüstriyel ilişkiler | sendikal ilişkiler, labor relations, labour relations
@@ -49,6 +49,14 @@ entries:
     Exit interviews = Çıkış mülakatı
     Work permits = Çalışma izni işlemleri
     Global mobility
+    Reference checks = Referans kontrolü | reference check
+    Job analysis = Görev tanımı hazırlama | *görev tanımlarının hazırlanması, *görev tanımlarının oluşturulması
+    Blue-collar recruitment = Mavi yaka işe alım > recruitment
+    Disciplinary procedures = Disiplin süreçleri
+    Employee satisfaction = Çalışan memnuniyeti
+    HR operations = İK operasyonları
+    Turnover analysis = Personel devir analizi | turnover analizi
+    Salary benchmarking = Ücret araştırması
   tool: |
     SAP HR | SAP HCM, SAP İK > sap, hris
     SuccessFactors | SAP SuccessFactors > hris

@@ -60,6 +60,15 @@ entries:
     Log management = Log yönetimi | log analizi, log analysis
     ^SOC
     Zero trust
+    Network monitoring = Ağ izleme
+    Patch management = Yama yönetimi
+    Web security = Web güvenliği
+    Problem management = Problem yönetimi
+    Enterprise architecture = Kurumsal mimari
+    IaaS
+    PaaS
+    SDN
+    NFV
   tool: |
     AWS | Amazon Web Services > cloud-computing
     Azure | Microsoft Azure, MS Azure > cloud-computing
@@ -144,7 +153,7 @@ entries:
     Active Directory
     Entra ID | Azure AD, Azure Active Directory
     Group Policy | GPO
-    Microsoft Exchange | Exchange Server, ~Exchange
+    Microsoft Exchange | Exchange Server, ~Exchange, MS Exchange
     Intune
     SCCM
     SCOM
@@ -189,7 +198,7 @@ entries:
     DLP
     WAF
     NAC
-    ^PAM
+    ^PAM | ayrıcalıklı hesap yönetimi
     IDS/IPS | IPS/IDS, ^IPS, ^IDS
     CrowdStrike
     Microsoft Defender
@@ -215,6 +224,18 @@ entries:
     SAP Basis > sap
     VoIP | IP santral, IP telefon
     CCTV | kamera sistemleri, IP kamera
+    SonicWall > firewall
+    Symantec
+    Plesk
+    cPanel
+    VMware NSX | NSX > vmware
+    vSAN > vmware
+    Zerto
+    Checkmk
+    ~Proxy
+    SailPoint
+    EnCase
+    OWASP ZAP
   standard: |
     TCP/IP | TCP
     UDP
@@ -255,6 +276,7 @@ entries:
     QoS
     SMTP
     RBAC
+    STP | spanning tree
   certificate: |
     CCNA > cisco
     CCNP > cisco

@@ -31,7 +31,7 @@ entries:
     Intellectual property = Fikri mülkiyet | fikri ve sınai, sınai mülkiyet, fikri haklar
     Trademark registration = Marka tescili | trademark
     Patents = Patent
-    Litigation = Dava takibi | *dava süreçleri, *dava dosyası, dava yönetimi
+    Litigation = Dava takibi | *dava süreçleri, *dava dosyası, dava yönetimi, *dava
     Court hearings = Duruşma > litigation
     Arbitration = Tahkim
     Mediation = Arabuluculuk
@@ -50,6 +50,14 @@ entries:
     Regulatory affairs = Ruhsatlandırma
     Data privacy = Veri gizliliği | data protection, veri koruma
     Export controls = İhracat kontrolü | ITAR
+    Legal notification = Tebligat
+    Attachment proceedings = Haciz
+    Trade registry procedures = Ticaret sicil işlemleri
+    Legal collection = Yasal takip | hukuki takip
+    Financial crime = Mali suçlar
+    Internal investigations = İç soruşturma
+    Capital markets law = Sermaye piyasası hukuku
+    Immigration law = Yabancılar hukuku
   standard: |
     KVKK | kişisel verilerin korunması, *6698 > data-privacy
     VERBİS > kvkk
@@ -58,6 +66,7 @@ entries:
     FATCA
     PSD2
     Public procurement law = Kamu ihale mevzuatı | Kamu İhale Kanunu, *4734
+    Healthcare regulations = Sağlık mevzuatı
   tool: |
     UYAP
     MERSİS

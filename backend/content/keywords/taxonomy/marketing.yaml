@@ -74,8 +74,27 @@ entries:
     Cross-border e-commerce = E-ihracat > e-commerce
     Marketplace management = Pazaryeri yönetimi | pazar yeri, pazaryeri, marketplaces > e-commerce
     Category management = Kategori yönetimi
+    CPC
+    CPM
+    CTR
+    Mobile measurement = Mobil ölçümleme | MMP
+    Display advertising = Görüntülü reklam | display ads
+    App marketing = Uygulama pazarlaması
+    Social listening = Sosyal dinleme
+    Personalization = Kişiselleştirme
+    Event tracking = Olay takibi
+    Agency management = Ajans yönetimi
+    Customer data platform = Müşteri veri platformu
+    Push notifications = Anlık bildirim | push notification
+    Customer insights = Müşteri içgörüsü
+    Website management = Web sitesi yönetimi
+    Product listing = Ürün listeleme | ürün girişi
+    Survey design = Anket tasarımı
+    Qualitative research = Kalitatif araştırma | nitel araştırma
+    Quantitative research = Kantitatif araştırma | nicel araştırma
+    Technical SEO = Teknik SEO > seo
   tool: |
-    Google Ads | Google AdWords, AdWords, Google reklamları > digital-advertising
+    Google Ads | Google AdWords, AdWords, Google reklamları, *Google Adwards > digital-advertising
     Meta Ads | Meta reklamları, ~Meta > digital-advertising
     Facebook Ads | *Facebook reklamları > meta-ads
     Instagram Ads | *Instagram reklamları > meta-ads
@@ -123,7 +142,7 @@ entries:
     Euromessage
     Emarsys
     Marketo
-    Salesforce Marketing Cloud > salesforce
+    Salesforce Marketing Cloud | SFMC > salesforce
     Pardot > salesforce
     CleverTap
     MoEngage

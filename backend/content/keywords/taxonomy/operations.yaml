@@ -35,6 +35,19 @@ entries:
     Crisis management = Kriz yönetimi
     Standard operating procedures = Standart operasyon prosedürleri | SOP
     Translation = Çeviri | tercüme
+    Staff management = Personel yönetimi
+    Hotel management = Otel yönetimi
+    Restaurant management = Restoran yönetimi
+    Menu planning = Menü planlama
+    Banqueting = Banket
+    Defensive driving = İleri sürüş teknikleri
+    Classroom management = Sınıf yönetimi
+    Curriculum development = Müfredat geliştirme
+    Educational assessment = Ölçme ve değerlendirme | ölçme değerlendirme
+    Educational technology = Eğitim teknolojileri
+    Patient care = Hasta bakımı
+    Intensive care = Yoğun bakım
+    Sterilization = Sterilizasyon
   tool: |
     Opera PMS | ~Opera
     Fidelio
@@ -46,6 +59,10 @@ entries:
     QDMS
     M-Files
     Arvento
+    ~Micros
+    Sejour
+    OnQ
+    Apsiyon
   certificate: |
     Private security licence = Özel güvenlik kimlik kartı | *5188
     First aid = İlk yardım

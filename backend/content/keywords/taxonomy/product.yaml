@@ -39,6 +39,17 @@ entries:
     Funnel analysis = Huni analizi | funnel analizi
     Cohort analysis = Kohort analizi
     Monetization = Gelir modeli tasarımı
+    Technical design = Teknik tasarım
+    Solution design = Çözüm tasarımı
+    Solution architecture = Çözüm mimarisi
+    Impact analysis = Etki analizi
+    Technical analysis = Teknik analiz
+    Workflow design = İş akışı tasarımı | iş akışı modelleme
+    Go-live = Canlıya geçiş | canlıya alma
+    User training = Kullanıcı eğitimi
+    Project coordination = Proje koordinasyonu | proje takibi
+    Project portfolio management = Proje portföy yönetimi
+    Stage-Gate
   standard: |
     Agile | *çevik metodoloji, *çevik yöntem, *çevik yazılım, *çevik proje yönetimi, *çevik çalışma, *çevik geliştirme
     Scrum > agile

@@ -21,7 +21,7 @@ entries:
     Control plan = Kontrol planı
     Design of experiments = Deney tasarımı | ^DOE, experimental design, experiment design
     Calibration = Kalibrasyon
-    Metrology = Ölçüm aletleri | ölçü aletleri
+    Metrology = Ölçüm aletleri | ölçü aletleri, ölçüm cihazları
     Calipers = Kumpas > metrology
     Micrometer = Mikrometre > metrology
     Non-destructive testing = Tahribatsız muayene | NDT
@@ -30,7 +30,7 @@ entries:
     Risk assessment = Risk değerlendirme | risk analizi, risk analysis
     Occupational health and safety = İş sağlığı ve güvenliği | İSG, iş güvenliği, HSE, EHS, OHS, health and safety, *işçi sağlığı ve iş güvenliği, *iş sağlığı güvenliği
     Emergency planning = Acil durum planı
-    Environmental management = Çevre yönetimi | çevre mevzuatı
+    Environmental management = Çevre yönetimi | çevre mevzuatı, çevre yönetim sistemi
     Waste management = Atık yönetimi
     Wastewater treatment = Atık su arıtma | su arıtma
     Food safety = Gıda güvenliği
@@ -40,6 +40,22 @@ entries:
     Stability testing = Stabilite testi
     Clinical research = Klinik araştırma | clinical trial
     Pharmacovigilance = Farmakovijilans
+    Working at height = Yüksekte çalışma | *yüksekte ve iskele
+    Accident investigation = Kaza araştırması
+    Permit to work = İş izin sistemi
+    Incoming inspection = Girdi kontrol | giriş kalite kontrol > quality-control
+    Final inspection = Final kontrol > quality-control
+    Nonconformity management = Uygunsuzluk yönetimi
+    Traceability = İzlenebilirlik
+    Sampling = Numune alma
+    Laboratory testing = Laboratuvar analizi | laboratuvar testi
+    Measurement uncertainty = Ölçüm belirsizliği
+    Sanitation = Sanitasyon
+    Sensory analysis = Duyusal analiz
+    Emission measurement = Emisyon ölçümü
+    Dissolution testing = Dissolüsyon
+    Environmental impact assessment = ^ÇED
+    HAZOP
   tool: |
     Minitab
     CMM
@@ -50,6 +66,13 @@ entries:
     PCR
     LIMS
     ÜTS
+    Height gauge = Mihengir > metrology
+    Spectrophotometer = Spektrofotometre | UV-Vis
+    ^ICP | ICP-OES, ICP-MS
+    ~GC
+    ^AAS
+    LC-MS
+    NGS
   standard: |
     ISO 9001 | *9001 > quality-management-system
     ISO 14001 | *14001
@@ -79,8 +102,18 @@ entries:
     Sedex | SMETA
     BSCI
     Turkish Food Codex = Türk Gıda Kodeksi | gıda mevzuatı
+    Occupational safety legislation = İSG mevzuatı | *6331, iş sağlığı ve güvenliği mevzuatı, iş güvenliği mevzuatı > occupational-health-and-safety
+    ISO 17020
+    ISO 14971
+    GAMP
+    Halal certification = Helal belgesi | ~Helal
   certificate: |
     Lead auditor = Baş denetçi sertifikası | baş tetkikçi
     Safety specialist licence = İş güvenliği uzmanlığı | İSG uzmanlığı > occupational-health-and-safety
     NEBOSH
     Environmental officer licence = Çevre görevlisi belgesi
+    IOSH
+    IRATA
+    SPRAT
+    Internal auditor certificate = İç tetkikçi
+    Journeyman certificate = Kalfalık belgesi

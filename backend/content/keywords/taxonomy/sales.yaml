@@ -30,7 +30,7 @@ entries:
     Sales planning = Satış planlama | satış planı, sales plan
     Sales analysis = Satış analizi | sales analytics
     Sales reporting = Satış raporlama | satış raporu, sales report > reporting
-    Sales operations = Satış operasyonları | satış destek, sales support
+    Sales operations = Satış operasyonları | satış destek, sales support, *satış operasyon
     Sales pipeline = Satış hunisi | pipeline management, sales funnel, fırsat yönetimi
     Deal closing = Satış kapama | satış kapatma, closing deals
     Sales enablement
@@ -50,7 +50,7 @@ entries:
     Traditional trade = Geleneksel kanal
     HORECA | ev dışı tüketim
     Franchising | franchise
-    Proposal preparation = Teklif hazırlama | teklif hazırlığı, fiyat teklifi, teklif yönetimi, *teklif süreçleri, *tekliflendirme, tekliflerin hazırlanması, teklifleri hazırlama, teklif hazırlanması, teklifler hazırlama, *teklif oluşturma, proposal writing, quotation
+    Proposal preparation = Teklif hazırlama | teklif hazırlığı, fiyat teklifi, teklif yönetimi, *teklif süreçleri, *tekliflendirme, tekliflerin hazırlanması, teklifleri hazırlama, teklif hazırlanması, teklifler hazırlama, *teklif oluşturma, proposal writing, quotation, *teklif verme, *teklif dosyası, *teklif takibi
     Tender management = İhale | *ihale süreçleri, ihale yönetimi, tender, tendering, bid management
     RFP
     RFQ
@@ -63,6 +63,16 @@ entries:
     Insurance sales = Sigorta satışı > sales
     Property sales = Gayrimenkul satışı | konut satışı > sales
     Vehicle sales = Araç satışı | otomotiv satış > sales
+    B2B marketing = B2B pazarlama > b2b, marketing
+    Regional sales = Bölge satış > sales
+    Domestic sales = Yurt içi satış > sales
+    Product demonstration = Ürün tanıtımı | product demo
+    Point-of-sale operation = Kasa kullanımı | yazar kasa
+    Spare parts management = Yedek parça yönetimi
+    Health tourism = Sağlık turizmi
+    Sales force effectiveness = Saha gücü etkinliği | SFE
+    Promotion management = Promosyon yönetimi
+    Market access = Pazara erişim
   tool: |
     CRM | customer relationship management
     Salesforce | SFDC > crm

@@ -1,8 +1,8 @@
 functions: [software]
 entries:
   field: |
-    Algorithms = Algoritma
     Software development = Yazılım geliştirme
+    Scripting
   tool: |
     Java
     JavaScript | ^JS, ECMAScript, ES6
@@ -235,19 +235,41 @@ entries:
     LoadRunner > performance-testing
     k6
     TestRail
-    ~Xray
+    Jira Xray
     ~Zephyr
     BrowserStack
     XAML
+    ^Gulp
+    ^Grunt
+    WSDL
+    Alamofire
+    SnapKit
+    Auto Layout
+    Serilog
+    JasperReports
+    HP ALM | Quality Center
+    ZeroMQ
+    GoogleTest
+    PyQt | PySide > qt
+    Heroku
+    JCL
+    CDS views
+    IDoc
+    BAPI
+    LSMW
+    ~Combine
+    ~Room
+    ~Realm
   skill: |
-    Object-oriented programming = Nesne yönelimli programlama | OOP, nesne tabanlı programlama, nesneye yönelik programlama, nesneye dayalı programlama, *nesne yönelimli, *object-oriented, *object-oriented design
+    Object-oriented programming = Nesne yönelimli programlama | OOP, nesne tabanlı programlama, nesneye yönelik programlama, nesneye dayalı programlama, *nesne yönelimli, *object-oriented, *object-oriented design, *nesne tabanlı
     Functional programming = Fonksiyonel programlama
-    Design patterns = Tasarım desenleri | design pattern, tasarım kalıpları, tasarım örüntüleri
+    Design patterns = Tasarım desenleri | design pattern, tasarım kalıpları, tasarım örüntüleri, *tasarım patternleri
     ^SOLID
-    Clean code = Temiz kod
+    Clean code = Temiz kod | *clean coding
     Clean architecture = Temiz mimari
     Data structures = Veri yapıları
-    Multithreading = Çoklu iş parçacığı | multi-threading, *multi-threaded
+    Algorithms = Algoritma | algorithm
+    Multithreading = Çoklu iş parçacığı | multi-threading, *multi-threaded, *multi-thread
     Concurrency = Eşzamanlılık
     Asynchronous programming = Asenkron programlama
     Software architecture = Yazılım mimarisi
@@ -283,7 +305,7 @@ entries:
     Smart contracts = Akıllı sözleşmeler
     RPA | robotik süreç otomasyonu, robotic process automation
     Low-code | no-code
-    Version control = Versiyon kontrol | sürüm kontrol, source control
+    Version control = Versiyon kontrol | sürüm kontrol, source control, *kaynak kontrol, *kod versiyonlama
     Code review = Kod inceleme | kod gözden geçirme
     Refactoring
     Debugging = Hata ayıklama
@@ -304,12 +326,25 @@ entries:
     API testing = API testi > software-testing
     Test cases = Test senaryoları | test case, test scenario
     Test planning = Test planı | test plan
-    TDD | test-driven development
+    TDD | test-driven development, test güdümlü geliştirme
     BDD | behavior-driven development
-    Single-page applications | ~SPA
+    Single-page applications | ~SPA, single-page application
     Layered architecture = Katmanlı mimari | N-tier
     Systems integration = Sistem entegrasyonu | system integration
     Computer graphics = Bilgisayar grafikleri
+    Memory management = Bellek yönetimi
+    Hexagonal architecture = Hexagonal mimari
+    Test management = Test yönetimi
+    System testing = Sistem testi
+    Smoke testing = Duman testi | smoke test
+    Security testing = Güvenlik testi
+    Mobile testing = Mobil test
+    Cross-browser compatibility = Tarayıcı uyumluluğu | cross-browser
+    Real-time systems = Gerçek zamanlı sistemler
+    Desktop development = Masaüstü uygulama geliştirme
+    Event sourcing
+    Pair programming = Eşli programlama
+    Authentication = Kimlik doğrulama
   standard: |
     ^SOAP | *soap servis
     GraphQL

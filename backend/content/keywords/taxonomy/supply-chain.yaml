@@ -4,7 +4,7 @@ entries:
     Logistics = Lojistik | lojistik yönetimi, lojistik operasyonları, logistics management
   skill: |
     Supply chain management = Tedarik zinciri yönetimi | tedarik zinciri, supply chain, SCM
-    Procurement = Satın alma | purchasing
+    Procurement = Satın alma | purchasing, *satın alım
     Strategic sourcing = Stratejik satın alma | sourcing > procurement
     Indirect procurement = Endirekt satın alma | indirect purchasing > procurement
     Supplier management = Tedarikçi yönetimi | tedarikçi değerlendirme, tedarikçi ilişkileri, *tedarikçi performansı, tedarikçi seçimi, tedarikçi geliştirme, vendor management, supplier evaluation, *supplier relationship, *supplier performance, supplier selection, supplier development, *tedarikçi performans değerlendirme, *tedarikçilerin değerlendirilmesi, *tedarikçilerle ilişkiler, *vendor relationship
@@ -20,7 +20,7 @@ entries:
     Stocktaking = Stok sayımı | sayım, cycle count, stock count
     Warehouse management = Depo yönetimi | depo operasyonları, *depo süreçleri, depoculuk, warehousing, warehouse operations
     Goods receipt = Mal kabul
-    Order management = Sipariş yönetimi | sipariş takibi, sipariş takip, *sipariş süreçleri, sipariş girişi, order processing, order fulfillment
+    Order management = Sipariş yönetimi | sipariş takibi, sipariş takip, *sipariş süreçleri, sipariş girişi, order processing, order fulfillment, *satış siparişleri, *müşteri siparişleri, *sipariş alma
     Returns management = İade yönetimi | *iade süreçleri, reverse logistics
     Demand planning = Talep planlama | talep tahmini, demand forecasting, demand forecast
     Supply planning = Tedarik planlama
@@ -60,6 +60,14 @@ entries:
     Movement certificate = Dolaşım belgesi | EUR.1, ^ATR
     Export documentation = İhracat evrakları | ihracat belgeleri, *export document > export
     Free zone procedures = Serbest bölge mevzuatı
+    Materials management = Malzeme yönetimi
+    Contract manufacturing = Fason takibi | fason üretim
+    Material handling = Elleçleme
+    Load planning = Yükleme planı
+    Merchandise planning = Ürün planlama
+    International transport = Uluslararası taşımacılık | uluslararası nakliye > logistics
+    International payment methods = Ödeme şekilleri
+    Transit trade = Transit ticaret
   tool: |
     SAP MM | *MM modülü, ~MM > sap
     SAP PP | *PP modülü, ~PP > sap

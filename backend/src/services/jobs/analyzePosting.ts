@@ -1,6 +1,6 @@
 import type { Province } from '@kerteriz/shared/career';
-import { workModelSchema } from '@kerteriz/shared/jobs';
-import { splitClauses } from './clauses.ts';
+import { MAX_POSTING_LENGTH, workModelSchema } from '@kerteriz/shared/jobs';
+import { createClause, splitClauses } from './clauses.ts';
 import { CUES, foldCharacters } from './cues.ts';
 import { POSTING_TOPICS, type PostingAnalysis, type PostingFacts } from './postingAnalysis.ts';
 import { extractConditions } from './postingConditions.ts';
@@ -9,9 +9,13 @@ import { detectNames } from './postingNames.ts';
 import { findProvinces } from './provinces.ts';
 import { splitSections } from './sections.ts';
 
+/** NFKC can expand one character into 18. */
+const MAX_NORMALIZED_LENGTH = 2 * MAX_POSTING_LENGTH;
+
 function normalizeSpacing(text: string): string {
   return text
     .normalize('NFKC')
+    .slice(0, MAX_NORMALIZED_LENGTH)
     .replace(/\p{Cf}/gu, '')
     .replace(/\s+/g, (spacing) => (/[\n\r]/.test(spacing) ? '\n' : ' '));
 }
@@ -40,7 +44,9 @@ export function analyzePosting(postingText: string): PostingAnalysis {
   const foldedText = foldCharacters(text);
   return {
     ...names,
-    keywords: extractPostingKeywords(clauses).filter(({ term }) => term !== names.company),
+    keywords: extractPostingKeywords([...clauses, createClause(names.role, 'duties')]).filter(
+      ({ term }) => term !== names.company,
+    ),
     facts: {
       city: findCity(text.replaceAll(names.company, '')),
       workModel: workModelSchema.options.find((model) => CUES.workModels[model].test(foldedText)) ?? null,

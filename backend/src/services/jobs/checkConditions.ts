@@ -1,10 +1,11 @@
-import { groupCvEntries, type CvEntry, type CvLine } from '@kerteriz/shared/cv';
+import type { CvLine } from '@kerteriz/shared/cv';
 import type { JobCondition } from '@kerteriz/shared/jobs';
 import type { Language } from '@kerteriz/shared/locale';
 import { truncateText } from '@kerteriz/shared/text';
 import { JOB_CONDITION_MESSAGES, type JobConditionMessages } from '../../locales/jobConditions.ts';
 import { findKeywords, getKeyword } from '../keywords/index.ts';
 import { CUES, foldCharacters } from './cues.ts';
+import { findCvDegree } from './cvDegree.ts';
 import { countExperienceMonths } from './experienceMonths.ts';
 import { findLanguageLevel } from './languageLevel.ts';
 import { findLicenceClass } from './licenceClass.ts';
@@ -42,22 +43,9 @@ function checkExperience({ minYears }: RequirementOf<'experience'>, { lines, now
 
 function checkDegree({ level }: RequirementOf<'degree'>, { lines, now, messages }: CheckInput): Check {
   const label = messages.minDegree[level];
-  const isUnfinished = ({ period, lines: entryLines }: CvEntry): boolean =>
-    (period !== null && (period.end === null || new Date(period.end) > now)) ||
-    entryLines.some(({ kind, text }) => kind !== 'bullet' && CUES.cv.unfinishedDegree.test(foldCharacters(text)));
-  const educationLines = lines.filter(({ section }) => section === 'education');
-  const unfinishedLines = new Set(
-    groupCvEntries(educationLines)
-      .filter(isUnfinished)
-      .flatMap((entry) => entry.lines),
-  );
-  const finishedText = foldCharacters(
-    educationLines.map((line) => (unfinishedLines.has(line) ? '' : line.text)).join('\n'),
-  );
-
-  const cvLevel = DEGREE_LEVELS.findLast((candidate) => CUES.degrees[candidate].test(finishedText));
+  const { level: cvLevel, hasUnfinished } = findCvDegree(lines, now);
   const isMet = cvLevel && DEGREE_LEVELS.indexOf(cvLevel) >= DEGREE_LEVELS.indexOf(level);
-  if (!isMet && unfinishedLines.size > 0) return { label, isMet: false, finding: messages.unfinishedDegree };
+  if (!isMet && hasUnfinished) return { label, isMet: false, finding: messages.unfinishedDegree };
   return { label, isMet, finding: cvLevel && messages.degrees[cvLevel] };
 }
 

@@ -10,9 +10,11 @@ export interface Clause {
 }
 
 const SEPARATOR_PATTERN =
-  /[\n•·▪●◦*\uf0a7\uf0b7]|\p{Emoji_Presentation}|(?<=[^\d] |[,.:])[-–] ?(?=[\p{Lu}\d])|(?<=[\p{Ll})]{2}|\p{Lu}{3})(?<!\bvb|\bvs|örn)[.!?](?!N[Ee][Tt]) ?(?=[\p{Lu}"“])/u;
+  /[\n•·▪●◦*\uf0a7\uf0b7]|\p{Emoji_Presentation}|(?<=[^\d] |[,.:])[-–] ?(?=[\p{Lu}\d])|(?<=[\p{Ll})]{2}|\p{Lu}{3})(?<!\bvb|\bvs|örn|\bSan|\bTic|\bLtd)[.!?](?!N[Ee][Tt]) ?(?=[\p{Lu}"“])/u;
 const CAPITALIZED_WORD_PATTERN = /(?<=[\p{Ll})][,;]? {0,2})(?:\p{Lu}|(?<=, )\d)/gu;
 const URL_PATTERN = /https?:\/\/\S+|www\.\S+|(?<![\w.-])[\w.-]{1,64}@\S+/g;
+/** Kariyer.net prints a criterion's label and its value on separate lines. */
+const FIELD_LABEL_PATTERN = /^(Tecrübe|Eğitim Seviyesi|Askerlik Durumu|Ehliyet):?\n/gm;
 const ITEM_END_PATTERN = new RegExp(`${CUES.clauses.itemEnd.source}[,;]? {0,2}$`);
 const ITEM_START_PATTERN = new RegExp(`^${CUES.clauses.itemStart.source}`);
 const CUE_WINDOW_LENGTH = 30;
@@ -32,7 +34,7 @@ function splitJoinedItems(text: string): string[] {
   return [0, ...itemStarts].map((start, index) => text.slice(start, itemStarts[index]));
 }
 
-function createClause(text: string, section: SectionKind): Clause {
+export function createClause(text: string, section: SectionKind): Clause {
   const foldedText = foldCharacters(text);
   const isListedRequirement =
     (section === 'requirements' || section === 'preferred') && !CUES.clauses.duty.test(foldedText);
@@ -42,6 +44,8 @@ function createClause(text: string, section: SectionKind): Clause {
 
 function describesJob({ section, foldedText, isRequirement }: Clause): boolean {
   if (foldedText === '' || CUES.clauses.boilerplate.test(foldedText)) return false;
+  if (CUES.clauses.hiring.test(foldedText)) return true;
+  if (section !== 'requirements' && CUES.clauses.companyStatement.test(foldedText)) return false;
   return section !== 'introduction' || isRequirement || !CUES.clauses.companyDescription.test(foldedText);
 }
 
@@ -52,6 +56,7 @@ export function splitClauses(sections: Section[]): Clause[] {
     .flatMap(({ kind, text }) =>
       text
         .replace(URL_PATTERN, ' ')
+        .replace(FIELD_LABEL_PATTERN, '$1: ')
         .split(SEPARATOR_PATTERN)
         .flatMap(splitJoinedItems)
         .map((item) => createClause(item.trim(), kind)),

@@ -32,6 +32,8 @@ export const CUES = loadContent(
       'preferredAfter',
       'waived',
       'boilerplate',
+      'hiring',
+      'companyStatement',
       'companyDescription',
       'studyFieldsEnd',
       'studyFieldsStart',

@@ -3,7 +3,7 @@ import { KEYWORD_IMPORTANCES, type KeywordImportance, type PostingKeyword } from
 import { foldText } from '@kerteriz/shared/text';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { findKeywords, getImpliedKeywordIds } from '../keywords/index.ts';
+import { findKeywordsAndParaphrases, getImpliedKeywordIds } from '../keywords/index.ts';
 
 const WEIGHTS: Record<KeywordImportance, number> = { required: 3, preferred: 1, duty: 1, alternative: 0 };
 
@@ -23,7 +23,7 @@ export function createEvidenceFinder(cvLines: CvLine[]): (keywords: PostingKeywo
   const searchableTexts = lines.map(({ text }) => joinWords(text));
   const linesByKeywordId = new Map<string, CvLine>();
   for (const line of lines.toReversed()) {
-    const ids = findKeywords(line.text).flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id));
+    const ids = findKeywordsAndParaphrases(line.text).flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id));
     for (const id of ids) linesByKeywordId.set(id, line);
   }
 

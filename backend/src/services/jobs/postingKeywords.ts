@@ -2,7 +2,7 @@ import { KEYWORD_IMPORTANCES, type KeywordImportance, type PostingKeyword } from
 import type { Language } from '@kerteriz/shared/locale';
 import { capitalizeFirstLetter, detectLanguage, foldText } from '@kerteriz/shared/text';
 import sortBy from 'lodash/sortBy.js';
-import { findKeywords, getKeyword, type KeywordMatch } from '../keywords/index.ts';
+import { findKeywordsAndParaphrases, getKeyword, type KeywordMatch } from '../keywords/index.ts';
 import { findAlternativeLists } from './alternatives.ts';
 import { getSurroundingText, isPreferredAt, isWaivedAt, type Clause } from './clauses.ts';
 import { CUES } from './cues.ts';
@@ -45,11 +45,20 @@ function getImportance(clause: Clause, { id, start }: Mention): KeywordImportanc
   return clause.isRequirement || getKeyword(id ?? '')?.category === 'language' ? 'required' : 'duty';
 }
 
+function getPostingTerm(clause: Clause, { keyword, name, start, end }: KeywordMatch, language: Language): string {
+  if (!name) return keyword.label[language];
+  // A tracking system searches for the posting's spelling of a name: "RS232", not "RS-232".
+  const writtenText = clause.text.slice(start, end);
+  const removeSeparators = (text: string): string => foldText(text).replace(/[ ./-]/g, '');
+  const isRespelled = writtenText.length !== name.length && removeSeparators(writtenText) === removeSeparators(name);
+  return isRespelled && /.\p{Lu}/u.test(writtenText) && keyword.category !== 'skill' ? writtenText : name;
+}
+
 function findMentions(clause: Clause, language: Language): Mention[] {
-  const matches = findKeywords(clause.text);
+  const matches = findKeywordsAndParaphrases(clause.text);
   const listedMentions = matches
     .filter((match) => isAskedFor(clause, match))
-    .map(({ keyword, name, start, end }) => ({ id: keyword.id, term: name ?? keyword.label[language], start, end }));
+    .map((match) => ({ ...match, id: match.keyword.id, term: getPostingTerm(clause, match, language) }));
   const unlistedMentions = findUnlistedTools(clause.text, matches).map((name) => ({ id: null, ...name }));
   return sortBy([...listedMentions, ...unlistedMentions], 'start').filter(({ start }) => !isWaivedAt(clause, start));
 }

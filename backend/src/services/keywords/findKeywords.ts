@@ -1,4 +1,6 @@
-import { findIndexEntry, IGNORED_PHRASE, isKeyPrefix, type IndexEntry } from './spellingIndex.ts';
+import compact from 'lodash/compact.js';
+import { isMeantAsKeyword, type Candidate } from './ambiguity.ts';
+import { findIndexEntry, findSkill, IGNORED_PHRASE, isKeyPrefix, type IndexEntry } from './spellingIndex.ts';
 import type { Keyword, Spelling } from './taxonomy.ts';
 import { CONJUNCTION_KEY, tokenizeText, type Token } from './tokens.ts';
 
@@ -13,24 +15,13 @@ export interface KeywordMatch {
   end: number;
 }
 
-type Candidate = Spelling & KeywordMatch;
-
-const MAX_CONTEXT_DISTANCE = 30;
 const MIN_EMBEDDED_LENGTH = 3;
 const SEPARATOR_PATTERN = /^(?:[^\S\n]{0,3}|[.\-‐‑–_]|[^\S\n]?\/[^\S\n]?)$/;
 const WORD_CHARACTER_PATTERN = /[\p{L}\d&+#]/u;
-const TOOL_NOUN_PATTERN =
-  /^\S{0,5} (?:program|yazılım|muhasebe|paket|dil|developer|language|framework|sertifika|certif|licen)/i;
 
-function hasCapitalsOf(term: string, writtenText: string): boolean {
-  const writtenLetters = writtenText.replace(/\P{L}/gu, '');
-  return term === term.toUpperCase() ? !/\p{Ll}/u.test(writtenLetters) : /^\p{Lu}/u.test(writtenLetters);
-}
-
+/** A short or ambiguous term must be a whole word: "R&D" has no R, and "C1" has no C. */
 function isValidSpelling(text: string, start: number, end: number, entry: IndexEntry): boolean {
-  if (entry === IGNORED_PHRASE || end - start === text.length) return true;
-  if (entry.needsCapitals && !hasCapitalsOf(entry.term, text.slice(start, end))) return false;
-  const needsWholeWord = entry.needsContext || end - start < MIN_EMBEDDED_LENGTH;
+  const needsWholeWord = entry !== IGNORED_PHRASE && (entry.needsContext || end - start < MIN_EMBEDDED_LENGTH);
   return !needsWholeWord || !WORD_CHARACTER_PATTERN.test(text.charAt(start - 1) + text.charAt(end));
 }
 
@@ -58,10 +49,9 @@ function findLongestTerm(
 /** Finds "stok yönetimi" in "stok ve depo yönetimi", where two modifiers share one noun. */
 function findCoordinatedTerm(tokens: Token[], index: number): { entry: IndexEntry; end: number } | undefined {
   const [modifier, noun] = [tokens[index], tokens[index + 3]];
-  if (!modifier || !noun || tokens[index + 1]?.key !== CONJUNCTION_KEY || !isKeyPrefix(modifier.key)) return undefined;
-  const entry = findIndexEntry(modifier.key + noun.key, noun.key.length);
-  const isSkill = entry !== undefined && entry !== IGNORED_PHRASE && entry.keyword.category === 'skill';
-  return isSkill && entry.term.includes(' ') ? { entry, end: modifier.end } : undefined;
+  if (!modifier || !noun || tokens[index + 1]?.key !== CONJUNCTION_KEY) return undefined;
+  const entry = findSkill(modifier.key, noun.key);
+  return entry && { entry, end: modifier.end };
 }
 
 function findCandidates(text: string): Candidate[] {
@@ -78,26 +68,13 @@ function findCandidates(text: string): Candidate[] {
   return candidates;
 }
 
-function hasToolContext(
-  text: string,
-  { keyword, start, end }: Candidate,
-  neighbors: (Candidate | undefined)[],
-): boolean {
-  const isBesideTool = neighbors.some(
-    (other) =>
-      other?.keyword.category === (keyword.category === 'skill' ? 'tool' : keyword.category) &&
-      Math.max(other.start - end, start - other.end) <= MAX_CONTEXT_DISTANCE,
-  );
-  const isWholeText = end - start === text.length;
-  return isBesideTool || isWholeText || TOOL_NOUN_PATTERN.test(text.slice(end, end + MAX_CONTEXT_DISTANCE));
-}
-
 /** Returns every occurrence of a taxonomy keyword in `text`, in order. The longest term wins and none overlap. */
 export function findKeywords(text: string): KeywordMatch[] {
   return findCandidates(text)
     .filter(
       (candidate, index, candidates) =>
-        !candidate.needsContext || hasToolContext(text, candidate, [candidates[index - 1], candidates[index + 1]]),
+        !candidate.needsCapitals ||
+        isMeantAsKeyword(text, candidate, compact([candidates[index - 1], candidates[index + 1]])),
     )
     .map(({ keyword, term, name, start, end }) => ({ keyword, term, name, start, end }));
 }

@@ -7,3 +7,4 @@ export {
   type Keyword,
   type KeywordCategory,
 } from './taxonomy.ts';
+export { findKeywordsAndParaphrases } from './findParaphrases.ts';

@@ -1,3 +1,4 @@
+import range from 'lodash/range.js';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
 import { isInflection, listBoundStems } from './suffixes.ts';
@@ -5,6 +6,7 @@ import { SPELLINGS, type Spelling } from './taxonomy.ts';
 import { tokenizeText } from './tokens.ts';
 
 const MIN_STEM_LENGTH = 4;
+const MAX_WORD_LENGTH = 40;
 
 /** A phrase that contains a keyword's spelling and means something else, such as "kariyer.net". */
 export const IGNORED_PHRASE = 'ignored';
@@ -45,7 +47,8 @@ export function isKeyPrefix(key: string): boolean {
 /** Returns the entry that `key` spells, with an inflection of fewer than `lastTokenLength` characters. */
 export function findIndexEntry(key: string, lastTokenLength: number): IndexEntry | undefined {
   const exactEntry = entriesByKey.get(key);
-  if (exactEntry || !stemBeginnings.has(key.slice(0, MIN_STEM_LENGTH))) return exactEntry;
+  if (exactEntry || lastTokenLength > MAX_WORD_LENGTH || !stemBeginnings.has(key.slice(0, MIN_STEM_LENGTH)))
+    return exactEntry;
 
   const minStemLength = Math.max(MIN_STEM_LENGTH, key.length - lastTokenLength + 2);
   for (let length = key.length - 1; length >= minStemLength; length -= 1) {
@@ -54,4 +57,18 @@ export function findIndexEntry(key: string, lastTokenLength: number): IndexEntry
     if (entry && isInflection(stem, key.slice(length))) return entry;
   }
   return undefined;
+}
+
+/** Returns the skill whose name is the two given folded words. */
+export function findSkill(firstWord: string, lastWord: string): Spelling | undefined {
+  const entry = isKeyPrefix(firstWord) ? findIndexEntry(firstWord + lastWord, lastWord.length) : undefined;
+  const isSkill = entry !== undefined && entry !== IGNORED_PHRASE && entry.keyword.category === 'skill';
+  return isSkill && entry.term.includes(' ') ? entry : undefined;
+}
+
+/** Returns the first words of terms that the folded `word` is, or inflects. */
+export function listFirstWordStems(word: string): string[] {
+  return range(MIN_STEM_LENGTH, Math.min(word.length, MAX_WORD_LENGTH) + 1, 1)
+    .map((length) => word.slice(0, length))
+    .filter((stem) => isKeyPrefix(stem) && isInflection(stem, word.slice(stem.length)));
 }

@@ -1,0 +1,64 @@
+import { expect, it } from 'vitest';
+import { analyzePosting } from '../analyzePosting.ts';
+import { checkConditions } from '../checkConditions.ts';
+
+function checkCondition(postingText, lines) {
+  const cvLines = lines.map((line, index) => ({ id: String(index), section: 'other', kind: 'text', ...line }));
+  return checkConditions(analyzePosting(postingText).facts.conditions, cvLines, 'en', new Date('2027-01-08'))[0];
+}
+
+function buildEntry(section, title, dateRange) {
+  return [
+    { section, kind: 'title', entryId: title, text: title },
+    { section, kind: 'dateRange', entryId: title, text: dateRange },
+  ];
+}
+
+it.each([
+  ['Akıcı İngilizce', 'İngilizce (C1)', 'met'],
+  ['Akıcı İngilizce', 'Almanca (C1), İngilizce (orta)', 'unmet'],
+  ['Akıcı İngilizce', 'İngilizce', 'not_stated'],
+  ['Akıcı İngilizce', 'İngilizce: C1 · Almanca: A2', 'met'],
+  ['Askerliğini yapmış', 'Askerlik: Yapıldı', 'met'],
+  ['Askerliğini yapmış', 'Askerlik: 2028’e kadar tecilli', 'unmet'],
+  ['Askerliğini yapmış', 'Satranç', 'not_stated'],
+  ['B sınıfı ehliyeti olan', 'Ehliyet: A2, B', 'met'],
+  ['B sınıfı ehliyeti olan', 'Ehliyet: Yok', 'unmet'],
+  ['Seyahat engeli olmayan', 'Seyahat engelim yok', 'met'],
+  ['Seyahat engeli olmayan', 'Seyahat edemem', 'unmet'],
+])('compares "%s" with "%s"', (postingText, text, expectedStatus) => {
+  expect(checkCondition(postingText, [{ text }]).status).toBe(expectedStatus);
+});
+
+it('counts overlapping jobs once and leaves internships out', () => {
+  const lines = [
+    ...buildEntry('experience', 'Analist', 'Oca 2024 – Ara 2025'),
+    ...buildEntry('experience', 'Danışman', 'Oca 2025 – Ara 2025'),
+    ...buildEntry('experience', 'Stajyer', 'Oca 2023 – Ara 2023'),
+  ];
+
+  expect(checkCondition('En az 3 yıl deneyimli', lines)).toMatchObject({
+    status: 'unmet',
+    finding: '2 years in total',
+  });
+});
+
+it('accepts a higher degree', () => {
+  expect(checkCondition('Lisans mezunu', buildEntry('education', 'Yüksek Lisans', '2020 – 2022')).status).toBe('met');
+});
+
+it('does not count an unfinished degree', () => {
+  expect(checkCondition('Lisans mezunu', buildEntry('education', 'Lisans', '2025 – 2029')).status).toBe('unmet');
+});
+
+it('does not read a university’s associate programme as a bachelor’s degree', () => {
+  const lines = buildEntry('education', 'Ege Üniversitesi, Muhasebe, Ön Lisans', '2020 – 2022');
+
+  expect(checkCondition('Lisans mezunu', lines).status).toBe('unmet');
+});
+
+it('compares residence with the contact line', () => {
+  const lines = [{ section: 'header', kind: 'contact', text: 'Kadıköy, İstanbul' }];
+
+  expect(checkCondition("Ankara'da ikamet eden", lines)).toMatchObject({ status: 'unmet', finding: 'İstanbul' });
+});

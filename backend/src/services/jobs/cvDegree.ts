@@ -1,0 +1,30 @@
+import { groupCvEntries, type CvEntry, type CvLine } from '@kerteriz/shared/cv';
+import { CUES, foldCharacters } from './cues.ts';
+import { DEGREE_LEVELS, type DegreeLevel } from './postingAnalysis.ts';
+
+function findLevel(lines: CvLine[]): DegreeLevel | undefined {
+  const foldedText = foldCharacters(lines.map(({ text }) => text).join('\n'));
+  const levels = DEGREE_LEVELS.filter((level) => CUES.degrees[level].test(foldedText));
+  // A university's name implies a bachelor's degree unless the entry names an associate programme.
+  return levels.includes('associate') ? 'associate' : levels.at(-1);
+}
+
+function isUnfinished({ period, lines }: CvEntry, now: Date): boolean {
+  if (period && (period.end === null || new Date(period.end) > now)) return true;
+  return lines.some(({ kind, text }) => kind !== 'bullet' && CUES.cv.unfinishedDegree.test(foldCharacters(text)));
+}
+
+/** Returns the highest finished degree in a CV, and whether another one is unfinished. */
+export function findCvDegree(lines: CvLine[], now: Date): { level: DegreeLevel | undefined; hasUnfinished: boolean } {
+  const educationLines = lines.filter(({ section }) => section === 'education');
+  const entries = groupCvEntries(educationLines);
+  const finishedEntries = entries.filter((entry) => !isUnfinished(entry, now));
+  const levels = [
+    ...finishedEntries.map((entry) => findLevel(entry.lines)),
+    ...educationLines.filter(({ entryId }) => !entryId).map((line) => findLevel([line])),
+  ];
+  return {
+    level: DEGREE_LEVELS.findLast((level) => levels.includes(level)),
+    hasUnfinished: finishedEntries.length < entries.length,
+  };
+}
