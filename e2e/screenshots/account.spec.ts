@@ -25,6 +25,7 @@ test('Me tab and settings', async ({ app, page, language, capture, createUser })
   await capture('account/language');
 
   await page.getByRole('radio', { name: common.languages[language] }).click();
+  await page.getByRole('switch').click();
   await pressButton(account.signOut.title);
   await expect(page.getByText(account.signOut.confirmTitle)).toBeVisible();
   await capture('account/sign-out-offline');

@@ -1,5 +1,7 @@
+import { POSTING_TEXTS } from '../../backend/test/factories/postingText.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { loadMessages } from '../support/messages.ts';
+import { captureLoadingStates } from '../support/screenStates.ts';
 
 test('Plan screen', async ({ app, page, language, capture, createUser }) => {
   const { billing } = loadMessages(language);
@@ -20,3 +22,29 @@ test('Plan screen', async ({ app, page, language, capture, createUser }) => {
   await page.getByRole('button', { name: billing.manage.cancel }).click();
   await capture('billing/cancel');
 });
+
+test('Plan screen states', async ({ app, page, language, capture, createUser }) => {
+  const { billing, common } = loadMessages(language);
+  const user = await createUser({ plan: 'standard' });
+  const screen = { user, path: '/plan', apiPath: '/billing', name: 'billing/plan', retryLabel: common.actions.retry };
+  await captureLoadingStates({ app, capture }, screen);
+  await expect(page.getByRole('button', { name: billing.purchase.pro })).toBeEnabled();
+
+  await app.setOffline(true);
+  await capture('billing/plan-offline');
+});
+
+for (const [plan, tailoredCvs] of Object.entries({ free: 1, standard: 30 })) {
+  test(`upgrade sheet at the limit of ${plan}`, async ({ app, page, language, capture, createUser }) => {
+    const { billing, tailoring } = loadMessages(language);
+    const user = await createUser({ plan, usage: { tailoredCvs }, seed: 'cv' });
+    const { body: job } = await user.client
+      .post('/jobs')
+      .send({ postingText: Object.values(POSTING_TEXTS)[0] })
+      .expect(200);
+    await app.open(`/postings/${job.id}`, user);
+    await page.getByRole('button', { name: tailoring.start.action }).click();
+    await expect(page.getByText(billing.upgrade.meters.tailoredCvs)).toBeVisible();
+    await capture(`billing/upgrade-limit-${plan}`);
+  });
+}

@@ -13,7 +13,7 @@ export function LanguageRow(): ReactElement {
   const title = t('settings.language');
   function selectLanguage(language: Language): void {
     setIsSheetOpen(false);
-    updateSettings({ language });
+    if (language !== settings.language) updateSettings({ language });
   }
   return (
     <>

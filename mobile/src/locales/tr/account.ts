@@ -15,12 +15,12 @@ export const account = {
     plan: 'Plan ve abonelik',
     appSection: 'Uygulama',
     language: 'Dil',
-    languageHint: 'Koç bundan sonra bu dilde yazar. Kayıtlı metinleriniz değişmez.',
+    languageHint: 'Uygulama ve koç bu dili kullanır. Sizin yazdıklarınız çevrilmez.',
     notifications: 'Bildirimler',
     notificationsHint: 'Hatırlatmalar ve saatleri',
     privacySection: 'Gizlilik',
     crashReports: 'Çökme raporları',
-    crashReportsHint: 'CV metni ve kimliğiniz gönderilmez',
+    crashReportsHint: 'CV metni gönderilmez',
     version: 'Kerteriz {{version}}',
   },
   phone: {
@@ -41,7 +41,7 @@ export const account = {
     confirmTitle: 'Gönderilmemiş kayıtlarınız var',
     unsyncedEdits_one: '{{count}} değişiklik sunucuya ulaşmadı. Şimdi çıkarsanız silinir.',
     unsyncedEdits_other: '{{count}} değişiklik sunucuya ulaşmadı. Şimdi çıkarsanız silinir.',
-    confirm: 'Sil ve çıkış yap',
+    confirm: 'Göndermeden çık',
   },
   deletion: {
     title: 'Hesabımı sil',

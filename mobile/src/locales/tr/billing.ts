@@ -70,8 +70,8 @@ export const billing = {
     pro: 'Pro’ya geç',
     premium: 'Premium’a geç',
     terms: {
-      month: 'Her ay {{store}} üzerinden yenilenir. İstediğiniz an iptal edersiniz.',
-      year: 'Her yıl {{store}} üzerinden yenilenir. İstediğiniz an iptal edersiniz.',
+      month: 'Her ay {{store}} üzerinden yenilenir. İstediğiniz an iptal.',
+      year: 'Her yıl {{store}} üzerinden yenilenir. İstediğiniz an iptal.',
     },
     purchased: '{{plan}} planınız açıldı',
     deferred: '{{plan}} sonraki yenilemede başlar',

@@ -1,20 +1,13 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@kerteriz/shared/locale';
 import { jwtVerify } from 'jose';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { APP_REQUEST, CODE_VERIFIER, readQuery, visitProvider } from '../../../../test/factories/socialSignIn.ts';
 import { startIdentityServer } from '../../../../test/identityServer.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { identities } from '../../../db/schema/socialSignIn.ts';
 import { purgeDueAccounts } from '../../account/purge.ts';
 import { findUser } from '../../account/users.ts';
-
-const CODE_VERIFIER = 'v'.repeat(64);
-const APP_REQUEST = {
-  redirect_uri: 'kerteriz://social-sign-in',
-  state: 'app-state',
-  code_challenge: hash('sha256', CODE_VERIFIER, 'base64url'),
-  code_challenge_method: 'S256',
-};
 
 const [apple, google] = await Promise.all([startIdentityServer('apple'), startIdentityServer('google')]);
 const identityProviders = { apple: apple.provider, google: google.provider };
@@ -27,15 +20,8 @@ beforeEach(() => {
   }
 });
 
-const readQuery = (url) => Object.fromEntries(new URL(url).searchParams);
 const redeemCode = (code, codeVerifier = CODE_VERIFIER) =>
   backend.client.post('/auth/social').send({ code, codeVerifier });
-
-/** Follows the browser to the provider, and returns the parameters of the provider's callback. */
-async function visitProvider(provider, query) {
-  const response = await backend.client.get(`/auth/social/${provider}/authorize`).query({ ...APP_REQUEST, ...query });
-  return readQuery((await fetch(response.headers.location, { redirect: 'manual' })).headers.get('Location'));
-}
 
 /** The stand-in always redirects, so the test sends Apple's form POST itself. */
 function sendCallback(provider, parameters) {
@@ -46,7 +32,7 @@ function sendCallback(provider, parameters) {
 }
 
 async function getAppRedirect(provider = 'google', query = {}) {
-  return readQuery((await sendCallback(provider, await visitProvider(provider, query))).headers.location);
+  return readQuery((await sendCallback(provider, await visitProvider(backend, provider, query))).headers.location);
 }
 
 async function signIn(provider, query) {
@@ -122,18 +108,18 @@ describe('the redirects', () => {
   });
 
   it('accept a callback once', async () => {
-    const callback = await visitProvider('google');
+    const callback = await visitProvider(backend, 'google');
     await sendCallback('google', callback);
 
     expect((await sendCallback('google', callback)).status).toBe(400);
   });
 
   it("refuse a callback at another provider's URL", async () => {
-    expect((await sendCallback('apple', await visitProvider('google'))).status).toBe(400);
+    expect((await sendCallback('apple', await visitProvider(backend, 'google'))).status).toBe(400);
   });
 
   it('return a cancellation to the app', async () => {
-    const { state } = await visitProvider('apple');
+    const { state } = await visitProvider(backend, 'apple');
 
     const response = await sendCallback('apple', { state, error: 'user_cancelled_authorize' });
 
