@@ -1,6 +1,5 @@
 import { GRADE_LABELS, JOB_FUNCTION_LABELS } from '@kerteriz/shared/career';
 import type { PersonaMap } from '@kerteriz/shared/home';
-import { formatList } from '@kerteriz/shared/locale';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -16,16 +15,15 @@ export function PersonaMapCard({ personaMap }: { personaMap: PersonaMap }): Reac
   const { t } = useTranslation('home');
   const language = useLanguage();
   const { current, target, gaps } = personaMap;
-  const gapSummary = gaps.length > 0 ? t('map.gaps', { gaps: formatList(gaps, language) }) : t('map.noGaps');
-  const description = [
-    t('map.title'),
-    ...ENDS.map((end) => `${t(`map.${end}`)}: ${personaMap[end].title}`),
-    gapSummary,
-  ].join('. ');
   return (
-    <Card className="gap-2" accessibilityLabel={description} onPress={() => router.push('/skills')}>
-      <View className="flex-row items-center justify-between">
-        <Text weight="semibold">{t('map.title')}</Text>
+    <Card className="gap-2" onPress={() => router.push('/skills')}>
+      <View className="flex-row items-center gap-1">
+        <Text weight="semibold" className="flex-1">
+          {t('map.title')}
+        </Text>
+        <Text variant="small" color="secondary">
+          {t('map.gaps')}
+        </Text>
         <Icon icon={ChevronRight} size={18} color="inactive" />
       </View>
       <PersonaPath gaps={gaps} />

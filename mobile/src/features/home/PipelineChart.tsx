@@ -43,7 +43,6 @@ export function PipelineChart({ applications }: { applications: Application[] })
           return (
             <ScalePressable
               key={stage}
-              aria-label={`${t(`tracker:stages.${stage}`)}: ${count}`}
               onPress={() => router.navigate(`/jobs?stage=${stage}`)}
               containerClassName="grow"
               className="min-w-10 items-center justify-end gap-1 px-px"

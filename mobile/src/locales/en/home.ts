@@ -48,7 +48,6 @@ export const home: typeof tr.home = {
     title: 'Career map',
     current: 'Now',
     target: 'Target',
-    gaps: 'Gaps between you and the target: {{gaps}}',
-    noGaps: 'Open your skills to see the gaps',
+    gaps: 'Gaps',
   },
 };

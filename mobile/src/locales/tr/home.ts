@@ -46,7 +46,6 @@ export const home = {
     title: 'Kariyer haritası',
     current: 'Şimdi',
     target: 'Hedef',
-    gaps: 'Hedefle aranızdaki eksikler: {{gaps}}',
-    noGaps: 'Eksikleri görmek için becerilerinizi açın',
+    gaps: 'Eksikler',
   },
 };
