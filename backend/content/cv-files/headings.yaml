@@ -20,6 +20,7 @@ sections:
     ]
   summary:
     [
+      basics,
       summary,
       profile,
       objective,
@@ -53,9 +54,7 @@ sections:
       experience,
       experiences,
       employment,
-      work,
       work history,
-      career,
       career history,
       job history,
       professional history,
@@ -80,7 +79,7 @@ sections:
       profesyonel geçmiş,
       çalışma hayatı,
       iş hayatı,
-      kariyer,
+      kariyer geçmişi,
       staj,
       stajlar,
       stajlarım,
@@ -138,6 +137,7 @@ sections:
       araçlar,
       programlar,
       nitelikler,
+      program bilgisi,
       teknik bilgi,
       teknik bilgiler,
     ]
@@ -237,6 +237,15 @@ sections:
     ]
 qualifiers:
   [
+    business,
+    corporate,
+    practical,
+    freelance,
+    sektör,
+    career,
+    work,
+    job,
+    kariyer,
     and,
     of,
     my,
@@ -272,13 +281,6 @@ qualifiers:
     side,
     notable,
     areas,
-    history,
-    background,
-    details,
-    information,
-    info,
-    highlights,
-    proficiency,
     engineering,
     management,
     communication,
@@ -304,6 +306,19 @@ qualifiers:
     öne çıkan,
     en önemli,
     başlıca,
+    yazılım,
+  ]
+# A heading ends in a section word or in one of these, so "Project Management" is none.
+endings:
+  [
+    areas,
+    history,
+    background,
+    details,
+    information,
+    info,
+    highlights,
+    proficiency,
     bilgi,
     bilgisi,
     bilgiler,
@@ -314,11 +329,16 @@ qualifiers:
     hayatı,
     alanları,
     çalışmalar,
-    yazılım,
-    program,
+    öğretim,
   ]
 # Whole headings that the first-word rule would misfile.
 exceptions:
   leadership experience: experience
   leadership and work experience: experience
   work samples: projects
+  work: experience
+  career: experience
+  kariyer: experience
+  iş bilgileri: experience
+  training and education: education
+  personal: header

@@ -73,6 +73,16 @@ fields:
       start date,
     ]
   endDate: [bitiş, bitiş tarihi, çıkış tarihi, ayrılış tarihi, end date]
+  duties:
+    [
+      iş tanımı,
+      görev tanımı,
+      görevler,
+      sorumluluklar,
+      başlıca faaliyetler ve sorumluluklar,
+      responsibilities,
+      main activities and responsibilities,
+    ]
   detail:
     [
       şehir,
@@ -86,7 +96,7 @@ fields:
       bölüm,
       iş alanı,
       çalışma şekli,
-      iş tanımı,
+
       ayrılma nedeni,
       doğum tarihi,
       doğum yeri,
@@ -112,7 +122,7 @@ fields:
       industry,
       department,
       type of business or sector,
-      main activities and responsibilities,
+
       date of birth,
       marital status,
       gender,

@@ -73,3 +73,8 @@ LANGUAGES
 English (C1)
 `,
 };
+
+/** Returns the Turkish CV with its jobs repeated `count` times. */
+export function buildLongCvText(count: number): string {
+  return CV_TEXTS.tr.replace(/(?<=İŞ DENEYİMİ\n).*(?=EĞİTİM)/s, (jobs) => jobs.repeat(count));
+}

@@ -39,15 +39,16 @@ const DATE = [
   `${MONTH_NAME} ?['’‘]\\d\\d`,
   `(?:${DAY}[./-])?${DAY}(?:[.-]| ?/ ?)${YEAR}`,
   `${YEAR} ${MONTH_NAME}(?! ?\\d)`,
-  `${YEAR}[./-]${MONTH}(?:[./-]${DAY})?(?![./]?\\d)`,
+  `${YEAR}(?:[.-]| ?/ ?)${MONTH}(?:[./-]${DAY})?(?![./]?\\d)`,
   YEAR,
 ].join('|');
 const SHORT_DATE = `${MONTH}/\\d\\d|${MONTH_NAME} \\d\\d`;
-// The end of "2018-19". Up to 12, the number is a month.
-const SHORT_END_YEAR = '(?<=\\d{4} ?[-–/] ?)(?:1[3-9]|[2-4]\\d)';
+// The end of "2018-19". After a hyphen or slash, a number up to 12 is a month.
+const SHORT_END_YEAR = '(?<=\\d{4} ?[-–/] ?)(?:1[3-9]|[2-4]\\d|(?<=–)[01]\\d)';
 const CURRENT =
   'halen(?: (?:devam ediyor|calisiyor)(?:um)?)?|hala|devam(?: ediyor(?:um)?| etmekte(?:dir)?)?|gunumuze?|guncel|su ?an(?:da)?|simdi|bugun|mevcut|suruyor|calisiyor(?:um)?|present|currently|current|now|today|ongoing|date';
-const SEPARATOR = ' ?(?:[-‐‑‒–—―−~→]{1,3}|to |until |till |ile |/) ?';
+// A space alone separates two months, because pdf.js drops a dash that its font maps to a soft hyphen.
+const SEPARATOR = `(?: ?(?:[-‐‑‒–—―−~→]{1,3}|to |until |till |and |ile |/) ?| (?=${MONTH_NAME}))`;
 
 const RANGE_PATTERN = new RegExp(
   `(?<![a-z\\d]|\\d[.,/])(?:${[

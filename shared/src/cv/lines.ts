@@ -36,6 +36,8 @@ export const cvLineSchema = z.object({
   section: z.enum(CV_SECTIONS),
   kind: z.enum(CV_LINE_KINDS),
   entryId: z.string().min(1).max(40).optional(),
+  /** Parts of `text` that a tailored variant sets in bold. */
+  highlights: z.array(createFreeTextSchema(100, 1)).max(10).optional(),
 });
 export type CvLine = z.infer<typeof cvLineSchema>;
 

@@ -3,6 +3,7 @@ import { collapseLetterSpacing, repairText } from './repairText.ts';
 import { createSourceLine, hasContent, type SourceLine } from './sourceDocument.ts';
 
 const MARKDOWN_HEADING_PATTERN = /^#{1,6} /;
+const PAGE_NUMBER_PATTERN = /^(?:page|sayfa) \d{1,2}(?: ?(?:of|\/) ?\d{1,2})?$/i;
 const RULE_PATTERN = /[=_*~─━-]{3,}|\*\*/g;
 
 function createTextLine(row: string, blankRowCount: number): SourceLine {
@@ -20,7 +21,7 @@ export function parseCvText(text: string): ParsedCv {
   const lines: SourceLine[] = [];
   let blankRowCount = 0;
   for (const row of text.split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)) {
-    const isBlank = !hasContent({ text: row });
+    const isBlank = !hasContent({ text: row }) || PAGE_NUMBER_PATTERN.test(row.trim());
     if (!isBlank) lines.push(createTextLine(row, blankRowCount));
     blankRowCount = isBlank ? blankRowCount + 1 : 0;
   }

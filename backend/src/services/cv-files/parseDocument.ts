@@ -48,7 +48,7 @@ export function parseDocument(document: SourceDocument): ParsedCv {
   const drafts = (readTaggedLines(document.taggedTexts) ?? labelDocument(document, removedKinds))
     .flatMap((line) => splitLongText(line.text.replace(/\t(?:[•|·]\s?)?/g, ' · ')).map((text) => ({ ...line, text })))
     // Splitting and joining can expose a number that was part of a longer one, so the final text is checked too.
-    .map((line) => ({ ...line, text: redactText(line.text.trim(), removedKinds) }))
+    .map((line) => ({ ...line, text: redactText(line.text.trim(), line.section, removedKinds) }))
     .filter((line) => line.text);
   if (drafts.length === 0) throw createRefusal('empty', 'The CV holds no text');
   assertAtMost(drafts.length, MAX_CV_LINE_COUNT, 'lines');

@@ -7,7 +7,8 @@ const LIGATURE_FRAGMENTS = Object.entries(
 const LIGATURE_CONTEXT_LENGTH = 8;
 /** Word maps Calibri's ligatures to these unrelated letters. */
 const CALIBRI_LIGATURES: Record<string, string> = { Ɵ: 'ti', Ʃ: 'tt', ƫ: 'tti', ƞ: 'tf' };
-const ICON_PATTERN = /(?![©®™])[\p{Co}\p{Extended_Pictographic}\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff]/gu;
+const ICON_PATTERN =
+  /(?![©®™])[\p{Co}\p{Extended_Pictographic}\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\u{1f000}-\u{1faff}]/gu;
 
 function guessLigature(text: string, index: number): string {
   const before = text.slice(Math.max(0, index - LIGATURE_CONTEXT_LENGTH), index).toLowerCase();

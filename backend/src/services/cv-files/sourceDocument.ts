@@ -1,3 +1,5 @@
+import trimEnd from 'lodash/trimEnd.js';
+
 /** One visual row or paragraph of a CV in any format, before it has a section or kind. */
 export interface SourceLine {
   /** Has single spaces and no bullet glyph. A tab separates cells. */
@@ -33,11 +35,26 @@ const BULLET_PATTERN = /^(?:[•·∙⋅‣⁃→⇒»›]\s?|(?:[-–—−*+>�
 /** Builds a line from repaired text, normalizing its white space and taking off its bullet glyph. */
 export function createSourceLine(rawText: string, layout: Partial<SourceLine> = {}): SourceLine {
   const spacedText = rawText.replace(/\s+/g, (space) => (space.length > 2 || space.includes('\t') ? '\t' : ' ')).trim();
-  const text = spacedText.replace(BULLET_PATTERN, '').replace(/\s?[•|]$/, '');
+  const text = trimEnd(spacedText.replace(BULLET_PATTERN, ''), ' \t•|');
   const isBullet = Boolean(layout.isBullet) || BULLET_PATTERN.test(spacedText);
   return { style: '', fontSize: 0, gapBefore: 0, styleRuns: [], continuation: 'unknown', ...layout, text, isBullet };
 }
 
 export function hasContent({ text }: { text: string }): boolean {
   return /[\p{L}\p{N}]/u.test(text);
+}
+
+/** Merges each line into the one before it when `mergeTexts` returns their joined text. */
+export function mergeLines(
+  lines: SourceLine[],
+  mergeTexts: (previous: SourceLine, line: SourceLine) => string | undefined,
+): SourceLine[] {
+  const mergedLines: SourceLine[] = [];
+  for (const line of lines) {
+    const previous = mergedLines.at(-1);
+    const text = previous && mergeTexts(previous, line);
+    if (previous && text) previous.text = text;
+    else mergedLines.push({ ...line });
+  }
+  return mergedLines;
 }

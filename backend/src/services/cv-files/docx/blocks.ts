@@ -1,4 +1,3 @@
-import partition from 'lodash/partition.js';
 import { hasContent, type SourceLine } from '../sourceDocument.ts';
 import { findHeadingSection } from '../structure/headingWords.ts';
 import { isDateOnly } from '../structure/textShape.ts';
@@ -25,11 +24,12 @@ function isHeadingRow(cells: Cell[]): boolean {
   );
 }
 
-/** A row of one-line cells is one line. Longer cells are read in turn, a date's cell before the job that it dates. */
+/** A row of one-line cells is one line. Longer cells are read in turn, with the date of a right-hand cell first. */
 function readRow(cells: Cell[]): SourceLine[] {
   const lines = cells.flat();
   const [firstLine] = lines;
-  if (firstLine && lines.length === cells.length) {
+  if (!firstLine || cells.length === 1) return lines;
+  if (lines.length === cells.length) {
     return [
       {
         ...firstLine,
@@ -38,8 +38,11 @@ function readRow(cells: Cell[]): SourceLine[] {
       },
     ];
   }
-  if (firstLine && findHeadingSection(firstLine.text)) return lines;
-  return partition(cells, (cell) => cell.length <= 2 && cell.some((line) => isDateOnly(line.text))).flat(2);
+  const lastCell = cells.at(-1) ?? [];
+  const dateLine = lastCell.length <= 2 ? lastCell.find((line) => isDateOnly(line.text)) : undefined;
+  return dateLine && !findHeadingSection(firstLine.text)
+    ? [dateLine, ...lines.filter((line) => line !== dateLine)]
+    : lines;
 }
 
 function readTable(table: XmlElement, styleSheet: StyleSheet): SourceLine[] {

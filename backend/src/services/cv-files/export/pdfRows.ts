@@ -1,52 +1,73 @@
+import { splitHighlightedText } from '@kerteriz/shared/tailoring';
+import sumBy from 'lodash/sumBy.js';
+import type { TaggedLine } from '../lineTags.ts';
 import type { TaggedText } from '../sourceDocument.ts';
-import { BULLET_INDENT, CONTACT_SEPARATOR, TEXT_WIDTH, type ExportParagraph } from './paragraphs.ts';
+import { BULLET_INDENT, CONTACT_SEPARATOR, PARAGRAPH_STYLES, TEXT_WIDTH, type ExportParagraph } from './paragraphs.ts';
 
+type StyledText = TaggedText & { isBold: boolean };
 /** `offset` is the distance from the left margin, in points. */
-export type PlacedText = TaggedText & { offset: number };
-type MeasureText = (text: string) => number;
+export type PlacedText = StyledText & { offset: number };
+type MeasureText = (text: string, isBold: boolean) => number;
 
 const MIN_DATE_GAP = 16;
 
-function breakLongWord(word: string, maxWidth: number, measureText: MeasureText): string[] {
-  if (measureText(word) <= maxWidth) return [word];
-  const characters = [...word];
+/** A word is bold as a whole, so a highlighted keyword keeps its Turkish suffix. */
+function splitStyledWords({ text, highlights, kind, tag }: TaggedLine): StyledText[] {
+  const words: StyledText[] = [];
+  for (const part of splitHighlightedText(text, highlights)) {
+    for (const [index, piece] of part.text.split(' ').entries()) {
+      const start = index === 0 ? words.pop() : undefined;
+      const isBold = PARAGRAPH_STYLES[kind].isBold || Boolean(start?.isBold) || (part.isHighlighted && piece !== '');
+      words.push({ text: (start?.text ?? '') + piece, tag, isBold });
+    }
+  }
+  return words;
+}
+
+function breakLongWord(word: StyledText, maxWidth: number, measureText: MeasureText): StyledText[] {
+  if (measureText(word.text, word.isBold) <= maxWidth) return [word];
+  const characters = [...word.text];
   const middle = Math.ceil(characters.length / 2);
   return [characters.slice(0, middle), characters.slice(middle)].flatMap((half) =>
-    breakLongWord(half.join(''), maxWidth, measureText),
+    breakLongWord({ ...word, text: half.join('') }, maxWidth, measureText),
   );
 }
 
 /** Wraps at spaces only. PDFKit also wraps after a hyphen, which splits a keyword such as "e-Fatura" for an ATS. */
-function wrapText(text: string, maxWidth: number, measureText: MeasureText): string[] {
-  const rows: string[] = [];
-  let rowWidth = Infinity;
-  for (const word of text.split(' ').flatMap((wholeWord) => breakLongWord(wholeWord, maxWidth, measureText))) {
-    const extendedWidth = rowWidth + measureText(' ') + measureText(word);
-    const isFitting = extendedWidth <= maxWidth;
-    rows.push(isFitting ? `${rows.pop()} ${word}` : word);
-    rowWidth = isFitting ? extendedWidth : measureText(word);
+function wrapLine(line: TaggedLine, indent: number, measureText: MeasureText): PlacedText[][] {
+  const rows: PlacedText[][] = [];
+  let offset = Infinity;
+  for (const word of splitStyledWords(line).flatMap((wholeWord) =>
+    breakLongWord(wholeWord, TEXT_WIDTH - indent, measureText),
+  )) {
+    if (offset + measureText(word.text, word.isBold) > TEXT_WIDTH) {
+      rows.push([]);
+      offset = indent;
+    }
+    const run = rows.at(-1)?.at(-1);
+    if (run?.isBold === word.isBold) run.text += ` ${word.text}`;
+    else rows.at(-1)?.push({ ...word, offset });
+    offset += sumBy([word.text, ' '], (text) => measureText(text, word.isBold));
   }
   return rows;
 }
 
 /** Breaks a paragraph into rows of positioned text. */
 export function layOutRows({ kind, lines, date }: ExportParagraph, measureText: MeasureText): PlacedText[][] {
-  const indent = kind === 'bullet' ? BULLET_INDENT : 0;
   const rows: PlacedText[][] = [];
+  const placeText = (text: string, offset: number, tag?: string): PlacedText => ({ text, offset, tag, isBold: false });
   for (const line of date ? [...lines, date] : lines) {
-    const { text, tag } = line;
     const row = rows.at(-1) ?? [];
-    const lastText = row.at(-1);
-    const rowEnd = lastText ? lastText.offset + measureText(lastText.text) : Infinity;
-    const gap = line === date ? MIN_DATE_GAP : measureText(CONTACT_SEPARATOR);
+    const lastRun = row.at(-1);
+    const rowEnd = lastRun ? lastRun.offset + measureText(lastRun.text, lastRun.isBold) : Infinity;
+    const gap = line === date ? MIN_DATE_GAP : measureText(CONTACT_SEPARATOR, false);
+    const width = lastRun ? measureText(line.text, false) : 0;
 
-    if (rowEnd + gap + measureText(text) > TEXT_WIDTH) {
-      rows.push(
-        ...wrapText(text, TEXT_WIDTH - indent, measureText).map((rowText) => [{ text: rowText, tag, offset: indent }]),
-      );
-    } else if (line === date) row.push({ text, tag, offset: TEXT_WIDTH - measureText(text) });
-    else row.push({ text: CONTACT_SEPARATOR, tag: undefined, offset: rowEnd }, { text, tag, offset: rowEnd + gap });
+    if (rowEnd + gap + width > TEXT_WIDTH)
+      rows.push(...wrapLine(line, kind === 'bullet' ? BULLET_INDENT : 0, measureText));
+    else if (line === date) row.push(placeText(line.text, TEXT_WIDTH - width, line.tag));
+    else row.push(placeText(CONTACT_SEPARATOR, rowEnd), placeText(line.text, rowEnd + gap, line.tag));
   }
-  if (kind === 'bullet') rows[0]?.unshift({ text: '•', tag: undefined, offset: 1 });
+  if (kind === 'bullet') rows[0]?.unshift(placeText('•', 1));
   return rows;
 }

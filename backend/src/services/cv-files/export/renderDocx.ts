@@ -1,4 +1,5 @@
 import type { CvLineKind } from '@kerteriz/shared/cv';
+import { splitHighlightedText } from '@kerteriz/shared/tailoring';
 import { Bookmark, Document, Packer, Paragraph, Tab, TextRun, type IParagraphOptions } from 'docx';
 import type { TaggedLine } from '../lineTags.ts';
 import {
@@ -34,8 +35,12 @@ function createRun(text: string, { fontSize, isBold, color }: ParagraphStyle): T
   return new TextRun({ text, size: 2 * (fontSize + FONT.extraPoints), bold: isBold, color });
 }
 
-function createTaggedRun({ text, tag, kind }: TaggedLine): Bookmark {
-  return new Bookmark({ id: tag, children: [createRun(text, PARAGRAPH_STYLES[kind])] });
+function createTaggedRun({ text, highlights, tag, kind }: TaggedLine): Bookmark {
+  const style = PARAGRAPH_STYLES[kind];
+  const children = splitHighlightedText(text, highlights).map((part) =>
+    createRun(part.text, { ...style, isBold: style.isBold || part.isHighlighted }),
+  );
+  return new Bookmark({ id: tag, children });
 }
 
 function createParagraph({ kind, style, lines, date }: ExportParagraph): Paragraph {

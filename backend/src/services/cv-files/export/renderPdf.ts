@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import memoize from 'lodash/memoize.js';
-import sumBy from 'lodash/sumBy.js';
+
 import PDFDocument from 'pdfkit';
 import {
   createParagraphs,
@@ -23,9 +22,17 @@ const PAGE_BOTTOM = PAGE.height - PAGE.margin;
 /** A heading, a title, an employer and the first bullet. */
 const MAX_KEPT_PARAGRAPH_COUNT = 4;
 
-/** Inter's contextual alternates would draw "3x4" as "3×4". The types omit the object form, which turns features off. */
-function createTextOptions(): PDFKit.Mixins.TextOptions {
-  return { lineBreak: false, features: { calt: false, liga: false } as unknown as PDFKit.Mixins.OpenTypeFeatures[] };
+function getFontName(isBold: boolean): keyof typeof FONTS {
+  return isBold ? 'bold' : 'regular';
+}
+
+/**
+ * Inter's contextual alternates would draw "3x4" as "3×4" and "->" as an arrow. Setting features turns off PDFKit's
+ * word cache, so only text that can hold such a sequence sets them. The types omit this object form.
+ */
+function createTextOptions(text: string): PDFKit.Mixins.TextOptions {
+  const features = /\d ?[x*]|[<>=×]|--/i.test(text) ? { calt: false } : undefined;
+  return { lineBreak: false, features: features as unknown as PDFKit.Mixins.OpenTypeFeatures[] };
 }
 
 /** Returns the height that the first paragraph needs on the page, so that no heading is left at the bottom. */
@@ -38,22 +45,20 @@ function measureKeptHeight([paragraph, ...following]: ExportParagraph[]): number
 function drawRow(document: PDFKit.PDFDocument, row: PlacedText[], height: number): void {
   if (document.y + height > PAGE_BOTTOM) document.addPage();
   const top = document.y;
-  for (const { text, tag, offset } of row) {
+  for (const { text, tag, offset, isBold } of row) {
     if (tag) document.markContent(tag);
-    document.text(text, PAGE.margin + offset, top, createTextOptions());
+    document.font(getFontName(isBold)).text(text, PAGE.margin + offset, top, createTextOptions(text));
     if (tag) document.endMarkedContent();
   }
   document.y = top + height;
 }
 
 function drawParagraph(document: PDFKit.PDFDocument, paragraph: ExportParagraph): void {
-  const { fontSize, isBold, color } = paragraph.style;
-  document
-    .font(isBold ? 'bold' : 'regular')
-    .fontSize(fontSize)
-    .fillColor(color);
-  const measureWord = memoize((word: string) => document.widthOfString(word, createTextOptions()));
-  const rows = layOutRows(paragraph, (text) => sumBy(text.split(/( )/), measureWord));
+  const { fontSize, color } = paragraph.style;
+  document.fontSize(fontSize).fillColor(color);
+  const measureText = (text: string, isBold: boolean): number =>
+    document.font(getFontName(isBold)).widthOfString(text, createTextOptions(text));
+  const rows = layOutRows(paragraph, measureText);
   for (const row of rows) drawRow(document, row, LINE_HEIGHT * fontSize);
   if (paragraph.kind === 'heading') {
     const ruleY = document.y + 1;

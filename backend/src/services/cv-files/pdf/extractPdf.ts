@@ -5,6 +5,7 @@ import { removeRunningText } from './pageMargins.ts';
 import { readPdfPages, type PdfItem } from './readPdfPages.ts';
 import { createColumnLines } from './rows.ts';
 import { createSpans, findIconFonts } from './spans.ts';
+import { joinStackedSpans } from './wrappedCells.ts';
 
 /** A scanner app's watermark is shorter than this. */
 const MIN_CHARACTERS_PER_PAGE = 40;
@@ -23,10 +24,12 @@ function assertTextLayer(items: PdfItem[], pageCount: number): void {
 }
 
 function listTaggedTexts(items: PdfItem[]): TaggedText[] {
-  return items.map(({ text, tag, baseline }, index) => ({
-    tag,
-    text: baseline === items[index - 1]?.baseline ? text : ` ${text}`,
-  }));
+  const visibleItems = items.filter(({ text }) => text.trim());
+  return visibleItems.map(({ text, tag, left, baseline }, index) => {
+    const previous = visibleItems[index - 1];
+    const touchesPrevious = baseline === previous?.baseline && left - previous.right < 1;
+    return { tag, text: touchesPrevious ? text : ` ${text}` };
+  });
 }
 
 export async function extractPdf(bytes: Uint8Array): Promise<SourceDocument> {
@@ -36,7 +39,7 @@ export async function extractPdf(bytes: Uint8Array): Promise<SourceDocument> {
 
   const iconFonts = findIconFonts(items);
   const { pages, footer } = removeRunningText(
-    itemPages.map((page) => ({ ...page, spans: createSpans(page.items, iconFonts) })),
+    itemPages.map((page) => ({ ...page, spans: joinStackedSpans(createSpans(page.items, iconFonts)) })),
   );
   const columnPages = pages.map((page) => splitColumns(page.spans, page.width));
   return {

@@ -6,10 +6,19 @@ export interface SpanPage {
   spans: Span[];
 }
 
+interface MarginRow {
+  spans: Span[];
+  unnumberedSpans: Span[];
+  /** Equal for rows that have the same text at the same height. */
+  key: string;
+  hasPageNumber: boolean;
+  isFirstHead: boolean;
+}
+
 /** The share of the page height, at the top and at the bottom, in which running heads and page numbers lie. */
 const MARGIN_SHARE = 0.13;
 const PAGE_NUMBER_PATTERN =
-  /(?:(?:page|sayfa) ?\d{1,2}(?: ?(?:\/|of) ?\d{1,2})?|(?<![\d/.])\d{1,2} ?(?:\/|of) ?\d{1,2})$|^[-– ]{0,2}\d{1,2}[-– ]{0,2}$/i;
+  /(?: [-–—|] )?(?:(?:page|sayfa) ?\d{1,2}(?: ?(?:\/|of) ?\d{1,2})?|(?<![\d/.])\d{1,2} ?(?:\/|of) ?\d{1,2})$|^[-– ]{0,2}\d{1,2}[-– ]{0,2}$/i;
 
 /** Returns the spans of the first and last rows of a page, where they lie in its margins. */
 function listMarginSpans({ spans, height }: SpanPage): Span[] {
@@ -23,31 +32,27 @@ function removePageNumber(text: string, pageNumber: number): string {
   return text.replace(PAGE_NUMBER_PATTERN, (match) => (Number(/\d+/.exec(match)?.[0]) === pageNumber ? '' : match));
 }
 
-/** Removes page numbers and the repeats of running heads. A running footer is returned once, apart from the pages. */
+function listMarginRows(page: SpanPage, pageIndex: number): MarginRow[] {
+  return [...Map.groupBy(listMarginSpans(page), (span) => Math.round(span.baseline))].map(([baseline, spans]) => {
+    const unnumberedSpans = spans.map((span) => ({ ...span, text: removePageNumber(span.text, pageIndex + 1) }));
+    return {
+      spans,
+      unnumberedSpans,
+      key: [baseline, ...unnumberedSpans.map((span) => span.text)].join(),
+      hasPageNumber: unnumberedSpans.some((span, index) => span.text !== spans[index]?.text),
+      isFirstHead: pageIndex === 0 && baseline < page.height / 2,
+    };
+  });
+}
+
+/** Removes page numbers and running heads from the pages. Their text is returned once, as `footer`. */
 export function removeRunningText(pages: SpanPage[]): { pages: SpanPage[]; footer: Span[] } {
-  const marginTexts = pages.flatMap((page, pageIndex) =>
-    listMarginSpans(page).map((span) => ({
-      span,
-      pageIndex,
-      text: removePageNumber(span.text, pageIndex + 1),
-      isAtBottom: span.baseline > page.height / 2,
-    })),
+  const runningRowGroups = [...Map.groupBy(pages.flatMap(listMarginRows), (row) => row.key).values()].filter(
+    (rows) => rows.length > 1 || rows[0]?.hasPageNumber,
   );
-  const removedSpans = new Set(marginTexts.filter(({ text }) => !text).map(({ span }) => span));
-  const footer: Span[] = [];
-  for (const [first, ...others] of Map.groupBy(
-    marginTexts,
-    ({ span, text }) => `${Math.round(span.baseline)} ${text}`,
-  ).values()) {
-    const repeats = others.filter((other) => other.pageIndex !== first?.pageIndex);
-    if (!first || first.text.length < 3 || (repeats.length === 0 && first.text === first.span.text)) continue;
-    for (const { span } of repeats) removedSpans.add(span);
-    // The first page's own head stays in place, because it often is the name.
-    if (first.isAtBottom || first.pageIndex > 0) {
-      removedSpans.add(first.span);
-      footer.push(first.span);
-    }
-  }
+  // The first page's own head stays in place, because it often is the name.
+  const removedSpans = new Set(runningRowGroups.flat().flatMap((row) => (row.isFirstHead ? [] : row.spans)));
+  const footer = runningRowGroups.flatMap(([row]) => (row && !row.isFirstHead ? row.unnumberedSpans : []));
   return {
     pages: pages.map((page) => ({ ...page, spans: page.spans.filter((span) => !removedSpans.has(span)) })),
     footer: footer.sort((first, second) => first.baseline - second.baseline),

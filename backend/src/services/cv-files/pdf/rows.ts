@@ -1,5 +1,7 @@
+import max from 'lodash/max.js';
 import { createSourceLine, hasContent, type SourceLine } from '../sourceDocument.ts';
 import { BASELINE_TOLERANCE, type Span } from './spans.ts';
+import { isRowFull, joinWrappedCells, separateSideCells } from './wrappedCells.ts';
 
 interface Row {
   line: SourceLine;
@@ -8,8 +10,17 @@ interface Row {
   last: Span;
 }
 
+interface ColumnMetrics {
+  rightEdge: number;
+  wrapPitchBySize: Map<number, number>;
+}
+
+const MAX_HEADER_ROW_COUNT = 10;
+const MIN_LONG_ROW_LENGTH = 25;
+const FONT_SIZE_TOLERANCE_POINTS = 0.6;
 // Distances are multiples of the font size.
 const MIN_CELL_GAP = 1.3;
+const DEFAULT_LINE_PITCH = 1.5;
 const MAX_LINE_PITCH = 2.1;
 const LINE_PITCH_TOLERANCE = 0.1;
 const ALIGNMENT_TOLERANCE = 0.3;
@@ -26,12 +37,13 @@ function groupByBaseline(sortedSpans: Span[]): Span[][] {
   return groups.map((group) => group.sort((first, second) => first.left - second.left));
 }
 
-/** Justified text has wide spaces too, so a moderate gap separates cells only where the font changes. */
+/** Justified text has wide spaces too, so a moderate gap between single words of one font separates no cells. */
 function getSeparator(previous: Span | undefined, span: Span): string {
   if (!previous) return '';
   const gap = (span.left - previous.right) / span.fontSize;
   if (Math.abs(gap) < 0.1) return '';
-  return gap > MIN_CELL_GAP || previous.isDate || (gap > 0.6 && previous.style !== span.style) ? '\t' : ' ';
+  const isJustified = previous.style === span.style && !`${previous.text}${span.text}`.includes(' ');
+  return gap > MIN_CELL_GAP || previous.isDate || (gap > 0.6 && !isJustified) ? '\t' : ' ';
 }
 
 function createRow(spans: Span[]): Row[] {
@@ -52,49 +64,62 @@ function getPitch(upper: Row, lower: Row): number {
   return (lower.first.baseline - upper.last.baseline) / lower.first.fontSize;
 }
 
-/** Returns true when the first word of `lower` would not have fitted at the end of `upper`. */
-function isFull(upper: Row, lower: Row, columnRight: number): boolean {
-  const { text, left, right, fontSize } = lower.first;
-  const wordWidth = ((right - left) * ((text.split(' ', 1)[0]?.length ?? 0) + 1)) / text.length;
-  return upper.last.right + 1.15 * wordWidth + fontSize > columnRight;
+/** Returns the margin at which the body text wraps. Dates, and a header above the first heading, can be wider. */
+function findRightEdge(rows: Row[]): number {
+  const bodyRows = rows.slice(
+    Math.max(
+      0,
+      rows.slice(0, MAX_HEADER_ROW_COUNT).findIndex((row) => row.first.isHeading),
+    ),
+  );
+  const longSpans = bodyRows
+    .map((row) => row.last)
+    .filter((span) => !span.isDate && span.text.length > MIN_LONG_ROW_LENGTH);
+  return max(longSpans.map((span) => span.right)) ?? Infinity;
+}
+
+/** A full row followed by a small letter has wrapped, which shows the line pitch of its font size. */
+function measureColumn(rows: Row[]): ColumnMetrics {
+  const rightEdge = findRightEdge(rows);
+  const wrapPitchBySize = new Map<number, number>();
+  for (const [index, row] of rows.entries()) {
+    const upper = rows[index - 1];
+    if (!upper || !/^\p{Ll}/u.test(row.first.text) || !isRowFull(upper.last, row.first, rightEdge)) continue;
+    const { fontSize } = row.first;
+    wrapPitchBySize.set(
+      fontSize,
+      Math.min(Math.max(1, getPitch(upper, row)), wrapPitchBySize.get(fontSize) ?? Infinity),
+    );
+  }
+  return { rightEdge, wrapPitchBySize };
+}
+
+/** `bulletRow` is the first row of the bullet that `upper` belongs to, if any. */
+function getContinuation(
+  upper: Row,
+  row: Row,
+  bulletRow: Row | undefined,
+  column: ColumnMetrics,
+): SourceLine['continuation'] {
+  const { left, fontSize } = row.first;
+  const pitch = getPitch(upper, row);
+  const isNextRow = pitch > BASELINE_TOLERANCE && pitch < MAX_LINE_PITCH;
+  const hasSameSize = Math.abs(fontSize - upper.last.fontSize) <= FONT_SIZE_TOLERANCE_POINTS;
+  if (!isNextRow || !hasSameSize || row.line.isBullet || row.line.text.includes('\t')) return 'no';
+
+  const hasWrapPitch = pitch <= (column.wrapPitchBySize.get(fontSize) ?? DEFAULT_LINE_PITCH) + LINE_PITCH_TOLERANCE;
+  if (!hasWrapPitch || !isRowFull(upper.last, row.first, column.rightEdge)) return 'unknown';
+  return bulletRow && left > bulletRow.last.left + fontSize * ALIGNMENT_TOLERANCE ? 'yes' : 'likely';
 }
 
 /** Converts the spans of one column of one page into lines, and marks the rows that wrapped. */
 export function createColumnLines(sortedSpans: Span[]): SourceLine[] {
-  const rows = groupByBaseline(sortedSpans).flatMap(createRow);
-  // Right-aligned dates can lie beyond the margin at which the text wraps.
-  const columnRight =
-    Math.max(...rows.filter((row) => !row.last.isDate && row.last.text.length > 25).map((row) => row.last.right), 0) ||
-    Infinity;
-  const wrapPitches = rows.flatMap((row, index) => {
-    const upper = rows[index - 1];
-    return upper && /^\p{Ll}/u.test(row.first.text) && isFull(upper, row, columnRight)
-      ? [[row.first.fontSize, getPitch(upper, row)] as const]
-      : [];
-  });
-  const wrapPitchBySize = new Map(wrapPitches.sort(([, first], [, second]) => second - first));
-
+  const rows = separateSideCells(joinWrappedCells(groupByBaseline(sortedSpans))).flatMap(createRow);
+  const column = measureColumn(rows);
   let bulletRow: Row | undefined;
-  const getContinuation = (upper: Row, row: Row): SourceLine['continuation'] => {
-    const { left, fontSize } = row.first;
-    const pitch = getPitch(upper, row);
-    if (
-      row.line.isBullet ||
-      row.line.text.includes('\t') ||
-      pitch > MAX_LINE_PITCH ||
-      Math.abs(fontSize - upper.last.fontSize) > 0.6
-    )
-      return 'no';
-    if (pitch > (wrapPitchBySize.get(fontSize) ?? 1.5) + LINE_PITCH_TOLERANCE || !isFull(upper, row, columnRight))
-      return 'unknown';
-    const hangsUnderBullet =
-      bulletRow && left > Math.min(bulletRow.last.left + fontSize * ALIGNMENT_TOLERANCE, bulletRow.last.textLeft + 1);
-    return hangsUnderBullet ? 'yes' : 'likely';
-  };
-
   return rows.map((row, index) => {
     const upper = rows[index - 1];
-    const continuation = upper ? getContinuation(upper, row) : 'unknown';
+    const continuation = upper ? getContinuation(upper, row, bulletRow, column) : 'unknown';
     if (continuation !== 'yes') bulletRow = row.line.isBullet ? row : undefined;
     const gapBefore = upper
       ? (row.first.baseline - upper.last.baseline - 1.2 * row.line.fontSize) / upper.last.fontSize

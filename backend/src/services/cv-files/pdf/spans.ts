@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy.js';
 import { collapseLetterSpacing, repairText } from '../repairText.ts';
 import { hasContent } from '../sourceDocument.ts';
 import { findHeadingSection } from '../structure/headingWords.ts';
-import { findDateField, isDateOnly } from '../structure/textShape.ts';
+import { findDateField } from '../structure/textShape.ts';
 import type { PdfItem } from './readPdfPages.ts';
 
 /** Text on one baseline with no wide gap in it. */
@@ -28,6 +28,8 @@ const MAX_SPACE_WIDTH = 0.75;
 const MAX_BULLET_INDENT = 3;
 export const BASELINE_TOLERANCE = 0.45;
 const MAX_DATE_LENGTH = 60;
+/** Many fonts map their visible hyphen to this character. */
+const SOFT_HYPHEN = '\u00ad';
 
 /** An icon font maps its pictures to arbitrary letters. It shows itself by never drawing two in a row. */
 export function findIconFonts(items: PdfItem[]): Set<string> {
@@ -51,7 +53,7 @@ function cleanItem(item: PdfItem, iconFonts: Set<string>): PdfItem {
   const isNamedIcon =
     item.text.length > 4 && width > 0 && width < item.fontSize * Math.min(1.3, 0.23 * item.text.length);
   const isIcon = isNamedIcon || (iconFonts.has(item.fontName) && item.text !== '\0');
-  return { ...item, text: isIcon ? '•' : collapseLetterSpacing(item.text) };
+  return { ...item, text: isIcon ? '•' : collapseLetterSpacing(item.text.replaceAll(SOFT_HYPHEN, '-')) };
 }
 
 function continuesSpan(group: PdfItem[], item: PdfItem): boolean {
@@ -64,24 +66,31 @@ function continuesSpan(group: PdfItem[], item: PdfItem): boolean {
   return Math.abs(item.baseline - previous.baseline) < BASELINE_TOLERANCE * fontSize && gap > -1 && gap < maxGap;
 }
 
-function classifyText(text: string): Pick<Span, 'text' | 'isHeading' | 'isDate'> {
+export function classifyText(text: string): Pick<Span, 'text' | 'isHeading' | 'isDate'> {
   const isDate = text.length <= MAX_DATE_LENGTH && findDateField(text) !== null;
   return { text, isDate, isHeading: !isDate && !text.includes(':') && findHeadingSection(text) !== undefined };
 }
 
-function createSpan(items: [PdfItem, ...PdfItem[]], drawIndex: number): Span {
-  const runs: string[] = [];
+/** Joins items into runs of one font. A single letter such as İ can come from a fallback font, so it starts no run. */
+function listStyleRuns(items: PdfItem[]): string[] {
+  const runs = [''];
+  let fontName: string | undefined;
   for (const [index, item] of items.entries()) {
     const previous = items[index - 1];
-    const space =
-      previous && item.left - previous.right > MIN_SPACE_WIDTH * Math.min(item.fontSize, previous.fontSize) ? ' ' : '';
-    const isSameRun = previous && (previous.fontName === item.fontName || !space);
-    runs.push((isSameRun ? runs.pop() : '') + space + item.text);
+    const hasSpace =
+      previous && item.left - previous.right > MIN_SPACE_WIDTH * Math.min(item.fontSize, previous.fontSize);
+    const startsRun = hasSpace && item.text.length > 1 && item.fontName !== (fontName ?? item.fontName);
+    runs.push(`${startsRun ? '' : runs.pop()}${hasSpace ? ' ' : ''}${item.text}`);
+    if (item.text.length > 1) fontName = item.fontName;
   }
+  return runs;
+}
+
+function createSpan(items: [PdfItem, ...PdfItem[]], drawIndex: number): Span {
+  const runs = listStyleRuns(items);
   const textItems = items.filter(hasContent);
   const [firstItem = items[0]] = textItems;
   const { fontSize } = maxBy(textItems, 'fontSize') ?? firstItem;
-  // A letter such as İ can come from a fallback font, so a longer item names the style.
   const { fontName } = textItems.find((item) => item.text.length > 1) ?? firstItem;
   return {
     ...classifyText(repairText(runs.join(''))),
@@ -96,22 +105,6 @@ function createSpan(items: [PdfItem, ...PdfItem[]], drawIndex: number): Span {
   };
 }
 
-/** Returns the joined text when a narrow cell has wrapped one date or heading onto two rows. */
-function joinWrappedCell(upper: Span, lower: Span): string | undefined {
-  const distance = (lower.baseline - upper.baseline) / upper.fontSize;
-  const isDirectlyBelow = distance > 0.5 && distance < 2 && lower.left < upper.right && upper.left < lower.right;
-  const text = `${upper.text} ${lower.text}`;
-  if (!isDirectlyBelow || text.length > MAX_DATE_LENGTH) return undefined;
-  if (
-    isDateOnly(text) ||
-    (upper.style === lower.style && !(upper.isHeading && lower.isHeading) && findHeadingSection(text))
-  )
-    return text;
-  return [`${upper.text} – ${lower.text}`, `${lower.text} – ${upper.text}`].find(
-    (range) => lower.isDate && isDateOnly(range),
-  );
-}
-
 export function createSpans(items: PdfItem[], iconFonts: Set<string>): Span[] {
   const groups: [PdfItem, ...PdfItem[]][] = [];
   for (const item of items.filter(({ text }) => text.trim()).map((visibleItem) => cleanItem(visibleItem, iconFonts))) {
@@ -123,13 +116,5 @@ export function createSpans(items: PdfItem[], iconFonts: Set<string>): Span[] {
     if (group && continuesSpan(group, item)) group.push(item);
     else groups.push([item]);
   }
-
-  const spans: Span[] = [];
-  for (const span of groups.map(createSpan)) {
-    const previous = spans.at(-1);
-    const joinedText = previous && joinWrappedCell(previous, span);
-    if (previous && joinedText) Object.assign(previous, classifyText(joinedText));
-    else spans.push(span);
-  }
-  return spans;
+  return groups.map(createSpan);
 }

@@ -84,6 +84,18 @@ function splitCell(cell: string, styleRuns: string[]): EntryField[] {
   return fields;
 }
 
+/** Text copied from a PDF loses the gap before a right-aligned place, as in "Acme San Francisco, CA". */
+function splitOffPlace(cell: string): string[] {
+  const commaIndex = cell.lastIndexOf(', ');
+  const region = cell.slice(commaIndex + 2);
+  if (commaIndex < 0 || !(isStateCode(region) || isLocation(region))) return [cell];
+  const words = cell.slice(0, commaIndex).split(' ');
+  const cityIndex = words.findIndex((word, index) => /^\p{Lu}/u.test(word) && isLocation(words.slice(index).join(' ')));
+  if (!/^\p{Lu}[\p{L}.]{3,}$/u.test(words[cityIndex - 1] ?? '')) return [cell];
+  const name = words.slice(0, cityIndex).join(' ');
+  return [name, cell.slice(name.length + 1)];
+}
+
 function trimSeparators(cell: string): string {
   return cell.replace(/^[ ,;:/)\]–—-]+/, '').replace(/[ ,;/([–—-]{1,6}$/, '');
 }
@@ -95,6 +107,7 @@ export function splitEntryFields({ text, styleRuns }: SourceLine): { date: strin
   const fields = undatedText
     .split(FIELD_SEPARATOR_PATTERN)
     .map(trimSeparators)
+    .flatMap(splitOffPlace)
     .filter((cell) => hasContent({ text: cell }) && !(match && findFieldName(cell) === 'date'))
     .flatMap((cell) => splitCell(cell, styleRuns));
   const firstName = fields.find((field) => field.role !== 'detail');

@@ -14,10 +14,13 @@ function readEntries(lines: SourceLine[], section: CvSection): Entry[] {
   const readAll = (prefersOrganizationFirst: boolean): Entry[] =>
     segments.map(({ head, body }) => ({ ...readEntryHead(head, section, prefersOrganizationFirst), body }));
   // A CV keeps one order, so the entries whose words are clear decide for the others.
-  const entries = readAll(false);
-  const completeEntries = entries.filter((entry) => entry.title && entry.organization);
-  const organizationFirstCount = completeEntries.filter((entry) => entry.isOrganizationFirst).length;
-  return organizationFirstCount > 0 && 2 * organizationFirstCount >= completeEntries.length ? readAll(true) : entries;
+  const countOrder = (entries: Entry[], isOrganizationFirst: boolean): number =>
+    entries.filter((entry) => entry.title && entry.organization && entry.isOrganizationFirst === isOrganizationFirst)
+      .length;
+  const [titleFirstReading, employerFirstReading] = [readAll(false), readAll(true)];
+  return countOrder(titleFirstReading, true) > countOrder(employerFirstReading, false)
+    ? employerFirstReading
+    : titleFirstReading;
 }
 
 /** Returns the employer of an entry that only introduces the roles under it. */
@@ -39,11 +42,11 @@ function shareEmployers(entries: Entry[]): Entry[] {
       result.splice(-1, 1, {
         ...entry,
         organization: groupEmployer,
-        isOrganizationFirst: true,
+        hasEmployerRow: true,
         details: [...groupTexts, ...entry.details],
       });
-    } else if (previous.isOrganizationFirst)
-      result.push({ ...entry, organization: previous.organization, isOrganizationFirst: true });
+    } else if (previous.hasEmployerRow)
+      result.push({ ...entry, organization: previous.organization, hasEmployerRow: true });
     else result.push(entry);
   }
   return result;
@@ -54,7 +57,8 @@ function getBodyKind({ line, type }: EntryRow, section: CvSection): CvLineKind {
   if (type === 'detail') return 'text';
   if (line.isBullet) return 'bullet';
   const isLabel = startsWithLabel(line.text) || line.text.endsWith(':');
-  return section !== 'education' && type === 'description' && !isLabel ? 'bullet' : 'text';
+  const isDuty = type === 'description' || / \p{Ll}{4}/u.test(line.text);
+  return section !== 'education' && isDuty && !isLabel ? 'bullet' : 'text';
 }
 
 /** Labels the lines of an experience, education or project section. Entry ids start with `entryIdPrefix`. */

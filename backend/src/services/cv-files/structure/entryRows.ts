@@ -1,4 +1,5 @@
 import type { SourceLine } from '../sourceDocument.ts';
+import { normalizeEntryCells } from './entryCells.ts';
 import { splitEntryFields, type EntryField } from './entryFields.ts';
 import { parseLabelledField } from './fieldLabels.ts';
 import { mentionsAny } from './lexicon.ts';
@@ -23,7 +24,7 @@ export function namesRoleOrEmployer(text: string): boolean {
   return mentionsAny(text, 'jobTitles', 'legalForms', 'organizations', 'schools', 'degrees');
 }
 
-function createRow(line: SourceLine): EntryRow {
+function createRow(line: SourceLine, hasBulletedHeads: boolean): EntryRow {
   const description: EntryRow = { line, type: 'description', date: undefined, fields: [] };
   if (line.text.length > MAX_HEAD_LINE_LENGTH) return description;
   const dateMatch = findDateField(line.text);
@@ -39,31 +40,18 @@ function createRow(line: SourceLine): EntryRow {
     const isSetApart =
       line.text.includes('\t') || (!dateMatch.isSingleDate && !line.isBullet && !endsSentence(line.text));
     const isBulletWithDate =
-      line.isBullet && (dateMatch.isSingleDate || !namesRoleOrEmployer(line.text)) && dateMatch.startIndex > 0;
+      line.isBullet &&
+      !hasBulletedHeads &&
+      dateMatch.startIndex > 0 &&
+      (dateMatch.isSingleDate || !mentionsAny(firstName.text.split(' ').at(-1) ?? '', 'jobTitles'));
     if (!isSetApart && (isBulletWithDate || isProse(firstName.text) || (endsSentence(line.text) && isProse(line.text))))
       return description;
   }
   return { line, type: 'name', date, fields };
 }
 
-/** Rewrites "Başlangıç: 2019" and "Bitiş: 2021", on one line or two, as one range. */
-function joinEndDates(lines: SourceLine[]): SourceLine[] {
-  const result: SourceLine[] = [];
-  for (const line of lines) {
-    const cells = line.text.split(/\t| \| /).map((cell) => {
-      const field = parseLabelledField(cell);
-      return field?.fieldName === 'endDate' ? ` – ${field.value}` : `\t${cell}`;
-    });
-    const text = cells.join('');
-    const previous = result.at(-1);
-    if (previous && text.startsWith(' – ')) previous.text += text;
-    else result.push({ ...line, text: cells.some((cell) => cell.startsWith(' – ')) ? text.trim() : line.text });
-  }
-  return result;
-}
-
 export function createEntryRows(lines: SourceLine[]): EntryRow[] {
-  const rows = joinEndDates(lines).map(createRow);
+  const rows = normalizeEntryCells(lines).map((line) => createRow(line, lines[0]?.isBullet ?? false));
   // A bullet names an entry only when it has a date, or when the unmarked line under it goes on with the head.
   return rows.map((row, index) => {
     const next = rows[index + 1];

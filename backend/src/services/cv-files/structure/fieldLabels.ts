@@ -1,10 +1,10 @@
 import { REMOVED_DATA_KINDS } from '@kerteriz/shared/cv-files';
 import { z } from 'zod';
 import { loadContent } from '../../../loadContent.ts';
-import type { SourceLine } from '../sourceDocument.ts';
+import { mergeLines, type SourceLine } from '../sourceDocument.ts';
 import { toLookupKey, wordListSchema } from './lexicon.ts';
 
-const FIELD_NAMES = ['name', 'title', 'organization', 'date', 'endDate', 'detail'] as const;
+const FIELD_NAMES = ['name', 'title', 'organization', 'date', 'endDate', 'duties', 'detail'] as const;
 export type FieldName = (typeof FIELD_NAMES)[number];
 const MAX_LABEL_LENGTH = 40;
 
@@ -61,19 +61,26 @@ function mergeLabelRow(labelRow: string, valueRow: string): string | undefined {
   const labels = labelRow.split('\t');
   if (!labels.every(isKnownLabel)) return undefined;
   const values = valueRow.split('\t');
-  if (labels.length !== values.length || values.some(isKnownLabel) || isUnfilledName(labelRow, valueRow))
+  if (
+    labels.length !== values.length ||
+    values.some((value) => isKnownLabel(value.split(':', 1)[0] ?? '')) ||
+    isUnfilledName(labelRow, valueRow)
+  )
     return undefined;
   return labels.map((label, index) => `${label.replace(/:$/, '')}: ${values[index]}`).join('\t');
 }
 
+/** A list under a special-category label is that field's value. */
+function mergeSensitiveItem(labelLine: SourceLine, item: SourceLine): string | undefined {
+  const [label = '', value = ''] = labelLine.text.split(':', 2);
+  const isOpenList = value === '' || value.endsWith(';');
+  return !labelLine.isBullet && isOpenList && findSensitiveKind(label) ? `${label}:${value} ${item.text};` : undefined;
+}
+
 /** Brings every labelled field to the form "label: value", whether the value stood beside or under its label. */
 export function attachLabels(lines: SourceLine[]): SourceLine[] {
-  const result: SourceLine[] = [];
-  for (const line of lines) {
-    const previous = result.at(-1);
-    const mergedText = previous && !line.isBullet ? mergeLabelRow(previous.text, line.text) : undefined;
-    if (previous && mergedText) previous.text = mergedText;
-    else result.push({ ...line, text: attachLabelCells(line.text) });
-  }
-  return result;
+  const labelledLines = lines.map((line) => ({ ...line, text: attachLabelCells(line.text) }));
+  return mergeLines(labelledLines, (previous, line) =>
+    line.isBullet ? mergeSensitiveItem(previous, line) : mergeLabelRow(previous.text, line.text),
+  );
 }

@@ -5,6 +5,7 @@ import type { SourceLine } from '../sourceDocument.ts';
 import { findSensitiveKind, isKnownLabel } from './fieldLabels.ts';
 import { findHeadingSection, MAX_HEADING_LENGTH } from './headingWords.ts';
 import { mentionsAny } from './lexicon.ts';
+import { hasContactDetail } from './textShape.ts';
 
 export interface Heading {
   section: CvSection;
@@ -44,6 +45,7 @@ function isSecondaryHeading(candidate: Candidate, mainGroup: Candidate[], bodySt
   const { line, section, isAlone, text } = candidate;
   const isNewSection = section === 'other' || !mainGroup.some((heading) => heading.section === section);
   if (line.isBullet && line.style === bodyStyle) return false;
+  if (!isAlone && !text.endsWith(':') && line.style === bodyStyle) return false;
   if (!isAlone || text.endsWith(':')) return isNewSection && section !== 'other' && line.gapBefore >= 1;
   if (line.style === bodyStyle)
     return isNewSection && (line.gapBefore >= 1 || text === text.toUpperCase() || ENTRY_SECTIONS.includes(section));
@@ -75,8 +77,13 @@ function findHeadingStyles(linesByStyle: Map<string, SourceLine[]>, headings: Ma
   return new Set(styles.map(([style]) => style).filter(Boolean));
 }
 
+/** Returns the section that the first half of "Skills & Superpowers" or "Deneyim (seçki)" names. */
+function findLeadingSection(text: string): CvSection | undefined {
+  return findHeadingSection(text.split(/ (?:(?:ve|and|&|\/) |\()/i, 1)[0] ?? '');
+}
+
 function guessSection(text: string): CvSection {
-  return text.split(' ').map(findHeadingSection).findLast(Boolean) ?? 'other';
+  return findLeadingSection(text) ?? text.split(' ').map(findHeadingSection).findLast(Boolean) ?? 'other';
 }
 
 /** Finds the section headings of one flow, from their words and from looking like each other. */
@@ -91,13 +98,25 @@ export function findHeadings(lines: SourceLine[]): Map<SourceLine, Heading> {
 
   const headingStyles = findHeadingStyles(linesByStyle, headings);
   const appearances = new Set(candidates.map((candidate) => candidate.appearance));
-  for (const line of lines.slice(lines.findIndex((line) => headings.has(line)))) {
-    const { text, style } = line;
+  const isUnlistedHeading = ({ text, style, gapBefore }: SourceLine): boolean => {
+    if (gapBefore >= 1 && findSensitiveKind(text)) return true;
+    const standsOut = style !== bodyStyle || text === text.toUpperCase();
+    const looksLikeHeading = headingStyles.has(style) || (standsOut && findLeadingSection(text) !== undefined);
+    return (
+      looksLikeHeading &&
+      !/[\d\t@|]/.test(text) &&
+      !mentionsAny(text, 'jobTitles', 'legalForms', 'schools', 'documentTitles')
+    );
+  };
+  // A headline can look like a heading, so the search starts under the contact details.
+  const headerLines = lines.slice(
+    0,
+    lines.findIndex((line) => headings.has(line)),
+  );
+  for (const line of lines.slice(headerLines.findLastIndex(({ text }) => hasContactDetail(text)) + 1)) {
+    const { text } = line;
     if (headings.has(line) || text.length > MAX_HEADING_LENGTH || !appearances.has(getAppearance(line, text))) continue;
-    const isStyledHeading =
-      headingStyles.has(style) && !/[\d\t@|]/.test(text) && !mentionsAny(text, 'jobTitles', 'legalForms', 'schools');
-    if (isStyledHeading || (line.gapBefore >= 1 && findSensitiveKind(text)))
-      headings.set(line, { section: guessSection(text), text });
+    if (isUnlistedHeading(line)) headings.set(line, { section: guessSection(text), text });
   }
   return headings;
 }

@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy.js';
+import sortBy from 'lodash/sortBy.js';
 import type { SourceLine } from '../sourceDocument.ts';
 import { findFieldName, isKnownLabel } from './fieldLabels.ts';
 import { findHeadingSection } from './headingWords.ts';
@@ -14,93 +15,103 @@ export interface NameMatch {
   isLabelled?: boolean;
 }
 
-const NAME_PATTERN = /^\p{L}[\p{L}.'’-]{0,30}(?: [\p{L}("“][\p{L}.'’)"”-]{0,30}){1,4}$/u;
+interface Candidate {
+  match: NameMatch;
+  /** The position of the line in its flow. */
+  index: number;
+  isUnderHeading: boolean;
+  /** The font size relative to the body text. */
+  sizeRatio: number;
+}
+
+const NAME_PATTERN = /^\p{L}[\p{L}.'’-]{0,30}(?: [\p{L}("“][\p{L}.'’)"”-]{0,30}){0,4}$/u;
 const NAME_BOUNDARY_PATTERN = new RegExp(
   [
     FIELD_SEPARATOR_PATTERN.source,
     EMAIL_PATTERN.source,
     PHONE_PATTERN.source,
-    "[,:]| [-–—/] |(?:['’]s)? (?:CV|R[eé]sum[eé])$",
+    "[,:]| [-–—/] |(?:['’]s)? (?:CV|R[eé]sum[eé])$|^(?:CV|R[eé]sum[eé]|Curriculum Vitae)(?: of)? ",
   ].join('|'),
-  'u',
+  'iu',
 );
+/** The part of an e-mail or LinkedIn address that usually holds the name. */
+const USER_NAME_PATTERN = /[\w.-]{1,64}(?=@)|(?<=\/in\/)[\w-]+/g;
 const MAX_SEARCHED_LINE_COUNT = 80;
+const MIN_DISPLAY_FONT_SIZE = 14;
 const MAX_NAME_LINE_LENGTH = 200;
 
 function isNameLike(text: string): boolean {
-  if (!NAME_PATTERN.test(text) || findHeadingSection(text) || isKnownLabel(text) || isLocation(text)) return false;
-  return !mentionsAny(text, 'documentTitles', 'schools') && (text === text.toLowerCase() || !isProse(text));
+  if (!NAME_PATTERN.test(text) || findHeadingSection(text) || isKnownLabel(text)) return false;
+  return (
+    !mentionsAny(text, 'documentTitles', 'schools') &&
+    !/\p{Ll}\.\p{Ll}/u.test(text) &&
+    (text === text.toLowerCase() || !isProse(text))
+  );
 }
 
-function matchName(line: SourceLine, followingLines: SourceLine[]): NameMatch | undefined {
-  const fields = line.text
-    .slice(0, MAX_NAME_LINE_LENGTH)
+/** Matches a first name with the surname set under it. */
+function matchStackedName(line: SourceLine, followingLines: SourceLine[]): NameMatch | undefined {
+  const surnameLine = followingLines.find((next) => next.fontSize >= 0.8 * line.fontSize);
+  if (!surnameLine) return undefined;
+  const [firstName = '', ...firstRemainder] = line.text.split('\t');
+  const [surname = '', ...secondRemainder] = surnameLine.text.split('\t');
+  const name = `${firstName} ${surname}`;
+  const isDisplayType = line.fontSize >= MIN_DISPLAY_FONT_SIZE && surnameLine.style === line.style;
+  if (surname.includes(' ') || (firstName.includes(' ') && !isDisplayType)) return undefined;
+  if (![name, firstName, surname].every(isNameLike)) return undefined;
+  if (!isDisplayType && (isLocation(surname) || mentionsAny(surname, 'jobTitles'))) return undefined;
+  return { name, lines: [line, surnameLine], remainder: [...firstRemainder, ...secondRemainder].join('\t') };
+}
+
+function matchName(line: SourceLine): NameMatch | undefined {
+  const { text } = line;
+  if (text.length > MAX_NAME_LINE_LENGTH) return undefined;
+  const fields = text
     .split(NAME_BOUNDARY_PATTERN)
     .map((field) => field.trim())
     .filter(Boolean);
-  const [firstField = '', secondField = ''] = fields;
-  if (findFieldName(firstField) === 'name' && isNameLike(secondField)) {
-    const remainder = line.text.slice(line.text.indexOf(secondField) + secondField.length);
-    return { name: secondField, lines: [line], remainder, isLabelled: true };
+  const [label = '', value = ''] = fields;
+  if (findFieldName(label) === 'name' && isNameLike(value)) {
+    return { name: value, lines: [line], remainder: text.slice(text.indexOf(value) + value.length), isLabelled: true };
   }
+  const name = fields.find(
+    (field) =>
+      (field.includes(' ') || field === text) && isNameLike(field) && !isLocation(field) && !text.includes(`${field}:`),
+  );
+  return name ? { name, lines: [line], remainder: text.replace(name, '\t') } : undefined;
+}
 
-  const surnameLine = followingLines.find((next) => line.fontSize >= 14 && next.fontSize >= 0.8 * line.fontSize);
-  const [surname = ''] = surnameLine?.text.split('\t') ?? [];
-  const isStacked = !firstField.includes(' ') || surnameLine?.style === line.style;
-  if (
-    surnameLine &&
-    isStacked &&
-    !surname.includes(' ') &&
-    !findHeadingSection(surname) &&
-    !mentionsAny(surname, 'jobTitles') &&
-    isNameLike(`${firstField} ${surname}`)
-  ) {
-    const remainder = `${line.text.replace(firstField, '')}\t${surnameLine.text.replace(surname, '')}`;
-    return { name: `${firstField} ${surname}`, lines: [line, surnameLine], remainder };
-  }
-  const name = fields.find((field) => isNameLike(field) && !line.text.includes(`${field}:`));
-  return name ? { name, lines: [line], remainder: line.text.replace(name, '\t') } : undefined;
+function listCandidates(flow: SourceLine[], bodyFontSize: number): Candidate[] {
+  const lines = flow.slice(0, MAX_SEARCHED_LINE_COUNT);
+  const headingIndex = lines.findIndex((line) => (findHeadingSection(line.text) ?? 'header') !== 'header');
+  return lines.flatMap((line, index) => {
+    const isUnderHeading = headingIndex >= 0 && index > headingIndex;
+    if (isUnderHeading && bodyFontSize && line.fontSize <= bodyFontSize) return [];
+    const match = matchStackedName(line, flow.slice(index + 1, index + 3)) ?? matchName(line);
+    return match ? [{ match, index, isUnderHeading, sizeRatio: bodyFontSize ? line.fontSize / bodyFontSize : 1 }] : [];
+  });
+}
+
+function scoreCandidate({ match, index, isUnderHeading, sizeRatio }: Candidate, userNames: string): number {
+  const words = splitLookupWords(match.name);
+  return (
+    8 * (sizeRatio - 1) +
+    3 / (1 + index) +
+    3 * Number(words.some((word) => word.length > 2 && userNames.includes(word))) +
+    8 * Number(match.isLabelled ?? false) -
+    5 * Number(mentionsAny(match.name, 'jobTitles', 'legalForms', 'organizations')) -
+    2 * Number(isUnderHeading) -
+    2.8 * Number(words.length === 1)
+  );
 }
 
 /** Finds the person's name: the name-like text that is largest, earliest and most like the e-mail address. */
 export function findName(flows: SourceLine[][]): NameMatch | undefined {
   const lines = flows.flat();
-  const email = lines
-    .find((line) => line.text.includes('@') && EMAIL_PATTERN.test(line.text))
-    ?.text.match(EMAIL_PATTERN)?.[0];
-  const mailbox = toLookupKey(email?.split('@')[0] ?? '');
-  const fontSizes = lines.map((line) => line.fontSize).sort((first, second) => first - second);
-  const medianFontSize = fontSizes[Math.floor(fontSizes.length / 2)];
-
-  const scoreMatch = (
-    { name, lines: [line], isLabelled }: NameMatch,
-    index: number,
-    isUnderHeading: boolean,
-  ): number => {
-    const sizeRatio = line && medianFontSize ? line.fontSize / medianFontSize : 1;
-    const isInMailbox = splitLookupWords(name).some((word) => word.length > 2 && mailbox.includes(word));
-    const isRole = mentionsAny(name, 'jobTitles', 'legalForms', 'organizations');
-    return (
-      5 * (sizeRatio - 1) +
-      3 / (1 + index) +
-      3 * Number(isInMailbox) +
-      8 * Number(isLabelled ?? false) -
-      5 * Number(isRole) -
-      2 * Number(isUnderHeading)
-    );
-  };
-  const candidates = flows.flatMap((flow) => {
-    const searchedLines = flow.slice(0, MAX_SEARCHED_LINE_COUNT);
-    const headingIndex = searchedLines.findIndex((line) => (findHeadingSection(line.text) ?? 'header') !== 'header');
-    return searchedLines.flatMap((line, index) => {
-      const isUnderHeading = headingIndex >= 0 && index > headingIndex;
-      if (isUnderHeading && medianFontSize && line.fontSize <= medianFontSize) return [];
-      const match = matchName(line, flow.slice(index + 1, index + 3));
-      return match ? [{ match, score: scoreMatch(match, index, isUnderHeading) }] : [];
-    });
-  });
-  return maxBy(
-    candidates.filter(({ score }) => score > 0),
-    'score',
-  )?.match;
+  const addressLines = lines.filter(({ text }) => text.includes('@') || text.includes('/in/')).slice(0, 2);
+  const userNames = toLookupKey(addressLines.flatMap(({ text }) => text.match(USER_NAME_PATTERN) ?? []).join(''));
+  const medianFontSize = sortBy(lines, 'fontSize')[Math.floor(lines.length / 2)]?.fontSize ?? 0;
+  const candidates = flows.flatMap((flow) => listCandidates(flow, medianFontSize));
+  const best = maxBy(candidates, (candidate) => scoreCandidate(candidate, userNames));
+  return best && scoreCandidate(best, userNames) > 0 ? best.match : undefined;
 }

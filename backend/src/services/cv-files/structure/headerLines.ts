@@ -1,9 +1,9 @@
 import type { DraftLine } from '../lineTags.ts';
 import { hasContent, type SourceLine } from '../sourceDocument.ts';
-import { isLocation } from './lexicon.ts';
+import { isLocation, mentionsAny } from './lexicon.ts';
 import { FIELD_SEPARATOR_PATTERN, hasContactDetail, isProse, startsWithLabel } from './textShape.ts';
 
-const MIN_SUMMARY_LENGTH = 80;
+const MIN_SUMMARY_LENGTH = 60;
 const ADDRESS_PATTERN =
   /^(?:adres|address|şehir|konum|location|linkedin|github)\b|\b(?:mah|cad|sok)\.|\b\d{5}\b|^[\w.-]{1,63}\.[a-z]{2,4}$/i;
 
@@ -12,13 +12,16 @@ function isContactField(text: string): boolean {
     hasContactDetail(text) ||
     ADDRESS_PATTERN.test(text) ||
     isLocation(text) ||
-    isLocation(text.split(/[,/]/).at(-1) ?? '')
+    (!isProse(text) && text.split(/[,/(]/).some(isLocation) && !mentionsAny(text, 'jobTitles'))
   );
 }
 
 /** Gives each contact detail its own line. A paragraph with no heading is the summary. */
 export function labelHeaderLine({ text }: SourceLine): DraftLine[] {
-  const fields = text.split(FIELD_SEPARATOR_PATTERN).filter((field) => hasContent({ text: field }));
+  const fields = text
+    .split(FIELD_SEPARATOR_PATTERN)
+    .map((field) => field.replace(/^[^\p{L}\d+(] /u, ''))
+    .filter((field) => hasContent({ text: field }));
   if (text.length >= MIN_SUMMARY_LENGTH && isProse(text) && !hasContactDetail(text) && !startsWithLabel(text)) {
     return [{ text, section: 'summary', kind: 'text' }];
   }

@@ -11,15 +11,17 @@ const headings = loadContent(
   z.object({
     sections: z.record(sectionSchema, wordListSchema),
     qualifiers: wordListSchema,
+    endings: wordListSchema,
     exceptions: z.record(z.string(), sectionSchema),
   }),
 );
 
-const SECTIONS_BY_WORD = new Map<string, CvSection>([
-  ...CV_SECTIONS.flatMap((section) => headings.sections[section].map((word) => [toLookupKey(word), section] as const)),
-  ...Object.entries(headings.exceptions).map(([phrase, section]) => [toLookupKey(phrase), section] as const),
-]);
-const WORDS_LONGEST_FIRST = [...SECTIONS_BY_WORD.keys(), ...headings.qualifiers.map(toLookupKey)].sort(
+const SECTIONS_BY_WORD = new Map(
+  CV_SECTIONS.flatMap((section) => headings.sections[section].map((word) => [toLookupKey(word), section])),
+);
+const EXCEPTIONS = new Map(Object.entries(headings.exceptions).map(([text, section]) => [toLookupKey(text), section]));
+const FINAL_WORDS = new Set([...SECTIONS_BY_WORD.keys(), ...headings.endings.map(toLookupKey)]);
+const WORDS_LONGEST_FIRST = [...FINAL_WORDS, ...headings.qualifiers.map(toLookupKey)].sort(
   (first, second) => second.length - first.length,
 );
 const WORD_PATTERN = new RegExp(WORDS_LONGEST_FIRST.join('|'), 'gy');
@@ -28,7 +30,8 @@ const WORD_PATTERN = new RegExp(WORDS_LONGEST_FIRST.join('|'), 'gy');
 export function findHeadingSection(text: string): CvSection | undefined {
   if (text.length > MAX_HEADING_LENGTH || /[.,]$/.test(text)) return undefined;
   const key = toLookupKey(text).replace(/^\d{1,2}/, '');
+  if (EXCEPTIONS.has(key)) return EXCEPTIONS.get(key);
   const words = key.match(WORD_PATTERN) ?? [];
-  if (words.join('') !== key) return undefined;
+  if (words.join('') !== key || !FINAL_WORDS.has(words.at(-1) ?? '')) return undefined;
   return words.map((word) => SECTIONS_BY_WORD.get(word)).find(Boolean);
 }

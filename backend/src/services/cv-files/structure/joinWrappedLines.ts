@@ -1,7 +1,7 @@
 import { MAX_CV_LINE_LENGTH } from '@kerteriz/shared/cv';
-import type { SourceLine } from '../sourceDocument.ts';
+import { mergeLines, type SourceLine } from '../sourceDocument.ts';
 import { findHeadingSection } from './headingWords.ts';
-import { endsSentence, findDateField, hasContactDetail, isProse, startsWithLabel } from './textShape.ts';
+import { endsSentence, findDateField, hasContactDetail, isDateOnly, isProse, startsWithLabel } from './textShape.ts';
 
 const OPEN_ENDING_PATTERN = /(?:[,&]|\p{L}-| (?:and|or|of|the|to|for|with|in|by|a|an|ve|veya|ile|için))$/u;
 /** A shorter line ended before the margin, so it did not wrap. */
@@ -10,16 +10,19 @@ const MIN_WRAPPED_LENGTH = 45;
 const COMPOUND_PREFIX_PATTERN =
   /(?:^|[ -])(?:\p{L}|\p{Lu}+|cross|self|full|part|high|low|real|end|front|back|long|short|well|non|user|data|large|open|third|month|year|to)-$/u;
 
-function isSplitAddress(previous: string, text: string): boolean {
+function isSplitAddress(previous: string, { text, continuation }: SourceLine): boolean {
   const ending = previous.slice(previous.lastIndexOf(' ') + 1);
   if (/@[\w-]*\.?$|@[\w.-]+\.\w$/.test(ending)) return /^[a-z.][\w.-]*$/.test(text);
   if (/@[\w.-]+\.co$/.test(ending)) return /^m(?:\.tr)?$/.test(text);
+  if (continuation === 'likely' && hasContactDetail(ending) && /^[a-z\d]{1,8}$/.test(text)) return true;
   return /^@[\w-]+\.\w/.test(text) || (hasContactDetail(ending) && /-$|\/in\/$/.test(ending) && /^[a-z\d]/.test(text));
 }
 
 function continuesLine(previous: SourceLine, line: SourceLine): boolean {
   if (line.isBullet || line.continuation === 'no' || previous.text.length > MAX_CV_LINE_LENGTH) return false;
   if (line.continuation === 'yes') return true;
+  if (previous.text.length + line.text.length < MIN_WRAPPED_LENGTH && isDateOnly(`${previous.text} ${line.text}`))
+    return true;
   if (startsWithLabel(line.text) || previous.text.endsWith(':') || findHeadingSection(previous.text)) return false;
   if (OPEN_ENDING_PATTERN.test(previous.text.slice(-8))) return true;
   if (hasContactDetail(line.text) || hasContactDetail(previous.text)) return false;
@@ -38,7 +41,7 @@ function continuesLine(previous: SourceLine, line: SourceLine): boolean {
   return isLikely && !endsSentence(previous.text) && (isProse(previous.text) || previous.text.split(',').length > 3);
 }
 
-function joinTexts(previous: string, text: string): string {
+export function joinRowTexts(previous: string, text: string): string {
   const ending = previous.slice(-12);
   if (!/\p{L}[-‐]$/u.test(ending)) return `${previous} ${text}`;
   const isHyphenation = /^\p{Ll}/u.test(text) && !COMPOUND_PREFIX_PATTERN.test(ending);
@@ -47,12 +50,18 @@ function joinTexts(previous: string, text: string): string {
 
 /** Joins the rows of each wrapped bullet, paragraph or address into one line. */
 export function joinWrappedLines(lines: SourceLine[]): SourceLine[] {
-  const result: SourceLine[] = [];
-  for (const line of lines) {
-    const previous = result.at(-1);
-    if (previous && isSplitAddress(previous.text.slice(-100), line.text)) previous.text += line.text;
-    else if (previous && continuesLine(previous, line)) previous.text = joinTexts(previous.text, line.text);
-    else result.push({ ...line });
-  }
-  return result;
+  return mergeLines(lines, (previous, line) => {
+    if (isSplitAddress(previous.text.slice(-100), line)) return previous.text + line.text;
+    return continuesLine(previous, line) ? joinRowTexts(previous.text, line.text) : undefined;
+  });
+}
+
+/** Joins the rows that follow a full row, where the section makes a wrap more probable than a new line. */
+export function joinLikelyWraps(
+  lines: SourceLine[],
+  canJoin: (previous: SourceLine, line: SourceLine) => boolean,
+): SourceLine[] {
+  return mergeLines(lines, (previous, line) =>
+    line.continuation === 'likely' && canJoin(previous, line) ? joinRowTexts(previous.text, line.text) : undefined,
+  );
 }

@@ -1,35 +1,41 @@
 import type { CvSection } from '@kerteriz/shared/cv';
 import type { RemovedDataKind } from '@kerteriz/shared/cv-files';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import type { DraftLine } from '../lineTags.ts';
 import { hasContent, type SourceDocument, type SourceLine } from '../sourceDocument.ts';
 import { labelEntryLines } from './entryLines.ts';
 import { attachLabels, findSensitiveKind } from './fieldLabels.ts';
 import { findName } from './findName.ts';
 import { labelHeaderLine } from './headerLines.ts';
-import { joinWrappedLines } from './joinWrappedLines.ts';
+import { joinLikelyWraps, joinWrappedLines } from './joinWrappedLines.ts';
+import { isLocation, mentionsAny } from './lexicon.ts';
 import { redactText } from './redaction.ts';
 import { splitSections, type SectionBlock } from './splitSections.ts';
-import { hasContactDetail } from './textShape.ts';
+import { endsSentence, hasContactDetail } from './textShape.ts';
 import { splitUnheadedExperience } from './unheadedExperience.ts';
 
 const ENTRY_SECTIONS: CvSection[] = ['experience', 'education', 'projects'];
+const MIN_WRAPPED_NAME_LENGTH = 20;
 
-/** A summary is running text, so a full row that ends a sentence still continues in the next row. */
-function joinParagraphs(lines: SourceLine[]): SourceLine[] {
-  const paragraphs: SourceLine[] = [];
-  for (const line of lines) {
-    const previous = paragraphs.at(-1);
-    if (previous && line.continuation === 'likely' && !line.isBullet) previous.text += ` ${line.text}`;
-    else paragraphs.push({ ...line });
-  }
-  return paragraphs;
+/** A title or headline that wraps keeps its font, and is too long to be a short row that happens to be the widest. */
+function isWrappedName(previous: SourceLine, line: SourceLine): boolean {
+  const isPlainName = ({ text, isBullet }: SourceLine): boolean =>
+    !isBullet && !/[\t\d:@]/.test(text) && !hasContactDetail(text) && !endsSentence(text);
+  return (
+    previous.style === line.style &&
+    previous.text.length > MIN_WRAPPED_NAME_LENGTH &&
+    [previous, line].every(isPlainName) &&
+    !isLocation(line.text)
+  );
 }
 
 function labelContent({ section, lines }: SectionBlock, blockIndex: number): DraftLine[] {
-  if (section === 'header') return lines.flatMap(labelHeaderLine);
-  if (ENTRY_SECTIONS.includes(section)) return labelEntryLines(lines, section, `${blockIndex}.`);
-  const paragraphs = section === 'summary' ? joinParagraphs(lines) : lines;
+  if (section === 'header') return joinLikelyWraps(lines, isWrappedName).flatMap(labelHeaderLine);
+  if (ENTRY_SECTIONS.includes(section))
+    return labelEntryLines(joinLikelyWraps(lines, isWrappedName), section, `${blockIndex}.`);
+  const paragraphs = joinLikelyWraps(lines, () => section === 'summary');
   return paragraphs.map(({ text, isBullet }) => ({ text, section, kind: isBullet ? 'bullet' : 'text' }));
 }
 
@@ -41,7 +47,10 @@ function redactBlock(block: SectionBlock, removedKinds: Set<RemovedDataKind>): S
     const endIndex = block.lines.findIndex((line, index) => index > 0 && line.gapBefore >= 1);
     return endIndex < 0 ? [] : redactBlock({ section: 'other', lines: block.lines.slice(endIndex) }, removedKinds);
   }
-  const lines = attachLabels(block.lines).map((line) => ({ ...line, text: redactText(line.text, removedKinds) }));
+  const lines = attachLabels(block.lines).map((line) => ({
+    ...line,
+    text: redactText(line.text, block.section, removedKinds),
+  }));
   return [{ ...block, lines: lines.filter(hasContent) }];
 }
 
@@ -63,5 +72,8 @@ export function labelDocument(document: SourceDocument, removedKinds: Set<Remove
       return block.heading ? [{ text: block.heading, section: block.section, kind: 'heading' }, ...content] : content;
     });
   const nameLines: DraftLine[] = nameMatch ? [{ text: nameMatch.name, section: 'header', kind: 'name' }] : [];
-  return [...nameLines, ...sortBy(lines, (line) => line.section !== 'header')];
+  const [headerLines, bodyLines] = partition(lines, (line) => line.section === 'header');
+  // "Curriculum Vitae" goes last, so that the first text under the name is the headline.
+  const detailLines = sortBy(headerLines, ({ kind, text }) => kind === 'text' && mentionsAny(text, 'documentTitles'));
+  return [...uniqBy([...nameLines, ...detailLines], 'text'), ...bodyLines];
 }

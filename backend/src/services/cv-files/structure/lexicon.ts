@@ -4,7 +4,16 @@ import { foldText } from '@kerteriz/shared/text';
 import { z } from 'zod';
 import { loadContent } from '../../../loadContent.ts';
 
-const WORD_CLASSES = ['jobTitles', 'legalForms', 'organizations', 'schools', 'degrees', 'documentTitles'] as const;
+const WORD_CLASSES = [
+  'jobTitles',
+  'jobFields',
+  'legalForms',
+  'organizations',
+  'schools',
+  'degrees',
+  'languages',
+  'documentTitles',
+] as const;
 export type WordClass = (typeof WORD_CLASSES)[number];
 
 export const wordListSchema = z.array(z.string().min(1));
@@ -63,7 +72,7 @@ export function isStateCode(text: string): boolean {
 
 /** Returns true when all of `text` names places, such as "Kadıköy/İstanbul" or "Springfield, IL". */
 export function isLocation(text: string): boolean {
-  const parts = text.split(/[,/(]/).map((part) => part.trim());
+  const parts = text.split(/[,/(]| [-–] /).map((part) => part.trim());
   if (parts.length === 2 && isStateCode(parts[1] ?? ''))
     return text.split(' ').length <= 4 && !mentionsAny(text, 'organizations', 'schools', 'jobTitles');
   return parts.every((part) => LOCATION_KEYS.has(toLookupKey(part).replace(/^greater|(bay|metropolitan)?area$/g, '')));

@@ -1,12 +1,17 @@
+import type { CvSection } from '@kerteriz/shared/cv';
 import type { RemovedDataKind } from '@kerteriz/shared/cv-files';
 import { containsNationalId, removeNationalIds } from '@kerteriz/shared/text';
 import { hasContent } from '../sourceDocument.ts';
 import { createLabelLookup, findSensitiveKind, isKnownLabel, LABELS } from './fieldLabels.ts';
 
 const findAmbiguousKind = createLabelLookup(LABELS.ambiguousSensitiveFields);
+/** Here "Health:" introduces a sector, not a condition. */
+const PROFESSIONAL_SECTIONS: CvSection[] = ['experience', 'projects', 'skills', 'certifications'];
 const MAX_LABEL_WORD_COUNT = 4;
 // A field ends before a separator, or before a comma or full stop that a new label follows.
 const FIELD_START_PATTERN = /(?=[\t|•·]|(?:[,;]|(?<=\p{Ll}{2})\.| [-–/]) \p{L}[\p{L} .-]{1,30}:)/u;
+/** Most lines have no label, long number or blood group, and skip the slower checks. */
+const POSSIBLE_FIELD_PATTERN = /[:=\t+−–—-]|\d(?:[ .]?\d){10}|po[sz]iti|negati/i;
 const LEADING_SEPARATOR_PATTERN = /^[\s|•·,;./–-]+/;
 const BLOOD_GROUP_PATTERN =
   /(?:(?:kan grubum?|blood (?:group|type)) |\b(?=(?:AB|[AB0O]) ?\(?Rh))(?:AB|[AB0O]) ?\(?(?:Rh)? ?\(?(?:[+−-]|po[sz]iti(?:f|ve)|negati(?:f|ve))\)?/giu;
@@ -30,14 +35,15 @@ function splitAtKnownLabels(text: string): string[] {
   return fields;
 }
 
-function findFieldKind(field: string): RemovedDataKind | undefined {
+function findFieldKind(field: string, section: CvSection): RemovedDataKind | undefined {
   const [label = '', value] = field.replace(LEADING_SEPARATOR_PATTERN, '').split(/[:=]| [-–—] /, 2);
   if (value === undefined) return undefined;
-  return findSensitiveKind(label) ?? (field.includes(`${label}:`) ? findAmbiguousKind(label) : undefined);
+  const isPersonalField = field.includes(`${label}:`) && !PROFESSIONAL_SECTIONS.includes(section);
+  return findSensitiveKind(label) ?? (isPersonalField ? findAmbiguousKind(label) : undefined);
 }
 
-function redactField(field: string, removedKinds: Set<RemovedDataKind>): string {
-  const kind = findFieldKind(field);
+function redactField(field: string, section: CvSection, removedKinds: Set<RemovedDataKind>): string {
+  const kind = findFieldKind(field, section);
   if (kind) {
     removedKinds.add(kind);
     return '';
@@ -52,11 +58,12 @@ function redactField(field: string, removedKinds: Set<RemovedDataKind>): string 
 }
 
 /** Removes national IDs and labelled special-category fields from `text`, and adds their kinds to `removedKinds`. */
-export function redactText(text: string, removedKinds: Set<RemovedDataKind>): string {
+export function redactText(text: string, section: CvSection, removedKinds: Set<RemovedDataKind>): string {
+  if (!POSSIBLE_FIELD_PATTERN.test(text)) return text;
   const [firstCell = '', ...otherCells] = text.split('\t');
   const labelledText = otherCells.length === 1 && findAmbiguousKind(firstCell) ? text.replace('\t', ': ') : text;
   const fields = labelledText.split(FIELD_START_PATTERN).flatMap(splitAtKnownLabels);
-  const keptFields = fields.map((field) => redactField(field, removedKinds));
+  const keptFields = fields.map((field) => redactField(field, section, removedKinds));
   if (keptFields.every((field, index) => field === fields[index])) return text;
   return keptFields
     .filter((field) => hasContent({ text: field }))

@@ -13,6 +13,7 @@ const MAX_ROWS_ABOVE_DATE = 4;
 const MAX_HEAD_ROW_COUNT = 8;
 /** Gaps that differ by less than this many font sizes count as equal. */
 const GAP_TOLERANCE = 0.12;
+const MIN_ENTRY_GAP = 0.3;
 
 /** Returns the indexes at which the entry dated at `dateIndex` can start, nearest first. */
 function listPossibleStarts(rows: EntryRow[], dateIndex: number): number[] {
@@ -48,7 +49,7 @@ function findDatedStarts(rows: EntryRow[]): number[] {
 /** Returns true when the head already has both a title and an employer. */
 function isHeadComplete(head: EntryRow[]): boolean {
   const names = getNameFields(head);
-  const separateCount = names.filter((field) => ['line', 'cell', 'at'].includes(field.boundary)).length;
+  const separateCount = names.filter((field) => ['line', 'cell', 'at', 'style'].includes(field.boundary)).length;
   const hasEmployer = names.some(
     (field) =>
       mentionsAny(field.text, 'legalForms', 'organizations', 'schools') && !mentionsAny(field.text, 'jobTitles'),
@@ -69,9 +70,7 @@ function countHeadRows(rows: EntryRow[], startIndex: number): number {
   );
   for (const row of candidates.slice(head.length)) {
     const lacksTitle = !head.some(({ line }) => mentionsAny(line.text, 'jobTitles', 'degrees'));
-    const isNeeded =
-      row.fields.some((field) => field.role === 'title' || field.role === 'organization') ||
-      (lacksTitle && mentionsAny(row.line.text, 'jobTitles', 'degrees'));
+    const isNeeded = lacksTitle && mentionsAny(row.line.text, 'jobTitles', 'degrees');
     if (row.type === 'description' || (row.type === 'name' && !isNeeded && isHeadComplete(head))) break;
     head.push(row);
   }
@@ -83,8 +82,27 @@ function startsUndatedEntry(rows: EntryRow[], index: number, headStyle: string |
   const [row, ...nextRows] = rows.slice(index, index + 4);
   if (row?.type !== 'name' || row.line.text.endsWith(':') || nextRows.length === 0) return false;
   if (headStyle) return row.line.style === headStyle;
-  const isSetApart = row.line.gapBefore >= 1 || (rows[index - 1]?.line.isBullet ?? false);
-  return isSetApart && (namesRoleOrEmployer(row.line.text) || nextRows.some((next) => next.line.isBullet));
+  const isSetApart = row.line.gapBefore > (nextRows[0]?.line.gapBefore ?? 0) + MIN_ENTRY_GAP;
+  if (isSetApart && rows[index - 1]?.type === 'description' && !rows.some((other) => other.date)) return true;
+  return (isSetApart || (rows[index - 1]?.line.isBullet ?? false)) && namesRoleOrEmployer(row.line.text);
+}
+
+/** A form can name the employer after the duties. */
+function hasMissingLabelledField(row: EntryRow, head: EntryRow[]): boolean {
+  const headRoles = getNameFields(head).map((field) => field.role);
+  return getNameFields([row]).some(({ role }) => role !== 'name' && !headRoles.includes(role)) && !isHeadComplete(head);
+}
+
+/** A date that stands under or beside the duties belongs to the undated entry above it. */
+function attachLoneDates(segments: EntrySegment[]): EntrySegment[] {
+  const result: EntrySegment[] = [];
+  for (const segment of segments) {
+    const previous = result.at(-1);
+    if (previous?.head.length && !previous.head.some((row) => row.date) && getNameFields(segment.head).length === 0) {
+      result.splice(-1, 1, { head: [...previous.head, ...segment.head], body: [...previous.body, ...segment.body] });
+    } else result.push(segment);
+  }
+  return result;
 }
 
 function splitUndatedEntries(rows: EntryRow[], headStyle: string | undefined): EntrySegment[] {
@@ -93,7 +111,9 @@ function splitUndatedEntries(rows: EntryRow[], headStyle: string | undefined): E
   for (const [index, row] of rows.entries()) {
     if (index < nextIndex) continue;
     const isStart = index === 0 ? row.type === 'name' || row.date : startsUndatedEntry(rows, index, headStyle);
-    if (isStart) {
+    const head = segments.at(-1)?.head ?? [];
+    if (index > 0 && hasMissingLabelledField(row, head)) head.push(row);
+    else if (isStart) {
       nextIndex = index + countHeadRows(rows, index);
       segments.push({ head: rows.slice(index, nextIndex), body: [] });
     } else segments.at(-1)?.body.push(row);
@@ -109,7 +129,9 @@ export function segmentEntries(rows: EntryRow[]): EntrySegment[] {
     rows.some((row) => row.type === 'description' && !row.line.isBullet && row.line.style === firstStyle) ||
     rows.every((row) => row.line.style === firstStyle);
   const starts = [...new Set([0, ...datedStarts])];
-  return starts.flatMap((start, index) =>
-    splitUndatedEntries(rows.slice(start, starts[index + 1]), isBodyStyle ? undefined : firstStyle),
+  return attachLoneDates(
+    starts.flatMap((start, index) =>
+      splitUndatedEntries(rows.slice(start, starts[index + 1]), isBodyStyle ? undefined : firstStyle),
+    ),
   );
 }

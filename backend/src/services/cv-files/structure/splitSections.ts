@@ -2,6 +2,7 @@ import type { CvSection } from '@kerteriz/shared/cv';
 import { createSourceLine, hasContent, type SourceLine } from '../sourceDocument.ts';
 import { findHeadings } from './findHeadings.ts';
 import type { NameMatch } from './findName.ts';
+import { mentionsAny } from './lexicon.ts';
 
 export interface SectionBlock {
   section: CvSection;
@@ -12,6 +13,19 @@ export interface SectionBlock {
 function createRemainderLines(line: SourceLine, remainder: string): SourceLine[] {
   const text = remainder.replace(/^[\s|·,:–—/-]+/, '');
   return [createSourceLine(text, { ...line, style: '', isBullet: false })].filter(hasContent);
+}
+
+/** A letter-spaced word of two letters, such as "İ Ş", is too short for `collapseLetterSpacing` to notice. */
+function cleanHeading(text: string): string {
+  return text
+    .replace(/^[^\p{L}\d]+|\s?:$/gu, '')
+    .replaceAll('\t', ' ')
+    .replace(/(?<!\S)(\p{L}) (\p{L})(?!\S)/gu, '$1$2');
+}
+
+function listsProgrammingLanguages({ section, lines }: SectionBlock): boolean {
+  const text = lines.map((line) => line.text).join(' ');
+  return section === 'languages' && /python|java|sql|c\+\+|c#/i.test(text) && !mentionsAny(text, 'languages');
 }
 
 /** Splits one flow at its headings. The text before the first heading and after the name is the header. */
@@ -27,10 +41,10 @@ export function splitSections(lines: SourceLine[], nameMatch: NameMatch | undefi
       const remainderLines = createRemainderLines(line, line.text.slice(heading.text.length));
       blocks.push({
         section: heading.section,
-        heading: heading.text.replace(/ ?:$/, '').replaceAll('\t', ' '),
+        heading: cleanHeading(heading.text),
         lines: remainderLines,
       });
     } else blocks.at(-1)?.lines.push(line);
   }
-  return blocks;
+  return blocks.map((block) => (listsProgrammingLanguages(block) ? { ...block, section: 'skills' } : block));
 }

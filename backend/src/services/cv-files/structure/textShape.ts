@@ -2,7 +2,7 @@ import { findDateRange, foldInPlace, type DateRangeMatch } from '@kerteriz/share
 import { mentionsAny } from './lexicon.ts';
 
 export const EMAIL_PATTERN = /[\p{L}\d._%+-]{1,64}@[\p{L}\d-]{1,63}(?:\.[\p{L}\d-]{1,63}){1,5}/u;
-export const PHONE_PATTERN = /(?<![\w/.-])\(?\+?\(?\d(?:[ ().-]{0,3}\d){9,14}(?!\d)/;
+export const PHONE_PATTERN = /(?<![\w/.-])\(?\+?\(?\d(?:[ ().–‑-]{0,3}\d){9,14}(?!\d)/;
 export const URL_PATTERN = /(?<!\S)(?:(?:https?:\/\/|www\.)\S+|[\w.-]{1,63}\.(?:com|net|org|io|dev|me|tr)\/\S*)/i;
 /** What separates fields on one line. */
 export const FIELD_SEPARATOR_PATTERN = / ?[\t|•·∙⋅⋄][\t|•·∙⋅⋄ ]*/;
@@ -49,17 +49,27 @@ export function endsSentence(text: string): boolean {
   return /[.!?;]$/.test(ending) || TURKISH_PREDICATE_PATTERN.test(ending);
 }
 
+/** Commas separate fields too in "Software engineer, Acme, Paris.", where a role starts a list of names. */
+function getFirstField(text: string): string {
+  const [field = ''] = text.split(/[\t|•·(]| [-–—@] /, 1);
+  const [firstPart = '', ...otherParts] = field.split(', ');
+  const isNameList =
+    otherParts.length > 0 && otherParts.every((part) => /^\p{Lu}/u.test(part) && !/ \p{Ll}{4}/u.test(part));
+  return isNameList && mentionsAny(firstPart.split(' ').at(-1) ?? '', 'jobTitles', 'degrees') ? firstPart : field;
+}
+
 /** Returns true when `text` reads as a sentence or a duty, not as the name of a role or an employer. */
 export function isProse(text: string): boolean {
-  const [firstField = ''] = text.split(/[\t|•·(]| [-–—@] /, 1);
+  const firstField = getFirstField(text);
   const words = firstField.split(' ').filter((word) => /^\p{L}/u.test(word) && !MINOR_WORD_PATTERN.test(word));
   const lowerCaseCount = words.filter((word) => /^\p{Ll}/u.test(word)).length;
   if (words.length > MAX_NAME_WORD_COUNT) return true;
   if (lowerCaseCount === 0 || words.length < 2) return false;
   if (TURKISH_PREDICATE_PATTERN.test(firstField.replace(/\.$/, ''))) return true;
+  if (endsSentence(firstField) && !mentionsAny(firstField.slice(-12), 'legalForms')) return true;
   if (lowerCaseCount < 0.4 * words.length) return false;
   if (words.length > 6 || /^\p{L}{2,}ed /u.test(firstField)) return true;
-  if (endsSentence(firstField)) return !mentionsAny(firstField, 'legalForms');
+
   return words.length > 2 && !mentionsAny(firstField, 'jobTitles', 'legalForms', 'schools', 'degrees');
 }
 

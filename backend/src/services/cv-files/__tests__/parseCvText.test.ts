@@ -1,0 +1,115 @@
+import { cvLinesSchema } from '@kerteriz/shared/cv';
+import { splitWords } from '@kerteriz/shared/text';
+import * as fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
+import { parseCvText } from '../parseCvText.ts';
+import { listJobs, listTexts } from './lineQueries.ts';
+
+function parseExperience(...rows: string[]) {
+  return parseCvText(['Elif Kaya', '', 'Deneyim', ...rows].join('\n'));
+}
+
+it.each(['tr', 'en'] as const)('keeps every word of the %s CV in order', (language) => {
+  const text = listTexts(parseCvText(CV_TEXTS[language])).join(' ');
+
+  expect(splitWords(text)).toEqual(splitWords(CV_TEXTS[language]));
+});
+
+it.each([
+  ['Kariyer Hedefi', 'summary'],
+  ['İ Ş  D E N E Y İ M İ', 'experience'],
+  ['IS TECRUBESI:', 'experience'],
+  ['## Education & Training', 'education'],
+  ['Dil Becerileri', 'languages'],
+  ['Kurs ve Sertifikalar', 'certifications'],
+  ['Volunteer Experience', 'other'],
+])('files the heading "%s" under %s', (heading, section) => {
+  expect(parseCvText(`Elif Kaya\n\n${heading}\nMetin`).lines[1]).toMatchObject({ kind: 'heading', section });
+});
+
+it.each([
+  'Finans Uzmanı | Lodos | İzmir | 2019 - 2021',
+  'Lodos – Finans Uzmanı (03/2019 – 05/2021)',
+  'Finans Uzmanı at Lodos\n2019 - 2021',
+  '2019-2021\tFinans Uzmanı, Lodos, İzmir',
+  'Lodos\nFinans Uzmanı\nMart 2019 - Present (2 yıl 3 ay)\nİzmir, Türkiye',
+  'Firma Adı\nLodos\nPozisyon\nFinans Uzmanı\nBaşlangıç Tarihi\n03.2019\nBitiş Tarihi\nHalen',
+  'Tarihler\t2019 - 2021\nGörevi\tFinans Uzmanı\nİş Tanımı\tBütçe hazırladım.\nİşveren\tLodos',
+])('separates title and employer in %j', (head) => {
+  expect(listJobs(parseExperience(head))).toEqual([['Finans Uzmanı', 'Lodos']]);
+});
+
+it('gives each of several roles their shared employer', () => {
+  const cv = parseExperience(
+    'Lodos',
+    '5 yıl 2 ay',
+    'Finans Müdürü',
+    'Oca 2022 - Halen',
+    'Finans Uzmanı',
+    'Kas 2019 - Ara 2021',
+  );
+
+  expect(listJobs(cv)).toEqual([
+    ['Finans Müdürü', 'Lodos'],
+    ['Finans Uzmanı', 'Lodos'],
+  ]);
+});
+
+it('does not lend an employer to a job that names none', () => {
+  const cv = parseExperience('Finans Müdürü', 'Lodos', '2022 - 2024', '', 'Danışman', '2020 - 2021');
+
+  expect(listJobs(cv)[1]).toEqual(['Danışman', undefined]);
+});
+
+it('starts no entry at a date inside a duty', () => {
+  const cv = parseExperience('Finans Uzmanı, Lodos, 2019 - 2021', '2019-2020 bütçesini sıfırdan hazırladım.');
+
+  expect(listJobs(cv)).toHaveLength(1);
+});
+
+it('finds jobs that have no heading', () => {
+  const cv = parseCvText('Elif Kaya\nelif@example.com\n\nFinans Uzmanı, Lodos\n2019 - 2021\n- Bütçe hazırladım.');
+
+  expect(listJobs(cv)).toEqual([['Finans Uzmanı', 'Lodos']]);
+});
+
+it('joins a bullet that was copied with its line break', () => {
+  const cv = parseExperience(
+    'Finans Uzmanı, Lodos, 2019',
+    '• Dokuz departmanın yıllık bütçesini ve aylık tahminlerini',
+    'tek modelde topladım.',
+  );
+
+  expect(listTexts(cv, 'bullet')).toEqual([
+    'Dokuz departmanın yıllık bütçesini ve aylık tahminlerini tek modelde topladım.',
+  ]);
+});
+
+it.each([
+  ['Windows line ends and a byte order mark', `\ufeff${CV_TEXTS.tr.replaceAll('\n', '\r\n')}`],
+  ['decomposed letters', CV_TEXTS.tr.normalize('NFD')],
+  ['double spacing', CV_TEXTS.tr.replaceAll('\n', ' \n\n')],
+  ['no-break spaces', CV_TEXTS.tr.replaceAll(' ', '\u00a0')],
+  ['the bullet glyph of Word', CV_TEXTS.tr.replaceAll('• ', '\uf0b7\t')],
+])('reads a CV with %s like the clean one', (_variant, text) => {
+  expect(parseCvText(text)).toEqual(parseCvText(CV_TEXTS.tr));
+});
+
+it('returns valid lines for any mixture of CV fragments and noise', () => {
+  const fragment = fc.oneof(
+    fc.constantFrom(...CV_TEXTS.tr.split('\n'), '\n', '\n', '\t', ' | ', ':', '10000000146', 'Kan grubu'),
+    fc.string({ unit: 'binary', maxLength: 8 }),
+  );
+  fc.assert(
+    fc.property(fc.array(fragment, { maxLength: 60, size: 'max' }), (fragments) => {
+      expect(cvLinesSchema.safeParse(parseCvText(`Elif Kaya\n\n${fragments.join('')}`).lines).error).toBeUndefined();
+    }),
+  );
+});
+
+it('splits an overlong paragraph without losing a word', () => {
+  const paragraph = 'bütçe raporu '.repeat(400).trim();
+
+  expect(listTexts(parseCvText(`Elif Kaya\n\nÖzet\n${paragraph}`), 'text').join(' ')).toBe(paragraph);
+});

@@ -1,0 +1,96 @@
+import { hasContent } from '../sourceDocument.ts';
+import { findHeadingSection, MAX_HEADING_LENGTH } from '../structure/headingWords.ts';
+import { joinRowTexts } from '../structure/joinWrappedLines.ts';
+import { isDateOnly } from '../structure/textShape.ts';
+import { classifyText, type Span } from './spans.ts';
+
+/** The space that a table keeps between two cells, in font sizes. */
+const CELL_PADDING = 1.5;
+/** The limits of a table's left cell, such as an employer above its city and dates: rows, and width in points. */
+const SIDE_CELL = { maxRowCount: 4, maxWidth: 200 };
+
+function isDirectlyBelow(upper: Span | undefined, lower: Span): boolean {
+  if (!upper) return false;
+  const distance = (lower.baseline - upper.baseline) / upper.fontSize;
+  return distance > 0.5 && distance < 2 && lower.left < upper.right && upper.left < lower.right;
+}
+
+/** Returns true when the first word of `lower` would not have fitted between `upper` and `rightEdge`. */
+export function isRowFull(upper: Span, lower: Span, rightEdge: number): boolean {
+  const { text, left, right, fontSize } = lower;
+  const wordWidth = ((right - left) * ((text.split(' ', 1)[0]?.length ?? 0) + 1)) / text.length;
+  return upper.right + 1.15 * wordWidth + fontSize > rightEdge;
+}
+
+function joinStack(stack: Span[]): string | undefined {
+  if (stack.length < 2 || !stack.slice(1).every((span, index) => isDirectlyBelow(stack[index], span))) return undefined;
+  const texts = stack.filter(hasContent).map((span) => span.text);
+  const text = stack.map((span) => span.text).join(' ');
+  if (text.length > MAX_HEADING_LENGTH) return undefined;
+  if (stack.some((span) => span.isDate))
+    return [text, texts.join(' – '), texts.toReversed().join(' – '), texts.join(' · ')].find(isDateOnly);
+  const hasOneStyle = stack.every((span) => span.style === stack[0]?.style);
+  return hasOneStyle && !stack.every((span) => span.isHeading) && findHeadingSection(text) ? text : undefined;
+}
+
+/** Joins a date or a heading that a narrow cell has wrapped onto two or three rows. `spans` are in drawing order. */
+export function joinStackedSpans(spans: Span[]): Span[] {
+  let nextIndex = 0;
+  return spans.flatMap((span, index) => {
+    if (index < nextIndex) return [];
+    for (const rowCount of [3, 2]) {
+      const text = joinStack(spans.slice(index, index + rowCount));
+      if (!text) continue;
+      nextIndex = index + rowCount;
+      return [{ ...span, ...classifyText(text) }];
+    }
+    return [span];
+  });
+}
+
+/** Moves text that wrapped inside a cell, such as a long title beside its date, up into the cell's first row. */
+export function joinWrappedCells(rows: Span[][]): Span[][] {
+  const joinedSpans = new Set<Span>();
+  const joinCell = (span: Span, neighbor: Span | undefined, nextRow: Span[] = []): Span => {
+    const lower = nextRow.find((candidate) => candidate.drawIndex === span.drawIndex + 1);
+    if (!neighbor || !lower || lower.style !== span.style || lower.isDate || span.isDate || !span.text.includes(' '))
+      return span;
+    const isAligned = Math.abs(lower.left - span.textLeft) < 1 && /^[\p{L}\d(&]/u.test(lower.text);
+    if (
+      !isAligned ||
+      !isDirectlyBelow(span, lower) ||
+      !isRowFull(span, lower, neighbor.left - CELL_PADDING * span.fontSize)
+    )
+      return span;
+    joinedSpans.add(lower);
+    return { ...span, text: joinRowTexts(span.text, lower.text) };
+  };
+  return rows.map((row, rowIndex) =>
+    row.flatMap((span, index) => (joinedSpans.has(span) ? [] : [joinCell(span, row[index + 1], rows[rowIndex + 1])])),
+  );
+}
+
+/** Reads all rows of a table's left cell before the text beside it, instead of interleaving the two. */
+export function separateSideCells(rows: Span[][]): Span[][] {
+  const movedSpans = new Set<Span>();
+  return rows.flatMap((wholeRow, rowIndex) => {
+    const row = wholeRow.filter((span) => !movedSpans.has(span));
+    const [top, neighbor] = row;
+    if (!top || !neighbor || !hasContent(top) || neighbor.isDate || neighbor.left - top.left > SIDE_CELL.maxWidth)
+      return [row];
+    if (neighbor.drawIndex - top.drawIndex > 2 * SIDE_CELL.maxRowCount) return [row];
+    const cellSpans = rows
+      .slice(rowIndex + 1, rowIndex + 2 * SIDE_CELL.maxRowCount)
+      .flat()
+      .filter(
+        (span) => span.drawIndex > top.drawIndex && span.drawIndex < neighbor.drawIndex && span.right < neighbor.left,
+      );
+    if (
+      cellSpans.length >= SIDE_CELL.maxRowCount ||
+      cellSpans.some((span) => span.isHeading || (span.isDate && top.isDate))
+    )
+      return [row];
+    for (const span of cellSpans) movedSpans.add(span);
+    return [row, ...cellSpans.map((span) => [span])];
+  });
+}

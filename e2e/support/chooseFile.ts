@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+/** Presses the button named `buttonName` and answers its file picker with a PDF. */
+export async function choosePdf(
+  page: Page,
+  buttonName: string,
+  content: Buffer,
+  fileName = 'Elif_Kaya_CV.pdf',
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: buttonName }).click(),
+  ]);
+  await fileChooser.setFiles({ name: fileName, mimeType: 'application/pdf', buffer: content });
+}

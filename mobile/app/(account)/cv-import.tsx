@@ -1,0 +1,1 @@
+export { CvImportScreen as default } from '../../src/features/cv-files/CvImportScreen';
