@@ -1,6 +1,6 @@
 import type { Localized } from '@kerteriz/shared/locale';
 
-/** In Turkish, `company` and `role` start a sentence, and no value takes a suffix. */
+/** In Turkish, `role` starts a sentence, and no value takes a suffix. */
 export interface NoteValues {
   company: string;
   role: string;
@@ -12,18 +12,17 @@ export interface NoteValues {
 type NoteTemplate = (values: NoteValues) => string;
 
 const turkishNotes = {
-  saved: ({ company, role }) =>
-    `${company} kaydettiğinizi bilmiyor. ${role} için son başvuru gününü ekleyin, o güne bırakmadan başvurun.`,
+  saved: ({ company, role }) => `${company} kaydettiğinizi bilmiyor. ${role} için bu hafta başvurun.`,
   savedWithLowMatch: ({ company, match, missing }) =>
     `${company} ile uyum ${match}; bu CV ile elenirsiniz. ${missing} deneyiminiz varsa CV’ye yazın, yoksa bu ilanı geçin.`,
   savedWithGap: ({ company, missing }) =>
     `${company} ilanında ${missing} geçiyor, CV’nizde yok. Deneyiminiz varsa ekleyin, sonra başvurun.`,
   savedWithMatch: ({ company, match, matched }) =>
     `${company} ile uyum ${match}; beklemek için neden yok. ${matched} deneyiminizi başa alın, bugün başvurun.`,
-  applied: ({ company, role }) =>
-    `${role} için form doldurmak yetmez. ${company} çalışanlarından birini bulun, bugün iki cümlelik mesaj yazın.`,
+  applied: ({ company }) =>
+    `Form tek başına yetmez. ${company} çalışanlarından birini bulun, bugün iki cümlelik mesaj yazın.`,
   appliedWithMatch: ({ company, matched }) =>
-    `Form tek başına yetmez. ${company} İK ekibine, ${matched} deneyiminizi anlatan iki cümle yazın.`,
+    `Kozunuz ${matched}. ${company} İK ekibine bu deneyiminizi anlatan iki cümle yazın; formla yetinmeyin.`,
   recruiter: ({ company, role }) =>
     `${company} maaş beklentinizi sorabilir. ${role} için isteyeceğiniz net aralığı bugün belirleyin.`,
   recruiterWithGap: ({ company, missing }) =>
@@ -56,8 +55,7 @@ const turkishNotes = {
 export type NoteKey = keyof typeof turkishNotes;
 
 const englishNotes: Record<NoteKey, NoteTemplate> = {
-  saved: ({ company, role }) =>
-    `${company} cannot see a saved job. Add the closing date for ${role} and apply before that day.`,
+  saved: ({ company, role }) => `${company} cannot see a saved job. Apply for ${role} this week.`,
   savedWithLowMatch: ({ company, match, missing }) =>
     `${company} matches at only ${match}; this CV will not pass. Add ${missing} if you have done it, or skip this posting.`,
   savedWithGap: ({ company, missing }) =>
@@ -87,7 +85,7 @@ const englishNotes: Record<NoteKey, NoteTemplate> = {
   rejected: ({ company, role }) =>
     `${company} did not interview you. Add a result to each of the first three bullets of the CV you sent for ${role}.`,
   rejectedWithGap: ({ company, missing }) =>
-    `${company} did not interview you, and your CV lacks the ${missing} they listed. Close that gap before a similar application.`,
+    `${company} did not interview you, and your CV lacks ${missing}, which they listed. Close that gap before a similar application.`,
   rejectedAfterInterview: ({ company }) =>
     `${company} said no after meeting you. Send one question today: “What did the chosen candidate have that I lacked?”`,
   withdrawn: ({ company }) =>

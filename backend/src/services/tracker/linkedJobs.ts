@@ -2,13 +2,13 @@ import type { Job } from '@kerteriz/shared/jobs';
 import { and, eq } from 'drizzle-orm';
 import { jobs } from '../../db/schema/jobs.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { listJobs } from '../jobs/jobs.ts';
+import { listJobs, type MatchedJob } from '../jobs/jobs.ts';
 
 /** A sync request has one `context`, so its jobs are loaded and matched once however many cards it moves. */
-const jobsByContext = new WeakMap<UserContext, Map<string, Job>>();
+const jobsByContext = new WeakMap<UserContext, Map<string, MatchedJob>>();
 
 /** Returns the job matched against the active CV, or undefined when it was deleted. */
-export async function findMatchedJob(context: UserContext, jobId: string): Promise<Job | undefined> {
+export async function findMatchedJob(context: UserContext, jobId: string): Promise<MatchedJob | undefined> {
   const jobsById = jobsByContext.get(context) ?? new Map((await listJobs(context)).map((job) => [job.id, job]));
   jobsByContext.set(context, jobsById);
   return jobsById.get(jobId);

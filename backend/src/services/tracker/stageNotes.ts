@@ -1,16 +1,37 @@
-import type { Job } from '@kerteriz/shared/jobs';
+import type { JobDetail } from '@kerteriz/shared/jobs';
 import { formatPercent, type Language } from '@kerteriz/shared/locale';
 import { truncateText } from '@kerteriz/shared/text';
 import { getLastBoardStage, getStageIndex, type Application } from '@kerteriz/shared/tracker';
 import { STAGE_NOTE_MESSAGES, type NoteKey } from '../../locales/tracker.ts';
+import { getKeyword } from '../keywords/index.ts';
 
-const LOW_MATCH_SCORE = 40;
+/** Below this score the posting analysis also advises against applying. */
+const LOW_MATCH_SCORE = 35;
 const MAX_NAME_LENGTH = 60;
 
 type NoteSubject = Pick<Application, 'company' | 'role' | 'stage' | 'outcome' | 'stageHistory'>;
-type JobMatch = Pick<Job, 'isScored' | 'matchScore' | 'matchedKeywords' | 'missingKeywords'>;
+type ScoredJob = Pick<JobDetail, 'isScored' | 'matchScore' | 'keywords'>;
 
-const UNSCORED_MATCH: JobMatch = { isScored: false, matchScore: 0, matchedKeywords: [], missingKeywords: [] };
+interface JobMatch {
+  matchScore: number;
+  matchedTerm: string | undefined;
+  missingTerm: string | undefined;
+}
+
+/** A note asks for examples of work, so it names no language and no field of study. */
+function isWorkKeyword({ id }: { id: string | null }): boolean {
+  const category = id === null ? undefined : getKeyword(id)?.category;
+  return category !== 'language' && category !== 'field';
+}
+
+function summarizeMatch(job: ScoredJob | undefined): JobMatch {
+  const keywords = job?.isScored ? job.keywords.filter(isWorkKeyword) : [];
+  return {
+    matchScore: job?.matchScore ?? 0,
+    matchedTerm: keywords.find((keyword) => keyword.isMatched)?.term,
+    missingTerm: keywords.find((keyword) => !keyword.isMatched)?.term,
+  };
+}
 
 function selectClosingNote(application: NoteSubject, hasGap: boolean): NoteKey {
   if (application.outcome !== 'rejected') return application.outcome ?? 'closed';
@@ -19,12 +40,12 @@ function selectClosingNote(application: NoteSubject, hasGap: boolean): NoteKey {
 }
 
 function selectNote(application: NoteSubject, match: JobMatch): NoteKey {
-  const hasGap = match.missingKeywords.length > 0;
-  const hasMatch = match.matchedKeywords.length > 0;
+  const hasGap = match.missingTerm !== undefined;
+  const hasMatch = match.matchedTerm !== undefined;
   switch (application.stage) {
     case 'saved':
       if (hasGap) return match.matchScore < LOW_MATCH_SCORE ? 'savedWithLowMatch' : 'savedWithGap';
-      return hasMatch ? 'savedWithMatch' : 'saved';
+      return hasMatch && match.matchScore >= LOW_MATCH_SCORE ? 'savedWithMatch' : 'saved';
     case 'applied':
       return hasMatch ? 'appliedWithMatch' : 'applied';
     case 'recruiter':
@@ -48,15 +69,15 @@ function findReversal({ stage, stageHistory }: NoteSubject): 'reopened' | 'moved
 }
 
 /** Returns the note for the current stage. Keywords are named only when `job` was scored against a CV. */
-export function renderStageNote(application: NoteSubject, job: JobMatch | undefined, language: Language): string {
+export function renderStageNote(application: NoteSubject, job: ScoredJob | undefined, language: Language): string {
   const messages = STAGE_NOTE_MESSAGES[language];
-  const match = job?.isScored ? job : UNSCORED_MATCH;
+  const match = summarizeMatch(job);
   const note = messages.notes[selectNote(application, match)]({
     company: truncateText(application.company, MAX_NAME_LENGTH) || messages.unknownCompany,
     role: messages.describeRole(truncateText(application.role, MAX_NAME_LENGTH)),
     match: formatPercent(match.matchScore, language),
-    missing: match.missingKeywords[0] ?? '',
-    matched: match.matchedKeywords[0] ?? '',
+    missing: `“${match.missingTerm}”`,
+    matched: `“${match.matchedTerm}”`,
   });
   const reversal = findReversal(application);
   return reversal ? `${messages[reversal]} ${note}` : note;

@@ -23,12 +23,6 @@ export function LogbookScreen(): ReactElement {
     if (filter !== type) setFilter('all');
   }
 
-  const renderEmptyState = (title: string): ReactElement => (
-    <EmptyState icon={NotebookPen} title={title} message={t('empty.message')}>
-      <Button label={t('add')} icon={Plus} onPress={addEntry} />
-    </EmptyState>
-  );
-
   return (
     <>
       <Screen
@@ -39,13 +33,15 @@ export function LogbookScreen(): ReactElement {
         <QueryView query={query}>
           {(entries) =>
             entries.length === 0 ? (
-              renderEmptyState(t('empty.title'))
+              <EmptyState icon={NotebookPen} title={t('empty.title')} message={t('empty.message')}>
+                <Button label={t('add')} icon={Plus} onPress={addEntry} />
+              </EmptyState>
             ) : (
               <Timeline
                 entries={entries}
                 pendingIds={query.pendingIds}
                 filter={filter}
-                emptyState={renderEmptyState(t('empty.filteredTitle'))}
+                onAdd={addEntry}
                 onFilterChange={setFilter}
                 onEdit={(entry) => setOpenForm({ entry })}
               />

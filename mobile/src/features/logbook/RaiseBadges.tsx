@@ -9,7 +9,7 @@ import { Badge } from '../../components/ui';
 import { useLanguage } from '../../locales';
 
 function formatChange(percent: number, language: Language): string {
-  const fractionDigits = Math.abs(percent) < 1 ? 1 : 0;
+  const fractionDigits = Math.round(percent) === 0 ? 1 : 0;
   return `${percent > 0 ? '+' : ''}${formatPercent(percent, language, fractionDigits)}`;
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RecordList } from '../../components/RecordList';
-import { ChipGroup } from '../../components/ui';
+import { Button, Card, ChipGroup, Text } from '../../components/ui';
 import { LogEntryRow } from './LogEntryRow';
 import { usePriceIndex } from './queries';
 import { SalaryCard } from './SalaryCard';
@@ -15,19 +15,12 @@ interface TimelineProps {
   entries: LogEntry[];
   pendingIds: Set<string>;
   filter: TypeFilter;
-  emptyState: ReactElement;
   onFilterChange: (filter: TypeFilter) => void;
+  onAdd: () => void;
   onEdit: (entry: LogEntry) => void;
 }
 
-export function Timeline({
-  entries,
-  pendingIds,
-  filter,
-  emptyState,
-  onFilterChange,
-  onEdit,
-}: TimelineProps): ReactElement {
+export function Timeline({ entries, pendingIds, filter, onAdd, onFilterChange, onEdit }: TimelineProps): ReactElement {
   const { t } = useTranslation('logbook');
   const priceIndex = usePriceIndex();
   const salarySteps = calculateSalarySteps(entries, priceIndex);
@@ -47,7 +40,12 @@ export function Timeline({
           />
         </View>
       }
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={
+        <Card variant="filled" className="items-center gap-3">
+          <Text color="secondary">{t('empty.filteredTitle')}</Text>
+          <Button label={t('add')} variant="dark" size="small" onPress={onAdd} />
+        </Card>
+      }
       renderItem={({ item, index }) => (
         <LogEntryRow
           entry={item}

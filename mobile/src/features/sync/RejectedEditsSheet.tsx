@@ -1,4 +1,5 @@
-import { formatDate } from '@kerteriz/shared/locale';
+import { calendarDateSchema } from '@kerteriz/shared/api';
+import { formatDate, type Language } from '@kerteriz/shared/locale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,11 +16,13 @@ const MAX_VISIBLE_EDIT_COUNT = 30;
 const TECHNICAL_FIELD_PATTERN =
   /^(id|type|kind|section|stage|status|outcome|source|origin|language)$|(Id|Type|Kind|At)$/;
 
-function collectTypedText(value: unknown): string[] {
+function collectTypedText(value: unknown, language: Language): string[] {
+  const date = calendarDateSchema.safeParse(value).data;
+  if (date) return [formatDate(date, language, 'dayMonthYear')];
   if (typeof value === 'string' || typeof value === 'number') return value === '' ? [] : [String(value)];
   if (typeof value !== 'object' || value === null) return [];
   return Object.entries(value).flatMap(([name, child]) =>
-    TECHNICAL_FIELD_PATTERN.test(name) ? [] : collectTypedText(child),
+    TECHNICAL_FIELD_PATTERN.test(name) ? [] : collectTypedText(child, language),
   );
 }
 
@@ -27,7 +30,7 @@ function RejectedEdit({ mutation, onDiscard }: { mutation: QueuedMutation; onDis
   const { t } = useTranslation();
   const language = useLanguage();
   const code = mutation.rejection?.code ?? 'internal_error';
-  const typedText = collectTypedText(mutation.fields).join('\n');
+  const typedText = collectTypedText(mutation.fields, language).join('\n');
   return (
     <Card className="gap-3">
       <View>

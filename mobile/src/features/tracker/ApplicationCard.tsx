@@ -4,6 +4,7 @@ import { isFuture } from 'date-fns/isFuture';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,12 +19,18 @@ interface CardContentProps {
   isPending?: boolean;
   /** For lists that mix stages. */
   showsStatus?: boolean;
+  hasSignalAlert?: boolean;
 }
 
 export const CARD_CLASSES = 'gap-2.5 rounded-card border border-border bg-background p-3.5';
 
-export function ApplicationCardContent({ application, isPending, showsStatus }: CardContentProps): ReactElement {
-  const { t } = useTranslation('tracker');
+export function ApplicationCardContent({
+  application,
+  isPending,
+  showsStatus,
+  hasSignalAlert,
+}: CardContentProps): ReactElement {
+  const { t } = useTranslation(['tracker', 'signals']);
   const language = useLanguage();
   const { company, role, stage, outcome, stageChangedAt, directorNote, nextEventAt, nextEventType } = application;
   const overdueDays = countOverdueDays(application, new Date());
@@ -52,6 +59,9 @@ export function ApplicationCardContent({ application, isPending, showsStatus }: 
           {isPending ? <PendingBadge /> : dateBadge}
         </View>
       </View>
+      {hasSignalAlert && (
+        <Badge icon={TriangleAlert} tone="danger" label={t('signals:types.layoff')} className="self-start" />
+      )}
       {nextEventAt !== null && stage !== 'closed' && isFuture(nextEventAt) && (
         <View className="flex-row items-center gap-2 px-3">
           <Icon icon={CalendarClock} />
@@ -67,10 +77,16 @@ export function ApplicationCardContent({ application, isPending, showsStatus }: 
 
 type ApplicationCardProps = CardContentProps & Omit<ScalePressableProps, 'children'>;
 
-export function ApplicationCard({ application, isPending, showsStatus, ...props }: ApplicationCardProps): ReactElement {
+export function ApplicationCard({
+  application,
+  isPending,
+  showsStatus,
+  hasSignalAlert,
+  ...props
+}: ApplicationCardProps): ReactElement {
   return (
     <ScalePressable className={CARD_CLASSES} onPress={() => router.push(`/applications/${application.id}`)} {...props}>
-      <ApplicationCardContent {...{ application, isPending, showsStatus }} />
+      <ApplicationCardContent {...{ application, isPending, showsStatus, hasSignalAlert }} />
     </ScalePressable>
   );
 }

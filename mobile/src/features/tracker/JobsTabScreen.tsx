@@ -1,13 +1,77 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import ChartBarDecreasing from 'lucide-react-native/icons/chart-bar-decreasing';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/ui';
+import { IconButton, MenuSheet, SegmentedControl } from '../../components/ui';
+import { JobList } from '../jobs/JobList';
+import { ApplicationSearch } from './ApplicationSearch';
+import { FunnelSheet } from './FunnelSheet';
+import { NewApplicationSheet } from './NewApplicationSheet';
+import { useApplications } from './queries';
+import { TrackerPane } from './TrackerPane';
+import { useJobsTabSelection } from './useJobsTabSelection';
+
+const PANES = ['tracker', 'postings'] as const;
 
 export function JobsTabScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['tracker', 'common']);
+  const { data: applications = [], pendingIds } = useApplications();
+  const { pane, stage, setPane, showStage } = useJobsTabSelection();
+  const [openSheet, setOpenSheet] = useState<'add' | 'form' | 'funnel' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const headerActions = (
+    <>
+      {pane === 'tracker' && applications.length > 0 && (
+        <>
+          <IconButton icon={ChartBarDecreasing} label={t('funnel.title')} onPress={() => setOpenSheet('funnel')} />
+          <IconButton icon={Search} label={t('search.label')} onPress={() => setPane('search')} />
+        </>
+      )}
+      {pane === 'search' && <IconButton icon={X} label={t('search.close')} onPress={() => setPane('tracker')} />}
+      <IconButton icon={Plus} variant="primary" label={t('add.title')} onPress={() => setOpenSheet('add')} />
+    </>
+  );
+
   return (
-    <Screen isTab title={t('tabs.jobs')}>
-      <Skeleton />
+    <Screen isTab isScrollable={false} title={t('common:tabs.jobs')} headerActions={headerActions}>
+      {pane === 'search' ? (
+        <ApplicationSearch applications={applications} pendingIds={pendingIds} />
+      ) : (
+        <View className="px-5 pt-3">
+          <SegmentedControl
+            label={t('panes.label')}
+            options={PANES.map((value) => ({ value, label: t(`panes.${value}`) }))}
+            value={pane}
+            onChange={setPane}
+          />
+        </View>
+      )}
+      {pane === 'tracker' && <TrackerPane stage={stage} onStageChange={showStage} />}
+      {pane === 'postings' && <JobList />}
+      <MenuSheet
+        isOpen={openSheet === 'add'}
+        onClose={closeSheet}
+        title={t('add.title')}
+        items={[
+          {
+            title: t('add.analyse'),
+            subtitle: t('add.analyseHint'),
+            icon: ClipboardPaste,
+            onPress: () => router.push('/postings/new'),
+          },
+          { title: t('add.manual'), subtitle: t('add.manualHint'), icon: Pencil, onPress: () => setOpenSheet('form') },
+        ]}
+      />
+      <NewApplicationSheet isOpen={openSheet === 'form'} onClose={closeSheet} onCreated={showStage} />
+      <FunnelSheet isOpen={openSheet === 'funnel'} onClose={closeSheet} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { jobEntity, type Job } from '@kerteriz/shared/jobs';
+import type { Job } from '@kerteriz/shared/jobs';
 import {
   appendStageChange,
   applicationEntity,
@@ -13,6 +13,7 @@ import { useMemo } from 'react';
 import { RequestError } from '../../services/api/apiClient';
 import { useRecords, type QueryState } from '../../services/sync/useRecords';
 import { useRecordWriter, type RecordWriter } from '../../services/sync/useRecordWriter';
+import { useJobs } from '../jobs/queries';
 
 type TrackableJob = Pick<Job, 'id' | 'company' | 'role' | 'sourceUrl'>;
 
@@ -35,7 +36,7 @@ export function useApplication(id: string): QueryState<Application> {
 
 /** Returns undefined when the application has no posting, or its posting was deleted. */
 export function useLinkedJob({ jobId }: Application): Job | undefined {
-  return useRecords(jobEntity).data?.find((job) => job.id === jobId);
+  return useJobs().data?.find((job) => job.id === jobId);
 }
 
 /** Returns what the server will compute for a move, except the note, which is empty until the server writes it. */

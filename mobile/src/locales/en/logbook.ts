@@ -37,7 +37,6 @@ export const logbook: typeof tr.logbook = {
     partialSource: '* TurkStat CPI data ends in {{month}}. Later inflation is not counted.',
     indexMissing: 'Real values appear once the inflation data has downloaded.',
     addPrevious: 'One salary says little. Add the one before it, and I will show whether your raise beat inflation.',
-    belowInflation:
-      'Your last change fell short of inflation. Keeping your purchasing power took {{amount}}; open the negotiation there.',
+    belowInflation: 'Your pay fell behind inflation. Ask for at least {{amount}}.',
   },
 };

@@ -49,7 +49,7 @@ export const tracker: typeof tr.tracker = {
     analyse: 'Analyse a posting',
     analyseHint: 'Match score, missing keywords and questions',
     manual: 'Add without a posting',
-    manualHint: 'Company and role are enough; works offline',
+    manualHint: 'Company and role are enough',
     submit: 'Save to tracker',
   },
   fields: { company: 'Company', role: 'Role', sourceUrl: 'Link to the posting (optional)', stage: 'Stage' },

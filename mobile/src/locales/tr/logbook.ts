@@ -34,7 +34,6 @@ export const logbook = {
     partialSource: '* TÜİK TÜFE verisinin son ayı {{month}}. Sonraki ayların enflasyonu hesapta yok.',
     indexMissing: 'Enflasyon verisi inince reel değerler de görünür.',
     addPrevious: 'Tek maaş bir şey söylemez. Önceki maaşınızı ekleyin; zammın enflasyonu geçip geçmediğini göstereyim.',
-    belowInflation:
-      'Son değişiklik enflasyonun altında kaldı. Alım gücünüzü korumak {{amount}} gerektiriyordu; pazarlığı bu rakamdan açın.',
+    belowInflation: 'Maaşınız enflasyonun gerisinde. Pazarlıkta en az {{amount}} isteyin.',
   },
 };

@@ -47,7 +47,7 @@ export const tracker = {
     analyse: 'İlan analiz et',
     analyseHint: 'Uyum puanı, eksik kelimeler ve sorular',
     manual: 'İlansız ekle',
-    manualHint: 'Şirket ve pozisyon yeter; bağlantı gerekmez',
+    manualHint: 'Şirket ve pozisyon adı yeter',
     submit: 'Takibe ekle',
   },
   fields: { company: 'Şirket', role: 'Pozisyon', sourceUrl: 'İlan bağlantısı (isteğe bağlı)', stage: 'Aşama' },

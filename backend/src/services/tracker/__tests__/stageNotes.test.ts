@@ -3,7 +3,15 @@ import { OUTCOMES, STAGES } from '@kerteriz/shared/tracker';
 import { describe, expect, it } from 'vitest';
 import { renderStageNote } from '../stageNotes.ts';
 
-const JOB = { isScored: true, matchScore: 70, matchedKeywords: ['IFRS'], missingKeywords: ['Power BI'] };
+const JOB = {
+  isScored: true,
+  matchScore: 70,
+  keywords: [
+    { id: 'english', term: 'English', isMatched: true },
+    { id: null, term: 'IFRS', isMatched: true },
+    { id: null, term: 'Power BI', isMatched: false },
+  ],
+};
 const STATUSES = [...STAGES.map((stage) => [[stage], null]), ...OUTCOMES.map((outcome) => [['closed'], outcome])];
 
 function buildApplication(stages, outcome = null) {
@@ -22,6 +30,10 @@ describe.each(LANGUAGES)('in %s', (language) => {
 
 it('claims no gap when there was no CV to compare with', () => {
   expect(renderStageNote(buildApplication(['recruiter']), { ...JOB, isScored: false }, 'en')).not.toContain('Power BI');
+});
+
+it('asks for proof of a skill, not of a language', () => {
+  expect(renderStageNote(buildApplication(['hm']), JOB, 'en')).toContain('proof of “IFRS”');
 });
 
 it('advises against applying with a low match', () => {

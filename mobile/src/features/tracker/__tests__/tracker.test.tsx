@@ -1,7 +1,10 @@
+import { jobEntity } from '@kerteriz/shared/jobs';
 import { DAY_MS } from '@kerteriz/shared/locale';
 import { applicationEntity } from '@kerteriz/shared/tracker';
 import '@shopify/flash-list/jestSetup';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { buildJob } from '../../../../test/fixtures/jobs';
+import { buildSignal } from '../../../../test/fixtures/signals';
 import { buildApplication } from '../../../../test/fixtures/tracker';
 import { createTestApp } from '../../../../test/testApp';
 import { findDropStage } from '../board/dropTarget';
@@ -66,6 +69,17 @@ describe('board', () => {
     expect(await screen.findByRole('button', { name: /Sedir Yazılım/ })).toHaveTextContent(/Pending/);
   });
 
+  it('marks the card of a company with an employment risk', async () => {
+    const application = buildApplication();
+    const app = await createTestApp({ plan: 'pro' });
+    app.api.setRecords(applicationEntity, [application, buildApplication()]);
+    app.api.setResponse('GET /signal-alerts', { items: [buildSignal({ applicationIds: [application.id] })] });
+
+    await app.launch('/jobs');
+
+    expect(await screen.findAllByText('Employment risk')).toHaveLength(1);
+  });
+
   it('renders only a window of 1,000 cards', async () => {
     await launchTracker(Array.from({ length: 1000 }, () => buildApplication()));
 
@@ -90,6 +104,42 @@ describe('board', () => {
     [{ x: 170, y: 69 }, null],
   ])('drops a card at %j on %s', (point, expectedStage) => {
     expect(findDropStage(point, { x: 20, y: 12, width: 360, height: 56 })).toBe(expectedStage);
+  });
+});
+
+describe('deleting a tracked job', () => {
+  async function openDeleteSheet() {
+    const job = buildJob();
+    const app = await createTestApp();
+    app.api.setRecords(jobEntity, [job]);
+    app.api.setRecords(applicationEntity, [buildApplication({ jobId: job.id })]);
+    await app.launch(`/postings/${job.id}`);
+    await pressControl('button', /^More/);
+    await pressControl('button', /^Delete/);
+    await screen.findByRole('switch');
+    return app;
+  }
+
+  async function confirmDeletion({ api }) {
+    await fireEvent.press(within(screen.getByLabelText('Delete this posting?')).getByText('Delete posting'));
+    await waitFor(() => expect(api.getRecords(jobEntity)).toEqual([]));
+  }
+
+  it('deletes its application by default', async () => {
+    const app = await openDeleteSheet();
+
+    await confirmDeletion(app);
+
+    expect(app.api.getRecords(applicationEntity)).toEqual([]);
+  });
+
+  it('keeps its application when the user says so', async () => {
+    const app = await openDeleteSheet();
+
+    await fireEvent.press(screen.getByRole('switch'));
+    await confirmDeletion(app);
+
+    expect(app.api.getRecords(applicationEntity)).toHaveLength(1);
   });
 });
 

@@ -10,6 +10,7 @@ import { useCallback, useMemo, useRef, useState, type ComponentRef, type ReactEl
 import { View } from 'react-native';
 import { playHaptic } from '../../../components/ui';
 import { useApplicationWriter } from '../queries';
+import { useAlertedApplicationIds } from '../signalAlerts';
 import { StagePickerSheet } from '../StagePickerSheet';
 import { DraggableCard } from './DraggableCard';
 import { DragOverlay } from './DragOverlay';
@@ -29,6 +30,7 @@ interface BoardProps {
 /** After a move the board follows the card, so that its new note is in view. */
 export function Board({ applications, pendingIds, stage, onStageChange }: BoardProps): ReactElement {
   const writer = useApplicationWriter();
+  const alertedIds = useAlertedApplicationIds();
   const applicationsByStage = useMemo(() => groupByStage(sortByStageChange(applications)), [applications]);
   const [initialStage] = useState(() => BOARD_STAGES.find((candidate) => applicationsByStage[candidate].length > 0));
   const selectedStage = stage ?? initialStage ?? 'saved';
@@ -55,6 +57,7 @@ export function Board({ applications, pendingIds, stage, onStageChange }: BoardP
       application={application}
       isPending={pendingIds.has(application.id)}
       isDragged={application.id === drag.draggedApplication?.id}
+      hasSignalAlert={alertedIds.has(application.id)}
       dragHandlers={drag.handlers}
       onPickStage={setPickerApplication}
     />

@@ -15,12 +15,13 @@ interface DraggableCardProps {
   application: Application;
   isPending: boolean;
   isDragged: boolean;
+  hasSignalAlert: boolean;
   dragHandlers: DragHandlers;
   onPickStage: (application: Application) => void;
 }
 
 export const DraggableCard = memo(function DraggableCard(props: DraggableCardProps): ReactElement {
-  const { application, isPending, isDragged, dragHandlers, onPickStage } = props;
+  const { application, isPending, isDragged, hasSignalAlert, dragHandlers, onPickStage } = props;
   const { t } = useTranslation('tracker');
   const cardRef = useRef<ComponentRef<typeof View>>(null);
   const gesture = usePanGesture({
@@ -42,6 +43,7 @@ export const DraggableCard = memo(function DraggableCard(props: DraggableCardPro
         <ApplicationCard
           application={application}
           isPending={isPending}
+          hasSignalAlert={hasSignalAlert}
           delayLongPress={LONG_PRESS_DELAY_MS}
           onLongPress={() => playHaptic('drag')}
           accessibilityActions={[{ name: 'pickStage', label: t('stagePicker.title') }]}

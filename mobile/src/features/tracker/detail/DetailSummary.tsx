@@ -7,15 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, CoachNote, Icon, InlineAlert, ScoreRing, StepProgress, Text } from '../../../components/ui';
 import { useLanguage } from '../../../locales';
+import { SignalCard } from '../../signals/SignalCard';
 import { formatStatus } from '../labels';
 import { useLinkedJob } from '../queries';
+import { useApplicationAlerts } from '../signalAlerts';
 import type { DetailSectionProps } from './DetailSheets';
 
-/** The role, the match, the stage and the coach's note. */
+/** The role, the match, the stage, the coach's note and what needs attention. */
 export function DetailSummary({ application, onOpenSheet }: DetailSectionProps): ReactElement {
   const { t } = useTranslation('tracker');
   const language = useLanguage();
   const job = useLinkedJob(application);
+  const [latestAlert] = useApplicationAlerts(application.id);
   const status = formatStatus(application);
   const position = getStageIndex(getLastBoardStage(application)) + 1;
   const overdueDays = countOverdueDays(application, new Date());
@@ -57,6 +60,7 @@ export function DetailSummary({ application, onOpenSheet }: DetailSectionProps):
       </Card>
       <CoachNote text={application.directorNote || t('card.pendingNote')} isMuted={!application.directorNote} />
       {overdueDays !== null && <InlineAlert icon={Clock} title={t('card.overdueNote', { days: overdueDays })} />}
+      {latestAlert && <SignalCard signal={latestAlert} />}
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { ClosedApplicationsScreen as default } from '../../../src/features/tracker/ClosedApplicationsScreen';
