@@ -9,16 +9,16 @@
   collect, gather, pull, extract, feed, fed, sort, arrange, rearrange, schedule, book, ran, run, administer, operate,
   maintain, sustain, address, answer, respond, field, attend to, look after, care, engage, interact, contact, liaise, meet,
   met, speak, talk, walk, guide, show, demonstrate, reflect, represent, turn, move, shift, push, place, set, adjust, adopt,
-  align, connect, combine, save, secure, realise, fulfil, fulfill, pursue, tackle, translate into, post, hit, land, add,
+  align, connect, combine, realise, fulfil, fulfill, pursue, tackle, translate into, post, add,
   equip, facilitate, cater, dedicate, devote, tailor, span, feature, require, need, remain, stay, continue, become, became,
-  start, begin, began, end, conclude, close, wrap, welcome, greet, power, driven, orient, gear, target, aim, locate, face,
+  start, begin, began, end, conclude, close, wrap, welcome, greet, power, driven, backed, orient, gear, aim, locate, face,
   cause, occur, arise, raised by, assign, task, count, map, structure, format, process, fill, go through, ask, seek, sought,
   affect, touch, key in, input, type, upload, store, archive, retrieve, access, read, look, watch, study, explore,
   interpret, understand, consider, weigh, judge, determine, reveal, indicate, state, explain, discuss, consult, confer,
   reach out, call, visit, accept, arrive, return, originate, stem, derive, emerge, encounter, belong, contain, surround,
   link, tie, attach, pair, match, suit, fit, equal, exist, happen, last, stand, stood, open, organise, tidy, adapt, alter,
   amend, modify, revise, refresh, allocate, spread, ready, dispatch, render, furnish, lend, lent, extend to, play, boast,
-  possess, accumulate, amass, net, clock, notch, benefit, harness, tap, engage in, embark, proceed, progress, advance to
+  possess, accumulate, amass, benefit, harness, tap, engage in, embark, proceed, progress, advance to
 - hazırlamak, derlemek, yazmak, düzenlemek, kaydetmek, belgelemek, raporlamak, listelemek, özetlemek, sunmak, iletmek,
   göndermek, paylaşmak, bildirmek, aktarmak, teslim, takip, izlemek, kontrol, incelemek, değerlendirmek, gözden geçirmek,
   doğrulamak, karşılaştırmak, tespit, saptamak, toplamak, işlemek, girmek, ayarlamak, uygulamak, karşılamak, yanıtlamak,
@@ -28,17 +28,17 @@
   bakmak, başvurmak, benimsemek, ağırlamak, hizmet, temin, mümkün, olanak tanımak, imkan, yol açmak, ortaya çıkmak,
   meydana gelmek, kaynaklanmak, işletmek, kavuşturmak, gitmek, gelmek, bilmek, anlatmak, buluşmak, yayılmak,
   istemek, sormak, aramak, etkilemek, yüklemek, saklamak, arşivlemek, okumak, yorumlamak, anlamak, belirtmek, açıklamak,
-  danışmak, ziyaret, kabul, dönmek, doğmak, barındırmak, ilgilendirmek, eşleştirmek, uymak, açmak, kapatmak, yerleştirmek,
+  danışmak, ziyaret, kabul, dönmek, barındırmak, ilgilendirmek, eşleştirmek, uymak, açmak, kapatmak, yerleştirmek,
   dağıtmak, bölmek, yöneltmek, yönlendirilen, atanmak, biriktirmek, üretmek, oluşturulan, değerlendirilmek, yansımak,
   sergilemek, icra, ifa, organize, güncellemek, uğraşmak, bulundurmak, tanımak, saymak, beklemek, bırakmak, erdirmek
 
 # General nouns
 - record, file, document, documentation, material, content, item, detail, output, outcome, status, progress, update,
   summary, overview, matter, topic, subject, case, issue, request, need, requirement, type, kind, category, range, set,
-  series, group, base, pool, portfolio, audience, network, channel, source, resource, framework, technology, library,
+  series, base, pool, portfolio, audience, channel, source, resource, framework, technology, library,
   language, stack, application, program, programme, package, module, component, technique, methodology, structure, format,
   pipeline, function, service, session, lesson, class, course, round, point, share, ratio, percentage, frame,
-  timeframe, timeline, turnaround, span, window, length, speed, pace, frequency, performance, gain, saving, change,
+  timeframe, timeline, turnaround, span, window, length, speed, pace, frequency, performance, gain, change,
   transaction, interaction, communication, relationship, discussion, conversation, contract, agreement, position,
   capacity, side, line, floor, site, location, space, domain, discipline, context, scope, aspect, element, piece, unit,
   individual, professional, workload, handling, administration, execution, delivery, usage, completion, visibility, insight,
@@ -47,14 +47,14 @@
   page, screen, interface, codebase, code, setting, premises, office, workplace, facility, counter, desk, party, contact,
   deadline, date, interval, term, calendar, amount, sum, quantity, proportion, extent, degree of, point of, cause, reason
 - kayıt, kaydı, dosya, belge, doküman, evrak, materyal, içerik, kalem, ayrıntı, detay, çıktı, durum, ilerleme, özet, husus,
-  başlık, talep, ihtiyaç, tür, çeşit, kategori, dizi, seri, küme, havuz, portföy, kitle, ağ, kanal, mecra, kaynak, çerçeve,
+  başlık, talep, ihtiyaç, tür, çeşit, kategori, dizi, seri, küme, havuz, portföy, kitle, kanal, mecra, kaynak, çerçeve,
   çatı, teknoloji, kütüphane, dil, uygulama, program, yazılım, paket, modül, bileşen, araç, teknik, metodoloji, yaklaşım,
-  düzen, biçim, format, oturum, ders, tur, nokta, pay, takvim, hız, sıklık, performans, kazanç, kazanım, tasarruf,
+  düzen, biçim, format, oturum, ders, tur, nokta, pay, takvim, hız, sıklık, performans, kazanım,
   değişiklik, iletişim, ilişki, temas, sözleşme, anlaşma, taraf, saha, yer, konum, dal, bölüm, bağlam, unsur, parça, birim,
   yük, kullanım, bulgu, analiz, puan, skor, ölçü, boyut, ölçek, döngü, periyot, esna, netice, neden, sebep, amaç, yön, yol,
   bedel, hesap, rakam, birikim, geçmiş, yılları, tarih, itibarıyla, ortam, altyapı, tablo, liste, form, giriş,
   aksiyon, eylem, etki, kuyruk, veri seti, grafik, sürüm, sayfa, ekran, arayüz, kod, ofis, iş yeri, tesis, muhatap, vade,
-  aralık, dilim, meblağ, derecede, açı, bakımından, nezdinde, esas, usul, prosedür, işleyiş, hareket, gelişme, hal, nitelik
+  dilim, meblağ, derecede, açı, bakımından, nezdinde, esas, usul, prosedür, işleyiş, hareket, gelişme, hal, nitelik
 
 # Modifiers
 - any, some, own, same, respective, corresponding, necessary, required, appropriate, specific, particular, individual,

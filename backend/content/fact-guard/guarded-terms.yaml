@@ -18,10 +18,10 @@ staff:
 # A rewrite keeps a supporting role, a negation and each limitation that the evidence states.
 support:
   - assist, assistance, help, support, aid, contribute, contribution, contributor, participate, participant, take part,
-    took part, part of, member, involved, involvement, attend, join, shadow, observe, co, jointly, exposure, play a part,
+    took part, part of, member, involved, involvement, attend, join, work on, projesinde çalıştım, shadow, observe, co, jointly, exposure, play a part,
     play a role, destek, desteklemek, yardım, yardımcı olmak, katkı, katılmak, katılım, katılımcı, yer almak, görev almak,
     rol almak, rol oynamak, dahil olmak, üye, parçası, eşlik, asiste, gözlemlemek, ortaklaşa, iştirak etmek > together,
-    collaborate, collaboration, alongside, partnered, work on, work with, work in, serve on, birlikte, beraber, iş birliği,
+    collaborate, collaboration, alongside, partnered, work with, work in, serve on, birlikte, beraber, iş birliği,
     işbirliği, üzerinde çalışmak, çalıştım, çalışarak, eğitim almak, course, çalışıyorum, görev yapmak, ortak
 negation:
   - no, not, never, without, none, neither, nor, free, değil, yok, hiç, hiçbir, olmadan, olmaksızın
@@ -38,6 +38,7 @@ limitation:
   - propose, proposal, suggest, suggestion, recommend, recommendation, put forward, önermek, öneri, tavsiye
   - aim, aimed, intended, projected, potential, estimated, hedeflemek, amaçlamak, öngörülen, potansiyel, beklenen > target,
     goal, hedef, prospective, amaç
+  - preparation course, prep course, exam preparation, hazırlık kursu, hazırlık eğitimi > course, kurs, eğitim
   - pilot, prototype, proof of concept, poc, trial, prototip, deneme
   - nominated, nominee, shortlisted, finalist, aday gösterilmek, finale kalmak
 
@@ -57,7 +58,7 @@ level:
   - intermediate, moderate, conversational, orta
   - good, iyi
   - very good, çok iyi
-  - advanced, proficient, ileri
+  - advanced, proficient, proficiency, ileri
   - fluent, fluency, akıcı
   - native, mother tongue, bilingual, ana dil, anadil
   - a1

@@ -6,14 +6,14 @@ functionWords:
   over, under, per, as, that, which, who, whom, whose, where, when, this, these, those, it, its, their, them, they, i, me,
   my, we, our, you, your, is, am, are, was, were, be, been, being, has, have, had, having, do, did, done, doing, will,
   would, can, could, also, both, than, more, less, least, up, out, off, about, around, approximately, roughly, nearly,
-  almost, during, after, before, between, among, against, along, toward, towards, upon, since, until, so, such, well,
+  almost, during, after, before, between, among, against, along, toward, towards, upon, until, so, such, well,
   there, here, thereby, thus, how, what, or, other, back, away, behind, above, below, upwards, if, much, one, bir, bu, şu, o,
   bunu, bunun, bunlar, bunları, bunların, bunlara, ben, benim, siz, size, sizin, sizinle, ile, için, olarak, olan, da, de,
   ki, ya, veya, ise, gibi, göre, kadar, üzere, daha, fazla, aşkın, aşan, üzeri, üzerinde, üzerindeki, üzerinden, üzerine,
-  altında, altına, yaklaşık, civarı, civarında, yakın, içinde, içindeki, içerisinde, boyunca, süresince, sırasında, sonra,
+  altında, altına, yaklaşık, civarı, civarında, yakın, neredeyse, içinde, içindeki, içerisinde, boyunca, süresince, sırasında, sonra,
   sonrası, sonrasında, önce, ardından, arası, arasında, arasındaki, yönelik, ilişkin, ait, dair, ilgili, karşı,
   aracılığıyla, vasıtasıyla, yoluyla, yardımıyla, sayesinde, sayede, böylece, ayrıca, hem, yanı, sıra, yanında, şekilde,
-  biçimde, doğrultusunda, çerçevesinde, amacıyla, adına, bünyesinde, bünyesindeki, tarafından, tarafında, beri, itibaren,
+  biçimde, doğrultusunda, çerçevesinde, amacıyla, adına, bünyesinde, bünyesindeki, tarafından, tarafında,
   başına, dahil, sahip, sahibim, var, yana, aynı, zamanda, en, az
 
 # These also end a clause.
@@ -31,7 +31,7 @@ neutralWords:
     time, duration, period, rate, level, number, count, volume, value, worth, size, figure, area, field, experience,
     background, knowledge, skill, tool, system, platform, software, solution, environment, role, project, initiative,
     average, order to, use of, means, basis, hands on, day to day, relevant, associated, various, different, separate,
-    existing, incoming, behalf, line with, thanks, purpose, stage, phase, step, way, data, information, proficiency
+    existing, incoming, behalf, line with, thanks, purpose, stage, phase, step, way, data, information
   - yapmak, etmek, olmak, vermek, almak, sağlamak, gerçekleştirmek, gerçekleşmek, yürütmek, tamamlamak, kullanmak,
     çalışmak, bulunmak, yararlanmak, faydalanmak, elde etmek, ulaşmak, yakalamak, kapsamak, içermek, oluşmak, dayanmak,
     hale getirmek, haline getirmek, yerine getirmek, ele almak, ilgilenmek, sürdürmek, sonuçlandırmak, bitirmek, tutmak,

@@ -3,12 +3,12 @@ numerals:
   0: sıfır, sıfıra, zero
   0.5: yarım, half a, half an
   1: bir, bire, one
-  2: iki, ikiye, ikiden, ikisi, ikisini, two
-  3: üç, üçe, üçten, üçünü, three
-  4: dört, dörde, dörtten, dördünü, four
-  5: beş, beşe, beşten, beşini, five
-  6: altı, altıya, altıdan, six
-  7: yedi, yediye, yediden, seven
+  2: iki, ikiye, ikiden, ikisi, ikisini, ikilik, two
+  3: üç, üçe, üçten, üçünü, üçlük, three
+  4: dört, dörde, dörtten, dördünü, dörtlük, four
+  5: beş, beşe, beşten, beşini, beşlik, five
+  6: altı, altıya, altıdan, altılık, six
+  7: yedi, yediye, yediden, yedilik, seven
   8: sekiz, sekize, sekizden, sekizlik, eight
   9: dokuz, dokuza, dokuzdan, dokuzluk, nine
   10: on, ona, ondan, onluk, ten
@@ -21,15 +21,15 @@ numerals:
   17: seventeen, onyedi
   18: eighteen, onsekiz
   19: nineteen, ondokuz
-  20: yirmi, yirmiye, yirmiden, yirmilik, twenty
+  20: yirmi, yirmiye, yirmiden, yirmilik, yirmiyi, yirmisini, twenty
   25: yirmibeş
-  30: otuz, otuza, otuzdan, otuzluk, thirty
-  40: kırk, kırka, kırktan, kırklık, forty
-  50: elli, elliye, elliden, ellilik, fifty
-  60: altmış, altmışa, altmıştan, sixty
-  70: yetmiş, yetmişe, yetmişten, seventy
-  80: seksen, seksene, seksenden, eighty
-  90: doksan, doksana, doksandan, ninety
+  30: otuz, otuza, otuzdan, otuzluk, otuzu, otuzunu, thirty
+  40: kırk, kırka, kırktan, kırklık, kırkı, kırkını, forty
+  50: elli, elliye, elliden, ellilik, elliyi, ellisini, fifty
+  60: altmış, altmışa, altmıştan, altmışı, altmışlık, sixty
+  70: yetmiş, yetmişe, yetmişten, yetmişi, yetmişlik, seventy
+  80: seksen, seksene, seksenden, sekseni, seksenini, seksenlik, eighty
+  90: doksan, doksana, doksandan, doksanı, doksanını, doksanlık, ninety
 halves: buçuk, buçuğa, buçuktan, and a half
 scales:
   100: yüz, yüze, hundred

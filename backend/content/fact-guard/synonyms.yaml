@@ -86,7 +86,7 @@
 - handle, ran, run, administer, look after, yürütmek > manage, yönetmek, üstlenmek, sorumlu, responsible
 - handle, take, took > answer, respond, address
 - resolve, resolution, solve, fix, troubleshoot, address, settle, correct, repair, debug, remediate, close, çözmek, çözüm,
-  gidermek, düzeltmek, çözümlemek, çözüme kavuşturmak, çözüme ulaştırmak, onarmak, onarım, kapatmak, sonuçlandırmak
+  gidermek, düzeltmek, çözümlemek, çözüme kavuşturmak, çözüme ulaştırmak, onarmak, onarım, tamir, kapatmak, sonuçlandırmak
 - negotiate, renegotiate, bargain, müzakere, pazarlık > görüşmek, talks
 - meet, met, meeting, session, toplantı, görüşmek, oturum, bir araya gelmek
 - interview, mülakat, görüşmek

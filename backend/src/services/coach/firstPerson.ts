@@ -1,22 +1,24 @@
 import type { Language, Localized } from '@kerteriz/shared/locale';
+import { foldText } from '@kerteriz/shared/text';
 import { diagnoseBullet } from '../cv-studio/wording/diagnoseLine.ts';
 import { removeFinalPunctuation, splitSentences } from '../cv-studio/wording/sentences.ts';
 import { WORD_LISTS } from '../fact-guard/lexicon.ts';
 
+/** Patterns over folded text. */
 const FIRST_PERSON_PATTERNS: Localized<RegExp> = {
-  tr: /(?:(?<!yar|\ba)d[ıiuü][mk]|[çfhkpsşt]t[ıiuü]m|yoru[mz]|[ıiuüae]y[ıiuü]m|im var)(?:[.!,;]|$| \()/u,
-  en: /\b(?:I|[Mm]y|[Ww]e)\b/,
+  tr: /(?:(?<!yar|\ba)d[iu][mk]|[cfhkpst]t[iu]m|yoru[mz]|[aeiu]y[iu]m|im var)(?:[.!,;]|$| \()/,
+  en: /\b(?:i|my|we)[ '’]/,
 };
 
 export function isFirstPerson(sentence: string, language: Language): boolean {
-  return FIRST_PERSON_PATTERNS[language].test(sentence);
+  return FIRST_PERSON_PATTERNS[language].test(foldText(sentence));
 }
 
 function addSubject(sentence: string, language: Language): string | undefined {
-  if (isFirstPerson(sentence, language)) return sentence;
   const verb = /^\p{L}+/u.exec(sentence)?.[0].toLowerCase() ?? '';
   const isPastVerb = WORD_LISTS.irregularVerbs.has(verb) || (verb.endsWith('ed') && !WORD_LISTS.nonVerbs.has(verb));
-  return language === 'en' && isPastVerb ? `I ${verb}${sentence.slice(verb.length)}` : undefined;
+  if (language === 'en' && isPastVerb) return `I ${verb}${sentence.slice(verb.length)}`;
+  return isFirstPerson(sentence, language) ? sentence : undefined;
 }
 
 /** Returns the sentences of a CV bullet that can be stated in the first person, as prose. */

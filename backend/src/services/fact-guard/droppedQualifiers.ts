@@ -1,5 +1,12 @@
 import type { Clause, Sentence } from './clauses.ts';
-import { hasConceptOf, selectTopicTerms, type Evidence, type EvidenceClause, type InventedFact } from './evidence.ts';
+import {
+  hasConceptOf,
+  isModestTerm,
+  selectTopicTerms,
+  type Evidence,
+  type EvidenceClause,
+  type InventedFact,
+} from './evidence.ts';
 import type { TermClass } from './lexicon.ts';
 import { hasGroup, type Term } from './terms.ts';
 
@@ -39,9 +46,15 @@ function dropsQualifier(term: Term, clause: Clause, sentence: Sentence, evidence
   return sources.length > 0 && sources.every(hasDroppedQualifier);
 }
 
+/** In `ran the project`, only a neutral noun ties the clause to its source. */
+function selectSubjectTerms(clause: Clause): Term[] {
+  const topicTerms = selectTopicTerms(clause);
+  return topicTerms.some((term) => !term.isVerb) ? topicTerms : clause.terms.filter((term) => !isModestTerm(term));
+}
+
 /** Finds a clause that states outright what the evidence only states as assisted, negated, partial or planned. */
 export function findDroppedQualifiers(sentence: Sentence, evidence: Evidence): InventedFact[] {
   return sentence.clauses
-    .filter((clause) => selectTopicTerms(clause).some((term) => dropsQualifier(term, clause, sentence, evidence)))
+    .filter((clause) => selectSubjectTerms(clause).some((term) => dropsQualifier(term, clause, sentence, evidence)))
     .map(({ terms }) => ({ category: 'ownership', text: sentence.text.slice(terms[0]?.start, terms.at(-1)?.end) }));
 }

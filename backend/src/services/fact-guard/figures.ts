@@ -20,7 +20,7 @@ const TIME_UNIT_PATTERN = /^(year|quarter|month|week|day)$/;
 const LOWER_BOUND_PATTERN =
   /\b(over|more than|at least|upwards of|above|exceeding|in excess of|en az) #|# ?(\+|-?plus\b)|# (fazla|askin|asan|uzeri|ustu|or more)/;
 const UPPER_BOUND_PATTERN =
-  /\b(up to|under|less than|fewer than|below|at most|as much as|en fazla) #|# (varan|kadar|az\b|altin)/;
+  /\b(up to|under|less than|fewer than|below|at most|as much as|nearly|almost|close to|neredeyse|en fazla) #|# (varan|yakin|kadar|az\b|altin)/;
 const TURKISH_ABLATIVE_PATTERN = /\S[dt][ae]n$/;
 const TURKISH_DATIVE_PATTERN =
   /(['’]y?|y|gun|saat|yil|milyon|milyar|bin|uc|dord|bes|sekiz|dokuz|otuz|kirk|mis|s[ae]n)[ae]$/;
@@ -50,7 +50,7 @@ function getRole(quantity: Quantity, surroundings: string): Figure['role'] {
   if (/\bfrom #/.test(surroundings)) return 'from';
   if (isEndOfRise(surroundings) || /(?<!up )\bto #|# (seviye|duzey)\w*[ae]\b/.test(surroundings)) return 'to';
   if (/\bby #/.test(surroundings)) return 'by';
-  if (getBound(quantity, surroundings) !== 'exact' || surroundings.includes('# yakin')) return undefined;
+  if (getBound(quantity, surroundings) !== 'exact') return undefined;
   if (TURKISH_ABLATIVE_PATTERN.test(words)) return 'from';
   if (TURKISH_DATIVE_PATTERN.test(words)) return 'to';
   return /# (oraninda )?(art|azal|dus|kisal|yuksel|buyu|increase|reduction|decrease|growth)/.test(surroundings)

@@ -3,13 +3,20 @@ import { parseSentences } from './clauses.ts';
 import { findDroppedQualifiers } from './droppedQualifiers.ts';
 import { parseEvidence, type InventedFact } from './evidence.ts';
 import { findMovedClaims } from './movedClaims.ts';
+import { findReplacedActions } from './replacedActions.ts';
 import { findUnsupportedFigures } from './unsupportedFigures.ts';
 import { findUnsupportedTerms } from './unsupportedTerms.ts';
 
 export type { InventedFact };
 export type FactGuard = (rewrite: string) => InventedFact[];
 
-const RULES = [findUnsupportedTerms, findUnsupportedFigures, findMovedClaims, findDroppedQualifiers];
+const RULES = [
+  findUnsupportedTerms,
+  findUnsupportedFigures,
+  findMovedClaims,
+  findDroppedQualifiers,
+  findReplacedActions,
+];
 
 /** Parses `evidenceTexts` once, for checking several rewrites. */
 export function createFactGuard(evidenceTexts: string[]): FactGuard {

@@ -82,6 +82,7 @@ function loadEntries(): LexiconEntry[] {
   const guardedTerms = loadContent('fact-guard/guarded-terms.yaml', z.record(guardedGroupSchema, classListSchema));
   for (const group of guardedGroupSchema.options) addClasses(group, guardedTerms[group]);
   addClasses('synonym', loadContent('fact-guard/synonyms.yaml', classListSchema));
+  addClasses('synonym', loadContent('fact-guard/field-synonyms.yaml', classListSchema));
   for (const term of WORD_LISTS.neutralWords.flat()) getEntry(term).isNeutral = true;
   const generalWords = loadContent('fact-guard/general-words.yaml', z.array(termListSchema));
   for (const term of generalWords.flat()) getEntry(term).isGeneral = true;
@@ -90,10 +91,24 @@ function loadEntries(): LexiconEntry[] {
 
 const ENTRIES_BY_FIRST_STEM = Map.groupBy(loadEntries(), (entry) => entry.stems[0]);
 
+const ACTION_NOUN_PATTERN = /(ment|ion|ing|[^iu]m)$/;
+
+/** Gives a noun such as `assessment` the synonyms of its verb. */
+function inheritSynonyms(noun: LexiconEntry, verb: LexiconEntry): LexiconEntry {
+  const synonyms = verb.providedClasses.filter(({ group }) => group === 'synonym');
+  return {
+    ...noun,
+    providedClasses: [...noun.providedClasses, ...synonyms],
+    acceptedClasses: [...noun.acceptedClasses, ...synonyms],
+  };
+}
+
 /** Returns the entry that starts at word `index`: the one with most words, then the one with the longest stem. */
 export function findLexiconEntry(stemsByWord: string[][], index: number): LexiconEntry | undefined {
-  return (stemsByWord[index] ?? [])
+  const [entry, nextEntry] = (stemsByWord[index] ?? [])
     .flatMap((stem) => ENTRIES_BY_FIRST_STEM.get(stem) ?? [])
     .filter((entry) => entry.stems.every((stem, offset) => stemsByWord[index + offset]?.includes(stem)))
-    .sort((first, second) => second.stems.length - first.stems.length)[0];
+    .sort((first, second) => second.stems.length - first.stems.length);
+  const isActionNoun = entry?.stems.length === 1 && ACTION_NOUN_PATTERN.test(entry.stems.join());
+  return isActionNoun && nextEntry ? inheritSynonyms(entry, nextEntry) : entry;
 }

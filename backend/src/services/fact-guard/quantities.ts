@@ -1,4 +1,4 @@
-import { detectLanguage } from '@kerteriz/shared/text';
+import { detectLanguage, foldText } from '@kerteriz/shared/text';
 import { NUMBER_LEXICON } from './numberLexicon.ts';
 import { readNumber } from './numerals.ts';
 import { matchPhrase, splitTokens, type Token } from './tokens.ts';
@@ -25,6 +25,7 @@ const CASE_ENDING_PATTERNS = [
 ];
 /** Numerals that are more often another word when they stand alone with no unit. */
 const AMBIGUOUS_NUMERAL_PATTERN = /^(bir|bire|one|ona|ondan|yuze)$/;
+const TURKISH_TEN_PATTERN = /yuzde on\b|\bon (bir|iki|uc|dort|bes|alti|yedi|sekiz|dokuz|bin|milyon|ay|gun|yil)\b/;
 const CALENDAR_YEAR_PATTERN = /^(19[5-9]|20[0-4])\d$/;
 
 function listUnitForms(phrase: string): string[] {
@@ -69,9 +70,14 @@ function isRunBoundary(text: string, previous: Token, token: Token): boolean {
   );
 }
 
+/** `on` is ten in Turkish. */
+function usesOnAsPreposition(text: string): boolean {
+  return /\bon\b/i.test(text) && !TURKISH_TEN_PATTERN.test(foldText(text)) && detectLanguage(text, 'en') === 'en';
+}
+
 /** Splits the tokens of `text` at punctuation, and drops the words that only resemble a numeral. */
 function splitTokenRuns(text: string): Token[][] {
-  const nonNumerals = /\bon\b/i.test(text) && detectLanguage(text, 'en') === 'en' ? ['on'] : homographs;
+  const nonNumerals = usesOnAsPreposition(text) ? ['on'] : homographs;
   const runs: Token[][] = [];
   for (const token of splitTokens(text)) {
     if (nonNumerals.includes(text.slice(token.start, token.end).toLowerCase())) continue;

@@ -11,7 +11,7 @@ const NON_FINITE = `y?[ae]r[ae]k|y?[iu]p|m[ae]k|y?[iu]nc[ae]|(y?[ae]n|y?[ae]c[ae
 const VERB = `([iu]l|[iu]?n([iu]l)?)?(y?[ae]bil)?(${FINITE}|${NON_FINITE})`;
 
 const NOUN_SUFFIX_PATTERN = new RegExp(
-  `^((l[iu][kg]?|s[ae]l|c[iu]l[iu][kg])?${NOUN}|l[ae](nd[iu]r|st[iu]r|s)?${VERB})$`,
+  `^((l[iu][kg]?|l[iu]l[iu][kg]|s[ae]l|c[iu]l[iu][kg])?${NOUN}|l[ae](nd[iu]r|st[iu]r|s)?${VERB})$`,
 );
 const VERB_SUFFIX_PATTERN = new RegExp(`^${VERB}$`);
 const ENGLISH_SUFFIX_PATTERN = /^(e?s|ed|ie[sd]|ings?|ly|al(ly)?|ments?|(at)?ions?|[ae]nce|ity|ive|ness|ship)$/;
@@ -49,6 +49,11 @@ export function listStems(key: string): string[] {
       stems.add(normalizeStem(stem));
       // `taşıdım` is a past tense far more often than a form of `taşıt`.
       if (!/d[iu]m$/.test(key)) stems.add(normalizeStem(hardenStem(stem)));
+      // The plural of a compound hides its ending: `gösterge panel-leri` is `gösterge paneli`.
+      if (/^l[ae]ri/.test(suffix)) for (const ending of ['i', 'u', 'si']) stems.add(stem + ending);
+      // Some nouns drop a vowel before a suffix: `devr-i` is `devir`.
+      if (/^[iu]/.test(suffix) && /[^aeiou]{2}$/.test(stem))
+        stems.add(hardenStem(stem.replace(/.$/, `${suffix.charAt(0)}$&`)));
     }
     // A shorter English stem has lost its final e: `us-ing`.
     if (ENGLISH_SUFFIX_PATTERN.test(suffix))

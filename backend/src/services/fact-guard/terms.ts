@@ -9,6 +9,8 @@ export interface Term extends LexiconEntry {
   end: number;
   stemsByWord: string[][];
   isVerb: boolean;
+  /** A Turkish verb of manner, such as `yazarak`, which adds no action of its own. */
+  isMannerVerb: boolean;
 }
 
 const FINITE_VERB_PATTERN = /..(ed|d[iu][mk]?|yorum|[ae]r[ae]k|[iu]p)$|.[cfhkpst]t[iu]m?$/;
@@ -56,6 +58,7 @@ export function findTerms(text: string, textTokens: Token[]): Term[] {
       stemsByWord,
       stems: stemsByWord.flat(),
       isVerb: words.some(isFiniteVerb),
+      isMannerVerb: words.some((word) => /[ae]r[ae]k$/.test(word.key)),
       isNeutral: Boolean(entry?.isNeutral) || (words.length === 1 && isFunctionWord(key)),
       isGeneral: Boolean(entry?.isGeneral),
       providedClasses: entry?.providedClasses ?? [],

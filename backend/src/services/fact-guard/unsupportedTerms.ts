@@ -16,6 +16,7 @@ const CATEGORIES_BY_GROUP: Partial<Record<TermGroup, InventedFact['category']>> 
 };
 const NAMED_KEYWORD_CATEGORIES: KeywordCategory[] = ['tool', 'standard', 'certificate', 'language'];
 const MAX_GENERAL_TERM_COUNT = 2;
+const NAME_POSITION_PATTERN = /\bfor #([.,;]|$)|^# icin\b|# (bunyesi|sirketi|firmasi|adina)/;
 const MAX_TITLE_LENGTH = 40;
 const OWN_TITLE_PREFIX_PATTERN = /\b(as|am|was|became|promoted to)( [a-z&]+){1,4}$/;
 const OWN_TITLE_SUFFIX_PATTERN =
@@ -26,6 +27,14 @@ function isUsedAsName(sentence: Sentence, term: Term): boolean {
   const endsPhrase = /^(\s*([.,;]|$)| (as|in|for|and|with|by)\b)/i.test(sentence.text.slice(term.end, term.end + 6));
   const followsAt = /\bat $/i.test(sentence.text.slice(Math.max(0, term.start - 4), term.start));
   return (followsAt && endsPhrase && !isFunctionWord(foldText(term.text))) || /['’]n?[dt][ae]$/i.test(term.text);
+}
+
+/** Returns true where even a neutral word can be a name: `for apple.`, `aktif bünyesinde`, or a capital in mid-sentence. */
+function canBeName({ text }: Sentence, term: Term): boolean {
+  const before = text.slice(Math.max(0, term.start - 6), term.start);
+  const surroundings = foldText(`${before}#${text.slice(term.end, term.end + 12)}`);
+  const isCapitalized = /\p{Ll} $/u.test(before) && /^\p{Lu}\p{Ll}/u.test(term.text);
+  return isCapitalized || /['’]/.test(term.text) || NAME_POSITION_PATTERN.test(surroundings);
 }
 
 /** Returns true when the sentence gives the title to the user, and not to someone the user worked with. */
@@ -64,7 +73,9 @@ function findTermCategory(
   if (isUsedAsName(sentence, term) || (keyword && NAMED_KEYWORD_CATEGORIES.includes(keyword.category))) {
     return hasStemsOf(evidence.concepts, term) ? undefined : 'name';
   }
-  return term.isNeutral || isModestTerm(term) || hasConceptOf(evidence.concepts, term) ? undefined : 'claim';
+  if (hasConceptOf(evidence.concepts, term)) return undefined;
+  if (canBeName(sentence, term)) return 'name';
+  return term.isNeutral || isModestTerm(term) ? undefined : 'claim';
 }
 
 /** The closed-world rule: each content word needs a stem, synonym or taxonomy alias in the evidence, or is neutral. */
@@ -78,7 +89,10 @@ export function findUnsupportedTerms(sentence: Sentence, evidence: Evidence): In
   const addsAction =
     sentence.clauses.filter(({ terms }) => terms.some((term) => term.isVerb)).length > evidence.clauses.length;
   const toleratedFindings = findings
-    .filter(({ category, term }) => category === 'claim' && term.isGeneral && !(term.isVerb && addsAction))
+    .filter(
+      ({ category, term }) =>
+        category === 'claim' && term.isGeneral && !(addsAction && term.isVerb && !term.isMannerVerb),
+    )
     .slice(0, MAX_GENERAL_TERM_COUNT);
   return difference(findings, toleratedFindings).map(({ category, term }) => ({ category, text: term.text }));
 }

@@ -26,7 +26,7 @@ function mapSections(getAudit: (section: ProfileSection) => SectionAudit): Secti
 }
 
 /** The fixed phrases of the drafts state nothing about the user, so they count as evidence. */
-function listEvidence(texts: ProfileTexts, cvLines: CvLine[], language: Language): string[] {
+export function listEvidence(texts: ProfileTexts, cvLines: CvLine[], language: Language): string[] {
   const { postOpening, ...fixedPhrases } = PROFILE_WORDING[language];
   const userTexts = [...Object.values(texts), ...cvLines.map(({ text }) => text)];
   return [...userTexts, ...Object.values(fixedPhrases), postOpening(undefined), CAREER_WORDING[language].connectives];

@@ -1,5 +1,5 @@
 import { capitalizeFirstLetter, foldText } from '@kerteriz/shared/text';
-import { GRAMMATICAL_CASES, inflectName } from '@kerteriz/shared/turkish';
+import { GRAMMATICAL_CASES, inflectName, type GrammaticalCase } from '@kerteriz/shared/turkish';
 import { findKeywords, type KeywordMatch } from '../keywords/index.ts';
 import type { TailoringInput } from './draft.ts';
 
@@ -10,6 +10,14 @@ export interface TermReplacement {
 }
 
 const SUFFIX_PATTERN = /^['’]\p{L}+/u;
+const CASE_SUFFIX_PATTERNS: Record<GrammaticalCase, RegExp> = {
+  accusative: /^y?[iu]$/,
+  dative: /^y?[ae]$/,
+  locative: /^[dt][ae]$/,
+  ablative: /^[dt][ae]n$/,
+  genitive: /^n?[iu]n$/,
+  instrumental: /^y?l[ae]$/,
+};
 const ACRONYM_PATTERN = /^[\p{Lu}&]{2,6}$/u;
 
 function isListItem(text: string, { start, end }: KeywordMatch): boolean {
@@ -33,11 +41,9 @@ function isReplaceable(text: string, match: KeywordMatch, postingTerm: string, i
 }
 
 /** Carries a Turkish case suffix over with the new term's harmony. Returns undefined for any other suffix. */
-function transferSuffix(cvName: string, suffix: string, postingName: string): string | undefined {
+function transferSuffix(suffix: string, postingName: string): string | undefined {
   if (!suffix) return postingName;
-  const grammaticalCase = GRAMMATICAL_CASES.find(
-    (name) => inflectName(cvName, name).slice(cvName.length + 1) === suffix.slice(1),
-  );
+  const grammaticalCase = GRAMMATICAL_CASES.find((name) => CASE_SUFFIX_PATTERNS[name].test(foldText(suffix.slice(1))));
   return grammaticalCase && inflectName(postingName, grammaticalCase);
 }
 
@@ -51,7 +57,7 @@ export function findTermReplacements(text: string, input: TailoringInput): TermR
     const suffix = SUFFIX_PATTERN.exec(text.slice(match.end))?.[0] ?? '';
     const postingName =
       /^\p{Lu}/u.test(cvName) && !/\p{Lu}/u.test(term) ? capitalizeFirstLetter(term, input.cvLanguage) : term;
-    const postingTerm = transferSuffix(cvName, suffix, postingName);
+    const postingTerm = transferSuffix(suffix, postingName);
     return postingTerm ? { start: match.start, cvTerm: cvName + suffix, postingTerm } : [];
   });
 }

@@ -1,0 +1,189 @@
+# The working vocabulary of each field, in the format of synonyms.yaml.
+
+# Finance and accounting
+- accounting, bookkeeping, books, ledger, muhasebe, defter
+- close, closing > books
+- receivable, debt, amounts owed, alacak > balance, bakiye, account
+- payable, liability, borç, yükümlülük > balance, bakiye, account
+- reconcile, reconciliation, mutabakat > account, balance, statement, bakiye, ekstre
+- journal entry, posting, voucher, fiş, yevmiye
+- receipt, slip, makbuz, dekont, fiş
+- cash, liquidity, nakit, likidite
+- fund, funding, financing, capital, fon, finansman, sermaye
+- tax, taxation, vergi, vergisel
+- penalty, fine, ceza
+- discount, markdown, rebate, indirim, iskonto
+- refund, reimburse, return, iade, geri ödeme
+- bonus, incentive, commission, prim, teşvik, komisyon
+- actual, realised, gerçekleşen, fiili
+- asset, varlık, kıymet, demirbaş
+- fee, charge, ücret, bedel
+- fraud, fraudulent, dolandırıcılık, sahtecilik, suistimal
+- till, register, cash register, checkout, kasa
+- save, saving, tasarruf > cost, expense, maliyet, gider, secure, land, net, avantaj
+- kazandırmak, kazanç > tasarruf
+- payroll, bordro > salary, wage, pay, maaş
+- term, condition, koşul, şart
+
+# Sales and marketing
+- prospect, leads, sales lead, potential customer, prospective customer, potential client, prospective client, potansiyel müşteri,
+  müşteri adayı
+- announce, publicise, promote, advertise, market, duyurmak, duyuru, tanıtmak, tanıtım, pazarlamak
+- press release, basın bülteni > announce, duyurmak
+- newsletter, bulletin, bülten
+- subscriber, subscription, sign up, signup, registration, enrolment, enrol, abone, üyelik
+- view, impression, görüntülenmek, gösterim
+- traffic, visit, visitor, trafik, ziyaret, ziyaretçi
+- fair, trade show, trade fair, exhibition, expo, fuar, sergi
+- stand, booth, stant
+- conference, congress, summit, konferans, kongre, zirve
+- seminar, webinar, seminer
+- brochure, leaflet, flyer, broşür, el ilanı
+- copy, text, wording, metin, metni, yazı
+- video, clip, film, klip
+- shoot, shot, film, çekim
+- display, merchandise, showcase, teşhir, sergilemek, vitrin
+- shelf, shelves, aisle, raf, reyon
+- basket, cart, sepet
+- shopper, buyer, consumer, customer, alıcı, tüketici, müşteri
+- proposal, offer, bid, teklif
+- renew, renewal, extend, extension, yenilemek, uzatmak
+- trend, pattern, tendency, eğilim, örüntü
+- opportunity, chance, fırsat
+- partnership, alliance, ortaklık, iş ortaklığı
+- rank, ranking, position, sıralama, sıra
+- rating, score, grade, mark, puan, skor
+- review, comment, yorum
+- influencer, creator, fenomen, içerik üreticisi
+
+# People and administration
+- schedule, rota, roster, timetable, calendar, plan, agenda, diary, çizelge, program, takvim, ajanda
+- leave, holiday, vacation, time off, izin, izni, tatil
+- absence, absenteeism, devamsızlık
+- attendance, timesheet, timekeeping, puantaj, devam, yoklama
+- appraisal, evaluation, review, assessment, değerlendirme
+- exit, departure, offboarding, leaver, çıkış, ayrılmak
+- benefit, perk, yan hak
+- travel, trip, journey, seyahat, yolculuk, gezi
+- accommodation, lodging, konaklama
+- minutes, notes, tutanak
+- correspondence, letter, mail, yazışma, mektup
+- headquarters, head office, hq, genel merkez, genel müdürlük, merkez
+- centre, center, hub, merkez
+- committee, council, commission, komite, kurul, komisyon
+- club, society, association, community, kulüp, topluluk, dernek
+- authority, regulator, resmi kurum, resmi makam, otorite
+- subsidiary, affiliate, entity, iştirak, bağlı ortaklık
+- contractor, subcontractor, yüklenici, taşeron, alt yüklenici, müteahhit
+- dispute, conflict, disagreement, uyuşmazlık, anlaşmazlık, ihtilaf
+- escalate, refer, redirect, forward, route, yönlendirmek, eskale, havale
+
+# Software and data
+- computer, pc, pcs, desktop, workstation, bilgisayar
+- hardware, equipment, donanım, ekipman
+- server, host, sunucu
+- cloud, bulut
+- network, ağ, şebeke
+- query, sorgu, sorgulamak
+- cache, önbellek, ön bellek
+- index, indexes, indices, indeks, dizin
+- deploy, deployment, release, dağıtım, sürüm, yayın
+- crash, çökmek, çöküş
+- uptime, availability, erişilebilirlik, çalışma süresi
+- alert, alarm, notification, warning, uyarı, bildirim
+- backup, back up, yedek, yedeklemek
+- login, log in, sign in, authentication, oturum açmak, kimlik doğrulama
+- permission, access, authorisation, yetki, erişim
+- vulnerability, weakness, zafiyet, açık
+- monolith, monolithic, monolit, monolitik
+- microservice, micro service, mikroservis, mikro servis
+- container, containerise, konteyner
+- endpoint, uç nokta
+- wireframe, mockup, mock up, draft, taslak, eskiz
+- visualise, chart, graph, plot, görselleştirmek, grafik
+- usability, ease of use, kullanılabilirlik, kullanım kolaylığı
+- duplicate, redundant, repeated, repetitive, recurring, mükerrer, yinelenen, tekrarlanan, tekrarlayan, tekrar eden
+- slow, sluggish, yavaş
+- reliable, reliability, stable, stability, stabilise, güvenilir, kararlı, istikrar
+- experiment, test, deney
+- statistics, statistical, istatistik
+- technical, tech, teknik
+- helpdesk, help desk, service desk, yardım masası
+
+# Operations and engineering
+- count, stocktake, stocktaking, sayım, saymak
+- stock, restock, replenish, refill, ikmal
+- pack, package, packaging, paketlemek, ambalaj
+- label, tag, etiket
+- assemble, assembly, mount, fit, montaj, monte
+- lead time, turnaround, cycle time, termin, temin süresi, teslim süresi
+- changeover, setup, kalıp değişimi, ayar
+- output, throughput, production, yield, çıktı, üretim
+- defective, faulty, broken, nonconforming, hatalı, kusurlu, arızalı, bozuk, uygunsuz
+- nonconformity, non conformity, nonconformance, uygunsuzluk
+- preventive, preventative, önleyici, koruyucu
+- corrective, remedial, düzeltici
+- measure, precaution, action, önlem, tedbir, aksiyon
+- sample, specimen, numune, örnek
+- part, component, parça, bileşen
+- raw material, hammadde, ham madde
+- energy, power, enerji
+- fuel, yakıt, akaryakıt
+- driver, sürücü, şoför
+- carrier, haulier, forwarder, nakliyeci, taşıyıcı
+- construction, building, inşaat, yapım, bina
+- construction site, site, şantiye
+- housing, residential, home, konut
+- survey, take off, metraj, keşif
+- bottleneck, constraint, darboğaz, kısıt
+- laboratory, lab, laboratuvar
+- treat, treatment, therapy, care, tedavi, bakım
+- medicine, medication, drug, ilaç
+- curriculum, syllabus, müfredat, öğretim programı
+- exam, examination, test, quiz, sınav
+- homework, assignment, ödev
+- university, college, üniversite
+
+# Verbs and modifiers of any field
+- prioritise, triage, önceliklendirmek, öncelik
+- encourage, motivate, teşvik, özendirmek, motive
+- persuade, convince, ikna
+- protect, safeguard, korumak, güvence altına almak
+- cancel, terminate, discontinue, retire, decommission, iptal, feshetmek, sonlandırmak
+- split, divide, break, broke, decompose, separate, bölmek, ayırmak, ayrıştırmak
+- assign, allocate, distribute, atamak, tahsis, dağıtmak
+- recover, regain, win back, won back, restore, geri kazanmak, kurtarmak
+- pass, clear, geçmek
+- rent, lease, kira, kiralamak
+- missing, incomplete, eksik
+- complex, complicated, karmaşık
+- urgent, emergency, acil
+- busy, peak, yoğun
+- remote, remotely, uzaktan
+- in person, face to face, yüz yüze
+- local, domestic, yerel, yerli, yurt içi, yurtiçi
+- small, minor, küçük
+- low, düşük
+- high, yüksek
+- final, last, son, nihai
+- frequent, common, often, sık, yaygın
+- seasonal, season, sezon, mevsim, dönemsel
+- night, nightly, overnight, gece
+- turkey, türkiye
+- europe, european, avrupa
+
+- since, beri, itibaren, bu yana > from
+
+# Months
+- january, jan, ocak, oca, ocak ayı
+- february, feb, şubat, şubat ayı
+- march, mar, mart, mart ayı
+- april, apr, nisan, nis, nisan ayı
+- may, mayıs, mayıs ayı
+- june, jun, haziran, haz, haziran ayı
+- july, jul, temmuz, temmuz ayı
+- august, aug, ağustos, ağu, ağustos ayı
+- september, sep, sept, eylül, eyl, eylül ayı
+- october, oct, ekim, ekim ayı
+- november, nov, kasım, kasım ayı
+- december, dec, aralık ayı

@@ -1,0 +1,58 @@
+import path from 'node:path';
+import { toLowerCase, toUpperCase } from '@kerteriz/shared/text';
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { isMisjudged, readExamples } from '../../../../evals/factGuard.ts';
+import { findInventedFacts } from '../index.ts';
+
+const examples = readExamples(path.join(import.meta.dirname, '../../../../evals/corpus/fact-guard-development.jsonl'));
+const { invented, faithful } = Object.groupBy(examples, ({ label }) => label);
+
+describe.each([
+  ['as written', (text) => text],
+  ['in lower case', toLowerCase],
+  ['in upper case', toUpperCase],
+  ['with curly apostrophes and doubled spaces', (text) => text.replaceAll("'", '’').replaceAll(' ', '\u00a0 ')],
+])('development rewrites %s', (_, respell) => {
+  const isRespellingMisjudged = (example) =>
+    isMisjudged({ ...example, rewrite: respell(example.rewrite, example.language) });
+
+  it('rejects every invention', () => {
+    expect(invented.filter(isRespellingMisjudged)).toEqual([]);
+  });
+
+  it('accepts at least 95% of faithful rewordings', () => {
+    expect(faithful.filter(isRespellingMisjudged).length).toBeLessThanOrEqual(faithful.length * 0.05);
+  });
+});
+
+it('names the unsupported words and their category', () => {
+  expect(findInventedFacts("2020'de 12 kişilik ekibi yönettim.", ['8 kişilik ekipte çalıştım.'])).toEqual([
+    { category: 'ownership', text: 'yönettim' },
+    { category: 'date', text: "2020'de" },
+    { category: 'number', text: '12' },
+  ]);
+});
+
+it("takes the user's typed answer as evidence", () => {
+  expect(findInventedFacts('Prepared 12 monthly reports.', ['Prepared monthly reports.', '12'])).toEqual([]);
+});
+
+it('rejects a number that another line of the evidence owns', () => {
+  const evidence = ['Reduced freight costs by 20%.', 'Reduced customer complaints.'];
+
+  expect(findInventedFacts('Reduced customer complaints by 20%.', evidence)).toEqual([
+    { category: 'number', text: '20%' },
+  ]);
+});
+
+it('accepts any text as a rewrite of itself', () => {
+  const words = examples.flatMap(({ rewrite }) => rewrite.split(' '));
+  const sentence = fc.array(fc.constantFrom(...words), { maxLength: 20, size: 'max' }).map((parts) => parts.join(' '));
+  fc.assert(
+    fc.property(fc.oneof(sentence, fc.string({ unit: 'binary' })), (text) => {
+      expect(findInventedFacts(text, [text])).toEqual([]);
+    }),
+    { numRuns: 500 },
+  );
+});

@@ -1,0 +1,44 @@
+import { formatLira, LANGUAGES } from '@kerteriz/shared/locale';
+import * as fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { findQuantities } from '../quantities.ts';
+
+it.each([
+  ['%20', 20, 'percent'],
+  ['% 20', 20, 'percent'],
+  ['YÜZDE YİRMİ', 20, 'percent'],
+  ['twenty-five per cent', 25, 'percent'],
+  ['1,5 milyon', 1_500_000, 'count'],
+  ["bir buçuk milyon TL'lik", 1_500_000, 'TRY'],
+  ['1.500.000 TL', 1_500_000, 'TRY'],
+  ['1.500.000,50₺', 1_500_000.5, 'TRY'],
+  ['iki yüz elli bin lira', 250_000, 'TRY'],
+  ['$1.2M', 1_200_000, 'USD'],
+  ['half a million euros', 500_000, 'EUR'],
+  ['iki katına', 2, 'multiple'],
+  ['doubled', 2, 'multiple'],
+  ['on sekiz ayda', 18, 'month'],
+  ["2021'de", 2021, 'calendarYear'],
+])('reads %s', (text, value, unit) => {
+  expect(findQuantities(text)).toEqual([{ text, value, unit, start: 0, end: text.length }]);
+});
+
+it.each([
+  'bir ekip kurdum',
+  'ön muhasebe',
+  'uçtan uca',
+  'yüz yüze',
+  'Worked on the report',
+  'S/4HANA, B2B',
+  'Six Sigma',
+])('finds no quantity in "%s"', (text) => {
+  expect(findQuantities(text)).toEqual([]);
+});
+
+it('reads any formatted amount back', () => {
+  fc.assert(
+    fc.property(fc.nat(), fc.constantFrom(...LANGUAGES), (value, language) => {
+      expect(findQuantities(formatLira(value, language))).toMatchObject([{ value, unit: 'TRY' }]);
+    }),
+  );
+});

@@ -1,0 +1,89 @@
+import { LANGUAGES } from '@kerteriz/shared/locale';
+import { LINKEDIN_LIMITS, PROFILE_SECTIONS } from '@kerteriz/shared/profile-audit';
+import { foldText, toLowerCase } from '@kerteriz/shared/text';
+import mapValues from 'lodash/mapValues.js';
+import { describe, expect, it } from 'vitest';
+import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
+import { PROFILE_TEXTS } from '../../../../test/factories/profileText.ts';
+import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { parseCvText } from '../../cv-files/parseCvText.ts';
+import { findInventedFacts } from '../../fact-guard/index.ts';
+import { auditProfile, listEvidence } from '../auditProfile.ts';
+
+const backend = await setUpBackend();
+const EMPTY_TEXTS = { headline: '', about: '', activity: '' };
+
+describe.each(LANGUAGES)('in %s', (language) => {
+  const { lines } = parseCvText(CV_TEXTS[language]);
+  const { weak, medium, strong } = mapValues(PROFILE_TEXTS, language);
+
+  describe.each(PROFILE_SECTIONS)('%s', (section) => {
+    const audit = (texts, cvLines = lines) => auditProfile(texts, cvLines, language).audits[section];
+
+    it('ranks strong, medium and weak text in that order', () => {
+      expect(audit(strong).score).toBeGreaterThan(audit(medium).score + 20);
+      expect(audit(medium).score).toBeGreaterThan(audit(weak).score + 20);
+    });
+
+    it.each([
+      ['a CV', lines],
+      ['no CV', []],
+    ])('outscores a weak original with %s', (_, cvLines) => {
+      const { score, rewrite } = audit(weak, cvLines);
+
+      expect(audit({ ...weak, [section]: rewrite }, cvLines).score).toBeGreaterThan(score);
+    });
+
+    it('passes the fact guard', () => {
+      expect(findInventedFacts(audit(medium).rewrite, listEvidence(medium, lines, language))).toEqual([]);
+    });
+
+    it('drafts an empty section from the CV', () => {
+      expect(audit(EMPTY_TEXTS).score).toBe(0);
+      expect(audit(EMPTY_TEXTS).rewriteScore).toBeGreaterThan(80);
+    });
+
+    it("fits LinkedIn's limit when the original does not", () => {
+      const { rewrite } = audit(mapValues(strong, (text) => `${text} `.repeat(15)));
+
+      expect(rewrite.length).toBeLessThanOrEqual(LINKEDIN_LIMITS[section]);
+    });
+
+    it('scores a keyword list below 50', () => {
+      const list = 'Excel, SAP, SQL, Python, Power BI, IFRS, Tableau, Oracle, Jira, Scrum';
+
+      expect(audit({ ...weak, [section]: list }).score).toBeLessThan(50);
+    });
+
+    it.each([
+      ['lower case', toLowerCase],
+      ['ASCII', foldText],
+    ])('gives text in %s the same score', (_, respell) => {
+      expect(audit(mapValues(medium, (text) => respell(text, language))).score).toBe(audit(medium).score);
+    });
+  });
+});
+
+it("uses a model's rewording only when it adds no fact", () => {
+  const { audits, applyRewordings } = auditProfile(EMPTY_TEXTS, parseCvText(CV_TEXTS.en).lines, 'en');
+  const headline = audits.headline.rewrite.replaceAll('|', '·');
+
+  const result = applyRewordings({ headline, about: `${audits.about.rewrite} I hold an MBA.`, activity: '' });
+
+  expect(result).toEqual({ ...audits, headline: { ...audits.headline, rewrite: headline } });
+});
+
+it('requires the Standard plan', async () => {
+  const { client } = await backend.createUser({ plan: 'free' });
+
+  expect((await client.post('/profile-audits').send({})).body.error.code).toBe('plan_required');
+});
+
+it("lists the user's last five audits, newest first", async () => {
+  const { client } = await backend.createUser({ plan: 'standard' });
+  for (const headline of 'abcdef') await client.post('/profile-audits').send({ headline });
+
+  const { items } = (await client.get('/profile-audits')).body;
+
+  expect(items.map(({ headline }) => headline.original)).toEqual([...'fedcb']);
+});

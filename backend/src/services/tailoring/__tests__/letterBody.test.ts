@@ -1,0 +1,27 @@
+import { expect, it } from 'vitest';
+import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
+import { POSTING_TEXTS } from '../../../../test/factories/postingText.ts';
+import { parseCvText } from '../../cv-files/parseCvText.ts';
+import { analyzePosting } from '../../jobs/analyzePosting.ts';
+import { composeLetterBody } from '../letterBody.ts';
+
+function compose(cvText) {
+  return composeLetterBody(parseCvText(cvText).lines, analyzePosting(POSTING_TEXTS.budgetManager.en).keywords);
+}
+
+it.each([
+  ['tr', 'Ege Lojistik bünyesinde Finans Uzmanı olarak çalıştım. Vadesi geçen alacakları 8 ayda %27 azalttım.'],
+  ['en', 'I worked at Ege Lojistik as Finance Specialist. I reduced overdue receivables by 27% in 8 months.'],
+])("keeps a result with its employer, in the CV's language (%s)", (language, paragraph) => {
+  expect(compose(CV_TEXTS[language])).toContain(paragraph);
+});
+
+it('claims no skill that only the posting names', () => {
+  expect(compose(CV_TEXTS.en).join()).not.toMatch(/Power BI|consolidation/i);
+});
+
+it('presents the degree of a graduate with no job', () => {
+  const cvText = CV_TEXTS.en.replace(/SUMMARY.*(?=EDUCATION)/s, '');
+
+  expect(compose(cvText)).toContain('My education: BA in Business Administration, Marmara University.');
+});

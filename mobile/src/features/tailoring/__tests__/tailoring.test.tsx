@@ -1,0 +1,79 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildTailoring } from '../../../../test/fixtures/tailoring';
+import { createTestApp } from '../../../../test/testApp';
+
+const TAILOR_URL = '/postings/job-1/tailor';
+const TAILOR_ROUTE = 'POST /jobs/job-1/tailor';
+
+async function openStoredTailoring() {
+  const app = await createTestApp();
+  app.api.setResponse('GET /jobs/job-1/tailoring', buildTailoring());
+  await app.launch(TAILOR_URL);
+  await screen.findByRole('switch');
+  return app;
+}
+
+it('opens a stored tailoring without spending quota', async () => {
+  const { api } = await openStoredTailoring();
+
+  expect(api.getRequests(TAILOR_ROUTE)).toEqual([]);
+});
+
+it('runs once when nothing is stored, and says when nothing changed', async () => {
+  const { api, launch } = await createTestApp();
+  api.setResponse(TAILOR_ROUTE, buildTailoring({ id: null, changes: [] }));
+
+  await launch(TAILOR_URL);
+
+  expect(await screen.findByText('Your CV is unchanged and nothing was counted.')).toBeOnTheScreen();
+  expect(api.getRequests(TAILOR_ROUTE)).toHaveLength(1);
+});
+
+it('shows the original line in the full CV when its change is switched off', async () => {
+  await openStoredTailoring();
+
+  await fireEvent.press(screen.getByRole('switch'));
+  await fireEvent.press(screen.getByText('Full CV'));
+
+  expect(screen.getByText('Prepared IFRS reports.')).toBeOnTheScreen();
+});
+
+it('saves the selection', async () => {
+  const { api } = await openStoredTailoring();
+  api.setResponse('PUT /jobs/job-1/tailoring', buildTailoring());
+
+  await fireEvent.press(screen.getByRole('switch'));
+  await fireEvent.press(screen.getByRole('button', { name: 'Save version' }));
+
+  expect(await screen.findByText('Version saved to this job')).toBeOnTheScreen();
+  expect(api.getRequests('PUT /jobs/job-1/tailoring')[0].body).toEqual({ selectedChangeIds: [] });
+});
+
+it('asks for a CV when there is none', async () => {
+  const { api, launch } = await createTestApp();
+  api.setError(TAILOR_ROUTE, 'validation_failed', { reason: 'cv_required' });
+
+  await launch(TAILOR_URL);
+
+  expect(await screen.findByRole('button', { name: 'Add a CV' })).toBeOnTheScreen();
+});
+
+it('needs a connection to start', async () => {
+  const { launch, setOnline } = await createTestApp();
+  await setOnline(false);
+
+  await launch(TAILOR_URL);
+
+  expect(await screen.findByRole('button', { name: 'Needs connection' })).toBeDisabled();
+});
+
+it('keeps an edited cover letter after a cold start', async () => {
+  const { api, launch } = await createTestApp();
+  api.setResponse('GET /jobs/job-1/cover-letter', { text: 'Dear Hiring Manager,' });
+  await launch('/postings/job-1/cover-letter');
+  await fireEvent.changeText(await screen.findByLabelText('Cover letter text'), 'Dear Ms Demir,');
+
+  await launch('/postings/job-1/cover-letter');
+
+  expect(await screen.findByLabelText('Cover letter text')).toHaveDisplayValue('Dear Ms Demir,');
+});
