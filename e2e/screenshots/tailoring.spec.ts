@@ -47,7 +47,7 @@ test('tailoring without a result', async ({ app, page, model, language, capture,
   await capture('tailoring/no-changes');
 });
 
-test('tailoring at the limit', async ({ app, page, language, capture, createUser }) => {
+test('tailoring at the limit', async ({ app, page, capture, createUser }) => {
   const user = await createApplicant(await createUser({ usage: { tailoredCvs: 1 } }));
   await app.open(`/postings/${user.jobId}/tailor`, user);
   await expect(page.getByText('1 / 1')).toBeVisible();

@@ -74,7 +74,7 @@ const TURKISH_MESSAGES: AuditMessages = {
     ],
     depth: () => [
       'Doluluk',
-      'Klişeler ve listeler çıkınca geriye çok az şey kalıyor.',
+      'İşinizi anlatan cümle az.',
       'Üç kısa paragraf yazın: işiniz, sonuçlarınız, becerileriniz.',
     ],
     voice: () => [
@@ -174,7 +174,7 @@ const ENGLISH_MESSAGES: AuditMessages = {
     ],
     depth: () => [
       'Substance',
-      'Without the clichés and lists, little is left.',
+      'Too few sentences describe your work.',
       'Write three short paragraphs: your job, your results, your skills.',
     ],
     voice: () => [

@@ -21,6 +21,9 @@ export interface AuditedProfile {
   applyRewordings(rewordings: ProfileTexts): SectionAudits;
 }
 
+/** Above this score, a rewrite would only trade the user's voice for a template's. */
+const SUFFICIENT_SCORE = 90;
+
 function mapSections(getAudit: (section: ProfileSection) => SectionAudit): SectionAudits {
   return { headline: getAudit('headline'), about: getAudit('about'), activity: getAudit('activity') };
 }
@@ -43,7 +46,10 @@ export function auditProfile(texts: ProfileTexts, cvLines: CvLine[], language: L
     const { score, reasons } = scoreSection(section, original, facts, language);
     const rewrite = DRAFT_WRITERS[section]({ texts, facts, isFaithful });
     const rewriteScore = scoreSection(section, rewrite, facts, language).score;
-    const isOriginalBest = original !== '' && original.length <= LINKEDIN_LIMITS[section] && score >= rewriteScore;
+    const isOriginalBest =
+      original !== '' &&
+      original.length <= LINKEDIN_LIMITS[section] &&
+      score >= Math.min(rewriteScore, SUFFICIENT_SCORE);
     return {
       original,
       score,

@@ -39,12 +39,12 @@ export const MEASURES = {
   opening: ({ text }, facts) => namesRole(text.slice(0, OPENING_LENGTH), facts),
   results: ({ quantifiedSentenceCount }) => quantifiedSentenceCount / 3,
   expertise: ({ skills }) => skills.length / 4,
-  depth: (features) => countOwnWords(features) / 50,
+  depth: (features) => countOwnWords(features) / 40,
   voice: ({ isFirstPerson }) => isFirstPerson,
   layout: ({ text }) =>
     text.length <= LINKEDIN_LIMITS.about && text.split('\n').every(({ length }) => length <= MAX_PARAGRAPH_LENGTH),
   invitation: ({ text }) => hasContactInvitation(text),
-  ownWords: (features) => countOwnWords(features) / 40,
+  ownWords: (features) => countOwnWords(features) / 35,
   topic: ({ ownSentences }) => rankSkills(ownSentences).length / 2,
   example: ({ quantifiedSentenceCount, isFirstPerson }) =>
     (Number(quantifiedSentenceCount > 0) * 2 + Number(isFirstPerson)) / 3,

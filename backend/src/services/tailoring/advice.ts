@@ -19,7 +19,9 @@ export function composeAdvice(
   const messages = TAILORING_MESSAGES[language];
   if (keywords.length === 0) return messages.noKeywords;
 
-  const missingTerms = keywords.filter(({ isMatched }) => !isMatched).map(({ term }) => term);
+  const missingTerms = keywords
+    .filter(({ isMatched, importance }) => !isMatched && importance !== 'alternative')
+    .map(({ term }) => term);
   if (missingTerms.length > 0) return messages.missingKeywords(formatQuotes(missingTerms, language));
 
   const listedTerms = score.keywords.items.filter(({ status }) => status === 'listed').map(({ label }) => label);

@@ -51,7 +51,8 @@ function transferSuffix(suffix: string, postingName: string): string | undefined
 export function findTermReplacements(text: string, input: TailoringInput): TermReplacement[] {
   return findKeywords(text).flatMap((match) => {
     const term = input.keywords.find(({ id }) => id === match.keyword.id)?.term;
-    if (!term || foldText(text).includes(foldText(term)) || !isReplaceable(text, match, term, input)) return [];
+    if (!term || !match.name || foldText(text).includes(foldText(term)) || !isReplaceable(text, match, term, input))
+      return [];
 
     const cvName = text.slice(match.start, match.end);
     const suffix = SUFFIX_PATTERN.exec(text.slice(match.end))?.[0] ?? '';

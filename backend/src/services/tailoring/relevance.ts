@@ -13,7 +13,7 @@ export interface PostingMatch {
 
 export type PostingMatcher = (text: string) => PostingMatch[];
 
-const WEIGHTS: Record<KeywordImportance, number> = { required: 3, duty: 2, preferred: 1 };
+const WEIGHTS: Record<KeywordImportance, number> = { required: 3, duty: 2, preferred: 1, alternative: 0 };
 /** A result with a number is worth more than one more required keyword. */
 const QUANTIFIED_WEIGHT = 4;
 

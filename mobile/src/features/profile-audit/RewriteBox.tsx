@@ -5,7 +5,15 @@ import { View } from 'react-native';
 import { Badge, Text } from '../../components/ui';
 import { HighlightedText } from '../tailoring/HighlightedText';
 
-export function RewriteBox({ audit: { original, rewrite, rewriteScore } }: { audit: SectionAudit }): ReactElement {
+interface RewriteBoxProps {
+  audit: SectionAudit;
+  showsOriginal: boolean;
+}
+
+export function RewriteBox({
+  audit: { original, rewrite, rewriteScore },
+  showsOriginal,
+}: RewriteBoxProps): ReactElement {
   const { t } = useTranslation('profileAudit');
   const isKept = rewrite === original;
   const blanks = isKept ? [] : findBlanks(rewrite);
@@ -18,8 +26,8 @@ export function RewriteBox({ audit: { original, rewrite, rewriteScore } }: { aud
         </Text>
         {!isKept && <Badge tone="plain" label={t('result.rewriteScore', { score: rewriteScore })} />}
       </View>
-      {original !== '' && !isKept && (
-        <Text variant="small" color="secondary" numberOfLines={2} className="line-through">
+      {showsOriginal && original !== '' && !isKept && (
+        <Text variant="small" color="secondary" className="line-through">
           {original}
         </Text>
       )}

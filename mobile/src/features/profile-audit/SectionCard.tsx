@@ -1,5 +1,4 @@
 import type { ProfileSection, SectionAudit } from '@kerteriz/shared/profile-audit';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -37,13 +36,12 @@ export function SectionCard({ section, audit, previousScore = audit.score }: Sec
         </View>
       </View>
       {problem && <Text variant="small">{problem.fix}</Text>}
-      <RewriteBox audit={audit} />
+      <RewriteBox audit={audit} showsOriginal={section === 'headline'} />
       <View className="flex-row flex-wrap justify-between gap-y-2">
         <CopyButton text={audit.rewrite} accessibilityLabel={t('result.copy', values)} />
         <Button
           label={t('result.reasons')}
           accessibilityLabel={t('result.showReasons', values)}
-          icon={ListChecks}
           variant="ghost"
           size="small"
           onPress={() => setAreReasonsOpen(true)}

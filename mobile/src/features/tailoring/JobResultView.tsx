@@ -19,7 +19,7 @@ function CvRequiredView({ onAddCv }: { onAddCv: () => void }): ReactElement {
   const { t } = useTranslation('tailoring');
   return (
     <EmptyState icon={FileUp} title={t('noCv.title')} message={t('noCv.message')}>
-      <Button label={t('noCv.action')} onPress={onAddCv} />
+      <Button label={t('noCv.action')} icon={FileUp} onPress={onAddCv} />
     </EmptyState>
   );
 }

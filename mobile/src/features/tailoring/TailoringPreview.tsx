@@ -1,4 +1,4 @@
-import type { Tailoring } from '@kerteriz/shared/tailoring';
+import { applyChanges, type Tailoring } from '@kerteriz/shared/tailoring';
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Mail from 'lucide-react-native/icons/mail';
@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoachButton } from '../../components/OnlineButton';
 import { CoachNote, InlineAlert, ListGroup, ListRow, SegmentedControl } from '../../components/ui';
+import { CvDocument } from '../cv-studio/CvDocument';
 import { ChangeCard, RemovedSuggestionCard } from './ChangeCard';
 import { ScoreChangeCard } from './ScoreChangeCard';
-import { TailoredDocument } from './TailoredDocument';
 import type { ChangeSelectionState } from './useChangeSelection';
 
 const PANES = ['changes', 'document'] as const;
@@ -57,7 +57,7 @@ export function TailoringPreview({ jobId, tailoring, selection, onTailorAgain }:
         <SegmentedControl label={t('panes.label')} options={paneOptions} value={pane} onChange={setPane} />
       )}
       {pane === 'document' ? (
-        <TailoredDocument sourceLines={tailoring.sourceLines} changes={changes} />
+        <CvDocument lines={applyChanges(tailoring.sourceLines, changes)} />
       ) : (
         <View className="gap-2">
           {changes.map((change) => (
