@@ -26,7 +26,7 @@ const tr = {
     action: (salary: string) => `Pazarlığı ${salary} ile açın.`,
   },
   walkAwayReasons: {
-    other_offer: 'Bu tutarda iki teklifin yıllık net paketi eşitlenir. Altında kalırlarsa diğerini kabul edin.',
+    other_offer: 'Diğer teklifin maaşını ve yan haklarını karşılayan tutar. Altında kalırlarsa diğerini kabul edin.',
     current_job: 'Bugünkü işinizde zaten bunu kazanıyorsunuz. Altında kalırlarsa yerinizde kalın.',
     keep_searching: 'Bandın alt ucu. Bekleyebildiğinize göre altında kalırlarsa aramaya devam edin.',
     none: 'Alternatifiniz olmadığı için sınır teklifin kendisi. Artış gelmese de masadan kalkmayın.',
@@ -95,7 +95,7 @@ const en: typeof tr = {
     action: (salary) => `Open at ${salary}.`,
   },
   walkAwayReasons: {
-    other_offer: 'At this figure the two annual net packages are equal. Below it, take the other offer.',
+    other_offer: 'This matches the pay and benefits of your other offer. Below it, take that one.',
     current_job: 'You already earn this in your current job. Below it, stay where you are.',
     keep_searching: 'The low end of the band. You can afford to wait, so below it keep searching.',
     none: 'With no alternative, your limit is the offer itself. Do not walk away if they hold firm.',

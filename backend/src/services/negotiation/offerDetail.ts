@@ -1,6 +1,5 @@
 import { getIstanbulDate, type Language } from '@kerteriz/shared/locale';
-import { formatCallScript, type OfferDetail, type Scripts } from '@kerteriz/shared/negotiation';
-import { getDefaultBandQuery } from '@kerteriz/shared/onboarding';
+import { formatCallScript, getOfferBandQuery, type OfferDetail, type Scripts } from '@kerteriz/shared/negotiation';
 import type { BandQuery } from '@kerteriz/shared/pay';
 import { offers } from '../../db/schema/negotiation.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -55,7 +54,7 @@ function applyRewrites(scripts: Scripts, { scriptRewrites }: OfferRow): Scripts 
 /** The coaching is computed on each read, so it follows the user's other offers, CV and logbook. */
 export async function buildOfferDetail(context: UserContext, row: OfferRow): Promise<OfferDetail> {
   const profile = await findOnboardingProfile(context);
-  const input = await loadNegotiationInput(context, row, row.bandQuery ?? getDefaultBandQuery(profile));
+  const input = await loadNegotiationInput(context, row, getOfferBandQuery(row, profile));
   const cvFacts = await findCvFacts(context, row);
   const strategy = calculateStrategy(input);
   const getScripts = (language: Language): Scripts =>

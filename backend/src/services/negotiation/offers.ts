@@ -1,5 +1,4 @@
-import { DEFAULT_OFFER_TERMS, type Offer, type OfferFields } from '@kerteriz/shared/negotiation';
-import { getDefaultBandQuery } from '@kerteriz/shared/onboarding';
+import { DEFAULT_OFFER_TERMS, getOfferBandQuery, type Offer, type OfferFields } from '@kerteriz/shared/negotiation';
 import {
   calculateEquivalentGross,
   getBandPosition,
@@ -44,12 +43,12 @@ export async function listOffers(context: UserContext): Promise<Offer[]> {
   const rows = await listRecords(context, offers);
   if (rows.length === 0) return [];
   const payData = await loadPayData(context);
-  const defaultQuery = getDefaultBandQuery(await findOnboardingProfile(context));
+  const profile = await findOnboardingProfile(context);
   const getBand = memoize(
     (query: BandQuery) => calculatePayBand(query, payData),
     (query) => JSON.stringify(query),
   );
-  return rows.map((row) => buildOffer(row, getBand(row.bandQuery ?? defaultQuery), payData.payroll));
+  return rows.map((row) => buildOffer(row, getBand(getOfferBandQuery(row, profile)), payData.payroll));
 }
 
 async function findRetriedOffer({ db, user, idempotencyKey }: UserContext): Promise<OfferRow | undefined> {

@@ -46,7 +46,7 @@ export interface InflationLoss {
 
 export interface Strategy {
   alternative: Alternative;
-  /** Set for a raise request whose current pay buys less than the last logged salary did. */
+  /** Set for a raise request whose current pay buys less than a logged salary did. */
   inflationLoss: InflationLoss | undefined;
   walkAway: PricedAsk<WalkAwayBasis>;
   target: PricedAsk<TargetBasis>;

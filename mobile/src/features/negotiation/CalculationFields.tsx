@@ -1,10 +1,10 @@
-import { getDefaultBandQuery } from '@kerteriz/shared/onboarding';
+import { getOfferBandQuery } from '@kerteriz/shared/negotiation';
 import { bandQuerySchema, MONTHS_PER_YEAR } from '@kerteriz/shared/pay';
 import range from 'lodash/range';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../components/ui';
 import { useLanguage } from '../../locales';
@@ -21,7 +21,8 @@ export function BandFields({ control }: { control: OfferFormControl }): ReactEle
   const language = useLanguage();
   const profile = useOnboardingProfile().data;
   const { field } = useController({ control, name: 'bandQuery' });
-  const query = field.value ? bandQuerySchema.parse(field.value) : getDefaultBandQuery(profile);
+  const kind = useWatch({ control, name: 'kind' });
+  const query = getOfferBandQuery({ kind, bandQuery: field.value && bandQuerySchema.parse(field.value) }, profile);
   return (
     <CollapsibleFields icon={SlidersHorizontal} title={t('form.band')} subtitle={formatBandQuery(query, language)}>
       <BandQueryFields value={query} onChange={field.onChange} />

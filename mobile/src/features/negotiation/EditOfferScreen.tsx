@@ -4,13 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../components/forms';
 import { navigateBack } from '../../components/navigateBack';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
 import { Button } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useHasFeature } from '../../services/api/accountQueries';
 import { useRecordDetail } from '../../services/sync/useRecords';
 import { pickChangedFields, useRecordWriter } from '../../services/sync/useRecordWriter';
+import { FormLoadingScreen } from './FormLoadingScreen';
 import { LockedNegotiationScreen } from './LockedNegotiationScreen';
 import { buildOfferFormValues, offerFormSchema } from './offerForm';
 import { OfferFormLayout } from './OfferFormLayout';
@@ -37,14 +36,8 @@ function EditOfferForm({ offer }: { offer: Offer }): ReactElement {
 }
 
 export function EditOfferScreen(): ReactElement {
-  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRecordDetail<Offer>(offerEntity, id);
   if (!useHasFeature('negotiation')) return <LockedNegotiationScreen />;
-  if (query.data) return <EditOfferForm offer={query.data} />;
-  return (
-    <Screen title={t('actions.edit')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return query.data ? <EditOfferForm offer={query.data} /> : <FormLoadingScreen query={query} />;
 }

@@ -2,12 +2,13 @@ import { formatLira, formatPercent } from '@kerteriz/shared/locale';
 import { getNetDecline, type Offer } from '@kerteriz/shared/negotiation';
 import { MONTHS_PER_YEAR } from '@kerteriz/shared/pay';
 import sum from 'lodash/sum';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Badge, Button, Card, Sheet, Text, useAnimatedNumber } from '../../components/ui';
+import { Badge, Button, Card, Icon, Sheet, Text, useAnimatedNumber } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { colors } from '../../theme';
 import { PayrollYearNote } from '../pay/PayrollYearNote';
@@ -44,13 +45,14 @@ export function MonthlyNetCard({ offer }: { offer: Offer }): ReactElement {
     `${formatMonthName(monthIndex, language)} ${formatLira(net, language)}`;
   return (
     <>
-      <Card
-        className="gap-2"
-        accessibilityLabel={`${t('chart.title')}, ${offer.payrollYear}: ${describeMonthlyAmounts(amounts, language)}`}
-        onPress={() => setIsSheetOpen(true)}
-      >
+      <Card className="gap-2" onPress={() => setIsSheetOpen(true)}>
         <View className="mb-1 flex-row flex-wrap items-center justify-between gap-2">
-          <Text weight="semibold">{t('chart.title')}</Text>
+          <View className="shrink flex-row items-center gap-0.5">
+            <Text weight="semibold" className="shrink">
+              {t('chart.title')}
+            </Text>
+            <Icon icon={ChevronRight} size={18} color="inactive" />
+          </View>
           {percent > 0 && (
             <Badge
               icon={TrendingDown}
@@ -59,17 +61,19 @@ export function MonthlyNetCard({ offer }: { offer: Offer }): ReactElement {
             />
           )}
         </View>
-        <Svg width="100%" height={CHART_HEIGHT}>
-          {amounts.map((amount, index) => (
-            <MonthBar
-              key={index}
-              index={index}
-              fraction={amount / Math.max(...amounts)}
-              isFirst={index === startMonth - 1}
-            />
-          ))}
-        </Svg>
-        <MonthAxis />
+        <View role="img" aria-label={describeMonthlyAmounts(amounts, language)} className="gap-2">
+          <Svg width="100%" height={CHART_HEIGHT}>
+            {amounts.map((amount, index) => (
+              <MonthBar
+                key={index}
+                index={index}
+                fraction={amount / Math.max(...amounts)}
+                isFirst={index === startMonth - 1}
+              />
+            ))}
+          </Svg>
+          <MonthAxis />
+        </View>
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="small" weight="medium">
             {formatMonthNet(startMonth - 1, firstNet)}

@@ -1,20 +1,22 @@
 import { formatDate, formatLira, getIstanbulDate } from '@kerteriz/shared/locale';
 import { logEntryEntity } from '@kerteriz/shared/logbook';
-import type { OfferTerms } from '@kerteriz/shared/negotiation';
+import { isOpenOffer, type OfferTerms } from '@kerteriz/shared/negotiation';
 import type { Application } from '@kerteriz/shared/tracker';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import pick from 'lodash/pick';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionError } from '../../components/ActionError';
 import { useSchemaForm } from '../../components/forms';
 import { CoachButton } from '../../components/OnlineButton';
 import { Screen } from '../../components/Screen';
-import { CoachNote, playHaptic, Skeleton } from '../../components/ui';
+import { CoachNote, playHaptic } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useHasFeature } from '../../services/api/accountQueries';
-import { useRecords, type QueryState } from '../../services/sync/useRecords';
+import { useRecords } from '../../services/sync/useRecords';
 import { useLastSalary } from '../pay/queries';
 import { useApplications } from '../tracker/queries';
+import { FormLoadingScreen } from './FormLoadingScreen';
 import { LockedNegotiationScreen } from './LockedNegotiationScreen';
 import { buildOfferFormValues, offerFormSchema } from './offerForm';
 import { OfferFormLayout } from './OfferFormLayout';
@@ -22,14 +24,17 @@ import { useCreateOffer, useOffers } from './queries';
 
 type KnownTerms = Pick<OfferTerms, 'kind'> & Partial<OfferTerms>;
 
+/** Returns the alternatives that the user stated with the latest open offer. */
+function useStatedAlternatives(kind: OfferTerms['kind']): Partial<OfferTerms> {
+  const latestOffer = useOffers().data?.find((offer) => isOpenOffer(offer, getIstanbulDate(new Date())));
+  return kind === 'offer' ? pick(latestOffer, 'currentSalary', 'canKeepSearching') : {};
+}
+
 function NewOfferForm({ knownTerms, intro }: { knownTerms: KnownTerms; intro?: ReactNode }): ReactElement {
   const { t } = useTranslation('negotiation');
   const { kind, applicationId } = knownTerms;
-  const form = useSchemaForm(
-    offerFormSchema,
-    buildOfferFormValues(knownTerms, useLanguage()),
-    `newOffer.${applicationId ?? kind}`,
-  );
+  const initialValues = buildOfferFormValues({ ...useStatedAlternatives(kind), ...knownTerms }, useLanguage());
+  const form = useSchemaForm(offerFormSchema, initialValues, `newOffer.${applicationId ?? kind}`);
   const create = useCreateOffer(({ id }) => {
     form.clearDraft();
     playHaptic('accept');
@@ -51,24 +56,12 @@ function NewOfferForm({ knownTerms, intro }: { knownTerms: KnownTerms; intro?: R
   );
 }
 
-function isLoadingFirstTime({ data, fetchStatus }: QueryState<unknown>): boolean {
-  return data === undefined && fetchStatus === 'fetching';
-}
-
-function FormSkeleton(): ReactElement {
-  return (
-    <Screen>
-      <Skeleton />
-    </Screen>
-  );
-}
-
 function NewRaiseForm(): ReactElement {
   const { t } = useTranslation('negotiation');
   const language = useLanguage();
   const salary = useLastSalary();
   const logEntries = useRecords(logEntryEntity);
-  if (isLoadingFirstTime(logEntries)) return <FormSkeleton />;
+  if (!logEntries.data) return <FormLoadingScreen query={logEntries} />;
   const note = salary
     ? t('form.raiseHistory', {
         amount: formatLira(salary.amount, language),
@@ -92,10 +85,11 @@ function getApplicationTerms({ id, company, role, nextEventAt, nextEventType }: 
 function ApplicationOfferForm({ applicationId }: { applicationId: string }): ReactElement {
   const offers = useOffers();
   const applications = useApplications();
-  if (isLoadingFirstTime(offers) || isLoadingFirstTime(applications)) return <FormSkeleton />;
-  const offer = offers.data?.find((candidate) => candidate.applicationId === applicationId);
+  if (!offers.data) return <FormLoadingScreen query={offers} />;
+  if (!applications.data) return <FormLoadingScreen query={applications} />;
+  const offer = offers.data.find((candidate) => candidate.applicationId === applicationId);
   if (offer) return <Redirect href={`/negotiation/${offer.id}`} />;
-  const application = applications.data?.find(({ id }) => id === applicationId);
+  const application = applications.data.find(({ id }) => id === applicationId);
   return <NewOfferForm knownTerms={application ? getApplicationTerms(application) : { kind: 'offer' }} />;
 }
 

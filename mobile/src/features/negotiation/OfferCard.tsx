@@ -2,18 +2,18 @@ import { formatLira } from '@kerteriz/shared/locale';
 import type { Offer } from '@kerteriz/shared/negotiation';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Icon, Text } from '../../components/ui';
+import { Card, Icon, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
+import { PendingBadge } from '../sync/PendingBadge';
 import { formatSalary } from './formatting';
 import { OfferBadges } from './OfferBadges';
 
 /** With `isPending`, the computed figures are hidden, because they describe the terms before the queued edit. */
 export function OfferCard({ offer, isPending }: { offer: Offer; isPending: boolean }): ReactElement {
-  const { t } = useTranslation(['negotiation', 'common']);
+  const { t } = useTranslation('negotiation');
   const language = useLanguage();
   return (
     <Card className="flex-row items-center gap-2" onPress={() => router.push(`/negotiation/${offer.id}`)}>
@@ -23,7 +23,9 @@ export function OfferCard({ offer, isPending }: { offer: Offer; isPending: boole
           <Text variant="small" weight="regular" color="secondary">{` · ${formatSalary(offer, language)}`}</Text>
         </Text>
         {isPending ? (
-          <Badge icon={CloudUpload} label={t('common:states.pending')} className="self-start" />
+          <View className="self-start">
+            <PendingBadge />
+          </View>
         ) : (
           <>
             <View className="flex-row flex-wrap items-baseline gap-x-2">

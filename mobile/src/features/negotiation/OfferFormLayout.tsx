@@ -64,12 +64,12 @@ export function OfferFormLayout({ title, form, intro, onSubmit, renderFooter }: 
         <AmountField control={control} name="monthlyAmount" label={t(`form.monthlyAmount.${amountType}`)} />
       </View>
       {kind === 'offer' && <DeadlineField control={control} />}
+      <BenefitFields control={control} />
+      <AlternativeFields control={control} />
       <View className="gap-2">
-        <BenefitFields control={control} />
         <BandFields control={control} />
         {kind === 'offer' && <StartFields control={control} />}
       </View>
-      <AlternativeFields control={control} />
     </Screen>
   );
 }

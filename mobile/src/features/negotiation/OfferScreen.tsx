@@ -89,8 +89,8 @@ export function OfferScreen(): ReactElement {
           <>
             {hasPendingEdit && <InlineAlert icon={CloudUpload} tone="info" title={t('pendingEdit')} />}
             <OfferSummary offer={offer} />
-            <MonthlyNetCard offer={offer} />
             <BatnaCard offer={offer} />
+            <MonthlyNetCard offer={offer} />
             <PackageCard offer={offer} />
             <AdviceAndNotes offer={offer} />
             <ScriptSection offer={offer} selection={selection} onChange={setSelection} />

@@ -11,7 +11,7 @@ export const onboarding: typeof tr.onboarding = {
     city: { title: 'In which city?', message: 'The city you will work in changes the pay band.' },
     target: { title: 'What is your target?', message: 'I will choose your daily actions to match it.' },
     targetFunction: { title: 'Which function are you moving to?', message: 'I will measure your gaps against it.' },
-    cv: { title: 'Let’s see your CV', message: 'PDF or DOCX, up to 5 MB.' },
+    cv: { title: 'Let’s see your CV', message: 'I will read it line by line and tell you what to fix.' },
   },
   targets: {
     new_job: { title: 'New job', subtitle: 'A better company in the same function' },

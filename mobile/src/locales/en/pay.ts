@@ -16,7 +16,7 @@ export const pay: typeof tr.pay = {
     basis: { estimate: 'Estimate', survey: 'Survey' },
     method: {
       estimate:
-        'This function has no open salary survey. We took official mean earnings, updated them for inflation and applied multipliers that we assume for grade, function and city.',
+        'We have no salary survey for this function. We took official mean earnings, updated them for inflation and applied multipliers that we assume for grade, function and city.',
       survey:
         'The middle half of the respondents earn within this range. We updated the amounts for inflation and adjusted them for your city. Respondents may not represent the whole market.',
     },

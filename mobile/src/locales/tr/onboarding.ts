@@ -9,7 +9,7 @@ export const onboarding = {
     city: { title: 'Hangi şehirde?', message: 'Çalışacağınız şehir maaş bandını değiştirir.' },
     target: { title: 'Hedefiniz ne?', message: 'Günlük adımlarınızı buna göre seçeceğim.' },
     targetFunction: { title: 'Hangi alana geçeceksiniz?', message: 'Eksiklerinizi bu alana göre çıkaracağım.' },
-    cv: { title: 'CV’nizi görelim', message: 'PDF veya DOCX, en fazla 5 MB.' },
+    cv: { title: 'CV’nizi görelim', message: 'Satır satır okuyup neyi düzelteceğinizi söyleyeceğim.' },
   },
   targets: {
     new_job: { title: 'Yeni iş', subtitle: 'Aynı alanda daha iyi bir şirket' },
@@ -23,7 +23,7 @@ export const onboarding = {
     grade: 'Tahmini kademe',
     ladder: 'G1 ile G8 arasındaki kademeniz: {{grade}}',
     withCv: 'CV’nizin ATS puanı {{score}}. {{verdict}}',
-    withoutCv: 'Bu kademe yalnızca deneyim yılınıza dayanıyor. İşveren CV’nize bakar; ilk iş onu ekleyin.',
+    withoutCv: 'Bu kademe yalnızca deneyim yılınıza dayanıyor. İşveren CV’nize bakar; önce onu ekleyin.',
     finish: 'Bugünün adımına geç',
   },
   profile: {

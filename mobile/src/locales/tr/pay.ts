@@ -14,7 +14,7 @@ export const pay = {
     basis: { estimate: 'Tahmin', survey: 'Anket' },
     method: {
       estimate:
-        'Bu alan için açık bir maaş anketi yok. Bandı, resmî ortalama kazancı enflasyonla güncelleyip kademe, alan ve şehir için varsaydığımız katsayılarla hesapladık.',
+        'Bu alan için elimizde maaş anketi yok. Bandı, resmî ortalama kazancı enflasyonla güncelleyip kademe, alan ve şehir için varsaydığımız katsayılarla hesapladık.',
       survey:
         'Katılımcıların ortadaki yarısı bu aralıkta kazanıyor. Tutarları enflasyonla güncelledik ve şehrinize uyarladık. Ankete katılanlar tüm piyasayı temsil etmeyebilir.',
     },

@@ -53,6 +53,15 @@ it('takes the walk-away point from the most valuable alternative', async () => {
   expect(batna).toMatchObject({ bestAlternative: 'current_job', asks: { walkAway: { averageMonthlyNet: 112_000 } } });
 });
 
+it('does not lower the walk-away point for a large bonus', async () => {
+  const user = await createNegotiator(backend);
+  await postOffer(user);
+
+  const { batna } = await postOffer(user, { company: 'Karya', monthlyAmount: 110_000, annualBonus: 900_000 });
+
+  expect(batna.asks.walkAway.averageMonthlyNet).toBe(105_000);
+});
+
 it('values a continued search at the low end of the band', async () => {
   const { batna, bandMin } = await postOffer(await createNegotiator(backend), { canKeepSearching: true });
 

@@ -1,0 +1,60 @@
+import { Document, Packer, Paragraph } from 'docx';
+import { CV_TEXTS } from '../../backend/test/factories/cvText.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+async function selectOptions(page, ...names) {
+  for (const name of names) await page.getByRole('radio', { name, exact: true }).click();
+}
+
+async function uploadCv(page) {
+  const children = CV_TEXTS.en.split('\n').map((line) => new Paragraph(line));
+  const buffer = await Packer.toBuffer(new Document({ sections: [{ children }] }));
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose a file' }).click();
+  await (await fileChooser).setFiles({ name: 'Elif_Kaya_CV.docx', mimeType: 'application/octet-stream', buffer });
+}
+
+test('acceptance check 1: a new account gets a grade, a pay band and a daily action', async ({
+  app,
+  page,
+  backend,
+}) => {
+  const email = 'new.account@example.com';
+  await app.open('/sign-in');
+  await page.getByRole('textbox').fill(email);
+  await page.getByRole('button', { name: 'Send the code' }).click();
+  await expect(page.getByLabel('Sign-in code')).toBeVisible();
+  await page.getByLabel('Sign-in code').fill(backend.smtpServer.findSignInCode(email) ?? '');
+
+  await selectOptions(page, 'Finance', '6 years', 'İstanbul', /New job/);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await uploadCv(page);
+  await expect(page.getByText('Senior Specialist', { exact: true })).toBeVisible();
+  const band = await page.getByText(/^₺[\d,]+ – ₺[\d,]+$/).innerText();
+  await page.getByRole('button', { name: 'Go to today’s action' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
+  await expect(page.getByText('G4').first()).toBeVisible();
+  await expect(page.getByText(band)).toBeVisible();
+});
+
+test('a switcher’s answers survive a restart', async ({ app, page, createUser }) => {
+  const user = await createUser({ seed: 'none' });
+  await app.open('/', user);
+  await selectOptions(page, 'Sales', '3 years');
+
+  await app.open('/');
+  await page.getByRole('textbox').fill('ESKISEHIR');
+  await selectOptions(page, 'Eskişehir', /Career switch/, 'Data and analytics');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Skip for now' }).click();
+  await page.getByRole('button', { name: 'Go to today’s action' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
+  expect((await user.client.get('/onboarding-profile')).body).toMatchObject({
+    function: 'sales',
+    yearsExp: 3,
+    city: 'Eskişehir',
+    targetFunction: 'data',
+  });
+});

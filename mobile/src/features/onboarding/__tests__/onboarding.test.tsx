@@ -1,0 +1,85 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildOnboardingProfile } from '../../../../test/fixtures/onboarding';
+import { createTestApp } from '../../../../test/testApp';
+
+async function pressAll(role, ...names) {
+  for (const name of names) await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function startOnboarding(...answers) {
+  const app = await createTestApp();
+  app.api.setError('GET /onboarding-profile', 'not_found');
+  app.api.setHandler('PUT /onboarding-profile', ({ body }) => {
+    app.api.setResponse('GET /onboarding-profile', buildOnboardingProfile(body));
+    return buildOnboardingProfile(body);
+  });
+  await app.launch();
+  await pressAll('radio', 'Finance', '6 years', ...answers);
+  return app;
+}
+
+it('leads a new user through the questions and the result to Home', async () => {
+  const { api } = await startOnboarding('İstanbul', /New job/);
+
+  await pressAll('button', 'Continue', 'Skip for now');
+  expect(await screen.findByText('₺98,000 – ₺140,000')).toBeOnTheScreen();
+  await pressAll('button', 'Go to today’s action');
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+  expect(api.getRequests('PUT /onboarding-profile')[0].body).toEqual({
+    function: 'finance',
+    yearsExp: 6,
+    city: 'İstanbul',
+    target: 'new_job',
+  });
+});
+
+it('keeps the step and the answers after a restart', async () => {
+  const app = await startOnboarding();
+
+  await app.launch();
+  await pressAll('button', 'Back');
+
+  expect(screen.getByRole('radio', { name: '6 years' })).toBeChecked();
+});
+
+it('returns to the CV step after a restart', async () => {
+  const app = await startOnboarding('Ankara', /Promotion/);
+  await pressAll('button', 'Continue');
+  await screen.findByText('Let’s see your CV');
+
+  await app.launch();
+
+  expect(await screen.findByText('Let’s see your CV')).toBeOnTheScreen();
+});
+
+it('requires a switcher to choose another function', async () => {
+  await startOnboarding('Ankara', /Career switch/);
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  expect(screen.queryByRole('radio', { name: 'Finance' })).toBeNull();
+});
+
+it('draws the tabs from the cache while the profile request is pending', async () => {
+  const app = await createTestApp();
+  await app.launch();
+  await screen.findByRole('tab', { name: 'Today' });
+  app.api.setResponse('GET /onboarding-profile', new Promise(() => undefined));
+
+  await app.launch();
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('saves an edited answer with the unchanged ones', async () => {
+  const app = await createTestApp();
+  app.api.setResponse('PUT /onboarding-profile', buildOnboardingProfile({ target: 'promotion' }));
+  await app.launch('/settings/profile');
+
+  await pressAll('button', 'Target: New job');
+  await pressAll('radio', 'Promotion');
+  await pressAll('button', 'Save');
+
+  await screen.findByText('Your profile is updated');
+  expect(app.api.getRequests('PUT /onboarding-profile')[0].body).toMatchObject({ yearsExp: 6, target: 'promotion' });
+});
