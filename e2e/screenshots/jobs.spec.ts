@@ -3,6 +3,7 @@ import { POSTING_TEXTS } from '../../backend/test/factories/postingText.ts';
 import { seedJobs } from '../../dev/server/seed/jobs.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { loadMessages } from '../support/messages.ts';
+import { captureLoadingStates, closeSheet } from '../support/screenStates.ts';
 
 const LONG_POSTING_TEXT = `Kıdemli Uluslararası Finansal Raporlama ve Konsolidasyon Müdür Yardımcısı
 Güneydoğu Anadolu Yenilenebilir Enerji Yatırımları Sanayi ve Ticaret Anonim Şirketi
@@ -53,10 +54,6 @@ test('new posting', async ({ app, page, backend, language, capture, createUser }
 test('result and its sheets', async ({ app, page, language, capture, createUser }) => {
   const { jobs, common } = loadMessages(language);
   const clickButton = (name: string) => page.getByRole('button', { name }).first().click();
-  const closeSheet = async () => {
-    await page.mouse.click(10, 10);
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-  };
   const sharedText = `${POSTING_TEXTS.budgetManager[language]}\nhttps://jobs.example/42`;
   await app.open(`/?sharedText=${encodeURIComponent(sharedText)}`, await createUser({ seed: 'cv' }));
   await page.getByRole('button', { name: jobs.new.analyze, exact: true }).click();
@@ -65,16 +62,16 @@ test('result and its sheets', async ({ app, page, language, capture, createUser 
 
   await clickButton(`Excel: ${jobs.keywords.matched}`);
   await capture('jobs/keyword-matched');
-  await closeSheet();
+  await closeSheet(page);
   await clickButton(jobs.keywords.missing);
   await capture('jobs/keyword-missing');
-  await closeSheet();
+  await closeSheet(page);
 
   await page.getByText(jobs.detail.openSource).scrollIntoViewIfNeeded();
   await capture('jobs/result-questions');
   await clickButton(jobs.detail.postingText);
   await capture('jobs/posting-text');
-  await closeSheet();
+  await closeSheet(page);
 
   await clickButton(common.actions.more);
   await capture('jobs/menu');
@@ -97,8 +94,8 @@ test('list and long content', async ({ app, page, language, capture, createUser 
   await capture('jobs/result-long');
 
   await app.setOffline(true);
-  await expect(page.getByText(common.states.needsConnection)).toBeVisible();
-  await page.getByText(jobs.detail.questions).scrollIntoViewIfNeeded();
+  await expect(page.getByText(common.sync.offline).last()).toBeVisible();
+  await page.getByText(jobs.detail.conditions, { exact: true }).scrollIntoViewIfNeeded();
   await capture('jobs/result-long-offline');
 });
 
@@ -108,7 +105,17 @@ test('read-only account and deleted posting', async ({ app, page, language, capt
   await expect(page.getByRole('button', { name: jobs.new.analyze })).toBeDisabled();
   await capture('jobs/new-read-only');
 
-  await app.open(`/postings/${crypto.randomUUID()}`);
+  const id = crypto.randomUUID();
+  await captureLoadingStates(
+    { app, capture },
+    {
+      user: await createUser(),
+      path: `/postings/${id}`,
+      apiPath: `/jobs/${id}`,
+      name: 'jobs/result',
+      retryLabel: common.actions.retry,
+    },
+  );
   await expect(page.getByText(common.errors.not_found.title)).toBeVisible();
   await capture('jobs/result-not-found');
 });

@@ -4,15 +4,15 @@ headings:
     - (genel )?nitelikler ve is tanimi|is tanimi|is aciklamasi|gorev tanimi|is ilani hakkinda|pozisyon hakkinda
     - (temel |ana |baslica )?(gorev(ler)? ve sorumluluklar|sorumluluklar|gorevler)(iniz|in|i)?
     - (seni |sizi )?neler (bekliyor|yapacaksin(iz)?)
-    - (key |main |your |job |core )?(duties and |roles? and |roles? & )?(responsibilities|duties|accountabilities)
-    - job (description|summary|purpose)|about (the|this) (job|role|position)|(the|your) role|role (description|overview)
-    - what (you.ll|you will|will you) (do|be doing)|your tasks|(basic|essential) functions
+    - (key |main |major |your |job |core )?(duties and |roles? and |roles? & )?(responsibilities|duties|accountabilities)
+    - job (description|summary|purpose)|about (the |this )?(job|role|position)|(the|your) role|role (description|overview)
+    - what (you.ll|you will|will you) (do|be doing)|(your )?tasks|(basic|essential) functions
   requirements:
     - (genel |aranan |aranilan |istenen |gerekli |beklenen |aradigimiz |teknik |zorunlu )?(nitelikler|yetkinlikler)
     - (genel|aranan|istenen|aradigimiz) (ozellikler|kriterler|sartlar)|gereksinimler|beklentilerimiz|kimi ariyoruz
     - nitelik(?=:)|aday kriterleri|istenen yetenek ve uzmanliklar
-    - (required |minimum |basic |general |key |job |expected |your )?(qualifications|requirements)
-    - (required|technical) skills|must.haves?|who you are|about you|your profile
+    - (required |minimum |basic |general |key |job |expected |your )?(qualifications|requirements)( (and|&) (skills|experience))?
+    - (required|technical) skills|must.haves?|who you are|about you|your profile|(profile|skills)(?=:)
     - (what|who) (we.re|we are|are we) looking for|what you(.ll| will)? (need|bring)|what we expect
   preferred:
     - tercih (edilen( nitelikler| ozellikler| yetkinlikler|ler)|sebepleri|nedenleri|sebebi(?= ?:))|olsa iyi olur
@@ -20,10 +20,11 @@ headings:
     - (preferred|tercihen)(?= ?(:|\n))
   ignored:
     - yan haklar(imiz)?|sunduklarimiz|neler sunuyoruz|(sundugumuz )?(imkanlar|olanaklar)(imiz)?|firsatlarimiz
+    - meet the hiring team|ise alim ekibi(yle| ile) tanisin
     - calisma kosullari|what you.ll (achieve|get)|(hiring|recruitment|interview) process(?= ?(:|\n))
-    - what we offer|we offer|(our |perks (and|&) )?benefits|perks|why join us|what.s in it for you
+    - what (do )?we offer( you)?|why join( us)?|why [a-z]+(?=\?)|we offer|(our |perks (and|&) )?benefits|perks|what.s in it for you
   introduction:
-    - (sirket|firma) hakkinda|hakkimizda|biz kimiz|about us|about the (company|team)|who we are|company description
+    - (sirket|firma) hakkinda|hakkimizda|biz kimiz|about us|about the (company|team)|who (we are|are we)|company description
   footer:
     - benzer (is )?ilanlar(i)?|ilginizi cekebilecek|(sirketin |firmanin )?diger ilanlar(i)?|populer aramalar|onerilen ilanlar
     - similar jobs|people also viewed|similar searches|more jobs|show more\s+show less
@@ -31,16 +32,17 @@ headings:
 clauses:
   # The last word of a Turkish list item, and the first word of an item, where line breaks were lost.
   itemEnd:
-    - olan|sahip|sahibi|bilen|hakim|deneyimli|tecrubeli|bilgili|mezunu?|yatkin|eden|veren|odakli|yuksek|guclu|kuvvetli
+    - olan|sahip|sahibi|bilen|hakim|deneyimli|tecrubeli|bilgili|mezunu?|yatkin|eden|veren|odakli|yuksek(?! )|guclu|kuvvetli
     - deneyimi?|tecrubesi|bilgisi|hakimiyeti?|[a-z]{2,20}(m[ae]k|m[ae]si|bilen|[ae]c[ae]k|m[iu]s|m[ae]y[ae]n|[dt]ir)
   itemStart:
     - tercihen|en az|erkek aday|universitelerin|(cok )?iyi (derece|seviye)|ileri (derece|seviye|duzey)
     - experienced? (in|with)|familiar|strong|knowledge of|proficien|excellent|ability|good |very good|hands.on
     - understanding|bachelor|minimum|at least|proven|fluen|solid (und|know|exp)|preferably|previous|prior
+    - completed|no military|possess|able to|\d\d?\+ years
   requirement:
     - bilen|bilgisi|bilgili|bilgi sahibi|hakim|deneyim|tecrube|kullanabil|kullanmis|calismis|mezun|sertifika|belgesi
     - derecede|seviyede|duzeyde|sart(tir)?\b|beceri sahibi|asina|konusabil|zorunlu|gerekmekte|bekliyoruz|beklen|bilmek|bilmesi
-    - experienced? (in|with|is)|years|knowledge|proficien|familiar|command of|fluen|required|must\b|skills|a plus|preferred|tercih
+    - experienced? (in|with|is)|years|knowledge|proficien|familiar|command of|fluen|required|must\b|skills|a plus|preferred|tercih|bilgi(sine|ye) sahip
   duty:
     - '[a-z]{3,20}(?<!ol|bil)(m[ae]k|m[ae]si)[,.;]?$'
     - ^(design|develop|prepar|conduct|support|manag|monitor|execut|contribut|coordinat|maintain|creat|build|lead|ensur|perform)(e|ing)?\b
@@ -53,15 +55,17 @@ clauses:
     - fark ?etmez|aranmamakta|aranmaz|aranmiyor|(sart|zorunlu|gerekli) degil|gerekmez|gerekmiyor|gerekmemekte|not (required|necessary|needed)
   boilerplate:
     - iskur|turkiye is kurumu|ozel istihdam|izin belgesi ile|aydinlatma metni|kisisel verileriniz|veri sorumlusu sifati
-    - acik riza(niz)|ucret alinmasi|your personal data|privacy (notice|policy)|equal opportunit|regardless of|sexual orientation
+    - acik riza(niz)|ucret alinmasi|your personal data|privacy (notice|policy)|equal opportunit|regardless of|sexual orientation|privacy policies
     - ayrimcilik|(firsat|cinsiyet) esitligi|without regard to|discriminat|ise alim surec(imiz|lerimiz|iniz)|our (recruitment|hiring) process
+    - use ai to assess|with premium|premium.{0,4} (ile|deneyin)|pozisyonu hakkinda|maaslari$
     - cerez|we use cookies|tum haklari|all rights reserved|(facebook|linkedin|twitter).{0,4} paylas
   hiring:
     - ariyor|araniyor|aramakta|aranmakta|arayis|alinacak|bekliyoruz|looking for|seeking
   # A company statement is dropped wherever it stands, and a weaker description only before the first heading.
   companyStatement:
-    - (faaliyet goster|hizmet ver|devam et|faaliyetlerini surdur)mekte(dir|yiz)|kurulmustur|(sirketi|firmasi|markasi|biri)dir|kurulusudur
-    - founded in|headquartered|is (a|the|one of the) (leading|global|largest|world)
+    - (faaliyet goster|hizmet ver|devam et|surdur|uret|sun|yer al|ciz)m[ae]kt[ae](dir|yiz)
+    - (kurul|gel|ulas|basla|ol)m[iu]st[iu]r|(sirketi|firmasi|markasi|biri)dir|kurulusudur
+    - founded in|headquartered|is (a|the|one of the) (leading|global|largest|world)|is an? [a-z -]{1,40} company
   companyDescription:
     - faaliyet goster|kurulmus|kurulan|yilindan|yilinda|oncu|lider (bir|konum)|onde gelen|hizmet ver|misyon|vizyon|sirketidir|firmasidir
     - '[a-z]{2,20}(?<!ar|bekl|kullan)[iu]yoruz|[a-z]{2,20}(?<!aran|beklen|gerek)m[ae]kt[ae](dir|yiz)'
@@ -69,9 +73,10 @@ clauses:
     - (offers|provides|helps|builds|creates|operates|serves|its|has become|have become)\b
     - founded|leading|headquarter|established|our (mission|vision|purpose|company|customers|clients)|we(?! are (looking|seeking|hiring)| need| use| expect| work with)\b|is (a|an|the|one)\b
   otherTeamBefore:
-    - '(collaborat|work|partner|liais|coordinat|align)[a-z]* ([a-z-]+ly )?with ((?!\b(to|on|for|in)\b)[^.]){0,90}$'
+    - '(collaborat|work|partner|liais|coordinat|align)[a-z]* ([a-z-]+ly )?(with|between)  ((?!\b(to|on|for|in)\b)[^.]){0,90}$'
   otherTeamAfter:
     - '^((,| ve| veya) [a-z-]+( [a-z]+)?){0,4}( gibi)?( ilgili| diger)? (eki[pb]|departman|birim|bolum)[a-z]*(l[ae]| ile| arasi[a-z]*)\b'
+    - '^ (designers|engineers|teams|departments)\b'
   studyFieldsEnd:
     - bolum(ler)?([iu]nden|[iu]n[iu]n|[iu]? )|mezun|fakulte|(on ?)?lisans (derece|egitim|diploma)
   studyFieldsStart:
@@ -133,7 +138,7 @@ names:
   internRole: [staj, 'intern(ship)?\b']
   roleNoun:
     - (uzman|mudur|yonetmen|direktor|denetci) yardimcisi|takim lideri|ekip lideri|mali musavir|is ortagi
-    - ogretmeni|grafiker|merchandiser|resepsiyonist
+    - ogretmeni|ascisi|chef|grafiker|merchandiser|resepsiyonist
     - uzmani?|yoneticisi|muduru|sorumlusu|muhendisi?|elemani|personeli|temsilcisi|danismani|asistani|analisti?|sefi|lideri
     - direktoru|koordinatoru|teknisyeni|teknikeri|operatoru|gelistirici(si)?|tasarimci(si)?|yetkilisi|gorevlisi|stajyeri?
     - kontroloru?|denetci(si)?|avukati?|muhasebeci(si)?|yazilimci(si)?|mimari?|musaviri|yonetmeni|bilimci(si)?|editoru?|sekreteri?
@@ -142,12 +147,12 @@ names:
     - intern|owner|expert|counsel|lawyer|recruiter|planner|buyer|technician|business partner|scrum master|generalist
   # Words that end the phrase before a name, where capitals do not show the boundary.
   leadIn:
-    - '(sirketimiz|firmamiz|yilinda|calisacak|edecek|uzere|icin|deneyimli|tecrubeli|bayan|^as|^about) '
+    - '(sirketimiz|firmamiz|departmaninda|biriminde|bunyesinde|yilinda|calisacak|edecek|uzere|icin|deneyimli|tecrubeli|bayan|^as|^about) '
   roleBefore:
     - (pozisyon|pozisyon adi|unvan|is ilani|ilan basligi|position|job title|role|title) ?:\s*
     - '(looking for|seeking|seek|hiring|searching for|(?<![a-z] )as|position of|role of):? ((an?|our|the) )?([a-z,-]+ ){0,4}'
   roleAfter:
-    - ' ?(ariyor|aran|arayis|aramakta|alinacak|alimi|istihdam|pozisyon|rolu|kadro|olarak (gorev|calis|ekib|istihdam|yetis))'
+    - ' ?(ariyor|aran|arayis|aramakta|ihtiyac|alinacak|alimi|istihdam|pozisyon|rolu|kadro|olarak (gorev|calis|ekib|istihdam|yetis))'
     - ' ?((ekip|takim|calisma) arkadas|position|role|to join)'
   # Page controls, departments and pronouns that stand where a company name can.
   notCompany:

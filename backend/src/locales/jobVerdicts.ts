@@ -25,7 +25,7 @@ const tr = {
     pasteWholePosting: 'İlanı “Aranan nitelikler” bölümüyle birlikte yeniden yapıştırın.',
     addCv: 'CV’nizi ekleyin; eşleşme kendiliğinden hesaplanır.',
     addOrMoveOn: (terms: string): string =>
-      `${terms} deneyiminiz varsa önce CV’ye yazın; yoksa vaktinizi başka ilana ayırın.`,
+      `Gerçekten ${terms} deneyiminiz varsa önce CV’ye yazın; yoksa vaktinizi başka ilana ayırın.`,
     correctOrMoveOn: 'CV’deki bilgi eskiyse düzeltin; doğruysa bu şartı aramayan ilanlara yönelin.',
     askAboutCondition: 'Şartın esnek olup olmadığını işe alım uzmanına sorun; esnekse başvurun.',
     addIfTrue: 'Deneyiminiz varsa hangi işte kullandığınızı bir maddeyle yazın.',

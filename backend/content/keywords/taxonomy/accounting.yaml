@@ -60,7 +60,7 @@ entries:
     Deferred tax = Ertelenmiş vergi
     Chart of accounts = Hesap planı
     Risk-based auditing = Risk odaklı denetim > audit
-    Inspection = Teftiş > audit
+    Bank inspection = Teftiş > audit
   tool: |
     e-Invoice = e-Fatura | e-invoicing, elektronik fatura > invoicing
     e-Archive = e-Arşiv | e-Arşiv fatura

@@ -34,6 +34,9 @@ entries:
     TÜBİTAK projects = TÜBİTAK projeleri | TEYDEB
     KOSGEB
     EU projects = AB projeleri | Horizon Europe, Horizon 2020
+    R&D incentives = Ar-Ge teşvikleri | *5746
+    Grant writing = Proje yazımı | project writing
+    Literature review = Literatür taraması
   tool: |
     think-cell
     Euromonitor

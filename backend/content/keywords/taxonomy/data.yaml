@@ -101,6 +101,7 @@ entries:
     Replication = Replikasyon
     Sharding
     Change data capture | ~CDC
+    Data validation = Veri doğrulama
   tool: |
     SQL > database
     PL/SQL > sql
@@ -259,5 +260,9 @@ entries:
     SAS Enterprise Guide > sas
     ~Dataflow
     ~Segment
+    Azure SQL > azure, sql
+    Azure Event Hubs > azure
+    Azure Service Bus | Service Bus > azure
+    Azure Functions > azure
   standard: |
     Model Context Protocol | ~MCP

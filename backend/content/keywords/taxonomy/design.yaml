@@ -63,6 +63,7 @@ entries:
     Digital printing = Dijital baskı
     Offset printing = Ofset baskı
     Flexography = Flekso
+    Conversational design = Diyalog tasarımı
   tool: |
     Adobe Creative Suite | Adobe Creative Cloud, Adobe CC, *Adobe programları, Adobe Suite
     Photoshop | Adobe Photoshop > adobe-creative-suite

@@ -126,7 +126,7 @@ entries:
     Sustainability = Sürdürülebilirlik
     Automation = Otomasyon
     Store retail = Mağazacılık > retail
-    Database = Veri tabanı
+    Database = Veri tabanı | DBMS
   certificate: |
     TOEFL > english
     IELTS > english

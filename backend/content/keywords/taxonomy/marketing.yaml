@@ -93,6 +93,7 @@ entries:
     Qualitative research = Kalitatif araştırma | nitel araştırma
     Quantitative research = Kantitatif araştırma | nicel araştırma
     Technical SEO = Teknik SEO > seo
+    App analytics = Uygulama analitiği
   tool: |
     Google Ads | Google AdWords, AdWords, Google reklamları, *Google Adwards > digital-advertising
     Meta Ads | Meta reklamları, ~Meta > digital-advertising

@@ -28,7 +28,7 @@ entries:
     Functional specification = Analiz dokümanı | BRD, FRD, fonksiyonel analiz
     PRD | product requirements document
     UAT | kullanıcı kabul testi, user acceptance testing, *user acceptance test, kabul testi
-    Resource planning = Kaynak planlama
+    Resource planning = Kaynak planlama | resource management
     Scope management = Kapsam yönetimi
     Earned value management = Kazanılmış değer analizi | EVM
     Gantt chart = Gantt şeması | Gantt

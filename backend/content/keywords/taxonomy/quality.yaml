@@ -56,6 +56,10 @@ entries:
     Dissolution testing = Dissolüsyon
     Environmental impact assessment = ^ÇED
     HAZOP
+    Cleaning validation = Temizlik validasyonu
+    Change control = Değişiklik kontrolü
+    Technology transfer = Teknoloji transferi | tech transfer
+    Equipment qualification = Kalifikasyon
   tool: |
     Minitab
     CMM
@@ -107,6 +111,8 @@ entries:
     ISO 14971
     GAMP
     Halal certification = Helal belgesi | ~Helal
+    GxP
+    Good distribution practice = İyi dağıtım uygulamaları | ~GDP
   certificate: |
     Lead auditor = Baş denetçi sertifikası | baş tetkikçi
     Safety specialist licence = İş güvenliği uzmanlığı | İSG uzmanlığı > occupational-health-and-safety

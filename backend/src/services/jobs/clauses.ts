@@ -11,12 +11,13 @@ export interface Clause {
 
 const SEPARATOR_PATTERN =
   /[\n•·▪●◦*\uf0a7\uf0b7]|\p{Emoji_Presentation}|(?<=[^\d] |[,.:])[-–] ?(?=[\p{Lu}\d])|(?<=[\p{Ll})]{2}|\p{Lu}{3})(?<!\bvb|\bvs|örn|\bSan|\bTic|\bLtd)[.!?](?!N[Ee][Tt]) ?(?=[\p{Lu}"“])/u;
-const CAPITALIZED_WORD_PATTERN = /(?<=[\p{Ll})][,;]? {0,2})(?:\p{Lu}|(?<=, )\d)/gu;
+const CAPITALIZED_WORD_PATTERN = /(?<=[\p{Ll})][,;]? {0,2})(?:\p{Lu}|(?<=, )\d|(?<= )\d\d?\+)/gu;
 const URL_PATTERN = /https?:\/\/\S+|www\.\S+|(?<![\w.-])[\w.-]{1,64}@\S+/g;
 /** Kariyer.net prints a criterion's label and its value on separate lines. */
 const FIELD_LABEL_PATTERN = /^(Tecrübe|Eğitim Seviyesi|Askerlik Durumu|Ehliyet):?\n/gm;
 const ITEM_END_PATTERN = new RegExp(`${CUES.clauses.itemEnd.source}[,;]? {0,2}$`);
 const ITEM_START_PATTERN = new RegExp(`^${CUES.clauses.itemStart.source}`);
+const CONNECTIVE_PATTERN = /\b(?:tercihen|ozellikle|ve|veya|preferably|and|or|with|of) $/;
 const CUE_WINDOW_LENGTH = 30;
 /** A marker such as "tercihen" reaches no further than this many characters. */
 const MAX_MARKER_DISTANCE = 200;
@@ -29,7 +30,7 @@ function splitJoinedItems(text: string): string[] {
     .filter((index) => {
       const precedingText = foldedText.slice(Math.max(0, index - CUE_WINDOW_LENGTH), index);
       const startsItem = ITEM_START_PATTERN.test(foldedText.slice(index, index + CUE_WINDOW_LENGTH));
-      return (startsItem && !precedingText.endsWith('tercihen ')) || ITEM_END_PATTERN.test(precedingText);
+      return (startsItem && !CONNECTIVE_PATTERN.test(precedingText)) || ITEM_END_PATTERN.test(precedingText);
     });
   return [0, ...itemStarts].map((start, index) => text.slice(start, itemStarts[index]));
 }
@@ -52,7 +53,7 @@ function describesJob({ section, foldedText, isRequirement }: Clause): boolean {
 /** Returns the clauses about the job, without benefits, legal notices and the company's description of itself. */
 export function splitClauses(sections: Section[]): Clause[] {
   return sections
-    .filter(({ kind }) => kind !== 'ignored' && kind !== 'footer')
+    .filter(({ kind }) => kind !== 'ignored')
     .flatMap(({ kind, text }) =>
       text
         .replace(URL_PATTERN, ' ')

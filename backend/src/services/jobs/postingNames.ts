@@ -9,21 +9,22 @@ const MAX_NAME_WORD_COUNT = 9;
 const CONTEXT_LENGTH = 70;
 
 const WORD = String.raw`(?:\.?\p{Lu}[\p{L}\d+#&-]{0,25}(?:\.\p{L}{1,3}\b\.?)?|(?:Jr|Sr|San|Tic|Ltd|SAN|TİC|LTD)\.)`;
-const PHRASE = String.raw`(?<![\p{L}\d-]|\p{L}['’])${WORD}(?: (?:(?:ve|and|of|&|/) )?${WORD}){0,${MAX_NAME_WORD_COUNT}}`;
+const PHRASE = String.raw`(?<![\p{L}\d-]|\p{L}['’]|\p{Lu}\p{L}{0,2}\.)${WORD}(?: (?:(?:ve|and|of|&|/) )?${WORD}){0,${MAX_NAME_WORD_COUNT}}`;
 const PHRASE_PATTERN = new RegExp(PHRASE, 'gu');
-const ROLE_END_PATTERN = new RegExp(String.raw`${CUES.names.roleNoun.source}(?: ?\(.*\)| [-–] .*)?$|^head of `);
+const ROLE_END_PATTERN = new RegExp(String.raw`${CUES.names.roleNoun.source}(?: ?\(.*\)| [-–] .*|, [^,]+)?$|^head of `);
 const ROLE_BEFORE_PATTERN = new RegExp(`${CUES.names.roleBefore.source}["“‘']?$`);
 const ROLE_AFTER_PATTERN = new RegExp(`^["”’']{0,2}${CUES.names.roleAfter.source}`);
 const ROLE_LEAD_IN_PATTERN = new RegExp(`^.*${CUES.names.leadIn.source}`);
 const COMPANY_LEAD_IN_PATTERN = new RegExp(`^.*(?:${CUES.names.leadIn.source}| ${CUES.names.roleNoun.source}-? )`);
-const LEGAL_FORM = String.raw`(?:A\. ?Ş\.?|L(?:td|TD)\.? ?Ş(?:ti|Tİ)\.?|(?:ANONİM|LİMİTED) ŞİRKETİ|(?:Anonim|Limited) Şirketi|Holding|Inc\.|GmbH)`;
+const LOGO_CAPTION_PATTERN = /^(.+) logo(?:su)?$/m;
+const LEGAL_FORM = String.raw`(?:A\. ?Ş\.?|L(?:td|TD)\.? ?Ş(?:ti|Tİ)\.?|(?:ANONİM|LİMİTED) ŞİRKETİ|(?:Anonim|Limited) Şirketi|Inc\.|GmbH)`;
 /** The ways that a posting names its employer, most certain first. */
 const COMPANY_PATTERNS = [
   String.raw`(?:Şirket|Firma|Company)(?: [Aa]dı| [Nn]ame)? ?: ?(${PHRASE})(?=\n|$)`,
   String.raw`(${PHRASE})(?: ailesi)? olarak(?! görev| çalış| yetiş)(?=[^.\n]{0,250}(?:yoruz|m[ıiuü]z|[ae]y[ıi]z))`,
   String.raw`\b(?:At|As) (${PHRASE}), (?:we|our)\b`,
   String.raw`(${PHRASE}) is (?:looking|seeking|hiring|(?:a|the|one of the) (?:leading|global|largest|world))`,
-  String.raw`(?:^|\n|\. )(${PHRASE})(?:,[^.\n]{0,160} arıyor\b(?!uz)| bünyesinde)`,
+  String.raw`(?:^|\n|\. )(${PHRASE})(?:,[^.\n]{0,160} arıyor\b(?!uz)|(?<=\p{L} \p{L}{2,25}) bünyesinde)`,
   String.raw`(${PHRASE} ${LEGAL_FORM})`,
 ].map((source) => new RegExp(source, 'gu'));
 
@@ -46,7 +47,7 @@ function isRoleName(text: string): boolean {
   const foldedText = foldCharacters(text);
   // "Uzmanı" alone is the end of a title whose start is not capitalized.
   const isFragment = /^[a-z]+[iu]$/.test(foldedText) && !foldedText.endsWith('ci');
-  return isShortName(text) && !isFragment && !/[:,]/.test(text) && ROLE_END_PATTERN.test(foldedText);
+  return isShortName(text) && !isFragment && !text.includes(':') && ROLE_END_PATTERN.test(foldedText);
 }
 
 function isCompanyName(text: string): boolean {
@@ -60,10 +61,10 @@ function isCompanyName(text: string): boolean {
 
 /** Reads the top card of a job site, where the role has its own line and the company is next to it. */
 function readTopCard(introduction: string): { role?: string; company?: string } {
-  const lines = introduction.split('\n').flatMap((line) => line.replace(/ [·•|] .*| logo(?:su)?$/, '').trim() || []);
+  const lines = introduction.split('\n').flatMap((line) => line.replace(/ [·•|] .*/, '').trim() || []);
   const roleIndex = lines.findIndex((line) => isRoleName(line) && !CUES.names.roleBefore.test(foldCharacters(line)));
   if (roleIndex < 0) return {};
-  const company = [lines[roleIndex + 1], lines[roleIndex - 1]].find(
+  const company = [LOGO_CAPTION_PATTERN.exec(introduction)?.[1], lines[roleIndex + 1], lines[roleIndex - 1]].find(
     (line) => line !== undefined && isCompanyName(line) && !/ \p{Ll}{4}/u.test(line),
   );
   return { role: lines[roleIndex], company };

@@ -1,7 +1,14 @@
 import { findProvince, type Province } from '@kerteriz/shared/career';
 import uniq from 'lodash/uniq.js';
 
-/** Returns the provinces that `text` names with a capital letter, so that "ordu" and "ağrı" stay words. */
+// A capital or an apostrophe marks a name, so "ordu" and "ağrı" stay everyday words.
+const NAME_PATTERN = /\p{Lu}(?:\p{Ll}+|\p{Lu}+)|(?<!\p{L})\p{Ll}+(?=['’])/gu;
+const LOCATIVE_PATTERN = /[dt][ae]$/;
+
 export function findProvinces(text: string): Province[] {
-  return uniq((text.match(/\p{Lu}(?:\p{Ll}+|\p{Lu}+)/gu) ?? []).flatMap((word) => findProvince(word) ?? []));
+  return uniq(
+    (text.match(NAME_PATTERN) ?? []).flatMap(
+      (word) => findProvince(word) ?? findProvince(word.replace(LOCATIVE_PATTERN, '')) ?? [],
+    ),
+  );
 }

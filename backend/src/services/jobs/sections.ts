@@ -37,11 +37,22 @@ function findHeadings(text: string): Heading[] {
 
 /** Splits a posting at its headings, and drops the job site's footer with everything after it. */
 export function splitSections(text: string): Section[] {
-  const headings: Heading[] = [{ kind: 'introduction', start: 0, end: 0 }, ...findHeadings(text)];
+  const foundHeadings = findHeadings(text);
+  const bodyStarts = foundHeadings
+    .filter(({ kind }) => kind === 'duties' || kind === 'requirements')
+    .map(({ start }) => start);
   // A site's menu can name the footer's links before the posting starts.
-  const bodyIndex = headings.findIndex(({ kind }) => kind === 'duties' || kind === 'requirements');
-  const footerIndex = headings.findIndex(({ kind }, index) => kind === 'footer' && index > bodyIndex);
-  return headings
-    .map(({ kind, end }, index) => ({ kind, text: text.slice(end, headings[index + 1]?.start) }))
-    .slice(0, footerIndex < 0 ? undefined : footerIndex);
+  const footerStart =
+    foundHeadings.find(({ kind, start }) => kind === 'footer' && start > (bodyStarts[0] ?? 0))?.start ?? text.length;
+  const headings: Heading[] = [
+    { kind: 'introduction', start: 0, end: 0 },
+    ...foundHeadings.filter(({ kind, start }) => kind !== 'footer' && start < footerStart),
+  ];
+  return headings.map(({ kind, start, end }, index) => {
+    const isClosingCompanyProfile = kind === 'introduction' && start > (bodyStarts.at(-1) ?? Infinity);
+    return {
+      kind: isClosingCompanyProfile ? 'ignored' : kind,
+      text: text.slice(end, headings[index + 1]?.start ?? footerStart),
+    };
+  });
 }

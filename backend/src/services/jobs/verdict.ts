@@ -1,7 +1,7 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { JobCondition, JobVerdict } from '@kerteriz/shared/jobs';
 import { formatList, type Language } from '@kerteriz/shared/locale';
-import { truncateText } from '@kerteriz/shared/text';
+import { detectLanguage, toLowerCase, truncateText } from '@kerteriz/shared/text';
 import { JOB_VERDICT_MESSAGES } from '../../locales/jobVerdicts.ts';
 import { getKeyword } from '../keywords/index.ts';
 import { calculateMatchScore, type KeywordEvidence } from './keywordMatch.ts';
@@ -20,8 +20,15 @@ interface VerdictInput {
   language: Language;
 }
 
+/** Inside a sentence, a skill is in lower case and a name keeps its capitals. */
+function formatInlineTerm({ id, term }: KeywordEvidence): string {
+  const category = getKeyword(id ?? '')?.category;
+  const isCommonNoun = (category === 'skill' || category === 'field') && /^\p{Lu}[\p{Ll} -]+$/u.test(term);
+  return isCommonNoun ? toLowerCase(term, detectLanguage(term, 'en')) : term;
+}
+
 function formatTerms(keywords: KeywordEvidence[], language: Language): string {
-  const terms = keywords.slice(0, MAX_NAMED_KEYWORD_COUNT).map(({ term }) => term);
+  const terms = keywords.slice(0, MAX_NAMED_KEYWORD_COUNT).map(formatInlineTerm);
   return formatList(terms, language);
 }
 

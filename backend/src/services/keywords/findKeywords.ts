@@ -8,7 +8,7 @@ export interface KeywordMatch {
   keyword: Keyword;
   /** The taxonomy's spelling of what the text wrote, without inflection. */
   term: string;
-  /** The name to show for `term`; undefined when the text only paraphrases the keyword. */
+  /** The name to show for `term`; undefined when the keyword's label stands for it. */
   name: string | undefined;
   /** Offsets in the original text. They include an attached suffix, but not one after an apostrophe. */
   start: number;

@@ -25,7 +25,7 @@ export interface Keyword {
 export interface Spelling {
   keyword: Keyword;
   term: string;
-  /** The form to show: "Proje yönetimi" for "proje yönetim". Undefined for a paraphrase that is not a name. */
+  /** The form to show. Undefined for a paraphrase or a grammatical variant of a label, which show the label. */
   name: string | undefined;
   /** The term is an everyday word unless it has its capitals ("SOLID"). */
   needsCapitals: boolean;
@@ -61,19 +61,15 @@ function abbreviateWords(term: string): string {
 }
 
 function findName(term: string, aliases: string[], { label, category }: Keyword): string | undefined {
-  const labels = [...new Set([label.en, label.tr])];
+  const labels = [label.en, label.tr];
   if (labels.includes(term)) return term;
   const isVariant = (name: string): boolean =>
     category === 'tool' ? name === term : abbreviateWords(name) === abbreviateWords(term);
-  const [labelVariant, secondLabelVariant] = labels.filter(isVariant);
-  if (secondLabelVariant) return undefined;
-  return (
-    labelVariant ??
-    aliases
-      .filter((alias) => !alias.startsWith('*'))
-      .map(removeMarker)
-      .find(isVariant)
-  );
+  if (labels.some(isVariant)) return undefined;
+  return aliases
+    .filter((alias) => !alias.startsWith('*'))
+    .map(removeMarker)
+    .find(isVariant);
 }
 
 function parseEntry(entry: string, category: KeywordCategory, functions: JobFunction[]): Spelling[] {

@@ -12,7 +12,8 @@ import { JobHeading } from './JobHeading';
 export function JobCard({ job, isTracked }: { job: Job; isTracked: boolean }): ReactElement {
   const { t } = useTranslation('jobs');
   const language = useLanguage();
-  const terms = job.missingKeywords.join(', ');
+  // At a full match, the only missing keywords are alternatives to ones that the CV has.
+  const terms = job.matchScore === 100 ? '' : job.missingKeywords.join(', ');
   return (
     <Card className="gap-3" containerClassName="mb-2" onPress={() => router.push(`/postings/${job.id}`)}>
       <JobHeading job={job} isCompact />

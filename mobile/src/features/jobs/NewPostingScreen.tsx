@@ -11,11 +11,11 @@ import { ActionError } from '../../components/ActionError';
 import { FormTextField } from '../../components/forms';
 import { CoachButton } from '../../components/OnlineButton';
 import { Screen } from '../../components/Screen';
-import { Button, PageIntro } from '../../components/ui';
+import { Button, CoachNote } from '../../components/ui';
 import { useCreateJob } from './queries';
 import { usePostingForm } from './usePostingForm';
 
-const TEXT_FIELD_HEIGHT = 220;
+const TEXT_FIELD_HEIGHT = 260;
 
 export function NewPostingScreen(): ReactElement {
   const { t } = useTranslation('jobs');
@@ -40,7 +40,7 @@ export function NewPostingScreen(): ReactElement {
         </>
       }
     >
-      <PageIntro title={t('new.heading')} message={t('new.message')} />
+      <CoachNote text={t('new.message')} />
       <View className="flex-row flex-wrap gap-2">
         <Button label={t('new.paste')} icon={ClipboardPaste} variant="dark" size="small" onPress={pasteFromClipboard} />
         {hasText && (

@@ -7,8 +7,7 @@ export const jobs: typeof tr.jobs = {
   workModels: { hybrid: 'Hybrid', remote: 'Remote', onsite: 'On site' },
   new: {
     title: 'New posting',
-    heading: 'Paste the posting',
-    message: 'Copy the whole page if you like; the coach ignores the menus.',
+    message: 'Paste the whole page. I will skip the menus and tell you whether it is worth applying.',
     postingText: 'Posting text',
     placeholder: 'Job description and requirements',
     sourceUrl: 'Posting link (optional)',

@@ -5,8 +5,7 @@ export const jobs = {
   workModels: { hybrid: 'Hibrit', remote: 'Uzaktan', onsite: 'İş yerinde' },
   new: {
     title: 'Yeni ilan',
-    heading: 'İlanı yapıştırın',
-    message: 'Sayfanın tamamını kopyalayabilirsiniz; menüleri koç ayıklar.',
+    message: 'İlan sayfasını olduğu gibi yapıştırın. Menüleri ayıklar, başvurmaya değer mi söylerim.',
     postingText: 'İlan metni',
     placeholder: 'İş tanımı ve aranan nitelikler',
     sourceUrl: 'İlan bağlantısı (isteğe bağlı)',

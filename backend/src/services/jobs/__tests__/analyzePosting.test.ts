@@ -25,6 +25,7 @@ describe('keywords', () => {
     ['fields of study', 'Dış Ticaret veya Grafik Tasarım bölümlerinden mezun\nExcel bilen'],
     ['the company description', 'İş Tanımı\nİhracat alanında faaliyet göstermektedir.\nExcel bilen'],
     ['other teams', 'Satın alma ve üretim ekipleriyle çalışmak\nExcel bilen'],
+    ['a closing company profile', 'Aranan Nitelikler\nExcel bilen\nŞirket Hakkında\nKöklü deneyimiyle CNC üretir.'],
     ['a waived skill', 'Excel bilen\nİngilizce şart değildir'],
   ])('ignores %s', (_description, text) => {
     expect(getImportances(text)).toEqual({ Excel: 'required' });
@@ -53,6 +54,11 @@ describe('company and role', () => {
     [POSTING_TEXTS.budgetManager.tr, 'Trakya Gıda', 'Bütçe ve Raporlama Yöneticisi'],
     [POSTING_TEXTS.financialController.tr, 'Boğaziçi Enerji', 'Finansal Kontrolör'],
     [POSTING_TEXTS.financialController.en, 'Boğaziçi Enerji', 'Financial Controller'],
+    [
+      'Toros logo\nData Analyst, Growth\nEasy Apply\nMeet the hiring team\nAda Demir\nSenior Recruiter',
+      'Toros',
+      'Data Analyst, Growth',
+    ],
     ['Satış Uzmanı\nGizli Firma\nİzmir', '', 'Satış Uzmanı'],
     ['Aktif olarak araç kullanan, Satış Müdürü ile çalışacak', '', ''],
   ])('reads posting %#', (text, company, role) => {
@@ -69,6 +75,7 @@ describe('conditions', () => {
     ['Çok iyi derecede Almanca bilen', { kind: 'language', keywordId: 'german', level: 'advanced' }],
     ['Askerliğini tamamlamış', { kind: 'military' }],
     ['Tercihen B sınıfı ehliyeti olan', { kind: 'licence', licenceClass: 'B', isPreferred: true }],
+    ['Holds a class B driving licence', { kind: 'licence', licenceClass: 'B' }],
     ['Seyahat engeli olmayan', { kind: 'travel' }],
     ["Bursa'da ikamet eden", { kind: 'residence', provinces: ['Bursa'] }],
   ])('reads "%s"', (text, expectedCondition) => {
@@ -77,7 +84,7 @@ describe('conditions', () => {
 
   it.each([
     'En fazla 2 yıl deneyimli',
-    '40 yıllık deneyimimizle',
+    '5 yıldızlı otellerde deneyimli',
     '10 yıllık tecrübemizle',
     'Askerlik şartı aranmamaktadır',
   ])('finds none in "%s"', (text) => {

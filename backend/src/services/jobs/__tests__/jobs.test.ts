@@ -74,7 +74,7 @@ describe('match', () => {
 describe('advice', () => {
   it.each([
     ['financialAnalyst', 'apply', 'misses no required one'],
-    ['budgetManager', 'tailor', 'Consolidation'],
+    ['budgetManager', 'tailor', 'requires consolidation'],
     ['financialController', 'tailor', 'At least 8 years'],
     ['dataEngineer', 'skip', 'only 1 of'],
   ])('decides on the %s posting', async (name, decision, expectedText) => {
