@@ -1,6 +1,6 @@
 import type { Dependencies } from '../dependencies.ts';
 
-/** Runs in one process at a time and is retried after a failure, so `run` must be idempotent. */
+/** One process takes each run. Runs are retried and can overlap, so `run` must be idempotent. */
 export interface ScheduledTask {
   name: string;
   /** Evaluated in Europe/Istanbul. */

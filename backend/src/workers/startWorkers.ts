@@ -23,7 +23,8 @@ export async function startWorkers(dependencies: Dependencies, tasks = SCHEDULED
   boss.on('error', (error) => dependencies.logger.error({ error }, 'job queue failed'));
   await boss.start();
   for (const task of tasks) {
-    await boss.createQueue(task.name, { policy: 'stately', retryDelay: 60 });
+    // `short` queues at most one run, and a run that a killed process left active does not block the next.
+    await boss.createQueue(task.name, { policy: 'short', retryDelay: 60 });
     await boss.schedule(task.name, task.cron, null, { tz: 'Europe/Istanbul' });
     if (task.runsAtStartup) await boss.send(task.name);
     await boss.work(task.name, () => runTask(dependencies, task));

@@ -1,0 +1,38 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import type { Environment } from '../src/config/loadConfig.ts';
+
+const MAIN_PATH = path.join(import.meta.dirname, '../src/main.ts');
+
+export interface BackendProcess {
+  url: string;
+  child: ChildProcess;
+  /** Sends `signal` and resolves to the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** Runs the production entry, or another script that logs its `port` as JSON, and waits until it listens. */
+export async function startBackendProcess(environment: Environment, scriptPath = MAIN_PATH): Promise<BackendProcess> {
+  const env = { PATH: process.env.PATH, ...environment, PORT: '0', LOG_LEVEL: 'info' };
+  const child = spawn(process.execPath, [scriptPath], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const exit = once(child, 'exit').then(() => child.exitCode);
+
+  let port: number | undefined;
+  for await (const line of createInterface(child.stdout)) {
+    port = (JSON.parse(line) as { port?: number }).port;
+    if (port) break;
+  }
+  if (!port) throw new Error(`${scriptPath} exited with code ${await exit} before it listened`);
+  child.stdout.removeAllListeners('data').resume();
+
+  return {
+    url: `http://127.0.0.1:${port}`,
+    child,
+    stop(signal = 'SIGKILL') {
+      child.kill(signal);
+      return exit;
+    },
+  };
+}
