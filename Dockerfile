@@ -1,0 +1,23 @@
+FROM node:24-bookworm-slim
+
+RUN apt-get update \
+  && apt-get install --yes --no-install-recommends espeak-ng \
+  && rm -rf /var/lib/apt/lists/*
+
+ENV NODE_ENV=production PORT=3000
+WORKDIR /app
+
+COPY package.json package-lock.json ./
+COPY shared/package.json shared/
+COPY backend/package.json backend/
+RUN npm ci --omit=dev --workspace=shared --workspace=backend && npm cache clean --force
+
+COPY shared/src shared/src
+COPY backend/content backend/content
+COPY backend/migrations backend/migrations
+COPY backend/src backend/src
+
+USER node
+EXPOSE 3000
+HEALTHCHECK CMD node --eval "fetch('http://localhost:' + process.env.PORT + '/health').then((response) => process.exit(response.ok ? 0 : 1))"
+CMD ["node", "backend/src/main.ts"]
