@@ -1,3 +1,4 @@
+import omit from 'lodash/omit.js';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
 import { termListSchema } from '../cv-studio/wording/lexicon.ts';
@@ -26,3 +27,14 @@ export const NUMBER_LEXICON = loadContent(
     units: unitTableSchema,
   }),
 );
+
+const FIRST_KEYS = new Set(
+  Object.values(omit(NUMBER_LEXICON, 'homographs', 'units', 'halves', 'scaleAbbreviations')).flatMap((table) =>
+    Array.from(table.keys(), (phrase) => phrase.split(' ')[0]),
+  ),
+);
+
+/** A quick test that spares most words the phrase lookups. */
+export function canStartQuantity(key: string): boolean {
+  return FIRST_KEYS.has(key) || /^\d/.test(key);
+}

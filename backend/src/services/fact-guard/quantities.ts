@@ -1,5 +1,5 @@
 import { detectLanguage, foldText } from '@kerteriz/shared/text';
-import { NUMBER_LEXICON } from './numberLexicon.ts';
+import { canStartQuantity, NUMBER_LEXICON } from './numberLexicon.ts';
 import { readNumber } from './numerals.ts';
 import { matchPhrase, splitTokens, type Token } from './tokens.ts';
 
@@ -93,6 +93,10 @@ function findRunQuantities(text: string, tokens: Token[]): Quantity[] {
   const quantities: Quantity[] = [];
   let index = 0;
   while (index < tokens.length) {
+    if (!canStartQuantity(tokens[index]?.key ?? '')) {
+      index += 1;
+      continue;
+    }
     const idiom = matchPhrase(idioms, tokens, index);
     const match = idiom ? undefined : readQuantity(tokens, index);
     const start = tokens[index]?.start ?? 0;

@@ -57,7 +57,8 @@ export function findTerms(text: string, textTokens: Token[]): Term[] {
       end,
       stemsByWord,
       stems: stemsByWord.flat(),
-      isVerb: words.some(isFiniteVerb),
+      // `analisti` has the ending of a past tense.
+      isVerb: words.some(isFiniteVerb) && !entry?.providedClasses.some(({ group }) => group === 'title'),
       isMannerVerb: words.some((word) => /[ae]r[ae]k$/.test(word.key)),
       isNeutral: Boolean(entry?.isNeutral) || (words.length === 1 && isFunctionWord(key)),
       isGeneral: Boolean(entry?.isGeneral),

@@ -5,6 +5,7 @@ import type { Sentence } from './clauses.ts';
 import { hasClassOf, hasConceptOf, hasStemsOf, isModestTerm, type Evidence, type InventedFact } from './evidence.ts';
 import type { TermGroup } from './lexicon.ts';
 import { hasGroup, isFunctionWord, type Term } from './terms.ts';
+import { isBorrowedTitle, isInTitleLine } from './titles.ts';
 
 /** A term of these groups needs a term of its own class in the evidence; a shared stem or keyword is not enough. */
 const CATEGORIES_BY_GROUP: Partial<Record<TermGroup, InventedFact['category']>> = {
@@ -17,10 +18,6 @@ const CATEGORIES_BY_GROUP: Partial<Record<TermGroup, InventedFact['category']>> 
 const NAMED_KEYWORD_CATEGORIES: KeywordCategory[] = ['tool', 'standard', 'certificate', 'language'];
 const MAX_GENERAL_TERM_COUNT = 2;
 const NAME_POSITION_PATTERN = /\bfor #([.,;]|$)|^# icin\b|# (bunyesi|sirketi|firmasi|adina)/;
-const MAX_TITLE_LENGTH = 40;
-const OWN_TITLE_PREFIX_PATTERN = /\b(as|am|was|became|promoted to)( [a-z&]+){1,4}$/;
-const OWN_TITLE_SUFFIX_PATTERN =
-  /^([a-z&]+ ){1,3}(olarak|sifatiyla|unvaniyla|rolu|pozisyonu|gorevi)|^([a-z]+ ){0,2}[a-z]+[iu]y[iu]m\b/;
 
 /** Returns true for a common word that is used as a name: `at target`, `hedef'te`. */
 function isUsedAsName(sentence: Sentence, term: Term): boolean {
@@ -37,23 +34,6 @@ function canBeName({ text }: Sentence, term: Term): boolean {
   return isCapitalized || /['’]/.test(term.text) || NAME_POSITION_PATTERN.test(surroundings);
 }
 
-/** Returns true when the sentence gives the title to the user, and not to someone the user worked with. */
-function isOwnTitle({ text, terms }: Sentence, title: Term): boolean {
-  const before = foldText(text.slice(Math.max(0, title.start - MAX_TITLE_LENGTH), title.end));
-  const after = foldText(text.slice(title.start, title.end + MAX_TITLE_LENGTH));
-  return (
-    !terms.some((term) => term.isVerb) || OWN_TITLE_PREFIX_PATTERN.test(before) || OWN_TITLE_SUFFIX_PATTERN.test(after)
-  );
-}
-
-function isBorrowedTitle(sentence: Sentence, title: Term, evidence: Evidence): boolean {
-  const isSameTitle = (term: Term): boolean => hasClassOf(new Set(term.providedClasses), title);
-  const isHeld = evidence.clauses.some((clause) =>
-    clause.terms.some((term) => isSameTitle(term) && isOwnTitle(clause.sentence, term)),
-  );
-  return !isHeld && isOwnTitle(sentence, title);
-}
-
 function isInside(term: Term, { start, end }: KeywordMatch): boolean {
   return term.start >= start && term.start < end;
 }
@@ -64,6 +44,7 @@ function findTermCategory(
   evidence: Evidence,
   keywords: KeywordMatch[],
 ): InventedFact['category'] | undefined {
+  if (hasGroup(term, 'title') && isInTitleLine(term, evidence)) return undefined;
   if (hasGroup(term, 'title') && isBorrowedTitle(sentence, term, evidence)) return 'title';
   const guardedCategory = term.providedClasses.map(({ group }) => CATEGORIES_BY_GROUP[group]).find(Boolean);
   if (guardedCategory && !term.isNeutral) return hasClassOf(evidence.concepts, term) ? undefined : guardedCategory;

@@ -38,6 +38,20 @@ it("takes the user's typed answer as evidence", () => {
   expect(findInventedFacts('Prepared 12 monthly reports.', ['Prepared monthly reports.', '12'])).toEqual([]);
 });
 
+it.each([
+  ['I work as Lead Designer.', 'Lead Designer'],
+  ['Kredi Analisti olarak çalıştım.', 'Kredi Analisti'],
+])('accepts "%s" from a title line', (rewrite, titleLine) => {
+  expect(findInventedFacts(rewrite, [titleLine])).toEqual([]);
+});
+
+it.each([
+  ['Prepared reports for apple.', 'Prepared reports.'],
+  ['aktif bünyesinde rapor hazırladım.', 'Rapor hazırladım.'],
+])('rejects an employer that is also a neutral word: %s', (rewrite, source) => {
+  expect(findInventedFacts(rewrite, [source])).toMatchObject([{ category: 'name' }]);
+});
+
 it('rejects a number that another line of the evidence owns', () => {
   const evidence = ['Reduced freight costs by 20%.', 'Reduced customer complaints.'];
 
