@@ -24,7 +24,7 @@ test('restore delivers a purchase that did not reach the backend', async ({ app,
   await page.getByRole('button', { name: 'Switch to Standard' }).click();
   await expect(page.getByText('Do not pay again')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Restore purchases' }).click();
+  await page.getByRole('button', { name: 'Restore purchases', exact: true }).click();
 
   await expect(page.getByText('Your Standard subscription renews on')).toBeVisible();
   await expect(page.getByText('Do not pay again')).toBeHidden();

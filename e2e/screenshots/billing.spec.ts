@@ -15,7 +15,7 @@ test('Plan screen', async ({ app, page, language, capture, createUser }) => {
   await expect(page.getByText(billing.errors.purchase_unconfirmed.title)).toBeVisible();
   await capture('billing/plan-unconfirmed');
 
-  await page.getByRole('button', { name: billing.manage.restore }).click();
+  await page.getByRole('button', { name: billing.manage.restoreHint }).click();
   await expect(page.getByRole('button', { name: billing.manage.cancel })).toBeVisible();
   await capture('billing/plan-pro');
 
@@ -40,7 +40,7 @@ for (const [plan, tailoredCvs] of Object.entries({ free: 1, standard: 30 })) {
     const user = await createUser({ plan, usage: { tailoredCvs }, seed: 'cv' });
     const { body: job } = await user.client
       .post('/jobs')
-      .send({ postingText: Object.values(POSTING_TEXTS)[0] })
+      .send({ postingText: POSTING_TEXTS.budgetManager[language] })
       .expect(200);
     await app.open(`/postings/${job.id}`, user);
     await page.getByRole('button', { name: tailoring.start.action }).click();

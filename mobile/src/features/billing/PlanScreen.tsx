@@ -33,6 +33,10 @@ export function PlanScreen(): ReactElement {
   const statusQuery = useBillingStatus();
   const resetText = useResetText();
   const purchase = usePurchase();
+  function selectPlan(plan: PaidPlan): void {
+    if (purchase.error) purchase.reset();
+    setSelectedPlan(plan);
+  }
   const footer = statusQuery.data && isPurchasable(selectedPlan, statusQuery.data) && (
     <>
       <BillingError action={purchase} />
@@ -45,7 +49,7 @@ export function PlanScreen(): ReactElement {
         {(status) => (
           <>
             <CurrentPlanCard {...status} />
-            <PlanPicker currentPlan={status.plan} selectedPlan={selectedPlan} onSelect={setSelectedPlan} />
+            <PlanPicker currentPlan={status.plan} selectedPlan={selectedPlan} onSelect={selectPlan} />
             <PurchaseTerms plan={selectedPlan} />
             <PlanComparison selectedPlan={selectedPlan} />
             <Section title={t('usage.title')} detail={resetText}>

@@ -7,7 +7,26 @@ import { CoachButton, OnlineButton } from '../../components/OnlineButton';
 import { InlineAlert } from '../../components/ui';
 import { useCapabilities } from '../../services/api/accountQueries';
 import { refreshQueries } from '../../services/api/queryClient';
-import { useBilling, useBillingStatus, useIsStoreConfigured, usePrices, type PurchaseAction } from './queries';
+import { closeUpgradePrompt } from '../../stores/upgradePrompt';
+import {
+  useBilling,
+  useBillingStatus,
+  useIsStoreConfigured,
+  usePrices,
+  useRestorePurchases,
+  type PurchaseAction,
+} from './queries';
+
+/** Takes the place of the buy button after a payment that the backend has not confirmed. */
+function RestoreButton({ purchase }: { purchase: PurchaseAction }): ReactElement {
+  const { t } = useTranslation('billing');
+  const restoration = useRestorePurchases(() => {
+    purchase.reset();
+    closeUpgradePrompt();
+  });
+  const label = t(restoration.error ? 'manage.restoreAgain' : 'manage.restore');
+  return <OnlineButton label={label} isLoading={restoration.isPending} onPress={restoration.run} />;
+}
 
 /** Buys `plan`, or says why it cannot be bought here. Nothing is sold before its price is on the screen. */
 export function PurchaseButton({ plan, purchase }: { plan: PaidPlan; purchase: PurchaseAction }): ReactElement {
@@ -20,6 +39,7 @@ export function PurchaseButton({ plan, purchase }: { plan: PaidPlan; purchase: P
   const prices = usePrices();
   const subscription = status.data?.subscription;
 
+  if (purchase.error?.details.reason === 'purchase_unconfirmed') return <RestoreButton purchase={purchase} />;
   if (isStoreConfigured === false)
     return <InlineAlert icon={Store} tone="info" title={t('purchase.storeUnavailable')} />;
   if (subscription?.willRenew && subscription.store !== store) {

@@ -61,14 +61,16 @@ export function usePurchase(onPurchased?: () => void): PurchaseAction {
   );
 }
 
-export function useRestorePurchases(): OnlineAction<void, Plan | null> {
+export function useRestorePurchases(onFinished?: () => void): OnlineAction<void, Plan | null> {
   const { t } = useTranslation(['billing', 'common']);
   const billing = useBilling();
   const showToast = useToast();
   return useOnlineAction(
     () => billing.restore(),
-    (plan) =>
-      showToast(plan ? t('manage.restored', { plan: t(`common:plans.${plan}`) }) : t('manage.nothingToRestore')),
+    (plan) => {
+      showToast(plan ? t('manage.restored', { plan: t(`common:plans.${plan}`) }) : t('manage.nothingToRestore'));
+      onFinished?.();
+    },
   );
 }
 

@@ -84,6 +84,7 @@ export const billing: typeof tr.billing = {
   },
   manage: {
     restore: 'Restore purchases',
+    restoreAgain: 'Not restored, try again',
     restoreHint: 'If a plan you paid for is missing',
     restored: '{{plan}} has been restored',
     nothingToRestore: 'No active subscription found',
@@ -100,7 +101,7 @@ export const billing: typeof tr.billing = {
     },
     purchase_unconfirmed: {
       title: 'Paid, but the plan is not active yet',
-      message: 'Do not pay again. Restore your purchases on the Plan screen.',
+      message: 'Do not pay again. Restoring the purchase is enough.',
     },
     purchase_invalid: {
       title: 'The store did not confirm this purchase',

@@ -82,6 +82,7 @@ export const billing = {
   },
   manage: {
     restore: 'Satın alımları geri yükle',
+    restoreAgain: 'Geri yüklenemedi, tekrar dene',
     restoreHint: 'Ödediğiniz plan görünmüyorsa',
     restored: '{{plan}} planınız geri yüklendi',
     nothingToRestore: 'Etkin abonelik bulunamadı',
@@ -98,7 +99,7 @@ export const billing = {
     },
     purchase_unconfirmed: {
       title: 'Ödeme alındı, plan henüz açılmadı',
-      message: 'Yeniden ödemeyin. Plan ekranından satın alımları geri yükleyin.',
+      message: 'Yeniden ödemeyin. Satın alımı geri yüklemeniz yeterli.',
     },
     purchase_invalid: {
       title: 'Mağaza bu satın alımı doğrulamadı',

@@ -1,5 +1,5 @@
 import { PRODUCTS } from '@kerteriz/shared/billing';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeStoreModule } from '../../../../test/fakeStoreModule';
 import { createTestApp } from '../../../../test/testApp';
 import { createStoreBilling } from '../../../services/billing/createStoreBilling';

@@ -10,7 +10,10 @@ const mockEnvelopes = [];
 
 // The real SDK runs with a transport that keeps each envelope in memory, and without its calls to a dev server.
 jest.mock('@sentry/react-native', () => {
+  // Importing the SDK starts an interval, which would keep Jest from exiting.
+  jest.useFakeTimers();
   const sentry = jest.requireActual('@sentry/react-native');
+  jest.useRealTimers();
   const transport = () => ({ send: async (envelope) => void mockEnvelopes.push(envelope), flush: async () => true });
   const integrations = (defaults) => defaults.filter(({ name }) => name !== 'DebugSymbolicator');
   return {
