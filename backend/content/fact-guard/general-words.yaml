@@ -9,7 +9,7 @@
   collect, gather, pull, extract, feed, fed, sort, arrange, rearrange, schedule, book, ran, run, administer, operate,
   maintain, sustain, address, answer, respond, field, attend to, look after, care, engage, interact, contact, liaise, meet,
   met, speak, talk, walk, guide, show, demonstrate, reflect, represent, turn, move, shift, push, place, set, adjust, adopt,
-  align, connect, combine, realise, fulfil, fulfill, pursue, tackle, translate into, post, add,
+  align, connect, combine, secure, realise, fulfil, fulfill, pursue, tackle, translate into, post, add,
   equip, facilitate, cater, dedicate, devote, tailor, span, feature, require, need, remain, stay, continue, become, became,
   start, begin, began, end, conclude, close, wrap, welcome, greet, power, driven, backed, orient, gear, aim, locate, face,
   cause, occur, arise, raised by, assign, task, count, map, structure, format, process, fill, go through, ask, seek, sought,

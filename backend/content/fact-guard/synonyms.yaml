@@ -266,3 +266,35 @@
 - thesis, dissertation, tez
 - legacy, old, outdated, eski
 - excel > spreadsheet, workbook
+
+# Looser wording that claims no more than the term before ">"
+- team, ekip, takım > staff, personnel, colleague, team member, staff member, çalışan, personel, ekip üyesi, ekip arkadaşı
+- employee, staff, personnel, çalışan, personel > team, ekip, member
+- article, post, video, blog, yazı, makale, gönderi > content, piece, içerik
+- propose, suggest, recommend, önermek, öneri > pitch, develop, advise, idea, geliştirmek, oluşturmak, fikir, getirdim
+- prepare, produce, hazırlamak > formulate, shape, şekillendirmek
+- build, built, develop, create, design, geliştirmek, tasarlamak > formulate, shape, author, devise, ship, implement, kurmak,
+  şekillendirmek, ortaya koymak, uygulamaya geçirmek
+- set up, establish, install, kurmak > launch, deploy, roll out, devreye almak, kullanıma almak, başlatmak
+- improve, optimise, iyileştirmek, optimize > efficient, efficiency, verimli, verimlilik, daha iyi
+- automate, otomatikleştirmek, otomasyon > streamline, manual, manuel
+- shorten, kısaltmak > expedite, quicker, shorter, kısa, hızlı
+- increase, grow, grew, artırmak > additional, more, ek
+- train, teach, taught, eğitim, eğitmek > introduce, familiarise, bilgilendirmek, tanıtmak
+- customer, client, müşteri > clientele, customer base, client base
+- supplier, vendor, tedarikçi > supply
+- error, hata > incorrect, wrong, erroneous
+- complaint, şikayet > issue, problem, sorun, yakınma
+- request, ticket, talep > problem, sorun
+- meeting, toplantı > gathering, buluşma
+- fair, conference, seminar, workshop, fuar, konferans, seminer > event, etkinlik
+- store, branch, mağaza, şube > nokta
+- store, mağaza > retail, perakende
+- analyse, analiz > break down, broke down, dig, dug, scrutinise, crunch, mercek altına almak
+- negotiate, müzakere, pazarlık > agree, anlaşmak
+- answer, respond, yanıtlamak, cevaplamak > reply, geri dönüş
+- write, wrote, yazmak > pen, penned
+- present, sunmak > walk through, takdim, raporlamak
+- win, won, acquire, kazanmak, kazandırmak > onboard, bring on, brought on, dahil etmek
+- organise, düzenlemek, organize > put on, set up, ev sahipliği
+- experience, deneyim, tecrübe > career, kariyer, track record

@@ -76,9 +76,11 @@ function findCountedTerms(sentence: string, quantity: Quantity, terms: Term[], s
 
 /** Gives a bare number the unit of the other end of its range, as in `from 10 to 6 days`. */
 function inheritUnit(figure: Figure, index: number, figures: Figure[]): Figure {
-  const otherEnd = figures[figure.role === 'from' ? index + 1 : index - 1];
-  const isRange = [figure.role, otherEnd?.role].sort().join() === 'from,to';
-  return otherEnd && isRange && figure.unit === 'count' ? { ...figure, unit: otherEnd.unit, countedTerms: [] } : figure;
+  const step = figure.role === 'from' ? 1 : -1;
+  const otherEnd = [figures[index + step], figures[index - step]].find(
+    (other) => [figure.role, other?.role].sort().join() === 'from,to',
+  );
+  return otherEnd && figure.unit === 'count' ? { ...figure, unit: otherEnd.unit, countedTerms: [] } : figure;
 }
 
 export function describeFigures(sentence: string, quantities: Quantity[], terms: Term[]): Figure[] {
