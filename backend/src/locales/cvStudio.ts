@@ -2,25 +2,26 @@ import type { Localized } from '@kerteriz/shared/locale';
 
 const turkishAdvice = {
   duplicate: 'Bu madde yukarıda aynen var. Tekrarı silin.',
-  unneeded: (quote: string) => `“${quote}” sizi mülakata çağırtmaz. Satırı silin.`,
-  cliche: (quote: string) => `“${quote}” her CV'de yazıyor. Özette yalnızca kanıtı olanı bırakın.`,
-  paragraph: (wordCount: number) => `${wordCount} kelimelik paragraf okunmaz. Maddelere bölün.`,
-  longSentence: (wordCount: number, limit: number) =>
+  unneeded: (quote: string): string => `“${quote}” sizi mülakata çağırtmaz. Satırı silin.`,
+  cliche: (quote: string): string => `“${quote}” her CV'de yazıyor. Özette yalnızca kanıtı olanı bırakın.`,
+  paragraph: (wordCount: number): string => `${wordCount} kelimelik paragraf okunmaz. Maddelere bölün.`,
+  longSentence: (wordCount: number, limit: number): string =>
     `${wordCount} kelimelik cümle okunmaz. İşi ve sonucu bırakın, ${limit} kelimeyi geçmeyin.`,
-  dutyWording: (quote: string, verb: string) => `“${quote}” görev tanımı dilidir. “${verb}” deyin.`,
-  dutyRewording: (quote: string) =>
+  dutyWording: (quote: string, verb: string): string => `“${quote}” görev tanımı dilidir. “${verb}” deyin.`,
+  dutyRewording: (quote: string): string =>
     `“${quote}” görev tanımı dilidir. Cümleyi “kurdum”, “hazırladım” gibi kendi fiilinizle bitirin.`,
-  wordy: (quote: string) => `“${quote}” cümleyi uzatıyor, bilgi katmıyor. Kısasını yazın.`,
-  vagueRole: (quote: string) => `“${quote}” payınızı gizliyor. İşin hangi kısmını siz yaptıysanız onu yazın.`,
-  notAResult: (quote: string) => `“${quote}” sonuç değildir.`,
-  listedKeyword: (label: string) => `“${label}” CV'nizde geçiyor ama deneyiminizde yok. Kullandığınız işe yazın.`,
-  missingKeyword: (label: string) => `Alanınızda “${label}” aranıyor, CV'nizde yok. Biliyorsanız ekleyin.`,
-  buriedResult: (quote: string) => `En iyi sonucunuz görülmüyor. “${quote}” maddesini ilk sıraya alın.`,
-  buriedEarlierResult: (role: string) => `${role} rakamsız bir maddeyle açılıyor. Rakamlı maddeyi başa alın.`,
+  wordy: (quote: string): string => `“${quote}” cümleyi uzatıyor, bilgi katmıyor. Kısasını yazın.`,
+  vagueRole: (quote: string): string => `“${quote}” payınızı gizliyor. İşin hangi kısmını siz yaptıysanız onu yazın.`,
+  notAResult: (quote: string): string => `“${quote}” sonuç değildir.`,
+  listedKeyword: (label: string): string =>
+    `“${label}” CV'nizde geçiyor ama deneyiminizde yok. Kullandığınız işe yazın.`,
+  missingKeyword: (label: string): string => `Alanınızda “${label}” aranıyor, CV'nizde yok. Biliyorsanız ekleyin.`,
+  buriedResult: (quote: string): string => `En iyi sonucunuz görülmüyor. “${quote}” maddesini ilk sıraya alın.`,
+  buriedEarlierResult: (role: string): string => `${role} rakamsız bir maddeyle açılıyor. Rakamlı maddeyi başa alın.`,
   buriedExperience: 'Deneyiminiz aşağıda kalıyor. Bölümü sayfanın üstüne taşıyın.',
-  buriedRole: (role: string) => `Son işiniz ilk sırada değil. ${role} deneyimini başa alın.`,
-  missingDates: (role: string) => `${role} için tarih yok. Başlangıç ve bitiş ayını yazın.`,
-  missingBullets: (role: string) => `${role} altında tek madde yok. Orada aldığınız bir sonucu yazın.`,
+  buriedRole: (role: string): string => `Son işiniz ilk sırada değil. ${role} deneyimini başa alın.`,
+  missingDates: (role: string): string => `${role} için tarih yok. Başlangıç ve bitiş ayını yazın.`,
+  missingBullets: (role: string): string => `${role} altında tek madde yok. Orada aldığınız bir sonucu yazın.`,
   missing: {
     name: 'Adınız görünmüyor. En üste adınızı ve soyadınızı yazın.',
     headline: 'Adınızın altında ne iş yaptığınız yazmıyor. Son unvanınızı ekleyin.',
@@ -32,10 +33,11 @@ const turkishAdvice = {
     skills: 'Yetkinlik bölümü yok. Deneyiminizde geçenleri tek satırda toplayın.',
   },
   verdicts: {
-    noNumbers: (count: number) => `Görev saymışsınız, sonuç yok. ${count} maddeye rakam ekleyin.`,
-    fewNumbers: (bareCount: number, count: number) =>
+    noNumbers: (count: number): string => `Görev saymışsınız, sonuç yok. ${count} maddeye rakam ekleyin.`,
+    fewNumbers: (bareCount: number, count: number): string =>
       `${bareCount} maddeniz rakamsız. En az ${count === 1 ? 'birine' : `${count} tanesine`} rakam ekleyin.`,
-    unclear: (count: number, quote: string) => `${count} satır zor okunuyor. Önce “${quote}” satırını düzeltin.`,
+    unclear: (count: number, quote: string): string =>
+      `${count} satır zor okunuyor. Önce “${quote}” satırını düzeltin.`,
     thin: 'Bu CV az şey kanıtlıyor. Son işinize aracı ve sonucu belli iki madde ekleyin.',
     finished: 'Satırlarda iş kalmadı ama bu hâlâ genel bir CV. Başvuracağınız ilana uyarlayın.',
   },

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createFreeTextSchema, idSchema, scoreSchema, timestampSchema } from '../api/index.ts';
 import { cvLineSchema, cvLinesSchema } from '../cv/index.ts';
+import { MAX_CV_TEXT_LENGTH } from '../cv-files/index.ts';
 import { languageSchema } from '../locale/index.ts';
 import type { Entity } from '../sync/index.ts';
 import { cvFixSchema } from './fixes.ts';
@@ -8,6 +9,12 @@ import { cvReportSchema } from './report.ts';
 
 export const MAX_CV_TITLE_LENGTH = 120;
 export const cvTitleSchema = createFreeTextSchema(MAX_CV_TITLE_LENGTH, 1);
+
+/** Holds edited lines to the size limit of an import, which bounds the time that scoring takes. */
+export const versionLinesSchema = cvLinesSchema.refine(
+  (lines) => lines.reduce((length, { text }) => length + text.length, 0) <= MAX_CV_TEXT_LENGTH,
+  `must have at most ${MAX_CV_TEXT_LENGTH} characters in total`,
+);
 
 export const CV_ORIGINS = ['import', 'builder', 'edit', 'restore', 'fix', 'tailoring'] as const;
 const cvOriginSchema = z.enum(CV_ORIGINS);
@@ -42,7 +49,7 @@ const cvVersionFieldsSchema = z.object({
   parentId: idSchema.nullable().optional(),
   title: cvTitleSchema,
   origin: cvOriginSchema.optional(),
-  lines: cvLinesSchema,
+  lines: versionLinesSchema,
 });
 export type CvVersionFields = z.infer<typeof cvVersionFieldsSchema>;
 

@@ -1,5 +1,9 @@
-import { cvLinesSchema } from '@kerteriz/shared/cv';
-import { containsPlaceholder, type AcceptFixRequest, type CvVersion } from '@kerteriz/shared/cv-studio';
+import {
+  containsPlaceholder,
+  versionLinesSchema,
+  type AcceptFixRequest,
+  type CvVersion,
+} from '@kerteriz/shared/cv-studio';
 import { and, eq } from 'drizzle-orm';
 import isEqual from 'lodash/isEqual.js';
 import { cvFixes, cvVersions } from '../../db/schema/cvStudio.ts';
@@ -82,6 +86,12 @@ export function acceptFix(userContext: UserContext, fixId: string, request: Acce
       .set({ status: 'accepted', acceptedText: edit.text })
       .where(and(buildOwnerFilter(context, cvFixes), eq(cvFixes.id, fix.id)));
     const { id: parentId, title, jobId } = latestVersion;
-    return createCvVersion(context, { lines: parseInput(cvLinesSchema, lines), title, origin: 'fix', parentId, jobId });
+    return createCvVersion(context, {
+      lines: parseInput(versionLinesSchema, lines),
+      title,
+      origin: 'fix',
+      parentId,
+      jobId,
+    });
   });
 }

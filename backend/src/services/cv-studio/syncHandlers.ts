@@ -10,7 +10,6 @@ import type { SyncHandler } from '../sync/syncHandler.ts';
 import type { FixRow } from './storedFixes.ts';
 import { findLatestVersionRow, refreshReview, reviewLines, type VersionRow } from './versions.ts';
 
-const MAX_VERSION_COUNT = 2000;
 const IMMUTABLE_FIELDS = ['lines', 'parentId', 'origin'] as const;
 
 function assertOnlyRenamed(previous: VersionRow, next: VersionRow): void {
@@ -31,7 +30,6 @@ export const cvVersionSyncHandler = createRecordSyncHandler({
   table: cvVersions,
   initialValues: { parentId: null, jobId: null, origin: 'edit' },
   references: { parentId: cvVersions },
-  maxRecordCount: MAX_VERSION_COUNT,
   async deriveColumns(context, { previous, next }) {
     if (previous) {
       assertOnlyRenamed(previous, next);

@@ -1,4 +1,5 @@
 import type { CvLine, CvLineKind } from '@kerteriz/shared/cv';
+import { splitHighlightedText } from '@kerteriz/shared/tailoring';
 import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text, type TextProps } from '../../components/ui';
@@ -18,7 +19,15 @@ const ROW_APPEARANCES: Record<CvLineKind, TextProps> = {
 export function RowText({ row, ...textProps }: { row: DocumentRow } & TextProps): ReactElement {
   return (
     <Text {...ROW_APPEARANCES[row.kind]} className={row.kind === 'bullet' ? 'py-1' : ''} {...textProps}>
-      {row.text}
+      {splitHighlightedText(row.text, row.highlights).map(({ text, isHighlighted }, index) =>
+        isHighlighted ? (
+          <Text key={index} weight="semibold">
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
     </Text>
   );
 }

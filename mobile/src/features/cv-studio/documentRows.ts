@@ -5,6 +5,7 @@ export interface DocumentRow {
   id: string;
   kind: CvLineKind;
   text: string;
+  highlights: CvLine['highlights'];
   lineIds: string[];
 }
 
@@ -28,7 +29,7 @@ export function groupDocumentRows(lines: CvLine[]): DocumentRow[] {
       row.text += ` · ${line.text}`;
       row.lineIds.push(line.id);
     } else {
-      rows.push({ id: line.id, kind: line.kind, text: line.text, lineIds: [line.id] });
+      rows.push({ id: line.id, kind: line.kind, text: line.text, highlights: line.highlights, lineIds: [line.id] });
     }
   }
   return rows;

@@ -60,7 +60,7 @@ describe('accepting a fix', () => {
     await acceptFix(findFix(cv, 'clarity', REPORTS));
     await acceptFix(findFix(cv, 'clarity', CLOSE));
 
-    const { body } = await acceptFix(findFix(cv, 'skim', RESULT));
+    const { body } = await acceptFix(cv.fixes.find(({ operation }) => operation.type === 'move'));
 
     expect(listBullets(body)).toEqual([RESULT, 'Handled the month-end close.', 'Prepared management reports.']);
   });

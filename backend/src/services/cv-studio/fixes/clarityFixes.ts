@@ -6,7 +6,7 @@ import { scoreReadability } from '../scoring/bullets.ts';
 import type { LineFacts } from '../scoring/lineFacts.ts';
 import { findRemovedPhrases, MAX_BULLET_WORD_COUNT } from '../wording/diagnoseLine.ts';
 import { convertToPoints } from '../atsScore.ts';
-import { splitSentences } from '../wording/sentences.ts';
+import { hasNumberOrName, splitSentences } from '../wording/sentences.ts';
 import {
   createFixDraft,
   findBulletRewrite,
@@ -47,9 +47,9 @@ function buildAdvice(
 function findRewrite(cv: ScoredCv, lineFacts: LineFacts): string | null {
   if (lineFacts.isBullet) return findBulletRewrite(cv, lineFacts);
   const { line, diagnosis } = lineFacts;
-  // A composed summary replaces only a single sentence with no number, so that no fact of the user's is dropped.
+  // A composed summary replaces only a single sentence with no number or name, so that no fact of the user's is dropped.
   const summaryLineCount = cv.lines.filter(({ section, kind }) => section === 'summary' && kind !== 'heading').length;
-  const isReplaceable = summaryLineCount === 1 && splitSentences(line.text).length === 1 && !/\d/.test(line.text);
+  const isReplaceable = summaryLineCount === 1 && splitSentences(line.text).length === 1 && !hasNumberOrName(line.text);
   return diagnosis?.rewrite ?? (isReplaceable ? composeSummary(cv) : null);
 }
 

@@ -42,7 +42,10 @@ export function findBestResult({ facts }: ScoredCv, entryId: string): LineFacts 
 export function composeSummary(cv: ScoredCv): string | null {
   const role = cv.latestJob;
   const scoredIds = cv.atsScore.keywords.items.map(({ id }) => id);
-  const bulletKeywords = listBulletKeywords(cv);
+  const foldedTitle = foldText(role?.title?.text ?? '');
+  const bulletKeywords = listBulletKeywords(cv).filter(
+    ({ label }) => !foldedTitle.includes(foldText(label[cv.language])),
+  );
   const keywords = scoredIds
     .flatMap((id) => bulletKeywords.find((keyword) => keyword.id === id) ?? [])
     .slice(0, SUMMARY_KEYWORD_COUNT);

@@ -6,7 +6,7 @@ import { findKeywords } from '../../keywords/index.ts';
 import { englishGrammar } from './english.ts';
 import { removeFillers } from './fillers.ts';
 import { PHRASES } from './lexicon.ts';
-import { createTermMatcher, removeFinalPunctuation, splitSentences } from './sentences.ts';
+import { createTermMatcher, hasNumberOrName, removeFinalPunctuation, splitSentences } from './sentences.ts';
 import { turkishGrammar } from './turkish.ts';
 
 export const MAX_BULLET_WORD_COUNT = 32;
@@ -100,7 +100,7 @@ export function diagnoseSummary(text: string, language: Language): Diagnosis | n
   const sentences = splitSentences(text).flatMap((sentence) => {
     const plainSentence = rewriteBody(sentence, language, (body) => removeFillers(body, language));
     const isOnlyPraise =
-      listCliches(plainSentence).length > 0 && !/\d/.test(sentence) && findKeywords(sentence).length === 0;
+      listCliches(plainSentence).length > 0 && !hasNumberOrName(sentence) && findKeywords(sentence).length === 0;
     return isOnlyPraise ? [] : plainSentence;
   });
   const rewrite = sentences.join(' ');

@@ -27,3 +27,7 @@ export function createTermMatcher(text: string): (term: string) => boolean {
   const foldedText = ` ${foldText(text).replace(/[\s("“]/g, ' ')}`;
   return (term) => foldedText.includes(foldTerm(term));
 }
+
+export function hasNumberOrName(sentence: string): boolean {
+  return /\d| \p{Lu}\p{L}/u.test(sentence);
+}

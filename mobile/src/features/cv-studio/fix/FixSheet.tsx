@@ -35,10 +35,10 @@ function FixContent({ cv, fix, onClose }: FixSelection & { onClose: () => void }
   const [isSkillConfirmed, setIsSkillConfirmed] = useState(false);
   const undoLabel = t('common:actions.undo');
 
-  const dismissFix = (): void => {
+  const dismissFix = (message = t('fix.dismissed')): void => {
     if (!updateRecord(fix.id, { status: 'dismissed' })) return;
     onClose();
-    showToast(t('fix.dismissed'), { label: undoLabel, onPress: () => updateRecord(fix.id, { status: 'open' }) });
+    showToast(message, { label: undoLabel, onPress: () => updateRecord(fix.id, { status: 'open' }) });
   };
   const confirmAcceptance = (version: CvVersion): void => {
     playHaptic('accept');
@@ -68,7 +68,13 @@ function FixContent({ cv, fix, onClose }: FixSelection & { onClose: () => void }
       <Text role="heading" variant="heading">
         {fix.advice}
       </Text>
-      <FixForm cv={cv} fix={fix} onAccepted={confirmAcceptance} onDismiss={dismissFix} onPostpone={onClose} />
+      <FixForm
+        cv={cv}
+        fix={fix}
+        onAccepted={confirmAcceptance}
+        onDismiss={dismissFix}
+        onPostpone={() => dismissFix(t('fix.postponed'))}
+      />
     </>
   );
 }
