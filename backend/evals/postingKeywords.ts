@@ -14,7 +14,7 @@ const labelsSchema = z.object({
   company: z.string().nullish(),
   role: z.string().nullish(),
   keywords: z.array(
-    z.object({ canonical: z.string(), aliases: z.array(z.string()), required: z.boolean().optional() }),
+    z.object({ canonical: z.string(), aliases: z.array(z.string()), required: z.boolean().default(false) }),
   ),
   neutralTerms: z.array(z.string()).default([]),
 });

@@ -9,19 +9,19 @@ headings:
     - what (you.ll|you will|will you) (do|be doing)|(your )?tasks|(basic|essential) functions
   requirements:
     - (genel |aranan |aranilan |istenen |gerekli |beklenen |aradigimiz |teknik |zorunlu )?(nitelikler|yetkinlikler)
-    - (genel|aranan|istenen|aradigimiz) (ozellikler|kriterler|sartlar)|gereksinimler|beklentilerimiz|kimi ariyoruz
+    - (genel|aranan|istenen|aradigimiz) (ozellikler|kriterler|sartlar)|gereksinimler|beklentilerimiz|aradigimiz profil|kimi ariyoruz
     - nitelik(?=:)|aday kriterleri|istenen yetenek ve uzmanliklar
-    - (required |minimum |basic |general |key |job |expected |your )?(qualifications|requirements)( (and|&) (skills|experience))?
+    - (required |desired |minimum |basic |general |key |job |expected |your )?(qualifications|requirements)( (and|&) (skills|experience))?
     - (required|technical) skills|must.haves?|who you are|about you|your profile|(profile|skills)(?=:)
     - (what|who) (we.re|we are|are we) looking for|what you(.ll| will)? (need|bring)|what we expect
   preferred:
     - tercih (edilen( nitelikler| ozellikler| yetkinlikler|ler)|sebepleri|nedenleri|sebebi(?= ?:))|olsa iyi olur
-    - (preferred|desired|desirable) (qualifications|skills|experience)|(nice|good).to.haves?|bonus points
+    - (preferred|desirable) (qualifications|skills|experience)|(nice|good).to.haves?|bonus points
     - (preferred|tercihen)(?= ?(:|\n))
   ignored:
     - yan haklar(imiz)?|sunduklarimiz|neler sunuyoruz|(sundugumuz )?(imkanlar|olanaklar)(imiz)?|firsatlarimiz
     - meet the hiring team|ise alim ekibi(yle| ile) tanisin
-    - calisma kosullari|what you.ll (achieve|get)|(hiring|recruitment|interview) process(?= ?(:|\n))
+    - calisma kosullari|teklif edilenler|what we have for you|what you.ll (achieve|get)|(hiring|recruitment|interview) process(?= ?(:|\n))
     - what (do )?we offer( you)?|why join( us)?|why [a-z]+(?=\?)|we offer|(our |perks (and|&) )?benefits|perks|what.s in it for you
   introduction:
     - (sirket|firma) hakkinda|hakkimizda|biz kimiz|about us|about the (company|team)|who (we are|are we)|company description
@@ -42,7 +42,7 @@ clauses:
   requirement:
     - bilen|bilgisi|bilgili|bilgi sahibi|hakim|deneyim|tecrube|kullanabil|kullanmis|calismis|mezun|sertifika|belgesi
     - derecede|seviyede|duzeyde|sart(tir)?\b|beceri sahibi|asina|konusabil|zorunlu|gerekmekte|bekliyoruz|beklen|bilmek|bilmesi
-    - experienced? (in|with|is)|years|knowledge|proficien|familiar|command of|fluen|required|must\b|skills|a plus|preferred|tercih|bilgi(sine|ye) sahip
+    - experienced? (in|with|is)|\d.{0,3}years?|years of|knowledge|proficien|familiar|command of|fluen|required|must\b|skills|a plus|preferred|tercih|bilgi(sine|ye) sahip
   duty:
     - '[a-z]{3,20}(?<!ol|bil)(m[ae]k|m[ae]si)[,.;]?$'
     - ^(design|develop|prepar|conduct|support|manag|monitor|execut|contribut|coordinat|maintain|creat|build|lead|ensur|perform)(e|ing)?\b
@@ -57,6 +57,7 @@ clauses:
     - iskur|turkiye is kurumu|ozel istihdam|izin belgesi ile|aydinlatma metni|kisisel verileriniz|veri sorumlusu sifati
     - acik riza(niz)|ucret alinmasi|your personal data|privacy (notice|policy)|equal opportunit|regardless of|sexual orientation|privacy policies
     - ayrimcilik|(firsat|cinsiyet) esitligi|without regard to|discriminat|ise alim surec(imiz|lerimiz|iniz)|our (recruitment|hiring) process
+    - birthday leave|health insurance|meal (card|allowance)|great place to work|follow (us|our)|clubs\b|yemek karti|servis imkani
     - use ai to assess|with premium|premium.{0,4} (ile|deneyin)|pozisyonu hakkinda|maaslari$
     - cerez|we use cookies|tum haklari|all rights reserved|(facebook|linkedin|twitter).{0,4} paylas
   hiring:
@@ -65,7 +66,7 @@ clauses:
   companyStatement:
     - (faaliyet goster|hizmet ver|devam et|surdur|uret|sun|yer al|ciz)m[ae]kt[ae](dir|yiz)
     - (kurul|gel|ulas|basla|ol)m[iu]st[iu]r|(sirketi|firmasi|markasi|biri)dir|kurulusudur
-    - founded in|headquartered|is (a|the|one of the) (leading|global|largest|world)|is an? [a-z -]{1,40} company
+    - founded in|headquartered|is (a|the|one of the) (leading|global|largest|world)|is an? [a-z -]{1,40} (company|platform)
   companyDescription:
     - faaliyet goster|kurulmus|kurulan|yilindan|yilinda|oncu|lider (bir|konum)|onde gelen|hizmet ver|misyon|vizyon|sirketidir|firmasidir
     - '[a-z]{2,20}(?<!ar|bekl|kullan)[iu]yoruz|[a-z]{2,20}(?<!aran|beklen|gerek)m[ae]kt[ae](dir|yiz)'

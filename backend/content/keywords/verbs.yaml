@@ -31,4 +31,5 @@ en:
   screening: [screen]
   visualization: [visualize, visualizing]
 # With these objects a verb says too little to name a skill.
-vagueObjects: [sistem, operasyon, cozum, egitim, urun, system, business, solution, trend, product, performance, time]
+vagueObjects:
+  [sistem, operasyon, cozum, egitim, urun, system, business, solution, trend, product, performance, time, account]

@@ -61,6 +61,9 @@ entries:
     Chart of accounts = Hesap planı
     Risk-based auditing = Risk odaklı denetim > audit
     Bank inspection = Teftiş > audit
+    Operational audit = Operasyonel denetim > audit
+    Store audit = Mağaza denetimi > audit
+    Ageing analysis = Yaşlandırma | aging analysis
   tool: |
     e-Invoice = e-Fatura | e-invoicing, elektronik fatura > invoicing
     e-Archive = e-Arşiv | e-Arşiv fatura

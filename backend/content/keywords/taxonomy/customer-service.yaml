@@ -2,7 +2,7 @@ functions: [customer_service]
 entries:
   skill: |
     Customer service = Müşteri hizmetleri | customer care
-    Customer relations = Müşteri ilişkileri | müşteri ilişkileri yönetimi, client relations, client relationship management, *müşterilerle ilişkiler
+    Customer relations = Müşteri ilişkileri | müşteri ilişkileri yönetimi, client relations, client relationship management, *müşterilerle ilişkiler, *müşteriler ile ilişkiler
     Customer support = Müşteri desteği | müşteri destek > customer-service
     Customer experience = Müşteri deneyimi | CX
     Customer success = Müşteri başarısı

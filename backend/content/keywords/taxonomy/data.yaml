@@ -28,7 +28,7 @@ entries:
     Dimensional modelling = Boyutsal modelleme | star schema, dimensional modeling > data-modelling
     Stream processing = Akan veri işleme | data streaming
     Machine learning = Makine öğrenmesi | makine öğrenimi, ^ML > artificial-intelligence
-    Deep learning = Derin öğrenme > machine-learning
+    Deep learning = Derin öğrenme | ^DL > machine-learning
     Artificial intelligence = Yapay zeka | ^AI
     Generative AI = Üretken yapay zeka | GenAI > artificial-intelligence
     LLM | large language model, büyük dil modeli > generative-ai
@@ -102,6 +102,7 @@ entries:
     Sharding
     Change data capture | ~CDC
     Data validation = Veri doğrulama
+    Analytics engineering = Analitik mühendisliği
   tool: |
     SQL > database
     PL/SQL > sql
@@ -186,7 +187,7 @@ entries:
     MicroStrategy
     Cognos
     OBIEE | Oracle BI
-    SAP BW > sap
+    SAP BW | SAP Business Warehouse > sap
     SAP BusinessObjects | SAP BO, Business Objects > sap
     SAP Analytics Cloud | SAP SAC > sap
     Crystal Reports | *Crystal Report
@@ -264,5 +265,6 @@ entries:
     Azure Event Hubs > azure
     Azure Service Bus | Service Bus > azure
     Azure Functions > azure
+    SAP BW/4HANA | BW/4HANA > sap-bw
   standard: |
     Model Context Protocol | ~MCP

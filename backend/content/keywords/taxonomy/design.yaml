@@ -46,7 +46,7 @@ entries:
     Character design = Karakter tasarımı
     Art direction = Sanat yönetimi
     Interior design = İç mekan tasarımı
-    Architectural design = Mimari tasarım | mimari proje
+    Architectural drawing = Mimari proje
     Landscape design = Peyzaj tasarımı
     Fashion design = Moda tasarımı | koleksiyon hazırlama
     Pattern making = Modelistlik | kalıp çıkarma

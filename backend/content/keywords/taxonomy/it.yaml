@@ -69,6 +69,7 @@ entries:
     PaaS
     SDN
     NFV
+    System monitoring = Sistem izleme | *monitoring tool, *monitoring system, application monitoring
   tool: |
     AWS | Amazon Web Services > cloud-computing
     Azure | Microsoft Azure, MS Azure > cloud-computing

@@ -62,7 +62,7 @@ entries:
     ATL
     BTL
     Market research = Pazar araştırması | pazar araştırma, piyasa araştırması, pazarlama araştırması, *pazar ve rakip araştırması
-    Market analysis = Pazar analizi | piyasa analizi, market analyses
+    Market analysis = Pazar analizi | piyasa analizi, market analyses, *analyze market trends
     Competitor analysis = Rakip analizi | rekabet analizi, competitive analysis, competitive intelligence, competitor research, *rakip firma analizi, *rakip takibi, *rakipleri analiz
     Consumer insights = Tüketici içgörüsü | consumer insight, consumer research, tüketici araştırması
     Segmentation = Segmentasyon | müşteri segmentasyonu, customer segmentation
@@ -94,6 +94,7 @@ entries:
     Quantitative research = Kantitatif araştırma | nicel araştırma
     Technical SEO = Teknik SEO > seo
     App analytics = Uygulama analitiği
+    Tag management = Etiket yönetimi
   tool: |
     Google Ads | Google AdWords, AdWords, Google reklamları, *Google Adwards > digital-advertising
     Meta Ads | Meta reklamları, ~Meta > digital-advertising

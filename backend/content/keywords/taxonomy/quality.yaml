@@ -113,6 +113,7 @@ entries:
     Halal certification = Helal belgesi | ~Helal
     GxP
     Good distribution practice = İyi dağıtım uygulamaları | ~GDP
+    Medical Device Directive = Tıbbi Cihaz Direktifi | 93/42/EEC, MDD
   certificate: |
     Lead auditor = Baş denetçi sertifikası | baş tetkikçi
     Safety specialist licence = İş güvenliği uzmanlığı | İSG uzmanlığı > occupational-health-and-safety

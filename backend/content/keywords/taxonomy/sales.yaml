@@ -41,7 +41,7 @@ entries:
     Customer visits = Müşteri ziyareti | customer visit, client visit
     Lead generation = Potansiyel müşteri bulma | prospecting, lead qualification
     Business development = İş geliştirme
-    Partnership management = İş ortaklığı yönetimi | partner management
+    Partnership management = İş ortaklığı yönetimi | partner management, *strategic partnership
     Dealer management = Bayi yönetimi | bayi ağı, bayi kanalı, bayi satış, bayi ilişkileri, dealer network
     Distributor management = Distribütör yönetimi | distribütör kanalı
     Channel management = Kanal yönetimi | channel sales, kanal satış
@@ -57,7 +57,7 @@ entries:
     Pricing = Fiyatlandırma | fiyatlama, pricing strategy
     Negotiation = Müzakere | pazarlık, *negotiating
     Merchandising = Tanzim teşhir | tanzim ve teşhir, teşhir tanzim
-    Visual merchandising = Görsel düzenleme
+    Visual merchandising = Görsel düzenleme | vitrin düzenleme
     Store management = Mağaza yönetimi | mağaza operasyonları, store operations
     Medical sales = Medikal satış | tıbbi satış, tıbbi tanıtım > sales
     Insurance sales = Sigorta satışı > sales

@@ -1,7 +1,7 @@
 functions: [software]
 entries:
   field: |
-    Software development = Yazılım geliştirme
+    Software development = Yazılım geliştirme | *software developer, *web developer, *software engineer, *yazılım geliştirici
     Scripting
   tool: |
     Java
@@ -34,7 +34,7 @@ entries:
     Fortran
     ~Assembly
     Visual Basic | VB.NET, VB6, ^VB
-    Solidity
+    ^Solidity
     ABAP | SAP ABAP > sap
     ~Apex
     X++
@@ -260,6 +260,9 @@ entries:
     ~Combine
     ~Room
     ~Realm
+    ^Stripe
+    iyzico
+    Serverless Framework > serverless
   skill: |
     Object-oriented programming = Nesne yönelimli programlama | OOP, nesne tabanlı programlama, nesneye yönelik programlama, nesneye dayalı programlama, *nesne yönelimli, *object-oriented, *object-oriented design, *nesne tabanlı
     Functional programming = Fonksiyonel programlama

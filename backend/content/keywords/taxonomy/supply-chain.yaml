@@ -7,7 +7,7 @@ entries:
     Procurement = Satın alma | purchasing, *satın alım
     Strategic sourcing = Stratejik satın alma | sourcing > procurement
     Indirect procurement = Endirekt satın alma | indirect purchasing > procurement
-    Supplier management = Tedarikçi yönetimi | tedarikçi değerlendirme, tedarikçi ilişkileri, *tedarikçi performansı, tedarikçi seçimi, tedarikçi geliştirme, vendor management, supplier evaluation, *supplier relationship, *supplier performance, supplier selection, supplier development, *tedarikçi performans değerlendirme, *tedarikçilerin değerlendirilmesi, *tedarikçilerle ilişkiler, *vendor relationship
+    Supplier management = Tedarikçi yönetimi | tedarikçi değerlendirme, tedarikçi ilişkileri, *tedarikçi performansı, tedarikçi seçimi, tedarikçi geliştirme, vendor management, supplier evaluation, *supplier relationship, *supplier performance, supplier selection, supplier development, *tedarikçi performans değerlendirme, *tedarikçilerin değerlendirilmesi, *tedarikçilerle ilişkiler, *vendor relationship, *tedarikçi firmalar ile ilişkiler, *tedarikçiler ile ilişkiler
     Supplier research = Tedarikçi araştırması | *alternatif tedarikçi, *yeni tedarikçi
     Supplier audit = Tedarikçi denetimi
     Bid evaluation = Teklif toplama | teklif alma, teklif değerlendirme, teklif karşılaştırma, *tekliflerin alınması, tekliflerin toplanması

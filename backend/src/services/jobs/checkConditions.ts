@@ -3,11 +3,11 @@ import type { JobCondition } from '@kerteriz/shared/jobs';
 import type { Language } from '@kerteriz/shared/locale';
 import { truncateText } from '@kerteriz/shared/text';
 import { JOB_CONDITION_MESSAGES, type JobConditionMessages } from '../../locales/jobConditions.ts';
-import { findKeywords, getKeyword } from '../keywords/index.ts';
+import { getKeyword } from '../keywords/index.ts';
 import { CUES, foldCharacters } from './cues.ts';
 import { findCvDegree } from './cvDegree.ts';
 import { countExperienceMonths } from './experienceMonths.ts';
-import { findLanguageLevel } from './languageLevel.ts';
+import { findCvLanguageLevels } from './languageLevel.ts';
 import { findLicenceClass } from './licenceClass.ts';
 import { DEGREE_LEVELS, LANGUAGE_LEVELS, type PostingCondition, type Requirement } from './postingAnalysis.ts';
 import { findProvinces } from './provinces.ts';
@@ -57,11 +57,7 @@ function checkLanguage(
     messages.languageLevels[level],
     getKeyword(keywordId)?.label[language] ?? keywordId,
   );
-  const levels = lines.flatMap(({ text }) =>
-    findKeywords(text)
-      .filter(({ keyword }) => keyword.id === keywordId)
-      .map((match) => findLanguageLevel(foldCharacters(text), match)),
-  );
+  const levels = findCvLanguageLevels(lines, keywordId);
   const cvLevel = LANGUAGE_LEVELS.findLast((candidate) => levels.includes(candidate));
   if (!cvLevel) return { label, finding: levels.length > 0 ? messages.noLanguageLevel : undefined };
   const isMet = LANGUAGE_LEVELS.indexOf(cvLevel) >= LANGUAGE_LEVELS.indexOf(level);

@@ -79,7 +79,7 @@ export function getSurroundingText({ foldedText }: Clause, offset: number): { be
 export function isPreferredAt(clause: Clause, offset: number): boolean {
   if (clause.section === 'preferred') return true;
   const { before, after } = getSurroundingText(clause, offset);
-  const [ownStatement = ''] = after.split(/(?:required|a must|sart(?:tir)?|zorunlu(?:dur)?)\b/);
+  const [ownStatement = ''] = after.split(/(?:required|a must|sart(?:tir)?|zorunlu[a-z]*)\b/);
   return CUES.clauses.preferredBefore.test(before) || CUES.clauses.preferredAfter.test(ownStatement);
 }
 

@@ -1,6 +1,7 @@
+import type { CvLine } from '@kerteriz/shared/cv';
 import minBy from 'lodash/minBy.js';
-import type { KeywordMatch } from '../keywords/index.ts';
-import { CUES } from './cues.ts';
+import { findKeywords, type KeywordMatch } from '../keywords/index.ts';
+import { CUES, foldCharacters } from './cues.ts';
 import { LANGUAGE_LEVELS, type LanguageLevel } from './postingAnalysis.ts';
 
 const MAX_LEVEL_DISTANCE = 50;
@@ -19,4 +20,20 @@ export function findLanguageLevel(foldedText: string, { start, end }: KeywordMat
   const before = foldedText.slice(Math.max(0, start - MAX_LEVEL_DISTANCE), start).split(/[,;|·•)]/);
   const after = foldedText.slice(end, end + MAX_LEVEL_DISTANCE).split(/[,;|·•)]| (?:ve|and|bilen) /);
   return findFirstLevel(after[0]) ?? findFirstLevel(before.at(-1));
+}
+
+/** Returns the level of each mention of a language in a CV. Europass and tables put it on the next line. */
+export function findCvLanguageLevels(lines: CvLine[], keywordId: string): (LanguageLevel | undefined)[] {
+  return lines.flatMap(({ text }, index) => {
+    const nextLine = lines[index + 1];
+    const nextText = nextLine?.section === 'languages' ? foldCharacters(nextLine.text) : '';
+    const namesOtherLanguage =
+      /turk(?:ce|ish)/.test(nextText) || findKeywords(nextText).some(({ keyword }) => keyword.category === 'language');
+    return findKeywords(text)
+      .filter(({ keyword }) => keyword.id === keywordId)
+      .map(
+        (match) =>
+          findLanguageLevel(foldCharacters(text), match) ?? (namesOtherLanguage ? undefined : findFirstLevel(nextText)),
+      );
+  });
 }

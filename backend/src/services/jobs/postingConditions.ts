@@ -11,7 +11,7 @@ import { findProvinces } from './provinces.ts';
 const NUMBER_WORDS =
   'bir iki uc dort bes alti yedi sekiz dokuz on one two three four five six seven eight nine ten'.split(' ');
 const YEARS_PATTERN = new RegExp(
-  `(?<!\\w|\\d[.,])(\\d{1,2}|${NUMBER_WORDS.join('|')})(?: ?(?:[-–/]|to|ila|ile) ?\\d{1,2})?(?: ?\\(\\w{1,5}\\))?\\)? ?\\+? ?(?:yil(?!diz)|sene|year)`,
+  `(?<!\\w|\\d[.,])(\\d{1,2}|${NUMBER_WORDS.join('|')})(?: ?(?:[-–/]|to|ila|ile|,? ?(?:maksimum|maximum|en fazla)) ?\\d{1,2})?(?: ?\\(\\w{1,5}\\))?\\)? ?\\+? ?(?:yil(?!diz)|sene|year)`,
 );
 const UPPER_LIMIT_PATTERN = /(?:en (?:fazla|cok)|ma(?:ks|x)(?:imum|\.)?|up to) (?:of )?$/;
 // A larger figure describes the company's history, not the candidate.

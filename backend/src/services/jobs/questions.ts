@@ -5,6 +5,7 @@ import compact from 'lodash/compact.js';
 import { JOB_QUESTION_MESSAGES, type JobQuestionMessages } from '../../locales/jobQuestions.ts';
 import { getKeyword } from '../keywords/index.ts';
 import { CUES } from './cues.ts';
+import { formatInlineTerm } from './inlineTerm.ts';
 import type { KeywordEvidence } from './keywordMatch.ts';
 import type { PostingFacts } from './postingAnalysis.ts';
 
@@ -45,7 +46,8 @@ function listFitQuestions({ keywords, conditions }: QuestionInput, messages: Job
   ]);
 }
 
-function listWorkQuestions({ role, facts, keywords }: QuestionInput, messages: JobQuestionMessages): string[] {
+function listWorkQuestions({ role, facts, keywords }: QuestionInput, language: Language): string[] {
+  const messages = JOB_QUESTION_MESSAGES[language];
   const { topics, workModel, conditions } = facts;
   const foreignLanguage = keywords.find(({ id }) => getKeyword(id ?? '')?.category === 'language');
   return compact([
@@ -53,7 +55,7 @@ function listWorkQuestions({ role, facts, keywords }: QuestionInput, messages: J
     workModel === 'hybrid' && !topics.officeDays && messages.officeDays,
     workModel === 'remote' && messages.remoteWork,
     conditions.some(({ kind }) => kind === 'travel') && messages.travel,
-    foreignLanguage && messages.languageUse(foreignLanguage.term),
+    foreignLanguage && messages.languageUse(formatInlineTerm(foreignLanguage, language)),
     !workModel && !topics.shifts && messages.omittedWorkModel,
     !topics.benefits && messages.omittedBenefits,
     !topics.reportingLine && messages.omittedReportingLine,
@@ -66,7 +68,7 @@ export function createQuestions(input: QuestionInput, language: Language): strin
   return [
     ...listTermsQuestions(input, messages),
     ...listFitQuestions(input, messages),
-    ...listWorkQuestions(input, messages),
+    ...listWorkQuestions(input, language),
     messages.vacancyReason,
     messages.successMeasure,
   ].slice(0, MAX_QUESTION_COUNT);

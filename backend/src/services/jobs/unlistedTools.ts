@@ -10,11 +10,13 @@ interface NameMatch {
   end: number;
 }
 
-const CONTEXT_LENGTH = 20;
+const CONTEXT_LENGTH = 24;
 const COMMON_WORDS = new Set(loadContent('jobs/common-words.yaml', z.string()).split(/\s+/));
 const NAME_PATTERN = /(?<![\p{L}\d.'’-])[A-Z][A-Za-z\d]{2,19}(?:\.js| \d{3,5})?(?![\p{L}\d-])/gu;
 const LIST_SEPARATOR_PATTERN = /^(?: ?[,/] ?|,? (?:ve|veya|ya da|and|or) )$/;
 const ITEM_END_PATTERN = /^(?:\.?$| ?[,/)]| (?:ve|veya|ya da|vb|gibi|and|or|etc|is|bil\S+|deneyim\S*|kullan\S+)\b)/;
+const TOOL_LEAD_IN_PATTERN =
+  /(?:(?:tools|frameworks|platforms|libraries|technologies|software),? (?:like |such as |\((?:e\.g\.,? )?)|(?:program|yazılım|araç)lar\p{L}{0,6} ?\()$/u;
 const TOOL_NOUN_PATTERN = /^ (?:programı|yazılımı|sertifika|certifi)/;
 
 type ListItem = NameMatch | KeywordMatch;
@@ -44,8 +46,7 @@ function groupIntoLists(text: string, items: ListItem[]): ListItem[][] {
 }
 
 /** Any word can start a sentence, so the first name of a list needs a second capital ("SoapUI") or a bracket. */
-function canStartList(text: string, { term, start }: NameMatch): boolean {
-  const precedingText = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+function canStartList(precedingText: string, { term }: NameMatch): boolean {
   return precedingText.endsWith('(') || (/.[A-Z]/.test(term) && !/\p{Lu}\p{L}* $/u.test(precedingText));
 }
 
@@ -53,9 +54,12 @@ function canStartList(text: string, { term, start }: NameMatch): boolean {
 export function findUnlistedTools(text: string, knownMatches: KeywordMatch[]): NameMatch[] {
   if (!/\p{Ll}/u.test(text)) return [];
   return groupIntoLists(text, findListItems(text, knownMatches)).flatMap((list) => {
-    const isToolList = list.some(isKnownTool);
+    const listStart = list[0]?.start ?? 0;
+    const precedingText = text.slice(Math.max(0, listStart - CONTEXT_LENGTH), listStart);
+    const hasLeadIn = TOOL_LEAD_IN_PATTERN.test(precedingText);
+    const isToolList = hasLeadIn || list.some(isKnownTool);
     return list.filter((item, index) => {
-      if ('keyword' in item || (index === 0 && !canStartList(text, item))) return false;
+      if ('keyword' in item || (index === 0 && !hasLeadIn && !canStartList(precedingText, item))) return false;
       const followingText = text.slice(item.end, item.end + CONTEXT_LENGTH);
       const isTool = (isToolList && ITEM_END_PATTERN.test(followingText)) || TOOL_NOUN_PATTERN.test(followingText);
       return isTool && !COMMON_WORDS.has(foldText(item.term));

@@ -1,9 +1,10 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { JobCondition, JobVerdict } from '@kerteriz/shared/jobs';
 import { formatList, type Language } from '@kerteriz/shared/locale';
-import { detectLanguage, toLowerCase, truncateText } from '@kerteriz/shared/text';
+import { truncateText } from '@kerteriz/shared/text';
 import { JOB_VERDICT_MESSAGES } from '../../locales/jobVerdicts.ts';
-import { getKeyword } from '../keywords/index.ts';
+import { getImpliedKeywordIds, getKeyword } from '../keywords/index.ts';
+import { formatInlineTerm } from './inlineTerm.ts';
 import { calculateMatchScore, type KeywordEvidence } from './keywordMatch.ts';
 
 const MIN_APPLY_SCORE = 80;
@@ -20,16 +21,17 @@ interface VerdictInput {
   language: Language;
 }
 
-/** Inside a sentence, a skill is in lower case and a name keeps its capitals. */
-function formatInlineTerm({ id, term }: KeywordEvidence): string {
-  const category = getKeyword(id ?? '')?.category;
-  const isCommonNoun = (category === 'skill' || category === 'field') && /^\p{Lu}[\p{Ll} -]+$/u.test(term);
-  return isCommonNoun ? toLowerCase(term, detectLanguage(term, 'en')) : term;
+function formatTerms(keywords: KeywordEvidence[], language: Language): string {
+  const terms = keywords.slice(0, MAX_NAMED_KEYWORD_COUNT).map((keyword) => formatInlineTerm(keyword, language));
+  return formatList(terms, language);
 }
 
-function formatTerms(keywords: KeywordEvidence[], language: Language): string {
-  const terms = keywords.slice(0, MAX_NAMED_KEYWORD_COUNT).map(formatInlineTerm);
-  return formatList(terms, language);
+/** Nearly every posting asks for a language and Office, so those alone say nothing about fit. */
+function matchesOnlyGeneralSkills(keywords: KeywordEvidence[]): boolean {
+  const specificKeywords = keywords.filter(
+    ({ id }) => !id || (getKeyword(id)?.category !== 'language' && !getImpliedKeywordIds(id).includes('ms-office')),
+  );
+  return specificKeywords.length > 1 && specificKeywords.every(({ line }) => !line);
 }
 
 function isOnlyListed({ id, line }: KeywordEvidence): boolean {
@@ -76,7 +78,7 @@ export function createVerdict(input: VerdictInput): JobVerdict {
   const missingRequired = missing.filter(({ importance }) => importance === 'required');
   const [unmet, secondUnmet] = conditions.filter(({ status, isPreferred }) => status === 'unmet' && !isPreferred);
 
-  if (score < MIN_TAILOR_SCORE) {
+  if (score < MIN_TAILOR_SCORE || matchesOnlyGeneralSkills(keywords)) {
     const text = texts.lowMatch(keywords.length - missing.length, keywords.length);
     return { decision: 'skip', text, fix: fixes.addOrMoveOn(formatTerms(missing, language)) };
   }

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact.js';
 import { isMeantAsKeyword, type Candidate } from './ambiguity.ts';
 import { findIndexEntry, findSkill, IGNORED_PHRASE, isKeyPrefix, type IndexEntry } from './spellingIndex.ts';
-import type { Keyword, Spelling } from './taxonomy.ts';
+import type { Keyword } from './taxonomy.ts';
 import { CONJUNCTION_KEY, tokenizeText, type Token } from './tokens.ts';
 
 export interface KeywordMatch {

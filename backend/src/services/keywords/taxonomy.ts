@@ -60,9 +60,19 @@ function abbreviateWords(term: string): string {
   return foldText(term).replace(/(?<=[a-z]{4})[a-z]+(?= |$)/g, '');
 }
 
+function convertToAmericanSpelling(label: string): string {
+  return label
+    .toLowerCase()
+    .replace('elling', 'eling')
+    .replace('gramme', 'gram')
+    .replace('logue', 'log')
+    .replace('centre', 'center')
+    .replace('labour', 'labor');
+}
+
 function findName(term: string, aliases: string[], { label, category }: Keyword): string | undefined {
   const labels = [label.en, label.tr];
-  if (labels.includes(term)) return term;
+  if (labels.includes(term) || term === convertToAmericanSpelling(label.en)) return term;
   const isVariant = (name: string): boolean =>
     category === 'tool' ? name === term : abbreviateWords(name) === abbreviateWords(term);
   if (labels.some(isVariant)) return undefined;

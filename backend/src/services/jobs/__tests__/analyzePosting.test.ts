@@ -35,13 +35,16 @@ describe('keywords', () => {
     expect(getImportances('KVKK konusunda deneyimli')).toEqual({ KVKK: 'required' });
   });
 
-  it('accepts an unknown name in a list of tools', () => {
-    expect(analyzePosting('Netsis, Defterix ve Excel bilen').keywords).toContainEqual({
-      id: null,
-      term: 'Defterix',
-      importance: 'required',
-    });
-  });
+  it.each(['Netsis, Defterix ve Excel bilen', 'Experience with tools such as Defterix'])(
+    'accepts the unknown tool in "%s"',
+    (text) => {
+      expect(analyzePosting(text).keywords).toContainEqual({
+        id: null,
+        term: 'Defterix',
+        importance: 'required',
+      });
+    },
+  );
 
   it('keeps the posting’s own term', () => {
     expect(analyzePosting('UFRS bilgisi olan').keywords).toMatchObject([{ id: 'ifrs', term: 'UFRS' }]);

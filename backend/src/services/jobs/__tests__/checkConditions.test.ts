@@ -43,6 +43,12 @@ it('counts overlapping jobs once and leaves internships out', () => {
   });
 });
 
+it('reads a language level from the next line', () => {
+  const lines = ['İngilizce', 'Dinleme C1'].map((text) => ({ section: 'languages', text }));
+
+  expect(checkCondition('Akıcı İngilizce', lines).status).toBe('met');
+});
+
 it('accepts a higher degree', () => {
   expect(checkCondition('Lisans mezunu', buildEntry('education', 'Yüksek Lisans', '2020 – 2022')).status).toBe('met');
 });

@@ -83,6 +83,14 @@ describe('advice', () => {
     expect(job.verdict).toMatchObject({ decision, text: expect.stringContaining(expectedText) });
   });
 
+  it('advises skipping when only a language and Office match', async () => {
+    const postingText = 'Responsibilities\nRun payroll and recruitment.\nRequirements\nEnglish and Excel';
+
+    const job = await createJob(await createUserWithCv(), postingText);
+
+    expect(job.verdict.decision).toBe('skip');
+  });
+
   it('asks about what the posting says and omits', async () => {
     const { questions } = await createJob(await createUserWithCv());
 
