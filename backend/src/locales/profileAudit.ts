@@ -134,7 +134,7 @@ const ENGLISH_MESSAGES: AuditMessages = {
     searchTerms: ({ skillCount, unusedSkills }) => [
       'Searchable skills',
       skillCount > 0
-        ? `It names ${skillCount} of the three skills that a search needs.`
+        ? `It names ${skillCount} of the 3 skills that a search needs.`
         : 'It names no skill that a recruiter searches for.',
       `After the title, add ${unusedSkills || 'three skills that you use every day'}.`,
     ],
@@ -161,7 +161,7 @@ const ENGLISH_MESSAGES: AuditMessages = {
     results: ({ resultCount, unusedResult }) => [
       'Results with numbers',
       resultCount > 0
-        ? `It has ${resultCount} of the three numbers that it needs.`
+        ? `It has ${resultCount} of the 3 numbers that it needs.`
         : 'There is not one number; it is all claims.',
       unusedResult
         ? `Add this from your CV: ${unusedResult}`
@@ -169,7 +169,7 @@ const ENGLISH_MESSAGES: AuditMessages = {
     ],
     expertise: ({ skillCount, unusedSkills }) => [
       'Expertise',
-      skillCount > 0 ? `It names ${skillCount} of the four skills that it needs.` : 'It names no skill.',
+      skillCount > 0 ? `It names ${skillCount} of the 4 skills that it needs.` : 'It names no skill.',
       `Name ${unusedSkills || 'four methods or tools that you use'}.`,
     ],
     depth: () => [
