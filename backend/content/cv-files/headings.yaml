@@ -87,6 +87,7 @@ sections:
     ]
   education:
     [
+      degrees,
       education,
       educational,
       academic background,
@@ -103,6 +104,8 @@ sections:
     ]
   skills:
     [
+      specialization,
+      specialties,
       skill,
       skills,
       skillset,
@@ -171,6 +174,7 @@ sections:
   projects: [project, projects, portfolio, open source, proje, projeler, projeleri, projelerim, portfolyo]
   other:
     [
+      scholarships,
       references,
       referees,
       interests,

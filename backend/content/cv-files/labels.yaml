@@ -75,6 +75,7 @@ fields:
   endDate: [bitiş, bitiş tarihi, çıkış tarihi, ayrılış tarihi, end date]
   duties:
     [
+      açıklama,
       iş tanımı,
       görev tanımı,
       görevler,

@@ -1,3 +1,5 @@
+import maxBy from 'lodash/maxBy.js';
+import sumBy from 'lodash/sumBy.js';
 import trimEnd from 'lodash/trimEnd.js';
 
 /** One visual row or paragraph of a CV in any format, before it has a section or kind. */
@@ -57,4 +59,10 @@ export function mergeLines(
     else mergedLines.push({ ...line });
   }
   return mergedLines;
+}
+
+/** Returns the style that most of the text has. */
+export function findBodyStyle(lines: SourceLine[]): string | undefined {
+  const groups = [...Map.groupBy(lines, (line) => line.style)];
+  return maxBy(groups, ([, group]) => sumBy(group, (line) => line.text.length))?.[0];
 }

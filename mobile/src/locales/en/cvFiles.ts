@@ -12,7 +12,7 @@ export const cvFiles: typeof tr.cvFiles = {
   panel: {
     chooseFile: 'Choose a file',
     fileTypes: 'PDF or DOCX, up to {{megabytes}} MB',
-    sources: 'LinkedIn, Kariyer.net and Europass exports work too.',
+    sources: 'LinkedIn and Europass exports work too.',
     paste: 'Paste it as text',
     build: 'No CV yet? Let’s write one',
     privacy: 'We do not keep the file. If it holds a national ID, we remove that before saving.',

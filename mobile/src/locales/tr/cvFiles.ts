@@ -10,7 +10,7 @@ export const cvFiles = {
   panel: {
     chooseFile: 'Dosya seç',
     fileTypes: 'PDF veya DOCX, en fazla {{megabytes}} MB',
-    sources: 'LinkedIn, Kariyer.net ve Europass çıktıları da olur.',
+    sources: 'LinkedIn ve Europass çıktısı da olur.',
     paste: 'Metin olarak yapıştır',
     build: 'CV’m yok, birlikte yazalım',
     privacy: 'Dosyanın kendisini saklamayız. İçinde kimlik numarası varsa kaydetmeden sileriz.',

@@ -68,6 +68,20 @@ it('starts no entry at a date inside a duty', () => {
   expect(listJobs(cv)).toHaveLength(1);
 });
 
+it.each([
+  ['Yetenekler', ['elif@example.com']],
+  ['Referanslar', []],
+])('takes an e-mail address under "%s" as the contact details %j', (heading, expected) => {
+  expect(listTexts(parseCvText(`Elif Kaya\n\n${heading}\nelif@example.com`), 'contact')).toEqual(expected);
+});
+
+it.each(['ÖZGEÇMİŞ\nAdı Soyadı : Selin Usta', 'Adı: Selin\nSoyadı: Usta', 'Selin Usta | selin@example.com'])(
+  'finds the name in %j',
+  (text) => {
+    expect(listTexts(parseCvText(text), 'name')).toEqual(['Selin Usta']);
+  },
+);
+
 it('finds jobs that have no heading', () => {
   const cv = parseCvText('Elif Kaya\nelif@example.com\n\nFinans Uzmanı, Lodos\n2019 - 2021\n- Bütçe hazırladım.');
 

@@ -37,6 +37,7 @@ it.each([
   'İş Sağlığı ve Güvenliği',
   'İş Sağlığı ve Güvenliği: C sınıfı',
   'Occupational Health: ISO 45001',
+  'Sağlık: HL7, Medula',
   'DIN 18800',
   '05321234567',
 ])('keeps "%s"', (skill) => {

@@ -9,10 +9,10 @@ const CELL_PADDING = 1.5;
 /** The limits of a table's left cell, such as an employer above its city and dates: rows, and width in points. */
 const SIDE_CELL = { maxRowCount: 4, maxWidth: 200 };
 
-function isDirectlyBelow(upper: Span | undefined, lower: Span): boolean {
+function isDirectlyBelow(upper: Span | undefined, lower: Span, maxDistance = 2): boolean {
   if (!upper) return false;
   const distance = (lower.baseline - upper.baseline) / upper.fontSize;
-  return distance > 0.5 && distance < 2 && lower.left < upper.right && upper.left < lower.right;
+  return distance > 0.5 && distance < maxDistance && lower.left < upper.right && upper.left < lower.right;
 }
 
 /** Returns true when the first word of `lower` would not have fitted between `upper` and `rightEdge`. */
@@ -23,6 +23,12 @@ export function isRowFull(upper: Span, lower: Span, rightEdge: number): boolean 
 }
 
 function joinStack(stack: Span[]): string | undefined {
+  const [start, end, third] = stack;
+  // A timeline draws its dash as a shape, which leaves an empty row between the two dates.
+  const timelineRange =
+    start?.isDate && end && !third && isDirectlyBelow(start, end, 3.5) && `${start.text} – ${end.text}`;
+  if (timelineRange && isDateOnly(timelineRange)) return timelineRange;
+
   if (stack.length < 2 || !stack.slice(1).every((span, index) => isDirectlyBelow(stack[index], span))) return undefined;
   const texts = stack.filter(hasContent).map((span) => span.text);
   const text = stack.map((span) => span.text).join(' ');

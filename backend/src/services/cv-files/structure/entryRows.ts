@@ -1,4 +1,5 @@
-import type { SourceLine } from '../sourceDocument.ts';
+import type { DateRangeMatch } from '@kerteriz/shared/cv';
+import { findBodyStyle, type SourceLine } from '../sourceDocument.ts';
 import { normalizeEntryCells } from './entryCells.ts';
 import { splitEntryFields, type EntryField } from './entryFields.ts';
 import { parseLabelledField } from './fieldLabels.ts';
@@ -14,7 +15,15 @@ export interface EntryRow {
   fields: EntryField[];
 }
 
+/** How the first line of a section is set. */
+interface HeadFormat {
+  isBulleted: boolean;
+  /** Undefined when the body text has the same style. */
+  style: string | undefined;
+}
+
 const MAX_HEAD_LINE_LENGTH = 220;
+const MAX_STYLED_NAME_LENGTH = 70;
 
 export function getNameFields(rows: EntryRow[]): EntryField[] {
   return rows.flatMap((row) => row.fields).filter((field) => field.role !== 'detail');
@@ -24,44 +33,47 @@ export function namesRoleOrEmployer(text: string): boolean {
   return mentionsAny(text, 'jobTitles', 'legalForms', 'organizations', 'schools', 'degrees');
 }
 
-function createRow(line: SourceLine, hasBulletedHeads: boolean): EntryRow {
+/** Returns true for a duty that mentions a date, as opposed to the dated head of an entry. */
+function isDatedDuty(
+  { text, isBullet }: SourceLine,
+  date: DateRangeMatch,
+  firstName: string,
+  heads: HeadFormat,
+): boolean {
+  if (text.includes('\t') || (!date.isSingleDate && !isBullet && !endsSentence(text))) return false;
+  if (isProse(firstName) || (endsSentence(text) && isProse(text))) return true;
+  const namesRole = !date.isSingleDate && mentionsAny(firstName.split(' ').at(-1) ?? '', 'jobTitles');
+  return isBullet && !heads.isBulleted && date.startIndex > 0 && !namesRole;
+}
+
+function createRow(line: SourceLine, heads: HeadFormat): EntryRow {
   const description: EntryRow = { line, type: 'description', date: undefined, fields: [] };
   if (line.text.length > MAX_HEAD_LINE_LENGTH) return description;
   const dateMatch = findDateField(line.text);
-  if (!dateMatch && !parseLabelledField(line.text) && isProse(line.text)) return description;
+  const hasHeadStyle = line.style === heads.style && line.text.length <= MAX_STYLED_NAME_LENGTH;
+  if (!dateMatch && !hasHeadStyle && !parseLabelledField(line.text) && isProse(line.text)) return description;
 
   const { date, fields } = splitEntryFields(line);
   const firstName = fields.find((field) => field.role !== 'detail');
-  if (!firstName)
-    return line.isBullet && fields.some((field) => field.text.includes(': '))
+  if (firstName) {
+    return dateMatch && isDatedDuty(line, dateMatch, firstName.text, heads)
       ? description
-      : { line, type: 'detail', date, fields };
-  if (dateMatch) {
-    const isSetApart =
-      line.text.includes('\t') || (!dateMatch.isSingleDate && !line.isBullet && !endsSentence(line.text));
-    const isBulletWithDate =
-      line.isBullet &&
-      !hasBulletedHeads &&
-      dateMatch.startIndex > 0 &&
-      (dateMatch.isSingleDate || !mentionsAny(firstName.text.split(' ').at(-1) ?? '', 'jobTitles'));
-    if (!isSetApart && (isBulletWithDate || isProse(firstName.text) || (endsSentence(line.text) && isProse(line.text))))
-      return description;
+      : { line, type: 'name', date, fields };
   }
-  return { line, type: 'name', date, fields };
+  const isLabelledBullet = line.isBullet && fields.some((field) => field.text.includes(': '));
+  return isLabelledBullet ? description : { line, type: 'detail', date, fields };
 }
 
 export function createEntryRows(lines: SourceLine[]): EntryRow[] {
-  const rows = normalizeEntryCells(lines).map((line) => createRow(line, lines[0]?.isBullet ?? false));
+  const { style, isBullet = false } = lines[0] ?? {};
+  const heads = { isBulleted: isBullet, style: style === findBodyStyle(lines) ? undefined : style };
+  const rows = normalizeEntryCells(lines).map((line) => createRow(line, heads));
   // A bullet names an entry only when it has a date, or when the unmarked line under it goes on with the head.
   return rows.map((row, index) => {
     const next = rows[index + 1];
     if (!row.line.isBullet || row.date || row.type !== 'name') return row;
     const opensHead =
-      next &&
-      !next.line.isBullet &&
-      next.type !== 'description' &&
-      rows[0]?.line.isBullet &&
-      row.line.style === rows[0].line.style;
+      isBullet && row.line.style === style && next && !next.line.isBullet && next.type !== 'description';
     return opensHead ? row : { ...row, type: 'description', fields: [] };
   });
 }

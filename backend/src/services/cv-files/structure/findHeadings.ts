@@ -1,7 +1,7 @@
 import type { CvSection } from '@kerteriz/shared/cv';
 import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
-import type { SourceLine } from '../sourceDocument.ts';
+import { findBodyStyle, type SourceLine } from '../sourceDocument.ts';
 import { findSensitiveKind, isKnownLabel } from './fieldLabels.ts';
 import { findHeadingSection, MAX_HEADING_LENGTH } from './headingWords.ts';
 import { mentionsAny } from './lexicon.ts';
@@ -69,8 +69,8 @@ function selectCandidates(candidates: Candidate[], bodyStyle: string | undefined
 }
 
 /** Returns the styles that mostly headings use, so that another line in one of them is a heading too. */
-function findHeadingStyles(linesByStyle: Map<string, SourceLine[]>, headings: Map<SourceLine, Heading>): Set<string> {
-  const styles = [...linesByStyle].filter(([, lines]) => {
+function findHeadingStyles(allLines: SourceLine[], headings: Map<SourceLine, Heading>): Set<string> {
+  const styles = [...Map.groupBy(allLines, (line) => line.style)].filter(([, lines]) => {
     const headingCount = lines.filter((line) => headings.has(line)).length;
     return headingCount >= 2 && headingCount >= 0.5 * lines.length;
   });
@@ -88,15 +88,14 @@ function guessSection(text: string): CvSection {
 
 /** Finds the section headings of one flow, from their words and from looking like each other. */
 export function findHeadings(lines: SourceLine[]): Map<SourceLine, Heading> {
-  const linesByStyle = Map.groupBy(lines, (line) => line.style);
-  const bodyStyle = maxBy([...linesByStyle], ([, group]) => sumBy(group, (line) => line.text.length))?.[0];
+  const bodyStyle = findBodyStyle(lines);
   const candidates = selectCandidates(
     lines.flatMap((line) => findCandidate(line) ?? []),
     bodyStyle,
   );
   const headings = new Map<SourceLine, Heading>(candidates.map((candidate) => [candidate.line, candidate]));
 
-  const headingStyles = findHeadingStyles(linesByStyle, headings);
+  const headingStyles = findHeadingStyles(lines, headings);
   const appearances = new Set(candidates.map((candidate) => candidate.appearance));
   const isUnlistedHeading = ({ text, style, gapBefore }: SourceLine): boolean => {
     if (gapBefore >= 1 && findSensitiveKind(text)) return true;

@@ -37,6 +37,7 @@ const NAME_BOUNDARY_PATTERN = new RegExp(
 /** The part of an e-mail or LinkedIn address that usually holds the name. */
 const USER_NAME_PATTERN = /[\w.-]{1,64}(?=@)|(?<=\/in\/)[\w-]+/g;
 const MAX_SEARCHED_LINE_COUNT = 80;
+const NAME_PART_LABEL_PATTERN = /^(?:(?:soy)?ad[ıI]?|first name|last name|surname)\s?:\s?/i;
 const MIN_DISPLAY_FONT_SIZE = 14;
 const MAX_NAME_LINE_LENGTH = 200;
 
@@ -53,14 +54,20 @@ function isNameLike(text: string): boolean {
 function matchStackedName(line: SourceLine, followingLines: SourceLine[]): NameMatch | undefined {
   const surnameLine = followingLines.find((next) => next.fontSize >= 0.8 * line.fontSize);
   if (!surnameLine) return undefined;
-  const [firstName = '', ...firstRemainder] = line.text.split('\t');
-  const [surname = '', ...secondRemainder] = surnameLine.text.split('\t');
+  const [firstName = '', ...firstRemainder] = line.text.replace(NAME_PART_LABEL_PATTERN, '').split('\t');
+  const [surname = '', ...secondRemainder] = surnameLine.text.replace(NAME_PART_LABEL_PATTERN, '').split('\t');
   const name = `${firstName} ${surname}`;
-  const isDisplayType = line.fontSize >= MIN_DISPLAY_FONT_SIZE && surnameLine.style === line.style;
-  if (surname.includes(' ') || (firstName.includes(' ') && !isDisplayType)) return undefined;
+  const isLabelled = [line, surnameLine].every(({ text }) => NAME_PART_LABEL_PATTERN.test(text));
+  const isCertainPair = isLabelled || (line.fontSize >= MIN_DISPLAY_FONT_SIZE && surnameLine.style === line.style);
+  if (surname.includes(' ') || (firstName.includes(' ') && !isCertainPair)) return undefined;
   if (![name, firstName, surname].every(isNameLike)) return undefined;
-  if (!isDisplayType && (isLocation(surname) || mentionsAny(surname, 'jobTitles'))) return undefined;
-  return { name, lines: [line, surnameLine], remainder: [...firstRemainder, ...secondRemainder].join('\t') };
+  if (!isCertainPair && (isLocation(surname) || mentionsAny(surname, 'jobTitles'))) return undefined;
+  return {
+    name,
+    isLabelled,
+    lines: [line, surnameLine],
+    remainder: [...firstRemainder, ...secondRemainder].join('\t'),
+  };
 }
 
 function matchName(line: SourceLine): NameMatch | undefined {
@@ -99,7 +106,8 @@ function scoreCandidate({ match, index, isUnderHeading, sizeRatio }: Candidate, 
     3 / (1 + index) +
     3 * Number(words.some((word) => word.length > 2 && userNames.includes(word))) +
     8 * Number(match.isLabelled ?? false) -
-    5 * Number(mentionsAny(match.name, 'jobTitles', 'legalForms', 'organizations')) -
+    // A surname can be a trade, as in "Kemal Usta", so a role word weighs less on the first line.
+    (index === 0 ? 2.5 : 5) * Number(mentionsAny(match.name, 'jobTitles', 'legalForms', 'organizations')) -
     2 * Number(isUnderHeading) -
     2.8 * Number(words.length === 1)
   );

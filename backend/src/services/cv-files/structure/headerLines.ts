@@ -1,7 +1,16 @@
+import partition from 'lodash/partition.js';
 import type { DraftLine } from '../lineTags.ts';
 import { hasContent, type SourceLine } from '../sourceDocument.ts';
 import { isLocation, mentionsAny } from './lexicon.ts';
-import { FIELD_SEPARATOR_PATTERN, hasContactDetail, isProse, startsWithLabel } from './textShape.ts';
+import type { SectionBlock } from './splitSections.ts';
+import {
+  EMAIL_PATTERN,
+  FIELD_SEPARATOR_PATTERN,
+  hasContactDetail,
+  isProse,
+  PHONE_PATTERN,
+  startsWithLabel,
+} from './textShape.ts';
 
 const MIN_SUMMARY_LENGTH = 60;
 const ADDRESS_PATTERN =
@@ -27,4 +36,23 @@ export function labelHeaderLine({ text }: SourceLine): DraftLine[] {
   }
   if (!text.includes('\t') && !fields.some(isContactField)) return [{ text, section: 'header', kind: 'text' }];
   return fields.map((field) => ({ text: field, section: 'header', kind: isContactField(field) ? 'contact' : 'text' }));
+}
+
+/** When the header has no e-mail address, moves there the contact details that stand under another heading. */
+export function hoistContactLines(blocks: SectionBlock[]): SectionBlock[] {
+  const hasEmail = (block: SectionBlock): boolean =>
+    block.lines.some(({ text }) => text.includes('@') && EMAIL_PATTERN.test(text));
+  const emailBlocks = blocks.filter((block) => !/^refer/i.test(block.heading ?? '') && hasEmail(block));
+  if (emailBlocks.some((block) => block.section === 'header')) return blocks;
+  return blocks.flatMap((block) => {
+    if (block !== emailBlocks[0]) return [block];
+    const [contactLines, lines] = partition(
+      block.lines,
+      ({ text }) => (EMAIL_PATTERN.test(text) || PHONE_PATTERN.test(text)) && hasContactDetail(text) && !isProse(text),
+    );
+    return [
+      { ...block, lines },
+      { section: 'header', lines: contactLines },
+    ];
+  });
 }

@@ -8,7 +8,7 @@ import { hasContent, type SourceDocument, type SourceLine } from '../sourceDocum
 import { labelEntryLines } from './entryLines.ts';
 import { attachLabels, findSensitiveKind } from './fieldLabels.ts';
 import { findName } from './findName.ts';
-import { labelHeaderLine } from './headerLines.ts';
+import { hoistContactLines, labelHeaderLine } from './headerLines.ts';
 import { joinLikelyWraps, joinWrappedLines } from './joinWrappedLines.ts';
 import { isLocation, mentionsAny } from './lexicon.ts';
 import { redactText } from './redaction.ts';
@@ -65,7 +65,7 @@ export function labelDocument(document: SourceDocument, removedKinds: Set<Remove
       lines: [line],
     })),
   ];
-  const lines = sortBy(blocks, (block) => block.section !== 'header' || block.heading !== undefined)
+  const lines = sortBy(hoistContactLines(blocks), (block) => block.section !== 'header' || block.heading !== undefined)
     .flatMap((block) => redactBlock(block, removedKinds))
     .flatMap((block, index): DraftLine[] => {
       const content = labelContent(block, index);

@@ -1,6 +1,5 @@
-import maxBy from 'lodash/maxBy.js';
-import range from 'lodash/range.js';
 import { getNameFields, namesRoleOrEmployer, type EntryRow } from './entryRows.ts';
+import { findDatedStarts } from './entryStarts.ts';
 import { mentionsAny } from './lexicon.ts';
 
 export interface EntrySegment {
@@ -9,42 +8,9 @@ export interface EntrySegment {
   body: EntryRow[];
 }
 
-const MAX_ROWS_ABOVE_DATE = 4;
 const MAX_HEAD_ROW_COUNT = 8;
-/** Gaps that differ by less than this many font sizes count as equal. */
-const GAP_TOLERANCE = 0.12;
+/** How much more space, in font sizes, stands above an entry than inside it. */
 const MIN_ENTRY_GAP = 0.3;
-
-/** Returns the indexes at which the entry dated at `dateIndex` can start, nearest first. */
-function listPossibleStarts(rows: EntryRow[], dateIndex: number): number[] {
-  const isHeadRow = (row: EntryRow | undefined): boolean =>
-    row !== undefined && row.type !== 'description' && !row.date;
-  let first = dateIndex;
-  while (dateIndex - first < MAX_ROWS_ABOVE_DATE && isHeadRow(rows[first - 1])) first -= 1;
-  return range(dateIndex, first - 1, -1).filter((index) => index === dateIndex || rows[index]?.type === 'name');
-}
-
-/** Each date belongs to one entry, which starts where the spacing, the font and the first entry's pattern agree. */
-function findDatedStarts(rows: EntryRow[]): number[] {
-  const dateIndexes = rows.flatMap((row, index) => (row.date ? [index] : []));
-  const [firstDateIndex] = dateIndexes;
-  if (firstDateIndex === undefined) return [];
-  const firstStart = listPossibleStarts(rows, firstDateIndex).at(-1) ?? firstDateIndex;
-
-  const findStart = (dateIndex: number): number => {
-    const starts = listPossibleStarts(rows, dateIndex);
-    const getGap = (index: number): number => rows[index]?.line.gapBefore ?? 0;
-    const largestGap = Math.max(...starts.map(getGap));
-    const scoreStart = (index: number): number =>
-      2.5 * Number(getGap(index) > largestGap - GAP_TOLERANCE) +
-      2 * Number(rows[index]?.line.style === rows[firstStart]?.line.style) +
-      1.5 * Number(dateIndex - index === firstDateIndex - firstStart) +
-      Number(rows[index - 1]?.type !== 'name') +
-      0.75 * Number(index < dateIndex && namesRoleOrEmployer(rows[index]?.line.text ?? ''));
-    return maxBy(starts, scoreStart) ?? dateIndex;
-  };
-  return [firstStart, ...dateIndexes.slice(1).map(findStart)];
-}
 
 /** Returns true when the head already has both a title and an employer. */
 function isHeadComplete(head: EntryRow[]): boolean {

@@ -77,3 +77,8 @@ export function isProse(text: string): boolean {
 export function startsWithLabel(text: string): boolean {
   return /^\p{L}[\p{L} ./&-]{0,35}:(?!\/\/)/u.test(text);
 }
+
+/** Names of roles and employers are capitalized; a short duty such as "Stok takibi" is not. */
+export function endsInLowerCaseWord(text: string): boolean {
+  return / \p{Ll}{4,30}$/u.test(text);
+}
