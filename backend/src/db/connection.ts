@@ -10,6 +10,17 @@ export type PooledDatabase = NodePgDatabase & { $client: pg.Pool };
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
 
+/** Drizzle does not release a client whose BEGIN fails, so each cut connection could occupy a pool slot for good. */
+function releaseClientsOnEnd(pool: pg.Pool): void {
+  const acquiredClients = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) => {
+    // The delay lets the client's holder release it first.
+    client.once('end', () => setImmediate(() => acquiredClients.has(client) && client.release(true)));
+  });
+}
+
 export function createDatabase(databaseUrl: string, poolSize: number, logger: Logger): PooledDatabase {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -20,6 +31,7 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
   const logConnectionError = (error: Error): void => logger.warn({ error }, 'database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
+  releaseClientsOnEnd(pool);
   return drizzle(pool, { casing: 'snake_case' });
 }
 
