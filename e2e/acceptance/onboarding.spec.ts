@@ -36,6 +36,7 @@ test('acceptance check 1: a new account gets a grade, a pay band and a daily act
   await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
   await expect(page.getByText('G4').first()).toBeVisible();
   await expect(page.getByText(band)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Fix the line' })).toBeVisible();
 });
 
 test('a switcher’s answers survive a restart', async ({ app, page, createUser }) => {

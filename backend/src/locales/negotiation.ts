@@ -2,28 +2,31 @@ import type { Localized } from '@kerteriz/shared/locale';
 
 /** Every parameter is already formatted for the language. */
 const tr = {
-  salary: { gross: (amount: string) => `brüt ${amount}`, net: (amount: string) => `net ${amount}` },
+  salary: { gross: (amount: string): string => `brüt ${amount}`, net: (amount: string): string => `net ${amount}` },
   titles: {
-    other_offer: (company: string) => `En iyi alternatifiniz: ${company} teklifi`,
-    current_job: () => 'En iyi alternatifiniz: mevcut işiniz',
-    keep_searching: () => 'En iyi alternatifiniz: aramaya devam etmek',
-    none: () => 'Şu an alternatifiniz yok',
+    other_offer: (company: string): string => `En iyi alternatifiniz: ${company} teklifi`,
+    current_job: (): string => 'En iyi alternatifiniz: mevcut işiniz',
+    keep_searching: (): string => 'En iyi alternatifiniz: aramaya devam etmek',
+    none: (): string => 'Şu an alternatifiniz yok',
   },
   verdicts: {
     misleadingJanuary: 'Ocak netine aldanmayın.',
-    behindOffer: (company: string, gap: string) => `${company} yılda net ${gap} fazla ödüyor. Bu rakama imza atmayın.`,
-    behindCurrentJob: (gap: string) => `Bu maaş, bugünkünden yılda net ${gap} az. Bu rakama imza atmayın.`,
-    smallGain: (percent: string) => `Bugünkü maaşınıza göre fark ${percent}. Bunun için iş değiştirilmez.`,
-    belowMinimumWage: (minimum: string) => `Bu tutar, tam zamanlı iş için net asgari ücretin (${minimum}) altında.`,
-    below: (gap: string) => `Teklif, bandın ayda net ${gap} altında.`,
-    lowerHalf: (gap: string) => `Teklif bantta ama tipik maaşın ayda net ${gap} altında.`,
+    behindOffer: (company: string, gap: string): string =>
+      `${company} yılda net ${gap} fazla ödüyor. Bu rakama imza atmayın.`,
+    behindCurrentJob: (gap: string): string => `Bu maaş, bugünkünden yılda net ${gap} az. Bu rakama imza atmayın.`,
+    smallGain: (percent: string): string => `Bugünkü maaşınıza göre fark ${percent}. Bunun için iş değiştirilmez.`,
+    belowMinimumWage: (minimum: string): string =>
+      `Bu tutar, tam zamanlı iş için net asgari ücretin (${minimum}) altında.`,
+    below: (gap: string): string => `Teklif, bandın ayda net ${gap} altında.`,
+    lowerHalf: (gap: string): string => `Teklif bantta ama tipik maaşın ayda net ${gap} altında.`,
     upperHalf: 'Teklif bandın üst yarısında. Tek tur pazarlık yapın.',
     above: 'Teklif bandın üstünde. Maaşta ısrar etmeyin, ağırlığı zam takvimine verin.',
-    inflationLoss: (gap: string) => `Enflasyon maaşınızdan ayda net ${gap} götürdü. Bunu geri almak zam değildir.`,
-    raiseBehindOffer: (company: string, gap: string) =>
+    inflationLoss: (gap: string): string =>
+      `Enflasyon maaşınızdan ayda net ${gap} götürdü. Bunu geri almak zam değildir.`,
+    raiseBehindOffer: (company: string, gap: string): string =>
       `${company} yılda net ${gap} fazla ödüyor. Kalacaksanız farkı isteyin.`,
     raiseOnResults: 'Elinizde enflasyon gerekçesi yok; talebi sonuçlarınıza dayandırın.',
-    action: (salary: string) => `Pazarlığı ${salary} ile açın.`,
+    action: (salary: string): string => `Pazarlığı ${salary} ile açın.`,
   },
   walkAwayReasons: {
     other_offer: 'Diğer teklifin maaşını ve yan haklarını karşılayan tutar. Altında kalırlarsa diğerini kabul edin.',
@@ -35,36 +38,39 @@ const tr = {
     current_pay: 'Bugünkü maaşınız. Hiç artış çıkmazsa yeni bir görüşme tarihi almadan kalkmayın.',
   },
   askReasons: {
-    bandTypical: () => 'Bu alan, kademe ve şehir için tipik maaş.',
-    bandLow: () => 'Hedeflediğiniz kademenin bandı buradan başlıyor.',
-    belowBand: (margin: string) =>
+    bandTypical: (): string => 'Bu alan, kademe ve şehir için tipik maaş.',
+    bandLow: (): string => 'Hedeflediğiniz kademenin bandı buradan başlıyor.',
+    belowBand: (margin: string): string =>
       `Teklifin ${margin} üstü. Bandın altındaki bir teklifte küçük bir düzeltmeyle yetinmeyin.`,
-    belowTypical: (margin: string) =>
+    belowTypical: (margin: string): string =>
       `Teklifin ${margin} üstü. Tipik maaş daha yukarıda ama tek pazarlıkta oraya çıkmak zor.`,
-    insideBand: (margin: string) => `Teklifin ${margin} üstü. Piyasaya uygun bir teklifte büyük sıçrama beklemeyin.`,
-    aboveBand: (margin: string) => `Teklifin ${margin} üstü. Piyasa verisi daha fazlasını desteklemiyor.`,
-    overAlternative: (margin: string) => `Alt sınırınızın ${margin} üstü. Sınırı hedeflerseniz altında bitirirsiniz.`,
-    jobChange: (margin: string) =>
+    insideBand: (margin: string): string =>
+      `Teklifin ${margin} üstü. Piyasaya uygun bir teklifte büyük sıçrama beklemeyin.`,
+    aboveBand: (margin: string): string => `Teklifin ${margin} üstü. Piyasa verisi daha fazlasını desteklemiyor.`,
+    overAlternative: (margin: string): string =>
+      `Alt sınırınızın ${margin} üstü. Sınırı hedeflerseniz altında bitirirsiniz.`,
+    jobChange: (margin: string): string =>
       `Bugünkü maaşınızın ${margin} üstü: sıfırlanan kıdemin ve deneme süresinin karşılığı.`,
-    realRaise: (margin: string) => `Alt sınırınızın ${margin} üstü. Gerçek zam bu kısımdır.`,
-    opening: (margin: string) => `Hedefin ${margin} üstü. Bir kez geri adım atsanız da hedefte kalırsınız.`,
-    cautiousOpening: (margin: string) => `Hedefin yalnızca ${margin} üstü. Daha yükseğini savunacak dayanağınız yok.`,
+    realRaise: (margin: string): string => `Alt sınırınızın ${margin} üstü. Gerçek zam bu kısımdır.`,
+    opening: (margin: string): string => `Hedefin ${margin} üstü. Bir kez geri adım atsanız da hedefte kalırsınız.`,
+    cautiousOpening: (margin: string): string =>
+      `Hedefin yalnızca ${margin} üstü. Daha yükseğini savunacak dayanağınız yok.`,
   },
   advice: {
     noAlternative:
       'Blöf yapmayın, ültimatom vermeyin. Bir kez isteyin ve imzaya kadar diğer başvurularınızı açık tutun.',
-    distantWalkAway: (percent: string) =>
+    distantWalkAway: (percent: string): string =>
       `Alt sınırınız teklifin ${percent} üstünde; bu fark zor kapanır. Rolün kademesini yükseltip yükseltemeyeceklerini sorun.`,
-    netDecline: (first: string, last: string) =>
+    netDecline: (first: string, last: string): string =>
       `Brüt maaşta vergi dilimi sizden çıkar: ilk ay ${first} olan net, aralıkta ${last} olur. Sabit net sözleşme isteyin.`,
-    rareRaises: (inflation: string) =>
+    rareRaises: (inflation: string): string =>
       `Yıllık enflasyon ${inflation}; bir yıl aynı kalan maaş erir. Yıl ortası güncellemesini yazılı isteyin.`,
-    bonus: (amount: string) =>
+    bonus: (amount: string): string =>
       `Paketin net ${amount} tutarındaki kısmı prim ve garanti değil. Geçen yıl yüzde kaçının ödendiğini sorun.`,
-    missingBenefits: (benefits: string) => `Teklifte ${benefits} görünmüyor. Maaş tıkanırsa buradan isteyin.`,
-    deadlinePassed: (date: string) =>
+    missingBenefits: (benefits: string): string => `Teklifte ${benefits} görünmüyor. Maaş tıkanırsa buradan isteyin.`,
+    deadlinePassed: (date: string): string =>
       `Yanıt süresi ${date} günü doldu. Pazarlıktan önce arayıp teklifin geçerli olduğunu teyit edin.`,
-    deadlineNear: (date: string) => `Son gün ${date}. E-posta yanıtı beklemeyin, bugün arayın.`,
+    deadlineNear: (date: string): string => `Son gün ${date}. E-posta yanıtı beklemeyin, bugün arayın.`,
     noSalaryHistory: 'Defterinizde maaş kaydı yok. Son zammınızı tarihiyle ekleyin; enflasyon kaybınızı metne yazayım.',
     raiseInWriting: 'Sözlü vaat zam değildir. Görüşmeden sonra tutarı ve tarihi aynı gün e-postayla teyit edin.',
   },

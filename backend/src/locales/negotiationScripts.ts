@@ -5,10 +5,10 @@ const tr = {
   greeting: 'Merhaba,',
   signOff: 'Saygılarımla,',
   results: 'Talebimi somut sonuçlara dayandırıyorum:',
-  experience: (years: number) => `Bu role ${years} yıllık iş deneyimiyle geliyorum.`,
-  market: (low: string, high: string) =>
+  experience: (years: number): string => `Bu role ${years} yıllık iş deneyimiyle geliyorum.`,
+  market: (low: string, high: string): string =>
     `Araştırmama göre bu düzeydeki roller için aylık net ücret yaklaşık ${low} ile ${high} arasında.`,
-  payments: (count: number) => ` (yılda ${count} maaş üzerinden)`,
+  payments: (count: number): string => ` (yılda ${count} maaş üzerinden)`,
   titles: { opening: 'Açılış', reasons: 'Gerekçe', ask: 'Rakamı söyleyin ve susun', closing: 'Kapanış' },
   objections: {
     budget: '“Bütçemiz bu kadar.”',
@@ -19,21 +19,22 @@ const tr = {
     sameForAll: '“Herkese aynı oranı veriyoruz.”',
   },
   offer: {
-    subject: (company: string) => `Konu: ${company} iş teklifi hakkında`,
-    thanks: (role: string) =>
+    subject: (company: string): string => `Konu: ${company} iş teklifi hakkında`,
+    thanks: (role: string): string =>
       `${role ? `${role} pozisyonu için ilettiğiniz teklife` : 'Teklifiniz için'} teşekkür ederim. Rolle ilgileniyorum; karar vermeden önce ücreti konuşmak isterim.`,
-    averageNet: (salary: string, net: string) => `Önerdiğiniz ${salary}, yıl ortalamasında ayda net ${net} ediyor.`,
+    averageNet: (salary: string, net: string): string =>
+      `Önerdiğiniz ${salary}, yıl ortalamasında ayda net ${net} ediyor.`,
     betterOffer: 'Elimde yıllık net paketi daha yüksek olan başka bir teklif var.',
     belowCurrentPay: 'Teklif, bugünkü kazancımın altında kalıyor.',
-    firmAsk: (salary: string) =>
+    firmAsk: (salary: string): string =>
       `Aylık ücret beklentim ${salary}. Bu rakamda anlaşırsak süreci hızla sonuçlandırabilirim.`,
-    politeAsk: (salary: string) => `Aylık ücreti ${salary} olarak değerlendirmeniz mümkün mü?`,
+    politeAsk: (salary: string): string => `Aylık ücreti ${salary} olarak değerlendirmeniz mümkün mü?`,
     midYearReview: 'Ücretin yıl ortasında gözden geçirilmesini de konuşmak isterim.',
-    meeting: (deadline: string) =>
+    meeting: (deadline: string): string =>
       `${deadline ? `${deadline} tarihinden önce` : 'Size uygun ilk fırsatta'} kısa bir görüşme yapabilir miyiz?`,
-    budgetAnswer: (salary: string, benefits: string) =>
+    budgetAnswer: (salary: string, benefits: string): string =>
       `Anlıyorum. Aylık ${salary} düzeyinde buluşabilir miyiz? Maaşta hiç pay yoksa ${benefits ? `${benefits} eklenmesini ya da ` : ''}bir defalık imza primini konuşalım.`,
-    currentPayAnswer: (salary: string) =>
+    currentPayAnswer: (salary: string): string =>
       `Geçmiş ücretler yerine bu rolün kapsamı üzerinden konuşmayı tercih ederim. Bu rol için beklentim aylık ${salary}.`,
     otherOfferAnswer:
       'Evet, değerlendirdiğim bir teklif daha var. Ayrıntısını paylaşmam doğru olmaz; kararımı yıllık toplam pakete bakarak vereceğim.',
@@ -48,11 +49,11 @@ const tr = {
     subject: 'Konu: Ücret görüşmesi talebi',
     opening: 'Ücretimi sizinle birlikte değerlendirmek istiyorum.',
     promotionOpening: 'Bir üst kademeye geçişimi ve ücretimi sizinle birlikte değerlendirmek istiyorum.',
-    inflation: (month: string, percent: string, amount: string, adjusted: string) =>
+    inflation: (month: string, percent: string, amount: string, adjusted: string): string =>
       `${month} tarihinden bu yana tüketici fiyatları ${percent} arttı. O gün net ${amount} olan maaşımın bugünkü karşılığı ${adjusted}.`,
-    ask: (salary: string) => `Aylık ücretimin ${salary} olarak güncellenmesini talep ediyorum.`,
+    ask: (salary: string): string => `Aylık ücretimin ${salary} olarak güncellenmesini talep ediyorum.`,
     meeting: 'Önümüzdeki günlerde bunun için yarım saat ayırabilir misiniz?',
-    budgetAnswer: (salary: string) =>
+    budgetAnswer: (salary: string): string =>
       `Anlıyorum. Şimdi aylık ${salary} düzeyinde anlaşıp kalanını altı ay sonra değerlendirebilir miyiz?`,
     sameForAllAnswer:
       'Genel zam hayat pahalılığı için. Ben üstlendiğim işin ve sonuçlarımın ayrıca değerlendirilmesini istiyorum.',

@@ -38,7 +38,11 @@ const bandRowSchema = z.object({
   typical: amountCellSchema,
   high: amountCellSchema,
   month: monthCellSchema,
-  source: z.string().min(1).max(200),
+  source: z
+    .string()
+    .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' '))
+    .min(1)
+    .max(200),
   sample_size: z.union([z.literal(''), amountCellSchema.pipe(z.int())], 'must be an integer or blank').optional(),
 });
 

@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionError } from '../../components/ActionError';
 import { useSchemaForm } from '../../components/forms';
 import { CoachButton } from '../../components/OnlineButton';
-import { Screen } from '../../components/Screen';
 import { CoachNote, playHaptic } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useHasFeature } from '../../services/api/accountQueries';

@@ -16,11 +16,11 @@ import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Icon, Text, type ChoiceGroupProps, type IconGlyph } from '../../components/ui';
-import { ChoiceTile } from './ChoiceTile';
+import { ChoiceGrid } from './ChoiceGrid';
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+const MIN_TWO_COLUMN_WIDTH = 340;
 
 const FUNCTION_ICONS: Record<JobFunction, IconGlyph> = {
   finance: Landmark,
@@ -41,25 +41,21 @@ const FUNCTION_ICONS: Record<JobFunction, IconGlyph> = {
   consulting: Compass,
 };
 
-export function FunctionGrid({ label, options, value, onChange }: ChoiceGroupProps<JobFunction>): ReactElement {
-  const hasLargeText = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+export function FunctionGrid(props: ChoiceGroupProps<JobFunction>): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
-      {options.map((option) => (
-        <ChoiceTile
-          key={option.value}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-          containerClassName={hasLargeText ? 'w-full' : 'grow basis-[45%]'}
-          className="min-h-16 flex-row items-center gap-2 px-2.5 py-2"
-        >
-          <Icon icon={FUNCTION_ICONS[option.value]} />
+    <ChoiceGrid
+      {...props}
+      columnCount={width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2}
+      tileClassName="min-h-16 flex-row items-center gap-2 px-2.5 py-2"
+      renderOption={({ value, label }) => (
+        <>
+          <Icon icon={FUNCTION_ICONS[value]} />
           <Text variant="small" weight="medium" className="flex-1">
-            {option.label}
+            {label}
           </Text>
-        </ChoiceTile>
-      ))}
-    </View>
+        </>
+      )}
+    />
   );
 }

@@ -38,14 +38,14 @@ function AnswerFields({ answers, onChange }: AnswerFieldsProps): ReactElement {
       />
       <SelectField
         label={t('profile.yearsExp')}
-        className="grow"
+        className="grow basis-32"
         options={yearChoices}
         value={answers.yearsExp}
         onChange={(yearsExp) => onChange({ yearsExp })}
       />
       <SelectField
         label={t('pay:query.city')}
-        className="grow"
+        className="grow basis-48"
         options={CITY_CHOICES}
         value={answers.city}
         onChange={(city) => onChange({ city })}

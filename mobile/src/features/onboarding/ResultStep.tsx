@@ -13,8 +13,8 @@ import { useOnboardingProfile } from './queries';
 function CvNote(): ReactElement | null {
   const { t } = useTranslation('onboarding');
   const { data: cv, fetchStatus } = useActiveCv();
-  if (cv) return <CoachNote text={t('result.withCv', { score: cv.atsScore, verdict: cv.verdict })} />;
-  return fetchStatus === 'fetching' ? null : <CoachNote text={t('result.withoutCv')} />;
+  if (cv?.report) return <CoachNote text={t('result.withCv', { score: cv.atsScore, verdict: cv.verdict })} />;
+  return cv || fetchStatus === 'fetching' ? null : <CoachNote text={t('result.withoutCv')} />;
 }
 
 export function ResultStep({ onFinish }: { onFinish: () => void }): ReactElement {

@@ -15,24 +15,21 @@ export function BandQueryFields({ value, onChange }: BandQueryFieldsProps): Reac
   const { t } = useTranslation('pay');
   const language = useLanguage();
   return (
-    <View className="flex-row flex-wrap gap-x-2 gap-y-3">
+    <View className="gap-3">
       <SelectField
         label={t('query.function')}
-        className="w-full"
         options={getFunctionChoices(language)}
         value={value.function}
         onChange={(jobFunction) => onChange({ ...value, function: jobFunction })}
       />
       <SelectField
         label={t('query.grade')}
-        className="grow basis-48"
         options={getGradeChoices(language)}
         value={value.grade}
         onChange={(grade) => onChange({ ...value, grade })}
       />
       <SelectField
         label={t('query.city')}
-        className="grow basis-32"
         options={CITY_CHOICES}
         value={value.city}
         onChange={(city) => onChange({ ...value, city })}
