@@ -5,7 +5,6 @@ jest.mock('expo-audio', () => {
     uri: 'file:///cache/Audio/recording.m4a',
     prepareToRecordAsync: jest.fn(async () => undefined),
     record: jest.fn(),
-    pause: jest.fn(),
     stop: jest.fn(async () => undefined),
     getStatus: jest.fn(() => ({ isRecording: true, durationMillis: 47_000, metering: -20 })),
   };
@@ -24,6 +23,6 @@ jest.mock('expo-audio', () => {
 });
 
 jest.mock('expo-speech', () => ({
-  speak: jest.fn((_text, options) => options.onDone()),
+  speak: jest.fn(),
   stop: jest.fn(async () => undefined),
 }));

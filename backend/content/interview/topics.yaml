@@ -24,16 +24,18 @@ salary:
     tr: maaş*, ücret*, beklenti*, bekliyor*, net, brüt*, paket*, yan hak*, teklif*, rakam*, aralı*, band*, bant*, para*, uygun gör*, verirse*, istiyor*, düşünüyor*, civar*
     en: salar*, pay*, expect*, net, gross, package*, benefit*, offer*, figure*, range*, compensation, money, looking for, fair, base, a month, per month, number
 achievement:
+  isOpenEnded: true
   label: { tr: Başarı, en: Achievement }
   terms:
-    tr: başar*, gurur*, sonuç*, sonuc*, hedef*, kazan*, artır*, arttı*, düşür*, düştü*, indi*, tasarruf*, ödül*, proje*, güçlü*
-    en: achiev*, proud*, result*, target*, goal*, won, increas*, reduc*, cut, saved, grew, award*, project*, strength*, deliver*
+    tr: başar*, gurur*, sonuç*, sonuc*, hedef*, kazan*, artır*, arttı*, düşür*, düştü*, indi*, tasarruf*, ödül*, proje*, güçlü*, geriledi*, yüksel*, azal*, yüzde
+    en: achiev*, proud*, result*, target*, goal*, won, increas*, reduc*, cut, saved, grew, award*, project*, strength*, deliver*, fell, rose, dropped, improv*, percent
 persuasion:
   label: { tr: İkna, en: Persuasion }
   terms:
     tr: ikna*, itiraz*, karşı, onay*, kabul*, öner*, sundum, sunum*, gösterdim, anlattım, diren*, destek*, savun*, razı
     en: convinc*, persua*, object*, oppos*, approv*, agree*, propos*, present*, showed, resist*, buy in, push*, sceptic*, skeptic*, signed off, accept*
 problem-solving:
+  isOpenEnded: true
   label: { tr: Problem çözme, en: Problem solving }
   terms:
     tr: sorun*, problem*, çöz*, neden*, kayna*, hata*, analiz*, incele*, buldum, tespit*, düzelt*, gecik*, zor*

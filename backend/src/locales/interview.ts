@@ -12,34 +12,36 @@ export function formatFunctionSetTitle(label: Localized): Localized {
 }
 
 const tr = {
-  askMotivation: (company: string, role: string) => `Neden ${company}, neden ${role} pozisyonu?`,
+  askMotivation: (company: string, role: string): string => `Neden ${company}, neden ${role} pozisyonu?`,
   askRequirement: [
-    (term: string) => `İlanda “${term}” aranıyor. Bu konuda sonuç aldığınız bir işi anlatın.`,
-    (term: string) => `“${term}” konusunda karşılaştığınız en zor sorunu nasıl çözdünüz?`,
-    (term: string) => `“${term}” bilginizle iyileştirdiğiniz bir işi anlatın.`,
+    (term: string): string => `İlanda “${term}” aranıyor. Bu konuda sonuç aldığınız bir işi anlatın.`,
+    (term: string): string => `“${term}” konusunda karşılaştığınız en zor sorunu nasıl çözdünüz?`,
+    (term: string): string => `“${term}” bilginizle iyileştirdiğiniz bir işi anlatın.`,
   ],
-  score: (score: number) => `Puanınız 100 üzerinden ${score}.`,
-  weakestAnswer: (questionNumber: number) => `En zayıf yanıt: soru ${questionNumber}.`,
-  quote: (quote: string) => `Şöyle dediniz: “${quote}”.`,
-  unanswered: (count: number) => `${count} soru yanıtsız kaldı ve puana girmedi. Sonraki provada hepsini yanıtlayın.`,
-  reusedAnswer: (first: number, second: number) =>
+  score: (score: number): string => `Puanınız 100 üzerinden ${score}.`,
+  weakestAnswer: (questionNumber: number): string => `En zayıf yanıt: soru ${questionNumber}.`,
+  quote: (quote: string): string => `Şöyle dediniz: “${quote}”.`,
+  unanswered: (count: number): string =>
+    `${count} soru yanıtsız kaldı ve puana girmedi. Sonraki provada hepsini yanıtlayın.`,
+  reusedAnswer: (first: number, second: number): string =>
     `Soru ${first} ile soru ${second} için aynı şeyi anlattınız. Her soruya ayrı bir örnek hazırlayın.`,
-  fastPace: (pace: number) => `Dakikada ${pace} kelime fazla hızlı. Her rakamdan sonra bir nefes durun.`,
-  slowPace: (pace: number) => `Dakikada ${pace} kelime ağır kalıyor. Örneklerinizi dört maddeyle yazıp sesli çalışın.`,
-  fillers: (filler: string, count: number) =>
+  fastPace: (pace: number): string => `Dakikada ${pace} kelime fazla hızlı. Her rakamdan sonra bir nefes durun.`,
+  slowPace: (pace: number): string =>
+    `Dakikada ${pace} kelime ağır kalıyor. Örneklerinizi dört maddeyle yazıp sesli çalışın.`,
+  fillers: (filler: string, count: number): string =>
     `${count} kez “${filler}” dediniz. Düşünürken doldurmayın, bir saniye susun.`,
-  pauses: (count: number) =>
+  pauses: (count: number): string =>
     `${count} kez üç saniyeden uzun sustunuz. Konuşmaya başlamadan önce son cümlenize karar verin.`,
-  pronouns: (singularCount: number, pluralCount: number) =>
+  pronouns: (singularCount: number, pluralCount: number): string =>
     `${pluralCount} kez “biz”, ${singularCount} kez “ben” diliyle konuştunuz. Kendi yaptığınız işi tekil anlatın.`,
 };
 
 const en: typeof tr = {
   askMotivation: (company, role) => `Why ${company}, and why the ${role} role?`,
   askRequirement: [
-    (term) => `The posting asks for “${term}”. Describe work in which you got a result with it.`,
-    (term) => `How did you solve your hardest problem involving “${term}”?`,
-    (term) => `Describe something you improved with your knowledge of “${term}”.`,
+    (term: string): string => `The posting asks for “${term}”. Describe work in which you got a result with it.`,
+    (term: string): string => `How did you solve your hardest problem involving “${term}”?`,
+    (term: string): string => `Describe something you improved with your knowledge of “${term}”.`,
   ],
   score: (score) => `You scored ${score} out of 100.`,
   weakestAnswer: (questionNumber) => `Weakest answer: question ${questionNumber}.`,

@@ -5,18 +5,19 @@ import { SAMPLE_ANSWERS } from '../seed/interviewAnswers.ts';
 import type { StandIn } from './standIn.ts';
 
 const SAMPLE_MARKS: Localized = {
-  tr: '(Örnek döküm, sizin sözleriniz değil.)',
-  en: '(Sample transcript, not your words.)',
+  tr: 'Örnek döküm:',
+  en: 'Sample transcript:',
 };
 
-/** With no `TRANSCRIPTION_URL`, serves transcripts that ignore the audio and say so. */
+/** Serves transcripts that ignore the audio and say so in every sentence, because verdicts quote single ones. */
 export async function startSpeechStandIn(environment: Environment): Promise<StandIn> {
   if (environment.TRANSCRIPTION_URL) return {};
   const server = await startSpeechServer();
   let requestCount = 0;
   server.setTranscriber(({ language }) => {
     const answers = SAMPLE_ANSWERS[language];
-    return { text: `${SAMPLE_MARKS[language]} ${answers[requestCount++ % answers.length]}` };
+    const sentences = answers[requestCount++ % answers.length]?.split('. ') ?? [];
+    return { text: sentences.map((sentence) => `${SAMPLE_MARKS[language]} ${sentence}`).join('. ') };
   });
   return { environment: server.environment, close: server.close };
 }

@@ -11,7 +11,7 @@ fillers: >-
   !seem* like, !like this, !like that, !like to, !like a, !like the, !like yours, !tools like, !things like, !something like, !roles like,
   !this kind of, !that kind of, !the kind of, !what kind of, !same kind of, !the sort of, !do you know, !as you know
 vague: >-
-  somehow, stuff, some things, a few things, my best, our best, worked out, work out, figured it out, sorted it out, went well, went fine, went ok*, was fine,
+  somehow, stuff, some things, gave up, dropped it, let it go, moved on, ignored it, how it goes, thats it, nothing special, great results, good results, a few things, my best, our best, worked out, work out, figured it out, sorted it out, went well, went fine, went ok*, was fine,
   was ok*, turned out, got better, much better, i guess, i suppose, maybe, probably, dont know, not sure, dont remember, cant think, a bit, pretty,
   a lot, significantly, whatever, and so on, or something, middle ground, up to you, doesnt matter, anything is, havent thought
 generalities: >-
@@ -40,18 +40,21 @@ goals: >-
   goal*, target*, objective*, aim*, had to, needed to, wanted, required, expected to, supposed to, deadline*, brief was, mandate, challenge was
 ownership: >-
   my job, my task, my role, my responsibilit*, my goal, my target, my aim, my objective, my brief, responsible for, accountable for, in charge of,
-  asked me, i was asked, tasked, gave me, i was given, assigned, i owned, i had to, i needed to, up to me, fell to me, i took on, i took over, i volunteered, on me, was mine
+  asked me, i was asked, tasked, gave me, i was given, assigned, i owned, i had to, i needed to, up to me, fell to me, handed to me, handed me, i inherited, i took on, i took over, i volunteered, on me, was mine
+elapsed: later, ago, after
 deadlines: within, by the end, deadline*, before, until, by friday, by monday, in time
 reasons: because, so that, since, in order to, thats why, that is why, which is why, instead of, rather than, realised, realized, noticed, found that, reason*, which showed, which meant, exactly
 resultMarkers: as a result, result, in the end, eventually, ultimately, finally, outcome, thanks to, which led to, by the end, ended up, since then
 changes: >-
   reduc*, cut, cutting, increas*, grew, rose, fell, dropped, decreas*, improved, improving, saved, saving*, shortened, doubled, tripled, halved, raised, lowered,
-  boosted, climbed, jumped, lifted, shrank, went from, went up, went down, came down, down to, up from, down from, recovered
+  boosted, climbed, jumped, lifted, shrank, went from, went up, went down, came down, down to, up from, down from, recovered,
+  !dropped it, !dropped the, !was down to, !fell to me
 outcomes: >-
   reached, won, approv*, accepted, agreed, signed, renewed, extended, completed, finished, delivered, closed, resolved, solved, fixed, achieved, kept, exceeded,
   beat, hit, met, promot*, award*, happy, happier, satisfied, thanked, launched, shipped, went live, on time, early, ahead of, passed, adopted, generated,
   brought, avoided, prevented, stayed, landed, got, received, scored, placed, came in, secured, retained, stopped, faster, zero,
-  better, liked, pleased, back to normal, successful*, arrived, appreciated, praised, smoother, fewer, submitted
+  better, liked, pleased, back to normal, successful*, arrived, appreciated, praised, smoother, fewer, submitted,
+  no error*, no more, no further, never happened, not happened, no complaint*
 lessons: >-
   learned, learnt, lesson*, taught me, since, still, now, today, standard, rolled out, other teams, template for, adopted
 weakVerbs: >-
@@ -61,20 +64,24 @@ nonVerbs: need, speed, feed, indeed, exceed, succeed, proceed, hundred, red, bed
 irregularVerbs: >-
   built, rebuilt, wrote, rewrote, led, ran, reran, set, cut, made, took, gave, sent, spoke, met, found, drew, drove, brought, chose, put, sat, split, taught,
   told, held, kept, sold, won, broke, began, spent, dug, read, grew, paid, bought, shut, laid, sought, oversaw, undertook, went through, went to, went back, did, got, saw, flew, caught, froze,
-  run, redrew, redid, withdrew, overcame, stood, rode, came up, left, swept, hid, spun, threw, understood, went over
+  run, redrew, redid, withdrew, overcame, stood, rode, came up with, left, swept, hid, spun, threw, understood, went over
+infinitiveLeads: did was, decided to, managed to, chose to, step was to, went on to, started by, began by
+baseVerbs: >-
+  sit, sitting, map, mapping, write, writing, build*, set, setting, run, running, call*, talk*, meet, ask*, check*, review*, creat*, design, analyse, analyze,
+  analysing, analyzing, pull*, split*, move, moving, test, add, adding, train, automat*, interview*, list, compar*, cut*, bring*, break, fix*, send, negotiat*, propose, visit*
 adverbs: then, also, first, just, even, later, next, still, soon, had, have, therefore, myself, now, once, um, uh, re, co
 determiners: the, a, an, our, their, his, her, my, them, it, him, each, every, all, up, out, with, that, two, three, four, five, both, those, this
 singularPronouns: i, im, id, ive, my, me, myself
 pluralPronouns: we, weve, our, us, ourselves
 complaints: >-
   hate*, terrible, awful, useless, incompetent, idiot*, stupid, fed up, sick of, bored, boring, his fault, her fault, their fault, not my fault, wasnt my fault,
-  toxic, bad boss, bad manager, cant stand, dont appreciate
+  toxic, dont listen, dont really listen, never listen*, didnt listen, didnt care, bad boss, bad manager, cant stand, dont appreciate
 employer: your, yours, youre, youve, you are, you have, this role, this position, this job, this team, this company, this field, this programme, this program, the role, the posting, here, with you
 research: i read, ive read, i saw, followed, following, i spoke, i talked, researched, report*, announce*, invest*, launch*, posting, job description, expan*, i use, i tried, blog*
 aspirations: i want, id like, i would like, i aim, my goal, i plan, looking for, looking to, contribute, next step, applied, applying, bring, ready to, i hope, i can help, i see myself
 experience: >-
-  years, experience*, i work, i worked, i manage, i lead, i run, i own, responsible for, graduat*, intern, internship*, certif*, speciali*, current*, ive been, ive spent, track record, background
-market: market*, research*, similar, comparable, survey*, benchmark*, industry, average, median, another offer, other offer*, scope, report*
+  years, experience*, i work, i worked, i manage, i lead, led, i run, i own, responsible for, graduat*, intern, internship*, certif*, speciali*, current*, ive been, ive spent, track record, background
+market: market*, postings, this level, going rate, research*, similar, comparable, survey*, benchmark*, industry, average, median, another offer, other offer*, scope, report*
 payBasis: net, gross, after tax, before tax, take home, base
 payPeriod: month, monthly, a year, per year, annual*, per annum
 benefits: benefit*, bonus*, package*, insurance, meal*, review*, hybrid, remote, equity, stock, pension, car, total compensation
@@ -83,8 +90,8 @@ work: >-
   order*, invoice*, cost*, revenue*, contract*, campaign*, present*, deliver*, deadline*, code*, test*, server*, service*, user*, software, design*, stock*,
   shipment*, quality, audit*, perform*, candidate*, staff*, employee*, training, payment*, cash*, account*, financ*, marketing, operat*, shift*, machine*,
   ticket*, legal, assignment*, course*, professor*, lecturer*, exam, exams, thesis, sponsor*, event, volunteer*, student*, career*, position*, role*,
-  industr*, engineer*, salar*, stakeholder*, propos*, pric*, spreadsheet*, dashboard*, model*, release*, deploy*, feature*, patient*, nurse*, graduat*, forecast*, ceo, cfo
+  industr*, engineer*, salar*, stakeholder*, guest*, restaurant*, menu*, waste, propos*, pric*, spreadsheet*, dashboard*, model*, release*, deploy*, feature*, patient*, nurse*, graduat*, forecast*, ceo, cfo
 leisure: >-
   holiday*, vacation*, beach*, sea, pool, dinner*, recipe*, pasta, soup, onion*, tomato*, garlic, oven, cook*, bak*, cake*, dough, sauce, delicious, breakfast,
   football, soccer, movie*, film*, cinema, netflix, cat, cats, dog*, puppy, weather, rain*, sunny, mother, mom, mum, father, dad, family, wife, husband, sister, brother, cousin*,
-  garden*, picnic*, swim*, swam, hik*, weekend*, birthday*, wedding*, fishing, camping, music, concert*, tea, coffee, marathon*, gym, kitchen, balcony, hotel*, pizza*, trip, friends, guitar
+  garden*, picnic*, swim*, swam, hik*, weekend*, birthday*, wedding*, fishing, camping, music, concert*, tea, coffee, marathon*, gym, balcony, pizza*, trip, friends, guitar

@@ -10,7 +10,7 @@ fillers: >-
   şey, şeyi, şeydi, yani, işte, hani, falan, filan, ıı, ee, aa, hmm, mm, ıım, açıkçası, aslında, atıyorum, nasıl desem,
   nasıl diyeyim, ne bileyim, !bir şey*, !her şey*, !hiçbir şey*, !çok şey*, !ilk şey*, !bu işte, !önceki işte, !ilk işte
 vague: >-
-  bir şekilde, bir şeyler, bazı şeyler, elimden gelen*, elimizden gelen*, gereken*, halled*, hallet*, halloldu, iyi oldu,
+  bir şekilde, bir şeyler, bir sürü, boş verdim, uğraşmadım, üstelemedim, geçti gitti, öyle kaldı, o kadar işte, bilemedim, öyle yani, güzel sonuç*, bazı şeyler, elimden gelen*, elimizden gelen*, gereken*, halled*, hallet*, halloldu, iyi oldu,
   iyi geçti, güzel oldu, daha iyi, fena, sanırım, galiba, herhalde, bilmiyorum, hatırlamıyorum, aklıma gelm*, biraz,
   bayağı, baya, epey*, oldukça, ciddi ölçüde, önemli ölçüde, vesaire, falan, orta yol*, yoluna gir*, fark etmez,
   siz bilirsiniz, ne verirseniz, uygun görür*, size bırak*, ne olursa, düşünmedim, belki
@@ -37,11 +37,12 @@ problems: >-
   artmış*, çıkmış*, sürüyordu, aşmış*, aşıyor*, arıza*, anlaşmazlı*, yetiş*, yanlış*, istifa*, ayrıl*, zor*, yavaş*, geride*,
   gerisinde*, redde*, baskı*, kesinti*, çök*, durdu, iptal*, elle, manuel*, geç, sapma*, istemiyor*, tutmuyor*, düşük*, yüksek*, altında*
 goals: >-
-  hedef*, amaç*, amac*, gerekiyordu, gerekti, gerekliydi, zorunda*, lazımdı, istedi, istendi, istiyordu, istemişti, isteniyordu,
+  hedef*, amaç*, amac*, gerekiyordu, gerekti, gerekliydi, zorunda*, lazımdı, istedi, rica etti, istendi, istiyordu, istemişti, isteniyordu,
   bekleniyordu, beklenen, şarttı
 ownership: >-
-  görevim*, sorumluluğum*, sorumluydum, sorumlusuydum, sorumlu*, benden, bana ver*, bana düş*, bana kal*, beni görevlendir*, görevlendirildim,
+  görevim*, sorumluluğum*, sorumluydum, sorumlusuydum, sorumlu*, benden, bana ver*, bana devr*, bana emanet*, bana düş*, bana kal*, beni görevlendir*, görevlendirildim,
   üstlendim, devraldım, hedefim*, amacım*, benim işim, rolüm*, bendeydi, bendim, bana ait*, zorundaydım, benim üzerim*, gönüllü oldum
+elapsed: sonra, sonunda, boyunca
 deadlines: kadar, içinde, son tarih*, teslim tarih*, kala, bitmeden, öncesinde
 reasons: çünkü, bu yüzden, bu nedenle, için, nedeni*, sebebi*, yerine, fark ettim, gördüm, böylece, amacıyla, dolayı*, zira, birincisi
 resultMarkers: >-
@@ -53,12 +54,13 @@ outcomes: >-
   çıktı, çıktık, çıkardı*, ulaştı*, kazandı*, onayla*, onay*, kabul*, imzala*, yeniledi*, uzattı*, tamamla*, bitirdi*, bitti, teslim*,
   yetişti*, kapattı*, kapandı, çözüldü, çözdü*, sağladı*, korudu*, aştı*, tuttu*, kaldı, aldı, aldık, aldım, terfi*, ödül*, memnun*,
   teşekkür*, düzeldi, canlıya, devreye, birinci*, ikinci*, seçildi*, ikna oldu, anlaştık, getirdi*, önledi*, kurtardı*, yaşanmadı, yaşamadık, geçti*, topladık,
-  normale dön*, beğen*, ayağa kalk*, rahatla*, başarılı*, başarıyla, olumlu, giderildi, ortadan kalk*, kullanmaya başla*, bitti*
+  normale dön*, beğen*, ayağa kalk*, rahatla*, başarılı*, başarıyla, olumlu, giderildi, ortadan kalk*, kullanmaya başla*,
+  çıkmadı, tekrarlanmadı, tekrar etmedi, bir daha, bitti*
 lessons: >-
   öğrendim, anladım, ders*, o günden, o zamandan, artık, hâlâ, halen, bugün, standart*, yaygınlaş*, diğer, kalıcı*, beri, öğretti
 weakVerbs: >-
   düşündüm, istedim, çalıştım, oldum, gittim, geldim, dedim, kaldım, hissettim, üzüldüm, sevindim, sandım, uğraştım, hallettim, yaşadım,
-  bekledim, zorlandım, karşılaştım, sinirlendim, şaşırdım, korktum, unuttum, öğrendim, anladım, olarak, giderek, olup, gerek, olduk, yaşadık
+  bekledim, zorlandım, karşılaştım, sinirlendim, şaşırdım, korktum, unuttum, öğrendim, anladım, olarak, giderek, olup, gerek, olduk, yaşadık, baktım, yer aldım, çalıştık
 # Words that end like a first-person past verb or a converb.
 nonVerbs: >-
   yardım, adım, eğitim, üretim, yönetim, denetim, tanıtım, dağıtım, tutum, tüketim, ritim, anlatım, öğretim, işletim, gözetim, kendim, bendim,
@@ -66,6 +68,8 @@ nonVerbs: >-
   kritik, pratik, otomatik, analitik, plastik, etik, matematik, mantık, sistematik, taktik, estetik, kozmetik, lastik, atık, statik, tanıdık,
   beklenmedik, fındık, sandık, robotik, ekip, takip, rakip, sahip, kulüp, grup, kayıp, kalıp, talip, prensip, garip, cazip, mektup
 irregularVerbs: ''
+baseVerbs: ''
+infinitiveLeads: ''
 adverbs: ''
 determiners: ''
 singularPronouns: ben, benim, beni, bana, benden, kendim
@@ -82,7 +86,7 @@ aspirations: >-
   istiyorum, isterim, hedefliyorum, hedefim*, planlıyorum, arıyorum, katkı*, sonraki adım*, sıradaki adım*, başvur*, taşımak, üstlenmek, katabil*, getirebil*, örtüş*
 experience: >-
   yıldır, senedir, yıllık, yılda, deneyim*, tecrübe*, çalışıyorum, çalıştım, yönetiyorum, yürütüyorum, sorumlu*, mezun*, staj*, sertifika*, uzman*, mevcut, şu an*, projem*
-market: piyasa*, pazar*, araştır*, benzer*, emsal*, anket*, sektör*, ortalama*, medyan*, başka bir teklif*, kapsam*, rapor*
+market: piyasa*, ilanlar*, seviye*, pazar*, araştır*, benzer*, emsal*, anket*, sektör*, ortalama*, medyan*, başka bir teklif*, kapsam*, rapor*
 payBasis: net, neti, nette, brüt*
 payPeriod: aylık, ayda, yıllık brüt, yıllık net, yılda, senelik
 benefits: yan hak*, prim*, paket*, bonus*, sigorta*, yemek*, zam, zamm*, hibrit*, uzaktan, hisse*, ikramiye*, araç*
@@ -92,8 +96,8 @@ work: >-
   test*, sunucu*, servis*, kullanıcı*, yazılım*, tasarım*, stok*, sevkiyat*, kalite*, denet*, performans*, aday*, personel*, eğitim*,
   ödeme*, tahsil*, nakit*, kapanış*, muhasebe*, finans*, pazarlama*, operasyon*, vardiya*, makine*, hattı*, çağrı*, dava*, hukuk*, ödev*,
   ders*, hoca*, sınav*, tez*, sponsor*, etkinli*, gönüllü*, öğrenci*, kariyer*, pozisyon*, rol*, sektör*, mühendis*, uzman*, maaş*, bayi*,
-  talep*, taleb*, teklif*, fiyat*, tablo*, model*, uygulama*, hasta, hastalar*, hemşire*, şantiye*, paydaş*, mezun*
+  talep*, taleb*, teklif*, fiyat*, tablo*, model*, uygulama*, hasta, hastalar*, hemşire*, şantiye*, paydaş*, misafir*, restoran*, menü*, israf*, fire*, mezun*
 leisure: >-
   tatil*, plaj*, deniz*, havuz*, yemek*, yemeğ*, tarif, tarifi*, makarna*, çorba*, soğan*, domates*, fırın*, tencere*, pişir*, kek*, hamur*, lezzet*, kahvaltı*,
   maç*, futbol*, gol, golü, film*, dizi, diziyi, sinema*, kedi*, köpe*, hava, havalar*, yağmur*, annem*, babam*, ailem*, eşim*, kardeşim*, kuzen*, bahçe*,
-  piknik*, gezdi*, gezme*, yüzdü*, yürüyüş*, hafta sonu*, doğum günü*, düğün*, balık*, kamp, müzik*, konser*, çay, kahve, sahil*, koşu, maraton*, antrenman*, mutfa*, balkon*, otel*
+  piknik*, gezdi*, gezme*, yüzdü*, yürüyüş*, hafta sonu*, doğum günü*, düğün*, balık*, kamp, müzik*, konser*, çay, kahve, sahil*, koşu, maraton*, antrenman*,  balkon*

@@ -17,8 +17,8 @@ questions:
     en: 'Introduce yourself: what did you study, and what did you do outside class?'
   - id: graduate-2
     topicId: introduction
-    tr: Eğitiminiz ve stajlarınız sizi bu role nasıl hazırladı?
-    en: How have your studies and internships prepared you for this role?
+    tr: Eğitiminiz ve stajlarınız sizi {role} pozisyonuna nasıl hazırladı?
+    en: How have your studies and internships prepared you for the {role} role?
   - id: graduate-3
     topicId: teamwork
     tr: Bir grup ödevinde üzerine düşeni yapmayan biri olduğunda ne yaptınız?

@@ -21,12 +21,12 @@ questions:
     en: Walk me through your CV. Which steps brought you to this role?
   - id: recruiter-3
     topicId: introduction
-    tr: Diğer adaylar yerine neden sizi işe alalım?
-    en: Why should we hire you over the other candidates?
+    tr: Diğer adaylar yerine neden sizi {role} olarak işe alalım?
+    en: Why should we hire you as {role} over the other candidates?
   - id: recruiter-4
     topicId: motivation
-    tr: Neden bu pozisyonu ve neden bizim şirketimizi istiyorsunuz?
-    en: Why do you want this role, and why at our company?
+    tr: Neden {role} pozisyonunu ve neden bizim şirketimizi istiyorsunuz?
+    en: Why do you want the {role} role, and why at our company?
   - id: recruiter-5
     topicId: motivation
     tr: Neden iş değiştirmek istiyorsunuz?

@@ -4,6 +4,7 @@ import { getOnlyRow } from '../../db/connection.ts';
 import { mockRecordings, mockSessions } from '../../db/schema/interview.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { ApiError, requireFound } from '../../errors.ts';
+import { consumeRateLimit } from '../auth/rateLimits.ts';
 import { detectRecordingFormat, readDurationMs } from './recordingFiles.ts';
 import { lockSessionRow, presentSession, updateTurn, type SessionRow } from './sessions.ts';
 import { transcribeRecording } from './transcription.ts';
@@ -49,6 +50,7 @@ export async function saveRecordedAnswer(
   audio: Buffer,
   measurements: AnswerInput,
 ): Promise<MockSession> {
+  await consumeRateLimit(context, 'coachActions', context.user.id);
   const format = detectRecordingFormat(audio);
   const durationMs = measurements.durationMs ?? (await readDurationMs(audio, format));
   const longPauseCount = measurements.longPauseCount ?? null;

@@ -68,7 +68,7 @@ export async function completeSession(
     await waitForTranscripts(context, id);
     if (options.requiresAudibleAnswers) await assertAnswersAudible(context, id);
     const meteredContext = { ...context, idempotencyKey: `mock-session:${id}` };
-    await runMeteredAction<void>(meteredContext, 'voiceMocks', (commitUsage) =>
+    await runMeteredAction(meteredContext, 'voiceMocks', (commitUsage: CommitUsage<void>) =>
       gradeAndStore(context, id, commitUsage),
     );
   } else {

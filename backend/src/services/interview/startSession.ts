@@ -43,7 +43,11 @@ export async function startSession(context: UserContext, input: MockSessionInput
     return insertSession(context, { ...fields, title: POSTING_SET_TITLE, turns });
   }
   const set = getQuestionSet(questionSetId);
-  return insertSession(context, { ...fields, title: set.title, turns: selectTurns(set, language, previousCount) });
+  const turns = selectTurns(set, language, previousCount).map((turn) => ({
+    ...turn,
+    question: turn.question.replace('{role}', () => role),
+  }));
+  return insertSession(context, { ...fields, title: set.title, turns });
 }
 
 /** Starts a one-question session with the weakest question of a completed one. */

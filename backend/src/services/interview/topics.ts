@@ -6,6 +6,8 @@ import { termListSchema } from './grading/terms.ts';
 
 const topicSchema = z.object({
   kind: questionKindSchema.default('story'),
+  /** Any work story answers it. */
+  isOpenEnded: z.boolean().default(false),
   label: localizedTextSchema,
   terms: z.record(languageSchema, termListSchema),
 });

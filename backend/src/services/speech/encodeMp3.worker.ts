@@ -6,20 +6,17 @@ export interface EncodedAudio {
   durationMs: number;
 }
 
-/** Encoding in blocks keeps the WebAssembly heap small, which never shrinks. */
-const BLOCK_SAMPLE_COUNT = 65_536;
 const encoder = await createMp3Encoder();
 
-export default function encodeMp3(wav: Uint8Array): EncodedAudio {
-  const { sampleRate, samples } = decodeWav(Buffer.from(wav.buffer, wav.byteOffset, wav.byteLength));
+export default function encodeMp3(wav: ArrayBuffer): EncodedAudio {
+  const { sampleRate, sampleCount, blocks } = decodeWav(Buffer.from(wav));
   encoder.configure({ sampleRate, channels: 1, bitrate: 48 });
-  const blocks: Uint8Array[] = [];
-  for (let start = 0; start < samples.length; start += BLOCK_SAMPLE_COUNT) {
-    // The encoder reuses its output buffer, so each block is copied.
-    blocks.push(encoder.encode([samples.subarray(start, start + BLOCK_SAMPLE_COUNT)]).slice());
-  }
+  // The encoder reuses its output buffer, so each part is copied.
+  const parts = Array.from(blocks, (samples) => encoder.encode([samples]).slice());
+  // Frees the uncompressed audio now; this thread allocates too few objects to trigger a collection.
+  wav.transfer(0);
   return {
-    mp3: Buffer.concat([...blocks, encoder.finalize()]),
-    durationMs: Math.round((1000 * samples.length) / sampleRate),
+    mp3: Buffer.concat([...parts, encoder.finalize()]),
+    durationMs: Math.round((1000 * sampleCount) / sampleRate),
   };
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Language } from '@kerteriz/shared/locale';
 import { Piscina } from 'piscina';
 import type { Dependencies } from '../../dependencies.ts';
@@ -11,13 +12,16 @@ export interface SpeechText {
 }
 
 /** Bounds the uncompressed audio that one process holds, at about 3 MB per minute of speech. */
-const MAX_CONCURRENT_SYNTHESES = 12;
+const MAX_CONCURRENT_SYNTHESES = 2;
+const MAX_QUEUE_WAIT_MS = 15_000;
+const POLL_INTERVAL_MS = 50;
 
-const encoderPool = new Piscina<Uint8Array, EncodedAudio>({
+const encoderPool = new Piscina<ArrayBuffer, EncodedAudio>({
   filename: new URL('./encodeMp3.worker.ts', import.meta.url).href,
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 10_000,
+  resourceLimits: { maxYoungGenerationSizeMb: 4 },
 });
 let activeCount = 0;
 
@@ -27,12 +31,16 @@ export async function synthesizeMp3(
   { text, language }: SpeechText,
 ): Promise<EncodedAudio> {
   if (!speechSynthesizer) throw new ApiError('coach_unavailable', 'Speech synthesis requires espeak-ng or TTS_URL');
-  if (activeCount >= MAX_CONCURRENT_SYNTHESES) {
-    throw new ApiError('coach_unavailable', `${activeCount} syntheses are already running`, { retryAfterSeconds: 5 });
+  for (let waitedMs = 0; activeCount >= MAX_CONCURRENT_SYNTHESES; waitedMs += POLL_INTERVAL_MS) {
+    if (waitedMs >= MAX_QUEUE_WAIT_MS) throw new ApiError('coach_unavailable', `Synthesis was busy for ${waitedMs} ms`);
+    await sleep(POLL_INTERVAL_MS);
   }
   activeCount += 1;
   try {
-    return await encoderPool.run(await speechSynthesizer.synthesizeWav(prepareSpokenText(text, language), language));
+    const { buffer } = new Uint8Array(
+      await speechSynthesizer.synthesizeWav(prepareSpokenText(text, language), language),
+    );
+    return await encoderPool.run(buffer, { transferList: [buffer] });
   } catch (error) {
     logger.warn({ error }, 'speech synthesis failed');
     throw new ApiError('coach_unavailable', 'Speech synthesis failed');

@@ -34,9 +34,9 @@ export function AnswerCard({ turn, grade, turnIndex }: AnswerCardProps): ReactEl
         </View>
         <ScoreRing score={grade.score} label={t('verdict.answerScore')} size="small" />
       </View>
-      <CriteriaMeters criteria={grade.criteria} />
+
       {grade.critiques.slice(0, isExpanded ? undefined : 1).map(({ label, quote, fix }) => (
-        <View key={fix} className="gap-2 pt-1">
+        <View key={fix} className="gap-2">
           <Badge
             label={label}
             tone={grade.score < STRONG_SCORE_THRESHOLD ? 'warning' : 'neutral'}
@@ -48,6 +48,7 @@ export function AnswerCard({ turn, grade, turnIndex }: AnswerCardProps): ReactEl
           <CoachNote text={fix} />
         </View>
       ))}
+      <CriteriaMeters criteria={grade.criteria} />
       {isExpanded && (
         <View className="gap-1 rounded-input bg-surface p-3">
           <Text variant="caption" weight="medium" color="secondary">

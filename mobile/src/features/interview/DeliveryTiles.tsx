@@ -14,9 +14,9 @@ export function DeliveryTiles({ delivery }: { delivery: Delivery }): ReactElemen
     { label: t('verdict.pronouns'), value: `${delivery.singularCount} / ${delivery.pluralCount}` },
   ].filter(({ value }) => value !== null);
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-1.5">
       {tiles.map(({ label, value }) => (
-        <View key={label} accessible className="grow basis-2/5 rounded-card bg-surface px-4 py-3">
+        <View key={label} accessible className="grow rounded-input bg-surface px-2.5 py-3">
           <Text variant="heading">{value}</Text>
           <Text variant="caption" color="secondary">
             {label}

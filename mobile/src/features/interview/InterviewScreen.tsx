@@ -1,9 +1,11 @@
+import type { PersonaMap } from '@kerteriz/shared/home';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useHasFeature } from '../../services/api/accountQueries';
+import { useOptionalApiQuery } from '../../services/api/useApiQuery';
 import { useApplications } from '../tracker/queries';
 import { LockedInterview } from './LockedInterview';
 import { useMockSessions, useQuestionSets } from './queries';
@@ -16,6 +18,7 @@ export function InterviewScreen(): ReactElement {
   const setsQuery = useQuestionSets();
   const sessionsQuery = useMockSessions();
   const applicationsQuery = useApplications();
+  const personaQuery = useOptionalApiQuery<PersonaMap>('/persona-map');
   const sessions = sessionsQuery.data?.items ?? [];
 
   if (!useHasFeature('mockInterview')) {
@@ -29,15 +32,21 @@ export function InterviewScreen(): ReactElement {
   // The form takes its defaults from these, so it waits for them.
   const requiredQueries = [setsQuery, sessionsQuery, ...(applicationId ? [applicationsQuery] : [])];
   const awaitedQuery = requiredQueries.find(({ data }) => data === undefined);
-  if (awaitedQuery) {
+  if (awaitedQuery || (personaQuery.isLoading && !personaQuery.isFetched)) {
     return (
       <Screen title={t('title')}>
-        <QueryView<unknown> query={awaitedQuery}>{() => null}</QueryView>
+        <QueryView<unknown> query={awaitedQuery ?? personaQuery}>{() => null}</QueryView>
       </Screen>
     );
   }
   const application = applicationsQuery.data?.find(({ id }) => id === applicationId);
   return (
-    <SetupView key={application?.id} sets={setsQuery.data?.items ?? []} sessions={sessions} application={application} />
+    <SetupView
+      key={application?.id}
+      sets={setsQuery.data?.items ?? []}
+      sessions={sessions}
+      application={application}
+      defaultRole={application?.role ?? sessions[0]?.role ?? personaQuery.data?.target.title ?? ''}
+    />
   );
 }

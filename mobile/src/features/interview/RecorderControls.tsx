@@ -12,14 +12,7 @@ import type { AnswerRecorder } from './useAnswerRecorder';
 export function RecorderControls({ recorder }: { recorder: AnswerRecorder }): ReactElement {
   const { t } = useTranslation('interview');
   if (recorder.state === 'idle' || recorder.state === 'failed') {
-    return (
-      <>
-        <Text variant="caption" className="text-center">
-          {t('question.privacy')}
-        </Text>
-        <Button label={t('question.record')} icon={Mic} onPress={recorder.startRecording} />
-      </>
-    );
+    return <Button label={t('question.record')} icon={Mic} onPress={recorder.startRecording} />;
   }
 
   const time = formatDuration(1000 * recorder.elapsedSeconds);

@@ -30,6 +30,7 @@ interface SetupViewProps {
   sets: QuestionSet[];
   sessions: MockSessionSummary[];
   application?: Application;
+  defaultRole: string;
 }
 
 function SegmentedField<Value extends string>(props: ChoiceGroupProps<Value>): ReactElement {
@@ -40,7 +41,7 @@ function SegmentedField<Value extends string>(props: ChoiceGroupProps<Value>): R
   );
 }
 
-export function SetupView({ sets, sessions, application }: SetupViewProps): ReactElement {
+export function SetupView({ sets, sessions, application, defaultRole }: SetupViewProps): ReactElement {
   const { t } = useTranslation(['interview', 'common']);
   const appLanguage = useLanguage();
   const allowance = useVoiceAllowance();
@@ -49,7 +50,7 @@ export function SetupView({ sets, sessions, application }: SetupViewProps): Reac
   const defaultMode = allowance.isOffered && allowance.remainingCount > 0 ? 'voice' : 'text';
   const [mode = defaultMode, setMode] = useState<MockMode>();
   const [language, setLanguage] = useState(appLanguage);
-  const form = useSchemaForm(roleFormSchema, { role: application?.role ?? sessions[0]?.role ?? '' });
+  const form = useSchemaForm(roleFormSchema, { role: defaultRole });
 
   const start = useStartSession(({ id }) => router.push(`/interview/${id}`));
   const posting = questionSetId === POSTING_SET_ID ? application : undefined;

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { UpgradeButton } from '../../components/LockedView';
 import { CoachButton } from '../../components/OnlineButton';
 import { Screen } from '../../components/Screen';
-import { Badge, CoachNote, IconButton, ScoreRing, Text } from '../../components/ui';
+import { Badge, CoachNote, IconButton, ScoreRing, Section, Text } from '../../components/ui';
 import { useHasFeature, useIsReadOnly } from '../../services/api/accountQueries';
 import { AudioPlayer } from '../speech/AudioPlayer';
 import { AnswerCard } from './AnswerCard';
@@ -72,12 +72,22 @@ export function VerdictView({
       <AudioPlayer requestPath={`${getSessionPath(id)}/audio`} label={t('verdict.listen')} />
       {answers.length > 1 && <CriteriaMeters criteria={verdict.criteria} />}
       <DeliveryTiles delivery={verdict.delivery} />
-      {verdict.notes.map((note) => (
-        <CoachNote key={note} text={note} isMuted />
-      ))}
+
       {sortBy(answers, ({ grade }) => grade.score).map((answer) => (
         <AnswerCard key={answer.turnIndex} {...answer} />
       ))}
+      {verdict.notes.length > 0 && (
+        <Section title={t('verdict.notes')}>
+          {verdict.notes.map((note) => (
+            <CoachNote key={note} text={note} isMuted />
+          ))}
+        </Section>
+      )}
+      <Section title={t('verdict.summary')}>
+        <Text variant="small" color="secondary" selectable>
+          {session.verdictText}
+        </Text>
+      </Section>
       <RetrySheet
         sessionId={id}
         title={retryLabel}

@@ -7,7 +7,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton, InlineAlert, ScreenLayout } from '../../components/ui';
+import { Button, IconButton, InlineAlert, ScreenLayout, Text } from '../../components/ui';
 import type { ScreenHeaderProps } from '../../components/ui/ScreenHeader';
 import type { Answer } from './pendingAnswers';
 import { QuestionPrompt } from './QuestionPrompt';
@@ -65,6 +65,9 @@ export function VoiceQuestion({ header, turn, language, textModeOffer, onAnswer 
       <View className="grow" />
       <QuestionPrompt turn={turn} variant="title" />
       <View className="grow-[3]" />
+      <Text variant="caption" className="text-center">
+        {t('question.privacy')}
+      </Text>
     </ScreenLayout>
   );
 }

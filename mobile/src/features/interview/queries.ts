@@ -70,7 +70,7 @@ export function useCompleteSession(sessionId: string): OnlineAction<CompletionOp
   const queryClient = useQueryClient();
   const [hasFailed, setHasFailed] = useState(false);
   const path = getSessionPath(sessionId);
-  const action = useOnlineAction<void, CompletionOptions>(async (api, options) => {
+  const action = useOnlineAction(async (api, options: CompletionOptions) => {
     setHasFailed(false);
     try {
       await cacheSession(queryClient, (await api.post<MockSession>(`${path}/complete`, options)).data);

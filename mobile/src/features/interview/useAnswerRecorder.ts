@@ -52,22 +52,22 @@ export function useAnswerRecorder(onRecorded: (answer: RecordedAnswer) => void):
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   const level = useSharedValue(0);
   const samples = useRef<LevelSample[]>([]);
-  const isInTransition = useRef(false);
+  // Ahead of `state`, which changes only with the next render.
+  const phase = useRef<RecorderState | 'transition'>('idle');
 
   /** Ignores a press while the recorder is still starting or stopping. */
   async function runTransition(nextState: RecorderState, transition: () => Promise<void> | void): Promise<void> {
-    if (isInTransition.current) return;
-    isInTransition.current = true;
+    if (phase.current === 'transition') return;
+    phase.current = 'transition';
     try {
       await transition();
-      setState(nextState);
+      phase.current = nextState;
     } catch {
       await stopAndDeleteRecording(recorder, files);
-      setState('failed');
-    } finally {
-      isInTransition.current = false;
-      level.set(withTiming(0, MOTION.sheet));
+      phase.current = 'failed';
     }
+    setState(phase.current);
+    level.set(withTiming(0, MOTION.sheet));
   }
 
   async function startRecorder(): Promise<void> {
@@ -89,7 +89,7 @@ export function useAnswerRecorder(onRecorded: (answer: RecordedAnswer) => void):
   }
 
   const readMeter = useEffectEvent(() => {
-    if (isInTransition.current) return;
+    if (phase.current !== 'recording') return;
     const { isRecording, durationMillis, metering } = recorder.getStatus();
     const decibels = isRecording ? metering : undefined;
     if (decibels !== undefined) samples.current.push({ timeMs: durationMillis, decibels });
@@ -108,7 +108,7 @@ export function useAnswerRecorder(onRecorded: (answer: RecordedAnswer) => void):
 
   // A layout effect's cleanup runs before expo-audio releases the recorder.
   const abandonRecording = useEffectEvent(() => {
-    if (isActive && !isInTransition.current) void stopAndDeleteRecording(recorder, files);
+    if (phase.current === 'recording') void stopAndDeleteRecording(recorder, files);
   });
   useLayoutEffect(() => () => abandonRecording(), []);
 

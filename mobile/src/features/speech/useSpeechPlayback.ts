@@ -1,5 +1,7 @@
 import type { SpeechAudio } from '@kerteriz/shared/speech';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import { useOnlineAction } from '../../services/api/useOnlineAction';
 import { useServices } from '../../services/services';
 
@@ -29,6 +31,11 @@ export function useSpeechPlayback(requestPath: string): SpeechPlayback {
       player.play();
     },
   );
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused && status.playing) player.pause();
+  }, [isFocused, status.playing, player]);
+
   const durationMs = request.data?.durationMs ?? 0;
   const positionMs = Math.min(1000 * status.currentTime, durationMs);
 

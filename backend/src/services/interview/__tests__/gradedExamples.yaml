@@ -71,3 +71,57 @@
   strong: I am a backend engineer with five years in payments. I started at a bank, where I moved card authorisation to a new platform, and now lead three developers at a marketplace. Last year I redesigned our checkout service and reduced failed payments from 7 to 3 percent. I want to work on cross-border settlement next, which is exactly what your team is building.
   medium: I studied economics and then worked at an insurance company in the claims department. Currently I work in operations, where I prepare reports. I am looking for a new position.
   weak: Well, I'm a hard worker and a people person. I like music and football. That's about it, I guess.
+- language: tr
+  topicId: achievement
+  question: İşinizde en çok gurur duyduğunuz sonucu nasıl elde ettiniz?
+  strong: ee şöyle iki bin yirmi dörtte bir özel hastanede ik uzmanıydım hemşire devir oranımız yüzde otuz dörttü başhekim bunu çözmemi rica etti ayrılan kırk hemşireyle tek tek görüştüm asıl meselenin nöbet çizelgesi olduğu ortaya çıktı çizelgeyi bir ay önceden ilan eden bir düzen tasarladım iki serviste denedim sonra hepsine yaydım bir yılın sonunda oran yüzde on dokuz oldu
+  medium: 2 yıl önce bir projede çalıştık, 5 kişiydik. Yeni bir sistem kurduk, ben de testleri yaptım. 3 ay sonra proje bitti ve herkes memnun kaldı.
+  weak: şey yani işte bir sürü proje yaptım aslında hangisini anlatsam bilemedim mesela bir rapor vardı onu hazırladım müdüre verdim sonra başka işler geldi onlara baktım öyle yani yoğun bir dönemdi
+- language: en
+  topicId: achievement
+  question: How did you achieve the result you are most proud of at work?
+  strong: so at Ege Lojistik our invoicing cycle was twelve days which tied up about four million lira of cash and the CFO put me in charge of fixing it what I did was sit with the billing clerks for a week map every handoff and write a script that matched delivery notes automatically I also convinced the depot managers to scan paperwork the same day three months later the cycle was five days and we had freed two point three million
+  medium: About 2 years ago we had a project with 5 people. We installed a new system and I did the testing. After 3 months we finished and everyone was happy.
+  weak: um so yeah I did a lot of projects I mean there was this report that I prepared and I gave it to my manager and then other stuff came up so it was like a busy time
+- language: tr
+  topicId: career-goal
+  question: Üç yıl sonra hangi işi yapıyor olmak istiyorsunuz?
+  strong: Üç yıl sonra dört beş kişilik bir veri ekibini yönetmek istiyorum. Bunun için geçen yıl iki stajyere mentorluk yaptım ve bulut sertifikamı aldım. İlk yıl tahmin modellerinizi devralmayı, ikinci yıl bir projeye liderlik etmeyi planlıyorum; ekibiniz büyüdüğü için burayı seçtim.
+  medium: Kendimi yönetici pozisyonunda görüyorum. Alanımda uzmanlaşmak ve şirkete katkı sağlamak istiyorum.
+  weak: Hiç düşünmedim, hayat ne gösterirse. Belki yurt dışına giderim.
+- language: en
+  topicId: salary
+  question: What pay and benefits would make you accept our offer?
+  strong: i checked three postings for this level in istanbul and they pay between ninety and one hundred ten thousand net so given that i have led two erp rollouts i am asking for one hundred and five thousand a month plus private health cover
+  medium: i would expect something in line with the market and a bit more than i earn now
+  weak: as much as possible i guess haha
+- language: tr
+  topicId: motivation
+  question: Neden iş değiştirmek istiyorsunuz?
+  strong: Dört yıldır aynı ürünün bakımını yapıyorum ve sürüm süresini iki haftadan iki güne indirdikten sonra öğreneceğim pek bir şey kalmadı. Sizin günde bir milyon işlem alan ödeme altyapınızda ölçek sorunlarıyla uğraşmak istiyorum.
+  medium: Şu anki işimde yükselme imkânı pek yok. Daha kurumsal bir yerde kendimi geliştirmek istiyorum.
+  weak: Maaşım düşük, müdürle de anlaşamıyorum. Bıktım yani.
+- language: tr
+  topicId: pressure
+  question: Yetişmesi imkânsız görünen bir işi nasıl teslim ettiniz?
+  strong: Ajansta çalışırken bir bankanın lansmanı iki hafta öne çekildi, elimizde on günde bitecek yirmi dört görsel vardı. Sanat yönetmeni olarak teslimattan ben sorumluydum. Müşteriyle oturup ilk gün şart olan dokuz görseli belirledim, tekrar eden parçalar için şablon çıkardım, bir serbest tasarımcıyla anlaştım. Dokuz görseli altıncı gün, kalanını lansmandan önce verdik; banka ertesi yıl bütçesini ikiye katladı.
+  medium: Yıl sonunda raporlar üst üste gelmişti, yetiştirmem gerekiyordu. Bir liste yaptım, önemli olanlardan başladım, birkaç gün mesaiye kaldım. Zor oldu ama yetişti.
+  weak: Baskı altında iyi çalışırım. Stres beni etkilemez. Gerekirse sabaha kadar çalışır işi bitiririm, bu konuda kendime güveniyorum.
+- language: en
+  topicId: persuasion
+  question: How did you win over a manager who opposed your proposal?
+  strong: Our plant manager didn't want to stop line three for preventive maintenance, even though breakdowns were costing fourteen hours a month. Getting his sign-off was down to me. So I go through a year of downtime logs, price each stoppage, and bring him a one-page comparison. I offered a four week trial on the night shift only. Unplanned downtime went to five hours and he extended it to all four lines.
+  medium: I wanted us to use a new tool for tracking tasks but my manager thought it was unnecessary. I prepared a short presentation about the benefits and after some discussion she agreed to try it.
+  weak: Managers don't really listen anyway. I told him my idea once and he said no, so I dropped it. That's how it goes in most companies.
+- language: tr
+  topicId: failure
+  question: Bedeli olan bir hatanızı anlatın. Fark edince ne yaptınız?
+  strong: şubatta bordroda yanlış vergi dilimi uyguladım ve yüz yirmi çalışana eksik maaş yattı aynı sabah fark edip müdürüme bildirdim farkları hesapladım bankayla ek ödeme talimatı geçtim ve herkese açıklama yazdım paralar aynı gün hesaptaydı ardından çift kontrol listesi hazırladım on bir aydır tek hata çıkmadı
+  medium: bir keresinde müşteriye yanlış fatura kestim müşteri arayınca fark ettim özür diledim faturayı iptal edip yenisini kestik sorun çözüldü
+  weak: hata herkes yapar bence önemli olan ders çıkarmak benim öyle büyük bir hatam olmadı olduysa da hatırlamıyorum
+- language: en
+  topicId: introduction
+  question: Why should we hire you over the other candidates?
+  strong: You need someone who can open the Gulf market, and I have done it. At Anadolu Seramik I signed six distributors in Dubai and Riyadh and took exports from zero to three million dollars in two years. I speak Arabic and can bring those relationships from day one.
+  medium: I have five years of sales experience and I know the sector well. I am good with customers and I believe I can contribute to your team.
+  weak: Because I really want this job and I will give it one hundred percent. I learn fast.

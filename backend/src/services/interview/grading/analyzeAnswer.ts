@@ -2,12 +2,11 @@ import type { Language } from '@kerteriz/shared/locale';
 import { detectLanguage } from '@kerteriz/shared/text';
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { findQuantities, type Quantity } from '../../fact-guard/quantities.ts';
+import { findQuantities } from '../../fact-guard/quantities.ts';
 import { findTerms, type TermSpans } from './lexicon.ts';
+import { findMeasurements, findOutcomes, type QuantitySpan } from './outcomes.ts';
 import { findPastVerbs, type PastVerbs } from './pastVerbs.ts';
 import { collectIndexes, getStem, isNear, locateWords, type Span, type Word } from './terms.ts';
-
-type QuantitySpan = Span & Pick<Quantity, 'value' | 'unit'>;
 
 /** What an answer contains. Positions are word indexes, so punctuation and letter case change nothing. */
 export interface AnswerAnalysis {
@@ -32,7 +31,6 @@ export interface AnswerAnalysis {
 
 const CLOSING_FRACTION = 0.6;
 const OBJECT_DISTANCE = 4;
-const MEASUREMENT_DISTANCE = 7;
 
 function locateQuantities(text: string, words: Word[]): QuantitySpan[] {
   const countWordsBefore = (offset: number): number =>
@@ -70,15 +68,6 @@ function findDetails(words: Word[], terms: TermSpans, otherSpans: Span[]): Span[
   );
 }
 
-/** A change counts once the speaker has acted; before that it describes the problem. */
-function findOutcomes(terms: TermSpans, actions: Span[], closingIndex: number): Span[] {
-  const firstActionIndex = Math.min(closingIndex, ...actions.map(({ first }) => first));
-  return [
-    ...terms.outcomes.filter(({ first }) => first >= closingIndex),
-    ...terms.changes.filter(({ first }) => first >= firstActionIndex),
-  ];
-}
-
 export function analyzeAnswer(text: string, expectedLanguage: Language): AnswerAnalysis {
   const language = detectLanguage(text, expectedLanguage);
   const words = locateWords(text);
@@ -87,7 +76,7 @@ export function analyzeAnswer(text: string, expectedLanguage: Language): AnswerA
   const numbers = locateQuantities(text, words);
   const details = findDetails(words, terms, [...numbers, ...verbs.singular, ...verbs.plural]);
 
-  const weakIndexes = collectIndexes([...terms.weakVerbs, ...terms.vague]);
+  const weakIndexes = collectIndexes([...terms.weakVerbs, ...terms.vague, ...terms.complaints]);
   const selectActions = (spans: Span[]): Span[] =>
     uniqBy(
       spans.filter((verb) => !weakIndexes.has(verb.first) && isNear(verb, details, OBJECT_DISTANCE)),
@@ -101,11 +90,7 @@ export function analyzeAnswer(text: string, expectedLanguage: Language): AnswerA
   const outcomes = findOutcomes(terms, [...ownActions, ...groupActions], closingIndex);
   const years = numbers.filter(({ unit }) => unit === 'calendarYear');
   const quantities = numbers.filter(({ unit }) => unit !== 'calendarYear' && unit !== 'ordinal');
-  // "One day" and "bir kere" usually open a story instead of measuring it.
-  const measurements = quantities.filter(
-    (quantity) =>
-      (quantity.value !== 1 || quantity.unit === 'percent') && isNear(quantity, outcomes, MEASUREMENT_DISTANCE),
-  );
+  const measurements = findMeasurements({ terms, quantities, outcomes, closingIndex }, ownActions.length > 0);
 
   return {
     text,

@@ -1,5 +1,6 @@
 import type { CriterionId } from '@kerteriz/shared/interview';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
+import { MEASUREMENT_DISTANCE } from './outcomes.ts';
 import { countDistinct, isNear, type Span } from './terms.ts';
 
 const MIN_SALARY_AMOUNT = 1000;
@@ -25,6 +26,11 @@ export function findSalaryAmounts({ quantities, terms }: AnswerAnalysis): Span[]
     (quantity) =>
       quantity.value >= MIN_SALARY_AMOUNT || (quantity.unit === 'count' && isNear(quantity, terms.payBasis, 2)),
   );
+}
+
+/** Outside a story, an achievement can stand anywhere in the answer. */
+export function findAchievements({ measurements, quantities, terms }: AnswerAnalysis): Span[] {
+  return [...measurements, ...quantities.filter((quantity) => isNear(quantity, terms.changes, MEASUREMENT_DISTANCE))];
 }
 
 function scoreSituation({ terms, years, quantities, details, closingIndex }: AnswerAnalysis): number {
@@ -75,12 +81,13 @@ function scoreBackground({ terms, quantities, years, details }: AnswerAnalysis):
   );
 }
 
-function scoreEvidence({ terms, ownActions, quantities, measurements }: AnswerAnalysis): number {
+function scoreEvidence(analysis: AnswerAnalysis): number {
+  const { terms, ownActions, quantities } = analysis;
   return (
     awardPoints(25, terms.experience) +
     awardPoints(30, ownActions, 2) +
     awardPoints(25, quantities, 2) +
-    awardPoints(20, measurements)
+    awardPoints(20, findAchievements(analysis))
   );
 }
 
@@ -89,7 +96,8 @@ function scoreDirection(analysis: AnswerAnalysis): number {
   const aspirations = selectSupported(terms.aspirations, analysis);
   const aspirationDetails = details.filter((detail) => isNear(detail, aspirations, 10));
   return (
-    awardPoints(30, aspirations) +
+    awardPoints(10, terms.aspirations) +
+    awardPoints(20, aspirations) +
     awardPoints(45, aspirationDetails, 9) +
     awardPoints(25, selectSupported(terms.employer, analysis))
   );

@@ -72,5 +72,5 @@ export function findDefect(analysis: AnswerAnalysis, { question, kind, topicId }
   if (kind === 'salary') return missesTopic ? 'offTopic' : undefined;
   if (isOutsideWork(analysis, topicCount)) return 'offTopic';
   if (kind === 'story' && lacksEvent(analysis)) return 'noExample';
-  return missesTopic ? 'otherQuestion' : undefined;
+  return missesTopic && !getTopic(topicId).isOpenEnded ? 'otherQuestion' : undefined;
 }

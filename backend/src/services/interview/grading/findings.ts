@@ -1,7 +1,7 @@
 import type { CriterionId, QuestionKind } from '@kerteriz/shared/interview';
 import maxBy from 'lodash/maxBy.js';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
-import { findSalaryAmounts, selectClosing } from './criteria.ts';
+import { findAchievements, findSalaryAmounts, selectClosing } from './criteria.ts';
 import { DEFECT_FACTORS, type Defect } from './defects.ts';
 import type { Span, Word } from './terms.ts';
 
@@ -9,7 +9,7 @@ type Scores = Partial<Record<CriterionId, number>>;
 /** Returns the words that show the problem, or nothing when the answer does not have it. */
 type Rule = (analysis: AnswerAnalysis, scores: Scores) => Span | false | undefined;
 
-const MIN_WORD_COUNT = 15;
+const MIN_WORD_COUNTS = { tr: 12, en: 16 };
 const MAX_WORD_COUNT = 380;
 const PASSING_SCORE = 60;
 const OPENING: Span = { first: 0, last: 0, key: '' };
@@ -30,7 +30,7 @@ function isFailing(score: number | undefined): boolean {
 }
 
 const RULES = {
-  tooShort: ({ words }) => words.length < MIN_WORD_COUNT && OPENING,
+  tooShort: ({ words, language }) => words.length < MIN_WORD_COUNTS[language] && OPENING,
   tooLong: ({ words }) => words.length > MAX_WORD_COUNT && OPENING,
   complaint: ({ terms, ownActions }) => ownActions.length < 3 && terms.complaints[0],
   cliche: ({ terms }) => terms.cliches[0],
@@ -45,7 +45,9 @@ const RULES = {
     selectClosing(analysis.terms.vague, analysis).length === 0 &&
     includePreviousWord(analysis.words, analysis.outcomes.at(-1)),
   noResult: (analysis) =>
-    analysis.outcomes.length === 0 && selectClosing(analysis.terms.vague, analysis).length === 0 && getEnding(analysis),
+    analysis.outcomes.length + analysis.measurements.length === 0 &&
+    selectClosing(analysis.terms.vague, analysis).length === 0 &&
+    getEnding(analysis),
   fewActions: ({ ownActions }) => ownActions.length < 3 && (ownActions[0] ?? OPENING),
   noTask: ({ terms }, { task }) => isFailing(task) && terms.ownership.length === 0 && (terms.problems[0] ?? OPENING),
   noTimeAnchor: ({ terms, years }) => terms.timeAnchors.length + years.length === 0 && OPENING,
@@ -56,7 +58,7 @@ const RULES = {
   noLesson: (analysis) => selectClosing(analysis.terms.lessons, analysis).length === 0 && analysis.measurements.at(-1),
   thinBackground: (_, { background }) => isFailing(background) && OPENING,
   genericReason: ({ terms }, { reason }) => isFailing(reason) && (terms.reasons[0] ?? OPENING),
-  noEvidence: ({ terms, measurements }) => measurements.length === 0 && (terms.experience[0] ?? OPENING),
+  noEvidence: (analysis) => findAchievements(analysis).length === 0 && (analysis.terms.experience[0] ?? OPENING),
   noDirection: (analysis, { direction }) => isFailing(direction) && getEnding(analysis),
   noFigure: (analysis) => findSalaryAmounts(analysis).length === 0 && (analysis.terms.vague[0] ?? OPENING),
   hedgedFigure: (analysis) => findSalaryAmounts(analysis).length > 0 && analysis.terms.vague[0],
@@ -116,7 +118,7 @@ export function listFindings(
   const nextStep: Finding =
     kind === 'salary'
       ? { id: 'counterOffer', span: findSalaryAmounts(analysis)[0] ?? OPENING }
-      : { id: 'followUp', span: analysis.measurements.at(-1) ?? OPENING };
+      : { id: 'followUp', span: analysis.measurements.at(-1) ?? findAchievements(analysis)[0] ?? OPENING };
   const [mainFinding = nextStep, ...otherFindings] = findings;
   return mainFinding.id === 'tooShort' ? [mainFinding] : [mainFinding, ...otherFindings];
 }

@@ -12,7 +12,7 @@ const TURKISH_NON_ACTION_PATTERN = /(..m[ae]|yor|[aeiu]y|[ae]c[ae]k|m[ae]z)[dt][
 const TURKISH_CONVERB_PATTERN = /^[a-z]{2,}([ae]r[ae]k|[iu]p)$/;
 const MAX_CONVERB_DISTANCE = 10;
 
-const ENGLISH_SUBORDINATOR_PATTERN = /^(because|that|which|where|what|why|how|if|whether|until)$/;
+const ENGLISH_SUBORDINATOR_PATTERN = /^(because|that|which|where|why|how|if|whether|until)$/;
 const ENGLISH_SUBJECTS = new Map<string, Person | null>([
   ['i', 'singular'],
   ['ive', 'singular'],
@@ -49,6 +49,10 @@ function findEnglishVerbs(words: Word[], terms: TermSpans): PastVerbs {
   const nonVerbs = collectIndexes(terms.nonVerbs);
   const adverbs = collectIndexes(terms.adverbs);
   const determiners = collectIndexes(terms.determiners);
+  const baseVerbs = collectIndexes(terms.baseVerbs);
+  const infinitiveLeads = collectIndexes(terms.infinitiveLeads);
+  /** After "what I did was", a base form reports a past action. */
+  let acceptsBaseForm = false;
   let mainSubject: Person | null = null;
   /** Set from a pronoun until its verb. */
   let adjacentSubject: Person | null | undefined;
@@ -57,9 +61,16 @@ function findEnglishVerbs(words: Word[], terms: TermSpans): PastVerbs {
     const subject = ENGLISH_SUBJECTS.get(key);
     const previousKey = words[index - 1]?.key ?? '';
     if (subject !== undefined && !ENGLISH_SUBORDINATOR_PATTERN.test(previousKey)) mainSubject = subject;
-    const isPast = irregularVerbs.has(index) || (key.endsWith('ed') && !nonVerbs.has(index));
+    acceptsBaseForm = infinitiveLeads.has(index) || (acceptsBaseForm && subject === undefined);
+    const isPast =
+      irregularVerbs.has(index) ||
+      (acceptsBaseForm && baseVerbs.has(index)) ||
+      (key.endsWith('ed') && !nonVerbs.has(index));
     const hasOtherSubject = /^(was|were|been|is|are|had|has|which|that|who|it|this)$/.test(previousKey);
-    const continuesSeries = /^(and|then)$/.test(previousKey) || (determiners.has(index + 1) && !hasOtherSubject);
+    const continuesSeries =
+      infinitiveLeads.has(index - 1) ||
+      /^(and|then)$/.test(previousKey) ||
+      (determiners.has(index + 1) && !hasOtherSubject);
     const seriesSubject = continuesSeries && mainSubject && verbs[mainSubject].length > 0 ? mainSubject : null;
     const person = adjacentSubject === undefined ? seriesSubject : adjacentSubject;
     if (person && isPast) verbs[person].push({ first: index, last: index, key });

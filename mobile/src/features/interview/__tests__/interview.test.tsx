@@ -1,0 +1,156 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { FakeApiError } from '../../../../test/fakeApi';
+import { buildCompletedSession, buildMockSession } from '../../../../test/fixtures/interview';
+import { createTestApp } from '../../../../test/testApp';
+
+const audio = jest.requireMock('expo-audio');
+const PATH = '/mock-sessions/session-1';
+const URL = '/interview/session-1';
+
+async function createInterviewApp(session = buildMockSession(), plan = 'pro') {
+  const app = await createTestApp({ plan });
+  app.api.setResponse('GET /question-sets', { items: [] });
+  app.api.setResponse('GET /mock-sessions', { items: [session] });
+  app.api.setResponse(`GET ${PATH}`, session);
+  app.api.setHandler(`PUT ${PATH}`, ({ body }) => Object.assign(session, body));
+  app.api.setHandler(`POST ${PATH}/complete`, () => Object.assign(session, buildCompletedSession()));
+  for (const [index, turn] of session.turns.entries()) {
+    app.api.setHandler(`PUT ${PATH}/turns/${index}`, () => {
+      turn.status = 'answered';
+      return session;
+    });
+  }
+  return app;
+}
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function recordAnswer() {
+  await pressButton('Answer');
+  await pressButton('Finish');
+}
+
+it('speaks each question, uploads each answer and shows the verdict', async () => {
+  const app = await createInterviewApp();
+  await app.launch(URL);
+
+  await recordAnswer();
+  await recordAnswer();
+
+  expect(await screen.findByText('A story, but no result.')).toBeOnTheScreen();
+  expect(jest.requireMock('expo-speech').speak).toHaveBeenCalledWith('Second question?', { language: 'en-US' });
+  expect(app.services.files.deleteFile).toHaveBeenCalledTimes(2);
+});
+
+it('shows the next question while the upload hangs', async () => {
+  const app = await createInterviewApp();
+  app.api.setHandler(`PUT ${PATH}/turns/0`, () => new Promise(() => undefined));
+  await app.launch(URL);
+
+  await recordAnswer();
+
+  expect(await screen.findByText('Second question?')).toBeOnTheScreen();
+});
+
+it('keeps a recording whose upload fails and retries it after a restart', async () => {
+  const app = await createInterviewApp();
+  app.api.setError(`PUT ${PATH}/turns/0`, 'service_unavailable');
+  await app.launch(URL);
+  await recordAnswer();
+  await screen.findByText('Second question?');
+
+  await app.launch('/interview');
+  app.api.requests.length = 0;
+
+  await waitFor(() => expect(app.api.getRequests(`PUT ${PATH}/turns/0`).length).toBeGreaterThan(1), {
+    timeout: 10_000,
+  });
+  expect(app.services.files.deleteFile).not.toHaveBeenCalled();
+});
+
+it('offers to resume a recording that a call has paused', async () => {
+  const app = await createInterviewApp();
+  await app.launch(URL);
+
+  await audio.recorder.getStatus.withImplementation(
+    () => ({ isRecording: false, durationMillis: 9000 }),
+    async () => {
+      await pressButton('Answer');
+      await pressButton('Resume recording');
+    },
+  );
+
+  expect(audio.recorder.record).toHaveBeenCalledTimes(2);
+  expect(audio.recorder.stop).not.toHaveBeenCalled();
+});
+
+it('offers text mode when the recorder fails', async () => {
+  const app = await createInterviewApp();
+  audio.recorder.prepareToRecordAsync.mockRejectedValueOnce(new Error('The microphone is in use'));
+  await app.launch(URL);
+
+  await pressButton('Answer');
+  await pressButton('Answer in text');
+
+  expect(await screen.findByLabelText('Your answer')).toBeOnTheScreen();
+});
+
+it('links to settings when the microphone is permanently denied', async () => {
+  const app = await createInterviewApp();
+  audio.requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false });
+  await app.launch(URL);
+
+  await pressButton('Open settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+it('keeps a half-typed answer across a restart', async () => {
+  const app = await createInterviewApp(buildMockSession({ mode: 'text' }));
+  await app.launch(URL);
+  await fireEvent.changeText(await screen.findByLabelText('Your answer'), 'Last spring');
+
+  await app.launch(URL);
+
+  expect(await screen.findByDisplayValue('Last spring')).toBeOnTheScreen();
+});
+
+it('reopens a question whose recording was inaudible', async () => {
+  const session = buildMockSession();
+  for (const turn of session.turns) turn.status = 'transcribing';
+  const app = await createInterviewApp(session);
+  app.api.setHandler(`POST ${PATH}/complete`, () => {
+    session.turns[1].status = 'inaudible';
+    throw new FakeApiError('conflict', { reason: 'inaudible_answer' });
+  });
+  await app.launch(URL);
+
+  await pressButton('Answer again');
+
+  expect(await screen.findByText('Second question?')).toBeOnTheScreen();
+});
+
+it('defaults to text mode at the monthly limit', async () => {
+  const app = await createInterviewApp();
+  app.api.setResponse('GET /usage', { voiceMocks: 8, resetDate: '2027-02-01' });
+
+  await app.launch('/interview');
+
+  expect(await screen.findByText('No voice mocks left this month')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start text mock' })).toBeEnabled();
+});
+
+it("plays a saved verdict from the app's API address, on a silenced phone, after a downgrade", async () => {
+  const app = await createInterviewApp(buildCompletedSession(), 'free');
+  app.api.setResponse(`POST ${PATH}/audio`, { url: 'http://localhost/a.mp3', path: '/a.mp3', durationMs: 34_000 });
+  await app.launch(URL);
+
+  await pressButton('Listen to the verdict');
+
+  expect(await screen.findByText('0:00 / 0:34')).toBeOnTheScreen();
+  expect(audio.player.replace).toHaveBeenCalledWith({ uri: `${app.services.apiUrl}/a.mp3` });
+  expect(audio.setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: true, allowsRecording: false });
+});
