@@ -16,10 +16,10 @@ test('acceptance check 6: a dragged card gets a new note and changes the count o
   const card = page.getByRole('button', { name: /Boğaziçi Enerji/ });
   await expect(card).toContainText(directorNote);
 
-  await dragCardOver(page, card, page.getByRole('tab', { name: 'Recruiter screen: 0' }));
+  await dragCardOver(page, card, page.getByRole('tab', { name: '0 Screen' }));
   await page.mouse.up();
 
-  await expect(page.getByRole('tab', { name: 'Recruiter screen: 1', selected: true })).toBeVisible();
+  await expect(page.getByRole('tab', { name: '1 Screen', selected: true })).toBeVisible();
   await expect(card).toContainText('Set your net range');
   await expect(card).toBeInViewport();
   await page.getByRole('tab', { name: 'Today' }).click();
@@ -36,7 +36,7 @@ test('the board pages sideways and keeps its page across navigation', async ({ a
 
   await page.getByRole('button', { name: /Boğaziçi Enerji/ }).hover();
   await page.mouse.wheel(390, 0);
-  await expect(page.getByRole('tab', { name: 'Applied: 1', selected: true })).toBeVisible();
+  await expect(page.getByRole('tab', { name: '1 Applied', selected: true })).toBeVisible();
   await card.click();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 
@@ -67,9 +67,9 @@ test('a move among 1,000 applications mounts only a window of cards', async ({ a
   await app.open('/jobs', user);
   const cards = page.getByRole('button', { name: /Company \d/ });
 
-  await dragCardOver(page, cards.first(), page.getByRole('tab', { name: 'Applied: 500' }));
+  await dragCardOver(page, cards.first(), page.getByRole('tab', { name: '500 Applied' }));
   await page.mouse.up();
 
-  await expect(page.getByRole('tab', { name: 'Applied: 501' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: '501 Applied' })).toBeVisible();
   expect(await cards.count()).toBeLessThan(60);
 });

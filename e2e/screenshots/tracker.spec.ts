@@ -12,14 +12,14 @@ test('board', async ({ app, page, language, capture, createUser }) => {
   await capture('tracker/board');
 
   await app.setOffline(true);
-  await dragCardOver(page, card, page.getByRole('tab', { name: tracker.stages.recruiter }));
+  await dragCardOver(page, card, page.getByRole('tab', { name: tracker.shortStages.recruiter }));
   await capture('tracker/board-dragging');
   await page.mouse.up();
   await expect(page.getByText(tracker.card.pendingNote)).toBeInViewport();
   await capture('tracker/board-offline');
   await app.setOffline(false);
 
-  await page.getByRole('tab', { name: tracker.stages.onsite }).click();
+  await page.getByRole('tab', { name: tracker.shortStages.onsite }).click();
   await capture('tracker/board-empty-stage');
 
   await page.getByRole('button', { name: tracker.search.label }).click();

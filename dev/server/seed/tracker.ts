@@ -14,7 +14,7 @@ interface SeedApplication {
   role: Localized;
   /** How many days ago the card entered each stage, in order. */
   daysAgoByStage: Partial<Record<Stage, number>>;
-  outcome?: Outcome;
+  outcome?: Outcome | null;
   hasDetails?: boolean;
 }
 

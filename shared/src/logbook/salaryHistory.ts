@@ -5,7 +5,7 @@ import { isSalaryEntry, type LogEntry, type SalaryEntry } from './logEntry.ts';
 
 export interface RealRaise {
   percent: number;
-  /** The salary that would have kept the previous one's purchasing power. */
+  /** The previous salary in the prices of the index's latest month. */
   breakEvenAmount: number;
   /** True when the raise is later than the index, so that its last months of inflation are not counted. */
   isPartial: boolean;
@@ -28,10 +28,9 @@ function calculateRealRaise(previous: SalaryEntry, entry: SalaryEntry, priceInde
   const latestMonth = getLatestIndexEntry(priceIndex).month;
   const isCovered = priceIndex.items.some(({ month }) => month < latestMonth && previous.date.startsWith(month));
   if (!isCovered) return null;
-  const breakEvenAmount =
-    adjustForInflation(previous.amount, previous.date, priceIndex) / adjustForInflation(1, entry.date, priceIndex);
+  const breakEvenAmount = adjustForInflation(previous.amount, previous.date, priceIndex);
   return {
-    percent: 100 * (entry.amount / breakEvenAmount - 1),
+    percent: 100 * (adjustForInflation(entry.amount, entry.date, priceIndex) / breakEvenAmount - 1),
     breakEvenAmount,
     isPartial: entry.date.slice(0, 7) > latestMonth,
   };

@@ -52,15 +52,16 @@ export function ApplicationCardContent({
             {role || t('unknownRole')}
           </Text>
         </View>
-        <View className="items-end gap-1">
+        {dateBadge}
+      </View>
+      {(showsStatus || hasSignalAlert || isPending) && (
+        <View className="flex-row flex-wrap gap-1.5">
           {showsStatus && (
             <Badge label={formatStatus(application)} tone={outcome === 'accepted' ? 'success' : 'dark'} />
           )}
-          {isPending ? <PendingBadge /> : dateBadge}
+          {hasSignalAlert && <Badge icon={TriangleAlert} tone="danger" label={t('signals:types.layoff')} />}
+          {isPending && <PendingBadge />}
         </View>
-      </View>
-      {hasSignalAlert && (
-        <Badge icon={TriangleAlert} tone="danger" label={t('signals:types.layoff')} className="self-start" />
       )}
       {nextEventAt !== null && stage !== 'closed' && isFuture(nextEventAt) && (
         <View className="flex-row items-center gap-2 px-3">

@@ -3,7 +3,7 @@ import { DAY_MS } from '@kerteriz/shared/locale';
 import { applicationEntity } from '@kerteriz/shared/tracker';
 import '@shopify/flash-list/jestSetup';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { buildJob } from '../../../../test/fixtures/jobs';
+import { buildJobDetail } from '../../../../test/fixtures/jobs';
 import { buildSignal } from '../../../../test/fixtures/signals';
 import { buildApplication } from '../../../../test/fixtures/tracker';
 import { createTestApp } from '../../../../test/testApp';
@@ -40,7 +40,7 @@ describe('board', () => {
   it('opens on the stage that a link names', async () => {
     await launchTracker([buildApplication(), buildApplication({ stage: 'offer' })], '/jobs?stage=offer');
 
-    expect(await screen.findByRole('tab', { name: 'Offer: 1' })).toBeSelected();
+    expect(await screen.findByRole('tab', { name: '1 Offer' })).toBeSelected();
   });
 
   it('keeps an offline move across an app kill, with its note pending', async () => {
@@ -52,7 +52,7 @@ describe('board', () => {
     await pressControl('radio', 'Recruiter screen');
     await app.launch('/jobs');
 
-    expect(await screen.findByRole('tab', { name: 'Recruiter screen: 1' })).toBeSelected();
+    expect(await screen.findByRole('tab', { name: '1 Screen' })).toBeSelected();
     expect(await screen.findByText(/note arrives once this change syncs/)).toBeOnTheScreen();
   });
 
@@ -83,7 +83,7 @@ describe('board', () => {
   it('renders only a window of 1,000 cards', async () => {
     await launchTracker(Array.from({ length: 1000 }, () => buildApplication()));
 
-    expect(await screen.findByRole('tab', { name: 'Applied: 1000' })).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: '1000 Applied' })).toBeOnTheScreen();
     expect((await screen.findAllByText('Boğaziçi Enerji')).length).toBeLessThan(40);
   });
 
@@ -109,7 +109,7 @@ describe('board', () => {
 
 describe('deleting a tracked job', () => {
   async function openDeleteSheet() {
-    const job = buildJob();
+    const job = buildJobDetail();
     const app = await createTestApp();
     app.api.setRecords(jobEntity, [job]);
     app.api.setRecords(applicationEntity, [buildApplication({ jobId: job.id })]);
@@ -147,7 +147,7 @@ describe('detail', () => {
   it('closes with an outcome', async () => {
     const app = await launchDetail();
 
-    await pressControl('button', /^Change stage/);
+    await pressControl('button', /Change stage/);
     await pressControl('radio', 'No response');
 
     await expectOnServer(app, { stage: 'closed', outcome: 'no_response' });
@@ -216,7 +216,7 @@ describe('detail', () => {
 
     await pressControl('button', 'I have applied');
 
-    expect(screen.getByRole('button', { name: 'Change stage: Saved' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Saved Change stage/ })).toBeOnTheScreen();
     expect(api.getRequests('POST /sync')).toEqual([]);
   });
 });

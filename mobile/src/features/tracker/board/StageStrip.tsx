@@ -47,7 +47,7 @@ export function StageStrip(props: StageStripProps): ReactElement {
             key={stage}
             role="tab"
             aria-selected={stage === selectedStage}
-            aria-label={`${t(`stages.${stage}`)}: ${count}`}
+            accessibilityHint={t(`stages.${stage}`)}
             onPress={() => selectStage(stage)}
             containerClassName="flex-1"
             className="min-h-14 items-center justify-center rounded-tile py-1.5"
@@ -61,7 +61,7 @@ export function StageStrip(props: StageStripProps): ReactElement {
               color={TONES[tone].content}
               numberOfLines={1}
               adjustsFontSizeToFit
-              className="tracking-tight"
+              className={isNarrow ? 'tracking-tighter' : 'tracking-tight'}
             >
               {t(`shortStages.${stage}`)}
             </Text>

@@ -37,12 +37,7 @@ export function DetailSummary({ application, onOpenSheet }: DetailSectionProps):
           />
         )}
       </View>
-      <Card
-        variant="filled"
-        className="gap-3"
-        accessibilityLabel={`${t('stagePicker.title')}: ${status}`}
-        onPress={() => onOpenSheet('stage')}
-      >
+      <Card variant="filled" className="gap-3" onPress={() => onOpenSheet('stage')}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text weight="semibold">{status}</Text>
           <View className="flex-row items-center gap-1">
