@@ -20,4 +20,5 @@ COPY backend/src backend/src
 USER node
 EXPOSE 3000
 HEALTHCHECK CMD node --eval "fetch('http://localhost:' + process.env.PORT + '/health').then((response) => process.exit(response.ok ? 0 : 1))"
-CMD ["node", "backend/src/main.ts"]
+# A smaller young generation keeps the process under 400 MB resident.
+CMD ["node", "--max-semi-space-size=8", "backend/src/main.ts"]

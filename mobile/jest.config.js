@@ -4,7 +4,7 @@ const ESM_PACKAGES = [
   'expo',
   '@expo',
   'standard-navigation',
-  '@sentry/react-native',
+  '@sentry',
   'nativewind',
   '@shopify',
   '@gorhom',
