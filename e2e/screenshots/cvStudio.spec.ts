@@ -1,6 +1,18 @@
 import { CV_TEXTS } from '../../backend/test/factories/cvText.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { loadMessages } from '../support/messages.ts';
+import { captureLoadingStates, closeSheet } from '../support/screenStates.ts';
+
+test('loading, error and read-only', async ({ app, page, language, capture, createUser }) => {
+  const { cvStudio, common } = loadMessages(language);
+  const user = await createUser({ seed: 'cv', deletionRequestedAt: new Date().toISOString() });
+  await captureLoadingStates(
+    { app, capture },
+    { user, path: '/cv', apiPath: '/cv-versions', name: 'cv-studio/tab', retryLabel: common.actions.retry },
+  );
+  await expect(page.getByRole('button', { name: cvStudio.fixNext })).toBeVisible();
+  await capture('cv-studio/read-only');
+});
 
 test('tabs', async ({ app, page, language, capture, createUser }) => {
   const { tabs, fixNext, skim } = loadMessages(language).cvStudio;
@@ -18,14 +30,13 @@ test('tabs', async ({ app, page, language, capture, createUser }) => {
 });
 
 test('evidence', async ({ app, page, language, capture, createUser }) => {
-  const { cvStudio, common } = loadMessages(language);
+  const { cvStudio } = loadMessages(language);
   await app.open('/cv', await createUser({ seed: 'cv' }));
   for (const [component, label] of Object.entries(cvStudio.score.components)) {
     await page.getByRole('button', { name: new RegExp(`^${label}: \\d`) }).click();
     await expect(page.getByRole('dialog')).toBeVisible();
     await capture(`cv-studio/evidence-${component}`);
-    await page.getByRole('button', { name: common.actions.close }).click({ position: { x: 5, y: 5 } });
-    await expect(page.getByRole('dialog')).toBeHidden();
+    await closeSheet(page);
   }
 });
 

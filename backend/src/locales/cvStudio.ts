@@ -35,7 +35,9 @@ const turkishAdvice = {
   verdicts: {
     noNumbers: (count: number): string => `Görev saymışsınız, sonuç yok. ${count} maddeye rakam ekleyin.`,
     fewNumbers: (bareCount: number, count: number): string =>
-      `${bareCount} maddeniz rakamsız. En az ${count === 1 ? 'birine' : `${count} tanesine`} rakam ekleyin.`,
+      bareCount === 1
+        ? 'Bir maddeniz rakamsız. Ona da rakam ekleyin.'
+        : `${bareCount} maddeniz rakamsız. En az ${count === 1 ? 'birine' : `${count} tanesine`} rakam ekleyin.`,
     unclear: (count: number, quote: string): string =>
       `${count} satır zor okunuyor. Önce “${quote}” satırını düzeltin.`,
     thin: 'Bu CV az şey kanıtlıyor. Son işinize aracı ve sonucu belli iki madde ekleyin.',
@@ -80,7 +82,9 @@ export const CV_ADVICE: Localized<typeof turkishAdvice> = {
     verdicts: {
       noNumbers: (count) => `You list duties, not results. Put a number in ${count} of your bullets.`,
       fewNumbers: (bareCount, count) =>
-        `There is no number in ${bareCount} of your bullets. Add one to at least ${count} of them.`,
+        bareCount === 1
+          ? 'One bullet measures nothing. Put a number in it.'
+          : `${bareCount} bullets measure nothing. Put a number in at least ${count === 1 ? 'one' : count}.`,
       unclear: (count, quote) => `${count} lines are hard to read. Fix “${quote}” first.`,
       thin: 'This CV proves little. Add two bullets to your latest job, each with a tool and a result.',
       finished: 'The lines are done, but this is still a general CV. Tailor it to the next posting.',

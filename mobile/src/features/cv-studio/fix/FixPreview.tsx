@@ -23,7 +23,7 @@ export function FixPreview({ fix, answer, atsScore, onEdit }: FixPreviewProps): 
     <Card variant="filled" className="flex-row gap-1">
       <View className="flex-1 gap-1.5">
         {originalText !== '' && !newRows.includes(originalText) && (
-          <Text variant="small" color="secondary" numberOfLines={4} className="line-through">
+          <Text variant="small" color="secondary" className="line-through">
             {originalText}
           </Text>
         )}
