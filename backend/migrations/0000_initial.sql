@@ -1,3 +1,10 @@
+CREATE TABLE "academy_progress" (
+	"user_id" uuid NOT NULL,
+	"tasks_done" text[] NOT NULL,
+	"completed_at" timestamp with time zone,
+	CONSTRAINT "academy_progress_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"request_count" integer NOT NULL,
@@ -259,6 +266,30 @@ CREATE TABLE "signals" (
 	CONSTRAINT "signals_linkHash_unique" UNIQUE("link_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "skill_trends" (
+	"job_function" text NOT NULL,
+	"keyword_id" text NOT NULL,
+	"share_increase" double precision NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "skill_trends_job_function_keyword_id_pk" PRIMARY KEY("job_function","keyword_id")
+);
+--> statement-breakpoint
+CREATE TABLE "skills" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL,
+	"name" text NOT NULL,
+	"keyword_id" text,
+	"level" integer NOT NULL,
+	"last_used" date,
+	"is_gap" boolean NOT NULL,
+	"premium" double precision,
+	"outlook" double precision,
+	"weeks_to_bridge" integer
+);
+--> statement-breakpoint
 CREATE TABLE "authorization_codes" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -371,6 +402,7 @@ CREATE TABLE "usage_records" (
 	"result" jsonb
 );
 --> statement-breakpoint
+ALTER TABLE "academy_progress" ADD CONSTRAINT "academy_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_grants" ADD CONSTRAINT "plan_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -391,6 +423,7 @@ ALTER TABLE "onboarding_profiles" ADD CONSTRAINT "onboarding_profiles_user_id_us
 ALTER TABLE "salary_lookups" ADD CONSTRAINT "salary_lookups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_audits" ADD CONSTRAINT "profile_audits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_follows" ADD CONSTRAINT "company_follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "skills" ADD CONSTRAINT "skills_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "speech_clips" ADD CONSTRAINT "speech_clips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -428,6 +461,7 @@ CREATE INDEX "salary_lookups_user_id_created_at_index" ON "salary_lookups" USING
 CREATE INDEX "profile_audits_user_id_created_at_index" ON "profile_audits" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "company_follows_user_id_index" ON "company_follows" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "signals_subject_keys_index" ON "signals" USING gin ("subject_keys");--> statement-breakpoint
+CREATE INDEX "skills_user_id_index" ON "skills" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "authorization_codes_user_id_index" ON "authorization_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "identities_issuer_subject_index" ON "identities" USING btree ("issuer","subject");--> statement-breakpoint
