@@ -4,8 +4,9 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { OnlineRow } from '../../components/OnlineRow';
-import { ConfirmSheet, ListGroup } from '../../components/ui';
+import { Button, ListGroup, Sheet } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useIsReadOnly } from '../../services/api/accountQueries';
 import { BillingError } from './BillingError';
@@ -15,7 +16,8 @@ function CancelSubscriptionRow({ subscription }: { subscription: Subscription })
   const { t } = useTranslation('billing');
   const language = useLanguage();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const cancellation = useCancelSubscription(() => setIsSheetOpen(false));
+  const closeSheet = (): void => setIsSheetOpen(false);
+  const cancellation = useCancelSubscription(closeSheet);
   return (
     <>
       {subscription.willRenew && (
@@ -26,18 +28,23 @@ function CancelSubscriptionRow({ subscription }: { subscription: Subscription })
           onPress={() => setIsSheetOpen(true)}
         />
       )}
-      <ConfirmSheet
+      <Sheet
         isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={closeSheet}
         title={t('manage.cancelTitle')}
         message={t('manage.cancelMessage', { date: formatDate(subscription.expiresAt, language, 'dayMonthYear') })}
-        confirmLabel={t('manage.cancelInStore', { store: t(`stores.${subscription.store}`) })}
-        isDestructive
-        isLoading={cancellation.isPending}
-        onConfirm={() => cancellation.run(subscription.store)}
       >
         <BillingError action={cancellation} />
-      </ConfirmSheet>
+        <View className="gap-2">
+          <Button
+            label={t('manage.cancelInStore', { store: t(`stores.${subscription.store}`) })}
+            variant="danger"
+            isLoading={cancellation.isPending}
+            onPress={() => cancellation.run(subscription.store)}
+          />
+          <Button label={t('manage.keep')} variant="secondary" onPress={closeSheet} />
+        </View>
+      </Sheet>
     </>
   );
 }

@@ -6,9 +6,10 @@ import Target from 'lucide-react-native/icons/target';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionError } from '../../components/ActionError';
 import { CoachButton } from '../../components/OnlineButton';
-import { Badge, Button, Card, CoachNote, ConfirmSheet, ListGroup, ListRow, Text } from '../../components/ui';
+import { Badge, Button, Card, CoachNote, ListGroup, ListRow, Sheet, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useCancelExpertSession } from './queries';
 
@@ -18,22 +19,23 @@ const JOIN_PERIOD_MS = 2 * HOUR_MS;
 function CancelSessionButton({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('expertSession');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const cancellation = useCancelExpertSession(() => setIsSheetOpen(false));
+  const closeSheet = (): void => setIsSheetOpen(false);
+  const cancellation = useCancelExpertSession(closeSheet);
   return (
     <>
       <CoachButton label={t('cancel')} variant="secondary" onPress={() => setIsSheetOpen(true)} />
-      <ConfirmSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={t('cancelTitle')}
-        message={t('cancelMessage')}
-        confirmLabel={t('cancelConfirm')}
-        isDestructive
-        isLoading={cancellation.isPending}
-        onConfirm={() => cancellation.run(id)}
-      >
+      <Sheet isOpen={isSheetOpen} onClose={closeSheet} title={t('cancelTitle')} message={t('cancelMessage')}>
         <ActionError action={cancellation} />
-      </ConfirmSheet>
+        <View className="gap-2">
+          <Button
+            label={t('cancelConfirm')}
+            variant="danger"
+            isLoading={cancellation.isPending}
+            onPress={() => cancellation.run(id)}
+          />
+          <Button label={t('keep')} variant="secondary" onPress={closeSheet} />
+        </View>
+      </Sheet>
     </>
   );
 }

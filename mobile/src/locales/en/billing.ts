@@ -72,8 +72,8 @@ export const billing: typeof tr.billing = {
     pro: 'Switch to Pro',
     premium: 'Switch to Premium',
     terms: {
-      month: 'Renews every month through {{store}}. Cancel at any time.',
-      year: 'Renews every year through {{store}}. Cancel at any time.',
+      month: 'Renews monthly via {{store}}. Cancel any time.',
+      year: 'Renews yearly via {{store}}. Cancel any time.',
     },
     purchased: '{{plan}} is now active',
     deferred: '{{plan}} starts at the next renewal',
@@ -92,6 +92,7 @@ export const billing: typeof tr.billing = {
     cancelHint: 'You keep it until the period ends',
     cancelTitle: 'Cancel your subscription?',
     cancelMessage: 'Your plan lasts until {{date}}. After that you can still read your saved results.',
+    keep: 'Keep my plan',
     cancelInStore: 'Cancel in {{store}}',
   },
   errors: {

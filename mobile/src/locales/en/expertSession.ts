@@ -34,5 +34,6 @@ export const expertSession: typeof tr.expertSession = {
   cancel: 'Cancel the session',
   cancelTitle: 'Cancel this session?',
   cancelMessage: 'It is not used up. You can send a new request while you are on Premium.',
+  keep: 'Keep the session',
   cancelConfirm: 'Yes, cancel it',
 };

@@ -90,6 +90,7 @@ export const billing = {
     cancelHint: 'Dönem sonuna kadar kullanırsınız',
     cancelTitle: 'Abonelik iptal edilsin mi?',
     cancelMessage: 'Planınız {{date}} gününe kadar sürer. Sonrasında kayıtlı sonuçlarınızı okumaya devam edersiniz.',
+    keep: 'Planım kalsın',
     cancelInStore: '{{store}} üzerinden iptal et',
   },
   errors: {

@@ -32,5 +32,6 @@ export const expertSession = {
   cancel: 'Görüşmeyi iptal et',
   cancelTitle: 'Görüşme iptal edilsin mi?',
   cancelMessage: 'Hakkınız yanmaz. Premium planınız sürdükçe yeni bir talep gönderebilirsiniz.',
+  keep: 'Görüşme kalsın',
   cancelConfirm: 'Evet, iptal et',
 };

@@ -16,6 +16,7 @@ const TABLES_WITHOUT_OWNER = [
   'authorization_requests',
   'pay_datasets',
   'signals',
+  'skill_trends',
 ];
 
 const backend = await setUpBackend();
