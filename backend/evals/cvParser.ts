@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { ApiError } from '../src/errors.ts';
 import { parseCvFile } from '../src/services/cv-files/parseCvFile.ts';
 import { toLookupKey } from '../src/services/cv-files/structure/lexicon.ts';
+import { measureSpeedRatio } from './cvParserSpeed.ts';
 import type { Evaluation } from './evaluation.ts';
 
 const entryLabelSchema = z.object({
@@ -114,15 +115,21 @@ export const evaluateCvParser: Evaluation = async (directory) => {
 
   const results: FileResult[] = [];
   const refusals: string[] = [];
+  const readablePdfs: Buffer[] = [];
   for (const { filePath, label } of corpus) {
     const fileName = path.basename(filePath);
+    const content = readFileSync(filePath);
     try {
-      results.push(compareWithLabel(fileName, label, (await parseCvFile(readFileSync(filePath))).lines));
+      results.push(compareWithLabel(fileName, label, (await parseCvFile(content)).lines));
+      if (fileName.endsWith('.pdf')) readablePdfs.push(content);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       refusals.push(`  ${fileName}: refused as ${error.details.reason}`);
       if (error.details.reason !== 'scanned') results.push(compareWithLabel(fileName, label, []));
     }
   }
-  return formatReport(results, refusals);
+  const report = formatReport(results, refusals);
+  if (readablePdfs.length === 0) return report;
+  const speedRatio = await measureSpeedRatio(readablePdfs);
+  return `${report}\n  Parsing and scoring take ${speedRatio.toFixed(2)} times bare pdf.js text extraction`;
 };

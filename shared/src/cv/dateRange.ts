@@ -95,10 +95,19 @@ function convertMatch(match: RegExpExecArray): DateRangeMatch | null {
   };
 }
 
+/** `matchAll` copies its pattern on every call, which costs more than the search itself for one this long. */
+function listMatches(foldedText: string): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = RANGE_PATTERN.exec(foldedText); match; match = RANGE_PATTERN.exec(foldedText)) matches.push(match);
+  return matches;
+}
+
 /** Finds the first date range in `text`, or else its last single date. `text` must have single spaces. */
 export function findDateRange(text: string): DateRangeMatch | null {
   if (!/\d\d/.test(text)) return null;
-  const matches = [...foldInPlace(text).matchAll(RANGE_PATTERN)].map(convertMatch).filter((match) => match !== null);
+  const matches = listMatches(foldInPlace(text))
+    .map(convertMatch)
+    .filter((match) => match !== null);
   return matches.find((match) => !match.isSingleDate) ?? matches.pop() ?? null;
 }
 

@@ -25,9 +25,11 @@ function readEntries(lines: SourceLine[], section: CvSection): Entry[] {
 
 /** Returns the employer of an entry that only introduces the roles under it. */
 function getGroupEmployer({ title, organization, body }: Entry): string | undefined {
-  if (body.some((row) => row.line.isBullet) || (title && (organization || mentionsAny(title, 'jobTitles'))))
-    return undefined;
-  return organization ?? title;
+  if (body.some((row) => row.line.isBullet)) return undefined;
+  if (!title) return organization;
+  const isJob =
+    organization || mentionsAny(title, 'jobTitles', 'jobFields') || body.some((row) => row.type === 'description');
+  return isJob ? undefined : title;
 }
 
 /** Gives each of several roles under one employer its own copy of the employer. */

@@ -1,0 +1,30 @@
+import { extractText } from 'unpdf';
+import { parseCvFile } from '../src/services/cv-files/parseCvFile.ts';
+import { calculateAtsScore } from '../src/services/cv-studio/atsScore.ts';
+
+const ROUND_COUNT = 10;
+
+async function measureDuration(run: () => Promise<unknown>): Promise<number> {
+  const startTime = performance.now();
+  await run();
+  return performance.now() - startTime;
+}
+
+/** Returns the time to parse and score `pdfs` as a multiple of bare text extraction, from each file's best round. */
+export async function measureSpeedRatio(pdfs: Buffer[]): Promise<number> {
+  let bareTotal = 0;
+  let parserTotal = 0;
+  for (const pdf of pdfs) {
+    const parseAndScore = async (): Promise<unknown> =>
+      calculateAtsScore((await parseCvFile(pdf)).lines, { jobFunction: 'finance' });
+    const bareDurations: number[] = [];
+    const parserDurations: number[] = [];
+    for (let round = 0; round < ROUND_COUNT; round += 1) {
+      bareDurations.push(await measureDuration(() => extractText(new Uint8Array(pdf))));
+      parserDurations.push(await measureDuration(parseAndScore));
+    }
+    bareTotal += Math.min(...bareDurations);
+    parserTotal += Math.min(...parserDurations);
+  }
+  return parserTotal / bareTotal;
+}
