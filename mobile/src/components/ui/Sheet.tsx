@@ -51,7 +51,8 @@ function Handle(): ReactElement {
 function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactElement {
   const { isOpen, title, isTitleHidden, message, children, onDismiss } = props;
   const modalRef = useRef<BottomSheetModal>(null);
-  const topInset = useSafeAreaInsets().top + 8;
+  // The library reads a shared value during render when `topInset` changes, so it is fixed per presentation.
+  const [topInset] = useState(useSafeAreaInsets().top + 8);
   const paddingBottom = useBottomMargin() + 4;
   const windowHeight = useWindowDimensions().height;
 

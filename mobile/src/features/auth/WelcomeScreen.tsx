@@ -3,12 +3,12 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, LogoMark, ScalePressable, ScreenLayout, Text } from '../../components/ui';
+import { Button, LogoMark, ScreenLayout, Text } from '../../components/ui';
 import { setAppLanguage, useLanguage } from '../../locales';
+import { LegalLinks } from '../account/LegalLinks';
 import { SocialSignInButtons } from '../social-sign-in/SocialSignInButtons';
 import { WelcomeBackdrop, WelcomeIllustration } from './WelcomeIllustration';
 
-const LEGAL_DOCUMENTS = ['privacy', 'terms'] as const;
 const MIN_ILLUSTRATED_HEIGHT = 720;
 
 export function WelcomeScreen(): ReactElement {
@@ -50,20 +50,7 @@ export function WelcomeScreen(): ReactElement {
         <Text variant="caption" color="secondary" className="text-center">
           {t('welcome.privacyNote')}
         </Text>
-        <View className="flex-row flex-wrap justify-center gap-x-4">
-          {LEGAL_DOCUMENTS.map((document) => (
-            <ScalePressable
-              key={document}
-              role="link"
-              className="min-h-11 justify-center"
-              onPress={() => router.push(`/legal/${document}`)}
-            >
-              <Text variant="caption" color="secondary" className="underline">
-                {t(`welcome.${document}`)}
-              </Text>
-            </ScalePressable>
-          ))}
-        </View>
+        <LegalLinks />
       </View>
     </ScreenLayout>
   );
