@@ -11,8 +11,6 @@ export const auth: typeof tr.auth = {
     continueWithEmail: 'Continue with e-mail',
     otherLanguage: 'Türkçe',
     privacyNote: 'Your data is stored in Frankfurt. We never ask for a national ID.',
-    privacy: 'Privacy notice',
-    terms: 'Terms of use',
   },
   email: {
     title: 'What is your e-mail?',

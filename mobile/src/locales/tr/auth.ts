@@ -9,8 +9,6 @@ export const auth = {
     continueWithEmail: 'E-posta ile devam et',
     otherLanguage: 'English',
     privacyNote: 'Verileriniz Frankfurt’ta saklanır. Kimlik numarası istemeyiz.',
-    privacy: 'Aydınlatma metni',
-    terms: 'Kullanım koşulları',
   },
   email: {
     title: 'E-posta adresiniz ne?',
