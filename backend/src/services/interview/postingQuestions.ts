@@ -12,7 +12,7 @@ import { buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { createTurn, getQuestionSet, selectTurns } from './questionSets.ts';
 
 const QUESTION_COUNT = 5;
-const IMPORTANCE_ORDER: KeywordImportance[] = ['required', 'duty', 'preferred'];
+const IMPORTANCE_ORDER: KeywordImportance[] = ['required', 'duty', 'preferred', 'alternative'];
 /** A degree, a certificate or a language gives no story to tell. */
 const STORY_CATEGORIES: KeywordCategory[] = ['skill', 'standard', 'tool'];
 
