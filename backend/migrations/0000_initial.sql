@@ -59,6 +59,17 @@ CREATE TABLE "subscriptions" (
 	"next_check_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "case_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"case_id" text NOT NULL,
+	"answer" text NOT NULL,
+	"grade" integer NOT NULL,
+	"review" jsonb NOT NULL,
+	"idempotency_key" text
+);
+--> statement-breakpoint
 CREATE TABLE "cv_fixes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -406,6 +417,7 @@ ALTER TABLE "academy_progress" ADD CONSTRAINT "academy_progress_user_id_users_id
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_grants" ADD CONSTRAINT "plan_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "case_attempts" ADD CONSTRAINT "case_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cv_fixes" ADD CONSTRAINT "cv_fixes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cv_fixes" ADD CONSTRAINT "cv_fixes_cv_version_id_cv_versions_id_fk" FOREIGN KEY ("cv_version_id") REFERENCES "public"."cv_versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cv_versions" ADD CONSTRAINT "cv_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -443,6 +455,8 @@ CREATE INDEX "users_deletion_requested_at_index" ON "users" USING btree ("deleti
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "subscriptions_store_purchase_token_index" ON "subscriptions" USING btree ("store","purchase_token");--> statement-breakpoint
 CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at") WHERE next_check_at is not null;--> statement-breakpoint
+CREATE INDEX "case_attempts_user_id_created_at_index" ON "case_attempts" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "case_attempts_user_id_idempotency_key_index" ON "case_attempts" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "cv_fixes_version_index" ON "cv_fixes" USING btree ("cv_version_id","fingerprint");--> statement-breakpoint
 CREATE INDEX "cv_fixes_user_index" ON "cv_fixes" USING btree ("user_id","status");--> statement-breakpoint
 CREATE INDEX "cv_versions_user_index" ON "cv_versions" USING btree ("user_id","created_at","sequence");--> statement-breakpoint
