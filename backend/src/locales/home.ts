@@ -14,6 +14,8 @@ interface DailyActionMessages {
   sendApplication(company: string, dayCount: number): string;
   analysePosting(persona: string): string;
   analyseAnyPosting: string;
+  skillGap(name: string, weekCount: number): string;
+  academyTask(week: number, title: string): string;
   logSalary: string;
   logProgress: string;
 }
@@ -35,6 +37,9 @@ export const DAILY_ACTION_MESSAGES: Localized<DailyActionMessages> = {
       `${company} ${dayCount} gündür kayıtlı duruyor. Bugün başvurun ya da kartı kapatın.`,
     analysePosting: (persona) => `Hedefiniz: ${persona}. Bu düzeyde bir ilan yapıştırın, eksiklerinizi çıkarayım.`,
     analyseAnyPosting: 'İstediğiniz işin bir ilanını yapıştırın, eksiklerinizi çıkarayım.',
+    skillGap: (name, weekCount) =>
+      `İlk eksiğiniz: ${name}. Yaklaşık ${weekCount} haftalık iş; bugün yarım saat çalışın.`,
+    academyTask: (week, title) => `Akademi, ${week}. hafta: ${title}.`,
     logSalary: 'Defterde maaşınız yok. Son net maaşınızı yazın; pazarlık o rakamdan başlar.',
     logProgress: 'Son aldığınız zammı, eğitimi veya sertifikayı deftere yazın. Görüşmede kanıt gerekir.',
   },
@@ -58,6 +63,9 @@ export const DAILY_ACTION_MESSAGES: Localized<DailyActionMessages> = {
     analysePosting: (persona) =>
       `Your target: ${persona}. Paste one posting at that level and I will list what you lack.`,
     analyseAnyPosting: 'Paste one posting for the job you want and I will list what you lack.',
+    skillGap: (name, weekCount) =>
+      `Your top gap: ${name}. It takes about ${weekCount === 1 ? 'a week' : `${weekCount} weeks`}; put in half an hour today.`,
+    academyTask: (week, title) => `Academy, week ${week}: ${title}.`,
     logSalary: 'Your logbook has no salary. Enter your latest net pay; every negotiation starts there.',
     logProgress: 'Log your latest raise, course or certificate. You will need proof in the interview.',
   },

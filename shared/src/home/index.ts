@@ -12,6 +12,8 @@ const dailyActionKindSchema = z.enum([
   'cvFix',
   'sendApplication',
   'analysePosting',
+  'skillGap',
+  'academyTask',
   'updateLogbook',
 ]);
 export type DailyActionKind = z.infer<typeof dailyActionKindSchema>;

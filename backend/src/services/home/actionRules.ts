@@ -1,7 +1,8 @@
 import type { CareerTarget } from '@kerteriz/shared/career';
 import type { DailyActionKind } from '@kerteriz/shared/home';
-import type { CandidateFinder } from './candidate.ts';
+import type { CandidateContext, CandidateFinder } from './candidate.ts';
 import { findCvFixes, findLogbookUpdate, findMissingCv, findPostingToAnalyse } from './growthCandidates.ts';
+import { findNextAcademyTask, findTopGap, isAcademyTaskDone, isGapClosed } from './learningCandidates.ts';
 import {
   findApplicationDeadlines,
   findCompanyRisks,
@@ -19,6 +20,8 @@ interface ActionRule {
   repeatAfterDays: number;
   /** True when the subject disappears because the user did the action. Otherwise another action replaces it. */
   isDoneWhenGone?: boolean;
+  /** For a subject that can also disappear for other reasons: returns true when the user did the action. */
+  isSubjectDone?(context: CandidateContext, subjectKey: string): Promise<boolean>;
 }
 
 export const ACTION_RULES: Record<DailyActionKind, ActionRule> = {
@@ -41,6 +44,20 @@ export const ACTION_RULES: Record<DailyActionKind, ActionRule> = {
     priority: 40,
     priorityByTarget: { new_job: 50, promotion: 20 },
     repeatAfterDays: 2,
+  },
+  skillGap: {
+    findCandidates: findTopGap,
+    priority: 42,
+    priorityByTarget: { switch: 75, promotion: 75 },
+    repeatAfterDays: 4,
+    isSubjectDone: isGapClosed,
+  },
+  academyTask: {
+    findCandidates: findNextAcademyTask,
+    priority: 38,
+    priorityByTarget: { first_job: 95 },
+    repeatAfterDays: 2,
+    isSubjectDone: isAcademyTaskDone,
   },
   updateLogbook: {
     findCandidates: findLogbookUpdate,

@@ -33,7 +33,8 @@ async function reviseAction(
   const rule = ACTION_RULES[action.kind];
   const candidate = (await rule.findCandidates(context)).find(({ subjectKey }) => subjectKey === action.subjectKey);
   if (candidate || action.status !== 'open') return candidate ?? {};
-  return rule.isDoneWhenGone ? { status: 'done' } : chooseAction(context, history);
+  const isDone = rule.isDoneWhenGone ?? (await rule.isSubjectDone?.(context, action.subjectKey));
+  return isDone ? { status: 'done' } : chooseAction(context, history);
 }
 
 /** Returns the last 31 actions, newest first, after choosing or revising today's. */

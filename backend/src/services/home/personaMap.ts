@@ -1,20 +1,19 @@
 import type { PersonaMap } from '@kerteriz/shared/home';
+import { rankGaps } from '@kerteriz/shared/skills';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
-import { findActiveCv } from '../cv-studio/versions.ts';
-import { findKeywords, getCoreKeywords, getImpliedKeywordIds } from '../keywords/index.ts';
 import { getPersonas } from '../onboarding/persona.ts';
 import { findOnboardingProfile } from '../onboarding/profiles.ts';
+import { GRADE_KEYWORDS } from '../skills/content.ts';
+import { listSkills } from '../skills/skills.ts';
 
-const MAX_GAP_COUNT = 2;
-
+/** The map shows the top gap, then the gap that the target grade needs most, or else the second gap. */
 export async function getPersonaMap(context: UserContext): Promise<PersonaMap> {
   const { language } = context.user;
   const personas = getPersonas(requireFound(await findOnboardingProfile(context), 'The onboarding profile'), language);
-  const cvText = (await findActiveCv(context))?.lines.map((line) => line.text).join('\n');
-  if (!cvText) return { ...personas, gaps: [] };
-
-  const cvKeywordIds = new Set(findKeywords(cvText).flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id)));
-  const missingKeywords = getCoreKeywords(personas.target.function).filter(({ id }) => !cvKeywordIds.has(id));
-  return { ...personas, gaps: missingKeywords.slice(0, MAX_GAP_COUNT).map(({ label }) => label[language]) };
+  const [topGap, ...otherGaps] = rankGaps(await listSkills(context));
+  const [gradeGap] = GRADE_KEYWORDS[personas.target.grade].flatMap(({ id }) =>
+    otherGaps.filter(({ keywordId }) => keywordId === id),
+  );
+  return { ...personas, gaps: [topGap, gradeGap ?? otherGaps[0]].flatMap((gap) => gap?.name ?? []) };
 }

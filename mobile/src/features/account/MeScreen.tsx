@@ -12,7 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { Badge, IconButton, ListGroup, ListRow, type ListRowProps } from '../../components/ui';
 import { useUser } from '../../services/api/accountQueries';
+import { useAcademySummary } from '../academy/queries';
 import { PlanSummaryCard } from '../billing/PlanSummaryCard';
+import { useSkillsSummary } from '../skills/queries';
 import { ProfileHeader } from './ProfileHeader';
 
 interface FeatureRowProps extends Pick<ListRowProps, 'icon' | 'subtitle' | 'trailing'> {
@@ -49,9 +51,9 @@ export function MeScreen(): ReactElement {
       <ProfileHeader />
       <PlanSummaryCard />
       <ListGroup>
-        <FeatureRow name="skills" icon={ChartColumns} href="/skills" />
+        <FeatureRow name="skills" icon={ChartColumns} href="/skills" subtitle={useSkillsSummary()} />
         <FeatureRow name="logbook" icon={NotebookPen} href="/logbook" />
-        <FeatureRow name="academy" icon={GraduationCap} href="/academy" />
+        <FeatureRow name="academy" icon={GraduationCap} href="/academy" subtitle={useAcademySummary()} />
         <FeatureRow name="signals" icon={Radar} href="/signals" feature="signals" />
         <FeatureRow name="expertSession" icon={UserRoundCheck} href="/expert-session" feature="expertSession" />
       </ListGroup>

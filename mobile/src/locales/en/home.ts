@@ -27,6 +27,8 @@ export const home: typeof tr.home = {
       cvFix: 'Fix the line',
       sendApplication: 'Open the card',
       analysePosting: 'Analyse a posting',
+      skillGap: 'Open the skill',
+      academyTask: 'Start the task',
       updateLogbook: 'Open the logbook',
     },
   },

@@ -25,6 +25,8 @@ export const home = {
       cvFix: 'Satırı düzelt',
       sendApplication: 'Başvuruyu aç',
       analysePosting: 'İlan analiz et',
+      skillGap: 'Beceriyi aç',
+      academyTask: 'Göreve başla',
       updateLogbook: 'Defteri aç',
     },
   },

@@ -107,9 +107,54 @@ it('keeps a skipped action for the rest of the day', async () => {
 });
 
 it('follows the target', async () => {
-  const users = [await createUserWithCv('promotion'), await createUserWithCv('new_job')];
+  const users = await Promise.all(['promotion', 'switch', 'first_job', 'new_job'].map(createUserWithCv));
 
-  expect((await Promise.all(users.map(getAction))).map(({ kind }) => kind)).toEqual(['updateLogbook', 'cvFix']);
+  expect((await Promise.all(users.map(getAction))).map(({ kind }) => kind)).toEqual([
+    'skillGap',
+    'skillGap',
+    'academyTask',
+    'cvFix',
+  ]);
+});
+
+it('names the top gap and opens it', async () => {
+  const user = await createUserWithCv('promotion');
+  const [gap] = (await user.client.get('/skills')).body.items;
+
+  expect(await getAction(user)).toMatchObject({
+    text: expect.stringContaining(gap.name),
+    target: `/skills?skillId=${gap.id}`,
+  });
+});
+
+it.each([
+  ['done', 'closed', { isGap: false }],
+  ['open', 'outranked', { premium: 0 }],
+])('leaves the action %s when its gap is %s', async (status, _change, fields) => {
+  const user = await createUserWithCv('promotion');
+  const skillId = (await getAction(user)).target.split('=')[1];
+
+  await user.client.put(`/skills/${skillId}`).send(fields).expect(200);
+
+  expect((await getAction(user)).status).toBe(status);
+});
+
+it('completes and reopens the Academy task with its action', async () => {
+  const user = await createUserWithCv('first_job');
+  const { id } = await getAction(user);
+  const setStatus = async (status) => {
+    await user.client.put(`/daily-actions/${id}`).send({ status }).expect(200);
+    return (await user.client.get(`/academy-progress/${user.id}`)).body.tasksDone;
+  };
+
+  expect([await setStatus('done'), await setStatus('open')]).toEqual([['list-experience'], []]);
+});
+
+it('shows the top gap and the need of the next grade on the persona map', async () => {
+  const user = await createUserWithCv();
+  const [topGap] = (await user.client.get('/skills')).body.items;
+
+  expect((await user.client.get('/persona-map')).body.gaps).toEqual([topGap.name, 'Team management']);
 });
 
 it.each([

@@ -1,0 +1,51 @@
+import type { JobFunction } from '@kerteriz/shared/career';
+import type { Language, Localized } from '@kerteriz/shared/locale';
+import type { MarketSkill, SkillMarket } from '@kerteriz/shared/skills';
+import { desc, eq } from 'drizzle-orm';
+import uniqBy from 'lodash/uniqBy.js';
+import { skillTrends } from '../../db/schema/skills.ts';
+import type { UserContext } from '../../dependencies.ts';
+import { requireFound } from '../../errors.ts';
+import { getKeyword, type Keyword } from '../keywords/index.ts';
+import { MARKET, MARKET_SOURCE_IDS } from './content.ts';
+import { estimateGapFactors } from './estimates.ts';
+import { isLearnable } from './proposal.ts';
+import { findTargetPersona } from './targetPersona.ts';
+
+const MAX_TREND_COUNT = 5;
+
+function toMarketSkill(
+  keyword: Keyword,
+  { name, note, date }: { name: Localized; note: Localized; date: string },
+  language: Language,
+): MarketSkill {
+  const source = { name: name[language], note: note[language], date };
+  return { ...estimateGapFactors(keyword), keywordId: keyword.id, name: keyword.label[language], source };
+}
+
+async function listTrendingSkills({ db, user }: UserContext, jobFunction: JobFunction): Promise<MarketSkill[]> {
+  const trends = await db
+    .select()
+    .from(skillTrends)
+    .where(eq(skillTrends.jobFunction, jobFunction))
+    .orderBy(desc(skillTrends.shareIncrease), skillTrends.keywordId);
+  const items = trends.flatMap(({ keywordId, date }) => {
+    const keyword = getKeyword(keywordId);
+    if (!keyword || !isLearnable(keyword)) return [];
+    return [toMarketSkill(keyword, { ...MARKET.trendSource, date }, user.language)];
+  });
+  return items.slice(0, MAX_TREND_COUNT);
+}
+
+/** Returns the rising skills of `requestedFunction`, by default the function of the user's target persona. */
+export async function getSkillMarket(context: UserContext, requestedFunction?: JobFunction): Promise<SkillMarket> {
+  const jobFunction =
+    requestedFunction ?? requireFound(await findTargetPersona(context), 'The onboarding profile').function;
+  const curatedSkills = MARKET_SOURCE_IDS.flatMap((sourceId) =>
+    (MARKET.functions[jobFunction][sourceId] ?? []).map((keyword) =>
+      toMarketSkill(keyword, MARKET.sources[sourceId], context.user.language),
+    ),
+  );
+  const trendingSkills = await listTrendingSkills(context, jobFunction);
+  return { function: jobFunction, items: uniqBy([...trendingSkills, ...curatedSkills], 'keywordId') };
+}

@@ -1,0 +1,48 @@
+import { academyProgressEntity } from '@kerteriz/shared/academy';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestApp } from '../../../../test/testApp';
+import { generateId } from '../../../services/generateId';
+
+const WEEKS = [1, 2].map((week) => ({
+  week,
+  title: `Title ${week}`,
+  lesson: { title: `Lesson ${week}`, readingMinutes: 3, sections: [], exercise: `Exercise ${week}` },
+  tasks: ['a', 'b'].map((key) => ({
+    id: `${week}${key}`,
+    title: `Task ${week}${key}`,
+    route: `/academy/${week}/lesson`,
+  })),
+}));
+
+async function launchAcademy(url = '/academy') {
+  const app = await createTestApp();
+  app.api.setResponse('GET /academy-weeks', { items: WEEKS });
+  app.api.setRecords(academyProgressEntity, [{ id: generateId(), week: 1, tasksDone: ['1a'] }]);
+  await app.launch(url);
+  return app;
+}
+
+it.each([
+  ['Task 1a', { tasksUndone: ['1a'] }],
+  ['Task 1b', { tasksDone: ['1b'] }],
+])('sends only the toggled task for %s', async (name, fields) => {
+  const { api } = await launchAcademy();
+
+  await fireEvent.press(await screen.findByRole('checkbox', { name }));
+
+  await waitFor(() => expect(api.getRequests('POST /sync')).toMatchObject([{ body: { mutations: [{ fields }] } }]));
+});
+
+it('opens the route of a task', async () => {
+  await launchAcademy();
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Task 1b' }));
+
+  expect(await screen.findByText('Exercise 1')).toBeOnTheScreen();
+});
+
+it('names the current week on the Me tab', async () => {
+  await launchAcademy('/me');
+
+  expect(await screen.findByText('Week 1 · Title 1')).toBeOnTheScreen();
+});

@@ -1,0 +1,64 @@
+import { formatDate, getIstanbulDate } from '@kerteriz/shared/locale';
+import { rankGaps, selectStaleSkills, type Skill } from '@kerteriz/shared/skills';
+import orderBy from 'lodash/orderBy';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, Section } from '../../components/ui';
+import { LinkCard } from '../../components/ui/LinkCard';
+import { useLanguage } from '../../locales';
+import { PendingBadge } from '../sync/PendingBadge';
+import { ExpandableList } from './ExpandableList';
+import { GapRanking } from './GapRanking';
+import { useSkills } from './queries';
+
+interface GapsPaneProps {
+  skills: Skill[];
+  onEdit: (id: string) => void;
+  onShowDecay: () => void;
+}
+
+export function GapsPane({ skills, onEdit, onShowDecay }: GapsPaneProps): ReactElement {
+  const { t } = useTranslation('skills');
+  const language = useLanguage();
+  const { pendingIds } = useSkills();
+  const staleSkills = selectStaleSkills(skills, getIstanbulDate(new Date()));
+  const [firstStaleSkill] = staleSkills;
+  const ownedSkills = orderBy(
+    skills.filter(({ isGap }) => !isGap),
+    [({ lastUsed }) => lastUsed ?? '', 'name'],
+    ['desc', 'asc'],
+  );
+  return (
+    <>
+      <GapRanking gaps={rankGaps(skills)} onEdit={onEdit} />
+      {firstStaleSkill && (
+        <LinkCard
+          icon={Hourglass}
+          iconTone="warning"
+          title={t('decay.count', { count: staleSkills.length })}
+          subtitle={t('decay.example', { name: firstStaleSkill.name, monthCount: firstStaleSkill.unusedMonthCount })}
+          onPress={onShowDecay}
+        />
+      )}
+      {ownedSkills.length > 0 && (
+        <Section title={t('gaps.owned')} detail={String(ownedSkills.length)}>
+          <ExpandableList skills={ownedSkills}>
+            {({ id, name, lastUsed }) => (
+              <ListRow
+                title={name}
+                subtitle={
+                  lastUsed
+                    ? t('decay.lastUsed', { date: formatDate(lastUsed, language, 'monthYear') })
+                    : t('decay.noDate')
+                }
+                trailing={pendingIds.has(id) ? <PendingBadge /> : undefined}
+                onPress={() => onEdit(id)}
+              />
+            )}
+          </ExpandableList>
+        </Section>
+      )}
+    </>
+  );
+}
