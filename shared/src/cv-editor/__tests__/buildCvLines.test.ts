@@ -1,0 +1,94 @@
+import { expect, it } from 'vitest';
+import { buildCvLines, buildSummary, contactSchema, listBullets, listSkills, listSpokenLanguages } from '../index.ts';
+
+const createEntry = (type, title, organization, period) => ({
+  id: type,
+  type,
+  title,
+  organization,
+  period,
+  degree: null,
+  task: '',
+  method: '',
+  result: '',
+});
+const EDUCATION = createEntry('education', 'İşletme', 'Ege Üniversitesi', '2022 – 2026');
+const INTERNSHIP = createEntry('internship', 'Finans Stajyeri', 'Toros Ambalaj A.Ş.', 'Haz 2025 – Ağu 2025');
+const JOB = createEntry('job', 'Finans Uzmanı', 'Ege Lojistik', 'Eyl 2026 – Halen');
+const CURRENT_MONTH = '2027-01';
+const ANSWERS = {
+  language: 'tr',
+  contact: { name: 'Çağrı Işık', email: 'cagri@example.com', phone: '', city: 'İzmir', link: '' },
+  entries: [EDUCATION, INTERNSHIP],
+  selectedSkills: [{ tr: 'Bütçe', en: 'Budgeting' }],
+  typedSkills: 'Excel',
+  selectedLanguages: [],
+  typedLanguages: '',
+  summary: null,
+};
+
+function listTexts(kind, overrides = {}) {
+  const lines = buildCvLines({ ...ANSWERS, ...overrides }, CURRENT_MONTH);
+  return lines.filter((line) => line.kind === kind).map(({ text }) => text);
+}
+
+it('puts education first for a graduate and omits empty sections', () => {
+  expect(listTexts('heading')).toEqual(['ÖZET', 'EĞİTİM', 'DENEYİM', 'BECERİLER']);
+});
+
+it('puts the current job first', () => {
+  expect(listTexts('title', { entries: [EDUCATION, INTERNSHIP, JOB] })).toEqual([
+    'Finans Uzmanı',
+    'Finans Stajyeri',
+    'İşletme',
+  ]);
+});
+
+it.each([
+  [
+    'tr',
+    'Ege Üniversitesi bünyesinde İşletme okudum. Toros Ambalaj A.Ş. ekibinde staj yaptım. Bütçe ve Excel konularında bilgi sahibiyim.',
+  ],
+  ['en', 'Studied İşletme at Ege Üniversitesi. Interned at Toros Ambalaj A.Ş. Skills include Budgeting and Excel.'],
+])('builds the %s summary from the answers', (language, expected) => {
+  expect(buildSummary({ ...ANSWERS, language }, CURRENT_MONTH)).toBe(expected);
+});
+
+it('uses the present tense before the end date', () => {
+  expect(buildSummary(ANSWERS, '2025-10')).toContain('İşletme okuyorum.');
+});
+
+it('omits a summary that the user cleared', () => {
+  expect(listTexts('heading', { summary: ' ' })).not.toContain('ÖZET');
+});
+
+it('deduplicates skills across case and separators', () => {
+  expect(listSkills({ ...ANSWERS, typedSkills: ' BÜTÇE;SQL,\n\nsql, ' })).toEqual(['Bütçe', 'SQL']);
+});
+
+it('states no language level that the user did not select', () => {
+  const selectedLanguages = [
+    { code: 'en', level: 'B2' },
+    { code: 'de', level: null },
+  ];
+
+  expect(listSpokenLanguages({ ...ANSWERS, selectedLanguages })).toEqual(['İngilizce (B2)', 'Almanca']);
+});
+
+it('strips list markers and keeps a minus sign', () => {
+  expect(listBullets({ ...JOB, task: '• Sayım yaptım\n\n- Rapor yazdım', result: '-18 derecede depoladım' })).toEqual([
+    'Sayım yaptım',
+    'Rapor yazdım',
+    '-18 derecede depoladım',
+  ]);
+});
+
+it.each([
+  ['', true],
+  ['05320000000', true],
+  ['+90 (532) 000-00-00', true],
+  ['532', false],
+  ['10000000146', false],
+])('validates the phone "%s" as %s', (phone, expected) => {
+  expect(contactSchema.safeParse({ ...ANSWERS.contact, phone }).success).toBe(expected);
+});
