@@ -3,4 +3,4 @@
   microsoft google adobe apache ibm dell facebook instagram tiktok youtube twitter linkedin internet web mobile net iso
   network container authentication product drawing data server framework cloud security design analytics tools software
   view maliyet vergi emisyon authorization functions core sub target incentive capture void refund iec
-  etc windows maliye hijyen helal bilgisayar mail mobil myo mis meb tercihen
+  etc windows maliye hijyen helal bilgisayar mail mobil myo mis meb tercihen engineering pub soap cvs https oem

@@ -7,13 +7,17 @@ headings:
     - (key |main |major |your |job |core )?(duties and |roles? and |roles? & )?(responsibilities|duties|accountabilities)
     - job (description|summary|purpose)|about (the |this )?(job|role|position)|(the|your) role|role (description|overview)
     - what (you.ll|you will|will you) (do|be doing)|(your )?tasks|(basic|essential) functions
+    - your (impact|mission|contribution|day.to.day)|what (your|the) (job|role) (includes|involves)|what is the job
+    - what (you.ll|you will) (work on|expect)|what are my responsibilities|what will i be doing|what awaits you
   requirements:
     - (genel |aranan |aranilan |istenen |gerekli |beklenen |aradigimiz |teknik |zorunlu )?(nitelikler|yetkinlikler)
     - (genel|aranan|istenen|aradigimiz) (ozellikler|kriterler|sartlar)|gereksinimler|beklentilerimiz|aradigimiz profil|kimi ariyoruz
     - nitelik(?=:)|aday kriterleri|istenen yetenek ve uzmanliklar
     - (required |desired |minimum |basic |general |key |job |expected |your )?(qualifications|requirements)( (and|&) (skills|experience))?
     - (required|technical) skills|must.haves?|who you are|about you|your profile|(profile|skills)(?=:)
-    - (what|who) (we.re|we are|are we) looking for|what you(.ll| will)? (need|bring)|what we expect
+    - (what|who) (we.re|we are|are we) looking for|what you(.ll| will)? (need|bring)
+    - what (do )?we (expect|look for|need)( from you)?|what do (you|i) (need|bring)|your (background|expertise|skills|experience)
+    - (the )?ideal candidate(?= ?[:\n])|how do we describe the perfect match
   preferred:
     - tercih (edilen( nitelikler| ozellikler| yetkinlikler|ler)|sebepleri|nedenleri|sebebi(?= ?:))|olsa iyi olur
     - (preferred|desirable) (qualifications|skills|experience)|(nice|good).to.haves?|bonus points
@@ -23,6 +27,8 @@ headings:
     - meet the hiring team|ise alim ekibi(yle| ile) tanisin
     - calisma kosullari|teklif edilenler|what we have for you|what you.ll (achieve|get)|(hiring|recruitment|interview) process(?= ?(:|\n))
     - what (do )?we offer( you)?|why join( us)?|why [a-z]+(?=\?)|we offer|(our |perks (and|&) )?benefits|perks|what.s in it for you
+    - what we (can|will) offer( you)?|what you are offered|what(.s| is)? in (it|here) for you|your benefits|working conditions
+    - (compensation|pay rates?|contact person)(?= ?[:\n])|why work (with|for) us|how to apply|basvuru sureci|neden biz
   introduction:
     - (sirket|firma) hakkinda|hakkimizda|biz kimiz|about us|about the (company|team)|who (we are|are we)|company description
   footer:
@@ -50,14 +56,15 @@ clauses:
     - tercihen|tercihan|mumkunse|preferabl[ye]|ideally
   preferredAfter:
     - tercih (sebeb|neden|edil)|avantaj|arti(dir| olarak| deger| puan)
-    - (a|big|strong|as) plus|an? (added |strong |distinct )?(asset|advantage)\b|preferred|desirable|nice.to.have|a bonus|(is|be) advantageous
+    - (a|big|strong|huge|as) plus|an? (added |strong |distinct |significant |big |great )?(asset|advantage)\b|preferred|desirable|nice.to.have|a bonus|(is|are|be) (advantageous|beneficial)
   waived:
-    - fark ?etmez|aranmamakta|aranmaz|aranmiyor|(sart|zorunlu|gerekli) degil|gerekmez|gerekmiyor|gerekmemekte|not (required|necessary|needed)
+    - fark ?etmez|aranmamakta|aranmaz|aranmiyor|(sart|zorunlu|gerekli) degil|gerekmez|gerekmiyor|gerekmemekte|not (required|necessary|needed|a requirement|a must|mandatory)
   boilerplate:
     - iskur|turkiye is kurumu|ozel istihdam|izin belgesi ile|aydinlatma metni|kisisel verileriniz|veri sorumlusu sifati
     - acik riza(niz)|ucret alinmasi|your personal data|privacy (notice|policy)|equal opportunit|regardless of|sexual orientation|privacy policies
     - ayrimcilik|(firsat|cinsiyet) esitligi|without regard to|discriminat|ise alim surec(imiz|lerimiz|iniz)|our (recruitment|hiring) process
     - birthday leave|health insurance|meal (card|allowance)|great place to work|follow (us|our)|clubs\b|yemek karti|servis imkani
+    - our [a-z ]{0,20}onboarding|authori[sz]ation to work|right to (live/)?work in|paid time off|dress code
     - use ai to assess|with premium|premium.{0,4} (ile|deneyin)|pozisyonu hakkinda|maaslari$
     - cerez|we use cookies|tum haklari|all rights reserved|(facebook|linkedin|twitter).{0,4} paylas
   hiring:
@@ -87,7 +94,13 @@ conditions:
   experience: ['deneyim(?!imiz)', 'tecrube(?!miz)', calismis, gorev (almis|yapmis), exp(e)?rience]
   military: ['askerli[kg]', military]
   licence: [ehliyet, surucu belge, 'driv(ing|er.?s?) licen[cs]e']
-  travel: ['sey[ae]hat(e| engel| ed| kisit| et)', '(to|can) travel', 'travel (restriction|require|up to|frequently)']
+  travel:
+    [
+      'sey[ae]hat(e| engel| ed| kisit| et)',
+      '(willing|willingness|able|ability|available|availability|open|free|ready|flexibility|restrictions?|obstacles?|barriers?) to travel\b',
+      'can travel\b',
+      'travel (restriction|require|up to|frequently)',
+    ]
   residence: [ikamet, oturan, 'resid(e|es|ing|ent|ence|ency)\b', '(live|living) in']
 
 degrees:
@@ -102,7 +115,16 @@ degrees:
 languageLevels:
   basic: [temel, baslangic, 'az\b', basic, beginner, elementary, 'a[12]\b']
   intermediate: ['orta\b', '(?<!upper.)intermediate', limited working, 'b1\b']
-  good: ['(?<!cok )iyi\b', '(?<!very )good', upper.intermediate, professional working, working proficiency, 'b2\b']
+  good:
+    [
+      '(?<!cok )iyi\b',
+      '(?<!very )good',
+      'strong\b',
+      upper.intermediate,
+      professional working,
+      working proficiency,
+      'b2\b',
+    ]
   advanced:
     - cok iyi|ileri|akici|ana ?dil|mukemmel
     - advanced|fluen|excellent|very good|native|full professional|proficient|c[12]\b
@@ -117,6 +139,8 @@ topics:
   pay:
     - '(\d[\d.,]{3,9} ?(tl ?)?[-–] ?)?\d(?<=(maas|ucret|salary).{1,40})[\d.,]{3,9} ?(tl\b|try\b|₺|usd|eur)'
     - '\d[\d.,]{3,9} ?(tl|₺)(?= (net |brut )?(maas|ucret))'
+    - '\d[\d.,]{0,9} ?(tl|try|₺|usd|eur|€) ?(/ ?|per )(hr|hour|month|year|saat|ay)\b'
+    - '[$€₺] ?\d[\d.,]{0,9} ?(gross |net )?(/ ?|per )(hr|hour|month|year)\b'
     - '(₺|try |\$|€)(?<=(maas|ucret|salary).{1,40}) ?\d[\d.,]{3,8}\d|asgari ucret(?! (destek|hesap))'
   bonus: ['(?<!sgk |sigorta )prim(li)?\b(?! (bildirge|hesap))', 'bonus(?! point)', sales commission]
   benefits: [yan hak, saglik sigortasi, yemek (karti|ucreti), benefits, health insurance, meal (card|allowance)]
@@ -148,10 +172,11 @@ names:
     - intern|owner|expert|counsel|lawyer|recruiter|planner|buyer|technician|business partner|scrum master|generalist
   # Words that end the phrase before a name, where capitals do not show the boundary.
   leadIn:
-    - '(sirketimiz|firmamiz|departmaninda|biriminde|bunyesinde|yilinda|calisacak|edecek|uzere|icin|deneyimli|tecrubeli|bayan|^as|^about) '
+    - '(sirketimiz|firmamiz|departmaninda|biriminde|bunyesinde|yilinda|calisacak|edecek|uzere|icin|deneyimli|tecrubeli|bayan|aciklama|^as|^about) '
+    - company information
   roleBefore:
     - (pozisyon|pozisyon adi|unvan|is ilani|ilan basligi|position|job title|role|title) ?:\s*
-    - '(looking for|seeking|seek|hiring|searching for|(?<![a-z] )as|position of|role of):? ((an?|our|the) )?([a-z,-]+ ){0,4}'
+    - '(looking for|seeking|seeks?|hiring(?: for)?|searching for|searches|we need|(?<![a-z] )as|position of|role of):? ((an?|our|the) )?([a-z,-]+ ){0,4}'
   roleAfter:
     - ' ?(ariyor|aran|arayis|aramakta|ihtiyac|alinacak|alimi|istihdam|pozisyon|rolu|kadro|olarak (gorev|calis|ekib|istihdam|yetis))'
     - ' ?((ekip|takim|calisma) arkadas|position|role|to join)'
@@ -162,6 +187,7 @@ names:
     - is ilan|ilan|jobs\b|home\b|calisma sekli|tam zamanli|yari zamanli|full.time|part.time|hibrit|hybrid|remote|uzaktan|is yerinde
     - on-?site|show more|daha fazla|lokasyon|location|departman|pozisyon|kariyer\.net|linkedin|secretcv|yenibiris|turkiye$|turkey$
     - (?<=^)(firma|sirket|otel|takim|topluluk|kurum|aktif|duzenli|genel|oncelikli|san\..*)$|[a-z]{3,20}m[iu]z(in)?\b
+    - (?<=^)(team|ekip) |(?<=^)((borsa|araci|kurum|katilim|bankasi|banka|holding|grup|aydinlatma|insaat|tekstil|gida|sigorta|hastanesi|ozel|sirketi) ?)+$
     - biz\b|we\b|our\b|this\b|the (role|job|team|company|position)|us\b|you\b|it\b
 
 cv:

@@ -56,3 +56,12 @@
 - in compliance
 - ensure compliance
 - ensuring compliance
+- permit to work in
+- time, budget
+- time and budget
+- translating business
+- translating requirements
+- translating complex
+- translating data
+- Google algoritma
+- ihale ettiği

@@ -64,6 +64,10 @@ entries:
     Operational audit = Operasyonel denetim > audit
     Store audit = Mağaza denetimi > audit
     Ageing analysis = Yaşlandırma | aging analysis
+    Fund accounting = Fon muhasebesi > accounting
+    Lease accounting = Kiralama muhasebesi > accounting
+    Record-to-report | R2R
+    Credit control = Alacak risk kontrolü
   tool: |
     e-Invoice = e-Fatura | e-invoicing, elektronik fatura > invoicing
     e-Archive = e-Arşiv | e-Arşiv fatura

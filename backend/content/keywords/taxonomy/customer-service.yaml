@@ -29,6 +29,8 @@ entries:
     Guest relations = Misafir ilişkileri
     Patient admission = Hasta kabul | hasta kayıt
     Ticket management = Çağrı kaydı yönetimi | ticketing system, ticket sistemi, *ticketing tool
+    Content moderation = İçerik denetimi | içerik moderasyonu
+    Trust and safety
   tool: |
     Zendesk
     Freshdesk

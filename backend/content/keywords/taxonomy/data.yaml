@@ -2,7 +2,7 @@ functions: [data]
 entries:
   skill: |
     Data analysis = Veri analizi | veri analitiği, data analytics, data analyses, *data analizi, *verilerin analizi, *verileri analiz, *verilerini analiz, *analyze data, *analyzing data
-    Data science = Veri bilimi
+    Data science = Veri bilimi | *data scientist, *veri bilimci
     Data engineering = Veri mühendisliği
     Data visualization = Veri görselleştirme | data visualisation, *verileri görselleştirme, *visualization tool
     Data modelling = Veri modelleme | data modeling, veri modeli, data model
@@ -66,7 +66,7 @@ entries:
     Operations research = Yöneylem araştırması | linear programming, mathematical optimization, matematiksel modelleme
     Monte Carlo
     Database design = Veri tabanı tasarımı
-    Database administration = Veri tabanı yönetimi | database management
+    Database administration = Veri tabanı yönetimi | database management, DBA
     Relational databases = İlişkisel veri tabanı | relational database, RDBMS > database
     Vector databases = Vektör veri tabanı | vector database
     Stored procedures = Stored procedure | saklı yordam
@@ -103,6 +103,14 @@ entries:
     Change data capture | ~CDC
     Data validation = Veri doğrulama
     Analytics engineering = Analitik mühendisliği
+    Schema design = Şema tasarımı
+    Slowly changing dimensions
+    Data annotation = Veri etiketleme | data labeling, data labelling
+    RLHF
+    Function calling
+    Self-service analytics
+    Propensity modelling = Eğilim modelleme
+    Uplift modelling
   tool: |
     SQL > database
     PL/SQL > sql
@@ -266,5 +274,7 @@ entries:
     Azure Service Bus | Service Bus > azure
     Azure Functions > azure
     SAP BW/4HANA | BW/4HANA > sap-bw
+    Dataform
+    Snowpipe
   standard: |
     Model Context Protocol | ~MCP

@@ -17,7 +17,7 @@ entries:
     OEE
     WCM
     Value stream mapping = Değer akış haritalama | VSM
-    Time study = Zaman etüdü | iş etüdü, metot etüdü, zaman etütleri, MTM
+    Time study = Zaman etüdü | iş etüdü, metot etüdü, zaman etütleri, MTM, metod etüdü, *metod etüt, *metot etüt, time and motion study, method study
     Line balancing = Hat dengeleme
     Bill of materials = Ürün ağacı | ^BOM
     Industry 4.0 = Endüstri 4.0
@@ -195,6 +195,11 @@ entries:
     Functional safety = Fonksiyonel güvenlik
     Electro-optics = Elektro-optik
     Radar systems = Radar sistemleri
+    Site acceptance test = Saha kabul testi
+    Factory acceptance test = Fabrika kabul testi
+    Work orders = İş emri | iş emirleri, work order
+    Aircraft maintenance = Uçak bakımı | uçak bakım
+    Value engineering = Değer mühendisliği
   tool: |
     ^CAD | bilgisayar destekli tasarım
     ^CAM

@@ -60,7 +60,7 @@ entries:
     Credit scoring = Kredi skorlama
     Loan operations = Kredi işlemleri | *kredi süreçleri, banka kredileri, kredi yönetimi, kredi kullanımı
     Bank relations = Banka ilişkileri | *bankalarla ilişkiler, banking relationship, bank relationship
-    Letter of credit = Akreditif | letters of credit
+    Letter of credit = Akreditif | letters of credit, ^LC
     Letter of guarantee = Teminat mektubu | letters of guarantee
     Leasing | finansal kiralama
     Factoring = Faktoring

@@ -57,8 +57,10 @@ entries:
     HR operations = İK operasyonları
     Turnover analysis = Personel devir analizi | turnover analizi
     Salary benchmarking = Ücret araştırması
+    Candidate experience = Aday deneyimi > recruitment
+    Talent mapping = Yetenek haritalama
   tool: |
-    SAP HR | SAP HCM, SAP İK > sap, hris
+    SAP HR | SAP HCM, SAP İK, SAP Payroll > sap, hris
     SuccessFactors | SAP SuccessFactors > hris
     ^Workday > hris
     Oracle HCM > hris

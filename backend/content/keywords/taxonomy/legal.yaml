@@ -49,7 +49,7 @@ entries:
     Anti-corruption = Yolsuzlukla mücadele | anti-bribery, FCPA
     Regulatory affairs = Ruhsatlandırma
     Data privacy = Veri gizliliği | data protection, veri koruma
-    Export controls = İhracat kontrolü | ITAR
+    Export controls = İhracat kontrolü | ITAR, export control
     Legal notification = Tebligat
     Attachment proceedings = Haciz
     Trade registry procedures = Ticaret sicil işlemleri
@@ -59,7 +59,7 @@ entries:
     Capital markets law = Sermaye piyasası hukuku
     Immigration law = Yabancılar hukuku
   standard: |
-    KVKK | kişisel verilerin korunması, *6698 > data-privacy
+    KVKK | kişisel verilerin korunması, *6698, PDPL > data-privacy
     VERBİS > kvkk
     GDPR > data-privacy
     MASAK > aml

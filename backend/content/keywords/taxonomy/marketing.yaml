@@ -95,6 +95,9 @@ entries:
     Technical SEO = Teknik SEO > seo
     App analytics = Uygulama analitiği
     Tag management = Etiket yönetimi
+    RFM | RFM analysis, RFM analizi > segmentation
+    Off-page SEO = Site dışı SEO > seo
+    Retail media = Perakende medyası
   tool: |
     Google Ads | Google AdWords, AdWords, Google reklamları, *Google Adwards > digital-advertising
     Meta Ads | Meta reklamları, ~Meta > digital-advertising

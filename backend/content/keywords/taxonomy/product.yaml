@@ -25,9 +25,9 @@ entries:
     Process analysis = Süreç analizi | iş süreçleri analizi, business process analysis
     Process modelling = Süreç modelleme | süreç tasarımı, süreç haritalama, process mapping, process modeling, process design, iş akış şeması
     Systems analysis = Sistem analizi | system analysis
-    Functional specification = Analiz dokümanı | BRD, FRD, fonksiyonel analiz
+    Functional specification = Analiz dokümanı | BRD, FRD, fonksiyonel analiz, functional analysis
     PRD | product requirements document
-    UAT | kullanıcı kabul testi, user acceptance testing, *user acceptance test, kabul testi
+    UAT | kullanıcı kabul testi, user acceptance testing, *user acceptance test, kabul testi, user acceptance
     Resource planning = Kaynak planlama | resource management
     Scope management = Kapsam yönetimi
     Earned value management = Kazanılmış değer analizi | EVM

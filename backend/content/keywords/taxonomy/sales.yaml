@@ -73,6 +73,11 @@ entries:
     Sales force effectiveness = Saha gücü etkinliği | SFE
     Promotion management = Promosyon yönetimi
     Market access = Pazara erişim
+    Price optimization = Fiyat optimizasyonu | price optimisation > pricing
+    Commercial excellence = Ticari mükemmellik
+    Revenue growth management = Gelir büyüme yönetimi | RGM
+    Route to market
+    Outbound sales = Dış arama ile satış > sales
   tool: |
     CRM | customer relationship management
     Salesforce | SFDC > crm

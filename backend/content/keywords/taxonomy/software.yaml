@@ -92,7 +92,7 @@ entries:
     Prisma
     TypeORM
     Sequelize
-    .NET | dotnet, .NET Framework
+    .NET | dotnet, .NET Framework, ^NET
     .NET Core | *Net Core > .net
     ASP.NET > .net
     ASP.NET Core > asp.net, .net-core

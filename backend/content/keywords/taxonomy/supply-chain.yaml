@@ -19,7 +19,7 @@ entries:
     Inventory management = Stok yönetimi | stok takibi, stok takip, stok kontrolü, stok kontrol, envanter yönetimi, stok planlama, stok optimizasyonu, *stok hareketleri, *stok seviyeleri, stock management, inventory control, stock control, inventory planning, inventory optimization, *envanter takibi, *stokların takibi
     Stocktaking = Stok sayımı | sayım, cycle count, stock count
     Warehouse management = Depo yönetimi | depo operasyonları, *depo süreçleri, depoculuk, warehousing, warehouse operations
-    Goods receipt = Mal kabul
+    Goods receipt = Mal kabul | goods receiving
     Order management = Sipariş yönetimi | sipariş takibi, sipariş takip, *sipariş süreçleri, sipariş girişi, order processing, order fulfillment, *satış siparişleri, *müşteri siparişleri, *sipariş alma
     Returns management = İade yönetimi | *iade süreçleri, reverse logistics
     Demand planning = Talep planlama | talep tahmini, demand forecasting, demand forecast
@@ -68,6 +68,9 @@ entries:
     International transport = Uluslararası taşımacılık | uluslararası nakliye > logistics
     International payment methods = Ödeme şekilleri
     Transit trade = Transit ticaret
+    Intralogistics = İç lojistik > logistics
+    Dangerous goods = Tehlikeli madde | hazardous materials
+    Order picking = Sipariş toplama
   tool: |
     SAP MM | *MM modülü, ~MM > sap
     SAP PP | *PP modülü, ~PP > sap

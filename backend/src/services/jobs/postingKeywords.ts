@@ -46,12 +46,13 @@ function getImportance(clause: Clause, { id, start }: Mention): KeywordImportanc
 }
 
 function getPostingTerm(clause: Clause, { keyword, name, start, end }: KeywordMatch, language: Language): string {
-  if (!name) return keyword.label[language];
-  // A tracking system searches for the posting's spelling of a name: "RS232", not "RS-232".
+  const term = name ?? keyword.label[language];
+  // A tracking system searches for the posting's spelling: "RS232", not "RS-232"; "lifecycle", not "life cycle".
   const writtenText = clause.text.slice(start, end);
   const removeSeparators = (text: string): string => foldText(text).replace(/[ ./-]/g, '');
-  const isRespelled = writtenText.length !== name.length && removeSeparators(writtenText) === removeSeparators(name);
-  return isRespelled && /.\p{Lu}/u.test(writtenText) && keyword.category !== 'skill' ? writtenText : name;
+  const isRespelled = writtenText.length !== term.length && removeSeparators(writtenText) === removeSeparators(term);
+  const keepsSpelling = keyword.category === 'skill' ? language === 'en' : name && /.\p{Lu}/u.test(writtenText);
+  return isRespelled && keepsSpelling ? writtenText : term;
 }
 
 function findMentions(clause: Clause, language: Language): Mention[] {

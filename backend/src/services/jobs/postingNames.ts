@@ -6,24 +6,32 @@ import { CUES, foldCharacters } from './cues.ts';
 import type { Section } from './sections.ts';
 
 const MAX_NAME_WORD_COUNT = 9;
+const MAX_TRADE_NAME_WORD_COUNT = 5;
 const CONTEXT_LENGTH = 70;
 
 const WORD = String.raw`(?:\.?\p{Lu}[\p{L}\d+#&-]{0,25}(?:\.\p{L}{1,3}\b\.?)?|(?:Jr|Sr|San|Tic|Ltd|SAN|TİC|LTD)\.)`;
 const PHRASE = String.raw`(?<![\p{L}\d-]|\p{L}['’]|\p{Lu}\p{L}{0,2}\.)${WORD}(?: (?:(?:ve|and|of|&|/) )?${WORD}){0,${MAX_NAME_WORD_COUNT}}`;
 const PHRASE_PATTERN = new RegExp(PHRASE, 'gu');
-const ROLE_END_PATTERN = new RegExp(String.raw`${CUES.names.roleNoun.source}(?: ?\(.*\)| [-–] .*|, [^,]+)?$|^head of `);
+const ROLE_END_PATTERN = new RegExp(
+  String.raw`${CUES.names.roleNoun.source}(?: ?\(.*\)(?: [-–] \D*)?| [-–] .*|, [^,]+)?$|^head of `,
+);
 const ROLE_BEFORE_PATTERN = new RegExp(`${CUES.names.roleBefore.source}["“‘']?$`);
 const ROLE_AFTER_PATTERN = new RegExp(`^["”’']{0,2}${CUES.names.roleAfter.source}`);
 const ROLE_LEAD_IN_PATTERN = new RegExp(`^.*${CUES.names.leadIn.source}`);
-const COMPANY_LEAD_IN_PATTERN = new RegExp(`^.*(?:${CUES.names.leadIn.source}| ${CUES.names.roleNoun.source}-? )`);
+const COMPANY_LEAD_IN_PATTERN = new RegExp(
+  `^.*(?:${CUES.names.leadIn.source}|(?:^| )${CUES.names.roleNoun.source}-? )`,
+);
 const LOGO_CAPTION_PATTERN = /^(.+) logo(?:su)?$/m;
 const LEGAL_FORM = String.raw`(?:A\. ?Ş\.?|L(?:td|TD)\.? ?Ş(?:ti|Tİ)\.?|(?:ANONİM|LİMİTED) ŞİRKETİ|(?:Anonim|Limited) Şirketi|Inc\.|GmbH)`;
+const LEGAL_FORM_PATTERN = new RegExp(LEGAL_FORM);
+const INNER_LEGAL_FORM_PATTERN = new RegExp(`${LEGAL_FORM} |(?:Group|Grubu|Holding) (?:ve|and) `);
 /** The ways that a posting names its employer, most certain first. */
 const COMPANY_PATTERNS = [
   String.raw`(?:Şirket|Firma|Company)(?: [Aa]dı| [Nn]ame)? ?: ?(${PHRASE})(?=\n|$)`,
   String.raw`(${PHRASE})(?: ailesi)? olarak(?! görev| çalış| yetiş)(?=[^.\n]{0,250}(?:yoruz|m[ıiuü]z|[ae]y[ıi]z))`,
-  String.raw`\b(?:At|As) (${PHRASE}), (?:we|our)\b`,
+  String.raw`\b(?:At|As|[Ww]e,? at) (${PHRASE})(?:, (?:we|our|all|you)| are)\b`,
   String.raw`(${PHRASE}) is (?:looking|seeking|hiring|(?:a|the|one of the) (?:leading|global|largest|world))`,
+  String.raw`^(${PHRASE}) is an? [^.\n]{0,60} (?:company|firm|platform|provider)\b`,
   String.raw`(?:^|\n|\. )(${PHRASE})(?:,[^.\n]{0,160} arıyor\b(?!uz)|(?<=\p{L} \p{L}{2,25}) bünyesinde)`,
   String.raw`(${PHRASE} ${LEGAL_FORM})`,
 ].map((source) => new RegExp(source, 'gu'));
@@ -33,6 +41,18 @@ function trimName(phrase: string, leadInPattern: RegExp): string {
   const name = phrase.slice(leadInPattern.exec(foldCharacters(phrase))?.[0].length);
   const firstHalf = name.slice(0, (name.length - 1) / 2);
   return name === `${firstHalf} ${firstHalf}` ? firstHalf : name;
+}
+
+/** Removes a heading that ran into the name after it: "TOROS GIDA Toros Gıda A.Ş.". */
+function removeRepeatedHeading(name: string): string {
+  return name.slice(/^(.{1,60}) (?=\1\b)/.exec(foldCharacters(name))?.[0].length);
+}
+
+/** Returns false for a phrase that also holds a slogan or a second name. */
+function isSingleName(name: string): boolean {
+  const [firstWord = '', ...otherWords] = foldCharacters(name).split(' ');
+  if (otherWords.includes(firstWord) || INNER_LEGAL_FORM_PATTERN.test(name)) return false;
+  return LEGAL_FORM_PATTERN.test(name) || otherWords.length < MAX_TRADE_NAME_WORD_COUNT;
 }
 
 function isShortName(text: string): boolean {
@@ -85,8 +105,8 @@ function findCompanyInProse(text: string): string | undefined {
   if (CUES.topics.agency.test(foldCharacters(text))) return undefined;
   return COMPANY_PATTERNS.values()
     .flatMap((pattern) => text.matchAll(pattern))
-    .map(([, phrase = '']) => trimName(phrase, COMPANY_LEAD_IN_PATTERN))
-    .find(isCompanyName);
+    .map(([, phrase = '']) => removeRepeatedHeading(trimName(phrase, COMPANY_LEAD_IN_PATTERN)).replace(/ Ailesi$/, ''))
+    .find((name) => isCompanyName(name) && isSingleName(name));
 }
 
 /** Returns the company and the role, each empty unless the posting states it. */

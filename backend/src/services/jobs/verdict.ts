@@ -9,7 +9,7 @@ import { calculateMatchScore, type KeywordEvidence } from './keywordMatch.ts';
 
 const MIN_APPLY_SCORE = 80;
 const MIN_TAILOR_SCORE = 35;
-/** With a required condition unmet, only a match this strong is worth an application. */
+/** With a required condition unmet or every required skill missing, only a match this strong is worth an application. */
 const MIN_EXCEPTION_SCORE = 60;
 const MAX_NAMED_KEYWORD_COUNT = 3;
 const MAX_QUOTE_LENGTH = 70;
@@ -78,7 +78,11 @@ export function createVerdict(input: VerdictInput): JobVerdict {
   const missingRequired = missing.filter(({ importance }) => importance === 'required');
   const [unmet, secondUnmet] = conditions.filter(({ status, isPreferred }) => status === 'unmet' && !isPreferred);
 
-  if (score < MIN_TAILOR_SCORE || matchesOnlyGeneralSkills(keywords)) {
+  const required = keywords.filter(({ importance }) => importance === 'required');
+  const lacksCoreSkills =
+    matchesOnlyGeneralSkills(keywords) || (score < MIN_EXCEPTION_SCORE && matchesOnlyGeneralSkills(required));
+
+  if (score < MIN_TAILOR_SCORE || lacksCoreSkills) {
     const text = texts.lowMatch(keywords.length - missing.length, keywords.length);
     return { decision: 'skip', text, fix: fixes.addOrMoveOn(formatTerms(missing, language)) };
   }

@@ -75,7 +75,8 @@ function findName(term: string, aliases: string[], { label, category }: Keyword)
   if (labels.includes(term) || term === convertToAmericanSpelling(label.en)) return term;
   const isVariant = (name: string): boolean =>
     category === 'tool' ? name === term : abbreviateWords(name) === abbreviateWords(term);
-  if (labels.some(isVariant)) return undefined;
+  // "regression" is a cognate of "Regresyon", not a variant.
+  if (isVariant(label.en) || (isVariant(label.tr) && !/[st]ion$/.test(term))) return undefined;
   return aliases
     .filter((alias) => !alias.startsWith('*'))
     .map(removeMarker)

@@ -62,6 +62,10 @@ describe('company and role', () => {
       'Toros',
       'Data Analyst, Growth',
     ],
+    ['TOROS GIDA Toros Gıda Sanayi olarak büyüyoruz.', 'Toros Gıda Sanayi', ''],
+    ['Toros Ailesi olarak büyüyoruz.', 'Toros', ''],
+    ['Öncü bir Katılım Bankası olarak büyüyoruz.', '', ''],
+    ['Toros is a software company. We need a Product Manager.', 'Toros', 'Product Manager'],
     ['Satış Uzmanı\nGizli Firma\nİzmir', '', 'Satış Uzmanı'],
     ['Aktif olarak araç kullanan, Satış Müdürü ile çalışacak', '', ''],
   ])('reads posting %#', (text, company, role) => {
@@ -89,6 +93,7 @@ describe('conditions', () => {
     'En fazla 2 yıl deneyimli',
     '5 yıldızlı otellerde deneyimli',
     '10 yıllık tecrübemizle',
+    'Give advice to travellers',
     'Askerlik şartı aranmamaktadır',
   ])('finds none in "%s"', (text) => {
     expect(analyzePosting(text).facts.conditions).toEqual([]);
@@ -118,4 +123,8 @@ it('returns distinct keywords for any text', () => {
       expect(new Set(terms).size).toBe(terms.length);
     }),
   );
+});
+
+it('reads a pay rate that has no label', () => {
+  expect(analyzePosting('Remote contract, 30 USD per hour').facts.topics.pay).toBe('30 USD per hour');
 });

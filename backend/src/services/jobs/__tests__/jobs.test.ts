@@ -91,6 +91,14 @@ describe('advice', () => {
     expect(job.verdict.decision).toBe('skip');
   });
 
+  it('advises skipping when a duty matches and no required skill does', async () => {
+    const postingText = 'Responsibilities\nOwn the budget.\nRequirements\nRecruitment, payroll, English and Excel';
+
+    const job = await createJob(await createUserWithCv(), postingText);
+
+    expect(job.verdict.decision).toBe('skip');
+  });
+
   it('asks about what the posting says and omits', async () => {
     const { questions } = await createJob(await createUserWithCv());
 
