@@ -1,5 +1,10 @@
 tasks:
-  - { id: read-pay-band, route: /, tr: Maaş bandınızı ve kaynağını inceleyin, en: Check your pay band and its source }
+  - {
+      id: read-pay-band,
+      route: /settings/profile,
+      tr: Maaş bandınızı ve kaynağını inceleyin,
+      en: Check your pay band and its source,
+    }
   - {
       id: calculate-minimum,
       route: /academy/11/lesson,

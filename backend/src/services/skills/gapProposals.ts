@@ -22,6 +22,11 @@ interface GapSources {
   language: Language;
 }
 
+function belongsToFunction(keyword: Keyword | undefined, persona: Persona | undefined): boolean {
+  if (!keyword || !persona) return false;
+  return keyword.functions.includes(persona.function) || getCoreKeywords(persona.function).includes(keyword);
+}
+
 function proposePostingGaps(
   { postings, targetPersona, language }: GapSources,
   findEvidence: EvidenceFinder,
@@ -32,7 +37,7 @@ function proposePostingGaps(
       const keyword = getKeyword(keywordId ?? '');
       if (line || importance === 'alternative' || (keyword && !isLearnable(keyword))) return [];
       const name = keyword?.label[language] ?? term;
-      const isInFunction = keyword?.functions.some((jobFunction) => jobFunction === targetPersona?.function) ?? false;
+      const isInFunction = belongsToFunction(keyword, targetPersona);
       const isRequired = importance === 'required';
       return [{ key: getSkillKey({ keywordId, name }), keywordId, name, company, isInFunction, isRequired }];
     }),

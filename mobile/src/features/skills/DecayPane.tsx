@@ -75,6 +75,7 @@ export function DecayPane({ skills, onEdit }: { skills: Skill[]; onEdit: (id: st
                 label={t('common:actions.edit')}
                 accessibilityLabel={`${t('common:actions.edit')}: ${skill.name}`}
                 variant="ghost"
+                className="grow"
                 size="small"
                 onPress={() => onEdit(skill.id)}
               />

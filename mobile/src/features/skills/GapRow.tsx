@@ -20,7 +20,7 @@ export function GapRow({ gap, rank, topScore, isPending, onPress }: GapRowProps)
   const { t } = useTranslation('skills');
   const language = useLanguage();
   const describeFactor = (name: keyof GapFactors): string =>
-    `${gap.estimatedFactors.includes(name) ? '~' : ''}${formatFactor(gap[name], language)}`;
+    `${gap.estimatedFactors.includes(name) ? '≈' : ''}${formatFactor(gap[name], language)}`;
   return (
     <ScalePressable onPress={onPress} containerClassName="bg-surface" className="gap-2 px-4 py-3">
       <View className="flex-row items-center gap-3">

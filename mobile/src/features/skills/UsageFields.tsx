@@ -18,7 +18,7 @@ export function UsageFields({ control }: { control: Control<SkillFormInput, unkn
   return (
     <>
       <View className="gap-1.5">
-        <Text variant="small" weight="medium">
+        <Text variant="small" color="secondary">
           {levelLabel}
         </Text>
         <SegmentedControl

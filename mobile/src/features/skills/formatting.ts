@@ -1,5 +1,6 @@
 import { formatNumber, type Language } from '@kerteriz/shared/locale';
 import { calculateGapScore, type GapFactors } from '@kerteriz/shared/skills';
+import round from 'lodash/round';
 
 const MAX_FRACTION_DIGITS = 3;
 const SMALL_SCORE_LIMIT = 0.01;
@@ -12,5 +13,6 @@ export function formatFactor(value: number, language: Language): string {
 
 export function formatGapScore(factors: GapFactors, language: Language): string {
   const score = calculateGapScore(factors);
-  return formatNumber(score, language, score < SMALL_SCORE_LIMIT ? MAX_FRACTION_DIGITS : 2);
+  const fractionDigits = score < SMALL_SCORE_LIMIT ? MAX_FRACTION_DIGITS : 2;
+  return formatNumber(round(score, fractionDigits), language, fractionDigits);
 }

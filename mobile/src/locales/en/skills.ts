@@ -13,7 +13,7 @@ export const skills: typeof tr.skills = {
     duration_one: 'It takes about a week.',
     duration_other: 'It takes about {{count}} weeks.',
     factors: 'Premium {{premium}} · Outlook {{outlook}} · {{weeksToBridge}}\u00a0wk',
-    estimateNote: 'Values marked ~ are our estimates. Tap a skill to change them.',
+    estimateNote: 'Values marked ≈ are our estimates. Tap a skill to change them.',
     owned: 'Skills you have',
   },
   empty: {

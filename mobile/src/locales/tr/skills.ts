@@ -11,14 +11,14 @@ export const skills = {
     duration_one: 'Yaklaşık bir haftada kapanır.',
     duration_other: 'Yaklaşık {{count}} haftada kapanır.',
     factors: 'Prim {{premium}} · Görünüm {{outlook}} · {{weeksToBridge}}\u00a0hf',
-    estimateNote: '~ işaretli değerler bizim tahminimizdir. Değiştirmek için beceriye dokunun.',
+    estimateNote: '≈ işaretli değerler bizim tahminimizdir. Değiştirmek için beceriye dokunun.',
     owned: 'Sahip olduklarınız',
   },
   empty: {
     noCv: {
       title: 'Eksiklerinizi CV’nizden çıkaralım',
       message: 'CV’nizi hedefinizle ve kaydettiğiniz ilanlarla karşılaştırırız. Kendiniz de ekleyebilirsiniz.',
-      action: 'CV ekle',
+      action: 'CV’nizi ekleyin',
     },
     noGaps: {
       title: 'Açık eksiğiniz yok',
