@@ -1,0 +1,1 @@
+export { CvBuilderScreen as default } from '../../src/features/cv-editor/builder/CvBuilderScreen';

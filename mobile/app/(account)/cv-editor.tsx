@@ -1,0 +1,1 @@
+export { CvEditorScreen as default } from '../../src/features/cv-editor/editor/CvEditorScreen';
