@@ -6,6 +6,9 @@ import type { Environment } from '../src/config/loadConfig.ts';
 
 const MAIN_PATH = path.join(import.meta.dirname, '../src/main.ts');
 
+/** As in `npm start`. */
+const NODE_OPTIONS = ['--max-semi-space-size=8'];
+
 export interface BackendProcess {
   url: string;
   child: ChildProcess;
@@ -16,7 +19,7 @@ export interface BackendProcess {
 /** Runs the production entry, or another script that logs its `port` as JSON, and waits until it listens. */
 export async function startBackendProcess(environment: Environment, scriptPath = MAIN_PATH): Promise<BackendProcess> {
   const env = { PATH: process.env.PATH, ...environment, PORT: '0', LOG_LEVEL: 'info' };
-  const child = spawn(process.execPath, [scriptPath], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn(process.execPath, [...NODE_OPTIONS, scriptPath], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exit = once(child, 'exit').then(() => child.exitCode);
 
   let port: number | undefined;

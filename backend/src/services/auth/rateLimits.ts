@@ -47,7 +47,7 @@ export function assertWithinRateLimit(name: RateLimitName, counter: Counter, now
   throw new ApiError('rate_limited', `${name} exceeds ${maxCount} per ${windowMs / 1000} s`, { retryAfterSeconds });
 }
 
-function buildKey({ config }: Dependencies, name: RateLimitName, subject: string): string {
+export function buildCounterKey({ config }: Dependencies, name: RateLimitName, subject: string): string {
   return `${name}:${hashWithSecret(config, 'rate-limit', subject)}`;
 }
 
@@ -60,7 +60,7 @@ export async function consumeRateLimit(
   const now = dependencies.getNow();
   const counters = await dependencies.db
     .insert(rateLimits)
-    .values({ key: buildKey(dependencies, name, subject), requestCount: 1, expiresAt: getWindowEnd(name, now) })
+    .values({ key: buildCounterKey(dependencies, name, subject), requestCount: 1, expiresAt: getWindowEnd(name, now) })
     .onConflictDoUpdate(buildCounterIncrement(now.toISOString()))
     .returning();
   assertWithinRateLimit(name, getOnlyRow(counters), now);
@@ -70,5 +70,5 @@ export async function refundRateLimit(dependencies: Dependencies, name: RateLimi
   await dependencies.db
     .update(rateLimits)
     .set({ requestCount: sql`greatest(${rateLimits.requestCount} - 1, 0)` })
-    .where(eq(rateLimits.key, buildKey(dependencies, name, subject)));
+    .where(eq(rateLimits.key, buildCounterKey(dependencies, name, subject)));
 }

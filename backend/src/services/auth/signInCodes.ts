@@ -16,9 +16,13 @@ interface CodeRequest {
   language?: Language;
 }
 
+export function hashEmail(config: Config, email: string): string {
+  return hashWithSecret(config, 'sign-in-email', email);
+}
+
 function hashCredentials(config: Config, email: string, code: string): { emailHash: string; codeHash: string } {
   return {
-    emailHash: hashWithSecret(config, 'sign-in-email', email),
+    emailHash: hashEmail(config, email),
     codeHash: hashWithSecret(config, 'sign-in-code', `${email}:${code}`),
   };
 }

@@ -1,6 +1,8 @@
-import { and, desc, eq, getTableColumns, getTableName, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, getTableName, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import memoize from 'lodash/memoize.js';
+import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
 
@@ -14,19 +16,36 @@ export type SyncedRow<Table extends SyncedTable> = Table['$inferSelect'] & {
 };
 
 /** Returns the condition that selects the user's rows that are not deleted. */
-export function buildOwnerFilter({ user }: UserContext, table: SyncedTable): SQL {
+export function buildOwnerFilter({ user }: { user: { id: string | Placeholder } }, table: SyncedTable): SQL {
   return sql`${eq(table.userId, user.id)} and not ${table.isDeleted}`;
 }
+
+const ANY_OWNER = { user: { id: sql.placeholder('userId') } };
+
+const getStatementCaches = memoize((table: SyncedTable) => {
+  const isOwned = buildOwnerFilter(ANY_OWNER, table);
+  const name = getTableName(table);
+  return {
+    getListStatement: cachePerDatabase((db) =>
+      db.select().from<PgTable>(table).where(isOwned).orderBy(desc(table.createdAt), table.id).prepare(`list_${name}`),
+    ),
+    getRowStatement: cachePerDatabase((db) =>
+      db
+        .select()
+        .from<PgTable>(table)
+        .where(and(isOwned, eq(table.id, sql.placeholder('id'))))
+        .prepare(`get_${name}`),
+    ),
+  };
+});
 
 /** Returns the user's rows, newest first. */
 export async function listRecords<Table extends SyncedTable>(
   context: UserContext,
   table: Table,
 ): Promise<SyncedRow<Table>[]> {
-  const query = context.db.select().from<PgTable>(table);
-  return (await query
-    .where(buildOwnerFilter(context, table))
-    .orderBy(desc(table.createdAt), table.id)) as SyncedRow<Table>[];
+  const statement = getStatementCaches(table).getListStatement(context.db);
+  return (await statement.execute({ userId: context.user.id })) as SyncedRow<Table>[];
 }
 
 /** Returns the user's row, or throws `not_found`. */
@@ -35,8 +54,8 @@ export async function getRecord<Table extends SyncedTable>(
   table: Table,
   id: string,
 ): Promise<SyncedRow<Table>> {
-  const query = context.db.select().from<PgTable>(table);
-  const [row] = await query.where(and(buildOwnerFilter(context, table), eq(table.id, id)));
+  const statement = getStatementCaches(table).getRowStatement(context.db);
+  const [row] = await statement.execute({ userId: context.user.id, id });
   return requireFound(row, `${getTableName(table)} ${id}`) as SyncedRow<Table>;
 }
 
