@@ -17,6 +17,7 @@ export default defineConfig<TestOptions>({
   },
   projects: [
     { name: 'acceptance', testDir: 'acceptance', use: { locale: 'en-GB' } },
+    { name: 'bench', testDir: '../bench/screens' },
     ...(['tr', 'en'] as const).map((language) => ({
       name: `screenshots-${language}`,
       testDir: 'screenshots',

@@ -15,6 +15,7 @@ import { useUser } from '../../services/api/accountQueries';
 import { useAcademySummary } from '../academy/queries';
 import { PlanSummaryCard } from '../billing/PlanSummaryCard';
 import { useSkillsSummary } from '../skills/queries';
+import { useUnseenSignalCount } from '../signals/queries';
 import { ProfileHeader } from './ProfileHeader';
 
 interface FeatureRowProps extends Pick<ListRowProps, 'icon' | 'subtitle' | 'trailing'> {
@@ -42,7 +43,8 @@ function FeatureRow({ name, href, feature, icon, subtitle, trailing }: FeatureRo
 }
 
 export function MeScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const unseenCount = useUnseenSignalCount();
+  const { t } = useTranslation(['account', 'common', 'signals']);
   const settingsButton = (
     <IconButton icon={Settings} label={t('settings.title')} onPress={() => router.push('/settings')} />
   );
@@ -54,7 +56,15 @@ export function MeScreen(): ReactElement {
         <FeatureRow name="skills" icon={ChartColumns} href="/skills" subtitle={useSkillsSummary()} />
         <FeatureRow name="logbook" icon={NotebookPen} href="/logbook" />
         <FeatureRow name="academy" icon={GraduationCap} href="/academy" subtitle={useAcademySummary()} />
-        <FeatureRow name="signals" icon={Radar} href="/signals" feature="signals" />
+        <FeatureRow
+          name="signals"
+          icon={Radar}
+          href="/signals"
+          feature="signals"
+          trailing={
+            unseenCount > 0 ? <Badge tone="primary" label={t('signals:unseenCount', { unseenCount })} /> : undefined
+          }
+        />
         <FeatureRow name="expertSession" icon={UserRoundCheck} href="/expert-session" feature="expertSession" />
       </ListGroup>
     </Screen>

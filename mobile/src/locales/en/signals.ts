@@ -3,6 +3,7 @@ import type * as tr from '../tr';
 export const signals: typeof tr.signals = {
   title: 'Company signals',
   all: 'All',
+  unseenCount: '{{unseenCount}} new',
   filterLabel: 'Company',
   source: 'Source',
   linkFailed: 'The link could not be opened.',

@@ -1,6 +1,7 @@
 export const signals = {
   title: 'Şirket sinyalleri',
   all: 'Tümü',
+  unseenCount: '{{unseenCount}} yeni',
   filterLabel: 'Şirket',
   source: 'Kaynak',
   linkFailed: 'Bağlantı açılamadı.',
