@@ -1,3 +1,47 @@
-import type { Route } from './defineRoute.ts';
+import { createListSchema, idSchema } from '@kerteriz/shared/api';
+import {
+  caseAttemptInputSchema,
+  caseAttemptSchema,
+  caseAttemptSummarySchema,
+  practiceCaseSchema,
+} from '@kerteriz/shared/cases';
+import { z } from 'zod';
+import { createCaseAttempt, getCaseAttempt, listCaseAttempts } from '../services/cases/attempts.ts';
+import { CASES } from '../services/cases/library.ts';
+import { presentCase } from '../services/cases/presentCase.ts';
+import { defineRoute, type Route } from './defineRoute.ts';
 
-export const casesRoutes: Route[] = [];
+export const casesRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/cases',
+    summary: "Lists the practice cases with their prompts and exhibits, in the user's language.",
+    response: createListSchema(practiceCaseSchema),
+    handle: ({ user }) => ({ items: CASES.map((definition) => presentCase(definition, user.language)) }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/case-attempts',
+    summary: 'Grades an answer to a case and returns the model answer.',
+    feature: 'casePractice',
+    isCoachAction: true,
+    body: caseAttemptInputSchema,
+    response: caseAttemptSchema,
+    handle: (context, { body }) => createCaseAttempt(context, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/case-attempts',
+    summary: "Lists the user's last 200 case attempts, newest first.",
+    response: createListSchema(caseAttemptSummarySchema),
+    handle: async (context) => ({ items: await listCaseAttempts(context) }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/case-attempts/:id',
+    summary: 'Returns a case attempt with its feedback and the model answer.',
+    params: z.object({ id: idSchema }),
+    response: caseAttemptSchema,
+    handle: (context, { params }) => getCaseAttempt(context, params.id),
+  }),
+];

@@ -1,0 +1,57 @@
+# Turkish and English terms, in the syntax of interview/lexicon/tr.yaml.
+functionWords: >-
+  ve, veya, ile, ama, fakat, ancak, de, da, ki, bir, bu, bunu*, buna, için, gibi, kadar, daha, en, çok, her, ise, yani,
+  göre, olarak, olan, olur, eder, kalır, var, yok, değil*, bile, hem, başına, the, an, and, or,
+  but, so, of, to, in, on, at, for, with, by, from, as, that, this, it, its, is, are, be, we, would, will, than, if,
+  not, per, which
+signposts: >-
+  önce*, sonra*, ardından, ilk, ikinci*, üçüncü*, son olarak, adım*, yaklaşım*, yöntem*, çerçeve*, hesap*, hesab*,
+  sonuç*, özet*, senaryo*, mevcut, bugün*, karşılaştır*, dolayısıyla, yani, böylece, toplam*, fark*, bu yüzden,
+  bu nedenle, buna karşılık, öneri*, risk*, first*, second*, third*, then, next, finally, step*, approach, method,
+  framework, calculat*, math*, working*, result*, summary, conclusion, answer, bottom line, scenario*, today, current*,
+  compar*, versus, vs, against, therefore, so, total*, difference, after, gives, leaves, leaving, recommend*
+decisions: >-
+  öner*, tavsiye*, karar, kararım*, evet, hayır, bence, cevabım, yanıtım, mantıklı, vazgeç*, devam ed*, recommend*,
+  advise, advice, suggest*, propose, should, shouldnt, decision, verdict, yes, go ahead, go for, no go, proceed, approve,
+  reject, decline, walk away, do not, dont, i would, i wouldnt, id, my call, my answer, my view, stay with, stick with,
+  hold off, worth doing, worth it, worthwhile, ought, must, makes sense, conclusion, bottom line, short answer,
+  green light, do it, take it, take the deal, its a go, is a go, lets, görüşüm*, cevap, cevab*, kısa yanıt, sonuç olarak,
+  kanaat*, uygun*, doğru ol*, onay*, cazip, avantajlı, değer katar, kazandır*, right to, right call, good idea,
+  good deal, attractive, justified, viable, pays off, i support, in favo*
+advice: öner*, tavsiye*, karar*, recommend*, advise, advice, suggest*, should, decision, verdict
+deferrals: >-
+  kalsın, kalmalı*, kalın, kalınma*, koruyun, korun*, devam ed*, bekleyin, beklemeli*, bekleyelim, beklesin, ertele*,
+  uzak dur*, pahalı, keep*, stay*, stick, wait, postpone*, defer*, pass on, shelve, scrap the, drop the, skip, not yet,
+  not now, too high, too expensive, overpriced, overpay*, too small, better off
+refusals: >-
+  hayır, önerm*, !önermek*, tavsiye etm*, vazgeç*, redde*, mantıklı değil*, should not, shouldnt, do not, dont,
+  would not, wouldnt, not recommend*, not to, recommend against, advise against, no go, reject*, decline, walk away,
+  hold off, so no, is no, is a no, say no, not worth, no sense, bad idea, turn it down, değmez, uygun değil*, doğru değil*,
+  karşıyım
+reservations: >-
+  değil*, yerine, yalnız*, sadece, ancak, bekle*, ertele*, koru*, kalın, kalma*, devam*, pazarlı*, altında*, en fazla,
+  en çok, hedefli, pilot*, yok, no, not, never, against, instead, only, unless, rather, wait*, postpone*, defer*, keep*,
+  stay*, drop*, negotiat*, renegotiat*, below, at most, targeted, pass, if, when, once, until
+reasons: >-
+  çünkü, zira, için, nedenle, yüzden, dolayı*, üzerinde*, üstünde*, altında*, aşıyor, eşi*, rağmen, because, since,
+  therefore, so, as, given, above, below, exceed*, outweigh*, clears, threshold, short of, within, inside
+nextSteps: >-
+  pilot*, test*, dene*, izle*, takip*, ölç*, doğrula*, sözleşme*, anlaş*, pazarlı*, müzakere*, teklif*, kademe*, aşama*,
+  sonraki adım*, yeniden, tekrar, incele*, araştır*, anket*, garanti*, durum tespit*, sabitle*, planla*, opsiyon*,
+  yerine, önlem*, şart*, değerlendir*, görüş*, kontrol*, teyit*, trial*, monitor*, track*, measur*, validat*, verif*,
+  check*, confirm*, contract*, negotiat*, renegotiat*, counter*, phas*, stage*, next step*, revisit*, review*, survey*,
+  diligence, earn out, earnout, hedg*, lock*, secur*, mitigat*, instead, clause*, roll out, rollout, explore, reassess*,
+  start with, start in, start by, begin, offer*, option, sign, re run, rerun, try, ask for, insist*, require, tie, prepare,
+  alternat*, imzala*, protokol*, bağlan*, bağla*, başlay*, gözden geçir*, sunul*, sunar*, yaygınlaştır*, veri topla*
+risks: >-
+  risk*, tehlike*, tehdit*, belirsiz*, duyarlılı*, hassas*, dikkat*, endişe*, çekince*, kırılgan*, iyimser*, zayıf nokta*,
+  aksi halde, downside*, danger*, threat*, uncertain*, sensitiv*, caveat*, concern*, worr*, watch*, optimistic, fragile,
+  go wrong, be wrong, change my, exposure, vulnerab*
+conditions: eğer, halinde, durumunda, takdirde, if, could, may, might, unless
+approvals: evet, onayl*, yes, go ahead, proceed, approve
+contrasts: >-
+  ama, fakat, ancak, üzerin*, üstün*, fazlası*, fazla öde*, hepsi*, birden, but, above, more than, at once, all,
+  before, until, without, önce, kadar
+concessions: >-
+  ama, fakat, ancak, yine de, öte yandan, bununla birlikte, varsay*, tahmin*, bağlı, olmadan, but, however, still, though,
+  although, that said, assum*, depend*, rests on, hinges, guess, ignores, leaves out, without

@@ -1,0 +1,171 @@
+import type { Localized } from '@kerteriz/shared/locale';
+
+const tr = {
+  units: { year: 'yıl', million: 'milyon' },
+  headlines: {
+    strong: 'Hesap doğru, karar net. Bu yanıt masaya konur.',
+    incomplete: 'Rakam doğru, ama yanıt bitmemiş.',
+    contradiction: 'Rakam doğru, karar onun tersini söylüyor.',
+    wrong: 'Hesap tutmuyor. Yanlış rakamla karar verilmez.',
+    missing: 'Sorulan rakam yok. Önce hesabı bitirin.',
+  },
+  defects: {
+    echo: {
+      text: 'Bu, vakanın kendi metni.',
+      fix: 'Soruyu tekrar etmeyin. Tablodan hesabı yapın ve kararınızı yazın.',
+    },
+    repetition: {
+      text: 'Aynı sözleri tekrarlamışsınız.',
+      fix: 'Her cümleye ayrı bir iş verin: yöntem, hesap, karar, risk.',
+    },
+    numberList: {
+      text: 'Rakam dizmek hesap değildir.',
+      fix: 'Her rakamın adını ve hangi işlemden çıktığını yazın. Tek bir sonuç verin.',
+    },
+    wordList: {
+      text: 'Terim sıralamak yanıt değildir.',
+      fix: 'Cümle kurun: neyi hesapladınız, kaç çıktı, ne öneriyorsunuz?',
+    },
+    offTopic: {
+      text: 'Bu metin bu vakayı yanıtlamıyor.',
+      fix: 'Soruyu yeniden okuyun ve bu tablodaki rakamlarla başlayın.',
+    },
+  },
+  structure: {
+    strength: 'Hesap, karar ve riskler ayrı ayrı izlenebiliyor.',
+    text: 'Okuyan, sonuca nasıl vardığınızı izleyemiyor.',
+    fix: 'Dört kısa bölüm yazın: kararınız, yönteminiz, adım adım hesap, riskler.',
+  },
+  data: {
+    strength: (used: number, total: number) => `Tablodaki ${total} veriden ${used} tanesini kullandınız.`,
+    text: (labels: string) => `Yanıtınızda şu veriler görünmüyor: ${labels}.`,
+    fix: 'Kullandığınız her veriyi işlemin içinde yazın ki hesabınız denetlenebilsin.',
+  },
+  arithmetic: {
+    strength: (label: string, result: string) => `${label} doğru: ${result}.`,
+    wrongAnswer: (figure: string, result: string) => `“${figure}” yanlış. Doğru sonuç ${result}.`,
+    wrongStep: (figure: string, label: string, result: string) => `“${figure}” tabloyla tutmuyor. ${label}: ${result}.`,
+    wrongEquation: (figure: string, result: string) => `“${figure}” yanlış. Yazdığınız işlem ${result} eder.`,
+    missingAnswer: (label: string, result: string) => `Sorulan rakama ulaşmamışsınız. ${label}: ${result}.`,
+    noWorking: 'Sonuç doğru, ama ara adımlar yok.',
+    redoStep: (label: string, calculation: string) => `Hesabı şu adımdan sürdürün. ${label}: ${calculation}.`,
+    redoEquation: 'Bu işlemi düzeltin ve ona dayanan rakamları yeniden hesaplayın.',
+    showWorking: 'En az iki ara sonucu işlemiyle birlikte yazın.',
+  },
+  recommendation: {
+    strength: 'Açık bir karar verdiniz ve gerekçesini yazdınız.',
+    missing: {
+      text: 'Açık bir evet ya da hayır göremiyorum.',
+      fix: 'İlk cümlede evet ya da hayır deyin ve bulduğunuz rakamı gerekçe gösterin.',
+    },
+    unsupported: {
+      text: 'Kararınız bir rakama dayanmıyor.',
+      fix: 'Karar cümlesine “çünkü” ekleyin ve bulduğunuz rakamı yazın.',
+    },
+    noNextStep: {
+      text: 'Karardan sonra ne yapılacağı belli değil.',
+      fix: 'İlk adımı yazın: ne denenecek, ne ölçülecek ya da kimle pazarlık edilecek?',
+    },
+    shouldAccept: {
+      text: 'Tablodaki rakamlar planı destekliyor; siz reddetmişsiniz.',
+      fix: 'Sonucu karar ölçütüyle karşılaştırın. Çekincelerinizi risk olarak yazın.',
+    },
+    shouldRefuse: {
+      text: 'Tablodaki rakamlar planı desteklemiyor; siz onaylamışsınız.',
+      fix: 'Bu koşullarda hayır deyin ve kararın hangi koşulda değişeceğini yazın.',
+    },
+  },
+  risks: {
+    strength: 'Bu vakaya özgü riskleri adıyla yazdınız.',
+    missing: 'Neyin ters gidebileceğini yazmamışsınız.',
+    generic: 'Risk kısmı genel ya da kısa kalmış.',
+    fix: (example: string) => `Riski önlemiyle birlikte yazın. Örnek: ${example}`,
+  },
+};
+
+export type CaseTexts = typeof tr;
+
+const en: CaseTexts = {
+  units: { year: 'years', million: 'million' },
+  headlines: {
+    strong: 'The maths holds and the call is clear.',
+    incomplete: 'The number is right, but the answer is unfinished.',
+    contradiction: 'The number is right. Your decision contradicts it.',
+    wrong: 'The maths is off. A wrong number carries no decision.',
+    missing: 'The number is missing. Finish the calculation first.',
+  },
+  defects: {
+    echo: {
+      text: 'This is the case’s own text.',
+      fix: 'Do not repeat the question. Calculate from the exhibit and state your decision.',
+    },
+    repetition: {
+      text: 'You repeat the same words.',
+      fix: 'Give each sentence its own job: method, calculation, decision, risk.',
+    },
+    numberList: {
+      text: 'A list of numbers is not a calculation.',
+      fix: 'Name each figure and show where it comes from. Give one result.',
+    },
+    wordList: {
+      text: 'A list of terms is not an answer.',
+      fix: 'Write sentences: what did you calculate, what came out, what do you advise?',
+    },
+    offTopic: {
+      text: 'This text does not answer this case.',
+      fix: 'Read the question again and start from the figures in this exhibit.',
+    },
+  },
+  structure: {
+    strength: 'Calculation, decision and risks are each easy to follow.',
+    text: 'A reader cannot follow how you reached your conclusion.',
+    fix: 'Write four short parts: your decision, your method, the calculation step by step, the risks.',
+  },
+  data: {
+    strength: (used, total) => `You used ${used} of the exhibit’s ${total} figures.`,
+    text: (labels) => `Your answer never shows these figures: ${labels}.`,
+    fix: 'Write each figure you use into its calculation, so that a reader can check it.',
+  },
+  arithmetic: {
+    strength: (label, result) => `${label} is right: ${result}.`,
+    wrongAnswer: (figure, result) => `“${figure}” is wrong. The correct result is ${result}.`,
+    wrongStep: (figure, label, result) => `“${figure}” does not follow from the exhibit. ${label}: ${result}.`,
+    wrongEquation: (figure, result) => `“${figure}” is wrong. The calculation you wrote gives ${result}.`,
+    missingAnswer: (label, result) => `You never reach the figure that was asked for. ${label}: ${result}.`,
+    noWorking: 'The result is right, but the working is missing.',
+    redoStep: (label, calculation) => `Pick the calculation up here. ${label}: ${calculation}.`,
+    redoEquation: 'Correct this line, then redo every figure that depends on it.',
+    showWorking: 'Show at least two intermediate results with their calculations.',
+  },
+  recommendation: {
+    strength: 'You make a clear call and give its reason.',
+    missing: {
+      text: 'I cannot find a plain yes or no.',
+      fix: 'Say yes or no in the first sentence, and give your figure as the reason.',
+    },
+    unsupported: {
+      text: 'Your decision rests on no figure.',
+      fix: 'Add “because” to that sentence, followed by the figure you found.',
+    },
+    noNextStep: {
+      text: 'Nothing follows from your decision.',
+      fix: 'Name the first step: what gets tested, measured or negotiated?',
+    },
+    shouldAccept: {
+      text: 'The exhibit supports the plan, and you turned it down.',
+      fix: 'Hold the result against the decision rule. Put your doubts under risks.',
+    },
+    shouldRefuse: {
+      text: 'The exhibit does not support the plan, and you approved it.',
+      fix: 'Say no on these terms, and state what would change your mind.',
+    },
+  },
+  risks: {
+    strength: 'You name risks that belong to this case.',
+    missing: 'You do not say what could go wrong.',
+    generic: 'Your risks are generic or too brief.',
+    fix: (example) => `Pair each risk with a countermeasure. For example: ${example}`,
+  },
+};
+
+export const CASE_TEXTS: Localized<CaseTexts> = { tr, en };

@@ -1,0 +1,30 @@
+import { afterAll, expect, it } from 'vitest';
+import { startLanguageModelServer } from '../../../../test/languageModelServer.ts';
+import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { rewordFixes } from '../rewordFixes.ts';
+
+const FIX = { criterion: 'arithmetic' as const, quote: null, text: '“299” is wrong.', fix: 'The result is 279.' };
+
+const model = await startLanguageModelServer();
+const backend = await setUpBackend({ environment: model.environment });
+afterAll(() => model.close());
+
+async function rewordWith(rewording) {
+  model.setReplies({ json: { fixes: [rewording] } });
+  const { context } = await backend.createUser({ language: 'en' });
+  return rewordFixes(context, [FIX]);
+}
+
+it("uses the model's wording when it keeps the numbers", async () => {
+  const rewording = { text: '299 does not hold.', fix: 'Write 279 instead.' };
+
+  expect(await rewordWith(rewording)).toEqual([{ ...FIX, ...rewording }]);
+});
+
+it.each([
+  ['changes a number', { text: '299 does not hold.', fix: 'Write 280 instead.' }],
+  ['drops the wrong figure', { text: 'That does not hold.', fix: 'Write 279 instead.' }],
+  ['gives no fix', { text: '299 is not 279.', fix: '' }],
+])('keeps the template when the model %s', async (_, rewording) => {
+  expect(await rewordWith(rewording)).toEqual([FIX]);
+});

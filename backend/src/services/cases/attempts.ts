@@ -1,0 +1,64 @@
+import type { CaseAttempt, CaseAttemptInput, CaseAttemptSummary, CaseReview } from '@kerteriz/shared/cases';
+import { and, desc, eq } from 'drizzle-orm';
+import { getOnlyRow } from '../../db/connection.ts';
+import { caseAttempts } from '../../db/schema/cases.ts';
+import type { UserContext } from '../../dependencies.ts';
+import { requireFound } from '../../errors.ts';
+import { gradeAnswer } from './grading/gradeAnswer.ts';
+import { getCase } from './library.ts';
+import { presentModelAnswer } from './presentCase.ts';
+import { rewordFixes } from './rewordFixes.ts';
+
+const MAX_LISTED_ATTEMPT_COUNT = 200;
+
+function formatFeedback({ headline, fixes, strengths }: CaseReview): string {
+  const remarks = [...fixes.map(({ quote, text, fix }) => ({ quote, text: `${text} ${fix}` })), ...strengths];
+  return [headline, ...remarks.map(({ quote, text }) => (quote ? `“${quote}”\n${text}` : text))].join('\n\n');
+}
+
+function presentAttempt({ user }: UserContext, row: typeof caseAttempts.$inferSelect): CaseAttempt {
+  const { id, userId, caseId, answer, grade, createdAt, review } = row;
+  const definition = getCase(caseId);
+  return {
+    ...{ id, userId, caseId, answer, grade, createdAt },
+    ...review,
+    title: definition.title[user.language],
+    feedback: formatFeedback(review),
+    modelAnswer: presentModelAnswer(definition, user.language),
+  };
+}
+
+/** A retry with the same idempotency key returns the stored attempt. */
+export async function createCaseAttempt(context: UserContext, input: CaseAttemptInput): Promise<CaseAttempt> {
+  const { db, user, idempotencyKey } = context;
+  const { grade, ...review } = gradeAnswer(getCase(input.caseId), input.answer, user.language);
+  const fixes = await rewordFixes(context, review.fixes);
+  const createdAt = context.getNow().toISOString();
+  const rows = await db
+    .insert(caseAttempts)
+    .values({ ...input, userId: user.id, grade, review: { ...review, fixes }, idempotencyKey, createdAt })
+    // An update that changes nothing makes `returning` yield the existing row.
+    .onConflictDoUpdate({ target: [caseAttempts.userId, caseAttempts.idempotencyKey], set: { userId: user.id } })
+    .returning();
+  return presentAttempt(context, getOnlyRow(rows));
+}
+
+export async function getCaseAttempt(context: UserContext, id: string): Promise<CaseAttempt> {
+  const [row] = await context.db
+    .select()
+    .from(caseAttempts)
+    .where(and(eq(caseAttempts.userId, context.user.id), eq(caseAttempts.id, id)));
+  return presentAttempt(context, requireFound(row, `case attempt ${id}`));
+}
+
+/** Returns the user's attempts, newest first. */
+export async function listCaseAttempts({ db, user }: UserContext): Promise<CaseAttemptSummary[]> {
+  const { id, caseId, grade, createdAt } = caseAttempts;
+  const rows = await db
+    .select({ id, caseId, grade, createdAt })
+    .from(caseAttempts)
+    .where(eq(caseAttempts.userId, user.id))
+    .orderBy(desc(createdAt))
+    .limit(MAX_LISTED_ATTEMPT_COUNT);
+  return rows.map((row) => ({ ...row, title: getCase(row.caseId).title[user.language] }));
+}

@@ -1,0 +1,95 @@
+import type { CaseFix, CaseStrength } from '@kerteriz/shared/cases';
+import type { Language } from '@kerteriz/shared/locale';
+import partition from 'lodash/partition.js';
+import type { Word } from '../../interview/grading/terms.ts';
+import { listResults, type CaseDefinition, type CaseStep, type CaseValue } from '../library.ts';
+import { isCopiedFromPrompt } from './copiedText.ts';
+import {
+  countSignificantDigits,
+  hasCompatibleUnit,
+  isClose,
+  isRoundingOf,
+  matchesValue,
+  type Figure,
+} from './figures.ts';
+import { parseSentences, type Sentence } from './sentences.ts';
+
+export interface Mention {
+  figure: Figure;
+  sentence: Sentence;
+}
+
+export interface AnswerAnalysis {
+  definition: CaseDefinition;
+  /** The user's own sentences. */
+  sentences: Sentence[];
+  copiedSentences: Sentence[];
+  words: Word[];
+  mentions: Mention[];
+  /** The figures that the exhibit does not give. */
+  ownMentions: Mention[];
+  citedRows: CaseValue[];
+  reachedSteps: CaseStep[];
+  /** Where the user states the correct result. */
+  answerMention: Mention | undefined;
+}
+
+export interface Assessment {
+  /** From 0 to 100. */
+  score: number;
+  strength: Omit<CaseStrength, 'criterion'>;
+  fixes: Omit<CaseFix, 'criterion'>[];
+  /** An error that a good score on the other criteria cannot make up for. */
+  fatalError?: 'wrong' | 'missing' | 'contradiction';
+}
+
+export type Assessor = (analysis: AnswerAnalysis, language: Language) => Assessment;
+
+/** One, the months of a year and a whole in percent. */
+export const COMMON_CONSTANTS = [1, 12, 100];
+
+function isGiven({ value }: Figure, { exhibit }: CaseDefinition): boolean {
+  return COMMON_CONSTANTS.includes(value) || Object.values(exhibit).some((row) => isClose(value, row.value));
+}
+
+export function isKnownResult(figure: Figure, definition: CaseDefinition): boolean {
+  return listResults(definition).some((result) => matchesValue(figure, result));
+}
+
+/** A rounded figure does not count when it rounds a more exact, wrong result. */
+function findAnswerMention(ownMentions: Mention[], { answer }: CaseDefinition): Mention | undefined {
+  const [matches, others] = partition(ownMentions, ({ figure }) => matchesValue(figure, answer));
+  const nearMisses = others.filter(
+    ({ figure }) => hasCompatibleUnit(figure, answer) && isClose(figure.value, answer.value, 0.1),
+  );
+  return matches.find(
+    ({ figure: { value } }) =>
+      isClose(value, answer.value) ||
+      countSignificantDigits(value) > 2 ||
+      !nearMisses.some((nearMiss) => isRoundingOf(value, nearMiss.figure.value)),
+  );
+}
+
+export function analyzeAnswer(definition: CaseDefinition, answer: string): AnswerAnalysis {
+  const [copiedSentences, sentences] = partition(parseSentences(answer), ({ words }) =>
+    isCopiedFromPrompt(words, definition),
+  );
+  const mentions = sentences.flatMap((sentence) => sentence.figures.map((figure) => ({ figure, sentence })));
+  const ownMentions = mentions.filter(({ figure }) => !isGiven(figure, definition));
+  return {
+    ...{ definition, sentences, copiedSentences, mentions, ownMentions },
+    words: sentences.flatMap(({ words }) => words),
+    citedRows: Object.values(definition.exhibit).filter((row) =>
+      mentions.some(({ figure }) => matchesValue(figure, row)),
+    ),
+    reachedSteps: Object.values(definition.steps).filter((step) =>
+      ownMentions.some(({ figure }) => matchesValue(figure, step)),
+    ),
+    answerMention: findAnswerMention(ownMentions, definition),
+  };
+}
+
+/** Returns `points` in proportion to `count`, in full from `targetCount`. */
+export function awardPoints(points: number, count: number, targetCount: number): number {
+  return points * Math.min(1, count / targetCount);
+}

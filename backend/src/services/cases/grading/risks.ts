@@ -1,0 +1,66 @@
+import maxBy from 'lodash/maxBy.js';
+import { CASE_TEXTS } from '../../../locales/cases.ts';
+import { awardPoints, isKnownResult, type AnswerAnalysis, type Assessor } from './analyzeAnswer.ts';
+import { hasCue, hasWord, quoteSentence, type Sentence } from './sentences.ts';
+
+/** Folded Turkish endings of possibility and condition, as in `düşebilir`, `düşerse` and `tutmazsa`. */
+const POSSIBILITY_PATTERN = /[ae]bilir|..[rz]s[ae]$/;
+/** How many sentences a risk cue, such as a heading, introduces. */
+const RISK_CUE_REACH = 4;
+const COMPLETE_SCORE = 70;
+
+export function isHypothetical(sentence: Sentence): boolean {
+  return hasCue(sentence, 'conditions') || hasWord(sentence, POSSIBILITY_PATTERN);
+}
+
+/** Returns the sentences that follow the start of the working and derive none of the solution's figures. */
+function findCommentary({ sentences, definition, ownMentions }: AnswerAnalysis): Set<Sentence> {
+  const resultSentences = new Set(
+    ownMentions.filter(({ figure }) => isKnownResult(figure, definition)).map(({ sentence }) => sentence),
+  );
+  const isWorking = ({ figures, text }: Sentence): boolean => figures.length > 2 || text.includes('=');
+  const workingIndex = sentences.findIndex(isWorking);
+  const laterSentences = workingIndex < 0 ? [] : sentences.slice(workingIndex);
+  return new Set(laterSentences.filter((sentence) => !isWorking(sentence) && !resultSentences.has(sentence)));
+}
+
+/** A risk is announced as one, stated as a hypothesis, or raised in the commentary without the word "risk". */
+export function findRiskSentences(analysis: AnswerAnalysis): Sentence[] {
+  const { sentences, answerMention, definition } = analysis;
+  const commentary = findCommentary(analysis);
+  const raisesDoubt = (sentence: Sentence): boolean =>
+    hasCue(sentence, 'concessions') ||
+    (sentence.figures.length === 0 && definition.risks.some(({ terms }) => terms(sentence.words).length > 0));
+  const statesRisk = (sentence: Sentence): boolean =>
+    hasCue(sentence, 'risks') ||
+    (commentary.has(sentence) && raisesDoubt(sentence)) ||
+    (isHypothetical(sentence) && sentence !== answerMention?.sentence && !sentence.text.includes('='));
+
+  return sentences.filter((sentence, index) => {
+    const previousSentences = sentences.slice(Math.max(0, index - RISK_CUE_REACH), index);
+    const continuesRisk = commentary.has(sentence) && previousSentences.slice(-1).some(statesRisk);
+    const followsHeading =
+      sentence.figures.length < 3 && previousSentences.some((previous) => hasCue(previous, 'risks'));
+    return statesRisk(sentence) || continuesRisk || followsHeading;
+  });
+}
+
+export const assessRisks: Assessor = (analysis, language) => {
+  const { risks } = analysis.definition;
+  const texts = CASE_TEXTS[language].risks;
+  const sentences = findRiskSentences(analysis);
+  const words = sentences.flatMap((sentence) => sentence.words);
+  const missedRisks = risks.filter(({ terms }) => terms(words).length === 0);
+  const hasCountermeasure = sentences.some((sentence) => hasCue(sentence, 'nextSteps'));
+  const score =
+    awardPoints(45, words.length, 35) +
+    awardPoints(40, risks.length - missedRisks.length, 2) +
+    (hasCountermeasure ? 15 : 0);
+
+  const quote = quoteSentence(
+    maxBy(sentences, (sentence) => risks.filter(({ terms }) => terms(sentence.words).length > 0).length),
+  );
+  const example = (missedRisks[0] ?? risks[0])?.[language] ?? '';
+  const fix = { quote, text: quote ? texts.generic : texts.missing, fix: texts.fix(example) };
+  return { score, strength: { quote, text: texts.strength }, fixes: score < COMPLETE_SCORE ? [fix] : [] };
+};
