@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/ui';
+import { CoachTiles } from './CoachTiles';
+import { InterviewCard } from './InterviewCard';
+import { RecentWork } from './RecentWork';
 
 export function CoachScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['coach', 'common']);
   return (
-    <Screen isTab title={t('tabs.coach')}>
-      <Skeleton />
+    <Screen isTab title={t('common:tabs.coach')} subtitle={t('subtitle')}>
+      <InterviewCard />
+      <CoachTiles />
+      <RecentWork />
     </Screen>
   );
 }

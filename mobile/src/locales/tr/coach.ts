@@ -1,1 +1,43 @@
-export const coach = {};
+export const coach = {
+  subtitle: 'Gerçeğinden önce burada hata yapın',
+  interview: {
+    voiceTitle: 'Sesli mülakat',
+    textTitle: 'Mülakat provası',
+    counter: 'Bu ay {{used}} / {{limit}}',
+    message: 'Soruları yanıtlayın; nerede dağıldığınızı kendi sözlerinizle göstereyim.',
+    upcoming: '{{day}} {{company}} ile görüşüyorsunuz. Önce burada prova edin.',
+    days: { today: 'Bugün', tomorrow: 'Yarın', later: '{{date}} günü' },
+    unfinished: 'Yarım kalan bir provanız var. Kaldığınız sorudan sürdürün.',
+    atLimit: 'Bu ayın sesli provaları bitti; {{date}} günü yenilenir. Yazılı prova sınırsız.',
+    start: 'Provaya başla',
+    startText: 'Yazılı prova yap',
+    resume: 'Provayı sürdür',
+    preview: 'Neler var, bak',
+  },
+  tiles: {
+    cases: { title: 'Vaka çalışması', hint: 'Hesapla, karar ver', lastGrade: 'Son not {{grade}}' },
+    negotiation: {
+      title: 'Pazarlık',
+      hint: 'Teklif ya da zam',
+      openOffers_one: '{{count}} açık teklif',
+      openOffers_other: '{{count}} açık teklif',
+    },
+    profileAudit: {
+      title: 'Profil denetimi',
+      hint: 'LinkedIn metniniz',
+      weakSection: '{{section}} zayıf',
+      lowestScore: 'En düşük puan {{score}}',
+    },
+    salary: {
+      title: 'Maaş sorgula',
+      hint: 'Rolün piyasa bandı',
+      remaining_one: '{{count}} hak kaldı',
+      remaining_other: '{{count}} hak kaldı',
+      atLimit: 'Bu ayın hakkı bitti',
+    },
+  },
+  recent: {
+    title: 'Son çalışmalar',
+    empty: 'Henüz çalışmanız yok. Bir prova ya da vaka bitirin; notunuz burada görünür.',
+  },
+};

@@ -1,0 +1,75 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildCaseAttempt, buildPracticeCase } from '../../../../test/fixtures/cases';
+import { createTestApp } from '../../../../test/testApp';
+
+const attempt = buildCaseAttempt();
+
+async function openScreen(path, plan) {
+  const app = await createTestApp({ plan });
+  app.api.setResponse('GET /cases', { items: [buildPracticeCase()] });
+  app.api.setResponse('GET /case-attempts', { items: [attempt] });
+  app.api.setResponse('GET /case-attempts/attempt-1', attempt);
+  app.api.setResponse('POST /case-attempts', attempt);
+  await app.launch(path);
+  return app;
+}
+
+async function submitAnswer(answer) {
+  await fireEvent.changeText(await screen.findByLabelText('Your answer'), answer);
+  await fireEvent.press(screen.getByRole('button', { name: 'Grade my answer' }));
+}
+
+it('shows a Standard user the plan needed', async () => {
+  await openScreen('/cases', 'standard');
+
+  expect(await screen.findByText('Needs the Pro plan')).toBeOnTheScreen();
+});
+
+it('shows the feedback after grading', async () => {
+  await openScreen('/cases/bakery', 'pro');
+
+  await submitAnswer(attempt.answer);
+
+  expect(await screen.findByText('“2,000 lira” is wrong.')).toBeOnTheScreen();
+});
+
+it('keeps the answer after a timeout', async () => {
+  const { api } = await openScreen('/cases/bakery', 'pro');
+  api.setError('POST /case-attempts', 'coach_timeout');
+
+  await submitAnswer(attempt.answer);
+
+  expect(await screen.findByText('No answer within 30 seconds')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your answer')).toHaveDisplayValue(attempt.answer);
+});
+
+it('does not send an answer over 6,000 characters', async () => {
+  const { api } = await openScreen('/cases/bakery', 'pro');
+
+  await submitAnswer('a'.repeat(6001));
+
+  expect(await screen.findByText('Use at most 6,000 characters.')).toBeOnTheScreen();
+  expect(api.getRequests('POST /case-attempts')).toEqual([]);
+});
+
+it('starts a revision from the graded answer', async () => {
+  await openScreen('/case-attempts/attempt-1', 'pro');
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Revise my answer' }));
+
+  expect(await screen.findByLabelText('Your answer')).toHaveDisplayValue(attempt.answer);
+});
+
+it('keeps the model answer readable after a downgrade', async () => {
+  await openScreen('/case-attempts/attempt-1', 'free');
+
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Solution' }));
+
+  expect(screen.getByText('Raise the price.')).toBeOnTheScreen();
+});
+
+it('reports an unknown case', async () => {
+  await openScreen('/cases/unknown', 'pro');
+
+  expect(await screen.findByText('Record not found')).toBeOnTheScreen();
+});

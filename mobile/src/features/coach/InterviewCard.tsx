@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Button, Text } from '../../components/ui';
+import { useVoiceAllowance } from '../interview/useVoiceAllowance';
+import { VoiceGlow } from '../interview/VoiceGlow';
+import { PlanBadge } from './PlanBadge';
+import { useInterviewPrompt } from './useInterviewPrompt';
+
+export function InterviewCard(): ReactElement {
+  const { t } = useTranslation('coach');
+  const { isOffered, usage, limit, remainingCount } = useVoiceAllowance();
+  const { message, actionLabel, href } = useInterviewPrompt();
+  return (
+    <View className="gap-3 overflow-hidden rounded-hero border border-border p-5">
+      <VoiceGlow height="70%" />
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text role="heading" variant="heading">
+          {t(isOffered ? 'interview.voiceTitle' : 'interview.textTitle')}
+        </Text>
+        <PlanBadge feature="mockInterview" />
+        {isOffered && usage && limit > 0 && (
+          <Badge
+            label={t('interview.counter', { used: usage.voiceMocks, limit })}
+            tone={remainingCount === 0 ? 'warning' : 'neutral'}
+          />
+        )}
+      </View>
+      <Text color="secondary">{message}</Text>
+      <Button
+        label={actionLabel}
+        icon={AudioLines}
+        variant="dark"
+        size="small"
+        className="mt-1 self-start"
+        onPress={() => router.push(href)}
+      />
+    </View>
+  );
+}
