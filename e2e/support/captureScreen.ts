@@ -3,10 +3,12 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Language } from '@kerteriz/shared/locale';
 import { expect, type Page } from '@playwright/test';
 import type { AppDriver } from './appDriver.ts';
+import { setFontScale } from './fontScale.ts';
 import { PHONES } from './preview.ts';
+import { findSmallTargets } from './touchTargets.ts';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
-const LAYOUT_DELAY_MS = 350;
+const LAYOUT_DELAY_MS = 300;
 const MAX_FULL_HEIGHT = 2400;
 
 /** A phone has no keyboard focus to give a scroll view. */
@@ -35,7 +37,14 @@ function measureScrollOverflow(page: Page): Promise<number> {
   });
 }
 
-/** Saves the current state on both phones, and unscrolled when it overflows, then checks it with axe. */
+/** Returns the regular phone, made tall enough to show the screen without scrolling. */
+async function measureUnscrolledPhone(page: Page): Promise<typeof PHONES.regular> {
+  const { viewport, insets } = PHONES.regular;
+  const height = Math.min(viewport.height + (await measureScrollOverflow(page)), MAX_FULL_HEIGHT);
+  return { insets, viewport: { ...viewport, height } };
+}
+
+/** Saves the state on both phones, unscrolled and at 200% text, and checks it with axe and for small targets. */
 export async function captureScreen({ page, setPhone }: AppDriver, name: string, language: Language): Promise<void> {
   async function saveScreenshot(suffix: string, phone: typeof PHONES.regular): Promise<void> {
     await setPhone(phone);
@@ -46,11 +55,16 @@ export async function captureScreen({ page, setPhone }: AppDriver, name: string,
   const { regular, small } = PHONES;
   await saveScreenshot('390', regular);
   expect.soft(await findSeriousViolations(page), `axe on ${name}`).toEqual([]);
+  expect.soft(await findSmallTargets(page), `targets on ${name}`).toEqual([]);
 
-  const height = Math.min(regular.viewport.height + (await measureScrollOverflow(page)), MAX_FULL_HEIGHT);
-  if (height > regular.viewport.height)
-    await saveScreenshot('full', { ...regular, viewport: { ...regular.viewport, height } });
+  const unscrolledPhone = await measureUnscrolledPhone(page);
+  if (unscrolledPhone.viewport.height > regular.viewport.height) await saveScreenshot('full', unscrolledPhone);
   await saveScreenshot('320', small);
+  await setPhone(regular);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await setFontScale(page, 2);
+  await saveScreenshot('large-text', await measureUnscrolledPhone(page));
+  await setFontScale(page, 1);
   await setPhone(regular);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }

@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Dimensions, TextInput } from 'react-native';
 
 declare const CanvasKitInit: () => Promise<unknown>;
 
@@ -11,6 +11,11 @@ export async function installBrowserPolyfills(): Promise<void> {
   for (const eventName of ['online', 'offline']) {
     window.addEventListener(eventName, () => connection?.dispatchEvent(new Event('change')));
   }
+
+  // react-native-web always reports a fontScale of 1. Screenshots define this global to draw large text.
+  Dimensions.addEventListener('change', ({ window: metrics }) => {
+    Object.assign(metrics, { fontScale: (globalThis as { testFontScale?: number }).testFontScale ?? 1 });
+  });
 
   // A script element keeps canvaskit-wasm, which requires "fs", out of the iOS and Android module graphs.
   await new Promise((onload, onerror) => {

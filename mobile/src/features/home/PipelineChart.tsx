@@ -37,7 +37,7 @@ export function PipelineChart({ applications }: { applications: Application[] })
       title={t('pipeline.title')}
       detail={t('pipeline.openCount', { openCount: applications.length - groups.closed.length })}
     >
-      <View className="flex-row flex-wrap gap-0.5">
+      <View className="flex-row flex-wrap items-end gap-0.5">
         {BOARD_STAGES.map((stage) => {
           const count = groups[stage].length;
           return (
