@@ -17,7 +17,7 @@ decisions: >-
   hold off, worth doing, worth it, worthwhile, ought, must, makes sense, conclusion, bottom line, short answer,
   green light, do it, take it, take the deal, its a go, is a go, lets, görüşüm*, cevap, cevab*, kısa yanıt, sonuç olarak,
   kanaat*, uygun*, doğru ol*, onay*, cazip, avantajlı, değer katar, kazandır*, right to, right call, good idea,
-  good deal, attractive, justified, viable, pays off, i support, in favo*
+  good deal, attractive, justified, viable, pays off, i support, in favo*, i back, my backing, ben olsam, iyi olur, akıllıca
 advice: öner*, tavsiye*, karar*, recommend*, advise, advice, suggest*, should, decision, verdict
 deferrals: >-
   kalsın, kalmalı*, kalın, kalınma*, koruyun, korun*, devam ed*, bekleyin, beklemeli*, bekleyelim, beklesin, ertele*,
@@ -27,7 +27,7 @@ refusals: >-
   hayır, önerm*, !önermek*, tavsiye etm*, vazgeç*, redde*, mantıklı değil*, should not, shouldnt, do not, dont,
   would not, wouldnt, not recommend*, not to, recommend against, advise against, no go, reject*, decline, walk away,
   hold off, so no, is no, is a no, say no, not worth, no sense, bad idea, turn it down, değmez, uygun değil*, doğru değil*,
-  karşıyım
+  karşıyım, hata olur, yanlış olur, karşılamıyor, be a mistake
 reservations: >-
   değil*, yerine, yalnız*, sadece, ancak, bekle*, ertele*, koru*, kalın, kalma*, devam*, pazarlı*, altında*, en fazla,
   en çok, hedefli, pilot*, yok, no, not, never, against, instead, only, unless, rather, wait*, postpone*, defer*, keep*,
@@ -42,7 +42,8 @@ nextSteps: >-
   check*, confirm*, contract*, negotiat*, renegotiat*, counter*, phas*, stage*, next step*, revisit*, review*, survey*,
   diligence, earn out, earnout, hedg*, lock*, secur*, mitigat*, instead, clause*, roll out, rollout, explore, reassess*,
   start with, start in, start by, begin, offer*, option, sign, re run, rerun, try, ask for, insist*, require, tie, prepare,
-  alternat*, imzala*, protokol*, bağlan*, bağla*, başlay*, gözden geçir*, sunul*, sunar*, yaygınlaştır*, veri topla*
+  alternat*, imzala*, protokol*, bağlan*, bağla*, başlay*, gözden geçir*, sunul*, sunar*, yaygınlaştır*, veri topla*,
+  başlamak, yokla*, roll it, prove, expand on
 risks: >-
   risk*, tehlike*, tehdit*, belirsiz*, duyarlılı*, hassas*, dikkat*, endişe*, çekince*, kırılgan*, iyimser*, zayıf nokta*,
   aksi halde, downside*, danger*, threat*, uncertain*, sensitiv*, caveat*, concern*, worr*, watch*, optimistic, fragile,

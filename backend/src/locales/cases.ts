@@ -8,6 +8,7 @@ const tr = {
     contradiction: 'Rakam doğru, karar onun tersini söylüyor.',
     wrong: 'Hesap tutmuyor. Yanlış rakamla karar verilmez.',
     missing: 'Sorulan rakam yok. Önce hesabı bitirin.',
+    defect: 'Ortada notlanacak bir çözüm yok.',
   },
   defects: {
     echo: {
@@ -37,18 +38,19 @@ const tr = {
     fix: 'Dört kısa bölüm yazın: kararınız, yönteminiz, adım adım hesap, riskler.',
   },
   data: {
-    strength: (used: number, total: number) => `Tablodaki ${total} veriden ${used} tanesini kullandınız.`,
-    text: (labels: string) => `Yanıtınızda şu veriler görünmüyor: ${labels}.`,
+    strength: (used: number, total: number): string => `Tablodaki ${total} veriden ${used} tanesini kullandınız.`,
+    text: (labels: string): string => `Yanıtınızda şu veriler görünmüyor: ${labels}.`,
     fix: 'Kullandığınız her veriyi işlemin içinde yazın ki hesabınız denetlenebilsin.',
   },
   arithmetic: {
-    strength: (label: string, result: string) => `${label} doğru: ${result}.`,
-    wrongAnswer: (figure: string, result: string) => `“${figure}” yanlış. Doğru sonuç ${result}.`,
-    wrongStep: (figure: string, label: string, result: string) => `“${figure}” tabloyla tutmuyor. ${label}: ${result}.`,
-    wrongEquation: (figure: string, result: string) => `“${figure}” yanlış. Yazdığınız işlem ${result} eder.`,
-    missingAnswer: (label: string, result: string) => `Sorulan rakama ulaşmamışsınız. ${label}: ${result}.`,
+    strength: (label: string, result: string): string => `${label} doğru: ${result}.`,
+    wrongAnswer: (figure: string, result: string): string => `“${figure}” yanlış. Doğru sonuç ${result}.`,
+    wrongStep: (figure: string, label: string, result: string): string =>
+      `“${figure}” tabloyla tutmuyor. ${label}: ${result}.`,
+    wrongEquation: (figure: string, result: string): string => `“${figure}” yanlış. Yazdığınız işlem ${result} eder.`,
+    missingAnswer: (label: string, result: string): string => `Sorulan rakama ulaşmamışsınız. ${label}: ${result}.`,
     noWorking: 'Sonuç doğru, ama ara adımlar yok.',
-    redoStep: (label: string, calculation: string) => `Hesabı şu adımdan sürdürün. ${label}: ${calculation}.`,
+    redoStep: (label: string, calculation: string): string => `Hesabı şu adımdan sürdürün. ${label}: ${calculation}.`,
     redoEquation: 'Bu işlemi düzeltin ve ona dayanan rakamları yeniden hesaplayın.',
     showWorking: 'En az iki ara sonucu işlemiyle birlikte yazın.',
   },
@@ -79,7 +81,7 @@ const tr = {
     strength: 'Bu vakaya özgü riskleri adıyla yazdınız.',
     missing: 'Neyin ters gidebileceğini yazmamışsınız.',
     generic: 'Risk kısmı genel ya da kısa kalmış.',
-    fix: (example: string) => `Riski önlemiyle birlikte yazın. Örnek: ${example}`,
+    fix: (example: string): string => `Riski önlemiyle birlikte yazın. Örnek: ${example}`,
   },
 };
 
@@ -93,6 +95,7 @@ const en: CaseTexts = {
     contradiction: 'The number is right. Your decision contradicts it.',
     wrong: 'The maths is off. A wrong number carries no decision.',
     missing: 'The number is missing. Finish the calculation first.',
+    defect: 'There is no solution here to grade.',
   },
   defects: {
     echo: {

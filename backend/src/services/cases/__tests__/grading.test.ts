@@ -10,7 +10,6 @@ import { gradeAnswer } from '../grading/gradeAnswer.ts';
 import { CASES, getCase } from '../library.ts';
 import { presentCase, presentModelAnswer } from '../presentCase.ts';
 
-const EXAMPLES = parse(readFileSync(new URL('gradedExamples.yaml', import.meta.url), 'utf8'));
 const KEYWORDS = {
   tr: ['önce', 'gelir', 'maliyet', 'katkı payı', 'sonuç', 'öneri', 'çünkü', 'risk', 'rakip', 'talep', 'pilot', 'fiyat'],
   en: [
@@ -33,45 +32,59 @@ const ESSAYS = {
   en: 'First, walking is the best exercise, because 30 minutes a day is enough. Then your sleep improves too. The risk is that your knees could suffer. I recommend a trial of 4 weeks while you monitor your pulse.',
 };
 
+function readExamples(fileName) {
+  return parse(readFileSync(new URL(fileName, import.meta.url), 'utf8'));
+}
+
 function writeModelAnswer(definition, language) {
   const { recommendation, approach, steps, risks } = presentModelAnswer(definition, language);
   const lines = steps.map(({ label, calculation, result }) => `${label}: ${calculation} = ${result}`);
   return [recommendation, approach, ...lines, ...risks].join('\n');
 }
 
-describe.each(EXAMPLES)('examples of $caseId', ({ caseId, strong, medium, weak, wrong, wrongFigure }) => {
-  const gradeText = (text) => gradeAnswer(getCase(caseId), text, 'en');
+it.each(readExamples('strongAnswers.yaml'))(
+  'gives a freely worded answer to $caseId at least 75',
+  ({ caseId, answer }) => {
+    expect(gradeAnswer(getCase(caseId), answer, 'en').grade).toBeGreaterThanOrEqual(75);
+  },
+);
 
-  it('gives a strong answer at least 75', () => {
-    expect(gradeText(strong).grade).toBeGreaterThanOrEqual(75);
-  });
+describe.each(readExamples('gradedExamples.yaml'))(
+  'examples of $caseId',
+  ({ caseId, strong, medium, weak, wrong, wrongFigure }) => {
+    const gradeText = (text) => gradeAnswer(getCase(caseId), text, 'en');
 
-  it('finds no arithmetic error in a strong answer', () => {
-    expect(gradeText(strong).fixes.filter(({ criterion }) => criterion === 'arithmetic')).toEqual([]);
-  });
+    it('gives a strong answer at least 75', () => {
+      expect(gradeText(strong).grade).toBeGreaterThanOrEqual(75);
+    });
 
-  it('ranks strong, medium and weak answers in that order', () => {
-    expect(gradeText(strong).grade).toBeGreaterThan(gradeText(medium).grade + 10);
-    expect(gradeText(medium).grade).toBeGreaterThan(gradeText(weak).grade + 10);
-  });
+    it('finds no arithmetic error in a strong answer', () => {
+      expect(gradeText(strong).fixes.filter(({ criterion }) => criterion === 'arithmetic')).toEqual([]);
+    });
 
-  it('keeps a fluent answer with wrong arithmetic under 60', () => {
-    expect(gradeText(wrong).grade).toBeLessThan(60);
-  });
+    it('ranks strong, medium and weak answers in that order', () => {
+      expect(gradeText(strong).grade).toBeGreaterThan(gradeText(medium).grade + 10);
+      expect(gradeText(medium).grade).toBeGreaterThan(gradeText(weak).grade + 10);
+    });
 
-  it('names the wrong figure', () => {
-    expect(gradeText(wrong).fixes[0].text).toContain(`“${wrongFigure}” is wrong`);
-  });
+    it('keeps a fluent answer with wrong arithmetic under 60', () => {
+      expect(gradeText(wrong).grade).toBeLessThan(60);
+    });
 
-  it.each([
-    ['upper case', toUpperCase(strong, 'tr')],
-    ['no diacritics', foldText(strong)],
-    ['blank lines', strong.replaceAll('\n', '\r\n\r\n')],
-    ['non-breaking spaces', strong.replaceAll(' ', '\u00a0')],
-  ])('gives the same grade with %s', (_, text) => {
-    expect(gradeText(text).grade).toBe(gradeText(strong).grade);
-  });
-});
+    it('names the wrong figure', () => {
+      expect(gradeText(wrong).fixes[0].text).toContain(`“${wrongFigure}” is wrong`);
+    });
+
+    it.each([
+      ['upper case', toUpperCase(strong, 'tr')],
+      ['no diacritics', foldText(strong)],
+      ['blank lines', strong.replaceAll('\n', '\r\n\r\n')],
+      ['non-breaking spaces', strong.replaceAll(' ', '\u00a0')],
+    ])('gives the same grade with %s', (_, text) => {
+      expect(gradeText(text).grade).toBe(gradeText(strong).grade);
+    });
+  },
+);
 
 describe.each(LANGUAGES)('in %s', (language) => {
   describe.each(CASES)('$id', (definition) => {

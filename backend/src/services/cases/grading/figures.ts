@@ -7,6 +7,8 @@ export interface Figure extends Quantity {
   alternativeValue: number;
   /** True when the scale may be stated elsewhere, as in `708 − 170 = 538 million`. */
   mayOmitScale: boolean;
+  /** Both readings, at every scale that the figure may have. */
+  scaledValues: number[];
 }
 
 type ExpectedValue = Pick<CaseValue, 'value' | 'unit'>;
@@ -50,17 +52,23 @@ function getAlternativeValue({ text, value }: Quantity): number {
   return /\d ?b\b/i.test(text) ? value / 1e6 : value;
 }
 
+function createFigure(quantity: Quantity): Figure {
+  const { value, unit } = quantity;
+  const text = quantity.text.replace(/['’]\p{L}+$/u, '');
+  const alternativeValue = getAlternativeValue(quantity);
+  const isSmall = (unit === 'count' && value < 1e5) || (unit === 'TRY' && value < 1e3);
+  const mayOmitScale = isSmall && !SCALE_WORD_PATTERN.test(foldText(text));
+  const scaledValues = (mayOmitScale ? IMPLIED_SCALES : [1]).flatMap((scale) => [
+    value * scale,
+    alternativeValue * scale,
+  ]);
+  return { ...quantity, text, alternativeValue, mayOmitScale, scaledValues };
+}
+
 /** `text` must have passed `normalizeNotation`. */
 export function findFigures(text: string): Figure[] {
   const quantities = findQuantities(text).filter(({ unit, value }) => unit !== 'ordinal' && value > 0);
-  return mergeCompoundNumbers(text, quantities).map((quantity) => ({
-    ...quantity,
-    text: quantity.text.replace(/['’]\p{L}+$/u, ''),
-    alternativeValue: getAlternativeValue(quantity),
-    mayOmitScale:
-      !SCALE_WORD_PATTERN.test(foldText(quantity.text)) &&
-      ((quantity.unit === 'count' && quantity.value < 1e5) || (quantity.unit === 'TRY' && quantity.value < 1e3)),
-  }));
+  return mergeCompoundNumbers(text, quantities).map(createFigure);
 }
 
 export function hasCompatibleUnit({ unit }: Figure, expected: ExpectedValue): boolean {
@@ -71,7 +79,7 @@ export function hasCompatibleUnit({ unit }: Figure, expected: ExpectedValue): bo
 
 /** Returns the values that `figure` can stand for, in the unit of `expected`. */
 function listReadings(figure: Figure, expected: ExpectedValue): number[] {
-  const { value, alternativeValue, unit, mayOmitScale } = figure;
+  const { value, unit, scaledValues } = figure;
   if (!hasCompatibleUnit(figure, expected)) return [];
   if (expected.unit === 'year') return [unit === 'month' ? Number((value / 12).toFixed(1)) : value];
   if (expected.unit === 'percent') {
@@ -79,7 +87,7 @@ function listReadings(figure: Figure, expected: ExpectedValue): number[] {
     // A share of 25% is also applied as 75% or 1.25.
     return [percent, Math.abs(100 - percent)];
   }
-  return (mayOmitScale ? IMPLIED_SCALES : [1]).flatMap((scale) => [value * scale, alternativeValue * scale]);
+  return scaledValues;
 }
 
 export function isClose(value: number, expected: number, tolerance = 1e-9): boolean {

@@ -23,6 +23,7 @@ const RUBRIC: Record<CaseCriterion, { weight: number; assess: Assessor }> = {
 };
 
 const STRONG_SCORE = 75;
+const WEAK_SCORE = 50;
 const DEFECT_FACTOR = 0.2;
 const NO_FIGURE_FACTOR = 0.3;
 const NO_CALCULATION_FACTOR = 0.42;
@@ -45,7 +46,7 @@ export function gradeAnswer(definition: CaseDefinition, answer: string, language
   if (defect) {
     return {
       grade: Math.round(DEFECT_FACTOR * weightedScore),
-      headline: texts.defects[defect].text,
+      headline: texts.headlines.defect,
       criteria: assessments.map(({ id, score }) => ({ id, score: Math.round(DEFECT_FACTOR * score) })),
       strengths: [],
       fixes: [{ criterion: 'structure', quote: null, ...texts.defects[defect] }],
@@ -54,7 +55,7 @@ export function gradeAnswer(definition: CaseDefinition, answer: string, language
 
   const fatalError = assessments.find((assessment) => assessment.fatalError)?.fatalError;
   const grade = Math.round(getErrorFactor(analysis, fatalError) * weightedScore);
-  const isComplete = grade >= STRONG_SCORE && assessments.every(({ score }) => score > 0);
+  const isComplete = grade >= STRONG_SCORE && assessments.every(({ score }) => score > WEAK_SCORE);
   const rankedAssessments = sortBy(
     assessments,
     (assessment) => !assessment.fatalError,

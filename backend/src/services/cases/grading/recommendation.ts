@@ -2,12 +2,13 @@ import { CASE_TEXTS } from '../../../locales/cases.ts';
 import { isNear } from '../../interview/grading/terms.ts';
 import type { CaseDefinition } from '../library.ts';
 import type { AnswerAnalysis, Assessor } from './analyzeAnswer.ts';
-import { isHypothetical } from './risks.ts';
+import { findRiskSentences, isHypothetical } from './risks.ts';
 import { hasCue, hasWord, quoteSentence, type Sentence } from './sentences.ts';
 
 // Folded Turkish verb endings: `girmeli` and `girilsin` advise; `girmemeli`, `girmeyin` and `girilmesin` refuse.
-const ADVICE_PATTERN = /..m[ae]li(dir|yiz|siniz)?$|..[lnrct]s[iu]n$|..rd[iu]m$|...[ae]lim$/;
-const REFUSAL_PATTERN = /..m[ae](m[ae](li|k|s[iu]|y[iu]|n[iu]z)\w*|sin|yin(iz)?|y[ae]lim|zd[iu]m)$|.[iu][ln]m[ae]z$/;
+const ADVICE_PATTERN = /..m[ae]li(dir|yiz|siniz)?$|..[lnrct]s[iu]n(l[ae]r)?$|..rd[iu]m$|...[ae]lim$/;
+const REFUSAL_PATTERN =
+  /..m[ae](m[ae](li|k|s[iu]|y[iu]|n[iu]z)\w*|sin(l[ae]r)?|yin(iz)?|y[ae]lim|zd[iu]m)$|.[iu][ln]m[ae]z$/;
 /** As in `inceleme bitmeden`. */
 const PRECONDITION_PATTERN = /..m[ae]d([ae]n|[iu]kc[ae])$/;
 const IMPERATIVE_OBJECT_PATTERN = /^(the|it|now|at|but|prices?|hours|)$/;
@@ -21,18 +22,15 @@ function isRefusal(sentence: Sentence): boolean {
   );
 }
 
-/** The verb of an imperative comes first in English and last in Turkish. */
-function isImperative({ words, equations }: Sentence, { proposalTerms }: CaseDefinition): boolean {
-  return (
-    equations.length === 0 &&
-    proposalTerms(words).some(
-      ({ first, last }) =>
-        ((first === 0 || words[first - 1]?.key === 'so') &&
-          IMPERATIVE_OBJECT_PATTERN.test(words[last + 1]?.key ?? '') &&
-          !/ing$/.test(words[first]?.key ?? '')) ||
-        (last === words.length - 1 && /(in|un|lim)$/.test(words[last]?.key ?? '')),
-    )
-  );
+/** The verb of an imperative opens its clause in English and ends it in Turkish. */
+function isImperative({ text, words, equations }: Sentence, { proposalTerms }: CaseDefinition): boolean {
+  if (equations.length > 0) return false;
+  const getKey = (index: number): string => words[index]?.key ?? '';
+  return proposalTerms(words).some(({ first, last }) => {
+    const opensClause = first === 0 || getKey(first - 1) === 'so' || text.slice(0, words[first]?.start).endsWith(': ');
+    const isEnglish = opensClause && !getKey(first).endsWith('ing') && IMPERATIVE_OBJECT_PATTERN.test(getKey(last + 1));
+    return isEnglish || (last === words.length - 1 && /(in|un|lim)$/.test(getKey(last)));
+  });
 }
 
 export function findDecisions({ sentences, definition }: AnswerAnalysis): Sentence[] {
@@ -72,25 +70,37 @@ function findContradiction({ definition }: AnswerAnalysis, decisions: Sentence[]
   return approvals.find((sentence) => !hasCue(sentence, 'reservations'));
 }
 
+/** Prefers the decision that names the proposal, and a sentence to a heading. */
+function chooseStatement(decisions: Sentence[], { proposalTerms }: CaseDefinition): Sentence | undefined {
+  return (
+    decisions.find(({ words }) => proposalTerms(words).length > 0) ??
+    decisions.find(({ words }) => words.length > MAX_HEADING_WORD_COUNT) ??
+    decisions[0]
+  );
+}
+
+/** Looks for a figure or a reason from the sentence before a decision to the second one after it. */
+function hasSupport({ sentences, ownMentions }: AnswerAnalysis, decisions: Sentence[]): boolean {
+  const decisionSet = new Set(decisions);
+  const passage = sentences.flatMap((sentence, index) =>
+    decisionSet.has(sentence) ? sentences.slice(Math.max(0, index - 1), index + 3) : [],
+  );
+  return (
+    ownMentions.length > 0 && passage.some((sentence) => sentence.figures.length > 0 || hasCue(sentence, 'reasons'))
+  );
+}
+
 export const assessRecommendation: Assessor = (analysis, language) => {
-  const { sentences, definition, ownMentions } = analysis;
+  const { sentences, definition, answerMention } = analysis;
   const texts = CASE_TEXTS[language].recommendation;
   const decisions = findDecisions(analysis);
-  const decisionSet = new Set(decisions);
-  const passage = sentences.filter((_, index) =>
-    sentences.slice(Math.max(0, index - 2), index + 2).some((sentence) => decisionSet.has(sentence)),
-  );
-  const statement =
-    decisions.find(({ words }) => definition.proposalTerms(words).length > 0) ??
-    decisions.find(({ words }) => words.length > MAX_HEADING_WORD_COUNT) ??
-    decisions[0];
-  const quote = quoteSentence(statement);
+  const quote = quoteSentence(chooseStatement(decisions, definition));
   const strength = { quote, text: texts.strength };
   const hasNextStep = sentences.some((sentence) => hasCue(sentence, 'nextSteps'));
-  if (!statement) {
-    // A correct result with a next step implies a decision, even where no wording of one is recognised.
-    const impliedScore = analysis.answerMention ? 55 : 20;
-    return { score: hasNextStep ? impliedScore : 0, strength, fixes: [{ quote, ...texts.missing }] };
+  if (decisions.length === 0) {
+    // Whoever discusses a correct result has usually decided, in words that the lexicon lacks.
+    const isImplied = answerMention && (hasNextStep || findRiskSentences(analysis).length > 1);
+    return { score: isImplied ? 50 : 0, strength, fixes: [{ quote, ...texts.missing }] };
   }
 
   const contradiction = findContradiction(analysis, decisions);
@@ -104,8 +114,7 @@ export const assessRecommendation: Assessor = (analysis, language) => {
     };
   }
 
-  const isSupported =
-    ownMentions.length > 0 && passage.some((sentence) => sentence.figures.length > 0 || hasCue(sentence, 'reasons'));
+  const isSupported = hasSupport(analysis, decisions);
   const remarks = [...(isSupported ? [] : [texts.unsupported]), ...(hasNextStep ? [] : [texts.noNextStep])];
   return {
     score: 45 + (isSupported ? 30 : 0) + (hasNextStep ? 25 : 0),
