@@ -3,13 +3,14 @@ import { loadMessages } from '../support/messages.ts';
 import { captureLoadingStates } from '../support/screenStates.ts';
 
 test('coach tab', async ({ app, page, language, capture, createUser }) => {
-  const { cases, common } = loadMessages(language);
+  const { cases, coach, common } = loadMessages(language);
   const user = await createUser({ plan: 'pro', seed: 'history' });
   await captureLoadingStates(
     { app, capture },
     { user, path: '/coach', apiPath: '/case-attempts', name: 'coach/tab', retryLabel: common.actions.retry },
   );
   await expect(page.getByText(`· ${cases.title}`).first()).toBeVisible();
+  await page.getByRole('heading', { name: coach.interview.voiceTitle }).scrollIntoViewIfNeeded();
   await capture('coach/tab');
 });
 

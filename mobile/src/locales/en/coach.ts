@@ -41,5 +41,6 @@ export const coach: typeof tr.coach = {
   recent: {
     title: 'Recent work',
     empty: 'Nothing yet. Finish a mock or a case, and its grade appears here.',
+    offline: 'Your work loads once you are back online.',
   },
 };

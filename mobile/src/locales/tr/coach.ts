@@ -25,7 +25,7 @@ export const coach = {
     profileAudit: {
       title: 'Profil denetimi',
       hint: 'LinkedIn metniniz',
-      weakSection: '{{section}} zayıf',
+      weakSection: 'Zayıf: {{section}}',
       lowestScore: 'En düşük puan {{score}}',
     },
     salary: {
@@ -39,5 +39,6 @@ export const coach = {
   recent: {
     title: 'Son çalışmalar',
     empty: 'Henüz çalışmanız yok. Bir prova ya da vaka bitirin; notunuz burada görünür.',
+    offline: 'Çalışmalarınız bağlantı gelince yüklenir.',
   },
 };
