@@ -1,6 +1,7 @@
 import type { CvLine, CvLineKind, CvSection } from '../cv/index.ts';
-import { listSkills, listSpokenLanguages, sortEntries, type BuilderAnswers } from './builderAnswers.ts';
+import { listSkills, listSpokenLanguages, type BuilderAnswers } from './builderAnswers.ts';
 import { buildSummary } from './buildSummary.ts';
+import { sortEntries } from './chronology.ts';
 import { buildEntryLines } from './entryAnswers.ts';
 import { createHeading } from './lineOperations.ts';
 

@@ -1,5 +1,6 @@
 import { formatList, type Localized } from '../locale/index.ts';
-import { getEndMonth, listSkills, sortEntries, type BuilderAnswers } from './builderAnswers.ts';
+import { listSkills, type BuilderAnswers } from './builderAnswers.ts';
+import { getEndMonth, sortEntries } from './chronology.ts';
 import { ENTRY_SECTIONS, type EntryAnswers, type EntryType } from './entryAnswers.ts';
 
 const MAX_SUMMARY_SKILL_COUNT = 3;
@@ -36,7 +37,7 @@ export function buildSummary(answers: BuilderAnswers, currentMonth: string): str
   const entries = sortEntries(answers.entries);
   const sentences = SUMMARIZED_SECTIONS.flatMap((section) => {
     const entry = entries.find(({ type }) => ENTRY_SECTIONS[type] === section);
-    return entry ? templates[entry.type](entry, getEndMonth(entry) > currentMonth) : [];
+    return entry ? templates[entry.type](entry, getEndMonth(entry.period) > currentMonth) : [];
   });
   const skills = listSkills(answers).slice(0, MAX_SUMMARY_SKILL_COUNT);
   if (skills.length > 0) sentences.push(templates.skills(formatList(skills, answers.language)));

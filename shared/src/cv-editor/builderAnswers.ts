@@ -1,8 +1,7 @@
-import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
 import { createFreeTextSchema, emailSchema } from '../api/index.ts';
-import { MAX_CV_LINE_LENGTH, parseDateRange } from '../cv/index.ts';
+import { MAX_CV_LINE_LENGTH } from '../cv/index.ts';
 import type { Language, Localized } from '../locale/index.ts';
 import { foldText } from '../text/index.ts';
 import type { EntryAnswers } from './entryAnswers.ts';
@@ -54,16 +53,4 @@ export function listSpokenLanguages({ selectedLanguages, typedLanguages, languag
     return level ? `${name} (${getLevelLabel(level)[language]})` : name;
   });
   return [...labels, ...splitList(typedLanguages)];
-}
-
-const OPEN_END_MONTH = '9999-12';
-
-/** Returns `YYYY-MM`. The month of an entry with no end is later than every real one. */
-export function getEndMonth({ period }: EntryAnswers): string {
-  return parseDateRange(period)?.end ?? OPEN_END_MONTH;
-}
-
-/** Sorts in reverse chronological order. */
-export function sortEntries(entries: EntryAnswers[]): EntryAnswers[] {
-  return orderBy(entries, getEndMonth, 'desc');
 }

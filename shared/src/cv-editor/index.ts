@@ -1,6 +1,7 @@
 export * from './buildCvLines.ts';
 export * from './builderAnswers.ts';
 export * from './buildSummary.ts';
+export * from './chronology.ts';
 export * from './entryAnswers.ts';
 export * from './lineOperations.ts';
 export * from './mergeLines.ts';

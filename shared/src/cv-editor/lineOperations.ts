@@ -27,6 +27,11 @@ export function insertLines(lines: CvLine[], newLines: CvLine[], isAnchor: (line
   return [...lines.slice(0, index), ...newLines, ...lines.slice(index)];
 }
 
+export function appendToGroup(lines: CvLine[], newLines: CvLine[], group: CvLine[]): CvLine[] {
+  const groupIds = new Set(group.map(({ id }) => id));
+  return insertLines(lines, newLines, ({ id }) => groupIds.has(id));
+}
+
 /** Inserts a section after those that precede it in `CV_SECTIONS`. The header section gets no heading. */
 export function addSection(lines: CvLine[], heading: CvLine, content: CvLine[]): CvLine[] {
   const sectionIndex = CV_SECTIONS.indexOf(heading.section);

@@ -1,5 +1,14 @@
 import { expect, it } from 'vitest';
-import { buildCvLines, buildSummary, contactSchema, listBullets, listSkills, listSpokenLanguages } from '../index.ts';
+import {
+  buildCvLines,
+  buildEntryLines,
+  buildSummary,
+  contactSchema,
+  insertIntoSection,
+  listBullets,
+  listSkills,
+  listSpokenLanguages,
+} from '../index.ts';
 
 const createEntry = (type, title, organization, period) => ({
   id: type,
@@ -52,6 +61,17 @@ it.each([
   ['en', 'Studied İşletme at Ege Üniversitesi. Interned at Toros Ambalaj A.Ş. Skills include Budgeting and Excel.'],
 ])('builds the %s summary from the answers', (language, expected) => {
   expect(buildSummary({ ...ANSWERS, language }, CURRENT_MONTH)).toBe(expected);
+});
+
+it.each([
+  ['2026 – Halen', ['job', 'internship']],
+  ['2019 – 2020', ['internship', 'job']],
+])('inserts an entry dated %s in reverse chronological order', (period, expected) => {
+  const sectionLines = buildEntryLines(INTERNSHIP, 'tr');
+
+  const lines = insertIntoSection(sectionLines, buildEntryLines({ ...JOB, period }, 'tr'), sectionLines);
+
+  expect(lines.filter(({ kind }) => kind === 'title').map(({ entryId }) => entryId)).toEqual(expected);
 });
 
 it('uses the present tense before the end date', () => {

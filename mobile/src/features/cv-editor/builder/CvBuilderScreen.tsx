@@ -54,6 +54,11 @@ export function CvBuilderScreen(): ReactElement {
   const StepContent = STEP_COMPONENTS[step];
   const stepNumber = BUILDER_STEPS.indexOf(step) + 1;
   const previewLines = builder.lines.filter(({ section }) => STEP_SECTIONS[step]?.includes(section));
+  const preview = previewLines.length > 0 && (
+    <Section title={t('builder.livePreview')}>
+      <CvDocument lines={previewLines} />
+    </Section>
+  );
   const isSkippable = step in STEP_SECTIONS && previewLines.length === 0 && isStepValid(step, builder.draft);
   return (
     <Screen
@@ -69,12 +74,9 @@ export function CvBuilderScreen(): ReactElement {
       footer={<StepButtons builder={builder} isSkippable={isSkippable} />}
     >
       <PageIntro title={t(`builder.steps.${step}.title`)} message={t(`builder.steps.${step}.message`)} />
+      {step === 'contact' && preview}
       <StepContent builder={builder} />
-      {previewLines.length > 0 && (
-        <Section title={t('builder.livePreview')}>
-          <CvDocument lines={previewLines} />
-        </Section>
-      )}
+      {step !== 'contact' && preview}
     </Screen>
   );
 }

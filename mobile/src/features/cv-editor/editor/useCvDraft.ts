@@ -1,6 +1,7 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import { areLinesEqual, mergeLines, removeLines, restoreLines } from '@kerteriz/shared/cv-editor';
 import { versionLinesSchema, type CvVersion } from '@kerteriz/shared/cv-studio';
+import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { navigateBack } from '../../../components/navigateBack';
 import { playHaptic, useToast } from '../../../components/ui';
@@ -31,6 +32,7 @@ export interface CvDraft extends StoredDraft {
 export function useCvDraft(activeCv: CvVersion): CvDraft {
   const { t } = useTranslation(['cvEditor', 'common']);
   const showToast = useToast();
+  const navigation = useNavigation();
   const createVersion = useCreateCvVersion();
   const versions = useCvVersions().data ?? [];
   const [storedDraft, updateDraft, clearDraft, getDraft] = useUpdatableDraft<StoredDraft | null>('cvEditor', null);
@@ -61,7 +63,7 @@ export function useCvDraft(activeCv: CvVersion): CvDraft {
     clearDraft();
     playHaptic('accept');
     showToast(t('saved'));
-    navigateBack();
+    if (navigation.isFocused()) navigateBack();
   }
 
   const isOutdated = draft.baseId !== activeCv.id;

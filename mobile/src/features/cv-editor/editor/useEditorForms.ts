@@ -1,10 +1,11 @@
 import type { CvLine, CvSection } from '@kerteriz/shared/cv';
 import {
   addSection,
+  appendToGroup,
   buildEntryLines,
   createHeading,
   findEntryType,
-  insertLines,
+  insertIntoSection,
   updateLine,
   type OutlineBlock,
   type OutlineSection,
@@ -27,10 +28,6 @@ export interface EditorForms {
   openNewItem: (section: OutlineSection) => void;
   openNewSection: (section: CvSection) => void;
   closeForms: () => void;
-}
-
-function createAppender(group: CvLine[]): Inserter {
-  return (lines, newLines) => insertLines(lines, newLines, ({ id }) => group.some((line) => line.id === id));
 }
 
 /** Holds which form is open, and applies its result to `draft`. */
@@ -73,9 +70,12 @@ export function useEditorForms(draft: CvDraft, cvLanguage: Language): EditorForm
         onSave: (editedLine) => draft.updateLines((lines) => applyLine(lines, editedLine)),
         onDelete: () => draft.deleteLines([line]),
       }),
-    openNewBullet: (section, { entryId, lines }) =>
-      openLineForm({ section, entryId, kind: 'bullet' }, createAppender(lines)),
-    openNewItem: ({ section, lines }) => openItemForm(section, createAppender(lines)),
+    openNewBullet: (section, entry) =>
+      openLineForm({ section, entryId: entry.entryId, kind: 'bullet' }, (lines, newLines) =>
+        appendToGroup(lines, newLines, entry.lines),
+      ),
+    openNewItem: (parent) =>
+      openItemForm(parent.section, (lines, newLines) => insertIntoSection(lines, newLines, parent.lines)),
     openNewSection: (section) =>
       openItemForm(section, (lines, content) => addSection(lines, buildHeading(section), content)),
     closeForms() {
