@@ -1,4 +1,5 @@
-# `headline` titles a verdict in which this is the main finding. `{term}` stands for the words that the user said.
+# `headline` titles a verdict in which this is the main finding. `{term}` stands for the words that the user said, and
+# `{outline}` for the outline of the question's topic in topics.yaml.
 echo:
   tr:
     label: Yanıt yok
@@ -30,29 +31,38 @@ offTopic:
   tr:
     label: Konu dışı
     headline: Yanıt soruyla ilgili değil. Sorulanı yanıtlayın.
-    fix: Bu, sorulan şey değil. Sorunun ana sözcüğünü ilk cümlenize koyun ve işten, stajdan ya da okuldan konuşun.
+    fix: 'Sorulan bu değil. İşten, stajdan ya da okuldan konuşun. Duymak istedikleri: {outline}.'
   en:
     label: Off topic
     headline: That is not what was asked. Answer the question.
-    fix: This is not what was asked. Put the question's key word in your first sentence and draw on work, an internship or your studies.
+    fix: 'This is not what was asked. Draw on work, an internship or your studies. They want to hear {outline}.'
 otherQuestion:
   tr:
-    label: Soruyla bağ zayıf
-    headline: Örnek var, soruyla bağı yok. Bağı ilk cümlede kurun.
-    fix: Örneğin soruyla bağını kurmadınız. İlk cümlede sorunun sözcüklerini kullanın; oturmuyorsa başka bir örnek seçin.
+    label: Başka sorunun yanıtı
+    headline: Örnek var, soruya uymuyor. Sorulana göre örnek seçin.
+    fix: 'Bu, başka bir sorunun yanıtına benziyor. Duymak istedikleri: {outline}. Örneğinizde bunlar yoksa başka bir örnek seçin.'
   en:
-    label: Weak link to the question
-    headline: An example, but not tied to the question. Make the link first.
-    fix: You never tied this to the question. Use its words in your first sentence; if they do not fit, choose another example.
+    label: Answers another question
+    headline: An example, but for another question. Choose one that fits.
+    fix: This sounds like the answer to another question. They want to hear {outline}. If your example has none of that, choose another.
+weakLink:
+  tr:
+    label: Bağ kurulmamış
+    headline: Soruyla bağı dinleyene bırakıyorsunuz. İlk cümlede siz kurun.
+    fix: 'Örneğin bu soruyu neden yanıtladığını açıkça söylemediniz. İlk cümlede sorunun sözcüklerini kullanın. Duymak istedikleri: {outline}.'
+  en:
+    label: Link not stated
+    headline: You leave the link to the listener. Make it in your first sentence.
+    fix: You never said outright why this example answers the question. Use its words in your first sentence. They want to hear {outline}.
 tooShort:
   tr:
     label: Çok kısa
     headline: Bu kadar kısa yanıtla karar verilmez. Bir dakikayı doldurun.
-    fix: 'Bu bir başlık, yanıt değil. En az dört cümle kurun: nerede, hangi iş, sizin payınız ve rakamla sonuç.'
+    fix: 'Bu bir başlık, yanıt değil. Şunların her birine bir cümle ayırın: {outline}.'
   en:
     label: Too short
     headline: Nobody can hire on so little. Fill a minute.
-    fix: 'That is a headline, not an answer. Give at least four sentences: where, what work, your part and the result as a number.'
+    fix: 'That is a headline, not an answer. Give each of these a sentence: {outline}.'
 tooLong:
   tr:
     label: Çok uzun
@@ -84,11 +94,20 @@ noExample:
   tr:
     label: Örnek yok
     headline: Genel konuşuyorsunuz. Her soruya tek bir olayla yanıt verin.
-    fix: “{term}” alışkanlık anlatır, kanıt sunmaz. Tek bir olay seçin ve tarihiyle başlayıp geçmiş zamanda anlatın.
+    fix: '“{term}” diyerek genel konuştunuz; bu kanıt sayılmaz. Yaşadığınız tek bir olayı seçin. Duymak istedikleri: {outline}.'
   en:
     label: No example
     headline: You speak in general. Answer each question with one event.
-    fix: “{term}” describes a habit and proves nothing. Pick one event, start with its date and tell it in the past tense.
+    fix: “{term}” is general talk and proves nothing. Pick one real event. They want to hear {outline}.
+noAction:
+  tr:
+    label: Eylem yok
+    headline: Yaptığınız bir iş duyulmuyor. Tek bir olayı adım adım anlatın.
+    fix: 'Yanıtta sizin attığınız somut bir adım yok. Yaşadığınız tek bir olayı seçin. Duymak istedikleri: {outline}.'
+  en:
+    label: No action
+    headline: Nothing here is something you did. Take one event step by step.
+    fix: The answer has no concrete step that you took. Pick one real event. They want to hear {outline}.
 groupVoice:
   tr:
     label: Payınız belirsiz
@@ -120,29 +139,29 @@ unmeasuredResult:
   tr:
     label: Rakam yok
     headline: Sonuç var, ölçüsü yok. Her yanıtı bir rakamla bitirin.
-    fix: “{term}” dediniz, ölçüsünü vermediniz. Bunun karşılığı kaç gün, kaç lira ya da yüzde kaçtı? Onu ekleyin.
+    fix: Sonucu söylediniz, ölçüsünü vermediniz. Öncesini ve sonrasını süre, tutar, oran ya da puan olarak ekleyin.
   en:
     label: No number
     headline: Results, but no measure. End every answer with a number.
-    fix: You said “{term}” and gave no measure. What was that worth in days, lira or percent? Add it.
+    fix: You named the result and gave no measure. Add the before and after as a time, an amount, a rate or a score.
 fewActions:
   tr:
     label: Adımlar eksik
     headline: Ne yaptığınız belli değil. Üç adımınızı sırayla söyleyin.
-    fix: 'Sorundan sonuca nasıl vardığınız belli değil. Kendi attığınız üç adımı sırayla söyleyin: neye baktınız, kiminle konuştunuz, neyi değiştirdiniz?'
+    fix: 'Kendi adımlarınızı geçiştirdiniz. Duymak istedikleri: {outline}. Her birine bir cümle ayırın.'
   en:
     label: Steps missing
     headline: What you did is unclear. Give your three steps in order.
-    fix: 'How you got from problem to result is unclear. Give three steps of your own in order: what you checked, whom you spoke to, what you changed.'
+    fix: 'You skimmed over your own steps. They want to hear {outline}. Give each a sentence.'
 noTask:
   tr:
     label: Görev belirsiz
     headline: Sizden ne beklendiği belli değil. Hedefinizi baştan söyleyin.
-    fix: Sizden ne beklendiğini söylemediniz. Durumdan hemen sonra “Görevim…” diye başlayıp hedefi ve süresini verin.
+    fix: Neyi başarmanız gerektiğini söylemediniz. Durumdan hemen sonra “Hedefim…” diye başlayıp hedefi ve süresini verin.
   en:
     label: Task unclear
     headline: What was expected of you is unclear. State your goal early.
-    fix: You never said what was expected of you. Right after the situation, add “My job was to…” with the goal and its deadline.
+    fix: You never said what you had to achieve. Right after the situation, add “My goal was to…” with the target and its deadline.
 noTimeAnchor:
   tr:
     label: Zaman yok
@@ -201,11 +220,11 @@ genericReason:
   tr:
     label: Gerekçe genel
     headline: Bu gerekçe her şirkete uyar. Bu işe özgü bir neden verin.
-    fix: Bu gerekçe her işe uyar. İlandan ya da şirketin son haberlerinden tek bir olgu seçin ve sizi neden ilgilendirdiğini söyleyin.
+    fix: 'Bu gerekçeyi her aday söyleyebilir. Yanıtı şunlarla yeniden kurun: {outline}.'
   en:
     label: Generic reason
     headline: That reason fits any company. Give one that fits this job.
-    fix: This reason fits any job. Take one fact from the posting or the company's recent news and say why it matters to you.
+    fix: Any candidate could give this reason. Rebuild the answer from {outline}.
 noEvidence:
   tr:
     label: Kanıt yok
@@ -273,11 +292,11 @@ followUp:
   tr:
     label: Takip sorusu
     headline: Yanıtlar kanıtlı. Şimdi takip sorularına hazırlanın.
-    fix: Sıradaki soru “{term}” rakamını nasıl ölçtüğünüz olacak. Kaynağını ve kendi payınızı birer cümleyle hazırlayın.
+    fix: Sıradaki soru bu sonucu nasıl ölçtüğünüz olacak. Kaynağını ve kendi payınızı birer cümleyle hazırlayın.
   en:
     label: Follow-up
     headline: The answers carry proof. Now prepare for the follow-ups.
-    fix: The next question will be how you measured “{term}”. Prepare one sentence on its source and one on your share.
+    fix: The next question will be how you measured this. Prepare one sentence on its source and one on your share.
 counterOffer:
   tr:
     label: Takip sorusu

@@ -12,12 +12,13 @@ fillers: >-
   !this kind of, !that kind of, !the kind of, !what kind of, !same kind of, !the sort of, !do you know, !as you know
 vague: >-
   somehow, stuff, some things, gave up, dropped it, let it go, moved on, ignored it, how it goes, thats it, nothing special, great results, good results, a few things, my best, our best, worked out, work out, figured it out, sorted it out, went well, went fine, went ok*, was fine,
-  was ok*, turned out, got better, much better, i guess, i suppose, maybe, probably, dont know, not sure, dont remember, cant think, a bit, pretty,
+  was ok*, turned out well, turned out fine, turned out ok*, got dealt with, got through it, got better, much better, i guess, i suppose, maybe, probably, dont know, not sure, dont remember, cant think, a bit, pretty,
   a lot, significantly, whatever, and so on, or something, middle ground, up to you, doesnt matter, anything is, havent thought
+degrees: a bit, pretty, a lot, significantly, stuff, some things, a few things
 generalities: >-
-  usually, generally, in general, always, normally, typically, sometimes, i try, i just try, i tend, i would just, i would try, i would probably,
-  kind of person, type of person, is important, its important, you have to, you need to, you should, i believe, the key is, i would talk,
-  i would first, i would say, whenever, i like to, i make sure
+  usually, generally, in general, always, normally, typically, sometimes, i try, i just try, i tend, i would, !i would like,
+  kind of person, type of person, is important, its important, you have to, you need to, you should, i believe, the key is, is the key, is very important,
+  everybody should, everyone should, whenever, i like to, i make sure
 cliches: >-
   hard worker, hard working, hardworking, perfectionist, team player, dynamic, passionate, results driven, results oriented, people person,
   great company, good company, big company, well known, prestigious, market leader, great opportunity, good opportunity, good reputation,
@@ -26,6 +27,7 @@ cues: >-
   star, situation*, task, tasks, action*, result, results, context, impact*, outcome*, success*, leadership, measurable, concrete, initiative,
   motivation, communication, strategy, teamwork, problem solving, responsibility, challenge, ownership, achievement*
 timeAnchors: >-
+  monday, tuesday, wednesday, thursday, friday, saturday, sunday, !every monday, !every friday, when i joined, when i started, when i took over,
   last year, last month, last quarter, last spring, last summer, last autumn, last fall, last winter, ago, january, february, march, april,
   in may, june, july, august, september, october, november, december, quarter, q1, q2, q3, q4, during, when i was, while i was, while working, previous,
   last job, last role, last company, first job, old job, final year, third year, second year, first year, semester, this year, year end, current*, for the past, for the last, years, once, one time, season
@@ -40,20 +42,22 @@ goals: >-
   goal*, target*, objective*, aim*, had to, needed to, wanted, required, expected to, supposed to, deadline*, brief was, mandate, challenge was
 ownership: >-
   my job, my task, my role, my responsibilit*, my goal, my target, my aim, my objective, my brief, responsible for, accountable for, in charge of,
-  asked me, i was asked, tasked, gave me, i was given, assigned, i owned, i had to, i needed to, up to me, fell to me, handed to me, handed me, i inherited, i took on, i took over, i volunteered, on me, was mine
+  asked me, i was asked, tasked, gave me, gives me, asks me, its mine, set myself, i was given, assigned, i owned, i had to, i needed to, up to me, fell to me, handed to me, handed me, i inherited, i took on, i took over, i volunteered, on me, was mine
 elapsed: later, ago, after
 deadlines: within, by the end, deadline*, before, until, by friday, by monday, in time
-reasons: because, so that, since, in order to, thats why, that is why, which is why, instead of, rather than, realised, realized, noticed, found that, reason*, which showed, which meant, exactly
+reasons: because, so i, turned out, turns out, notice, realise, realize, saw that, found out, so that, since, in order to, thats why, that is why, which is why, instead of, rather than, realised, realized, noticed, found that, reason*, which showed, which meant, exactly
 resultMarkers: as a result, result, in the end, eventually, ultimately, finally, outcome, thanks to, which led to, by the end, ended up, since then
 changes: >-
   reduc*, cut, cutting, increas*, grew, rose, fell, dropped, decreas*, improved, improving, saved, saving*, shortened, doubled, tripled, halved, raised, lowered,
   boosted, climbed, jumped, lifted, shrank, went from, went up, went down, came down, down to, up from, down from, recovered,
+  go from, goes from, go up, goes up, go down, goes down, are up, is up, were up, drops, drop to, fall to, falls, rises, grows, recover, freed,
   !dropped it, !dropped the, !was down to, !fell to me
 outcomes: >-
+  sign, signs, renew, renews, agrees, stays, reaches, arrives, pays,
   reached, won, approv*, accepted, agreed, signed, renewed, extended, completed, finished, delivered, closed, resolved, solved, fixed, achieved, kept, exceeded,
   beat, hit, met, promot*, award*, happy, happier, satisfied, thanked, launched, shipped, went live, on time, early, ahead of, passed, adopted, generated,
   brought, avoided, prevented, stayed, landed, got, received, scored, placed, came in, secured, retained, stopped, faster, zero,
-  better, liked, pleased, back to normal, successful*, arrived, appreciated, praised, smoother, fewer, submitted,
+  better, liked, pleased, back to normal, came back, was paid, successful*, arrived, appreciated, praised, smoother, fewer, submitted,
   no error*, no more, no further, never happened, not happened, no complaint*
 lessons: >-
   learned, learnt, lesson*, taught me, since, still, now, today, standard, rolled out, other teams, template for, adopted
@@ -62,19 +66,24 @@ weakVerbs: >-
   believed, learned, learnt, handled it, managed to, ended, stayed, enjoyed, panicked, supposed, forgot, worried, stressed, tired
 nonVerbs: need, speed, feed, indeed, exceed, succeed, proceed, hundred, red, bed
 irregularVerbs: >-
-  built, rebuilt, wrote, rewrote, led, ran, reran, set, cut, made, took, gave, sent, spoke, met, found, drew, drove, brought, chose, put, sat, split, taught,
+  said, rang, built, rebuilt, wrote, rewrote, led, ran, reran, set, cut, made, took, gave, sent, spoke, met, found, drew, drove, brought, chose, put, sat, split, taught,
   told, held, kept, sold, won, broke, began, spent, dug, read, grew, paid, bought, shut, laid, sought, oversaw, undertook, went through, went to, went back, did, got, saw, flew, caught, froze,
   run, redrew, redid, withdrew, overcame, stood, rode, came up with, left, swept, hid, spun, threw, understood, went over
 infinitiveLeads: did was, decided to, managed to, chose to, step was to, went on to, started by, began by
 baseVerbs: >-
   sit, sitting, map, mapping, write, writing, build*, set, setting, run, running, call*, talk*, meet, ask*, check*, review*, creat*, design, analyse, analyze,
-  analysing, analyzing, pull*, split*, move, moving, test, add, adding, train, automat*, interview*, list, compar*, cut*, bring*, break, fix*, send, negotiat*, propose, visit*
+  analysing, analyzing, pull*, split*, move, moving, test, add, adding, train, automat*, interview*, list, compar*, cut*, bring*, break, fix*, send, negotiat*, propose, visit*,
+  go through, go over, go to, get, give, take, make, put, find, notice, export, drive, ring, phone, email, offer, show, tell, explain, listen, swap, switch,
+  reserve, book, cancel, change, choose, pick, decide, draft, prepare, present, rank, sort, filter, trace, track, measure, calculate, rebuild, rewrite, replace,
+  remove, restart, roll back, pause, stop, start, open, read, spot, post, roll, look at, look into, dig, hire, assign, hand, organise, organize, arrange, plan, schedule, launch,
+  convince, suggest, invite, agree, apologise, apologize, escalate, contact, collect, count, introduce, update, walk, order, drop, raise, shift, lock
 adverbs: then, also, first, just, even, later, next, still, soon, had, have, therefore, myself, now, once, um, uh, re, co
 determiners: the, a, an, our, their, his, her, my, them, it, him, each, every, all, up, out, with, that, two, three, four, five, both, those, this
 singularPronouns: i, im, id, ive, my, me, myself
 pluralPronouns: we, weve, our, us, ourselves
 complaints: >-
   hate*, terrible, awful, useless, incompetent, idiot*, stupid, fed up, sick of, bored, boring, his fault, her fault, their fault, not my fault, wasnt my fault,
+  wasnt really my fault, not really my fault, lazy, nothing i could do, not my problem,
   toxic, dont listen, dont really listen, never listen*, didnt listen, didnt care, bad boss, bad manager, cant stand, dont appreciate
 employer: your, yours, youre, youve, you are, you have, this role, this position, this job, this team, this company, this field, this programme, this program, the role, the posting, here, with you
 research: i read, ive read, i saw, followed, following, i spoke, i talked, researched, report*, announce*, invest*, launch*, posting, job description, expan*, i use, i tried, blog*

@@ -10,10 +10,11 @@ fillers: >-
   şey, şeyi, şeydi, yani, işte, hani, falan, filan, ıı, ee, aa, hmm, mm, ıım, açıkçası, aslında, atıyorum, nasıl desem,
   nasıl diyeyim, ne bileyim, !bir şey*, !her şey*, !hiçbir şey*, !çok şey*, !ilk şey*, !bu işte, !önceki işte, !ilk işte
 vague: >-
-  bir şekilde, bir şeyler, bir sürü, boş verdim, uğraşmadım, üstelemedim, geçti gitti, öyle kaldı, o kadar işte, bilemedim, öyle yani, güzel sonuç*, bazı şeyler, elimden gelen*, elimizden gelen*, gereken*, halled*, hallet*, halloldu, iyi oldu,
-  iyi geçti, güzel oldu, daha iyi, fena, sanırım, galiba, herhalde, bilmiyorum, hatırlamıyorum, aklıma gelm*, biraz,
+  bir şekilde, bir şeyler, bir sürü, boş verdim, uğraşmadım, üstelemedim, geçti gitti, öyle kaldı, o kadar işte, bilemedim, öyle yani, güzel sonuç*, bazı şeyler, elimden gelen*, elimizden gelen*, gereken*, halled*, hallet*, !halletsin*, halloldu, iyi oldu,
+  iyi geçti, güzel oldu, daha iyi*, fena, sanırım, galiba, herhalde, bilmiyorum, hatırlamıyorum, aklıma gelm*, biraz,
   bayağı, baya, epey*, oldukça, ciddi ölçüde, önemli ölçüde, vesaire, falan, orta yol*, yoluna gir*, fark etmez,
   siz bilirsiniz, ne verirseniz, uygun görür*, size bırak*, ne olursa, düşünmedim, belki
+degrees: biraz, bayağı, baya, epey*, oldukça, ciddi ölçüde, önemli ölçüde, bir sürü, bir şeyler, bazı şeyler, falan, gereken*
 generalities: >-
   genelde, genellikle, genel olarak, her zaman, normalde, bazen, yaparım, çalışırım, ederim, olurum, çözerim, konuşurum,
   dinlerim, anlaşırım, hallederim, veririm, bulurum, biriyim, insanım, insanımdır, önemlidir, gerekir, lazım,
@@ -26,6 +27,7 @@ cues: >-
   star, durum*, görev, görevi, eylem*, aksiyon*, sonuç, sonucu, sonuçlar*, bağlam*, etki, etkisi, başarı*, liderlik, ölçülebilir,
   somut, inisiyatif, motivasyon, iletişim, strateji, takım çalışması, ekip çalışması, problem çözme, sorumluluk
 timeAnchors: >-
+  pazartesi, salı, çarşamba, perşembe, cuma, cumartesi, !her pazartesi, !her cuma, geldiğimde, başladığımda, devraldığımda,
   geçen, geçtiğimiz, yıl önce, sene önce, ay önce, yılında, yılın, çeyre*, dönem*, sırasında, sınıf*, ocak*, şubat*,
   mart*, nisan*, mayıs*, haziran*, temmuz*, ağustos*, eylül*, ekim*, kasım*, aralıkta, aralık ayı*, yazın, yaz, önceki, çalışırken,
   stajım*, son işim*, ilk işim*, eski işim*, yıldır, senedir, şu an*, bu yıl, yıl sonu*, bir keresinde, sezon*, zamanlar
@@ -42,25 +44,29 @@ goals: >-
 ownership: >-
   görevim*, sorumluluğum*, sorumluydum, sorumlusuydum, sorumlu*, benden, bana ver*, bana devr*, bana emanet*, bana düş*, bana kal*, beni görevlendir*, görevlendirildim,
   üstlendim, devraldım, hedefim*, amacım*, benim işim, rolüm*, bendeydi, bendim, bana ait*, zorundaydım, benim üzerim*, gönüllü oldum
-elapsed: sonra, sonunda, boyunca
+elapsed: sonra, sonunda
 deadlines: kadar, içinde, son tarih*, teslim tarih*, kala, bitmeden, öncesinde
-reasons: çünkü, bu yüzden, bu nedenle, için, nedeni*, sebebi*, yerine, fark ettim, gördüm, böylece, amacıyla, dolayı*, zira, birincisi
+reasons: çünkü, o yüzden, meğer, anladım, ortaya çık*, fark ediyorum, görüyorum, bu yüzden, bu nedenle, için, nedeni*, sebebi*, yerine, fark ettim, gördüm, böylece, amacıyla, dolayı*, zira, birincisi
 resultMarkers: >-
   sonuçta, sonuç olarak, sonucunda, sonunda, sonuç, neticede, neticesinde, nihayetinde, böylece, bu sayede, sayesinde
 changes: >-
   düştü*, düşürd*, düşürer*, indi, indird*, indirer*, arttı*, artırd*, artış*, azaldı*, azaltt*, yükseldi*, yükseltt*, kısaldı*, kısaltt*,
-  hızlandı*, büyüdü*, büyütt*, geriledi*, tasarruf*, katlad*, sıfırlad*, sıfırlandı, iyileşti*, kazandırd*
+  hızlandı*, büyüdü*, büyütt*, geriledi*, tasarruf*, katlad*, sıfırlad*, sıfırlandı, iyileşti*, kazandırd*,
+  düşüyor, iniyor, artıyor, azalıyor, kısalıyor, yükseliyor, geriliyor, büyüyor
 outcomes: >-
   çıktı, çıktık, çıkardı*, ulaştı*, kazandı*, onayla*, onay*, kabul*, imzala*, yeniledi*, uzattı*, tamamla*, bitirdi*, bitti, teslim*,
   yetişti*, kapattı*, kapandı, çözüldü, çözdü*, sağladı*, korudu*, aştı*, tuttu*, kaldı, aldı, aldık, aldım, terfi*, ödül*, memnun*,
   teşekkür*, düzeldi, canlıya, devreye, birinci*, ikinci*, seçildi*, ikna oldu, anlaştık, getirdi*, önledi*, kurtardı*, yaşanmadı, yaşamadık, geçti*, topladık,
   normale dön*, beğen*, ayağa kalk*, rahatla*, başarılı*, başarıyla, olumlu, giderildi, ortadan kalk*, kullanmaya başla*,
-  çıkmadı, tekrarlanmadı, tekrar etmedi, bir daha, bitti*
+  çıkmadı, tekrarlanmadı, tekrar etmedi, bir daha, bitti*, gecikmedi, aksamadı, atlattı*, !hale getir*,
+  çıkıyor, yetişiyor, çözülüyor, kapanıyor, bitiyor, düzeliyor, yeniliyor*, imzalıyor*, ulaşıyor*
 lessons: >-
   öğrendim, anladım, ders*, o günden, o zamandan, artık, hâlâ, halen, bugün, standart*, yaygınlaş*, diğer, kalıcı*, beri, öğretti
 weakVerbs: >-
   düşündüm, istedim, çalıştım, oldum, gittim, geldim, dedim, kaldım, hissettim, üzüldüm, sevindim, sandım, uğraştım, hallettim, yaşadım,
-  bekledim, zorlandım, karşılaştım, sinirlendim, şaşırdım, korktum, unuttum, öğrendim, anladım, olarak, giderek, olup, gerek, olduk, yaşadık, baktım, yer aldım, çalıştık
+  bekledim, zorlandım, karşılaştım, sinirlendim, şaşırdım, korktum, unuttum, öğrendim, anladım, olarak, giderek, olup, gerek, olduk, yaşadık, baktım, yer aldım, çalıştık,
+  düşünüyorum, istiyorum, çalışıyorum, oluyorum, gidiyorum, geliyorum, diyorum, kalıyorum, sanıyorum, bekliyorum, zorlanıyorum, seviyorum,
+  inanıyorum, biliyorum, atıyorum, hatırlıyorum, güveniyorum, yorulduk, atlattık, tartıştık, sevdim, severek
 # Words that end like a first-person past verb or a converb.
 nonVerbs: >-
   yardım, adım, eğitim, üretim, yönetim, denetim, tanıtım, dağıtım, tutum, tüketim, ritim, anlatım, öğretim, işletim, gözetim, kendim, bendim,
@@ -76,7 +82,8 @@ singularPronouns: ben, benim, beni, bana, benden, kendim
 pluralPronouns: biz, bizim, bizi, bize, bizden, ekipçe, hepimiz
 complaints: >-
   nefret*, berbat*, rezalet*, beceriksiz*, anlamıyor, bıktım, sıkıldım, onun suçu*, onların suçu*, onun hatası*, onların hatası*,
-  benim suçum değil*, benim hatam değil*, toksik*, yöneticim kötü*, anlaşamıyorum, değerimi bil*, kıymetimi bil*, sevmiyorum
+  benim suçum değil*, benim hatam değil*, toksik*, yöneticim kötü*, anlaşamıyorum, değerimi bil*, kıymetimi bil*, sevmiyorum,
+  tembel*, sorunlu insan*, yapabileceğim bir şey yok*, yapacak bir şey yok*, yapacak pek bir şey yok*, benim sorunum değil*
 employer: >-
   şirketiniz*, firmanız*, ekibiniz*, ilan*, sizin, sizde*, sizi, size, bu rol*, bu pozisyon*, bu görev*, bu iş*, bu alan*, burada*,
   ürününüz*, ürünleriniz*, bankanız*, kurumunuz*, bu şirket*, rolün, pozisyonun, bu program*

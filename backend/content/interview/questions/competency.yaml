@@ -20,7 +20,7 @@ questions:
     tr: Önerinize karşı çıkan bir yöneticiyi nasıl ikna ettiniz?
     en: How did you win over a manager who opposed your proposal?
   - id: competency-3
-    topicId: problem-solving
+    topicId: troubleshooting
     tr: Nedeni belli olmayan bir sorunu nasıl çözdüğünüzü anlatın.
     en: Tell me about a problem you solved when nobody knew its cause.
   - id: competency-4

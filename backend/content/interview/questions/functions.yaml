@@ -25,7 +25,7 @@ accounting:
     tr: Ay sonu kapanışını nasıl kısalttınız?
     en: How did you shorten the month-end close?
   - id: accounting-2
-    topicId: problem-solving
+    topicId: troubleshooting
     tr: Tutmayan bir mutabakatın kaynağını nasıl buldunuz?
     en: How did you trace a reconciliation that would not balance?
   - id: accounting-3
@@ -134,7 +134,7 @@ data:
     tr: Bir veri kalitesi sorununu nasıl yakaladınız ve giderdiniz?
     en: How did you catch and fix a data quality problem?
   - id: data-3
-    topicId: problem-solving
+    topicId: troubleshooting
     tr: Canlıda beklenen sonucu vermeyen bir modeli ya da raporu nasıl düzelttiniz?
     en: How did you fix a model or report that did not hold up in production?
   - id: data-4
@@ -247,7 +247,7 @@ supply_chain:
     tr: Talep tahmininin isabetini nasıl artırdınız?
     en: How did you make the demand forecast more accurate?
   - id: supply_chain-5
-    topicId: problem-solving
+    topicId: incident
     tr: Gümrükte ya da yolda takılan bir sevkiyatı nasıl çözdünüz?
     en: How did you free a shipment that was stuck in customs or in transit?
 operations:
@@ -281,7 +281,7 @@ customer_service:
     tr: Bir müşteriye hayır demek zorunda kaldığınız bir görüşmeyi anlatın.
     en: Describe a conversation in which you had to tell a customer no.
   - id: customer_service-3
-    topicId: problem-solving
+    topicId: troubleshooting
     tr: Tekrarlayan bir şikâyetin kaynağını nasıl ortadan kaldırdınız?
     en: How did you remove the source of a recurring complaint?
   - id: customer_service-4

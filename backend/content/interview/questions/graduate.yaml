@@ -56,7 +56,7 @@ questions:
     tr: Unvanınız olmadan bir gruba liderlik ettiğiniz bir örnek verin.
     en: Give an example of leading a group without a title.
   - id: graduate-12
-    topicId: motivation
+    topicId: field-choice
     tr: Kariyerinize neden bu alanda başlamak istiyorsunuz?
     en: Why do you want to start your career in this field?
   - id: graduate-13

@@ -28,7 +28,7 @@ questions:
     tr: Neden {role} pozisyonunu ve neden bizim şirketimizi istiyorsunuz?
     en: Why do you want the {role} role, and why at our company?
   - id: recruiter-5
-    topicId: motivation
+    topicId: job-change
     tr: Neden iş değiştirmek istiyorsunuz?
     en: Why do you want to change jobs?
   - id: recruiter-6

@@ -7,6 +7,7 @@ import { ApiError, requireFound } from '../../errors.ts';
 import { consumeRateLimit } from '../auth/rateLimits.ts';
 import { detectRecordingFormat, readDurationMs } from './recordingFiles.ts';
 import { lockSessionRow, presentSession, updateTurn, type SessionRow } from './sessions.ts';
+import { removeSpokenIds } from './spokenIds.ts';
 import { transcribeRecording } from './transcription.ts';
 
 export interface TurnReference {
@@ -39,7 +40,12 @@ export async function saveTypedAnswer(
   turn: TurnReference,
   transcript: string,
 ): Promise<MockSession> {
-  const fields = { status: 'answered', transcript, durationMs: null, longPauseCount: null } as const;
+  const fields = {
+    status: 'answered',
+    transcript: removeSpokenIds(transcript),
+    durationMs: null,
+    longPauseCount: null,
+  } as const;
   return presentSession(context, await context.db.transaction((db) => replaceAnswer({ ...context, db }, turn, fields)));
 }
 

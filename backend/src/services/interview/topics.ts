@@ -4,19 +4,29 @@ import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
 import { termListSchema } from './grading/terms.ts';
 
+const termListsSchema = z.record(languageSchema, termListSchema).prefault({ tr: '', en: '' });
 const topicSchema = z.object({
   kind: questionKindSchema.default('story'),
   /** Any work story answers it. */
   isOpenEnded: z.boolean().default(false),
   label: localizedTextSchema,
-  terms: z.record(languageSchema, termListSchema),
+  outline: localizedTextSchema,
+  terms: termListsSchema,
+  hints: termListsSchema,
 });
+
+export type Topic = z.infer<typeof topicSchema>;
 
 const TOPICS = loadContent('interview/topics.yaml', z.record(z.string(), topicSchema));
 
+/** The story topics that have a subject of their own. */
+export const SPECIFIC_TOPICS = Object.values(TOPICS).filter(
+  ({ kind, isOpenEnded }) => kind === 'story' && !isOpenEnded,
+);
+
 export const topicIdSchema = z.enum(Object.keys(TOPICS));
 
-export function getTopic(topicId: string): z.infer<typeof topicSchema> {
+export function getTopic(topicId: string): Topic {
   const topic = TOPICS[topicId];
   if (!topic) throw new Error(`content/interview/topics.yaml has no topicId "${topicId}"`);
   return topic;

@@ -8,6 +8,7 @@ import { mockRecordings, mockSessions } from '../../db/schema/interview.ts';
 import type { Dependencies, UserContext } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
 import { updateTurn } from './sessions.ts';
+import { removeSpokenIds } from './spokenIds.ts';
 
 type RecordingRow = typeof mockRecordings.$inferSelect;
 /** `busy` means that another attempt holds the recording or this process is at its limit. */
@@ -34,7 +35,7 @@ function cleanTranscript(text: string): string {
     .normalize('NFC')
     .replace(/\[[^[\]]{1,30}\]/g, ' ')
     .replace(/[\p{Cc}\s]+/gu, ' ');
-  return truncateText(removeNationalIds(plainText, '…').trim(), MAX_ANSWER_LENGTH);
+  return truncateText(removeSpokenIds(removeNationalIds(plainText, '…')).trim(), MAX_ANSWER_LENGTH);
 }
 
 /** Deletes the recording and stores its transcript, unless the answer was replaced in the meantime. */

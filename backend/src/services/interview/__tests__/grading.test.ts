@@ -5,10 +5,26 @@ import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { parse } from 'yaml';
 import { STRONG_ANSWER } from '../../../../test/factories/interview.ts';
+import { INTERVIEW_TEXTS } from '../../../locales/interview.ts';
 import { buildVerdict } from '../buildVerdict.ts';
-import { createTurn } from '../questionSets.ts';
+import { analyzeAnswer } from '../grading/analyzeAnswer.ts';
+import { FINDING_TEXTS } from '../grading/findingTexts.ts';
+import { createTurn, QUESTION_SETS } from '../questionSets.ts';
 
-const EXAMPLES = parse(readFileSync(new URL('./gradedExamples.yaml', import.meta.url), 'utf8'));
+const QUESTIONS = QUESTION_SETS.flatMap(({ questions }) => questions);
+
+function getQuestion({ questionId, language }) {
+  const question = QUESTIONS.find(({ id }) => id === questionId);
+  return { language, topicId: question.topicId, question: question[language] };
+}
+
+function loadExamples(fileName) {
+  return parse(readFileSync(new URL(fileName, import.meta.url), 'utf8')).map((example) =>
+    example.questionId ? { ...example, ...getQuestion(example) } : example,
+  );
+}
+
+const EXAMPLES = ['gradedExamples.yaml', 'blindExamples.yaml', 'indirectExamples.yaml'].flatMap(loadExamples);
 const TURKISH_STORY = EXAMPLES.find(({ topicId }) => topicId === 'conflict');
 const ENGLISH_STORY = {
   language: 'en',
@@ -81,6 +97,54 @@ it.each([
 
   expect(score).toBeLessThanOrEqual(20);
   expect(critiques[0].label).toBe(label);
+});
+
+it.each(loadExamples('nonAnswers.yaml'))('scores $type for $language $questionId at most 20', (example) => {
+  expect(gradeTranscript(example, example.answer).score).toBeLessThanOrEqual(20);
+});
+
+it.each([
+  ['en', 'graduate-3', 'finance-2'],
+  ['en', 'finance-2', 'leadership-2'],
+  ['en', 'competency-5', 'sales-4'],
+  ['en', 'competency-3', 'competency-2'],
+  ['en', 'sales-4', 'graduate-3'],
+  ['tr', 'sales-2', 'accounting-1'],
+  ['tr', 'marketing-2', 'leadership-4'],
+  ['tr', 'leadership-4', 'sales-2'],
+  ['tr', 'accounting-1', 'marketing-2'],
+  ['tr', 'sales-2', 'recruiter-9'],
+])('leads with relevance when the %s story for %s answers %s', (language, storyId, questionId) => {
+  const story = EXAMPLES.find((example) => example.language === language && example.questionId === storyId);
+  const { score, critiques } = gradeTranscript(getQuestion({ questionId, language }), story.strong);
+  const expectedLabels = [FINDING_TEXTS.otherQuestion, FINDING_TEXTS.weakLink].map((texts) => texts[language].label);
+
+  expect(score).toBeLessThan(70);
+  expect(expectedLabels).toContain(critiques[0].label);
+});
+
+it('accepts a story that names a posting requirement by another spelling', () => {
+  const question = { language: 'en', topicId: 'requirement', question: INTERVIEW_TEXTS.en.askRequirement[1]('UFRS') };
+  const { critiques } = gradeTranscript(question, `${STRONG_ANSWER} That let us book the sales under IFRS.`);
+
+  expect(critiques.map(({ label }) => label)).toEqual(['No closing line']);
+});
+
+it.each([
+  ['en', 'In March 40 invoices fail, so I export the ledger, compare the batches and call the vendor', 3],
+  ['tr', 'Martta 40 fatura dönüyor, kayıtları indiriyorum, partileri karşılaştırıyorum, firmayı arıyorum', 3],
+  ['en', 'I usually export the ledger, compare the batches and call the vendor', 0],
+  ['tr', 'Genelde kayıtları indiriyorum, partileri karşılaştırıyorum, firmayı arıyorum', 0],
+])('counts present-tense actions in an event but not in a habit: %s "%s"', (language, transcript, expectedCount) => {
+  expect(analyzeAnswer(transcript, language).ownActions).toHaveLength(expectedCount);
+});
+
+it("names the missing steps in the terms of the question's topic", () => {
+  const question = getQuestion({ questionId: 'competency-2', language: 'en' });
+  const transcript =
+    'My manager opposed the new carrier last year, so I showed him the delivery data and costs fell by 12 percent.';
+
+  expect(gradeTranscript(question, transcript).critiques[0].fix).toContain('what the objection was');
 });
 
 it('quotes a vague result and asks for the number', () => {

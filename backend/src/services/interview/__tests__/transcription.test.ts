@@ -87,10 +87,12 @@ it('takes the pace from the file when the recorder sends no duration', async () 
 
 it('removes national IDs and NUL characters from a transcript', async () => {
   const { uploadAnswer, completeSession } = await startVoiceSession();
-  transcribe.mockReturnValue({ text: ' My ID is 10000000146\0 thanks' });
+  transcribe.mockReturnValue({
+    text: ' My ID is 10000000146\0 or ten zero zero zero zero zero zero one forty-six thanks',
+  });
   await uploadAnswer();
 
-  expect((await completeSession()).turns[0].transcript).toBe('My ID is … thanks');
+  expect((await completeSession()).turns[0].transcript).toBe('My ID is … or … thanks');
 });
 
 it('counts one use for concurrent and repeated completions', async () => {

@@ -3,9 +3,9 @@ import { detectLanguage } from '@kerteriz/shared/text';
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { findQuantities } from '../../fact-guard/quantities.ts';
+import { findFirstPersonVerbs, type FirstPersonVerbs } from './firstPersonVerbs.ts';
 import { findTerms, type TermSpans } from './lexicon.ts';
 import { findMeasurements, findOutcomes, type QuantitySpan } from './outcomes.ts';
-import { findPastVerbs, type PastVerbs } from './pastVerbs.ts';
 import { collectIndexes, getStem, isNear, locateWords, type Span, type Word } from './terms.ts';
 
 /** What an answer contains. Positions are word indexes, so punctuation and letter case change nothing. */
@@ -14,7 +14,7 @@ export interface AnswerAnalysis {
   language: Language;
   words: Word[];
   terms: TermSpans;
-  verbs: PastVerbs;
+  verbs: FirstPersonVerbs;
   /** The first use of each word that is not a function word, a cue word, a number or a first-person verb. */
   details: Span[];
   years: Span[];
@@ -72,8 +72,8 @@ export function analyzeAnswer(text: string, expectedLanguage: Language): AnswerA
   const language = detectLanguage(text, expectedLanguage);
   const words = locateWords(text);
   const terms = findTerms(words, language);
-  const verbs = findPastVerbs(words, terms, language);
   const numbers = locateQuantities(text, words);
+  const verbs = findFirstPersonVerbs(words, terms, numbers, language);
   const details = findDetails(words, terms, [...numbers, ...verbs.singular, ...verbs.plural]);
 
   const weakIndexes = collectIndexes([...terms.weakVerbs, ...terms.vague, ...terms.complaints]);

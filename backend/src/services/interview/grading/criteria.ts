@@ -4,6 +4,8 @@ import { MEASUREMENT_DISTANCE } from './outcomes.ts';
 import { countDistinct, isNear, type Span } from './terms.ts';
 
 const MIN_SALARY_AMOUNT = 1000;
+const MIN_WORK_SIZE = 5;
+const TENURE_UNITS = ['year', 'month'];
 
 /** Returns `maxPoints` when `spans` holds `fullCount` distinct terms, and a share of it for fewer. */
 function awardPoints(maxPoints: number, spans: Span[], fullCount = 1): number {
@@ -28,9 +30,22 @@ export function findSalaryAmounts({ quantities, terms }: AnswerAnalysis): Span[]
   );
 }
 
-/** Outside a story, an achievement can stand anywhere in the answer. */
-export function findAchievements({ measurements, quantities, terms }: AnswerAnalysis): Span[] {
-  return [...measurements, ...quantities.filter((quantity) => isNear(quantity, terms.changes, MEASUREMENT_DISTANCE))];
+/** Outside a story, an achievement can stand anywhere: a measured change, or the size of something the speaker did. */
+export function findAchievements({ measurements, quantities, terms, ownActions }: AnswerAnalysis): Span[] {
+  const sizes = quantities.filter(({ unit, value }) => value >= MIN_WORK_SIZE && !TENURE_UNITS.includes(unit));
+  return [
+    ...measurements,
+    ...quantities.filter((quantity) => isNear(quantity, terms.changes, MEASUREMENT_DISTANCE)),
+    ...sizes.filter((size) => isNear(size, ownActions, MEASUREMENT_DISTANCE)),
+  ];
+}
+
+/** A degree word such as "a lot" is a vague result only beside an outcome. */
+export function findVagueResults(analysis: AnswerAnalysis): Span[] {
+  const { terms, outcomes } = analysis;
+  return selectClosing(terms.vague, analysis).filter(
+    (span) => !isNear(span, terms.degrees, 0) || isNear(span, outcomes, 1),
+  );
 }
 
 function scoreSituation({ terms, years, quantities, details, closingIndex }: AnswerAnalysis): number {
@@ -69,7 +84,7 @@ function scoreResult(analysis: AnswerAnalysis): number {
   const lessonPoints = awardPoints(10, selectClosing(terms.lessons, analysis));
   if (measurements.length > 0) return 54 + awardPoints(36, measurements, 3) + lessonPoints;
   const claimPoints = awardPoints(30, outcomes) + awardPoints(10, selectClosing(terms.resultMarkers, analysis));
-  return (selectClosing(terms.vague, analysis).length > 0 ? 0.7 : 1) * claimPoints + lessonPoints;
+  return (findVagueResults(analysis).length > 0 ? 0.7 : 1) * claimPoints + lessonPoints;
 }
 
 function scoreBackground({ terms, quantities, years, details }: AnswerAnalysis): number {

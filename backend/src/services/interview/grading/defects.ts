@@ -1,11 +1,7 @@
-import type { MockTurn } from '@kerteriz/shared/interview';
-import { findKeywords } from '../../keywords/index.ts';
-import { getTopic } from '../topics.ts';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
 import { findSalaryAmounts } from './criteria.ts';
+import { assessRelevance, type GradedQuestion } from './relevance.ts';
 import { countDistinct, getStem, locateWords } from './terms.ts';
-
-export type GradedQuestion = Pick<MockTurn, 'question' | 'kind' | 'topicId'>;
 
 /** A defect of the whole answer multiplies every criterion by its factor. */
 export const DEFECT_FACTORS = {
@@ -14,11 +10,10 @@ export const DEFECT_FACTORS = {
   wordList: 0.15,
   offTopic: 0.2,
   noExample: 0.4,
-  otherQuestion: 0.8,
+  otherQuestion: 0.5,
+  weakLink: 0.8,
 };
 export type Defect = keyof typeof DEFECT_FACTORS;
-
-const MIN_WORK_SHARE = 0.1;
 
 function isEcho({ words, details }: AnswerAnalysis, questionStems: Set<string>): boolean {
   const echoedCount = words.filter((word) => questionStems.has(getStem(word))).length;
@@ -45,32 +40,23 @@ function isWordList({ words, terms, verbs, details, language }: AnswerAnalysis):
   return words.length >= 4 && (isMostlyCues || (words.length >= 10 && lacksGrammar));
 }
 
-function isOutsideWork({ text, terms, details }: AnswerAnalysis, topicCount: number): boolean {
-  const keywordCount = new Set(findKeywords(text).map(({ keyword }) => keyword.id)).size;
-  const workCount = countDistinct([...terms.work, ...terms.settings]) + keywordCount;
-  const leisureCount = countDistinct(terms.leisure);
-  if (leisureCount > workCount + 1 + topicCount / 2) return true;
-  return details.length >= 12 && workCount + topicCount / 2 < MIN_WORK_SHARE * details.length;
-}
-
 function lacksEvent({ terms, ownActions, groupActions, measurements }: AnswerAnalysis): boolean {
   const actionCount = ownActions.length + groupActions.length;
   return measurements.length === 0 && actionCount < 2 && terms.generalities.length > actionCount;
 }
 
-export function findDefect(analysis: AnswerAnalysis, { question, kind, topicId }: GradedQuestion): Defect | undefined {
-  const { words, details, language } = analysis;
+export function findDefect(analysis: AnswerAnalysis, gradedQuestion: GradedQuestion): Defect | undefined {
+  const { question, kind } = gradedQuestion;
   const questionStems = new Set(locateWords(question).map(getStem));
   const hasSalaryAmount = kind === 'salary' && findSalaryAmounts(analysis).length > 0;
   if (!hasSalaryAmount && isEcho(analysis, questionStems)) return 'echo';
   if (isRepetition(analysis)) return 'repetition';
   if (isWordList(analysis)) return 'wordList';
 
-  const questionDetails = details.filter((detail) => questionStems.has(getStem(detail)));
-  const topicCount = countDistinct([...getTopic(topicId).terms[language](words), ...questionDetails]);
-  const missesTopic = topicCount === 0 && details.length >= 12;
-  if (kind === 'salary') return missesTopic ? 'offTopic' : undefined;
-  if (isOutsideWork(analysis, topicCount)) return 'offTopic';
+  const { addressesQuestion, addressesOtherTopic, isAboutWork } = assessRelevance(analysis, gradedQuestion);
+  if (kind === 'salary') return addressesQuestion ? undefined : 'offTopic';
+  if (!isAboutWork) return 'offTopic';
   if (kind === 'story' && lacksEvent(analysis)) return 'noExample';
-  return missesTopic && !getTopic(topicId).isOpenEnded ? 'otherQuestion' : undefined;
+  if (addressesOtherTopic) return 'otherQuestion';
+  return addressesQuestion ? undefined : 'weakLink';
 }

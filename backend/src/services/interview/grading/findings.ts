@@ -1,9 +1,9 @@
 import type { CriterionId, QuestionKind } from '@kerteriz/shared/interview';
 import maxBy from 'lodash/maxBy.js';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
-import { findAchievements, findSalaryAmounts, selectClosing } from './criteria.ts';
+import { findAchievements, findSalaryAmounts, findVagueResults, selectClosing } from './criteria.ts';
 import { DEFECT_FACTORS, type Defect } from './defects.ts';
-import type { Span, Word } from './terms.ts';
+import { isNear, type Span } from './terms.ts';
 
 type Scores = Partial<Record<CriterionId, number>>;
 /** Returns the words that show the problem, or nothing when the answer does not have it. */
@@ -18,11 +18,14 @@ function getEnding({ words }: AnswerAnalysis): Span {
   return { first: words.length - 1, last: words.length - 1, key: '' };
 }
 
-/** Turns a bare verb into a quotable phrase, such as "we reviewed". */
-function includePreviousWord(words: Word[], span: Span | undefined): Span | undefined {
-  if (!span) return undefined;
-  const isInSameClause = words[span.first]?.start === (words[span.first - 1]?.end ?? NaN) + 1;
-  return isInSameClause ? { ...span, first: span.first - 1 } : span;
+/** Returns a group action as a quotable phrase: "we reviewed" in English, and the verb alone in Turkish. */
+function findGroupPhrase({ groupActions, words }: AnswerAnalysis): Span | undefined {
+  const action = groupActions.find(({ first }) => words[first - 1]?.key === 'we');
+  return action ? { ...action, first: action.first - 1 } : maxBy(groupActions, ({ first }) => words[first]?.key.length);
+}
+
+function endsOnRole(analysis: AnswerAnalysis): boolean {
+  return selectClosing(analysis.terms.aspirations, analysis).some((span) => isNear(span, analysis.terms.employer, 5));
 }
 
 function isFailing(score: number | undefined): boolean {
@@ -33,20 +36,20 @@ const RULES = {
   tooShort: ({ words, language }) => words.length < MIN_WORD_COUNTS[language] && OPENING,
   tooLong: ({ words }) => words.length > MAX_WORD_COUNT && OPENING,
   complaint: ({ terms, ownActions }) => ownActions.length < 3 && terms.complaints[0],
-  cliche: ({ terms }) => terms.cliches[0],
+  cliche: ({ terms, measurements }, { result }) =>
+    (result === undefined || measurements.length === 0) && terms.cliches[0],
 
-  groupVoice: ({ ownActions, groupActions, words }) =>
-    ownActions.length < 3 &&
-    groupActions.length > ownActions.length + 1 &&
-    includePreviousWord(words, maxBy(groupActions, 'key.length')),
-  vagueResult: (analysis) => analysis.measurements.length === 0 && selectClosing(analysis.terms.vague, analysis)[0],
+  noAction: ({ ownActions, groupActions, measurements }) =>
+    ownActions.length + groupActions.length + measurements.length === 0 && OPENING,
+  groupVoice: (analysis) =>
+    analysis.ownActions.length < 3 &&
+    analysis.groupActions.length > 1.5 * analysis.ownActions.length &&
+    findGroupPhrase(analysis),
+  vagueResult: (analysis) => analysis.measurements.length === 0 && findVagueResults(analysis)[0],
   unmeasuredResult: (analysis) =>
-    analysis.measurements.length === 0 &&
-    selectClosing(analysis.terms.vague, analysis).length === 0 &&
-    includePreviousWord(analysis.words, analysis.outcomes.at(-1)),
+    analysis.measurements.length + findVagueResults(analysis).length === 0 && maxBy(analysis.outcomes, 'first'),
   noResult: (analysis) =>
-    analysis.outcomes.length + analysis.measurements.length === 0 &&
-    selectClosing(analysis.terms.vague, analysis).length === 0 &&
+    analysis.outcomes.length + analysis.measurements.length + findVagueResults(analysis).length === 0 &&
     getEnding(analysis),
   fewActions: ({ ownActions }) => ownActions.length < 3 && (ownActions[0] ?? OPENING),
   noTask: ({ terms }, { task }) => isFailing(task) && terms.ownership.length === 0 && (terms.problems[0] ?? OPENING),
@@ -57,11 +60,14 @@ const RULES = {
   noReasoning: ({ terms, ownActions }) => terms.reasons.length === 0 && ownActions[1],
   noLesson: (analysis) => selectClosing(analysis.terms.lessons, analysis).length === 0 && analysis.measurements.at(-1),
   thinBackground: (_, { background }) => isFailing(background) && OPENING,
-  genericReason: ({ terms }, { reason }) => isFailing(reason) && (terms.reasons[0] ?? OPENING),
+  genericReason: ({ terms, quantities }, { reason }) =>
+    isFailing(reason) && (terms.employer.length === 0 || quantities.length < 2) && (terms.reasons[0] ?? OPENING),
   noEvidence: (analysis) => findAchievements(analysis).length === 0 && (analysis.terms.experience[0] ?? OPENING),
-  noDirection: (analysis, { direction }) => isFailing(direction) && getEnding(analysis),
+  noDirection: (analysis, { direction }) => isFailing(direction) && !endsOnRole(analysis) && getEnding(analysis),
   noFigure: (analysis) => findSalaryAmounts(analysis).length === 0 && (analysis.terms.vague[0] ?? OPENING),
-  hedgedFigure: (analysis) => findSalaryAmounts(analysis).length > 0 && analysis.terms.vague[0],
+  hedgedFigure: (analysis) =>
+    findSalaryAmounts(analysis).length > 0 &&
+    analysis.terms.vague.find((span) => !isNear(span, analysis.terms.degrees, 0)),
   noPayBasis: (analysis) => analysis.terms.payBasis.length === 0 && findSalaryAmounts(analysis)[0],
   noRationale: (analysis, { rationale }) => isFailing(rationale) && findSalaryAmounts(analysis)[0],
   noBenefits: (analysis) => analysis.terms.benefits.length === 0 && getEnding(analysis),
@@ -74,6 +80,8 @@ const RULES_BY_KIND: Record<QuestionKind, RuleId[]> = {
   story: [
     'tooShort',
     'complaint',
+    'cliche',
+    'noAction',
     'groupVoice',
     'vagueResult',
     'noResult',
@@ -95,6 +103,9 @@ const RULES_BY_KIND: Record<QuestionKind, RuleId[]> = {
 export type FindingId = RuleId | Defect | 'followUp' | 'counterOffer';
 export const FINDING_IDS = [...Object.keys({ ...RULES, ...DEFECT_FACTORS }), 'followUp', 'counterOffer'] as FindingId[];
 
+/** These ask for a new answer, so later findings would be redundant. */
+const TERMINAL_FINDING_IDS: FindingId[] = ['tooShort', 'noAction'];
+
 export interface Finding {
   id: FindingId;
   span: Span;
@@ -108,7 +119,7 @@ export function listFindings(
   defect: Defect | undefined,
 ): [Finding, ...Finding[]] {
   if (defect === 'noExample') return [{ id: defect, span: analysis.terms.generalities[0] ?? OPENING }];
-  if (defect && defect !== 'otherQuestion') return [{ id: defect, span: OPENING }];
+  if (defect && defect !== 'weakLink') return [{ id: defect, span: OPENING }];
   const findings = RULES_BY_KIND[kind].flatMap((id): Finding[] => {
     const span = RULES[id](analysis, scores);
     return span ? [{ id, span }] : [];
@@ -119,6 +130,8 @@ export function listFindings(
     kind === 'salary'
       ? { id: 'counterOffer', span: findSalaryAmounts(analysis)[0] ?? OPENING }
       : { id: 'followUp', span: analysis.measurements.at(-1) ?? findAchievements(analysis)[0] ?? OPENING };
-  const [mainFinding = nextStep, ...otherFindings] = findings;
-  return mainFinding.id === 'tooShort' ? [mainFinding] : [mainFinding, ...otherFindings];
+  const terminalIndex = findings.findIndex(({ id }) => TERMINAL_FINDING_IDS.includes(id));
+  const [mainFinding = nextStep, ...otherFindings] =
+    terminalIndex < 0 ? findings : findings.slice(0, terminalIndex + 1);
+  return [mainFinding, ...otherFindings];
 }

@@ -3,13 +3,14 @@ import type { Language } from '@kerteriz/shared/locale';
 import { capitalizeFirstLetter } from '@kerteriz/shared/text';
 import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
-
+import { getTopic } from '../topics.ts';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
 import { CRITERIA } from './criteria.ts';
-import { DEFECT_FACTORS, findDefect, type GradedQuestion } from './defects.ts';
+import { DEFECT_FACTORS, findDefect } from './defects.ts';
 import { listFindings, type FindingId } from './findings.ts';
 import { FINDING_TEXTS } from './findingTexts.ts';
 import { getSpanText, quoteSpan } from './quotes.ts';
+import type { GradedQuestion } from './relevance.ts';
 
 const MAX_CRITIQUE_COUNT = 3;
 /** Rules cannot tell whether a story is true or impressive, so none earns 100. */
@@ -47,11 +48,16 @@ export function gradeAnswer(
 
   const scores = Object.fromEntries(criteria.map((criterion) => [criterion.id, criterion.score]));
   const findings = listFindings(analysis, question.kind, scores, defect);
+  const outline = getTopic(question.topicId).outline[language];
   const critiques = findings.slice(0, MAX_CRITIQUE_COUNT).map(({ id, span }) => {
     const { label, fix } = FINDING_TEXTS[id][language];
     const spanText = getSpanText(analysis, span);
     const term = fix.startsWith('“{term}') ? capitalizeFirstLetter(spanText, analysis.language) : spanText;
-    return { label, quote: quoteSpan(analysis, span), fix: fix.replace('{term}', () => term) };
+    return {
+      label,
+      quote: quoteSpan(analysis, span),
+      fix: fix.replace('{outline}', outline).replace('{term}', () => term),
+    };
   });
   return { grade: { score, criteria, critiques }, mainFindingId: findings[0].id };
 }

@@ -8,6 +8,7 @@ const categorySchema = z.enum([
   'stopWords',
   'fillers',
   'vague',
+  'degrees',
   'generalities',
   'cliches',
   'cues',
