@@ -340,7 +340,7 @@ CREATE TABLE "speech_clips" (
 --> statement-breakpoint
 CREATE TABLE "applied_mutations" (
 	"user_id" uuid NOT NULL,
-	"mutation_id" uuid NOT NULL,
+	"mutation_id" text NOT NULL,
 	"applied_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "applied_mutations_user_id_mutation_id_pk" PRIMARY KEY("user_id","mutation_id")
 );
