@@ -6,11 +6,10 @@ import uniqBy from 'lodash/uniqBy.js';
 import { jobs } from '../../db/schema/jobs.ts';
 import { skills, type SkillRow } from '../../db/schema/skills.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { requireFound } from '../../errors.ts';
 import { SKILL_MESSAGES } from '../../locales/skills.ts';
 import { findLatestVersionRow } from '../cv-studio/versions.ts';
 import { getKeyword } from '../keywords/index.ts';
-import { buildOwnerFilter, listRecords } from '../sync/records.ts';
+import { buildOwnerFilter, getRecord, listRecords } from '../sync/records.ts';
 import { proposeCvSkills } from './cvProposals.ts';
 import { estimateGapFactors, getSkillKey } from './estimates.ts';
 import { proposeGaps } from './gapProposals.ts';
@@ -62,6 +61,7 @@ export async function listSkills(context: UserContext): Promise<Skill[]> {
 }
 
 export async function getSkill(context: UserContext, id: string): Promise<Skill> {
-  const skill = (await listSkills(context)).find((item) => item.id === id);
-  return requireFound(skill, `skill ${id}`);
+  const row = await getRecord(context, skills, id);
+  const proposal = (await listProposals(context)).find((item) => getSkillKey(item) === getSkillKey(row));
+  return toSkill(row, proposal, context.user.language);
 }

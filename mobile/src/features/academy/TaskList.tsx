@@ -13,19 +13,19 @@ export function TaskList({ week, progress }: { week: AcademyWeek; progress: Acad
       {week.tasks.map(({ id, title, route }) => {
         const isDone = progress.tasksDone.includes(id);
         return (
-          <View key={id} className="min-h-14 flex-row bg-surface">
+          <View key={id} className="flex-row items-center bg-surface">
             <ScalePressable
               role="checkbox"
               aria-checked={isDone}
               aria-label={title}
-              className="justify-center pl-4 pr-3"
+              className="min-h-14 justify-center pl-4 pr-3"
               onPress={() => toggleTask(id)}
             >
               <CheckMark isChecked={isDone} />
             </ScalePressable>
             <ScalePressable
               containerClassName="flex-1"
-              className="flex-row items-center gap-3 py-3 pr-4"
+              className="min-h-14 flex-row items-center gap-3 py-3 pr-4"
               onPress={() => router.push(route)}
             >
               <ListRowContent
