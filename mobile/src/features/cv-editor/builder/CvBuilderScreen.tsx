@@ -26,16 +26,11 @@ const STEP_COMPONENTS: Record<BuilderStep, ComponentType<StepProps>> = {
 function StepButtons({ builder, isSkippable }: StepProps & { isSkippable: boolean }): ReactElement {
   const { t } = useTranslation(['cvEditor', 'common']);
   const { step } = builder.draft;
-  const previousStep = BUILDER_STEPS[BUILDER_STEPS.indexOf(step) - 1];
   const submitLabel = t(step === 'review' ? 'builder.finish' : 'common:actions.continue');
   return (
     <View className="flex-row gap-2">
-      {previousStep && (
-        <Button
-          label={t('common:actions.back')}
-          variant="secondary"
-          onPress={() => builder.setFields({ step: previousStep })}
-        />
+      {builder.openPreviousStep && (
+        <Button label={t('common:actions.back')} variant="secondary" onPress={builder.openPreviousStep} />
       )}
       <Button
         label={isSkippable ? t('builder.skip') : submitLabel}
@@ -64,6 +59,7 @@ export function CvBuilderScreen(): ReactElement {
     <Screen
       key={step}
       backIcon="close"
+      onHardwareBack={builder.openPreviousStep}
       headerCenter={
         <StepProgress
           stepCount={BUILDER_STEPS.length}

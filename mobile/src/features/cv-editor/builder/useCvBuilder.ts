@@ -22,6 +22,8 @@ export interface CvBuilder {
   setFields: (fields: Partial<BuilderDraft>) => void;
   updateEntries: DraftUpdater<EntryAnswers[]>;
   submitStep: () => void;
+  /** Undefined on the first step. */
+  openPreviousStep: (() => void) | undefined;
 }
 
 export interface StepProps {
@@ -51,6 +53,7 @@ export function useCvBuilder(): CvBuilder {
   const [rejectedStep, setRejectedStep] = useState<BuilderStep | null>(null);
   const saveCv = useSaveBuiltCv();
   const draft = savedDraft ?? storedDraft;
+  const previousStep = BUILDER_STEPS[BUILDER_STEPS.indexOf(draft.step) - 1];
   const currentMonth = getIstanbulMonth(new Date());
   const lines = buildCvLines(draft, currentMonth);
   const setFields: CvBuilder['setFields'] = (fields) => updateDraft((current) => ({ ...current, ...fields }));
@@ -76,5 +79,6 @@ export function useCvBuilder(): CvBuilder {
     setFields,
     updateEntries: (update) => updateDraft((current) => ({ ...current, entries: update(current.entries) })),
     submitStep,
+    openPreviousStep: previousStep && (() => setFields({ step: previousStep })),
   };
 }
