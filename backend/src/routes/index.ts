@@ -4,6 +4,7 @@ import { accountRoutes } from './account.ts';
 import { authRoutes } from './auth.ts';
 import { billingRoutes } from './billing.ts';
 import { casesRoutes } from './cases.ts';
+import { cvEditorRoutes } from './cvEditor.ts';
 import { cvFilesRoutes } from './cvFiles.ts';
 import { cvStudioRoutes } from './cvStudio.ts';
 import { expertSessionRoutes } from './expertSession.ts';
@@ -32,6 +33,7 @@ export const routesByTag: Record<string, Route[]> = {
   usage: usageRoutes,
   sync: syncRoutes,
   onboarding: onboardingRoutes,
+  cvEditor: cvEditorRoutes,
   cvFiles: cvFilesRoutes,
   cvStudio: cvStudioRoutes,
   jobs: jobsRoutes,

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { PageIntro, type ScreenScrollView } from '../../components/ui';
+import { ParallelVersionAlert } from '../cv-editor/ParallelVersionAlert';
 import { CvImportPanel } from '../cv-files/CvImportPanel';
 import { FixSheet, type FixSelection } from './fix/FixSheet';
 import { useActiveCv } from './queries';
@@ -49,6 +50,7 @@ export function CvStudioScreen(): ReactElement {
       headerActions={cv && <HeaderActions cv={cv} />}
       footer={cv && <MainButton cv={cv} onOpenFix={openFix} />}
     >
+      <ParallelVersionAlert />
       <QueryView query={query}>
         {(activeCv) =>
           activeCv ? (
