@@ -32,6 +32,7 @@ export function Card({ children, variant = 'outlined', className = '', onPress, 
   if (!onPress) return <View className={surfaceClassName}>{content}</View>;
   return (
     <ScalePressable
+      isStretched
       onPress={() => onPress()}
       aria-label={props.accessibilityLabel}
       containerClassName={props.containerClassName}

@@ -10,14 +10,20 @@ export interface ScalePressableProps extends Omit<PressableProps, 'children' | '
   style?: StyleProp<ViewStyle>;
   /** The position in the parent, such as `flex-1`. */
   containerClassName?: string;
+  /**
+   * Makes the surface as tall as the tallest item of its row. Set it only where the parent determines the width:
+   * otherwise Yoga, unlike CSS, grows the control to all of the available height.
+   */
+  isStretched?: boolean;
 }
 
 /** The base of every control: it scales to 0.97 and dims while pressed. */
 export function ScalePressable({
   children,
-  className = '',
+  className,
   style,
   containerClassName,
+  isStretched = false,
   ...props
 }: ScalePressableProps): ReactElement {
   const pressProgress = useSharedValue(0);
@@ -25,6 +31,7 @@ export function ScalePressable({
     opacity: 1 - 0.15 * pressProgress.get(),
     transform: [{ scale: 1 - 0.03 * pressProgress.get() }],
   }));
+  const flexGrow = isStretched ? 1 : 0;
   return (
     <Pressable
       role="button"
@@ -33,8 +40,8 @@ export function ScalePressable({
       onPressOut={() => pressProgress.set(withTiming(0, MOTION.transition))}
       {...props}
     >
-      <Animated.View style={[{ flexGrow: 1 }, pressStyle]}>
-        <View className={`grow ${className}`} style={style}>
+      <Animated.View style={[{ flexGrow }, pressStyle]}>
+        <View className={className} style={[{ flexGrow }, style]}>
           {children}
         </View>
       </Animated.View>

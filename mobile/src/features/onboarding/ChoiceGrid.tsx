@@ -20,6 +20,7 @@ export function ChoiceGrid<Value extends string | number>(props: ChoiceGridProps
           role="radio"
           aria-label={option.label}
           aria-checked={option.value === value}
+          isStretched
           containerClassName={`p-1 ${WIDTH_CLASSES[columnCount]}`}
           className={`rounded-input border-2 ${option.value === value ? 'border-foreground bg-primary-tint' : 'border-surface bg-surface'} ${tileClassName}`}
           onPress={() => {
