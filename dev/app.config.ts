@@ -9,6 +9,7 @@ const config: ExpoConfig = {
   name: 'Kerteriz Dev',
   scheme: 'kerteriz-dev',
   platforms: ['ios', 'android', 'web'],
+  plugins: mobileConfig.plugins?.filter((plugin) => plugin !== '../mobile/plugins/withoutDevClient.js'),
   ios: { ...mobileConfig.ios, bundleIdentifier: 'app.kerteriz.dev' },
   android: { ...mobileConfig.android, package: 'app.kerteriz.dev' },
   web: { bundler: 'metro', output: 'single', lang: 'tr', favicon: '../mobile/assets/splash.png' },

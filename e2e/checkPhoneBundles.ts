@@ -13,7 +13,7 @@ interface ManifestElement {
 }
 
 interface NativeConfig {
-  ios: { infoPlist: Record<string, unknown> };
+  ios: Record<'infoPlist' | 'entitlements', Record<string, unknown>>;
   android: { manifest: { manifest: Record<'uses-permission' | 'application', ManifestElement[]> } };
 }
 
@@ -76,6 +76,14 @@ describe('native configuration', () => {
     );
   });
 
+  it('has no iOS entitlement besides the app group of the share extension', () => {
+    assert.deepEqual(Object.keys(ios.entitlements), ['com.apple.security.application-groups']);
+  });
+
+  it('registers no URL scheme or Bonjour service of the dev client', () => {
+    assert.doesNotMatch(JSON.stringify([ios.infoPlist, android.manifest]), /exp\+kerteriz|_expo\._tcp/);
+  });
+
   it('declares only the Android permissions that the app uses', () => {
     const permissions = android.manifest.manifest['uses-permission']
       .filter(({ $ }) => $['tools:node'] !== 'remove')
@@ -86,5 +94,13 @@ describe('native configuration', () => {
 
   it('keeps app data out of Android backups', () => {
     assert.equal(android.manifest.manifest.application[0]?.$['android:allowBackup'], 'false');
+  });
+
+  // Android 12 and later ignore allowBackup in a device transfer. These rules leave out databases, files and the token.
+  it('keeps account data out of Android device transfers', () => {
+    assert.equal(
+      android.manifest.manifest.application[0]?.$['android:dataExtractionRules'],
+      '@xml/secure_store_data_extraction_rules',
+    );
   });
 });
