@@ -13,7 +13,7 @@ export async function installBrowserPolyfills(): Promise<void> {
   }
 
   // react-native-web always reports a fontScale of 1. Screenshots define this global to draw large text.
-  Dimensions.addEventListener('change', ({ window: metrics }) => {
+  Dimensions.addEventListener('change', ({ window: metrics }: { window: object }) => {
     Object.assign(metrics, { fontScale: (globalThis as { testFontScale?: number }).testFontScale ?? 1 });
   });
 
