@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import type { CvImportNotices } from '@kerteriz/shared/cv-files';
 import { MAX_CV_TITLE_LENGTH, type CvVersion } from '@kerteriz/shared/cv-studio';
 import { removeNationalIds, truncateText } from '@kerteriz/shared/text';
@@ -19,8 +20,13 @@ function parseSource({ file, text }: CvSource): Promise<ParsedCv> {
   throw new ApiError('validation_failed', 'The request needs a multipart file or a text field', { field: 'file' });
 }
 
+/** React Native sends `encodeURIComponent(fileName)`. A name with any other character was sent unencoded. */
+function decodeFileName(fileName: string): string {
+  return /^[\w.!~*'()%-]+$/.test(fileName) ? unescape(fileName) : fileName;
+}
+
 function convertFileNameToTitle(fileName: string): string {
-  const stem = fileName
+  const stem = decodeFileName(fileName)
     .toWellFormed()
     .normalize('NFC')
     .replace(/\.(pdf|docx?)$/i, '')
