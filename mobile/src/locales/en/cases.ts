@@ -16,7 +16,7 @@ export const cases: typeof tr.cases = {
     structure: 'Structure',
     data: 'Use of data',
     arithmetic: 'Arithmetic',
-    recommendation: 'Recommendation',
+    recommendation: 'Decision',
     risks: 'Risks',
   },
   list: {

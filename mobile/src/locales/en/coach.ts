@@ -3,10 +3,10 @@ import type * as tr from '../tr';
 export const coach: typeof tr.coach = {
   subtitle: 'Make your mistakes here first',
   interview: {
-    voiceTitle: 'Voice interview',
+    voiceTitle: 'Voice mock',
     textTitle: 'Mock interview',
     counter: '{{used}} / {{limit}} this month',
-    message: 'Answer the questions, and I show you in your own words where you lose the thread.',
+    message: 'Answer the questions, and I will show you, in your own words, where you lose the thread.',
     upcoming: 'You meet {{company}} {{day}}. Rehearse here first.',
     days: { today: 'today', tomorrow: 'tomorrow', later: 'on {{date}}' },
     unfinished: 'You left a mock unfinished. Pick it up at the next question.',
@@ -17,7 +17,7 @@ export const coach: typeof tr.coach = {
     preview: 'See what you get',
   },
   tiles: {
-    cases: { title: 'Case practice', hint: 'Calculate, then decide', lastGrade: 'Last grade {{grade}}' },
+    cases: { title: 'Case practice', hint: 'Solve and decide', lastGrade: 'Last grade {{grade}}' },
     negotiation: {
       title: 'Negotiation',
       hint: 'An offer or a raise',
@@ -27,7 +27,7 @@ export const coach: typeof tr.coach = {
     profileAudit: {
       title: 'Profile audit',
       hint: 'Your LinkedIn text',
-      weakSection: '{{section}} is weak',
+      weakSection: 'Weak: {{section}}',
       lowestScore: 'Lowest score {{score}}',
     },
     salary: {

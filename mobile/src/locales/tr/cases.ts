@@ -13,8 +13,8 @@ export const cases = {
   criteria: {
     structure: 'Yapı',
     data: 'Veri kullanımı',
-    arithmetic: 'Hesap',
-    recommendation: 'Öneri',
+    arithmetic: 'Hesaplama',
+    recommendation: 'Karar',
     risks: 'Riskler',
   },
   list: {
@@ -40,7 +40,7 @@ export const cases = {
     label: 'Yanıtınız',
     placeholder: 'Kararınız, yönteminiz, adım adım hesabınız, riskler ve ilk adım',
     showExhibit: 'Soruyu ve tabloyu göster',
-    submit: 'Yanıtımı notla',
+    submit: 'Yanıtımı değerlendir',
   },
   result: {
     title: 'Değerlendirme',
@@ -55,7 +55,7 @@ export const cases = {
   locked: {
     title: 'Vakayı mülakattan önce burada çözün',
     cases: { title: 'Türkiye’de geçen vakalar', subtitle: 'Kârlılıktan şirket alımına altı tür' },
-    arithmetic: { title: 'Hesabınız denetlenir', subtitle: 'Hangi rakamın yanlış olduğunu görürsünüz' },
+    arithmetic: { title: 'İşlemleriniz kontrol edilir', subtitle: 'Hangi rakamın yanlış olduğunu görürsünüz' },
     modelAnswer: { title: 'Adım adım örnek çözüm', subtitle: 'Siz yanıtladıktan sonra açılır' },
   },
 };
