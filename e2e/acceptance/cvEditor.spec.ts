@@ -104,6 +104,6 @@ test('a graduate builds a first CV during onboarding', async ({ app, page, creat
   expect(await listActiveTexts(user, 'summary')).toContain(
     'Studied Economics at Ege University. Interned at Toros Ambalaj. Skills include Excel.',
   );
-  await pressButton(page, 'Go to today’s action');
+  await pressButton(page, 'Go to today’s step');
   await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
 });

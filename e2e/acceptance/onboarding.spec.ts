@@ -31,7 +31,7 @@ test('acceptance check 1: a new account gets a grade, a pay band and a daily act
   await uploadCv(page);
   await expect(page.getByText('Senior Specialist', { exact: true })).toBeVisible();
   const band = await page.getByText(/^₺[\d,]+ – ₺[\d,]+$/).innerText();
-  await page.getByRole('button', { name: 'Go to today’s action' }).click();
+  await page.getByRole('button', { name: 'Go to today’s step' }).click();
 
   await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
   await expect(page.getByText('G4').first()).toBeVisible();
@@ -49,7 +49,7 @@ test('a switcher’s answers survive a restart', async ({ app, page, createUser 
   await selectOptions(page, 'Eskişehir', /Career switch/, 'Data and analytics');
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('button', { name: 'Skip for now' }).click();
-  await page.getByRole('button', { name: 'Go to today’s action' }).click();
+  await page.getByRole('button', { name: 'Go to today’s step' }).click();
 
   await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
   expect((await user.client.get('/onboarding-profile')).body).toMatchObject({

@@ -26,7 +26,7 @@ export const DAILY_ACTION_MESSAGES: Localized<DailyActionMessages> = {
     describeDay: (daysAhead) => ['bugün', 'yarın'][daysAhead] ?? `${daysAhead} gün sonra`,
     offerDeadline: (company, day) =>
       `${company} teklifinin süresi ${day} doluyor. Alt sınırınıza bakın ve yanıtınızı yazın.`,
-    interview: (company, day) => `${company} görüşmesi ${day}. Rakamla biten üç örneği sesli prova edin.`,
+    interview: (company, day) => `${company} görüşmesi ${day}. Rakamla biten üç örneği yüksek sesle prova edin.`,
     applicationDeadline: (company, day) => `${company} için son gün ${day}. İstenenleri şimdi gönderin.`,
     companyRisk: (company, title) => `${company}: “${title}”. Başvurunuz açık; kaynağı okuyun, kadroyu sorun.`,
     uploadCv: 'CV’nizi görmeden yol gösteremem. Elinizdeki son sürümü yükleyin.',
@@ -41,7 +41,7 @@ export const DAILY_ACTION_MESSAGES: Localized<DailyActionMessages> = {
       `İlk eksiğiniz: ${name}. Yaklaşık ${weekCount} haftalık iş; bugün yarım saat çalışın.`,
     academyTask: (week, title) => `Akademi, ${week}. hafta: ${title}.`,
     logSalary: 'Defterde maaşınız yok. Son net maaşınızı yazın; pazarlık o rakamdan başlar.',
-    logProgress: 'Son aldığınız zammı, eğitimi veya sertifikayı deftere yazın. Görüşmede kanıt gerekir.',
+    logProgress: 'Son aldığınız zammı, eğitimi veya sertifikayı deftere yazın. Mülakatta kanıt gerekir.',
   },
   en: {
     unnamedApplication: 'An unnamed application',

@@ -14,11 +14,11 @@ type NoteTemplate = (values: NoteValues) => string;
 const turkishNotes = {
   saved: ({ company, role }) => `${company} kaydettiğinizi bilmiyor. ${role} için bu hafta başvurun.`,
   savedWithLowMatch: ({ company, match, missing }) =>
-    `${company} ile uyum ${match}; bu CV ile elenirsiniz. ${missing} deneyiminiz varsa CV’ye yazın, yoksa bu ilanı geçin.`,
+    `${company} ile eşleşme ${match}; bu CV ile elenirsiniz. ${missing} deneyiminiz varsa CV’ye yazın, yoksa bu ilanı geçin.`,
   savedWithGap: ({ company, missing }) =>
     `${company} ilanında ${missing} geçiyor, CV’nizde yok. Deneyiminiz varsa ekleyin, sonra başvurun.`,
   savedWithMatch: ({ company, match, matched }) =>
-    `${company} ile uyum ${match}; beklemek için neden yok. ${matched} deneyiminizi başa alın, bugün başvurun.`,
+    `${company} ile eşleşme ${match}; beklemek için neden yok. ${matched} deneyiminizi başa alın, bugün başvurun.`,
   applied: ({ company }) =>
     `Form tek başına yetmez. ${company} çalışanlarından birini bulun, bugün iki cümlelik mesaj yazın.`,
   appliedWithMatch: ({ company, matched }) =>
@@ -55,7 +55,7 @@ const turkishNotes = {
 export type NoteKey = keyof typeof turkishNotes;
 
 const englishNotes: Record<NoteKey, NoteTemplate> = {
-  saved: ({ company, role }) => `${company} cannot see a saved job. Apply for ${role} this week.`,
+  saved: ({ company, role }) => `${company} cannot see that you saved it. Apply for ${role} this week.`,
   savedWithLowMatch: ({ company, match, missing }) =>
     `${company} matches at only ${match}; this CV will not pass. Add ${missing} if you have done it, or skip this posting.`,
   savedWithGap: ({ company, missing }) =>
@@ -106,7 +106,7 @@ export const STAGE_NOTE_MESSAGES: Localized<StageNoteMessages> = {
   tr: {
     notes: turkishNotes,
     unknownCompany: 'Şirket',
-    describeRole: (role) => (role ? `${role} rolü` : 'Bu iş'),
+    describeRole: (role) => (role ? `${role} pozisyonu` : 'Bu iş'),
     movedBack: 'Aşama geri alındı.',
     reopened: 'Süreç yeniden açıldı.',
   },

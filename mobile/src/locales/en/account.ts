@@ -2,7 +2,7 @@ import type * as tr from '../tr';
 
 export const account: typeof tr.account = {
   me: {
-    skills: { title: 'Skills', subtitle: 'Gaps, stale skills and rising ones' },
+    skills: { title: 'Skills', subtitle: 'Gaps, fading and rising skills' },
     logbook: { title: 'Logbook', subtitle: 'Pay, titles, courses, certificates' },
     academy: { title: 'Academy', subtitle: 'First CV to first offer in 12 weeks' },
     signals: { title: 'Company signals', subtitle: 'Filings and layoff news' },
@@ -12,7 +12,7 @@ export const account: typeof tr.account = {
     title: 'Settings',
     accountSection: 'Account',
     email: 'E-mail',
-    profile: 'Career details',
+    profile: 'Career profile',
     profileHint: 'Function, experience, city, target',
     plan: 'Plan and subscription',
     appSection: 'App',
@@ -48,7 +48,7 @@ export const account: typeof tr.account = {
   deletion: {
     title: 'Delete my account',
     confirmTitle: 'Delete your account?',
-    lockStep: 'At once',
+    lockStep: 'Right away',
     lockStepDetail: 'The account becomes read-only. You can still export your data.',
     cancelStep: 'Until {{date}}',
     cancelStepDetail: 'You can change your mind. After that, all your records are deleted.',
@@ -61,7 +61,7 @@ export const account: typeof tr.account = {
     bannerMessage: 'You can cancel until {{cancellationTime}}. Your data will be gone by {{completionDate}}.',
     bannerFinalMessage: 'It is too late to cancel. Your data will be gone by {{completionDate}}.',
     cancel: 'Keep my account',
-    cancelled: 'Your account is open again',
+    cancelled: 'Your account is active again',
   },
   legal: {
     privacy: 'Privacy notice',

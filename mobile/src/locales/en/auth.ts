@@ -13,7 +13,7 @@ export const auth: typeof tr.auth = {
     privacyNote: 'Your data is stored in Frankfurt. We never ask for a national ID.',
   },
   email: {
-    title: 'What is your e-mail?',
+    title: 'What is your e-mail address?',
     message: 'No password. We will send a six-digit code.',
     label: 'E-mail',
     hint: 'Use your personal address, not your work one.',

@@ -52,7 +52,7 @@ export const common: typeof tr.common = {
     offlineTitle: 'No connection',
     offlineMessage: 'This screen is not on your phone yet. It opens by itself once you are back online.',
     errorTitle: 'Could not load',
-    errorMessage: 'The server did not answer. Your records are safe.',
+    errorMessage: 'The server did not respond. Your records are safe.',
   },
   sync: {
     offline: 'Offline',
@@ -84,7 +84,7 @@ export const common: typeof tr.common = {
       message: 'A field is missing or invalid. Check it and send again.',
     },
     national_id_detected: {
-      title: 'The text holds a national ID',
+      title: 'The text contains a national ID',
       message: 'Remove the 11-digit number and send again.',
     },
     unauthenticated: {
@@ -117,7 +117,7 @@ export const common: typeof tr.common = {
     },
     quota_exceeded: {
       title: 'This month’s allowance is used up',
-      message: 'Counters reset on the 1st.',
+      message: 'Allowances reset on the 1st.',
     },
     rate_limited: {
       title: 'Too many attempts',
@@ -132,7 +132,7 @@ export const common: typeof tr.common = {
       message: 'Your text is still here and nothing was counted.',
     },
     service_unavailable: {
-      title: 'The server is not answering',
+      title: 'The server is not responding',
       message: 'What you typed is still here. Try again shortly.',
     },
     coach_timeout: {

@@ -7,7 +7,7 @@ export const cvEditor: typeof tr.cvEditor = {
   modeHints: {
     edit: 'Tap a line to change it. Your draft stays on this phone until you save.',
     reorder: 'Put your latest job and your strongest result first.',
-    preview: 'This is the order that a recruiter reads.',
+    preview: 'A recruiter reads your CV in this order.',
   },
   save: 'Save as a new version',
   saved: 'New version saved',
@@ -61,7 +61,7 @@ export const cvEditor: typeof tr.cvEditor = {
   entry: {
     degree: 'Level',
     period: 'Dates',
-    periodHint: 'Still going on? Write it like “{{example}}”.',
+    periodHint: 'Still there? Write it like “{{example}}”.',
     periodExample: 'Jun 2025 – Aug 2025',
     ongoingExample: '2024 – Present',
     invalidPeriod: 'Write the start first, like “{{example}}”.',
@@ -120,7 +120,7 @@ export const cvEditor: typeof tr.cvEditor = {
     progress: 'Step {{step}} of {{total}}',
     steps: {
       language: {
-        title: 'Which language is your CV in?',
+        title: 'Which language should your CV be in?',
         message: 'Choose the language of the postings you will apply to.',
       },
       contact: { title: 'How do they reach you?', message: 'No photo, birth date or ID number. You do not need them.' },

@@ -6,7 +6,7 @@ export const cvFiles: typeof tr.cvFiles = {
     firstTitle: 'Let’s see your CV',
     firstMessage: 'I will read it line by line and tell you what to fix first.',
     replaceTitle: 'Let’s see the new CV',
-    replaceMessage: 'The upload becomes your active CV. The current one stays in Versions.',
+    replaceMessage: 'This becomes your current CV. The one you have stays in Versions.',
     imported: 'Your CV is in. ATS score: {{score}}',
   },
   panel: {
@@ -15,7 +15,7 @@ export const cvFiles: typeof tr.cvFiles = {
     sources: 'LinkedIn and Europass exports work too.',
     paste: 'Paste it as text',
     build: 'No CV yet? Let’s write one',
-    privacy: 'We do not keep the file. If it holds a national ID, we remove that before saving.',
+    privacy: 'We do not keep the file. If it contains a national ID, we remove that before saving.',
     pickerFailed: 'The file did not open. Download it to your phone and choose it again.',
   },
   upload: {

@@ -11,7 +11,7 @@ export const cvStudio: typeof tr.cvStudio = {
   tailor: 'Tailor to a posting',
   export: 'Export the CV',
   tabs: { ats: 'ATS', numbers: 'Numbers', skim: '6 seconds', versions: 'Versions' },
-  empty: { title: 'Start with your CV', message: 'We score it and mark every line that needs work.' },
+  empty: { title: 'Start with your CV', message: 'I score it and mark every line that needs work.' },
   unscored: 'Your change is saved on this phone. The score and fixes follow once it syncs.',
   kinds: { quantify: 'Number missing', keyword: 'Keyword', clarity: 'Wording', skim: 'First glance' },
   score: {
@@ -19,8 +19,8 @@ export const cvStudio: typeof tr.cvStudio = {
     components: { keywords: 'Keywords', structure: 'Sections', quantification: 'Numbers', readability: 'Readability' },
     methods: {
       keywords:
-        '{{keywordCount}} backed keywords from {{jobFunction}}, mostly its core ones, earn full points. One that no job or project shows counts for less than half.',
-      structure: 'Tracking systems split a CV into these fields. Internships and projects count as experience.',
+        'Full points need {{keywordCount}} {{jobFunction}} keywords, mostly core ones. A keyword that appears in no job or project counts for less than half.',
+      structure: 'Hiring systems split a CV into these fields. Internships and projects count as experience.',
       quantification:
         'Bullets with a number: {{quantifiedCount}} of {{bulletCount}}. Full points need {{targetCount}}. Dates, phone numbers and versions do not count.',
       readability: 'Job-description wording, filler, repeats and long paragraphs cost points.',
@@ -86,7 +86,7 @@ export const cvStudio: typeof tr.cvStudio = {
     progress: 'Target for bullets with a number',
     questions: 'Bullets that need a number',
     quantified: 'Bullets that have one',
-    dismissed: 'Skipped',
+    dismissed: 'Dismissed',
     noQuestions: 'No bullet left to ask about',
     noQuestionsHint: 'If you have a result that the CV leaves out, add it as a new bullet.',
   },

@@ -24,8 +24,8 @@ export const interview: typeof tr.interview = {
   },
   setup: {
     heading: 'Five questions, ten minutes',
-    message: 'You answer; the coach scores each answer and tells you what to fix.',
-    postingMessage: 'Prepare for {{company}}. The questions are built for this application.',
+    message: 'I score each answer and tell you what to fix.',
+    postingMessage: 'Prepare for {{company}}. I choose the questions for this application.',
     postingSet: 'For the posting: {{company}}',
     counter: '{{used}} / {{limit}} voice this month',
     role: 'Role',
@@ -35,7 +35,7 @@ export const interview: typeof tr.interview = {
     mode: 'Answer by',
     start: { voice: 'Start voice mock', text: 'Start text mock' },
     limitTitle: 'No voice mocks left this month',
-    limitMessage: 'They renew on {{date}}. Text mocks are unlimited and graded the same way.',
+    limitMessage: 'Your allowance resets on {{date}}. Text mocks are unlimited and graded the same way.',
   },
   history: {
     title: 'Past mocks',
@@ -65,7 +65,7 @@ export const interview: typeof tr.interview = {
   },
   microphone: {
     title: 'Microphone access is off',
-    message: 'The coach needs the microphone to hear your answers. Recordings are deleted once transcribed.',
+    message: 'I need the microphone to hear your answers. Recordings are deleted once transcribed.',
     openSettings: 'Open settings',
     settingsFailed: 'Settings did not open. Allow access in your phone settings.',
     useText: 'Answer in text',
@@ -90,7 +90,7 @@ export const interview: typeof tr.interview = {
     failed: 'The verdict is not ready',
     message: 'Your answers are saved. If you leave, you can resume from here.',
     inaudibleTitle: 'Nothing heard for question {{numbers}}',
-    inaudibleMessage: 'The recording holds no speech. Nothing has been counted.',
+    inaudibleMessage: 'The recording contains no speech. Nothing has been counted.',
     answerAgain: 'Answer again',
     skip: 'Skip and grade',
   },

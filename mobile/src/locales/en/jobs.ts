@@ -34,7 +34,7 @@ export const jobs: typeof tr.jobs = {
     addCv: 'Add a CV',
     coverLetter: 'Write a cover letter',
     postingText: 'Posting text',
-    openSource: 'Open on its site',
+    openSource: 'Open the original posting',
     openFailed: 'The link could not be opened.',
     edit: 'Edit details',
     delete: 'Delete posting',

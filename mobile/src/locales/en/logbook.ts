@@ -1,7 +1,7 @@
 import type * as tr from '../tr';
 
 export const logbook: typeof tr.logbook = {
-  title: 'Career logbook',
+  title: 'Logbook',
   add: 'Add an entry',
   edit: 'Edit entry',
   delete: 'Delete entry',

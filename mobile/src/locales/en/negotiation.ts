@@ -63,7 +63,7 @@ export const negotiation: typeof tr.negotiation = {
     call: 'Call',
     copy: { email: 'Copy the e-mail', call: 'Copy the call script' },
     listen: 'Listen to the call script',
-    rewrite: 'Reword it',
+    rewrite: 'Word it differently',
     gaps: {
       no_cv: 'The script has no achievements because you have no CV. Add one, and I will quote your two best results.',
       no_results:

@@ -9,7 +9,7 @@ export const reminders: typeof tr.reminders = {
     deadline: 'You have a deadline coming up.',
   },
   daily: {
-    title: 'Daily step',
+    title: 'Today’s step',
     subtitle: 'Every day, at the time you choose',
     time: 'Reminder time',
   },

@@ -17,7 +17,7 @@ export const signals: typeof tr.signals = {
   showMore: 'Show more',
   noFollows: {
     title: 'You follow no companies',
-    message: 'Add the companies you apply to. If a risk comes up, I will tell you unasked.',
+    message: 'Add the companies you apply to. If a risk comes up, I will tell you before you ask.',
   },
   noSignals: {
     title: 'No signals yet',

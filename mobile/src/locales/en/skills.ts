@@ -19,7 +19,7 @@ export const skills: typeof tr.skills = {
   empty: {
     noCv: {
       title: 'Your gaps come from your CV',
-      message: 'We compare it with your target and your saved postings. You can also add skills yourself.',
+      message: 'I compare it with your target and your saved postings. You can also add skills yourself.',
       action: 'Add a CV',
     },
     noGaps: {
@@ -32,7 +32,7 @@ export const skills: typeof tr.skills = {
     open: 'How is it ranked?',
     title: 'Premium × outlook ÷ weeks',
     message: 'The gap that pays most for the least time comes first. A tie goes to the higher premium.',
-    premium: 'How much employers value the skill, from 0 to 1. It is not a pay rise.',
+    premium: 'How much employers value the skill, from 0 to 1. It is not the size of a raise.',
     outlook: 'The demand expected in the coming years, from 0 to 1.',
     weeksToBridge: 'The time you need before you can use it at work.',
   },

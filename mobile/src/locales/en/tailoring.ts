@@ -3,7 +3,7 @@ import type * as tr from '../tr';
 export const tailoring: typeof tr.tailoring = {
   title: 'Tailored CV',
   noCv: {
-    title: 'Your experience comes first',
+    title: 'I need your CV first',
     message: 'I use only what your CV says. Add a CV that shows your jobs or your education.',
     action: 'Add a CV',
   },
@@ -14,8 +14,8 @@ export const tailoring: typeof tr.tailoring = {
     progress: 'Comparing your CV with the posting, line by line.',
   },
   score: {
-    label: 'ATS score for this job',
-    description: 'ATS score for this job: {{before}} before, {{after}} after',
+    label: 'ATS score for this posting',
+    description: 'ATS score for this posting: {{before}} before, {{after}} after',
     nothingAdded: 'No new facts',
     updatesOnSave: 'The score is recalculated when you save.',
   },
@@ -39,7 +39,7 @@ export const tailoring: typeof tr.tailoring = {
     action: 'Tailor again',
   },
   save: 'Save version',
-  saved: 'Version saved to this job',
+  saved: 'Version saved to this posting',
   export: 'Share as PDF or DOCX',
   letter: {
     title: 'Cover letter',

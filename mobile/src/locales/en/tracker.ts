@@ -31,7 +31,7 @@ export const tracker: typeof tr.tracker = {
     dragHint: 'To move a card, hold it and drag it onto a stage above.',
     emptyTitle: 'Nothing at this stage',
     emptyMessages: {
-      saved: 'No posting is waiting in line. Analyse one today.',
+      saved: 'No posting is waiting. Analyse one today.',
       applied: 'Saving is not applying. Move a card here once you have sent the application.',
       recruiter: 'Move a card here when the recruiter calls. I will tell you what to prepare.',
       hm: 'Move a card here once you have a date with the hiring manager.',
@@ -41,11 +41,11 @@ export const tracker: typeof tr.tracker = {
   },
   card: {
     overdueDays: '{{days}} days',
-    overdueNote: '{{days}} days without movement is long. Send a three-sentence follow-up today.',
+    overdueNote: 'Nothing has moved for {{days}} days. Send a three-sentence follow-up today.',
     pendingNote: 'The coach’s note arrives once this change syncs.',
   },
   add: {
-    title: 'Add a job',
+    title: 'Add an application',
     analyse: 'Analyse a posting',
     analyseHint: 'Match score, missing keywords and questions',
     manual: 'Add without a posting',
@@ -81,7 +81,7 @@ export const tracker: typeof tr.tracker = {
   },
   stagePicker: { title: 'Change stage', close: 'If it has ended, pick the outcome' },
   detail: {
-    match: 'Match with the posting',
+    match: 'CV match',
     progress: 'Stage {{position}} of {{total}}',
     posting: 'Posting analysis',
     source: 'Open the original posting',

@@ -1,16 +1,16 @@
 export const account = {
   me: {
     skills: { title: 'Beceriler', subtitle: 'Eksikler, körelenler, yükselenler' },
-    logbook: { title: 'Kariyer defteri', subtitle: 'Maaş, unvan, kurs ve sertifikalar' },
+    logbook: { title: 'Kariyer defteri', subtitle: 'Maaş, unvan, eğitim ve sertifikalar' },
     academy: { title: 'Akademi', subtitle: 'İlk CV’den ilk teklife 12 hafta' },
-    signals: { title: 'Şirket sinyalleri', subtitle: 'Bildirimler ve küçülme haberleri' },
+    signals: { title: 'Şirket sinyalleri', subtitle: 'Küçülme, yatırım ve atamalar' },
     expertSession: { title: 'Uzman görüşmesi', subtitle: 'Yılda bir kez, bire bir' },
   },
   settings: {
     title: 'Ayarlar',
     accountSection: 'Hesap',
     email: 'E-posta',
-    profile: 'Kariyer bilgilerim',
+    profile: 'Kariyer profili',
     profileHint: 'Alan, deneyim, şehir ve hedef',
     plan: 'Plan ve abonelik',
     appSection: 'Uygulama',
@@ -38,7 +38,7 @@ export const account = {
   signOut: {
     title: 'Çıkış yap',
     hint: 'Telefondaki veriler ve taslaklar silinir',
-    confirmTitle: 'Gönderilmemiş kayıtlarınız var',
+    confirmTitle: 'Gönderilmemiş değişiklikleriniz var',
     unsyncedEdits_one: '{{count}} değişiklik sunucuya ulaşmadı. Şimdi çıkarsanız silinir.',
     unsyncedEdits_other: '{{count}} değişiklik sunucuya ulaşmadı. Şimdi çıkarsanız silinir.',
     confirm: 'Göndermeden çık',
@@ -48,7 +48,7 @@ export const account = {
     confirmTitle: 'Hesabınız silinsin mi?',
     lockStep: 'Hemen',
     lockStepDetail: 'Hesap salt okunur olur. Verilerinizi yine dışa aktarabilirsiniz.',
-    cancelStep: '{{date}} gününe kadar',
+    cancelStep: '{{date}} tarihine kadar',
     cancelStepDetail: 'Vazgeçebilirsiniz. Ardından bütün kayıtlarınız silinir.',
     purgeStep: 'En geç {{date}}',
     purgeStepDetail: 'Yedeklerde de hiçbir şey kalmaz.',
@@ -58,7 +58,7 @@ export const account = {
     confirm: 'Silme talebi gönder',
     bannerTitle: 'Hesabınız silinecek, şu an salt okunur',
     bannerMessage:
-      'Vazgeçmek için son an: {{cancellationTime}}. Verileriniz en geç {{completionDate}} günü silinmiş olur.',
+      'Vazgeçmek için son tarih: {{cancellationTime}}. Verileriniz en geç {{completionDate}} günü silinmiş olur.',
     bannerFinalMessage: 'Vazgeçme süresi doldu. Verileriniz en geç {{completionDate}} günü silinmiş olur.',
     cancel: 'Silmekten vazgeç',
     cancelled: 'Hesabınız yeniden açık',

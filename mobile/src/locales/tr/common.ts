@@ -48,7 +48,7 @@ export const common = {
     noMatch: 'Eşleşen sonuç yok. Yazımı kontrol edin.',
     needsConnection: 'Bağlantı gerekli',
     offlineTitle: 'Bağlantı yok',
-    offlineMessage: 'Bu ekran henüz telefonunuza inmedi. Bağlantı gelince kendiliğinden açılır.',
+    offlineMessage: 'Bu ekran henüz telefonunuza kaydedilmedi. Bağlantı gelince kendiliğinden açılır.',
     errorTitle: 'Yüklenemedi',
     errorMessage: 'Sunucudan yanıt alamadık. Kayıtlarınız yerinde duruyor.',
   },
@@ -115,7 +115,7 @@ export const common = {
     },
     quota_exceeded: {
       title: 'Bu ayki hakkınız bitti',
-      message: 'Sayaçlar ayın 1’inde sıfırlanır.',
+      message: 'Haklarınız ayın 1’inde yenilenir.',
     },
     rate_limited: {
       title: 'Çok fazla deneme',

@@ -5,7 +5,7 @@ export const cvEditor = {
   modeHints: {
     edit: 'Değiştirmek istediğiniz satıra dokunun. Taslağınız siz kaydedene kadar bu telefonda kalır.',
     reorder: 'Son işinizi ve en güçlü sonucunuzu en üste alın.',
-    preview: 'İşe alımcı CV’nizi bu sırayla okur.',
+    preview: 'İK, CV’nizi bu sırayla okur.',
   },
   save: 'Yeni sürüm olarak kaydet',
   saved: 'Yeni sürüm kaydedildi',

@@ -2,9 +2,9 @@ export const cvFiles = {
   screen: {
     title: 'CV yükle',
     firstTitle: 'CV’nizi görelim',
-    firstMessage: 'Satır satır okuyup ilk neyi düzelteceğinizi söyleyeceğim.',
+    firstMessage: 'Satır satır okuyup önce neyi düzelteceğinizi söyleyeceğim.',
     replaceTitle: 'Yeni CV’nizi görelim',
-    replaceMessage: 'Yüklediğiniz CV etkin CV’niz olur. Şimdiki, Sürümler’de kalır.',
+    replaceMessage: 'Güncel CV’niz bu olacak. Şimdiki CV’niz Sürümler’de kalır.',
     imported: 'CV’niz okundu. ATS puanı: {{score}}',
   },
   panel: {
@@ -38,8 +38,8 @@ export const cvFiles = {
       message: 'Yazı tipi metne çevrilemiyor. Word dosyasını yükleyin ya da metni yapıştırın.',
     },
     encrypted: {
-      title: 'Dosya parolayla korunuyor',
-      message: 'Parolasız bir kopya yükleyin ya da metni yapıştırın.',
+      title: 'Dosya şifreyle korunuyor',
+      message: 'Şifresiz bir kopya yükleyin ya da metni yapıştırın.',
     },
     corrupt: {
       title: 'Dosya bozuk',
@@ -55,7 +55,7 @@ export const cvFiles = {
     },
     empty: {
       title: 'Okunacak metin yok',
-      message: 'Doğru dosyayı seçtiğinize bakın ya da CV’nizin tamamını yapıştırın.',
+      message: 'Doğru dosyayı seçtiğinizden emin olun ya da CV’nizin tamamını yapıştırın.',
     },
     file_too_large: {
       title: 'Dosya {{megabytes}} MB sınırını aşıyor',

@@ -9,7 +9,7 @@ export const cvStudio = {
   tailor: 'Bir ilana uyarla',
   export: 'CV’yi dışa aktar',
   tabs: { ats: 'ATS', numbers: 'Rakamlar', skim: '6 saniye', versions: 'Sürümler' },
-  empty: { title: 'Önce CV’nizi görelim', message: 'Puanını hesaplar, düzeltilecek her satırı işaretleriz.' },
+  empty: { title: 'Önce CV’nizi görelim', message: 'Puanını hesaplar, düzeltilecek her satırı işaretlerim.' },
   unscored: 'Değişikliğiniz telefonda kayıtlı. Puan ve düzeltmeler eşitlenince gelir.',
   kinds: { quantify: 'Rakam eksik', keyword: 'Anahtar kelime', clarity: 'İfade', skim: 'İlk bakış' },
   score: {
@@ -22,11 +22,11 @@ export const cvStudio = {
     },
     methods: {
       keywords:
-        '{{jobFunction}} alanından {{keywordCount}} kanıtlı kelime tam puan getirir; çoğu alanın temel kelimelerinden olmalı. Deneyimde ya da projede geçmeyen kelime yarımdan az sayılır.',
-      structure: 'Başvuru sistemleri CV’yi bu alanlara ayırır. Staj ve projeler de deneyim sayılır.',
+        'Tam puan için {{jobFunction}} alanından, çoğu temel olmak üzere {{keywordCount}} anahtar kelime gerekir. Bir işte ya da projede geçmeyen kelime, puanının yarısını bile alamaz.',
+      structure: 'İşe alım sistemleri CV’yi bu alanlara ayırır. Staj ve projeler de deneyim sayılır.',
       quantification:
         'Rakamlı madde: {{quantifiedCount}} / {{bulletCount}}. Tam puan için {{targetCount}} gerekir. Tarih, telefon ve sürüm numarası sayılmaz.',
-      readability: 'Görev tanımı dili, dolgu sözcükler, tekrarlar ve uzun paragraflar puan düşürür.',
+      readability: 'Görev tanımı dili, dolgu kelimeler, tekrarlar ve uzun paragraflar puan düşürür.',
     },
     keywordStatuses: { backed: 'Deneyimle kanıtlı', listed: 'Yazıyor, kanıtı yok', missing: 'CV’nizde yok' },
     checks: {
@@ -37,7 +37,7 @@ export const cvStudio = {
       experience: 'Deneyim',
       dates: 'Her işin tarihi',
       education: 'Eğitim',
-      skills: 'Yetkinlikler',
+      skills: 'Beceriler',
     },
     issues: {
       duplicate: 'Tekrar',
@@ -45,7 +45,7 @@ export const cvStudio = {
       cliche: 'Klişe',
       tooLong: 'Çok uzun',
       dutyWording: 'Görev tanımı dili',
-      wordy: 'Dolgu sözcük',
+      wordy: 'Dolgu kelime',
       vagueRole: 'Payınız belirsiz',
     },
     noIssues: 'Puan düşüren satır yok.',
@@ -67,7 +67,7 @@ export const cvStudio = {
     confirmSkill: 'Evet, var',
     denySkill: 'Hayır',
     placement: 'Hangi işte kullandınız?',
-    skillsOnly: 'Yalnızca yetkinlik listesine',
+    skillsOnly: 'Yalnızca beceri listesine ekle',
     fields: { value: 'Rakamınız', before: 'Önce', after: 'Sonra' },
     amountHint: '850 bin ya da 2,5 milyon da yazabilirsiniz.',
     unknown: 'Bilmiyorum',
@@ -89,7 +89,7 @@ export const cvStudio = {
     progress: 'Rakamlı madde hedefi',
     questions: 'Rakam bekleyen maddeler',
     quantified: 'Rakamı olan maddeler',
-    dismissed: 'Atlandı',
+    dismissed: 'Yok sayıldı',
     noQuestions: 'Sorulacak madde kalmadı',
     noQuestionsHint: 'CV’nizde olmayan bir sonucunuz varsa yeni madde olarak ekleyin.',
   },
@@ -130,6 +130,6 @@ export const cvStudio = {
     rename: 'Yeniden adlandır',
     name: 'Sürüm adı',
     restore: 'Bu sürümü geri yükle',
-    restored: 'Yeni sürüm olarak geri yüklendi',
+    restored: 'Geri yüklendi ve yeni sürüm olarak kaydedildi',
   },
 };

@@ -27,7 +27,7 @@ export const jobs = {
     copyQuestions: 'Soruları kopyala',
     save: 'Takibe ekle',
     saved: 'Takibe eklendi',
-    openApplication: 'Takipte aç',
+    openApplication: 'Başvuruyu aç',
     tailor: 'CV’yi uyarla',
     addCv: 'CV ekle',
     coverLetter: 'Ön yazı hazırla',
@@ -62,7 +62,7 @@ export const jobs = {
   conditionStatuses: { met: 'Karşılanıyor', unmet: 'Karşılanmıyor', not_stated: 'Belirsiz' },
   list: {
     emptyTitle: 'Henüz ilan yok',
-    emptyMessage: 'Bir ilan yapıştırın; başvurmaya değer mi, CV’nizde ne eksik, görün.',
+    emptyMessage: 'Bir ilan yapıştırın. Başvurmaya değer mi, CV’nizde ne eksik, söyleyeyim.',
     add: 'İlan analiz et',
     missing: 'Eksik: {{terms}}',
     tracked: 'Takipte',

@@ -5,7 +5,7 @@ export const logbook = {
   delete: 'Kaydı sil',
   deleted: 'Kayıt silindi',
   filter: 'Gösterilen kayıtlar',
-  types: { all: 'Tümü', persona: 'Rol', salary: 'Maaş', course: 'Eğitim', cert: 'Sertifika' },
+  types: { all: 'Tümü', persona: 'Unvan', salary: 'Maaş', course: 'Eğitim', cert: 'Sertifika' },
   netAmount: '{{amount}} net',
   empty: {
     title: 'Defteriniz boş',
@@ -15,7 +15,7 @@ export const logbook = {
   form: {
     type: 'Kayıt türü',
     titles: {
-      persona: 'Yeni rolünüz',
+      persona: 'Yeni unvanınız',
       salary: 'Açıklama (isteğe bağlı)',
       course: 'Eğitimin adı',
       cert: 'Sertifikanın adı',
@@ -32,7 +32,7 @@ export const logbook = {
     realLegend: '{{month}} fiyatlarıyla',
     source: 'Enflasyon: TÜİK TÜFE, son ay {{month}}.',
     partialSource: '* TÜİK TÜFE verisinin son ayı {{month}}. Sonraki ayların enflasyonu hesapta yok.',
-    indexMissing: 'Enflasyon verisi inince reel değerler de görünür.',
+    indexMissing: 'Enflasyon verisi yüklenince reel değerler de görünür.',
     addPrevious: 'Tek maaş bir şey söylemez. Önceki maaşınızı ekleyin; zammın enflasyonu geçip geçmediğini göstereyim.',
     belowInflation: 'Maaşınız enflasyonun gerisinde. Pazarlıkta en az {{amount}} isteyin.',
   },

@@ -6,11 +6,11 @@ export const negotiation = {
   position: { below: 'Bandın altında', inside: 'Bantta', above: 'Bandın üstünde' },
   deadline: 'Son gün {{date}}',
   expired: 'Süresi doldu',
-  pendingEdit: 'Değişikliğiniz sırada. Rakamlar sunucuya ulaşınca yenilenir.',
+  pendingEdit: 'Değişikliğiniz sırada. Eşitlenince rakamlar güncellenir.',
   deleted: 'Silindi',
   list: {
     title: 'Masadakiler',
-    offer: { add: 'Teklif ekle', detail: 'Yıl boyu netini görün' },
+    offer: { add: 'Teklif ekle', detail: 'Ay ay elinize geçeni görün' },
     raise: { add: 'Zam talebi hazırla', detail: 'Maaş geçmişiniz ve enflasyonla' },
     emptyTitle: 'İlk rakama evet demeyin',
     emptyMessage: 'Teklifi veya bugünkü maaşınızı girin; ne isteyeceğinizi ve nasıl söyleyeceğinizi çıkarayım.',
@@ -43,7 +43,7 @@ export const negotiation = {
     monthNet: '{{month}} neti',
     januaryLead: '{{company}} ocakta {{amount}} önde ama vergi dilimi yükseldikçe geriye düşüyor.',
     annualLead: '{{company}} yılda net {{amount}} fazla ödüyor. Pazarlığı yıllık rakamla yapın.',
-    equal: 'Yıllık net paketler eşit. Kararı zam sıklığına ve role göre verin.',
+    equal: 'Yıllık net paketler eşit. Kararı zam sıklığına ve pozisyona göre verin.',
   },
   batna: {
     walkAway: 'Alt sınır',
@@ -63,7 +63,7 @@ export const negotiation = {
     listen: 'Konuşmayı dinle',
     rewrite: 'Başka türlü yaz',
     gaps: {
-      no_cv: 'Metinde başarınız yok, çünkü CV’niz yok. CV ekleyin; en güçlü iki sonucu buraya koyayım.',
+      no_cv: 'CV’nizi görmediğim için metne başarılarınızı koyamadım. CV ekleyin; en güçlü iki sonucu buraya koyayım.',
       no_results: 'CV’nizde bu metne uyan rakamlı bir sonuç yok. Son işinizdeki bir maddeye rakam ekleyin.',
       other_language: 'CV’niz başka dilde olduğu için başarılarınızı koymadım. Diğer dildeki metinden çevirip ekleyin.',
     },

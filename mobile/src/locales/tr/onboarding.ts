@@ -1,12 +1,12 @@
 export const onboarding = {
-  progress: '{{total}} adımdan {{step}}. adım',
+  progress: 'Adım {{step}} / {{total}}',
   switchAccount: 'Başka bir hesapla gir',
   years_one: '{{count}} yıl',
   years_other: '{{count}} yıl',
   steps: {
     function: { title: 'Hangi alandasınız?', message: 'Henüz çalışmıyorsanız başlamak istediğiniz alanı seçin.' },
     yearsExp: { title: 'Kaç yıldır çalışıyorsunuz?', message: 'Tam zamanlı işleri sayın, stajları saymayın.' },
-    city: { title: 'Hangi şehirde?', message: 'Çalışacağınız şehir maaş bandını değiştirir.' },
+    city: { title: 'Nerede çalışacaksınız?', message: 'Maaş bandı şehre göre değişir.' },
     target: { title: 'Hedefiniz ne?', message: 'Günlük adımlarınızı buna göre seçeceğim.' },
     targetFunction: { title: 'Hangi alana geçeceksiniz?', message: 'Eksiklerinizi bu alana göre çıkaracağım.' },
     cv: { title: 'CV’nizi görelim', message: 'Satır satır okuyup neyi düzelteceğinizi söyleyeceğim.' },
@@ -14,8 +14,8 @@ export const onboarding = {
   targets: {
     new_job: { title: 'Yeni iş', subtitle: 'Aynı alanda daha iyi bir şirket' },
     promotion: { title: 'Terfi', subtitle: 'Bir üst kademeye geçiş' },
-    switch: { title: 'Alan değiştirme', subtitle: 'Başka bir fonksiyona geçiş' },
-    first_job: { title: 'İlk iş', subtitle: '12 haftalık rota ile' },
+    switch: { title: 'Alan değiştirme', subtitle: 'Deneyiminizi başka bir alana taşıyın' },
+    first_job: { title: 'İlk iş', subtitle: '12 haftalık Akademi ile' },
   },
   skipCv: 'Şimdilik geç',
   result: {

@@ -2,7 +2,7 @@ export const profileAudit = {
   title: 'Profil denetimi',
   sections: { headline: 'Başlık', about: 'Hakkında', activity: 'Etkinlik' },
   form: {
-    intro: 'LinkedIn profilinizdeki üç bölümü yapıştırın. Boş bıraktığınız bölüme ilk taslağı ben yazarım.',
+    intro: 'LinkedIn profilinizdeki üç bölümü yapıştırın. Boş bıraktığınız bölümün ilk taslağını ben yazarım.',
     placeholders: {
       headline: 'Adınızın altındaki satır',
       about: 'Hakkında bölümünüzün metni',

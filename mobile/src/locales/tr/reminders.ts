@@ -3,11 +3,11 @@ export const reminders = {
   channel: 'Hatırlatmalar',
   messages: {
     daily: 'Bugünün adımı hazır.',
-    interview: 'Bir saat sonra bir randevunuz var.',
-    deadline: 'Yaklaşan bir son tarihiniz var.',
+    interview: 'Bir saat sonra randevunuz var.',
+    deadline: 'Son günü yaklaşan bir işiniz var.',
   },
   daily: {
-    title: 'Günün adımı',
+    title: 'Bugünün adımı',
     subtitle: 'Her gün, seçtiğiniz saatte',
     time: 'Hatırlatma saati',
   },
@@ -16,8 +16,8 @@ export const reminders = {
     subtitle: 'Bir saat önce',
   },
   deadlines: {
-    title: 'Son tarihler',
-    subtitle: 'Bir gün önce ve aynı gün, sabah',
+    title: 'Son günler',
+    subtitle: 'Bir gün önce ve o günün sabahı',
   },
   preview: {
     title: 'Kilit ekranında böyle görünür',

@@ -1,5 +1,5 @@
 export const speech = {
   pause: 'Duraklat',
   preparing: 'Ses hazırlanıyor…',
-  failed: 'Ses açılamadı. Yeniden deneyin.',
+  failed: 'Ses açılamadı. Tekrar deneyin.',
 };

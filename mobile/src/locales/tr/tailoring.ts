@@ -1,13 +1,13 @@
 export const tailoring = {
   title: 'Uyarlanmış CV',
   noCv: {
-    title: 'Önce deneyiminiz gerekli',
+    title: 'Önce CV’nizi görmeliyim',
     message: 'Yalnızca CV’nizde yazanı kullanırım. İşlerinizi ya da eğitiminizi gösteren bir CV ekleyin.',
     action: 'CV ekle',
   },
   start: {
     title: 'CV’nizi bu ilana uyarlayın',
-    message: 'İlanın istediklerini öne alır, onun terimleriyle yazarım. Yeni bilgi eklemem.',
+    message: 'İlanın istediklerini öne alır, ilandaki terimlerle yazarım. Yeni bilgi eklemem.',
     action: 'CV’yi uyarla',
     progress: 'CV’nizi ilanla satır satır karşılaştırıyorum.',
   },
@@ -45,7 +45,7 @@ export const tailoring = {
     start: {
       title: 'Kısa bir ön yazı hazırlayın',
       message: 'İlanla eşleşen sonuçlarınızı seçerim. Uyarlama hakkınızdan düşmez.',
-      action: 'Ön yazıyı yaz',
+      action: 'Ön yazı hazırla',
       progress: 'Bu ilana en uygun sonuçlarınızı seçiyorum.',
     },
     advice: 'Neden bu şirketi istediğiniz yazmıyor; onu ben uyduramam. İlk paragrafa tek cümleyle ekleyin.',

@@ -37,7 +37,7 @@ it('asks for proof of a skill, not of a language', () => {
 });
 
 it('advises against applying with a low match', () => {
-  expect(renderStageNote(buildApplication(['saved']), { ...JOB, matchScore: 25 }, 'tr')).toContain('uyum %25');
+  expect(renderStageNote(buildApplication(['saved']), { ...JOB, matchScore: 25 }, 'tr')).toContain('eşleşme %25');
 });
 
 it('uses a generic subject when the posting hides the company', () => {

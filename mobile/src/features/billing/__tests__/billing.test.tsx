@@ -114,7 +114,7 @@ describe('the upgrade sheet', () => {
   it('gives the reset date when no plan offers more', async () => {
     await openSheet('standard', { meter: 'tailoredCvs' });
 
-    expect(await screen.findByText(/No plan offers more. The counter resets on 1 /)).toBeOnTheScreen();
+    expect(await screen.findByText(/No plan offers more. Your allowance resets on 1 /)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Switch to/ })).toBeNull();
   });
 });

@@ -23,7 +23,7 @@ it('leads a new user through the questions and the result to Home', async () => 
 
   await pressAll('button', 'Continue', 'Skip for now');
   expect(await screen.findByText('₺98,000 – ₺140,000')).toBeOnTheScreen();
-  await pressAll('button', 'Go to today’s action');
+  await pressAll('button', 'Go to today’s step');
 
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
   expect(api.getRequests('PUT /onboarding-profile')[0].body).toEqual({

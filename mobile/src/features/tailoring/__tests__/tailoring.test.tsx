@@ -45,7 +45,7 @@ it('saves the selection', async () => {
   await fireEvent.press(screen.getByRole('switch'));
   await fireEvent.press(screen.getByRole('button', { name: 'Save version' }));
 
-  expect(await screen.findByText('Version saved to this job')).toBeOnTheScreen();
+  expect(await screen.findByText('Version saved to this posting')).toBeOnTheScreen();
   expect(api.getRequests('PUT /jobs/job-1/tailoring')[0].body).toEqual({ selectedChangeIds: [] });
 });
 

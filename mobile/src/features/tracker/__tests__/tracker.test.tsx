@@ -58,7 +58,7 @@ describe('board', () => {
 
   it('adds a job with no posting while offline', async () => {
     const app = await launchTracker([]);
-    await pressControl('button', 'Add a job');
+    await pressControl('button', 'Add an application');
     await app.setOnline(false);
     await pressControl('button', /Add without a posting/);
 
@@ -192,7 +192,7 @@ describe('detail', () => {
     await pressControl('button', 'I sent it');
 
     expect(await screen.findByText('Last sent: Today')).toBeOnTheScreen();
-    expect(screen.queryByText(/9 days without movement/)).toBeNull();
+    expect(screen.queryByText(/Nothing has moved for 9 days/)).toBeNull();
   });
 
   it('keeps typed text out of the header fields of a mailto link', () => {
