@@ -228,6 +228,7 @@ sections:
       aktiviteler,
       faaliyetler,
       üyelikler,
+      kulüp,
       kulüpler,
       topluluklar,
       bağlantılar,
@@ -310,6 +311,17 @@ qualifiers:
     öne çıkan,
     en önemli,
     başlıca,
+    kullandığı,
+    kullandığım,
+    kullanılan,
+    bildiği,
+    bildiğim,
+    katıldığı,
+    katıldığım,
+    aldığı,
+    aldığım,
+    on campus,
+    campus,
     yazılım,
   ]
 # A heading ends in a section word or in one of these, so "Project Management" is none.
@@ -346,3 +358,7 @@ exceptions:
   iş bilgileri: experience
   training and education: education
   personal: header
+  diğer: other
+  çalıştığım yerler: experience
+  çalıştığı yerler: experience
+  çalıştığım firmalar: experience

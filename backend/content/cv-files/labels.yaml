@@ -116,6 +116,9 @@ fields:
       cep telefonu,
       tel,
       e-posta,
+      e-posta adresi,
+      cep tel,
+      doğum yeri ve tarihi,
       city,
       country,
       location,
@@ -197,3 +200,23 @@ ambiguousSensitiveFields:
   health: [sağlık, engel, engellilik, hastalık, alerji, health, disability, allergies]
   ethnicity: [ırk, race]
   union_membership: [sendika]
+# A sentence in which the writer states such data with no label is removed. These are regular expressions that start a
+# word of the folded sentence. Each needs a first-person form, so that "diyabet hastalarına eğitim verdim" stays.
+sensitiveStatements:
+  health:
+    - (hastaligim|rahatsizligim|alerjim|hastasiyim|engelliyim|hamileyim|diyabetliyim|astimliyim)\b
+    - (saglik (problem|sorun|engel)|(engelli|engellilik|engel|saglik) rapor|(bedensel|fiziksel|ortopedik|isitme|gorme) engel)[iu]m\b
+    - (saglik durumum|engel oranim|engelli bir bireyim|tedavisi (goruyorum|gordum))\b
+    - i (have|suffer from|live with|was diagnosed with) (an? |no |type \d )?(\w{1,12} )?(diabetes|asthma|epilepsy|cancer|adhd|disabilit(y|ies)|(health|medical) (problem|issue|condition)s?|chronic illness)( and\b| but\b| that\b|[.,;]|$)
+    - i( am|['’]m) (diabetic|pregnant|disabled|deaf|autistic|in good health)\b
+  criminal_record:
+    - (adli sicil kaydim|adli sicilim|sabika kaydim|sabikam|sabikasizim|eski hukumluyum)\b
+    - (have (a|no)|my) (clean )?criminal (record|convictions?)\b(?! check)
+  religion:
+    - (muslumanim|aleviyim|sunniyim|hi?ristiyanim|yahudiyim|museviyim|ateistim)\b
+    - i( am|['’]m) (an? )?(practi[sc]ing |devout )?(muslim|christian|catholic|jewish|hindu|buddhist|atheist)( and\b|[.,;]|$)
+  union_membership:
+    - sendika(si)?(nin|na|ya)? uye(si)?yim\b
+    - sendikaliyim\b
+  political_opinion:
+    - parti(si)?(nin|ne|ye)? uye(si)?yim\b

@@ -1,4 +1,4 @@
-import { foldInPlace } from './foldInPlace.ts';
+import { foldTextPreservingOffsets } from '../text/index.ts';
 
 export interface DateRange {
   /** `YYYY-MM`. A year with no month starts in January. */
@@ -46,7 +46,7 @@ const SHORT_DATE = `${MONTH}/\\d\\d|${MONTH_NAME} \\d\\d`;
 // The end of "2018-19". After a hyphen or slash, a number up to 12 is a month.
 const SHORT_END_YEAR = '(?<=\\d{4} ?[-–/] ?)(?:1[3-9]|[2-4]\\d|(?<=–)[01]\\d)';
 const CURRENT =
-  'halen(?: (?:devam ediyor|calisiyor)(?:um)?)?|hala|devam(?: ediyor(?:um)?| etmekte(?:dir)?)?|gunumuze?|guncel|su ?an(?:da)?|simdi|bugun|mevcut|suruyor|calisiyor(?:um)?|present|currently|current|now|today|ongoing|date';
+  'hal(?:en|a)(?: (?:devam ediyor|calisiyor)(?:um)?| calismaktayim)?|devam(?: ediyor(?:um)?| etmekte(?:dir)?)?|gunumuze?|guncel|su ?an(?:da)?|simdi|bugun|mevcut|suruyor|calisiyor(?:um)?|present|currently|current|now|today|ongoing|date';
 // A space alone separates two months, because pdf.js drops a dash that its font maps to a soft hyphen.
 const SEPARATOR = `(?: ?(?:[-‐‑‒–—―−~→]{1,3}|to |until |till |and |ile |/) ?| (?=${MONTH_NAME}))`;
 
@@ -54,7 +54,7 @@ const RANGE_PATTERN = new RegExp(
   `(?<![a-z\\d]|\\d[.,/])(?:${[
     `(${DATE}|${SHORT_DATE}|${MONTH_NAME})${SEPARATOR}(?:(${DATE}|${SHORT_DATE}|${SHORT_END_YEAR})|${CURRENT})`,
     `since (${DATE})`,
-    `(${DATE})(?:['’]?[dt][ae]n (?:beri|bu yana|itibaren)| (?:${CURRENT})| ?[-–—](?: ?(?:\\.{3}|…))?$)`,
+    `(${DATE})(?:['’]?[dt][ae]n (?:beri|bu yana|itibaren)| (?:${CURRENT})| ?[-–—](?: ?(?:\\.{3}|…))?(?=$| ?\\)))`,
     `(${DATE})`,
   ].join('|')})(?![a-z\\d]|[.,]\\d)`,
   'g',
@@ -105,7 +105,7 @@ function listMatches(foldedText: string): RegExpExecArray[] {
 /** Finds the first date range in `text`, or else its last single date. `text` must have single spaces. */
 export function findDateRange(text: string): DateRangeMatch | null {
   if (!/\d\d/.test(text)) return null;
-  const matches = listMatches(foldInPlace(text))
+  const matches = listMatches(foldTextPreservingOffsets(text))
     .map(convertMatch)
     .filter((match) => match !== null);
   return matches.find((match) => !match.isSingleDate) ?? matches.pop() ?? null;

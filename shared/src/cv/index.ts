@@ -1,4 +1,3 @@
 export * from './dateRange.ts';
 export * from './entries.ts';
 export * from './lines.ts';
-export * from './foldInPlace.ts';

@@ -9,6 +9,14 @@ export function foldText(text: string): string {
     .replace(/ı/g, 'i');
 }
 
+/** Folds like `foldText`, except for the characters whose folded form has another length, so that offsets stay valid. */
+export function foldTextPreservingOffsets(text: string): string {
+  return text.replace(/[A-Z]+|[\u0080-\uffff]/g, (characters) => {
+    const foldedCharacters = foldText(characters);
+    return foldedCharacters.length === characters.length ? foldedCharacters : characters;
+  });
+}
+
 /** Returns true when every word of `query` occurs in `text`, ignoring case and diacritics. */
 export function matchesSearchQuery(text: string, query: string): boolean {
   const foldedText = foldText(text);

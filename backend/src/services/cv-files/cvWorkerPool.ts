@@ -5,8 +5,8 @@ import { createRefusal } from './refusal.ts';
 import { waitUntilOverLimit } from './workerLimits.ts';
 
 const MAX_CPU_MS: Record<CvTaskName, number> = {
-  parseFile: 1200,
-  parseText: 1200,
+  parseFile: 700,
+  parseText: 700,
   renderPdf: 10_000,
   renderDocx: 10_000,
 };

@@ -11,6 +11,7 @@ import { createRefusal } from './refusal.ts';
 import type { SourceDocument } from './sourceDocument.ts';
 import { labelDocument } from './structure/labelDocument.ts';
 import { redactText } from './structure/redaction.ts';
+import { removeSensitiveStatements } from './structure/sensitiveStatements.ts';
 
 export type ParsedCv = { lines: CvLine[] } & CvImportNotices;
 
@@ -49,6 +50,7 @@ export function parseDocument(document: SourceDocument): ParsedCv {
     .flatMap((line) => splitLongText(line.text.replace(/\t(?:[•|·]\s?)?/g, ' · ')).map((text) => ({ ...line, text })))
     // Splitting and joining can expose a number that was part of a longer one, so the final text is checked too.
     .map((line) => ({ ...line, text: redactText(line.text.trim(), line.section, removedKinds) }))
+    .map((line) => ({ ...line, text: removeSensitiveStatements(line.text, removedKinds) }))
     .filter((line) => line.text);
   if (drafts.length === 0) throw createRefusal('empty', 'The CV holds no text');
   assertAtMost(drafts.length, MAX_CV_LINE_COUNT, 'lines');

@@ -10,6 +10,9 @@ const CALIBRI_LIGATURES: Record<string, string> = { Ɵ: 'ti', Ʃ: 'tt', ƫ: 'tti
 const ICON_PATTERN =
   /(?![©®™])[\p{Co}\p{Extended_Pictographic}\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\u{1f000}-\u{1faff}]/gu;
 
+/** Most text has only these characters, which need no repair. */
+const PLAIN_TEXT_PATTERN = /^[ -~çğıöşüâÇĞİÖŞÜ–—’“”•·]*$/;
+
 function guessLigature(text: string, index: number): string {
   const before = text.slice(Math.max(0, index - LIGATURE_CONTEXT_LENGTH), index).toLowerCase();
   const after = text.slice(index + 1, index + 1 + LIGATURE_CONTEXT_LENGTH);
@@ -36,6 +39,7 @@ function attachDiacritics(text: string): string {
 
 /** Restores ligatures and accents, turns icon glyphs into bullets, and removes invisible characters. */
 export function repairText(text: string): string {
+  if (PLAIN_TEXT_PATTERN.test(text)) return text;
   return attachDiacritics(text.toWellFormed())
     .replaceAll('\0', (_glyph, index: number, wholeText: string) => guessLigature(wholeText, index))
     .replace(/[\ufb00-\ufb06]/g, (ligature) => ligature.normalize('NFKC'))
@@ -48,9 +52,10 @@ export function repairText(text: string): string {
 
 /** Turns "E Ğ İ T İ M" into "EĞİTİM". Two spaces, or a capital after a small letter, separate words. */
 export function collapseLetterSpacing(text: string): string {
+  if (/[^ ]{5}/.test(text.trim())) return text;
   const tokens = text.trim().split(/ +/);
   const singleCount = tokens.filter((token) => token.length === 1 && /[\p{L}\p{N}.]/u.test(token)).length;
-  if (singleCount < 3 || singleCount < 0.6 * tokens.length || tokens.some((token) => token.length > 4)) return text;
+  if (singleCount < 3 || singleCount < 0.6 * tokens.length) return text;
   return text
     .replace(/ +/g, (spaces) => (spaces.length > 1 ? ' ' : ''))
     .replace(/(?<=[\p{Ll}\d])(?=\p{Lu}\p{Ll})/gu, /[@/]/.test(text) ? '' : ' ');

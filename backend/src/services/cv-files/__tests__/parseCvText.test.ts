@@ -127,3 +127,18 @@ it('splits an overlong paragraph without losing a word', () => {
 
   expect(listTexts(parseCvText(`Elif Kaya\n\nÖzet\n${paragraph}`), 'text').join(' ')).toBe(paragraph);
 });
+
+it.each([
+  ['Lodos A.Ş. | Finans Uzmanı | Mart 2019 –\nNisan 2021', 'Mart 2019 – Nisan 2021'],
+  ['Lodos A.Ş. | Finans Uzmanı | Mart\n2019 – Nisan 2021', 'Mart 2019 – Nisan 2021'],
+  ['Lodos A.Ş. (2019-...)\nFinans Uzmanı', '2019-...'],
+  ['Finans Uzmanı\nLodos A.Ş.\n04.2021 - Hâlâ çalışıyorum', '04.2021 - Hâlâ çalışıyorum'],
+])('reads one date range in %j', (job, expected) => {
+  expect(listTexts(parseCvText(`Elif Kaya\n\nDeneyim\n${job}\n• Bütçe hazırladım.`), 'dateRange')).toEqual([expected]);
+});
+
+it('keeps the personal details under their heading when the name is one of them', () => {
+  const cv = parseCvText('KİŞİSEL BİLGİLER\nAdı Soyadı: Elif Kaya\nEhliyet: B');
+
+  expect(listTexts(cv)).toEqual(['Elif Kaya', 'KİŞİSEL BİLGİLER', 'Ehliyet: B']);
+});

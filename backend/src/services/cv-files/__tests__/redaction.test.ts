@@ -46,3 +46,25 @@ it.each([
   expect(listTexts(cv)).toContain(skill);
   expect(cv.removedData).toEqual([]);
 });
+
+it.each([
+  ['Tip 1 diyabet hastasıyım.', 'health'],
+  ['%40 engelli raporum var.', 'health'],
+  ['HERHANGİ BİR SAĞLIK PROBLEMİM YOKTUR.', 'health'],
+  ['Adli sicil kaydım bulunmamaktadır.', 'criminal_record'],
+  ['Sendika üyesiyim.', 'union_membership'],
+  ['I am a practising Muslim.', 'religion'],
+])('removes the unlabelled statement %j and reports %s', (statement, kind) => {
+  const cv = parseCvText(`Elif Kaya\n\nEk Bilgiler\n${statement} Seyahat engelim yoktur.`);
+
+  expect(listTexts(cv, 'text')).toEqual(['Seyahat engelim yoktur.']);
+  expect(cv.removedData).toEqual([kind]);
+});
+
+it.each([
+  'Diyabet hastalarına eğitim verdim.',
+  'Sendika ile toplu sözleşme görüşmelerini yürüttüm.',
+  'I have cancer research experience.',
+])('keeps the work in "%s"', (sentence) => {
+  expect(listTexts(parseCvText(`Elif Kaya\n\nÖzet\n${sentence}`))).toContain(sentence);
+});

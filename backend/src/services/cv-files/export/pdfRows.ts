@@ -7,7 +7,7 @@ import { BULLET_INDENT, CONTACT_SEPARATOR, PARAGRAPH_STYLES, TEXT_WIDTH, type Ex
 type StyledText = TaggedText & { isBold: boolean };
 /** `offset` is the distance from the left margin, in points. */
 export type PlacedText = StyledText & { offset: number };
-type MeasureText = (text: string, isBold: boolean) => number;
+export type MeasureText = (text: string, isBold: boolean) => number;
 
 const MIN_DATE_GAP = 16;
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-
+import memoize from 'lodash/memoize.js';
 import PDFDocument from 'pdfkit';
 import {
   createParagraphs,
@@ -10,7 +10,7 @@ import {
   type ExportedCv,
   type ExportParagraph,
 } from './paragraphs.ts';
-import { layOutRows, type PlacedText } from './pdfRows.ts';
+import { layOutRows, type MeasureText, type PlacedText } from './pdfRows.ts';
 
 function readFont(variant: string): Buffer {
   return readFileSync(new URL(import.meta.resolve(`@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`)));
@@ -27,11 +27,12 @@ function getFontName(isBold: boolean): keyof typeof FONTS {
 }
 
 /**
- * Inter's contextual alternates would draw "3x4" as "3×4" and "->" as an arrow. Setting features turns off PDFKit's
- * word cache, so only text that can hold such a sequence sets them. The types omit this object form.
+ * Inter's contextual alternates would draw "3x4" as "3×4" and "->" as an arrow. Its lookups for combining marks take
+ * a third of the layout time, so only text with such a mark uses them. The types omit this object form.
  */
 function createTextOptions(text: string): PDFKit.Mixins.TextOptions {
-  const features = /\d ?[x*]|[<>=×]|--/i.test(text) ? { calt: false } : undefined;
+  const hasMark = /\p{M}/u.test(text);
+  const features = { calt: false, ccmp: hasMark, mark: hasMark, mkmk: hasMark };
   return { lineBreak: false, features: features as unknown as PDFKit.Mixins.OpenTypeFeatures[] };
 }
 
@@ -53,12 +54,18 @@ function drawRow(document: PDFKit.PDFDocument, row: PlacedText[], height: number
   document.y = top + height;
 }
 
+/** Returns the width of text in the current font size. PDFKit caches no layout for text with features. */
+function createTextMeasurer(document: PDFKit.PDFDocument): MeasureText {
+  return memoize(
+    (text: string, isBold: boolean) => document.font(getFontName(isBold)).widthOfString(text, createTextOptions(text)),
+    (text, isBold) => `${isBold} ${text}`,
+  );
+}
+
 function drawParagraph(document: PDFKit.PDFDocument, paragraph: ExportParagraph): void {
   const { fontSize, color } = paragraph.style;
   document.fontSize(fontSize).fillColor(color);
-  const measureText = (text: string, isBold: boolean): number =>
-    document.font(getFontName(isBold)).widthOfString(text, createTextOptions(text));
-  const rows = layOutRows(paragraph, measureText);
+  const rows = layOutRows(paragraph, createTextMeasurer(document));
   for (const row of rows) drawRow(document, row, LINE_HEIGHT * fontSize);
   if (paragraph.kind === 'heading') {
     const ruleY = document.y + 1;

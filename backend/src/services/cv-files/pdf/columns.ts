@@ -54,6 +54,8 @@ function findSidebar(band: Band, pageWidth: number, pageSpanCount: number): Span
 
   const mainHeadings = main.filter((span) => span.isHeading);
   const sidebarHeadings = sidebar.filter((span) => span.isHeading);
+  // Headings with almost no text of their own label the rows beside them.
+  if (sidebarHeadings.length > 2 * contentCount) return [];
   const haveMatchingHeadings = sidebarHeadings.some((span) =>
     mainHeadings.some((heading) => heading.style === span.style),
   );

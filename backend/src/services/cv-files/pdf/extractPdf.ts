@@ -24,6 +24,7 @@ function assertTextLayer(items: PdfItem[], pageCount: number): void {
 }
 
 function listTaggedTexts(items: PdfItem[]): TaggedText[] {
+  if (!items.some((item) => item.tag)) return [];
   const visibleItems = items.filter(({ text }) => text.trim());
   return visibleItems.map(({ text, tag, left, baseline }, index) => {
     const previous = visibleItems[index - 1];

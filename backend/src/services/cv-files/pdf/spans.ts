@@ -28,8 +28,8 @@ const MAX_SPACE_WIDTH = 0.75;
 const MAX_BULLET_INDENT = 3;
 export const BASELINE_TOLERANCE = 0.45;
 const MAX_DATE_LENGTH = 60;
-/** Many fonts map their visible hyphen to this character. */
-const SOFT_HYPHEN = '\u00ad';
+/** Many fonts map their visible hyphen to a soft hyphen. Word for Mac puts two more hyphens around it. */
+const SOFT_HYPHEN_PATTERN = /-\u00ad\u2010|\u00ad/g;
 
 /** An icon font maps its pictures to arbitrary letters. It shows itself by never drawing two in a row. */
 export function findIconFonts(items: PdfItem[]): Set<string> {
@@ -53,7 +53,7 @@ function cleanItem(item: PdfItem, iconFonts: Set<string>): PdfItem {
   const isNamedIcon =
     item.text.length > 4 && width > 0 && width < item.fontSize * Math.min(1.3, 0.23 * item.text.length);
   const isIcon = isNamedIcon || (iconFonts.has(item.fontName) && item.text !== '\0');
-  return { ...item, text: isIcon ? '•' : collapseLetterSpacing(item.text.replaceAll(SOFT_HYPHEN, '-')) };
+  return { ...item, text: isIcon ? '•' : collapseLetterSpacing(item.text.replace(SOFT_HYPHEN_PATTERN, '-')) };
 }
 
 function continuesSpan(group: PdfItem[], item: PdfItem): boolean {

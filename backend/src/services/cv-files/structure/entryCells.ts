@@ -21,12 +21,7 @@ function joinDateCells(line: SourceLine): SourceLine {
 /** Gives a duty its own line when it shares a row with its label, a date or an employer. */
 function separateDuties(line: SourceLine, hasBulletedHeads: boolean): SourceLine[] {
   const field = parseLabelledField(line.text);
-  if (field?.fieldName === 'duties' && field.value) {
-    return [
-      { ...line, text: line.text.slice(0, -field.value.length).trim() },
-      createSourceLine(field.value, { isBullet: true }),
-    ];
-  }
+  if (field?.fieldName === 'duties' && field.value) return [createSourceLine(field.value, { isBullet: true })];
   if (!line.text.includes('\t')) return [line];
   const [duties, others] = partition(
     line.text.split('\t'),

@@ -15,6 +15,7 @@ export const LABELS = loadContent(
     fields: z.record(z.enum(FIELD_NAMES), wordListSchema),
     sensitiveFields: sensitiveLabelsSchema,
     ambiguousSensitiveFields: sensitiveLabelsSchema,
+    sensitiveStatements: sensitiveLabelsSchema,
   }),
 );
 

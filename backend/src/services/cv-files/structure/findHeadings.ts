@@ -59,11 +59,14 @@ function selectCandidates(candidates: Candidate[], bodyStyle: string | undefined
   const mainSamples = [...new Map(mainGroup.map((heading) => [heading.section, heading])).values()];
   // Where the main headings stand alone, a look-alike with text beside it is a label, as in "Tools: Excel".
   const allowsInline = mainGroup.some((heading) => !heading.isAlone && ENTRY_SECTIONS.includes(heading.section));
+  // With no font or gap to set it apart, "Askerlik Durumu" is a label of a form.
+  const isFormLabel = ({ line, text }: Candidate): boolean =>
+    line.style === bodyStyle && line.gapBefore < 1 && text !== text.toUpperCase() && isKnownLabel(text);
   const isMainHeading = ({ appearance, isAlone, line }: Candidate): boolean =>
     appearance === mainGroup[0]?.appearance && (isAlone || allowsInline || line.gapBefore >= 1);
   return candidates.filter(
     (candidate) =>
-      isMainHeading(candidate) ||
+      (isMainHeading(candidate) && !isFormLabel(candidate)) ||
       (!isKnownLabel(candidate.text) && isSecondaryHeading(candidate, mainSamples, bodyStyle)),
   );
 }

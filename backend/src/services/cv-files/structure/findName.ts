@@ -71,7 +71,9 @@ function matchStackedName(line: SourceLine, followingLines: SourceLine[]): NameM
 }
 
 function matchName(line: SourceLine): NameMatch | undefined {
-  const { text } = line;
+  // Wide word spacing in a display font reads as a cell boundary.
+  const isSpacedName = line.fontSize >= MIN_DISPLAY_FONT_SIZE && /^\p{L}+(?:\t\p{L}+){1,2}$/u.test(line.text);
+  const text = isSpacedName ? line.text.replaceAll('\t', ' ') : line.text;
   if (text.length > MAX_NAME_LINE_LENGTH) return undefined;
   const fields = text
     .split(NAME_BOUNDARY_PATTERN)

@@ -29,6 +29,7 @@ function isContactField(text: string): boolean {
 export function labelHeaderLine({ text }: SourceLine): DraftLine[] {
   const fields = text
     .split(FIELD_SEPARATOR_PATTERN)
+    .flatMap((field) => (EMAIL_PATTERN.test(field) ? field.split(/;(?: |$)| [-–—/] /) : field))
     .map((field) => field.replace(/^[^\p{L}\d+(] /u, ''))
     .filter((field) => hasContent({ text: field }));
   if (text.length >= MIN_SUMMARY_LENGTH && isProse(text) && !hasContactDetail(text) && !startsWithLabel(text)) {

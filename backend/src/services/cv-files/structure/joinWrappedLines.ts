@@ -1,4 +1,4 @@
-import { MAX_CV_LINE_LENGTH } from '@kerteriz/shared/cv';
+import { findDateRange, MAX_CV_LINE_LENGTH } from '@kerteriz/shared/cv';
 import { mergeLines, type SourceLine } from '../sourceDocument.ts';
 import { findHeadingSection } from './headingWords.ts';
 import { endsSentence, findDateField, hasContactDetail, isDateOnly, isProse, startsWithLabel } from './textShape.ts';
@@ -6,6 +6,7 @@ import { endsSentence, findDateField, hasContactDetail, isDateOnly, isProse, sta
 const OPEN_ENDING_PATTERN = /(?:[,&]|\p{L}-| (?:and|or|of|the|to|for|with|in|by|a|an|ve|veya|ile|için))$/u;
 /** A shorter line ended before the margin, so it did not wrap. */
 const MIN_WRAPPED_LENGTH = 45;
+const MAX_DATE_LENGTH = 30;
 /** Prefixes whose hyphen belongs to the word, also at the end of a row. */
 const COMPOUND_PREFIX_PATTERN =
   /(?:^|[ -])(?:\p{L}|\p{Lu}+|cross|self|full|part|high|low|real|end|front|back|long|short|well|non|user|data|large|open|third|month|year|to)-$/u;
@@ -18,11 +19,25 @@ function isSplitAddress(previous: string, { text, continuation }: SourceLine): b
   return /^@[\w-]+\.\w/.test(text) || (hasContactDetail(ending) && /-$|\/in\/$/.test(ending) && /^[a-z\d]/.test(text));
 }
 
+/** Returns true when one date range starts at the end of `previous` and ends in `text`. */
+function isSplitDateRange(previous: string, text: string): boolean {
+  if (
+    !/^[^\t]{0,12}(?:\d{4}|\)$)|^\S+(?: \S+)?$/.test(text) ||
+    !/\d{4}(?: ?[-–—])?$|[|(,–—-] ?\p{L}{3,9}$/u.test(previous)
+  )
+    return false;
+  const match = findDateRange(`${previous} ${text}`);
+  if (!match || match.isSingleDate || match.startIndex >= previous.length || match.endIndex <= previous.length + 1)
+    return false;
+  return /[-–—]/.test(`${previous} ${text}`.slice(match.startIndex, match.endIndex));
+}
+
 function continuesLine(previous: SourceLine, line: SourceLine): boolean {
   if (line.isBullet || line.continuation === 'no' || previous.text.length > MAX_CV_LINE_LENGTH) return false;
   if (line.continuation === 'yes') return true;
   if (previous.text.length + line.text.length < MIN_WRAPPED_LENGTH && isDateOnly(`${previous.text} ${line.text}`))
     return true;
+  if (isSplitDateRange(previous.text.slice(-MAX_DATE_LENGTH), line.text)) return true;
   if (startsWithLabel(line.text) || previous.text.endsWith(':') || findHeadingSection(previous.text)) return false;
   if (OPEN_ENDING_PATTERN.test(previous.text.slice(-8))) return true;
   if (hasContactDetail(line.text) || hasContactDetail(previous.text)) return false;

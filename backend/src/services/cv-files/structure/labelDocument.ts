@@ -2,6 +2,7 @@ import type { CvSection } from '@kerteriz/shared/cv';
 import type { RemovedDataKind } from '@kerteriz/shared/cv-files';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
+import takeWhile from 'lodash/takeWhile.js';
 import uniqBy from 'lodash/uniqBy.js';
 import type { DraftLine } from '../lineTags.ts';
 import { hasContent, type SourceDocument, type SourceLine } from '../sourceDocument.ts';
@@ -73,7 +74,11 @@ export function labelDocument(document: SourceDocument, removedKinds: Set<Remove
     });
   const nameLines: DraftLine[] = nameMatch ? [{ text: nameMatch.name, section: 'header', kind: 'name' }] : [];
   const [headerLines, bodyLines] = partition(lines, (line) => line.section === 'header');
-  // "Curriculum Vitae" goes last, so that the first text under the name is the headline.
-  const detailLines = sortBy(headerLines, ({ kind, text }) => kind === 'text' && mentionsAny(text, 'documentTitles'));
+  // "Curriculum Vitae" goes just above the first heading, so that the first text under the name is the headline.
+  const leadingLines = takeWhile(headerLines, ({ kind }) => kind !== 'heading');
+  const detailLines = [
+    ...sortBy(leadingLines, ({ kind, text }) => kind === 'text' && mentionsAny(text, 'documentTitles')),
+    ...headerLines.slice(leadingLines.length),
+  ];
   return [...uniqBy([...nameLines, ...detailLines], 'text'), ...bodyLines];
 }

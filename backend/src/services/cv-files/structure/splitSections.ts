@@ -35,8 +35,10 @@ export function splitSections(lines: SourceLine[], nameMatch: NameMatch | undefi
   for (const line of lines) {
     const heading = headings.get(line);
     if (nameMatch?.lines.includes(line)) {
-      if (line === nameMatch.lines[0])
-        blocks.push({ section: 'header', lines: createRemainderLines(line, nameMatch.remainder) });
+      if (line !== nameMatch.lines[0]) continue;
+      // A labelled name is a field of the personal details, whose heading goes on.
+      if (!nameMatch.isLabelled || blocks.at(-1)?.section !== 'header') blocks.push({ section: 'header', lines: [] });
+      blocks.at(-1)?.lines.push(...createRemainderLines(line, nameMatch.remainder));
     } else if (heading) {
       const remainderLines = createRemainderLines(line, line.text.slice(heading.text.length));
       blocks.push({

@@ -1,4 +1,5 @@
-import { findDateRange, foldInPlace, type DateRangeMatch } from '@kerteriz/shared/cv';
+import { findDateRange, type DateRangeMatch } from '@kerteriz/shared/cv';
+import { foldText, foldTextPreservingOffsets } from '@kerteriz/shared/text';
 import { mentionsAny } from './lexicon.ts';
 
 export const EMAIL_PATTERN = /[\p{L}\d._%+-]{1,64}@[\p{L}\d-]{1,63}(?:\.[\p{L}\d-]{1,63}){1,5}/u;
@@ -22,14 +23,15 @@ export function hasContactDetail(text: string): boolean {
 }
 
 export function isDuration(text: string): boolean {
-  return DURATION_PATTERN.test(foldInPlace(text));
+  return DURATION_PATTERN.test(foldText(text));
 }
 
 /** Finds a date that stands as a field of its own, with any duration after it. A template's "20XX" counts. */
 export function findDateField(text: string): DateRangeMatch | null {
+  if (!/\d\d|yyyy|year/i.test(text)) return null;
   const match = findDateRange(text.replace(UNFILLED_YEAR_PATTERN, '2000').replaceAll('\t', ' '));
   if (!match) return null;
-  const duration = TRAILING_DURATION_PATTERN.exec(foldInPlace(text.slice(match.endIndex)))?.[0] ?? '';
+  const duration = TRAILING_DURATION_PATTERN.exec(foldTextPreservingOffsets(text.slice(match.endIndex)))?.[0] ?? '';
   const endIndex = match.endIndex + duration.trimEnd().length;
   const opensField = /(?:^|[\t|•·,:([/–—-]|expected|beklenen) ?$/i.test(text.slice(0, match.startIndex));
   const closesField = /^ ?(?:\.?$|[\t|•·,:()\]/–—-])/.test(text.slice(endIndex));
