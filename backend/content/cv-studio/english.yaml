@@ -24,6 +24,9 @@ irregularVerbs:
   teaching: taught
   writing: wrote
 
+# Verbs whose object changed by a percentage.
+changeVerbs: boosted, cut, decreased, grew, increased, lowered, reduced, shortened
+
 # Gerunds that are often nouns or adjectives: "training materials".
 ambiguousGerunds: >-
   auditing, budgeting, building, coaching, controlling, filing, forecasting, hiring, leading, monitoring, operating,
@@ -40,6 +43,7 @@ actionNouns:
   development: developed
   evaluation: evaluated
   execution: executed
+  follow-up: tracked
   implementation: implemented
   installation: installed
   integration: integrated

@@ -1,7 +1,12 @@
-# The Numbers coach. A bullet gets the first subject that has a term starting one of its words, so specific subjects come first.
-# `phrase` is added to the bullet and claims nothing beyond the user's answer.
+# The Numbers coach. A bullet gets the first subject that has one of its terms, so specific subjects come first.
+# A term matches a whole word in any inflection, and `*` matches any further letters. A term directly before another
+# subject's term is only a modifier ("satış ekibi"), unless that subject has `isGeneric`.
+# `excludedTerms` rule the subject out.
+# `phrase` claims nothing beyond the user's answer. Its number goes on the bullet's own use of its noun. Failing that,
+# `adverbial` opens a Turkish bullet or closes an English one. Failing that, `phrase` follows in parentheses.
 # `ownerSentence` replaces a bullet that says only that the user was responsible for the subject.
 # `relatedKeywords` are the taxonomy ids that a keyword fix proposes for a bullet of this subject.
+# `percentChange` is for a bullet whose verb is an increase or a decrease.
 sourceHints:
   records:
     tr: Sıradan bir ayın kayıtlarına ya da eski raporlarınıza bakın. Mülakatta savunabileceğiniz yuvarlak bir rakam yeter.
@@ -30,8 +35,9 @@ subjects:
       unit: gün
       phrase: kapanış {before} günden {after} güne indi
       ownerSentence: '{object} {before} günden {after} güne indirdim.'
+      excludedTerms: kasa, mağaza, satış kapanış
     en:
-      terms: month-end, year-end clos, financial close, monthly clos, period-end
+      terms: month-end, year-end clos*, financial close, monthly clos*, period-end
       question: How many days did the close take before, and after?
       unit: days
       phrase: the close went from {before} to {after} {day/days}
@@ -53,12 +59,12 @@ subjects:
     type: decrease
     source: colleague
     tr:
-      terms: otomatikleş, otomatize, otomatik hale
+      terms: otomatikleş*, otomatize, otomatik hale
       question: İş elle kaç saat sürüyordu, kaça indi?
       unit: saat
       phrase: işin süresi {before} saatten {after} saate indi
     en:
-      terms: automated, automating, streamlin
+      terms: automated, automating, streamlin*
       question: How many hours did it take by hand, and how many after?
       unit: hours
       phrase: the work went from {before} to {after} {hour/hours}
@@ -79,15 +85,28 @@ subjects:
     type: decrease
     source: dashboard
     tr:
-      terms: yanıt süre, yüklenme süre, sorgu optimiz, önbellek
+      terms: yanıt süre, yüklenme süre, sorgu optimiz*, önbellek*
       question: Yanıt süresi kaç milisaniyeden kaça indi?
       unit: ms
       phrase: yanıt süresi {before} milisaniyeden {after} milisaniyeye indi
     en:
-      terms: latency, load time, query optimi, caching, application performance
+      terms: latency, load time, query optimi*, caching, application performance
       question: What was the response time before, and after?
       unit: ms
       phrase: response time fell from {before} to {after} ms
+  cycleTime:
+    type: decrease
+    source: dashboard
+    tr:
+      terms: smed, kalıp değişim, çevrim süre, zaman etüdü, hat dengeleme
+      question: Süre kaç dakikadan kaça indi?
+      unit: dk
+      phrase: süre {before} dakikadan {after} dakikaya indi
+    en:
+      terms: smed, changeover, cycle time, time study, line balancing
+      question: How many minutes did it take before, and after?
+      unit: min
+      phrase: the time fell from {before} to {after} {minute/minutes}
   scrap:
     type: decrease
     source: dashboard
@@ -105,7 +124,7 @@ subjects:
     type: amount
     source: review
     tr:
-      terms: tasarruf, maliyet düşür, maliyet azalt, maliyetleri düşür, maliyetleri azalt, maliyetlerini düşür, maliyetlerini azalt, pazarlık
+      terms: tasarruf, maliyet düşür*, maliyet azalt*, maliyetleri düşür*, maliyetleri azalt*, maliyetlerini düşür*, maliyetlerini azalt*, pazarlık
       question: Yılda kaç lira tasarruf çıktı?
       unit: ₺
       phrase: yılda {value} tasarruf
@@ -114,6 +133,7 @@ subjects:
       question: How much did it save in a year?
       unit: ₺
       phrase: '{value} saved a year'
+      adverbial: for a saving of {value} a year
   satisfaction:
     type: increase
     source: dashboard
@@ -144,7 +164,7 @@ subjects:
     type: percent
     source: review
     tr:
-      terms: verimlili, kaizen, yalın üretim, süreç iyileştir
+      terms: verimlili*, kaizen, yalın üretim, süreç iyileştir*
       question: Verimlilik yüzde kaç arttı?
       unit: '%'
       phrase: '%{value} verimlilik artışı'
@@ -153,6 +173,21 @@ subjects:
       question: By what percentage did efficiency rise?
       unit: '%'
       phrase: '{value}% efficiency gain'
+  quotaReached:
+    type: percent
+    source: review
+    tr:
+      terms: hedef* gerçekleştir*, hedef* tuttur*, kota* doldur*
+      question: Hedefin yüzde kaçını gerçekleştirdiniz?
+      unit: '%'
+      phrase: '%{value}'
+      adverbial: '%{value} oranında'
+    en:
+      terms: met * target, achieved * target, exceeded * target
+      question: What percentage of the target did you reach?
+      unit: '%'
+      phrase: '{value}% attainment'
+      adverbial: with {value}% attainment
   quota:
     type: percent
     source: review
@@ -172,14 +207,15 @@ subjects:
     relatedKeywords: erp, excel
     tr:
       terms: mutabakat
-      question: Ayda kaç hesabın mutabakatı sizden geçiyordu?
-      unit: hesap
-      phrase: ayda {value} hesap
+      question: Ayda kaç mutabakat sizden geçiyordu?
+      unit: mutabakat
+      phrase: ayda {value} mutabakat
     en:
-      terms: reconcil
+      terms: reconcil*
       question: How many accounts did you reconcile a month?
       unit: accounts
       phrase: '{value} {account/accounts} a month'
+      adverbial: for {value} {account/accounts} a month
   tax:
     type: count
     source: records
@@ -198,10 +234,11 @@ subjects:
     source: records
     relatedKeywords: erp
     tr:
-      terms: faturalar, fatura kes, fatura giriş, fatura kontrol, e-fatura, irsaliye
+      terms: fatura, irsaliye
       question: Ayda kaç fatura elinizden geçiyordu?
       unit: fatura
       phrase: ayda {value} fatura
+      adverbial: ayda {value} belge için
     en:
       terms: invoice, accounts payable
       question: How many invoices did you handle a month?
@@ -214,26 +251,30 @@ subjects:
       terms: tahsilat, alacak, cari hesap
       question: Takip ettiğiniz alacak kaç liraydı?
       unit: ₺
-      phrase: '{value} alacak'
+      phrase: '{value} tutarında alacak'
+      adverbial: '{value} tutarında alacak için'
     en:
       terms: receivable, collections
       question: How large were the receivables?
       unit: ₺
       phrase: '{value} in receivables'
+      adverbial: worth {value}
   payroll:
     type: count
     source: records
     relatedKeywords: sgk, erp
     tr:
-      terms: bordro, özlük, puantaj, işe giriş
+      terms: bordro*, özlük, puantaj, işe giriş, yıllık izin, izin takibi, yan hak
       question: Kaç çalışanın işlemi sizdeydi?
       unit: çalışan
       phrase: '{value} çalışan'
+      adverbial: '{value} çalışan için'
     en:
       terms: payroll, personnel file
       question: How many employees did it cover?
       unit: employees
       phrase: '{value} {employee/employees}'
+      adverbial: for {value} {employee/employees}
   budget:
     type: amount
     source: records
@@ -242,21 +283,50 @@ subjects:
       terms: bütçe
       question: Bütçe kaç liraydı?
       unit: ₺
-      phrase: '{value} bütçe'
+      phrase: '{value} tutarında bütçe'
     en:
       terms: budget
       question: How large was the budget?
       unit: ₺
       phrase: '{value} budget'
+  counter:
+    type: count
+    source: records
+    tr:
+      terms: gişe, havale, eft, kasa işlem, vezne
+      question: Günde kaç işlem yapıyordunuz?
+      unit: işlem
+      phrase: günde {value} işlem
+    en:
+      terms: teller, cash register, checkout
+      question: How many transactions did you handle a day?
+      unit: transactions
+      phrase: '{value} {transaction/transactions} a day'
+  loans:
+    type: amount
+    source: review
+    tr:
+      terms: kredi teklif, kredi tahsis, kredi portföy, kredi başvuru, kredi kullandır*, krediler
+      question: Kredi hacmi kaç liraydı?
+      unit: ₺
+      phrase: '{value} kredi hacmi'
+      adverbial: '{value} hacimli bir portföyde'
+    en:
+      terms: loan, credit proposal, credit portfolio
+      question: How large was the loan book?
+      unit: ₺
+      phrase: '{value} in loans'
+      adverbial: for a loan book of {value}
   cash:
     type: amount
     source: records
     relatedKeywords: excel
     tr:
-      terms: nakit, hazine, ödemeler
+      terms: nakit, hazine, ödemeler, çek, senet, kasa takibi
       question: Ayda kaç liralık akış söz konusuydu?
       unit: ₺
       phrase: ayda {value}
+      adverbial: ayda {value} tutarında işlem için
     en:
       terms: cash flow, cash management, treasury
       question: How much cash moved in a month?
@@ -267,29 +337,44 @@ subjects:
     source: records
     relatedKeywords: erp
     tr:
-      terms: banka hareket, kasa hareket, muhasebe kay, yevmiye, veri giriş
+      terms: banka hareket, banka işlem, kasa hareket, muhasebe kay*, yevmiye, veri giriş
       question: Günde kaç kayıt işliyordunuz?
       unit: kayıt
       phrase: günde {value} kayıt
     en:
-      terms: journal entr, bookkeeping, data entry, ledger
+      terms: journal entr*, bookkeeping, data entry, ledger
       question: How many entries did you post a day?
       unit: entries
       phrase: '{value} {entry/entries} a day'
+  interviews:
+    type: count
+    source: calendar
+    tr:
+      terms: mülakat
+      question: Ayda kaç mülakat sizden geçiyordu?
+      unit: mülakat
+      phrase: ayda {value} mülakat
+    en:
+      terms: job interview, candidate interview, interviewed candidate
+      question: How many interviews were there a month?
+      unit: interviews
+      phrase: '{value} {interview/interviews} a month'
   hiring:
     type: count
     source: records
     relatedKeywords: interviewing
     tr:
-      terms: işe alım, mülakat
+      terms: işe alım, seçme ve yerleştirme
       question: Yılda kaç pozisyon kapandı?
       unit: pozisyon
       phrase: yılda {value} işe alım
+      adverbial: yılda {value} pozisyon için
     en:
-      terms: recruit, hiring, hired, talent acquisition
+      terms: recruit*, hiring, hired, talent acquisition
       question: How many roles were filled a year?
       unit: hires
       phrase: '{value} {hire/hires} a year'
+      adverbial: for {value} {role/roles} a year
   experiment:
     type: count
     source: dashboard
@@ -308,15 +393,17 @@ subjects:
     source: dashboard
     relatedKeywords: sql, python
     tr:
-      terms: segmentasyon, churn, müşteri kayb
+      terms: segmentasyon, churn, müşteri kayb*
       question: Çalışma kaç müşteriyi kapsıyordu?
       unit: müşteri
       phrase: '{value} müşteri'
+      adverbial: '{value} müşteri için'
     en:
       terms: segmentation, churn
       question: How many customers did it cover?
       unit: customers
       phrase: '{value} {customer/customers}'
+      adverbial: for {value} {customer/customers}
   model:
     type: percent
     source: dashboard
@@ -326,17 +413,19 @@ subjects:
       question: Modelin doğruluğu yüzde kaçtı?
       unit: '%'
       phrase: '%{value} doğruluk'
+      adverbial: '%{value} doğrulukla'
     en:
       terms: machine learning, deep learning, predictive model, classifier, detection system
       question: How accurate was it?
       unit: '%'
       phrase: '{value}% accuracy'
+      adverbial: with {value}% accuracy
   pipeline:
     type: count
     source: dashboard
     relatedKeywords: sql, python
     tr:
-      terms: etl, veri hat, veri ambar, veri taşı
+      terms: etl, veri hat*, veri ambar, veri taşı*
       question: Günde kaç kayıt işleniyordu?
       unit: kayıt
       phrase: günde {value} kayıt
@@ -350,7 +439,7 @@ subjects:
     source: dashboard
     relatedKeywords: git, docker, jenkins
     tr:
-      terms: ci/cd, deploy, canlıya al
+      terms: ci/cd, deploy, canlıya al*
       question: Ayda kaç sürüm çıkıyordu?
       unit: sürüm
       phrase: ayda {value} sürüm
@@ -373,19 +462,22 @@ subjects:
       question: How many requests did it serve a day?
       unit: requests
       phrase: '{value} {request/requests} a day'
+      adverbial: serving {value} {request/requests} a day
   testCoverage:
     type: percent
     source: dashboard
     tr:
-      terms: test yaz, birim test, test otomasyon
+      terms: test yaz*, birim test, test otomasyon
       question: Test kapsamı yüzde kaçtı?
       unit: '%'
       phrase: '%{value} test kapsamı'
+      adverbial: '%{value} kapsama oranıyla'
     en:
       terms: unit test, test automation, wrote tests, test suite
       question: What was the test coverage?
       unit: '%'
       phrase: '{value}% coverage'
+      adverbial: with {value}% coverage
   integration:
     type: count
     source: colleague
@@ -403,42 +495,48 @@ subjects:
     type: count
     source: dashboard
     tr:
-      terms: siber, sızma test, bilgi güvenli, güvenlik duvar
+      terms: siber, sızma test, bilgi güvenli*, güvenlik duvar
       question: Kaç sistem kapsamdaydı?
       unit: sistem
       phrase: '{value} sistem'
+      adverbial: '{value} sistem için'
     en:
-      terms: security, penetration, vulnerabilit
+      terms: security, penetration, vulnerabilit*
       question: How many systems were in scope?
       unit: systems
       phrase: '{value} {system/systems}'
+      adverbial: across {value} {system/systems}
   infrastructure:
     type: count
     source: dashboard
     relatedKeywords: linux, docker
     tr:
-      terms: sunucu, aws, azure, kubernetes, sanallaştır
+      terms: sunucu, aws, azure, kubernetes, sanallaştır*
       question: Ortamda kaç sunucu vardı?
       unit: sunucu
       phrase: '{value} sunucu'
+      adverbial: '{value} sunuculu bir ortamda'
     en:
       terms: server, infrastructure, kubernetes, virtual machine
       question: How many servers did it run on?
       unit: servers
       phrase: '{value} {server/servers}'
+      adverbial: across {value} {server/servers}
   rollout:
     type: count
     source: colleague
     tr:
-      terms: geçiş, devreye al
+      terms: geçiş, devreye al*
       question: Geçiş kaç kullanıcıyı etkiledi?
       unit: kullanıcı
       phrase: '{value} kullanıcı'
+      adverbial: '{value} kullanıcı için'
     en:
-      terms: migrat, rollout, rolled out, go-live
+      terms: migrat*, rollout, rolled out, go-live
       question: How many users did the change reach?
       unit: users
       phrase: '{value} {user/users}'
+      adverbial: for {value} {user/users}
   socialMedia:
     type: count
     source: dashboard
@@ -447,11 +545,13 @@ subjects:
       question: Hesapların kaç takipçisi vardı?
       unit: takipçi
       phrase: '{value} takipçi'
+      adverbial: '{value} takipçi için'
     en:
       terms: social media account, social media channel, managed social media, instagram
       question: How many followers did the accounts have?
       unit: followers
       phrase: '{value} {follower/followers}'
+      adverbial: with {value} {follower/followers}
   traffic:
     type: count
     source: dashboard
@@ -471,15 +571,17 @@ subjects:
     source: dashboard
     relatedKeywords: google-ads
     tr:
-      terms: kampanya, reklam, lansman
+      terms: kampanya, reklam, lansman, dijital pazarlama
       question: Kaç kişiye ulaştı?
       unit: kişi
       phrase: '{value} kişilik erişim'
+      adverbial: '{value} kişilik erişimle'
     en:
       terms: campaign, advertising
       question: How many people did it reach?
       unit: people
       phrase: '{value} {person/people} reached'
+      adverbial: reaching {value} {person/people}
   rootCause:
     type: count
     source: records
@@ -490,7 +592,7 @@ subjects:
       unit: problem
       phrase: yılda {value} problem
     en:
-      terms: root cause, nonconform, troubleshoot, bug
+      terms: root cause, nonconform*, troubleshoot, bug
       question: How many problems were closed a year?
       unit: problems
       phrase: '{value} {problem/problems} a year'
@@ -498,12 +600,12 @@ subjects:
     type: count
     source: records
     tr:
-      terms: belge, evrak, arşivle
-      question: Ayda kaç belge elinizden geçiyordu?
-      unit: belge
-      phrase: ayda {value} belge
+      terms: belge, evrak, arşivle*
+      question: Ayda kaç evrak elinizden geçiyordu?
+      unit: evrak
+      phrase: ayda {value} evrak
     en:
-      terms: paperwork, documents, archiv
+      terms: paperwork, documents, archiv*
       question: How many documents did you handle a month?
       unit: documents
       phrase: '{value} {document/documents} a month'
@@ -512,7 +614,7 @@ subjects:
     source: calendar
     relatedKeywords: iso-9001
     tr:
-      terms: denetim, denetle, teftiş
+      terms: denetim, denetle*, teftiş
       question: Yılda kaç denetim yapıldı?
       unit: denetim
       phrase: yılda {value} denetim
@@ -529,30 +631,64 @@ subjects:
       question: Sahada kaç çalışan vardı?
       unit: çalışan
       phrase: '{value} çalışanlı saha'
+      adverbial: '{value} çalışanlı bir sahada'
     en:
       terms: health and safety, occupational safety, hse
       question: How many people worked on the site?
       unit: people
       phrase: '{value} {person/people} on site'
+      adverbial: on a site of {value} {person/people}
   production:
     type: count
     source: dashboard
     tr:
-      terms: üretim hat, üretim plan, montaj hat, imalat
+      terms: üretim hat*, üretim plan*, montaj hat*, imalat
       question: Günlük üretim kaç adetti?
       unit: adet
       phrase: günde {value} adet üretim
+      adverbial: günde {value} adetlik hacim için
     en:
-      terms: production line, production plan, assembly line, manufactur
+      terms: production line, production plan, assembly line, manufactur*
       question: How many units were made a day?
       unit: units
       phrase: '{value} {unit/units} a day'
+      adverbial: for an output of {value} {unit/units} a day
+  maintenance:
+    type: count
+    source: records
+    tr:
+      terms: periyodik bakım, kestirimci bakım, önleyici bakım, bakım plan, bakım ve onarım, makineler, kalibrasyon
+      question: Kaç makine sizdeydi?
+      unit: makine
+      phrase: '{value} makine'
+      adverbial: '{value} makine için'
+    en:
+      terms: preventive maintenance, predictive maintenance, maintenance plan, machines, calibration
+      question: How many machines did it cover?
+      unit: machines
+      phrase: '{value} {machine/machines}'
+      adverbial: for {value} {machine/machines}
+  construction:
+    type: count
+    source: records
+    tr:
+      terms: şantiye, hakediş, metraj, inşaat
+      question: İnşaat alanı kaç metrekareydi?
+      unit: m²
+      phrase: '{value} metrekare'
+      adverbial: '{value} metrekarelik inşaatta'
+    en:
+      terms: construction, quantity survey*, progress payment
+      question: How large was the site, in square metres?
+      unit: m²
+      phrase: '{value} square metres'
+      adverbial: on a site of {value} square metres
   parts:
     type: count
     source: records
     relatedKeywords: cad
     tr:
-      terms: parça, teknik resim, prototip, kalıp
+      terms: parçalar, yedek parça, parça tasarım, teknik resim, prototip, kalıp
       question: Kaç farklı parça üzerinde çalıştınız?
       unit: parça
       phrase: '{value} farklı parça'
@@ -566,15 +702,17 @@ subjects:
     source: records
     relatedKeywords: erp
     tr:
-      terms: satın alma, satınalma, ihale
+      terms: satın alma, satınalma, ihale, alımlar, malzeme alım, hammadde alım
       question: Yıllık alım hacmi kaç liraydı?
       unit: ₺
-      phrase: yılda {value} alım
+      phrase: yılda {value} tutarında alım
+      adverbial: yılda {value} alım hacmiyle
     en:
-      terms: procure, purchas, tender
+      terms: procure*, purchas*, tender
       question: How much was bought in a year?
       unit: ₺
       phrase: '{value} annual spend'
+      adverbial: with an annual spend of {value}
   suppliers:
     type: count
     source: records
@@ -597,24 +735,55 @@ subjects:
       question: Stokta kaç kalem ürün vardı?
       unit: kalem
       phrase: '{value} kalem'
+      adverbial: '{value} kalem ürün için'
     en:
       terms: inventory, warehouse, stock count, stock level
       question: How many items were in stock?
       unit: SKUs
       phrase: '{value} {SKU/SKUs}'
+      adverbial: for {value} {SKU/SKUs}
+  fleet:
+    type: count
+    source: records
+    tr:
+      terms: filo, araç takibi, sefer
+      question: Kaç araç sizdeydi?
+      unit: araç
+      phrase: '{value} araç'
+      adverbial: '{value} araçlık filoda'
+    en:
+      terms: fleet, vehicle tracking
+      question: How many vehicles did it cover?
+      unit: vehicles
+      phrase: '{value} {vehicle/vehicles}'
   shipments:
     type: count
     source: records
     tr:
-      terms: sevkiyat, ithalat, ihracat, gümrük, nakliye
+      terms: sevkiyat, ithalat, ihracat, gümrük, nakliye, mal kabul
       question: Ayda kaç sevkiyat çıkıyordu?
       unit: sevkiyat
       phrase: ayda {value} sevkiyat
+      adverbial: ayda {value} sevkiyat için
     en:
       terms: shipment, customs, freight, logistics
       question: How many shipments were there a month?
       unit: shipments
       phrase: '{value} {shipment/shipments} a month'
+      adverbial: for {value} {shipment/shipments} a month
+  quotes:
+    type: count
+    source: records
+    tr:
+      terms: teklif
+      question: Ayda kaç teklif sizden geçiyordu?
+      unit: teklif
+      phrase: ayda {value} teklif
+    en:
+      terms: quotes, quotation
+      question: How many quotes did you handle a month?
+      unit: quotes
+      phrase: '{value} {quote/quotes} a month'
   orders:
     type: count
     source: records
@@ -647,7 +816,7 @@ subjects:
     type: count
     source: records
     tr:
-      terms: dava, icra takip, icra dosya, arabulucu
+      terms: dava, icra takip, icra dosya, arabulucu*
       question: Aynı anda kaç dosyanız vardı?
       unit: dosya
       phrase: '{value} dosya'
@@ -656,17 +825,75 @@ subjects:
       question: How many cases did you carry at once?
       unit: cases
       phrase: '{value} {case/cases}'
+  coaching:
+    type: count
+    source: calendar
+    isGeneric: true
+    tr:
+      terms: geri bildirim ver*, koçluk, performans değerlendirme
+      question: Kaç çalışanı kapsıyordu?
+      unit: çalışan
+      phrase: '{value} çalışan'
+      adverbial: '{value} kişilik bir kadroda'
+    en:
+      terms: performance review, appraisal
+      question: How many employees did it cover?
+      unit: employees
+      phrase: '{value} {employee/employees}'
+      adverbial: for {value} {employee/employees}
+  calls:
+    type: count
+    source: dashboard
+    relatedKeywords: crm
+    tr:
+      terms: çağrı, dış arama, telefon görüşme
+      question: Günde kaç çağrı sizden geçiyordu?
+      unit: çağrı
+      phrase: günde {value} çağrı
+    en:
+      terms: calls, cold calling
+      question: How many calls did you handle a day?
+      unit: calls
+      phrase: '{value} {call/calls} a day'
+  complaints:
+    type: count
+    source: dashboard
+    relatedKeywords: crm
+    tr:
+      terms: şikayet
+      question: Ayda kaç şikayet kapatıyordunuz?
+      unit: şikayet
+      phrase: ayda {value} şikayet
+    en:
+      terms: complaint
+      question: How many complaints did you close a month?
+      unit: complaints
+      phrase: '{value} {complaint/complaints} a month'
+  retention:
+    type: percent
+    source: review
+    tr:
+      terms: ikna et*, ikna ed*, müşteri geri kazan*
+      question: Görüşmelerin yüzde kaçı olumlu bitiyordu?
+      unit: '%'
+      phrase: '%{value} başarı oranı'
+      adverbial: '%{value} başarı oranıyla'
+    en:
+      terms: customer retention, win-back
+      question: What percentage of those customers stayed?
+      unit: '%'
+      phrase: '{value}% retained'
   tickets:
     type: count
     source: dashboard
     relatedKeywords: crm
     tr:
-      terms: çağrı, şikayet, talepler, teknik destek
+      terms: talepler, teknik destek, teknik desteği
       question: Ayda kaç talep kapatıyordunuz?
       unit: talep
       phrase: ayda {value} talep
     en:
-      terms: ticket, complaint, help desk, customer support, inquir, enquir
+      terms: ticket, help desk, customer support, inquir*, enquir*
       question: How many requests did you close a month?
       unit: requests
       phrase: '{value} {request/requests} a month'
@@ -683,72 +910,155 @@ subjects:
       question: How many visits did you make a week?
       unit: visits
       phrase: '{value} {visit/visits} a week'
+  patients:
+    type: count
+    source: records
+    tr:
+      terms: hasta bakım, hasta kabul, hasta kay*, hasta takibi, hasta yakın, hastalar, triyaj, tedavi, muayene
+      question: Günde kaç hastayla ilgileniyordunuz?
+      unit: hasta
+      phrase: günde {value} hasta
+      adverbial: günde {value} hasta için
+    en:
+      terms: patient, triage
+      question: How many patients did you see a day?
+      unit: patients
+      phrase: '{value} {patient/patients} a day'
+      adverbial: for {value} {patient/patients} a day
+  students:
+    type: count
+    source: records
+    tr:
+      terms: öğrenciler, ders, müfredat
+      question: Kaç öğrenciniz vardı?
+      unit: öğrenci
+      phrase: '{value} öğrenci'
+      adverbial: '{value} öğrenci için'
+    en:
+      terms: students, lesson, curriculum
+      question: How many students did you have?
+      unit: students
+      phrase: '{value} {student/students}'
+      adverbial: for {value} {student/students}
+  guests:
+    type: count
+    source: records
+    tr:
+      terms: misafir, rezervasyon, resepsiyon
+      question: Günde kaç misafir geliyordu?
+      unit: misafir
+      phrase: günde {value} misafir
+      adverbial: günde {value} misafir için
+    en:
+      terms: guest, reservation, front desk
+      question: How many guests were there a day?
+      unit: guests
+      phrase: '{value} {guest/guests} a day'
+      adverbial: for {value} {guest/guests} a day
+  stores:
+    type: count
+    source: records
+    tr:
+      terms: teşhir, tanzim, mağazalar, satış nokta
+      question: Kaç satış noktası sizdeydi?
+      unit: nokta
+      phrase: '{value} satış noktası'
+      adverbial: '{value} satış noktasında'
+    en:
+      terms: merchandising, stores, outlets
+      question: How many stores did it cover?
+      unit: stores
+      phrase: '{value} {store/stores}'
+      adverbial: across {value} {store/stores}
   training:
     type: count
     source: calendar
     tr:
-      terms: eğitim, eğittim, eğitil, oryantasyon, mentor
+      terms: eğitim, eğittim, eğitil*, oryantasyon, mentor*
       question: Kaç kişi eğitim aldı?
       unit: kişi
       phrase: '{value} katılımcı'
+      adverbial: '{value} kişi için'
+      excludedTerms: eğitim aldım, eğitimi aldım, eğitimleri aldım, eğitimine katıl, eğitimlere katıl, eğitimlerine katıl
     en:
-      terms: trained, training, mentor, coached, onboard, taught
+      terms: trained, training, mentor*, coached, onboard, taught
       question: How many people did you train?
       unit: people
       phrase: '{value} {person/people}'
+      excludedTerms: attended, completed training, model
   research:
     type: count
     source: records
     tr:
-      terms: anket, araştırma
+      terms: anket, pazar araştırma, kullanıcı araştırma
       question: Araştırmaya kaç kişi katıldı?
       unit: kişi
       phrase: '{value} katılımcı'
+      adverbial: '{value} katılımcıyla'
     en:
       terms: survey, user research, market research, usability
       question: How many people took part?
       unit: people
       phrase: '{value} {participant/participants}'
+      adverbial: with {value} {participant/participants}
   events:
     type: count
     source: calendar
     tr:
-      terms: etkinlikler, fuar, konferans, zirve
+      terms: etkinlik, etkinliği için, fuar, konferans, zirve
       question: Kaç kişi katıldı?
       unit: kişi
       phrase: '{value} katılımcı'
+      adverbial: '{value} katılımcı için'
     en:
       terms: events, conference, trade show
       question: How many people attended?
       unit: people
       phrase: '{value} {attendee/attendees}'
+      adverbial: for {value} {attendee/attendees}
   reports:
     type: count
     source: calendar
     relatedKeywords: excel, power-bi, tableau, sql
     tr:
-      terms: rapor, dashboard, sunum
+      terms: rapor, raporla*, dashboard, sunum
       question: Bunları kaç yönetici kullanıyordu?
       unit: yönetici
       phrase: '{value} yönetici için'
+      adverbial: '{value} yönetici için'
     en:
       terms: reports, financial reporting, management reporting, dashboard, presentation
       question: How many people relied on it?
       unit: people
       phrase: used by {value} {person/people}
+      adverbial: for {value} {reader/readers}
   content:
     type: count
     source: calendar
     tr:
       terms: içerik, video, animasyon, görsel, bülten
-      question: Ayda kaç iş teslim ediyordunuz?
-      unit: iş
+      question: Ayda kaç içerik teslim ediyordunuz?
+      unit: içerik
       phrase: ayda {value} içerik
     en:
       terms: content, video, animation, article, newsletter
-      question: How many pieces did you deliver a year?
+      question: How many pieces did you deliver a month?
       unit: pieces
-      phrase: '{value} {piece/pieces} a year'
+      phrase: '{value} {piece/pieces} a month'
+  newCustomers:
+    type: count
+    source: review
+    relatedKeywords: crm
+    tr:
+      terms: yeni müşteri, müşteri kazan*
+      question: Yılda kaç yeni müşteri kazandınız?
+      unit: müşteri
+      phrase: yılda {value} yeni müşteri
+    en:
+      terms: new customer, new client, new business, customer acquisition
+      question: How many new clients did you win a year?
+      unit: clients
+      phrase: '{value} new {client/clients} a year'
   sales:
     type: amount
     source: review
@@ -758,6 +1068,7 @@ subjects:
       question: Yıllık satış hacmi kaç liraydı?
       unit: ₺
       phrase: yılda {value} ciro
+      adverbial: yılda {value} ciroyla
     en:
       terms: sales, revenue, sold
       question: How much did you sell in a year?
@@ -772,22 +1083,38 @@ subjects:
       question: Kaç kişi kullanıyordu?
       unit: kullanıcı
       phrase: '{value} kullanıcı'
+      adverbial: '{value} kullanıcı için'
     en:
       terms: application, mobile app, web app, interface, platform, framework, tools
       question: How many people used it?
       unit: users
       phrase: '{value} {user/users}'
+      adverbial: for {value} {user/users}
+  dealers:
+    type: count
+    source: records
+    relatedKeywords: crm
+    tr:
+      terms: bayi, distribütör
+      question: Kaç bayiyle çalışıyordunuz?
+      unit: bayi
+      phrase: '{value} bayi'
+    en:
+      terms: dealer, distributor
+      question: How many dealers did you work with?
+      unit: dealers
+      phrase: '{value} {dealer/dealers}'
   customers:
     type: count
     source: records
     relatedKeywords: crm
     tr:
-      terms: müşteri, portföy, bayi
+      terms: müşteri, portföy, mükellef
       question: Kaç müşteriyle çalışıyordunuz?
       unit: müşteri
       phrase: '{value} müşteri'
     en:
-      terms: client, customer, key account, dealer
+      terms: client, customer, key account
       question: How many clients did it involve?
       unit: clients
       phrase: '{value} {client/clients}'
@@ -795,18 +1122,20 @@ subjects:
     type: count
     source: colleague
     tr:
-      terms: ekip, ekib, takım, personel
+      terms: ekip, ekib, takım, personel, vardiya, nöbet
       question: Ekip kaç kişiydi?
       unit: kişi
       phrase: '{value} kişilik ekip'
+      adverbial: '{value} kişilik bir ekipte'
     en:
-      terms: team, staff
+      terms: team, staff, shift
       question: How many people were on the team?
       unit: people
       phrase: team of {value}
   project:
     type: count
     source: calendar
+    isGeneric: true
     tr:
       terms: proje
       question: Proje kaç ay sürdü?
@@ -817,15 +1146,46 @@ subjects:
       question: How many months did the work run?
       unit: months
       phrase: over {value} {month/months}
+      adverbial: over {value} {month/months}
+  delivery:
+    type: count
+    source: calendar
+    isGeneric: true
+    tr:
+      terms: geliştirdim, yazdım, kurdum, tasarladım, modelledim, oluşturdum
+      question: Bu işi kaç haftada bitirdiniz?
+      unit: hafta
+      phrase: '{value} haftada'
+      adverbial: '{value} hafta içinde'
+    en:
+      terms: built, developed, designed, implemented, set up
+      question: How many weeks did it take you?
+      unit: weeks
+      phrase: in {value} {week/weeks}
+      adverbial: within {value} {week/weeks}
+
+percentChange:
+  type: percent
+  source: review
+  tr:
+    question: Değişim yüzde kaçtı?
+    unit: '%'
+    phrase: '%{value}'
+  en:
+    question: By what percentage did it change?
+    unit: '%'
+    phrase: by {value}%
 
 fallback:
   type: count
   source: colleague
   tr:
-    question: Bu işin sonucundan kaç kişi yararlandı?
+    question: Bu işi kaç kişilik bir kurumda yaptınız?
     unit: kişi
-    phrase: '{value} kişi için'
+    phrase: '{value} kişilik kurum'
+    adverbial: '{value} kişilik bir kurumda'
   en:
-    question: How many people did this work serve?
+    question: How many people worked in the organisation where you did this?
     unit: people
-    phrase: for {value} {person/people}
+    phrase: organisation of {value} {person/people}
+    adverbial: in an organisation of {value} {person/people}

@@ -2,6 +2,9 @@
 # replacements: a shorter way to say the same.
 # vagueRoles: hide what the writer did. Only the writer can reword them, since a rewrite would claim more.
 # cliches: self-praise in a summary.
+# praiseAdjectives: self-praise that can be cut from before a job title.
+# catchAllDuties: mark a bullet that names no work.
+# documentTitles: a whole line that only says that the document is a CV.
 # unneededLabels: start a line that a recruiter does not need.
 tr:
   fillers: >-
@@ -13,11 +16,18 @@ tr:
     kullanmak suretiyle: kullanarak
   vagueRoles: >-
     destek verdim, destek oldum, destek veriyorum, destek oluyorum, yardımcı oldum, yardımcı oluyorum, görev aldım,
-    görev alıyorum, rol aldım, yer aldım, yer alıyorum, dahil oldum, katkı sağladım, katkıda bulundum, ilgilendim
+    görev alıyorum, rol aldım, yer aldım, yer alıyorum, dahil oldum, katkı sağladım, katkıda bulundum, ilgilendim,
+    fırsatı buldum, deneyim kazandım, tecrübe kazandım, tecrübe edindim, bilgi edindim, bilgi sahibi oldum
   cliches: >-
     takım çalışması, ekip çalışması, takım oyuncusu, sonuç odaklı, çözüm odaklı, dinamik, yenilikçi, öğrenmeye açık,
     gelişime açık, iletişimi güçlü, iletişimi kuvvetli, analitik düşünme, sorumluluk sahibi, çalışkan, özverili, kendimi geliştirmek,
-    motivasyonu yüksek, yoğun tempo
+    motivasyonu yüksek, yoğun tempo, kendimi geliştirebileceğim, güler yüzlü, hedef odaklı, ikna kabiliyeti
+  praiseAdjectives: >-
+    takım çalışmasına yatkın, ekip çalışmasına yatkın, takım çalışmasına uyumlu, sonuç odaklı, çözüm odaklı, hedef odaklı,
+    öğrenmeye açık, gelişime açık, iletişimi güçlü, iletişimi kuvvetli, sorumluluk sahibi, motivasyonu yüksek, güler yüzlü,
+    ikna kabiliyeti yüksek, dinamik, yenilikçi, çalışkan, özverili
+  catchAllDuties: verdiği diğer görevler, verilen diğer görevler, verilen diğer işler, verdiği diğer işler, verilen görevleri yerine
+  documentTitles: özgeçmiş, cv, curriculum vitae
   unneededLabels: medeni durum, medeni hal, doğum tarihi, doğum yeri, cinsiyet, anne adı, baba adı, referanslar istendiğinde, istenildiğinde verilecek, talep edilmesi halinde
 en:
   fillers: >-
@@ -42,4 +52,7 @@ en:
   cliches: >-
     team player, results-oriented, results-driven, detail-oriented, hard-working, hardworking, self-motivated, highly motivated,
     proven track record, passionate, fast learner, quick learner, think outside, excited to, go-getter, excellent communication
+  praiseAdjectives: results-oriented, results-driven, detail-oriented, hard-working, hardworking, self-motivated, highly motivated, passionate
+  catchAllDuties: other duties, other tasks as
+  documentTitles: curriculum vitae, cv, resume
   unneededLabels: marital status, date of birth, place of birth, gender, references available, available upon request, available on request

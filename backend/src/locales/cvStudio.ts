@@ -5,6 +5,9 @@ const turkishAdvice = {
   unneeded: (quote: string): string => `“${quote}” sizi mülakata çağırtmaz. Satırı silin.`,
   cliche: (quote: string): string => `“${quote}” her CV'de yazıyor. Özette yalnızca kanıtı olanı bırakın.`,
   paragraph: (wordCount: number): string => `${wordCount} kelimelik paragraf okunmaz. Maddelere bölün.`,
+  dutyList: (dutyCount: number): string =>
+    `${dutyCount} ayrı işi tek maddeye sıkıştırmışsınız. Her birine bir satır verin.`,
+  catchAllDuty: 'Bu madde hiçbir iş anlatmıyor; herkes verilen görevi yapar. Satırı silin.',
   longSentence: (wordCount: number, limit: number): string =>
     `${wordCount} kelimelik cümle okunmaz. İşi ve sonucu bırakın, ${limit} kelimeyi geçmeyin.`,
   dutyWording: (quote: string, verb: string): string => `“${quote}” görev tanımı dilidir. “${verb}” deyin.`,
@@ -53,6 +56,8 @@ export const CV_ADVICE: Localized<typeof turkishAdvice> = {
     unneeded: (quote) => `“${quote}” wins no interview. Delete the line.`,
     cliche: (quote) => `“${quote}” is on every CV. Keep only what you can prove.`,
     paragraph: (wordCount) => `Nobody reads a paragraph of ${wordCount} words. Split it into bullets.`,
+    dutyList: (dutyCount) => `You have packed ${dutyCount} tasks into one bullet. Give each its own line.`,
+    catchAllDuty: 'This bullet names no work; everyone does what they are assigned. Delete the line.',
     longSentence: (wordCount, limit) =>
       `Nobody finishes a sentence of ${wordCount} words. Keep the work and the result, in ${limit} words at most.`,
     dutyWording: (quote, verb) => `“${quote}” reads like a job description. Write “${verb}”.`,
@@ -95,6 +100,8 @@ export const CV_ADVICE: Localized<typeof turkishAdvice> = {
 interface CvWording {
   headings: Record<'summary' | 'projects' | 'education' | 'skills', string>;
   summary: (title: string, skills: string) => string;
+  /** The adverbials that name a keyword in a bullet, in order of preference. */
+  keywordPhrases: Record<'tool' | 'standard' | 'skill', (label: string) => string[]>;
 }
 
 /** Written into the CV, in the CV's language. */
@@ -102,9 +109,19 @@ export const CV_WORDING: Localized<CvWording> = {
   tr: {
     headings: { summary: 'Özet', projects: 'Projeler', education: 'Eğitim', skills: 'Yetkinlikler' },
     summary: (title, skills) => `${skills} deneyimi olan ${title}.`,
+    keywordPhrases: {
+      tool: (label) => [`${label} kullanarak`, `${label} ile`],
+      standard: (label) => [`${label} kapsamında`],
+      skill: (label) => [`${label} kapsamında`],
+    },
   },
   en: {
     headings: { summary: 'Summary', projects: 'Projects', education: 'Education', skills: 'Skills' },
     summary: (title, skills) => `${title} with experience in ${skills}.`,
+    keywordPhrases: {
+      tool: (label) => [`using ${label}`],
+      standard: (label) => [`under ${label}`],
+      skill: (label) => [`as part of ${label}`],
+    },
   },
 };

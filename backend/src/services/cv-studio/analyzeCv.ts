@@ -54,6 +54,7 @@ export function analyzeCv(lines: CvLine[], options: AnalysisOptions): CvAnalysis
     ...findRoles(lines),
     lines,
     facts,
+    jobFunction,
     atsScore,
     language,
     adviceLanguage: options.adviceLanguage,

@@ -36,6 +36,14 @@ describe('ATS score', () => {
     expect(points).toMatchObject({ keywords: 40, structure: 5, quantification: 10 });
   });
 
+  it("gives a specialist's backed keywords at least half of the keyword points", () => {
+    const lines = buildCvLines([
+      'Wrote the CAN bus, SPI and UART drivers of a flight computer on FreeRTOS.',
+      'Built the bootloader of an STM32 meter and its Yocto image, following MISRA C.',
+    ]);
+    expect(calculateAtsScore(lines, { jobFunction: 'engineering' }).points.keywords).toBeGreaterThanOrEqual(20);
+  });
+
   it('counts a repeated number once', () => {
     const { quantification } = calculateAtsScore(buildCvLines(['Trained 14 users.', 'trained 14 users']), FINANCE);
     expect(quantification.quantifiedCount).toBe(1);
@@ -105,9 +113,9 @@ describe('fix engine', () => {
   });
 
   it("builds a missing summary from the CV's own lines", () => {
-    const { drafts } = analyzeCv(buildCvLines(['Moved 30 reports from Excel to Power BI.']), FINANCE);
+    const { drafts } = analyzeCv(buildCvLines(['Moved 80% of the reports from Excel to Power BI.']), FINANCE);
     expect(drafts.find(({ rule }) => rule === 'missing:summary')?.suggestion).toBe(
-      'Analyst with experience in Excel and Power BI. Moved 30 reports from Excel to Power BI.',
+      'Analyst with experience in Excel and Power BI. Moved 80% of the reports from Excel to Power BI.',
     );
   });
 

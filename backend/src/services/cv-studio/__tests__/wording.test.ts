@@ -19,6 +19,20 @@ describe('Turkish rewrites', () => {
     ['e-Defter kayıtlarının takibini yapıyorum.', 'e-Defter kayıtlarını takip ediyorum.'],
     ['Bütçenin hazırlanmasına destek olmak', 'Bütçenin hazırlanmasına destek oldum.'],
     ['  Cari   hesapların\u00a0takibi; ', 'Cari hesapları takip ettim.'],
+    ['Maliyetlerin analiz edilerek raporlanması', 'Maliyetleri analiz ederek raporladım.'],
+    ['Müşterilerin aranarak bilgilendirilmesi', 'Müşterileri arayarak bilgilendirdim.'],
+    ['Faturalar kontrol edilip sisteme işlenmektedir.', 'Faturaları kontrol ederek sisteme işliyorum.'],
+    ['Stok sayımı yapıldı, farklar raporlandı.', 'Stok sayımı yaptım, farkları raporladım.'],
+    ['Personel verimliliği artırılmıştır.', 'Personel verimliliğini artırdım.'],
+    ['OEE takibi ve duruş analizlerinin yapılması', 'OEE takibini ve duruş analizlerini yaptım.'],
+    ['Satış raporlarının hazırlanması (Excel)', 'Satış raporlarını hazırladım (Excel).'],
+    ['Teşhir tanzim çalışmaları', 'Teşhir tanzim çalışmalarını yürüttüm.'],
+    ['Teklif toplama ve sipariş açma', 'Teklif toplama ve sipariş açma işlerini yürüttüm.'],
+    ['Kalite denetimlerine katılım', 'Kalite denetimlerine katıldım.'],
+    [
+      'Yüklemelerin planlanması, araç takibi, tekliflerin alınması',
+      'Yüklemeleri planladım.\nAraç takibi yaptım.\nTeklifleri aldım.',
+    ],
   ])('rewrites "%s"', (text, expected) => {
     expect(diagnoseBullet(text, 'tr')?.rewrite).toBe(expected);
   });
@@ -27,11 +41,23 @@ describe('Turkish rewrites', () => {
     'Ege bölgesinden sorumluydum.',
     'Fatura kontrolü ve raporların hazırlanması',
     'Şirketin ve iştiraklerin raporlarının hazırlanması',
-    'Maliyetlerin analiz edilerek raporlanması',
+    'Müşterilerin ziyaret edilerek siparişlerinin alınması',
+    'Maliyetler analiz edilerek rapor hazırlandı.',
     'Stokların kontrolü, sayım ve sipariş verilmesi',
     'AYLIK RAPORLARIN HAZIRLANMASI',
   ])('asks the user to reword "%s", whose grammar is uncertain', (text) => {
     expect(diagnoseBullet(text, 'tr')).toMatchObject({ issue: 'dutyWording', rewrite: null });
+  });
+
+  it.each(['Yılın çalışanı seçildi.', 'Başarı ödülü verildi.', 'Raporlar denetçi tarafından incelendi.'])(
+    'keeps the passive in "%s", whose agent is not the user',
+    (text) => {
+      expect(diagnoseBullet(text, 'tr')).toBeNull();
+    },
+  );
+
+  it('marks a catch-all duty as unneeded', () => {
+    expect(diagnoseBullet('Yöneticinin verdiği diğer görevleri yapmak', 'tr')?.issue).toBe('unneeded');
   });
 
   it('does not conjugate only half of a mixed list', () => {
@@ -73,6 +99,14 @@ it('drops only the sentence of a summary that holds no fact', () => {
   expect(diagnoseSummary('Auditor for 4 years. A hard-working team player.', 'en')?.rewrite).toBe(
     'Auditor for 4 years.',
   );
+});
+
+it.each([
+  ['Takım çalışmasına yatkın, dinamik bir bordro uzmanıyım.', 'Bordro uzmanıyım.'],
+  ['8 yıllık deneyime sahip, sonuç odaklı makine mühendisi.', '8 yıllık deneyime sahip makine mühendisi.'],
+  ['Dinamik fiyatlama uzmanı olarak 4 yıl çalıştım.', null],
+])('removes only the self-praise before a title in "%s"', (text, expected) => {
+  expect(diagnoseSummary(text, 'tr')?.rewrite).toBe(expected);
 });
 
 it('keeps the numbers of any bullet that it rewrites', () => {

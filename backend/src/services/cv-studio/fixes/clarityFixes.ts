@@ -5,6 +5,7 @@ import { CV_ADVICE } from '../../../locales/cvStudio.ts';
 import { scoreReadability } from '../scoring/bullets.ts';
 import type { LineFacts } from '../scoring/lineFacts.ts';
 import { findRemovedPhrases, MAX_BULLET_WORD_COUNT } from '../wording/diagnoseLine.ts';
+import { TURKISH } from '../wording/lexicon.ts';
 import { convertToPoints } from '../atsScore.ts';
 import { hasNumberOrName, splitSentences } from '../wording/sentences.ts';
 import {
@@ -23,21 +24,24 @@ function findNewVerb(text: string, rewrite: string, language: Language): string 
   if (language === 'en') return newWords[0];
   const verb = newWords.at(-1) ?? '';
   const words = splitWords(rewrite);
-  return /^(ett|edi|yap|sağl|old|olu|ver)/.test(verb) ? `${words[words.lastIndexOf(verb) - 1]} ${verb}` : verb;
+  const noun = words[words.lastIndexOf(verb) - 1] ?? '';
+  return /^(ett|edi|old|oluy)/.test(verb) || TURKISH.bareObjects.includes(noun) ? `${noun} ${verb}` : verb;
 }
 
 function buildAdvice(
   cv: ScoredCv,
-  { line, diagnosis }: LineFacts,
+  { line, diagnosis, isBullet }: LineFacts,
   issue: ReadabilityIssue,
   rewrite: string | null,
 ): string {
   const advice = CV_ADVICE[cv.adviceLanguage];
   const quote = formatQuote(diagnosis?.quote ?? line.text, cv.language);
   if (issue === 'duplicate') return advice.duplicate;
+  if (issue === 'unneeded' && isBullet) return advice.catchAllDuty;
   if (issue === 'tooLong') {
     const wordCount = splitWords(line.text).length;
-    return diagnosis?.rewrite ? advice.paragraph(wordCount) : advice.longSentence(wordCount, MAX_BULLET_WORD_COUNT);
+    if (rewrite && wordCount <= MAX_BULLET_WORD_COUNT) return advice.dutyList(splitSentences(rewrite).length);
+    return rewrite ? advice.paragraph(wordCount) : advice.longSentence(wordCount, MAX_BULLET_WORD_COUNT);
   }
   if (issue !== 'dutyWording') return advice[issue](quote);
   const verb = rewrite && findNewVerb(line.text, rewrite, cv.language);
@@ -47,10 +51,10 @@ function buildAdvice(
 function findRewrite(cv: ScoredCv, lineFacts: LineFacts): string | null {
   if (lineFacts.isBullet) return findBulletRewrite(cv, lineFacts);
   const { line, diagnosis } = lineFacts;
-  // A composed summary replaces only a single sentence with no number or name, so that no fact of the user's is dropped.
+  // A composed summary replaces only a single sentence with no number, name or list of skills, so that no fact of the user's is dropped.
   const summaryLineCount = cv.lines.filter(({ section, kind }) => section === 'summary' && kind !== 'heading').length;
   const isReplaceable = summaryLineCount === 1 && splitSentences(line.text).length === 1 && !hasNumberOrName(line.text);
-  return diagnosis?.rewrite ?? (isReplaceable ? composeSummary(cv) : null);
+  return (isReplaceable && lineFacts.keywordIds.length <= 1 ? composeSummary(cv) : null) ?? diagnosis?.rewrite ?? null;
 }
 
 /** Returns the points that the CV gains once the user's own wording clears the line's issue. */

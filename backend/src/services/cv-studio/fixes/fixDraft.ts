@@ -1,3 +1,4 @@
+import type { JobFunction } from '@kerteriz/shared/career';
 import type { CvEntry, CvLine } from '@kerteriz/shared/cv';
 import type { CvFixKind, FixDetails } from '@kerteriz/shared/cv-studio';
 import type { Language } from '@kerteriz/shared/locale';
@@ -19,6 +20,7 @@ export interface ScoredCv {
   roles: CvEntry[];
   /** The job that ended last, wherever it stands. */
   latestJob: CvEntry | undefined;
+  jobFunction: JobFunction;
   atsScore: AtsScore;
   language: Language;
   adviceLanguage: Language;

@@ -1,14 +1,14 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import { ATS_WEIGHTS } from '@kerteriz/shared/cv-studio';
 import type { Language } from '@kerteriz/shared/locale';
-import { foldText, splitWords, toLowerCase } from '@kerteriz/shared/text';
+import { foldText, splitWords } from '@kerteriz/shared/text';
 import sortBy from 'lodash/sortBy.js';
-import { CV_ADVICE } from '../../../locales/cvStudio.ts';
-import { getImpliedKeywordIds, getKeyword, type Keyword } from '../../keywords/index.ts';
+import { CV_ADVICE, CV_WORDING } from '../../../locales/cvStudio.ts';
+import { getCoreKeywords, getImpliedKeywordIds, getKeyword, type Keyword } from '../../keywords/index.ts';
 import { listDistinctBullets } from '../scoring/bullets.ts';
 import { isBodyLine, type LineFacts } from '../scoring/lineFacts.ts';
-import { appendNote, removeFinalPunctuation } from '../wording/sentences.ts';
-import { isCommonWord } from '../wording/turkishObjects.ts';
+import { insertIntoSentence } from '../wording/insertion.ts';
+import { appendNote, removeFinalPunctuation, splitSentences } from '../wording/sentences.ts';
 import { createFixDraft, getCorrectedText, type FixDraft, type ScoredCv } from './fixDraft.ts';
 import { findNumberSubjects } from './numberSubjects.ts';
 import { formatInlineLabel } from './summary.ts';
@@ -16,21 +16,32 @@ import { formatInlineLabel } from './summary.ts';
 const MAX_KEYWORD_FIX_COUNT = 3;
 
 const MAX_BULLET_PLACEMENT_COUNT = 10;
+const SPECIALIST_RATIO = 4;
 const STEM_LENGTH = 5;
-const GENERIC_STEM_PATTERN = /yonet|manag|anal[iy]|surec|takib|finan|devel|gelis|s[iy]ste|desig|tasar/;
+const GENERIC_STEM_PATTERN =
+  /yonet|manag|anal[iy]|surec|takib|finan|devel|gelis|s[iy]ste|desig|tasar|satis|sales|marke|pazar|muste|custo|tedar|suppl|hazir|planl|plann|perfo/;
+const KEYWORD_PHRASE_PATTERN = / (kullanarak|kapsamında|using|under|as part of|reaching|serving) /;
 
 interface Placement {
   line: CvLine;
   suggestion: string;
 }
 
+/** Works the keyword into a bullet of one sentence. Returns null when no rule is safe or the bullet has such a phrase. */
+function insertKeyword(text: string, keyword: Keyword, language: Language): string | null {
+  if (KEYWORD_PHRASE_PATTERN.test(text) || splitSentences(text).length > 1) return null;
+  const phraseName = keyword.category === 'tool' || keyword.category === 'standard' ? keyword.category : 'skill';
+  const adverbials = CV_WORDING[language].keywordPhrases[phraseName](formatInlineLabel(keyword, language));
+  return insertIntoSentence(
+    text,
+    language,
+    (inserter, statement) =>
+      adverbials.map((adverbial) => inserter.insertAdverbial(statement, adverbial)).find(Boolean) ?? null,
+  );
+}
+
 function addKeywordToBullet(text: string, keyword: Keyword, language: Language): string {
-  const label = formatInlineLabel(keyword, language);
-  const isSimpleSentence = !/[,;(]|\. | (ile|using|with|in) |kullan/.test(text);
-  if (keyword.category !== 'tool' || !isSimpleSentence) return appendNote(text, label);
-  if (language === 'en') return `${removeFinalPunctuation(text)} using ${label}.`;
-  if (!isCommonWord(text.split(' ')[0])) return appendNote(text, label);
-  return `${label} kullanarak ${toLowerCase(text.charAt(0), 'tr')}${text.slice(1)}`;
+  return insertKeyword(text, keyword, language) ?? appendNote(text, formatInlineLabel(keyword, language));
 }
 
 /** A plain list gets one more item. A list with categories or levels gets a new line, which claims neither. */
@@ -74,7 +85,10 @@ function listPlacements(
     line: bullet.line,
     suggestion: addKeywordToBullet(getCorrectedText(cv, bullet), keyword, cv.language),
   }));
-  const relatedIndex = bullets.findIndex((bullet) => isRelated(bullet, keyword, cv.language));
+  const relatedIndex = bullets.findIndex(
+    (bullet) =>
+      isRelated(bullet, keyword, cv.language) && insertKeyword(getCorrectedText(cv, bullet), keyword, cv.language),
+  );
   return {
     candidates: [...bulletPlacements, ...skillPlacements],
     proposal: bulletPlacements[relatedIndex] ?? skillPlacements[0],
@@ -107,6 +121,14 @@ function draftKeywordFix(cv: ScoredCv, keyword: Keyword, namingLine: CvLine | un
   ];
 }
 
+/** The function's usual keywords do not suit a CV whose backed keywords are nearly all from a niche. */
+function isSpecialistCv({ atsScore, jobFunction }: ScoredCv): boolean {
+  const coreIds = getCoreKeywords(jobFunction).map(({ id }) => id);
+  const backedItems = atsScore.keywords.items.filter(({ status }) => status === 'backed');
+  const coreCount = backedItems.filter(({ id }) => coreIds.includes(id)).length;
+  return backedItems.length - coreCount >= SPECIALIST_RATIO * (coreCount + 1);
+}
+
 /** Offers the skills that the CV claims with no backing, then those that it lacks. The user confirms each one. */
 export function draftKeywordFixes(cv: ScoredCv): FixDraft[] {
   if (cv.atsScore.points.keywords === ATS_WEIGHTS.keywords) return [];
@@ -117,9 +139,14 @@ export function draftKeywordFixes(cv: ScoredCv): FixDraft[] {
     const isAddable = keyword && keyword.category !== 'language' && keyword.category !== 'field';
     return isAddable && status === (namingLine ? 'listed' : 'missing') ? [{ keyword, namingLine }] : [];
   });
+  const isSpecialist = isSpecialistCv(cv);
   const fixes = candidates
+    .filter(({ namingLine }) => namingLine || !isSpecialist)
     .slice(0, MAX_KEYWORD_FIX_COUNT)
     .flatMap(({ keyword, namingLine }) => draftKeywordFix(cv, keyword, namingLine));
   // One question at a time: the next keyword joins the queue once this one is in the CV.
-  return sortBy(fixes, ({ hasRewrite }) => !hasRewrite).map((fix, index) => ({ ...fix, isOptional: index > 0 }));
+  return sortBy(fixes, [({ scoreGain }) => scoreGain <= 0, ({ hasRewrite }) => !hasRewrite]).map((fix, index) => ({
+    ...fix,
+    isOptional: index > 0 || fix.scoreGain <= 0,
+  }));
 }

@@ -5,6 +5,7 @@ import { CV_ADVICE } from '../../../locales/cvStudio.ts';
 import { listDistinctBullets } from '../scoring/bullets.ts';
 import type { LineFacts } from '../scoring/lineFacts.ts';
 import { GRAMMARS } from '../wording/diagnoseLine.ts';
+import { insertIntoSentence } from '../wording/insertion.ts';
 import { appendNote, removeFinalPunctuation, splitSentences } from '../wording/sentences.ts';
 import {
   createFixDraft,
@@ -14,15 +15,41 @@ import {
   type FixDraft,
   type ScoredCv,
 } from './fixDraft.ts';
-import { FALLBACK_SUBJECT, findNumberSubjects, SOURCE_HINTS, type NumberSubject } from './numberSubjects.ts';
+import {
+  FALLBACK_SUBJECT,
+  findNumberSubjects,
+  PERCENT_CHANGE_SUBJECT,
+  SOURCE_HINTS,
+  type NumberSubject,
+} from './numberSubjects.ts';
 
 /** Stands in for the user's answer while the score gain is measured. It is never shown or stored. */
 const SIMULATED_ANSWER = { value: 12, before: 12, after: 6 };
 const MAX_QUEUED_QUESTION_COUNT = 3;
 
+function addPercentChange(sentence: string, language: Language): string | null {
+  return insertIntoSentence(sentence, language, (inserter, statement) => inserter.insertPercentChange(statement));
+}
+
+/** Works the subject's number into `sentence`, or adds it in parentheses when no rule is safe. */
 function addPhrase(sentence: string, subject: NumberSubject, language: Language): string {
-  const { phrase } = subject[language];
-  return isChangePrompt(subject) ? `${removeFinalPunctuation(sentence)}; ${phrase}.` : appendNote(sentence, phrase);
+  const { phrase, adverbial } = subject[language];
+  if (isChangePrompt(subject)) return `${removeFinalPunctuation(sentence)}; ${phrase}.`;
+  const rewrite =
+    subject === PERCENT_CHANGE_SUBJECT
+      ? addPercentChange(sentence, language)
+      : insertIntoSentence(
+          sentence,
+          language,
+          (inserter, statement) =>
+            inserter.insertQuantity(statement, phrase) ??
+            (adverbial ? inserter.insertAdverbial(statement, adverbial) : null),
+        );
+  return rewrite ?? appendNote(sentence, phrase);
+}
+
+function listSubjects(sentence: string, language: Language): NumberSubject[] {
+  return addPercentChange(sentence, language) ? [PERCENT_CHANGE_SUBJECT] : findNumberSubjects(sentence, language);
 }
 
 /** Returns the subject's own sentence for a bullet that says only that the user was responsible for it. */
@@ -38,7 +65,7 @@ function buildTemplate(cv: ScoredCv, bullet: LineFacts, subject: NumberSubject):
   const sentences = splitSentences(getCorrectedText(cv, bullet));
   const subjectIndex = Math.max(
     0,
-    sentences.findIndex((sentence) => findNumberSubjects(sentence, cv.language).includes(subject)),
+    sentences.findIndex((sentence) => listSubjects(sentence, cv.language).includes(subject)),
   );
   return (
     buildOwnerSentence(bullet.line.text, subject, cv.language) ??
@@ -66,23 +93,27 @@ function draftNumberFix(cv: ScoredCv, bullet: LineFacts, subject: NumberSubject)
   );
 }
 
-/** Asks a question for every bullet with no number. A repeated question, or one that full points do not need, is optional. */
+function needsRewordingFirst({ diagnosis }: LineFacts): boolean {
+  return diagnosis?.issue === 'tooLong' || (diagnosis?.issue === 'dutyWording' && !diagnosis.rewrite);
+}
+
+/** Asks a question for every bullet with no number. It is optional when repeated, not needed for full points, or the bullet needs rewording first. */
 export function draftNumberFixes(cv: ScoredCv): FixDraft[] {
   const bullets = listDistinctBullets(cv.facts).filter(
-    (bullet) => bullet.quantifiedSentenceCount === 0 && !bullet.isKeywordList,
+    (bullet) => bullet.quantifiedSentenceCount === 0 && !bullet.isKeywordList && bullet.diagnosis?.issue !== 'unneeded',
   );
   const usedSubjects = new Set([FALLBACK_SUBJECT]);
   const candidates = bullets.slice(0, MAX_FIXES_PER_KIND).map((bullet) => {
-    const [subject = FALLBACK_SUBJECT] = findNumberSubjects(bullet.line.text, cv.language);
-    const isWeakQuestion = usedSubjects.has(subject) || bullet.diagnosis?.issue === 'tooLong';
+    const [subject = FALLBACK_SUBJECT] = listSubjects(getCorrectedText(cv, bullet), cv.language);
+    const isWeakQuestion = usedSubjects.has(subject);
     usedSubjects.add(subject);
-    return { fix: draftNumberFix(cv, bullet, subject), isWeakQuestion };
+    return { fix: draftNumberFix(cv, bullet, subject), isWeakQuestion, isDeferred: needsRewordingFirst(bullet) };
   });
 
   const { targetCount, quantifiedCount } = cv.atsScore.quantification;
   const queuedCount = Math.min(targetCount - quantifiedCount, MAX_QUEUED_QUESTION_COUNT);
-  return sortBy(candidates, 'isWeakQuestion').map(({ fix, isWeakQuestion }, index) => ({
+  return sortBy(candidates, ['isDeferred', 'isWeakQuestion']).map(({ fix, isWeakQuestion, isDeferred }, index) => ({
     ...fix,
-    isOptional: index >= queuedCount || (isWeakQuestion && index > 0),
+    isOptional: isDeferred || index >= queuedCount || (isWeakQuestion && index > 0),
   }));
 }

@@ -1,21 +1,27 @@
 import { numberPromptSchema } from '@kerteriz/shared/cv-studio';
-import { localizedTextSchema, type Language } from '@kerteriz/shared/locale';
+import { localizedTextSchema, type Language, type Localized } from '@kerteriz/shared/locale';
+import { foldText } from '@kerteriz/shared/text';
+import escapeRegExp from 'lodash/escapeRegExp.js';
 import { z } from 'zod';
 import { loadContent } from '../../../loadContent.ts';
 import { termListSchema } from '../wording/lexicon.ts';
 import { createTermMatcher } from '../wording/sentences.ts';
+import { NOUN_SUFFIXES } from '../wording/turkishVocabulary.ts';
 
 const sourceSchema = z.enum(['records', 'dashboard', 'review', 'calendar', 'colleague']);
 const wordingSchema = z.strictObject({
   terms: termListSchema.default([]),
+  excludedTerms: termListSchema.default([]),
   question: z.string(),
   unit: z.string(),
   phrase: z.string(),
+  adverbial: z.string().optional(),
   ownerSentence: z.string().optional(),
 });
 const subjectSchema = z.strictObject({
   type: numberPromptSchema.shape.type,
   source: sourceSchema,
+  isGeneric: z.boolean().default(false),
   relatedKeywords: termListSchema.default([]),
   tr: wordingSchema,
   en: wordingSchema,
@@ -27,16 +33,37 @@ const content = loadContent(
   z.strictObject({
     sourceHints: z.record(sourceSchema, localizedTextSchema),
     subjects: z.record(z.string(), subjectSchema),
+    percentChange: subjectSchema,
     fallback: subjectSchema,
   }),
 );
 
 export const NUMBER_SUBJECTS = Object.values(content.subjects);
+export const PERCENT_CHANGE_SUBJECT = content.percentChange;
 export const FALLBACK_SUBJECT = content.fallback;
 export const SOURCE_HINTS = content.sourceHints;
 
-/** Returns the subjects that `sentence` is about, most specific first. */
+const INFLECTION_SUFFIXES: Localized = { tr: NOUN_SUFFIXES, en: '(?:e?s|e?d|ing)?' };
+
+function buildTermPattern(subject: NumberSubject, language: Language): RegExp {
+  const terms = subject[language].terms.map((term) => escapeRegExp(foldText(term)).replaceAll('\\*', '[a-z]{0,20}'));
+  return new RegExp(`\\b(?:${terms.join('|')})${INFLECTION_SUFFIXES[language]}\\b`);
+}
+
+const SUBJECT_PATTERNS = NUMBER_SUBJECTS.map((subject) => ({
+  subject,
+  patterns: { tr: buildTermPattern(subject, 'tr'), en: buildTermPattern(subject, 'en') },
+}));
+
+/** Returns the subjects that `sentence` is about, most specific first. "Sales team" is about a team, not about sales. */
 export function findNumberSubjects(sentence: string, language: Language): NumberSubject[] {
-  const hasTerm = createTermMatcher(sentence);
-  return NUMBER_SUBJECTS.filter((subject) => subject[language].terms.some(hasTerm));
+  const foldedSentence = foldText(sentence);
+  const matches = SUBJECT_PATTERNS.flatMap(({ subject, patterns }) => {
+    const match = patterns[language].exec(foldedSentence);
+    return match && !subject[language].excludedTerms.some(createTermMatcher(sentence))
+      ? { subject, start: match.index, end: match.index + match[0].length }
+      : [];
+  });
+  const headStarts = matches.filter(({ subject }) => !subject.isGeneric).map(({ start }) => start);
+  return matches.filter(({ end }) => !headStarts.includes(end + 1)).map(({ subject }) => subject);
 }

@@ -27,15 +27,17 @@ export function listBulletKeywords({ facts, language }: ScoredCv): Keyword[] {
   );
 }
 
-/** Returns the quantified bullet of an entry that says most: a change outranks an amount, which outranks a count. */
+/** A change outranks an amount, which outranks a count. A count has rank 0. */
+function rankResult({ line }: LineFacts): number {
+  return 2 * Number(/%|from \d|[dt][ae]n \d/.test(line.text)) + Number(/[₺$€]|\b(TL|TRY)\b/.test(line.text));
+}
+
+/** Returns the quantified bullet of an entry that says most. */
 export function findBestResult({ facts }: ScoredCv, entryId: string): LineFacts | undefined {
   const results = facts.filter(
     ({ line, quantifiedSentenceCount }) => line.entryId === entryId && quantifiedSentenceCount > 0,
   );
-  return maxBy(
-    results,
-    ({ line }) => 2 * Number(/%|from \d|[dt][ae]n \d/.test(line.text)) + Number(/[₺$€]|\b(TL|TRY)\b/.test(line.text)),
-  );
+  return maxBy(results, rankResult);
 }
 
 /** Builds a summary from the CV's own title, skills and best result. Returns null when it has too few of them. */
@@ -48,6 +50,7 @@ export function composeSummary(cv: ScoredCv): string | null {
   );
   const keywords = scoredIds
     .flatMap((id) => bulletKeywords.find((keyword) => keyword.id === id) ?? [])
+    .toSorted((first, second) => Number(first.category === 'tool') - Number(second.category === 'tool'))
     .slice(0, SUMMARY_KEYWORD_COUNT);
   if (!role?.title || keywords.length < 2) return null;
 
@@ -57,5 +60,6 @@ export function composeSummary(cv: ScoredCv): string | null {
   );
   const opening = capitalizeFirstLetter(CV_WORDING[cv.language].summary(role.title.text, skills), cv.language);
   const result = findBestResult(cv, role.id);
-  return result?.sentenceCount === 1 ? `${opening} ${removeFinalPunctuation(getCorrectedText(cv, result))}.` : opening;
+  const isWorthRepeating = result?.sentenceCount === 1 && rankResult(result) > 0 && result.diagnosis?.rewrite !== null;
+  return isWorthRepeating ? `${opening} ${removeFinalPunctuation(getCorrectedText(cv, result))}.` : opening;
 }

@@ -1,6 +1,7 @@
 import { JOB_FUNCTIONS, type JobFunction } from '@kerteriz/shared/career';
 import type { AtsBreakdown, KeywordEvidence } from '@kerteriz/shared/cv-studio';
 import type { Language } from '@kerteriz/shared/locale';
+import intersection from 'lodash/intersection.js';
 import maxBy from 'lodash/maxBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
@@ -14,7 +15,7 @@ export type KeywordTarget = { jobFunction: JobFunction } | { keywordIds: string[
 /** With no posting, this many backed keywords of the function earn full points. */
 const FUNCTION_TARGET_COUNT = 15;
 /** The rest must be core keywords of the function, which most of its postings ask for. */
-const MAX_SPECIALIST_COUNT = 5;
+const MAX_SPECIALIST_COUNT = 12;
 const MAX_MISSING_COUNT = 8;
 const CREDITS: Record<KeywordEvidence['status'], number> = { backed: 1, listed: 0.4, missing: 0 };
 
@@ -83,7 +84,10 @@ export function scoreKeywords(
 /** Returns the function that the CV's keywords point to, for a user who has not chosen one. */
 export function inferJobFunction(facts: LineFacts[]): JobFunction {
   const keywords = listNamedKeywords(facts).filter(({ functions }) => functions.length > 0);
+  // A core keyword votes twice, which separates neighbours such as finance and accounting.
   const countVotes = (jobFunction: JobFunction): number =>
-    sumBy(keywords, ({ functions }) => (functions.includes(jobFunction) ? 1 / functions.length : 0));
+    sumBy([...keywords, ...intersection(keywords, getCoreKeywords(jobFunction))], ({ functions }) =>
+      functions.includes(jobFunction) ? 1 / functions.length : 0,
+    );
   return (keywords.length > 0 && maxBy(JOB_FUNCTIONS, countVotes)) || 'operations';
 }

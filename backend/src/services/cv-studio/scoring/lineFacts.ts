@@ -3,7 +3,7 @@ import type { Language } from '@kerteriz/shared/locale';
 import { detectLanguage, foldText, splitWords } from '@kerteriz/shared/text';
 import memoize from 'lodash/memoize.js';
 import sumBy from 'lodash/sumBy.js';
-import { findKeywords, getImpliedKeywordIds } from '../../keywords/index.ts';
+import { findKeywords, findKeywordsAndParaphrases, getImpliedKeywordIds } from '../../keywords/index.ts';
 import { diagnoseBullet, diagnoseDetail, diagnoseSummary, type Diagnosis } from '../wording/diagnoseLine.ts';
 import { splitSentences } from '../wording/sentences.ts';
 import { isQuantified } from './quantification.ts';
@@ -50,18 +50,20 @@ function isBulletLine(line: CvLine): boolean {
   return line.kind === 'bullet' || splitWords(line.text).length >= MIN_PARAGRAPH_WORD_COUNT;
 }
 
-function diagnoseLine(line: CvLine, language: Language): Diagnosis | null {
-  if (isBulletLine(line)) return diagnoseBullet(line.text, language);
+function diagnoseLine(line: CvLine, isBullet: boolean, language: Language): Diagnosis | null {
+  if (isBullet) return diagnoseBullet(line.text, language);
   if (line.kind === 'heading' || line.entryId) return null;
   return line.section === 'summary' ? diagnoseSummary(line.text, language) : diagnoseDetail(line.text, language);
 }
 
 function analyzeLine(line: CvLine, language: Language): LineFacts {
   const isBullet = isBulletLine(line);
-  const sentences = isBullet ? splitSentences(line.text) : [];
+  const diagnosis = diagnoseLine(line, isBullet, language);
+  // A list of duties counts as the bullets that it splits into, so that splitting it costs no points.
+  const sentences = isBullet ? splitSentences(diagnosis?.rewrite ?? line.text) : [];
   const quantifiedSentenceCount = sentences.filter(isQuantified).length;
-  const diagnosis = diagnoseLine(line, language);
-  const matches = isBodyLine(line) || line.kind === 'title' ? findKeywords(line.text) : [];
+  const findMatches = isBullet ? findKeywordsAndParaphrases : findKeywords;
+  const matches = isBodyLine(line) || line.kind === 'title' ? findMatches(line.text) : [];
   return {
     line,
     isBullet,

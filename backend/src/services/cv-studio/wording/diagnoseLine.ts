@@ -4,12 +4,22 @@ import { capitalizeFirstLetter, foldText, splitWords } from '@kerteriz/shared/te
 import type { Tense } from '@kerteriz/shared/turkish';
 import { findKeywords } from '../../keywords/index.ts';
 import { englishGrammar } from './english.ts';
-import { removeFillers } from './fillers.ts';
+import { removeFillers, removePraise } from './fillers.ts';
 import { PHRASES } from './lexicon.ts';
-import { createTermMatcher, hasNumberOrName, removeFinalPunctuation, splitSentences } from './sentences.ts';
+import {
+  createTermMatcher,
+  foldTerm,
+  hasNumberOrName,
+  removeFinalPunctuation,
+  splitSentences,
+  splitTrailingNote,
+} from './sentences.ts';
 import { turkishGrammar } from './turkish.ts';
 
 export const MAX_BULLET_WORD_COUNT = 32;
+const MAX_BULLET_SENTENCE_COUNT = 2;
+/** A longer line says more than its catch-all phrase or personal detail. */
+const MAX_UNNEEDED_WORD_COUNT = 8;
 
 /** Each function takes one sentence without its closing punctuation. */
 interface Grammar {
@@ -33,12 +43,13 @@ export interface Diagnosis {
 
 /** Applies `rewrite` to the body of `sentence`. A changed sentence gets a capital and a period. */
 function rewriteBody(sentence: string, language: Language, rewrite: (body: string) => string | null): string {
-  const body = removeFinalPunctuation(sentence);
+  const [body, note] = splitTrailingNote(removeFinalPunctuation(sentence));
   const newBody = rewrite(body) ?? body;
   if (newBody === body) return sentence;
   // An unchanged first word keeps its letter case: "e-Fatura", "iOS".
   const isStartUnchanged = newBody.split(' ')[0] === body.split(' ')[0];
-  return `${(isStartUnchanged ? newBody : capitalizeFirstLetter(newBody, language)).replace(/\.$/, '')}.`;
+  const newSentence = (isStartUnchanged ? newBody : capitalizeFirstLetter(newBody, language)) + note;
+  return newSentence.replace(/\.?$/, '.');
 }
 
 /** Returns the runs of consecutive words of `text` that `rewrite` no longer has. */
@@ -56,9 +67,31 @@ function findVagueRole(text: string, language: Language): string | undefined {
   return verbPhrase.startsWith('olarak') ? undefined : PHRASES[language].vagueRoles.find(createTermMatcher(verbPhrase));
 }
 
+function findCatchAllDuty(text: string, language: Language): string | undefined {
+  const isSingleDuty = text.split(' ').length <= MAX_UNNEEDED_WORD_COUNT && !/,| (ve|and) /.test(text);
+  return isSingleDuty ? PHRASES[language].catchAllDuties.find(createTermMatcher(text)) : undefined;
+}
+
+/** Returns the words of `text` that stand where `rewrite` has its verb. */
+function findReplacedWords(text: string, rewrite: string, language: Language): string {
+  const removedText = findRemovedPhrases(text, rewrite).join(' ');
+  if (language === 'en') return removedText.split(/,? /)[0] || text;
+  const removedWords = splitWords(removedText);
+  const words = splitWords(splitTrailingNote(removeFinalPunctuation(text))[0]);
+  const word = removedWords.at(-1) ?? words.at(-1) ?? text;
+  const isFullVerb = /(m[ae]k|m[ae]s[ıi]|d[ıiuü]r?|t[ıiuü]r|y[ıi]m|yor)$/.test(word) && !/^(etm|edil|olm)/.test(word);
+  const index = words.lastIndexOf(word);
+  return (isFullVerb && removedWords.length > 0) || words[index - 1] === 've'
+    ? word
+    : words.slice(Math.max(0, index - 1), index + 1).join(' ');
+}
+
 /** Returns the main wording problem of a bullet, with a rewrite that also solves its lesser ones. */
 export function diagnoseBullet(bulletText: string, language: Language, tense: Tense = 'past'): Diagnosis | null {
   const { rewriteDuty, findDutyPhrase, shortenSentence } = GRAMMARS[language];
+  const catchAllDuty = findCatchAllDuty(bulletText, language);
+  if (catchAllDuty) return { issue: 'unneeded', quote: catchAllDuty, rewrite: null };
+
   const sentences = splitSentences(bulletText);
   const shortSentences = sentences.map((sentence) =>
     rewriteBody(sentence, language, (body) => shortenSentence(removeFillers(body, language))),
@@ -72,17 +105,14 @@ export function diagnoseBullet(bulletText: string, language: Language, tense: Te
   const shortText = shortSentences.join(' ');
   const activeText = activeSentences.join(' ');
 
-  if (splitWords(activeText).length > MAX_BULLET_WORD_COUNT) {
-    return { issue: 'tooLong', quote: text, rewrite: sentences.length > 1 ? activeSentences.join('\n') : null };
+  const rows = splitSentences(activeText);
+  if (splitWords(activeText).length > MAX_BULLET_WORD_COUNT || rows.length > MAX_BULLET_SENTENCE_COUNT) {
+    return { issue: 'tooLong', quote: text, rewrite: rows.length > 1 ? rows.join('\n') : null };
   }
-  const dutyPhrase = findDutyPhrase(removeFinalPunctuation(shortText));
+  const dutyPhrase = findDutyPhrase(splitTrailingNote(removeFinalPunctuation(shortText))[0]);
   if (activeText !== shortText) {
-    const changedWords = splitWords(findRemovedPhrases(shortText, activeText).join(' ') || shortText);
-    return {
-      issue: 'dutyWording',
-      quote: dutyPhrase ?? changedWords.at(language === 'en' ? 0 : -1) ?? text,
-      rewrite: activeText,
-    };
+    const quote = dutyPhrase ?? findReplacedWords(shortText, activeText, language);
+    return { issue: 'dutyWording', quote, rewrite: activeText };
   }
   if (dutyPhrase) return { issue: 'dutyWording', quote: dutyPhrase, rewrite: null };
   if (shortText !== text)
@@ -98,7 +128,9 @@ export function diagnoseSummary(text: string, language: Language): Diagnosis | n
   if (!cliches[0]) return null;
 
   const sentences = splitSentences(text).flatMap((sentence) => {
-    const plainSentence = rewriteBody(sentence, language, (body) => removeFillers(body, language));
+    const plainSentence = rewriteBody(sentence, language, (body) =>
+      removePraise(removeFillers(body, language), language),
+    );
     const isOnlyPraise =
       listCliches(plainSentence).length > 0 && !hasNumberOrName(sentence) && findKeywords(sentence).length === 0;
     return isOnlyPraise ? [] : plainSentence;
@@ -108,12 +140,16 @@ export function diagnoseSummary(text: string, language: Language): Diagnosis | n
   return { issue: 'cliche', quote: removedCliche || cliches[0], rewrite: removedCliche ? rewrite : null };
 }
 
-/** Finds a line that holds only a personal detail or "references on request". */
+/** Finds a line that holds only a document title, a personal detail or "references on request". */
 export function diagnoseDetail(text: string, language: Language): Diagnosis | null {
-  const foldedText = foldText(text);
-  const quote = PHRASES[language].unneededLabels.find((label) => foldedText.startsWith(foldText(label)));
-  const isSingleDetail = text.split(':').length <= 2 && !/[|@·•]/.test(text) && splitWords(text).length <= 7;
-  return quote && isSingleDetail && (quote.includes(' ') || text.includes(':'))
+  const foldedText = ` ${foldText(text)}`;
+  if (PHRASES[language].documentTitles.some((title) => foldTerm(title) === foldedText))
+    return { issue: 'unneeded', quote: text, rewrite: null };
+  const quote = PHRASES[language].unneededLabels.find((label) => foldedText.startsWith(foldTerm(label)));
+  if (!quote) return null;
+  const isSingleDetail =
+    text.split(':').length <= 2 && !/[|@·•]/.test(text) && splitWords(text).length <= MAX_UNNEEDED_WORD_COUNT;
+  return isSingleDetail && (quote.includes(' ') || text.includes(':'))
     ? { issue: 'unneeded', quote, rewrite: null }
     : null;
 }

@@ -6,7 +6,7 @@ const PAST_FORMS_BY_GERUND = new Map([
 ]);
 const DUTY_PATTERN =
   /^(?:I )?(?:was |am )?(responsible for|in charge of|accountable for|tasked with|(?:duties|responsibilities) included?):? /i;
-const ACTION_NOUN_PATTERN = /^(?:the )?([a-z]+)(?: and ([a-z]+))? of (.+)$/i;
+const ACTION_NOUN_PATTERN = /^(?:the )?([a-z-]+)(?: and ([a-z]+))? of (.+)$/i;
 /** A person is not "handled", and neither is a result. */
 const UNHANDLEABLE_PATTERN =
   /%|\b(increase|growth|reduction|improvement|success|safety|quality|teams?|staff|people|employees|engineers)\b/i;
@@ -43,6 +43,11 @@ function conjugateActionNouns(phrase: string): string | null {
   return verbs.includes(undefined) ? null : `${verbs.join(' and ')} ${object}`;
 }
 
+function conjugateCoordination(phrase: string): string | null {
+  const partners = /^coordination (with (?:(?! of |ing ).)+)$/i.exec(phrase)?.[1];
+  return partners ? `coordinated ${partners}` : null;
+}
+
 /** Returns the noun phrase that `sentence` says the user was responsible for. */
 function readResponsibility(sentence: string): string | null {
   const object = sentence.replace(DUTY_PATTERN, '');
@@ -55,6 +60,7 @@ function rewriteDuty(sentence: string): string | null {
   return (
     conjugateActionNouns(phrase) ??
     conjugateGerunds(phrase) ??
+    conjugateCoordination(phrase) ??
     (object && !UNHANDLEABLE_PATTERN.test(object) ? `handled ${object}` : null)
   );
 }

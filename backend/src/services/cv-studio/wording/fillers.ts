@@ -27,3 +27,27 @@ export function removeFillers(sentence: string, language: Language): string {
     return article ? (chooseArticle(nextWord ?? '') ?? match) : '';
   });
 }
+
+function buildPraiseList(language: Language): string {
+  const adjective = `(?:${PHRASES[language].praiseAdjectives.join('|')})`;
+  return `${adjective}(?:(?:,|,? ve|,? and) ${adjective}){0,6}`;
+}
+
+const PRAISE_PATTERNS: Localized<RegExp> = {
+  // A title of up to four words must end the sentence. "Dinamik" with no article can start a term.
+  tr: new RegExp(
+    `(?:^|(?<=sahip|deneyimli|tecrübeli|olan), )${buildPraiseList('tr')}(?: bir|(?<!dinamik|yenilikçi))(?=(?: (?!ve |bir |olarak )\\p{L}+){1,4}(?<=[ıiuü]m?)(?<!yorum|[dt][ıiuü]m|kt[ae]y[ıi]m|sahibim|biriyim|kişiyim|insanım|bireyim)$)`,
+    'u',
+  ),
+  en: new RegExp(
+    `^(?:an? )?${buildPraiseList('en')}(?= (?!(?:and|about|in|with|to|for|team player|individual|person)\\b))`,
+  ),
+};
+
+/** Removes the self-praise before a job title: `Sonuç odaklı makine mühendisi` gives `makine mühendisi`. */
+export function removePraise(sentence: string, language: Language): string {
+  const match = PRAISE_PATTERNS[language].exec(toLowerCase(sentence, language));
+  return match
+    ? (sentence.slice(0, match.index) + sentence.slice(match.index + match[0].length)).trimStart()
+    : sentence;
+}

@@ -4,8 +4,8 @@ import memoize from 'lodash/memoize.js';
 const SENTENCE_BOUNDARY_PATTERN =
   /(?<=[.!?])(?<!(?:^|[ .])(?:\p{L}|\d{1,2}|Ltd|Şti|San|Tic|Inc|Co|Dr|Prof|vb|vs|örn)\.) (?=\p{Lu})/u;
 
-// The terms come from content files, so the cache is bounded.
-const foldTerm = memoize((term: string) => ` ${foldText(term)}`);
+/** Returns `term` folded, after a space. The terms come from content files, so the cache is bounded. */
+export const foldTerm = memoize((term: string) => ` ${foldText(term)}`);
 
 export function splitSentences(text: string): string[] {
   return text.replace(/\s+/g, ' ').trim().split(SENTENCE_BOUNDARY_PATTERN);
@@ -30,4 +30,10 @@ export function createTermMatcher(text: string): (term: string) => boolean {
 
 export function hasNumberOrName(sentence: string): boolean {
   return /\d| \p{Lu}\p{L}/u.test(sentence);
+}
+
+/** Splits a sentence with no closing punctuation into its statement and the parenthesis that ends it, if any. */
+export function splitTrailingNote(body: string): [statement: string, note: string] {
+  const index = body.endsWith(')') ? body.lastIndexOf(' (') : -1;
+  return index < 0 ? [body, ''] : [body.slice(0, index), body.slice(index)];
 }

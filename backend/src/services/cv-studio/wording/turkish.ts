@@ -1,16 +1,33 @@
-import { toLowerCase } from '@kerteriz/shared/text';
+import { capitalizeFirstLetter, toLowerCase } from '@kerteriz/shared/text';
 import { conjugateFirstPerson, inflectPossessive, type Tense } from '@kerteriz/shared/turkish';
 import { TURKISH } from './lexicon.ts';
-import { conjugateClauses, VERBS_BY_PASSIVE_STEM } from './turkishClauses.ts';
-import { isBeforeConjunction, isGenitive, isProcessObject, normalizeWord, parseAblative } from './turkishObjects.ts';
+import { conjugateClauses } from './turkishClauses.ts';
+import {
+  isAdverbial,
+  isBeforeConjunction,
+  isGenitive,
+  isProcessObject,
+  normalizeWord,
+  parseAblative,
+} from './turkishObjects.ts';
+import { findPassiveVerb, rewritePassive } from './turkishPassive.ts';
 
 /** Returns the rewritten sentence, or null when the rule does not apply or cannot guarantee its grammar. */
 type Rule = (sentence: string, tense: Tense) => string | null;
 
 const RESPONSIBILITY_PATTERN = / (sorumlu(?:ydum|yum| oldum| olmak| olarak (?:çalıştım|görev yaptım))?)$/;
-const VERBAL_NOUN_PATTERN = / (\p{L}{2,30}[ln]m[ae]s[ıi])$/u;
+const VERBAL_NOUN_PATTERN = / (\p{L}{2,30}(?: edilmesi|[ln]m[ae]s[ıi]))$/u;
+/** A label, a verbal noun or a finite verb before the last duty, which a verb at the end cannot govern. */
+const MIXED_LIST_PATTERN =
+  /[;:]|([ln]m[ae]s[ıi]|m[ae]k|yorum|(?<!üre|yöne|eği|dene|tanı|dağı|yar)[dt][ıiuü]m|[ln]d[ıiuü])(,| ve )/i;
+const MIN_DUTY_LIST_LENGTH = 3;
 const INFINITIVE_PATTERN = /(?<= )(?!yemek|ekmek)(\p{Ll}{2,30}?)m[ae]k(t[ae]y[ıi]m)?(?=$|,| ve )/gu;
 const LIGHT_VERB_PATTERN = /n[ıiuü] (?:(yaptım|gerçekleştirdim|sağladım)|yapıyorum|gerçekleştiriyorum|sağlıyorum)$/;
+
+/** Returns a rule that gives the first rewrite of `rules`. */
+function combineRules(rules: Rule[]): Rule {
+  return (sentence, tense) => rules.reduce<string | null>((rewrite, rule) => rewrite ?? rule(sentence, tense), null);
+}
 
 /** Returns what `sentence` says the user was responsible for, in the given case. */
 function readResponsibility(sentence: string, form: 'nominative' | 'accusative'): string | null {
@@ -31,11 +48,12 @@ function isTaskNoun(word = ''): boolean {
 /** `Stok takibi` becomes `Stok takibi yaptım`. */
 const completeTaskNoun: Rule = (sentence, tense) => {
   const words = sentence.split(' ');
-  if (!isTaskNoun(words.at(-1)) || /[;:]|[ln]m[ae]s[ıi](,| ve )/.test(sentence)) return null;
+  if (!isTaskNoun(words.at(-1)) || MIXED_LIST_PATTERN.test(sentence)) return null;
   const verb = conjugateFirstPerson('yap', tense);
   if (!words.some(isGenitive)) return `${sentence} ${verb}`;
   const hasOtherTask = words.some((word, index) => isGenitive(word) && isBeforeConjunction(words, index + 1));
-  return isGenitive(words.at(-2)) && !hasOtherTask ? `${inflectPossessive(sentence, 'accusative')} ${verb}` : null;
+  const possessor = words.slice(0, -1).findLast((word) => !TURKISH.adverbs.includes(word));
+  return isGenitive(possessor) && !hasOtherTask ? `${inflectPossessive(sentence, 'accusative')} ${verb}` : null;
 };
 
 /** `Hattın kurulması ve işlerin bakımı` is a clause followed by a task noun. */
@@ -46,8 +64,56 @@ const rewriteClauseAndTask: Rule = (sentence, tense) => {
   return parts.includes(null) ? null : parts.join(' ve ');
 };
 
-const rewriteNounPhrase: Rule = (sentence, tense) =>
-  conjugateClauses(sentence, tense) ?? rewriteClauseAndTask(sentence, tense) ?? completeTaskNoun(sentence, tense);
+/** `OEE takibi ve analizlerin yapılması` has two objects of one verb. */
+const rewriteTaskAndClause: Rule = (sentence, tense) => {
+  const [task = '', clause = '', ...otherParts] = sentence.split(' ve ');
+  const canShareVerb = clause.endsWith(' yapılması') && otherParts.length === 0 && !task.includes(',');
+  const rewrite = canShareVerb && isTaskNoun(task.split(' ').at(-1)) ? conjugateClauses(clause, tense) : null;
+  const isDefinite = clause.split(' ').some(isGenitive);
+  return rewrite && `${isDefinite ? inflectPossessive(task, 'accusative') : task} ve ${rewrite}`;
+};
+
+/** Completes a fragment that ends in a process (`çalışmaları`), an activity (`sipariş açma`) or an outcome. */
+const completeFragment: Rule = (sentence, tense) => {
+  const words = sentence.split(' ');
+  const lastWord = words.at(-1) ?? '';
+  if (words.length < 2 || MIXED_LIST_PATTERN.test(sentence)) return null;
+  const verb = conjugateFirstPerson('yürüt', tense);
+  if (/(?<!program)l[ae]r[ıi]$/.test(lastWord) && isProcessObject(lastWord))
+    return `${inflectPossessive(sentence, 'accusative')} ${verb}`;
+  if (words.some(isGenitive)) return null;
+  if (lastWord === 'kazanımı' && !/,| ve /.test(sentence))
+    return words.with(-1, conjugateFirstPerson('kazan', tense)).join(' ');
+  if (TURKISH.outcomeNouns.includes(lastWord)) return `${sentence} ${conjugateFirstPerson('sağla', tense)}`;
+  const isActivity = /m[ae]$/.test(lastWord) && TURKISH.verbs.includes(lastWord.slice(0, -2));
+  return isActivity && !TURKISH.nouns.includes(lastWord) ? `${sentence} işlerini ${verb}` : null;
+};
+
+const rewriteNounPhrase = combineRules([
+  (sentence, tense) => conjugateClauses(sentence.replace(/ sevk ve idaresi$/, ' yönetimi'), tense),
+  rewriteClauseAndTask,
+  rewriteTaskAndClause,
+  completeTaskNoun,
+  completeFragment,
+]);
+
+/** Gives each duty of a comma-separated list its own sentence. Every duty must have its own object. */
+const splitDutyList: Rule = (sentence, tense) => {
+  const duties = sentence.split(', ');
+  const hasOwnObject = (duty: string): boolean =>
+    !duty
+      .replace(/ ?(\S+ edilmesi|\S+)$/, '')
+      .split(' ')
+      .every((word) => !word || isAdverbial(word));
+  if (duties.length < MIN_DUTY_LIST_LENGTH || !/m[ae]s[ıi], /.test(sentence) || !duties.every(hasOwnObject))
+    return null;
+  const rewrites = duties.map((duty) =>
+    /^\S+ ve /.test(duty) && isTaskNoun(duty.split(' ')[0]) ? null : rewriteNounPhrase(duty, tense),
+  );
+  return rewrites.every((rewrite) => rewrite !== null)
+    ? rewrites.map((rewrite) => capitalizeFirstLetter(rewrite, 'tr')).join('. ')
+    : null;
+};
 
 const rewriteResponsibility: Rule = (sentence, defaultTense) => {
   const duty = readResponsibility(sentence, 'nominative');
@@ -83,34 +149,30 @@ const conjugateInfinitives: Rule = (sentence, tense) => {
   return rewrite === sentence ? null : rewrite;
 };
 
-/** `Aylık raporlar hazırlandı` becomes `Aylık raporlar hazırladım`. */
-const rewritePassive: Rule = (sentence) => {
-  const match = /(l[ae]r)([ıi])? ((?:\p{L}{2,20} )?\p{L}{2,30})d[ıiuü]$/u.exec(sentence);
-  const verb = VERBS_BY_PASSIVE_STEM.get(normalizeWord(match?.[3]));
-  if (!match || !verb || /[,;]| ve |tarafından/.test(sentence)) return null;
-  const subject = sentence.slice(0, match.index) + match[1];
-  const object = match[2] ? inflectPossessive(subject + match[2], 'accusative') : subject;
-  return `${object} ${conjugateFirstPerson(verb, 'past')}`.replaceAll('kullanılarak', 'kullanarak');
-};
-
 /** `Projeye katkı` becomes `Projeye katkı sağladım`, which claims no more than the fragment. */
 const completeContribution: Rule = (sentence, tense) =>
   /[nyr][ae] (katkı|destek)$/.test(sentence) ? `${sentence} ${conjugateFirstPerson('sağla', tense)}` : null;
 
-const DUTY_RULES = [
-  rewriteResponsibility,
-  rewriteNounPhrase,
-  conjugateInfinitives,
-  rewritePassive,
-  completeContribution,
-];
+/** `Denetimlere katılım` becomes `Denetimlere katıldım`. */
+const conjugateParticipation: Rule = (sentence, tense) =>
+  /[nyr][ae] katılım$/.test(sentence) && !MIXED_LIST_PATTERN.test(sentence) && !hasNounClause(sentence)
+    ? sentence.replace(/katılım$/, conjugateFirstPerson('katıl', tense))
+    : null;
 
 export const turkishGrammar = {
-  rewriteDuty: (sentence: string, tense: Tense): string | null =>
-    DUTY_RULES.reduce<string | null>((rewrite, rule) => rewrite ?? rule(sentence, tense), null),
+  rewriteDuty: combineRules([
+    rewriteResponsibility,
+    rewriteNounPhrase,
+    splitDutyList,
+    conjugateInfinitives,
+    rewritePassive,
+    completeContribution,
+    conjugateParticipation,
+  ]),
   findDutyPhrase(sentence: string): string | undefined {
     const lowerCaseSentence = toLowerCase(sentence, 'tr');
-    return (RESPONSIBILITY_PATTERN.exec(lowerCaseSentence) ?? VERBAL_NOUN_PATTERN.exec(lowerCaseSentence))?.[1];
+    const match = RESPONSIBILITY_PATTERN.exec(lowerCaseSentence) ?? VERBAL_NOUN_PATTERN.exec(lowerCaseSentence);
+    return match?.[1] ?? findPassiveVerb(lowerCaseSentence);
   },
   shortenSentence: (sentence: string): string => removeLightVerb(sentence, 'past') ?? sentence,
   readResponsibility: (sentence: string): string | null => readResponsibility(sentence, 'accusative'),

@@ -1,23 +1,11 @@
-import { conjugateFirstPerson, endsWithVowel, getHighVowel, getLowVowel, type Tense } from '@kerteriz/shared/turkish';
+import { conjugateFirstPerson, type Tense } from '@kerteriz/shared/turkish';
 import { TURKISH } from './lexicon.ts';
 import { convertSubjectToObject, isBeforeConjunction, isGenitive, normalizeWord } from './turkishObjects.ts';
+import { convertPassiveConverbs, matchPassiveVerb, type VerbMatch } from './turkishVerbs.ts';
 
-interface Clause {
-  /** The words before the verb. */
-  words: string[];
-  verb: string;
+interface Clause extends VerbMatch {
   /** What joins the clause to the next one. */
   separator: string;
-}
-
-export const VERBS_BY_PASSIVE_STEM = new Map(TURKISH.verbs.map((verb) => [buildPassiveStem(verb), verb]));
-const VERBS_BY_VERBAL_NOUN = new Map(
-  [...VERBS_BY_PASSIVE_STEM].map(([stem, verb]) => [stem + (getLowVowel(stem) === 'a' ? 'ması' : 'mesi'), verb]),
-);
-
-function buildPassiveStem(verb: string): string {
-  if (endsWithVowel(verb)) return `${verb}n`;
-  return verb.replace(/( |kayd)et$/, '$1ed') + getHighVowel(verb) + (verb.endsWith('l') ? 'n' : 'l');
 }
 
 function omitAdverbs(words: string[]): string[] {
@@ -25,11 +13,9 @@ function omitAdverbs(words: string[]): string[] {
 }
 
 /** Reads `words` as a clause that ends in a verbal noun, or in an action noun that has an object. */
-function readClause(words: string[], canShareObject: boolean): Omit<Clause, 'separator'> | null {
-  for (const wordCount of [2, 1]) {
-    const verb = VERBS_BY_VERBAL_NOUN.get(normalizeWord(words.slice(-wordCount).join(' ')));
-    if (verb) return { words: words.slice(0, -wordCount), verb };
-  }
+function readClause(words: string[], canShareObject: boolean): VerbMatch | null {
+  const match = matchPassiveVerb(words, /m[ae]s[ıi]$/);
+  if (match) return match;
   const verb = TURKISH.actionNouns.get(normalizeWord(words.at(-1)));
   if (!verb) return null;
   const subject = omitAdverbs(words.slice(0, -1));
@@ -65,9 +51,17 @@ function hasAmbiguousSharedObject(clauses: Clause[]): boolean {
   });
 }
 
+/** In `müşterilerin aranarak siparişlerin alınması`, the converb has a subject of its own, which stays a genitive. */
+function hasUnconvertedSubject(phrase: string, sentence: string): boolean {
+  const words = sentence.split(' ');
+  const converbIndex = words.findLastIndex((word) => /[ae]r[ae]k$/.test(word) && !phrase.includes(` ${word}`));
+  return converbIndex > 0 && words.slice(0, converbIndex).some(isGenitive);
+}
+
 /** Turns `raporların hazırlanması ve takibi` into `raporları hazırladım ve takip ettim`, or returns null. */
 export function conjugateClauses(phrase: string, tense: Tense): string | null {
-  const clauses = splitClauses(phrase.split(' '));
+  const activeWords = convertPassiveConverbs(phrase.split(' '));
+  const clauses = activeWords && splitClauses(activeWords);
   if (!clauses?.[0]?.words.length || hasAmbiguousSharedObject(clauses)) return null;
 
   let sentence = '';
@@ -77,7 +71,5 @@ export function conjugateClauses(phrase: string, tense: Tense): string | null {
     sentence += [...words, conjugateFirstPerson(clause.verb, tense)].join(' ');
     if (clause !== clauses.at(-1)) sentence += clause.separator;
   }
-  // A passive converb cannot modify an active verb.
-  const hasPassiveConverb = /([ıiuü]l|(?<!kul)l[ae]n|[ıiuü]n)[ae]r[ae]k/.test(sentence.replaceAll('kullanılarak', ''));
-  return hasPassiveConverb ? null : sentence.replaceAll('kullanılarak', 'kullanarak');
+  return hasUnconvertedSubject(phrase, sentence) ? null : sentence;
 }

@@ -1,5 +1,6 @@
 import { toLowerCase } from '@kerteriz/shared/text';
 import {
+  endsWithVowel,
   getHighVowel,
   inflectName,
   inflectNoun,
@@ -8,16 +9,15 @@ import {
 } from '@kerteriz/shared/turkish';
 import { TURKISH } from './lexicon.ts';
 
-const NOUNS = [...TURKISH.nouns, ...TURKISH.processNouns];
+export const NOUNS = [...TURKISH.nouns, ...TURKISH.processNouns];
 const NOUNS_BY_GENITIVE = indexNouns('genitive');
 const NOUNS_BY_ABLATIVE = indexNouns('ablative');
 const NOUNS_BY_DATIVE = indexNouns('dative');
 const PROCESS_OBJECTS = new Set(
   TURKISH.processNouns.flatMap((noun) => {
     const plural = noun + ('ıu'.includes(getHighVowel(noun)) ? 'ları' : 'leri');
-    const accusative = inflectNoun(noun, 'accusative');
-    const possessive = accusative.replace(/y(?=.$)/, 's');
-    return [accusative, plural, inflectPossessive(plural, 'accusative'), inflectPossessive(possessive, 'accusative')];
+    const possessiveObjects = [plural, buildPossessive(noun)].map((form) => inflectPossessive(form, 'accusative'));
+    return [inflectNoun(noun, 'accusative'), plural, ...possessiveObjects];
   }),
 );
 
@@ -28,6 +28,12 @@ const ADVERBIAL_PATTERN = /(^%\d+|[yr]l[ae]|[dt][ae]n?|[ae]r[ae]k|[ıiuü]n[ae]|
 /** Returns `word` in lower case, without the comma after it. */
 export function normalizeWord(word = ''): string {
   return toLowerCase(word, 'tr').replace(/,$/, '');
+}
+
+/** Returns the third-person possessive: `fatura` gives `faturası`. */
+export function buildPossessive(noun: string): string {
+  const accusative = inflectNoun(noun, 'accusative');
+  return endsWithVowel(noun) ? accusative.replace(/y(?=.$)/, 's') : accusative;
 }
 
 function indexNouns(grammaticalCase: GrammaticalCase): Map<string, string> {
@@ -48,12 +54,7 @@ export function isProcessObject(word: string | undefined): boolean {
   return PROCESS_OBJECTS.has(normalizeWord(word));
 }
 
-/** Returns true for a word that is certain not to be a name, so that it can lose its capital. */
-export function isCommonWord(word: string | undefined): boolean {
-  return [...NOUNS, ...TURKISH.adverbs].includes(normalizeWord(word));
-}
-
-function isAdverbial(word: string): boolean {
+export function isAdverbial(word: string): boolean {
   const isListed = TURKISH.postpositions.includes(word) || TURKISH.adverbs.includes(word) || NOUNS_BY_DATIVE.has(word);
   return isListed || (ADVERBIAL_PATTERN.test(word) && !NOUNS.includes(word));
 }
@@ -78,9 +79,9 @@ export function parseAblative(word: string): { nominative: string; accusative: s
     : null;
 }
 
-/** Returns the index after the last postposition, where the closing noun phrase starts. */
-function findPhraseStart(words: string[]): number {
-  return words.findLastIndex((word) => TURKISH.postpositions.includes(word)) + 1;
+/** Returns the index after the last postposition or converb, where the closing noun phrase starts. */
+export function findPhraseStart(words: string[]): number {
+  return words.findLastIndex((word) => TURKISH.postpositions.includes(word) || /[ae]r[ae]k$/.test(word)) + 1;
 }
 
 /** Converts the last word of `phrase` and the genitives that are coordinated with it. */
@@ -88,7 +89,7 @@ function convertNounPhrase(phrase: string[]): string[] | null {
   const conjuncts = phrase.slice(0, -1).filter((_, index) => isBeforeConjunction(phrase, index));
   const hasPossessor = phrase.slice(0, -1).some((word) => isGenitive(word) && !conjuncts.includes(word));
   // "Fatura kontrolü ve raporların hazırlanması" may be two duties, and "A'nın ve B'nin raporları" has two possessors.
-  if (conjuncts.some((word) => /[ıiuü],?$/.test(word) && !isCommonWord(word))) return null;
+  if (conjuncts.some((word) => /[ıiuü],?$/.test(word) && !NOUNS.includes(normalizeWord(word)))) return null;
   if (hasPossessor && conjuncts.some(isGenitive)) return null;
 
   const convertedWords = phrase.map((word, index) => {
