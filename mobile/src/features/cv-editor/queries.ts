@@ -4,6 +4,7 @@ import { cvVersionEntity, type CvVersionSummary } from '@kerteriz/shared/cv-stud
 import type { Localized } from '@kerteriz/shared/locale';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery } from '../../services/api/useApiQuery';
+import { findActiveVersionId } from '../cv-studio/versionSelectors';
 
 const VERSION_CHECK_TIMEOUT_MS = 3000;
 
@@ -15,7 +16,7 @@ export function useNewerVersionCheck(): (versionId: string) => Promise<boolean> 
   const queryClient = useQueryClient();
   const queryKey = [cvVersionEntity.path];
   const getActiveId = (): string | undefined =>
-    queryClient.getQueryData<List<CvVersionSummary>>(queryKey)?.items.find(({ jobId }) => !jobId)?.id;
+    findActiveVersionId(queryClient.getQueryData<List<CvVersionSummary>>(queryKey)?.items);
   return async (versionId) => {
     const previousId = getActiveId();
     const timeout = new Promise((resolve) => setTimeout(resolve, VERSION_CHECK_TIMEOUT_MS));

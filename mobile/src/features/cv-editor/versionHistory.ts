@@ -1,4 +1,5 @@
 import type { CvVersionSummary } from '@kerteriz/shared/cv-studio';
+import { selectMainVersions } from '../cv-studio/versionSelectors';
 
 function isIncrementalEdit({ origin }: CvVersionSummary): boolean {
   return origin === 'edit' || origin === 'fix';
@@ -13,6 +14,6 @@ export function isEditedFrom(versions: CvVersionSummary[], version: CvVersionSum
 
 /** Returns the second-newest version when the active one is an edit of another. `versions` are newest first. */
 export function findParallelVersion(versions: CvVersionSummary[]): CvVersionSummary | undefined {
-  const [active, previous] = versions.filter(({ jobId }) => !jobId);
+  const [active, previous] = selectMainVersions(versions);
   return active?.parentId && isIncrementalEdit(active) && active.parentId !== previous?.id ? previous : undefined;
 }

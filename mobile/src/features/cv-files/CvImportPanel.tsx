@@ -33,7 +33,7 @@ export function CvImportPanel({ onImported }: { onImported: (cv: ImportedCv) => 
   };
   const upload = useCvUpload(finishImport);
   const startPasting = (): void => {
-    upload.cancel();
+    upload.cancelUpload();
     upload.reset();
     setIsPasting(true);
   };
@@ -42,7 +42,7 @@ export function CvImportPanel({ onImported }: { onImported: (cv: ImportedCv) => 
     <View className="gap-4">
       <ImportError action={upload} onPaste={startPasting} />
       {upload.isPending && upload.file ? (
-        <UploadCard file={upload.file} sentFraction={upload.sentFraction} onCancel={upload.cancel} />
+        <UploadCard file={upload.file} sentFraction={upload.sentFraction} onCancel={upload.cancelUpload} />
       ) : (
         <FilePickerCard onPick={() => upload.pickAndUpload().catch(() => showToast(t('panel.pickerFailed')))} />
       )}

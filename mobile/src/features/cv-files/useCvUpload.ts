@@ -17,7 +17,7 @@ export interface CvUpload extends ActionStatus {
   /** The sent part of the file, from 0 to 1. */
   sentFraction: number;
   pickAndUpload: () => Promise<void>;
-  cancel: () => void;
+  cancelUpload: () => void;
 }
 
 export function useCvUpload(onImported: (cv: ImportedCv) => void): CvUpload {
@@ -53,5 +53,5 @@ export function useCvUpload(onImported: (cv: ImportedCv) => void): CvUpload {
     setFile(pickedFile);
     action.run(pickedFile);
   };
-  return { ...action, file, sentFraction, pickAndUpload, cancel: () => abortController.current?.abort() };
+  return { ...action, file, sentFraction, pickAndUpload, cancelUpload: () => abortController.current?.abort() };
 }

@@ -1,8 +1,8 @@
 import type { CvLine, CvLineKind } from '@kerteriz/shared/cv';
-import { splitHighlightedText } from '@kerteriz/shared/tailoring';
 import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text, type TextProps } from '../../components/ui';
+import type { TextProps } from '../../components/ui';
+import { HighlightedText } from '../../components/ui/HighlightedText';
 import { groupDocumentRows, type DocumentRow } from './documentRows';
 
 const ROW_APPEARANCES: Record<CvLineKind, TextProps> = {
@@ -18,17 +18,13 @@ const ROW_APPEARANCES: Record<CvLineKind, TextProps> = {
 
 export function RowText({ row, ...textProps }: { row: DocumentRow } & TextProps): ReactElement {
   return (
-    <Text {...ROW_APPEARANCES[row.kind]} className={row.kind === 'bullet' ? 'py-1' : ''} {...textProps}>
-      {splitHighlightedText(row.text, row.highlights).map(({ text, isHighlighted }, index) =>
-        isHighlighted ? (
-          <Text key={index} weight="semibold">
-            {text}
-          </Text>
-        ) : (
-          text
-        ),
-      )}
-    </Text>
+    <HighlightedText
+      text={row.text}
+      highlights={row.highlights}
+      {...ROW_APPEARANCES[row.kind]}
+      className={row.kind === 'bullet' ? 'py-1' : ''}
+      {...textProps}
+    />
   );
 }
 

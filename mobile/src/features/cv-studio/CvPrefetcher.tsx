@@ -1,17 +1,18 @@
-import type { CvVersion, CvVersionSummary } from '@kerteriz/shared/cv-studio';
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { cvVersionEntity, type CvVersion, type CvVersionSummary } from '@kerteriz/shared/cv-studio';
+import { useIsFetching, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useIsOnline } from '../../services/connectivity';
 import { getVersionPath, useActiveCv, useCvVersions } from './queries';
+import { findActiveVersionId } from './versionSelectors';
 
-/** The lines of a version never change, so each is fetched once. One request at a time leaves room for the screens'. */
+/** The lines of a version never change, so each is fetched once. Serial requests do not delay those of a screen. */
 async function prefetchVersions(
   queryClient: QueryClient,
   versions: CvVersionSummary[],
   signal: AbortSignal,
 ): Promise<void> {
-  const activeVersion = versions.find(({ jobId }) => !jobId);
-  for (const version of versions.filter((candidate) => candidate !== activeVersion)) {
+  const activeId = findActiveVersionId(versions);
+  for (const version of versions.filter(({ id }) => id !== activeId)) {
     const queryKey = [getVersionPath(version.id)];
     if (!queryClient.getQueryData(queryKey)) await queryClient.prefetchQuery({ queryKey });
     if (signal.aborted) return;
@@ -24,14 +25,15 @@ async function prefetchVersions(
 export function CvPrefetcher(): null {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const { data: versions, fetchStatus } = useCvVersions();
+  const versions = useCvVersions().data;
+  const isFetchingList = useIsFetching({ queryKey: [cvVersionEntity.path] }) > 0;
   useActiveCv();
 
   useEffect(() => {
-    if (!versions || !isOnline || fetchStatus !== 'idle') return;
+    if (!versions || !isOnline || isFetchingList) return;
     const controller = new AbortController();
     void prefetchVersions(queryClient, versions, controller.signal);
     return () => controller.abort();
-  }, [queryClient, versions, isOnline, fetchStatus]);
+  }, [queryClient, versions, isOnline, isFetchingList]);
   return null;
 }

@@ -1,4 +1,3 @@
-import type { CvFix } from '@kerteriz/shared/cv-studio';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +7,11 @@ import { Screen } from '../../components/Screen';
 import { PageIntro, type ScreenScrollView } from '../../components/ui';
 import { ParallelVersionAlert } from '../cv-editor/ParallelVersionAlert';
 import { CvImportPanel } from '../cv-files/CvImportPanel';
-import { FixSheet, type FixSelection } from './fix/FixSheet';
+import { FixSheet } from './fix/FixSheet';
+import { useFixSelection } from './fix/useFixSelection';
 import { useActiveCv } from './queries';
 import { HeaderActions, MainButton } from './StudioActions';
-import { STUDIO_TABS, StudioContent } from './StudioContent';
+import { STUDIO_TABS, StudioContent, type StudioTab } from './StudioContent';
 
 /** Stays mounted after the CV appears, until the user has read the panel's notice of what the import removed. */
 function FirstImportPanel({ isVisible }: { isVisible: boolean }): ReactElement | null {
@@ -25,22 +25,19 @@ function FirstImportPanel({ isVisible }: { isVisible: boolean }): ReactElement |
   );
 }
 
+function selectTab(tab: StudioTab): void {
+  router.setParams({ tab });
+}
+
 /** The CV tab. `tab` selects a pane and `fixId` opens a fix. */
 export function CvStudioScreen(): ReactElement {
   const { t } = useTranslation('cvStudio');
-  const params = useLocalSearchParams<{ tab?: string; fixId?: string }>();
+  const params = useLocalSearchParams<{ tab?: string }>();
   const query = useActiveCv();
   const scrollRef = useRef<ScreenScrollView>(null);
-  const [selection, setSelection] = useState<FixSelection | null>(null);
-
   const cv = query.data;
   const tab = STUDIO_TABS.find((name) => name === params.tab) ?? 'ats';
-  const linkedFix = cv?.fixes.find(({ id, status }) => id === params.fixId && status === 'open');
-  const openFix = (fix: CvFix): void => setSelection(cv ? { cv, fix } : null);
-  const closeFix = (): void => {
-    setSelection(null);
-    if (params.fixId) router.setParams({ fixId: undefined });
-  };
+  const { selection, openFix, closeFix } = useFixSelection(cv);
 
   return (
     <Screen
@@ -54,20 +51,14 @@ export function CvStudioScreen(): ReactElement {
       <QueryView query={query}>
         {(activeCv) =>
           activeCv ? (
-            <StudioContent
-              cv={activeCv}
-              tab={tab}
-              scrollRef={scrollRef}
-              onSelectTab={(name) => router.setParams({ tab: name })}
-              onOpenFix={openFix}
-            />
+            <StudioContent cv={activeCv} tab={tab} scrollRef={scrollRef} onSelectTab={selectTab} onOpenFix={openFix} />
           ) : (
             <PageIntro title={t('empty.title')} message={t('empty.message')} />
           )
         }
       </QueryView>
       <FirstImportPanel isVisible={cv === null} />
-      <FixSheet selection={selection ?? (cv && linkedFix ? { cv, fix: linkedFix } : null)} onClose={closeFix} />
+      <FixSheet selection={selection} onClose={closeFix} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { CvFix, CvVersion } from '@kerteriz/shared/cv-studio';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import type { ReactElement, RefObject } from 'react';
+import { memo, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile, ScoreRing, SegmentedControl, Text, type ScreenScrollView } from '../../components/ui';
@@ -29,7 +29,8 @@ function Pane({ cv, tab, scrollRef, onOpenFix }: StudioContentProps): ReactEleme
   return tab === 'numbers' ? <NumbersPane {...paneProps} /> : <ScorePane {...paneProps} />;
 }
 
-export function StudioContent(props: StudioContentProps): ReactElement {
+/** Memoized, so that opening a fix does not render the document again. */
+export const StudioContent = memo(function StudioContent(props: StudioContentProps): ReactElement {
   const { cv, tab, onSelectTab } = props;
   const { t } = useTranslation('cvStudio');
   return (
@@ -53,4 +54,4 @@ export function StudioContent(props: StudioContentProps): ReactElement {
       <Pane {...props} />
     </>
   );
-}
+});

@@ -20,6 +20,7 @@ import { generateId } from '../../services/generateId';
 import { applyQueuedMutations } from '../../services/sync/queuedMutation';
 import { usePendingMutations, useRecords, type QueryState } from '../../services/sync/useRecords';
 import { useRecordWriter } from '../../services/sync/useRecordWriter';
+import { findActiveVersionId } from './versionSelectors';
 
 export function getVersionPath(id: string): string {
   return `${cvVersionEntity.path}/${encodeURIComponent(id)}`;
@@ -52,7 +53,7 @@ export function useCvVersion(id: string | null | undefined): QueryState<CvVersio
 /** Returns the newest version that is not a variant. Its data is null when the user has no CV. */
 export function useActiveCv(): QueryState<CvVersion | null> {
   const versions = useCvVersions();
-  const activeId = versions.data?.find(({ jobId }) => !jobId)?.id;
+  const activeId = findActiveVersionId(versions.data);
   const activeCv = useCvVersion(activeId);
   return activeId ? activeCv : { ...versions, data: versions.data && null };
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, ListGroup, ListRow, ScoreRing, Text } from '../../components/ui';
@@ -25,7 +25,7 @@ export function MissingCvCard(): ReactElement {
   );
 }
 
-export function AtsScoreCard({ cv }: { cv: CvVersion }): ReactElement {
+export const AtsScoreCard = memo(function AtsScoreCard({ cv }: { cv: CvVersion }): ReactElement {
   const { t } = useTranslation('home');
   const scoreChange = calculateWeeklyScoreChange(useCvVersions().data ?? [], new Date());
   const fixCount = selectQueuedFixes(cv.fixes).length;
@@ -49,4 +49,4 @@ export function AtsScoreCard({ cv }: { cv: CvVersion }): ReactElement {
       </View>
     </Card>
   );
-}
+});

@@ -3,7 +3,7 @@ import { formatDate, getIstanbulDate } from '@kerteriz/shared/locale';
 import { router } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Bell from 'lucide-react-native/icons/bell';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, playHaptic, Text } from '../../components/ui';
@@ -13,7 +13,7 @@ import { useReminderSettings } from '../reminders/useReminderSettings';
 
 const MAX_HEADING_LENGTH = 110;
 
-export function DailyActionCard({ action }: { action: DailyAction }): ReactElement {
+export const DailyActionCard = memo(function DailyActionCard({ action }: { action: DailyAction }): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const language = useLanguage();
   const { updateRecord } = useRecordWriter(dailyActionEntity);
@@ -83,4 +83,4 @@ export function DailyActionCard({ action }: { action: DailyAction }): ReactEleme
       </View>
     </Card>
   );
-}
+});

@@ -2,7 +2,7 @@ import { GRADE_LABELS, JOB_FUNCTION_LABELS } from '@kerteriz/shared/career';
 import type { PersonaMap } from '@kerteriz/shared/home';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Text } from '../../components/ui';
@@ -11,7 +11,7 @@ import { PersonaPath } from './PersonaPath';
 
 const ENDS = ['current', 'target'] as const;
 
-export function PersonaMapCard({ personaMap }: { personaMap: PersonaMap }): ReactElement {
+export const PersonaMapCard = memo(function PersonaMapCard({ personaMap }: { personaMap: PersonaMap }): ReactElement {
   const { t } = useTranslation('home');
   const language = useLanguage();
   const { current, target, gaps } = personaMap;
@@ -50,4 +50,4 @@ export function PersonaMapCard({ personaMap }: { personaMap: PersonaMap }): Reac
       </View>
     </Card>
   );
-}
+});

@@ -9,7 +9,7 @@ const PADDING = 13;
 /** Where the first and second gap lie between the personas. */
 const GAP_FRACTIONS = [0.35, 0.7] as const;
 
-/** The route from the current persona to the target, with a stop for each of at most two gaps. */
+/** The curve from the current persona to the target, with a marker for each of at most two gaps. */
 export function PersonaPath({ gaps: [nextGap, laterGap] }: { gaps: string[] }): ReactElement {
   const [width, setWidth] = useState(0);
   const getPoint = (fraction: number): { cx: number; cy: number } => ({
@@ -23,8 +23,7 @@ export function PersonaPath({ gaps: [nextGap, laterGap] }: { gaps: string[] }): 
   }
 
   const [nextFraction, laterFraction] = GAP_FRACTIONS;
-  const wholeRoute =
-    buildCurve(0, nextFraction) + buildCurve(nextFraction, laterFraction) + buildCurve(laterFraction, 1);
+  const fullPath = buildCurve(0, nextFraction) + buildCurve(nextFraction, laterFraction) + buildCurve(laterFraction, 1);
   return (
     <View>
       {nextGap ? (
@@ -35,7 +34,7 @@ export function PersonaPath({ gaps: [nextGap, laterGap] }: { gaps: string[] }): 
       <View style={{ height: HEIGHT }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (
           <Svg width={width} height={HEIGHT} fill="none" strokeWidth={2.5} strokeLinecap="round">
-            <Path d={wholeRoute} stroke={colors['border-strong']} strokeDasharray="1 7" />
+            <Path d={fullPath} stroke={colors['border-strong']} strokeDasharray="1 7" />
             {nextGap ? (
               <>
                 <Circle {...getPoint(nextFraction)} r={13} fill={colors.inserted} />

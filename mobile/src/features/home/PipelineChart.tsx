@@ -1,6 +1,6 @@
 import { BOARD_STAGES, groupByStage, type Application, type BoardStage } from '@kerteriz/shared/tracker';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -28,7 +28,11 @@ function StageBar({ fraction, color }: { fraction: number; color: ColorToken }):
   );
 }
 
-export function PipelineChart({ applications }: { applications: Application[] }): ReactElement {
+export const PipelineChart = memo(function PipelineChart({
+  applications,
+}: {
+  applications: Application[];
+}): ReactElement {
   const { t } = useTranslation(['home', 'tracker']);
   const groups = groupByStage(applications);
   const highestCount = Math.max(1, ...BOARD_STAGES.map((stage) => groups[stage].length));
@@ -58,4 +62,4 @@ export function PipelineChart({ applications }: { applications: Application[] })
       </View>
     </Section>
   );
-}
+});

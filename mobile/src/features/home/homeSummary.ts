@@ -2,6 +2,7 @@ import type { CvLine } from '@kerteriz/shared/cv';
 import type { CvVersionSummary } from '@kerteriz/shared/cv-studio';
 import { DAY_MS, type Language } from '@kerteriz/shared/locale';
 import { toLowerCase } from '@kerteriz/shared/text';
+import { selectMainVersions } from '../cv-studio/versionSelectors';
 
 export function getDayPeriod(now: Date): 'morning' | 'afternoon' | 'evening' {
   const hour = now.getHours();
@@ -20,7 +21,7 @@ export function findFirstName(lines: CvLine[], cvLanguage: Language): string | u
 
 /** Returns how far the active CV's score moved in the last seven days. `versions` is newest first. */
 export function calculateWeeklyScoreChange(versions: CvVersionSummary[], now: Date): number {
-  const mainVersions = versions.filter(({ jobId }) => !jobId);
+  const mainVersions = selectMainVersions(versions);
   const baseline =
     mainVersions.find(({ createdAt }) => now.getTime() - Date.parse(createdAt) > 7 * DAY_MS) ?? mainVersions.at(-1);
   return (mainVersions[0]?.atsScore ?? 0) - (baseline?.atsScore ?? 0);

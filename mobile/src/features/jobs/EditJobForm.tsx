@@ -1,5 +1,5 @@
 import { jobEntity, jobFieldsSchema, type Job } from '@kerteriz/shared/jobs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../components/forms';
@@ -10,10 +10,12 @@ import { JobFields } from '../tracker/JobFields';
 export function EditJobForm({ job, onSaved }: { job: Job; onSaved: () => void }): ReactElement {
   const { t } = useTranslation();
   const writer = useRecordWriter(jobEntity);
-  const { id, company, role, sourceUrl } = job;
+  // A field that another device changes while the form is open must not count as changed here.
+  const [originalJob] = useState(job);
+  const { id, company, role, sourceUrl } = originalJob;
   const form = useSchemaForm(jobFieldsSchema, { company, role, sourceUrl }, `jobs.edit.${id}`);
   const saveFields = form.handleSubmit((fields) => {
-    if (!writer.updateRecord(id, pickChangedFields(job, fields))) return;
+    if (!writer.updateRecord(id, pickChangedFields(originalJob, fields))) return;
     form.clearDraft();
     onSaved();
   });

@@ -1,7 +1,7 @@
 import type { Job } from '@kerteriz/shared/jobs';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Text } from '../../components/ui';
@@ -9,7 +9,7 @@ import { useLanguage } from '../../locales';
 import { formatPastDate } from '../tracker/labels';
 import { JobHeading } from './JobHeading';
 
-export function JobCard({ job, isTracked }: { job: Job; isTracked: boolean }): ReactElement {
+export const JobCard = memo(function JobCard({ job, isTracked }: { job: Job; isTracked: boolean }): ReactElement {
   const { t } = useTranslation('jobs');
   const language = useLanguage();
   // At a full match, the only missing keywords are alternatives to ones that the CV has.
@@ -28,4 +28,4 @@ export function JobCard({ job, isTracked }: { job: Job; isTracked: boolean }): R
       </View>
     </Card>
   );
-}
+});

@@ -1,27 +1,20 @@
 import type { Job } from '@kerteriz/shared/jobs';
-import { formatPercent } from '@kerteriz/shared/locale';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconTile, ScoreRing, Text } from '../../components/ui';
-import { useLanguage } from '../../locales';
+import { IconTile, Text } from '../../components/ui';
+import { MatchRing } from './MatchRing';
 
 /** The match ring beside the role, company and location. `isCompact` is for a list. */
 export function JobHeading({ job, isCompact }: { job: Job; isCompact?: boolean }): ReactElement {
   const { t } = useTranslation('jobs');
-  const language = useLanguage();
   const details = [job.company, job.city, job.workModel && t(`workModels.${job.workModel}`)].filter(Boolean);
   const lineLimit = isCompact ? 2 : undefined;
   return (
     <View className="flex-row items-center gap-3">
       {job.isScored ? (
-        <ScoreRing
-          score={job.matchScore}
-          label={t('match')}
-          size={isCompact ? 'small' : 'large'}
-          formatScore={(score) => formatPercent(score, language)}
-        />
+        <MatchRing score={job.matchScore} size={isCompact ? 'small' : 'large'} />
       ) : (
         <View accessible role="img" aria-label={t('unscored')}>
           <IconTile icon={ScanSearch} tone="neutral" />

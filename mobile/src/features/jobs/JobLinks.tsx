@@ -1,16 +1,16 @@
 import type { JobDetail } from '@kerteriz/shared/jobs';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow, Sheet, Text, useToast } from '../../components/ui';
+import { ListGroup, ListRow, Sheet, Text } from '../../components/ui';
+import { useOpenLink } from '../../components/useOpenLink';
 
 export function JobLinks({ job }: { job: JobDetail }): ReactElement {
   const { t } = useTranslation('jobs');
-  const showToast = useToast();
+  const openLink = useOpenLink();
   const [isTextOpen, setIsTextOpen] = useState(false);
   const { sourceUrl } = job;
   return (
@@ -25,12 +25,7 @@ export function JobLinks({ job }: { job: JobDetail }): ReactElement {
         )}
         <ListRow icon={FileText} title={t('detail.postingText')} onPress={() => setIsTextOpen(true)} />
         {sourceUrl ? (
-          <ListRow
-            icon={ExternalLink}
-            role="link"
-            title={t('detail.openSource')}
-            onPress={() => openURL(sourceUrl).catch(() => showToast(t('detail.openFailed')))}
-          />
+          <ListRow icon={ExternalLink} role="link" title={t('detail.openSource')} onPress={() => openLink(sourceUrl)} />
         ) : null}
       </ListGroup>
       <Sheet isOpen={isTextOpen} onClose={() => setIsTextOpen(false)} title={t('detail.postingText')}>

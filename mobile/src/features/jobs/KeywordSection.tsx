@@ -35,8 +35,10 @@ export function KeywordSection({ job }: { job: JobDetail }): ReactElement {
   const { t } = useTranslation('jobs');
   const [selectedKeyword, setSelectedKeyword] = useState<JobKeyword>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const count = job.keywords.filter(({ isMatched, importance }) => !isMatched && importance !== 'alternative').length;
-  const summary = count > 0 ? t('keywords.missingCount', { count }) : t('keywords.noneMissing');
+  const missingCount = job.keywords.filter(
+    ({ isMatched, importance }) => !isMatched && importance !== 'alternative',
+  ).length;
+  const summary = missingCount > 0 ? t('keywords.missingCount', { count: missingCount }) : t('keywords.noneMissing');
   const sortedKeywords = [...job.keywords].sort((first, second) => Number(first.isMatched) - Number(second.isMatched));
   const groups = KEYWORD_IMPORTANCES.map((importance) => ({
     importance,

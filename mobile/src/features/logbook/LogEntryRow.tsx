@@ -1,7 +1,5 @@
 import type { LogEntry, LogEntryType, SalaryStep } from '@kerteriz/shared/logbook';
-import { formatDate, formatLira } from '@kerteriz/shared/locale';
-import { isToday } from 'date-fns/isToday';
-import { parseISO } from 'date-fns/parseISO';
+import { formatLira } from '@kerteriz/shared/locale';
 import Award from 'lucide-react-native/icons/award';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -12,6 +10,8 @@ import { TimelineItem, type IconGlyph } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import type { Tone } from '../../theme';
 import { PendingBadge } from '../sync/PendingBadge';
+import { PendingTransition } from '../sync/PendingTransition';
+import { formatPastDate } from '../tracker/labels';
 import { RaiseBadges } from './RaiseBadges';
 
 const APPEARANCES: Record<LogEntryType, { icon: IconGlyph; iconTone: Tone }> = {
@@ -31,16 +31,18 @@ interface LogEntryRowProps {
 }
 
 export function LogEntryRow({ entry, salaryStep, isPending, ...props }: LogEntryRowProps): ReactElement {
-  const { t } = useTranslation(['logbook', 'common']);
+  const { t } = useTranslation('logbook');
   const language = useLanguage();
-  const date = isToday(parseISO(entry.date)) ? t('common:states.today') : formatDate(entry.date, language, 'monthYear');
+  const date = formatPastDate(entry.date, language, 'monthYear');
   return (
-    <TimelineItem
-      {...props}
-      {...APPEARANCES[entry.type]}
-      title={salaryStep ? t('netAmount', { amount: formatLira(salaryStep.entry.amount, language) }) : entry.title}
-      subtitle={`${salaryStep ? entry.title : t(`types.${entry.type}`)} · ${date}`}
-      trailing={isPending ? <PendingBadge /> : salaryStep && <RaiseBadges step={salaryStep} />}
-    />
+    <PendingTransition isPending={isPending}>
+      <TimelineItem
+        {...props}
+        {...APPEARANCES[entry.type]}
+        title={salaryStep ? t('netAmount', { amount: formatLira(salaryStep.entry.amount, language) }) : entry.title}
+        subtitle={`${salaryStep ? entry.title : t(`types.${entry.type}`)} · ${date}`}
+        trailing={isPending ? <PendingBadge /> : salaryStep && <RaiseBadges step={salaryStep} />}
+      />
+    </PendingTransition>
   );
 }

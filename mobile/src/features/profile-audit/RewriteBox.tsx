@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Text } from '../../components/ui';
-import { HighlightedText } from '../tailoring/HighlightedText';
+import { HighlightedText } from '../../components/ui/HighlightedText';
 
 interface RewriteBoxProps {
   audit: SectionAudit;
@@ -15,23 +15,23 @@ export function RewriteBox({
   showsOriginal,
 }: RewriteBoxProps): ReactElement {
   const { t } = useTranslation('profileAudit');
-  const isKept = rewrite === original;
-  const blanks = isKept ? [] : findBlanks(rewrite);
+  const isUnchanged = rewrite === original;
+  const blanks = isUnchanged ? [] : findBlanks(rewrite);
   const rewriteLabel = t(original ? 'result.rewrite' : 'result.firstDraft');
   return (
     <View className="gap-2 rounded-input bg-surface p-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="caption" weight="medium" color="secondary">
-          {isKept ? t('result.kept') : rewriteLabel}
+          {isUnchanged ? t('result.kept') : rewriteLabel}
         </Text>
-        {!isKept && <Badge tone="plain" label={t('result.rewriteScore', { score: rewriteScore })} />}
+        {!isUnchanged && <Badge tone="plain" label={t('result.rewriteScore', { score: rewriteScore })} />}
       </View>
-      {showsOriginal && original !== '' && !isKept && (
+      {showsOriginal && original !== '' && !isUnchanged && (
         <Text variant="small" color="secondary" className="line-through">
           {original}
         </Text>
       )}
-      <HighlightedText selectable text={rewrite} highlights={blanks} isMarked />
+      <HighlightedText variant="small" selectable text={rewrite} highlights={blanks} isMarked />
       {blanks.length > 0 && (
         <Text variant="caption" color="secondary">
           {t('result.blanks')}

@@ -13,18 +13,18 @@ export function useNotificationPermission(): [
   const { t } = useTranslation('reminders');
   const { notifications } = useServices();
   const [permission, setPermission] = useState<NotificationPermission>();
-  const [wasAsked, setWasAsked] = useDraft('reminders.wasAsked', false);
+  const [wasRequested, setWasRequested] = useDraft('reminders.wasRequested', false);
 
   useEffect(() => {
     const readPermission = (): void => void notifications.getPermission().then(setPermission);
     readPermission();
     return focusManager.subscribe(readPermission);
-  }, [notifications, wasAsked]);
+  }, [notifications, wasRequested]);
 
   const requestPermission = useCallback(async () => {
     setPermission(await notifications.requestPermission(t('channel')));
-    setWasAsked(true);
-  }, [notifications, setWasAsked, t]);
+    setWasRequested(true);
+  }, [notifications, setWasRequested, t]);
 
-  return [permission === 'undetermined' && wasAsked ? 'denied' : permission, requestPermission];
+  return [permission === 'undetermined' && wasRequested ? 'denied' : permission, requestPermission];
 }

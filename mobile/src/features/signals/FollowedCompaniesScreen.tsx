@@ -1,17 +1,17 @@
 import { companyFollowEntity, companyNameSchema, type CompanySuggestion } from '@kerteriz/shared/signals';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FreeTextField } from '../../components/forms';
 import { Screen } from '../../components/Screen';
-import { AnimatedItem, IconButton, ListGroup, ListRow, playHaptic, Section, Text } from '../../components/ui';
+import { IconButton, ListGroup, ListRow, playHaptic, Section, Text } from '../../components/ui';
 import { useHasFeature } from '../../services/api/accountQueries';
 import { useRecords } from '../../services/sync/useRecords';
 import { useRecordWriter } from '../../services/sync/useRecordWriter';
 import { useApplications } from '../tracker/queries';
 import { createNamedSuggestion, selectNewCompanies } from './companySuggestions';
+import { FollowList } from './FollowList';
 import { LockedSignalsScreen } from './LockedSignalsScreen';
 import { useCompanySearch } from './queries';
 
@@ -19,12 +19,12 @@ const MAX_RESULT_COUNT = 10;
 const MAX_TRACKER_SUGGESTION_COUNT = 4;
 
 export function FollowedCompaniesScreen(): ReactElement {
-  const { t } = useTranslation(['signals', 'common']);
+  const { t } = useTranslation('signals');
   const [searchText, setSearchText] = useState('');
   const typedName = companyNameSchema.safeParse(searchText).data ?? '';
   const listedCompanies = useCompanySearch(typedName);
   const openApplications = useApplications().data?.filter(({ stage }) => stage !== 'closed') ?? [];
-  const { data: follows = [], pendingIds } = useRecords(companyFollowEntity);
+  const follows = useRecords(companyFollowEntity).data ?? [];
   const writer = useRecordWriter(companyFollowEntity);
   if (!useHasFeature('signals')) return <LockedSignalsScreen />;
 
@@ -79,28 +79,7 @@ export function FollowedCompaniesScreen(): ReactElement {
           </ListGroup>
         </Section>
       )}
-      {follows.length > 0 && (
-        <Section title={t('follow.following')} detail={String(follows.length)}>
-          <ListGroup>
-            {follows.map((follow) => (
-              <AnimatedItem key={follow.id}>
-                <ListRow
-                  title={follow.company}
-                  value={pendingIds.has(follow.id) ? t('common:states.pending') : (follow.tickerCode ?? undefined)}
-                  trailing={
-                    <IconButton
-                      icon={X}
-                      variant="plain"
-                      label={t('follow.remove', follow)}
-                      onPress={() => writer.deleteRecord(follow, t('follow.removed'))}
-                    />
-                  }
-                />
-              </AnimatedItem>
-            ))}
-          </ListGroup>
-        </Section>
-      )}
+      <FollowList />
     </Screen>
   );
 }

@@ -1,15 +1,15 @@
 import { formatDate, getIstanbulDate } from '@kerteriz/shared/locale';
 import type { Signal } from '@kerteriz/shared/signals';
-import { openURL } from 'expo-linking';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import FileText from 'lucide-react-native/icons/file-text';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, CoachNote, Icon, Text, useToast } from '../../components/ui';
+import { Badge, Card, CoachNote, Icon, Text } from '../../components/ui';
+import { useOpenLink } from '../../components/useOpenLink';
 import { useLanguage } from '../../locales';
 
 const BADGES = {
@@ -20,17 +20,17 @@ const BADGES = {
 } as const;
 
 /** Shows the source's own title and date. Pressing the card opens the source. */
-export function SignalCard({ signal }: { signal: Signal }): ReactElement {
+export const SignalCard = memo(function SignalCard({ signal }: { signal: Signal }): ReactElement {
   const { t } = useTranslation(['signals', 'common']);
   const language = useLanguage();
-  const showToast = useToast();
+  const openLink = useOpenLink();
   const badgeName = signal.type === 'filing' && signal.origin === 'feed' ? 'news' : signal.type;
   const { icon, tone } = BADGES[badgeName];
   const today = getIstanbulDate(new Date());
   const dateStyle = signal.date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'dayMonthYear';
 
   return (
-    <Card className="gap-2" onPress={() => openURL(signal.sourceUrl).catch(() => showToast(t('linkFailed')))}>
+    <Card className="gap-2" onPress={() => openLink(signal.sourceUrl)}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Badge icon={icon} tone={signal.isRoutine ? 'neutral' : tone} label={t(`types.${badgeName}`)} />
         <Text variant="caption" color="secondary">
@@ -49,4 +49,4 @@ export function SignalCard({ signal }: { signal: Signal }): ReactElement {
       {signal.advice ? <CoachNote text={signal.advice} isMuted /> : null}
     </Card>
   );
-}
+});

@@ -1,5 +1,5 @@
-import { companyFollowEntity } from '@kerteriz/shared/signals';
-import { router } from 'expo-router';
+import { companyFollowEntity, companyNameSchema } from '@kerteriz/shared/signals';
+import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import { SignalFeed } from './SignalFeed';
 
 export function SignalsScreen(): ReactElement {
   const { t } = useTranslation('signals');
+  const linkedCompany = companyNameSchema.safeParse(useLocalSearchParams().company).data;
   const signalsQuery = useSignals();
   const followsQuery = useRecords(companyFollowEntity);
   if (!useHasFeature('signals')) return <LockedSignalsScreen />;
@@ -26,7 +27,9 @@ export function SignalsScreen(): ReactElement {
     >
       <QueryView query={followsQuery}>
         {(follows) => (
-          <QueryView query={signalsQuery}>{({ items }) => <SignalFeed signals={items} follows={follows} />}</QueryView>
+          <QueryView query={signalsQuery}>
+            {({ items }) => <SignalFeed signals={items} follows={follows} linkedCompany={linkedCompany} />}
+          </QueryView>
         )}
       </QueryView>
     </Screen>

@@ -14,6 +14,10 @@ function isSameCompany(first: CompanyIdentity, second: CompanyIdentity): boolean
   );
 }
 
+export function findFollow(follows: CompanyFollow[], company: string): CompanyFollow | undefined {
+  return follows.find((follow) => isSameCompany(follow, createNamedSuggestion(company)));
+}
+
 /** Returns at most `maxCount` valid candidates that are neither repeated nor followed already. */
 export function selectNewCompanies(
   candidates: CompanySuggestion[],

@@ -8,6 +8,7 @@ import { useDraft } from '../../services/storage/useDraft';
 
 const SEARCH_CACHE_TIME_MS = 5000;
 const LAST_SEEN_DRAFT = 'signals.lastSeenAt';
+const NO_SIGNALS: Signal[] = [];
 
 export function useSignals(): UseQueryResult<List<Signal>> {
   return useApiQuery('/signals', { enabled: useHasFeature('signals') });
@@ -17,7 +18,7 @@ export function useSignals(): UseQueryResult<List<Signal>> {
 export function useSignalAlerts(): Signal[] {
   const hasSignals = useHasFeature('signals');
   const { data } = useApiQuery<List<Signal>>('/signal-alerts', { enabled: hasSignals });
-  return hasSignals && data ? data.items : [];
+  return hasSignals && data ? data.items : NO_SIGNALS;
 }
 
 export function useCompanySearch(searchQuery: string): CompanySuggestion[] {

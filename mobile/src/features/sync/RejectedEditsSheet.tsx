@@ -1,30 +1,16 @@
-import { calendarDateSchema } from '@kerteriz/shared/api';
-import { formatDate, type Language } from '@kerteriz/shared/locale';
+import { formatDate } from '@kerteriz/shared/locale';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CopyButton } from '../../components/CopyButton';
-import { Button, Card, Sheet, Text } from '../../components/ui';
+import { AnimatedItem, Button, Card, Sheet, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useAccount } from '../../services/session/useAccount';
 import type { QueuedMutation } from '../../services/sync/queuedMutation';
+import { collectTypedText } from './collectTypedText';
 
 /** The sheet is not virtualized. Further edits appear as earlier ones are discarded. */
 const MAX_VISIBLE_EDIT_COUNT = 30;
-
-/** Fields that hold ids, timestamps and enum values rather than what the user typed. */
-const TECHNICAL_FIELD_PATTERN =
-  /^(id|type|kind|section|stage|status|outcome|source|origin|language)$|(Id|Type|Kind|At)$/;
-
-function collectTypedText(value: unknown, language: Language): string[] {
-  const date = calendarDateSchema.safeParse(value).data;
-  if (date) return [formatDate(date, language, 'dayMonthYear')];
-  if (typeof value === 'string' || typeof value === 'number') return value === '' ? [] : [String(value)];
-  if (typeof value !== 'object' || value === null) return [];
-  return Object.entries(value).flatMap(([name, child]) =>
-    TECHNICAL_FIELD_PATTERN.test(name) ? [] : collectTypedText(child, language),
-  );
-}
 
 function RejectedEdit({ mutation, onDiscard }: { mutation: QueuedMutation; onDiscard: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -69,7 +55,9 @@ export function RejectedEditsSheet({ mutations, isOpen, onClose }: RejectedEdits
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('sync.rejectedTitle')} message={t('sync.rejectedMessage')}>
       {mutations.slice(0, MAX_VISIBLE_EDIT_COUNT).map((mutation) => (
-        <RejectedEdit key={mutation.id} mutation={mutation} onDiscard={() => removeMutations([mutation.id])} />
+        <AnimatedItem key={mutation.id}>
+          <RejectedEdit mutation={mutation} onDiscard={() => removeMutations([mutation.id])} />
+        </AnimatedItem>
       ))}
       <Button label={t('actions.retry')} onPress={retryRejectedMutations} />
     </Sheet>

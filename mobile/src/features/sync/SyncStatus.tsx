@@ -17,14 +17,14 @@ export function SyncStatus({ className }: { className: string }): ReactElement |
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const rejectedMutations = mutations.filter((mutation) => mutation.rejection);
   const pendingCount = mutations.length - rejectedMutations.length;
-  const isWaiting = !isOnline || (hasSendFailure && pendingCount > 0);
+  const isSyncBlocked = !isOnline || (hasSendFailure && pendingCount > 0);
   if (isSheetOpen && rejectedMutations.length === 0) setIsSheetOpen(false);
-  if (!isWaiting && rejectedMutations.length === 0) return null;
+  if (!isSyncBlocked && rejectedMutations.length === 0) return null;
 
   const cause = t(isOnline ? 'sync.serverUnreachable' : 'sync.offline');
   return (
     <View className={`gap-2 ${className}`}>
-      {isWaiting && (
+      {isSyncBlocked && (
         <InlineAlert
           icon={CloudOff}
           tone={hasStorageFailure ? 'danger' : 'neutral'}

@@ -8,8 +8,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, CheckMark, DiffText, ScalePressable, Text } from '../../components/ui';
+import { HighlightedText } from '../../components/ui/HighlightedText';
 import { useIsReadOnly } from '../../services/api/accountQueries';
-import { HighlightedText } from './HighlightedText';
 
 const KIND_BADGES = {
   move: { icon: ArrowUp, tone: 'info' },
@@ -38,7 +38,13 @@ export function ChangeCard({ change, onToggle }: { change: TailoringChange; onTo
         <CheckMark isChecked={isSelected} />
       </View>
       {before === after ? (
-        <HighlightedText text={after} highlights={highlights} isMarked={kind === 'highlight'} color={color} />
+        <HighlightedText
+          variant="small"
+          text={after}
+          highlights={highlights}
+          isMarked={kind === 'highlight'}
+          color={color}
+        />
       ) : (
         <DiffText before={before} after={after} variant="small" color={color} />
       )}

@@ -6,7 +6,7 @@ import { useOptionalApiQuery } from '../../services/api/useApiQuery';
 import { useOnlineAction, type OnlineAction } from '../../services/api/useOnlineAction';
 import type { QueryState } from '../../services/sync/useRecords';
 
-/** Something that the coach makes for one job: the stored result, and the action that makes it anew. */
+/** A result generated for one job: its query, and the action that generates it again. */
 export interface JobResult<Result> {
   query: QueryState<Result | null>;
   action: OnlineAction<void, Result>;
@@ -34,9 +34,9 @@ function useJobResult<Result>(
 
   const isReadOnly = useIsReadOnly();
   const hasStarted = useRef(false);
-  const isAnswered = query.isSuccess && query.isFetchedAfterMount;
+  const isFetched = query.isSuccess && query.isFetchedAfterMount;
   useEffect(() => {
-    if (!isAnswered || hasStarted.current) return;
+    if (!isFetched || hasStarted.current) return;
     hasStarted.current = true;
     if (query.data === null && !isReadOnly) action.run();
   });

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, CoachNote, Icon, ScalePressable, Text, type ScalePressableProps } from '../../components/ui';
@@ -24,7 +24,7 @@ interface CardContentProps {
 
 export const CARD_CLASSES = 'gap-2.5 rounded-card border border-border bg-background p-3.5';
 
-export function ApplicationCardContent({
+export const ApplicationCardContent = memo(function ApplicationCardContent({
   application,
   isPending,
   showsStatus,
@@ -74,7 +74,7 @@ export function ApplicationCardContent({
       <CoachNote isMuted text={note || t('card.pendingNote')} />
     </>
   );
-}
+});
 
 type ApplicationCardProps = CardContentProps & Omit<ScalePressableProps, 'children'>;
 

@@ -1,29 +1,36 @@
 import { matchesSearchQuery } from '@kerteriz/shared/text';
-import type { Application } from '@kerteriz/shared/tracker';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, TextField } from '../../components/ui';
+import { useHardwareBack } from '../../components/useHardwareBack';
 import { ApplicationList } from './ApplicationList';
+import { useApplications } from './queries';
 
-interface ApplicationSearchProps {
-  applications: Application[];
-  pendingIds: Set<string>;
-}
+const SearchResults = memo(function SearchResults({ searchQuery }: { searchQuery: string }): ReactElement {
+  const { t } = useTranslation('tracker');
+  const { data: applications = [], pendingIds } = useApplications();
+  const matches = applications.filter(({ company, role, contactName, notes }) =>
+    matchesSearchQuery([company, role, contactName, notes].join(' '), searchQuery),
+  );
+  return (
+    <ApplicationList
+      applications={matches}
+      pendingIds={pendingIds}
+      emptyState={
+        <EmptyState icon={SearchX} tone="neutral" title={t('search.emptyTitle')} message={t('search.emptyMessage')} />
+      }
+    />
+  );
+});
 
-/** Searches every stage, including `closed`. */
-export function ApplicationSearch({ applications, pendingIds }: ApplicationSearchProps): ReactElement {
+/** Searches every stage, including `closed`. Android back calls `onClose`. */
+export function ApplicationSearch({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('tracker');
   const [searchQuery, setSearchQuery] = useState('');
   const deferredQuery = useDeferredValue(searchQuery);
-  const matches = useMemo(
-    () =>
-      applications.filter(({ company, role, contactName, notes }) =>
-        matchesSearchQuery([company, role, contactName, notes].join(' '), deferredQuery),
-      ),
-    [applications, deferredQuery],
-  );
+  useHardwareBack(onClose);
   return (
     <>
       <TextField
@@ -38,13 +45,7 @@ export function ApplicationSearch({ applications, pendingIds }: ApplicationSearc
         value={searchQuery}
         onChangeText={setSearchQuery}
       />
-      <ApplicationList
-        applications={matches}
-        pendingIds={pendingIds}
-        emptyState={
-          <EmptyState icon={SearchX} tone="neutral" title={t('search.emptyTitle')} message={t('search.emptyMessage')} />
-        }
-      />
+      <SearchResults searchQuery={deferredQuery} />
     </>
   );
 }

@@ -22,14 +22,14 @@ const PANES = ['tracker', 'postings'] as const;
 
 export function JobsTabScreen(): ReactElement {
   const { t } = useTranslation(['tracker', 'common']);
-  const { data: applications = [], pendingIds } = useApplications();
+  const hasApplications = Boolean(useApplications().data?.length);
   const { pane, stage, setPane, showStage } = useJobsTabSelection();
   const [openSheet, setOpenSheet] = useState<'add' | 'form' | 'funnel' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   const headerActions = (
     <>
-      {pane === 'tracker' && applications.length > 0 && (
+      {pane === 'tracker' && hasApplications && (
         <>
           <IconButton icon={ChartBarDecreasing} label={t('funnel.title')} onPress={() => setOpenSheet('funnel')} />
           <IconButton icon={Search} label={t('search.label')} onPress={() => setPane('search')} />
@@ -43,7 +43,7 @@ export function JobsTabScreen(): ReactElement {
   return (
     <Screen isTab isScrollable={false} title={t('common:tabs.jobs')} headerActions={headerActions}>
       {pane === 'search' ? (
-        <ApplicationSearch applications={applications} pendingIds={pendingIds} />
+        <ApplicationSearch onClose={() => setPane('tracker')} />
       ) : (
         <View className="px-5 pt-3">
           <SegmentedControl

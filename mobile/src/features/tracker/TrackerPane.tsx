@@ -2,7 +2,7 @@ import type { BoardStage } from '@kerteriz/shared/tracker';
 import { router } from 'expo-router';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { QueryView } from '../../components/QueryView';
@@ -16,8 +16,8 @@ interface TrackerPaneProps {
   onStageChange: (stage: BoardStage) => void;
 }
 
-/** The board, or the state that stands in for it while there is no card to show. */
-export function TrackerPane(props: TrackerPaneProps): ReactElement {
+/** The board, or the loading, error or empty state. */
+export const TrackerPane = memo(function TrackerPane(props: TrackerPaneProps): ReactElement {
   const { t } = useTranslation('tracker');
   const query = useApplications();
   const paddingBottom = useTabBarClearance();
@@ -36,4 +36,4 @@ export function TrackerPane(props: TrackerPaneProps): ReactElement {
       </QueryView>
     </ScrollView>
   );
-}
+});

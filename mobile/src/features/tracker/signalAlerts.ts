@@ -1,4 +1,5 @@
 import type { Signal } from '@kerteriz/shared/signals';
+import { useMemo } from 'react';
 import { useSignalAlerts } from '../signals/queries';
 
 /** Returns the recent employment risks at the application's company, newest first. */
@@ -8,5 +9,6 @@ export function useApplicationAlerts(applicationId: string): Signal[] {
 
 /** Returns the ids of the applications whose company has a recent employment risk. */
 export function useAlertedApplicationIds(): Set<string> {
-  return new Set(useSignalAlerts().flatMap((signal) => signal.applicationIds));
+  const alerts = useSignalAlerts();
+  return useMemo(() => new Set(alerts.flatMap((signal) => signal.applicationIds)), [alerts]);
 }

@@ -24,6 +24,7 @@ export const common: typeof tr.common = {
     retry: 'Try again',
     save: 'Save',
     search: 'Search',
+    showMoreRows: 'Show {{rowCount}} more',
     undo: 'Undo',
   },
   plans: {
@@ -47,6 +48,7 @@ export const common: typeof tr.common = {
     today: 'Today',
     copied: 'Copied',
     copyFailed: 'Could not copy. Try again.',
+    linkFailed: 'No app on this phone can open that link.',
     noMatch: 'Nothing matches. Check the spelling.',
     needsConnection: 'Needs connection',
     offlineTitle: 'No connection',

@@ -57,6 +57,7 @@ export const cvStudio: typeof tr.cvStudio = {
     scoreChange: 'ATS {{before}} → {{after}}',
     reword: 'Word it differently',
     noOtherWording: 'No other wording stayed true to your CV',
+    resetText: 'Back to the suggestion',
     editText: 'Edit the text',
     textLabel: 'New wording',
     operations: { insert: 'New line', remove: 'Will be deleted', move: 'Will move up' },
@@ -70,6 +71,7 @@ export const cvStudio: typeof tr.cvStudio = {
     unknown: 'I don’t know',
     unknownTitle: 'Do not make one up',
     later: 'I will look it up',
+    showCurrentCv: 'Show the current CV',
     staleTitle: 'This line has changed since',
     staleMessage: 'Your latest wording is untouched. Close this and open the current fix.',
     errors: {

@@ -35,7 +35,6 @@ export const jobs: typeof tr.jobs = {
     coverLetter: 'Write a cover letter',
     postingText: 'Posting text',
     openSource: 'Open the original posting',
-    openFailed: 'The link could not be opened.',
     edit: 'Edit details',
     delete: 'Delete posting',
   },

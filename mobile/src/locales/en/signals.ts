@@ -6,7 +6,6 @@ export const signals: typeof tr.signals = {
   unseenCount: '{{unseenCount}} new',
   filterLabel: 'Company',
   source: 'Source',
-  linkFailed: 'The link could not be opened.',
   types: {
     layoff: 'Employment risk',
     filing: 'Public filing',
@@ -34,6 +33,8 @@ export const signals: typeof tr.signals = {
     add: 'Follow {{company}}',
     remove: 'Unfollow {{company}}',
     removed: 'Unfollowed',
+    notFollowing: 'Follow this company to see its signals.',
+    start: 'Follow this company',
     alreadyFollowing: 'You already follow this company.',
     hint: 'Search listed companies, or type the name of any company.',
   },

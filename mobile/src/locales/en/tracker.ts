@@ -81,7 +81,6 @@ export const tracker: typeof tr.tracker = {
   },
   stagePicker: { title: 'Change stage', close: 'If it has ended, pick the outcome' },
   detail: {
-    match: 'CV match',
     progress: 'Stage {{position}} of {{total}}',
     posting: 'Posting analysis',
     source: 'Open the original posting',
@@ -89,7 +88,6 @@ export const tracker: typeof tr.tracker = {
     history: 'History',
     delete: 'Delete application',
     deleted: 'Application deleted',
-    linkFailed: 'No app on this phone can open that link.',
   },
   nextStep: {
     tailor: 'Tailor CV',

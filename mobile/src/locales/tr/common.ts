@@ -22,6 +22,7 @@ export const common = {
     retry: 'Tekrar dene',
     save: 'Kaydet',
     search: 'Ara',
+    showMoreRows: '{{rowCount}} tane daha göster',
     undo: 'Geri al',
   },
   plans: {
@@ -45,6 +46,7 @@ export const common = {
     today: 'Bugün',
     copied: 'Kopyalandı',
     copyFailed: 'Kopyalanamadı. Tekrar deneyin.',
+    linkFailed: 'Bu bağlantıyı açacak uygulama bulunamadı.',
     noMatch: 'Eşleşen sonuç yok. Yazımı kontrol edin.',
     needsConnection: 'Bağlantı gerekli',
     offlineTitle: 'Bağlantı yok',

@@ -60,6 +60,7 @@ export const cvStudio = {
     scoreChange: 'ATS {{before}} → {{after}}',
     reword: 'Başka türlü yaz',
     noOtherWording: 'CV’nize sadık başka bir ifade çıkmadı',
+    resetText: 'Öneriye dön',
     editText: 'Metni düzenle',
     textLabel: 'Satırın yeni hâli',
     operations: { insert: 'Yeni satır', remove: 'Satır silinecek', move: 'Yukarı taşınacak' },
@@ -73,6 +74,7 @@ export const cvStudio = {
     unknown: 'Bilmiyorum',
     unknownTitle: 'Rakam uydurmayın',
     later: 'Bulunca eklerim',
+    showCurrentCv: 'Güncel CV’yi göster',
     staleTitle: 'Bu satır sonradan değişmiş',
     staleMessage: 'Son hâline dokunmadık. Kapatıp güncel düzeltmeyi açın.',
     errors: {

@@ -33,7 +33,6 @@ export const jobs = {
     coverLetter: 'Ön yazı hazırla',
     postingText: 'İlan metni',
     openSource: 'İlanı sitesinde aç',
-    openFailed: 'Bağlantı açılamadı.',
     edit: 'Bilgileri düzenle',
     delete: 'İlanı sil',
   },

@@ -4,7 +4,6 @@ export const signals = {
   unseenCount: '{{unseenCount}} yeni',
   filterLabel: 'Şirket',
   source: 'Kaynak',
-  linkFailed: 'Bağlantı açılamadı.',
   types: {
     layoff: 'İstihdam riski',
     filing: 'Kamu bildirimi',
@@ -32,6 +31,8 @@ export const signals = {
     add: 'İzle: {{company}}',
     remove: 'İzlemeyi bırak: {{company}}',
     removed: 'Şirket listeden çıkarıldı',
+    notFollowing: 'Sinyallerini görmek için bu şirketi izlemeye alın.',
+    start: 'Bu şirketi izle',
     alreadyFollowing: 'Bu şirketi zaten izliyorsunuz.',
     hint: 'Borsadaki şirketleri arayın ya da herhangi bir şirketin adını yazın.',
   },

@@ -79,7 +79,6 @@ export const tracker = {
   },
   stagePicker: { title: 'Aşamayı değiştir', close: 'Süreç bittiyse sonucu seçin' },
   detail: {
-    match: 'CV eşleşmesi',
     progress: 'Aşama {{position}} / {{total}}',
     posting: 'İlan analizi',
     source: 'İlanı sitesinde aç',
@@ -87,7 +86,6 @@ export const tracker = {
     history: 'Geçmiş',
     delete: 'Başvuruyu sil',
     deleted: 'Başvuru silindi',
-    linkFailed: 'Bu bağlantıyı açacak uygulama bulunamadı.',
   },
   nextStep: {
     tailor: 'CV’yi uyarla',

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, ListGroup, ListRow, useToast } from '../../../components/ui';
+import { AnimatedItem, Icon, ListGroup, ListRow, useToast } from '../../../components/ui';
 import { generateId } from '../../../services/generateId';
 import { EntrySheet, type EntrySelection } from '../entry/EntrySheet';
 import { SECTION_ICONS } from '../sectionIcons';
@@ -38,15 +38,16 @@ export function EntriesStep({ builder: { draft, updateEntries } }: StepProps): R
       {entries.length > 0 && (
         <ListGroup>
           {entries.map((entry) => (
-            <ListRow
-              key={entry.id}
-              icon={SECTION_ICONS[ENTRY_SECTIONS[entry.type]]}
-              iconTone="primary"
-              title={entry.title}
-              subtitle={entry.organization}
-              trailing={<Icon icon={Pencil} size={18} color="secondary" />}
-              onPress={() => openEntry(entry)}
-            />
+            <AnimatedItem key={entry.id}>
+              <ListRow
+                icon={SECTION_ICONS[ENTRY_SECTIONS[entry.type]]}
+                iconTone="primary"
+                title={entry.title}
+                subtitle={entry.organization}
+                trailing={<Icon icon={Pencil} size={18} color="secondary" />}
+                onPress={() => openEntry(entry)}
+              />
+            </AnimatedItem>
           ))}
         </ListGroup>
       )}

@@ -10,7 +10,7 @@ import xorBy from 'lodash/xorBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Chip, ChipGroup, Field } from '../../../components/ui';
+import { AnimatedItem, Card, Chip, ChipGroup, Field } from '../../../components/ui';
 import { useLanguage } from '../../../locales';
 import { ListAnswerField } from './ListAnswerField';
 import type { StepProps } from './useCvBuilder';
@@ -43,16 +43,18 @@ export function SpokenLanguagesStep({ builder }: StepProps): ReactElement {
       {selectedLanguages.map(({ code, level }) => {
         const label = t('builder.level', { language: SPOKEN_LANGUAGE_LABELS[code][language] });
         return (
-          <Card key={code}>
-            <Field label={label} hint={t('builder.levelHint')}>
-              <ChipGroup
-                label={label}
-                options={levelOptions}
-                value={level}
-                onChange={(value) => setLevel(code, value)}
-              />
-            </Field>
-          </Card>
+          <AnimatedItem key={code}>
+            <Card>
+              <Field label={label} hint={t('builder.levelHint')}>
+                <ChipGroup
+                  label={label}
+                  options={levelOptions}
+                  value={level}
+                  onChange={(value) => setLevel(code, value)}
+                />
+              </Field>
+            </Card>
+          </AnimatedItem>
         );
       })}
       <ListAnswerField builder={builder} name="typedLanguages" />

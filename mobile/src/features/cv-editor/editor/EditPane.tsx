@@ -4,7 +4,7 @@ import type { Language } from '@kerteriz/shared/locale';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, MenuSheet } from '../../../components/ui';
+import { AnimatedItem, Button, MenuSheet } from '../../../components/ui';
 import { useLanguage } from '../../../locales';
 import { EntrySheet } from '../entry/EntrySheet';
 import { SECTION_ICONS } from '../sectionIcons';
@@ -29,7 +29,9 @@ export function EditPane({ draft, cvLanguage }: { draft: CvDraft; cvLanguage: La
   return (
     <>
       {buildOutline(draft.lines).map((section) => (
-        <EditableSection key={section.id} section={section} forms={forms} onDelete={draft.deleteLines} />
+        <AnimatedItem key={section.id}>
+          <EditableSection section={section} forms={forms} onDelete={draft.deleteLines} />
+        </AnimatedItem>
       ))}
       <Button label={t('addSection')} icon={Plus} variant="secondary" onPress={() => setIsMenuOpen(true)} />
       <MenuSheet isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} title={t('addSection')} items={menuItems} />

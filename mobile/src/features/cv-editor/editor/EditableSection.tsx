@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, IconButton, ScalePressable, Text } from '../../../components/ui';
+import { AnimatedItem, Icon, IconButton, ScalePressable, Text } from '../../../components/ui';
 import { LineText } from './LineText';
 import { getSectionLabel, SectionTitle } from './SectionTitle';
 import type { EditorForms } from './useEditorForms';
@@ -71,10 +71,12 @@ export function EditableSection({ section, forms, onDelete }: EditableSectionPro
       {blocks.map((block) => (
         <View key={block.id} className={block.entryId ? '-ml-2 mr-1 mt-2 rounded-input bg-surface pl-3' : ''}>
           {block.lines.map((line) => (
-            <ScalePressable key={line.id} className={`${ROW_CLASSES} pr-3.5`} onPress={() => forms.openLine(line)}>
-              <LineText line={line} />
-              <Icon icon={Pencil} size={15} color="inactive" />
-            </ScalePressable>
+            <AnimatedItem key={line.id}>
+              <ScalePressable className={`${ROW_CLASSES} pr-3.5`} onPress={() => forms.openLine(line)}>
+                <LineText line={line} />
+                <Icon icon={Pencil} size={15} color="inactive" />
+              </ScalePressable>
+            </AnimatedItem>
           ))}
           {block.entryId !== undefined && (
             <View className="flex-row">

@@ -5,7 +5,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import { IconButton, playHaptic, Text } from '../../../components/ui';
+import { AnimatedItem, IconButton, playHaptic, Text } from '../../../components/ui';
 import { LineText } from './LineText';
 import { getSectionLabel, SectionTitle } from './SectionTitle';
 import type { CvDraft } from './useCvDraft';
@@ -57,9 +57,11 @@ function MovableRow({
 
 function MovableLine({ line, ...position }: GroupPosition & { line: CvLine }): ReactElement {
   return (
-    <MovableRow {...position} label={line.text}>
-      <LineText line={line} />
-    </MovableRow>
+    <AnimatedItem>
+      <MovableRow {...position} label={line.text}>
+        <LineText line={line} />
+      </MovableRow>
+    </AnimatedItem>
   );
 }
 
@@ -67,20 +69,22 @@ function MovableEntry({ lines, ...position }: GroupPosition & { lines: CvLine[] 
   const label = getEntryLabel(lines);
   const siblings = lines.map((line) => [line]);
   return (
-    <View className="mt-2">
-      <View className="-ml-2 rounded-input bg-surface pl-2">
-        <MovableRow {...position} label={label}>
-          <Text variant="small" weight="semibold" className="flex-1 py-2">
-            {label}
-          </Text>
-        </MovableRow>
+    <AnimatedItem>
+      <View className="mt-2">
+        <View className="-ml-2 rounded-input bg-surface pl-2">
+          <MovableRow {...position} label={label}>
+            <Text variant="small" weight="semibold" className="flex-1 py-2">
+              {label}
+            </Text>
+          </MovableRow>
+        </View>
+        <View className="mt-1 border-l-2 border-border pl-3">
+          {lines.map((line, index) => (
+            <MovableLine key={line.id} draft={position.draft} siblings={siblings} index={index} line={line} />
+          ))}
+        </View>
       </View>
-      <View className="mt-1 border-l-2 border-border pl-3">
-        {lines.map((line, index) => (
-          <MovableLine key={line.id} draft={position.draft} siblings={siblings} index={index} line={line} />
-        ))}
-      </View>
-    </View>
+    </AnimatedItem>
   );
 }
 
@@ -91,18 +95,20 @@ export function ReorderPane({ draft }: { draft: CvDraft }): ReactElement[] {
   return sections.map((section, sectionIndex) => {
     const siblings = section.blocks.map(({ lines }) => lines);
     return (
-      <View key={section.id} className="rounded-card border border-border py-3 pl-4 pr-2">
-        <MovableRow draft={draft} siblings={sectionLines} index={sectionIndex} label={getSectionLabel(section)}>
-          <SectionTitle section={section} />
-        </MovableRow>
-        {section.blocks.flatMap(({ id, entryId, lines }, index) =>
-          entryId ? (
-            <MovableEntry key={id} {...{ draft, siblings, index, lines }} />
-          ) : (
-            lines.map((line) => <MovableLine key={id} {...{ draft, siblings, index, line }} />)
-          ),
-        )}
-      </View>
+      <AnimatedItem key={section.id}>
+        <View className="rounded-card border border-border py-3 pl-4 pr-2">
+          <MovableRow draft={draft} siblings={sectionLines} index={sectionIndex} label={getSectionLabel(section)}>
+            <SectionTitle section={section} />
+          </MovableRow>
+          {section.blocks.flatMap(({ id, entryId, lines }, index) =>
+            entryId ? (
+              <MovableEntry key={id} {...{ draft, siblings, index, lines }} />
+            ) : (
+              lines.map((line) => <MovableLine key={id} {...{ draft, siblings, index, line }} />)
+            ),
+          )}
+        </View>
+      </AnimatedItem>
     );
   });
 }

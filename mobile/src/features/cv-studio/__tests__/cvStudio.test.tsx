@@ -58,6 +58,16 @@ it('previews the line with the typed numbers', async () => {
   expect(screen.getByLabelText('Cut the close from 9 to 5 days.')).toBeOnTheScreen();
 });
 
+it('returns from free editing to the typed numbers', async () => {
+  await openFix(NUMBER_FIX);
+  await fireEvent.changeText(screen.getByLabelText('Before'), '9');
+  await pressButton('Edit the text');
+
+  await pressButton('Back to the suggestion');
+
+  expect(screen.getByLabelText('Before')).toHaveDisplayValue('9');
+});
+
 it('dismisses a keyword that the user does not have', async () => {
   const { api } = await openFix({ kind: 'keyword', keyword: { id: 'ifrs', label: 'IFRS', placements: [] } });
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();

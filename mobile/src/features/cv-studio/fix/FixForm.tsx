@@ -1,13 +1,13 @@
 import { MAX_CV_LINE_LENGTH } from '@kerteriz/shared/cv';
 import type { CvFix, CvVersion } from '@kerteriz/shared/cv-studio';
 import Check from 'lucide-react-native/icons/check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionError } from '../../../components/ActionError';
 import { FreeTextField } from '../../../components/forms';
 import { CoachButton } from '../../../components/OnlineButton';
-import { InlineAlert, playHaptic } from '../../../components/ui';
+import { Button, playHaptic } from '../../../components/ui';
 import { useDraft } from '../../../services/storage/useDraft';
 import { useAcceptFix } from '../queries';
 import { FixActions } from './FixActions';
@@ -16,6 +16,7 @@ import { FixPreview } from './FixPreview';
 import { NumberFields } from './NumberFields';
 import { PlacementField } from './PlacementField';
 import { RewordButton } from './RewordButton';
+import { StaleFixAlert } from './StaleFixAlert';
 
 interface FixFormProps {
   cv: CvVersion;
@@ -23,9 +24,10 @@ interface FixFormProps {
   onAccepted: (version: CvVersion) => void;
   onDismiss: () => void;
   onPostpone: () => void;
+  onClose: () => void;
 }
 
-export function FixForm({ cv, fix, onAccepted, onDismiss, onPostpone }: FixFormProps): ReactElement {
+export function FixForm({ cv, fix, onAccepted, onDismiss, onPostpone, onClose }: FixFormProps): ReactElement {
   const { t } = useTranslation('cvStudio');
   const [input, setInput, clearInput] = useDraft<FixInput>(`cvFix:${fix.id}`, {});
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -76,22 +78,34 @@ export function FixForm({ cv, fix, onAccepted, onDismiss, onPostpone }: FixFormP
           <FixPreview fix={fix} answer={answer} atsScore={cv.atsScore} onEdit={() => editText(answer.text)} />
         )
       )}
+      {input.editedText !== undefined && fix.hasRewrite && (
+        <Button
+          label={t('fix.resetText')}
+          icon={RotateCcw}
+          variant="ghost"
+          size="small"
+          className="-my-2 -ml-4 self-start"
+          onPress={() => setInput({ ...input, editedText: undefined })}
+        />
+      )}
       <RewordButton fix={fix} onReworded={editText} />
       {accept.error?.details.reason === 'stale_fix' ? (
-        <InlineAlert icon={TriangleAlert} title={t('fix.staleTitle')} message={t('fix.staleMessage')} />
+        <StaleFixAlert onClose={onClose} />
       ) : (
-        <ActionError action={accept} />
+        <>
+          <ActionError action={accept} />
+          <FixActions dismissLabel={t('fix.dismiss')} onDismiss={onDismiss}>
+            <CoachButton
+              label={t('fix.accept')}
+              icon={Check}
+              className="grow"
+              isLoading={accept.isPending}
+              isDisabled={needsPlacement}
+              onPress={submitAnswer}
+            />
+          </FixActions>
+        </>
       )}
-      <FixActions dismissLabel={t('fix.dismiss')} onDismiss={onDismiss}>
-        <CoachButton
-          label={t('fix.accept')}
-          icon={Check}
-          className="grow"
-          isLoading={accept.isPending}
-          isDisabled={needsPlacement}
-          onPress={submitAnswer}
-        />
-      </FixActions>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { CvFix } from '@kerteriz/shared/cv-studio';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow } from '../../../components/ui';
+import { AnimatedItem, ListGroup, ListRow } from '../../../components/ui';
 import { ScoreDelta } from '../ScoreDelta';
 
 export function FixList({ fixes, onOpenFix }: { fixes: CvFix[]; onOpenFix: (fix: CvFix) => void }): ReactElement {
@@ -9,14 +9,15 @@ export function FixList({ fixes, onOpenFix }: { fixes: CvFix[]; onOpenFix: (fix:
   return (
     <ListGroup>
       {fixes.map((fix) => (
-        <ListRow
-          key={fix.id}
-          title={fix.advice}
-          subtitle={fix.kind === 'quantify' ? fix.lineText : undefined}
-          value={fix.status === 'dismissed' ? t('numbers.dismissed') : undefined}
-          trailing={fix.status === 'open' && fix.scoreGain > 0 ? <ScoreDelta points={fix.scoreGain} /> : undefined}
-          onPress={() => onOpenFix(fix)}
-        />
+        <AnimatedItem key={fix.id}>
+          <ListRow
+            title={fix.advice}
+            subtitle={fix.kind === 'quantify' ? fix.lineText : undefined}
+            value={fix.status === 'dismissed' ? t('numbers.dismissed') : undefined}
+            trailing={fix.status === 'open' && fix.scoreGain > 0 ? <ScoreDelta points={fix.scoreGain} /> : undefined}
+            onPress={() => onOpenFix(fix)}
+          />
+        </AnimatedItem>
       ))}
     </ListGroup>
   );

@@ -1,4 +1,4 @@
-import { cvFixEntity, selectQueuedFixes, type CvFix, type CvVersion } from '@kerteriz/shared/cv-studio';
+import { cvFixEntity, selectQueuedFixes, type CvVersion } from '@kerteriz/shared/cv-studio';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,12 +8,7 @@ import { useCreateCvVersion } from '../queries';
 import { FixActions } from './FixActions';
 import { FixForm } from './FixForm';
 import { FIX_ICONS } from './fixIcons';
-
-/** A fix with the version that it was opened on, so that a refetch cannot change the sheet under the user. */
-export interface FixSelection {
-  cv: CvVersion;
-  fix: CvFix;
-}
+import type { FixSelection } from './useFixSelection';
 
 function FixHeader({ cv, fix }: FixSelection): ReactElement {
   const { t } = useTranslation('cvStudio');
@@ -74,6 +69,7 @@ function FixContent({ cv, fix, onClose }: FixSelection & { onClose: () => void }
         onAccepted={confirmAcceptance}
         onDismiss={dismissFix}
         onPostpone={() => dismissFix(t('fix.postponed'))}
+        onClose={onClose}
       />
     </>
   );

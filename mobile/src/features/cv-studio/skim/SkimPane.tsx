@@ -42,7 +42,7 @@ export function SkimPane({
   const isMotionReduced = useReducedMotion();
   const { stopIndex, toggleReplay } = useSkimReplay(report.skimStops);
   const documentOffset = useRef(0);
-  const followReplay = useCallback(
+  const scrollToStop = useCallback(
     (offset: number) =>
       scrollRef.current?.scrollTo({
         y: Math.max(0, documentOffset.current + offset - height / 3),
@@ -50,14 +50,14 @@ export function SkimPane({
       }),
     [scrollRef, height, isMotionReduced],
   );
-  const misses = selectQueuedFixes(cv.fixes).filter(({ kind }) => kind === 'skim');
+  const skimFixes = selectQueuedFixes(cv.fixes).filter(({ kind }) => kind === 'skim');
   const isPlaying = stopIndex !== null;
 
   return (
     <>
       <View className="flex-row items-center gap-3">
         <Text variant="small" weight="medium" className="flex-1">
-          {misses[0]?.advice ?? t('skim.nothingMissed')}
+          {skimFixes[0]?.advice ?? t('skim.nothingMissed')}
         </Text>
         <Button
           label={t(isPlaying ? 'skim.stop' : 'skim.play')}
@@ -74,12 +74,12 @@ export function SkimPane({
           lines={cv.lines}
           stops={report.skimStops}
           replayIndex={stopIndex}
-          onReplayMove={followReplay}
+          onReplayMove={scrollToStop}
         />
       </View>
-      {misses.length > 0 && (
+      {skimFixes.length > 0 && (
         <Section title={t('skim.missed')}>
-          <FixList fixes={misses} onOpenFix={onOpenFix} />
+          <FixList fixes={skimFixes} onOpenFix={onOpenFix} />
         </Section>
       )}
       <Section title={t('skim.seen')}>

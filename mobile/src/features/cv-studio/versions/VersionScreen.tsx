@@ -3,7 +3,7 @@ import { formatDate } from '@kerteriz/shared/locale';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { navigateBack } from '../../../components/navigateBack';
@@ -72,8 +72,12 @@ function RestoreButton({ version, activeId }: { version: CvVersion; activeId: st
   const { t } = useTranslation('cvStudio');
   const showToast = useToast();
   const createVersion = useCreateCvVersion();
+  // The button stays pressable during the closing transition.
+  const isRestored = useRef(false);
   const restoreVersion = (): void => {
+    if (isRestored.current) return;
     if (!createVersion({ parentId: activeId, title: version.title, origin: 'restore', lines: version.lines })) return;
+    isRestored.current = true;
     playHaptic('accept');
     showToast(t('versions.restored'));
     navigateBack();

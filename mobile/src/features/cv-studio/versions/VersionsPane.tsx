@@ -1,14 +1,15 @@
 import type { CvVersionSummary } from '@kerteriz/shared/cv-studio';
 import { formatDate } from '@kerteriz/shared/locale';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, IconTile, ListGroup, ListRow, Section, TrendChart } from '../../../components/ui';
+import { AnimatedItem, Button, Card, IconTile, ListGroup, ListRow, Section, TrendChart } from '../../../components/ui';
+import { usePagination } from '../../../components/usePagination';
 import { useLanguage } from '../../../locales';
 import { useCvVersions } from '../queries';
 import { ScoreDelta } from '../ScoreDelta';
+import { selectMainVersions } from '../versionSelectors';
 
-const PAGE_SIZE = 20;
 const TREND_POINT_COUNT = 12;
 
 /** A version that is waiting to sync has no verdict and no score of its own. */
@@ -27,36 +28,33 @@ function VersionList({
 }): ReactElement {
   const { t } = useTranslation('cvStudio');
   const language = useLanguage();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { visibleItems, showNextPage } = usePagination(versions);
   return (
     <Section title={title} detail={String(versions.length)}>
       <ListGroup>
-        {versions.slice(0, visibleCount).map((version, index) => {
+        {visibleItems.map((version, index) => {
           const { id, jobId, origin, atsScore, createdAt } = version;
           const gain = jobId ? 0 : atsScore - (versions[index + 1]?.atsScore ?? atsScore);
           const time = `${formatDate(createdAt, language, 'dayShortMonth')} ${formatDate(createdAt, language, 'time')}`;
           return (
-            <ListRow
-              key={id}
-              leading={
-                <IconTile text={isScored(version) ? String(atsScore) : '…'} tone={id === activeId ? 'dark' : 'plain'} />
-              }
-              title={version.title}
-              subtitle={`${t(id === activeId ? 'versions.active' : `versions.origins.${origin}`)} · ${time}`}
-              trailing={gain === 0 ? undefined : <ScoreDelta points={gain} />}
-              onPress={() => router.push(`/cv-versions/${id}`)}
-            />
+            <AnimatedItem key={id}>
+              <ListRow
+                leading={
+                  <IconTile
+                    text={isScored(version) ? String(atsScore) : '…'}
+                    tone={id === activeId ? 'dark' : 'plain'}
+                  />
+                }
+                title={version.title}
+                subtitle={`${t(id === activeId ? 'versions.active' : `versions.origins.${origin}`)} · ${time}`}
+                trailing={gain === 0 ? undefined : <ScoreDelta points={gain} />}
+                onPress={() => router.push(`/cv-versions/${id}`)}
+              />
+            </AnimatedItem>
           );
         })}
       </ListGroup>
-      {versions.length > visibleCount && (
-        <Button
-          label={t('versions.showMore')}
-          variant="ghost"
-          size="small"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      {showNextPage && <Button label={t('versions.showMore')} variant="ghost" size="small" onPress={showNextPage} />}
     </Section>
   );
 }
@@ -64,7 +62,7 @@ function VersionList({
 export function VersionsPane({ activeId }: { activeId: string }): ReactElement {
   const { t } = useTranslation('cvStudio');
   const versions = useCvVersions().data ?? [];
-  const history = versions.filter(({ jobId }) => !jobId);
+  const history = selectMainVersions(versions);
   const variants = versions.filter(({ jobId }) => jobId);
   const scores = history
     .filter(isScored)

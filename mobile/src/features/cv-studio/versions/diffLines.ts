@@ -8,7 +8,7 @@ export interface LineChange {
 }
 
 /** Removes and returns the first line that `isMatch` accepts. */
-function takeLine(lines: CvLine[], isMatch: (line: CvLine) => boolean): CvLine | undefined {
+function removeFirstMatch(lines: CvLine[], isMatch: (line: CvLine) => boolean): CvLine | undefined {
   const index = lines.findIndex(isMatch);
   return index < 0 ? undefined : lines.splice(index, 1)[0];
 }
@@ -18,11 +18,13 @@ export function diffLines(beforeLines: CvLine[], afterLines: CvLine[]): LineChan
   const hunks = diffArrays(beforeLines, afterLines, { comparator: (first, second) => first.text === second.text });
   const removedLines = hunks.flatMap(({ removed, value }) => (removed ? value : []));
   const addedLines = hunks.flatMap(({ added, value }) => (added ? value : []));
-  const movedLines = new Set(addedLines.filter(({ text }) => takeLine(removedLines, (line) => line.text === text)));
+  const movedLines = new Set(
+    addedLines.filter(({ text }) => removeFirstMatch(removedLines, (line) => line.text === text)),
+  );
 
   const changes = addedLines.map((line): LineChange => {
     if (movedLines.has(line)) return { type: 'moved', before: line.text, after: line.text };
-    const original = takeLine(removedLines, ({ id }) => id === line.id);
+    const original = removeFirstMatch(removedLines, ({ id }) => id === line.id);
     return { type: original ? 'changed' : 'added', before: original?.text ?? '', after: line.text };
   });
   return [...changes, ...removedLines.map(({ text }): LineChange => ({ type: 'removed', before: text, after: '' }))];

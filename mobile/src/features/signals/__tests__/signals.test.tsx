@@ -28,6 +28,27 @@ it('filters the feed by company', async () => {
   expect(screen.getByText('No signals yet')).toBeOnTheScreen();
 });
 
+it('selects the company that a link names', async () => {
+  const app = await createTestApp({ plan: 'pro' });
+  app.api.setRecords(companyFollowEntity, [buildFollow('Marmara Gıda'), buildFollow('Kuzey Sigorta')]);
+  app.api.setResponse('GET /signals', { items: [] });
+
+  await app.launch('/signals?company=kuzey%20sigorta');
+
+  expect(await screen.findByRole('radio', { name: 'Kuzey Sigorta' })).toBeChecked();
+});
+
+it('offers to follow the company that a link names', async () => {
+  const app = await createTestApp({ plan: 'pro' });
+  app.api.setRecords(companyFollowEntity, []);
+  app.api.setResponse('GET /signals', { items: [] });
+  await app.launch('/signals?company=Kuzey%20Sigorta');
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Follow this company' }));
+
+  expect(await screen.findByRole('radio', { name: 'Kuzey Sigorta' })).toBeChecked();
+});
+
 it('follows a listed company found by its brand', async () => {
   const app = await createTestApp({ plan: 'pro' });
   app.api.setRecords(companyFollowEntity, []);

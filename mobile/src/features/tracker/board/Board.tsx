@@ -27,7 +27,7 @@ interface BoardProps {
   onStageChange: (stage: BoardStage) => void;
 }
 
-/** After a move the board follows the card, so that its new note is in view. */
+/** After a move the board selects the card's new stage, so that its new note is in view. */
 export function Board({ applications, pendingIds, stage, onStageChange }: BoardProps): ReactElement {
   const writer = useApplicationWriter();
   const alertedIds = useAlertedApplicationIds();
@@ -48,19 +48,23 @@ export function Board({ applications, pendingIds, stage, onStageChange }: BoardP
   );
   const drag = useCardDrag({ boardRef, stripFrame, onDrop: dropCard, onRelease: setPickerApplication });
 
-  function followCard(newStage: Stage): void {
+  function showMovedCard(newStage: Stage): void {
     if (newStage !== 'closed') onStageChange(newStage);
   }
 
-  const renderCard = (application: Application): ReactElement => (
-    <DraggableCard
-      application={application}
-      isPending={pendingIds.has(application.id)}
-      isDragged={application.id === drag.draggedApplication?.id}
-      hasSignalAlert={alertedIds.has(application.id)}
-      dragHandlers={drag.handlers}
-      onPickStage={setPickerApplication}
-    />
+  const draggedId = drag.draggedApplication?.id;
+  const renderCard = useCallback(
+    ({ item }: { item: Application }) => (
+      <DraggableCard
+        application={item}
+        isPending={pendingIds.has(item.id)}
+        isDragged={item.id === draggedId}
+        hasSignalAlert={alertedIds.has(item.id)}
+        dragHandlers={drag.handlers}
+        onPickStage={setPickerApplication}
+      />
+    ),
+    [pendingIds, draggedId, alertedIds, drag.handlers],
   );
 
   return (
@@ -89,7 +93,7 @@ export function Board({ applications, pendingIds, stage, onStageChange }: BoardP
       <StagePickerSheet
         application={pickerApplication}
         onClose={() => setPickerApplication(null)}
-        onMoved={followCard}
+        onMoved={showMovedCard}
       />
     </View>
   );

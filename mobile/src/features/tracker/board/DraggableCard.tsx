@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { playHaptic } from '../../../components/ui';
+import { PendingTransition } from '../../sync/PendingTransition';
 import { ApplicationCard } from '../ApplicationCard';
 import type { DragHandlers } from './useCardDrag';
 
@@ -40,15 +41,17 @@ export const DraggableCard = memo(function DraggableCard(props: DraggableCardPro
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
       <View ref={cardRef} collapsable={false} className="pb-2" style={{ opacity: isDragged ? 0 : 1 }}>
-        <ApplicationCard
-          application={application}
-          isPending={isPending}
-          hasSignalAlert={hasSignalAlert}
-          delayLongPress={LONG_PRESS_DELAY_MS}
-          onLongPress={() => playHaptic('drag')}
-          accessibilityActions={[{ name: 'pickStage', label: t('stagePicker.title') }]}
-          onAccessibilityAction={() => onPickStage(application)}
-        />
+        <PendingTransition isPending={isPending}>
+          <ApplicationCard
+            application={application}
+            isPending={isPending}
+            hasSignalAlert={hasSignalAlert}
+            delayLongPress={LONG_PRESS_DELAY_MS}
+            onLongPress={() => playHaptic('drag')}
+            accessibilityActions={[{ name: 'pickStage', label: t('stagePicker.title') }]}
+            onAccessibilityAction={() => onPickStage(application)}
+          />
+        </PendingTransition>
       </View>
     </GestureDetector>
   );

@@ -1,5 +1,6 @@
 import type { Application, BoardStage } from '@kerteriz/shared/tracker';
-import type { ReactElement } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RecordList } from '../../../components/RecordList';
@@ -11,7 +12,7 @@ interface StagePageProps {
   stage: BoardStage;
   applications: Application[];
   closedCount: number;
-  renderCard: (application: Application) => ReactElement;
+  renderCard: ListRenderItem<Application>;
 }
 
 function EmptyStage({ stage }: { stage: BoardStage }): ReactElement {
@@ -29,12 +30,18 @@ function EmptyStage({ stage }: { stage: BoardStage }): ReactElement {
   );
 }
 
-export function StagePage({ stage, applications, closedCount, renderCard }: StagePageProps): ReactElement {
+/** Memoized, so that a change of the drop target does not render the lists again. */
+export const StagePage = memo(function StagePage({
+  stage,
+  applications,
+  closedCount,
+  renderCard,
+}: StagePageProps): ReactElement {
   const { t } = useTranslation('tracker');
   return (
     <RecordList
       data={applications}
-      renderItem={({ item }) => renderCard(item)}
+      renderItem={renderCard}
       ListEmptyComponent={<EmptyStage stage={stage} />}
       ListFooterComponent={
         <View className="gap-4 py-2">
@@ -48,4 +55,4 @@ export function StagePage({ stage, applications, closedCount, renderCard }: Stag
       }
     />
   );
-}
+});

@@ -14,7 +14,9 @@ export function StagePager({ selectedStage, isScrollEnabled, onSelect, renderPag
   const { width } = useWindowDimensions();
   const selectedIndex = getStageIndex(selectedStage);
   // The neighbours mount in a later render, so that they do not delay the selected page.
-  const settledIndex = useDeferredValue(selectedIndex);
+  const deferredIndex = useDeferredValue<number | null>(selectedIndex, null);
+  const isMounted = (index: number): boolean =>
+    index === selectedIndex || (deferredIndex !== null && Math.abs(index - deferredIndex) <= 1);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const visibleIndex = useRef(selectedIndex);
 
@@ -52,7 +54,7 @@ export function StagePager({ selectedStage, isScrollEnabled, onSelect, renderPag
     >
       {BOARD_STAGES.map((stage, index) => (
         <View key={stage} className="h-full" style={{ width }}>
-          {(index === selectedIndex || Math.abs(index - settledIndex) <= 1) && renderPage(stage)}
+          {isMounted(index) && renderPage(stage)}
         </View>
       ))}
     </ScrollView>

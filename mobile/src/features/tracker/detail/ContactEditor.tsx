@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/forms';
 import { Button } from '../../../components/ui';
+import { useOpenLink } from '../../../components/useOpenLink';
 import { contactFormSchema } from '../formSchemas';
 import { useEditForm, type EditorProps } from './useEditForm';
-import { useOpenLink } from './useOpenLink';
 
 export function ContactEditor(props: EditorProps): ReactElement {
   const { t } = useTranslation(['tracker', 'common']);

@@ -1,4 +1,3 @@
-import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
 import { formatDate } from '@kerteriz/shared/locale';
 import { isPast } from 'date-fns/isPast';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -9,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListGroup, ListRow, Section, Text } from '../../../components/ui';
 import { useLanguage } from '../../../locales';
-import { useRecords } from '../../../services/sync/useRecords';
+import { useCvVersions } from '../../cv-studio/queries';
 import { formatPastDate } from '../labels';
 import type { DetailSectionProps } from './DetailSheets';
 
@@ -18,7 +17,7 @@ export function DetailRows({ application, onOpenSheet }: DetailSectionProps): Re
   const { t } = useTranslation('tracker');
   const language = useLanguage();
   const { nextEventAt, nextEventType, contactName, contactEmail, contactPhone, followedUpAt, notes } = application;
-  const sentVersion = useRecords(cvVersionEntity).data?.find((version) => version.id === application.cvVersionId);
+  const sentVersion = useCvVersions().data?.find((version) => version.id === application.cvVersionId);
   const contactDetails = [contactEmail, contactPhone].filter(Boolean).join('\n');
 
   function describeEvent(): string {

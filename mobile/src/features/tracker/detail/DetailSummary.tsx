@@ -1,12 +1,11 @@
-import { formatPercent } from '@kerteriz/shared/locale';
 import { BOARD_STAGES, countOverdueDays, getLastBoardStage, getStageIndex } from '@kerteriz/shared/tracker';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, CoachNote, Icon, InlineAlert, ScoreRing, StepProgress, Text } from '../../../components/ui';
-import { useLanguage } from '../../../locales';
+import { Card, CoachNote, Icon, InlineAlert, StepProgress, Text } from '../../../components/ui';
+import { MatchRing } from '../../jobs/MatchRing';
 import { SignalCard } from '../../signals/SignalCard';
 import { formatStatus } from '../labels';
 import { useLinkedJob } from '../queries';
@@ -16,7 +15,6 @@ import type { DetailSectionProps } from './DetailSheets';
 /** The role, the match, the stage, the coach's note and what needs attention. */
 export function DetailSummary({ application, onOpenSheet }: DetailSectionProps): ReactElement {
   const { t } = useTranslation('tracker');
-  const language = useLanguage();
   const job = useLinkedJob(application);
   const [latestAlert] = useApplicationAlerts(application.id);
   const status = formatStatus(application);
@@ -28,14 +26,7 @@ export function DetailSummary({ application, onOpenSheet }: DetailSectionProps):
         <Text role="heading" variant="title" className="flex-1">
           {application.role || t('unknownRole')}
         </Text>
-        {job?.isScored && (
-          <ScoreRing
-            size="small"
-            score={job.matchScore}
-            label={t('detail.match')}
-            formatScore={(score) => formatPercent(score, language)}
-          />
-        )}
+        {job?.isScored && <MatchRing score={job.matchScore} size="small" />}
       </View>
       <Card variant="filled" className="gap-3" onPress={() => onOpenSheet('stage')}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">

@@ -8,13 +8,13 @@ import { View } from 'react-native';
 import { CopyButton } from '../../../components/CopyButton';
 import { FreeTextField } from '../../../components/forms';
 import { Button, ChipGroup, SegmentedControl, Text, useToast } from '../../../components/ui';
+import { useOpenLink } from '../../../components/useOpenLink';
 import { useLanguage } from '../../../locales';
 import { useDraft } from '../../../services/storage/useDraft';
 import { useActiveCv } from '../../cv-studio/queries';
 import { useApplicationWriter, useLinkedJob } from '../queries';
 import { buildMailtoUrl, draftKindSchema, renderEmailDraft, type DraftKind } from './emailDrafts';
 import type { EditorProps } from './useEditForm';
-import { useOpenLink } from './useOpenLink';
 
 function suggestDraftKind(application: Application): DraftKind {
   return isInterviewStage(application.stage) && !countOverdueDays(application, new Date()) ? 'thankYou' : 'followUp';

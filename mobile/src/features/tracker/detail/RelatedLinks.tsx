@@ -8,8 +8,8 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '../../../components/ui';
+import { useOpenLink } from '../../../components/useOpenLink';
 import { useLinkedJob } from '../queries';
-import { useOpenLink } from './useOpenLink';
 
 const MAX_URL_LABEL_LENGTH = 48;
 

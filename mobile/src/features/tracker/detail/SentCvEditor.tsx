@@ -1,4 +1,3 @@
-import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
 import { formatDate } from '@kerteriz/shared/locale';
 import { router } from 'expo-router';
 import sortBy from 'lodash/sortBy';
@@ -7,18 +6,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../../components/QueryView';
 import { Button, CheckMark, ListGroup, ListRow, playHaptic, Skeleton, Text } from '../../../components/ui';
+import { usePagination } from '../../../components/usePagination';
 import { useLanguage } from '../../../locales';
-import { useRecords } from '../../../services/sync/useRecords';
+import { useCvVersions } from '../../cv-studio/queries';
 import { useApplicationWriter } from '../queries';
 import type { EditorProps } from './useEditForm';
 
 /** Lists the CV versions, with those tailored to this job first. */
 export function SentCvEditor({ application, onClose }: EditorProps): ReactElement {
-  const { t } = useTranslation('tracker');
+  const { t } = useTranslation(['tracker', 'cvStudio']);
   const language = useLanguage();
   const writer = useApplicationWriter();
-  const versionsQuery = useRecords(cvVersionEntity);
+  const versionsQuery = useCvVersions();
   const sentVersion = versionsQuery.data?.find((version) => version.id === application.cvVersionId);
+
+  const { visibleItems, showNextPage } = usePagination(
+    sortBy(versionsQuery.data, ({ jobId }) => jobId === null || jobId !== application.jobId),
+  );
 
   function openScreen(path: string): void {
     onClose();
@@ -63,16 +67,18 @@ export function SentCvEditor({ application, onClose }: EditorProps): ReactElemen
         />
       )}
       <QueryView query={versionsQuery} skeleton={<Skeleton variant="row" />}>
-        {(versions) => (
+        {() => (
           <ListGroup role="radiogroup" aria-label={t('cv.title')}>
             {renderOption(null, t('cv.none'))}
-            {sortBy(versions, ({ jobId }) => jobId === null || jobId !== application.jobId).map(
-              ({ id, title, createdAt, atsScore }) =>
-                renderOption(id, title, `${formatDate(createdAt, language, 'dayMonthYear')} · ATS ${atsScore}`),
+            {visibleItems.map(({ id, title, createdAt, atsScore }) =>
+              renderOption(id, title, `${formatDate(createdAt, language, 'dayMonthYear')} · ATS ${atsScore}`),
             )}
           </ListGroup>
         )}
       </QueryView>
+      {showNextPage && (
+        <Button label={t('cvStudio:versions.showMore')} variant="ghost" size="small" onPress={showNextPage} />
+      )}
     </>
   );
 }
