@@ -13,20 +13,27 @@ signposts: >-
 decisions: >-
   öner*, tavsiye*, karar, kararım*, evet, hayır, bence, cevabım, yanıtım, mantıklı, vazgeç*, devam ed*, recommend*,
   advise, advice, suggest*, propose, should, shouldnt, decision, verdict, yes, go ahead, go for, no go, proceed, approve,
-  reject, decline, walk away, do not, dont, i would, i wouldnt, id, my call, my answer, my view, stay with, stick with,
+  reject, decline, walk away, do not, dont, my call, my answer, my view, stay with, stick with,
   hold off, worth doing, worth it, worthwhile, ought, must, makes sense, conclusion, bottom line, short answer,
-  green light, do it, take it, take the deal, its a go, is a go, lets, görüşüm*, cevap, cevab*, kısa yanıt, sonuç olarak,
+  green light, do it, take it, take the deal, its a go, is a go, görüşüm*, cevap, cevab*, kısa yanıt, sonuç olarak,
   kanaat*, uygun*, doğru ol*, onay*, cazip, avantajlı, değer katar, kazandır*, right to, right call, good idea,
   good deal, attractive, justified, viable, pays off, i support, in favo*, i back, my backing, ben olsam, iyi olur, akıllıca
 advice: öner*, tavsiye*, karar*, recommend*, advise, advice, suggest*, should, decision, verdict
+intentions: i would, id, we would, lets, !also lets, !it lets, !that lets, !which lets, ben olsam, derim
+methods: karşılaştır*, kıyasla*, hesapla*, yan yana, bakalım, bulalım, compar*, calculat*, look at, work out
 deferrals: >-
-  kalsın, kalmalı*, kalın, kalınma*, koruyun, korun*, devam ed*, bekleyin, beklemeli*, bekleyelim, beklesin, ertele*,
-  uzak dur*, pahalı, keep*, stay*, stick, wait, postpone*, defer*, pass on, shelve, scrap the, drop the, skip, not yet,
+  kalsın, kalmak, kalalım, kalmalı*, kalın, kalınma*, koruyun, korun*, devam ed*, bekleyin, beklemeli*, bekleyelim, beklesin, ertele*,
+  pahalı, !daha pahalı, not yet,
   not now, too high, too expensive, overpriced, overpay*, too small, better off
+deferralVerbs: keep*, stay*, stick*, wait*, postpon*, defer*, pass, drop the, leave the
+rejections: >-
+  hayır, walk away, no go, so no, is a no, say no, turn it down, bad idea, skip the, skip it, shelve, scrap the, drop the idea,
+  drop the plan, as they are, where it is, im against, am against, stay out, stay away, gerek yok, uzak dur*,
+  olduğu gibi kal*, rafa kaldır*
 refusals: >-
-  hayır, önerm*, !önermek*, tavsiye etm*, vazgeç*, redde*, mantıklı değil*, should not, shouldnt, do not, dont,
-  would not, wouldnt, not recommend*, not to, recommend against, advise against, no go, reject*, decline, walk away,
-  hold off, so no, is no, is a no, say no, not worth, no sense, bad idea, turn it down, değmez, uygun değil*, doğru değil*,
+  önerm*, !önermek*, tavsiye etm*, vazgeç*, redde*, mantıklı değil*, should not, shouldnt, do not, dont,
+  would not, wouldnt, not recommend*, not to, recommend against, advise against, reject*, decline,
+  hold off, is no, not worth, no sense, değmez, uygun değil*, doğru değil*,
   karşıyım, hata olur, yanlış olur, karşılamıyor, be a mistake
 reservations: >-
   değil*, yerine, yalnız*, sadece, ancak, bekle*, ertele*, koru*, kalın, kalma*, devam*, pazarlı*, altında*, en fazla,
@@ -43,13 +50,13 @@ nextSteps: >-
   diligence, earn out, earnout, hedg*, lock*, secur*, mitigat*, instead, clause*, roll out, rollout, explore, reassess*,
   start with, start in, start by, begin, offer*, option, sign, re run, rerun, try, ask for, insist*, require, tie, prepare,
   alternat*, imzala*, protokol*, bağlan*, bağla*, başlay*, gözden geçir*, sunul*, sunar*, yaygınlaştır*, veri topla*,
-  başlamak, yokla*, roll it, prove, expand on
+  başlamak, yokla*, roll it, prove, expand on, sıradaki
 risks: >-
   risk*, tehlike*, tehdit*, belirsiz*, duyarlılı*, hassas*, dikkat*, endişe*, çekince*, kırılgan*, iyimser*, zayıf nokta*,
   aksi halde, downside*, danger*, threat*, uncertain*, sensitiv*, caveat*, concern*, worr*, watch*, optimistic, fragile,
   go wrong, be wrong, change my, exposure, vulnerab*
 conditions: eğer, halinde, durumunda, takdirde, if, could, may, might, unless
-approvals: evet, onayl*, yes, go ahead, proceed, approve
+approvals: evet, fiyata alınır, fiyattan alınır, onayl*, yes, go ahead, proceed, approve, do it, do the deal, take the deal, green light, is a go, is go, go for it
 contrasts: >-
   ama, fakat, ancak, üzerin*, üstün*, fazlası*, fazla öde*, hepsi*, birden, but, above, more than, at once, all,
   before, until, without, önce, kadar

@@ -34,11 +34,11 @@ const tr = {
   },
   structure: {
     strength: 'Hesap, karar ve riskler ayrı ayrı izlenebiliyor.',
-    text: 'Okuyan, sonuca nasıl vardığınızı izleyemiyor.',
+    text: 'Yanıt belirgin bölümlere ayrılmamış.',
     fix: 'Dört kısa bölüm yazın: kararınız, yönteminiz, adım adım hesap, riskler.',
   },
   data: {
-    strength: (used: number, total: number): string => `Tablodaki ${total} veriden ${used} tanesini kullandınız.`,
+    strength: 'Hesabınız tablodaki verilere dayanıyor.',
     text: (labels: string): string => `Yanıtınızda şu veriler görünmüyor: ${labels}.`,
     fix: 'Kullandığınız her veriyi işlemin içinde yazın ki hesabınız denetlenebilsin.',
   },
@@ -60,6 +60,8 @@ const tr = {
       text: 'Açık bir evet ya da hayır göremiyorum.',
       fix: 'İlk cümlede evet ya da hayır deyin ve bulduğunuz rakamı gerekçe gösterin.',
     },
+    unclear: (isSound: boolean): string =>
+      `Rakamlar “${isSound ? 'evet' : 'hayır'}” diyor. Cümleniz bunu açıkça söylemiyor.`,
     unsupported: {
       text: 'Kararınız bir rakama dayanmıyor.',
       fix: 'Karar cümlesine “çünkü” ekleyin ve bulduğunuz rakamı yazın.',
@@ -121,11 +123,11 @@ const en: CaseTexts = {
   },
   structure: {
     strength: 'Calculation, decision and risks are each easy to follow.',
-    text: 'A reader cannot follow how you reached your conclusion.',
+    text: 'The answer is not laid out in clear parts.',
     fix: 'Write four short parts: your decision, your method, the calculation step by step, the risks.',
   },
   data: {
-    strength: (used, total) => `You used ${used} of the exhibit’s ${total} figures.`,
+    strength: 'Your working rests on the exhibit’s figures.',
     text: (labels) => `Your answer never shows these figures: ${labels}.`,
     fix: 'Write each figure you use into its calculation, so that a reader can check it.',
   },
@@ -146,6 +148,7 @@ const en: CaseTexts = {
       text: 'I cannot find a plain yes or no.',
       fix: 'Say yes or no in the first sentence, and give your figure as the reason.',
     },
+    unclear: (isSound) => `The figures say ${isSound ? 'yes' : 'no'}. Your sentence does not say so outright.`,
     unsupported: {
       text: 'Your decision rests on no figure.',
       fix: 'Add “because” to that sentence, followed by the figure you found.',

@@ -69,7 +69,7 @@ recommendation:
   tr: Saatleri uzatmanızı öneririm, çünkü yıllık kâr yaklaşık ₺5,7 milyon artıyor. Başa baş noktası günde 50 yeni bardak; pay dar olduğu için en işlek şubelerde pilotla başlayın.
   en: I recommend extending the hours, because annual profit rises by about ₺5.7 million. Break-even is 50 new cups a day, so the cushion is thin; start with a pilot in the busiest shops.
 isProposalSound: true
-proposalTerms: uzat*, açık tut*, extend*, extension, stay open, late hours
+proposalTerms: uzat*, açık tut*, extend*, extension, stay open, late hours, açık kal*, open late, open until
 topicTerms: köpük, kahve*, bardak*, bardağ*, gece yarısı*, gündüz*, şube*, coffee, cup, cups, midnight, daytime, shop, shops
 risks:
   - terms: talep*, taleb*, trafi*, semt*, lokasyon*, bardak*, demand, footfall, traffic, location*, cups, volume*
@@ -78,6 +78,6 @@ risks:
   - terms: kayma*, kayan, kayar*, yamyam*, kanibal*, gündüz*, cannibal*, shift*, daytime
     tr: Gündüzden kayan satış tahmini aşabilir; gece satışını değil, günün toplamını izleyin.
     en: More sales could shift from the daytime; track the whole day’s total, not night sales.
-  - terms: personel*, ücret*, mesai*, vardiya*, güvenlik*, enerji*, staff*, wage*, overtime, labo*, security, safety, energy
+  - terms: personel*, barista*, eleman*, ücret*, mesai*, vardiya*, güvenlik*, enerji*, staff*, wage*, overtime, labo*, security, safety, energy
     tr: Gece vardiyası personel giderini artırabilir; ücret ve ulaşım koşullarını baştan netleştirin.
     en: Night work could push up staff cost; settle wages and transport first.

@@ -55,7 +55,7 @@ recommendation:
   tr: Zam yapmanızı öneririm, çünkü aylık kâr yaklaşık ₺1,08 milyon artıyor. Kayıp %21,7’yi geçmedikçe zam kazandırır; küçük bir abone grubunda test ederek başlayın.
   en: I recommend raising the price, because monthly profit grows by about ₺1.08 million. The rise pays until cancellations pass 21.7%; start by testing it on a small group.
 isProposalSound: true
-proposalTerms: zam, zammı*, raise, raising, price rise, increase
+proposalTerms: zam, zammı*, raise, raising, price rise, increase, zam yap*, zammı yap*, put prices up, put the price up
 topicTerms: defterim, abone*, zam, zamm*, zamd*, yazılım*, kobi*, subscriber*, software, churn, cancel*
 risks:
   - terms: kayıp*, kayb*, iptal*, ayrıl*, churn*, cancel*, attrition

@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
 import { LANGUAGES } from '@kerteriz/shared/locale';
 import { foldText, toUpperCase } from '@kerteriz/shared/text';
 import * as fc from 'fast-check';
 import range from 'lodash/range.js';
 import { describe, expect, it } from 'vitest';
-import { parse } from 'yaml';
 import { CASE_ANSWERS, SAMPLE_CASE_ID } from '../../../../test/factories/cases.ts';
+import { readYamlFixture } from '../../../../test/readYamlFixture.ts';
 import { gradeAnswer } from '../grading/gradeAnswer.ts';
 import { CASES, getCase } from '../library.ts';
 import { presentCase, presentModelAnswer } from '../presentCase.ts';
@@ -32,24 +31,20 @@ const ESSAYS = {
   en: 'First, walking is the best exercise, because 30 minutes a day is enough. Then your sleep improves too. The risk is that your knees could suffer. I recommend a trial of 4 weeks while you monitor your pulse.',
 };
 
-function readExamples(fileName) {
-  return parse(readFileSync(new URL(fileName, import.meta.url), 'utf8'));
-}
-
 function writeModelAnswer(definition, language) {
   const { recommendation, approach, steps, risks } = presentModelAnswer(definition, language);
   const lines = steps.map(({ label, calculation, result }) => `${label}: ${calculation} = ${result}`);
   return [recommendation, approach, ...lines, ...risks].join('\n');
 }
 
-it.each(readExamples('strongAnswers.yaml'))(
+it.each(readYamlFixture('strongAnswers.yaml', import.meta.url))(
   'gives a freely worded answer to $caseId at least 75',
   ({ caseId, answer }) => {
     expect(gradeAnswer(getCase(caseId), answer, 'en').grade).toBeGreaterThanOrEqual(75);
   },
 );
 
-describe.each(readExamples('gradedExamples.yaml'))(
+describe.each(readYamlFixture('gradedExamples.yaml', import.meta.url))(
   'examples of $caseId',
   ({ caseId, strong, medium, weak, wrong, wrongFigure }) => {
     const gradeText = (text) => gradeAnswer(getCase(caseId), text, 'en');

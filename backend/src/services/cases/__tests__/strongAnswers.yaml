@@ -94,3 +94,24 @@
     The equity is worth 279 million lira; at 420 million Çınar would be overpaying by 141 million.
     Reported EBITDA of 90 flatters the business. Remove the 14 building gain, add a 6 salary, and lose 45% of the 40 that walks out with the founder: 52 is sustainable. Seven times that is 364, less 85 net debt.
     Patient loss may be worse, and associate dentists often follow a founder. Counter at 250–279 with an earn-out and a non-compete.
+- caseId: software-price-rise
+  answer: "Zam kârlı. İki etkiyi ayırıyorum: kalan 21.120 abone ayda 100'er lira fazla öder (+2.112 bin TL); giden 2.880 abone kişi başı 360 liralık katkıyı götürür (−1.036,8 bin TL). Net etki ayda +1.075,2 bin TL, yılda 12,9 milyon. Satış ekibinin korkusu ancak kayıp %12 yerine %22'yi bulursa haklı çıkar. Rakipler ücretsiz veri taşıma kampanyası açabilir, yeni müşteri kazanımı da yavaşlar. Zammı yapalım, ama bir ay önceden duyurup iptalleri haftalık takip edelim."
+- caseId: hotel-discount
+  answer: |-
+    No. The discount fills rooms but costs Turunç 1,680k TL in November.
+    There are 9,600 room-nights. At 55% the hotel sells 5,280 of them and would give each of those guests 1,000 TL off a 4,000 rate, a giveaway of 5.28M. Getting to 80% adds 2,400 nights that earn 3,000 - 1,500 = 1,500 each, 3.6M. Net: 3.6M - 5.28M = -1.68M. Break-even occupancy is 92%, unrealistic for low season.
+    The 80% is itself only a forecast, and public cuts train guests and tour operators to wait for deals. I'd use fenced offers (golf groups, long stays) to fill the empty rooms.
+- caseId: factory-bottleneck
+  answer: |-
+    Hattın hızını en yavaş istasyon belirler. Şu an kaynak (90/saat). Robotla kaynak 140'a çıksa da boya 120'de kalıyor, pres (150) sorun değil.
+    - Yıllık saat: 16×250=4.000
+    - Ek üretim: (120-90)×4.000=120.000 adet; toplam 480 bin, talep 600 binin altında
+    - Ek katkı: 120.000×85=10,2 mn TL
+    - Kira 6,4 mn TL, net +3,8 mn TL
+    Robot kiralanmalıdır. Başa baş 75 bin parça. Ana sanayi siparişleri kesilirse kira yük olur; devreye alma sırasında duruş yaşanabilir. Sıradaki yatırım boyahane olmalı.
+- caseId: delivery-fleet
+  answer: Kendi filomuzu kurmak ayda 1.260.800 TL daha maliyetli, dolayısıyla kargo firmasında kalmak doğru. Aylık 140.400 paket için kargoya 62 TL'den 8,70 milyon ödüyoruz. Filoda 5.400/90 = 60 araç, araç başı 115 bin TL ile 6,9 milyon; yakıt 14 TL'den 1,97 milyon; depo 1,1 milyon, toplam 9,97 milyon. Paket başı 71 TL. Araç verimi 110 pakete çıkarsa ya da kargo %15 zam yaparsa sonuç döner. Teslimat kalitesi hesapta yok. Yoğun ilçelerde birkaç araçla deneme yapılabilir.
+- caseId: motorway-charging
+  answer: I size this from the traffic. 45,000 cars a day over 360 days is 16.2 million passages; 6% are electric (972,000) and 40% of those plug in (388,800 sessions). A session is 35 kWh at 12 lira, or 420 lira, which puts the market at 0.163 billion lira. That is 74% of the 220 million hurdle, so Akım shouldn't invest today. The EV share is rising fast and would only need to hit 8.1%, and a late entrant may find the good sites and grid capacity gone. Reserve a plot and review every six months.
+- caseId: kefir-launch
+  answer: Bozkır should enter, since it gets its money back in about 38 months against a 48-month limit. It would sell 1,440,000 litres (8% of 18 million) and net 63 lira on each after the retailer's 30%, so revenue is 90.72 million. Variable cost at 38 is 54.72 million and fixed cost 13.5 million, leaving 22.5 million a year on a 72 million outlay. I would not commit without retailer listings, because a slow ramp to 8% or a 10% jump in milk cost would use up the headroom.

@@ -48,8 +48,11 @@ export type Assessor = (analysis: AnswerAnalysis, language: Language) => Assessm
 /** One, the months of a year and a whole in percent. */
 export const COMMON_CONSTANTS = [1, 12, 100];
 
-function isGiven({ value }: Figure, { exhibit }: CaseDefinition): boolean {
-  return COMMON_CONSTANTS.includes(value) || Object.values(exhibit).some((row) => isClose(value, row.value));
+function isGiven(figure: Figure, { exhibit }: CaseDefinition): boolean {
+  const isExhibitValue = Object.values(exhibit).some(
+    (row) => isClose(figure.value, row.value) && hasCompatibleUnit(figure, row),
+  );
+  return isExhibitValue || COMMON_CONSTANTS.includes(figure.value);
 }
 
 export function isKnownResult(figure: Figure, definition: CaseDefinition): boolean {

@@ -2,12 +2,13 @@ import type { Language } from '@kerteriz/shared/locale';
 import { CASE_TEXTS } from '../../../locales/cases.ts';
 import type { CaseStep } from '../library.ts';
 import { formatCalculation, formatValue } from '../presentCase.ts';
-import { awardPoints, type AnswerAnalysis, type Assessment, type Assessor } from './analyzeAnswer.ts';
+import { awardPoints, type AnswerAnalysis, type Assessment, type Assessor, type Mention } from './analyzeAnswer.ts';
 import { isClose, isRoundingOf } from './figures.ts';
 import { quoteSentence } from './sentences.ts';
 import { findClaimedAnswer, findWrongEquation, findWrongStep } from './wrongFigures.ts';
 
 type Fix = Assessment['fixes'][number];
+type WrongStep = Mention & { step: CaseStep };
 
 /** Returns the step after the last one that the user reached. */
 function findNextStep({ definition, reachedSteps }: AnswerAnalysis): CaseStep {
@@ -29,17 +30,20 @@ function describeWrongEquation(analysis: AnswerAnalysis, language: Language): Fi
   return { quote: quoteSentence(sentence, result), text, fix: texts.redoEquation };
 }
 
-function describeWrongStep(analysis: AnswerAnalysis, language: Language): Fix | undefined {
+function findFirstWrongStep(analysis: AnswerAnalysis): WrongStep | undefined {
   for (const step of Object.values(analysis.definition.steps)) {
     const mention = analysis.reachedSteps.includes(step) ? undefined : findWrongStep(analysis, step);
-    if (!mention) continue;
-    return {
-      quote: quoteSentence(mention.sentence, mention.figure),
-      text: CASE_TEXTS[language].arithmetic.wrongStep(mention.figure.text, step[language], formatValue(step, language)),
-      fix: CASE_TEXTS[language].arithmetic.redoEquation,
-    };
+    if (mention) return { ...mention, step };
   }
   return undefined;
+}
+
+function describeWrongStep({ sentence, figure, step }: WrongStep, language: Language): Fix {
+  return {
+    quote: quoteSentence(sentence, figure),
+    text: CASE_TEXTS[language].arithmetic.wrongStep(figure.text, step[language], formatValue(step, language)),
+    fix: CASE_TEXTS[language].arithmetic.redoEquation,
+  };
 }
 
 function assessWrongResult(analysis: AnswerAnalysis, language: Language): Omit<Assessment, 'strength'> {
@@ -52,12 +56,13 @@ function assessWrongResult(analysis: AnswerAnalysis, language: Language): Omit<A
   const verdict = mention
     ? texts.wrongAnswer(mention.figure.text, formatValue(answer, language))
     : texts.missingAnswer(answer[language], formatValue(answer, language));
+  const wrongStep = findFirstWrongStep(analysis);
   const resultFix = {
     quote: quoteSentence(mention?.sentence, mention?.figure),
     text: typicalMention ? `${verdict} ${commonError[language]}` : verdict,
-    fix: describeStep(analysis, findNextStep(analysis), language),
+    fix: describeStep(analysis, wrongStep?.step ?? findNextStep(analysis), language),
   };
-  const causeFix = describeWrongEquation(analysis, language) ?? describeWrongStep(analysis, language);
+  const causeFix = describeWrongEquation(analysis, language) ?? (wrongStep && describeWrongStep(wrongStep, language));
   return {
     score: awardPoints(40, analysis.reachedSteps.length, Object.keys(steps).length) + (mention ? 5 : 0),
     fixes: causeFix && causeFix.quote !== resultFix.quote ? [resultFix, causeFix] : [resultFix],

@@ -9,14 +9,15 @@ import { listOperands } from './wrongFigures.ts';
 const FULL_SCORE_SHARE = 0.85;
 const COMPLETE_SCORE = 80;
 
-/** A row that a correct step depends on, but that is not written out, counts half. */
-export const assessDataUse: Assessor = ({ definition, sentences, citedRows, reachedSteps }, language) => {
+/** A row that a correct step or result depends on, but that is not written out, counts half. */
+export const assessDataUse: Assessor = (analysis, language) => {
+  const { definition, sentences, citedRows, reachedSteps, answerMention } = analysis;
   const texts = CASE_TEXTS[language].data;
   const rows = Object.values(definition.exhibit);
   const uncitedRows = difference(rows, citedRows);
   const unusedRows = difference(
     uncitedRows,
-    reachedSteps.flatMap((step) => listOperands(definition, step)),
+    answerMention ? rows : reachedSteps.flatMap((step) => listOperands(definition, step)),
   );
   const usedCount = citedRows.length + (uncitedRows.length - unusedRows.length) / 2;
   const score = awardPoints(100, usedCount, FULL_SCORE_SHARE * rows.length);
@@ -31,7 +32,7 @@ export const assessDataUse: Assessor = ({ definition, sentences, citedRows, reac
   );
   return {
     score,
-    strength: { quote, text: texts.strength(citedRows.length, rows.length) },
+    strength: { quote, text: texts.strength },
     fixes: score < COMPLETE_SCORE ? [{ quote: null, text: texts.text(labels), fix: texts.fix }] : [],
   };
 };

@@ -71,7 +71,7 @@ function isWordList(analysis: AnswerAnalysis): boolean {
   if (words.length < 8 || showsWorking(analysis)) return false;
   const verbCount = words.filter(({ key }) => TURKISH_VERB_PATTERN.test(key)).length;
   const grammarShare = (verbCount + sumBy(sentences, ({ cues }) => cues.functionWords.length)) / words.length;
-  const itemCount = sumBy(sentences, ({ text }) => text.split(/[,;] /).length);
+  const itemCount = sumBy(sentences, ({ text }) => text.split(/[,;] | (?:ve|and) /i).length);
   const wordsPerItem = words.length / itemCount;
   if (itemCount >= 7 && wordsPerItem < 2) return true;
   const isListShaped = (itemCount >= 7 && wordsPerItem < 2.8) || wordsPerItem > 16;
@@ -81,12 +81,11 @@ function isWordList(analysis: AnswerAnalysis): boolean {
 function isOffTopic({ definition, words, mentions, citedRows, reachedSteps, answerMention }: AnswerAnalysis): boolean {
   const citedShare = citedRows.length / Object.keys(definition.exhibit).length;
   const resultCount = reachedSteps.length + (answerMention ? 1 : 0);
-  if (resultCount >= 3 || citedShare > 0.75) return false;
+  const topicCount = countDistinct(definition.topicTerms(words));
+  if (resultCount >= 3 || citedShare > 0.75 || topicCount >= (answerMention ? 1 : 4)) return false;
   const figureCount = new Set(mentions.map(({ figure }) => figure.value)).size;
   const usesOtherFigures = figureCount >= 8 && citedRows.length + resultCount < 0.3 * figureCount;
-  return (
-    usesOtherFigures || (words.length >= 25 && !answerMention && countDistinct(definition.topicTerms(words)) === 0)
-  );
+  return usesOtherFigures || (words.length >= 25 && !answerMention && topicCount === 0);
 }
 
 export function findDefect(analysis: AnswerAnalysis): Defect | undefined {

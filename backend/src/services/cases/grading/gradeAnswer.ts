@@ -29,8 +29,10 @@ const NO_FIGURE_FACTOR = 0.3;
 const NO_CALCULATION_FACTOR = 0.42;
 const FATAL_ERROR_FACTOR = 0.7;
 
-function getErrorFactor({ reachedSteps, mentions }: AnswerAnalysis, fatalError: Assessment['fatalError']): number {
-  if (!fatalError) return 1;
+function getErrorFactor(analysis: AnswerAnalysis, fatalError: Assessment['fatalError']): number {
+  const { reachedSteps, mentions } = analysis;
+  const isBareResult = reachedSteps.length === 0 && new Set(mentions.map(({ figure }) => figure.value)).size < 3;
+  if (!fatalError) return isBareResult ? NO_CALCULATION_FACTOR : 1;
   if (mentions.length === 0) return NO_FIGURE_FACTOR;
   return fatalError === 'missing' && reachedSteps.length === 0 ? NO_CALCULATION_FACTOR : FATAL_ERROR_FACTOR;
 }

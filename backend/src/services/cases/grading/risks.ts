@@ -30,7 +30,7 @@ export function findRiskSentences(analysis: AnswerAnalysis): Sentence[] {
   const commentary = findCommentary(analysis);
   const raisesDoubt = (sentence: Sentence): boolean =>
     hasCue(sentence, 'concessions') ||
-    (sentence.figures.length === 0 && definition.risks.some(({ terms }) => terms(sentence.words).length > 0));
+    (sentence.figures.length <= 1 && definition.risks.some(({ terms }) => terms(sentence.words).length > 0));
   const statesRisk = (sentence: Sentence): boolean =>
     hasCue(sentence, 'risks') ||
     (commentary.has(sentence) && raisesDoubt(sentence)) ||
@@ -57,9 +57,12 @@ export const assessRisks: Assessor = (analysis, language) => {
     awardPoints(40, risks.length - missedRisks.length, 2) +
     (hasCountermeasure ? 15 : 0);
 
-  const quote = quoteSentence(
-    maxBy(sentences, (sentence) => risks.filter(({ terms }) => terms(sentence.words).length > 0).length),
-  );
+  // The quote should state a risk, not a countermeasure or a scenario's working.
+  const rateSentence = (sentence: Sentence): number =>
+    risks.filter(({ terms }) => terms(sentence.words).length > 0).length +
+    (hasCue(sentence, 'risks') || isHypothetical(sentence) ? 1.5 : 0) -
+    (hasCue(sentence, 'nextSteps') || sentence.figures.length > 2 ? 2 : 0);
+  const quote = quoteSentence(maxBy(sentences, rateSentence));
   const example = (missedRisks[0] ?? risks[0])?.[language] ?? '';
   const fix = { quote, text: quote ? texts.generic : texts.missing, fix: texts.fix(example) };
   return { score, strength: { quote, text: texts.strength }, fixes: score < COMPLETE_SCORE ? [fix] : [] };

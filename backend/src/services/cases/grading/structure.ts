@@ -1,7 +1,7 @@
 import { CASE_TEXTS } from '../../../locales/cases.ts';
 import { countDistinct } from '../../interview/grading/terms.ts';
 import { awardPoints, type Assessor } from './analyzeAnswer.ts';
-import { findDecisions } from './recommendation.ts';
+import { findDecisions } from './decisions.ts';
 import { findRiskSentences } from './risks.ts';
 
 const COMPLETE_SCORE = 70;

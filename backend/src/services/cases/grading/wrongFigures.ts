@@ -3,9 +3,9 @@ import memoize from 'lodash/memoize.js';
 import { getStem, locateWords } from '../../interview/grading/terms.ts';
 import { listResults, type CaseDefinition, type CaseStep, type CaseValue } from '../library.ts';
 import { COMMON_CONSTANTS, isKnownResult, type AnswerAnalysis, type Mention } from './analyzeAnswer.ts';
+import { findDecisions } from './decisions.ts';
 import type { Equation } from './equations.ts';
 import { hasCompatibleUnit, isClose, matchesValue, type Figure } from './figures.ts';
-import { findDecisions } from './recommendation.ts';
 import type { Sentence } from './sentences.ts';
 
 const MAX_OPERAND_DISTANCE = 6;
@@ -62,7 +62,7 @@ export function findWrongStep({ ownMentions, definition }: AnswerAnalysis, step:
     if (sentence.equations.some(({ result, isCorrect }) => result === figure && isCorrect)) return false;
     const earlierFigures = sentence.figures.filter(({ end }) => end <= figure.start).slice(-MAX_OPERAND_DISTANCE);
     const statedOperands = operands.filter((operand) => earlierFigures.some((other) => matchesValue(other, operand)));
-    return statedOperands.length + Math.min(0.5, countLabelWords(sentence, step)) > operands.length / 2;
+    return statedOperands.length + Math.min(1, countLabelWords(sentence, step) / 2) > operands.length / 2;
   });
 }
 

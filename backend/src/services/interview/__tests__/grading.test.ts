@@ -1,10 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { answerGradeSchema } from '@kerteriz/shared/interview';
 import { foldText, toLowerCase, toUpperCase } from '@kerteriz/shared/text';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { parse } from 'yaml';
 import { STRONG_ANSWER } from '../../../../test/factories/interview.ts';
+import { readYamlFixture } from '../../../../test/readYamlFixture.ts';
 import { INTERVIEW_TEXTS } from '../../../locales/interview.ts';
 import { buildVerdict } from '../buildVerdict.ts';
 import { analyzeAnswer } from '../grading/analyzeAnswer.ts';
@@ -19,7 +18,7 @@ function getQuestion({ questionId, language }) {
 }
 
 function loadExamples(fileName) {
-  return parse(readFileSync(new URL(fileName, import.meta.url), 'utf8')).map((example) =>
+  return readYamlFixture(fileName, import.meta.url).map((example) =>
     example.questionId ? { ...example, ...getQuestion(example) } : example,
   );
 }

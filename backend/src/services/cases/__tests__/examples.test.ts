@@ -1,0 +1,80 @@
+import { describe, expect, it } from 'vitest';
+import { readYamlFixture } from '../../../../test/readYamlFixture.ts';
+import { CASE_TEXTS } from '../../../locales/cases.ts';
+import { gradeAnswer } from '../grading/gradeAnswer.ts';
+import { getCase } from '../library.ts';
+
+const BLIND_EXAMPLES = readYamlFixture('blindExamples.yaml', import.meta.url);
+const EXAMPLES = [...BLIND_EXAMPLES, ...readYamlFixture('decisionExamples.yaml', import.meta.url)];
+
+function gradeExample({ caseId, language }, answer) {
+  return gradeAnswer(getCase(caseId), answer, language);
+}
+
+function gradeOppositeDecision(example) {
+  return gradeExample(example, example.strong.replace(example.decision, example.oppositeDecision));
+}
+
+describe.each(EXAMPLES)('the $language strong answer to $caseId', (example) => {
+  const { grade, strengths } = gradeExample(example, example.strong);
+
+  it('scores at least 75', () => {
+    expect(grade).toBeGreaterThanOrEqual(75);
+  });
+
+  it("reaches the case's numeric answer", () => {
+    expect(strengths.map(({ criterion }) => criterion)).toContain('arithmetic');
+  });
+
+  it('earns no praise for the opposite decision', () => {
+    expect(gradeOppositeDecision(example).strengths.map(({ criterion }) => criterion)).not.toContain('recommendation');
+  });
+});
+
+it('scores at least 22 of the 24 opposite decisions under 75', () => {
+  expect(EXAMPLES.filter((example) => gradeOppositeDecision(example).grade < 75).length).toBeGreaterThanOrEqual(22);
+});
+
+describe.each(BLIND_EXAMPLES.filter(({ medium }) => medium))('the $language answers to $caseId', (example) => {
+  const getGrade = (level) => gradeExample(example, example[level]).grade;
+
+  it('rank strong, medium and weak in that order', () => {
+    expect(getGrade('strong')).toBeGreaterThan(getGrade('medium'));
+    expect(getGrade('medium')).toBeGreaterThan(getGrade('weak'));
+  });
+
+  it('score under 75 with wrong arithmetic, and are told so', () => {
+    const { grade, headline } = gradeExample(example, example.wrongArithmetic);
+
+    expect(grade).toBeLessThan(75);
+    expect(headline).toBe(CASE_TEXTS[example.language].headlines.wrong);
+  });
+
+  it.each(['keywordList', 'offTopic'])('score at most 30 as %s', (level) => {
+    expect(getGrade(level)).toBeLessThanOrEqual(30);
+  });
+});
+
+it.each(['motorway-charging', 'delivery-fleet', 'factory-bottleneck'])(
+  'quotes the decision of %s, not its method or next step',
+  (caseId) => {
+    const example = BLIND_EXAMPLES.find((candidate) => candidate.caseId === caseId);
+    const { strengths } = gradeExample(example, example.strong);
+
+    expect(strengths.find(({ criterion }) => criterion === 'recommendation').quote).toContain(example.decision);
+  },
+);
+
+it('does not take an excluded cost for a refusal of the proposal', () => {
+  const example = EXAMPLES.find(({ caseId, language }) => caseId === 'coffee-late-hours' && language === 'tr');
+  const answer = `Kirayı katmaya gerek yok. ${example.strong.replace(example.decision, 'Bu iş olur.')}`;
+
+  expect(gradeExample(example, answer).grade).toBeGreaterThanOrEqual(75);
+});
+
+it('resumes the calculation at the wrong step, not at one that was merged into another', () => {
+  const answer =
+    'EBITDA is ₺96 million, or ₺118 million with synergies. At a multiple of 6, enterprise value is ₺768 million. After debt and integration Lokma can pay ₺573 million for the shares.';
+
+  expect(gradeAnswer(getCase('pistachio-acquisition'), answer, 'en').fixes[0].fix).toContain('Enterprise value');
+});
