@@ -6,7 +6,7 @@ import {
   practiceCaseSchema,
 } from '@kerteriz/shared/cases';
 import { z } from 'zod';
-import { createCaseAttempt, getCaseAttempt, listCaseAttempts } from '../services/cases/attempts.ts';
+import { createCaseAttempt, deleteCaseAttempt, getCaseAttempt, listCaseAttempts } from '../services/cases/attempts.ts';
 import { CASES } from '../services/cases/library.ts';
 import { presentCase } from '../services/cases/presentCase.ts';
 import { defineRoute, type Route } from './defineRoute.ts';
@@ -43,5 +43,12 @@ export const casesRoutes: Route[] = [
     params: z.object({ id: idSchema }),
     response: caseAttemptSchema,
     handle: (context, { params }) => getCaseAttempt(context, params.id),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/case-attempts/:id',
+    summary: 'Deletes a case attempt with its feedback.',
+    params: z.object({ id: idSchema }),
+    handle: (context, { params }) => deleteCaseAttempt(context, params.id),
   }),
 ];

@@ -1,5 +1,5 @@
 import type { CaseAttempt, CaseAttemptInput, CaseAttemptSummary, CaseReview } from '@kerteriz/shared/cases';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/connection.ts';
 import { caseAttempts } from '../../db/schema/cases.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -43,12 +43,21 @@ export async function createCaseAttempt(context: UserContext, input: CaseAttempt
   return presentAttempt(context, getOnlyRow(rows));
 }
 
+function buildAttemptFilter({ user }: UserContext, id: string): SQL | undefined {
+  return and(eq(caseAttempts.userId, user.id), eq(caseAttempts.id, id));
+}
+
 export async function getCaseAttempt(context: UserContext, id: string): Promise<CaseAttempt> {
-  const [row] = await context.db
-    .select()
-    .from(caseAttempts)
-    .where(and(eq(caseAttempts.userId, context.user.id), eq(caseAttempts.id, id)));
+  const [row] = await context.db.select().from(caseAttempts).where(buildAttemptFilter(context, id));
   return presentAttempt(context, requireFound(row, `case attempt ${id}`));
+}
+
+export async function deleteCaseAttempt(context: UserContext, id: string): Promise<void> {
+  const [row] = await context.db
+    .delete(caseAttempts)
+    .where(buildAttemptFilter(context, id))
+    .returning({ id: caseAttempts.id });
+  requireFound(row, `case attempt ${id}`);
 }
 
 /** Returns the user's attempts, newest first. */

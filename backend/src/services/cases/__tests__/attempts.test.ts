@@ -69,3 +69,21 @@ it.each([
 
   expect((await client.post('/case-attempts').send({ ...INPUT, ...fields })).body.error.code).toBe(code);
 });
+
+it('deletes an attempt, also on the Free plan', async () => {
+  const { client, context } = await backend.createUser({ plan: 'free' });
+  const { id } = await createCaseAttempt(context, INPUT);
+
+  await client.delete(`/case-attempts/${id}`);
+
+  expect((await client.get('/case-attempts')).body.items).toEqual([]);
+});
+
+it("does not delete another user's attempt", async () => {
+  const owner = await createProUser();
+  const { id } = await createCaseAttempt(owner.context, INPUT);
+  const { client } = await createProUser();
+
+  expect((await client.delete(`/case-attempts/${id}`)).status).toBe(404);
+  expect((await owner.client.get(`/case-attempts/${id}`)).status).toBe(200);
+});
