@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconTile, Section, TimelineItem } from '../../components/ui';
+import { AnimatedItem, IconTile, Section, TimelineItem } from '../../components/ui';
 
 interface WeekTimelineProps {
   title: string;
@@ -21,14 +21,15 @@ export function WeekTimeline({ title, weeks, tasksDone }: WeekTimelineProps): Re
           const taskCount = week.tasks.length;
           const doneCount = taskCount - selectOpenTasks(week, tasksDone).length;
           return (
-            <TimelineItem
-              key={week.week}
-              leading={<IconTile text={String(week.week)} tone={doneCount === taskCount ? 'primary' : 'neutral'} />}
-              title={week.title}
-              subtitle={t(doneCount > 0 ? 'doneTaskCount' : 'taskCount', { doneCount, taskCount })}
-              isLast={index === weeks.length - 1}
-              onPress={() => router.push(`/academy/${week.week}`)}
-            />
+            <AnimatedItem key={week.week}>
+              <TimelineItem
+                leading={<IconTile text={String(week.week)} tone={doneCount === taskCount ? 'primary' : 'neutral'} />}
+                title={week.title}
+                subtitle={t(doneCount > 0 ? 'doneTaskCount' : 'taskCount', { doneCount, taskCount })}
+                isLast={index === weeks.length - 1}
+                onPress={() => router.push(`/academy/${week.week}`)}
+              />
+            </AnimatedItem>
           );
         })}
       </View>

@@ -1,12 +1,14 @@
-import { LANGUAGES, type Language } from '@kerteriz/shared/locale';
+import type { Language } from '@kerteriz/shared/locale';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, OptionList, Sheet } from '../../components/ui';
+import { useLanguageChoices } from '../../components/useLanguageChoices';
 import { useSettings, useUpdateSettings } from './queries';
 
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
+  const languageChoices = useLanguageChoices();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -29,12 +31,7 @@ export function LanguageRow(): ReactElement {
         title={title}
         message={t('settings.languageHint')}
       >
-        <OptionList
-          label={title}
-          options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
-          value={settings.language}
-          onChange={selectLanguage}
-        />
+        <OptionList label={title} options={languageChoices} value={settings.language} onChange={selectLanguage} />
       </Sheet>
     </>
   );

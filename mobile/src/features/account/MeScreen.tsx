@@ -1,8 +1,7 @@
-import { getRequiredPlan, hasFeature, type PlanFeature } from '@kerteriz/shared/plans';
+import { hasFeature, type PlanFeature } from '@kerteriz/shared/plans';
 import { router } from 'expo-router';
 import ChartColumns from 'lucide-react-native/icons/chart-no-axes-column-increasing';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import Lock from 'lucide-react-native/icons/lock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Radar from 'lucide-react-native/icons/radar';
 import Settings from 'lucide-react-native/icons/settings';
@@ -13,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Badge, IconButton, ListGroup, ListRow, type ListRowProps } from '../../components/ui';
 import { useUser } from '../../services/api/accountQueries';
 import { useAcademySummary } from '../academy/queries';
+import { PlanBadge } from '../billing/PlanBadge';
 import { PlanSummaryCard } from '../billing/PlanSummaryCard';
 import { useSkillsSummary } from '../skills/queries';
 import { useUnseenSignalCount } from '../signals/queries';
@@ -26,7 +26,7 @@ interface FeatureRowProps extends Pick<ListRowProps, 'icon' | 'subtitle' | 'trai
 }
 
 function FeatureRow({ name, href, feature, icon, subtitle, trailing }: FeatureRowProps): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation('account');
   const { plan } = useUser();
   const isLocked = feature !== undefined && !hasFeature(plan, feature);
   return (
@@ -34,9 +34,7 @@ function FeatureRow({ name, href, feature, icon, subtitle, trailing }: FeatureRo
       icon={icon}
       title={t(`me.${name}.title`)}
       subtitle={subtitle ?? t(`me.${name}.subtitle`)}
-      trailing={
-        isLocked ? <Badge icon={Lock} tone="plain" label={t(`common:plans.${getRequiredPlan(feature)}`)} /> : trailing
-      }
+      trailing={isLocked ? <PlanBadge feature={feature} /> : trailing}
       onPress={() => router.push(href)}
     />
   );

@@ -6,20 +6,22 @@ import { ActionRow } from '../../components/OnlineRow';
 import { ConfirmSheet } from '../../components/ui';
 import { useSession } from '../../services/session/SessionProvider';
 import { useAccount } from '../../services/session/useAccount';
+import { readPendingAnswers, usePendingAnswers } from '../interview/pendingAnswers';
 
-/** Sends the queued edits, then signs out. It asks first when some of them could not be sent. */
+/** Sends the queued edits, then signs out. It asks first when an edit or an interview answer is still unsent. */
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation('account');
-  const { queue, flushQueue } = useAccount();
+  const { queue, flushQueue, draftStore } = useAccount();
   const signOut = useSession((session) => session.signOut);
-  const unsyncedCount = useStore(queue, (state) => state.mutations.length);
+  const pendingAnswerCount = usePendingAnswers().length;
+  const unsyncedCount = useStore(queue, (state) => state.mutations.length) + pendingAnswerCount;
   const [step, setStep] = useState<'idle' | 'flushing' | 'confirming'>('idle');
   if (step === 'confirming' && unsyncedCount === 0) setStep('idle');
 
   async function flushAndSignOut(): Promise<void> {
     setStep('flushing');
     await flushQueue();
-    if (queue.getState().mutations.length > 0) setStep('confirming');
+    if (queue.getState().mutations.length + readPendingAnswers(draftStore).length > 0) setStep('confirming');
     else await signOut();
   }
 

@@ -33,7 +33,7 @@ export function EmailScreen(): ReactElement {
         enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />
-      <ActionError action={codeRequest} />
+      <ActionError action={{ ...codeRequest, retry: submitForm }} />
     </ScreenLayout>
   );
 }

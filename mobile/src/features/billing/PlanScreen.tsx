@@ -14,7 +14,8 @@ import { PurchaseButton } from './PurchaseButton';
 import { PurchaseTerms } from './PurchaseTerms';
 import { useBillingStatus, usePurchase } from './queries';
 import { SubscriptionActions } from './SubscriptionActions';
-import { UsageMeters, useResetText } from './UsageMeters';
+import { UsageMeters } from './UsageMeters';
+import { useResetText } from './useResetText';
 
 function getNextPlan(currentPlan: Plan): PaidPlan {
   return PAID_PLANS.find((plan) => isHigherPlan(plan, currentPlan)) ?? 'premium';

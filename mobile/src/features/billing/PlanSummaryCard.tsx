@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Text } from '../../components/ui';
 import { useUser } from '../../services/api/accountQueries';
-import { UsageMeters, useResetText } from './UsageMeters';
+import { UsageMeters } from './UsageMeters';
+import { useResetText } from './useResetText';
 
 /** The plan and its meters. It opens the Plan screen. */
 export function PlanSummaryCard(): ReactElement {

@@ -1,25 +1,15 @@
-import { formatDate } from '@kerteriz/shared/locale';
 import { findPlanWithHigherLimit, getMonthlyLimit, METERS, type Meter as MeterName } from '@kerteriz/shared/plans';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Meter, Text } from '../../components/ui';
-import { useLanguage } from '../../locales';
 import { useUsage, useUser } from '../../services/api/accountQueries';
 
-/** Returns "Resets on 1 February", or undefined until the usage has loaded. */
-export function useResetText(): string | undefined {
-  const { t } = useTranslation('billing');
-  const language = useLanguage();
-  const usage = useUsage().data;
-  return usage && t('usage.resets', { date: formatDate(usage.resetDate, language) });
-}
-
-export function UsageMeter({ meter }: { meter: MeterName }): ReactElement {
+export function UsageMeter({ meter, ...props }: { meter: MeterName; label?: string }): ReactElement {
   const { t } = useTranslation(['billing', 'common']);
   const { plan } = useUser();
   const usedCount = useUsage().data?.[meter];
   const limit = getMonthlyLimit(plan, meter);
-  const label = t(`entitlements.${meter}`);
+  const { label = t(`entitlements.${meter}`) } = props;
   const higherPlan = findPlanWithHigherLimit(plan, meter);
   if (limit === 0 && higherPlan) {
     const valueText = t('usage.notIncluded', { plan: t(`common:plans.${higherPlan}`) });

@@ -9,8 +9,10 @@ import { CoachButton } from '../../components/OnlineButton';
 import { Screen } from '../../components/Screen';
 import { IconButton, Sheet, type ScreenScrollView } from '../../components/ui';
 import { getDraftName } from './answerDraft';
-import { CaseBrief, ExhibitTable, splitPrompt } from './CaseBrief';
+import { CaseBrief } from './CaseBrief';
+import { ExhibitTable } from './ExhibitTable';
 import { useGradeAnswer } from './queries';
+import { splitPrompt } from './splitPrompt';
 
 const answerFormSchema = caseAttemptInputSchema.pick({ answer: true });
 
@@ -37,7 +39,7 @@ export function AnswerForm({ practiceCase }: { practiceCase: PracticeCase }): Re
       headerActions={<IconButton icon={Table} label={t('answer.showExhibit')} onPress={() => setIsExhibitOpen(true)} />}
       footer={
         <>
-          <ActionError action={grading} />
+          <ActionError action={{ ...grading, retry: submitAnswer }} />
           <CoachButton label={t('answer.submit')} isLoading={grading.isPending} onPress={submitAnswer} />
         </>
       }
@@ -49,6 +51,7 @@ export function AnswerForm({ practiceCase }: { practiceCase: PracticeCase }): Re
         label={t('answer.label')}
         placeholder={t('answer.placeholder')}
         multiline
+        readOnly={grading.isPending}
         height={200}
         characterLimit={MAX_CASE_ANSWER_LENGTH}
       />

@@ -2,29 +2,9 @@ import type { PracticeCase } from '@kerteriz/shared/cases';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, ListGroup, Section, Text } from '../../components/ui';
-
-export function splitPrompt({ prompt }: PracticeCase): { situation: string; question: string } {
-  const [situation = '', question = ''] = prompt.split('\n\n');
-  return { situation, question };
-}
-
-export function ExhibitTable({ rows }: Pick<PracticeCase['exhibit'], 'rows'>): ReactElement {
-  return (
-    <ListGroup>
-      {rows.map(({ label, value }) => (
-        <View key={label} accessible className="flex-row items-center gap-3 bg-surface px-4 py-2.5">
-          <Text variant="small" color="secondary" className="flex-1">
-            {label}
-          </Text>
-          <Text variant="small" weight="semibold" className="max-w-[50%] text-right">
-            {value}
-          </Text>
-        </View>
-      ))}
-    </ListGroup>
-  );
-}
+import { Card, Section, Text } from '../../components/ui';
+import { ExhibitTable } from './ExhibitTable';
+import { splitPrompt } from './splitPrompt';
 
 export function CaseBrief({ practiceCase }: { practiceCase: PracticeCase }): ReactElement {
   const { t } = useTranslation('cases');

@@ -2,7 +2,7 @@ import { CASE_CATEGORIES, type CaseAttemptSummary, type CaseCategory, type Pract
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ChipGroup, ListGroup, Text } from '../../components/ui';
+import { AnimatedItem, Button, Card, ChipGroup, ListGroup, Text } from '../../components/ui';
 import { CaseRow } from './CaseRow';
 import { chooseNextCase, collectBestGrades } from './progress';
 
@@ -51,7 +51,9 @@ export function CaseLibrary({ cases, attempts }: CaseLibraryProps): ReactElement
         {cases
           .filter(({ category }) => filter === 'all' || category === filter)
           .map((practiceCase) => (
-            <CaseRow key={practiceCase.id} practiceCase={practiceCase} bestGrade={bestGrades.get(practiceCase.id)} />
+            <AnimatedItem key={practiceCase.id}>
+              <CaseRow practiceCase={practiceCase} bestGrade={bestGrades.get(practiceCase.id)} />
+            </AnimatedItem>
           ))}
       </ListGroup>
     </>

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { useHasFeature } from '../../services/api/accountQueries';
 import { AnswerForm } from './AnswerForm';
 import { LockedCases } from './LockedCases';
@@ -14,9 +13,5 @@ export function CaseScreen(): ReactElement {
   const query = useCase(id);
   if (!useHasFeature('casePractice')) return <LockedCases />;
   if (query.data) return <AnswerForm key={id} practiceCase={query.data} />;
-  return (
-    <Screen title={t('title')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <QueryStatusScreen title={t('title')} query={query} />;
 }

@@ -1,23 +1,10 @@
-import type { CaseReview, CaseStrength } from '@kerteriz/shared/cases';
+import type { CaseReview } from '@kerteriz/shared/cases';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, CoachNote, Section, Text } from '../../components/ui';
+import { Card, Section } from '../../components/ui';
+import { Remark } from '../practice/Remark';
 
-function RemarkCard({ criterion, quote, text, fix }: CaseStrength & { fix?: string }): ReactElement {
-  const { t } = useTranslation('cases');
-  return (
-    <Card className="gap-2">
-      <Badge label={t(`criteria.${criterion}`)} tone={fix ? 'warning' : 'success'} className="self-start" />
-      <Text weight="medium">{text}</Text>
-      {quote !== null && (
-        <Text variant="small" color="secondary">
-          “{quote}”
-        </Text>
-      )}
-      {fix !== undefined && <CoachNote text={fix} />}
-    </Card>
-  );
-}
+const GROUP_TONES = { fixes: 'warning', strengths: 'success' } as const;
 
 export function FeedbackPane({ review }: { review: CaseReview }): ReactElement {
   const { t } = useTranslation('cases');
@@ -26,8 +13,10 @@ export function FeedbackPane({ review }: { review: CaseReview }): ReactElement {
     <>
       {groups.map((group) => (
         <Section key={group} title={t(`result.${group}`)}>
-          {review[group].map((remark, index) => (
-            <RemarkCard key={index} {...remark} />
+          {review[group].map(({ criterion, ...remark }, index) => (
+            <Card key={index}>
+              <Remark {...remark} label={t(`criteria.${criterion}`)} tone={GROUP_TONES[group]} />
+            </Card>
           ))}
         </Section>
       ))}

@@ -8,7 +8,7 @@ import type { QueryState } from '../../services/sync/useRecords';
 
 const ATTEMPTS_PATH = '/case-attempts';
 
-function getAttemptPath(id: string): string {
+export function getAttemptPath(id: string): string {
   return `${ATTEMPTS_PATH}/${encodeURIComponent(id)}`;
 }
 

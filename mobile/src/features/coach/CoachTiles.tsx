@@ -5,9 +5,10 @@ import Scale from 'lucide-react-native/icons/scale';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card, IconTile, Text } from '../../components/ui';
-import { PlanBadge } from './PlanBadge';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
+import { PlanBadge } from '../billing/PlanBadge';
 import { useTileSubtitles } from './useTileSubtitles';
 
 const TILES = [
@@ -16,12 +17,11 @@ const TILES = [
   { name: 'profileAudit', feature: 'profileAudit', href: '/profile-audit', icon: ScanSearch, tone: 'plum' },
   { name: 'salary', feature: 'salaryLookup', href: '/salary', icon: Banknote, tone: 'success' },
 ] as const;
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 export function CoachTiles(): ReactElement {
   const { t } = useTranslation('coach');
   const subtitles = useTileSubtitles();
-  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const hasTwoColumns = !useIsLargeText();
   return (
     <View className="flex-row flex-wrap gap-2">
       {TILES.map(({ name, feature, href, icon, tone }) => (

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Button, Text } from '../../components/ui';
+import { PlanBadge } from '../billing/PlanBadge';
 import { useVoiceAllowance } from '../interview/useVoiceAllowance';
 import { VoiceGlow } from '../interview/VoiceGlow';
-import { PlanBadge } from './PlanBadge';
 import { useInterviewPrompt } from './useInterviewPrompt';
 
 export function InterviewCard(): ReactElement {

@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CoachNote, InlineAlert, ListGroup, Section, Skeleton } from '../../components/ui';
+import { AnimatedItem, Button, CoachNote, InlineAlert, ListGroup, Section, Skeleton } from '../../components/ui';
 import { useIsOnline } from '../../services/connectivity';
 import type { QueryState } from '../../services/sync/useRecords';
 import { AttemptRow } from '../cases/AttemptRow';
@@ -39,9 +39,11 @@ export function RecentWork(): ReactElement {
   const items = [...(sessionsQuery.data?.items ?? []), ...(attemptsQuery.data?.items ?? [])];
   const rows = orderBy(items, 'createdAt', 'desc')
     .slice(0, MAX_ROW_COUNT)
-    .map((item) =>
-      'caseId' in item ? <AttemptRow key={item.id} attempt={item} /> : <SessionRow key={item.id} session={item} />,
-    );
+    .map((item) => (
+      <AnimatedItem key={item.id}>
+        {'caseId' in item ? <AttemptRow attempt={item} /> : <SessionRow session={item} />}
+      </AnimatedItem>
+    ));
   return (
     <Section title={t('recent.title')}>
       {rows.length > 0 && <ListGroup>{rows}</ListGroup>}

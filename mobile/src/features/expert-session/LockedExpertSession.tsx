@@ -35,10 +35,6 @@ function CallPreview(): ReactElement {
 
 export function LockedExpertSession(): ReactElement {
   const { t } = useTranslation('expertSession');
-  const benefits = BENEFITS.map(({ name, icon }) => ({
-    icon,
-    title: t(`locked.${name}.title`),
-    subtitle: t(`locked.${name}.subtitle`),
-  }));
+  const benefits = BENEFITS.map(({ name, icon }) => ({ icon, ...t(`locked.${name}`, { returnObjects: true }) }));
   return <LockedView feature="expertSession" title={t('locked.title')} benefits={benefits} preview={<CallPreview />} />;
 }

@@ -1,6 +1,5 @@
 import { isOpenSession, type ExpertSession } from '@kerteriz/shared/expert-session';
 import { formatDate, HOUR_MS } from '@kerteriz/shared/locale';
-import { openURL } from 'expo-linking';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Target from 'lucide-react-native/icons/target';
 import Video from 'lucide-react-native/icons/video';
@@ -10,6 +9,7 @@ import { View } from 'react-native';
 import { ActionError } from '../../components/ActionError';
 import { CoachButton } from '../../components/OnlineButton';
 import { Badge, Button, Card, CoachNote, ListGroup, ListRow, Sheet, Text } from '../../components/ui';
+import { useOpenLink } from '../../components/useOpenLink';
 import { useLanguage } from '../../locales';
 import { useCancelExpertSession } from './queries';
 
@@ -43,6 +43,7 @@ function CancelSessionButton({ id }: { id: string }): ReactElement {
 function StatusCard({ status, scheduledAt, meetingUrl }: ExpertSession): ReactElement {
   const { t } = useTranslation('expertSession');
   const language = useLanguage();
+  const openLink = useOpenLink();
   const isJoinable = scheduledAt !== null && Date.now() < Date.parse(scheduledAt) + JOIN_PERIOD_MS;
   return (
     <Card variant="hero" className="gap-3">
@@ -52,7 +53,7 @@ function StatusCard({ status, scheduledAt, meetingUrl }: ExpertSession): ReactEl
       </Text>
       {status === 'requested' && <Text color="inverse-secondary">{t('requestedMessage')}</Text>}
       {isJoinable && meetingUrl !== null && (
-        <Button label={t('join')} icon={Video} onPress={() => openURL(meetingUrl)} />
+        <Button label={t('join')} icon={Video} onPress={() => openLink(meetingUrl)} />
       )}
     </Card>
   );

@@ -4,9 +4,10 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Button, Card, CoachNote, ScoreRing, Text } from '../../components/ui';
+import { Button, Card, ScoreRing, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
-import { CriteriaMeters } from './CriteriaMeters';
+import { CriteriaMeters } from '../practice/CriteriaMeters';
+import { Remark } from '../practice/Remark';
 
 const STRONG_SCORE_THRESHOLD = 75;
 
@@ -36,19 +37,15 @@ export function AnswerCard({ turn, grade, turnIndex }: AnswerCardProps): ReactEl
       </View>
 
       {grade.critiques.slice(0, isExpanded ? undefined : 1).map(({ label, quote, fix }) => (
-        <View key={fix} className="gap-2">
-          <Badge
-            label={label}
-            tone={grade.score < STRONG_SCORE_THRESHOLD ? 'warning' : 'neutral'}
-            className="self-start"
-          />
-          <Text variant="small" color="secondary">
-            “{quote}”
-          </Text>
-          <CoachNote text={fix} />
-        </View>
+        <Remark
+          key={fix}
+          label={label}
+          tone={grade.score < STRONG_SCORE_THRESHOLD ? 'warning' : 'neutral'}
+          quote={quote}
+          fix={fix}
+        />
       ))}
-      <CriteriaMeters criteria={grade.criteria} />
+      <CriteriaMeters criteria={grade.criteria} getLabel={(criterion) => t(`criteria.${criterion}`)} />
       {isExpanded && (
         <View className="gap-1 rounded-input bg-surface p-3">
           <Text variant="caption" weight="medium" color="secondary">

@@ -1,30 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionError } from '../../components/ActionError';
-import { navigateBack } from '../../components/navigateBack';
-import { ConfirmSheet, type SheetProps } from '../../components/ui';
-import { useDeleteSession } from './queries';
+import type { SheetProps } from '../../components/ui';
+import { useAccount } from '../../services/session/useAccount';
+import { DeleteResultSheet } from '../practice/DeleteResultSheet';
+import { clearAnswerDrafts } from './answerDrafts';
+import { getSessionPath } from './queries';
 
-export function DeleteSessionSheet({
-  sessionId,
-  ...sheet
-}: { sessionId: string } & Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
-  const { t } = useTranslation(['interview', 'common']);
-  const deletion = useDeleteSession(sessionId, () => {
-    sheet.onClose();
-    navigateBack();
-  });
+interface DeleteSessionSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  sessionId: string;
+}
+
+export function DeleteSessionSheet({ sessionId, ...sheet }: DeleteSessionSheetProps): ReactElement {
+  const { t } = useTranslation('interview');
+  const { draftStore } = useAccount();
   return (
-    <ConfirmSheet
+    <DeleteResultSheet
       {...sheet}
       title={t('deletion.title')}
       message={t('deletion.message')}
-      confirmLabel={t('common:actions.delete')}
-      isDestructive
-      isLoading={deletion.isPending}
-      onConfirm={deletion.run}
-    >
-      <ActionError action={deletion} />
-    </ConfirmSheet>
+      path={getSessionPath(sessionId)}
+      onDeleted={() => clearAnswerDrafts(draftStore, sessionId)}
+    />
   );
 }

@@ -2,14 +2,13 @@ import type { PersonaMap } from '@kerteriz/shared/home';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { useHasFeature } from '../../services/api/accountQueries';
 import { useOptionalApiQuery } from '../../services/api/useApiQuery';
 import { useApplications } from '../tracker/queries';
 import { LockedInterview } from './LockedInterview';
 import { useMockSessions, useQuestionSets } from './queries';
-import { SessionHistory } from './SessionHistory';
+import { CompletedSessions } from './SessionHistory';
 import { SetupView } from './SetupView';
 
 export function InterviewScreen(): ReactElement {
@@ -24,7 +23,7 @@ export function InterviewScreen(): ReactElement {
   if (!useHasFeature('mockInterview')) {
     return (
       <LockedInterview>
-        <SessionHistory sessions={sessions} />
+        <CompletedSessions sessions={sessions} />
       </LockedInterview>
     );
   }
@@ -33,11 +32,7 @@ export function InterviewScreen(): ReactElement {
   const requiredQueries = [setsQuery, sessionsQuery, ...(applicationId ? [applicationsQuery] : [])];
   const awaitedQuery = requiredQueries.find(({ data }) => data === undefined);
   if (awaitedQuery || (personaQuery.isLoading && !personaQuery.isFetched)) {
-    return (
-      <Screen title={t('title')}>
-        <QueryView<unknown> query={awaitedQuery ?? personaQuery}>{() => null}</QueryView>
-      </Screen>
-    );
+    return <QueryStatusScreen title={t('title')} query={awaitedQuery ?? personaQuery} />;
   }
   const application = applicationsQuery.data?.find(({ id }) => id === applicationId);
   return (

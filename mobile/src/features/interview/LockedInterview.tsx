@@ -3,9 +3,9 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { LockedView, UpgradeButton } from '../../components/LockedView';
 import { Screen } from '../../components/Screen';
+import { PreviewBars } from '../../components/ui/PreviewBars';
 
 const BENEFITS = [
   { name: 'questions', icon: MessagesSquare },
@@ -14,30 +14,27 @@ const BENEFITS = [
 ] as const;
 const WAVEFORM_HEIGHTS = [8, 16, 30, 22, 44, 56, 36, 20, 40, 52, 28, 12, 24, 46, 34, 18, 38, 26, 14, 32, 10, 6];
 const PLAYED_BAR_COUNT = 13;
+const WAVEFORM_BARS = WAVEFORM_HEIGHTS.map((height, index) => ({
+  height,
+  offset: (Math.max(...WAVEFORM_HEIGHTS) - height) / 2,
+  isHighlighted: index < PLAYED_BAR_COUNT,
+}));
 
-export function LockedInterview({ children }: { children?: ReactNode }): ReactElement {
+export function LockedInterview({
+  headerActions,
+  children,
+}: {
+  headerActions?: ReactNode;
+  children?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation('interview');
   return (
-    <Screen title={t('title')} footer={<UpgradeButton feature="mockInterview" />}>
+    <Screen title={t('title')} headerActions={headerActions} footer={<UpgradeButton feature="mockInterview" />}>
       <LockedView
         feature="mockInterview"
         title={t('locked.title')}
-        benefits={BENEFITS.map(({ name, icon }) => ({
-          icon,
-          title: t(`locked.${name}.title`),
-          subtitle: t(`locked.${name}.subtitle`),
-        }))}
-        preview={
-          <View className="flex-row items-center justify-between py-2">
-            {WAVEFORM_HEIGHTS.map((height, index) => (
-              <View
-                key={height}
-                className={`w-1.5 rounded-full ${index < PLAYED_BAR_COUNT ? 'bg-primary' : 'bg-secondary'}`}
-                style={{ height }}
-              />
-            ))}
-          </View>
-        }
+        benefits={BENEFITS.map(({ name, icon }) => ({ icon, ...t(`locked.${name}`, { returnObjects: true }) }))}
+        preview={<PreviewBars bars={WAVEFORM_BARS} />}
       />
       {children}
     </Screen>

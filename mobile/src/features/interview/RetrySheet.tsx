@@ -19,10 +19,11 @@ export function RetrySheet({
   const { t } = useTranslation('interview');
   const { isOffered, remainingCount } = useVoiceAllowance();
   const [mode, setMode] = useState<MockMode>('text');
-  const retry = useRetryWeakestQuestion(sessionId, ({ id }) => {
+  const start = useRetryWeakestQuestion(sessionId, ({ id }) => {
     sheet.onClose();
     router.push(`/interview/${id}`);
   });
+  const startRetry = (): void => start.run(mode);
   return (
     <Sheet {...sheet}>
       <View role="radiogroup" aria-label={t('setup.mode')} className="gap-2">
@@ -43,8 +44,8 @@ export function RetrySheet({
           />
         )}
       </View>
-      <ActionError action={retry} />
-      <CoachButton label={t(`setup.start.${mode}`)} isLoading={retry.isPending} onPress={() => retry.run(mode)} />
+      <ActionError action={{ ...start, retry: startRetry }} />
+      <CoachButton label={t(`setup.start.${mode}`)} isLoading={start.isPending} onPress={startRetry} />
     </Sheet>
   );
 }

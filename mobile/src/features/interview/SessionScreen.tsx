@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useHasFeature, useIsReadOnly } from '../../services/api/accountQueries';
+import { DeleteSessionButton } from './DeleteSessionButton';
 import { LockedInterview } from './LockedInterview';
 import { OpenSession } from './OpenSession';
 import { useMockSession } from './queries';
@@ -21,7 +22,7 @@ export function SessionScreen(): ReactElement {
 
   if (session?.verdict && session.score !== null)
     return <VerdictView session={session} verdict={session.verdict} score={session.score} />;
-  if (session && !hasFeature) return <LockedInterview />;
+  if (session && !hasFeature) return <LockedInterview headerActions={<DeleteSessionButton sessionId={id} />} />;
   if (session && !isReadOnly) return <OpenSession key={id} session={session} />;
   const nextTurn = session?.turns.find(needsAnswer);
   return (

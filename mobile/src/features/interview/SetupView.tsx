@@ -6,7 +6,6 @@ import {
   type MockSessionSummary,
   type QuestionSet,
 } from '@kerteriz/shared/interview';
-import { LANGUAGES } from '@kerteriz/shared/locale';
 import type { Application } from '@kerteriz/shared/tracker';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -17,9 +16,10 @@ import { FormTextField, useSchemaForm } from '../../components/forms';
 import { CoachButton } from '../../components/OnlineButton';
 import { Screen } from '../../components/Screen';
 import { Field, SegmentedControl, SelectField, type ChoiceGroupProps } from '../../components/ui';
+import { useLanguageChoices } from '../../components/useLanguageChoices';
 import { useLanguage } from '../../locales';
 import { useStartSession } from './queries';
-import { SessionHistory, SessionList } from './SessionHistory';
+import { CompletedSessions, UnfinishedSessions } from './SessionHistory';
 import { SetupIntro } from './SetupIntro';
 import { useQuestionSetChoices } from './useQuestionSetChoices';
 import { useVoiceAllowance } from './useVoiceAllowance';
@@ -42,7 +42,8 @@ function SegmentedField<Value extends string>(props: ChoiceGroupProps<Value>): R
 }
 
 export function SetupView({ sets, sessions, application, defaultRole }: SetupViewProps): ReactElement {
-  const { t } = useTranslation(['interview', 'common']);
+  const { t } = useTranslation('interview');
+  const languageChoices = useLanguageChoices();
   const appLanguage = useLanguage();
   const allowance = useVoiceAllowance();
   const { choices, defaultId } = useQuestionSetChoices(sets, application);
@@ -63,17 +64,13 @@ export function SetupView({ sets, sessions, application, defaultRole }: SetupVie
       title={t('title')}
       footer={
         <>
-          <ActionError action={start} />
+          <ActionError action={{ ...start, retry: startSession }} />
           <CoachButton label={t(`setup.start.${mode}`)} isLoading={start.isPending} onPress={startSession} />
         </>
       }
     >
       <SetupIntro allowance={allowance} company={posting?.company} />
-      <SessionList
-        title={t('history.unfinished')}
-        sessions={sessions.filter(({ score }) => score === null)}
-        collapsedCount={1}
-      />
+      <UnfinishedSessions sessions={sessions} />
       <FormTextField
         control={form.control}
         name="role"
@@ -90,12 +87,7 @@ export function SetupView({ sets, sessions, application, defaultRole }: SetupVie
         onChange={setQuestionSetId}
       />
       <View className="flex-row flex-wrap gap-3">
-        <SegmentedField
-          label={t('setup.language')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
-          value={language}
-          onChange={setLanguage}
-        />
+        <SegmentedField label={t('setup.language')} options={languageChoices} value={language} onChange={setLanguage} />
         {allowance.isOffered && (
           <SegmentedField
             label={t('setup.mode')}
@@ -105,7 +97,7 @@ export function SetupView({ sets, sessions, application, defaultRole }: SetupVie
           />
         )}
       </View>
-      <SessionHistory sessions={sessions} />
+      <CompletedSessions sessions={sessions} />
     </Screen>
   );
 }

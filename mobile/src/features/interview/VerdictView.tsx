@@ -1,78 +1,58 @@
 import type { MockSession, Verdict } from '@kerteriz/shared/interview';
 import sortBy from 'lodash/sortBy';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { UpgradeButton } from '../../components/LockedView';
 import { CoachButton } from '../../components/OnlineButton';
 import { Screen } from '../../components/Screen';
-import { Badge, CoachNote, IconButton, ScoreRing, Section, Text } from '../../components/ui';
-import { useHasFeature, useIsReadOnly } from '../../services/api/accountQueries';
+import { CoachNote, Section, Text } from '../../components/ui';
+import { useHasFeature } from '../../services/api/accountQueries';
+import { CriteriaMeters } from '../practice/CriteriaMeters';
+import { ScoreHeadline } from '../practice/ScoreHeadline';
 import { AudioPlayer } from '../speech/AudioPlayer';
 import { AnswerCard } from './AnswerCard';
-import { CriteriaMeters } from './CriteriaMeters';
-import { DeleteSessionSheet } from './DeleteSessionSheet';
+import { DeleteSessionButton } from './DeleteSessionButton';
 import { DeliveryTiles } from './DeliveryTiles';
 import { getSessionPath } from './queries';
 import { RetrySheet } from './RetrySheet';
 
-export function VerdictView({
-  session,
-  verdict,
-  score,
-}: {
+interface VerdictViewProps {
   session: MockSession;
   verdict: Verdict;
   score: number;
-}): ReactElement {
+}
+
+export function VerdictView({ session, verdict, score }: VerdictViewProps): ReactElement {
   const { t } = useTranslation('interview');
   const canRetry = useHasFeature('mockInterview');
-  const isReadOnly = useIsReadOnly();
-  const [openSheet, setOpenSheet] = useState<'retry' | 'delete' | null>(null);
+  const [isRetrySheetOpen, setIsRetrySheetOpen] = useState(false);
   const { id, turns, previousScore } = session;
-  const closeSheet = (): void => setOpenSheet(null);
   const retryLabel = t(turns.length > 1 ? 'verdict.retry' : 'verdict.retryOnly');
   const answers = turns.flatMap((turn, turnIndex) => (turn.grade ? { turn, turnIndex, grade: turn.grade } : []));
+  const comparison =
+    previousScore === null
+      ? undefined
+      : { previousScore, label: t('verdict.comparison', { previous: previousScore, current: score }) };
+  const retryButton = <CoachButton label={retryLabel} onPress={() => setIsRetrySheetOpen(true)} />;
 
   return (
     <Screen
       title={t('verdict.title')}
       backIcon="close"
-      headerActions={
-        <IconButton
-          icon={Trash}
-          label={t('deletion.action')}
-          isDisabled={isReadOnly}
-          onPress={() => setOpenSheet('delete')}
-        />
-      }
-      footer={
-        canRetry ? (
-          <CoachButton label={retryLabel} onPress={() => setOpenSheet('retry')} />
-        ) : (
-          <UpgradeButton feature="mockInterview" />
-        )
-      }
+      headerActions={<DeleteSessionButton sessionId={id} />}
+      footer={canRetry ? retryButton : <UpgradeButton feature="mockInterview" />}
     >
-      <View className="flex-row flex-wrap items-center gap-4">
-        <ScoreRing score={score} label={t('verdict.score')} size="extraLarge" />
-        <Text role="heading" variant="heading" className="min-w-40 flex-1">
-          {verdict.headline}
-        </Text>
-      </View>
-      {previousScore !== null && (
-        <Badge
-          size="large"
-          tone={score > previousScore ? 'success' : 'warning'}
-          label={t('verdict.comparison', { previous: previousScore, current: score })}
-          className="self-start"
-        />
-      )}
+      <ScoreHeadline
+        score={score}
+        scoreLabel={t('verdict.score')}
+        headline={verdict.headline}
+        comparison={comparison}
+      />
       <AudioPlayer requestPath={`${getSessionPath(id)}/audio`} label={t('verdict.listen')} />
-      {answers.length > 1 && <CriteriaMeters criteria={verdict.criteria} />}
+      {answers.length > 1 && (
+        <CriteriaMeters criteria={verdict.criteria} getLabel={(criterion) => t(`criteria.${criterion}`)} />
+      )}
       <DeliveryTiles delivery={verdict.delivery} />
-
       {sortBy(answers, ({ grade }) => grade.score).map((answer) => (
         <AnswerCard key={answer.turnIndex} {...answer} />
       ))}
@@ -92,10 +72,9 @@ export function VerdictView({
         sessionId={id}
         title={retryLabel}
         message={turns[verdict.weakestTurnIndex]?.question}
-        isOpen={openSheet === 'retry'}
-        onClose={closeSheet}
+        isOpen={isRetrySheetOpen}
+        onClose={() => setIsRetrySheetOpen(false)}
       />
-      <DeleteSessionSheet sessionId={id} isOpen={openSheet === 'delete'} onClose={closeSheet} />
     </Screen>
   );
 }

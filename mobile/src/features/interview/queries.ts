@@ -13,6 +13,8 @@ import { useState } from 'react';
 import { getErrorCode } from '../../services/api/apiClient';
 import { useApiQuery } from '../../services/api/useApiQuery';
 import { useOnlineAction, type OnlineAction } from '../../services/api/useOnlineAction';
+import { useAccount } from '../../services/session/useAccount';
+import { clearAnswerDrafts } from './answerDrafts';
 
 type OnSession = (session: MockSession) => void;
 
@@ -68,12 +70,14 @@ export function useSwitchToTextMode(sessionId: string): OnlineAction<void, MockS
 /** `hasFailed` also covers a quota refusal and a dismissed error, which leave no `error`. */
 export function useCompleteSession(sessionId: string): OnlineAction<CompletionOptions, void> & { hasFailed: boolean } {
   const queryClient = useQueryClient();
+  const { draftStore } = useAccount();
   const [hasFailed, setHasFailed] = useState(false);
   const path = getSessionPath(sessionId);
   const action = useOnlineAction(async (api, options: CompletionOptions) => {
     setHasFailed(false);
     try {
       await cacheSession(queryClient, (await api.post<MockSession>(`${path}/complete`, options)).data);
+      clearAnswerDrafts(draftStore, sessionId);
     } catch (error) {
       // The session says which answers were inaudible.
       if (getErrorCode(error) === 'conflict') await queryClient.refetchQueries({ queryKey: [path] });
@@ -82,8 +86,4 @@ export function useCompleteSession(sessionId: string): OnlineAction<CompletionOp
     }
   });
   return { ...action, hasFailed };
-}
-
-export function useDeleteSession(sessionId: string, onSuccess: () => void): OnlineAction<void, unknown> {
-  return useOnlineAction<unknown>((api) => api.delete(getSessionPath(sessionId)), onSuccess);
 }

@@ -2,6 +2,7 @@ import type { MockSession } from '@kerteriz/shared/interview';
 import { getErrorCode, type RequestErrorCode } from '../../services/api/apiClient';
 import type { FileService } from '../../services/device/files';
 import type { Account } from '../../services/session/account';
+import { getAnswerDraftName } from './answerDrafts';
 import { removePendingAnswer, type Answer, type PendingAnswer } from './pendingAnswers';
 import { cacheSession, getSessionPath } from './queries';
 
@@ -48,6 +49,12 @@ export async function uploadAnswer(
 ): Promise<UploadOutcome> {
   const outcome = await sendAnswer(account, files, pending);
   if (outcome === 'failed') return outcome;
+  if (outcome === 'rejected' && 'transcript' in pending.answer) {
+    // The question opens again, with the text ready to correct.
+    await account.draftStore
+      .getState()
+      .setDraft(getAnswerDraftName(pending.sessionId, pending.turnIndex), pending.answer);
+  }
   await removePendingAnswer(account.draftStore, pending.id);
   if ('file' in pending.answer) await files.deleteFile(pending.answer.file);
   return outcome;

@@ -4,15 +4,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Icon, ListGroup, ListRow, ScalePressable, Sheet, Text } from '../../components/ui';
+import { Card, Icon, ListGroup, ListRow, ScalePressable, Text } from '../../components/ui';
+import { InfoSheet } from '../../components/ui/InfoSheet';
 import { useLanguage } from '../../locales';
 import { formatSalary } from './formatting';
 
 export function BatnaCard({ offer: { batna, amountType } }: { offer: OfferDetail }): ReactElement {
-  const { t } = useTranslation(['negotiation', 'common']);
+  const { t } = useTranslation('negotiation');
   const language = useLanguage();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = (): void => setIsSheetOpen(false);
   const asks = ASK_LEVELS.map((level) => ({ ...batna.asks[level], label: t(`batna.${level}`) }));
   return (
     <Card variant="hero" className="gap-3">
@@ -49,14 +49,18 @@ export function BatnaCard({ offer: { batna, amountType } }: { offer: OfferDetail
         </Text>
         <Icon icon={ChevronRight} size={18} color="inverse-secondary" />
       </ScalePressable>
-      <Sheet isOpen={isSheetOpen} onClose={closeSheet} title={t('batna.reasons')} message={t('batna.unit')}>
+      <InfoSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('batna.reasons')}
+        message={t('batna.unit')}
+      >
         <ListGroup>
           {asks.map(({ label, averageMonthlyNet, reason }) => (
             <ListRow key={label} title={`${label}: ${formatLira(averageMonthlyNet, language)}`} subtitle={reason} />
           ))}
         </ListGroup>
-        <Button label={t('common:actions.done')} variant="secondary" onPress={closeSheet} />
-      </Sheet>
+      </InfoSheet>
     </Card>
   );
 }

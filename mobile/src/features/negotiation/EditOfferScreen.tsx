@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../components/forms';
 import { navigateBack } from '../../components/navigateBack';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { Button } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useHasFeature } from '../../services/api/accountQueries';
 import { useRecordDetail } from '../../services/sync/useRecords';
 import { pickChangedFields, useRecordWriter } from '../../services/sync/useRecordWriter';
-import { FormLoadingScreen } from './FormLoadingScreen';
 import { LockedNegotiationScreen } from './LockedNegotiationScreen';
 import { buildOfferFormValues, offerFormSchema } from './offerForm';
 import { OfferFormLayout } from './OfferFormLayout';
@@ -36,8 +36,13 @@ function EditOfferForm({ offer }: { offer: Offer }): ReactElement {
 }
 
 export function EditOfferScreen(): ReactElement {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRecordDetail<Offer>(offerEntity, id);
   if (!useHasFeature('negotiation')) return <LockedNegotiationScreen />;
-  return query.data ? <EditOfferForm offer={query.data} /> : <FormLoadingScreen query={query} />;
+  return query.data ? (
+    <EditOfferForm offer={query.data} />
+  ) : (
+    <QueryStatusScreen title={t('actions.edit')} query={query} />
+  );
 }

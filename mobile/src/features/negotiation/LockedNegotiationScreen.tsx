@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LockedView, UpgradeButton } from '../../components/LockedView';
 import { Screen } from '../../components/Screen';
-import { BandTrack } from '../pay/BandBar';
+import { PreviewBars } from '../../components/ui/PreviewBars';
+import { BandTrack } from '../pay/BandTrack';
 
 const BENEFITS = [
   { name: 'payroll', icon: ChartColumnDecreasing },
@@ -14,21 +15,16 @@ const BENEFITS = [
   { name: 'scripts', icon: MessageSquareQuote },
 ] as const;
 
-const PREVIEW_BAR_HEIGHTS = [72, 70, 62, 58, 48, 48, 50, 52, 52, 52, 52, 52];
+const MONTH_BARS = [72, 70, 62, 58, 48, 48, 50, 52, 52, 52, 52, 52].map((height, index) => ({
+  height,
+  isHighlighted: index === 0,
+}));
 
 export function LockedNegotiationScreen(): ReactElement {
   const { t } = useTranslation('negotiation');
   const preview = (
-    <View className="gap-4 pt-2">
-      <View className="flex-row items-end gap-1">
-        {PREVIEW_BAR_HEIGHTS.map((height, index) => (
-          <View
-            key={index}
-            className={`flex-1 rounded-md ${index === 0 ? 'bg-primary' : 'bg-inverse-surface'}`}
-            style={{ height }}
-          />
-        ))}
-      </View>
+    <View className="gap-4">
+      <PreviewBars bars={MONTH_BARS} />
       <BandTrack markerPercent={28} trackColor="inverse-surface" />
     </View>
   );
@@ -38,11 +34,7 @@ export function LockedNegotiationScreen(): ReactElement {
         feature="negotiation"
         title={t('locked.title')}
         preview={preview}
-        benefits={BENEFITS.map(({ name, icon }) => ({
-          icon,
-          title: t(`locked.${name}.title`),
-          subtitle: t(`locked.${name}.subtitle`),
-        }))}
+        benefits={BENEFITS.map(({ name, icon }) => ({ icon, ...t(`locked.${name}`, { returnObjects: true }) }))}
       />
     </Screen>
   );

@@ -8,7 +8,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Badge, Button, Card, Icon, Sheet, Text, useAnimatedNumber } from '../../components/ui';
+import { Badge, Card, Icon, Text, useAnimatedNumber } from '../../components/ui';
+import { InfoSheet } from '../../components/ui/InfoSheet';
 import { useLanguage } from '../../locales';
 import { colors } from '../../theme';
 import { PayrollYearNote } from '../pay/PayrollYearNote';
@@ -36,7 +37,7 @@ function MonthBar({ index, fraction, isFirst }: { index: number; fraction: numbe
 
 /** Pressing the card lists every month to the kuruş. */
 export function MonthlyNetCard({ offer }: { offer: Offer }): ReactElement {
-  const { t } = useTranslation(['negotiation', 'common']);
+  const { t } = useTranslation('negotiation');
   const language = useLanguage();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { monthlyNetAmounts: amounts, startMonth } = offer;
@@ -84,7 +85,7 @@ export function MonthlyNetCard({ offer }: { offer: Offer }): ReactElement {
         </View>
         <PayrollYearNote year={offer.payrollYear} />
       </Card>
-      <Sheet
+      <InfoSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title={t('chart.title')}
@@ -103,8 +104,7 @@ export function MonthlyNetCard({ offer }: { offer: Offer }): ReactElement {
           )}
           <FigureRow isTotal label={t('package.total')} value={formatLira(sum(amounts), language, 2)} />
         </View>
-        <Button label={t('common:actions.done')} variant="secondary" onPress={() => setIsSheetOpen(false)} />
-      </Sheet>
+      </InfoSheet>
     </>
   );
 }

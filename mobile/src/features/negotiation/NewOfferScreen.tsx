@@ -9,13 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { ActionError } from '../../components/ActionError';
 import { useSchemaForm } from '../../components/forms';
 import { CoachButton } from '../../components/OnlineButton';
+import { QueryStatusScreen } from '../../components/QueryStatusScreen';
 import { CoachNote, playHaptic } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useHasFeature } from '../../services/api/accountQueries';
 import { useRecords } from '../../services/sync/useRecords';
 import { useLastSalary } from '../pay/queries';
 import { useApplications } from '../tracker/queries';
-import { FormLoadingScreen } from './FormLoadingScreen';
 import { LockedNegotiationScreen } from './LockedNegotiationScreen';
 import { buildOfferFormValues, offerFormSchema } from './offerForm';
 import { OfferFormLayout } from './OfferFormLayout';
@@ -47,7 +47,7 @@ function NewOfferForm({ knownTerms, intro }: { knownTerms: KnownTerms; intro?: R
       onSubmit={create.run}
       renderFooter={(submitForm) => (
         <>
-          <ActionError action={create} />
+          <ActionError action={{ ...create, retry: submitForm }} />
           <CoachButton label={t(`form.submit.${kind}`)} isLoading={create.isPending} onPress={submitForm} />
         </>
       )}
@@ -60,7 +60,7 @@ function NewRaiseForm(): ReactElement {
   const language = useLanguage();
   const salary = useLastSalary();
   const logEntries = useRecords(logEntryEntity);
-  if (!logEntries.data) return <FormLoadingScreen query={logEntries} />;
+  if (!logEntries.data) return <QueryStatusScreen title={t('form.titles.raise')} query={logEntries} />;
   const note = salary
     ? t('form.raiseHistory', {
         amount: formatLira(salary.amount, language),
@@ -82,10 +82,12 @@ function getApplicationTerms({ id, company, role, nextEventAt, nextEventType }: 
 
 /** Opens the application's offer when it already has one. */
 function ApplicationOfferForm({ applicationId }: { applicationId: string }): ReactElement {
+  const { t } = useTranslation('negotiation');
   const offers = useOffers();
   const applications = useApplications();
-  if (!offers.data) return <FormLoadingScreen query={offers} />;
-  if (!applications.data) return <FormLoadingScreen query={applications} />;
+  if (!offers.data || !applications.data) {
+    return <QueryStatusScreen title={t('form.titles.offer')} query={offers.data ? applications : offers} />;
+  }
   const offer = offers.data.find((candidate) => candidate.applicationId === applicationId);
   if (offer) return <Redirect href={`/negotiation/${offer.id}`} />;
   const application = applications.data.find(({ id }) => id === applicationId);

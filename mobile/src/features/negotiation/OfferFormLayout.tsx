@@ -1,12 +1,12 @@
 import type { OfferTerms } from '@kerteriz/shared/negotiation';
-import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useController, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DateField, FormTextField, type SchemaForm } from '../../components/forms';
+import { FormTextField, type SchemaForm } from '../../components/forms';
+import { OptionalDateField } from '../../components/forms/OptionalDateField';
 import { Screen } from '../../components/Screen';
-import { IconButton, playHaptic, useToast, type ScreenScrollView } from '../../components/ui';
+import { playHaptic, useToast, type ScreenScrollView } from '../../components/ui';
 import { AmountField } from '../pay/AmountField';
 import { AlternativeFields } from './AlternativeFields';
 import { AmountTypeField } from './AmountTypeField';
@@ -18,14 +18,12 @@ function DeadlineField({ control }: { control: OfferFormControl }): ReactElement
   const { t } = useTranslation('negotiation');
   const { field } = useController({ control, name: 'deadline' });
   return (
-    <View className="flex-row items-end gap-1">
-      <DateField label={t('form.deadline')} value={field.value} onChange={field.onChange} className="flex-1" />
-      {field.value !== null && (
-        <View className="pb-1">
-          <IconButton icon={X} variant="plain" label={t('form.clearDeadline')} onPress={() => field.onChange(null)} />
-        </View>
-      )}
-    </View>
+    <OptionalDateField
+      label={t('form.deadline')}
+      clearLabel={t('form.clearDeadline')}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 }
 

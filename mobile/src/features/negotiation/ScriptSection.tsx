@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@kerteriz/shared/locale';
+import type { Language } from '@kerteriz/shared/locale';
 import { formatCallScript, type OfferDetail, type Scripts } from '@kerteriz/shared/negotiation';
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
@@ -9,7 +9,8 @@ import { View } from 'react-native';
 import { ActionError } from '../../components/ActionError';
 import { CoachButton } from '../../components/OnlineButton';
 import { Button, Card, ChipGroup, InlineAlert, ListGroup, SegmentedControl, Text } from '../../components/ui';
-import { useCapabilities } from '../../services/api/accountQueries';
+import { useLanguageChoices } from '../../components/useLanguageChoices';
+import { useCapabilities, useHasFeature } from '../../services/api/accountQueries';
 import { AudioPlayer } from '../speech/AudioPlayer';
 import { getOfferPath, useRewriteScripts } from './queries';
 
@@ -42,7 +43,8 @@ function CallScript({ scripts, audioPath }: { scripts: Scripts; audioPath: strin
 function RewriteButton({ offerId, language }: { offerId: string; language: Language }): ReactElement | null {
   const { t } = useTranslation('negotiation');
   const rewrite = useRewriteScripts(offerId);
-  if (!useCapabilities().data?.hasLanguageModel) return null;
+  const isUnlocked = useHasFeature('negotiation');
+  if (!useCapabilities().data?.hasLanguageModel || !isUnlocked) return null;
   return (
     <>
       <ActionError action={rewrite} />
@@ -65,7 +67,8 @@ interface ScriptSectionProps {
 }
 
 export function ScriptSection({ offer, selection, onChange }: ScriptSectionProps): ReactElement {
-  const { t } = useTranslation(['negotiation', 'common']);
+  const { t } = useTranslation('negotiation');
+  const languageChoices = useLanguageChoices();
   const scripts = offer.scriptsByLanguage[selection.language];
   return (
     <View className="gap-2">
@@ -75,7 +78,7 @@ export function ScriptSection({ offer, selection, onChange }: ScriptSectionProps
         </Text>
         <ChipGroup
           label={t('scripts.language')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
+          options={languageChoices}
           value={selection.language}
           onChange={(language) => onChange({ ...selection, language })}
         />

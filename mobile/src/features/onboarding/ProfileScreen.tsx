@@ -84,14 +84,15 @@ export function ProfileScreen(): ReactElement {
   const answers = { ...profileQuery.data, ...edits };
   const completeAnswers = findCompleteAnswers(answers);
 
+  const saveAnswers = (): void => completeAnswers && save.run(completeAnswers);
   const footer = edits && (
     <>
-      <ActionError action={save} />
+      <ActionError action={{ ...save, retry: saveAnswers }} />
       <CoachButton
         label={t('common:actions.save')}
         isDisabled={!completeAnswers}
         isLoading={save.isPending}
-        onPress={() => completeAnswers && save.run(completeAnswers)}
+        onPress={saveAnswers}
       />
     </>
   );

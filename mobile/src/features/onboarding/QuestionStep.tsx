@@ -88,7 +88,7 @@ export function QuestionStep(props: QuestionStepProps): ReactElement {
   };
   const footer = (question === 'target' || question === 'targetFunction') && (
     <>
-      <ActionError action={save} />
+      <ActionError action={{ ...save, retry: continueOnboarding }} />
       <CoachButton
         label={t('common:actions.continue')}
         isDisabled={!completeAnswers && !opensTargetFunction}

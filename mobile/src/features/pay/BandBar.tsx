@@ -6,43 +6,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import { Text, useAnimatedNumber } from '../../components/ui';
+import { Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
-import { colors, type ColorToken } from '../../theme';
+import { BandTrack, HALF_BAND_PERCENT } from './BandTrack';
 
 export const RANGE_POINTS = ['low', 'typical', 'high'] as const;
-
-/** Each point lies at the centre of one third of the track, above its label. */
-const HALF_BAND_PERCENT = 100 / 3;
 
 function getMarkerPercent(amount: number, { low, typical, high }: PayRange): number {
   const halfBandAmount = Math.max(1, amount < typical ? typical - low : high - typical);
   return clamp(50 + (HALF_BAND_PERCENT * (amount - typical)) / halfBandAmount, 5, 95);
-}
-
-export function BandTrack({
-  markerPercent,
-  trackColor = 'border',
-}: {
-  markerPercent: number;
-  trackColor?: ColorToken;
-}): ReactElement {
-  const markerX = `${useAnimatedNumber(markerPercent * 10) / 10}%`;
-  return (
-    <Svg width="100%" height={22}>
-      <Rect y={7} width="100%" height={8} rx={4} fill={colors[trackColor]} />
-      <Rect
-        x={`${50 - HALF_BAND_PERCENT}%`}
-        y={7}
-        width={`${2 * HALF_BAND_PERCENT}%`}
-        height={8}
-        rx={4}
-        fill={colors.primary}
-      />
-      <Circle cx={markerX} cy={11} r={10} fill={colors.background} stroke={colors.border} />
-      <Circle cx={markerX} cy={11} r={6} fill={colors.foreground} />
-    </Svg>
-  );
 }
 
 interface BandBarProps {

@@ -3,7 +3,8 @@ import type { PayBand } from '@kerteriz/shared/pay';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, ListGroup, ListRow, ScalePressable, Sheet, Text } from '../../components/ui';
+import { Badge, ListGroup, ListRow, ScalePressable, Text } from '../../components/ui';
+import { InfoSheet } from '../../components/ui/InfoSheet';
 import { useLanguage } from '../../locales';
 import { formatBandQuery } from './careerChoices';
 
@@ -15,11 +16,10 @@ function formatPeriod(period: string, language: Language): string {
 
 /** Names the band's basis, and opens its source, date and method. */
 export function BandSourceButton({ band }: { band: PayBand }): ReactElement {
-  const { t } = useTranslation(['pay', 'common']);
+  const { t } = useTranslation('pay');
   const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
   const basis = t(`source.basis.${band.basis}`);
-  const closeSheet = (): void => setIsOpen(false);
   return (
     <>
       <ScalePressable
@@ -30,7 +30,12 @@ export function BandSourceButton({ band }: { band: PayBand }): ReactElement {
       >
         <Badge icon={Info} label={basis} />
       </ScalePressable>
-      <Sheet isOpen={isOpen} onClose={closeSheet} title={t('source.title')} message={formatBandQuery(band, language)}>
+      <InfoSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('source.title')}
+        message={formatBandQuery(band, language)}
+      >
         <Text>{t(`source.method.${band.basis}`)}</Text>
         <ListGroup>
           <ListRow title={t('source.name')} subtitle={band.source[language]} />
@@ -48,8 +53,7 @@ export function BandSourceButton({ band }: { band: PayBand }): ReactElement {
         <Text variant="small" color="secondary">
           {t('source.caveat')}
         </Text>
-        <Button label={t('common:actions.done')} variant="secondary" onPress={closeSheet} />
-      </Sheet>
+      </InfoSheet>
     </>
   );
 }

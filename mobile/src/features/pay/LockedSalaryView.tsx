@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LockedView } from '../../components/LockedView';
-import { BandTrack } from './BandBar';
+import { BandTrack } from './BandTrack';
 
 const BENEFITS = [
   { name: 'coverage', icon: MapPin },

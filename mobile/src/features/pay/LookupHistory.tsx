@@ -1,10 +1,12 @@
-import { formatDate, formatLira } from '@kerteriz/shared/locale';
+import { formatDate } from '@kerteriz/shared/locale';
 import type { SalaryLookup } from '@kerteriz/shared/pay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow, Section } from '../../components/ui';
+import { PagedList } from '../../components/PagedList';
+import { ListRow, Section } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { formatBandQuery } from './careerChoices';
+import { formatPayRange } from './formatPayRange';
 
 interface LookupHistoryProps {
   lookups: SalaryLookup[];
@@ -17,16 +19,15 @@ export function LookupHistory({ lookups, onSelect }: LookupHistoryProps): ReactE
   if (lookups.length === 0) return null;
   return (
     <Section title={t('lookup.history')} detail={t('lookup.historyDetail')}>
-      <ListGroup>
-        {lookups.map((lookup) => (
+      <PagedList items={lookups} initialCount={5}>
+        {(lookup) => (
           <ListRow
-            key={lookup.id}
             title={formatBandQuery(lookup.band, language)}
-            subtitle={`${formatLira(lookup.band.net.low, language)} – ${formatLira(lookup.band.net.high, language)} · ${formatDate(lookup.createdAt, language, 'dayShortMonth')}`}
+            subtitle={`${formatPayRange(lookup.band.net, language)} · ${formatDate(lookup.createdAt, language, 'dayShortMonth')}`}
             onPress={() => onSelect(lookup)}
           />
-        ))}
-      </ListGroup>
+        )}
+      </PagedList>
     </Section>
   );
 }

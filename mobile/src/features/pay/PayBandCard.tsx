@@ -1,4 +1,3 @@
-import { formatLira } from '@kerteriz/shared/locale';
 import type { PayBand } from '@kerteriz/shared/pay';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { Card, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { BandBar } from './BandBar';
 import { BandSourceButton } from './BandSourceButton';
+import { formatPayRange } from './formatPayRange';
 
 interface PayBandCardProps {
   band: PayBand;
@@ -25,9 +25,7 @@ export function PayBandCard({ band, markedAmount, children }: PayBandCardProps):
         </Text>
         <BandSourceButton band={band} />
       </View>
-      <Text variant="title">
-        {formatLira(band.net.low, language)} – {formatLira(band.net.high, language)}
-      </Text>
+      <Text variant="title">{formatPayRange(band.net, language)}</Text>
       <BandBar range={band.net} markedAmount={markedAmount} />
       {children}
     </Card>

@@ -1,8 +1,9 @@
 import { calculateGapScore, GAP_FACTOR_NAMES, type Skill } from '@kerteriz/shared/skills';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CoachNote, ListGroup, ListRow, Section, Sheet, Text } from '../../components/ui';
-import { ExpandableList } from './ExpandableList';
+import { PagedList } from '../../components/PagedList';
+import { CoachNote, ListGroup, ListRow, Section, Text } from '../../components/ui';
+import { InfoSheet } from '../../components/ui/InfoSheet';
 import { GapRow } from './GapRow';
 import { NoGapsView } from './NoGapsView';
 import { useSkills } from './queries';
@@ -29,7 +30,7 @@ export function GapRanking({ gaps, onEdit }: GapRankingProps): ReactElement {
     <>
       <CoachNote text={advice.filter(Boolean).join(' ')} />
       <Section title={t('gaps.title')} detail={t('formula.open')} onDetailPress={() => setIsFormulaOpen(true)}>
-        <ExpandableList skills={gaps}>
+        <PagedList items={gaps} initialCount={4}>
           {(gap, index) => (
             <GapRow
               gap={gap}
@@ -39,14 +40,14 @@ export function GapRanking({ gaps, onEdit }: GapRankingProps): ReactElement {
               onPress={() => onEdit(gap.id)}
             />
           )}
-        </ExpandableList>
+        </PagedList>
         {gaps.some(({ estimatedFactors }) => estimatedFactors.length > 0) && (
           <Text variant="caption" color="secondary">
             {t('gaps.estimateNote')}
           </Text>
         )}
       </Section>
-      <Sheet
+      <InfoSheet
         isOpen={isFormulaOpen}
         onClose={() => setIsFormulaOpen(false)}
         title={t('formula.title')}
@@ -58,7 +59,7 @@ export function GapRanking({ gaps, onEdit }: GapRankingProps): ReactElement {
           ))}
         </ListGroup>
         <CoachNote text={t('gaps.estimateNote')} />
-      </Sheet>
+      </InfoSheet>
     </>
   );
 }

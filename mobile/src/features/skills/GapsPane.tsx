@@ -4,11 +4,11 @@ import orderBy from 'lodash/orderBy';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PagedList } from '../../components/PagedList';
 import { ListRow, Section } from '../../components/ui';
 import { LinkCard } from '../../components/ui/LinkCard';
 import { useLanguage } from '../../locales';
 import { PendingBadge } from '../sync/PendingBadge';
-import { ExpandableList } from './ExpandableList';
 import { GapRanking } from './GapRanking';
 import { useSkills } from './queries';
 
@@ -43,7 +43,7 @@ export function GapsPane({ skills, onEdit, onShowDecay }: GapsPaneProps): ReactE
       )}
       {ownedSkills.length > 0 && (
         <Section title={t('gaps.owned')} detail={String(ownedSkills.length)}>
-          <ExpandableList skills={ownedSkills}>
+          <PagedList items={ownedSkills} initialCount={4}>
             {({ id, name, lastUsed }) => (
               <ListRow
                 title={name}
@@ -56,7 +56,7 @@ export function GapsPane({ skills, onEdit, onShowDecay }: GapsPaneProps): ReactE
                 onPress={() => onEdit(id)}
               />
             )}
-          </ExpandableList>
+          </PagedList>
         </Section>
       )}
     </>

@@ -34,7 +34,6 @@ export const cases: typeof tr.cases = {
     emptyMessage: 'Solve a case. Your grade and the model answer are kept here.',
     emptyAction: 'Choose a case',
     trend: 'Your grades',
-    showOlder: 'Show older answers',
   },
   answer: {
     question: 'Question',
@@ -53,6 +52,11 @@ export const cases: typeof tr.cases = {
     approach: 'Method',
     retry: 'Revise my answer',
     otherCases: 'Choose another case',
+  },
+  deletion: {
+    action: 'Delete answer',
+    title: 'Delete this answer?',
+    message: 'The answer, its grade and its feedback are deleted for good.',
   },
   locked: {
     title: 'Solve the case here before the interview',

@@ -43,7 +43,6 @@ export const interview: typeof tr.interview = {
     trend: 'Score trend',
     summary_one: '{{date}} · {{count}} question · {{mode}}',
     summary_other: '{{date}} · {{count}} questions · {{mode}}',
-    showAll: 'All',
   },
   question: {
     progress: 'Question {{number}} / {{total}}',

@@ -4,7 +4,6 @@ export const skills: typeof tr.skills = {
   title: 'Skills',
   add: 'Add a skill',
   deleted: 'Skill deleted',
-  showMore: 'Show {{skillCount}} more',
   tabs: { gaps: 'Gaps', decay: 'Fading', market: 'Market' },
   summary: { gaps_one: '{{count}} gap', gaps_other: '{{count}} gaps', stale: '{{staleCount}} fading' },
   gaps: {

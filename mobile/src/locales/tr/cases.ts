@@ -32,7 +32,6 @@ export const cases = {
     emptyMessage: 'Bir vaka çözün; notunuz ve örnek çözüm burada saklanır.',
     emptyAction: 'Vaka seç',
     trend: 'Notlarınız',
-    showOlder: 'Daha eskileri göster',
   },
   answer: {
     question: 'Soru',
@@ -51,6 +50,11 @@ export const cases = {
     approach: 'Yöntem',
     retry: 'Yanıtı düzelt',
     otherCases: 'Başka vaka seç',
+  },
+  deletion: {
+    action: 'Yanıtı sil',
+    title: 'Yanıt silinsin mi?',
+    message: 'Yanıtınız, notu ve eleştirisi kalıcı olarak silinir.',
   },
   locked: {
     title: 'Vakayı mülakattan önce burada çözün',

@@ -41,7 +41,6 @@ export const interview = {
     trend: 'Puan seyri',
     summary_one: '{{date}} · {{count}} soru · {{mode}}',
     summary_other: '{{date}} · {{count}} soru · {{mode}}',
-    showAll: 'Tümü',
   },
   question: {
     progress: 'Soru {{number}} / {{total}}',

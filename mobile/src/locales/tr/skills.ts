@@ -2,7 +2,6 @@ export const skills = {
   title: 'Beceriler',
   add: 'Beceri ekle',
   deleted: 'Beceri silindi',
-  showMore: '{{skillCount}} beceri daha',
   tabs: { gaps: 'Eksikler', decay: 'Körelenler', market: 'Piyasa' },
   summary: { gaps_one: '{{count}} eksik', gaps_other: '{{count}} eksik', stale: '{{staleCount}} körelen' },
   gaps: {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCaseAttempt, buildPracticeCase } from '../../../../test/fixtures/cases';
 import { createTestApp } from '../../../../test/testApp';
 
@@ -72,4 +72,28 @@ it('reports an unknown case', async () => {
   await openScreen('/cases/unknown', 'pro');
 
   expect(await screen.findByText('Record not found')).toBeOnTheScreen();
+});
+
+it('retries with the answer as it was edited after the timeout', async () => {
+  const { api } = await openScreen('/cases/bakery', 'pro');
+  api.setError('POST /case-attempts', 'coach_timeout');
+  await submitAnswer('Raise the price.');
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+
+  await fireEvent.changeText(screen.getByLabelText('Your answer'), 'Raise the price by 5%.');
+  await fireEvent.press(retryButton);
+
+  await waitFor(() => expect(api.getRequests('POST /case-attempts')[1].body.answer).toBe('Raise the price by 5%.'));
+});
+
+it('deletes an attempt and returns to the history', async () => {
+  const { api } = await openScreen('/cases', 'pro');
+  api.setHandler('DELETE /case-attempts/attempt-1', () => api.setResponse('GET /case-attempts', { items: [] }));
+  await fireEvent.press(await screen.findByRole('tab', { name: 'History' }));
+  await fireEvent.press(await screen.findByText(attempt.title));
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Delete answer' }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+
+  expect(await screen.findByText('No answers yet')).toBeOnTheScreen();
 });
