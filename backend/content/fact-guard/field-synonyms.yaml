@@ -172,6 +172,13 @@
 - turkey, türkiye
 - europe, european, avrupa
 
+# Neutral nouns that a number can count
+- project, initiative, proje
+- system, platform, tool, software, application, sistem, yazılım, uygulama
+- process, workflow, procedure, süreç, akış, prosedür
+- transaction, işlem
+- role, position, vacancy, job, rol, pozisyon, kadro
+
 - since, beri, itibaren, bu yana > from
 
 # Months

@@ -9,7 +9,7 @@ functionWords:
   almost, during, after, before, between, among, against, along, toward, towards, upon, until, so, such, well,
   there, here, thereby, thus, how, what, why, whether, because, due, therefore, hence, either, inside, amid, amongst, whenever, wherever, us,
   myself, themselves, itself, another, others, like, namely, respectively, altogether, additionally, subsequently,
-  or, other, back, away, behind, above, below, upwards, if, much, one, bir, bu, şu, o,
+  or, other, back, away, behind, above, below, upwards, if, much, approx, avg, circa, incl, etc, vb, one, bir, bu, o,
   bunu, bunun, bunlar, bunları, bunların, bunlara, ben, benim, siz, size, sizin, sizinle, ile, için, olarak, olan, da, de,
   ki, ya, veya, ise, gibi, göre, kadar, üzere, daha, fazla, aşkın, aşan, üzeri, üzerinde, üzerindeki, üzerinden, üzerine,
   altında, altına, yaklaşık, civarı, civarında, yakın, neredeyse, içinde, içindeki, içerisinde, boyunca, süresince, sırasında, sonra,
@@ -18,7 +18,7 @@ functionWords:
   bunda, bundan, burada, biz, bana, diğer, dek, değin, yani, üstünde, üstü, akabinde, devamında, esnasında, dahilinde,
   içerisindeki, sırasındaki, sonrasındaki, vesilesiyle, suretiyle, eliyle, eşliğinde, nezdinde, kıyasla, oranla,
   ayrıca, hem, yanı, sıra, yanında, şekilde,
-  biçimde, doğrultusunda, çerçevesinde, amacıyla, adına, bünyesinde, bünyesindeki, tarafından, tarafında,
+  biçimde, doğrultusunda, çerçevesinde, amacıyla, adına, bünyesinde, bünyesindeki, tarafından, tarafımdan, tarafımca, tarafında,
   başına, dahil, sahip, sahibim, var, yana, aynı, zamanda, en, az
 
 # These also end a clause.
@@ -26,30 +26,65 @@ conjunctions: and, but, while, then, plus, whilst, ve, ama, ancak, fakat
 
 # Matched with any inflection. A Turkish verb is listed as its infinitive.
 neutralWords:
-  - perform, conduct, carry out, execute, handle, complete, deliver, provide, make, made, take, took, give, gave, get, got,
+  - perform, conduct, carry out, execute, handle, complete, deliver, provide, make, made, take, took, taken, give, gave, given, undertaken, get, got,
     bring, brought, put, keep, kept, hold, held, use, utilise, leverage, apply, employ, work, serve, act, undertake,
     undertook, achieve, reach, attain, accomplish, ensure, enable, allow, result, lead to, led to, yield, cover, include,
     involve, comprise, consist, span, total, amount, focus, base, relate, regard, concern, deal with, dealt with, offer,
-    finish, finalise, earn, gain, obtain, receive, go, went, see, saw, let, spent, rely, draw on, drew on, come, came,
+    finish, finalise, obtain, receive, go, went, see, saw, let, spent, rely, draw on, drew on, come, came,
     successfully, effectively, actively, regularly, consistently, directly, currently, previously, overall, closely
   - process, activity, task, duty, effort, operation, workflow, procedure, cycle, routine, practice, approach, method,
     time, duration, period, rate, level, number, count, volume, value, worth, size, figure, area, field, experience,
     background, knowledge, skill, tool, system, platform, software, solution, environment, role, project, initiative,
-    average, order to, use of, means, basis, hands on, day to day, relevant, associated, various, different, separate,
-    existing, incoming, behalf, line with, thanks, purpose, stage, phase, step, way, data, information
+    as many as, at work, average, order to, use of, means, basis, hands on, day to day, relevant, associated, various, different, separate,
+    incoming, behalf, line with, thanks, purpose, stage, phase, step, way, data, information
   - yapmak, etmek, olmak, vermek, almak, sağlamak, gerçekleştirmek, gerçekleşmek, yürütmek, tamamlamak, kullanmak,
     çalışmak, bulunmak, yararlanmak, faydalanmak, elde etmek, ulaşmak, yakalamak, kapsamak, içermek, oluşmak, dayanmak,
     hale getirmek, haline getirmek, yerine getirmek, ele almak, ilgilenmek, sürdürmek, sonuçlandırmak, bitirmek, tutmak,
-    odaklanmak, edinmek, göstermek, kazanmak, gelen, süren, duymak, imza atmak, başarıyla, başarılı, etkin, aktif,
+    odaklanmak, edinmek, göstermek, gelen, süren, duymak, imza atmak, başarıyla, başarılı, etkin, aktif,
     düzenli, doğrudan, toplam, halen, şu an, yakından
   - süreç, faaliyet, işlem, iş, görev, operasyon, akış, yöntem, süre, zaman, dönem, oran, düzey, seviye, sayı, adet,
     hacim, hacmi, tutar, değer, büyüklük, miktar, alan, konu, kapsam, deneyim, tecrübe, bilgi, beceri, yetkinlik, sistem,
-    platform, ortam, rol, proje, ortalama, sonuç, aşama, adım, taban, baz, odak, çeşitli, farklı, ayrı, mevcut, genelinde,
+    platform, ortam, rol, proje, ortalama, sonuç, aşama, adım, taban, baz, odak, çeşitli, farklı, ayrı, genelinde,
     genelindeki, pozisyon, veri, kişi, person, people, yapı
+
+# Neutral words that state a fact after a number.
+countableWords: person, people, project, system, platform, role, kişi, proje, sistem, pozisyon
+
+# These claim no work on their object.
+usageVerbs: use, utilise, leverage, employ, work, kullanmak, yararlanmak, faydalanmak, çalışmak
+
+# These claim to have made, run, judged or finished their object, so they replace only a synonym or a neutral verb.
+authorshipVerbs:
+  create, craft, author, compose, write, wrote, draft, prepare, produce, generate, formulate, form, shape, fashion, frame,
+  define, specify, set, determine, plan, structure, organise, arrange, host, stage, convene, run, ran, operate, administer,
+  deliver, execute, start, begin, began, open, obtain, collect, close, conclude, build, built, design, develop, assess, evaluate, interpret,
+  inspect, guide, geliştirmek, tasarlamak, değerlendirmek, yorumlamak, yönlendirmek, oluşturmak, yazmak, hazırlamak, üretmek, kurgulamak, şekillendirmek,
+  belirlemek, tanımlamak, planlamak, programlamak, düzenlemek, organize, işletmek, çalıştırmak, uygulamak, açmak, edinmek
+
+# Reaching a goal needs evidence of reaching something.
+attainmentVerbs:
+  meet, met, hit, reach, achieve, attain, accomplish, fulfil, deliver, exceed, surpass, beat, tutturmak, ulaşmak, yakalamak,
+  gerçekleştirmek, gerçekleşmek, karşılamak, erişmek, aşmak
+goals: target, goal, objective, quota, deadline, sla, hedef, kota
+
+# A percentage cut in time keeps one of these.
+durationWords: time, duration, timeline, shorten, shorter, latency, turnaround, wait, süre, kısaltmak, kısalmak, beklemek
+
+# These say when or whose, and leave a total as wide as it is.
+nonRestrictingModifiers:
+  daily, weekly, monthly, quarterly, annual, yearly, company, business, günlük, haftalık, aylık, çeyreklik, yıllık, şirket,
+  şirketin, firma, firmanın, genel
 
 # Clause splitting recognises a finite verb by its ending; these are the exceptions.
 irregularVerbs: led, ran, built, wrote, cut, grew, drove, won, made, took, gave, set, sold, taught, oversaw, kept, held,
-  brought, put, did, met, drew, rebuilt, rewrote, undertook, sped
-nonVerbs: yardım, kredi, adım, maddi, ciddi, şimdi, kendi, girdi, çıktı, ekip, takip, sahip, rakip, grup, kayıp, kalıp,
+  brought, put, did, met, drew, rebuilt, rewrote, undertook, sped, sent, spoke, bought, began, chose, caught, found, proofread
+nonVerbs:
+  kaydı, hattı, testi, yardım, kredi, adım, maddi, ciddi, şimdi, kendi, girdi, çıktı, ekip, takip, sahip, rakip, grup, kayıp, kalıp,
   olarak, speed, based, related, need, feed, group, setup, startup, backup, leadership, relationship, partnership,
   internship, membership, ownership, advanced, experienced
+
+# Present-tense verbs that open a CV bullet and cannot be nouns.
+presentVerbs:
+  administer, advise, analyse, analyze, assist, automate, build, collaborate, conduct, coordinate, create, define, deliver,
+  develop, ensure, evaluate, handle, implement, improve, maintain, manage, negotiate, operate, optimise, optimize, organise,
+  organize, oversee, perform, prepare, produce, provide, reconcile, resolve, sell, supervise, teach, write

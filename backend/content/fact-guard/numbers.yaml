@@ -62,9 +62,16 @@ ordinals:
   3: üçüncü, üçüncüsü, üçüncülük, third
   4: dördüncü, fourth
   5: beşinci, fifth
+  6: altıncı, sixth
+  7: yedinci, seventh
+  8: sekizinci, eighth
+  9: dokuzuncu, ninth
+  10: onuncu, tenth
+  11: on birinci, eleventh
+  12: on ikinci, twelfth
 # Expressions that contain a numeral and state no quantity.
 idioms: yüz yüze, bire bir, one on one, one to one, third party, üçüncü taraf, üçüncü parti, six sigma, altı sigma,
-  on call, on prem, on premise, hands on, double entry
+  on call, on prem, on premise, hands on, double entry, second hand, ikinci el
 # Words that become a numeral when their diacritics are removed.
 homographs: ön, uç, ucunu
 prefixUnits:

@@ -15,7 +15,7 @@
   began, commission, başlatmak, devreye almak, hayata geçirmek, yayına almak, canlıya almak, kullanıma sunmak, kullanıma
   açmak, kullanıma almak, uygulamaya koymak, uygulamaya almak, uygulamak, lansman, piyasaya sürmek, pazara sunmak, açmak,
   open
-- redesign, revamp, rework, overhaul, rebuild, rebuilt, restructure, reorganise, refactor, rewrite, rewrote, modernise,
+- redesign, revamp, rework, overhaul, rebuild, rebuilt, restructure, reorganise, refactor, rewrite, rewrote, rewritten, reimplement, redevelop, recreate, reshape, rearchitect, modernise,
   renew, refresh, reengineer, yenilemek, yeniden, baştan, yapılandırmak, modernize > tasarlamak, düzenlemek, kurgulamak
 - update, revise, revision, refresh, amend, up to date, güncellemek, güncel, revize, revizyon, yenilemek > current
 - publish, post, release, issue, yayımlamak, yayınlamak, yayın, paylaşım > share, paylaşmak
@@ -24,9 +24,9 @@
 - model, modellemek > build, built, create, kurmak, oluşturmak
 
 # Changing
-- improve, enhance, optimise, streamline, strengthen, refine, upgrade, tune, better, iyileştirmek, iyileşmek, optimize,
+- improve, enhance, optimise, streamline, strengthen, bolster, reinforce, sharpen, refine, upgrade, tune, better, iyileştirmek, iyileşmek, optimize,
   optimizasyon, güçlendirmek > geliştirmek, boost, raise, increase, lift, artırmak, yükseltmek, artış
-- çıkarmak, taşımak, ulaştırmak > artırmak, yükseltmek, büyütmek, artış
+- çıkarmak, çıkmak, taşımak, ulaştırmak > artırmak, artmak, yükseltmek, yükselmek, büyütmek, artış
 - simplify, streamline, ease, facilitate, easier, sadeleştirmek, basitleştirmek, kolaylaştırmak, yalınlaştırmak
 - accelerate, speed up, sped up, speed, fast, faster, quick, quicker, expedite, hızlandırmak, hızlanmak, hız, hızlı, çabuk
 - automate, automation, automatic, automatically, otomasyon, otomatik, otomatikleştirmek, otomatize > bağlamak, geçirmek
@@ -47,7 +47,7 @@
 - analyse, analysis, analytics, analytical, examine, study, assess, evaluate, review, investigate, research, look into,
   appraise, analiz, incelemek, değerlendirmek, araştırmak, gözden geçirmek, çözümlemek, irdelemek
 - check, verify, verification, validate, review, inspect, control, confirm, kontrol, doğrulamak, denetlemek, teyit, gözden
-  geçirmek, incelemek, muayene
+  geçirmek, incelemek, muayene > denetim
 - audit, denetim, denetlemek, teftiş, tetkik > review, inspect, check, examine, incelemek, kontrol
 - test, sınamak, denemek
 - track, monitor, follow, follow up, watch, chase, keep track, kept track, takip, izlemek, gözlem
@@ -66,14 +66,14 @@
 # Communicating and organising
 - report, rapor, raporlamak > create, oluşturmak, üretmek
 - document, record, log, register, enter, entry, write up, wrote up, belgelemek, doküman, dokümante, dokümantasyon, belge,
-  evrak, kayıt, kaydı, kaydetmek, kayıt altına almak, girmek, giriş, işlemek, paperwork > write, wrote, hazırlamak, yazmak
+  evrak, kayıt, kaydı, kaydetmek, kayıt altına almak, girmek, giriş, işlemek, paperwork > hazırlamak, yazmak
 - present, presentation, brief, pitch, showcase, demonstrate, demo, sunmak, sunum, tanıtmak > share, report, aktarmak,
   paylaşmak, anlatmak
 - send, sent, submit, file, forward, share, communicate, distribute, circulate, göndermek, iletmek, paylaşmak, bildirmek,
   sunmak, teslim, aktarmak, dağıtmak
 - sağlamak, vermek, önermek > sunmak
 - provide, give, gave > supply
-- conduct, perform, carry out, execute, deliver, hold, held, organise, process, facilitate, host, test, operate > run, ran
+- conduct, hold, held, organise, facilitate, host > run, ran, deliver, execute
 - yapmak, gerçekleştirmek, vermek > düzenlemek, uygulamak
 - organise, arrange, coordinate, host, schedule, plan, facilitate, düzenlemek, organize, organizasyon, koordine,
   koordinasyon, planlamak, ayarlamak, eşgüdüm
@@ -113,12 +113,12 @@
 - german, almanca > speak, speaker, command, language, konuşmak, bilmek, dil
 - learn, öğrenmek
 - operate, run, ran, use, çalıştırmak, işletmek, kullanmak
-- edit, proofread, düzenlemek, redaksiyon, kurgu
+- edit, proofread, düzenlemek, redaksiyon, kurgu, kurgulamak > montaj
 - promote, promotion, terfi, yükselmek
 
 # People and organisations
 - customer, client, account, müşteri
-- new hire, new employee, new starter, new joiner, newcomer, new staff, new recruit, yeni çalışan, yeni başlayan, işe yeni
+- new hire, hires, new employee, new starter, new joiner, newcomer, new staff, new recruit, yeni çalışan, yeni başlayan, işe yeni
   başlayan, yeni personel
 - company, firm, business, organisation, enterprise, corporate, şirket, firma, kurum, kuruluş, işletme
 - department, unit, division, function, departman, birim, bölüm > team, ekip
@@ -128,6 +128,9 @@
 - to management, for management, yönetime > to leadership, for leadership
 - management report, yönetim raporu, yönetim raporları, yönetim raporlaması > for management, to management, yönetime
 - management system, management tool, management software, yönetim sistemi, yönetim aracı
+- under the supervision of, under supervision, supervised by, overseen by, under the guidance of, under the direction of,
+  guided by, led by, managed by, headed by, gözetiminde, gözetimi altında, liderliğinde, liderliğindeki, önderliğinde,
+  başkanlığında
 - board, board of directors, yönetim kurulu
 - candidate, applicant, aday
 - user, end user, kullanıcı, son kullanıcı
@@ -144,7 +147,7 @@
 - attendee, participant, delegate, katılımcı
 
 # Money
-- cost, expense, spend, expenditure, outlay, maliyet, gider, masraf, harcamak
+- cost, expense, spend, expenditure, outlay, maliyet, gider, masraf, harcama, harcamak
 - revenue, turnover, sale, income, ciro, gelir, hasılat
 - profit, profitability, kâr, kârlılık
 - finance, financial, fiscal, finans, finansal, mali
@@ -270,7 +273,6 @@
 # Looser wording that claims no more than the term before ">"
 - team, ekip, takım > staff, personnel, colleague, team member, staff member, çalışan, personel, ekip üyesi, ekip arkadaşı
 - employee, staff, personnel, çalışan, personel > team, ekip, member
-- article, post, video, blog, yazı, makale, gönderi > content, piece, içerik
 - propose, suggest, recommend, önermek, öneri > pitch, develop, advise, idea, geliştirmek, oluşturmak, fikir, getirdim
 - prepare, produce, hazırlamak > formulate, shape, şekillendirmek
 - build, built, develop, create, design, geliştirmek, tasarlamak > formulate, shape, author, devise, ship, implement, kurmak,
@@ -287,9 +289,6 @@
 - complaint, şikayet > issue, problem, sorun, yakınma
 - request, ticket, talep > problem, sorun
 - meeting, toplantı > gathering, buluşma
-- fair, conference, seminar, workshop, fuar, konferans, seminer > event, etkinlik
-- store, branch, mağaza, şube > nokta
-- store, mağaza > retail, perakende
 - analyse, analiz > break down, broke down, dig, dug, scrutinise, crunch, mercek altına almak
 - negotiate, müzakere, pazarlık > agree, anlaşmak
 - answer, respond, yanıtlamak, cevaplamak > reply, geri dönüş

@@ -1,4 +1,5 @@
 import { foldText } from '@kerteriz/shared/text';
+import { format } from 'date-fns/format';
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
 import { splitSentences } from '../cv-studio/wording/sentences.ts';
 import { describeFigures, type Figure } from './figures.ts';
@@ -20,6 +21,10 @@ export interface Sentence extends Clause {
 }
 
 const CLAUSE_PUNCTUATION_PATTERN = /[;|·•]|,(?!\d)|\s(?=by \p{L}{2,20}ing\b)/giu;
+const ABBREVIATION_PERIOD_PATTERN = /\.(?<=\b(?:sr|jr|asst|mgr|dept|avg|approx|incl|ort|yrd|uzm)\.)(?=\s)/gi;
+/** `us` and `it` where they cannot be pronouns. */
+const LOWER_CASE_ACRONYM_PATTERN = /(?<=\b(?:the|an|our) )(?:us|it)\b|(?<=\band )it(?= [a-z]{3,20}s\b)/g;
+const NUMERIC_MONTH_PATTERN = /(?<![\d./])(0[1-9]|1[0-2])[./](?=(?:19|20)\d\d(?!\d))/g;
 const TURKISH_CONVERB_PATTERN = /([ae]r[ae]k|[iu]p)$/;
 
 function findClauseOffsets(text: string, tokens: Token[], terms: Term[]): number[] {
@@ -52,6 +57,17 @@ function parseSentence(text: string): Sentence {
   return { text, terms, figures, clauses, unitTerms: findTerms(text, tokens.filter(isInQuantity)) };
 }
 
+/** Spells `Sr.`, `re-built` and `06/2022` as `Sr`, `rebuilt` and `june 2022`. */
+function normalizeSpelling(text: string): string {
+  return text
+    .replace(ABBREVIATION_PERIOD_PATTERN, '')
+    .replace(/\b(re)-/gi, '$1')
+    .replace(LOWER_CASE_ACRONYM_PATTERN, (acronym) => acronym.toUpperCase())
+    .replace(NUMERIC_MONTH_PATTERN, (_, month: string) =>
+      format(new Date(0, Number(month) - 1), 'MMMM ').toLowerCase(),
+    );
+}
+
 export function parseSentences(text: string): Sentence[] {
-  return text.split('\n').flatMap(splitSentences).filter(Boolean).map(parseSentence);
+  return normalizeSpelling(text).split('\n').flatMap(splitSentences).filter(Boolean).map(parseSentence);
 }

@@ -10,9 +10,10 @@ import {
 import type { TermClass } from './lexicon.ts';
 import { hasGroup, type Term } from './terms.ts';
 
-/** Returns true for `helped build a report`, and false for `built a report that helped`. */
-function statesSupportingRole({ terms }: Clause): boolean {
-  const firstClaim = terms.find((term) => hasGroup(term, 'support') || (term.isVerb && !term.isNeutral));
+/** Returns true for `helped build a report`, and false for `built a report that helped` or `500 members`. */
+function statesSupportingRole({ terms, figures }: Clause): boolean {
+  const uncountedTerms = terms.filter((term) => !figures.some(({ countedTerms }) => countedTerms[0] === term));
+  const firstClaim = uncountedTerms.find((term) => hasGroup(term, 'support') || (term.isVerb && !term.isNeutral));
   return firstClaim !== undefined && hasGroup(firstClaim, 'support');
 }
 

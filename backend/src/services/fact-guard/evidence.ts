@@ -1,5 +1,6 @@
 import { findKeywords, getImpliedKeywordIds } from '../keywords/index.ts';
 import { parseSentences, type Clause, type Sentence } from './clauses.ts';
+import { listCompoundStems } from './compounds.ts';
 import type { TermClass } from './lexicon.ts';
 import { hasGroup, type Term } from './terms.ts';
 
@@ -20,6 +21,8 @@ export interface EvidenceClause extends Clause {
 export interface Evidence {
   clauses: EvidenceClause[];
   concepts: Concepts;
+  /** The stems of adjacent words written as one. */
+  compoundStems: Set<string>;
   keywordIds: Set<string>;
 }
 
@@ -58,6 +61,9 @@ export function parseEvidence(texts: string[]): Evidence {
       sentence.clauses.map((clause) => ({ ...clause, sentence, concepts: collectConcepts(clause.terms) })),
     ),
     concepts: collectConcepts(sentences.flatMap(({ terms, unitTerms }) => [...terms, ...unitTerms])),
+    compoundStems: new Set(
+      sentences.flatMap(({ terms }) => terms.flatMap((term, index) => listCompoundStems(term, terms[index + 1]))),
+    ),
     keywordIds: new Set(texts.flatMap(findKeywords).flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id))),
   };
 }

@@ -1,6 +1,7 @@
-import { foldText } from '@kerteriz/shared/text';
+import { detectLanguage, foldText } from '@kerteriz/shared/text';
+import { findLexiconEntry, WORD_LISTS } from './lexicon.ts';
 import type { Quantity } from './quantities.ts';
-import type { Term } from './terms.ts';
+import { hasStemIn, type Term } from './terms.ts';
 
 /** A quantity with what its sentence says about it. */
 export interface Figure extends Quantity {
@@ -13,18 +14,23 @@ export interface Figure extends Quantity {
 }
 
 const CONTEXT_LENGTH = 24;
+const LANGUAGE_CONTEXT_LENGTH = 80;
 const MAX_COUNTED_TERM_COUNT = 3;
+/** An ordinal can stand between a number and its noun: `28 fifth-grade pupils`. */
+const COUNT_SEPARATOR_PATTERN = /^[\s+-]*(\w{1,8}(st|nd|rd|th)-)?$/i;
 const TIME_UNIT_PATTERN = /^(year|quarter|month|week|day)$/;
 
 // These patterns match the folded words around a quantity, with `#` in its position.
 const LOWER_BOUND_PATTERN =
-  /\b(over|more than|at least|upwards of|above|exceeding|in excess of|en az) #|# ?(\+|-?plus\b)|# (fazla|askin|asan|uzeri|ustu|or more)/;
+  /\b(over|more than|a minimum of|at least|upwards of|above|exceeding|in excess of|en az) #|# ?(\+|-?plus\b)|# (fazla|askin|asan|uzeri|ustu|or more)/;
 const UPPER_BOUND_PATTERN =
-  /\b(up to|under|less than|fewer than|below|at most|as much as|nearly|almost|close to|neredeyse|en fazla) #|# (varan|yakin|kadar|az\b|altin)/;
+  /\b(up to|under|less than|fewer than|below|at most|as much as|as many as|a maximum of|nearly|almost|close to|neredeyse|en fazla) #|# (varan|yakin|kadar|az\b|altin)/;
 const TURKISH_ABLATIVE_PATTERN = /\S[dt][ae]n$/;
 const TURKISH_DATIVE_PATTERN =
-  /(['’]y?|y|gun|saat|yil|milyon|milyar|bin|uc|dord|bes|sekiz|dokuz|otuz|kirk|mis|s[ae]n)[ae]$/;
+  /(['’]y?|(?<!sani)y|gun|saat|yil|milyon|milyar|bin|uc|dord|bes|sekiz|dokuz|otuz|kirk|mis|s[ae]n)[ae]$/;
 const TURKISH_CASE_ENDING_PATTERN = /(y[aeiu]|l[ae]|[dt][ae]n|d[ae]|n[iu]n?)$/;
+/** `odalı` in `210 odalı otel` is what the number counts. */
+const TURKISH_MEASURE_PATTERN = /l[iu]k?$/;
 
 function getSurroundings(sentence: string, { start, end }: Quantity): string {
   const before = sentence.slice(Math.max(0, start - CONTEXT_LENGTH), start);
@@ -37,6 +43,7 @@ function isEndOfRise(surroundings: string): boolean {
 }
 
 function getBound(quantity: Quantity, surroundings: string): Figure['bound'] {
+  if (quantity.unit === 'calendarYear') return 'exact';
   if (TIME_UNIT_PATTERN.test(quantity.unit) && surroundings.includes('over #')) return undefined;
   if (isEndOfRise(surroundings)) return 'exact';
   if (UPPER_BOUND_PATTERN.test(surroundings)) return 'upper';
@@ -45,6 +52,7 @@ function getBound(quantity: Quantity, surroundings: string): Figure['bound'] {
 
 function getRole(quantity: Quantity, surroundings: string): Figure['role'] {
   const words = foldText(quantity.text);
+  if (quantity.unit === 'calendarYear') return undefined;
   // "iki katına" and "yarıya" state the size of a change in the dative.
   if (quantity.unit === 'multiple' || /^(yari|hal[fv])/.test(words)) return undefined;
   if (/\bfrom #/.test(surroundings)) return 'from';
@@ -58,20 +66,37 @@ function getRole(quantity: Quantity, surroundings: string): Figure['role'] {
     : undefined;
 }
 
+function isCountable(term: Term): boolean {
+  return !term.isVerb && (!term.isNeutral || hasStemIn(WORD_LISTS.countableWords, term));
+}
+
+function endsTurkishCount({ text, stemsByWord }: Term): boolean {
+  const key = foldText(text);
+  const isDictionaryWord = findLexiconEntry(stemsByWord, 0)?.stems.join(' ') === key;
+  return TURKISH_CASE_ENDING_PATTERN.test(key) || (TURKISH_MEASURE_PATTERN.test(key) && !isDictionaryWord);
+}
+
 function findCountedTerms(sentence: string, quantity: Quantity, terms: Term[], surroundings: string): Term[] {
   const nextIndex = terms.findIndex((term) => term.start >= quantity.end);
   const previousTerm = /\b(of|sayisi\w*) #/.test(surroundings)
     ? terms.findLast((term) => term.end <= quantity.start)
     : undefined;
   const countedTerms = previousTerm ? [previousTerm] : [];
+  // `grade` and `mobile` end like Turkish cases.
+  const isTurkish =
+    detectLanguage(
+      sentence.slice(Math.max(0, quantity.start - LANGUAGE_CONTEXT_LENGTH), quantity.end + LANGUAGE_CONTEXT_LENGTH),
+      'tr',
+    ) === 'tr';
   let offset = quantity.end;
   for (const term of nextIndex < 0 ? [] : terms.slice(nextIndex, nextIndex + MAX_COUNTED_TERM_COUNT)) {
-    if (!/^[\s+-]*$/.test(sentence.slice(offset, term.start))) break;
+    if (!COUNT_SEPARATOR_PATTERN.test(sentence.slice(offset, term.start))) break;
     countedTerms.push(term);
     offset = term.end;
-    if (!term.isNeutral && TURKISH_CASE_ENDING_PATTERN.test(foldText(term.text))) break;
+    if (sentence[quantity.end] === '-' && term.start === quantity.end + 1) break;
+    if (isTurkish && isCountable(term) && endsTurkishCount(term)) break;
   }
-  return countedTerms.filter((term) => !term.isNeutral && !term.isVerb);
+  return countedTerms.filter(isCountable);
 }
 
 /** Gives a bare number the unit of the other end of its range, as in `from 10 to 6 days`. */

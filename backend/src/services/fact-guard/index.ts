@@ -1,6 +1,7 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { parseSentences } from './clauses.ts';
 import { findDroppedQualifiers } from './droppedQualifiers.ts';
+import { findDroppedRestrictions } from './droppedRestrictions.ts';
 import { parseEvidence, type InventedFact } from './evidence.ts';
 import { findMovedClaims } from './movedClaims.ts';
 import { findReplacedActions } from './replacedActions.ts';
@@ -15,6 +16,7 @@ const RULES = [
   findUnsupportedFigures,
   findMovedClaims,
   findDroppedQualifiers,
+  findDroppedRestrictions,
   findReplacedActions,
 ];
 

@@ -11,6 +11,9 @@ const guardedGroupSchema = z.enum([
   'support',
   'negation',
   'limitation',
+  'rank',
+  'restriction',
+  'total',
   'increase',
   'decrease',
   'level',
@@ -23,6 +26,10 @@ export type TermGroup = z.infer<typeof guardedGroupSchema> | 'synonym';
 /** One class of interchangeable terms. Classes are compared by identity. */
 export interface TermClass {
   group: TermGroup;
+}
+
+export function isSynonymClass({ group }: TermClass): boolean {
+  return group === 'synonym';
 }
 
 export interface LexiconEntry {
@@ -43,6 +50,7 @@ const classListSchema = z.array(
     .pipe(z.array(termListSchema).max(2)),
 );
 const wordSetSchema = termListSchema.transform((words) => new Set(words.map(foldText)));
+const stemSetSchema = termListSchema.transform((words) => new Set(words.map(foldText).map(getDictionaryStem)));
 
 export const WORD_LISTS = loadContent(
   'fact-guard/neutral-words.yaml',
@@ -50,10 +58,20 @@ export const WORD_LISTS = loadContent(
     functionWords: wordSetSchema,
     conjunctions: wordSetSchema,
     neutralWords: z.array(termListSchema),
+    countableWords: stemSetSchema,
+    usageVerbs: stemSetSchema,
+    authorshipVerbs: stemSetSchema,
+    attainmentVerbs: stemSetSchema,
+    durationWords: stemSetSchema,
+    goals: stemSetSchema,
+    nonRestrictingModifiers: wordSetSchema,
     irregularVerbs: wordSetSchema,
+    presentVerbs: wordSetSchema,
     nonVerbs: wordSetSchema,
   }),
 );
+
+const SYNONYM_FILE_NAMES = ['synonyms', 'field-synonyms', 'sector-synonyms', 'wording-variants', 'abbreviations'];
 
 function loadEntries(): LexiconEntry[] {
   const entries = new Map<string, LexiconEntry>();
@@ -71,18 +89,22 @@ function loadEntries(): LexiconEntry[] {
     return entry;
   }
 
+  function addClass(group: TermGroup, providingTerms: string[], acceptingTerms: string[]): void {
+    const termClass = { group };
+    for (const term of providingTerms) getEntry(term).providedClasses.push(termClass);
+    for (const term of acceptingTerms) getEntry(term).acceptedClasses.push(termClass);
+  }
+
   function addClasses(group: TermGroup, classes: string[][][]): void {
-    for (const [terms = [], weakerTerms = []] of classes) {
-      const termClass = { group };
-      for (const term of terms) getEntry(term).providedClasses.push(termClass);
-      for (const term of [...terms, ...weakerTerms]) getEntry(term).acceptedClasses.push(termClass);
-    }
+    for (const [terms = [], weakerTerms = []] of classes) addClass(group, terms, [...terms, ...weakerTerms]);
   }
 
   const guardedTerms = loadContent('fact-guard/guarded-terms.yaml', z.record(guardedGroupSchema, classListSchema));
   for (const group of guardedGroupSchema.options) addClasses(group, guardedTerms[group]);
-  addClasses('synonym', loadContent('fact-guard/synonyms.yaml', classListSchema));
-  addClasses('synonym', loadContent('fact-guard/field-synonyms.yaml', classListSchema));
+  for (const name of SYNONYM_FILE_NAMES) addClasses('synonym', loadContent(`fact-guard/${name}.yaml`, classListSchema));
+  for (const [terms = [], broaderTerms = []] of loadContent('fact-guard/hypernyms.yaml', classListSchema)) {
+    addClass('synonym', terms, broaderTerms);
+  }
   for (const term of WORD_LISTS.neutralWords.flat()) getEntry(term).isNeutral = true;
   const generalWords = loadContent('fact-guard/general-words.yaml', z.array(termListSchema));
   for (const term of generalWords.flat()) getEntry(term).isGeneral = true;
@@ -91,15 +113,15 @@ function loadEntries(): LexiconEntry[] {
 
 const ENTRIES_BY_FIRST_STEM = Map.groupBy(loadEntries(), (entry) => entry.stems[0]);
 
-const ACTION_NOUN_PATTERN = /(ment|ion|ing|[^iu]m)$/;
+const DERIVED_FORM_PATTERN = /(ment|ion|ing|ed|[^iu]m)$/;
 
-/** Gives a noun such as `assessment` the synonyms of its verb. */
-function inheritSynonyms(noun: LexiconEntry, verb: LexiconEntry): LexiconEntry {
-  const synonyms = verb.providedClasses.filter(({ group }) => group === 'synonym');
+/** Gives a derived form, such as `assessment` or `scheduled`, the synonyms of its verb. */
+function inheritSynonyms(form: LexiconEntry, verb: LexiconEntry): LexiconEntry {
   return {
-    ...noun,
-    providedClasses: [...noun.providedClasses, ...synonyms],
-    acceptedClasses: [...noun.acceptedClasses, ...synonyms],
+    ...form,
+    isGeneral: form.isGeneral || verb.isGeneral,
+    providedClasses: [...form.providedClasses, ...verb.providedClasses.filter(isSynonymClass)],
+    acceptedClasses: [...form.acceptedClasses, ...verb.acceptedClasses.filter(isSynonymClass)],
   };
 }
 
@@ -109,6 +131,6 @@ export function findLexiconEntry(stemsByWord: string[][], index: number): Lexico
     .flatMap((stem) => ENTRIES_BY_FIRST_STEM.get(stem) ?? [])
     .filter((entry) => entry.stems.every((stem, offset) => stemsByWord[index + offset]?.includes(stem)))
     .sort((first, second) => second.stems.length - first.stems.length);
-  const isActionNoun = entry?.stems.length === 1 && ACTION_NOUN_PATTERN.test(entry.stems.join());
-  return isActionNoun && nextEntry ? inheritSynonyms(entry, nextEntry) : entry;
+  const isDerivedForm = entry?.stems.length === 1 && DERIVED_FORM_PATTERN.test(entry.stems.join());
+  return isDerivedForm && nextEntry ? inheritSynonyms(entry, nextEntry) : entry;
 }

@@ -8,7 +8,8 @@ import {
   type EvidenceClause,
   type InventedFact,
 } from './evidence.ts';
-import { hasGroup, type Term } from './terms.ts';
+import { WORD_LISTS } from './lexicon.ts';
+import { hasGroup, hasStemIn, type Term } from './terms.ts';
 
 /** Returns true when one of `otherClauses` has every topic term that `source` has, and more. */
 export function hasCloserClause(topicTerms: Term[], source: EvidenceClause, otherClauses: EvidenceClause[]): boolean {
@@ -45,8 +46,35 @@ function isDirectObject(term: Term, terms: Term[]): boolean {
   return !nextTerm || nextTerm.isVerb || nextTerm.start > term.end + 1;
 }
 
+/** Returns true for `achieved the targets` when the evidence only tracked them. */
+function claimsGoal(claim: Term, { terms, figures }: Clause, evidence: Evidence): boolean {
+  if (!claim.isVerb || figures.length > 0 || !hasStemIn(WORD_LISTS.attainmentVerbs, claim)) return false;
+  if (!WORD_LISTS.attainmentVerbs.isDisjointFrom(evidence.concepts)) return false;
+  const index = terms.indexOf(claim);
+  return terms
+    .slice(Math.max(0, index - 1), index + 4)
+    .some((term) => hasStemIn(WORD_LISTS.goals, term) && isDirectObject(term, terms));
+}
+
+/** Returns true for a word such as `accelerated` when only a direction in the evidence supports it. */
+function restatesDirection(term: Term, { concepts }: Evidence): boolean {
+  const groups = term.acceptedClasses.filter((termClass) => concepts.has(termClass)).map(({ group }) => group);
+  return (
+    groups.length > 0 &&
+    groups.every((group) => group === 'increase' || group === 'decrease') &&
+    !hasStemsOf(concepts, term)
+  );
+}
+
+/** Joins a clause to an object that a comma separates from it: `Yakıt giderini, planlamayla azalttım`. */
+function joinFrontedObject(text: string, clause: Clause, previous: Clause | undefined): Clause {
+  if (!previous || hasOwnClaim(previous) || text[previous.terms.at(-1)?.end ?? -1] !== ',') return clause;
+  return { ...clause, terms: [...previous.terms, ...clause.terms] };
+}
+
 function isMoved(claim: Term, clause: Clause, evidence: Evidence): boolean {
-  if (!hasGroup(claim, 'leadership', 'increase', 'decrease', 'level')) return false;
+  if (!hasGroup(claim, 'leadership', 'increase', 'decrease', 'level') && !restatesDirection(claim, evidence))
+    return false;
   const topicTerms = selectTopicTerms(clause).filter((term) => term !== claim);
   const sources = evidence.clauses.filter(({ concepts }) => hasClassOf(concepts, claim));
   const otherClauses = evidence.clauses.filter((other) => !hasClassOf(other.concepts, claim) && hasOwnClaim(other));
@@ -55,9 +83,14 @@ function isMoved(claim: Term, clause: Clause, evidence: Evidence): boolean {
 
 /** Finds a leading role, a direction or a level that the evidence states about something else. */
 export function findMovedClaims(sentence: Sentence, evidence: Evidence): InventedFact[] {
-  return sentence.clauses.flatMap((clause) =>
+  const clauses = sentence.clauses.map((clause, index) =>
+    joinFrontedObject(sentence.text, clause, sentence.clauses[index - 1]),
+  );
+  return clauses.flatMap((clause) =>
     clause.terms
-      .filter((term) => claimsStaff(term, clause, evidence) || isMoved(term, clause, evidence))
+      .filter((term) =>
+        [claimsStaff, claimsGoal, isMoved].some((isUnsupported) => isUnsupported(term, clause, evidence)),
+      )
       .map((term) => ({ category: hasGroup(term, 'leadership') ? 'ownership' : 'claim', text: term.text })),
   );
 }

@@ -20,6 +20,13 @@ function endsNumber({ key, suffix }: Token): boolean {
   return suffix !== '' || /..[dt][ae]n$/.test(key);
 }
 
+/** Returns true for `and` in `three hundred and fifty`. */
+function isJoiningAnd(tokens: Token[], index: number): boolean {
+  return (
+    tokens[index - 1]?.key === 'hundred' && tokens[index]?.key === 'and' && numerals.has(tokens[index + 1]?.key ?? '')
+  );
+}
+
 /** Reads the number that starts at `tokens[startIndex]`, in digits, words or both: `1,5 milyon`, `yirmi beş`. */
 export function readNumber(tokens: Token[], startIndex: number): PhraseMatch<number> | undefined {
   const firstKey = tokens[startIndex]?.key ?? '';
@@ -43,6 +50,11 @@ export function readNumber(tokens: Token[], startIndex: number): PhraseMatch<num
       group = (group || 1) * scale.value;
       if (scale.value > 100) [total, group] = [total + group, 0];
       index += scale.tokenCount;
+    } else if (tokens[index - 1]?.key === 'bin' && /^\d{3}$/.test(tokens[index]?.key ?? '') && !isFirst) {
+      group += Number(tokens[index]?.key);
+      index += 1;
+    } else if (!hasDigits && isJoiningAnd(tokens, index)) {
+      index += 1;
     } else {
       break;
     }

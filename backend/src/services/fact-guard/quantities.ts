@@ -26,6 +26,7 @@ const CASE_ENDING_PATTERNS = [
 /** Numerals that are more often another word when they stand alone with no unit. */
 const AMBIGUOUS_NUMERAL_PATTERN = /^(bir|bire|one|ona|ondan|yuze)$/;
 const TURKISH_TEN_PATTERN = /yuzde on\b|\bon (bir|iki|uc|dort|bes|alti|yedi|sekiz|dokuz|bin|milyon|ay|gun|yil)\b/;
+const TURKISH_ORDINAL_PATTERN = /^\d{1,2}\. ?\p{Ll}/u;
 const CALENDAR_YEAR_PATTERN = /^(19[5-9]|20[0-4])\d$/;
 
 function listUnitForms(phrase: string): string[] {
@@ -48,7 +49,10 @@ function readNumberWithUnit(tokens: Token[], index: number): QuantityMatch | und
   const number = readNumber(tokens, index + (prefix?.tokenCount ?? 0));
   if (!number) return undefined;
 
-  const unit = prefix ?? matchPhrase(units, tokens, index + number.tokenCount, listUnitForms);
+  const unitIndex = index + number.tokenCount;
+  const unit =
+    prefix ??
+    (matchPhrase(idioms, tokens, unitIndex) ? undefined : matchPhrase(units, tokens, unitIndex, listUnitForms));
   const tokenCount = number.tokenCount + (unit?.tokenCount ?? 0);
   const firstKey = tokens[index]?.key ?? '';
   if (tokenCount === 1 && AMBIGUOUS_NUMERAL_PATTERN.test(firstKey)) return undefined;
@@ -104,7 +108,14 @@ function findRunQuantities(text: string, tokens: Token[]): Quantity[] {
     const end = tokens[index - 1]?.end ?? start;
     // Digits that run into letters are part of a name, such as `S/4HANA` or `3PL`.
     if (match && !/\p{L}/u.test(text.charAt(end))) {
-      quantities.push({ value: match.value, unit: match.unit, text: text.slice(start, end), start, end });
+      const isOrdinal = match.unit === 'count' && TURKISH_ORDINAL_PATTERN.test(text.slice(start, end + 3));
+      quantities.push({
+        value: match.value,
+        unit: isOrdinal ? 'ordinal' : match.unit,
+        text: text.slice(start, end),
+        start,
+        end,
+      });
     }
   }
   return quantities;

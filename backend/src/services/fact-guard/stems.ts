@@ -17,10 +17,12 @@ const VERB_SUFFIX_PATTERN = new RegExp(`^${VERB}$`);
 const ENGLISH_SUFFIX_PATTERN = /^(e?s|ed|ie[sd]|ings?|ly|al(ly)?|ments?|(at)?ions?|[ae]nce|ity|ive|ness|ship)$/;
 const CONSONANT_ALTERNATIONS: Record<string, string> = { g: 'k', b: 'p', d: 't' };
 
-/** Removes the spelling changes that a suffix causes: `plann-ed`, `manag-ing`, `hazırl-ıyor`. */
+/** Removes British spellings and the changes that a suffix causes: `plann-ed`, `manag-ing`, `hazırl-ıyor`. */
 function normalizeStem(stem: string): string {
   return stem
-    .replace(/(?<=..[iy])z(?=e?$|ation)/, 's')
+    .replace(/(?<=..[iy])z(?=(er?)?$|ation)/, 's')
+    .replace(/(?<=...o)ur$/, 'r')
+    .replace(/(?<=..[bt])re$/, 'er')
     .replace(/(?<=...)[aey]$/, '')
     .replace(/(?<=..)(.)\1$/, '$1');
 }
@@ -45,10 +47,10 @@ export function listStems(key: string): string[] {
     const suffix = key.slice(length);
     if (VERB_SUFFIX_PATTERN.test(suffix))
       stems.add(`${normalizeStem(stem)}-`).add(`${normalizeStem(hardenStem(stem))}-`);
-    if (NOUN_SUFFIX_PATTERN.test(suffix)) {
-      stems.add(normalizeStem(stem));
-      // `taşıdım` is a past tense far more often than a form of `taşıt`.
-      if (!/d[iu]m$/.test(key)) stems.add(normalizeStem(hardenStem(stem)));
+    // `taşıdım` and `oldum` are past tenses, not forms of `taşıt` and `old`.
+    const splitsPastTense = stem.endsWith('d') && /^[iu]m$/.test(suffix);
+    if (NOUN_SUFFIX_PATTERN.test(suffix) && !splitsPastTense) {
+      stems.add(normalizeStem(stem)).add(normalizeStem(hardenStem(stem)));
       // The plural of a compound hides its ending: `gösterge panel-leri` is `gösterge paneli`.
       if (/^l[ae]ri/.test(suffix)) for (const ending of ['i', 'u', 'si']) stems.add(stem + ending);
       // Some nouns drop a vowel before a suffix: `devr-i` is `devir`.
@@ -57,7 +59,7 @@ export function listStems(key: string): string[] {
     }
     // A shorter English stem has lost its final e: `us-ing`.
     if (ENGLISH_SUFFIX_PATTERN.test(suffix))
-      stems.add(length < MIN_ENGLISH_STEM_LENGTH ? `${stem}e` : normalizeStem(stem));
+      stems.add(length < MIN_ENGLISH_STEM_LENGTH && suffix !== 's' ? `${stem}e` : normalizeStem(stem));
   }
   if (/^re.{4,}(ed|ing)$/.test(key)) stems.add(normalizeStem(key.replace(/^re|(ed|ing)$/g, '')));
   return [...stems];

@@ -18,11 +18,22 @@ export interface PhraseMatch<Value> {
 export type PhraseTable<Value> = Map<string, Value>;
 
 const MAX_PHRASE_TOKEN_COUNT = 3;
+/** Abbreviations that would otherwise fold into a pronoun or the level `orta`. */
+const KEYS_BY_ABBREVIATION = new Map([
+  ['US', 'usa'],
+  ['IT', 'bt'],
+  ['ort', 'ortalama'],
+]);
 const TOKEN_PATTERN = /(\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{M}\p{N}]*(?:\+\+|#)?|[%\p{Sc}\p{N}×+])(?:['’‘`´ʼ](\p{L}+))?/gu;
+
+function foldWord(word: string): string {
+  const key = foldText(word);
+  return KEYS_BY_ABBREVIATION.get(word) ?? KEYS_BY_ABBREVIATION.get(key) ?? key;
+}
 
 export function splitTokens(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: match, 1: word = '', 2: suffix, index }) => ({
-    key: foldText(word),
+    key: foldWord(word),
     suffix: suffix ? foldText(suffix) : '',
     start: index,
     end: index + match.length,

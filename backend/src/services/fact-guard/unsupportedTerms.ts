@@ -1,9 +1,11 @@
 import { foldText } from '@kerteriz/shared/text';
 import difference from 'lodash/difference.js';
 import { findKeywords, type KeywordCategory, type KeywordMatch } from '../keywords/index.ts';
+import { listAddedItemTerms } from './addedItems.ts';
 import type { Sentence } from './clauses.ts';
+import { isAcronymOf, listCompoundStems } from './compounds.ts';
 import { hasClassOf, hasConceptOf, hasStemsOf, isModestTerm, type Evidence, type InventedFact } from './evidence.ts';
-import type { TermGroup } from './lexicon.ts';
+import { findLexiconEntry, isSynonymClass, type TermGroup } from './lexicon.ts';
 import { hasGroup, isFunctionWord, type Term } from './terms.ts';
 import { isBorrowedTitle, isInTitleLine } from './titles.ts';
 
@@ -38,6 +40,26 @@ function isInside(term: Term, { start, end }: KeywordMatch): boolean {
   return term.start >= start && term.start < end;
 }
 
+/** Returns true when `term` joins, splits or abbreviates words of the evidence. */
+function isRespelling({ terms }: Sentence, term: Term, evidence: Evidence): boolean {
+  const index = terms.indexOf(term);
+  const compoundStems = [...listCompoundStems(terms[index - 1], term), ...listCompoundStems(term, terms[index + 1])];
+  return (
+    hasStemsOf(evidence.compoundStems, term) ||
+    compoundStems.some((stem) => evidence.concepts.has(stem)) ||
+    evidence.clauses.some((clause) => isAcronymOf(term.text, clause.terms))
+  );
+}
+
+/** Returns true for a phrase whose words are each neutral or supported: `response time` by `reply`. */
+function isSupportedPhrase({ stemsByWord, providedClasses }: Term, { concepts }: Evidence): boolean {
+  if (stemsByWord.length === 1 || !providedClasses.every(isSynonymClass)) return false;
+  const words = stemsByWord.map((stems) => findLexiconEntry([stems], 0)).filter((entry) => !entry?.isNeutral);
+  return (
+    words.length > 0 && words.every((entry) => entry?.acceptedClasses.some((termClass) => concepts.has(termClass)))
+  );
+}
+
 function findTermCategory(
   sentence: Sentence,
   term: Term,
@@ -45,16 +67,18 @@ function findTermCategory(
   keywords: KeywordMatch[],
 ): InventedFact['category'] | undefined {
   if (hasGroup(term, 'title') && isInTitleLine(term, evidence)) return undefined;
-  if (hasGroup(term, 'title') && isBorrowedTitle(sentence, term, evidence)) return 'title';
+  if (isBorrowedTitle(sentence, term, evidence)) return 'title';
   const guardedCategory = term.providedClasses.map(({ group }) => CATEGORIES_BY_GROUP[group]).find(Boolean);
   if (guardedCategory && !term.isNeutral) return hasClassOf(evidence.concepts, term) ? undefined : guardedCategory;
 
   const keyword = keywords.find((match) => isInside(term, match))?.keyword;
-  if (keyword && evidence.keywordIds.has(keyword.id)) return undefined;
+  // The taxonomy has `HTML5` as an alias of `HTML`, but a version is a fact of its own.
+  if (keyword && evidence.keywordIds.has(keyword.id) && !/^\p{L}+\d$/u.test(term.text)) return undefined;
   if (isUsedAsName(sentence, term) || (keyword && NAMED_KEYWORD_CATEGORIES.includes(keyword.category))) {
     return hasStemsOf(evidence.concepts, term) ? undefined : 'name';
   }
-  if (hasConceptOf(evidence.concepts, term)) return undefined;
+  if (hasConceptOf(evidence.concepts, term) || isRespelling(sentence, term, evidence)) return undefined;
+  if (isSupportedPhrase(term, evidence)) return undefined;
   if (canBeName(sentence, term)) return 'name';
   return term.isNeutral || isModestTerm(term) ? undefined : 'claim';
 }
@@ -68,8 +92,11 @@ export function findUnsupportedTerms(sentence: Sentence, evidence: Evidence): In
   });
 
   const addsAction =
-    sentence.clauses.filter(({ terms }) => terms.some((term) => term.isVerb)).length > evidence.clauses.length;
+    sentence.clauses.filter(({ terms }) => terms.some((term) => term.isVerb && !(term.isNeutral && term.isMannerVerb)))
+      .length > evidence.clauses.length;
+  const addedItemTerms = listAddedItemTerms(sentence, evidence);
   const toleratedFindings = findings
+    .filter(({ term }) => !addedItemTerms.includes(term))
     .filter(
       ({ category, term }) =>
         category === 'claim' && term.isGeneral && !(addsAction && term.isVerb && !term.isMannerVerb),

@@ -1,3 +1,4 @@
+import { globSync } from 'node:fs';
 import path from 'node:path';
 import { toLowerCase, toUpperCase } from '@kerteriz/shared/text';
 import * as fc from 'fast-check';
@@ -5,7 +6,9 @@ import { describe, expect, it } from 'vitest';
 import { isMisjudged, readExamples } from '../../../../evals/factGuard.ts';
 import { findInventedFacts } from '../index.ts';
 
-const examples = readExamples(path.join(import.meta.dirname, '../../../../evals/corpus/fact-guard-development.jsonl'));
+const examples = globSync(path.join(import.meta.dirname, '../../../../evals/corpus/fact-guard*.jsonl')).flatMap(
+  readExamples,
+);
 const { invented, faithful } = Object.groupBy(examples, ({ label }) => label);
 
 describe.each([
@@ -13,7 +16,7 @@ describe.each([
   ['in lower case', toLowerCase],
   ['in upper case', toUpperCase],
   ['with curly apostrophes and doubled spaces', (text) => text.replaceAll("'", '’').replaceAll(' ', '\u00a0 ')],
-])('development rewrites %s', (_, respell) => {
+])('corpus rewrites %s', (_, respell) => {
   const isRespellingMisjudged = (example) =>
     isMisjudged({ ...example, rewrite: respell(example.rewrite, example.language) });
 
@@ -31,6 +34,7 @@ it('names the unsupported words and their category', () => {
     { category: 'ownership', text: 'yönettim' },
     { category: 'date', text: "2020'de" },
     { category: 'number', text: '12' },
+    { category: 'ownership', text: 'kişilik ekibi yönettim' },
   ]);
 });
 
@@ -58,6 +62,18 @@ it('rejects a number that another line of the evidence owns', () => {
   expect(findInventedFacts('Reduced customer complaints by 20%.', evidence)).toEqual([
     { category: 'number', text: '20%' },
   ]);
+});
+
+it.each([
+  ['Grew sales by 12%.', 'Grew regional sales by 12%.', 'scope'],
+  ['I work as a Sales Manager.', 'Assistant Sales Manager', 'title'],
+  ['Şube Müdürü olarak çalıştım.', 'Şube Müdür Yardımcısı', 'title'],
+])('rejects the omission of a limiting word: %s', (rewrite, source, category) => {
+  expect(findInventedFacts(rewrite, [source])).toMatchObject([{ category }]);
+});
+
+it('rejects a version that the evidence does not name', () => {
+  expect(findInventedFacts('HTML5', ['HTML'])).toEqual([{ category: 'name', text: 'HTML5' }]);
 });
 
 it('accepts any text as a rewrite of itself', () => {

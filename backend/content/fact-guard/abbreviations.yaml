@@ -1,0 +1,58 @@
+# Abbreviations and their long forms, in the format of synonyms.yaml. The taxonomy's aliases and plain initials need no entry.
+- sgk, sosyal güvenlik kurumu, sosyal güvenlik, social security
+- kdv, katma değer vergisi, vat, value added tax
+- ötv, özel tüketim vergisi
+- isg, iş sağlığı ve güvenliği, ohs, hse, occupational health and safety, health and safety
+- kvkk, kişisel verilerin korunması kanunu, kişisel verilerin korunması
+- meb, milli eğitim bakanlığı
+- spk, sermaye piyasası kurulu
+- işkur, türkiye iş kurumu
+- ik, insan kaynakları, hr, human resources
+- bt, bilgi teknolojileri, bilgi işlem, bilişim, information technology
+- ar ge, arge, araştırma geliştirme, araştırma ve geliştirme, r d, research and development
+- kobi, küçük ve orta ölçekli işletme, küçük ve orta büyüklükteki işletme, sme, smb, small and medium sized enterprise, small
+  and medium sized business, small and medium enterprise, small and medium business
+- avm, alışveriş merkezi, mall, shopping centre, shopping center, shopping mall
+- osb, organize sanayi bölgesi
+- stk, sivil toplum kuruluşu, ngo, non governmental organisation, nonprofit, non profit, charity
+- sss, sıkça sorulan soru, sık sorulan soru, faq, frequently asked question
+- döf, düzeltici ve önleyici faaliyet, capa, corrective and preventive action
+- ab, avrupa birliği, eu, european union
+- abd, amerika birleşik devletleri, usa, united states
+- uk, united kingdom, birleşik krallık, britain
+- bae, birleşik arap emirlikleri, uae, united arab emirates
+- po, pos, purchase order
+- sop, standard operating procedure
+- nda, non disclosure agreement, confidentiality agreement, gizlilik sözleşmesi
+- sla, service level agreement, hizmet seviyesi anlaşması
+- roi, return on investment, yatırım getirisi
+- p l, profit and loss, kâr zarar
+- ap, accounts payable
+- ar, accounts receivable
+- gl, general ledger
+- qa, quality assurance, kalite güvence
+- qc, quality control, kalite kontrol
+- ux, user experience, kullanıcı deneyimi
+- ui, user interface, interface, kullanıcı arayüzü, arayüz
+- api, application programming interface
+- icu, intensive care, intensive care unit, ybü, yoğun bakım, yoğun bakım ünitesi
+- yoy, year on year, year over year
+- ekg, ecg, elektrokardiyografi, electrocardiogram
+- db, database
+- js, javascript
+- k8s, kubernetes
+- ms, microsoft
+- dept, department
+- docs, document, documentation
+- admin, administration, administrative, idari
+- ops, operation
+- info, information
+- spec, specification
+- comms, communication
+- promo, promotion, promosyon
+- stats, statistics
+- config, configuration
+- repo, repository
+- org, organisation
+- üni, üniv, üniversite
+- sms, kısa mesaj, text message

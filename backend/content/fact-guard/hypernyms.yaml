@@ -1,0 +1,126 @@
+# Any term before ">" supports the broader terms after it. Unlike synonyms, the terms on one side do not support each other.
+
+# People
+- employee, staff, personnel, worker, team, group, crew, member, colleague, new hire, candidate, applicant, user, student, guest,
+  visitor, attendee, participant, patient, representative, rep, agent, engineer, developer, analyst, technician, operator,
+  intern, volunteer, driver, nurse, teacher, specialist, çalışan, personel, işçi, ekip, takım, grup, üye, aday, kullanıcı,
+  öğrenci, misafir, ziyaretçi, katılımcı, hasta, temsilci, mühendis, yazılımcı, geliştirici, analist, teknisyen, operatör,
+  stajyer, gönüllü, şoför, hemşire, öğretmen, uzman > person, people, individual, kişi
+- person, people, kişi > employee, staff, member, colleague, attendee, participant, çalışan, personel, üye, katılımcı
+- engineer, developer, analyst, technician, operator, nurse, cashier, driver, agent, representative, designer, mühendis,
+  yazılımcı, geliştirici, analist, teknisyen, operatör, hemşire, kasiyer, şoför, temsilci, tasarımcı > team, crew, staff,
+  ekip, takım, personel
+- engineer, mühendis > engineering, mühendislik
+- visitor, guest, ziyaretçi > attendee, participant, katılımcı
+- new hire, new employee, new starter, yeni çalışan, yeni personel > joiner, starter, employee, staff, çalışan, personel
+- supplier, vendor, dealer, distributor, carrier, agency, tedarikçi, bayi, nakliyeci, ajans > company, firm, firma, şirket
+- customer, client, account, müşteri > business, buyer, alıcı
+
+# Places and organisations
+- store, shop, mağaza > retail, retailer, perakende, nokta
+- branch, warehouse, factory, plant, office, şube, depo, fabrika, ofis > site, location, facility, lokasyon, nokta, tesis
+- hotel, restaurant, cafe, otel, restoran, kafe > property, venue, establishment, tesis, işletme, mekan
+- hospital, clinic, hastane, klinik > healthcare, clinical, medical, sağlık
+- school, university, bank, hospital, okul, üniversite, banka, hastane > institution, kurum, kuruluş
+- ward, servis > unit, department, birim, bölüm
+
+# Work products
+- article, post, video, blog, copy, newsletter, yazı, makale, gönderi, paylaşım, metin > content, piece, içerik
+- fair, conference, seminar, webinar, workshop, festival, wedding, fuar, konferans, seminer, çalıştay, düğün > event,
+  etkinlik, organizasyon
+- export, import, order, ihracat, ithalat, sipariş > goods, shipment, product, mal, ürün, sevkiyat, gönderi
+- stock, inventory, shelf, shelves, stok, envanter, raf, reyon > goods, product, merchandise, supplies, mal, ürün, malzeme
+- invoice, contract, receipt, form, petition, fatura, sözleşme, makbuz, dilekçe, irsaliye > document, paperwork, belge, evrak
+- brochure, poster, catalogue, banner, logo, broşür, afiş, katalog > material, collateral, asset, artwork, materyal, görsel
+- presentation, sunum > slide, deck, slayt
+- laptop, computer, printer, server, dizüstü, bilgisayar, yazıcı, sunucu > device, machine, hardware, cihaz, donanım
+- pump, compressor, press, generator, boiler, pompa, kompresör, pres, jeneratör, tezgah > equipment, machine, ekipman, makine
+- truck, van, lorry, bus, fleet, kamyon, tır, otobüs, filo > vehicle, araç
+- instagram, facebook, tiktok, twitter, linkedin > social media, sosyal medya
+- sql, postgresql, mysql, mongodb > database, query, veritabanı, sorgu
+- ios, android > mobile, mobil
+- website, portal, web sitesi > online, page, sayfa
+- email, sms, chat, e posta > message, correspondence, mesaj, ileti, yazışma
+- call, email, ticket, çağrı > inquiry, enquiry, query, request, caller, talep
+- survey, anket > feedback, research, geri bildirim, araştırma
+- lawsuit, contract, dava, sözleşme > legal, hukuki, dosya
+- meal, dish, breakfast, lunch, dinner, yemek, kahvaltı > food, yiyecek
+- coffee, tea, kahve, çay > drink, beverage, içecek
+- budget, invoice, payment, ledger, bütçe, bilanço > finance, financial, mali, finansal
+- ad, advert, campaign, reklam, kampanya > marketing, promotional, pazarlama, tanıtım
+
+# Actions
+- summarise, summary, özetlemek, özet > write up, wrote up, compile, report, derlemek, raporlamak
+- interview, call, mülakat, aramak > speak, spoke, talk, conversation, konuşmak, görüşmek
+- attend, visit, katılmak > draw, drew, attract, ağırlamak, çekmek
+- test, audit, reconcile, denetlemek, mutabakat > check, verify, validate, kontrol, doğrulamak
+- translate, çevirmek > render, aktarmak
+- sell, sold, sale, satış > market, offer, pazarlamak
+- repair, maintain, maintenance, bakım, onarım > service, servis
+- train, teach, taught, eğitim > show, instruction, lesson, aktarmak, anlatmak
+- yatak, oda, kişi, palet, bed, room, seat, pallet > kapasite, capacity
+- remove, delete, kaldırmak, silmek > decommission, retire, shut down, switch off, get rid of, got rid of, kapatmak
+- photo, photograph, video, fotoğraf > shoot, shot, çekim
+- flight, uçuş, uçak > air, travel, seyahat
+- hotel, otel > accommodation, lodging, hospitality, konaklama
+- maintain, keep, kept, tutmak > up to date, current, güncel
+- crash, çökmek, failure > bug, error, fault, hata
+- fix, resolve, repair, gidermek, onarmak > problem, issue, sorun
+- alet, instrument > ekipman, gereç, equipment
+- check, inspect, audit, kontrol, denetlemek, denetim > conformity, uygunluk
+- project, proje > bütçeli
+- online, internet, çevrim içi > web, digital, dijital, çevrimiçi
+- rota, roster, vardiya > shift, çizelge
+- shift, vardiya > rota, roster
+- payroll, bordro > employee, staff, çalışan, personel
+- hire, recruit, işe alım > candidate, talent, vacancy, staffing, aday
+- teach, taught, lesson, ders > student, pupil, classroom, öğrenci
+- order, sipariş > purchase, reorder, alım
+- pay, payment, ödemek > settle, disburse
+- email, e posta > written, yazılı
+- delay, late, gecikmek > behind, aksama
+- code, script, program, kod > software, tooling, yazılım
+- dashboard, pano, panel > visual, visualise, görsel, görselleştirmek
+- price, fiyat > quote, quotation
+- invoice, fatura > billing, faturalandırmak
+- meeting, toplantı > convene
+- form, formu > doldurmak
+- data, veri > figure, statistics
+- plan, schedule, forecast, model, map, report, draft, design, planlamak > build, built, develop, kurmak, geliştirmek
+- dönüşüm, dönüştürmek, değiştirmek, convert, replace > geçiş, switch, transition
+- segment, segmentasyon > ayırmak
+- experience, knowledge, certificate, degree, award, revenue, deneyim, tecrübe, sertifika, ödül, burs > gain, earn, kazanmak
+- renew, save, saving, increase, grow, grew, tasarruf, artırmak > gain, secure, kazanmak, kazandırmak
+- book, schedule, arrange, organise > set up
+- undergraduate > student
+- perform, carry out, execute, deliver, process, test, analyse, interview, survey, train, audit, check > run, ran, execute
+- run, ran, present, train, teach, taught, tutor, coach, save, build, built, prepare, write, wrote, increase, reduce, cut,
+  grew > deliver
+- save, sell, sold, increase, grew, report, forecast, estimate, translate, document, record, calculate, summarise > produce,
+  generate, prepare
+- record, document, summarise, report, note > write, wrote, draft
+- raise, issue, open, book, schedule > create, arrange
+- collect, gather, receive, toplamak, almak > obtain, edinmek
+- teach, taught, tutor, coach, train, eğitmek > prepare, hazırlamak
+- biçimlendirmek, güncellemek, derlemek, oluşturmak, kesmek, doldurmak, arşivlemek > düzenlemek
+- raporlamak, özetlemek, hesaplamak, doldurmak, kesmek, girmek, kaydetmek, açmak, belirlemek > hazırlamak, oluşturmak
+- explain, describe, present > walk, outline, talk through
+- show, tour > viewing
+- lesson, class, course > teaching, learning, educational, instructional
+- home, house, apartment, flat > property
+- drive, drove > operate
+- iletişim, temas, irtibat > iletişime geçmek, temasa geçmek
+- vehicle, truck, van, araç, kamyon > fleet, filo
+- export, ihracat > market, pazar
+- prescription, pharmacy, reçete, eczane > medicine, medication, ilaç
+- manufacture, production, üretim, imalat > manufacturer, üretici
+- building > block
+- onboard, train, explain, show > guide, yönlendirmek
+
+# Rates
+- per shift, each shift, every shift, her vardiya, vardiya başına > shift, vardiya, each shift, every shift, her vardiya
+- per hour, each hour, every hour, her saat, hourly, saatlik, saatte > hour, saat, per hour, hourly, saatlik, saatte, each hour, every hour, her saat
+- per term, each term, every term, her dönem, per semester, dönem başına > term, semester, each term, every term, each semester, every semester, her dönem
+- per season, each season, every season, her sezon, sezon başına > season, sezon, each season, every season, her sezon
+- per night, each night, every night, her gece, nightly, gecelik > night, gece, per night, each night, every night, her gece
+- per sprint, each sprint, every sprint, her sprint, sprint başına > sprint, each sprint, every sprint, her sprint

@@ -1,0 +1,267 @@
+# Wording that any sector uses, in the format of synonyms.yaml.
+
+# Actions of any sector
+- summarise, summary, synthesise, distil, distill, condense, recap, özetlemek, özet
+- archive, file, catalogue, arşivlemek, arşiv, dosyalamak
+- map, chart, outline, haritalamak, haritalandırmak
+- sort, classify, tasnif, sınıflandırmak, kategorize
+- inspect, inspection, examine, audit, denetlemek, denetim
+- ask, request, solicit, istemek, talep
+- contact, reach out, outreach, approach, iletişime geçmek, temasa geçmek, temas
+- call, phone, ring, rang, dial, aramak, telefon
+- remind, reminder, hatırlatmak
+- invite, invitation, davet
+- reserve, book, arrange, ayırtmak, rezerve
+- represent, temsil
+- moderate, facilitate, moderasyon, modere
+- print, basmak, baskı, yazdırmak
+- activate, enable, etkinleştirmek, aktifleştirmek, aktive, aktivasyon
+- mitigate, alleviate, hafifletmek
+- rectify, remedy, correct, fix, patch, sort out, resolve
+- revisit, reassess, review
+- roll out, institute, instate, introduce, adopt
+- conceive, conceptualise, come up with, came up with, devise
+- curate, select, compile
+- personalise, customise, tailor, kişiselleştirmek, özelleştirmek
+- adjust, tweak, fine tune, modify, ayarlamak
+- clarify, explain, netleştirmek, açıklığa kavuşturmak
+- interpret, yorumlamak, anlamlandırmak
+- trace, track down, locate, isolate, find, found
+- keep an eye on, kept an eye on, keep tabs on, kept tabs on, monitor, monitör, monitörize
+- tanzim, düzenlemek, hazırlamak
+- tesis etmek, kurmak, oluşturmak
+- neticelendirmek, sonuçlandırmak, sonuca bağlamak, sonuca ulaştırmak, halletmek, çözmek
+- valide, validasyon, doğrulamak
+- adapte, adaptasyon, uyarlamak, uyum
+- lanse, lansman
+- muhafaza, saklamak, korumak
+- arz, sunmak
+- izah, açıklamak
+- mukayese, karşılaştırmak
+- tayin, belirlemek
+
+# Modifiers of any sector
+- confidential, sensitive, gizli, hassas
+- mandatory, compulsory, obligatory, zorunlu, mecburi
+- official, formal, resmi
+- public sector, government, kamu, devlet
+- commercial, trade, ticari, ticaret
+- custom, bespoke, tailored
+- pending, waiting, backlog, bekleyen
+- inactive, dormant, idle, lapsed, pasif, atıl
+- unplanned, unscheduled, unexpected
+- planned, scheduled, planlı
+- unnecessary, needless, redundant
+- inconsistency, inconsistent, discrepancy
+- anomaly, irregularity, outlier, anomali, anormallik
+- root cause, underlying cause, kök neden, kök sebep
+- unit test, birim test
+- biweekly, fortnightly
+- weekend, hafta sonu
+- behaviour, behavior, davranış
+- labour, labor, işçilik, iş gücü
+- colour, color, renk
+- enrol, enroll, enrolment, enrollment
+
+# Wording variants
+- freelance, self employed, serbest
+- translator, interpreter, çevirmen, tercüman, mütercim
+- cashier, till operator, kasiyer, kasa görevlisi
+- waiter, waitress, garson
+- salesperson, salespeople, sales rep, satışçı
+- elderly, older, aged, yaşlı
+- young, youth, genç
+- disabled, disability, engelli
+- unused, idle, dormant, kullanılmayan, atıl
+- entrance, entry, admission, giriş
+- set up, configure, provision, image
+- check, checker, validator
+- tool, utility
+- buy, procurement, purchasing, sourcing
+- wait, queue, beklemek, kuyruk
+- upgrade, update
+- reset, sıfırlamak
+- password, parola, şifre
+- cross functional, cross departmental, interdepartmental, multidisciplinary, departmanlar arası, birimler arası
+- stakeholder, paydaş
+- sponsor, backer, destekçi
+- donor, benefactor, bağışçı
+- talk, speech, konuşma
+- feasibility, viability, fizibilite, yapılabilirlik
+- strategy, strategic, strateji, stratejik
+- scenario, case, senaryo
+- criteria, criterion, kriter, ölçüt
+- quality, kalite, nitelik
+- demand, talep
+- delete, remove, purge, silmek, kaldırmak, ayıklamak
+- scan, digitise, taramak
+- fill, refill, replenish, top up, doldurmak, dolum
+- lay out, laid out, arrange, dizmek, yerleştirmek, düzenlemek
+- carry, transport, move, haul, deliver, taşımak, nakletmek, nakil, ulaştırmak
+- hand over, handover, devretmek, devir, teslim
+- weigh, tartmak, tartım
+- sew, stitch, dikmek, dikim, dikiş
+- paint, coat, boyamak, boya
+- wash, clean, yıkamak, temizlemek
+- cut off, deadline, due date, son tarih
+- yoğunluk, yük
+- teslimat, dağıtım
+- ziyaret, uğramak
+- mesaj, ileti, message
+- bildirge, bildirim, beyan
+- özlük dosyası, personel dosyası
+- çizelge, tablo, cetvel
+- talimat, yönerge, instruction, directive
+- koçluk, yönlendirmek, rehberlik
+- olumsuz, negatif, negative, adverse
+- olumlu, pozitif, positive
+
+# Turkish loanwords, their derivations and their native equivalents
+- ihracat, ihraç, dış satım, export
+- ithalat, ithal, dış alım, import
+- imalat, imal, üretmek
+- tamirat, tamir, onarmak
+- tebligat, tebliğ
+- mutabakat, mutabık, uzlaşmak
+- nakliyat, nakliye, nakil
+- aktivite, etkinlik, faaliyet
+- problem, sorun, sıkıntı, mesele
+- metot, metod, yöntem
+- proses, süreç
+- data, veri
+- lokasyon, konum, yer
+- kapasite, sığa
+- limit, sınır
+- prensip, ilke, principle
+- alternatif, seçenek, opsiyon, alternative, option, choice
+- avantaj, fayda, yarar, advantage, benefit
+- kategori, grup, sınıf
+- versiyon, sürüm, version
+- fonksiyon, işlev, function
+- komponent, bileşen
+- inovasyon, yenilik, innovation
+- restorasyon, onarım
+- deformasyon, bozulmak
+- inspeksiyon, muayene
+- implementasyon, implemente, uygulamak, uyarlamak
+- distribüsyon, dağıtım, dağılım, dağıtmak
+- prezentasyon, sunum
+- konsept, kavram, concept
+- randıman, verim
+- ıskarta, fire, hurda
+- ikame, muadil, eşdeğer
+- müracaat, başvuru, başvurmak
+- mesai, çalışma saati
+- istişare, danışmak, görüş alışverişi
+- teşhir, sergilemek, tanzim
+- tahakkuk, accrual, accrue
+- tüketici, son kullanıcı
+- esnaf, küçük işletme
+- hane, ev, konut
+- otomobil, araba, araç
+- kurye, dağıtıcı
+- kursiyer, katılımcı, öğrenci
+- danışan, müşteri
+- imtihan, sınav
+- netice, sonuç
+- evvel, önce
+- müşterek, ortak
+- münferit, tekil, bireysel
+- muhtelif, çeşitli
+- mahalli, yerel
+- senelik, yıllık
+- toplu, kitlesel, bulk, batch, mass
+
+# English variants
+- home, household, domestic, residential
+- unusual, atypical, abnormal, irregular, uncommon, olağan dışı, olağandışı, anormal, sıra dışı
+- damaged, broken, hasarlı
+- expired, out of date, obsolete, stale
+- wrong, incorrect, inaccurate, erroneous, faulty
+- risky, hazardous, dangerous, unsafe, riskli, tehlikeli
+- simple, plain, straightforward, basit, sade
+- short, brief, concise, kısa
+- paper, printed, hard copy, kağıt, basılı
+- shelf, shelving, rack, racking
+- box, carton, case, kutu
+- oral, verbal, spoken, sözlü
+- fortnight, biweekly
+- morning, sabah
+- evening, akşam
+- passenger, traveller, traveler, yolcu
+- resident, occupant, sakin
+- peer, colleague, teammate, coworker
+- trainee, learner
+- agency, bureau, ajans
+- office, bureau, ofis, büro
+- competition, contest, yarışma
+- quiz, test, assessment
+- guideline, standard, protocol, procedure, protokol, prosedür
+- checklist, check list, kontrol listesi
+- roadmap, road map, yol haritası
+- milestone, kilometre taşı
+- earnings, takings, receipts, proceeds, revenue
+- overhead, operating expense, operating cost, running cost, işletme gideri, faaliyet gideri, operasyonel gider
+- debtor, borrower, borçlu
+- tariff, duty, tarife
+- upsell, up sell, ek satış
+- repeat, returning, recurring
+- cancellation, cancel
+- link, url, bağlantı
+- screen, page, view, ekran, sayfa
+- folder, directory, klasör
+- runtime, run time, execution time, running time
+- pipeline, data flow, veri hattı, veri akışı
+- ingest, load, import, içe aktarmak
+- scrape, crawl, kazımak
+- encrypt, encryption, şifrelemek
+
+# Irregular forms
+- give, gave, given
+- take, took, taken
+- choose, chose, chosen
+- speak, spoke, spoken
+- draw, drew, drawn
+- drive, drove, driven
+- begin, began, begun
+- show, shown
+- feed, fed
+- lend, lent
+- lose, lost, loss
+- seek, sought
+- tell, told
+- decide, decision, karar
+- receive, receipt, reception
+- apply, application
+- describe, description
+- introduce, introduction
+- explain, explanation
+- notify, notification
+- classify, classification
+- simplify, simplification
+- qualify, qualification
+- modify, modification
+- convert, conversion
+- respond, responsive
+- inquire, inquiry
+- complain, complaint
+- analyse, analyses
+- diagnose, diagnosis, diagnostic
+
+# Names that contain a guarded word and make no such claim
+- wholesale, toptan
+- technical support, tech support, teknik destek
+- customer support, customer service, customer care, müşteri desteği, müşteri destek, müşteri hizmetleri
+- live support, live chat, canlı destek, canlı sohbet
+- support line, helpline, hotline, destek hattı
+- sales support, satış destek
+- first aid, ilk yardım
+- job fair, career fair
+
+# Counted nouns
+- site, location, premises
+- baggage, luggage, bagaj, bavul
+- mail, email, message
+- engineering, mühendislik
+- storey, floor > story
+- second hand, pre owned, ikinci el
