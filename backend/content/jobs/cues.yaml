@@ -8,7 +8,7 @@ headings:
     - job (description|summary|purpose)|about (the |this )?(job|role|position)|(the|your) role|role (description|overview)
     - what (you.ll|you will|will you) (do|be doing)|(your )?tasks|(basic|essential) functions
     - your (impact|mission|contribution|day.to.day)|what (your|the) (job|role) (includes|involves)|what is the job
-    - what (you.ll|you will) (work on|expect)|what are my responsibilities|what will i be doing|what awaits you
+    - what (you.ll|you will) (work on|expect)|what are my responsibilities|what will i be doing|what awaits you|what are you going to do
   requirements:
     - (genel |aranan |aranilan |istenen |gerekli |beklenen |aradigimiz |teknik |zorunlu )?(nitelikler|yetkinlikler)
     - (genel|aranan|istenen|aradigimiz) (ozellikler|kriterler|sartlar)|gereksinimler|beklentilerimiz|aradigimiz profil|kimi ariyoruz
@@ -27,7 +27,7 @@ headings:
     - meet the hiring team|ise alim ekibi(yle| ile) tanisin
     - calisma kosullari|teklif edilenler|what we have for you|what you.ll (achieve|get)|(hiring|recruitment|interview) process(?= ?(:|\n))
     - what (do )?we offer( you)?|why join( us)?|why [a-z]+(?=\?)|we offer|(our |perks (and|&) )?benefits|perks|what.s in it for you
-    - what we (can|will) offer( you)?|what you are offered|what(.s| is)? in (it|here) for you|your benefits|working conditions
+    - what [a-z ]{2,30} (can|will|have to) offer( you)?|what you are offered|what(.s| is)? in (it|here) for you|your benefits|working conditions
     - (compensation|pay rates?|contact person)(?= ?[:\n])|why work (with|for) us|how to apply|basvuru sureci|neden biz
   introduction:
     - (sirket|firma) hakkinda|hakkimizda|biz kimiz|about us|about the (company|team)|who (we are|are we)|company description

@@ -184,7 +184,7 @@ entries:
     SSAS | SQL Server Analysis Services
     ^Toad
     Power BI | Microsoft Power BI, MS Power BI > business-intelligence, data-visualization
-    Tableau > business-intelligence, data-visualization
+    Tableau | *Tableu > business-intelligence, data-visualization
     Qlik > business-intelligence
     Qlik Sense > qlik
     QlikView > qlik

@@ -14,7 +14,7 @@ entries:
     TPM | toplam verimli bakım
     SMED
     Poka-yoke
-    OEE
+    OEE | genel ekipman etkinliği
     WCM
     Value stream mapping = Değer akış haritalama | VSM
     Time study = Zaman etüdü | iş etüdü, metot etüdü, zaman etütleri, MTM, metod etüdü, *metod etüt, *metot etüt, time and motion study, method study

@@ -58,6 +58,7 @@ entries:
     Internal investigations = İç soruşturma
     Capital markets law = Sermaye piyasası hukuku
     Immigration law = Yabancılar hukuku
+    Transaction monitoring = İşlem izleme
   standard: |
     KVKK | kişisel verilerin korunması, *6698, PDPL > data-privacy
     VERBİS > kvkk

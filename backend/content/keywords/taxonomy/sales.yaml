@@ -78,6 +78,7 @@ entries:
     Revenue growth management = Gelir büyüme yönetimi | RGM
     Route to market
     Outbound sales = Dış arama ile satış > sales
+    Market development = Pazar geliştirme
   tool: |
     CRM | customer relationship management
     Salesforce | SFDC > crm

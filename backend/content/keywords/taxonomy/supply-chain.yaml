@@ -5,7 +5,7 @@ entries:
   skill: |
     Supply chain management = Tedarik zinciri yönetimi | tedarik zinciri, supply chain, SCM
     Procurement = Satın alma | purchasing, *satın alım
-    Strategic sourcing = Stratejik satın alma | sourcing > procurement
+    Strategic sourcing = Stratejik satın alma | sourcing, stratejik tedarik > procurement
     Indirect procurement = Endirekt satın alma | indirect purchasing > procurement
     Supplier management = Tedarikçi yönetimi | tedarikçi değerlendirme, tedarikçi ilişkileri, *tedarikçi performansı, tedarikçi seçimi, tedarikçi geliştirme, vendor management, supplier evaluation, *supplier relationship, *supplier performance, supplier selection, supplier development, *tedarikçi performans değerlendirme, *tedarikçilerin değerlendirilmesi, *tedarikçilerle ilişkiler, *vendor relationship, *tedarikçi firmalar ile ilişkiler, *tedarikçiler ile ilişkiler
     Supplier research = Tedarikçi araştırması | *alternatif tedarikçi, *yeni tedarikçi

@@ -113,8 +113,7 @@ function findCompanyInProse(text: string): string | undefined {
 export function detectNames(sections: Section[]): { company: string; role: string } {
   const topCard = readTopCard(sections[0]?.text ?? '');
   const prose = sections.map(({ text }) => text.trim()).join('\n');
-  return {
-    company: topCard.company ?? findCompanyInProse(prose) ?? '',
-    role: trimName(topCard.role ?? findRoleInProse(prose) ?? '', ROLE_LEAD_IN_PATTERN),
-  };
+  const company = topCard.company ?? findCompanyInProse(prose) ?? '';
+  const role = trimName(topCard.role ?? findRoleInProse(prose) ?? '', ROLE_LEAD_IN_PATTERN);
+  return { company, role: role.startsWith(`${company} `) ? role.slice(company.length + 1) : role };
 }
