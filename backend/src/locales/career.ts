@@ -13,6 +13,15 @@ interface CareerWording {
   connectives: string;
 }
 
+const ARTICLELESS_TITLE_PATTERN = /^(an?|the|head|chief|vice|director|president|c[a-z]o|vp)\b/i;
+const VOWEL_SOUND_PATTERN =
+  /^(?:[FHLMNRSX][A-Z]\b|(?:SEO|SRE|SAP|FP&A|R&D|NLP|HSE)\b|[AIOaio]|[Ee](?!u)|[Uu](?:nd|r|p))/;
+
+function addArticle(title: string): string {
+  if (ARTICLELESS_TITLE_PATTERN.test(title)) return title;
+  return `${VOWEL_SOUND_PATTERN.test(title) ? 'an' : 'a'} ${title}`;
+}
+
 export const CAREER_WORDING: Localized<CareerWording> = {
   tr: {
     position: ({ title, organization, isCurrent }) =>
@@ -20,16 +29,16 @@ export const CAREER_WORDING: Localized<CareerWording> = {
     education: (degree) => `Eğitimim: ${degree}.`,
     areas: (list) => `Yetkinliklerim arasında ${list} var.`,
     tools: (list) => `${list} kullanıyorum.`,
-    otherWork: 'Çalışmalarımdan örnekler:',
-    connectives: 'eğitimim, örnekler',
+    otherWork: 'Çalışmalarımdan:',
+    connectives: 'eğitimim',
   },
   en: {
     position: ({ title, organization, isCurrent }) =>
-      `I ${isCurrent ? 'work' : 'worked'} ${organization ? `at ${organization} ` : ''}as ${title}.`,
+      `I ${isCurrent ? 'work' : 'worked'} ${organization ? `at ${organization} ` : ''}as ${addArticle(title)}.`,
     education: (degree) => `My education: ${degree}.`,
     areas: (list) => `My skills include ${list}.`,
     tools: (list) => `I use ${list}.`,
-    otherWork: 'Examples of my work:',
-    connectives: 'education, examples',
+    otherWork: 'From my work:',
+    connectives: 'education',
   },
 };

@@ -43,7 +43,7 @@ export const TAILORING_MESSAGES: Localized<TailoringMessages> = {
   },
   en: {
     variantTitle: (jobName) => (jobName ? `${jobName} version` : 'Tailored version'),
-    move: (terms) => `The posting asks for ${terms}. The line that shows it was buried.`,
+    move: (terms) => `The posting asks for ${terms}. This line matches and was buried.`,
     reorder: (terms) => `Nobody reads the end of a list. What the posting asks for now comes first: ${terms}.`,
     term: (cvTerms, postingTerms) =>
       `You wrote ${cvTerms}; the posting says ${postingTerms}. Recruiters search for their own term.`,

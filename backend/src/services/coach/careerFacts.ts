@@ -1,5 +1,7 @@
+import { JOB_FUNCTIONS, type JobFunction } from '@kerteriz/shared/career';
 import { groupCvEntries, type CvEntry, type CvLine } from '@kerteriz/shared/cv';
 import type { Language } from '@kerteriz/shared/locale';
+import maxBy from 'lodash/maxBy.js';
 import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { detectCvLanguage, isBodyLine, isWorkLine } from '../cv-studio/scoring/lineFacts.ts';
@@ -71,7 +73,7 @@ function listAchievements(
     .filter(({ text }) => text.length <= MAX_ACHIEVEMENT_LENGTH);
 }
 
-/** Returns the skills, tools and standards that `texts` name, the most often named first. */
+/** Returns the skills, tools and standards that `texts` name, those of their main function first, then by mentions. */
 export function rankSkills(texts: string[]): Keyword[] {
   const keywords = texts
     .flatMap(findKeywords)
@@ -82,7 +84,11 @@ export function rankSkills(texts: string[]): Keyword[] {
   const specificKeywords = uniqBy(keywords, 'id').filter(
     ({ category, functions }) => category !== 'skill' || functions.length > 0,
   );
-  return orderBy(specificKeywords, ({ id }) => mentions.get(id)?.length, 'desc');
+  const countSkills = (jobFunction: JobFunction): number =>
+    specificKeywords.filter(({ functions }) => functions.includes(jobFunction)).length;
+  const mainFunction = maxBy(JOB_FUNCTIONS, countSkills);
+  const isMainSkill = ({ functions }: Keyword): boolean => functions.some((name) => name === mainFunction);
+  return orderBy(specificKeywords, [isMainSkill, ({ id }) => mentions.get(id)?.length], ['desc', 'desc']);
 }
 
 export function readCareerFacts(lines: CvLine[]): CareerFacts {

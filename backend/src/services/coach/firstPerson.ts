@@ -17,7 +17,8 @@ export function isFirstPerson(sentence: string, language: Language): boolean {
 function addSubject(sentence: string, language: Language): string | undefined {
   const verb = /^\p{L}+/u.exec(sentence)?.[0].toLowerCase() ?? '';
   const isPastVerb = WORD_LISTS.irregularVerbs.has(verb) || (verb.endsWith('ed') && !WORD_LISTS.nonVerbs.has(verb));
-  if (language === 'en' && isPastVerb) return `I ${verb}${sentence.slice(verb.length)}`;
+  if (language === 'en' && (isPastVerb || WORD_LISTS.presentVerbs.has(verb)))
+    return `I ${verb}${sentence.slice(verb.length)}`;
   return isFirstPerson(sentence, language) ? sentence : undefined;
 }
 

@@ -11,7 +11,7 @@ function compose(cvText) {
 
 it.each([
   ['tr', 'Ege Lojistik bünyesinde Finans Uzmanı olarak çalıştım. Vadesi geçen alacakları 8 ayda %27 azalttım.'],
-  ['en', 'I worked at Ege Lojistik as Finance Specialist. I reduced overdue receivables by 27% in 8 months.'],
+  ['en', 'I worked at Ege Lojistik as a Finance Specialist. I reduced overdue receivables by 27% in 8 months.'],
 ])("keeps a result with its employer, in the CV's language (%s)", (language, paragraph) => {
   expect(compose(CV_TEXTS[language])).toContain(paragraph);
 });
@@ -24,4 +24,10 @@ it('presents the degree of a graduate with no job', () => {
   const cvText = CV_TEXTS.en.replace(/SUMMARY.*(?=EDUCATION)/s, '');
 
   expect(compose(cvText)).toContain('My education: BA in Business Administration, Marmara University.');
+});
+
+it('states a present-tense bullet in the first person', () => {
+  const cvText = CV_TEXTS.en.replace('Prepared the TRY', 'Prepare the TRY');
+
+  expect(compose(cvText).join()).toContain('I prepare the TRY 420 million annual budget');
 });
