@@ -11,6 +11,9 @@ export function foldText(text: string): string {
 
 /** Folds like `foldText`, except for the characters whose folded form has another length, so that offsets stay valid. */
 export function foldTextPreservingOffsets(text: string): string {
+  const foldedText = foldText(text);
+  // Only a combining mark shrinks, so without one an equal length means that no character grew.
+  if (foldedText.length === text.length && !/\p{M}/u.test(text)) return foldedText;
   return text.replace(/[A-Z]+|[\u0080-\uffff]/g, (characters) => {
     const foldedCharacters = foldText(characters);
     return foldedCharacters.length === characters.length ? foldedCharacters : characters;

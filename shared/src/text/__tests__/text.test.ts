@@ -1,5 +1,13 @@
 import { expect, it } from 'vitest';
-import { detectLanguage, foldText, matchesSearchQuery, toLowerCase, toUpperCase, truncateText } from '../index.ts';
+import {
+  detectLanguage,
+  foldText,
+  foldTextPreservingOffsets,
+  matchesSearchQuery,
+  toLowerCase,
+  toUpperCase,
+  truncateText,
+} from '../index.ts';
 
 it.each(['İŞ GELİŞTİRME', 'IS GELISTIRME', 'ış gelıştırme', 'İş Geliştirme'.normalize('NFD')])('folds %j', (text) => {
   expect(foldText(text)).toBe('is gelistirme');
@@ -26,4 +34,11 @@ it.each([
 
 it('truncates at a word boundary', () => {
   expect(truncateText('Ay sonu kapanışını yönettim', 15)).toBe('Ay sonu…');
+});
+
+it.each([
+  ['ŞUBAT 2021 – Hâlâ', 'subat 2021 – hala'],
+  ['İş… ş\u0301', 'is… s\u0301'],
+])('folds %j without moving an offset', (text, expected) => {
+  expect(foldTextPreservingOffsets(text)).toBe(expected);
 });

@@ -54,7 +54,7 @@ function rewriteBody(sentence: string, language: Language, rewrite: (body: strin
 
 /** Returns the runs of consecutive words of `text` that `rewrite` no longer has. */
 export function findRemovedPhrases(text: string, rewrite: string): string[] {
-  const keptWords = new Set(rewrite.split(' ').map((word) => foldText(removeFinalPunctuation(word))));
+  const keptWords = new Set(foldText(rewrite.split(' ').map(removeFinalPunctuation).join(' ')).split(' '));
   const words = text.split(' ').map(removeFinalPunctuation);
   const maskedText = words.map((word) => (keptWords.has(foldText(word)) ? '\n' : word)).join(' ');
   return maskedText.split('\n').flatMap((phrase) => phrase.trim() || []);
