@@ -12,7 +12,8 @@ export interface ScalePressableProps extends Omit<PressableProps, 'children' | '
   containerClassName?: string;
   /**
    * Makes the surface as tall as the tallest item of its row. Set it only where the parent determines the width:
-   * otherwise Yoga, unlike CSS, grows the control to all of the available height.
+   * otherwise Yoga, unlike CSS, grows the control to all of the available height. True by default for a container
+   * that shares its row through `flex-1` or `grow`.
    */
   isStretched?: boolean;
 }
@@ -23,7 +24,7 @@ export function ScalePressable({
   className,
   style,
   containerClassName,
-  isStretched = false,
+  isStretched = /\b(flex-1|grow)\b/.test(containerClassName ?? ''),
   ...props
 }: ScalePressableProps): ReactElement {
   const pressProgress = useSharedValue(0);
