@@ -5,19 +5,27 @@ import { SyncStatus } from '../features/sync/SyncStatus';
 import { useIsReadOnly } from '../services/api/accountQueries';
 import { navigateBack } from './navigateBack';
 import { ScreenLayout, type ScreenLayoutProps } from './ui';
+import { useHardwareBack } from './useHardwareBack';
 import { usePullToRefresh } from './usePullToRefresh';
 
+interface ScreenProps extends ScreenLayoutProps {
+  /** Runs on Android back. Defaults to `onBack`. */
+  onHardwareBack?: () => void;
+}
+
 /** A signed-in screen: ScreenLayout with a back button, pull to refresh, and the read-only and sync banners. */
-export function Screen({ children, isScrollable = true, ...props }: ScreenLayoutProps): ReactElement {
+export function Screen(props: ScreenProps): ReactElement {
+  const { children, isScrollable = true, onBack = navigateBack, onHardwareBack = onBack, ...layoutProps } = props;
   const refreshProps = usePullToRefresh();
   const isReadOnly = useIsReadOnly();
+  useHardwareBack(props.isTab ? undefined : onHardwareBack);
   const bannerClassName = isScrollable ? '' : 'px-5 pt-3';
   return (
     <ScreenLayout
-      onBack={navigateBack}
+      onBack={onBack}
       isScrollable={isScrollable}
       refreshControl={<RefreshControl {...refreshProps} />}
-      {...props}
+      {...layoutProps}
     >
       {isReadOnly && (
         <View className={bannerClassName}>

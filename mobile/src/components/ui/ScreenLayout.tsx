@@ -55,6 +55,7 @@ export function ScreenLayout(props: ScreenLayoutProps): ReactElement {
             ref={scrollRef}
             bottomOffset={footerHeight + 2 * BLOCK_GAP}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
             showsVerticalScrollIndicator={false}
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, { paddingBottom }]}

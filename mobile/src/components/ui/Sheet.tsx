@@ -5,20 +5,24 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION } from '../../theme';
 import { useBottomMargin } from './insets';
 import { Text } from './Text';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 /** True inside a sheet, whose text inputs must report focus to it. */
 export const IsInSheetContext = createContext(false);
 
+/** False once another screen covers the sheet's own. */
+export const IsScreenFocusedContext = createContext(true);
+
 export interface SheetProps {
   isOpen: boolean;
-  /** Called when the user closes the sheet: by dragging, the backdrop or Android back. */
+  /** Called when the user closes the sheet: by dragging, the backdrop, Android back or leaving its screen. */
   onClose: () => void;
   title: string;
   /** The title then only names the sheet for screen readers. */
@@ -54,7 +58,7 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
   // The library reads a shared value during render when `topInset` changes, so it is fixed per presentation.
   const [topInset] = useState(useSafeAreaInsets().top + 8);
   const paddingBottom = useBottomMargin() + 4;
-  const windowHeight = useWindowDimensions().height;
+  const { scrollRef, contentRef, scrollToFocusedInput } = useFocusedInputScroll();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -75,7 +79,6 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
       accessibilityLabel={null}
       stackBehavior="push"
       topInset={topInset}
-      maxDynamicContentSize={windowHeight - topInset}
       animationConfigs={MOTION.sheet}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
@@ -84,8 +87,9 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
       handleComponent={Handle}
       onDismiss={onDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" onLayout={scrollToFocusedInput}>
         <View
+          ref={contentRef}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -120,6 +124,12 @@ export function Sheet(props: SheetProps): ReactElement | null {
     current.current = { props, key: presentation.key };
     if (props.isOpen) lastOpenProps.current = props;
   });
+
+  // The portal is above the navigator, so the sheet would cover the screen that a link or a notification opens.
+  const isScreenFocused = use(IsScreenFocusedContext);
+  useEffect(() => {
+    if (!isScreenFocused && current.current.props.isOpen) current.current.props.onClose();
+  }, [isScreenFocused]);
 
   if (props.isOpen !== presentation.isOpen) {
     setPresentation(

@@ -1,6 +1,8 @@
 import { needsAnswer, type MockSession } from '@kerteriz/shared/interview';
+import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHardwareBack } from '../../components/useHardwareBack';
 import { useAccount } from '../../services/session/useAccount';
 import { ExitSheet } from './ExitSheet';
 import { GradingView } from './GradingView';
@@ -28,6 +30,7 @@ export function OpenSession({ session }: { session: MockSession }): ReactElement
   const turn = turns[turnIndex];
   const hasAnswers = pendingIndexes.length > 0 || !turns.every(needsAnswer);
   const openExitSheet = (): void => setIsExiting(true);
+  useHardwareBack(openExitSheet);
 
   function queueAnswer(answer: Answer): void {
     addPendingAnswer(draftStore, { sessionId, turnIndex, answer });
@@ -60,6 +63,8 @@ export function OpenSession({ session }: { session: MockSession }): ReactElement
 
   return (
     <>
+      {/* The iOS back swipe would discard a recording without the exit sheet. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
       {renderStep()}
       <ExitSheet
         sessionId={sessionId}

@@ -11,6 +11,7 @@ import { AnswerUploader } from '../interview/AnswerUploader';
 import { IncomingShareListener } from '../jobs/IncomingShareListener';
 import { ReminderScheduler } from '../reminders/ReminderScheduler';
 import { OfflinePrefetcher } from '../sync/OfflinePrefetcher';
+import { renderScreenScope } from './renderScreenScope';
 import { STACK_OPTIONS } from './stackOptions';
 
 /** Guards the signed-in routes and runs the account's background work. */
@@ -21,7 +22,7 @@ export function AccountLayout(): ReactElement {
     <AccountContext key={account.userAtSignIn.id} value={account}>
       <QueryClientProvider client={account.queryClient}>
         <BottomSheetModalProvider>
-          <Stack screenOptions={STACK_OPTIONS} />
+          <Stack screenOptions={STACK_OPTIONS} screenLayout={renderScreenScope} />
           <UpgradeSheet />
           <SettingsEffects />
           <OfflinePrefetcher />

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '../../components/ui';
 import { OnboardingGate } from '../onboarding/OnboardingGate';
+import { renderScreenScope } from './renderScreenScope';
 
 const TABS = [
   { name: 'index', icon: House },
@@ -35,7 +36,11 @@ function AppTabBar({ state, navigateToTab }: BottomTabBarProps): ReactElement {
 export function TabsLayout(): ReactElement {
   return (
     <OnboardingGate>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <AppTabBar {...props} />}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenScope}
+        tabBar={(props) => <AppTabBar {...props} />}
+      >
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />
         ))}

@@ -1,8 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import { AnimatedItem, PageIntro, ScreenLayout, StepProgress, Text } from '../../components/ui';
+import { useHardwareBack } from '../../components/useHardwareBack';
 
 const STEP_NUMBERS = { function: 1, yearsExp: 2, city: 3, target: 4, targetFunction: 4, cv: 5 };
 const STEP_COUNT = STEP_NUMBERS.cv;
@@ -17,15 +17,7 @@ interface StepLayoutProps {
 
 export function StepLayout({ step, onBack, footer, children }: StepLayoutProps): ReactElement {
   const { t } = useTranslation('onboarding');
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack?.();
-        return onBack !== undefined;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
+  useHardwareBack(onBack);
 
   const stepNumber = STEP_NUMBERS[step];
   const progress = (

@@ -1,0 +1,59 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { buildMockSession } from '../../../../test/fixtures/interview';
+import { pressHardwareBack } from '../../../../test/pressHardwareBack';
+import { createTestApp } from '../../../../test/testApp';
+
+async function openPhoneSheet() {
+  const app = await createTestApp();
+  await app.launch('/settings');
+  await fireEvent.press(await screen.findByText('Phone number'));
+  await screen.findByText('Save');
+}
+
+it('goes back to Home from the screen of a notification that started the app', async () => {
+  const app = await createTestApp();
+  jest.mocked(app.services.notifications.subscribeToTaps).mockImplementationOnce((onTap) => {
+    onTap('/settings');
+    return jest.fn();
+  });
+  await app.launch();
+  await screen.findByText('Phone number');
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  describe('Android back', () => {
+    it('opens Home from a deep link on a cold start', async () => {
+      const app = await createTestApp();
+      await app.launch('/settings');
+      await screen.findByText('Phone number');
+
+      await pressHardwareBack();
+
+      expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+    });
+
+    it('stays on the screen while a sheet is open', async () => {
+      await openPhoneSheet();
+
+      await pressHardwareBack();
+
+      expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    });
+
+    it('asks before leaving a mock interview', async () => {
+      const app = await createTestApp({ plan: 'pro' });
+      app.api.setResponse('GET /mock-sessions/session-1', buildMockSession());
+      await app.launch('/interview/session-1');
+      await screen.findByRole('button', { name: 'Answer' });
+
+      await pressHardwareBack();
+
+      expect(await screen.findByText('Leave the mock?')).toBeOnTheScreen();
+    });
+  });
+}
