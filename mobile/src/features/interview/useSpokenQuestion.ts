@@ -2,8 +2,10 @@ import type { Language, Localized } from '@kerteriz/shared/locale';
 import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { useCallback, useEffect } from 'react';
+import { Platform } from 'react-native';
 
-const VOICE_LANGUAGES: Localized = { tr: 'tr-TR', en: 'en-US' };
+/** On Android, expo-speech rejects a tag with a region and falls back to the system language. */
+const VOICE_LANGUAGES: Localized = Platform.OS === 'android' ? { tr: 'tr', en: 'en' } : { tr: 'tr-TR', en: 'en-US' };
 
 export function stopSpeaking(): Promise<void> {
   return Speech.stop();

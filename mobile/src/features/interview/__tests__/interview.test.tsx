@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { FakeApiError } from '../../../../test/fakeApi';
 import { buildCompletedSession, buildMockSession } from '../../../../test/fixtures/interview';
 import { createTestApp } from '../../../../test/testApp';
@@ -41,7 +41,9 @@ it('speaks each question, uploads each answer and shows the verdict', async () =
   await recordAnswer();
 
   expect(await screen.findByText('A story, but no result.')).toBeOnTheScreen();
-  expect(jest.requireMock('expo-speech').speak).toHaveBeenCalledWith('Second question?', { language: 'en-US' });
+  expect(jest.requireMock('expo-speech').speak).toHaveBeenCalledWith('Second question?', {
+    language: Platform.select({ android: 'en', ios: 'en-US' }),
+  });
   expect(app.services.files.deleteFile).toHaveBeenCalledTimes(2);
 });
 
