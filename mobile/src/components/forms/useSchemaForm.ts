@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { use, useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { AccountContext } from '../../services/session/useAccount';
-import { translateIssue } from './validationMessages';
+import { createSchemaResolver } from './createSchemaResolver';
 
 export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
   /** Call after the values have been saved. */
@@ -23,7 +22,7 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   const draft =
     draftName === undefined ? undefined : (draftStore?.getState().drafts[draftName] as Partial<Input> | undefined);
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema, { error: translateIssue }),
+    resolver: createSchemaResolver(schema),
     defaultValues: { ...defaultValues, ...draft } as DefaultValues<Input>,
   });
 
