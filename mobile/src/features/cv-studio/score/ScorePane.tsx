@@ -41,7 +41,6 @@ export function ScorePane({ cv, report, onOpenFix }: PaneProps): ReactElement {
               <ScalePressable
                 key={component}
                 aria-label={`${label}: ${valueText}`}
-                isStretched
                 containerClassName="grow basis-2/5"
                 className="min-h-11 justify-end pb-1.5"
                 onPress={() => setOpenComponent(component)}
