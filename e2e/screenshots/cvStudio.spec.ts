@@ -76,6 +76,22 @@ test('other fixes', async ({ app, page, language, capture, createUser }) => {
   await capture('cv-studio/fix-keyword-placement');
 });
 
+test('stale fix', async ({ app, page, language, capture, createUser }) => {
+  const { fix } = loadMessages(language).cvStudio;
+  const user = await createUser({ seed: 'cv' });
+  const { id } = (await user.client.get('/cv-fixes')).body.items.find(FIX_SELECTORS.rewrite);
+  await app.open(`/cv?fixId=${id}`, user);
+  await page.getByRole('button', { name: fix.editText }).click();
+  await capture('cv-studio/fix-edited');
+
+  await user.client.post(`/cv-fixes/${id}/accept`).send({});
+  await page.getByRole('button', { name: fix.accept }).click();
+  await expect(page.getByText(fix.staleTitle)).toBeVisible();
+  await capture('cv-studio/fix-stale');
+  await page.getByRole('button', { name: fix.showCurrentCv }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('version', async ({ app, page, language, capture, createUser }) => {
   const {
     cvStudio: { versions, unscored },

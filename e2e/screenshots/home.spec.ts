@@ -31,3 +31,9 @@ test('Home of a new user', async ({ app, page, language, capture, createUser }) 
   await expect(page.getByText(home.action.buttons.cvFix)).toBeVisible();
   await capture('home/cv-fix');
 });
+
+test('Home of a read-only account', async ({ app, page, language, capture, createUser }) => {
+  await app.open('/', await createUser({ seed: 'cv', deletionRequestedAt: new Date().toISOString() }));
+  await expect(page.getByText(loadMessages(language).home.ats.title)).toBeVisible();
+  await capture('home/read-only');
+});

@@ -27,6 +27,8 @@ test('logbook', async ({ app, page, language, capture, createUser }) => {
 
   await user.client.post('/account/deletion').send({}).expect(200);
   await app.setOffline(false);
+  await expect(page.getByRole('button', { name: common.sync.review })).toBeVisible();
+  await capture('logbook/read-only-rejected');
   await page.getByRole('button', { name: common.sync.review }).click();
   await capture('logbook/rejected-edit');
 });

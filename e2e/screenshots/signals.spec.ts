@@ -33,6 +33,9 @@ test('signal states', async ({ app, page, backend, language, capture, createUser
   await app.open('/signals', user);
   await expect(page.getByText(signals.noFollows.title)).toBeVisible();
   await capture('signals/empty');
+  await app.open('/signals?company=Kuzey%20Sigorta');
+  await expect(page.getByText(signals.follow.notFollowing)).toBeVisible();
+  await capture('signals/not-followed');
 
   await seedSignals(user.context);
   const failure = Promise.withResolvers();

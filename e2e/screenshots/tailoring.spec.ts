@@ -69,10 +69,14 @@ test('tailoring without a CV, then read-only', async ({ app, page, language, cap
 });
 
 test('cover letter', async ({ app, page, model, language, capture, createUser }) => {
-  const { letter } = loadMessages(language).tailoring;
+  const { tailoring, common } = loadMessages(language);
+  const { letter } = tailoring;
   const user = await createApplicant(await createUser());
-  model.setReplies({ json: { paragraphs: [] } });
+  model.setReplies({ isHanging: true }, { json: { paragraphs: [] } });
   await app.open(`/postings/${user.jobId}/cover-letter`, user);
+  await page.getByText(common.errors.coach_timeout.title).waitFor();
+  await capture('tailoring/letter-timed-out');
+  await page.getByRole('button', { name: common.actions.retry }).click();
   await expect(page.getByText(letter.advice)).toBeVisible();
   await capture('tailoring/letter');
 

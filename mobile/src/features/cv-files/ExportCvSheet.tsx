@@ -22,6 +22,7 @@ function ExportForm({ cvVersionId, onClose }: Omit<ExportCvSheetProps, 'isOpen'>
   const { t } = useTranslation('cvFiles');
   const [selectedFormat, setSelectedFormat] = useState<CvFileFormat>('pdf');
   const action = useCvExport(cvVersionId, onClose);
+  const exportCv = (): void => action.run(selectedFormat);
   return (
     <>
       <View role="radiogroup" aria-label={t('export.format')} className="gap-2">
@@ -36,12 +37,12 @@ function ExportForm({ cvVersionId, onClose }: Omit<ExportCvSheetProps, 'isOpen'>
           />
         ))}
       </View>
-      <ActionError action={action} />
+      <ActionError action={{ ...action, retry: exportCv }} />
       <OnlineButton
         label={t(`export.${selectedFormat}.share`)}
         icon={Share}
         isLoading={action.isPending}
-        onPress={() => action.run(selectedFormat)}
+        onPress={exportCv}
       />
     </>
   );

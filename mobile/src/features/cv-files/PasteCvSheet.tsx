@@ -24,6 +24,7 @@ export function PasteCvSheet({ isOpen, onClose, onImported }: PasteCvSheetProps)
     form.reset();
     onImported(cv);
   });
+  const submitForm = form.handleSubmit((body) => action.run(body));
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('paste.title')} message={t('paste.message')}>
       <TextField
@@ -36,12 +37,8 @@ export function PasteCvSheet({ isOpen, onClose, onImported }: PasteCvSheetProps)
         onChangeText={field.onChange}
         error={fieldState.error?.message}
       />
-      <ImportError action={action} />
-      <CoachButton
-        label={t('paste.submit')}
-        isLoading={action.isPending}
-        onPress={form.handleSubmit((body) => action.run(body))}
-      />
+      <ImportError action={{ ...action, retry: submitForm }} />
+      <CoachButton label={t('paste.submit')} isLoading={action.isPending} onPress={submitForm} />
     </Sheet>
   );
 }

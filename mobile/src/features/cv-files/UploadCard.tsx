@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, IconButton, ListRowContent, Meter } from '../../components/ui';
+import { Card, IconButton, IconTile, Meter, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import type { LocalFile } from '../../services/device/files';
 
@@ -25,13 +25,18 @@ export function UploadCard({ file, sentFraction, onCancel }: UploadCardProps): R
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <ListRowContent
-          icon={FileText}
-          iconTone="tint"
-          title={file.name}
-          subtitle={file.byteCount ? formatByteCount(file.byteCount, language) : undefined}
-          trailing={<IconButton icon={X} variant="plain" label={t('upload.cancel')} onPress={onCancel} />}
-        />
+        <IconTile icon={FileText} tone="tint" />
+        <View className="flex-1">
+          <Text weight="medium" numberOfLines={1} ellipsizeMode="middle">
+            {file.name}
+          </Text>
+          {file.byteCount ? (
+            <Text variant="small" color="secondary">
+              {formatByteCount(file.byteCount, language)}
+            </Text>
+          ) : null}
+        </View>
+        <IconButton icon={X} variant="plain" label={t('upload.cancel')} onPress={onCancel} />
       </View>
       <Meter
         label={t(sentFraction < 1 ? 'upload.uploading' : 'upload.reading')}

@@ -2,8 +2,8 @@ import type { CvFix, CvVersion } from '@kerteriz/shared/cv-studio';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { IconTile, ScoreRing, SegmentedControl, Text, type ScreenScrollView } from '../../components/ui';
+import { AdaptiveRow } from '../../components/ui/AdaptiveRow';
 import { CvDocument } from './CvDocument';
 import { NumbersPane } from './NumbersPane';
 import { ScorePane } from './score/ScorePane';
@@ -35,16 +35,17 @@ export const StudioContent = memo(function StudioContent(props: StudioContentPro
   const { t } = useTranslation('cvStudio');
   return (
     <>
-      <View className="min-h-[72px] flex-row items-center gap-4">
-        {cv.report ? (
-          <ScoreRing score={cv.atsScore} label={t('atsScore')} />
-        ) : (
-          <IconTile icon={CloudUpload} tone="neutral" />
-        )}
-        <Text weight="semibold" className="flex-1">
-          {cv.report ? cv.verdict : t('unscored')}
-        </Text>
-      </View>
+      <AdaptiveRow
+        leading={
+          cv.report ? (
+            <ScoreRing score={cv.atsScore} label={t('atsScore')} size="large" />
+          ) : (
+            <IconTile icon={CloudUpload} tone="neutral" />
+          )
+        }
+      >
+        <Text weight="semibold">{cv.report ? cv.verdict : t('unscored')}</Text>
+      </AdaptiveRow>
       <SegmentedControl
         label={t('title')}
         options={STUDIO_TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}

@@ -13,6 +13,11 @@ function isDetailLine({ kind }: CvLine): boolean {
   return kind === 'contact' || kind === 'organization' || kind === 'dateRange';
 }
 
+/** Replaces the spaces inside a phone number with no-break spaces. */
+function joinDigitGroups(text: string): string {
+  return text.replace(/([\d)]) (?=[\d(])/g, '$1\u00A0');
+}
+
 /** Joins consecutive contact details, and the employer and dates of an entry, into one row. */
 export function groupDocumentRows(lines: CvLine[]): DocumentRow[] {
   const rows: DocumentRow[] = [];
@@ -26,7 +31,7 @@ export function groupDocumentRows(lines: CvLine[]): DocumentRow[] {
       isDetailLine(line) &&
       previousLine.entryId === line.entryId
     ) {
-      row.text += ` · ${line.text}`;
+      row.text += ` · ${joinDigitGroups(line.text)}`;
       row.lineIds.push(line.id);
     } else {
       rows.push({ id: line.id, kind: line.kind, text: line.text, highlights: line.highlights, lineIds: [line.id] });

@@ -7,6 +7,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, ListGroup, ListRow, ScoreRing, Text } from '../../components/ui';
+import { AdaptiveRow } from '../../components/ui/AdaptiveRow';
 import { useCvVersions } from '../cv-studio/queries';
 import { calculateWeeklyScoreChange } from './homeSummary';
 
@@ -31,22 +32,23 @@ export const AtsScoreCard = memo(function AtsScoreCard({ cv }: { cv: CvVersion }
   const fixCount = selectQueuedFixes(cv.fixes).length;
   const fixSummary = fixCount > 0 ? t('ats.openFixes', { count: fixCount }) : t('ats.noFixes');
   return (
-    <Card variant="filled" className="flex-row items-center gap-3" onPress={() => router.navigate('/cv')}>
-      {cv.report && <ScoreRing score={cv.atsScore} label={t('ats.title')} />}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
-        <View className="shrink">
-          <Text weight="medium">{t('ats.title')}</Text>
-          <Text variant="small" color="secondary">
-            {cv.report ? fixSummary : t('ats.unscored')}
-          </Text>
+    <Card variant="filled" onPress={() => router.navigate('/cv')}>
+      <AdaptiveRow leading={cv.report && <ScoreRing score={cv.atsScore} label={t('ats.title')} />}>
+        <View className="flex-row flex-wrap items-center justify-between gap-1">
+          <View className="shrink">
+            <Text weight="medium">{t('ats.title')}</Text>
+            <Text variant="small" color="secondary">
+              {cv.report ? fixSummary : t('ats.unscored')}
+            </Text>
+          </View>
+          {scoreChange > 0 && (
+            <Badge tone="success" icon={TrendingUp} label={t('ats.weeklyChange', { change: `+${scoreChange}` })} />
+          )}
+          {scoreChange < 0 && (
+            <Badge tone="warning" icon={TrendingDown} label={t('ats.weeklyChange', { change: `−${-scoreChange}` })} />
+          )}
         </View>
-        {scoreChange > 0 && (
-          <Badge tone="success" icon={TrendingUp} label={t('ats.weeklyChange', { change: `+${scoreChange}` })} />
-        )}
-        {scoreChange < 0 && (
-          <Badge tone="warning" icon={TrendingDown} label={t('ats.weeklyChange', { change: `−${-scoreChange}` })} />
-        )}
-      </View>
+      </AdaptiveRow>
     </Card>
   );
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile, Text } from '../../components/ui';
+import { AdaptiveRow } from '../../components/ui/AdaptiveRow';
 import { MatchRing } from './MatchRing';
 
 /** The match ring beside the role, company and location. `isCompact` is for a list. */
@@ -12,29 +13,30 @@ export function JobHeading({ job, isCompact }: { job: Job; isCompact?: boolean }
   const details = [job.company, job.city, job.workModel && t(`workModels.${job.workModel}`)].filter(Boolean);
   const lineLimit = isCompact ? 2 : undefined;
   return (
-    <View className="flex-row items-center gap-3">
-      {job.isScored ? (
-        <MatchRing score={job.matchScore} size={isCompact ? 'small' : 'large'} />
-      ) : (
-        <View accessible role="img" aria-label={t('unscored')}>
-          <IconTile icon={ScanSearch} tone="neutral" />
-        </View>
-      )}
-      <View className="flex-1">
-        <Text
-          variant={isCompact ? 'body' : 'heading'}
-          weight="semibold"
-          color={job.role ? 'foreground' : 'secondary'}
-          numberOfLines={lineLimit}
-        >
-          {job.role || t('untitledRole')}
+    <AdaptiveRow
+      leading={
+        job.isScored ? (
+          <MatchRing score={job.matchScore} size={isCompact ? 'small' : 'large'} />
+        ) : (
+          <View accessible role="img" aria-label={t('unscored')}>
+            <IconTile icon={ScanSearch} tone="neutral" />
+          </View>
+        )
+      }
+    >
+      <Text
+        variant={isCompact ? 'body' : 'heading'}
+        weight="semibold"
+        color={job.role ? 'foreground' : 'secondary'}
+        numberOfLines={lineLimit}
+      >
+        {job.role || t('untitledRole')}
+      </Text>
+      {details.length > 0 && (
+        <Text variant="small" color="secondary" numberOfLines={lineLimit}>
+          {details.join(' · ')}
         </Text>
-        {details.length > 0 && (
-          <Text variant="small" color="secondary" numberOfLines={lineLimit}>
-            {details.join(' · ')}
-          </Text>
-        )}
-      </View>
-    </View>
+      )}
+    </AdaptiveRow>
   );
 }

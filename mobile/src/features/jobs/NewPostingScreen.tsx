@@ -25,18 +25,15 @@ export function NewPostingScreen(): ReactElement {
     form.clearDraft();
     router.replace(`/postings/${job.id}`);
   });
+  const submitForm = form.handleSubmit((request) => createJob.run(request));
 
   return (
     <Screen
       title={t('new.title')}
       footer={
         <>
-          <ActionError action={createJob} />
-          <CoachButton
-            label={t('new.analyze')}
-            isLoading={createJob.isPending}
-            onPress={form.handleSubmit((request) => createJob.run(request))}
-          />
+          <ActionError action={{ ...createJob, retry: submitForm }} />
+          <CoachButton label={t('new.analyze')} isLoading={createJob.isPending} onPress={submitForm} />
         </>
       }
     >

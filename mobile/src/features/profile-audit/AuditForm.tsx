@@ -35,15 +35,12 @@ export function AuditForm({ previousAudit, onAudited }: AuditFormProps): ReactEl
     form.clearDraft();
     onAudited?.();
   });
+  const submitForm = form.handleSubmit((texts) => action.run(texts));
 
   const footer = (
     <>
-      <ActionError action={action} />
-      <CoachButton
-        label={t('form.submit')}
-        isLoading={action.isPending}
-        onPress={form.handleSubmit((texts) => action.run(texts))}
-      />
+      <ActionError action={{ ...action, retry: submitForm }} />
+      <CoachButton label={t('form.submit')} isLoading={action.isPending} onPress={submitForm} />
     </>
   );
   return (

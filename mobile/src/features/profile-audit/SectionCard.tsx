@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CopyButton } from '../../components/CopyButton';
 import { Button, Card, ScoreRing, Text } from '../../components/ui';
+import { AdaptiveRow } from '../../components/ui/AdaptiveRow';
 import { ScoreDelta } from '../cv-studio/ScoreDelta';
 import { ReasonsSheet } from './ReasonsSheet';
 import { RewriteBox } from './RewriteBox';
@@ -21,20 +22,17 @@ export function SectionCard({ section, audit, previousScore = audit.score }: Sec
   const problem = audit.reasons[0]?.problem;
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <ScoreRing score={audit.score} label={t('result.score', values)} />
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center gap-2">
-            <Text role="heading" weight="semibold">
-              {values.section}
-            </Text>
-            <ScoreDelta points={audit.score - previousScore} />
-          </View>
-          <Text variant="small" color="secondary">
-            {problem?.critique ?? t('result.noProblem')}
+      <AdaptiveRow leading={<ScoreRing score={audit.score} label={t('result.score', values)} />}>
+        <View className="flex-row flex-wrap items-center gap-2">
+          <Text role="heading" weight="semibold">
+            {values.section}
           </Text>
+          <ScoreDelta points={audit.score - previousScore} />
         </View>
-      </View>
+        <Text variant="small" color="secondary">
+          {problem?.critique ?? t('result.noProblem')}
+        </Text>
+      </AdaptiveRow>
       {problem && <Text variant="small">{problem.fix}</Text>}
       <RewriteBox audit={audit} showsOriginal={section === 'headline'} />
       <View className="flex-row flex-wrap justify-between gap-y-2">

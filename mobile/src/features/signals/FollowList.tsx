@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AnimatedItem, IconButton, ListGroup, ListRow, Section } from '../../components/ui';
 import { useRecords } from '../../services/sync/useRecords';
 import { useRecordWriter } from '../../services/sync/useRecordWriter';
+import { CompanyTile } from '../tracker/CompanyTile';
 
 export function FollowList(): ReactElement | null {
   const { t } = useTranslation(['signals', 'common']);
@@ -18,8 +19,9 @@ export function FollowList(): ReactElement | null {
         {follows.map((follow) => (
           <AnimatedItem key={follow.id}>
             <ListRow
+              leading={<CompanyTile company={follow.company} />}
               title={follow.company}
-              value={pendingIds.has(follow.id) ? t('common:states.pending') : (follow.tickerCode ?? undefined)}
+              subtitle={pendingIds.has(follow.id) ? t('common:states.pending') : (follow.tickerCode ?? undefined)}
               trailing={
                 <IconButton
                   icon={X}

@@ -9,6 +9,7 @@ import { IconButton, ListGroup, ListRow, playHaptic, Section, Text } from '../..
 import { useHasFeature } from '../../services/api/accountQueries';
 import { useRecords } from '../../services/sync/useRecords';
 import { useRecordWriter } from '../../services/sync/useRecordWriter';
+import { CompanyTile } from '../tracker/CompanyTile';
 import { useApplications } from '../tracker/queries';
 import { createNamedSuggestion, selectNewCompanies } from './companySuggestions';
 import { FollowList } from './FollowList';
@@ -58,12 +59,14 @@ export function FollowedCompaniesScreen(): ReactElement {
         onChangeText={setSearchText}
       />
       {typedName !== '' && suggestions.length === 0 && <Text color="secondary">{t('follow.alreadyFollowing')}</Text>}
+      {typedName === '' && <FollowList />}
       {suggestions.length > 0 && (
         <Section title={t(typedName ? 'follow.results' : 'follow.fromTracker')}>
           <ListGroup>
             {suggestions.map((suggestion) => (
               <ListRow
                 key={suggestion.company}
+                leading={<CompanyTile company={suggestion.company} />}
                 title={suggestion.company}
                 subtitle={describeSuggestion(suggestion)}
                 trailing={
@@ -79,7 +82,6 @@ export function FollowedCompaniesScreen(): ReactElement {
           </ListGroup>
         </Section>
       )}
-      <FollowList />
     </Screen>
   );
 }

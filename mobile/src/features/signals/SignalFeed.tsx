@@ -6,13 +6,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AnimatedItem, Button, ChipGroup, EmptyState, Text } from '../../components/ui';
-import { usePagination } from '../../components/usePagination';
 import { findFollow } from './companySuggestions';
 import { FollowPrompt } from './FollowPrompt';
 import { useMarkSignalsSeen } from './queries';
 import { SignalCard } from './SignalCard';
 
 const ALL_FOLLOWS = 'all';
+const PAGE_SIZE = 20;
 
 interface SignalFeedProps {
   signals: Signal[];
@@ -24,13 +24,13 @@ interface SignalFeedProps {
 export function SignalFeed({ signals, follows, linkedCompany }: SignalFeedProps): ReactElement {
   const { t } = useTranslation('signals');
   const [selectedId, setSelectedId] = useState<string>();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   useMarkSignalsSeen(signals);
 
   const linkedFollow = linkedCompany === undefined ? undefined : findFollow(follows, linkedCompany);
   const selectedFollow = selectedId === undefined ? linkedFollow : follows.find(({ id }) => id === selectedId);
   const visibleFollows = selectedFollow ? [selectedFollow] : follows;
   const matchingSignals = signals.filter(({ followIds }) => visibleFollows.some(({ id }) => followIds.includes(id)));
-  const { visibleItems, showNextPage } = usePagination(matchingSignals);
   const showsFollowPrompt = linkedCompany !== undefined && !linkedFollow;
   const firstRoutineSignal = matchingSignals.find((signal) => signal.isRoutine);
   const options = [
@@ -57,7 +57,7 @@ export function SignalFeed({ signals, follows, linkedCompany }: SignalFeedProps)
         </EmptyState>
       )}
       <View className="gap-2">
-        {visibleItems.map((signal) => (
+        {matchingSignals.slice(0, visibleCount).map((signal) => (
           <AnimatedItem key={signal.id}>
             {signal === firstRoutineSignal && (
               <Text role="heading" weight="semibold" className="mt-2">
@@ -68,7 +68,14 @@ export function SignalFeed({ signals, follows, linkedCompany }: SignalFeedProps)
           </AnimatedItem>
         ))}
       </View>
-      {showNextPage && <Button label={t('showMore')} variant="secondary" size="small" onPress={showNextPage} />}
+      {matchingSignals.length > visibleCount && (
+        <Button
+          label={t('showMore')}
+          variant="secondary"
+          size="small"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
     </>
   );
 }

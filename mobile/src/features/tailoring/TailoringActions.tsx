@@ -21,7 +21,7 @@ export function TailoringActions({ jobId, cvVersionId, selection }: TailoringAct
   const showToast = useToast();
   const [isExportOpen, setIsExportOpen] = useState(false);
   const { selectedChangeIds, unsavedChanges } = selection;
-  const saveAction = useSaveSelection(jobId, ({ nextStep }) => {
+  const saveAction = useSaveSelection(jobId, { selectedChangeIds }, (nextStep) => {
     if (nextStep === 'export') return setIsExportOpen(true);
     playHaptic('accept');
     showToast(t('saved'));
@@ -30,7 +30,7 @@ export function TailoringActions({ jobId, cvVersionId, selection }: TailoringAct
 
   // The file is made from the stored variant, so the switches are saved first.
   function exportVariant(): void {
-    if (unsavedChanges.length > 0) saveAction.run({ selectedChangeIds, nextStep: 'export' });
+    if (unsavedChanges.length > 0) saveAction.run('export');
     else setIsExportOpen(true);
   }
 
@@ -43,7 +43,7 @@ export function TailoringActions({ jobId, cvVersionId, selection }: TailoringAct
           label={t('save')}
           className="flex-1"
           isLoading={saveAction.isPending}
-          onPress={() => saveAction.run({ selectedChangeIds, nextStep: 'close' })}
+          onPress={() => saveAction.run('close')}
         />
       </View>
       <ExportCvSheet cvVersionId={cvVersionId} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />

@@ -52,7 +52,7 @@ export function TailoringPreview({ jobId, tailoring, selection, onTailorAgain }:
       {!hasChanges && (
         <InlineAlert icon={Info} tone="info" title={t('noChanges.title')} message={t('noChanges.message')} />
       )}
-      <CoachNote text={tailoring.advice} />
+
       {hasChanges && (
         <SegmentedControl label={t('panes.label')} options={paneOptions} value={pane} onChange={setPane} />
       )}
@@ -68,6 +68,7 @@ export function TailoringPreview({ jobId, tailoring, selection, onTailorAgain }:
           ))}
         </View>
       )}
+      <CoachNote text={tailoring.advice} />
       {hasChanges && (
         <ListGroup>
           <ListRow

@@ -54,19 +54,21 @@ export function useCoverLetter(jobId: string, onCreated: () => void): JobResult<
   return useJobResult<CoverLetter>(path, path, onCreated);
 }
 
-export type SaveRequest = ChangeSelection & { nextStep: 'close' | 'export' };
+type NextStep = 'close' | 'export';
 
+/** Each attempt, a retry included, sends the current `selection`. */
 export function useSaveSelection(
   jobId: string,
-  onSaved: (request: SaveRequest) => void,
-): OnlineAction<SaveRequest, Tailoring> {
+  selection: ChangeSelection,
+  onSaved: (nextStep: NextStep) => void,
+): OnlineAction<NextStep, Tailoring> {
   const queryClient = useQueryClient();
   const path = getJobPath(jobId, 'tailoring');
-  return useOnlineAction(
-    async (api, { selectedChangeIds }: SaveRequest) => (await api.put<Tailoring>(path, { selectedChangeIds })).data,
-    (tailoring, request) => {
+  return useOnlineAction<Tailoring, NextStep>(
+    async (api) => (await api.put<Tailoring>(path, selection)).data,
+    (tailoring, nextStep) => {
       queryClient.setQueryData([path], tailoring);
-      onSaved(request);
+      onSaved(nextStep);
     },
   );
 }

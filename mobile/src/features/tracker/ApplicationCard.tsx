@@ -9,6 +9,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, CoachNote, Icon, ScalePressable, Text, type ScalePressableProps } from '../../components/ui';
+import { AdaptiveRow } from '../../components/ui/AdaptiveRow';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { useLanguage } from '../../locales';
 import { PendingBadge } from '../sync/PendingBadge';
 import { CompanyTile } from './CompanyTile';
@@ -32,6 +34,7 @@ export const ApplicationCardContent = memo(function ApplicationCardContent({
 }: CardContentProps): ReactElement {
   const { t } = useTranslation(['tracker', 'signals']);
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const { company, role, stage, outcome, stageChangedAt, directorNote, nextEventAt, nextEventType } = application;
   const overdueDays = countOverdueDays(application, new Date());
   const note = overdueDays ? t('card.overdueNote', { days: overdueDays }) : directorNote;
@@ -42,18 +45,14 @@ export const ApplicationCardContent = memo(function ApplicationCardContent({
   );
   return (
     <>
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <CompanyTile company={company} />
-        <View className="min-w-24 flex-1">
-          <Text weight="medium" numberOfLines={2}>
-            {company || t('unknownCompany')}
-          </Text>
-          <Text variant="small" color="secondary" numberOfLines={2}>
-            {role || t('unknownRole')}
-          </Text>
-        </View>
-        {dateBadge}
-      </View>
+      <AdaptiveRow leading={!isLargeText && <CompanyTile company={company} />} trailing={dateBadge}>
+        <Text weight="medium" numberOfLines={2}>
+          {company || t('unknownCompany')}
+        </Text>
+        <Text variant="small" color="secondary" numberOfLines={2}>
+          {role || t('unknownRole')}
+        </Text>
+      </AdaptiveRow>
       {(showsStatus || hasSignalAlert || isPending) && (
         <View className="flex-row flex-wrap gap-1.5">
           {showsStatus && (

@@ -113,7 +113,6 @@ export const cvStudio: typeof tr.cvStudio = {
     trend: 'Score trend',
     history: 'History',
     variants: 'Tailored to a posting',
-    showMore: 'Show older ones',
     active: 'Current CV',
     origins: {
       import: 'Upload',

@@ -81,6 +81,7 @@ export const tracker: typeof tr.tracker = {
   },
   stagePicker: { title: 'Change stage', close: 'If it has ended, pick the outcome' },
   detail: {
+    title: 'Application',
     progress: 'Stage {{position}} of {{total}}',
     posting: 'Posting analysis',
     source: 'Open the original posting',

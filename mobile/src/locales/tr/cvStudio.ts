@@ -116,7 +116,6 @@ export const cvStudio = {
     trend: 'Puan seyri',
     history: 'Geçmiş',
     variants: 'İlana uyarlananlar',
-    showMore: 'Daha eskileri göster',
     active: 'Güncel CV',
     origins: {
       import: 'Yükleme',

@@ -79,6 +79,7 @@ export const tracker = {
   },
   stagePicker: { title: 'Aşamayı değiştir', close: 'Süreç bittiyse sonucu seçin' },
   detail: {
+    title: 'Başvuru',
     progress: 'Aşama {{position}} / {{total}}',
     posting: 'İlan analizi',
     source: 'İlanı sitesinde aç',

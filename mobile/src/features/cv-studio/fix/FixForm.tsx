@@ -93,7 +93,7 @@ export function FixForm({ cv, fix, onAccepted, onDismiss, onPostpone, onClose }:
         <StaleFixAlert onClose={onClose} />
       ) : (
         <>
-          <ActionError action={accept} />
+          <ActionError action={{ ...accept, retry: submitAnswer }} />
           <FixActions dismissLabel={t('fix.dismiss')} onDismiss={onDismiss}>
             <CoachButton
               label={t('fix.accept')}

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, InlineAlert, TextField } from '../../../components/ui';
+import { useIsLargeText } from '../../../components/ui/useIsLargeText';
 import { listNumberFields, type FixInput, type NumberErrors } from './fixAnswer';
 
 interface NumberFieldsProps {
@@ -17,14 +18,15 @@ interface NumberFieldsProps {
 export function NumberFields({ prompt, input, errors, onChange, onPostpone }: NumberFieldsProps): ReactElement {
   const { t } = useTranslation('cvStudio');
   const [isHintShown, setIsHintShown] = useState(false);
+  const isLargeText = useIsLargeText();
   const isAmount = prompt.type === 'amount';
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className={isLargeText ? 'gap-3' : 'flex-row gap-3'}>
         {listNumberFields(prompt).map((field) => (
           <TextField
             key={field}
-            className="flex-1"
+            className={isLargeText ? '' : 'flex-1'}
             label={t(`fix.fields.${field}`)}
             suffix={prompt.unit}
             hint={isAmount ? t('fix.amountHint') : undefined}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button, IconTile, ListGroup, ListRow, Section, Text, type ScreenScrollView } from '../../../components/ui';
+import { AdaptiveRow } from '../../../components/ui/AdaptiveRow';
 import { useLanguage } from '../../../locales';
 import { FixList } from '../fix/FixList';
 import type { PaneProps } from '../paneProps';
@@ -55,18 +56,21 @@ export function SkimPane({
 
   return (
     <>
-      <View className="flex-row items-center gap-3">
-        <Text variant="small" weight="medium" className="flex-1">
+      <AdaptiveRow
+        trailing={
+          <Button
+            label={t(isPlaying ? 'skim.stop' : 'skim.play')}
+            icon={isPlaying ? Square : Play}
+            variant="secondary"
+            size="small"
+            onPress={toggleReplay}
+          />
+        }
+      >
+        <Text variant="small" weight="medium">
           {skimFixes[0]?.advice ?? t('skim.nothingMissed')}
         </Text>
-        <Button
-          label={t(isPlaying ? 'skim.stop' : 'skim.play')}
-          icon={isPlaying ? Square : Play}
-          variant="secondary"
-          size="small"
-          onPress={toggleReplay}
-        />
-      </View>
+      </AdaptiveRow>
       <View onLayout={(event) => (documentOffset.current = event.nativeEvent.layout.y)}>
         {/* The key discards the measured positions when the text or its wrapping changes. */}
         <HeatDocument

@@ -3,13 +3,14 @@ import { formatDate } from '@kerteriz/shared/locale';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AnimatedItem, Button, Card, IconTile, ListGroup, ListRow, Section, TrendChart } from '../../../components/ui';
-import { usePagination } from '../../../components/usePagination';
+import { PagedList } from '../../../components/PagedList';
+import { Card, IconTile, ListRow, Section, TrendChart } from '../../../components/ui';
 import { useLanguage } from '../../../locales';
 import { useCvVersions } from '../queries';
 import { ScoreDelta } from '../ScoreDelta';
 import { selectMainVersions } from '../versionSelectors';
 
+const INITIAL_ROW_COUNT = 20;
 const TREND_POINT_COUNT = 12;
 
 /** A version that is waiting to sync has no verdict and no score of its own. */
@@ -28,33 +29,26 @@ function VersionList({
 }): ReactElement {
   const { t } = useTranslation('cvStudio');
   const language = useLanguage();
-  const { visibleItems, showNextPage } = usePagination(versions);
   return (
     <Section title={title} detail={String(versions.length)}>
-      <ListGroup>
-        {visibleItems.map((version, index) => {
+      <PagedList items={versions} initialCount={INITIAL_ROW_COUNT}>
+        {(version, index) => {
           const { id, jobId, origin, atsScore, createdAt } = version;
           const gain = jobId ? 0 : atsScore - (versions[index + 1]?.atsScore ?? atsScore);
           const time = `${formatDate(createdAt, language, 'dayShortMonth')} ${formatDate(createdAt, language, 'time')}`;
           return (
-            <AnimatedItem key={id}>
-              <ListRow
-                leading={
-                  <IconTile
-                    text={isScored(version) ? String(atsScore) : '…'}
-                    tone={id === activeId ? 'dark' : 'plain'}
-                  />
-                }
-                title={version.title}
-                subtitle={`${t(id === activeId ? 'versions.active' : `versions.origins.${origin}`)} · ${time}`}
-                trailing={gain === 0 ? undefined : <ScoreDelta points={gain} />}
-                onPress={() => router.push(`/cv-versions/${id}`)}
-              />
-            </AnimatedItem>
+            <ListRow
+              leading={
+                <IconTile text={isScored(version) ? String(atsScore) : '…'} tone={id === activeId ? 'dark' : 'plain'} />
+              }
+              title={version.title}
+              subtitle={`${t(id === activeId ? 'versions.active' : `versions.origins.${origin}`)} · ${time}`}
+              trailing={gain === 0 ? undefined : <ScoreDelta points={gain} />}
+              onPress={() => router.push(`/cv-versions/${id}`)}
+            />
           );
-        })}
-      </ListGroup>
-      {showNextPage && <Button label={t('versions.showMore')} variant="ghost" size="small" onPress={showNextPage} />}
+        }}
+      </PagedList>
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigateBack } from '../../../components/navigateBack';
-import { QueryView } from '../../../components/QueryView';
+import { QueryStatusScreen } from '../../../components/QueryStatusScreen';
 import { Screen } from '../../../components/Screen';
 import { IconButton } from '../../../components/ui';
 import { useApplication, useApplicationWriter } from '../queries';
@@ -27,13 +27,7 @@ export function ApplicationScreen(): ReactElement {
   const [deletedApplication, setDeletedApplication] = useState<Application>();
   const application = query.data ?? deletedApplication;
 
-  if (!application) {
-    return (
-      <Screen>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
+  if (!application) return <QueryStatusScreen title={t('detail.title')} query={query} />;
 
   const deleteApplication = (): void => {
     if (!writer.deleteRecord(application, t('detail.deleted'))) return;

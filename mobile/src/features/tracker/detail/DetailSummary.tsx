@@ -5,12 +5,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, CoachNote, Icon, InlineAlert, StepProgress, Text } from '../../../components/ui';
+import { AdaptiveRow } from '../../../components/ui/AdaptiveRow';
 import { MatchRing } from '../../jobs/MatchRing';
 import { SignalCard } from '../../signals/SignalCard';
 import { formatStatus } from '../labels';
 import { useLinkedJob } from '../queries';
 import { useApplicationAlerts } from '../signalAlerts';
 import type { DetailSectionProps } from './DetailSheets';
+
+const MAX_TITLE_LENGTH = 40;
 
 /** The role, the match, the stage, the coach's note and what needs attention. */
 export function DetailSummary({ application, onOpenSheet }: DetailSectionProps): ReactElement {
@@ -22,12 +25,11 @@ export function DetailSummary({ application, onOpenSheet }: DetailSectionProps):
   const overdueDays = countOverdueDays(application, new Date());
   return (
     <>
-      <View className="flex-row items-center gap-3">
-        <Text role="heading" variant="title" className="flex-1">
+      <AdaptiveRow trailing={job?.isScored && <MatchRing score={job.matchScore} size="small" />}>
+        <Text role="heading" variant={application.role.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
           {application.role || t('unknownRole')}
         </Text>
-        {job?.isScored && <MatchRing score={job.matchScore} size="small" />}
-      </View>
+      </AdaptiveRow>
       <Card variant="filled" className="gap-3" onPress={() => onOpenSheet('stage')}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text weight="semibold">{status}</Text>

@@ -4,25 +4,24 @@ import sortBy from 'lodash/sortBy';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PagedList } from '../../../components/PagedList';
 import { QueryView } from '../../../components/QueryView';
 import { Button, CheckMark, ListGroup, ListRow, playHaptic, Skeleton, Text } from '../../../components/ui';
-import { usePagination } from '../../../components/usePagination';
 import { useLanguage } from '../../../locales';
 import { useCvVersions } from '../../cv-studio/queries';
 import { useApplicationWriter } from '../queries';
 import type { EditorProps } from './useEditForm';
 
+const INITIAL_ROW_COUNT = 10;
+
 /** Lists the CV versions, with those tailored to this job first. */
 export function SentCvEditor({ application, onClose }: EditorProps): ReactElement {
-  const { t } = useTranslation(['tracker', 'cvStudio']);
+  const { t } = useTranslation('tracker');
   const language = useLanguage();
   const writer = useApplicationWriter();
   const versionsQuery = useCvVersions();
   const sentVersion = versionsQuery.data?.find((version) => version.id === application.cvVersionId);
-
-  const { visibleItems, showNextPage } = usePagination(
-    sortBy(versionsQuery.data, ({ jobId }) => jobId === null || jobId !== application.jobId),
-  );
 
   function openScreen(path: string): void {
     onClose();
@@ -37,7 +36,6 @@ export function SentCvEditor({ application, onClose }: EditorProps): ReactElemen
     }
     return (
       <ListRow
-        key={cvVersionId}
         {...{ title, subtitle }}
         role="radio"
         aria-checked={isChecked}
@@ -67,18 +65,20 @@ export function SentCvEditor({ application, onClose }: EditorProps): ReactElemen
         />
       )}
       <QueryView query={versionsQuery} skeleton={<Skeleton variant="row" />}>
-        {() => (
-          <ListGroup role="radiogroup" aria-label={t('cv.title')}>
-            {renderOption(null, t('cv.none'))}
-            {visibleItems.map(({ id, title, createdAt, atsScore }) =>
-              renderOption(id, title, `${formatDate(createdAt, language, 'dayMonthYear')} · ATS ${atsScore}`),
-            )}
-          </ListGroup>
+        {(versions) => (
+          <View role="radiogroup" aria-label={t('cv.title')} className="gap-2">
+            <PagedList
+              items={sortBy(versions, ({ jobId }) => jobId === null || jobId !== application.jobId)}
+              initialCount={INITIAL_ROW_COUNT}
+            >
+              {({ id, title, createdAt, atsScore }) =>
+                renderOption(id, title, `${formatDate(createdAt, language, 'dayMonthYear')} · ATS ${atsScore}`)
+              }
+            </PagedList>
+            <ListGroup>{renderOption(null, t('cv.none'))}</ListGroup>
+          </View>
         )}
       </QueryView>
-      {showNextPage && (
-        <Button label={t('cvStudio:versions.showMore')} variant="ghost" size="small" onPress={showNextPage} />
-      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { PROFILE_TEXTS } from '../../backend/test/factories/profileText.ts';
 import { expect } from '../support/fixtures.ts';
 import { loadMessages } from '../support/messages.ts';
 import { test } from '../support/modelFixtures.ts';
+import { captureLoadingStates } from '../support/screenStates.ts';
 
 test('profile audit', async ({ app, page, model, language, capture, createUser }) => {
   const { profileAudit, common } = loadMessages(language);
@@ -38,4 +39,13 @@ test('locked profile audit', async ({ app, page, language, capture, createUser }
   await app.open('/profile-audit', await createUser());
   await expect(page.getByText(loadMessages(language).profileAudit.locked.title)).toBeVisible();
   await capture('profile-audit/locked');
+});
+
+test('loading, error and read-only', async ({ app, page, language, capture, createUser }) => {
+  const { profileAudit, common } = loadMessages(language);
+  const user = await createUser({ plan: 'standard', deletionRequestedAt: new Date().toISOString() });
+  const screen = { user, path: '/profile-audit', apiPath: '/profile-audits', name: 'profile-audit/state' };
+  await captureLoadingStates({ app, capture }, { ...screen, retryLabel: common.actions.retry });
+  await expect(page.getByRole('button', { name: profileAudit.form.submit })).toBeDisabled();
+  await capture('profile-audit/read-only-no-cv');
 });
