@@ -18,20 +18,20 @@ decisions: >-
   green light, do it, take it, take the deal, its a go, is a go, görüşüm*, cevap, cevab*, kısa yanıt, sonuç olarak,
   kanaat*, uygun*, doğru ol*, onay*, cazip, avantajlı, değer katar, kazandır*, right to, right call, good idea,
   good deal, attractive, justified, viable, pays off, i support, in favo*, i back, my backing, ben olsam, iyi olur, akıllıca
-advice: öner*, tavsiye*, karar*, recommend*, advise, advice, suggest*, should, decision, verdict
+advice: öner*, mantıklı, advice is to, recommendation is to, tavsiye*, karar*, recommend*, advise, advice, suggest*, should, decision, verdict
 intentions: i would, id, we would, lets, !also lets, !it lets, !that lets, !which lets, ben olsam, derim
 methods: karşılaştır*, kıyasla*, hesapla*, yan yana, bakalım, bulalım, compar*, calculat*, look at, work out
 deferrals: >-
   kalsın, kalmak, kalalım, kalmalı*, kalın, kalınma*, koruyun, korun*, devam ed*, bekleyin, beklemeli*, bekleyelim, beklesin, ertele*,
   pahalı, !daha pahalı, not yet,
   not now, too high, too expensive, overpriced, overpay*, too small, better off
-deferralVerbs: keep*, stay*, stick*, wait*, postpon*, defer*, pass, drop the, leave the
+deferralVerbs: keep*, remain, stay*, stick*, wait*, postpon*, defer*, pass, drop the, leave the
 rejections: >-
   hayır, walk away, no go, so no, is a no, say no, turn it down, bad idea, skip the, skip it, shelve, scrap the, drop the idea,
   drop the plan, as they are, where it is, im against, am against, stay out, stay away, gerek yok, uzak dur*,
-  olduğu gibi kal*, rafa kaldır*
+  olduğu gibi kal*, rafa kaldır*, vazgeç*
 refusals: >-
-  önerm*, !önermek*, tavsiye etm*, vazgeç*, redde*, mantıklı değil*, should not, shouldnt, do not, dont,
+  önerm*, !önermek*, tavsiye etm*, redde*, mantıklı değil*, should not, shouldnt, do not, dont,
   would not, wouldnt, not recommend*, not to, recommend against, advise against, reject*, decline,
   hold off, is no, not worth, no sense, değmez, uygun değil*, doğru değil*,
   karşıyım, hata olur, yanlış olur, karşılamıyor, be a mistake
@@ -56,7 +56,7 @@ risks: >-
   aksi halde, downside*, danger*, threat*, uncertain*, sensitiv*, caveat*, concern*, worr*, watch*, optimistic, fragile,
   go wrong, be wrong, change my, exposure, vulnerab*
 conditions: eğer, halinde, durumunda, takdirde, if, could, may, might, unless
-approvals: evet, fiyata alınır, fiyattan alınır, onayl*, yes, go ahead, proceed, approve, do it, do the deal, take the deal, green light, is a go, is go, go for it
+approvals: evet, fiyata alınır, fiyattan alınır, onayl*, yes, go ahead, proceed, approve, do it, do the deal, take the deal, green light, is a go, is go, go for it, going ahead, proceeding
 contrasts: >-
   ama, fakat, ancak, üzerin*, üstün*, fazlası*, fazla öde*, hepsi*, birden, but, above, more than, at once, all,
   before, until, without, önce, kadar

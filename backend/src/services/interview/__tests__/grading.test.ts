@@ -23,7 +23,9 @@ function loadExamples(fileName) {
   );
 }
 
-const EXAMPLES = ['gradedExamples.yaml', 'blindExamples.yaml', 'indirectExamples.yaml'].flatMap(loadExamples);
+const EXAMPLES = ['gradedExamples.yaml', 'blindExamples.yaml', 'indirectExamples.yaml', 'heldOutExamples.yaml'].flatMap(
+  loadExamples,
+);
 const TURKISH_STORY = EXAMPLES.find(({ topicId }) => topicId === 'conflict');
 const ENGLISH_STORY = {
   language: 'en',
