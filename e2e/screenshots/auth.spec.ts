@@ -13,6 +13,9 @@ test('sign-in', async ({ app, page, language, capture }) => {
   await capture('auth/email-invalid');
 
   await page.getByRole('textbox').fill('elif.kaya@example.com');
+  await app.setOffline(true);
+  await capture('auth/email-offline');
+  await app.setOffline(false);
   await page.getByRole('button', { name: auth.email.send }).click();
   await page.getByLabel(auth.code.label).fill('481');
   await capture('auth/code');
@@ -26,4 +29,18 @@ test('unknown route', async ({ app, page, language, capture, createUser }) => {
   await app.open('/unknown-route', await createUser());
   await expect(page.getByText(loadMessages(language).common.notFound.title)).toBeVisible();
   await capture('auth/not-found');
+});
+
+test('crash screen', async ({ app, page, language, capture, createUser }) => {
+  const { common, academy } = loadMessages(language);
+  await page.route('**/academy-weeks', (route) => route.fulfill({ json: { items: [null] } }));
+  await app.open('/academy', await createUser());
+  await expect(page.getByText(common.crash.title)).toBeVisible();
+  await capture('auth/crash');
+
+  expect(app.loggedProblems.splice(0).join()).toContain('TypeError');
+
+  await page.unroute('**/academy-weeks');
+  await page.getByRole('button', { name: common.actions.retry }).click();
+  await expect(page.getByRole('heading', { name: academy.tasks })).toBeVisible();
 });
