@@ -33,7 +33,7 @@ test('Me tab and settings', async ({ app, page, language, capture, createUser })
 
 test('deletion', async ({ app, page, language, capture, createUser }) => {
   const { account, common } = loadMessages(language);
-  await app.open('/me', await createUser());
+  await app.open('/me', await createUser({ email: 'mehmet.abdurrahman.karaosmanoglu@example.org' }));
   await page.getByRole('button', { name: account.settings.title }).click();
   await page.getByRole('button', { name: account.deletion.title }).click();
   await capture('account/deletion');

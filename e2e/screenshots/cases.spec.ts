@@ -21,6 +21,8 @@ test('case list and history', async ({ app, page, language, capture, createUser 
   await page.getByRole('button', { name: cases.title }).nth(1).click();
   await page.getByText(cases.result.strengths).waitFor();
   await capture('cases/result-strong');
+  await page.getByRole('button', { name: cases.deletion.action }).click();
+  await capture('cases/delete');
 });
 
 test('case answer and result', async ({ app, page, model, language, capture, createUser }) => {
@@ -59,4 +61,13 @@ test('locked cases', async ({ app, page, language, capture, createUser }) => {
   await app.open('/cases', await createUser());
   await page.getByText(loadMessages(language).cases.locked.title).waitFor();
   await capture('cases/locked');
+});
+
+test('case of a read-only account', async ({ app, page, language, capture, createUser }) => {
+  await app.open(
+    `/cases/${SAMPLE_CASE_ID}`,
+    await createUser({ plan: 'pro', deletionRequestedAt: new Date().toISOString() }),
+  );
+  await page.getByText(loadMessages(language).cases.answer.fictional).waitFor();
+  await capture('cases/read-only');
 });

@@ -2,6 +2,7 @@ import { DAY_MS, getIstanbulDate } from '@kerteriz/shared/locale';
 import { scheduleExpertSession } from '../../backend/src/services/expert-session/scheduling.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { loadMessages } from '../support/messages.ts';
+import { captureLoadingStates } from '../support/screenStates.ts';
 
 test('expert session', async ({ app, page, backend, language, capture, createUser }) => {
   const { expertSession, billing } = loadMessages(language);
@@ -39,4 +40,22 @@ test('expert session', async ({ app, page, backend, language, capture, createUse
   await expect(page.getByLabel(form.topic)).toBeEmpty();
   await expect(page.getByRole('dialog')).toBeHidden();
   await capture('expert-session/cancelled');
+});
+
+test('expert session states', async ({ app, page, language, capture, createUser }) => {
+  const { expertSession, common } = loadMessages(language);
+  const { form } = expertSession;
+  const screen = { path: '/expert-session', apiPath: '/expert-sessions', name: 'expert-session/state' };
+  const user = await createUser({ plan: 'premium' });
+  await captureLoadingStates({ app, capture }, { ...screen, user, retryLabel: common.actions.retry });
+
+  await page.getByLabel(form.topic).fill(`${form.topicPlaceholder} `.repeat(8));
+  await page.getByLabel(form.preferredTimes).fill(form.preferredTimesPlaceholder);
+  await app.setOffline(true);
+  await capture('expert-session/offline');
+
+  await app.setOffline(false);
+  await page.getByRole('button', { name: form.submit }).click();
+  await expect(page.getByText(expertSession.requestedTitle)).toBeVisible();
+  await capture('expert-session/long-topic');
 });

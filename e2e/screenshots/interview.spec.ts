@@ -4,6 +4,7 @@ import { SAMPLE_ANSWERS } from '../../dev/server/seed/interviewAnswers.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { startRecording } from '../support/interviewDriver.ts';
 import { loadMessages } from '../support/messages.ts';
+import { mockTimeout } from '../support/mockTimeout.ts';
 import { captureLoadingStates } from '../support/screenStates.ts';
 
 /** Each recording takes the next of these; with none left it is inaudible. */
@@ -41,6 +42,8 @@ test('locked and at the limit', async ({ app, page, language, capture, createUse
   await app.open('/interview', await createUser({ plan: 'pro', usage: { voiceMocks: 8 } }));
   await expect(page.getByText(interview.setup.limitTitle)).toBeVisible();
   await capture('interview/at-limit');
+  await app.setOffline(true);
+  await capture('interview/setup-offline');
 });
 
 test('read-only account', async ({ app, page, capture, createUser }) => {
@@ -72,11 +75,7 @@ test('recording', async ({ app, page, context, language, capture, createUser }) 
   await expect(page.getByText(interview.grading.offline)).toBeVisible();
   await capture('interview/grading-offline');
 
-  await page.route(
-    '**/complete',
-    (route) => route.fulfill({ status: 504, json: { error: { code: 'coach_timeout', message: '' } } }),
-    { times: 1 },
-  );
+  await mockTimeout(page, '/complete');
   await app.setOffline(false);
   await expect(page.getByText(common.errors.coach_timeout.title)).toBeVisible();
   await capture('interview/grading-timed-out');

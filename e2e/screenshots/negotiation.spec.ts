@@ -3,6 +3,7 @@ import { seedLogbook } from '../../dev/server/seed/logbook.ts';
 import { seedNegotiation } from '../../dev/server/seed/negotiation.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { loadMessages } from '../support/messages.ts';
+import { mockTimeout } from '../support/mockTimeout.ts';
 import { captureLoadingStates } from '../support/screenStates.ts';
 
 const scrollToHeading = (page, name) =>
@@ -102,4 +103,22 @@ test('locked and long offers', async ({ app, page, language, capture, createUser
   await page.getByRole('button', { name: /^Kuzeydoğu/ }).click();
   await expect(page.getByText(negotiation.batna.reasons)).toBeVisible();
   await capture('negotiation/long-offer');
+});
+
+test('offer form states', async ({ app, page, language, capture, createUser }) => {
+  const { negotiation, common } = loadMessages(language);
+  const submitButton = page.getByRole('button', { name: negotiation.form.submit.offer });
+  await app.open('/negotiation/new', await createUser({ plan: 'pro' }));
+  await page.getByLabel(negotiation.form.company).fill('Karya Tekstil');
+  await page.getByLabel(negotiation.form.monthlyAmount.gross).fill('150000');
+  await capture('negotiation/form-filled');
+
+  await mockTimeout(page, '/offers');
+  await submitButton.click();
+  await expect(page.getByText(common.errors.coach_timeout.title)).toBeVisible();
+  await capture('negotiation/form-timed-out');
+
+  await app.open('/negotiation/new', await createUser({ plan: 'pro', deletionRequestedAt: new Date().toISOString() }));
+  await expect(submitButton).toBeDisabled();
+  await capture('negotiation/form-read-only');
 });

@@ -3,6 +3,7 @@ import { seedLogbook } from '../../dev/server/seed/logbook.ts';
 import { seedPay } from '../../dev/server/seed/pay.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { loadMessages } from '../support/messages.ts';
+import { mockTimeout } from '../support/mockTimeout.ts';
 import { captureLoadingStates } from '../support/screenStates.ts';
 
 test('salary lookup', async ({ app, page, language, capture, createUser }) => {
@@ -44,11 +45,7 @@ test('salary lookup refusals', async ({ app, page, language, capture, createUser
 
   await app.open('/salary', await createUser({ plan: 'standard', usage: { salaryLookups: 50 } }));
   await expect(page.getByText(pay.lookup.intro)).toBeVisible();
-  await page.route(
-    '**/salary-lookups',
-    (route) => route.fulfill({ status: 504, json: { error: { code: 'coach_timeout', message: '' } } }),
-    { times: 1 },
-  );
+  await mockTimeout(page, '/salary-lookups');
   await page.getByRole('button', { name: pay.lookup.submit }).click();
   await capture('pay/timed-out');
   await page.getByRole('button', { name: common.actions.retry }).click();

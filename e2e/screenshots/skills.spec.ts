@@ -15,7 +15,7 @@ test('skills', async ({ app, page, language, capture, createUser }) => {
   await capture('skills/formula');
   await closeSheet(page);
   await page
-    .getByRole('button', { name: /\d (more|beceri daha)/ })
+    .getByRole('button', { name: /\d (more|tane daha)/ })
     .last()
     .click();
   await capture('skills/owned');

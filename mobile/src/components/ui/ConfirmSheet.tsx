@@ -6,6 +6,8 @@ import { Sheet, type SheetProps } from './Sheet';
 
 interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
   confirmLabel: string;
+  /** Replaces "Cancel" where that word would be ambiguous. */
+  cancelLabel?: string;
   onConfirm: () => void;
   isDestructive?: boolean;
   isLoading?: boolean;
@@ -14,6 +16,7 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
 
 export function ConfirmSheet({
   confirmLabel,
+  cancelLabel,
   onConfirm,
   isDestructive,
   isLoading,
@@ -31,7 +34,7 @@ export function ConfirmSheet({
           isLoading={isLoading}
           onPress={onConfirm}
         />
-        <Button label={t('actions.cancel')} variant="secondary" onPress={sheet.onClose} />
+        <Button label={cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={sheet.onClose} />
       </View>
     </Sheet>
   );

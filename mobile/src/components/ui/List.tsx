@@ -6,6 +6,7 @@ import { Icon, type IconGlyph } from './Icon';
 import { IconTile } from './IconTile';
 import { ScalePressable, type ScalePressableProps } from './ScalePressable';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 /** A rounded group of `bg-surface` rows; the gaps between them are the white dividers. */
 export function ListGroup({ className = '', ...props }: ViewProps): ReactElement {
@@ -21,15 +22,23 @@ export interface ListRowContentProps {
   leading?: ReactNode;
   /** Secondary text at the end of the row. */
   value?: string;
+  /** A status. It replaces the chevron, and moves below the text at a large text size. */
+  badge?: ReactNode;
   /** Replaces the chevron of a pressable row; null leaves it out. */
   trailing?: ReactNode;
 }
 
 export function ListRowContent(props: ListRowContentProps): ReactElement {
-  const { title, titleColor, subtitle, icon, iconTone, leading, value, trailing } = props;
+  const { title, titleColor, subtitle, icon, iconTone, leading, value, badge, trailing } = props;
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <Text variant="small" color="secondary" className={isLargeText ? '' : 'max-w-[45%] text-right'}>
+      {value}
+    </Text>
+  ) : null;
   return (
     <>
-      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+      {icon && !isLargeText ? <IconTile icon={icon} tone={iconTone} /> : leading}
       <View className="flex-1">
         <Text weight="medium" color={titleColor}>
           {title}
@@ -39,13 +48,11 @@ export function ListRowContent(props: ListRowContentProps): ReactElement {
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && valueText}
+        {isLargeText && badge ? <View className="mt-1 items-start">{badge}</View> : null}
       </View>
-      {value ? (
-        <Text variant="small" color="secondary" className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+      {!isLargeText && valueText}
+      {!isLargeText && badge ? badge : trailing}
     </>
   );
 }

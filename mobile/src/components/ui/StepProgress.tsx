@@ -17,14 +17,15 @@ export function StepProgress({
   isOnDark,
   className = '',
 }: StepProgressProps): ReactElement {
-  const [completedClass, remainingClass] = isOnDark ? ['bg-primary', 'bg-secondary'] : ['bg-foreground', 'bg-border'];
+  const getStepClass = (index: number): string => {
+    if (index < completedCount) return isOnDark ? 'bg-primary' : 'bg-foreground';
+    if (!isOnDark) return 'bg-border';
+    return index === completedCount ? 'bg-inverse' : 'bg-secondary';
+  };
   return (
     <View accessible role="img" aria-label={label} className={`flex-row gap-1 ${className}`}>
       {Array.from({ length: stepCount }, (_, index) => (
-        <View
-          key={index}
-          className={`h-1.5 flex-1 rounded-full ${index < completedCount ? completedClass : remainingClass}`}
-        />
+        <View key={index} className={`h-1.5 flex-1 rounded-full ${getStepClass(index)}`} />
       ))}
     </View>
   );

@@ -1,3 +1,4 @@
+import { formatDate } from '@kerteriz/shared/locale';
 import { hasFeature, type PlanFeature } from '@kerteriz/shared/plans';
 import { router } from 'expo-router';
 import ChartColumns from 'lucide-react-native/icons/chart-no-axes-column-increasing';
@@ -10,22 +11,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { Badge, IconButton, ListGroup, ListRow, type ListRowProps } from '../../components/ui';
+import { useLanguage } from '../../locales';
 import { useUser } from '../../services/api/accountQueries';
 import { useAcademySummary } from '../academy/queries';
 import { PlanBadge } from '../billing/PlanBadge';
 import { PlanSummaryCard } from '../billing/PlanSummaryCard';
+import { useLogEntries } from '../logbook/queries';
 import { useSkillsSummary } from '../skills/queries';
 import { useUnseenSignalCount } from '../signals/queries';
 import { ProfileHeader } from './ProfileHeader';
 
-interface FeatureRowProps extends Pick<ListRowProps, 'icon' | 'subtitle' | 'trailing'> {
+interface FeatureRowProps extends Pick<ListRowProps, 'icon' | 'subtitle' | 'badge'> {
   name: 'skills' | 'logbook' | 'academy' | 'signals' | 'expertSession';
   href: string;
   /** While the user's plan lacks this feature, a badge names the plan needed. */
   feature?: PlanFeature;
 }
 
-function FeatureRow({ name, href, feature, icon, subtitle, trailing }: FeatureRowProps): ReactElement {
+function FeatureRow({ name, href, feature, icon, subtitle, badge }: FeatureRowProps): ReactElement {
   const { t } = useTranslation('account');
   const { plan } = useUser();
   const isLocked = feature !== undefined && !hasFeature(plan, feature);
@@ -34,13 +37,15 @@ function FeatureRow({ name, href, feature, icon, subtitle, trailing }: FeatureRo
       icon={icon}
       title={t(`me.${name}.title`)}
       subtitle={subtitle ?? t(`me.${name}.subtitle`)}
-      trailing={isLocked ? <PlanBadge feature={feature} /> : trailing}
+      badge={isLocked ? <PlanBadge feature={feature} /> : badge}
       onPress={() => router.push(href)}
     />
   );
 }
 
 export function MeScreen(): ReactElement {
+  const language = useLanguage();
+  const latestEntry = useLogEntries().data?.[0];
   const unseenCount = useUnseenSignalCount();
   const { t } = useTranslation(['account', 'common', 'signals']);
   const settingsButton = (
@@ -52,16 +57,21 @@ export function MeScreen(): ReactElement {
       <PlanSummaryCard />
       <ListGroup>
         <FeatureRow name="skills" icon={ChartColumns} href="/skills" subtitle={useSkillsSummary()} />
-        <FeatureRow name="logbook" icon={NotebookPen} href="/logbook" />
+        <FeatureRow
+          name="logbook"
+          icon={NotebookPen}
+          href="/logbook"
+          subtitle={
+            latestEntry && t('me.logbook.latest', { date: formatDate(latestEntry.date, language, 'dayMonthYear') })
+          }
+        />
         <FeatureRow name="academy" icon={GraduationCap} href="/academy" subtitle={useAcademySummary()} />
         <FeatureRow
           name="signals"
           icon={Radar}
           href="/signals"
           feature="signals"
-          trailing={
-            unseenCount > 0 ? <Badge tone="primary" label={t('signals:unseenCount', { unseenCount })} /> : undefined
-          }
+          badge={unseenCount > 0 && <Badge tone="primary" label={t('signals:unseenCount', { unseenCount })} />}
         />
         <FeatureRow name="expertSession" icon={UserRoundCheck} href="/expert-session" feature="expertSession" />
       </ListGroup>

@@ -29,7 +29,7 @@ export function ProfileHeader(): ReactElement {
         </Text>
       </View>
       <View className="flex-1">
-        <Text variant={name ? 'heading' : 'body'} weight="semibold" numberOfLines={2}>
+        <Text variant={name ? 'heading' : 'body'} weight="semibold" numberOfLines={name ? 2 : 1}>
           {name ?? email}
         </Text>
         {profile && (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, LogoMark, ScreenLayout, Text } from '../../components/ui';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { setAppLanguage, useLanguage } from '../../locales';
 import { LegalLinks } from '../account/LegalLinks';
 import { SocialSignInButtons } from '../social-sign-in/SocialSignInButtons';
@@ -14,7 +15,8 @@ const MIN_ILLUSTRATED_HEIGHT = 720;
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const otherLanguage = useLanguage() === 'tr' ? 'en' : 'tr';
-  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT && !isLargeText;
   return (
     <ScreenLayout
       backdrop={<WelcomeBackdrop />}

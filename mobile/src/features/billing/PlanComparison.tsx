@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { Icon, ListGroup, Section, Text } from '../../components/ui';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { UNMETERED_FEATURES } from './planBenefits';
 
 /** A monthly limit, or whether a feature is included. */
@@ -16,11 +17,12 @@ interface TableRowProps extends ViewProps {
   renderCell: (plan: Plan) => ReactNode;
 }
 
-/** On a narrow screen the cells wrap below the label. */
+/** On a narrow screen or with large text, the cells wrap below the label. */
 function TableRow({ label, selectedPlan, renderCell, ...viewProps }: TableRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row flex-wrap items-center bg-surface p-1.5" {...viewProps}>
-      <View className="grow-[99] basis-[108px]">
+      <View className={isLargeText ? 'w-full' : 'grow-[99] basis-[108px]'}>
         {label !== undefined && (
           <Text variant="small" className="py-1 pl-2">
             {label}
@@ -68,7 +70,7 @@ export function PlanComparison({ selectedPlan }: { selectedPlan: Plan }): ReactE
           aria-hidden
           selectedPlan={selectedPlan}
           renderCell={(plan) => (
-            <Text variant="caption" weight="medium" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="caption" weight="medium" maxFontSizeMultiplier={1.3} numberOfLines={1} adjustsFontSizeToFit>
               {t(`common:plans.${plan}`)}
             </Text>
           )}

@@ -4,9 +4,8 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { OnlineRow } from '../../components/OnlineRow';
-import { Button, ListGroup, Sheet } from '../../components/ui';
+import { ConfirmSheet, ListGroup } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useIsReadOnly } from '../../services/api/accountQueries';
 import { BillingError } from './BillingError';
@@ -28,23 +27,19 @@ function CancelSubscriptionRow({ subscription }: { subscription: Subscription })
           onPress={() => setIsSheetOpen(true)}
         />
       )}
-      <Sheet
+      <ConfirmSheet
         isOpen={isSheetOpen}
         onClose={closeSheet}
         title={t('manage.cancelTitle')}
         message={t('manage.cancelMessage', { date: formatDate(subscription.expiresAt, language, 'dayMonthYear') })}
+        confirmLabel={t('manage.cancelInStore', { store: t(`stores.${subscription.store}`) })}
+        cancelLabel={t('manage.keep')}
+        isDestructive
+        isLoading={cancellation.isPending}
+        onConfirm={() => cancellation.run(subscription.store)}
       >
         <BillingError action={cancellation} />
-        <View className="gap-2">
-          <Button
-            label={t('manage.cancelInStore', { store: t(`stores.${subscription.store}`) })}
-            variant="danger"
-            isLoading={cancellation.isPending}
-            onPress={() => cancellation.run(subscription.store)}
-          />
-          <Button label={t('manage.keep')} variant="secondary" onPress={closeSheet} />
-        </View>
-      </Sheet>
+      </ConfirmSheet>
     </>
   );
 }

@@ -8,7 +8,6 @@ import { useUser } from '../../services/api/accountQueries';
 import { closeUpgradePrompt, useUpgradePrompt, type UpgradeReason } from '../../stores/upgradePrompt';
 import { UpgradeOffer } from './UpgradeOffer';
 import { UsageMeter } from './UsageMeters';
-import { usePurchaseRecovery } from './usePurchaseRecovery';
 
 function findOfferedPlan(reason: UpgradeReason, currentPlan: Plan): Plan | undefined {
   return 'feature' in reason ? getRequiredPlan(reason.feature) : findPlanWithHigherLimit(currentPlan, reason.meter);
@@ -16,7 +15,6 @@ function findOfferedPlan(reason: UpgradeReason, currentPlan: Plan): Plan | undef
 
 /** Mounted once per account. It offers the cheapest plan that lifts a gate or limit, or gives the reset date. */
 export function UpgradeSheet(): ReactElement {
-  usePurchaseRecovery();
   const { t } = useTranslation(['billing', 'common']);
   const language = useLanguage();
   const { plan } = useUser();

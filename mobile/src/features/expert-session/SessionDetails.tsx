@@ -5,10 +5,9 @@ import Target from 'lucide-react-native/icons/target';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ActionError } from '../../components/ActionError';
 import { CoachButton } from '../../components/OnlineButton';
-import { Badge, Button, Card, CoachNote, ListGroup, ListRow, Sheet, Text } from '../../components/ui';
+import { Badge, Button, Card, CoachNote, ConfirmSheet, ListGroup, ListRow, Text } from '../../components/ui';
 import { useOpenLink } from '../../components/useOpenLink';
 import { useLanguage } from '../../locales';
 import { useCancelExpertSession } from './queries';
@@ -24,18 +23,19 @@ function CancelSessionButton({ id }: { id: string }): ReactElement {
   return (
     <>
       <CoachButton label={t('cancel')} variant="secondary" onPress={() => setIsSheetOpen(true)} />
-      <Sheet isOpen={isSheetOpen} onClose={closeSheet} title={t('cancelTitle')} message={t('cancelMessage')}>
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        onClose={closeSheet}
+        title={t('cancelTitle')}
+        message={t('cancelMessage')}
+        confirmLabel={t('cancelConfirm')}
+        cancelLabel={t('keep')}
+        isDestructive
+        isLoading={cancellation.isPending}
+        onConfirm={() => cancellation.run(id)}
+      >
         <ActionError action={cancellation} />
-        <View className="gap-2">
-          <Button
-            label={t('cancelConfirm')}
-            variant="danger"
-            isLoading={cancellation.isPending}
-            onPress={() => cancellation.run(id)}
-          />
-          <Button label={t('keep')} variant="secondary" onPress={closeSheet} />
-        </View>
-      </Sheet>
+      </ConfirmSheet>
     </>
   );
 }
@@ -53,7 +53,7 @@ function StatusCard({ status, scheduledAt, meetingUrl }: ExpertSession): ReactEl
       </Text>
       {status === 'requested' && <Text color="inverse-secondary">{t('requestedMessage')}</Text>}
       {isJoinable && meetingUrl !== null && (
-        <Button label={t('join')} icon={Video} onPress={() => openLink(meetingUrl)} />
+        <Button label={t('join')} icon={Video} size="small" onPress={() => openLink(meetingUrl)} />
       )}
     </Card>
   );

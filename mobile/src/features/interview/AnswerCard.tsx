@@ -24,16 +24,16 @@ export function AnswerCard({ turn, grade, turnIndex }: AnswerCardProps): ReactEl
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Card className="gap-3">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1 gap-1">
-          <Text role="heading" weight="semibold">
+      <View className="gap-1">
+        <View className="flex-row items-center gap-3">
+          <Text role="heading" weight="semibold" className="flex-1">
             {t('verdict.answerTitle', { number: turnIndex + 1, topic: turn.topic[language] })}
           </Text>
-          <Text variant="small" color="secondary">
-            {turn.question}
-          </Text>
+          <ScoreRing score={grade.score} label={t('verdict.answerScore')} size="small" />
         </View>
-        <ScoreRing score={grade.score} label={t('verdict.answerScore')} size="small" />
+        <Text variant="small" color="secondary">
+          {turn.question}
+        </Text>
       </View>
 
       {grade.critiques.slice(0, isExpanded ? undefined : 1).map(({ label, quote, fix }) => (

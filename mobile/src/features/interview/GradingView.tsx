@@ -1,49 +1,27 @@
 import type { MockSession } from '@kerteriz/shared/interview';
-import { formatList } from '@kerteriz/shared/locale';
-import MicOff from 'lucide-react-native/icons/mic-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { ActionError } from '../../components/ActionError';
-import { Button, InlineAlert, ScreenLayout, Text } from '../../components/ui';
-import { useLanguage } from '../../locales';
+import { Button, CompassDial, IconTile, ScreenLayout, Text } from '../../components/ui';
 import { useIsOnline } from '../../services/connectivity';
 import { colors } from '../../theme';
+import { InaudibleAlert } from './InaudibleAlert';
 import { useCompleteSession } from './queries';
 import { VoiceGlow } from './VoiceGlow';
+
+const IDLE_PHASE_TILES = {
+  offline: { icon: CloudOff, tone: 'dark' },
+  failed: { icon: Hourglass, tone: 'warning' },
+} as const;
 
 interface GradingViewProps {
   session: MockSession;
   isUploading: boolean;
   onReopenTurns: (turnIndexes: number[]) => void;
   onClose: () => void;
-}
-
-function InaudibleAlert({
-  session,
-  onReopenTurns,
-  onSkip,
-}: Pick<GradingViewProps, 'session' | 'onReopenTurns'> & { onSkip: () => void }): ReactElement {
-  const { t } = useTranslation('interview');
-  const turnIndexes = session.turns.flatMap(({ status }, index) => (status === 'inaudible' ? index : []));
-  const numbers = formatList(
-    turnIndexes.map((index) => String(index + 1)),
-    useLanguage(),
-  );
-  return (
-    <InlineAlert icon={MicOff} title={t('grading.inaudibleTitle', { numbers })} message={t('grading.inaudibleMessage')}>
-      {session.turns.some(({ status }) => status === 'answered') && (
-        <Button label={t('grading.skip')} variant="secondary" size="small" className="grow" onPress={onSkip} />
-      )}
-      <Button
-        label={t('grading.answerAgain')}
-        variant="dark"
-        size="small"
-        className="grow"
-        onPress={() => onReopenTurns(turnIndexes)}
-      />
-    </InlineAlert>
-  );
 }
 
 /** Requests the verdict as soon as every answer has reached the server. */
@@ -76,9 +54,16 @@ export function GradingView({ session, isUploading, onReopenTurns, onClose }: Gr
     >
       <View className="grow" />
       <View role="status" aria-live="polite" className="items-center gap-3">
-        {(phase === 'uploading' || phase === 'grading') && (
-          <ActivityIndicator aria-hidden size="large" color={colors.foreground} />
-        )}
+        <View className="items-center justify-center">
+          <CompassDial size={104} />
+          <View className="absolute">
+            {phase === 'uploading' || phase === 'grading' ? (
+              <ActivityIndicator aria-hidden size="large" color={colors.foreground} />
+            ) : (
+              <IconTile {...IDLE_PHASE_TILES[phase]} />
+            )}
+          </View>
+        </View>
         <Text role="heading" variant="title" className="text-center">
           {t(`grading.${phase}`)}
         </Text>

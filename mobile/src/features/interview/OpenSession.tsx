@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHardwareBack } from '../../components/useHardwareBack';
 import { useAccount } from '../../services/session/useAccount';
+import { getAnswerDraftName } from './answerDrafts';
 import { ExitSheet } from './ExitSheet';
 import { GradingView } from './GradingView';
 import { MicrophoneGate } from './MicrophoneGate';
@@ -55,7 +56,7 @@ export function OpenSession({ session }: { session: MockSession }): ReactElement
       onAnswer: queueAnswer,
     } as const;
     if (session.mode === 'text' || isTyping) {
-      return <TextQuestion key={turnIndex} {...question} draftName={`interview.${sessionId}.${turnIndex}`} />;
+      return <TextQuestion key={turnIndex} {...question} draftName={getAnswerDraftName(sessionId, turnIndex)} />;
     }
     const textMode = { sessionId, hasAnswers, onTypeRemainingAnswers: () => setIsTyping(true) };
     return <MicrophoneGate {...question} language={session.language} textMode={textMode} />;

@@ -16,7 +16,7 @@ export function QuestionPrompt({ turn, variant }: { turn: MockTurn; variant: 'ti
       </Text>
       <View className="flex-row flex-wrap justify-center gap-1.5">
         {CRITERIA_BY_KIND[turn.kind].map((id) => (
-          <Badge key={id} size={variant === 'title' ? 'large' : 'small'} label={t(`criteria.${id}`)} />
+          <Badge key={id} label={t(`criteria.${id}`)} />
         ))}
       </View>
     </View>

@@ -16,6 +16,7 @@ import { FormTextField, useSchemaForm } from '../../components/forms';
 import { CoachButton } from '../../components/OnlineButton';
 import { Screen } from '../../components/Screen';
 import { Field, SegmentedControl, SelectField, type ChoiceGroupProps } from '../../components/ui';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { useLanguageChoices } from '../../components/useLanguageChoices';
 import { useLanguage } from '../../locales';
 import { useStartSession } from './queries';
@@ -34,8 +35,9 @@ interface SetupViewProps {
 }
 
 function SegmentedField<Value extends string>(props: ChoiceGroupProps<Value>): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Field label={props.label} className="grow basis-36">
+    <Field label={props.label} className={isLargeText ? 'w-full' : 'grow basis-36'}>
       <SegmentedControl {...props} />
     </Field>
   );

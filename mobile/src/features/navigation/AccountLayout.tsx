@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useSession } from '../../services/session/SessionProvider';
 import { AccountContext } from '../../services/session/useAccount';
 import { SettingsEffects } from '../account/SettingsEffects';
+import { PurchaseRecovery } from '../billing/PurchaseRecovery';
 import { UpgradeSheet } from '../billing/UpgradeSheet';
 import { CvPrefetcher } from '../cv-studio/CvPrefetcher';
 import { AnswerUploader } from '../interview/AnswerUploader';
@@ -24,6 +25,7 @@ export function AccountLayout(): ReactElement {
         <BottomSheetModalProvider>
           <Stack screenOptions={STACK_OPTIONS} screenLayout={renderScreenScope} />
           <UpgradeSheet />
+          <PurchaseRecovery />
           <SettingsEffects />
           <OfflinePrefetcher />
           <CvPrefetcher />

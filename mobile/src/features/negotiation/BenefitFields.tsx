@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormTextField } from '../../components/forms';
 import { ChipGroup, Field, ListGroup, SwitchRow } from '../../components/ui';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { AmountField } from '../pay/AmountField';
 import { CollapsibleFields } from './CollapsibleFields';
 import type { OfferFormControl } from './offerForm';
@@ -34,6 +35,7 @@ export function BenefitFields({ control }: { control: OfferFormControl }): React
   const amountType = useWatch({ control, name: 'amountType' });
   const { field: insurance } = useController({ control, name: 'hasHealthInsurance' });
   const { errors } = useFormState({ control });
+  const allowanceClassName = useIsLargeText() ? 'w-full' : 'grow basis-40';
   const hasError = Boolean(errors.annualBonus ?? errors.monthlyMealCard ?? errors.monthlyTransport ?? errors.benefits);
   return (
     <CollapsibleFields
@@ -49,9 +51,19 @@ export function BenefitFields({ control }: { control: OfferFormControl }): React
         counts={range(MONTHS_PER_YEAR, MAX_PAYMENTS_PER_YEAR + 1)}
       />
       <AmountField control={control} name="annualBonus" label={t(`form.annualBonus.${amountType}`)} />
-      <View className="flex-row gap-2">
-        <AmountField control={control} name="monthlyMealCard" label={t('form.monthlyMealCard')} className="flex-1" />
-        <AmountField control={control} name="monthlyTransport" label={t('form.monthlyTransport')} className="flex-1" />
+      <View className="flex-row flex-wrap gap-x-2 gap-y-3">
+        <AmountField
+          control={control}
+          name="monthlyMealCard"
+          label={t('form.monthlyMealCard')}
+          className={allowanceClassName}
+        />
+        <AmountField
+          control={control}
+          name="monthlyTransport"
+          label={t('form.monthlyTransport')}
+          className={allowanceClassName}
+        />
       </View>
       <ListGroup>
         <SwitchRow title={t('package.healthInsurance')} isOn={insurance.value} onChange={insurance.onChange} />

@@ -6,12 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from '../../components/ui';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { useLanguage } from '../../locales';
 import { SERIES_STROKES, type OfferPair } from './ComparisonChart';
 import { formatMonthName, formatSalary } from './formatting';
 import { PACKAGE_COMPONENTS } from './PackageCard';
 
-const MAX_CELL_FONT_SCALE = 1.2;
+const MAX_CELL_FONT_SCALE = 1.4;
 
 interface ComparisonRowProps {
   label: string;
@@ -24,12 +25,13 @@ interface ComparisonRowProps {
 /** Highlights the higher value. Draws nothing when both values are 0. */
 function ComparisonRow({ label, offers, getValue, formatValue }: ComparisonRowProps): ReactElement | null {
   const language = useLanguage();
+  const isStacked = useIsLargeText();
   const values = offers.map(getValue);
   if (values.every((value) => value === 0)) return null;
   const formatCell = formatValue ?? ((amount) => (amount > 0 ? formatLira(amount, language) : '–'));
   return (
-    <View accessible className="flex-row items-center gap-1 border-t border-border py-1.5">
-      <Text variant="caption" color="secondary" className="w-[26%]">
+    <View accessible className="flex-row flex-wrap items-center gap-1 border-t border-border py-1.5">
+      <Text variant="caption" color="secondary" className={isStacked ? 'w-full' : 'w-[26%]'}>
         {label}
       </Text>
       {values.map((value, index) => {
@@ -52,9 +54,10 @@ function ComparisonRow({ label, offers, getValue, formatValue }: ComparisonRowPr
 
 function ComparisonHeader({ offers }: { offers: OfferPair }): ReactElement {
   const language = useLanguage();
+  const isStacked = useIsLargeText();
   return (
     <View className="flex-row gap-1 pb-2">
-      <View className="w-[26%]" />
+      {!isStacked && <View className="w-[26%]" />}
       {offers.map((offer, index) => (
         <View key={offer.id} accessible className="flex-1 items-center gap-0.5">
           <Svg width={29} height={8}>

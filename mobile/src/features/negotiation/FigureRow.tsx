@@ -13,7 +13,12 @@ export function FigureRow({
 }): ReactElement {
   return (
     <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-      <Text variant="small" color={isTotal ? 'foreground' : 'secondary'} weight={isTotal ? 'semibold' : 'regular'}>
+      <Text
+        variant="small"
+        color={isTotal ? 'foreground' : 'secondary'}
+        weight={isTotal ? 'semibold' : 'regular'}
+        className="shrink"
+      >
         {label}
       </Text>
       <Text variant={isTotal ? 'heading' : 'small'} weight="semibold">

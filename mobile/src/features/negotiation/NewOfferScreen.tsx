@@ -4,13 +4,13 @@ import { isOpenOffer, type OfferTerms } from '@kerteriz/shared/negotiation';
 import type { Application } from '@kerteriz/shared/tracker';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import pick from 'lodash/pick';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionError } from '../../components/ActionError';
 import { useSchemaForm } from '../../components/forms';
 import { CoachButton } from '../../components/OnlineButton';
 import { QueryStatusScreen } from '../../components/QueryStatusScreen';
-import { CoachNote, playHaptic } from '../../components/ui';
+import { playHaptic } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useHasFeature } from '../../services/api/accountQueries';
 import { useRecords } from '../../services/sync/useRecords';
@@ -29,7 +29,7 @@ function useStatedAlternatives(kind: OfferTerms['kind']): Partial<OfferTerms> {
   return kind === 'offer' ? pick(latestOffer, 'currentSalary', 'canKeepSearching') : {};
 }
 
-function NewOfferForm({ knownTerms, intro }: { knownTerms: KnownTerms; intro?: ReactNode }): ReactElement {
+function NewOfferForm({ knownTerms, note }: { knownTerms: KnownTerms; note?: string }): ReactElement {
   const { t } = useTranslation('negotiation');
   const { kind, applicationId } = knownTerms;
   const initialValues = buildOfferFormValues({ ...useStatedAlternatives(kind), ...knownTerms }, useLanguage());
@@ -43,7 +43,7 @@ function NewOfferForm({ knownTerms, intro }: { knownTerms: KnownTerms; intro?: R
     <OfferFormLayout
       title={t(`form.titles.${kind}`)}
       form={form}
-      intro={intro}
+      note={note ?? t('form.offerIntro')}
       onSubmit={create.run}
       renderFooter={(submitForm) => (
         <>
@@ -68,10 +68,7 @@ function NewRaiseForm(): ReactElement {
       })
     : t('form.raiseWithoutHistory');
   return (
-    <NewOfferForm
-      knownTerms={{ kind: 'raise', amountType: 'net', monthlyAmount: salary?.amount ?? 0 }}
-      intro={<CoachNote text={note} />}
-    />
+    <NewOfferForm knownTerms={{ kind: 'raise', amountType: 'net', monthlyAmount: salary?.amount ?? 0 }} note={note} />
   );
 }
 

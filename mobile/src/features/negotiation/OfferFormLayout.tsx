@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { FormTextField, type SchemaForm } from '../../components/forms';
 import { OptionalDateField } from '../../components/forms/OptionalDateField';
 import { Screen } from '../../components/Screen';
-import { playHaptic, useToast, type ScreenScrollView } from '../../components/ui';
+import { CoachNote, playHaptic, useToast, type ScreenScrollView } from '../../components/ui';
 import { AmountField } from '../pay/AmountField';
 import { AlternativeFields } from './AlternativeFields';
 import { AmountTypeField } from './AmountTypeField';
@@ -30,12 +30,13 @@ function DeadlineField({ control }: { control: OfferFormControl }): ReactElement
 interface OfferFormLayoutProps {
   title: string;
   form: SchemaForm<OfferFormValues, OfferTerms>;
-  intro?: ReactNode;
+  /** The coach's words above the fields. */
+  note?: string;
   onSubmit: (terms: OfferTerms) => void;
   renderFooter: (submitForm: () => void) => ReactNode;
 }
 
-export function OfferFormLayout({ title, form, intro, onSubmit, renderFooter }: OfferFormLayoutProps): ReactElement {
+export function OfferFormLayout({ title, form, note, onSubmit, renderFooter }: OfferFormLayoutProps): ReactElement {
   const { t } = useTranslation('negotiation');
   const showToast = useToast();
   const scrollRef = useRef<ScreenScrollView>(null);
@@ -52,7 +53,7 @@ export function OfferFormLayout({ title, form, intro, onSubmit, renderFooter }: 
       scrollRef={scrollRef}
       footer={renderFooter(() => void form.handleSubmit(onSubmit, reportErrors)())}
     >
-      {intro}
+      {note !== undefined && <CoachNote text={note} />}
       <FormTextField control={control} name="company" label={t('form.company')} autoCapitalize="words" />
       {kind === 'offer' && (
         <FormTextField control={control} name="role" label={t('form.role')} autoCapitalize="words" />

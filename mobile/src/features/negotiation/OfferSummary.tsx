@@ -29,7 +29,7 @@ export function OfferSummary({ offer }: { offer: Offer }): ReactElement {
         </View>
       </View>
       <OfferBadges offer={offer} />
-      <View className="mt-2 flex-row items-center justify-between gap-2">
+      <View className="mt-2 flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="small" color="secondary" className="shrink">
           {formatBandQuery(offer.band, language)}
         </Text>

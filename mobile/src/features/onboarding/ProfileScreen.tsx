@@ -8,6 +8,7 @@ import { CoachButton } from '../../components/OnlineButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { playHaptic, SelectField, Text, useToast } from '../../components/ui';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { useLanguage } from '../../locales';
 import { useDraft } from '../../services/storage/useDraft';
 import { CITY_CHOICES, getFunctionChoices } from '../pay/careerChoices';
@@ -26,6 +27,7 @@ interface AnswerFieldsProps {
 function AnswerFields({ answers, onChange }: AnswerFieldsProps): ReactElement {
   const { t } = useTranslation(['onboarding', 'pay', 'common']);
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const yearChoices = useYearChoices();
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-3">
@@ -45,7 +47,7 @@ function AnswerFields({ answers, onChange }: AnswerFieldsProps): ReactElement {
       />
       <SelectField
         label={t('pay:query.city')}
-        className="grow basis-48"
+        className={isLargeText ? 'w-full' : 'grow basis-48'}
         options={CITY_CHOICES}
         value={answers.city}
         onChange={(city) => onChange({ city })}

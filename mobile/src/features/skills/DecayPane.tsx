@@ -51,7 +51,7 @@ export function DecayPane({ skills, onEdit }: { skills: Skill[]; onEdit: (id: st
               <ListRowContent
                 title={skill.name}
                 subtitle={t('decay.lastUsed', { date: formatDate(skill.lastUsed, language, 'monthYear') })}
-                trailing={
+                badge={
                   <Badge
                     icon={Hourglass}
                     tone="warning"

@@ -5,6 +5,7 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListGroup, ListRow, Text, TextField } from '../../components/ui';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { useLanguage } from '../../locales';
 import { formatFactor, formatGapScore } from './formatting';
 import { typedFactorsSchema, type SkillFormInput, type SkillFormOutput } from './formSchema';
@@ -19,11 +20,12 @@ function FactorField({ control, prefill, name }: FactorFieldsProps & { name: key
   const { t } = useTranslation('skills');
   const prefilledText = formatFactor(prefill[name], useLanguage());
   const { field, fieldState } = useController({ control, name });
+  const isLargeText = useIsLargeText();
   const isWeekCount = name === 'weeksToBridge';
   const isEstimate = !field.value && prefill.estimatedFactors.includes(name);
   return (
     <TextField
-      className="min-w-20 flex-1"
+      className={isLargeText ? 'w-full' : 'min-w-20 flex-1'}
       label={t(`factors.${name}`)}
       hint={t(isEstimate ? 'form.estimate' : 'form.ownValue')}
       error={fieldState.invalid ? t(isWeekCount ? 'form.invalidWeeks' : 'form.invalidFraction') : undefined}

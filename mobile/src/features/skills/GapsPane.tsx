@@ -52,7 +52,7 @@ export function GapsPane({ skills, onEdit, onShowDecay }: GapsPaneProps): ReactE
                     ? t('decay.lastUsed', { date: formatDate(lastUsed, language, 'monthYear') })
                     : t('decay.noDate')
                 }
-                trailing={pendingIds.has(id) ? <PendingBadge /> : undefined}
+                badge={pendingIds.has(id) && <PendingBadge />}
                 onPress={() => onEdit(id)}
               />
             )}

@@ -13,21 +13,23 @@ import { useLanguage } from '../../locales';
 import { generateId } from '../../services/generateId';
 import { useSaveSkill } from './useSaveSkill';
 
-function MarketSkillStatus({ item, skills }: { item: MarketSkill; skills: Skill[] }): ReactElement {
+function MarketSkillRow({ item, skills }: { item: MarketSkill; skills: Skill[] }): ReactElement {
   const { t } = useTranslation('skills');
   const saveSkill = useSaveSkill();
   const skill = skills.find(({ keywordId, name }) => keywordId === item.keywordId || name === item.name);
-  if (skill?.isGap) return <Badge tone="plain" label={t('market.gap')} />;
-  if (skill) return <Badge icon={Check} tone="success" label={t('market.owned')} />;
+  const row = { icon: TrendingUp, title: item.name };
+  if (skill?.isGap) return <ListRow {...row} badge={<Badge tone="plain" label={t('market.gap')} />} />;
+  if (skill) return <ListRow {...row} badge={<Badge icon={Check} tone="success" label={t('market.owned')} />} />;
 
   function addGap(): void {
     if (saveSkill({ id: generateId(), fields: { name: item.name, isGap: true }, prefill: item })) playHaptic('accept');
   }
-  return (
+  const addButton = (
     <View className="-my-0.5">
       <IconButton icon={Plus} variant="plain" label={t('market.add', { name: item.name })} onPress={addGap} />
     </View>
   );
+  return <ListRow {...row} trailing={addButton} />;
 }
 
 export function MarketPane({ market, skills }: { market: SkillMarket; skills: Skill[] }): ReactElement {
@@ -53,12 +55,7 @@ export function MarketPane({ market, skills }: { market: SkillMarket; skills: Sk
             {market.items
               .filter(({ source }) => source.name === name)
               .map((item) => (
-                <ListRow
-                  key={item.keywordId}
-                  icon={TrendingUp}
-                  title={item.name}
-                  trailing={<MarketSkillStatus item={item} skills={skills} />}
-                />
+                <MarketSkillRow key={item.keywordId} item={item} skills={skills} />
               ))}
           </ListGroup>
         </Section>

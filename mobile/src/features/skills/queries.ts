@@ -10,6 +10,7 @@ import {
   type Skill,
   type SkillMarket,
 } from '@kerteriz/shared/skills';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../services/api/useApiQuery';
 import { useRecords, type QueryState } from '../../services/sync/useRecords';
@@ -29,6 +30,8 @@ export function useGapEstimate(name: string, skill: Skill | undefined): GapFacto
   const { data } = useApiQuery<GapFactors>(`/skill-estimate?name=${encodeURIComponent(validName ?? '')}`, {
     enabled: validName !== undefined && !isUnchanged,
     gcTime: 0,
+    // Otherwise the factors would return to their defaults at each keystroke.
+    placeholderData: keepPreviousData,
   });
   return isUnchanged ? skill : (data ?? DEFAULT_GAP_FACTORS);
 }

@@ -3,7 +3,7 @@ import type * as tr from '../tr';
 export const account: typeof tr.account = {
   me: {
     skills: { title: 'Skills', subtitle: 'Gaps, fading and rising skills' },
-    logbook: { title: 'Logbook', subtitle: 'Pay, titles, courses, certificates' },
+    logbook: { title: 'Logbook', subtitle: 'Pay, titles, courses, certificates', latest: 'Latest: {{date}}' },
     academy: { title: 'Academy', subtitle: 'First CV to first offer in 12 weeks' },
     signals: { title: 'Company signals', subtitle: 'Filings and layoff news' },
     expertSession: { title: 'Expert session', subtitle: 'One to one, once a year' },

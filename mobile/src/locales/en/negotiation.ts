@@ -81,6 +81,7 @@ export const negotiation: typeof tr.negotiation = {
     amountType: 'Amount type',
     amountTypes: { gross: 'Gross', net: 'Net' },
     monthlyAmount: { gross: 'Monthly gross salary', net: 'Monthly net salary' },
+    offerIntro: 'The company and the salary are enough. I will work out your net pay and what to ask for.',
     raiseHistory:
       'I will calculate your inflation loss from your logged salaries. The latest is {{amount}} net, {{date}}.',
     raiseWithoutHistory:

@@ -1,7 +1,11 @@
 export const account = {
   me: {
     skills: { title: 'Beceriler', subtitle: 'Eksikler, körelenler, yükselenler' },
-    logbook: { title: 'Kariyer defteri', subtitle: 'Maaş, unvan, eğitim ve sertifikalar' },
+    logbook: {
+      title: 'Kariyer defteri',
+      subtitle: 'Maaş, unvan, eğitim ve sertifikalar',
+      latest: 'Son kayıt: {{date}}',
+    },
     academy: { title: 'Akademi', subtitle: 'İlk CV’den ilk teklife 12 hafta' },
     signals: { title: 'Şirket sinyalleri', subtitle: 'Küçülme, yatırım ve atamalar' },
     expertSession: { title: 'Uzman görüşmesi', subtitle: 'Yılda bir kez, bire bir' },

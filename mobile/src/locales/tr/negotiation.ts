@@ -77,6 +77,7 @@ export const negotiation = {
     amountType: 'Tutar türü',
     amountTypes: { gross: 'Brüt', net: 'Net' },
     monthlyAmount: { gross: 'Aylık brüt maaş', net: 'Aylık net maaş' },
+    offerIntro: 'Şirketi ve maaşı yazmanız yeter. Elinize ne geçeceğini ve ne isteyeceğinizi ben hesaplarım.',
     raiseHistory:
       'Enflasyon kaybını defterdeki maaş geçmişinizden hesaplayacağım. Son kayıt: net {{amount}}, {{date}}.',
     raiseWithoutHistory: 'Bugünkü maaşınızı yazın. Son zammınızı deftere eklerseniz enflasyon kaybını da hesaplarım.',

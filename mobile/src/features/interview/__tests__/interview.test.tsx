@@ -156,3 +156,35 @@ it("plays a saved verdict from the app's API address, on a silenced phone, after
   expect(audio.player.replace).toHaveBeenCalledWith({ uri: `${app.services.apiUrl}/a.mp3` });
   expect(audio.setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: true, allowsRecording: false });
 });
+
+async function submitTypedAnswer(text) {
+  await fireEvent.changeText(await screen.findByLabelText('Your answer'), text);
+  await pressButton('Send answer');
+}
+
+it('returns a rejected typed answer to its field', async () => {
+  const app = await createInterviewApp(buildMockSession({ mode: 'text' }));
+  app.api.setError(`PUT ${PATH}/turns/0`, 'validation_failed');
+  await app.launch(URL);
+  await screen.findByLabelText('Your answer');
+  await app.setOnline(false);
+  await submitTypedAnswer('Last spring');
+  await screen.findByText('Second question?');
+
+  await app.setOnline(true);
+
+  expect(await screen.findByDisplayValue('Last spring')).toBeOnTheScreen();
+});
+
+it('asks before sign-out discards an unsent answer', async () => {
+  const app = await createInterviewApp(buildMockSession({ mode: 'text' }));
+  app.api.setError(`PUT ${PATH}/turns/0`, 'service_unavailable');
+  await app.launch(URL);
+  await submitTypedAnswer('Last spring');
+  await screen.findByText('Second question?');
+  await app.launch('/settings');
+
+  await pressButton(/^Sign out/);
+
+  expect(await screen.findByText(/1 change has not reached the server/)).toBeOnTheScreen();
+});

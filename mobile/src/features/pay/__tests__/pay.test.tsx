@@ -55,3 +55,15 @@ it('says when the payroll year is not the current one', async () => {
 
   expect(await screen.findByText(/it uses the 2024 tax brackets/)).toBeOnTheScreen();
 });
+
+it('drops a failed lookup when another band is opened', async () => {
+  const { api } = await openSalaryScreen({ bands: [buildPayBand({ grade: 'G5' })] });
+  api.setError('POST /salary-lookups', 'coach_timeout');
+  await fireEvent.press(await screen.findByRole('button', { name: 'Show the band' }));
+  await screen.findByRole('button', { name: 'Try again' });
+
+  await fireEvent.press(screen.getByRole('button', { name: /^City:/ }));
+  await fireEvent.press(await screen.findByText('Ankara'));
+
+  expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+});

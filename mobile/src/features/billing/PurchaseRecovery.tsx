@@ -6,7 +6,7 @@ import { useAccount } from '../../services/session/useAccount';
 import { useBilling, useIsStoreConfigured } from './queries';
 
 /** Delivers interrupted and late-approved purchases: at start, on foreground, on reconnect and on a store event. */
-export function usePurchaseRecovery(): void {
+export function PurchaseRecovery(): null {
   const billing = useBilling();
   const isStoreConfigured = useIsStoreConfigured();
   const { queryClient, userAtSignIn } = useAccount();
@@ -31,4 +31,5 @@ export function usePurchaseRecovery(): void {
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [billing, isStoreConfigured, queryClient, userAtSignIn]);
+  return null;
 }
