@@ -30,6 +30,8 @@ const TURKISH_ORDINAL_PATTERN = /^\d{1,2}\. ?\p{Ll}/u;
 const CALENDAR_YEAR_PATTERN = /^(19[5-9]|20[0-4])\d$/;
 
 function listUnitForms(phrase: string): string[] {
+  // Without its `e`, which is a Turkish case ending, `the` would be the ordinal suffix.
+  if (phrase === 'the') return [];
   return [
     phrase,
     ...CASE_ENDING_PATTERNS.map((pattern) => phrase.replace(pattern, '')).filter((form) => form.length > 1),

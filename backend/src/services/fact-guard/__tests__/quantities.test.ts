@@ -42,3 +42,7 @@ it('reads any formatted amount back', () => {
     }),
   );
 });
+
+it('does not read "the" as an ordinal suffix', () => {
+  expect(findQuantities('at a multiple of 6 the value')).toMatchObject([{ value: 6, unit: 'count', text: '6' }]);
+});
