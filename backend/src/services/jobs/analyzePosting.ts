@@ -1,7 +1,8 @@
 import type { Province } from '@kerteriz/shared/career';
 import { MAX_POSTING_LENGTH, workModelSchema } from '@kerteriz/shared/jobs';
+import { foldTextPreservingOffsets } from '@kerteriz/shared/text';
 import { createClause, splitClauses } from './clauses.ts';
-import { CUES, foldCharacters } from './cues.ts';
+import { CUES } from './cues.ts';
 import { POSTING_TOPICS, type PostingAnalysis, type PostingFacts } from './postingAnalysis.ts';
 import { extractConditions } from './postingConditions.ts';
 import { extractPostingKeywords } from './postingKeywords.ts';
@@ -41,7 +42,7 @@ export function analyzePosting(postingText: string): PostingAnalysis {
   const clauses = splitClauses(sections);
   const names = detectNames(sections);
   const text = sections.map((section) => section.text).join('\n');
-  const foldedText = foldCharacters(text);
+  const foldedText = foldTextPreservingOffsets(text);
   return {
     ...names,
     keywords: extractPostingKeywords([...clauses, createClause(names.role, 'duties')]).filter(

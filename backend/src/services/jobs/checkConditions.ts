@@ -1,10 +1,10 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { JobCondition } from '@kerteriz/shared/jobs';
 import type { Language } from '@kerteriz/shared/locale';
-import { truncateText } from '@kerteriz/shared/text';
+import { foldTextPreservingOffsets, truncateText } from '@kerteriz/shared/text';
 import { JOB_CONDITION_MESSAGES, type JobConditionMessages } from '../../locales/jobConditions.ts';
 import { getKeyword } from '../keywords/index.ts';
-import { CUES, foldCharacters } from './cues.ts';
+import { CUES } from './cues.ts';
 import { findCvDegree } from './cvDegree.ts';
 import { countExperienceMonths } from './experienceMonths.ts';
 import { findCvLanguageLevels } from './languageLevel.ts';
@@ -86,9 +86,12 @@ function checkStatement(
     .filter(({ section }) => !['experience', 'projects', 'education'].includes(section))
     .map((line, index, all) => (line.kind === 'heading' ? `${line.text}: ${all[index + 1]?.text ?? ''}` : line.text))
     .flatMap((text) => text.split(/[|;·•]|[.,] (?=\p{L}{3})/u))
-    .findLast((text) => CUES.conditions[kind].test(foldCharacters(text)));
+    .findLast((text) => CUES.conditions[kind].test(foldTextPreservingOffsets(text)));
   if (!statement) return {};
-  return { isMet: evaluate(foldCharacters(statement)), finding: truncateText(statement.trim(), MAX_FINDING_LENGTH) };
+  return {
+    isMet: evaluate(foldTextPreservingOffsets(statement)),
+    finding: truncateText(statement.trim(), MAX_FINDING_LENGTH),
+  };
 }
 
 function hasCompletedService(foldedText: string): boolean | undefined {

@@ -1,4 +1,5 @@
-import { CUES, foldCharacters, type SectionKind } from './cues.ts';
+import { foldTextPreservingOffsets } from '@kerteriz/shared/text';
+import { CUES, type SectionKind } from './cues.ts';
 import type { Section } from './sections.ts';
 
 /** One sentence or list item of a posting. */
@@ -24,7 +25,7 @@ const MAX_MARKER_DISTANCE = 200;
 
 /** Splits list items that lost their line breaks, such as "İngilizce bilenErkek adaylar için". */
 function splitJoinedItems(text: string): string[] {
-  const foldedText = foldCharacters(text);
+  const foldedText = foldTextPreservingOffsets(text);
   const itemStarts = [...text.matchAll(CAPITALIZED_WORD_PATTERN)]
     .map(({ index }) => index)
     .filter((index) => {
@@ -36,7 +37,7 @@ function splitJoinedItems(text: string): string[] {
 }
 
 export function createClause(text: string, section: SectionKind): Clause {
-  const foldedText = foldCharacters(text);
+  const foldedText = foldTextPreservingOffsets(text);
   const isListedRequirement =
     (section === 'requirements' || section === 'preferred') && !CUES.clauses.duty.test(foldedText);
   const isRequirement = isListedRequirement || CUES.clauses.requirement.test(foldedText);

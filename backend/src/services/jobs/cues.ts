@@ -1,6 +1,4 @@
 import { workModelSchema } from '@kerteriz/shared/jobs';
-import { foldText } from '@kerteriz/shared/text';
-import memoize from 'lodash/memoize.js';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
 import { DEGREE_LEVELS, LANGUAGE_LEVELS, POSTING_TOPICS } from './postingAnalysis.ts';
@@ -15,7 +13,7 @@ function createGroupSchema<const Name extends string>(names: readonly Name[]): z
   return z.record(z.enum(names), wordStartPatternSchema);
 }
 
-/** Patterns over text from `foldCharacters`. All but the headings match only at the start of a word. */
+/** Patterns over text from `foldTextPreservingOffsets`. All but the headings match only at the start of a word. */
 export const CUES = loadContent(
   'jobs/cues.yaml',
   z.object({
@@ -57,10 +55,3 @@ export const CUES = loadContent(
     cv: createGroupSchema(['unfinishedDegree', 'militaryDone', 'militaryPending', 'negation', 'restriction']),
   }),
 );
-
-const foldCharacter = memoize((character: string) => foldText(character).charAt(0) || character);
-
-/** Folds `text` like `foldText`, but keeps every character at its index. */
-export function foldCharacters(text: string): string {
-  return text.replace(/[\u00a0-\u017f]/g, (character) => foldCharacter(character)).toLowerCase();
-}

@@ -1,9 +1,10 @@
 import { groupCvEntries, type CvEntry, type CvLine } from '@kerteriz/shared/cv';
-import { CUES, foldCharacters } from './cues.ts';
+import { foldTextPreservingOffsets } from '@kerteriz/shared/text';
+import { CUES } from './cues.ts';
 import { DEGREE_LEVELS, type DegreeLevel } from './postingAnalysis.ts';
 
 function findLevel(lines: CvLine[]): DegreeLevel | undefined {
-  const foldedText = foldCharacters(lines.map(({ text }) => text).join('\n'));
+  const foldedText = foldTextPreservingOffsets(lines.map(({ text }) => text).join('\n'));
   const levels = DEGREE_LEVELS.filter((level) => CUES.degrees[level].test(foldedText));
   // A university's name implies a bachelor's degree unless the entry names an associate programme.
   return levels.includes('associate') ? 'associate' : levels.at(-1);
@@ -11,7 +12,9 @@ function findLevel(lines: CvLine[]): DegreeLevel | undefined {
 
 function isUnfinished({ period, lines }: CvEntry, now: Date): boolean {
   if (period && (period.end === null || new Date(period.end) > now)) return true;
-  return lines.some(({ kind, text }) => kind !== 'bullet' && CUES.cv.unfinishedDegree.test(foldCharacters(text)));
+  return lines.some(
+    ({ kind, text }) => kind !== 'bullet' && CUES.cv.unfinishedDegree.test(foldTextPreservingOffsets(text)),
+  );
 }
 
 /** Returns the highest finished degree in a CV, and whether another one is unfinished. */

@@ -1,6 +1,7 @@
 import { groupCvEntries, type CvLine } from '@kerteriz/shared/cv';
+import { foldTextPreservingOffsets } from '@kerteriz/shared/text';
 import range from 'lodash/range.js';
-import { CUES, foldCharacters } from './cues.ts';
+import { CUES } from './cues.ts';
 
 function getMonthIndex(date: Date): number {
   return date.getUTCFullYear() * 12 + date.getUTCMonth();
@@ -12,7 +13,7 @@ export function countExperienceMonths(lines: CvLine[], now: Date): number | unde
   if (entries.length === 0) return undefined;
 
   const monthIndexes = entries.flatMap(({ title, period }) => {
-    if (!period || CUES.names.internRole.test(foldCharacters(title?.text ?? ''))) return [];
+    if (!period || CUES.names.internRole.test(foldTextPreservingOffsets(title?.text ?? ''))) return [];
     const endIndex = Math.min(getMonthIndex(new Date(period.end ?? now)), getMonthIndex(now));
     return range(getMonthIndex(new Date(period.start)), endIndex + 1, 1);
   });

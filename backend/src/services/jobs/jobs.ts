@@ -6,8 +6,8 @@ import pick from 'lodash/pick.js';
 import { getOnlyRow } from '../../db/connection.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { ApiError } from '../../errors.ts';
 import { findLatestVersionRow } from '../cv-studio/versions.ts';
+import { assertCanCreateRecord } from '../sync/recordLimit.ts';
 import { buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { analyzePosting } from './analyzePosting.ts';
 import { checkConditions } from './checkConditions.ts';
@@ -57,6 +57,15 @@ function buildJobDetail({ user: { language }, getNow }: UserContext, row: JobRow
   };
 }
 
+/** Loads the active CV once, for matching any number of jobs. */
+export async function createJobMatcher(
+  context: UserContext,
+): Promise<(row: Omit<JobRow, 'postingText'>) => MatchedJob> {
+  const cvLines = await loadCvLines(context);
+  const findEvidence = createEvidenceFinder(cvLines);
+  return (row) => buildMatchedJob(row, findEvidence(row.keywords), cvLines.length > 0);
+}
+
 /** Returns the user's jobs, newest first, matched against the active CV. */
 export async function listJobs(context: UserContext): Promise<MatchedJob[]> {
   const rows = await context.db
@@ -64,11 +73,7 @@ export async function listJobs(context: UserContext): Promise<MatchedJob[]> {
     .from(jobs)
     .where(buildOwnerFilter(context, jobs))
     .orderBy(desc(jobs.createdAt), jobs.id);
-  if (rows.length === 0) return [];
-
-  const cvLines = await loadCvLines(context);
-  const findEvidence = createEvidenceFinder(cvLines);
-  return rows.map((row) => buildMatchedJob(row, findEvidence(row.keywords), cvLines.length > 0));
+  return rows.length === 0 ? [] : rows.map(await createJobMatcher(context));
 }
 
 /** Returns one job matched against the active CV, or throws `not_found`. */
@@ -82,11 +87,7 @@ export async function createJob(
   { postingText, sourceUrl }: CreateJobRequest,
 ): Promise<JobDetail> {
   const { db, user, idempotencyKey } = context;
-  if ((await db.$count(jobs, buildOwnerFilter(context, jobs))) >= MAX_JOB_COUNT) {
-    throw new ApiError('payload_too_large', `job is limited to ${MAX_JOB_COUNT} records per user`, {
-      reason: 'record_limit',
-    });
-  }
+  await assertCanCreateRecord(context, jobs, MAX_JOB_COUNT);
   const rows = await db
     .insert(jobs)
     .values({

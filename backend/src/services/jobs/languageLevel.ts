@@ -1,7 +1,8 @@
 import type { CvLine } from '@kerteriz/shared/cv';
+import { foldTextPreservingOffsets } from '@kerteriz/shared/text';
 import minBy from 'lodash/minBy.js';
 import { findKeywords, type KeywordMatch } from '../keywords/index.ts';
-import { CUES, foldCharacters } from './cues.ts';
+import { CUES } from './cues.ts';
 import { LANGUAGE_LEVELS, type LanguageLevel } from './postingAnalysis.ts';
 
 const MAX_LEVEL_DISTANCE = 50;
@@ -26,14 +27,15 @@ export function findLanguageLevel(foldedText: string, { start, end }: KeywordMat
 export function findCvLanguageLevels(lines: CvLine[], keywordId: string): (LanguageLevel | undefined)[] {
   return lines.flatMap(({ text }, index) => {
     const nextLine = lines[index + 1];
-    const nextText = nextLine?.section === 'languages' ? foldCharacters(nextLine.text) : '';
+    const nextText = nextLine?.section === 'languages' ? foldTextPreservingOffsets(nextLine.text) : '';
     const namesOtherLanguage =
       /turk(?:ce|ish)/.test(nextText) || findKeywords(nextText).some(({ keyword }) => keyword.category === 'language');
     return findKeywords(text)
       .filter(({ keyword }) => keyword.id === keywordId)
       .map(
         (match) =>
-          findLanguageLevel(foldCharacters(text), match) ?? (namesOtherLanguage ? undefined : findFirstLevel(nextText)),
+          findLanguageLevel(foldTextPreservingOffsets(text), match) ??
+          (namesOtherLanguage ? undefined : findFirstLevel(nextText)),
       );
   });
 }

@@ -1,8 +1,8 @@
 import { findProvince } from '@kerteriz/shared/career';
 import { MAX_JOB_NAME_LENGTH } from '@kerteriz/shared/jobs';
-import { splitWords } from '@kerteriz/shared/text';
+import { foldTextPreservingOffsets, splitWords } from '@kerteriz/shared/text';
 import { findKeywords } from '../keywords/index.ts';
-import { CUES, foldCharacters } from './cues.ts';
+import { CUES } from './cues.ts';
 import type { Section } from './sections.ts';
 
 const MAX_NAME_WORD_COUNT = 9;
@@ -38,19 +38,19 @@ const COMPANY_PATTERNS = [
 
 /** Removes the words before a name, and the second copy of a name that a page printed twice. */
 function trimName(phrase: string, leadInPattern: RegExp): string {
-  const name = phrase.slice(leadInPattern.exec(foldCharacters(phrase))?.[0].length);
+  const name = phrase.slice(leadInPattern.exec(foldTextPreservingOffsets(phrase))?.[0].length);
   const firstHalf = name.slice(0, (name.length - 1) / 2);
   return name === `${firstHalf} ${firstHalf}` ? firstHalf : name;
 }
 
 /** Removes a heading that ran into the name after it: "TOROS GIDA Toros Gıda A.Ş.". */
 function removeRepeatedHeading(name: string): string {
-  return name.slice(/^(.{1,60}) (?=\1\b)/.exec(foldCharacters(name))?.[0].length);
+  return name.slice(/^(.{1,60}) (?=\1\b)/.exec(foldTextPreservingOffsets(name))?.[0].length);
 }
 
 /** Returns false for a phrase that also holds a slogan or a second name. */
 function isSingleName(name: string): boolean {
-  const [firstWord = '', ...otherWords] = foldCharacters(name).split(' ');
+  const [firstWord = '', ...otherWords] = foldTextPreservingOffsets(name).split(' ');
   if (otherWords.includes(firstWord) || INNER_LEGAL_FORM_PATTERN.test(name)) return false;
   return LEGAL_FORM_PATTERN.test(name) || otherWords.length < MAX_TRADE_NAME_WORD_COUNT;
 }
@@ -64,7 +64,7 @@ function isShortName(text: string): boolean {
 }
 
 function isRoleName(text: string): boolean {
-  const foldedText = foldCharacters(text);
+  const foldedText = foldTextPreservingOffsets(text);
   // "Uzmanı" alone is the end of a title whose start is not capitalized.
   const isFragment = /^[a-z]+[iu]$/.test(foldedText) && !foldedText.endsWith('ci');
   return isShortName(text) && !isFragment && !text.includes(':') && ROLE_END_PATTERN.test(foldedText);
@@ -76,13 +76,15 @@ function isCompanyName(text: string): boolean {
   const isSkill = findKeywords(text).some(
     ({ start, end, keyword }) => end - start === text.length && keyword.category !== 'tool',
   );
-  return !isLocation && !isSkill && !CUES.names.notCompany.test(foldCharacters(text));
+  return !isLocation && !isSkill && !CUES.names.notCompany.test(foldTextPreservingOffsets(text));
 }
 
 /** Reads the top card of a job site, where the role has its own line and the company is next to it. */
 function readTopCard(introduction: string): { role?: string; company?: string } {
   const lines = introduction.split('\n').flatMap((line) => line.replace(/ [·•|] .*/, '').trim() || []);
-  const roleIndex = lines.findIndex((line) => isRoleName(line) && !CUES.names.roleBefore.test(foldCharacters(line)));
+  const roleIndex = lines.findIndex(
+    (line) => isRoleName(line) && !CUES.names.roleBefore.test(foldTextPreservingOffsets(line)),
+  );
   if (roleIndex < 0) return {};
   const company = [LOGO_CAPTION_PATTERN.exec(introduction)?.[1], lines[roleIndex + 1], lines[roleIndex - 1]].find(
     (line) => line !== undefined && isCompanyName(line) && !/ \p{Ll}{4}/u.test(line),
@@ -93,8 +95,8 @@ function readTopCard(introduction: string): { role?: string; company?: string } 
 function findRoleInProse(text: string): string | undefined {
   return [...text.matchAll(PHRASE_PATTERN)].find(({ 0: phrase, index }) => {
     if (!isRoleName(phrase)) return false;
-    const before = foldCharacters(text.slice(Math.max(0, index - CONTEXT_LENGTH), index));
-    const after = foldCharacters(text.slice(index + phrase.length, index + phrase.length + CONTEXT_LENGTH));
+    const before = foldTextPreservingOffsets(text.slice(Math.max(0, index - CONTEXT_LENGTH), index));
+    const after = foldTextPreservingOffsets(text.slice(index + phrase.length, index + phrase.length + CONTEXT_LENGTH));
     const isQuoted = /["“‘'] ?$/.test(before) && /^ ?["”’']/.test(after);
     return isQuoted || ROLE_BEFORE_PATTERN.test(before) || ROLE_AFTER_PATTERN.test(after);
   })?.[0];
@@ -102,7 +104,7 @@ function findRoleInProse(text: string): string | undefined {
 
 function findCompanyInProse(text: string): string | undefined {
   // A recruitment agency names itself and hides the employer.
-  if (CUES.topics.agency.test(foldCharacters(text))) return undefined;
+  if (CUES.topics.agency.test(foldTextPreservingOffsets(text))) return undefined;
   return COMPANY_PATTERNS.values()
     .flatMap((pattern) => text.matchAll(pattern))
     .map(([, phrase = '']) => removeRepeatedHeading(trimName(phrase, COMPANY_LEAD_IN_PATTERN)).replace(/ Ailesi$/, ''))

@@ -1,5 +1,6 @@
+import { foldTextPreservingOffsets } from '@kerteriz/shared/text';
 import sortBy from 'lodash/sortBy.js';
-import { CUES, foldCharacters, SECTION_KINDS, type SectionKind } from './cues.ts';
+import { CUES, SECTION_KINDS, type SectionKind } from './cues.ts';
 
 export interface Section {
   kind: SectionKind;
@@ -22,7 +23,7 @@ function isHeading(text: string, { start, end }: Heading): boolean {
 }
 
 function findHeadings(text: string): Heading[] {
-  const foldedText = foldCharacters(text);
+  const foldedText = foldTextPreservingOffsets(text);
   const candidates = SECTION_KINDS.flatMap((kind) =>
     [...foldedText.matchAll(CUES.headings[kind])].map(({ 0: phrase, index }) => ({
       kind,

@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '@kerteriz/shared/locale';
-import { foldText, splitWords } from '@kerteriz/shared/text';
+import { foldText, foldTextPreservingOffsets, splitWords } from '@kerteriz/shared/text';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import { isFirstPerson } from '../coach/firstPerson.ts';
 import { isQuantified } from '../cv-studio/scoring/quantification.ts';
 import { PHRASES, termListSchema } from '../cv-studio/wording/lexicon.ts';
 import { createTermMatcher, splitSentences } from '../cv-studio/wording/sentences.ts';
-import { CUES, foldCharacters } from '../jobs/cues.ts';
+import { CUES } from '../jobs/cues.ts';
 import { findKeywords, type Keyword } from '../keywords/index.ts';
 
 /** What the checks measure in one section. */
@@ -41,7 +41,7 @@ export function findCliches(text: string): string[] {
 }
 
 export function hasRoleNoun(text: string): boolean {
-  return CUES.names.roleNoun.test(foldCharacters(text));
+  return CUES.names.roleNoun.test(foldTextPreservingOffsets(text));
 }
 
 export function hasContactInvitation(text: string): boolean {
