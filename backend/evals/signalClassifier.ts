@@ -1,6 +1,7 @@
 import { globSync } from 'node:fs';
 import path from 'node:path';
-import { readCsvTable } from '../src/readCsvTable.ts';
+import { z } from 'zod';
+import { readCsvRows } from '../src/csv/readCsvRows.ts';
 import { classifyTitle, getSignalType } from '../src/services/signals/classifyTitle.ts';
 import type { Evaluation } from './evaluation.ts';
 
@@ -10,11 +11,11 @@ export const evaluateSignalClassifier: Evaluation = async (directory) => {
   const [fileName] = globSync('**/filings-labelled.csv', { cwd: directory });
   if (!fileName) return null;
 
-  const results = readCsvTable(path.join(directory, fileName), ['title', 'label'])
-    .filter(({ cells }) => cells.label !== 'ambiguous')
-    .map(({ cells }) => ({
-      isRisk: RISK_LABELS.includes(cells.label),
-      isFlagged: getSignalType(classifyTitle(cells.title)) === 'layoff',
+  const results = readCsvRows(path.join(directory, fileName), z.object({ title: z.string(), label: z.string() }))
+    .filter((row) => row.label !== 'ambiguous')
+    .map((row) => ({
+      isRisk: RISK_LABELS.includes(row.label),
+      isFlagged: getSignalType(classifyTitle(row.title)) === 'layoff',
     }));
   const formatFlaggedCount = (isRisk: boolean): string => {
     const group = results.filter((result) => result.isRisk === isRisk);

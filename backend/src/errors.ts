@@ -21,6 +21,16 @@ export class ApiError extends Error {
 /** An error that the operator can fix. Commands print its message as one line, with no stack trace. */
 export class OperatorError extends Error {}
 
+/** Another server answered with an error status. It is in `code`, because the logger omits messages. */
+export class HttpStatusError extends Error {
+  readonly code: number;
+
+  constructor(status: number) {
+    super(`The server answered with status ${status}`);
+    this.code = status;
+  }
+}
+
 /** Parses client input, or throws `national_id_detected` or `validation_failed` naming the field. */
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);

@@ -1,3 +1,4 @@
+import { typedJobFunctionSchema } from '@kerteriz/shared/career';
 import { onboardingAnswersSchema, onboardingProfileSchema } from '@kerteriz/shared/onboarding';
 import { requireFound } from '../errors.ts';
 import { findOnboardingProfile, saveOnboardingProfile } from '../services/onboarding/profiles.ts';
@@ -15,7 +16,7 @@ export const onboardingRoutes: Route[] = [
     method: 'put',
     path: '/onboarding-profile',
     summary: 'Stores the answers. Edits recalculate the pay band at most three times a month.',
-    body: onboardingAnswersSchema,
+    body: onboardingAnswersSchema.extend({ function: typedJobFunctionSchema }),
     response: onboardingProfileSchema,
     handle: (context, { body }) => saveOnboardingProfile(context, body),
   }),

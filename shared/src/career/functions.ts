@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Localized } from '../locale/index.ts';
+import { foldText } from '../text/index.ts';
 
 export const JOB_FUNCTION_LABELS = {
   finance: { tr: 'Finans', en: 'Finance' },
@@ -23,3 +24,15 @@ export const JOB_FUNCTION_LABELS = {
 export type JobFunction = keyof typeof JOB_FUNCTION_LABELS;
 export const JOB_FUNCTIONS = Object.keys(JOB_FUNCTION_LABELS) as JobFunction[];
 export const jobFunctionSchema = z.enum(JOB_FUNCTIONS);
+
+function findJobFunction(name: string): JobFunction | undefined {
+  const foldName = (text: string): string => foldText(text).replace(/[\s_-]/g, '');
+  const foldedName = foldName(name);
+  return JOB_FUNCTIONS.find((id) => [id, ...Object.values(JOB_FUNCTION_LABELS[id])].map(foldName).includes(foldedName));
+}
+
+/** Also accepts a label, and ignores case, diacritics and word separators. */
+export const typedJobFunctionSchema = z
+  .string()
+  .overwrite((name) => findJobFunction(name) ?? name)
+  .pipe(jobFunctionSchema);

@@ -1,19 +1,17 @@
-import { GRADES, gradeSchema, jobFunctionSchema } from '@kerteriz/shared/career';
+import { GRADES } from '@kerteriz/shared/career';
 import { getIstanbulMonth } from '@kerteriz/shared/locale';
 import { adjustForInflation, calculateMinimumNet, type PriceIndexEntry } from '@kerteriz/shared/pay';
-import { foldText } from '@kerteriz/shared/text';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { parseISO } from 'date-fns/parseISO';
 import groupBy from 'lodash/groupBy.js';
-import snakeCase from 'lodash/snakeCase.js';
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
-import { z } from 'zod';
+import { readCsvRows } from '../../csv/readCsvRows.ts';
 import { acquireTransactionLock } from '../../db/connection.ts';
 import { payDatasets } from '../../db/schema/pay.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { OperatorError } from '../../errors.ts';
-import { amountCellSchema, indexCellSchema, monthCellSchema, readCsvRows, readYamlFile } from './importFiles.ts';
+import { bandRowSchema, indexRowSchema } from './importRows.ts';
 import {
   loadImportedDatasets,
   loadPayData,
@@ -22,29 +20,10 @@ import {
   type PayData,
 } from './payData.ts';
 import { isStrictlyIncreasing, payrollYearsSchema } from './payrollYears.ts';
+import { readYamlFile } from './readYamlFile.ts';
 
 /** A larger monthly change means a typing error or an index with another base year. */
 const MAX_MONTHLY_INDEX_CHANGE = 0.25;
-
-const indexRowSchema = z.object({ month: monthCellSchema, value: indexCellSchema });
-
-const bandRowSchema = z.object({
-  function: z
-    .string()
-    .transform((name) => snakeCase(foldText(name)))
-    .pipe(jobFunctionSchema),
-  grade: z.string().toUpperCase().pipe(gradeSchema),
-  low: amountCellSchema,
-  typical: amountCellSchema,
-  high: amountCellSchema,
-  month: monthCellSchema,
-  source: z
-    .string()
-    .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' '))
-    .min(1)
-    .max(200),
-  sample_size: z.union([z.literal(''), amountCellSchema.pipe(z.int())], 'must be an integer or blank').optional(),
-});
 
 interface DatasetImport<Name extends keyof ImportedDatasets> {
   name: Name;

@@ -41,7 +41,8 @@ async function loadWatchList(context: UserContext): Promise<WatchList> {
 }
 
 function buildSignal(row: typeof signals.$inferSelect, watchList: WatchList, language: Language): Signal {
-  const isSubject = ({ companyKey }: WatchedCompany): boolean => row.subjectKeys.includes(companyKey);
+  const isSubject = ({ companyKeys }: WatchedCompany): boolean =>
+    companyKeys.some((key) => row.subjectKeys.includes(key));
   const isInSector = ({ sectorId }: WatchedCompany): boolean => row.subjectKeys.includes(getSectorKey(sectorId ?? ''));
   const follows = watchList.follows.filter((follow) => isSubject(follow) || isInSector(follow));
   const openApplications = watchList.openApplications.filter(isSubject);
@@ -86,8 +87,8 @@ async function selectSignals(
 /** Returns the signals of followed companies and their sectors: recent risks first and routine notices last. */
 export async function listSignals(context: UserContext): Promise<Signal[]> {
   const watchList = await loadWatchList(context);
-  const subjectKeys = watchList.follows.flatMap(({ companyKey, sectorId }) =>
-    sectorId ? [companyKey, getSectorKey(sectorId)] : companyKey,
+  const subjectKeys = watchList.follows.flatMap(({ companyKeys, sectorId }) =>
+    sectorId ? [...companyKeys, getSectorKey(sectorId)] : companyKeys,
   );
   return selectSignals(context, watchList, subjectKeys);
 }
@@ -96,6 +97,6 @@ export async function listSignals(context: UserContext): Promise<Signal[]> {
 export async function listSignalAlerts(context: UserContext): Promise<Signal[]> {
   if (!hasFeature(context.user.plan, 'signals')) return [];
   const watchList = await loadWatchList(context);
-  const subjectKeys = [...watchList.follows, ...watchList.openApplications].map(({ companyKey }) => companyKey);
+  const subjectKeys = [...watchList.follows, ...watchList.openApplications].flatMap(({ companyKeys }) => companyKeys);
   return selectSignals(context, watchList, subjectKeys, buildAlertFilter(context));
 }

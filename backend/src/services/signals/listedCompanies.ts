@@ -1,8 +1,9 @@
 import path from 'node:path';
 import { capitalizeFirstLetter, toLowerCase } from '@kerteriz/shared/text';
 import sortBy from 'lodash/sortBy.js';
+import { z } from 'zod';
+import { readCsvRows } from '../../csv/readCsvRows.ts';
 import { CONTENT_DIRECTORY } from '../../loadContent.ts';
-import { readCsvTable } from '../../readCsvTable.ts';
 import { foldWords, listNamePrefixes, normalizeCompanyName } from './companyNames.ts';
 
 const MAX_SEARCH_RESULT_COUNT = 8;
@@ -24,20 +25,18 @@ function formatLegalName(legalName: string): string {
   );
 }
 
-const COMPANIES = readCsvTable(path.join(CONTENT_DIRECTORY, 'signals/listed-companies.csv'), [
-  'name',
-  'tickers',
-  'sector',
-  'brands',
-]).map(({ cells }): ListedCompany => {
-  const brands = cells.brands.split('|').filter(Boolean);
+const COMPANIES_PATH = path.join(CONTENT_DIRECTORY, 'signals/listed-companies.csv');
+const companyRowSchema = z.object({ name: z.string(), tickers: z.string(), sector: z.string(), brands: z.string() });
+
+const COMPANIES = readCsvRows(COMPANIES_PATH, companyRowSchema).map((row): ListedCompany => {
+  const brands = row.brands.split('|').filter(Boolean);
   return {
-    key: `listed:${normalizeCompanyName(cells.name)}`,
-    displayName: brands[0] ?? formatLegalName(cells.name),
-    tickers: cells.tickers.split(' '),
-    sectorId: cells.sector || undefined,
+    key: `listed:${normalizeCompanyName(row.name)}`,
+    displayName: brands[0] ?? formatLegalName(row.name),
+    tickers: row.tickers.split(' '),
+    sectorId: row.sector || undefined,
     hasBrand: brands.length > 0,
-    names: [cells.name, ...brands].map(normalizeCompanyName),
+    names: [row.name, ...brands].map(normalizeCompanyName),
   };
 });
 

@@ -1,7 +1,9 @@
 import { getIstanbulDate } from '@kerteriz/shared/locale';
 import { DomUtils, parseDocument, parseFeed } from 'htmlparser2';
 import type { Dependencies } from '../../dependencies.ts';
-import { sourceItemSchema, storeSignals, type SourceItem } from './storeSignals.ts';
+import { HttpStatusError } from '../../errors.ts';
+import { sourceItemSchema, type SourceItem } from './sourceItem.ts';
+import { storeSignals } from './storeSignals.ts';
 
 const FEED_TIMEOUT_MS = 15_000;
 const MAX_FEED_BYTES = 5 * 1024 * 1024;
@@ -9,9 +11,7 @@ const MAX_FEED_ITEM_COUNT = 1000;
 
 async function downloadFeed(url: string): Promise<string> {
   const response = await fetch(url, { signal: AbortSignal.timeout(FEED_TIMEOUT_MS) });
-  if (!response.ok || !response.body) {
-    throw Object.assign(new Error(`The feed answered ${response.status}`), { code: `HTTP_${response.status}` });
-  }
+  if (!response.ok || !response.body) throw new HttpStatusError(response.status);
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   for await (const chunk of response.body) {

@@ -1,34 +1,14 @@
 import { hash } from 'node:crypto';
-import { calendarDateSchema, webUrlSchema } from '@kerteriz/shared/api';
 import type { Signal } from '@kerteriz/shared/signals';
 import chunk from 'lodash/chunk.js';
-import { z } from 'zod';
+import { acquireTransactionLock } from '../../db/connection.ts';
 import { signals } from '../../db/schema/signals.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { foldWords } from './companyNames.ts';
+import type { SourceItem } from './sourceItem.ts';
 import { classifyFiling, classifyHeadline } from './subjectKeys.ts';
 
 const INSERT_BATCH_SIZE = 1000;
-
-const lineSchema = z
-  .string()
-  .max(1000)
-  .overwrite((text) =>
-    text
-      .toWellFormed()
-      .replace(/[\s\p{Cc}]+/gu, ' ')
-      .trim(),
-  );
-
-export const sourceItemSchema = z.object({
-  date: calendarDateSchema,
-  title: lineSchema.min(1),
-  sourceUrl: lineSchema.pipe(webUrlSchema),
-  /** Empty when the company has to be found in the title. */
-  company: lineSchema.default(''),
-  tickerCode: lineSchema.default(''),
-});
-export type SourceItem = z.infer<typeof sourceItemSchema>;
 
 function buildRow({
   date,
@@ -58,6 +38,8 @@ export function storeSignals(
 ): Promise<number> {
   const createdAt = getNow().toISOString();
   return db.transaction(async (transaction) => {
+    // Two feeds with the same items in another order would deadlock on the unique indexes.
+    await acquireTransactionLock(transaction, 'signals');
     let storedCount = 0;
     for (const batch of chunk(items, INSERT_BATCH_SIZE)) {
       const rows = batch.map((item) => ({ ...buildRow(item), origin, createdAt }));

@@ -1,5 +1,5 @@
 import { classifyTitle, type SignalTopic } from './classifyTitle.ts';
-import { listNamePrefixes, normalizeCompanyName } from './companyNames.ts';
+import { foldWords, listNamePrefixes, normalizeCompanyName } from './companyNames.ts';
 import { findCompanyByFullName, findCompanyByName, findCompanyByTicker, findListedCompany } from './listedCompanies.ts';
 import { findSectorIds, getSectorKey, hasTrendMarker } from './sectors.ts';
 
@@ -12,7 +12,7 @@ const TICKER_PATTERN = /(?<=\()[A-Z0-9]{3,6}(?=\))|^[A-Z0-9]{4,6}(?=:| \p{Ll})/g
 const AFFILIATE_WORD_PATTERN = /^(yatirim|portfoy|faktoring|sigorta|emeklilik|yayinlari|vakfi|universitesi|spor)\b/;
 
 export interface CompanyKeys {
-  companyKey: string;
+  companyKeys: string[];
   sectorId: string | undefined;
 }
 
@@ -21,21 +21,26 @@ export interface ClassifiedItem {
   subjectKeys: string[];
 }
 
+/** Links a follow and a filing by a ticker that the bundled list lacks, such as that of a new listing. */
+function listTickerKeys(tickerCode?: string | null): string[] {
+  const ticker = foldWords(tickerCode ?? '');
+  return /^\w{3,6}$/.test(ticker) ? [`ticker:${ticker}`] : [];
+}
+
 /** Returns the keys under which signals about a followed or tracked company are stored. */
 export function resolveCompanyKeys(name: string, tickerCode?: string | null): CompanyKeys {
   const listedCompany = findListedCompany(name, tickerCode);
-  if (listedCompany)
-    return { companyKey: listedCompany.key, sectorId: listedCompany.sectorId ?? findSectorIds(name)[0] };
-  return { companyKey: normalizeCompanyName(name), sectorId: findSectorIds(name)[0] };
+  return {
+    companyKeys: [listedCompany?.key ?? normalizeCompanyName(name), ...listTickerKeys(tickerCode)],
+    sectorId: listedCompany?.sectorId ?? findSectorIds(name)[0],
+  };
 }
 
 export function classifyFiling(title: string, company: string, tickerCode: string): ClassifiedItem {
   const name = normalizeCompanyName(company);
   const listedCompany = findListedCompany(company, tickerCode);
-  return {
-    topic: classifyTitle(title),
-    subjectKeys: listedCompany ? [listedCompany.key, name] : [name, ...listNamePrefixes(name)],
-  };
+  const nameKeys = listedCompany ? [listedCompany.key, name] : [name, ...listNamePrefixes(name)];
+  return { topic: classifyTitle(title), subjectKeys: [...nameKeys.filter(Boolean), ...listTickerKeys(tickerCode)] };
 }
 
 /** Returns the names that may start at each word of `run`, longest first. */

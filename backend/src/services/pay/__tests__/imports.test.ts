@@ -37,12 +37,13 @@ it('uses an imported payroll year', async () => {
   expect((await runImport('import-payroll', JSON.stringify([parameters]))).payroll).toEqual(parameters);
 });
 
-it.each(['month,value\n2026-12,143.5', '\ufeffTÜFE\r\n\r\nMONTH;Value\r\n01.12.2026;143,5\r\n;\r\n'])(
-  'extends the price index from %j',
-  async (text) => {
-    expect((await runImport('import-cpi', text)).priceIndex.items.at(-1)).toEqual({ month: '2026-12', value: 143.5 });
-  },
-);
+it.each([
+  'month,value\n2026-12,143.5',
+  'month,"food, drink",value,housing\n2026-12,141,143.5,150',
+  '\ufeffTÜFE\r\n\r\nMONTH;Value\r\n01.12.2026;143,5\r\n;\r\n',
+])('extends the price index from %j', async (text) => {
+  expect((await runImport('import-cpi', text)).priceIndex.items.at(-1)).toEqual({ month: '2026-12', value: 143.5 });
+});
 
 it('replaces an estimate with imported bands, adjusted for the province', async () => {
   const payData = await runImport('import-pay-bands', BANDS_CSV);
@@ -56,6 +57,8 @@ it('replaces an estimate with imported bands, adjusted for the province', async 
 
 it.each([
   ['import-cpi', 'Line 3, value "n/a"', 'month,value\n2026-12,143.5\n2027-01,n/a'],
+  ['import-cpi', 'value more than once', 'month,value,Value\n2026-12,143,144'],
+  ['import-cpi', 'Line 2 has 3 cells', 'month,value,\n2026-12,143,5'],
   ['import-cpi', 'use base 2025 = 100', 'month,value\n2026-12,4560'],
   ['import-cpi', 'between 2026-11 and 2027-01', 'month,value\n2027-01,150'],
   ['import-cpi', 'more than one entry for 2026-12', 'month,value\n2026-12,143\n12.2026,144'],

@@ -33,7 +33,7 @@ describe('classifyTitle', () => {
 
 describe('classifyHeadline', () => {
   const isAbout = (title, company) =>
-    classifyHeadline(title).subjectKeys.includes(resolveCompanyKeys(company).companyKey);
+    classifyHeadline(title).subjectKeys.includes(resolveCompanyKeys(company).companyKeys[0]);
 
   it.each([
     ['THY’den yeni hat duyurusu', 'türk hava yolları a.o.'],

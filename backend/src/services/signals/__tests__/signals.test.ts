@@ -33,9 +33,9 @@ async function publishFeed(document) {
   await pollFeeds(backend.dependencies);
 }
 
-async function createFollower(company) {
+async function createFollower(company, tickerCode) {
   const user = await backend.createUser({ plan: 'pro' });
-  await user.client.put(`/company-follows/${randomUUID()}`).send({ company }).expect(200);
+  await user.client.put(`/company-follows/${randomUUID()}`).send({ company, tickerCode }).expect(200);
   return user;
 }
 
@@ -49,6 +49,12 @@ describe('import-signals', () => {
       { type: 'layoff', title: 'Konkordato başvurusu', date: '2026-12-01', sourceUrl: 'https://bildirim.example/1' },
     ]);
     expect(await listItems(await createFollower('Ege Lojistik'))).toEqual([]);
+  });
+
+  it('matches a follow by a ticker that the bundled list lacks', async () => {
+    await importLines(HEADER, '2026-12-01,TOROSPAK AMBALAJ A.Ş.,TRPAK,Faaliyet raporu,https://bildirim.example/1');
+
+    expect(await listItems(await createFollower('Torospak', 'trpak'))).toMatchObject([{ company: 'Torospak' }]);
   });
 
   it('recognizes a spreadsheet copy of the same file as duplicates', async () => {
@@ -69,7 +75,7 @@ describe('import-signals', () => {
     const validLine = '2026-12-01,Toros Ambalaj,,Faaliyet raporu,https://bildirim.example/1';
 
     await expect(importLines(HEADER, validLine, validLine.replace('2026-12-01', '01/02/2026'))).rejects.toThrow(
-      'Line 3: date is "01/02/2026"',
+      'Line 3, date "01/02/2026"',
     );
     expect(await backend.dependencies.db.$count(signals)).toBe(0);
   });
