@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Config } from '../config/loadConfig.ts';
+import { HttpStatusError } from '../errors.ts';
 
 export interface CompletionRequest {
   systemMessage: string;
@@ -19,15 +20,8 @@ const TEMPERATURE = 0.3;
 const choiceSchema = z.object({ finish_reason: z.string().nullish(), message: z.object({ content: z.string() }) });
 const completionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
 
-/** Carries its cause in `code`, because the logger omits error messages. */
-class CompletionError extends Error {
-  readonly code: string;
-
-  constructor(code: string) {
-    super(`The chat completion failed: ${code}`);
-    this.code = code;
-  }
-}
+/** A class of its own, because the logger records error types and omits messages. */
+class IncompleteAnswerError extends Error {}
 
 function createRequestBody(model: string, request: CompletionRequest): string {
   const schema = z.toJSONSchema(request.outputSchema, { unrepresentable: 'any' });
@@ -57,10 +51,12 @@ export function createLanguageModel({ LLM_URL, LLM_MODEL, LLM_API_KEY }: Config)
       const response = await fetch(`${LLM_URL}/chat/completions`, options);
       if (!response.ok) {
         await response.body?.cancel();
-        throw new CompletionError(`status_${response.status}`);
+        throw new HttpStatusError(response.status);
       }
       const [choice] = completionSchema.parse(await response.json()).choices;
-      if ((choice.finish_reason ?? 'stop') !== 'stop') throw new CompletionError('incomplete_answer');
+      if ((choice.finish_reason ?? 'stop') !== 'stop') {
+        throw new IncompleteAnswerError(`finish_reason is ${choice.finish_reason}`);
+      }
       return JSON.parse(choice.message.content);
     },
   };

@@ -2,6 +2,7 @@ import { execFile, spawnSync } from 'node:child_process';
 import { promisify } from 'node:util';
 import type { Language, Localized } from '@kerteriz/shared/locale';
 import type { Config } from '../config/loadConfig.ts';
+import { HttpStatusError } from '../errors.ts';
 
 export interface SpeechSynthesizer {
   /** Returns a 16-bit PCM WAV file. */
@@ -40,7 +41,7 @@ function createHttpSynthesizer(url: string, config: Config): SpeechSynthesizer {
         signal: AbortSignal.timeout(SYNTHESIS_TIMEOUT_MS),
       });
       const body = Buffer.from(await response.arrayBuffer());
-      if (!response.ok) throw new Error(`TTS_URL answered with status ${response.status}`);
+      if (!response.ok) throw new HttpStatusError(response.status);
       return body;
     },
   };

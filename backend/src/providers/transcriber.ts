@@ -1,6 +1,7 @@
 import type { Language } from '@kerteriz/shared/locale';
 import { z } from 'zod';
 import type { Config } from '../config/loadConfig.ts';
+import { HttpStatusError } from '../errors.ts';
 
 export const RECORDING_MIME_TYPES = { m4a: 'audio/mp4', webm: 'audio/webm', wav: 'audio/wav' };
 export type RecordingFormat = keyof typeof RECORDING_MIME_TYPES;
@@ -40,7 +41,7 @@ export function createTranscriber({ TRANSCRIPTION_URL, TRANSCRIPTION_MODEL }: Co
 
       await response.body?.cancel();
       if (REJECTED_AUDIO_STATUSES.includes(response.status)) return '';
-      throw new Error(`TRANSCRIPTION_URL answered with status ${response.status}`);
+      throw new HttpStatusError(response.status);
     },
   };
 }

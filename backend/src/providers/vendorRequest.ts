@@ -1,22 +1,13 @@
 import type { z } from 'zod';
+import { HttpStatusError } from '../errors.ts';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-
-/** Apple or Google answered with an error status. The logger records `code`. */
-export class VendorStatusError extends Error {
-  readonly code: number;
-
-  constructor(status: number) {
-    super(`The vendor answered with status ${status}`);
-    this.code = status;
-  }
-}
 
 /** Returns the body of a successful response from an Apple or Google endpoint. */
 export async function fetchVendorText(url: string, init: RequestInit = {}): Promise<string> {
   const response = await fetch(url, { ...init, redirect: 'error', signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
   const body = await response.text();
-  if (!response.ok) throw new VendorStatusError(response.status);
+  if (!response.ok) throw new HttpStatusError(response.status);
   return body;
 }
 

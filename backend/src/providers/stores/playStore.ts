@@ -3,8 +3,8 @@ import { MINUTE_MS } from '@kerteriz/shared/locale';
 import { createRemoteJWKSet, jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { ConfigWith } from '../../config/account.ts';
-import { ApiError, parseInput } from '../../errors.ts';
-import { fetchVendorJson, fetchVendorText, VendorStatusError } from '../vendorRequest.ts';
+import { ApiError, HttpStatusError, parseInput } from '../../errors.ts';
+import { fetchVendorJson, fetchVendorText } from '../vendorRequest.ts';
 import { convertPlayPurchase, playPurchaseSchema } from './playSubscription.ts';
 import { createInvalidPurchaseError, type Store, type StoreSubscription } from './store.ts';
 
@@ -47,7 +47,7 @@ function createAuthorizer(config: PlayConfig, tokenUrl: string): () => Promise<R
 }
 
 function rethrowUnknownToken(error: unknown): never {
-  const isUnknownToken = error instanceof VendorStatusError && UNKNOWN_TOKEN_STATUSES.includes(error.code);
+  const isUnknownToken = error instanceof HttpStatusError && UNKNOWN_TOKEN_STATUSES.includes(error.code);
   throw isUnknownToken ? createInvalidPurchaseError('Google Play does not know the purchase token') : error;
 }
 

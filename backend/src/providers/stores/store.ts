@@ -15,7 +15,7 @@ export interface StoreSubscription {
   expiresAt: string;
   /** The purchase that this one replaced in a plan change. */
   replacedPurchaseToken?: string;
-  /** Present while the store waits to hear that the plan was delivered. */
+  /** Present until the purchase is acknowledged to the store. */
   acknowledge?: () => Promise<unknown>;
 }
 
