@@ -1,4 +1,5 @@
 import { syncRequestSchema, syncResponseSchema } from '@kerteriz/shared/sync';
+import { consumeRateLimit } from '../services/auth/rateLimits.ts';
 import { applySyncRequest } from '../services/sync/applyMutations.ts';
 import { syncHandlers } from '../services/sync/handlers.ts';
 import { defineRoute } from './defineRoute.ts';
@@ -11,6 +12,9 @@ export const syncRoutes = [
     body: syncRequestSchema,
     checksBodyDefects: true,
     response: syncResponseSchema,
-    handle: async (context, { body }) => ({ results: await applySyncRequest(context, syncHandlers, body) }),
+    async handle(context, { body }) {
+      await consumeRateLimit(context, 'syncedMutations', context.user.id, body.mutations.length);
+      return { results: await applySyncRequest(context, syncHandlers, body) };
+    },
   }),
 ];

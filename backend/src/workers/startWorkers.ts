@@ -1,13 +1,13 @@
 import { PgBoss } from 'pg-boss';
 import type { Dependencies } from '../dependencies.ts';
 import { accountTasks } from './account.ts';
-import { cleanUpTask } from './cleanUp.ts';
+import { cleanUpTasks } from './cleanUp.ts';
 import { interviewTasks } from './interview.ts';
 import type { ScheduledTask } from './scheduledTask.ts';
 import { signalsTasks } from './signals.ts';
 import { skillsTasks } from './skills.ts';
 
-const SCHEDULED_TASKS = [cleanUpTask, ...accountTasks, ...interviewTasks, ...signalsTasks, ...skillsTasks];
+const SCHEDULED_TASKS = [...cleanUpTasks, ...accountTasks, ...interviewTasks, ...signalsTasks, ...skillsTasks];
 
 async function runTask(dependencies: Dependencies, task: ScheduledTask): Promise<void> {
   await task.run(dependencies).catch((error: unknown) => {

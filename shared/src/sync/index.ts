@@ -1,14 +1,19 @@
 import { z } from 'zod';
 import { errorBodySchema, idSchema, timestampSchema } from '../api/index.ts';
 
-export const MAX_MUTATIONS_PER_REQUEST = 1000;
+const MAX_MUTATIONS_PER_REQUEST = 1000;
+
+const mutationIdSchema = z.string().regex(/^[ -~]{1,100}$/, 'must be 1 to 100 printable ASCII characters');
 
 export const mutationSchema = z.object({
-  id: idSchema,
+  id: mutationIdSchema,
   entity: z.string().max(40),
   recordId: idSchema,
   operation: z.enum(['upsert', 'delete']),
-  fields: z.record(z.string(), z.unknown()).default({}),
+  fields: z
+    .record(z.string(), z.unknown())
+    .nullish()
+    .transform((fields) => fields ?? {}),
   editedAt: timestampSchema,
 });
 export type Mutation = z.infer<typeof mutationSchema>;
@@ -17,12 +22,17 @@ export const syncRequestSchema = z.object({
   sentAt: timestampSchema,
   /** Identifies one ordered queue. Its later mutations win over its earlier ones whatever the timestamps say. */
   deviceId: idSchema.optional(),
-  mutations: z.array(mutationSchema).max(MAX_MUTATIONS_PER_REQUEST),
+  /** A malformed mutation needs only its `id`, so that it is rejected without the rest of the request. */
+  mutations: z.array(z.union([mutationSchema, z.looseObject({ id: mutationIdSchema })])).max(MAX_MUTATIONS_PER_REQUEST),
 });
-export type SyncRequest = z.infer<typeof syncRequestSchema>;
+export type ReceivedSyncRequest = z.infer<typeof syncRequestSchema>;
 
-export const mutationResultSchema = z.object({
-  id: idSchema,
+export interface SyncRequest extends ReceivedSyncRequest {
+  mutations: Mutation[];
+}
+
+const mutationResultSchema = z.object({
+  id: mutationIdSchema,
   status: z.enum(['applied', 'rejected']),
   error: errorBodySchema.optional(),
 });

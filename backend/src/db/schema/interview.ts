@@ -2,8 +2,7 @@ import type { MockMode, MockTurn, Verdict } from '@kerteriz/shared/interview';
 import type { Language, Localized } from '@kerteriz/shared/locale';
 import { index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { RecordingFormat } from '../../providers/transcriber.ts';
-import { bytea } from '../binaryColumn.ts';
-import { isoTimestamp } from '../columns.ts';
+import { bytea, isoTimestamp } from '../columns.ts';
 import { recordColumns } from '../ownedColumns.ts';
 
 export const mockSessions = pgTable(

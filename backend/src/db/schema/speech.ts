@@ -1,6 +1,5 @@
 import { index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
-import { bytea } from '../binaryColumn.ts';
-import { isoTimestamp } from '../columns.ts';
+import { bytea, isoTimestamp } from '../columns.ts';
 import { recordColumns } from '../ownedColumns.ts';
 
 /** A cache of synthesized MP3 files. */

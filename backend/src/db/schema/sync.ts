@@ -16,6 +16,6 @@ export const recordClocks = pgTable(
 
 export const appliedMutations = pgTable(
   'applied_mutations',
-  { ...ownerColumns, mutationId: uuid().notNull(), appliedAt: isoTimestamp().notNull() },
+  { ...ownerColumns, mutationId: text().notNull(), appliedAt: isoTimestamp().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.mutationId] })],
 );

@@ -9,7 +9,11 @@ import { hashEmail } from './signInCodes.ts';
 export async function deleteAuthRecords(dependencies: Dependencies, { id, email }: User): Promise<void> {
   const { config, db } = dependencies;
   const names = Object.keys(RATE_LIMITS) as RateLimitName[];
-  const counterKeys = names.flatMap((name) => [`${name}:${id}`, buildCounterKey(dependencies, name, email)]);
+  const counterKeys = names.flatMap((name) => [
+    `${name}:${id}`,
+    buildCounterKey(dependencies, name, id),
+    buildCounterKey(dependencies, name, email),
+  ]);
   await db.delete(rateLimits).where(inArray(rateLimits.key, counterKeys));
   await db.delete(signInCodes).where(eq(signInCodes.emailHash, hashEmail(config, email)));
 }

@@ -10,6 +10,7 @@ import { hashWithSecret } from './hashing.ts';
 export const RATE_LIMITS = {
   userRequests: { maxCount: 1200, windowMs: MINUTE_MS },
   coachActions: { maxCount: 120, windowMs: MINUTE_MS },
+  syncedMutations: { maxCount: 100_000, windowMs: HOUR_MS },
   signInRequestsPerIp: { maxCount: 1000, windowMs: HOUR_MS },
   codeRequestsPerEmail: { maxCount: 10, windowMs: HOUR_MS },
   codeAttemptsPerEmail: { maxCount: 5, windowMs: HOUR_MS },
@@ -30,7 +31,7 @@ export function buildCounterIncrement(now: string | Placeholder): {
   return {
     target: rateLimits.key,
     set: {
-      requestCount: sql`case when ${hasExpired} then 1 else ${rateLimits.requestCount} + 1 end`,
+      requestCount: sql`case when ${hasExpired} then 0 else ${rateLimits.requestCount} end + excluded.request_count`,
       expiresAt: sql`case when ${hasExpired} then excluded.expires_at else ${rateLimits.expiresAt} end`,
     },
   };
@@ -51,16 +52,17 @@ export function buildCounterKey({ config }: Dependencies, name: RateLimitName, s
   return `${name}:${hashWithSecret(config, 'rate-limit', subject)}`;
 }
 
-/** Counts one request of `subject` (an e-mail or IP address), and throws `rate_limited` past the limit. */
+/** Adds `requestCount` for `subject` (a user id, e-mail or IP address), and throws `rate_limited` past the limit. */
 export async function consumeRateLimit(
   dependencies: Dependencies,
   name: RateLimitName,
   subject: string,
+  requestCount = 1,
 ): Promise<void> {
   const now = dependencies.getNow();
   const counters = await dependencies.db
     .insert(rateLimits)
-    .values({ key: buildCounterKey(dependencies, name, subject), requestCount: 1, expiresAt: getWindowEnd(name, now) })
+    .values({ key: buildCounterKey(dependencies, name, subject), requestCount, expiresAt: getWindowEnd(name, now) })
     .onConflictDoUpdate(buildCounterIncrement(now.toISOString()))
     .returning();
   assertWithinRateLimit(name, getOnlyRow(counters), now);

@@ -12,15 +12,15 @@ import { getOnlyRow } from '../../db/connection.ts';
 import { offers } from '../../db/schema/negotiation.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { ApiError } from '../../errors.ts';
 import { findOnboardingProfile } from '../onboarding/profiles.ts';
 import { calculatePayBand } from '../pay/bands.ts';
 import { loadPayData } from '../pay/payData.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
-import { buildOwnerFilter, getRecord, listRecords } from '../sync/records.ts';
+import { assertCanCreateRecord } from '../sync/recordLimit.ts';
+import { getRecord, listRecords } from '../sync/records.ts';
 import { calculateOfferPay } from './offerPay.ts';
 
-const MAX_OFFER_COUNT = 500;
+export const MAX_OFFER_COUNT = 500;
 
 export type OfferRow = typeof offers.$inferSelect;
 
@@ -67,11 +67,7 @@ export function createOffer(userContext: UserContext, fields: OfferFields): Prom
     const retriedOffer = await findRetriedOffer(context);
     if (retriedOffer) return retriedOffer;
 
-    if ((await db.$count(offers, buildOwnerFilter(context, offers))) >= MAX_OFFER_COUNT) {
-      throw new ApiError('payload_too_large', `offer is limited to ${MAX_OFFER_COUNT} records per user`, {
-        reason: 'record_limit',
-      });
-    }
+    await assertCanCreateRecord(context, offers, MAX_OFFER_COUNT);
     if (fields.applicationId) await getRecord(context, applications, fields.applicationId);
     const values = { ...DEFAULT_OFFER_TERMS, ...fields, userId: user.id, idempotencyKey };
     return getOnlyRow(await db.insert(offers).values(values).returning());

@@ -6,6 +6,7 @@ import { applications } from '../../db/schema/tracker.ts';
 import { createRecordSyncHandler } from '../sync/recordSyncHandler.ts';
 import type { SyncHandler } from '../sync/syncHandler.ts';
 import { assertPlanFeature } from '../usage/usage.ts';
+import { MAX_OFFER_COUNT } from './offers.ts';
 
 const TERM_NAMES = Object.keys(offerTermSchemas);
 
@@ -14,6 +15,7 @@ export const offerSyncHandler = createRecordSyncHandler({
   entity: offerEntity,
   table: offers,
   references: { applicationId: applications },
+  maxRecordCount: MAX_OFFER_COUNT,
   deriveColumns(context, { previous, next }) {
     if (!isEqual(pick(previous, TERM_NAMES), pick(next, TERM_NAMES))) assertPlanFeature(context, 'negotiation');
     return {};

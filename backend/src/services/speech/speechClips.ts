@@ -1,6 +1,6 @@
 import { DAY_MS } from '@kerteriz/shared/locale';
 import type { SpeechAudio } from '@kerteriz/shared/speech';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/connection.ts';
 import { speechClips } from '../../db/schema/speech.ts';
 import type { Dependencies, UserContext } from '../../dependencies.ts';
@@ -10,7 +10,18 @@ import { signPath } from './signedPaths.ts';
 import { synthesizeMp3, type SpeechText } from './synthesizeMp3.ts';
 
 const CLIP_LIFETIME_MS = DAY_MS;
+export const MAX_CLIP_COUNT = 100;
 const clipColumns = { id: speechClips.id, durationMs: speechClips.durationMs };
+
+async function evictLeastRecentClips({ db }: Dependencies, userId: string): Promise<void> {
+  const excessIds = db
+    .select({ id: speechClips.id })
+    .from(speechClips)
+    .where(eq(speechClips.userId, userId))
+    .orderBy(desc(speechClips.expiresAt))
+    .offset(MAX_CLIP_COUNT);
+  await db.delete(speechClips).where(inArray(speechClips.id, excessIds));
+}
 
 /** Returns the user's cached clip of `speech`, synthesizing it when there is none. */
 export async function ensureSpeechClip(
@@ -31,6 +42,7 @@ export async function ensureSpeechClip(
     .values({ userId, textHash, audio: Buffer.from(mp3), durationMs, expiresAt })
     .onConflictDoUpdate({ target: [speechClips.userId, speechClips.textHash], set: { expiresAt } })
     .returning(clipColumns);
+  await evictLeastRecentClips(dependencies, userId);
   return getOnlyRow(rows);
 }
 

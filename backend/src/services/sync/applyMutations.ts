@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import type { Mutation, MutationResult, SyncRequest } from '@kerteriz/shared/sync';
+import { mutationSchema, type Mutation, type MutationResult, type ReceivedSyncRequest } from '@kerteriz/shared/sync';
 import { and, eq, inArray } from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy.js';
 import { acquireTransactionLock } from '../../db/connection.ts';
 import { appliedMutations } from '../../db/schema/sync.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { ApiError } from '../../errors.ts';
+import { ApiError, parseInput } from '../../errors.ts';
 import { findJsonDefect } from '../../middleware/jsonLimits.ts';
 import { correctEditTime } from './mergeFields.ts';
 import { collectRejections, type ClockedMutation, type SyncHandler } from './syncHandler.ts';
+
+type ReceivedMutation = ReceivedSyncRequest['mutations'][number];
 
 /** Runs `action` in a transaction that excludes the user's other synced writes. */
 export function runWithSyncLock<Result>(
@@ -21,7 +23,7 @@ export function runWithSyncLock<Result>(
   });
 }
 
-async function omitReplays({ db, user }: UserContext, mutations: ClockedMutation[]): Promise<ClockedMutation[]> {
+async function omitReplays({ db, user }: UserContext, mutations: ReceivedMutation[]): Promise<ReceivedMutation[]> {
   const mutationIds = mutations.map((mutation) => mutation.id);
   const replays = await db
     .select({ id: appliedMutations.mutationId })
@@ -37,37 +39,38 @@ async function markAsApplied({ db, user, getNow }: UserContext, mutations: Clock
   await db.insert(appliedMutations).values(mutations.map(({ id }) => ({ userId: user.id, mutationId: id, appliedAt })));
 }
 
-function assertApplicable(handlers: SyncHandler[], { entity, fields }: ClockedMutation): void {
-  if (!handlers.some((handler) => handler.entityName === entity)) {
-    throw new ApiError('validation_failed', `entity ${entity} is not editable`, { field: 'entity' });
+function parseMutation(handlers: SyncHandler[], receivedMutation: ReceivedMutation): Mutation {
+  const mutation = parseInput(mutationSchema, receivedMutation);
+  if (!handlers.some((handler) => handler.entityName === mutation.entity)) {
+    throw new ApiError('validation_failed', `entity ${mutation.entity} is not editable`, { field: 'entity' });
   }
-  const defect = findJsonDefect(fields);
+  const defect = findJsonDefect(mutation.fields);
   if (defect) throw new ApiError('validation_failed', `fields ${defect}`, { field: 'fields' });
+  return mutation;
 }
 
 /** Applies a device's queue in one transaction. Entities are applied in the order of `handlers`. */
 export function applySyncRequest(
   userContext: UserContext,
   handlers: SyncHandler[],
-  { sentAt, deviceId, mutations }: SyncRequest,
+  { sentAt, deviceId, mutations }: ReceivedSyncRequest,
 ): Promise<MutationResult[]> {
   const serverNow = userContext.getNow();
-  const clockedMutations = mutations.map(({ editedAt, ...mutation }) => ({
-    ...mutation,
-    clock: { editedAt: correctEditTime(editedAt, sentAt, serverNow), deviceId },
-  }));
 
   return runWithSyncLock(userContext, async (context) => {
-    const newMutations = await omitReplays(context, clockedMutations);
-    const rejections = await collectRejections(newMutations, (mutation) => assertApplicable(handlers, mutation));
+    const validMutations: ClockedMutation[] = [];
+    const rejections = await collectRejections(await omitReplays(context, mutations), (receivedMutation) => {
+      const { editedAt, ...mutation } = parseMutation(handlers, receivedMutation);
+      validMutations.push({ ...mutation, clock: { editedAt: correctEditTime(editedAt, sentAt, serverNow), deviceId } });
+    });
     for (const handler of handlers) {
-      const batch = newMutations.filter(({ id, entity }) => entity === handler.entityName && !rejections.has(id));
+      const batch = validMutations.filter(({ entity }) => entity === handler.entityName);
       if (batch.length === 0) continue;
       for (const [id, error] of await handler.applyMutations(context, batch)) rejections.set(id, error);
     }
     await markAsApplied(
       context,
-      newMutations.filter(({ id }) => !rejections.has(id)),
+      validMutations.filter(({ id }) => !rejections.has(id)),
     );
 
     return mutations.map(({ id }): MutationResult => {

@@ -3,7 +3,8 @@ import type { UserContext } from '../../dependencies.ts';
 import { ApiError, parseInput } from '../../errors.ts';
 import { loadFieldClocks, saveFieldClocks, type ClocksByRecordId } from './fieldClocks.ts';
 import { mergeFields } from './mergeFields.ts';
-import { buildOwnerFilter, lockRowsById, upsertRows, type SyncedRow, type SyncedTable } from './records.ts';
+import { assertWithinRecordLimit, countRecords, type RecordCounts } from './recordLimit.ts';
+import { lockRowsById, upsertRows, type SyncedRow, type SyncedTable } from './records.ts';
 import { loadOwnedReferenceIds, type References } from './references.ts';
 import { collectRejections, type ClockedMutation, type SyncHandler } from './syncHandler.ts';
 
@@ -41,13 +42,15 @@ interface Batch<Row> {
   rowsById: Map<string, Row>;
   clocksByRecordId: ClocksByRecordId;
   ownedIdsByField: Map<string, Set<unknown>>;
-  recordCount: number;
+  counts: RecordCounts;
   changes: RecordChange<Row>[];
 }
 
-/** Returns 1 for a creation or a restore, -1 for a deletion and 0 otherwise. */
-function getRecordCountDelta({ previous, next }: RecordChange<{ isDeleted: boolean }>): number {
-  return Number(!next.isDeleted) - Number(previous?.isDeleted === false);
+function getCountsAfter(counts: RecordCounts, { previous, next }: RecordChange<{ isDeleted: boolean }>): RecordCounts {
+  return {
+    recordCount: counts.recordCount + Number(!next.isDeleted) - Number(previous?.isDeleted === false),
+    rowCount: counts.rowCount + Number(!previous),
+  };
 }
 
 /** Returns the handler of an entity that has one row per record. */
@@ -69,13 +72,6 @@ export function createRecordSyncHandler<Table extends SyncedTable>(options: Reco
     return { ...fields, isDeleted: false };
   }
 
-  function assertWithinRecordLimit(batch: Batch<Row>, change: RecordChange<Row>): void {
-    if (getRecordCountDelta(change) <= 0 || batch.recordCount < maxRecordCount) return;
-    throw new ApiError('payload_too_large', `${entity.name} is limited to ${maxRecordCount} records per user`, {
-      reason: 'record_limit',
-    });
-  }
-
   async function applyMutation(context: UserContext, batch: Batch<Row>, mutation: ClockedMutation): Promise<void> {
     const { recordId: id, clock } = mutation;
     const previous = batch.rowsById.get(id);
@@ -90,7 +86,10 @@ export function createRecordSyncHandler<Table extends SyncedTable>(options: Reco
       const newRow = { ...initialValues, ...fields, id, userId: context.user.id, createdAt: editedAt, isDeleted: true };
       const mergedRow = { ...(previous ?? newRow), ...newerFields, updatedAt: context.getNow().toISOString() } as Row;
       const change = { previous, next: mergedRow, editedAt };
-      assertWithinRecordLimit(batch, change);
+      const counts = getCountsAfter(batch.counts, change);
+      if (!previous || counts.recordCount > batch.counts.recordCount) {
+        assertWithinRecordLimit(table, counts, maxRecordCount);
+      }
       recordChange(batch, { ...change, next: { ...mergedRow, ...(await options.deriveColumns?.(context, change)) } });
     }
     batch.clocksByRecordId.set(id, clocks);
@@ -99,7 +98,7 @@ export function createRecordSyncHandler<Table extends SyncedTable>(options: Reco
   function recordChange(batch: Batch<Row>, change: RecordChange<Row>): void {
     batch.changes.push(change);
     batch.rowsById.set(change.next.id, change.next);
-    batch.recordCount += getRecordCountDelta(change);
+    batch.counts = getCountsAfter(batch.counts, change);
     for (const [field, ownedIds] of batch.ownedIdsByField) {
       if (references[field] === table) ownedIds.add(change.next.id);
     }
@@ -114,7 +113,7 @@ export function createRecordSyncHandler<Table extends SyncedTable>(options: Reco
         rowsById: await lockRowsById(context, table, recordIds),
         clocksByRecordId: await loadFieldClocks(context, entity.name, recordIds),
         ownedIdsByField: await loadOwnedReferenceIds(context, references, mutations),
-        recordCount: await context.db.$count(table, buildOwnerFilter(context, table)),
+        counts: await countRecords(context, table),
         changes: [],
       };
       const rejections = await collectRejections(mutations, (mutation) => applyMutation(context, batch, mutation));

@@ -19,9 +19,9 @@ export interface SyncHandler {
 }
 
 /** Calls `applyMutation` for each mutation in order. An ApiError rejects that mutation and does not block the rest. */
-export async function collectRejections(
-  mutations: ClockedMutation[],
-  applyMutation: (mutation: ClockedMutation) => Promise<void> | void,
+export async function collectRejections<Item extends { id: string }>(
+  mutations: Item[],
+  applyMutation: (mutation: Item) => Promise<void> | void,
 ): Promise<RejectionsByMutationId> {
   const rejections: RejectionsByMutationId = new Map();
   for (const mutation of mutations) {

@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { getIstanbulMonth } from '@kerteriz/shared/locale';
+import { DAY_MS, getIstanbulMonth } from '@kerteriz/shared/locale';
 import { getMonthlyLimit, type Meter } from '@kerteriz/shared/plans';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, isNotNull, lte } from 'drizzle-orm';
 import { acquireTransactionLock, getOnlyRow } from '../../db/connection.ts';
 import { usageRecords } from '../../db/schema/usage.ts';
-import type { UserContext } from '../../dependencies.ts';
+import type { Dependencies, UserContext } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
 
 type UsageRecord = typeof usageRecords.$inferSelect;
@@ -13,6 +13,7 @@ type UsageRecord = typeof usageRecords.$inferSelect;
 export type CommitUsage<Result> = (storeResult: (context: UserContext) => Promise<Result>) => Promise<Result>;
 
 const DUPLICATE_POLL_INTERVAL_MS = 100;
+const RESULT_RETENTION_MS = DAY_MS;
 
 export function createQuotaError({ user }: UserContext, meter: Meter): ApiError {
   const limit = getMonthlyLimit(user.plan, meter);
@@ -84,4 +85,13 @@ export async function runMeteredAction<Result>(
   } finally {
     await context.db.delete(usageRecords).where(isReservation);
   }
+}
+
+/** Removes the responses that were kept for retries, since they quote records that the user may delete. */
+export async function deleteExpiredResults({ db, getNow }: Dependencies): Promise<void> {
+  const cutoff = new Date(getNow().getTime() - RESULT_RETENTION_MS).toISOString();
+  await db
+    .update(usageRecords)
+    .set({ result: null, idempotencyKey: null })
+    .where(and(isNotNull(usageRecords.result), lte(usageRecords.createdAt, cutoff)));
 }

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@kerteriz/shared/locale';
+import { eq } from 'drizzle-orm';
 import { parseBuffer } from 'music-metadata';
 import { afterAll, afterEach, expect, it } from 'vitest';
 import { createCompletedSession } from '../../../../test/factories/interview.ts';
@@ -7,7 +8,7 @@ import { startSpeechServer } from '../../../../test/speechServer.ts';
 import { speechClips } from '../../../db/schema/speech.ts';
 import { createSpeechSynthesizer } from '../../../providers/speechSynthesizer.ts';
 import { prepareSpokenText } from '../prepareSpokenText.ts';
-import { deleteExpiredClips } from '../speechClips.ts';
+import { deleteExpiredClips, ensureSpeechClip, MAX_CLIP_COUNT } from '../speechClips.ts';
 import { synthesizeMp3 } from '../synthesizeMp3.ts';
 
 const speechServer = await startSpeechServer();
@@ -86,4 +87,19 @@ it('deletes a clip one day after its last use', async () => {
 
 it('respells the lira sign and foreign terms for the Turkish voice', () => {
   expect(prepareSpokenText('Excel ile ₺78.000 kazandırdım.', 'tr')).toBe('eksel ile 78.000 lira kazandırdım.');
+});
+
+it("evicts a user's least recently used clip past the limit", async () => {
+  const { db } = backend.dependencies;
+  const { id: userId } = await backend.createUser();
+  const clip = { userId, audio: Buffer.alloc(1), durationMs: 1, expiresAt: new Date().toISOString() };
+  await db
+    .insert(speechClips)
+    .values(Array.from({ length: MAX_CLIP_COUNT }, (_, index) => ({ ...clip, textHash: String(index) })));
+
+  const { id } = await ensureSpeechClip(backend.dependencies, userId, { text: 'Merhaba', language: 'tr' });
+
+  const clips = await db.select({ id: speechClips.id }).from(speechClips).where(eq(speechClips.userId, userId));
+  expect(clips).toHaveLength(MAX_CLIP_COUNT);
+  expect(clips).toContainEqual({ id });
 });

@@ -6,6 +6,7 @@ import { buildLogMutation, COURSE_FIELDS } from '../../../../test/factories/logb
 import { sendMutations } from '../../../../test/factories/sync.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { logEntries } from '../../../db/schema/logbook.ts';
+import { consumeRateLimit, RATE_LIMITS } from '../../auth/rateLimits.ts';
 import { listLogEntries } from '../../logbook/logEntries.ts';
 import { applySyncRequest } from '../applyMutations.ts';
 import { createRecordSyncHandler } from '../recordSyncHandler.ts';
@@ -109,6 +110,10 @@ describe('replays', () => {
     expect(await listTitles()).toEqual(['Second']);
   });
 
+  it('returns a mutation id as it was sent', async () => {
+    expect(await sendAt('10:00', [buildLogMutation({ id: 'Edit-1' })])).toEqual([{ id: 'Edit-1', status: 'applied' }]);
+  });
+
   it('acknowledges both copies of a mutation that one request repeats', async () => {
     const edit = buildEdit('09:00', { title: 'Twice' });
 
@@ -120,6 +125,12 @@ describe('deletion', () => {
   it('stays deleted after an older edit', async () => {
     await sendAt('11:00', [buildEdit('11:00', {}, 'delete')]);
     await sendAt('12:00', [buildEdit('10:00', { title: 'Older' })]);
+
+    expect(await listTitles()).toEqual([]);
+  });
+
+  it.each([undefined, null])('accepts fields of %s', async (fields) => {
+    await sendAt('11:00', [buildEdit('11:00', fields, 'delete')]);
 
     expect(await listTitles()).toEqual([]);
   });
@@ -147,6 +158,9 @@ describe('rejections', () => {
     ['a missing required field', { fields: { title: 'No date' } }, 'validation_failed'],
     ['a NUL character', { fields: { ...COURSE_FIELDS, title: 'a\0b' } }, 'validation_failed'],
     ['an amount above the limit', { fields: { ...COURSE_FIELDS, amount: 3e9 } }, 'validation_failed'],
+    ['a recordId that is not a UUID', { recordId: 'entry-1' }, 'validation_failed'],
+    ['a malformed editedAt', { editedAt: 'yesterday' }, 'validation_failed'],
+    ['an unknown operation', { operation: 'patch' }, 'validation_failed'],
     ['an unknown entity', { entity: 'usage' }, 'validation_failed'],
   ])('rejects %s and applies the next mutation', async (_description, overrides, code) => {
     const results = await sendAt('10:00', [buildLogMutation(overrides), buildEdit('10:00', { title: 'Valid' })]);
@@ -154,14 +168,41 @@ describe('rejections', () => {
     expect(results).toMatchObject([{ status: 'rejected', error: { code } }, { status: 'applied' }]);
     expect(await listTitles()).toEqual(['Valid']);
   });
+});
+
+describe('limits', () => {
+  const handler = createRecordSyncHandler({
+    entity: logEntryEntity,
+    table: logEntries,
+    initialValues: {},
+    maxRecordCount: 1,
+  });
+
+  it('bounds the rows that repeated creation and deletion leave', async () => {
+    const mutations = Array.from({ length: 5 }, () => buildLogMutation()).flatMap((creation) => [
+      creation,
+      buildLogMutation({ recordId: creation.recordId, operation: 'delete' }),
+    ]);
+    await sendAt('09:00', [buildEdit('09:00', {}, 'delete')]);
+
+    const results = await applySyncRequest(user.context, [handler], { sentAt: buildTimestamp('09:00'), mutations });
+
+    expect(results.filter(({ error }) => error)).toMatchObject([
+      { id: mutations[8].id, error: { reason: 'record_limit' } },
+    ]);
+  });
+
+  it('counts each mutation towards the hourly rate limit', async () => {
+    await consumeRateLimit(user.context, 'syncedMutations', user.id, RATE_LIMITS.syncedMutations.maxCount - 2);
+    const mutations = [buildLogMutation(), buildLogMutation()];
+
+    await user.client
+      .post('/sync')
+      .send({ sentAt: buildTimestamp('08:00'), mutations })
+      .expect(429);
+  });
 
   it('counts deletions and restores of the same request towards the record limit', async () => {
-    const handler = createRecordSyncHandler({
-      entity: logEntryEntity,
-      table: logEntries,
-      initialValues: {},
-      maxRecordCount: 1,
-    });
     const mutations = [
       buildLogMutation(),
       buildEdit('09:00', {}, 'delete'),
