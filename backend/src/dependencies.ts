@@ -29,7 +29,7 @@ export interface UserContext extends Dependencies {
   user: User;
   /** On coach routes, aborts at the coach deadline or when the client disconnects. */
   signal?: AbortSignal;
-  /** The request's path and `Idempotency-Key` header. */
+  /** A hash of the request's path, body and `Idempotency-Key` header. */
   idempotencyKey?: string;
 }
 

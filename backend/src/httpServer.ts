@@ -4,13 +4,15 @@ import type { AddressInfo } from 'node:net';
 import { OperatorError } from './errors.ts';
 
 const IDLE_CHECK_INTERVAL_MS = 50;
+/** Longer than the 60 s for which proxies reuse a connection. Closing it first makes them answer 502. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /** Listens on `address`. Port 0 selects a free port. */
 export async function startServer(
   address: { port: number; host?: string },
   listener?: RequestListener,
 ): Promise<{ server: Server; port: number }> {
-  const server = createServer(listener).listen(address);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener).listen(address);
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot listen on port ${address.port} (${error.code}): free it, or set PORT.`);
   });

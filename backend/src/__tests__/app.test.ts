@@ -23,6 +23,14 @@ describe('request bodies', () => {
     expect(await postRawJson(body)).toMatchObject({ status: 400, message: expect.stringMatching(expectedMessage) });
   });
 
+  it('refuses a body of another content type instead of ignoring it', async () => {
+    const { client } = await backend.createUser();
+
+    const { body } = await client.put('/me').type('text').send('{"language":"en"}').expect(400);
+
+    expect(body.error.message).toMatch(/Content-Type/);
+  });
+
   it('refuses an oversized body', async () => {
     expect((await postRawJson(JSON.stringify({ email: 'a'.repeat(MAX_JSON_BYTES) }))).code).toBe('payload_too_large');
   });

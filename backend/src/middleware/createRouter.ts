@@ -17,9 +17,10 @@ export function getBearerToken(request: Request): string {
   return token;
 }
 
-function getIdempotencyKey(request: Request): string | undefined {
+/** A header that is reused with another `body` starts a new action instead of returning the earlier result. */
+function getIdempotencyKey(request: Request, body: unknown): string | undefined {
   const header = request.get('Idempotency-Key');
-  return header ? hashToken(`${request.path} ${header}`) : undefined;
+  return header ? hashToken(JSON.stringify([request.path, header, body])) : undefined;
 }
 
 function createPublicRunner(dependencies: Dependencies, route: PublicRoute): RouteRunner {
@@ -35,13 +36,14 @@ function createUserRunner(dependencies: Dependencies, route: UserRoute, authenti
   const readInput = createInputReader(route);
   return async (request, response) => {
     const user = await authenticate(getBearerToken(request), route.isCoachAction ? 'coachActions' : 'userRequests');
-    const context: UserContext = { ...dependencies, user, idempotencyKey: getIdempotencyKey(request) };
+    const context: UserContext = { ...dependencies, user };
     if (user.deletionRequestedAt && route.method !== 'get' && !route.isAllowedWhenLocked) {
       throw new ApiError('account_locked', 'The account is read-only because its deletion was requested');
     }
     if (route.feature) assertPlanFeature(context, route.feature);
 
     const input = await readInput(request, response);
+    context.idempotencyKey = getIdempotencyKey(request, input.body);
     if (!route.isCoachAction) return route.handle(context, input);
     const timeoutMs = dependencies.config.COACH_TIMEOUT_MS;
     return runWithCoachDeadline(timeoutMs, response, (signal) => route.handle({ ...context, signal }, input));

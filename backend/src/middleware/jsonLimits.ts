@@ -1,5 +1,5 @@
 export const MAX_JSON_BYTES = 2 * 1024 * 1024;
-export const MAX_JSON_DEPTH = 12;
+const MAX_JSON_DEPTH = 12;
 
 /** Describes why PostgreSQL or a recursive parser cannot take `value`, or returns undefined when they can. */
 export function findJsonDefect(value: unknown, depth = 0): string | undefined {

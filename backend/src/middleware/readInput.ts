@@ -26,6 +26,10 @@ function convertParserError(error: Error & { status?: number }, route: Route): A
   return new ApiError('validation_failed', `The request body is malformed: ${error.message}`);
 }
 
+function hasUnparsedBody({ body, headers }: Request): boolean {
+  return body === undefined && (Number(headers['content-length']) > 0 || headers['transfer-encoding'] !== undefined);
+}
+
 /** Returns a function that reads and validates a request for `route`. */
 export function createInputReader(route: Route): (request: Request, response: Response) => Promise<RouteInput> {
   const bodyParsers = createBodyParsers(route).map((parser) => promisify<Request, Response>(parser));
@@ -34,6 +38,9 @@ export function createInputReader(route: Route): (request: Request, response: Re
       await parseBody(request, response).catch((error: Error) => {
         throw convertParserError(error, route);
       });
+    }
+    if (route.body && hasUnparsedBody(request)) {
+      throw new ApiError('validation_failed', 'The request body needs the header Content-Type: application/json');
     }
 
     const query = route.query && request.query;
