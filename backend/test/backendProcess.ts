@@ -1,4 +1,5 @@
 import { spawn, type ChildProcess } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -14,6 +15,16 @@ export interface BackendProcess {
   child: ChildProcess;
   /** Sends `signal` and resolves to the exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+export function buildRequiredEnvironment(databaseUrl: string, smtpUrl: string, publicUrl: string): Environment {
+  return {
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: publicUrl,
+    AUTH_SECRET: randomUUID(),
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: 'Kerteriz <giris@kerteriz.example>',
+  };
 }
 
 /** Runs the production entry, or another script that logs its `port` as JSON, and waits until it listens. */

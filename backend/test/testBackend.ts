@@ -12,6 +12,7 @@ import { usageRecords } from '../src/db/schema/usage.ts';
 import { createDependencies, type Dependencies, type UserContext } from '../src/dependencies.ts';
 import { drainServer, startServer } from '../src/httpServer.ts';
 import { createSession } from '../src/services/auth/sessions.ts';
+import { buildRequiredEnvironment } from './backendProcess.ts';
 import { createTestDatabase } from './databases.ts';
 import { startSmtpServer, type LocalSmtpServer } from './smtpServer.ts';
 
@@ -71,11 +72,7 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
   const { server, port } = await startServer({ port: 0, host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;
   const environment = {
-    DATABASE_URL: database.url,
-    PUBLIC_URL: url,
-    AUTH_SECRET: randomUUID(),
-    SMTP_URL: smtpServer.url,
-    MAIL_FROM: 'Kerteriz <giris@kerteriz.example>',
+    ...buildRequiredEnvironment(database.url, smtpServer.url, url),
     LOG_LEVEL: 'error',
     ...options.environment,
   };
