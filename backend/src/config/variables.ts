@@ -21,6 +21,6 @@ export const coreVariables = {
   /** The number of reverse proxies in front of the backend. */
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  /** Shorter than the app's 30 s timeout, so that the server gives up first and counts nothing. */
+  /** Shorter than the app's 30 s timeout, so that the server times out first and counts nothing. */
   COACH_TIMEOUT_MS: z.coerce.number().int().min(1).max(29_000).default(25_000),
 };

@@ -10,7 +10,7 @@ export type PooledDatabase = NodePgDatabase & { $client: pg.Pool };
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
 
-/** Drizzle does not release a client whose BEGIN fails, so each cut connection could occupy a pool slot for good. */
+/** Drizzle does not release a client whose BEGIN fails, so each cut connection could occupy a pool slot permanently. */
 function releaseClientsOnEnd(pool: pg.Pool): void {
   const acquiredClients = new WeakSet<pg.PoolClient>();
   pool.on('acquire', (client) => acquiredClients.add(client));

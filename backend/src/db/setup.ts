@@ -46,7 +46,7 @@ export async function runWithConnection<Result>(
   }
 }
 
-/** Applies pending migrations. Processes that start together take turns. */
+/** Applies pending migrations. An advisory lock serializes processes that start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   await runWithConnection(databaseUrl, async (client) => {
     await client.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`);

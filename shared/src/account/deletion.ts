@@ -1,7 +1,7 @@
 import { DAY_MS } from '../locale/index.ts';
 
 export const DELETION_CANCELLATION_DAYS = 7;
-export const DELETION_COMPLETION_DAYS = 30;
+const DELETION_COMPLETION_DAYS = 30;
 
 export interface DeletionDeadlines {
   /** The request can be cancelled before this time. The purge follows it. */

@@ -11,7 +11,7 @@ export const legalTextSchema = z.object({
 });
 
 /** The data controller. A detail that is not configured is absent. */
-export const operatorSchema = z.object({
+const operatorSchema = z.object({
   name: z.string().optional(),
   address: z.string().optional(),
   registration: z.string().optional(),

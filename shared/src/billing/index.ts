@@ -24,7 +24,7 @@ export function findPlanByProductId(productId: string): PaidPlan | undefined {
 export const purchaseProofSchema = z.object({ store: storeNameSchema, token: z.string().min(1).max(20_000) });
 export type PurchaseProof = z.infer<typeof purchaseProofSchema>;
 
-export const subscriptionSchema = z.object({
+const subscriptionSchema = z.object({
   store: storeNameSchema,
   plan: paidPlanSchema,
   expiresAt: timestampSchema,

@@ -12,7 +12,7 @@ import { payBandSchema, type BandQuery } from '../pay/index.ts';
 export const MAX_YEARS_OF_EXPERIENCE = 40;
 export const MAX_MONTHLY_BAND_RECALCULATIONS = 3;
 
-export const MINIMUM_YEARS_BY_GRADE: Record<Grade, number> = {
+const MINIMUM_YEARS_BY_GRADE: Record<Grade, number> = {
   G1: 0,
   G2: 1,
   G3: 3,

@@ -23,7 +23,7 @@ interface Entitlements {
 }
 
 /** The only table of gates and limits. Whatever it does not name is free. */
-export const PLAN_ENTITLEMENTS: Record<Plan, Entitlements> = {
+const PLAN_ENTITLEMENTS: Record<Plan, Entitlements> = {
   free: { features: [], monthlyLimits: { tailoredCvs: 1, salaryLookups: 0, voiceMocks: 0 } },
   standard: { features: STANDARD_FEATURES, monthlyLimits: { tailoredCvs: 30, salaryLookups: 50, voiceMocks: 0 } },
   pro: { features: PRO_FEATURES, monthlyLimits: { tailoredCvs: 30, salaryLookups: 50, voiceMocks: 8 } },

@@ -8,15 +8,15 @@ export const boardStageSchema = z.enum(BOARD_STAGES);
 export type BoardStage = z.infer<typeof boardStageSchema>;
 
 export const STAGES = [...BOARD_STAGES, 'closed'] as const;
-export const stageSchema = z.enum(STAGES);
+const stageSchema = z.enum(STAGES);
 export type Stage = z.infer<typeof stageSchema>;
 
 export const OUTCOMES = ['accepted', 'rejected', 'withdrawn', 'no_response'] as const;
-export const outcomeSchema = z.enum(OUTCOMES);
+const outcomeSchema = z.enum(OUTCOMES);
 export type Outcome = z.infer<typeof outcomeSchema>;
 
 export const EVENT_TYPES = ['interview', 'deadline'] as const;
-export const eventTypeSchema = z.enum(EVENT_TYPES);
+const eventTypeSchema = z.enum(EVENT_TYPES);
 export type EventType = z.infer<typeof eventTypeSchema>;
 
 export const MAX_NOTES_LENGTH = 5000;
@@ -42,7 +42,7 @@ export const APPLICATION_FIELD_SCHEMAS = {
 };
 
 /** A new application needs `jobId`, or `company` and `role`. */
-export const applicationFieldsSchema = z.object(APPLICATION_FIELD_SCHEMAS).partial();
+const applicationFieldsSchema = z.object(APPLICATION_FIELD_SCHEMAS).partial();
 export type ApplicationFields = z.infer<typeof applicationFieldsSchema>;
 
 export const applicationSchema = z.object({

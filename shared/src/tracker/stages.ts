@@ -2,8 +2,8 @@ import orderBy from 'lodash/orderBy.js';
 import { countDaysBetween, getIstanbulDate } from '../locale/index.ts';
 import { BOARD_STAGES, type Application, type BoardStage, type Stage, type StageChange } from './application.ts';
 
-export const MAX_STAGE_HISTORY_LENGTH = 40;
-export const FOLLOW_UP_AFTER_DAYS = 7;
+const MAX_STAGE_HISTORY_LENGTH = 40;
+const FOLLOW_UP_AFTER_DAYS = 7;
 
 export function isInterviewStage(stage: Stage): boolean {
   return stage === 'recruiter' || stage === 'hm' || stage === 'onsite';

@@ -30,7 +30,7 @@ async function purgeAccount(dependencies: Dependencies, user: User): Promise<voi
   });
 }
 
-/** Purges each account whose cancellation period has ended. One failure does not hold back the others. */
+/** Purges each account whose cancellation period has ended. One failure does not block the others. */
 export async function purgeDueAccounts(dependencies: Dependencies): Promise<void> {
   const { db, getNow, logger } = dependencies;
   for (const user of await db.select().from(users).where(buildPurgeDueFilter(getNow()))) {
