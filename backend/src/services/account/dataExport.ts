@@ -8,9 +8,8 @@ import { z } from 'zod';
 import type { Database } from '../../db/connection.ts';
 import { usageRecords } from '../../db/schema/usage.ts';
 import type { UserContext } from '../../dependencies.ts';
+import { addComputedFields, type Collections, type ExportedRow } from './computedFields.ts';
 import { loadOwnedTables, type OwnedTable } from './ownedTables.ts';
-
-type Row = Record<string, unknown>;
 
 /** Each further key is a table's name in camelCase, with the user's rows. */
 export const dataExportSchema = z.looseObject({
@@ -38,24 +37,34 @@ function selectExportedColumns(table: OwnedTable): Record<string, PgColumn | SQL
   return selection;
 }
 
-function listOwnedRows(db: Database, table: OwnedTable, userId: string): Promise<Row[]> {
+function listOwnedRows(db: Database, table: OwnedTable, userId: string): Promise<ExportedRow[]> {
   const query = db.select(selectExportedColumns(table)).from(table);
   return query.where(eq(table.userId, userId)).orderBy(table.createdAt ?? table.userId);
 }
 
-/** Returns everything that is stored about the user, from one snapshot of the database. */
-export async function exportUserData({ db, user, getNow }: UserContext): Promise<z.infer<typeof dataExportSchema>> {
-  const tables = await loadOwnedTables();
-  const collections: Record<string, Row[]> = {};
-  const recentlyDeleted: Record<string, Row[]> = {};
-  async function readTables(transaction: Database): Promise<void> {
-    for (const table of tables) {
-      const name = camelCase(getTableName(table));
-      const [deletedRows, rows] = partition(await listOwnedRows(transaction, table, user.id), 'isDeleted');
-      collections[name] = rows;
-      if (deletedRows.length > 0) recentlyDeleted[name] = deletedRows;
-    }
+export async function readStoredRows({
+  db,
+  user,
+}: UserContext): Promise<Record<'collections' | 'recentlyDeleted', Collections>> {
+  const collections: Collections = {};
+  const recentlyDeleted: Collections = {};
+  for (const table of await loadOwnedTables()) {
+    const name = camelCase(getTableName(table));
+    const [deletedRows, rows] = partition(await listOwnedRows(db, table, user.id), 'isDeleted');
+    collections[name] = rows;
+    if (deletedRows.length > 0) recentlyDeleted[name] = deletedRows;
   }
-  await db.transaction(readTables, { isolationLevel: 'repeatable read', accessMode: 'read only' });
-  return { exportedAt: getNow().toISOString(), user, ...collections, recentlyDeleted };
+  return { collections, recentlyDeleted };
+}
+
+/** Returns everything that is stored about the user, from one snapshot of the database. */
+export function exportUserData(context: UserContext): Promise<z.infer<typeof dataExportSchema>> {
+  return context.db.transaction(
+    async (db) => {
+      const { collections, recentlyDeleted } = await readStoredRows({ ...context, db });
+      const records = await addComputedFields({ ...context, db }, collections);
+      return { exportedAt: context.getNow().toISOString(), user: context.user, ...records, recentlyDeleted };
+    },
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
 }

@@ -3,7 +3,7 @@ import type { applications } from '../../db/schema/tracker.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
 import type { RecordChange } from '../sync/recordSyncHandler.ts';
-import { findJobIdentity, findMatchedJob } from './linkedJobs.ts';
+import { findLinkedJob, matchLinkedJob, type JobRow } from './linkedJobs.ts';
 import { renderStageNote } from './stageNotes.ts';
 
 export type ApplicationRow = typeof applications.$inferSelect;
@@ -12,9 +12,8 @@ type Change = RecordChange<ApplicationRow>;
 const NOTE_INPUT_COLUMNS = ['stage', 'outcome', 'company', 'role', 'jobId'] as const;
 
 /** Copies the job's company, role and link, so that the application keeps them when the job is deleted. */
-async function deriveIdentity(context: UserContext, { previous, next }: Change): Promise<Partial<ApplicationRow>> {
+function deriveIdentity({ previous, next }: Change, job: JobRow | undefined): Partial<ApplicationRow> {
   if (previous && previous.jobId === next.jobId) return {};
-  const job = next.jobId === null ? undefined : await findJobIdentity(context, next.jobId);
   if (job)
     return {
       company: next.company || job.company,
@@ -39,15 +38,16 @@ function deriveStageChange({ previous, next, editedAt }: Change): Partial<Applic
 
 export async function deriveApplicationColumns(context: UserContext, change: Change): Promise<ApplicationRow> {
   const { previous, next } = change;
+  const job = next.jobId === null ? undefined : await findLinkedJob(context, next.jobId);
   const row = {
     ...next,
-    ...(await deriveIdentity(context, change)),
+    ...deriveIdentity(change, job),
     ...deriveStageChange(change),
     outcome: next.stage === 'closed' ? next.outcome : null,
   };
   if (NOTE_INPUT_COLUMNS.every((column) => row[column] === previous?.[column])) return row;
 
-  const job = row.jobId === null ? undefined : await findMatchedJob(context, row.jobId);
-  const translations = { tr: renderStageNote(row, job, 'tr'), en: renderStageNote(row, job, 'en') };
+  const match = job && !job.isDeleted ? await matchLinkedJob(context, job) : undefined;
+  const translations = { tr: renderStageNote(row, match, 'tr'), en: renderStageNote(row, match, 'en') };
   return { ...row, directorNote: translations[context.user.language], directorNoteTranslations: translations };
 }

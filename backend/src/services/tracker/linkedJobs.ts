@@ -1,29 +1,31 @@
-import type { Job } from '@kerteriz/shared/jobs';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { listJobs, type MatchedJob } from '../jobs/jobs.ts';
+import { createJobMatcher, type MatchedJob } from '../jobs/jobs.ts';
 
-/** A sync request has one `context`, so its jobs are loaded and matched once however many cards it moves. */
-const jobsByContext = new WeakMap<UserContext, Map<string, MatchedJob>>();
+export type JobRow = typeof jobs.$inferSelect;
 
-/** Returns the job matched against the active CV, or undefined when it was deleted. */
-export async function findMatchedJob(context: UserContext, jobId: string): Promise<MatchedJob | undefined> {
-  const jobsById = jobsByContext.get(context) ?? new Map((await listJobs(context)).map((job) => [job.id, job]));
-  jobsByContext.set(context, jobsById);
-  return jobsById.get(jobId);
-}
+/** A sync request has one `context`, so the CV is loaded once however many cards the request moves. */
+const matchersByContext = new WeakMap<UserContext, (job: JobRow) => MatchedJob>();
+
+const getJobStatement = cachePerDatabase((db) =>
+  db
+    .select()
+    .from(jobs)
+    .where(and(eq(jobs.userId, sql.placeholder('userId')), eq(jobs.id, sql.placeholder('jobId'))))
+    .prepare('get_linked_job'),
+);
 
 /** Also finds a deleted job, because one offline queue can save a job to the tracker and then delete the job. */
-export async function findJobIdentity(
-  context: UserContext,
-  jobId: string,
-): Promise<Pick<Job, 'company' | 'role' | 'sourceUrl'> | undefined> {
-  const job = await findMatchedJob(context, jobId);
-  if (job) return job;
-  const [deletedJob] = await context.db
-    .select({ company: jobs.company, role: jobs.role, sourceUrl: jobs.sourceUrl })
-    .from(jobs)
-    .where(and(eq(jobs.userId, context.user.id), eq(jobs.id, jobId)));
-  return deletedJob;
+export async function findLinkedJob({ db, user }: UserContext, jobId: string): Promise<JobRow | undefined> {
+  const [job] = await getJobStatement(db).execute({ userId: user.id, jobId });
+  return job;
+}
+
+/** Returns `job` matched against the active CV. */
+export async function matchLinkedJob(context: UserContext, job: JobRow): Promise<MatchedJob> {
+  const matchJob = matchersByContext.get(context) ?? (await createJobMatcher(context));
+  matchersByContext.set(context, matchJob);
+  return matchJob(job);
 }

@@ -3,9 +3,13 @@ import camelCase from 'lodash/camelCase.js';
 import difference from 'lodash/difference.js';
 import { describe, expect, it } from 'vitest';
 import { insertSampleRow, listOwnedTableNames, readCatalog } from '../../../../test/factories/account.ts';
+import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
+import { GROSS_OFFER } from '../../../../test/factories/negotiation.ts';
+import { POSTING_TEXTS } from '../../../../test/factories/postingText.ts';
 import { buildMutation, sendMutations } from '../../../../test/factories/sync.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { hashToken } from '../../auth/hashing.ts';
+import { readStoredRows } from '../dataExport.ts';
 import { purgeDueAccounts } from '../purge.ts';
 
 /** A table belongs here only if it holds no user data, or if export and purge handle it by name. */
@@ -26,6 +30,9 @@ const ownedTableNames = listOwnedTableNames(catalog);
 
 const exportData = async (user) => (await user.client.post('/export').expect(200)).body;
 
+/** For sample rows, whose values are valid only for PostgreSQL, so that no field can be computed from them. */
+const readCollections = async (user) => (await readStoredRows(user.context)).collections;
+
 async function createUserInEveryTable(options) {
   const user = await backend.createUser(options);
   for (const tableName of ownedTableNames) await insertSampleRow(db, catalog, tableName, user.id);
@@ -45,7 +52,7 @@ it('finds a user_id column in every table that can hold user data', () => {
 
 describe('the export', () => {
   it("has the user's rows of every table", async () => {
-    const data = await exportData(await createUserInEveryTable());
+    const data = await readCollections(await createUserInEveryTable());
 
     expect(ownedTableNames.filter((name) => !data[camelCase(name)]?.length)).toEqual([]);
   });
@@ -64,23 +71,38 @@ describe('the export', () => {
   it('has nothing of another user', async () => {
     const [user, otherUser] = [await createUserInEveryTable(), await createUserInEveryTable()];
 
-    expect(JSON.stringify(await exportData(user))).not.toContain(otherUser.id);
+    expect(JSON.stringify(await readCollections(user))).not.toContain(otherUser.id);
   });
 
   it('has no hash, token or secret', async () => {
     const user = await createUserInEveryTable();
 
-    const json = JSON.stringify(await exportData(user));
+    const json = JSON.stringify(await readCollections(user));
 
     expect(json).not.toContain(hashToken(user.token));
     expect(json.match(/(Hash|Token|Secret)\w*":/g)).toBeNull();
   });
 
   it('gives audio as a byte count', async () => {
-    const [recording] = (await exportData(await createUserInEveryTable())).mockRecordings;
+    const [recording] = (await readCollections(await createUserInEveryTable())).mockRecordings;
 
     expect(recording.audioByteCount).toBe(1);
     expect(recording).not.toHaveProperty('audio');
+  });
+
+  it('has the computed fields beside the stored ones', async () => {
+    const user = await backend.createUser({ plan: 'pro' });
+    const answers = { function: 'finance', yearsExp: 6, city: 'İstanbul', target: 'new_job' };
+    await user.client.put('/onboarding-profile').send(answers);
+    await user.client.post('/cv-versions/import').send({ text: CV_TEXTS.tr });
+    const { body: job } = await user.client.post('/jobs').send({ postingText: POSTING_TEXTS.financialAnalyst.tr });
+    const { body: offer } = await user.client.post('/offers').send(GROSS_OFFER);
+
+    expect(await exportData(user)).toMatchObject({
+      onboardingProfiles: [{ ...answers, grade: 'G4' }],
+      jobs: [{ postingText: job.postingText, matchScore: job.matchScore }],
+      offers: [{ grossMonthly: offer.grossMonthly, bandMin: offer.bandMin }],
+    });
   });
 
   it('lists a deleted record apart from the others', async () => {

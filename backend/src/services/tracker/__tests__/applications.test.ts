@@ -108,3 +108,9 @@ it('refuses the job of another user', async () => {
 
   expect(response.body.error.code).toBe('not_found');
 });
+
+it('stores a timestamp whose offset PostgreSQL cannot parse', async () => {
+  const fields = { ...IDENTITY, nextEventAt: '2027-02-01T20:00:00+20:00' };
+
+  expect((await createApplication(await backend.createUser(), fields)).nextEventAt).toBe('2027-02-01T00:00:00.000Z');
+});
