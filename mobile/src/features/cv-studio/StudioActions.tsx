@@ -2,12 +2,12 @@ import { FINISHED_ATS_SCORE, selectQueuedFixes, type CvFix, type CvVersion } fro
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, MenuSheet } from '../../components/ui';
 import { ExportButton } from './ExportButton';
 
-export function HeaderActions({ cv }: { cv: CvVersion }): ReactElement {
+export const HeaderActions = memo(function HeaderActions({ cv }: { cv: CvVersion }): ReactElement {
   const { t } = useTranslation(['cvStudio', 'common']);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const items = [
@@ -21,10 +21,16 @@ export function HeaderActions({ cv }: { cv: CvVersion }): ReactElement {
       <MenuSheet isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} title={cv.title} items={items} />
     </>
   );
-}
+});
 
 /** The one main button: the next fix or, with none left, the step that the verdict names. */
-export function MainButton({ cv, onOpenFix }: { cv: CvVersion; onOpenFix: (fix: CvFix) => void }): ReactElement {
+export const MainButton = memo(function MainButton({
+  cv,
+  onOpenFix,
+}: {
+  cv: CvVersion;
+  onOpenFix: (fix: CvFix) => void;
+}): ReactElement {
   const { t } = useTranslation('cvStudio');
   const queuedFixes = selectQueuedFixes(cv.fixes);
   const [nextFix] = queuedFixes;
@@ -46,4 +52,4 @@ export function MainButton({ cv, onOpenFix }: { cv: CvVersion; onOpenFix: (fix: 
       onPress={() => router.push(isFinished ? '/postings/new' : '/cv-editor')}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { CvFix, CvVersion } from '@kerteriz/shared/cv-studio';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { memo, type ReactElement, type RefObject } from 'react';
+import { memo, useDeferredValue, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ScoreRing, SegmentedControl, Text, type ScreenScrollView } from '../../components/ui';
 import { AdaptiveRow } from '../../components/ui/AdaptiveRow';
@@ -21,18 +21,20 @@ interface StudioContentProps {
   onOpenFix: (fix: CvFix) => void;
 }
 
-function Pane({ cv, tab, scrollRef, onOpenFix }: StudioContentProps): ReactElement {
+const Pane = memo(function Pane({ cv, tab, scrollRef, onOpenFix }: StudioContentProps): ReactElement {
   if (tab === 'versions') return <VersionsPane activeId={cv.id} />;
   if (!cv.report) return <CvDocument lines={cv.lines} />;
   const paneProps = { cv, report: cv.report, onOpenFix };
   if (tab === 'skim') return <SkimPane {...paneProps} scrollRef={scrollRef} />;
   return tab === 'numbers' ? <NumbersPane {...paneProps} /> : <ScorePane {...paneProps} />;
-}
+});
 
 /** Memoized, so that opening a fix does not render the document again. */
 export const StudioContent = memo(function StudioContent(props: StudioContentProps): ReactElement {
   const { cv, tab, onSelectTab } = props;
   const { t } = useTranslation('cvStudio');
+  // The pane mounts in a later render, so that a long CV does not delay a tab switch.
+  const deferredTab = useDeferredValue<StudioTab | null>(tab, null);
   return (
     <>
       <AdaptiveRow
@@ -52,7 +54,7 @@ export const StudioContent = memo(function StudioContent(props: StudioContentPro
         value={tab}
         onChange={onSelectTab}
       />
-      <Pane {...props} />
+      {deferredTab && <Pane {...props} tab={deferredTab} />}
     </>
   );
 });

@@ -15,7 +15,6 @@ import { useOnboardingProfile } from '../onboarding/queries';
 import { PayBandCard } from '../pay/PayBandCard';
 import { useSignalAlerts, useUnseenSignalCount } from '../signals/queries';
 import { SignalCard } from '../signals/SignalCard';
-import { useApplications } from '../tracker/queries';
 import { AtsScoreCard, MissingCvCard } from './AtsScoreCard';
 import { DailyActionCard } from './DailyActionCard';
 import { findFirstName, getDayPeriod } from './homeSummary';
@@ -36,7 +35,6 @@ export function HomeScreen(): ReactElement {
   const language = useLanguage();
   const actionsQuery = useRecords(dailyActionEntity);
   const cv = useActiveCv().data;
-  const applications = useApplications().data;
   const profile = useOnboardingProfile().data;
   const personaMap = useApiQuery<PersonaMap>('/persona-map').data;
   const [newestAlert] = useSignalAlerts();
@@ -57,7 +55,7 @@ export function HomeScreen(): ReactElement {
       </QueryView>
       {cv && <AtsScoreCard cv={cv} />}
       {cv === null && <MissingCvCard />}
-      {applications && <PipelineChart applications={applications} />}
+      <PipelineChart />
       {newestAlert && <SignalCard signal={newestAlert} />}
       {personaMap && <PersonaMapCard personaMap={personaMap} />}
       {profile && <PayBandCard band={profile.payBand} />}

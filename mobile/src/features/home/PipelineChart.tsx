@@ -1,11 +1,13 @@
-import { BOARD_STAGES, groupByStage, type Application, type BoardStage } from '@kerteriz/shared/tracker';
+import { BOARD_STAGES, groupByStage, type BoardStage } from '@kerteriz/shared/tracker';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { ScalePressable, Section, Text } from '../../components/ui';
+import { useIsLargeText } from '../../components/ui/useIsLargeText';
 import { colors, MOTION, type ColorToken } from '../../theme';
+import { useApplications } from '../tracker/queries';
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 40;
@@ -20,22 +22,41 @@ const BAR_COLORS: Record<BoardStage, ColorToken> = {
   offer: 'primary',
 };
 
-function StageBar({ fraction, color }: { fraction: number; color: ColorToken }): ReactElement {
-  const height = MIN_BAR_HEIGHT + fraction * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT);
-  const heightStyle = useAnimatedStyle(() => ({ height: withTiming(height, BAR_MOTION) }));
-  return (
-    <Animated.View style={[{ alignSelf: 'stretch', borderRadius: 10, backgroundColor: colors[color] }, heightStyle]} />
-  );
+interface StageColumnProps {
+  stage: BoardStage;
+  count: number;
+  /** The bar's share of the maximum height, from 0 to 1. */
+  fraction: number;
 }
 
-export const PipelineChart = memo(function PipelineChart({
-  applications,
-}: {
-  applications: Application[];
-}): ReactElement {
-  const { t } = useTranslation(['home', 'tracker']);
+const StageColumn = memo(function StageColumn({ stage, count, fraction }: StageColumnProps): ReactElement {
+  const { t } = useTranslation('tracker');
+  const isLargeText = useIsLargeText();
+  const height = MIN_BAR_HEIGHT + fraction * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT);
+  const heightStyle = useAnimatedStyle(() => ({ height: withTiming(height, BAR_MOTION) }));
+  const backgroundColor = colors[count === 0 ? 'border' : BAR_COLORS[stage]];
+  return (
+    <ScalePressable
+      onPress={() => router.navigate(`/jobs?stage=${stage}`)}
+      containerClassName={isLargeText ? 'grow basis-[30%]' : 'grow'}
+      className="min-w-10 items-center justify-end gap-1 px-px"
+    >
+      <Text weight="semibold">{count}</Text>
+      <Animated.View style={[{ alignSelf: 'stretch', borderRadius: 10, backgroundColor }, heightStyle]} />
+      <Text variant="caption" color="secondary">
+        {t(`shortStages.${stage}`)}
+      </Text>
+    </ScalePressable>
+  );
+});
+
+export function PipelineChart(): ReactElement | null {
+  const { t } = useTranslation('home');
+  const applications = useApplications().data;
+  if (!applications) return null;
   const groups = groupByStage(applications);
   const highestCount = Math.max(1, ...BOARD_STAGES.map((stage) => groups[stage].length));
+
   return (
     <Section
       title={t('pipeline.title')}
@@ -44,22 +65,9 @@ export const PipelineChart = memo(function PipelineChart({
       <View className="flex-row flex-wrap items-end gap-0.5">
         {BOARD_STAGES.map((stage) => {
           const count = groups[stage].length;
-          return (
-            <ScalePressable
-              key={stage}
-              onPress={() => router.navigate(`/jobs?stage=${stage}`)}
-              containerClassName="grow"
-              className="min-w-10 items-center justify-end gap-1 px-px"
-            >
-              <Text weight="semibold">{count}</Text>
-              <StageBar fraction={count / highestCount} color={count === 0 ? 'border' : BAR_COLORS[stage]} />
-              <Text variant="caption" color="secondary">
-                {t(`tracker:shortStages.${stage}`)}
-              </Text>
-            </ScalePressable>
-          );
+          return <StageColumn key={stage} stage={stage} count={count} fraction={count / highestCount} />;
         })}
       </View>
     </Section>
   );
-});
+}

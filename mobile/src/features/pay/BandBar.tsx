@@ -5,7 +5,6 @@ import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, Rect } from 'react-native-svg';
 import { Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { BandTrack, HALF_BAND_PERCENT } from './BandTrack';

@@ -1,18 +1,15 @@
 import { router } from 'expo-router';
-import ChartBarDecreasing from 'lucide-react-native/icons/chart-bar-decreasing';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '../../components/Screen';
-import { IconButton, MenuSheet, SegmentedControl } from '../../components/ui';
+import { MenuSheet, SegmentedControl } from '../../components/ui';
 import { JobList } from '../jobs/JobList';
 import { ApplicationSearch } from './ApplicationSearch';
 import { FunnelSheet } from './FunnelSheet';
+import { JobsTabActions } from './JobsTabActions';
 import { NewApplicationSheet } from './NewApplicationSheet';
 import { useApplications } from './queries';
 import { TrackerPane } from './TrackerPane';
@@ -28,16 +25,7 @@ export function JobsTabScreen(): ReactElement {
   const closeSheet = (): void => setOpenSheet(null);
 
   const headerActions = (
-    <>
-      {pane === 'tracker' && hasApplications && (
-        <>
-          <IconButton icon={ChartBarDecreasing} label={t('funnel.title')} onPress={() => setOpenSheet('funnel')} />
-          <IconButton icon={Search} label={t('search.label')} onPress={() => setPane('search')} />
-        </>
-      )}
-      {pane === 'search' && <IconButton icon={X} label={t('search.close')} onPress={() => setPane('tracker')} />}
-      <IconButton icon={Plus} variant="primary" label={t('add.title')} onPress={() => setOpenSheet('add')} />
-    </>
+    <JobsTabActions pane={pane} hasApplications={hasApplications} onSelectPane={setPane} onOpenSheet={setOpenSheet} />
   );
 
   return (

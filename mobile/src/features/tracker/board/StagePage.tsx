@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RecordList } from '../../../components/RecordList';
 import { IconTile, Text } from '../../../components/ui';
+import { useIsLargeText } from '../../../components/ui/useIsLargeText';
 import { ClosedListRow } from '../ClosedListRow';
 import { STAGE_ICONS } from '../stageIcons';
 
@@ -38,10 +39,19 @@ export const StagePage = memo(function StagePage({
   renderCard,
 }: StagePageProps): ReactElement {
   const { t } = useTranslation('tracker');
+  // The labels of the stage tabs cannot grow, so the page repeats its stage at the user's text size.
+  const isLargeText = useIsLargeText();
   return (
     <RecordList
       data={applications}
       renderItem={renderCard}
+      ListHeaderComponent={
+        isLargeText ? (
+          <Text role="heading" weight="semibold" className="pb-2">
+            {t(`stages.${stage}`)}
+          </Text>
+        ) : undefined
+      }
       ListEmptyComponent={<EmptyStage stage={stage} />}
       ListFooterComponent={
         <View className="gap-4 py-2">
