@@ -42,16 +42,14 @@ export function useRecordWriter<Item extends { id: string }, Fields extends obje
         showToast(t('errors.account_locked.title'));
         return false;
       }
-      queue
-        .getState()
-        .appendMutation({
-          entity: entity.name,
-          path: entity.path,
-          recordId,
-          operation: 'upsert',
-          fields: {},
-          ...mutation,
-        });
+      queue.getState().appendMutation({
+        entity: entity.name,
+        path: entity.path,
+        recordId,
+        operation: 'upsert',
+        fields: {},
+        ...mutation,
+      });
       return true;
     }
     const restoreRecord = (record: Item): boolean => appendMutation(record.id, { baseRecord: record });
