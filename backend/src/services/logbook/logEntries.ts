@@ -1,19 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { isSalaryEntry, type LogEntry, type LogEntryFields, type SalaryEntry } from '@kerteriz/shared/logbook';
-import { desc } from 'drizzle-orm';
+import orderBy from 'lodash/orderBy.js';
 import { logEntries } from '../../db/schema/logbook.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { applyEdit } from '../sync/applyMutations.ts';
-import { buildOwnerFilter, getRecord } from '../sync/records.ts';
+import { getRecord, listRecords } from '../sync/records.ts';
 import { logEntrySyncHandler } from './syncHandlers.ts';
 
-/** Returns the user's entries, latest `date` first. */
-export function listLogEntries(context: UserContext): Promise<LogEntry[]> {
-  return context.db
-    .select()
-    .from(logEntries)
-    .where(buildOwnerFilter(context, logEntries))
-    .orderBy(desc(logEntries.date), desc(logEntries.createdAt), logEntries.id);
+/** Returns the user's entries, latest `date` first, and the newest first within a date. */
+export async function listLogEntries(context: UserContext): Promise<LogEntry[]> {
+  return orderBy(await listRecords(context, logEntries), 'date', 'desc');
 }
 
 /** Returns the salary entries that have an amount, latest `date` first. */
