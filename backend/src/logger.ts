@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
 interface SerializedError {
   type: string;
@@ -19,7 +19,12 @@ function serializeError(error: unknown): SerializedError {
   };
 }
 
+/** Batches lines for standard output, and flushes them when the process exits. */
+function createBufferedOutput(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 4096, periodicFlush: 100 });
+}
+
 /** Log errors as `logger.error({ error }, 'fixed message')`. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(level: string, destination = createBufferedOutput()): Logger {
   return pino({ level, errorKey: 'error', serializers: { error: serializeError } }, destination);
 }

@@ -3,6 +3,7 @@ import { DAY_MS, type Language } from '@kerteriz/shared/locale';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/connection.ts';
 import { rateLimits, sessions, users } from '../../db/schema/auth.ts';
+import { selectRowAsJson } from '../../db/selectRowAsJson.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
 import { generateToken, hashToken } from './hashing.ts';
@@ -54,7 +55,7 @@ export function createAuthenticator({ db, getNow }: Dependencies): Authenticator
   const query = db
     .with(session, counter)
     .select({
-      user: users,
+      user: selectRowAsJson(users),
       sessionExpiresAt: session.expiresAt,
       counter: { requestCount: counter.requestCount, expiresAt: counter.expiresAt },
       // A request counter need not survive a database crash, so its commit does not wait for the disk.

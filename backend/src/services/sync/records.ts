@@ -3,6 +3,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import memoize from 'lodash/memoize.js';
 import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import { selectRowAsJson } from '../../db/selectRowAsJson.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
 
@@ -25,13 +26,19 @@ const ANY_OWNER = { user: { id: sql.placeholder('userId') } };
 const getStatementCaches = memoize((table: SyncedTable) => {
   const isOwned = buildOwnerFilter(ANY_OWNER, table);
   const name = getTableName(table);
+  const selection = { row: selectRowAsJson(table) };
   return {
     getListStatement: cachePerDatabase((db) =>
-      db.select().from<PgTable>(table).where(isOwned).orderBy(desc(table.createdAt), table.id).prepare(`list_${name}`),
+      db
+        .select(selection)
+        .from<PgTable>(table)
+        .where(isOwned)
+        .orderBy(desc(table.createdAt), table.id)
+        .prepare(`list_${name}`),
     ),
     getRowStatement: cachePerDatabase((db) =>
       db
-        .select()
+        .select(selection)
         .from<PgTable>(table)
         .where(and(isOwned, eq(table.id, sql.placeholder('id'))))
         .prepare(`get_${name}`),
@@ -45,7 +52,7 @@ export async function listRecords<Table extends SyncedTable>(
   table: Table,
 ): Promise<SyncedRow<Table>[]> {
   const statement = getStatementCaches(table).getListStatement(context.db);
-  return (await statement.execute({ userId: context.user.id })) as SyncedRow<Table>[];
+  return (await statement.execute({ userId: context.user.id })).map(({ row }) => row as SyncedRow<Table>);
 }
 
 /** Returns the user's row, or throws `not_found`. */
@@ -55,8 +62,8 @@ export async function getRecord<Table extends SyncedTable>(
   id: string,
 ): Promise<SyncedRow<Table>> {
   const statement = getStatementCaches(table).getRowStatement(context.db);
-  const [row] = await statement.execute({ userId: context.user.id, id });
-  return requireFound(row, `${getTableName(table)} ${id}`) as SyncedRow<Table>;
+  const [result] = await statement.execute({ userId: context.user.id, id });
+  return requireFound(result?.row, `${getTableName(table)} ${id}`) as SyncedRow<Table>;
 }
 
 /** Locks and returns the rows with the given ids, including deleted rows and those of other users. */
