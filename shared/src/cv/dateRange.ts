@@ -1,4 +1,4 @@
-import { foldTextPreservingOffsets } from '../text/index.ts';
+import { foldText, foldTextPreservingOffsets } from '../text/index.ts';
 
 export interface DateRange {
   /** `YYYY-MM`. A year with no month starts in January. */
@@ -59,6 +59,13 @@ const RANGE_PATTERN = new RegExp(
   ].join('|')})(?![a-z\\d]|[.,]\\d)`,
   'g',
 );
+
+const DATE_PART_PATTERN = new RegExp(`\\d|\\b(?:${MONTH_NAME}|${CURRENT})`);
+
+/** Returns true when `text` has a digit, a month name or a word such as "halen". */
+export function containsDatePart(text: string): boolean {
+  return DATE_PART_PATTERN.test(foldText(text));
+}
 
 function parseDate(text: string): { year?: number; month?: number } {
   const numbers = (text.match(/\d+/g) ?? []).map(Number);

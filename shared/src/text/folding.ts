@@ -1,7 +1,13 @@
 import type { Language } from '../locale/index.ts';
 
-/** Returns the form that text is compared in: lower case, no diacritics, and İ, I, ı and i as `i`. */
-export function foldText(text: string): string {
+/** The end of the Latin, Greek, Cyrillic, punctuation and currency blocks. */
+const FOLDING_TABLE_SIZE = 0x20d0;
+/** Keeps the argument count of `String.fromCharCode` within every engine's limit. */
+const MAX_TABLE_FOLDED_LENGTH = 4096;
+/** The folded code of each character seen so far that folds to exactly one character, and 0 for the others. */
+const foldingTable = new Uint16Array(FOLDING_TABLE_SIZE);
+
+function foldByNormalizing(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -9,15 +15,39 @@ export function foldText(text: string): string {
     .replace(/ı/g, 'i');
 }
 
+function addToFoldingTable(code: number): number {
+  const foldedText = foldByNormalizing(String.fromCharCode(code));
+  if (foldedText.length === 1) foldingTable[code] = foldedText.charCodeAt(0);
+  return foldingTable[code] ?? 0;
+}
+
+/** The fast path of folding. Returns undefined unless every character folds to exactly one character. */
+function foldByTable(text: string): string | undefined {
+  if (text.length > MAX_TABLE_FOLDED_LENGTH) return undefined;
+  const codes = new Array<number>(text.length);
+  for (let index = 0; index < text.length; index += 1) {
+    const code = text.charCodeAt(index);
+    const foldedCode = foldingTable[code] || addToFoldingTable(code);
+    if (!foldedCode) return undefined;
+    codes[index] = foldedCode;
+  }
+  return String.fromCharCode(...codes);
+}
+
+/** Returns the form that text is compared in: lower case, no diacritics, and İ, I, ı and i as `i`. */
+export function foldText(text: string): string {
+  return foldByTable(text) ?? foldByNormalizing(text);
+}
+
 /** Folds like `foldText`, except for the characters whose folded form has another length, so that offsets stay valid. */
 export function foldTextPreservingOffsets(text: string): string {
-  const foldedText = foldText(text);
-  // Only a combining mark shrinks, so without one an equal length means that no character grew.
-  if (foldedText.length === text.length && !/\p{M}/u.test(text)) return foldedText;
-  return text.replace(/[A-Z]+|[\u0080-\uffff]/g, (characters) => {
-    const foldedCharacters = foldText(characters);
-    return foldedCharacters.length === characters.length ? foldedCharacters : characters;
-  });
+  return (
+    foldByTable(text) ??
+    text.replace(/[A-Z]+|[\u0080-\uffff]/g, (characters) => {
+      const foldedCharacters = foldText(characters);
+      return foldedCharacters.length === characters.length ? foldedCharacters : characters;
+    })
+  );
 }
 
 /** Returns true when every word of `query` occurs in `text`, ignoring case and diacritics. */

@@ -1,14 +1,21 @@
 import type { Language } from '../locale/index.ts';
 
 const WORD_PATTERN = /[\p{L}\p{N}]+(?:['’][\p{L}]+)?/gu;
+/** Matches several times faster than Unicode properties, and finds the same words in plain text. */
+const PLAIN_WORD_PATTERN = /[a-zA-Z\dçğıöşüâÇĞİÖŞÜ]+(?:['’][a-zA-ZçğıöşüâÇĞİÖŞÜ]+)?/g;
 const ENGLISH_WORD_PATTERN =
   /^(the|and|of|to|in|for|with|by|as|is|are|was|we|our|you|my|from|that|\w{3,}(ed|ing|tion|ment|ence|ity))$/;
 const TURKISH_WORD_PATTERN =
   /^(ve|ile|bir|bu|olarak|olan|veya|en|az)$|[ığş]|(l[ae]r[iı]?n?|[dt][iuü][mk]|m[ae]k|m[ae]s[iı]|yor|[dt][ae]n)$/;
 
+/** Returns true when `text` has only printable ASCII, Turkish letters and common punctuation, as most text does. */
+export function isPlainText(text: string): boolean {
+  return /^[ -~çğıöşüâÇĞİÖŞÜ–—’“”•·]*$/.test(text);
+}
+
 /** Splits `text` into words; an apostrophe suffix stays with its word. */
 export function splitWords(text: string): string[] {
-  return text.match(WORD_PATTERN) ?? [];
+  return text.match(isPlainText(text) ? PLAIN_WORD_PATTERN : WORD_PATTERN) ?? [];
 }
 
 /** Returns the language with more marker words in `text`, or `fallback` on a tie. */

@@ -29,7 +29,7 @@ export function endsWithVoicelessConsonant(word: string): boolean {
 /** Returns the vowel of a four-way suffix after `word`: `ı`, `i`, `u` or `ü`. */
 export function getHighVowel(word: string): string {
   const lowerCaseWord = toLowerCase(word, 'tr');
-  const vowel = [...lowerCaseWord].flatMap((letter) => HIGH_VOWELS[letter] ?? []).at(-1) ?? 'i';
+  const vowel = HIGH_VOWELS[[...lowerCaseWord].reverse().find((letter) => letter in HIGH_VOWELS) ?? ''] ?? 'i';
   if (!FRONT_HARMONY_PATTERN.test(lowerCaseWord)) return vowel;
   return vowel === 'u' ? 'ü' : 'i';
 }

@@ -1,14 +1,18 @@
 import type { ErrorBody } from '@kerteriz/shared/api';
+import type { CvLine } from '@kerteriz/shared/cv';
 import { getResolvedPDFJS } from 'unpdf';
 import { ApiError } from '../../errors.ts';
+import type { AnalysisOptions, CvAnalysis } from '../cv-studio/analyzeCv.ts';
 import type { ExportedCv } from './export/paragraphs.ts';
 import { parseCvFile } from './parseCvFile.ts';
 import { parseCvText } from './parseCvText.ts';
 
-// The renderers load on first use, so that a worker that replaces a stopped one is ready sooner.
+// The analyzer and the renderers load on first use, so that a worker that replaces a stopped one is ready sooner.
 const TASKS = {
   parseFile: parseCvFile,
   parseText: parseCvText,
+  analyze: async ({ lines, options }: { lines: CvLine[]; options: AnalysisOptions }): Promise<CvAnalysis> =>
+    (await import('../cv-studio/analyzeCv.ts')).analyzeCv(lines, options),
   renderPdf: async (cv: ExportedCv): Promise<Uint8Array> => (await import('./export/renderPdf.ts')).renderPdf(cv),
   renderDocx: async (cv: ExportedCv): Promise<Uint8Array> => (await import('./export/renderDocx.ts')).renderDocx(cv),
 };

@@ -7,6 +7,7 @@ import { waitUntilOverLimit } from './workerLimits.ts';
 const MAX_CPU_MS: Record<CvTaskName, number> = {
   parseFile: 700,
   parseText: 700,
+  analyze: 10_000,
   renderPdf: 10_000,
   renderDocx: 10_000,
 };
@@ -70,7 +71,7 @@ async function runWithLimits<Name extends CvTaskName>(
   }
 }
 
-/** Runs a parsing or rendering task off the main thread, under limits of time and memory. */
+/** Runs a parsing, analysis or rendering task off the main thread, under limits of time and memory. */
 export async function runCvTask<Name extends CvTaskName>(
   name: Name,
   input: CvTaskInput<Name>,
@@ -87,5 +88,5 @@ export async function runCvTask<Name extends CvTaskName>(
 
 /** Makes the first import of a process as fast as the later ones. */
 export async function warmUpCvWorker(): Promise<void> {
-  await getReadyPool();
+  await runCvTask('analyze', { lines: [], options: { adviceLanguage: 'tr' } });
 }

@@ -5,7 +5,7 @@ import { removeNationalIds, truncateText } from '@kerteriz/shared/text';
 import type { UserContext } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
 import { DEFAULT_CV_TITLE } from '../../locales/cvFiles.ts';
-import { createCvVersion } from '../cv-studio/versions.ts';
+import { createCvVersion, getAnalysisOptions } from '../cv-studio/versions.ts';
 import { runCvTask } from './cvWorkerPool.ts';
 import type { ParsedCv } from './parseDocument.ts';
 
@@ -37,8 +37,9 @@ function convertFileNameToTitle(fileName: string): string {
 /** Parses a file or pasted text and stores its lines as the active CV. The file itself is not kept. */
 export async function importCv(context: UserContext, source: CvSource): Promise<CvVersion & CvImportNotices> {
   const { lines, removedData } = await parseSource(source);
+  const analysis = await runCvTask('analyze', { lines, options: await getAnalysisOptions(context) });
   // A cancelled upload must not replace the active CV.
   context.signal?.throwIfAborted();
   const title = convertFileNameToTitle(source.file?.originalname ?? '') || DEFAULT_CV_TITLE[context.user.language];
-  return { ...(await createCvVersion(context, { lines, title, origin: 'import' })), removedData };
+  return { ...(await createCvVersion(context, { lines, title, origin: 'import' }, analysis)), removedData };
 }

@@ -31,11 +31,21 @@ function splitLongText(text: string): string[] {
   return text.length > MAX_CV_LINE_LENGTH ? (text.match(LINE_CHUNK_PATTERN) ?? []) : [text];
 }
 
+/** Splitting and joining can expose a number that was part of a longer one, so the final text is redacted too. */
+function cleanLine(line: DraftLine, removedKinds: Set<RemovedDataKind>): DraftLine[] {
+  return splitLongText(line.text.replace(/\t(?:[•|·]\s?)?/g, ' · '))
+    .map((text) => removeSensitiveStatements(redactText(text.trim(), line.section, removedKinds), removedKinds))
+    .filter(Boolean)
+    .map((text) => ({ ...line, text }));
+}
+
 function assignIds(drafts: DraftLine[]): CvLine[] {
   const entryIds = new Map<string, string>();
-  return drafts.map(({ entryId, ...line }, index) => {
+  return drafts.map(({ text, section, kind, entryId }, index) => {
+    const line: CvLine = { id: `l${index + 1}`, text, section, kind };
     if (entryId && !entryIds.has(entryId)) entryIds.set(entryId, `e${entryIds.size + 1}`);
-    return { id: `l${index + 1}`, ...line, ...(entryId && { entryId: entryIds.get(entryId) }) };
+    if (entryId) line.entryId = entryIds.get(entryId);
+    return line;
   });
 }
 
@@ -46,12 +56,8 @@ export function parseDocument(document: SourceDocument): ParsedCv {
   assertTextLength(sumBy(sourceLines, (line) => line.text.length));
 
   const removedKinds = new Set<RemovedDataKind>();
-  const drafts = (readTaggedLines(document.taggedTexts) ?? labelDocument(document, removedKinds))
-    .flatMap((line) => splitLongText(line.text.replace(/\t(?:[•|·]\s?)?/g, ' · ')).map((text) => ({ ...line, text })))
-    // Splitting and joining can expose a number that was part of a longer one, so the final text is checked too.
-    .map((line) => ({ ...line, text: redactText(line.text.trim(), line.section, removedKinds) }))
-    .map((line) => ({ ...line, text: removeSensitiveStatements(line.text, removedKinds) }))
-    .filter((line) => line.text);
+  const labelledLines = readTaggedLines(document.taggedTexts) ?? labelDocument(document, removedKinds);
+  const drafts = labelledLines.flatMap((line) => cleanLine(line, removedKinds));
   if (drafts.length === 0) throw createRefusal('empty', 'The CV holds no text');
   assertAtMost(drafts.length, MAX_CV_LINE_COUNT, 'lines');
   return { lines: assignIds(drafts), removedData: REMOVED_DATA_KINDS.filter((kind) => removedKinds.has(kind)) };

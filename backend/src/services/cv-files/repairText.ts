@@ -1,3 +1,4 @@
+import { isPlainText } from '@kerteriz/shared/text';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
 
@@ -9,9 +10,6 @@ const LIGATURE_CONTEXT_LENGTH = 8;
 const CALIBRI_LIGATURES: Record<string, string> = { Ɵ: 'ti', Ʃ: 'tt', ƫ: 'tti', ƞ: 'tf' };
 const ICON_PATTERN =
   /(?![©®™])[\p{Co}\p{Extended_Pictographic}\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\u{1f000}-\u{1faff}]/gu;
-
-/** Most text has only these characters, which need no repair. */
-const PLAIN_TEXT_PATTERN = /^[ -~çğıöşüâÇĞİÖŞÜ–—’“”•·]*$/;
 
 function guessLigature(text: string, index: number): string {
   const before = text.slice(Math.max(0, index - LIGATURE_CONTEXT_LENGTH), index).toLowerCase();
@@ -39,7 +37,7 @@ function attachDiacritics(text: string): string {
 
 /** Restores ligatures and accents, turns icon glyphs into bullets, and removes invisible characters. */
 export function repairText(text: string): string {
-  if (PLAIN_TEXT_PATTERN.test(text)) return text;
+  if (isPlainText(text)) return text;
   return attachDiacritics(text.toWellFormed())
     .replaceAll('\0', (_glyph, index: number, wholeText: string) => guessLigature(wholeText, index))
     .replace(/[\ufb00-\ufb06]/g, (ligature) => ligature.normalize('NFKC'))

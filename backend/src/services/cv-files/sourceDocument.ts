@@ -1,6 +1,5 @@
 import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
-import trimEnd from 'lodash/trimEnd.js';
 
 /** One visual row or paragraph of a CV in any format, before it has a section or kind. */
 export interface SourceLine {
@@ -36,10 +35,13 @@ const BULLET_PATTERN = /^(?:[•·∙⋅‣⁃→⇒»›]\s?|(?:[-–—−*+>�
 
 /** Builds a line from repaired text, normalizing its white space and taking off its bullet glyph. */
 export function createSourceLine(rawText: string, layout: Partial<SourceLine> = {}): SourceLine {
-  const spacedText = rawText.replace(/\s+/g, (space) => (space.length > 2 || space.includes('\t') ? '\t' : ' ')).trim();
-  const text = trimEnd(spacedText.replace(BULLET_PATTERN, ''), ' \t•|');
-  const isBullet = Boolean(layout.isBullet) || BULLET_PATTERN.test(spacedText);
-  return { style: '', fontSize: 0, gapBefore: 0, styleRuns: [], continuation: 'unknown', ...layout, text, isBullet };
+  const spacedText = rawText
+    .replace(/\s{2,}|[^\S ]/g, (space) => (space.length > 2 || space.includes('\t') ? '\t' : ' '))
+    .trim();
+  const bullet = BULLET_PATTERN.exec(spacedText)?.[0] ?? '';
+  const text = spacedText.slice(bullet.length).replace(/(?<![ \t•|])[ \t•|]+$/, '');
+  const { style = '', fontSize = 0, gapBefore = 0, styleRuns = [], continuation = 'unknown', isBullet } = layout;
+  return { text, isBullet: isBullet || bullet !== '', style, fontSize, gapBefore, styleRuns, continuation };
 }
 
 export function hasContent({ text }: { text: string }): boolean {

@@ -47,13 +47,13 @@ export function applyFix(lines: CvLine[], { operation, lineId, text }: LineEdit)
     return insertBefore(lines, beforeLineId, newLines);
   }
 
-  const isTextUnchanged = lines.some((line) => line.id === lineId && line.text === text);
-  const editedLines = isTextUnchanged
-    ? lines
-    : lines.flatMap((line) => (line.id === lineId ? replaceText(line, text) : line));
+  const index = lines.findIndex(({ id }) => id === lineId);
+  const line = lines[index];
+  const isTextUnchanged = line?.text === text;
+  const editedLines = !line || isTextUnchanged ? lines : lines.toSpliced(index, 1, ...replaceText(line, text));
   if (operation.type === 'move') {
     const movedIds = new Set(operation.lineIds);
-    const [movedLines, otherLines] = partition(editedLines, (line) => movedIds.has(line.id));
+    const [movedLines, otherLines] = partition(editedLines, ({ id }) => movedIds.has(id));
     return insertBefore(otherLines, operation.beforeLineId, movedLines);
   }
   // A user who rewords a line that was proposed for removal wants to keep it.

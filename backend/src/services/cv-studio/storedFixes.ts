@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { fixDetailsSchema, type CvFix } from '@kerteriz/shared/cv-studio';
 import { foldText } from '@kerteriz/shared/text';
-import { and, eq, inArray, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy.js';
 import { cvFixes } from '../../db/schema/cvStudio.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -11,7 +11,15 @@ import type { FixDraft } from './fixes/fixDraft.ts';
 export type FixRow = typeof cvFixes.$inferSelect;
 export type ResolvedFix = FixDraft & Pick<FixRow, 'fingerprint' | 'status'>;
 
-export function toCvFix({ id, cvVersionId, lineId, kind, suggestion, status, details }: FixRow): CvFix {
+export function toCvFix({
+  id,
+  cvVersionId,
+  lineId,
+  kind,
+  suggestion,
+  status,
+  details,
+}: Pick<FixRow, (keyof FixRow & keyof CvFix) | 'details'>): CvFix {
   return { id, cvVersionId, lineId, kind, suggestion, status, ...details };
 }
 
@@ -38,10 +46,7 @@ export async function resolveDismissals(
     'fingerprint',
   );
   const isInPreviousVersion = sql<boolean | null>`${cvFixes.cvVersionId} = ${previousVersionId}`;
-  const hasSameFingerprint = inArray(
-    cvFixes.fingerprint,
-    fixes.map(({ fingerprint }) => fingerprint),
-  );
+  const hasSameFingerprint = sql`${cvFixes.fingerprint} = any(${sql.param(fixes.map(({ fingerprint }) => fingerprint))})`;
   const dismissals = await context.db
     .selectDistinct({
       fingerprint: cvFixes.fingerprint,
@@ -77,34 +82,19 @@ export async function saveFixes(
   if (fixes.length === 0) return [];
   const values = fixes.map((fix, rank) => {
     const { rule, fingerprint, lineId, kind, suggestion, status } = fix;
-    return {
-      userId: user.id,
-      cvVersionId,
-      rule,
-      fingerprint,
-      lineId,
-      kind,
-      suggestion,
-      status,
-      rank,
-      details: fixDetailsSchema.parse(fix),
-    };
+    return { rule, fingerprint, lineId, kind, suggestion, status, rank, details: fixDetailsSchema.parse(fix) };
   });
-  const rows = await db
-    .insert(cvFixes)
-    .values(values)
-    .onConflictDoUpdate({
-      target: [cvFixes.cvVersionId, cvFixes.fingerprint],
-      set: {
-        lineId: sql`excluded.line_id`,
-        suggestion: sql`excluded.suggestion`,
-        status: sql`excluded.status`,
-        rank: sql`excluded.rank`,
-        details: sql`excluded.details`,
-      },
-    })
-    .returning();
-  return rows.map(toCvFix);
+  // The rows travel as one JSON parameter, because building a multi-row insert in Drizzle blocks the event loop.
+  const { rows } = await db.execute<Pick<FixRow, 'id' | 'rank'>>(sql`
+    insert into cv_fixes (user_id, cv_version_id, rule, fingerprint, line_id, kind, suggestion, status, rank, details)
+    select ${user.id}::uuid, ${cvVersionId}::uuid, fix.*
+    from jsonb_to_recordset(${JSON.stringify(values)}::jsonb)
+      as fix(rule text, fingerprint text, "lineId" text, kind text, suggestion text, status text, rank int, details jsonb)
+    on conflict (cv_version_id, fingerprint) do update
+      set (line_id, suggestion, status, rank, details) =
+        (excluded.line_id, excluded.suggestion, excluded.status, excluded.rank, excluded.details)
+    returning id, rank`);
+  return rows.flatMap(({ id, rank }) => (values[rank] ? toCvFix({ ...values[rank], id, cvVersionId }) : []));
 }
 
 /** Deletes the fixes of a version that are not among `currentFixes`. */
@@ -113,10 +103,7 @@ export async function deleteObsoleteFixes(
   cvVersionId: string,
   currentFixes: CvFix[],
 ): Promise<void> {
-  const isObsolete = notInArray(
-    cvFixes.id,
-    currentFixes.map(({ id }) => id),
-  );
+  const isObsolete = sql`${cvFixes.id} <> all(${sql.param(currentFixes.map(({ id }) => id))})`;
   await context.db
     .delete(cvFixes)
     .where(and(buildOwnerFilter(context, cvFixes), eq(cvFixes.cvVersionId, cvVersionId), isObsolete));

@@ -16,7 +16,7 @@ import type { UserContext } from '../../dependencies.ts';
 import { findOnboardingProfile } from '../onboarding/profiles.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
 import { buildOwnerFilter, getRecord } from '../sync/records.ts';
-import { analyzeCv } from './analyzeCv.ts';
+import { analyzeCv, type AnalysisOptions, type CvAnalysis } from './analyzeCv.ts';
 import { deleteObsoleteFixes, listFixes, resolveDismissals, saveFixes, type ResolvedFix } from './storedFixes.ts';
 import { composeVerdict } from './verdict.ts';
 
@@ -39,9 +39,10 @@ interface Review {
 type ReviewSettings = Pick<VersionRow, 'adviceLanguage'> & { report: { jobFunction: JobFunction } };
 
 const SUMMARY_FIELDS = cvVersionSummarySchema.keyof().options;
+const SUMMARY_COLUMNS = pick(getTableColumns(cvVersions), SUMMARY_FIELDS);
 const NEWEST_FIRST = [desc(cvVersions.createdAt), desc(cvVersions.sequence)];
 
-function toCvVersion(row: VersionRow, fixes: CvFix[]): CvVersion {
+function toCvVersion(row: Omit<CvVersion, 'fixes'>, fixes: CvFix[]): CvVersion {
   return { ...pick(row, SUMMARY_FIELDS), lines: row.lines, report: row.report, fixes };
 }
 
@@ -56,14 +57,19 @@ async function isReviewCurrent(context: UserContext, { adviceLanguage, report }:
   return adviceLanguage === context.user.language && report.jobFunction === jobFunction;
 }
 
+export async function getAnalysisOptions(context: UserContext): Promise<AnalysisOptions> {
+  return { jobFunction: await findTargetFunction(context), adviceLanguage: context.user.language };
+}
+
 /** Analyzes `lines` for this user: against their function, in their language, and with their dismissals. */
 export async function reviewLines(
   context: UserContext,
   lines: CvLine[],
   previousVersionId: string | null,
+  precomputedAnalysis?: CvAnalysis,
 ): Promise<Review> {
   const adviceLanguage = context.user.language;
-  const { drafts, ...analysis } = analyzeCv(lines, { jobFunction: await findTargetFunction(context), adviceLanguage });
+  const { drafts, ...analysis } = precomputedAnalysis ?? analyzeCv(lines, await getAnalysisOptions(context));
   const fixes = await resolveDismissals(context, drafts, previousVersionId);
   const verdict = composeVerdict(analysis.report, selectQueuedFixes(fixes), adviceLanguage);
   return { columns: { ...analysis, verdict, adviceLanguage }, fixes };
@@ -123,7 +129,7 @@ export async function listCvVersions(context: UserContext): Promise<CvVersionSum
   const { adviceLanguage, report } = cvVersions;
   const rows = await context.db
     .select({
-      ...pick(getTableColumns(cvVersions), SUMMARY_FIELDS),
+      ...SUMMARY_COLUMNS,
       adviceLanguage,
       report: { jobFunction: sql<JobFunction>`${report}->>'jobFunction'` },
     })
@@ -136,13 +142,17 @@ export async function listCvVersions(context: UserContext): Promise<CvVersionSum
 }
 
 /** Scores and stores a version. Without `jobId` it becomes the active CV. */
-export function createCvVersion(userContext: UserContext, version: NewCvVersion): Promise<CvVersion> {
+export function createCvVersion(
+  userContext: UserContext,
+  version: NewCvVersion,
+  precomputedAnalysis?: CvAnalysis,
+): Promise<CvVersion> {
   return runWithSyncLock(userContext, async (context) => {
     // An import numbers its lines anew, so its ids say nothing about the lines of its parent.
     const previousVersionId = version.origin === 'import' ? null : (version.parentId ?? null);
-    const { columns, fixes } = await reviewLines(context, version.lines, previousVersionId);
+    const { columns, fixes } = await reviewLines(context, version.lines, previousVersionId, precomputedAnalysis);
     const values = { ...version, ...columns, userId: context.user.id, createdAt: context.getNow().toISOString() };
-    const row = getOnlyRow(await context.db.insert(cvVersions).values(values).returning());
-    return toCvVersion(row, await saveFixes(context, row.id, fixes));
+    const row = getOnlyRow(await context.db.insert(cvVersions).values(values).returning(SUMMARY_COLUMNS));
+    return toCvVersion({ ...values, ...row }, await saveFixes(context, row.id, fixes));
   });
 }

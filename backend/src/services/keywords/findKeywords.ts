@@ -54,8 +54,7 @@ function findCoordinatedTerm(tokens: Token[], index: number): { entry: IndexEntr
   return entry && { entry, end: modifier.end };
 }
 
-function findCandidates(text: string): Candidate[] {
-  const tokens = tokenizeText(text);
+function findCandidates(text: string, tokens: Token[]): Candidate[] {
   const candidates: Candidate[] = [];
   let consumedOffset = 0;
   tokens.forEach(({ start }, index) => {
@@ -68,13 +67,18 @@ function findCandidates(text: string): Candidate[] {
   return candidates;
 }
 
-/** Returns every occurrence of a taxonomy keyword in `text`, in order. The longest term wins and none overlap. */
-export function findKeywords(text: string): KeywordMatch[] {
-  return findCandidates(text)
+/** Like `findKeywords`, for a caller that already has the `tokens` of `text`. */
+export function findKeywordsInTokens(text: string, tokens: Token[]): KeywordMatch[] {
+  return findCandidates(text, tokens)
     .filter(
       (candidate, index, candidates) =>
         !candidate.needsCapitals ||
         isMeantAsKeyword(text, candidate, compact([candidates[index - 1], candidates[index + 1]])),
     )
     .map(({ keyword, term, name, start, end }) => ({ keyword, term, name, start, end }));
+}
+
+/** Returns every occurrence of a taxonomy keyword in `text`, in order. The longest term wins and none overlap. */
+export function findKeywords(text: string): KeywordMatch[] {
+  return findKeywordsInTokens(text, tokenizeText(text));
 }

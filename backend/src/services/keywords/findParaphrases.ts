@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
-import { findKeywords, type KeywordMatch } from './findKeywords.ts';
+import { findKeywordsInTokens, type KeywordMatch } from './findKeywords.ts';
 import { findSkill, listFirstWordStems } from './spellingIndex.ts';
 import { CONJUNCTION_KEY, tokenizeText, type Token } from './tokens.ts';
 
@@ -58,11 +58,15 @@ function findVerbPhrase(text: string, tokens: Token[], verb: Token, index: numbe
 
 /** Like `findKeywords`, and also finds skills written as a verb with its object. Those matches may overlap others. */
 export function findKeywordsAndParaphrases(text: string): KeywordMatch[] {
-  const matches = findKeywords(text);
+  const tokens = tokenizeText(text);
+  const matches = findKeywordsInTokens(text, tokens);
+  const verbPhrases = tokens
+    .map((token, index) => findVerbPhrase(text, tokens, token, index))
+    .filter((phrase) => phrase !== undefined);
+  if (verbPhrases.length === 0) return matches;
+
   const matchedKeywords = new Set(matches.map(({ keyword }) => keyword));
   const matchEnds = new Set(matches.map(({ end }) => end));
-  const paraphrases = tokenizeText(text)
-    .flatMap((token, index, tokens) => findVerbPhrase(text, tokens, token, index) ?? [])
-    .filter(({ keyword, end }) => !matchedKeywords.has(keyword) && !matchEnds.has(end));
+  const paraphrases = verbPhrases.filter(({ keyword, end }) => !matchedKeywords.has(keyword) && !matchEnds.has(end));
   return sortBy([...matches, ...paraphrases], 'start');
 }

@@ -1,4 +1,3 @@
-import range from 'lodash/range.js';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
 import { isInflection, listBoundStems } from './suffixes.ts';
@@ -16,7 +15,6 @@ export type IndexEntry = Spelling | typeof IGNORED_PHRASE;
 const entriesByKey = new Map<string, IndexEntry>();
 const entriesByStem = new Map<string, IndexEntry>();
 const keyPrefixes = new Set<string>();
-const stemBeginnings = new Set<string>();
 
 function addTerm(term: string, entry: IndexEntry): void {
   let key = '';
@@ -30,7 +28,6 @@ function addTerm(term: string, entry: IndexEntry): void {
   const isInflectable = /\p{Ll}{2}$/u.test(term) && (entry === IGNORED_PHRASE || !entry.needsCapitals);
   if (!isInflectable || entriesByKey.get(key) !== entry) return;
   entriesByStem.set(key, entry);
-  stemBeginnings.add(key.slice(0, MIN_STEM_LENGTH));
   for (const stem of listBoundStems(key, term.includes(' '))) {
     if (!entriesByStem.has(stem)) entriesByStem.set(stem, entry);
   }
@@ -38,6 +35,21 @@ function addTerm(term: string, entry: IndexEntry): void {
 
 for (const spelling of SPELLINGS) addTerm(spelling.term, spelling);
 for (const phrase of loadContent('keywords/ignored.yaml', z.array(z.string()))) addTerm(phrase, IGNORED_PHRASE);
+
+/** Returns a function that lists the `stems` that a word starts with, shortest first. */
+function createStemFinder(stems: Iterable<string>): (word: string) => string[] {
+  const sortedStems = [...stems]
+    .filter((stem) => stem.length >= MIN_STEM_LENGTH)
+    .sort((first, second) => first.length - second.length);
+  const stemsByBeginning = Map.groupBy(sortedStems, (stem) => stem.slice(0, MIN_STEM_LENGTH));
+  return (word) =>
+    stemsByBeginning
+      .get(word.slice(0, MIN_STEM_LENGTH))
+      ?.filter((stem) => stem.length <= word.length && word.startsWith(stem)) ?? [];
+}
+
+const findTermStems = createStemFinder(entriesByStem.keys());
+const findPrefixStems = createStemFinder(keyPrefixes);
 
 /** Returns true when a longer term starts with the tokens in `key`. */
 export function isKeyPrefix(key: string): boolean {
@@ -47,16 +59,13 @@ export function isKeyPrefix(key: string): boolean {
 /** Returns the entry that `key` spells, with an inflection of fewer than `lastTokenLength` characters. */
 export function findIndexEntry(key: string, lastTokenLength: number): IndexEntry | undefined {
   const exactEntry = entriesByKey.get(key);
-  if (exactEntry || lastTokenLength > MAX_WORD_LENGTH || !stemBeginnings.has(key.slice(0, MIN_STEM_LENGTH)))
-    return exactEntry;
+  if (exactEntry || lastTokenLength > MAX_WORD_LENGTH) return exactEntry;
 
-  const minStemLength = Math.max(MIN_STEM_LENGTH, key.length - lastTokenLength + 2);
-  for (let length = key.length - 1; length >= minStemLength; length -= 1) {
-    const stem = key.slice(0, length);
-    const entry = entriesByStem.get(stem);
-    if (entry && isInflection(stem, key.slice(length))) return entry;
-  }
-  return undefined;
+  const minStemLength = key.length - lastTokenLength + 2;
+  const longestStem = findTermStems(key).findLast(
+    (stem) => stem.length >= minStemLength && stem !== key && isInflection(stem, key.slice(stem.length)),
+  );
+  return longestStem === undefined ? undefined : entriesByStem.get(longestStem);
 }
 
 /** Returns the skill whose name is the two given folded words. */
@@ -68,7 +77,5 @@ export function findSkill(firstWord: string, lastWord: string): Spelling | undef
 
 /** Returns the first words of terms that the folded `word` is, or inflects. */
 export function listFirstWordStems(word: string): string[] {
-  return range(MIN_STEM_LENGTH, Math.min(word.length, MAX_WORD_LENGTH) + 1, 1)
-    .map((length) => word.slice(0, length))
-    .filter((stem) => isKeyPrefix(stem) && isInflection(stem, word.slice(stem.length)));
+  return findPrefixStems(word).filter((stem) => isInflection(stem, word.slice(stem.length)));
 }

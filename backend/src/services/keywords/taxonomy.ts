@@ -3,6 +3,7 @@ import path from 'node:path';
 import { jobFunctionSchema, type JobFunction } from '@kerteriz/shared/career';
 import type { Localized } from '@kerteriz/shared/locale';
 import { foldText } from '@kerteriz/shared/text';
+import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { CONTENT_DIRECTORY, loadContent } from '../../loadContent.ts';
 
@@ -110,6 +111,7 @@ const KEYWORDS_BY_ID = new Map(SPELLINGS.map(({ keyword }) => [keyword.id, keywo
 
 const keywordIdSchema = z.string().refine((id) => KEYWORDS_BY_ID.has(id), 'must be the id of a taxonomy keyword');
 const CORE_KEYWORD_IDS = loadContent('keywords/core.yaml', z.record(jobFunctionSchema, z.array(keywordIdSchema)));
+const CORE_KEYWORDS = mapValues(CORE_KEYWORD_IDS, (ids) => ids.flatMap((id) => getKeyword(id) ?? []));
 
 export function listKeywords(): Keyword[] {
   return [...KEYWORDS_BY_ID.values()];
@@ -121,7 +123,7 @@ export function getKeyword(id: string): Keyword | undefined {
 
 /** Returns what employers expect of `jobFunction`, most important first. */
 export function getCoreKeywords(jobFunction: JobFunction): Keyword[] {
-  return CORE_KEYWORD_IDS[jobFunction].flatMap((id) => getKeyword(id) ?? []);
+  return [...CORE_KEYWORDS[jobFunction]];
 }
 
 /** Returns `id` and every broader keyword that it proves: `sap-fi` gives `sap` and `erp`. */

@@ -1,4 +1,4 @@
-import { foldText } from '@kerteriz/shared/text';
+import { foldText, isPlainText } from '@kerteriz/shared/text';
 
 export interface Token {
   /** The folded text; "ve" and "and" become `&`. */
@@ -9,15 +9,23 @@ export interface Token {
 
 export const CONJUNCTION_KEY = '&';
 
-// A change of letter case also starts a token, because pasted list items are often joined ("bilenErkek").
-const TOKEN_PATTERN = /\p{Lu}?[\p{Ll}\p{M}]+|\p{Lu}+(?=\p{Lu}\p{Ll}{2})|\p{Lu}+|\d+|[+#&]|\.(?=N[Ee][Tt]\b|net\b)/gu;
-const NON_ASCII_PATTERN = /[^ -~]/;
+/** A change of letter case also starts a token, because pasted list items are often joined ("bilenErkek"). */
+function buildTokenPattern(upper: string, lower: string): RegExp {
+  const word = `[${upper}]?[${lower}]+|[${upper}]+(?=[${upper}][${lower}]{2})|[${upper}]+`;
+  return new RegExp(String.raw`${word}|\d+|[+#&]|\.(?=N[Ee][Tt]\b|net\b)`, 'gu');
+}
+
+const UNICODE_TOKEN_PATTERN = buildTokenPattern('\\p{Lu}', '\\p{Ll}\\p{M}');
+/** Matches several times faster than Unicode properties, and finds the same tokens in plain text. */
+const PLAIN_TOKEN_PATTERN = buildTokenPattern('A-ZÇĞİÖŞÜ', 'a-zçğıöşüâ');
 
 /** Splits `text` into runs of letters, runs of digits and the symbols of names such as C++, C# and .NET. */
 export function tokenizeText(text: string): Token[] {
+  const pattern = isPlainText(text) ? PLAIN_TOKEN_PATTERN : UNICODE_TOKEN_PATTERN;
   const tokens: Token[] = [];
-  for (const { 0: word, index } of text.matchAll(TOKEN_PATTERN)) {
-    const key = NON_ASCII_PATTERN.test(word) ? foldText(word) : word.toLowerCase();
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    const { 0: word, index } = match;
+    const key = foldText(word);
     tokens.push({ key: key === 've' || key === 'and' ? CONJUNCTION_KEY : key, start: index, end: index + word.length });
   }
   return tokens;

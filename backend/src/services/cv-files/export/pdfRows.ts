@@ -10,6 +10,8 @@ export type PlacedText = StyledText & { offset: number };
 export type MeasureText = (text: string, isBold: boolean) => number;
 
 const MIN_DATE_GAP = 16;
+/** A line with more characters rarely fits in one row. */
+const MAX_ROW_LENGTH = 100;
 
 /** A word is bold as a whole, so a highlighted keyword keeps its Turkish suffix. */
 function splitStyledWords({ text, highlights, kind, tag }: TaggedLine): StyledText[] {
@@ -35,6 +37,11 @@ function breakLongWord(word: StyledText, maxWidth: number, measureText: MeasureT
 
 /** Wraps at spaces only. PDFKit also wraps after a hyphen, which splits a keyword such as "e-Fatura" for an ATS. */
 function wrapLine(line: TaggedLine, indent: number, measureText: MeasureText): PlacedText[][] {
+  const { isBold } = PARAGRAPH_STYLES[line.kind];
+  // Each measurement has a fixed cost, so a line that fits is measured once instead of word by word.
+  if (!line.highlights && line.text.length <= MAX_ROW_LENGTH && indent + measureText(line.text, isBold) <= TEXT_WIDTH)
+    return [[{ text: line.text, tag: line.tag, isBold, offset: indent }]];
+
   const rows: PlacedText[][] = [];
   let offset = Infinity;
   for (const word of splitStyledWords(line).flatMap((wholeWord) =>

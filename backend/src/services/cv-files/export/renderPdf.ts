@@ -54,18 +54,19 @@ function drawRow(document: PDFKit.PDFDocument, row: PlacedText[], height: number
   document.y = top + height;
 }
 
-/** Returns the width of text in the current font size. PDFKit caches no layout for text with features. */
-function createTextMeasurer(document: PDFKit.PDFDocument): MeasureText {
+/** Returns the width of text at a font size of one point. PDFKit caches no layout for text with features. */
+function createUnitMeasurer(document: PDFKit.PDFDocument): MeasureText {
   return memoize(
-    (text: string, isBold: boolean) => document.font(getFontName(isBold)).widthOfString(text, createTextOptions(text)),
+    (text: string, isBold: boolean) =>
+      document.font(getFontName(isBold), 1).widthOfString(text, createTextOptions(text)),
     (text, isBold) => `${isBold} ${text}`,
   );
 }
 
-function drawParagraph(document: PDFKit.PDFDocument, paragraph: ExportParagraph): void {
+function drawParagraph(document: PDFKit.PDFDocument, paragraph: ExportParagraph, measureUnitWidth: MeasureText): void {
   const { fontSize, color } = paragraph.style;
+  const rows = layOutRows(paragraph, (text, isBold) => fontSize * measureUnitWidth(text, isBold));
   document.fontSize(fontSize).fillColor(color);
-  const rows = layOutRows(paragraph, createTextMeasurer(document));
   for (const row of rows) drawRow(document, row, LINE_HEIGHT * fontSize);
   if (paragraph.kind === 'heading') {
     const ruleY = document.y + 1;
@@ -85,12 +86,13 @@ export function renderPdf(cv: ExportedCv): Promise<Buffer> {
     info: { Title: getDocumentTitle(cv) },
   });
   document.registerFont('regular', FONTS.regular).registerFont('bold', FONTS.bold);
+  const measureUnitWidth = createUnitMeasurer(document);
   const paragraphs = createParagraphs(cv.lines);
   for (const [index, paragraph] of paragraphs.entries()) {
     const keptHeight = measureKeptHeight(paragraphs.slice(index, index + MAX_KEPT_PARAGRAPH_COUNT));
     if (document.y + keptHeight > PAGE_BOTTOM) document.addPage();
     else document.y += paragraph.style.spaceBefore;
-    drawParagraph(document, paragraph);
+    drawParagraph(document, paragraph, measureUnitWidth);
   }
   document.end();
   return buffer(document);

@@ -18,7 +18,8 @@ function assertTextLayer(items: PdfItem[], pageCount: number): void {
     .join('')
     .replace(/[\s._-]/g, '');
   if (text.length < MIN_CHARACTERS_PER_PAGE * pageCount) throw createRefusal('scanned', 'The PDF has no text layer');
-  if (text.replace(/[^\p{L}\d]/gu, '').length < MIN_LETTER_SHARE * text.length) {
+  const symbolCount = text.replace(/[a-z]+|[\p{L}\d]/gu, '').length;
+  if (text.length - symbolCount < MIN_LETTER_SHARE * text.length) {
     throw createRefusal('garbled_text', 'The fonts of the PDF do not map to Unicode text');
   }
 }

@@ -41,6 +41,7 @@ export function findIconFonts(items: PdfItem[]): Set<string> {
       Math.abs(second.left - first.right) < MIN_SPACE_WIDTH * first.fontSize,
     );
   for (const [index, item] of items.entries()) {
+    if (!iconFonts.has(item.fontName)) continue;
     const isInWord = /\p{L}/u.test(item.text) && (touches(items[index - 1], item) || touches(item, items[index + 1]));
     if (isInWord || /\S.*\S|[\d|/&,:()–—-]/u.test(item.text.slice(0, 8))) iconFonts.delete(item.fontName);
   }
@@ -92,8 +93,9 @@ function createSpan(items: [PdfItem, ...PdfItem[]], drawIndex: number): Span {
   const [firstItem = items[0]] = textItems;
   const { fontSize } = maxBy(textItems, 'fontSize') ?? firstItem;
   const { fontName } = textItems.find((item) => item.text.length > 1) ?? firstItem;
+  const { text, isDate, isHeading } = classifyText(repairText(runs.join('')));
   return {
-    ...classifyText(repairText(runs.join(''))),
+    text,
     left: items[0].left,
     textLeft: firstItem.left,
     right: (items.at(-1) ?? firstItem).right,
@@ -102,6 +104,8 @@ function createSpan(items: [PdfItem, ...PdfItem[]], drawIndex: number): Span {
     style: `${fontName} ${fontSize}`,
     styleRuns: runs.length > 1 ? runs.map((run) => repairText(run).trim()) : [],
     drawIndex,
+    isHeading,
+    isDate,
   };
 }
 

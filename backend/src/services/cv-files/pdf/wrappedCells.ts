@@ -1,13 +1,16 @@
+import { containsDatePart } from '@kerteriz/shared/cv';
 import { hasContent } from '../sourceDocument.ts';
 import { findHeadingSection, MAX_HEADING_LENGTH } from '../structure/headingWords.ts';
 import { joinRowTexts } from '../structure/joinWrappedLines.ts';
-import { isDateOnly } from '../structure/textShape.ts';
+import { isDateOnly, isDuration } from '../structure/textShape.ts';
 import { classifyText, type Span } from './spans.ts';
 
 /** The space that a table keeps between two cells, in font sizes. */
 const CELL_PADDING = 1.5;
 /** The limits of a table's left cell, such as an employer above its city and dates: rows, and width in points. */
 const SIDE_CELL = { maxRowCount: 4, maxWidth: 200 };
+/** The longest row of a wrapped date that has no date part, such as "until" or "months)". */
+const MAX_DATE_CONNECTOR_LENGTH = 8;
 
 function isDirectlyBelow(upper: Span | undefined, lower: Span, maxDistance = 2): boolean {
   if (!upper) return false;
@@ -22,21 +25,34 @@ export function isRowFull(upper: Span, lower: Span, rightEdge: number): boolean 
   return upper.right + 1.15 * wordWidth + fontSize > rightEdge;
 }
 
-function joinStack(stack: Span[]): string | undefined {
+function canBeDateRow({ text, isDate }: Span): boolean {
+  return isDate || text.length <= MAX_DATE_CONNECTOR_LENGTH || containsDatePart(text) || isDuration(text);
+}
+
+/** Returns the text of `stack` when its spans can be the rows of one short cell. */
+function joinCellRows(stack: Span[]): string | undefined {
+  if (stack.length < 2 || !stack.slice(1).every((span, index) => isDirectlyBelow(stack[index], span))) return undefined;
+  const text = stack.map((span) => span.text).join(' ');
+  return text.length > MAX_HEADING_LENGTH ? undefined : text;
+}
+
+function joinDateStack(stack: Span[]): string | undefined {
+  if (!stack.every(canBeDateRow)) return undefined;
   const [start, end, third] = stack;
   // A timeline draws its dash as a shape, which leaves an empty row between the two dates.
   const timelineRange =
     start?.isDate && end && !third && isDirectlyBelow(start, end, 3.5) && `${start.text} – ${end.text}`;
   if (timelineRange && isDateOnly(timelineRange)) return timelineRange;
 
-  if (stack.length < 2 || !stack.slice(1).every((span, index) => isDirectlyBelow(stack[index], span))) return undefined;
+  const text = joinCellRows(stack);
   const texts = stack.filter(hasContent).map((span) => span.text);
-  const text = stack.map((span) => span.text).join(' ');
-  if (text.length > MAX_HEADING_LENGTH) return undefined;
-  if (stack.some((span) => span.isDate))
-    return [text, texts.join(' – '), texts.toReversed().join(' – '), texts.join(' · ')].find(isDateOnly);
-  const hasOneStyle = stack.every((span) => span.style === stack[0]?.style);
-  return hasOneStyle && !stack.every((span) => span.isHeading) && findHeadingSection(text) ? text : undefined;
+  return text && [text, texts.join(' – '), texts.toReversed().join(' – '), texts.join(' · ')].find(isDateOnly);
+}
+
+function joinHeadingStack(stack: Span[]): string | undefined {
+  if (stack.some((span) => span.style !== stack[0]?.style) || stack.every((span) => span.isHeading)) return undefined;
+  const text = joinCellRows(stack);
+  return text && findHeadingSection(text) ? text : undefined;
 }
 
 /** Joins a date or a heading that a narrow cell has wrapped onto two or three rows. `spans` are in drawing order. */
@@ -45,7 +61,8 @@ export function joinStackedSpans(spans: Span[]): Span[] {
   return spans.flatMap((span, index) => {
     if (index < nextIndex) return [];
     for (const rowCount of [3, 2]) {
-      const text = joinStack(spans.slice(index, index + rowCount));
+      const stack = spans.slice(index, index + rowCount);
+      const text = stack.some(({ isDate }) => isDate) ? joinDateStack(stack) : joinHeadingStack(stack);
       if (!text) continue;
       nextIndex = index + rowCount;
       return [{ ...span, ...classifyText(text) }];

@@ -8,6 +8,7 @@ const RANGE_DASH = ' – ';
 
 /** Rewrites a start cell and an end cell, with or without labels, as one range. */
 function joinDateCells(line: SourceLine): SourceLine {
+  if (!/[\t|:]/.test(line.text)) return line;
   const cells = line.text.split(/\t| \| /).map((cell, index, allCells) => {
     const field = parseLabelledField(cell);
     if (field?.fieldName === 'endDate') return RANGE_DASH + field.value;

@@ -1,7 +1,8 @@
+import type { DateRangeMatch } from '@kerteriz/shared/cv';
 import { hasContent, type SourceLine } from '../sourceDocument.ts';
 import { findFieldName, parseLabelledField } from './fieldLabels.ts';
 import { hasWordOfClass, isLocation, isStateCode, isWorkArrangement, splitLookupWords } from './lexicon.ts';
-import { FIELD_SEPARATOR_PATTERN, findDateField, hasContactDetail, isDuration, startsWithLabel } from './textShape.ts';
+import { FIELD_SEPARATOR_PATTERN, hasContactDetail, isDuration, startsWithLabel } from './textShape.ts';
 
 /** What stands before a field, from the strongest boundary to the weakest. */
 export type Boundary = 'at' | 'line' | 'cell' | 'dash' | 'comma' | 'style' | 'parenthesis';
@@ -100,9 +101,11 @@ function trimSeparators(cell: string): string {
   return cell.replace(/^[ ,;:/)\]–—-]+/, '').replace(/[ ,;/([–—-]{1,6}$/, '');
 }
 
-/** Splits a line of an entry's head into its date and its other fields. */
-export function splitEntryFields({ text, styleRuns }: SourceLine): { date: string | undefined; fields: EntryField[] } {
-  const match = findDateField(text);
+/** Splits a line of an entry's head into its date, which `match` locates, and its other fields. */
+export function splitEntryFields(
+  { text, styleRuns }: SourceLine,
+  match: DateRangeMatch | null,
+): { date: string | undefined; fields: EntryField[] } {
   const undatedText = match ? `${text.slice(0, match.startIndex)}\t${text.slice(match.endIndex)}` : text;
   const fields = undatedText
     .split(FIELD_SEPARATOR_PATTERN)

@@ -17,10 +17,11 @@ function readEntries(lines: SourceLine[], section: CvSection): Entry[] {
   const countOrder = (entries: Entry[], isOrganizationFirst: boolean): number =>
     entries.filter((entry) => entry.title && entry.organization && entry.isOrganizationFirst === isOrganizationFirst)
       .length;
-  const [titleFirstReading, employerFirstReading] = [readAll(false), readAll(true)];
-  return countOrder(titleFirstReading, true) > countOrder(employerFirstReading, false)
-    ? employerFirstReading
-    : titleFirstReading;
+  const titleFirstReading = readAll(false);
+  const employerFirstCount = countOrder(titleFirstReading, true);
+  if (employerFirstCount === 0) return titleFirstReading;
+  const employerFirstReading = readAll(true);
+  return employerFirstCount > countOrder(employerFirstReading, false) ? employerFirstReading : titleFirstReading;
 }
 
 /** Returns the employer of an entry that only introduces the roles under it. */

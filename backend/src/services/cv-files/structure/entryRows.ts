@@ -53,7 +53,7 @@ function createRow(line: SourceLine, heads: HeadFormat): EntryRow {
   const hasHeadStyle = line.style === heads.style && line.text.length <= MAX_STYLED_NAME_LENGTH;
   if (!dateMatch && !hasHeadStyle && !parseLabelledField(line.text) && isProse(line.text)) return description;
 
-  const { date, fields } = splitEntryFields(line);
+  const { date, fields } = splitEntryFields(line, dateMatch);
   const firstName = fields.find((field) => field.role !== 'detail');
   if (firstName) {
     return dateMatch && isDatedDuty(line, dateMatch, firstName.text, heads)

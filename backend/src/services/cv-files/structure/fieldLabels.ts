@@ -80,7 +80,9 @@ function mergeSensitiveItem(labelLine: SourceLine, item: SourceLine): string | u
 
 /** Brings every labelled field to the form "label: value", whether the value stood beside or under its label. */
 export function attachLabels(lines: SourceLine[]): SourceLine[] {
-  const labelledLines = lines.map((line) => ({ ...line, text: attachLabelCells(line.text) }));
+  const labelledLines = lines.map((line) =>
+    /[\t:]/.test(line.text) ? { ...line, text: attachLabelCells(line.text) } : line,
+  );
   return mergeLines(labelledLines, (previous, line) =>
     line.isBullet ? mergeSensitiveItem(previous, line) : mergeLabelRow(previous.text, line.text),
   );

@@ -28,7 +28,7 @@ function getAppearance(line: SourceLine, text: string): string {
 
 function findCandidate(line: SourceLine): Candidate | undefined {
   const firstField = /^[^\t:]*:?/.exec(line.text)?.[0] ?? '';
-  const text = [line.text, firstField].find((option) => !/:./.test(option) && findHeadingSection(option));
+  const text = [...new Set([line.text, firstField])].find((option) => !/:./.test(option) && findHeadingSection(option));
   const section = text && findHeadingSection(text);
   return section
     ? { section, text, line, appearance: getAppearance(line, text), isAlone: text === line.text }

@@ -12,6 +12,7 @@ const COMPOUND_PREFIX_PATTERN =
   /(?:^|[ -])(?:\p{L}|\p{Lu}+|cross|self|full|part|high|low|real|end|front|back|long|short|well|non|user|data|large|open|third|month|year|to)-$/u;
 
 function isSplitAddress(previous: string, { text, continuation }: SourceLine): boolean {
+  if (!/^[a-z\d.@]/.test(text)) return false;
   const ending = previous.slice(previous.lastIndexOf(' ') + 1);
   if (/@[\w-]*\.?$|@[\w.-]+\.\w$/.test(ending)) return /^[a-z.][\w.-]*$/.test(text);
   if (/@[\w.-]+\.co$/.test(ending)) return /^m(?:\.tr)?$/.test(text);
@@ -32,28 +33,32 @@ function isSplitDateRange(previous: string, text: string): boolean {
   return /[-–—]/.test(`${previous} ${text}`.slice(match.startIndex, match.endIndex));
 }
 
+/** Returns true when the letter case, punctuation and length of the two rows read as one sentence. */
+function readsAsOneSentence({ text: previousText }: SourceLine, { text, continuation }: SourceLine): boolean {
+  const isLikely = continuation === 'likely';
+  if (/^[\p{Ll}%(]/u.test(text))
+    return (
+      isLikely ||
+      (previousText.length >= MIN_WRAPPED_LENGTH && !endsSentence(previousText) && !findHeadingSection(text))
+    );
+  return isLikely && !endsSentence(previousText) && (isProse(previousText) || previousText.split(',').length > 3);
+}
+
+function hasContactOrDateField({ text }: SourceLine): boolean {
+  return hasContactDetail(text) || (findDateField(text)?.isSingleDate === false && !isProse(text));
+}
+
 function continuesLine(previous: SourceLine, line: SourceLine): boolean {
   if (line.isBullet || line.continuation === 'no' || previous.text.length > MAX_CV_LINE_LENGTH) return false;
   if (line.continuation === 'yes') return true;
   if (previous.text.length + line.text.length < MIN_WRAPPED_LENGTH && isDateOnly(`${previous.text} ${line.text}`))
     return true;
   if (isSplitDateRange(previous.text.slice(-MAX_DATE_LENGTH), line.text)) return true;
-  if (startsWithLabel(line.text) || previous.text.endsWith(':') || findHeadingSection(previous.text)) return false;
-  if (OPEN_ENDING_PATTERN.test(previous.text.slice(-8))) return true;
-  if (hasContactDetail(line.text) || hasContactDetail(previous.text)) return false;
 
-  const isLikely = line.continuation === 'likely';
-  const hasDateRange = [previous, line].some(
-    ({ text }) => findDateField(text)?.isSingleDate === false && !isProse(text),
-  );
-  if (hasDateRange) return false;
-  if (/^[\p{Ll}%(]/u.test(line.text)) {
-    return (
-      isLikely ||
-      (previous.text.length >= MIN_WRAPPED_LENGTH && !endsSentence(previous.text) && !findHeadingSection(line.text))
-    );
-  }
-  return isLikely && !endsSentence(previous.text) && (isProse(previous.text) || previous.text.split(',').length > 3);
+  const isWrapped =
+    OPEN_ENDING_PATTERN.test(previous.text.slice(-8)) ||
+    (readsAsOneSentence(previous, line) && ![previous, line].some(hasContactOrDateField));
+  return isWrapped && !startsWithLabel(line.text) && !previous.text.endsWith(':') && !findHeadingSection(previous.text);
 }
 
 export function joinRowTexts(previous: string, text: string): string {

@@ -50,8 +50,7 @@ const WORK_ARRANGEMENT_KEYS = new Set(entryWords.workArrangements.map(toLookupKe
 export function splitLookupWords(text: string): string[] {
   return (
     foldText(text.replace(/ as /g, ' '))
-      .replace(/(?<=\p{L}{3})\./gu, ' ')
-      .replaceAll('.', '')
+      .replace(/\.(?<!\p{L}{3}\.)/gu, '')
       .match(/\p{L}+/gu) ?? []
   );
 }

@@ -30,7 +30,7 @@ export function isDuration(text: string): boolean {
 export function findDateField(text: string): DateRangeMatch | null {
   if (!/\d\d|yyyy|year/i.test(text)) return null;
   const match = findDateRange(text.replace(UNFILLED_YEAR_PATTERN, '2000').replaceAll('\t', ' '));
-  if (!match) return null;
+  if (!match || match.endIndex - match.startIndex === text.length) return match;
   const duration = TRAILING_DURATION_PATTERN.exec(foldTextPreservingOffsets(text.slice(match.endIndex)))?.[0] ?? '';
   const endIndex = match.endIndex + duration.trimEnd().length;
   const opensField = /(?:^|[\t|•·,:([/–—-]|expected|beklenen) ?$/i.test(text.slice(0, match.startIndex));

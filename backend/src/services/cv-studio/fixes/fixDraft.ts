@@ -48,7 +48,7 @@ export function createFixDraft(
   simulatedText = fields.suggestion,
 ): FixDraft {
   const operation = fields.operation ?? { type: 'replace' };
-  const scoreGain = cv.measureGain({ operation, lineId: line.id, text: simulatedText });
+  const scoreGain = fields.scoreGain ?? cv.measureGain({ operation, lineId: line.id, text: simulatedText });
   return {
     lineId: line.id,
     lineText: line.text,

@@ -106,6 +106,7 @@ function draftKeywordFix(cv: ScoredCv, keyword: Keyword, namingLine: CvLine | un
     suggestion,
     scoreGain: cv.measureGain({ operation: { type: 'replace' }, lineId, text: suggestion }),
   }));
+  const gains = placements.filter(({ lineId }) => !proposal || lineId === line.id).map(({ scoreGain }) => scoreGain);
   const fix = createFixDraft(cv, line, {
     rule: `keyword:${keyword.id}`,
     isAboutLine: false,
@@ -113,12 +114,10 @@ function draftKeywordFix(cv: ScoredCv, keyword: Keyword, namingLine: CvLine | un
     advice: CV_ADVICE[cv.adviceLanguage][namingLine ? 'listedKeyword' : 'missingKeyword'](label),
     suggestion: proposal?.suggestion ?? line.text,
     keyword: { id: keyword.id, label, placements },
+    hasRewrite: proposal !== undefined,
+    scoreGain: Math.min(...gains),
   });
-  return [
-    proposal
-      ? fix
-      : { ...fix, hasRewrite: false, scoreGain: Math.min(...placements.map(({ scoreGain }) => scoreGain)) },
-  ];
+  return [fix];
 }
 
 /** The function's usual keywords do not suit a CV whose backed keywords are nearly all from a niche. */

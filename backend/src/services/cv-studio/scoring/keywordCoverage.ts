@@ -4,7 +4,6 @@ import type { Language } from '@kerteriz/shared/locale';
 import intersection from 'lodash/intersection.js';
 import maxBy from 'lodash/maxBy.js';
 import partition from 'lodash/partition.js';
-import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { getCoreKeywords, getKeyword, type Keyword } from '../../keywords/index.ts';
 import type { ComponentScore } from './componentScore.ts';
@@ -46,7 +45,7 @@ function createKeywordGrader(facts: LineFacts[], language: Language): KeywordGra
 }
 
 function selectBestCredited(items: KeywordEvidence[], count: number): KeywordEvidence[] {
-  return sortBy(items, ({ status }) => -CREDITS[status]).slice(0, count);
+  return items.toSorted((first, second) => CREDITS[second.status] - CREDITS[first.status]).slice(0, count);
 }
 
 function gradeFunctionKeywords(

@@ -22,7 +22,7 @@ export interface LineFacts {
   sentenceCount: number;
   quantifiedSentenceCount: number;
   diagnosis: Diagnosis | null;
-  /** Equal for two bullets that say the same. */
+  /** Equal for two bullets that say the same. Empty for other lines. */
   contentKey: string;
 }
 
@@ -76,7 +76,7 @@ function analyzeLine(line: CvLine, language: Language): LineFacts {
     quantifiedSentenceCount,
     // A supporting role is concrete enough once it has a number.
     diagnosis: diagnosis?.issue === 'vagueRole' && quantifiedSentenceCount > 0 ? null : diagnosis,
-    contentKey: splitWords(foldText(diagnosis?.rewrite ?? line.text)).join(' '),
+    contentKey: isBullet ? splitWords(foldText(diagnosis?.rewrite ?? line.text)).join(' ') : '',
   };
 }
 

@@ -2,11 +2,13 @@ import type { ReadabilityIssue } from '@kerteriz/shared/cv-studio';
 import type { Language, Localized } from '@kerteriz/shared/locale';
 import { capitalizeFirstLetter, foldText, splitWords } from '@kerteriz/shared/text';
 import type { Tense } from '@kerteriz/shared/turkish';
+import mapValues from 'lodash/mapValues.js';
 import { findKeywords } from '../../keywords/index.ts';
 import { englishGrammar } from './english.ts';
 import { removeFillers, removePraise } from './fillers.ts';
 import { PHRASES } from './lexicon.ts';
 import {
+  createTermFinder,
   createTermMatcher,
   foldTerm,
   hasNumberOrName,
@@ -32,6 +34,11 @@ interface Grammar {
 }
 
 export const GRAMMARS: Localized<Grammar> = { tr: turkishGrammar, en: englishGrammar };
+
+const TERM_FINDERS = mapValues(PHRASES, ({ vagueRoles, catchAllDuties }) => ({
+  vagueRole: createTermFinder(vagueRoles),
+  catchAllDuty: createTermFinder(catchAllDuties),
+}));
 
 export interface Diagnosis {
   issue: ReadabilityIssue;
@@ -64,12 +71,14 @@ function findVagueRole(text: string, language: Language): string | undefined {
   const words = text.split(' ');
   // The main verb opens an English bullet and closes a Turkish one. "Lider olarak görev aldım" names the role.
   const verbPhrase = (language === 'en' ? words.slice(0, 3) : words.slice(-3)).join(' ');
-  return verbPhrase.startsWith('olarak') ? undefined : PHRASES[language].vagueRoles.find(createTermMatcher(verbPhrase));
+  return verbPhrase.startsWith('olarak') ? undefined : TERM_FINDERS[language].vagueRole(verbPhrase);
 }
 
 function findCatchAllDuty(text: string, language: Language): string | undefined {
+  const phrase = TERM_FINDERS[language].catchAllDuty(text);
+  if (!phrase) return undefined;
   const isSingleDuty = text.split(' ').length <= MAX_UNNEEDED_WORD_COUNT && !/,| (ve|and) /.test(text);
-  return isSingleDuty ? PHRASES[language].catchAllDuties.find(createTermMatcher(text)) : undefined;
+  return isSingleDuty ? phrase : undefined;
 }
 
 /** Returns the words of `text` that stand where `rewrite` has its verb. */
@@ -105,7 +114,7 @@ export function diagnoseBullet(bulletText: string, language: Language, tense: Te
   const shortText = shortSentences.join(' ');
   const activeText = activeSentences.join(' ');
 
-  const rows = splitSentences(activeText);
+  const rows = activeText === text ? sentences : splitSentences(activeText);
   if (splitWords(activeText).length > MAX_BULLET_WORD_COUNT || rows.length > MAX_BULLET_SENTENCE_COUNT) {
     return { issue: 'tooLong', quote: text, rewrite: rows.length > 1 ? rows.join('\n') : null };
   }

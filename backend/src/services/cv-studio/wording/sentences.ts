@@ -1,4 +1,5 @@
 import { foldText } from '@kerteriz/shared/text';
+import escapeRegExp from 'lodash/escapeRegExp.js';
 import memoize from 'lodash/memoize.js';
 
 const SENTENCE_BOUNDARY_PATTERN =
@@ -8,7 +9,10 @@ const SENTENCE_BOUNDARY_PATTERN =
 export const foldTerm = memoize((term: string) => ` ${foldText(term)}`);
 
 export function splitSentences(text: string): string[] {
-  return text.replace(/\s+/g, ' ').trim().split(SENTENCE_BOUNDARY_PATTERN);
+  return text
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim()
+    .split(SENTENCE_BOUNDARY_PATTERN);
 }
 
 /** Removes the closing punctuation, but not the period of an abbreviation such as `A.Ş.`. */
@@ -26,6 +30,12 @@ export function appendNote(sentence: string, note: string): string {
 export function createTermMatcher(text: string): (term: string) => boolean {
   const foldedText = ` ${foldText(text).replace(/[\s("“]/g, ' ')}`;
   return (term) => foldedText.includes(foldTerm(term));
+}
+
+/** Returns a function that gives the first of `terms` that starts a word of a text. */
+export function createTermFinder(terms: string[]): (text: string) => string | undefined {
+  const anyTermPattern = new RegExp(terms.map((term) => escapeRegExp(foldText(term))).join('|'));
+  return (text) => (anyTermPattern.test(foldText(text)) ? terms.find(createTermMatcher(text)) : undefined);
 }
 
 export function hasNumberOrName(sentence: string): boolean {

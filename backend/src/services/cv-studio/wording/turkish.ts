@@ -11,12 +11,13 @@ import {
   parseAblative,
 } from './turkishObjects.ts';
 import { findPassiveVerb, rewritePassive } from './turkishPassive.ts';
+import { isFirstPersonVerb } from './turkishVocabulary.ts';
 
 /** Returns the rewritten sentence, or null when the rule does not apply or cannot guarantee its grammar. */
 type Rule = (sentence: string, tense: Tense) => string | null;
 
 const RESPONSIBILITY_PATTERN = / (sorumlu(?:ydum|yum| oldum| olmak| olarak (?:çalıştım|görev yaptım))?)$/;
-const VERBAL_NOUN_PATTERN = / (\p{L}{2,30}(?: edilmesi|[ln]m[ae]s[ıi]))$/u;
+const VERBAL_NOUN_PATTERN = / ([a-zçğıöşüâîû]{2,30}(?: edilmesi|[ln]m[ae]s[ıi]))$/;
 /** A label, a verbal noun or a finite verb before the last duty, which a verb at the end cannot govern. */
 const MIXED_LIST_PATTERN =
   /[;:]|([ln]m[ae]s[ıi]|m[ae]k|yorum|(?<!üre|yöne|eği|dene|tanı|dağı|yar)[dt][ıiuü]m|[ln]d[ıiuü])(,| ve )/i;
@@ -159,16 +160,21 @@ const conjugateParticipation: Rule = (sentence, tense) =>
     ? sentence.replace(/katılım$/, conjugateFirstPerson('katıl', tense))
     : null;
 
+const rewriteImpersonalDuty = combineRules([
+  rewriteResponsibility,
+  rewriteNounPhrase,
+  splitDutyList,
+  conjugateInfinitives,
+  rewritePassive,
+  completeContribution,
+  conjugateParticipation,
+]);
+
+const rewriteDuty: Rule = (sentence, tense) =>
+  isFirstPersonVerb(sentence) ? rewriteResponsibility(sentence, tense) : rewriteImpersonalDuty(sentence, tense);
+
 export const turkishGrammar = {
-  rewriteDuty: combineRules([
-    rewriteResponsibility,
-    rewriteNounPhrase,
-    splitDutyList,
-    conjugateInfinitives,
-    rewritePassive,
-    completeContribution,
-    conjugateParticipation,
-  ]),
+  rewriteDuty,
   findDutyPhrase(sentence: string): string | undefined {
     const lowerCaseSentence = toLowerCase(sentence, 'tr');
     const match = RESPONSIBILITY_PATTERN.exec(lowerCaseSentence) ?? VERBAL_NOUN_PATTERN.exec(lowerCaseSentence);

@@ -90,6 +90,7 @@ export function rewritePassive(sentence: string): string | null {
 
 /** Returns the passive verb that ends `sentence`. */
 export function findPassiveVerb(sentence: string): string | undefined {
+  if (!TENSE_SUFFIX_PATTERN.test(sentence)) return undefined;
   const words = sentence.split(' ');
   const match = matchOwnAction(sentence);
   return match && !/(yorum|[dt][ıiuü]m)([,;]| ve)/.test(sentence)

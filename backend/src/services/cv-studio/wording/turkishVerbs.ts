@@ -36,6 +36,7 @@ export function convertPassiveConverbs(words: string[]): string[] | null {
   let activeWords: string[] = [];
   for (const word of words) {
     activeWords.push(word);
+    if (!/[kp],?$/i.test(word)) continue;
     const match = matchPassiveVerb(activeWords, /([ae]r[ae]k|[ıiuü]p)$/);
     if (!match && PASSIVE_CONVERB_PATTERN.test(word)) return null;
     if (!match) continue;
