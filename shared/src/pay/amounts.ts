@@ -5,8 +5,20 @@ export const MAX_AMOUNT = 100_000_000;
 export const INVALID_AMOUNT_ISSUE = 'invalid_amount';
 
 const MAX_AMOUNT_TEXT_LENGTH = 40;
-const UNIT_MULTIPLIERS: Record<string, number> = { k: 1e3, bin: 1e3, m: 1e6, milyon: 1e6, million: 1e6 };
-const AMOUNT_PATTERN = /^(?:₺|tl|try)? ?(\d(?:[\d., ]*\d)?) ?(k|bin|m|milyon|million)? ?(?:₺|tl\.?|try|lira)?$/;
+const UNIT_MULTIPLIERS: Record<string, number> = {
+  k: 1e3,
+  bin: 1e3,
+  thousand: 1e3,
+  m: 1e6,
+  mn: 1e6,
+  milyon: 1e6,
+  million: 1e6,
+};
+/** A currency before or after the amount, and the `.-` or `,-` that closes an amount in Turkish documents. */
+const CURRENCY_PATTERN = /^(?:₺|tl|try) ?|(?:[.,]-)? ?(?:₺|tl\.?|try|lira|turk lirasi)?$/g;
+/** Zero-width and directional marks, which pasted text often contains. */
+const FORMAT_CHARACTER_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
+const TERM_PATTERN = /(\d(?:[\d., ]*\d)?) ?(thousand|milyon|million|bin|mn|k|m)?(?: |$)/g;
 const UNGROUPED_PATTERN = /^(?<integer>\d+)(?:[.,](?<fraction>\d{1,2}))?$/;
 const GROUPED_PATTERN =
   /^(?<integer>[1-9]\d{0,2}(?<separator>[., ])\d{3}(?:\k<separator>\d{3})*)(?:(?!\k<separator>)[.,](?<fraction>\d{1,2}))?$/;
@@ -20,18 +32,33 @@ export function roundToKurus(amount: number): number {
   return Math.round(amount * 100 + 1e-6) / 100;
 }
 
-/**
- * Parses a lira amount in Turkish or English notation, such as `85.000,50 TL`, `₺85,000.50` or `85 bin`.
- * A separator before three digits groups thousands. Returns undefined for other text, and for the ambiguous
- * combination of such a separator with a unit (`1,250 milyon`).
- */
-export function parseAmount(text: string): number | undefined {
-  if (text.trim().length > MAX_AMOUNT_TEXT_LENGTH) return undefined;
-  const [, digits = '', unit = ''] = AMOUNT_PATTERN.exec(foldText(text.trim()).replace(/\s+/g, ' ')) ?? [];
+/** Returns undefined for malformed `digits`, and for the ambiguous combination of a thousands separator with a `unit`. */
+function parseTerm(digits: string, unit: string): number | undefined {
   const match = UNGROUPED_PATTERN.exec(digits) ?? (unit ? null : GROUPED_PATTERN.exec(digits));
   if (!match?.groups) return undefined;
   const { integer = '', fraction = '0' } = match.groups;
-  return roundToKurus(Number(`${integer.replace(/\D/g, '')}.${fraction}`) * (UNIT_MULTIPLIERS[unit] ?? 1));
+  return Number(`${integer.replace(/\D/g, '')}.${fraction}`) * (UNIT_MULTIPLIERS[unit] ?? 1);
+}
+
+/**
+ * Parses a lira amount in Turkish or English notation, such as `85.000,50 TL`, `₺85,000.50` or `1 milyon 250 bin`.
+ * A separator before three digits groups thousands. Returns undefined for other text, including `1,250 milyon`.
+ */
+export function parseAmount(text: string): number | undefined {
+  if (text.trim().length > MAX_AMOUNT_TEXT_LENGTH) return undefined;
+  const plainText = foldText(text).replace(FORMAT_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim();
+  const numberText = plainText.replace(CURRENCY_PATTERN, '');
+  if (numberText === '' || numberText.replace(TERM_PATTERN, '') !== '') return undefined;
+
+  let total = 0;
+  let upperLimit = Infinity;
+  for (const [, digits = '', unit = ''] of numberText.matchAll(TERM_PATTERN)) {
+    const value = parseTerm(digits, unit);
+    if (value === undefined || value >= upperLimit) return undefined;
+    total += value;
+    upperLimit = UNIT_MULTIPLIERS[unit] ?? 0;
+  }
+  return roundToKurus(total);
 }
 
 /** An amount in lira, rounded to the kuruş. */

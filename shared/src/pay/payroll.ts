@@ -1,5 +1,3 @@
-import range from 'lodash/range.js';
-import sumBy from 'lodash/sumBy.js';
 import { roundToKurus, type AmountType } from './amounts.ts';
 
 export const MONTHS_PER_YEAR = 12;
@@ -87,18 +85,20 @@ export function calculatePayslips(
   { startMonth, carriedTaxBase }: PayrollStart = { startMonth: 1, carriedTaxBase: 0 },
 ): Payslip[] {
   const payslips: Payslip[] = [];
-  for (const month of range(startMonth, MONTHS_PER_YEAR + 1)) {
-    const previousTaxBase = carriedTaxBase + sumBy(payslips, 'taxBase');
+  let previousTaxBase = carriedTaxBase;
+  for (let month = startMonth; month <= MONTHS_PER_YEAR; month += 1) {
     const calculateNet = (gross: number): number => calculatePayslip(gross, month, previousTaxBase, parameters).net;
     const gross = amountType === 'gross' ? monthlyAmount : solveGross(monthlyAmount, calculateNet);
-    payslips.push(calculatePayslip(gross, month, previousTaxBase, parameters));
+    const payslip = calculatePayslip(gross, month, previousTaxBase, parameters);
+    payslips.push(payslip);
+    previousTaxBase += payslip.taxBase;
   }
   return payslips;
 }
 
 export function calculateAnnualNet(salary: Salary, parameters: PayrollParameters): number {
   if (salary.amountType === 'net') return roundToKurus(salary.monthlyAmount * MONTHS_PER_YEAR);
-  return roundToKurus(sumBy(calculatePayslips(salary, parameters), 'net'));
+  return roundToKurus(calculatePayslips(salary, parameters).reduce((total, { net }) => total + net, 0));
 }
 
 /** Returns the mean monthly net pay of `salary` over a full calendar year. */

@@ -11,6 +11,7 @@ import {
   type PayRange,
 } from '@kerteriz/shared/pay';
 import meanBy from 'lodash/meanBy.js';
+import pick from 'lodash/pick.js';
 import round from 'lodash/round.js';
 import sumBy from 'lodash/sumBy.js';
 import { ESTIMATE, isSurveyFunction, SURVEY, type EstimatedFunction, type SurveyFunction } from './bandContent.ts';
@@ -18,6 +19,8 @@ import type { ImportedBand, PayData } from './payData.ts';
 
 /** An unrounded net range in current prices, with its origin. */
 type SourcedRange = Pick<PayBand, 'net' | 'basis' | 'source' | 'sourcePeriod' | 'sampleSize'>;
+
+const bandsByPayData = new WeakMap<PayData, Map<string, PayBand>>();
 
 function buildRange(getAmount: (point: keyof PayRange) => number): PayRange {
   return { low: getAmount('low'), typical: getAmount('typical'), high: getAmount('high') };
@@ -84,8 +87,7 @@ function calculateSourcedRange(query: BandQuery, payData: PayData): SourcedRange
     : calculateEstimatedRange(jobFunction, grade, provinceMultiplier, payData);
 }
 
-/** Returns the band in current prices, rounded to 1,000 lira and never below the minimum wage. */
-export function calculatePayBand(query: BandQuery, payData: PayData): PayBand {
+function buildPayBand(query: BandQuery, payData: PayData): PayBand {
   const { payroll, priceIndex } = payData;
   const range = calculateSourcedRange(query, payData);
   const roundAmount = (amount: number, minimum: number): number => Math.max(round(amount, -3), Math.ceil(minimum));
@@ -93,5 +95,14 @@ export function calculatePayBand(query: BandQuery, payData: PayData): PayBand {
   const gross = buildRange((point) => roundAmount(calculateEquivalentGross(net[point], payroll), payroll.minimumGross));
   const indexMonth = getLatestIndexEntry(priceIndex).month;
   const priceMonth = range.sourcePeriod > indexMonth ? range.sourcePeriod : indexMonth;
-  return { ...query, ...range, net, gross, priceMonth, payrollYear: payroll.year };
+  return { ...pick(query, 'function', 'grade', 'city'), ...range, net, gross, priceMonth, payrollYear: payroll.year };
+}
+
+/** Returns the band in current prices, rounded to 1,000 lira and never below the minimum wage. Cached per `payData`. */
+export function calculatePayBand(query: BandQuery, payData: PayData): PayBand {
+  const bandsByKey = bandsByPayData.get(payData) ?? new Map<string, PayBand>();
+  const key = `${query.function} ${query.grade} ${query.city}`;
+  const band = bandsByKey.get(key) ?? buildPayBand(query, payData);
+  bandsByPayData.set(payData, bandsByKey.set(key, band));
+  return band;
 }

@@ -7,9 +7,11 @@ import {
   type PriceIndex,
   type PriceIndexEntry,
 } from '@kerteriz/shared/pay';
+import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { z } from 'zod';
+import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import type { Database } from '../../db/connection.ts';
 import { payDatasets } from '../../db/schema/pay.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -42,14 +44,16 @@ const BUNDLED_PAYROLL_YEARS = loadContent('pay/payroll.yaml', payrollYearsSchema
 const BUNDLED_INDEX_VALUES = loadContent('pay/price-index.yaml', z.record(monthSchema, z.number().positive()));
 const BUNDLED_INDEX_ENTRIES = Object.entries(BUNDLED_INDEX_VALUES).map(([month, value]) => ({ month, value }));
 
+const getDatasetsStatement = cachePerDatabase((db) => db.select().from(payDatasets).prepare('list_pay_datasets'));
+
+let latestMerge: { imported: ImportedDatasets; currentYear: number; payData: PayData } | undefined;
+
 export async function loadImportedDatasets(db: Database): Promise<ImportedDatasets> {
-  const rows = await db.select().from(payDatasets);
+  const rows = await getDatasetsStatement(db).execute();
   return { priceIndex: [], payroll: [], bands: [], ...Object.fromEntries(rows.map((row) => [row.name, row.entries])) };
 }
 
-export async function loadPayData({ db, getNow }: Dependencies): Promise<PayData> {
-  const imported = await loadImportedDatasets(db);
-  const currentYear = Number(getIstanbulDate(getNow()).slice(0, 4));
+function mergeWithBundledData(imported: ImportedDatasets, currentYear: number): PayData {
   const payrollYears = sortBy(unionBy(imported.payroll, BUNDLED_PAYROLL_YEARS, 'year'), 'year');
   const payroll = payrollYears.findLast(({ year }) => year <= currentYear);
   if (!payroll) throw new Error(`No payroll parameters exist for year ${currentYear} or earlier`);
@@ -58,4 +62,14 @@ export async function loadPayData({ db, getNow }: Dependencies): Promise<PayData
     payroll,
     importedBands: imported.bands,
   };
+}
+
+/** Reads the imports on every call, and returns the same object until they or the year change. Do not mutate it. */
+export async function loadPayData({ db, getNow }: Dependencies): Promise<PayData> {
+  const imported = await loadImportedDatasets(db);
+  const currentYear = Number(getIstanbulDate(getNow()).slice(0, 4));
+  if (latestMerge?.currentYear !== currentYear || !isEqual(latestMerge.imported, imported)) {
+    latestMerge = { imported, currentYear, payData: mergeWithBundledData(imported, currentYear) };
+  }
+  return latestMerge.payData;
 }
