@@ -3,7 +3,7 @@ import { drainServer, startServer } from '../src/httpServer.ts';
 export interface FeedServer {
   url: string;
   /** Response bodies by path. Any other path answers 500. */
-  documents: Map<string, string>;
+  documents: Map<string, string | Buffer>;
   close(): Promise<void>;
 }
 
@@ -16,7 +16,7 @@ export function buildRssFeed(titles: string[]): string {
 }
 
 export async function startFeedServer(): Promise<FeedServer> {
-  const documents = new Map<string, string>();
+  const documents = new Map<string, string | Buffer>();
   const { server, port } = await startServer({ port: 0, host: '127.0.0.1' }, (request, response) => {
     const document = documents.get(request.url ?? '');
     response.writeHead(document === undefined ? 500 : 200).end(document);

@@ -8,14 +8,18 @@ riskExceptions:
   - (karari\w*|cikarma\w*) (iptal|durdur)
   - denie[sd]|deny|rules? out|no (plans?|layoffs|job cuts)|not\b|won t|avoids?|cancels?|reverses?
   - fon kullanicisi|musteri(si|miz)\w*|borclu(su|muz)\w*|alacakli (oldu|sifat)|alacagimiz
+  - (konkordato|iflas)\w*( \w+){0,2} (sayisi|dalgasi|orani)|(iflas eden|konkordato ilan eden) (sirketin|firmanin|sirketler|firmalar)
 
 topics:
   - name: headcountCut
     patterns:
       - isten (cikar|at[it])|toplu (isci )?cikar|isci cikar|is(ine|lerine) son|is (akd|akit|sozlesme)\w* (fesh|sonlandir)
       - (personel|calisan|isci|istihdam|kadro|is ?gucu)\w*( \w+){0,5} (azalt|azaliyor|dusur|kucult|daralt)
-      - (calisan|isci|kisi|personel)\w*( ile)? yollari\w* ayir|ucretsiz izn|ucretsiz izin|kisa calisma|kuculme(ye)? (karar|gid)|gonullu ayril
+      - (calisan|isci|kisi|personel)\w*( ile)? yollari\w* ayir|ucretsiz izn|ucretsiz izin|kisa calisma|kuculme(ye)? (karar|gid)|kuculuyor|gonullu ayril
+      - (isci|calisan|personel) kiyimi|(kisiyi|isciyi|calisani|calisanini|personeli|personelini) cikar
       - lay ?offs?|la(ys?|id|ying) off|job (cuts|losses)|redundanc|(cuts?|cutting|slash\w*|sheds?|axes?|reduc\w+)( \w+){0,4} (jobs|workforce|staff|headcount)|(workforce|headcount) reduction
+    exceptions:
+      - (gider|maliyet|yuk|devir|kaza)\w*( \w+)? (azalt|dusur)\w*$
   - name: insolvency
     patterns:
       - konkordato|iflas|(gecici|kesin) muhlet|borca batik|finansal yeniden yapilandirma basvuru
@@ -46,21 +50,24 @@ topics:
   - name: leadership
     patterns:
       [
-        '(genel mudur(?!lu)|ceo|cfo|icra kurulu baskan|ust (duzey )?yonet)\w*( \w+){0,4} (atama|atan|degis|istifa|ayril|oldu)',
+        '(genel mudur(?!lu)|ceo|cfo|icra kurulu baskan|ust (duzey )?yonet)\w*( \w+){0,4} (atama|atan|degis|istifa|ayril|oldu)|kayy[iu]m',
         '(appoints?|names|new)( \w+){0,3} (ceo|cfo)',
       ]
   - name: merger
-    patterns: ['birlesme|birlesiyor|bolunme|devral|satin al', 'merger|acqui[rs]']
+    patterns: ['birlesme|birlesiyor|bolunme|devral|satin al|(hisse|pay) devir sozlesme', 'merger|acqui[rs]']
+    exceptions: ['duran varlik|tasinmaz|arsa']
   - name: growth
     patterns:
-      - yatirim(i|ina|inin|imiz\w*)\b|yatirim (karar|yap|plan)|yeni (fabrika|tesis)|kapasite artis|(sube|magaza|fabrika|tesis)\w* acil|devreye al|ise al|istihdam (ed|sagla|art)
+      - yatirim(i|ina|inin|imiz\w*)\b|yatirim (karar|yap|plan)|yeni (fabrika|tesis)|kapasite(si)? artis|(uretime|faaliyete) basla|(sube|magaza|fabrika|tesis)\w* acil|devreye al|ise al|istihdam (ed|sagla|art)
       - invests?\b|to hire|hiring|expan(ds?|sion)|opens
+    exceptions: ['iptal|vazgec|ertele|askiya|cancel|postpon|freez']
   - name: newBusiness
     patterns:
       [
-        'yeni is iliskisi|ihale\w*( \w+){0,2} (kazan|sonuc)|(sozlesme|anlasma)\w* imza|siparis',
+        'yeni is iliskisi|ihale\w*( \w+){0,2} (kazan|sonuc)|kazanilan ihale|(sozlesme|anlasma)\w* imza|siparis',
         '(wins?|signs?)( \w+){0,4} (contract|deal|order)',
       ]
+    exceptions: ['iptal|fesh|fesih|kurumsal yonetim|derecelendirme|kredi sozlesme']
   - name: results
     patterns:
       ['finansal (rapor|sonuc|tablo)|faaliyet raporu|bilanco|net (kar|zarar)|ceyrek', 'earnings|quarter|annual report']

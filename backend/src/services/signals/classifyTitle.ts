@@ -1,8 +1,7 @@
 import type { Signal } from '@kerteriz/shared/signals';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
-import { foldWords } from './companyNames.ts';
-import { wordPatternSchema } from './sectors.ts';
+import { foldWords, wordPatternSchema } from './wordPatterns.ts';
 
 export const RISK_TOPICS = ['headcountCut', 'insolvency', 'productionHalt'] as const;
 const TITLE_TOPICS = [

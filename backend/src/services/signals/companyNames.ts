@@ -1,14 +1,7 @@
-import { foldText } from '@kerteriz/shared/text';
+import { foldWords } from './wordPatterns.ts';
 
 const LEGAL_FORM_PATTERN = / (t a s|t a o|a s|a o|as|anonim (sirketi|ortakligi)|ltd( sti)?|limited sirketi|inc|gmbh)$/;
 const GENERIC_WORDS = new Set(['ve', 'sanayi', 'sanayii', 'san', 'ticaret', 'tic']);
-
-/** Returns `text` folded, with each run of punctuation and spaces as one space. */
-export function foldWords(text: string): string {
-  return foldText(text)
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim();
-}
 
 /** Returns the folded words that identify a company: "Ege Gıda San. ve Tic. A.Ş." gives `ege gida`. */
 export function normalizeCompanyName(name: string): string {

@@ -46,17 +46,17 @@ function buildSignal(row: typeof signals.$inferSelect, watchList: WatchList, lan
   const isInSector = ({ sectorId }: WatchedCompany): boolean => row.subjectKeys.includes(getSectorKey(sectorId ?? ''));
   const follows = watchList.follows.filter((follow) => isSubject(follow) || isInSector(follow));
   const openApplications = watchList.openApplications.filter(isSubject);
+  const subject = follows.find(isSubject) ?? openApplications[0];
+  // Another company's risk is only a trend to the followers of its sector.
+  const topic = subject ? row.topic : 'sectorTrend';
 
   const messages = SIGNAL_MESSAGES[language];
-  const advice = messages.advice[row.topic];
+  const advice = messages.advice[topic];
   return {
     ...row,
-    company:
-      (follows.find(isSubject) ?? openApplications[0])?.company ??
-      findSectorLabel(follows[0]?.sectorId, language) ??
-      '',
-    type: getSignalType(row.topic),
-    isRoutine: row.topic === 'routine',
+    company: subject?.company ?? findSectorLabel(follows[0]?.sectorId, language) ?? '',
+    type: getSignalType(topic),
+    isRoutine: topic === 'routine',
     advice: advice && openApplications.length > 0 ? `${messages.openApplication} ${advice}` : advice,
     followIds: follows.map(({ id }) => id),
     applicationIds: openApplications.map(({ id }) => id),

@@ -4,9 +4,12 @@ import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
 import { readCsvRows } from '../../csv/readCsvRows.ts';
 import { CONTENT_DIRECTORY } from '../../loadContent.ts';
-import { foldWords, listNamePrefixes, normalizeCompanyName } from './companyNames.ts';
+import { listNamePrefixes, normalizeCompanyName } from './companyNames.ts';
+import { foldWords } from './wordPatterns.ts';
 
 const MAX_SEARCH_RESULT_COUNT = 8;
+/** A word with no vowel, or one that starts with a doubled letter: QNB, BBVA. */
+const ACRONYM_PATTERN = /^[^AEIİOÖUÜY]+$|^(.)\1/;
 
 export interface ListedCompany {
   key: string;
@@ -18,11 +21,14 @@ export interface ListedCompany {
   names: string[];
 }
 
+function formatNameWord(word: string): string {
+  if (word === 'VE') return 've';
+  return ACRONYM_PATTERN.test(word) ? word : capitalizeFirstLetter(toLowerCase(word, 'tr'), 'tr');
+}
+
 function formatLegalName(legalName: string): string {
   const shortName = legalName.replace(/( (SANAYİİ?|TİCARET|VE))* (T\.)?A\.[ŞO]\.?$/, '');
-  return toLowerCase(shortName, 'tr').replace(/\p{L}+/gu, (word) =>
-    word === 've' ? word : capitalizeFirstLetter(word, 'tr'),
-  );
+  return shortName.replace(/\p{L}+/gu, formatNameWord);
 }
 
 const COMPANIES_PATH = path.join(CONTENT_DIRECTORY, 'signals/listed-companies.csv');

@@ -9,6 +9,13 @@ const FEED_TIMEOUT_MS = 15_000;
 const MAX_FEED_BYTES = 5 * 1024 * 1024;
 const MAX_FEED_ITEM_COUNT = 1000;
 
+/** Some Turkish publishers declare ISO-8859-9 or windows-1254. */
+function decodeXml(bytes: Buffer): string {
+  const declaration = bytes.toString('latin1', 0, bytes.indexOf('>'));
+  const encoding = /^<\?xml\s.{0,40}encoding=["']([\w-]+)/.exec(declaration)?.[1] ?? 'utf-8';
+  return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+}
+
 async function downloadFeed(url: string): Promise<string> {
   const response = await fetch(url, { signal: AbortSignal.timeout(FEED_TIMEOUT_MS) });
   if (!response.ok || !response.body) throw new HttpStatusError(response.status);
@@ -19,7 +26,7 @@ async function downloadFeed(url: string): Promise<string> {
     if (byteCount > MAX_FEED_BYTES) throw new RangeError(`The feed exceeds ${MAX_FEED_BYTES} bytes`);
     chunks.push(chunk);
   }
-  return new TextDecoder('utf-8', { fatal: true }).decode(Buffer.concat(chunks));
+  return decodeXml(Buffer.concat(chunks));
 }
 
 /** Skips items without a title, a date or a web link, because a signal shows all three from its source. */

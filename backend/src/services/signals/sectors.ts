@@ -1,9 +1,7 @@
 import { localizedTextSchema, type Language } from '@kerteriz/shared/locale';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
-import { foldWords } from './companyNames.ts';
-
-export const wordPatternSchema = z.string().transform((source) => new RegExp(`\\b(?:${source})`));
+import { foldWords, wordPatternSchema } from './wordPatterns.ts';
 
 const { trendMarker, sectors } = loadContent(
   'signals/sectors.yaml',

@@ -4,9 +4,9 @@ import chunk from 'lodash/chunk.js';
 import { acquireTransactionLock } from '../../db/connection.ts';
 import { signals } from '../../db/schema/signals.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { foldWords } from './companyNames.ts';
 import type { SourceItem } from './sourceItem.ts';
 import { classifyFiling, classifyHeadline } from './subjectKeys.ts';
+import { foldWords } from './wordPatterns.ts';
 
 const INSERT_BATCH_SIZE = 1000;
 

@@ -1,14 +1,15 @@
-import { classifyTitle, type SignalTopic } from './classifyTitle.ts';
-import { foldWords, listNamePrefixes, normalizeCompanyName } from './companyNames.ts';
+import { classifyTitle, getSignalType, type SignalTopic } from './classifyTitle.ts';
+import { listNamePrefixes, normalizeCompanyName } from './companyNames.ts';
 import { findCompanyByFullName, findCompanyByName, findCompanyByTicker, findListedCompany } from './listedCompanies.ts';
 import { findSectorIds, getSectorKey, hasTrendMarker } from './sectors.ts';
+import { foldWords } from './wordPatterns.ts';
 
 const MAX_NAME_WORD_COUNT = 4;
 /** Consecutive capitalized words. Punctuation, including the apostrophe before a suffix, ends a run. */
 const PROPER_NOUN_RUN_PATTERN = /(?<![\p{L}\p{N}'’])\p{Lu}[\p{L}\p{N}]*(?:[ &-]\p{Lu}[\p{L}\p{N}]*)*/gu;
 /** A ticker in parentheses, or alone before a colon at the start. */
 const TICKER_PATTERN = /(?<=\()[A-Z0-9]{3,6}(?=\))|^[A-Z0-9]{4,6}(?=:| \p{Ll})/gu;
-/** "Vestel Beyaz Eşya" is not Vestel, and "Yapı Kredi Yayınları" is not the bank. */
+/** A word that makes a name another company's: "Yapı Kredi Yayınları" is not the bank. */
 const AFFILIATE_WORD_PATTERN = /^(yatirim|portfoy|faktoring|sigorta|emeklilik|yayinlari|vakfi|universitesi|spor)\b/;
 
 export interface CompanyKeys {
@@ -75,8 +76,10 @@ export function classifyHeadline(title: string): ClassifiedItem {
     run.includes(' ') && !/se[kc]t[oö]r/i.test(run) ? '' : run,
   );
   const sectorIds = listedKeys.length === 0 && hasTrendMarker(title) ? findSectorIds(textOutsideNames) : [];
+  const titleTopic = classifyTitle(title);
+  // A risk keeps its topic, because the headline may name an unlisted company.
   return {
-    topic: sectorIds.length > 0 ? 'sectorTrend' : classifyTitle(title),
+    topic: sectorIds.length > 0 && getSignalType(titleTopic) !== 'layoff' ? 'sectorTrend' : titleTopic,
     subjectKeys: [...new Set([...listedKeys, ...nameKeys, ...sectorIds.map(getSectorKey)])],
   };
 }

@@ -11,6 +11,9 @@ describe('classifyTitle', () => {
     'Mahkemece geçici mühlet kararı verilmesi',
     'Gebze fabrikasının kapatılmasına karar verilmesi',
     'Talep daralması nedeniyle üretime ara verilmesi',
+    'Toros Ambalaj 2 bin kişiyi çıkaracak',
+    'Toros Ambalaj küçülüyor',
+    'Maliyetleri düşürmek için personel azaltılması',
     'Toros Packaging to cut 400 jobs',
   ])('classifies %j as an employment risk', (title) => {
     expect(getSignalType(classifyTitle(title))).toBe('layoff');
@@ -25,9 +28,16 @@ describe('classifyTitle', () => {
     'Konkordato projesi kapsamında taksit ödemesi',
     'Müşterimizin konkordato başvurusu',
     'İşlem sırasının kapatılması',
+    'Toros Ambalaj personel giderlerini düşürdü',
+    'Toros Bank: Konkordato sayısı artacak',
+    'Toros Bank iflas eden şirketin deposunu satıyor',
     'Toros Packaging denies layoffs',
   ])('classifies %j as no risk', (title) => {
     expect(getSignalType(classifyTitle(title))).toBe('filing');
+  });
+
+  it('does not classify a cancelled investment as growth', () => {
+    expect(classifyTitle('Yeni fabrika yatırımının iptali')).toBe('routine');
   });
 });
 
@@ -66,5 +76,9 @@ describe('searchListedCompanies', () => {
     ['şişe', 'SISE'],
   ])('ranks the company that %j names first', (query, expectedTicker) => {
     expect(searchListedCompanies(query)[0].tickers[0]).toBe(expectedTicker);
+  });
+
+  it('keeps an acronym in upper case', () => {
+    expect(searchListedCompanies('qnb faktoring')[0].displayName).toBe('QNB Faktoring');
   });
 });

@@ -150,3 +150,19 @@ describe('plan gate', () => {
     expect(responses.map(({ body }) => body.error.code)).toEqual(['plan_required', 'plan_required']);
   });
 });
+
+it('decodes a feed in its declared Turkish encoding', async () => {
+  const document = buildRssFeed(['Toros Ambalaj büyüyor']).replace('utf-8', 'ISO-8859-9');
+  await publishFeed(Buffer.from(document, 'latin1'));
+
+  expect(await listItems(await createFollower('Toros Ambalaj'))).toMatchObject([{ title: 'Toros Ambalaj büyüyor' }]);
+});
+
+it.each([
+  ['Torosan', 'layoff'],
+  ['Ege Lojistik', 'trend'],
+])('shows a risk headline that also names a sector to a follower of %s as %s', async (company, type) => {
+  await publishFeed(buildRssFeed(['Torosan lojistik sektöründe 500 kişiyi işten çıkardı']));
+
+  expect(await listItems(await createFollower(company))).toMatchObject([{ type }]);
+});
