@@ -22,14 +22,15 @@ advice: öner*, mantıklı, advice is to, recommendation is to, tavsiye*, karar*
 intentions: i would, id, we would, lets, !also lets, !it lets, !that lets, !which lets, ben olsam, derim
 methods: karşılaştır*, kıyasla*, hesapla*, yan yana, bakalım, bulalım, compar*, calculat*, look at, work out
 deferrals: >-
-  kalsın, kalmak, kalalım, kalmalı*, kalın, kalınma*, koruyun, korun*, devam ed*, bekleyin, beklemeli*, bekleyelim, beklesin, ertele*,
+  kalsın, kalmak, kalalım, kalmalı*, kalın, kalınma*, koruyun, korun*, devam ed*, devam etsin*, sürdürsün*, sürdürmeli*, sürdürün, carry on with, continue with, bekleyin, beklemeli*, bekleyelim, beklesin, ertele*,
   pahalı, !daha pahalı, not yet,
   not now, too high, too expensive, overpriced, overpay*, too small, better off
 deferralVerbs: keep*, remain, stay*, stick*, wait*, postpon*, defer*, pass, drop the, leave the
 rejections: >-
   hayır, walk away, no go, so no, is a no, say no, turn it down, bad idea, skip the, skip it, shelve, scrap the, drop the idea,
   drop the plan, as they are, where it is, im against, am against, stay out, stay away, gerek yok, uzak dur*,
-  olduğu gibi kal*, rafa kaldır*, vazgeç*
+  olduğu gibi kal*, rafa kaldır*, vazgeç*, masadan kalk*,
+  dokunmasın*, dokunmayın, dokunulma*, never worth, hold the price*
 refusals: >-
   önerm*, !önermek*, tavsiye etm*, redde*, mantıklı değil*, should not, shouldnt, do not, dont,
   would not, wouldnt, not recommend*, not to, recommend against, advise against, reject*, decline,

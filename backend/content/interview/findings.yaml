@@ -49,7 +49,7 @@ weakLink:
   tr:
     label: Bağ kurulmamış
     headline: Soruyla bağı dinleyene bırakıyorsunuz. İlk cümlede siz kurun.
-    fix: 'Örneğin bu soruyu neden yanıtladığını açıkça söylemediniz. İlk cümlede sorunun sözcüklerini kullanın. Duymak istedikleri: {outline}.'
+    fix: 'Verdiğiniz örneğin bu soruyu neden yanıtladığını açıkça söylemediniz. İlk cümlede sorunun sözcüklerini kullanın. Duymak istedikleri: {outline}.'
   en:
     label: Link not stated
     headline: You leave the link to the listener. Make it in your first sentence.
@@ -76,7 +76,7 @@ complaint:
   tr:
     label: Şikâyet
     headline: Şikâyet aleyhinize yazılır. Ne yaptığınızı anlatın.
-    fix: “{term}” sözü sizin hanenize yazılır. Olayı yorumsuz söyleyin, sonra kendi attığınız adıma geçin.
+    fix: “{term}” sözü aleyhinize yazılır. Olayı yorumsuz söyleyin, sonra kendi attığınız adıma geçin.
   en:
     label: Complaining
     headline: Complaints count against you. Say what you did.

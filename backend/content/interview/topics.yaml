@@ -119,7 +119,7 @@ conflict:
     en: what each side wanted, how you opened the conversation, and what you agreed
   terms:
     tr: anlaşmazlı*, anlaşam*, çatış*, tartış*, görüş ayrılı*, fikir ayrılı*, gergin*, gerilim*, uzlaş*, orta yol*, suçl*, kavga*, ters düş*, sürtüş*, birbiri*, zıt
-    en: disagree*, conflict*, argu*, dispute*, tension*, compromis*, blam*, clash*, get along, fell out, at odds, each other, friction, mediat*, opposite
+    en: disagree*, conflict*, argu*, dispute*, tension*, compromis*, blam*, clash*, get along, fell out, stopped speaking, not speaking, at odds, each other, friction, mediat*, opposite
   hints:
     tr: itiraz*, karşı, dinle*, konuş*, ikna*, anlaş*, ayrı ayrı, ortak*, baş başa, istiyor*
     en: listen*, agree*, oppos*, push*, refus*, one on one, sat down, talk*, separately, both, wanted
@@ -184,10 +184,10 @@ feedback:
     tr: eksiğinizin ne olduğu, size neye mal olduğu, hangi alışkanlığınızı değiştirdiğiniz
     en: what the weakness was, what it cost you, and the habit you changed
   terms:
-    tr: geri bildirim*, eleştir*, zayıf*, zaaf*, eksiğim*, zorlan*, redde*, yönüm*, heyecanlan*, çekin*
-    en: feedback, critic*, !critical, weak*, struggl*, reject*, used to, tend to, tended to, not good at, bad at
+    tr: geri bildirim*, eleştir*, zayıf*, zaaf*, eksiğim*, zorlan*, redde*, yönüm*, heyecanlan*, çekin*, alışkanlı*, huyum*, eğilim*, sabırsız*, hayır diyem*, gereğinden, dürtü*
+    en: feedback, critic*, !critical, weak*, struggl*, reject*, used to, tend to, tended to, not good at, bad at, too long, too much, too quick*, find it hard, hard for me, nervous, impatien*, procrastinat*, i still
   hints:
-    tr: geliş*, değerlendirme*, söyledi, dedi, öğren*, eğitim*, artık, eskiden, eskisi*
+    tr: geliş*, değerlendirme*, söyledi, dedi, öğren*, eğitim*, artık, eskiden, eskisi*, fazla, hâlâ
     en: improv*, review*, told me, said, learn*, course, practi*, now, habit*
 change:
   label: { tr: Değişim yönetimi, en: Managing change }

@@ -31,6 +31,10 @@ const tr = {
       text: 'Bu metin bu vakayı yanıtlamıyor.',
       fix: 'Soruyu yeniden okuyun ve bu tablodaki rakamlarla başlayın.',
     },
+    noFigures: {
+      text: 'Yanıtta tek bir rakam yok.',
+      fix: 'Tablodaki verilerle sorulan rakamı hesaplayın, kararınızı ona dayandırın.',
+    },
   },
   structure: {
     strength: 'Hesap, karar ve riskler ayrı ayrı izlenebiliyor.',
@@ -43,14 +47,15 @@ const tr = {
     fix: 'Kullandığınız her veriyi işlemin içinde yazın ki hesabınız denetlenebilsin.',
   },
   arithmetic: {
-    strength: (label: string, result: string): string => `${label} doğru: ${result}.`,
+    strength: (label: string, result: string): string => `Sonucunuz doğru. ${label}: ${result}.`,
     wrongAnswer: (figure: string, result: string): string => `“${figure}” yanlış. Doğru sonuç ${result}.`,
     wrongStep: (figure: string, label: string, result: string): string =>
       `“${figure}” tabloyla tutmuyor. ${label}: ${result}.`,
     wrongEquation: (figure: string, result: string): string => `“${figure}” yanlış. Yazdığınız işlem ${result} eder.`,
     missingAnswer: (label: string, result: string): string => `Sorulan rakama ulaşmamışsınız. ${label}: ${result}.`,
     noWorking: 'Sonuç doğru, ama ara adımlar yok.',
-    redoStep: (label: string, calculation: string): string => `Hesabı şu adımdan sürdürün. ${label}: ${calculation}.`,
+    startAtStep: 'Hesaba şu adımla başlayın.',
+    resumeAtStep: 'Hesabı şu adımdan sürdürün.',
     redoEquation: 'Bu işlemi düzeltin ve ona dayanan rakamları yeniden hesaplayın.',
     showWorking: 'En az iki ara sonucu işlemiyle birlikte yazın.',
   },
@@ -81,9 +86,13 @@ const tr = {
   },
   risks: {
     strength: 'Bu vakaya özgü riskleri adıyla yazdınız.',
-    missing: 'Neyin ters gidebileceğini yazmamışsınız.',
-    generic: 'Risk kısmı genel ya da kısa kalmış.',
-    fix: (example: string): string => `Riski önlemiyle birlikte yazın. Örnek: ${example}`,
+    missing: { text: 'Neyin ters gidebileceğini yazmamışsınız.', fix: 'İki riski önlemiyle birlikte yazın.' },
+    noCountermeasure: {
+      text: 'Riski söylemiş, önlemini yazmamışsınız.',
+      fix: 'Her riskin yanına ne yapacağınızı ekleyin.',
+    },
+    tooFew: { text: 'Risk kısmı kısa kalmış.', fix: 'Bu vakaya özgü bir risk daha ekleyin.' },
+    example: (risk: string): string => `Örnek: ${risk}`,
   },
 };
 
@@ -120,6 +129,10 @@ const en: CaseTexts = {
       text: 'This text does not answer this case.',
       fix: 'Read the question again and start from the figures in this exhibit.',
     },
+    noFigures: {
+      text: 'The answer has no figure in it.',
+      fix: 'Calculate the figure that was asked for from the exhibit, and base your decision on it.',
+    },
   },
   structure: {
     strength: 'Calculation, decision and risks are each easy to follow.',
@@ -132,13 +145,14 @@ const en: CaseTexts = {
     fix: 'Write each figure you use into its calculation, so that a reader can check it.',
   },
   arithmetic: {
-    strength: (label, result) => `${label} is right: ${result}.`,
+    strength: (label, result) => `Your result is right. ${label}: ${result}.`,
     wrongAnswer: (figure, result) => `“${figure}” is wrong. The correct result is ${result}.`,
     wrongStep: (figure, label, result) => `“${figure}” does not follow from the exhibit. ${label}: ${result}.`,
     wrongEquation: (figure, result) => `“${figure}” is wrong. The calculation you wrote gives ${result}.`,
     missingAnswer: (label, result) => `You never reach the figure that was asked for. ${label}: ${result}.`,
     noWorking: 'The result is right, but the working is missing.',
-    redoStep: (label, calculation) => `Pick the calculation up here. ${label}: ${calculation}.`,
+    startAtStep: 'Start with this step.',
+    resumeAtStep: 'Pick the calculation up here.',
     redoEquation: 'Correct this line, then redo every figure that depends on it.',
     showWorking: 'Show at least two intermediate results with their calculations.',
   },
@@ -168,9 +182,10 @@ const en: CaseTexts = {
   },
   risks: {
     strength: 'You name risks that belong to this case.',
-    missing: 'You do not say what could go wrong.',
-    generic: 'Your risks are generic or too brief.',
-    fix: (example) => `Pair each risk with a countermeasure. For example: ${example}`,
+    missing: { text: 'You do not say what could go wrong.', fix: 'Give two risks, each with a countermeasure.' },
+    noCountermeasure: { text: 'You name a risk and no countermeasure.', fix: 'Add what you would do about each risk.' },
+    tooFew: { text: 'The risks get too little space.', fix: 'Add one more that belongs to this case.' },
+    example: (risk) => `For example: ${risk}`,
   },
 };
 

@@ -12,7 +12,8 @@ export function formatFunctionSetTitle(label: Localized): Localized {
 }
 
 const tr = {
-  askMotivation: (company: string, role: string): string => `Neden ${company}, neden ${role} pozisyonu?`,
+  askMotivation: (company: string, role: string): string =>
+    `Neden ${company || 'bu şirket'}, neden ${role ? `${role} pozisyonu` : 'bu pozisyon'}?`,
   askRequirement: [
     (term: string): string => `İlanda “${term}” aranıyor. Bu konuda sonuç aldığınız bir işi anlatın.`,
     (term: string): string => `“${term}” konusunda karşılaştığınız en zor sorunu nasıl çözdünüz?`,
@@ -25,11 +26,11 @@ const tr = {
     `${count} soru yanıtsız kaldı ve puana girmedi. Sonraki provada hepsini yanıtlayın.`,
   reusedAnswer: (first: number, second: number): string =>
     `Soru ${first} ile soru ${second} için aynı şeyi anlattınız. Her soruya ayrı bir örnek hazırlayın.`,
-  fastPace: (pace: number): string => `Dakikada ${pace} kelime fazla hızlı. Her rakamdan sonra bir nefes durun.`,
+  fastPace: (pace: number): string => `Dakikada ${pace} kelime fazla hızlı. Her rakamdan sonra durup nefes alın.`,
   slowPace: (pace: number): string =>
     `Dakikada ${pace} kelime ağır kalıyor. Örneklerinizi dört maddeyle yazıp sesli çalışın.`,
   fillers: (filler: string, count: number): string =>
-    `${count} kez “${filler}” dediniz. Düşünürken doldurmayın, bir saniye susun.`,
+    `${count} kez “${filler}” dediniz. Düşünürken dolgu sözü kullanmayın, bir saniye susun.`,
   pauses: (count: number): string =>
     `${count} kez üç saniyeden uzun sustunuz. Konuşmaya başlamadan önce son cümlenize karar verin.`,
   pronouns: (singularCount: number, pluralCount: number): string =>
@@ -37,7 +38,7 @@ const tr = {
 };
 
 const en: typeof tr = {
-  askMotivation: (company, role) => `Why ${company}, and why the ${role} role?`,
+  askMotivation: (company, role) => `Why ${company || 'this company'}, and why ${role ? `the ${role}` : 'this'} role?`,
   askRequirement: [
     (term: string): string => `The posting asks for “${term}”. Describe work in which you got a result with it.`,
     (term: string): string => `How did you solve your hardest problem involving “${term}”?`,

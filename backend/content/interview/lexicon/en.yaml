@@ -11,7 +11,7 @@ fillers: >-
   !seem* like, !like this, !like that, !like to, !like a, !like the, !like yours, !tools like, !things like, !something like, !roles like,
   !this kind of, !that kind of, !the kind of, !what kind of, !same kind of, !the sort of, !do you know, !as you know
 vague: >-
-  somehow, stuff, some things, gave up, dropped it, let it go, moved on, ignored it, how it goes, thats it, nothing special, great results, good results, a few things, my best, our best, worked out, work out, figured it out, sorted it out, went well, went fine, went ok*, was fine,
+  somehow, stuff, some things, gave up, dropped it, let it go, moved on, ignored it, how it goes, thats it, nothing special, great results, good results, a few things, did my best, do my best, doing my best, tried my best, try my best, did our best, do our best, tried our best, worked out, work out, figured it out, sorted it out, went well, went fine, went ok*, was fine,
   was ok*, turned out well, turned out fine, turned out ok*, got dealt with, got through it, got better, much better, i guess, i suppose, maybe, probably, dont know, not sure, dont remember, cant think, a bit, pretty,
   a lot, significantly, whatever, and so on, or something, middle ground, up to you, doesnt matter, anything is, havent thought
 degrees: a bit, pretty, a lot, significantly, stuff, some things, a few things
@@ -39,25 +39,25 @@ problems: >-
   outage*, disagree*, wrong*, resign*, quit, difficult*, slow*, refus*, reject*, pressure, broke*, crash*, cancel*, manual*, by hand, over budget, backlog*,
   struggl*, threat*, was taking, pushed back, conflict*, gap*, short*, stuck, down, churn*, too
 goals: >-
-  goal*, target*, objective*, aim*, had to, needed to, wanted, required, expected to, supposed to, deadline*, brief was, mandate, challenge was
+  goal*, target*, objective*, aim*, had to, needed to, had a week to, had a month to, had a quarter to, had one month to, had one quarter to, wanted, required, expected to, supposed to, deadline*, brief was, mandate, challenge was
 ownership: >-
-  my job, my task, my role, my responsibilit*, my goal, my target, my aim, my objective, my brief, responsible for, accountable for, in charge of,
+  my job, my task, my role, my responsibilit*, my goal, my target, my aim, my objective, my brief, responsible for, accountable for, answerable for, in charge of,
   asked me, i was asked, tasked, gave me, gives me, asks me, its mine, set myself, i was given, assigned, i owned, i had to, i needed to, up to me, fell to me, handed to me, handed me, i inherited, i took on, i took over, i volunteered, on me, was mine
 elapsed: later, ago, after
 deadlines: within, by the end, deadline*, before, until, by friday, by monday, in time
-reasons: because, so i, turned out, turns out, notice, realise, realize, saw that, found out, so that, since, in order to, thats why, that is why, which is why, instead of, rather than, realised, realized, noticed, found that, reason*, which showed, which meant, exactly
+reasons: because, so i, turned out, turns out, notice, realise, realize, saw that, found out, so that, so he, so she, so his, so her, so they could, so we could, to avoid, to make sure, since, in order to, thats why, that is why, which is why, instead of, rather than, realised, realized, noticed, found that, reason*, which showed, which meant, exactly
 resultMarkers: as a result, result, in the end, eventually, ultimately, finally, outcome, thanks to, which led to, by the end, ended up, since then
 changes: >-
   reduc*, cut, cutting, increas*, grew, rose, fell, dropped, decreas*, improved, improving, saved, saving*, shortened, doubled, tripled, halved, raised, lowered,
   boosted, climbed, jumped, lifted, shrank, went from, went up, went down, came down, down to, up from, down from, recovered,
-  go from, goes from, go up, goes up, go down, goes down, are up, is up, were up, drops, drop to, fall to, falls, rises, grows, recover, freed,
+  go from, goes from, go up, goes up, go down, goes down, are up, is up, were up, drops, drop to, fall to, falls, rises, grows, recover, freed, broke even,
   !dropped it, !dropped the, !was down to, !fell to me
 outcomes: >-
   sign, signs, renew, renews, agrees, stays, reaches, arrives, pays,
   reached, won, approv*, accepted, agreed, signed, renewed, extended, completed, finished, delivered, closed, resolved, solved, fixed, achieved, kept, exceeded,
   beat, hit, met, promot*, award*, happy, happier, satisfied, thanked, launched, shipped, went live, on time, early, ahead of, passed, adopted, generated,
   brought, avoided, prevented, stayed, landed, got, received, scored, placed, came in, secured, retained, stopped, faster, zero,
-  better, liked, pleased, back to normal, came back, was paid, successful*, arrived, appreciated, praised, smoother, fewer, submitted,
+  better, liked, pleased, back to normal, went away, calmed down, balanced, disappeared, more comfortable, more confident, came back, was paid, successful*, arrived, appreciated, praised, smoother, fewer, submitted,
   no error*, no more, no further, never happened, not happened, no complaint*
 lessons: >-
   learned, learnt, lesson*, taught me, since, still, now, today, standard, rolled out, other teams, template for, adopted
@@ -89,7 +89,7 @@ employer: your, yours, youre, youve, you are, you have, this role, this position
 research: i read, ive read, i saw, followed, following, i spoke, i talked, researched, report*, announce*, invest*, launch*, posting, job description, expan*, i use, i tried, blog*
 aspirations: i want, id like, i would like, i aim, my goal, i plan, looking for, looking to, contribute, next step, applied, applying, bring, ready to, i hope, i can help, i see myself
 experience: >-
-  years, experience*, i work, i worked, i manage, i lead, led, i run, i own, responsible for, graduat*, intern, internship*, certif*, speciali*, current*, ive been, ive spent, track record, background
+  years, !years old, experience*, i work, i worked, i manage, i lead, led, i run, i own, responsible for, graduat*, intern, internship*, certif*, speciali*, current*, ive been, ive spent, track record, background
 market: market*, postings, this level, going rate, research*, similar, comparable, survey*, benchmark*, industry, average, median, another offer, other offer*, scope, report*
 payBasis: net, gross, after tax, before tax, take home, base
 payPeriod: month, monthly, a year, per year, annual*, per annum

@@ -46,7 +46,7 @@ ownership: >-
   üstlendim, devraldım, hedefim*, amacım*, benim işim, rolüm*, bendeydi, bendim, bana ait*, zorundaydım, benim üzerim*, gönüllü oldum
 elapsed: sonra, sonunda
 deadlines: kadar, içinde, son tarih*, teslim tarih*, kala, bitmeden, öncesinde
-reasons: çünkü, o yüzden, meğer, anladım, ortaya çık*, fark ediyorum, görüyorum, bu yüzden, bu nedenle, için, nedeni*, sebebi*, yerine, fark ettim, gördüm, böylece, amacıyla, dolayı*, zira, birincisi
+reasons: çünkü, diye, o yüzden, meğer, anladım, ortaya çık*, fark ediyorum, görüyorum, bu yüzden, bu nedenle, için, nedeni*, sebebi*, yerine, fark ettim, gördüm, böylece, amacıyla, dolayı*, zira, birincisi
 resultMarkers: >-
   sonuçta, sonuç olarak, sonucunda, sonunda, sonuç, neticede, neticesinde, nihayetinde, böylece, bu sayede, sayesinde
 changes: >-
@@ -57,7 +57,7 @@ outcomes: >-
   çıktı, çıktık, çıkardı*, ulaştı*, kazandı*, onayla*, onay*, kabul*, imzala*, yeniledi*, uzattı*, tamamla*, bitirdi*, bitti, teslim*,
   yetişti*, kapattı*, kapandı, çözüldü, çözdü*, sağladı*, korudu*, aştı*, tuttu*, kaldı, aldı, aldık, aldım, terfi*, ödül*, memnun*,
   teşekkür*, düzeldi, canlıya, devreye, birinci*, ikinci*, seçildi*, ikna oldu, anlaştık, getirdi*, önledi*, kurtardı*, yaşanmadı, yaşamadık, geçti*, topladık,
-  normale dön*, beğen*, ayağa kalk*, rahatla*, başarılı*, başarıyla, olumlu, giderildi, ortadan kalk*, kullanmaya başla*,
+  normale dön*, beğen*, ayağa kalk*, rahatla*, rahatım, yatıştı, zamanında, başarılı*, başarıyla, olumlu, giderildi, ortadan kalk*, kullanmaya başla*,
   çıkmadı, tekrarlanmadı, tekrar etmedi, bir daha, bitti*, gecikmedi, aksamadı, atlattı*, !hale getir*,
   çıkıyor, yetişiyor, çözülüyor, kapanıyor, bitiyor, düzeliyor, yeniliyor*, imzalıyor*, ulaşıyor*
 lessons: >-

@@ -1,5 +1,6 @@
 import type { CaseAttempt, CaseAttemptInput, CaseAttemptSummary, CaseReview } from '@kerteriz/shared/cases';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
+import omit from 'lodash/omit.js';
 import { getOnlyRow } from '../../db/connection.ts';
 import { caseAttempts } from '../../db/schema/cases.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -17,10 +18,10 @@ function formatFeedback({ headline, fixes, strengths }: CaseReview): string {
 }
 
 function presentAttempt({ user }: UserContext, row: typeof caseAttempts.$inferSelect): CaseAttempt {
-  const { id, userId, caseId, answer, grade, createdAt, review } = row;
-  const definition = getCase(caseId);
+  const { review } = row;
+  const definition = getCase(row.caseId);
   return {
-    ...{ id, userId, caseId, answer, grade, createdAt },
+    ...omit(row, 'review', 'idempotencyKey'),
     ...review,
     title: definition.title[user.language],
     feedback: formatFeedback(review),

@@ -31,7 +31,7 @@ const definitionSchema = z.strictObject({
   exhibit: z.record(z.string(), valueSchema.strict()),
   steps: z.record(z.string(), stepSchema.strict()),
   answer: stepSchema.strict(),
-  /** The result of a typical wrong route. Its text explains the error. */
+  /** The result of a typical wrong method. Its text explains the error. */
   commonError: stepSchema,
   approach: localizedTextSchema,
   recommendation: localizedTextSchema,

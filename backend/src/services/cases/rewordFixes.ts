@@ -10,7 +10,7 @@ function listNumbers({ text, fix }: Pick<CaseFix, 'text' | 'fix'>): number[] {
   return findQuantities(`${text} ${fix}`).map(({ value }) => value);
 }
 
-/** A rewording that has no fix, or adds or drops a number, gives way to the template. */
+/** A rewording that has no fix, or adds or drops a number, falls back to the template. */
 export async function rewordFixes(context: UserContext, fixes: CaseFix[]): Promise<CaseFix[]> {
   if (fixes.length === 0) return fixes;
   return rewriteWithModel(context, {

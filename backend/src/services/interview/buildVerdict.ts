@@ -36,7 +36,7 @@ function averageCriteria(answers: GradedTurn[]): CriterionScore[] {
   }));
 }
 
-/** Returns the finding that leads the answers which lost the most points together. */
+/** Returns the main finding whose answers lost the most points in total. */
 function findCostliestFinding(answers: GradedTurn[]): FindingId | undefined {
   const groups = Object.values(groupBy(answers, 'mainFindingId'));
   return maxBy(groups, (group) => sumBy(group, ({ grade }) => 100 - grade.score))?.[0]?.mainFindingId;

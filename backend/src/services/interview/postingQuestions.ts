@@ -30,7 +30,7 @@ async function listRequirementTerms(context: UserContext, jobId: string): Promis
   return sortBy(requirements, 'importanceRank', 'categoryRank').map(({ term }) => term);
 }
 
-/** Asks about the company and the posting's requirements, fills up from the competency set and ends a screen on pay. */
+/** Asks about the company and the posting's requirements, then competency questions, and pay at the early stages. */
 export async function buildPostingTurns(
   context: UserContext,
   applicationId: string,

@@ -78,3 +78,45 @@ it('resumes the calculation at the wrong step, not at one that was merged into a
 
   expect(gradeAnswer(getCase('pistachio-acquisition'), answer, 'en').fixes[0].fix).toContain('Enterprise value');
 });
+
+describe('bilingual examples', () => {
+  const examples = readYamlFixture('bilingualExamples.yaml', import.meta.url);
+
+  it.each(examples)('praises the decision of the strong $language answer to $caseId', (example) => {
+    expect(gradeExample(example, example.strong).strengths.map(({ criterion }) => criterion)).toContain(
+      'recommendation',
+    );
+  });
+
+  it.each(examples.filter(({ wrongDecision }) => wrongDecision))(
+    'scores the wrong $language decision on $caseId under 75',
+    (example) => {
+      expect(gradeExample(example, example.wrongDecision).grade).toBeLessThan(75);
+    },
+  );
+});
+
+it.each([
+  ['delivery-fleet', 'The gap is 1.26 million a month. Kordon should run its own vans.'],
+  ['software-price-rise', 'Aylık kâr 1,08 milyon artıyor. Fiyata dokunmasınlar.'],
+])('reads the wrong decision on %s in "%s"', (caseId, answer) => {
+  expect(gradeAnswer(getCase(caseId), answer, 'en').headline).toBe(CASE_TEXTS.en.headlines.contradiction);
+});
+
+it('gives an opinion with no figure one fix', () => {
+  const { fixes } = gradeAnswer(getCase('factory-bottleneck'), 'Automation is always a good investment.', 'en');
+
+  expect(fixes).toMatchObject([CASE_TEXTS.en.defects.noFigures]);
+});
+
+it.each([
+  ['', 'missing'],
+  ['Demand could fall.', 'noCountermeasure'],
+  ['Demand could fall. Negotiate an exit clause.', 'tooFew'],
+  ['Demand could fall, so I would shorten the term.', 'tooFew'],
+])('describes the risks in %j as %s', (risks, expectedRemark) => {
+  const answer = `Lease it. The 120,000 extra parts earn 10.2 million, or 3.8 million after the lease. ${risks}`;
+  const { fixes } = gradeAnswer(getCase('factory-bottleneck'), answer, 'en');
+
+  expect(fixes.find(({ criterion }) => criterion === 'risks').text).toBe(CASE_TEXTS.en.risks[expectedRemark].text);
+});

@@ -39,7 +39,7 @@ export interface Assessment {
   score: number;
   strength: Omit<CaseStrength, 'criterion'>;
   fixes: Omit<CaseFix, 'criterion'>[];
-  /** An error that a good score on the other criteria cannot make up for. */
+  /** An error that a good score on the other criteria cannot offset. */
   fatalError?: 'wrong' | 'missing' | 'contradiction';
 }
 
@@ -80,7 +80,11 @@ export function analyzeAnswer(definition: CaseDefinition, answer: string): Answe
   const mentions = sentences.flatMap((sentence) => sentence.figures.map((figure) => ({ figure, sentence })));
   const ownMentions = mentions.filter(({ figure }) => !isGiven(figure, definition));
   return {
-    ...{ definition, sentences, copiedSentences, mentions, ownMentions },
+    definition,
+    sentences,
+    copiedSentences,
+    mentions,
+    ownMentions,
     words: sentences.flatMap(({ words }) => words),
     citedRows: Object.values(definition.exhibit).filter((row) =>
       mentions.some(({ figure }) => matchesValue(figure, row)),

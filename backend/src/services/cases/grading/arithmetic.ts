@@ -16,9 +16,10 @@ function findNextStep({ definition, reachedSteps }: AnswerAnalysis): CaseStep {
   return steps[steps.findLastIndex((step) => reachedSteps.includes(step)) + 1] ?? definition.answer;
 }
 
-function describeStep({ definition }: AnswerAnalysis, step: CaseStep, language: Language): string {
+function describeStep({ definition, reachedSteps }: AnswerAnalysis, step: CaseStep, language: Language): string {
   const calculation = `${formatCalculation(definition, step, language)} = ${formatValue(step, language)}`;
-  return CASE_TEXTS[language].arithmetic.redoStep(step[language], calculation);
+  const { startAtStep, resumeAtStep } = CASE_TEXTS[language].arithmetic;
+  return `${reachedSteps.length === 0 ? startAtStep : resumeAtStep} ${step[language]}: ${calculation}.`;
 }
 
 function describeWrongEquation(analysis: AnswerAnalysis, language: Language): Fix | undefined {
@@ -78,7 +79,7 @@ export const assessArithmetic: Assessor = (analysis, language) => {
   const strength = { quote, text: texts.strength(answer[language], formatValue(answer, language)) };
   if (!answerMention) return { strength, ...assessWrongResult(analysis, language) };
 
-  // A correct result vouches for the intermediate figures of a route that the solution does not take.
+  // With a correct result, the intermediate figures of another method also count as working.
   const intermediateValues = new Set(
     ownMentions.map(({ figure }) => figure.value).filter((value) => !isClose(value, answerMention.figure.value, 0.05)),
   );

@@ -1,14 +1,10 @@
 import { LANGUAGES } from '@kerteriz/shared/locale';
 import memoize from 'lodash/memoize.js';
-import { locateWords, type Word } from '../../interview/grading/terms.ts';
+import { listTrigrams, locateWords, type Word } from '../../interview/grading/terms.ts';
 import type { CaseDefinition } from '../library.ts';
 
 const MIN_COPIED_SHARE = 0.8;
 const MIN_TRIGRAM_COUNT = 3;
-
-export function listTrigrams(words: Word[]): string[] {
-  return words.slice(2).map((word, index) => `${words[index]?.key} ${words[index + 1]?.key} ${word.key}`);
-}
 
 const getPromptTrigrams = memoize(
   ({ situation, question }: CaseDefinition) =>

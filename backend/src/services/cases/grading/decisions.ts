@@ -6,7 +6,8 @@ import { isHypothetical } from './risks.ts';
 import { hasCue, hasWord, type Sentence } from './sentences.ts';
 
 // Folded Turkish verb endings: `girmeli` and `girilsin` advise; `girmemeli`, `girmeyin` and `girilmesin` refuse.
-const ADVICE_PATTERN = /..m[ae]li(dir|yiz|siniz)?$|..[lnrct]s[iu]n(l[ae]r)?$|..rd[iu]m$|...[ae]lim$/;
+const ADVICE_PATTERN =
+  /..m[ae]li(dir|yiz|siniz|l[ae]r)?$|(..[lnrctp]|^al|..l[ae])s[iu]n(l[ae]r)?$|..rd[iu]m$|...[ae]lim$/;
 const REFUSAL_PATTERN =
   /..m[ae](m[ae](li|k|s[iu]|y[iu]|n[iu]z)\w*|sin(l[ae]r)?|yin(iz)?|y[ae]lim|zd[iu]m)$|.[iu][ln]m[ae]z$/;
 /** `yapmam` refuses only at the end of a sentence, and not in `yapmam gerekir`. */

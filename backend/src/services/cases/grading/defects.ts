@@ -1,10 +1,10 @@
 import sumBy from 'lodash/sumBy.js';
-import { countDistinct } from '../../interview/grading/terms.ts';
+import { countDistinct, listTrigrams } from '../../interview/grading/terms.ts';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
-import { getCaseVocabulary, listTrigrams } from './copiedText.ts';
+import { getCaseVocabulary } from './copiedText.ts';
 
 /** A fault of the whole text that makes it no answer at all. */
-export type Defect = 'echo' | 'repetition' | 'numberList' | 'wordList' | 'offTopic';
+export type Defect = 'echo' | 'repetition' | 'numberList' | 'wordList' | 'offTopic' | 'noFigures';
 
 /** Finite Turkish verbs, folded. Turkish prose needs few function words, so its verbs also show grammar. */
 const TURKISH_VERB_PATTERN =
@@ -51,7 +51,7 @@ function isEcho({
 function isRepetition({ words, sentences, reachedSteps }: AnswerAnalysis): boolean {
   const distinctSentenceCount = new Set(sentences.map(({ text }) => text)).size;
   if (sentences.length > 1 && distinctSentenceCount <= sentences.length / 2) return true;
-  // Parallel scenarios repeat their labels, so a worked solution has more room.
+  // Parallel scenarios repeat their labels, so a worked solution gets a lower threshold.
   const minDistinctShare = reachedSteps.length > 1 ? 0.4 : 0.6;
   const trigrams = listTrigrams(words);
   return trigrams.length >= 8 && new Set(trigrams).size < minDistinctShare * trigrams.length;
@@ -93,5 +93,6 @@ export function findDefect(analysis: AnswerAnalysis): Defect | undefined {
   if (isRepetition(analysis)) return 'repetition';
   if (isNumberList(analysis)) return 'numberList';
   if (isWordList(analysis)) return 'wordList';
+  if (analysis.mentions.length === 0) return 'noFigures';
   return isOffTopic(analysis) ? 'offTopic' : undefined;
 }

@@ -25,7 +25,6 @@ const RUBRIC: Record<CaseCriterion, { weight: number; assess: Assessor }> = {
 const STRONG_SCORE = 75;
 const WEAK_SCORE = 50;
 const DEFECT_FACTOR = 0.2;
-const NO_FIGURE_FACTOR = 0.3;
 const NO_CALCULATION_FACTOR = 0.42;
 const FATAL_ERROR_FACTOR = 0.7;
 
@@ -33,7 +32,6 @@ function getErrorFactor(analysis: AnswerAnalysis, fatalError: Assessment['fatalE
   const { reachedSteps, mentions } = analysis;
   const isBareResult = reachedSteps.length === 0 && new Set(mentions.map(({ figure }) => figure.value)).size < 3;
   if (!fatalError) return isBareResult ? NO_CALCULATION_FACTOR : 1;
-  if (mentions.length === 0) return NO_FIGURE_FACTOR;
   return fatalError === 'missing' && reachedSteps.length === 0 ? NO_CALCULATION_FACTOR : FATAL_ERROR_FACTOR;
 }
 

@@ -1,7 +1,7 @@
 import { CASE_TEXTS } from '../../../locales/cases.ts';
 import type { AnswerAnalysis, Assessor } from './analyzeAnswer.ts';
 import { agreesWithSolution, chooseStatement, findContradiction, findDecisions } from './decisions.ts';
-import { findRiskSentences } from './risks.ts';
+import { findRiskSentences, isHypothetical } from './risks.ts';
 import { hasCue, quoteSentence, type Sentence } from './sentences.ts';
 
 const UNCLEAR_SCORE = 50;
@@ -25,7 +25,7 @@ export const assessRecommendation: Assessor = (analysis, language) => {
   const strength = { quote, text: texts.strength };
   const hasNextStep = sentences.some((sentence) => hasCue(sentence, 'nextSteps'));
   if (decisions.length === 0) {
-    // Whoever discusses a correct result has usually decided, in words that the lexicon lacks.
+    // An answer that discusses a correct result usually has a decision, in words that the lexicon lacks.
     const isImplied = answerMention && (hasNextStep || findRiskSentences(analysis).length > 1);
     return { score: isImplied ? UNCLEAR_SCORE : 0, strength, fixes: [{ quote, ...texts.missing }] };
   }
@@ -42,8 +42,17 @@ export const assessRecommendation: Assessor = (analysis, language) => {
   }
 
   if (!decisions.some((sentence) => agreesWithSolution(sentence, definition))) {
-    const text = texts.unclear(definition.isProposalSound);
-    return { score: UNCLEAR_SCORE, strength, fixes: [{ quote, text, fix: texts.missing.fix }] };
+    // A hypothetical sentence states a risk, so it is not quoted as the decision.
+    const statement = chooseStatement(
+      decisions.filter((sentence) => !isHypothetical(sentence)),
+      definition,
+    );
+    const text = statement ? texts.unclear(definition.isProposalSound) : texts.missing.text;
+    return {
+      score: UNCLEAR_SCORE,
+      strength,
+      fixes: [{ quote: quoteSentence(statement), text, fix: texts.missing.fix }],
+    };
   }
 
   const isSupported = hasSupport(analysis, decisions);

@@ -5,8 +5,10 @@ import { hasCue, hasWord, quoteSentence, type Sentence } from './sentences.ts';
 
 /** Folded Turkish endings of possibility and condition, as in `düşebilir`, `düşerse` and `tutmazsa`. */
 const POSSIBILITY_PATTERN = /[ae]bilir|..[rz]s[ae]$/;
+/** Folded Turkish endings of intention and advice, as in `sabitlerdim` and `sabitlenmeli`. */
+const PLAN_PATTERN = /..(rd[iu]m|m[ae]li)$/;
 /** How many sentences a risk cue, such as a heading, introduces. */
-const RISK_CUE_REACH = 4;
+const RISK_CUE_SENTENCE_COUNT = 4;
 const COMPLETE_SCORE = 70;
 
 export function isHypothetical(sentence: Sentence): boolean {
@@ -37,12 +39,22 @@ export function findRiskSentences(analysis: AnswerAnalysis): Sentence[] {
     (isHypothetical(sentence) && sentence !== answerMention?.sentence && !sentence.text.includes('='));
 
   return sentences.filter((sentence, index) => {
-    const previousSentences = sentences.slice(Math.max(0, index - RISK_CUE_REACH), index);
+    const previousSentences = sentences.slice(Math.max(0, index - RISK_CUE_SENTENCE_COUNT), index);
     const continuesRisk = commentary.has(sentence) && previousSentences.slice(-1).some(statesRisk);
     const followsHeading =
       sentence.figures.length < 3 && previousSentences.some((previous) => hasCue(previous, 'risks'));
     return statesRisk(sentence) || continuesRisk || followsHeading;
   });
+}
+
+/** A countermeasure is in the sentence of a risk or in the next one. */
+function statesCountermeasure({ sentences }: AnswerAnalysis, riskSentences: Sentence[]): boolean {
+  const riskSet = new Set<Sentence | undefined>(riskSentences);
+  const statesPlan = (sentence: Sentence): boolean =>
+    hasCue(sentence, 'nextSteps') || hasCue(sentence, 'intentions') || hasWord(sentence, PLAN_PATTERN);
+  return sentences.some(
+    (sentence, index) => statesPlan(sentence) && (riskSet.has(sentence) || riskSet.has(sentences[index - 1])),
+  );
 }
 
 export const assessRisks: Assessor = (analysis, language) => {
@@ -51,7 +63,7 @@ export const assessRisks: Assessor = (analysis, language) => {
   const sentences = findRiskSentences(analysis);
   const words = sentences.flatMap((sentence) => sentence.words);
   const missedRisks = risks.filter(({ terms }) => terms(words).length === 0);
-  const hasCountermeasure = sentences.some((sentence) => hasCue(sentence, 'nextSteps'));
+  const hasCountermeasure = statesCountermeasure(analysis, sentences);
   const score =
     awardPoints(45, words.length, 35) +
     awardPoints(40, risks.length - missedRisks.length, 2) +
@@ -64,6 +76,8 @@ export const assessRisks: Assessor = (analysis, language) => {
     (hasCue(sentence, 'nextSteps') || sentence.figures.length > 2 ? 2 : 0);
   const quote = quoteSentence(maxBy(sentences, rateSentence));
   const example = (missedRisks[0] ?? risks[0])?.[language] ?? '';
-  const fix = { quote, text: quote ? texts.generic : texts.missing, fix: texts.fix(example) };
+  const shortcoming = hasCountermeasure ? texts.tooFew : texts.noCountermeasure;
+  const remark = sentences.length === 0 ? texts.missing : shortcoming;
+  const fix = { quote, text: remark.text, fix: `${remark.fix} ${texts.example(example)}` };
   return { score, strength: { quote, text: texts.strength }, fixes: score < COMPLETE_SCORE ? [fix] : [] };
 };

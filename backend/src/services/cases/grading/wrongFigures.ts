@@ -11,7 +11,7 @@ import type { Sentence } from './sentences.ts';
 const MAX_OPERAND_DISTANCE = 6;
 const MIN_CLAIM_RATING = -0.7;
 
-/** Returns the values that one operation makes of two correct ones. Another route may pass through them. */
+/** Returns the results of one operation on two correct values, which another valid method may produce. */
 const getDerivableValues = memoize((definition: CaseDefinition) => {
   const values = [...Object.values(definition.exhibit), ...listResults(definition)]
     .flatMap(({ value, unit }) => (unit === 'percent' ? [value / 100, 1 - value / 100, 1 + value / 100] : value))

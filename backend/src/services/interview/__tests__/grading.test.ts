@@ -23,9 +23,13 @@ function loadExamples(fileName) {
   );
 }
 
-const EXAMPLES = ['gradedExamples.yaml', 'blindExamples.yaml', 'indirectExamples.yaml', 'heldOutExamples.yaml'].flatMap(
-  loadExamples,
-);
+const EXAMPLES = [
+  'gradedExamples.yaml',
+  'blindExamples.yaml',
+  'bilingualExamples.yaml',
+  'indirectExamples.yaml',
+  'heldOutExamples.yaml',
+].flatMap(loadExamples);
 const TURKISH_STORY = EXAMPLES.find(({ topicId }) => topicId === 'conflict');
 const ENGLISH_STORY = {
   language: 'en',
@@ -122,6 +126,23 @@ it.each([
 
   expect(score).toBeLessThan(70);
   expect(expectedLabels).toContain(critiques[0].label);
+});
+
+it.each(loadExamples('bilingualExamples.yaml'))(
+  'scores the strong $language answer to $questionId at least 75',
+  (example) => {
+    expect(gradeTranscript(example, example.strong).score).toBeGreaterThanOrEqual(75);
+  },
+);
+
+it.each([
+  ['I have worked in finance for five years', false],
+  ['I am 29 years old and live in Bursa', true],
+])('asks for the background after "%s": %s', (opening, isExpected) => {
+  const question = getQuestion({ questionId: 'recruiter-1', language: 'en' });
+  const { critiques } = gradeTranscript(question, `${opening}. I do budgeting and reporting at a retail company.`);
+
+  expect(critiques.some(({ label }) => label === 'Background unclear')).toBe(isExpected);
 });
 
 it('accepts a story that names a posting requirement by another spelling', () => {

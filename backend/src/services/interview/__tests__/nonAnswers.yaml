@@ -39,3 +39,11 @@
   questionId: accounting-1
   type: offTopic
   answer: 'Geçen yaz ablamın düğününe dokuz gün kala yemek firması vazgeçti, 140 davetli vardı. Yemeği ayarlamak benim görevimdi. On bir lokantayı aradım, üç menüyü karşılaştırdım, Urla’da bir aile işletmesiyle pazarlık ettim ve servisi kuzenlerle planladım. Sonuçta yemek zamanında çıktı, masraf da yüzde 20 azaldı.'
+- language: en
+  questionId: competency-1
+  type: offTopic
+  answer: Last summer I went to Kaş with two friends. My goal was to learn to dive. First I booked a course, then I practised in the pool for three days, and I bought my own mask. As a result I reached 18 metres and saw two turtles. I learned that the sea is best in September.
+- language: tr
+  questionId: competency-1
+  type: offTopic
+  answer: Geçen yaz iki arkadaşımla Kaş'a gittim. Hedefim dalış öğrenmekti. Önce kursa yazıldım, sonra üç gün havuzda çalıştım ve kendi maskemi aldım. Sonuç olarak 18 metreye indim ve iki kaplumbağa gördüm. Denizin en güzel eylülde olduğunu öğrendim.

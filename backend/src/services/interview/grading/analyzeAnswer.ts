@@ -31,6 +31,18 @@ export interface AnswerAnalysis {
 
 const CLOSING_FRACTION = 0.6;
 const OBJECT_DISTANCE = 4;
+const NON_DETAIL_CATEGORIES: (keyof TermSpans)[] = [
+  'stopWords',
+  'fillers',
+  'vague',
+  'generalities',
+  'cliches',
+  'cues',
+  'goals',
+  'ownership',
+  'resultMarkers',
+  'changes',
+];
 
 function locateQuantities(text: string, words: Word[]): QuantitySpan[] {
   const countWordsBefore = (offset: number): number =>
@@ -45,22 +57,10 @@ function locateQuantities(text: string, words: Word[]): QuantitySpan[] {
 }
 
 function findDetails(words: Word[], terms: TermSpans, otherSpans: Span[]): Span[] {
-  const { stopWords, fillers, vague, generalities, cliches, cues, goals, ownership, resultMarkers, changes } = terms;
-  const excludedIndexes = collectIndexes(
-    [
-      stopWords,
-      fillers,
-      vague,
-      generalities,
-      cliches,
-      cues,
-      goals,
-      ownership,
-      resultMarkers,
-      changes,
-      otherSpans,
-    ].flat(),
-  );
+  const excludedIndexes = collectIndexes([
+    ...NON_DETAIL_CATEGORIES.flatMap((category) => terms[category]),
+    ...otherSpans,
+  ]);
   const spans = words.map(({ key }, index) => ({ first: index, last: index, key }));
   return uniqBy(
     spans.filter(({ first }) => !excludedIndexes.has(first)),
@@ -90,7 +90,7 @@ export function analyzeAnswer(text: string, expectedLanguage: Language): AnswerA
   const outcomes = findOutcomes(terms, [...ownActions, ...groupActions], closingIndex);
   const years = numbers.filter(({ unit }) => unit === 'calendarYear');
   const quantities = numbers.filter(({ unit }) => unit !== 'calendarYear' && unit !== 'ordinal');
-  const measurements = findMeasurements({ terms, quantities, outcomes, closingIndex }, ownActions.length > 0);
+  const measurements = findMeasurements({ words, terms, quantities, outcomes, closingIndex }, ownActions.length > 0);
 
   return {
     text,

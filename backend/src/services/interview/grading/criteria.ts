@@ -30,7 +30,7 @@ export function findSalaryAmounts({ quantities, terms }: AnswerAnalysis): Span[]
   );
 }
 
-/** Outside a story, an achievement can stand anywhere: a measured change, or the size of something the speaker did. */
+/** Outside a story, an achievement can be at any index: a measured change, or the size of something the speaker did. */
 export function findAchievements({ measurements, quantities, terms, ownActions }: AnswerAnalysis): Span[] {
   const sizes = quantities.filter(({ unit, value }) => value >= MIN_WORK_SIZE && !TENURE_UNITS.includes(unit));
   return [
@@ -38,6 +38,14 @@ export function findAchievements({ measurements, quantities, terms, ownActions }
     ...quantities.filter((quantity) => isNear(quantity, terms.changes, MEASUREMENT_DISTANCE)),
     ...sizes.filter((size) => isNear(size, ownActions, MEASUREMENT_DISTANCE)),
   ];
+}
+
+/** Returns true for a length of experience, as in "I have worked in finance for five years". */
+export function statesTenure({ quantities, terms }: AnswerAnalysis): boolean {
+  return quantities.some(
+    (quantity) =>
+      TENURE_UNITS.includes(quantity.unit) && isNear(quantity, terms.experience, 1) && isNear(quantity, terms.work, 4),
+  );
 }
 
 /** A degree word such as "a lot" is a vague result only beside an outcome. */

@@ -1,7 +1,7 @@
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
 import { findSalaryAmounts } from './criteria.ts';
 import { assessRelevance, type GradedQuestion } from './relevance.ts';
-import { countDistinct, getStem, locateWords } from './terms.ts';
+import { countDistinct, getStem, listTrigrams, locateWords } from './terms.ts';
 
 /** A defect of the whole answer multiplies every criterion by its factor. */
 export const DEFECT_FACTORS = {
@@ -22,7 +22,7 @@ function isEcho({ words, details }: AnswerAnalysis, questionStems: Set<string>):
 }
 
 function isRepetition({ words }: AnswerAnalysis): boolean {
-  const trigrams = words.slice(2).map((word, index) => `${words[index]?.key} ${words[index + 1]?.key} ${word.key}`);
+  const trigrams = listTrigrams(words);
   return trigrams.length >= 6 && new Set(trigrams).size < 0.6 * trigrams.length;
 }
 
@@ -34,7 +34,7 @@ function isWordList({ words, terms, verbs, details, language }: AnswerAnalysis):
 
   const verbCount = verbs.singular.length + verbs.plural.length;
   const isMostlyCues = (cueCount >= 4 || verbCount > 0.5 * words.length) && cueCount + verbCount > details.length;
-  // Turkish needs few function words, so there a list is also known by its cue words and its lack of verbs.
+  // Turkish needs few function words, so there a list is also detected by its cue words and its lack of verbs.
   const lacksGrammar =
     stopWords.length < 0.1 * words.length && (language === 'en' || (countDistinct(cues) >= 4 && verbCount < 2));
   return words.length >= 4 && (isMostlyCues || (words.length >= 10 && lacksGrammar));

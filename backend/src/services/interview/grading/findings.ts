@@ -1,7 +1,7 @@
 import type { CriterionId, QuestionKind } from '@kerteriz/shared/interview';
 import maxBy from 'lodash/maxBy.js';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
-import { findAchievements, findSalaryAmounts, findVagueResults, selectClosing } from './criteria.ts';
+import { findAchievements, findSalaryAmounts, findVagueResults, selectClosing, statesTenure } from './criteria.ts';
 import { DEFECT_FACTORS, type Defect } from './defects.ts';
 import { isNear, type Span } from './terms.ts';
 
@@ -59,7 +59,7 @@ const RULES = {
   noBaseline: ({ measurements, quantities }) => quantities.length === 1 && measurements[0],
   noReasoning: ({ terms, ownActions }) => terms.reasons.length === 0 && ownActions[1],
   noLesson: (analysis) => selectClosing(analysis.terms.lessons, analysis).length === 0 && analysis.measurements.at(-1),
-  thinBackground: (_, { background }) => isFailing(background) && OPENING,
+  thinBackground: (analysis, { background }) => isFailing(background) && !statesTenure(analysis) && OPENING,
   genericReason: ({ terms, quantities }, { reason }) =>
     isFailing(reason) && (terms.employer.length === 0 || quantities.length < 2) && (terms.reasons[0] ?? OPENING),
   noEvidence: (analysis) => findAchievements(analysis).length === 0 && (analysis.terms.experience[0] ?? OPENING),

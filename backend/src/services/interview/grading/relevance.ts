@@ -14,7 +14,7 @@ interface Relevance {
 }
 
 const EVIDENCE_POINTS = { subject: 3, term: 2, hint: 1, questionWord: 1 };
-/** A longer answer meets more topic words by chance, so it needs one point for each of these details. */
+/** A longer answer contains more topic words by chance, so it needs one point for each of these details. */
 const DETAILS_PER_POINT = 11;
 const MAX_REQUIRED_POINTS = 3;
 const MIN_OTHER_TOPIC_POINTS = 6;
@@ -64,11 +64,14 @@ export function assessRelevance(analysis: AnswerAnalysis, question: GradedQuesti
   const keywordIds = findKeywordIds(text);
   const topicPoints = scoreQuestion(analysis, question, keywordIds);
   const requiredPoints = Math.min(MAX_REQUIRED_POINTS, Math.floor(details.length / DETAILS_PER_POINT));
-  const addressesQuestion = getTopic(question.topicId).isOpenEnded || topicPoints >= requiredPoints;
+  const { isOpenEnded } = getTopic(question.topicId);
+  const addressesQuestion = isOpenEnded || topicPoints >= requiredPoints;
   const addressesOtherTopic =
     !addressesQuestion && SPECIFIC_TOPICS.some((topic) => scoreTopic(analysis, topic) >= MIN_OTHER_TOPIC_POINTS);
 
-  const workCount = countDistinct([...terms.work, ...terms.settings]) + keywordIds.size + topicPoints / 4;
+  // The terms of an open-ended topic, such as "goal" and "result", also occur in private stories.
+  const topicWorkCount = isOpenEnded ? 0 : topicPoints / 4;
+  const workCount = countDistinct([...terms.work, ...terms.settings]) + keywordIds.size + topicWorkCount;
   const isLeisure = countDistinct(terms.leisure) > (addressesQuestion ? workCount + 1 : workCount / 2 + 1);
   const isPlausibleWorkStory = ownActions.length >= 3 && workCount >= 1 && terms.leisure.length === 0;
   const lacksWorkWords = requiredPoints > 0 && !isPlausibleWorkStory && workCount < MIN_WORK_SHARE * details.length;

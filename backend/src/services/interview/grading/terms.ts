@@ -34,9 +34,13 @@ export function locateWords(text: string): Word[] {
   });
 }
 
-/** A fixed prefix stands in for a stem in both languages. */
+/** A fixed-length prefix approximates the stem in both languages. */
 export function getStem({ key }: { key: string }): string {
   return key.slice(0, STEM_LENGTH);
+}
+
+export function listTrigrams(words: Word[]): string[] {
+  return words.slice(2).map((word, index) => `${words[index]?.key} ${words[index + 1]?.key} ${word.key}`);
 }
 
 export function countDistinct(spans: Span[]): number {
