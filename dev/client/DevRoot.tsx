@@ -53,7 +53,7 @@ export function DevRoot(): ReactElement | null {
           key={launchCount}
           title="Kerteriz"
           src={location.href}
-          className="h-full max-h-[844px] w-[390px] shrink-0 rounded-sheet bg-background"
+          className="h-full max-h-[864px] w-[410px] shrink-0 rounded-[44px] border-[10px] border-foreground bg-background pt-5"
         />
         <View className="max-h-full w-[340px] shrink overflow-hidden rounded-sheet">{panel}</View>
       </View>
