@@ -1,21 +1,21 @@
 # Each value is a list of regular expressions over folded text: lower case, no diacritics, and ı as i.
 headings:
   duties:
-    - (genel )?nitelikler ve is tanimi|is tanimi|is aciklamasi|gorev tanimi|is ilani hakkinda|pozisyon hakkinda
+    - (genel )?nitelikler ve is tanimi|is tanimi|is aciklamasi|gorev tanimi|is (ilani )?hakkinda|pozisyon hakkinda
     - (temel |ana |baslica )?(gorev(ler)? ve sorumluluklar|sorumluluklar|gorevler)(iniz|in|i)?
     - (seni |sizi )?neler (bekliyor|yapacaksin(iz)?)
     - (key |main |major |your |job |core )?(duties and |roles? and |roles? & )?(responsibilities|duties|accountabilities)
     - job (description|summary|purpose)|about (the |this )?(job|role|position)|(the|your) role|role (description|overview)
     - what (you.ll|you will|will you) (do|be doing)|(your )?tasks|(basic|essential) functions
-    - your (impact|mission|contribution|day.to.day)|what (your|the) (job|role) (includes|involves)|what is the job
-    - what (you.ll|you will) (work on|expect)|what are my responsibilities|what will i be doing|what awaits you|what are you going to do
+    - your (impact|mission|contribution|day.to.day)|what (your|the) (job|role) (includes|involves)|what is the job( waiting for you)?
+    - what (you.ll|you will) (work on|expect)|what are my responsibilities|what will i be doing|what awaits you( in this role)?|what are you going to do
   requirements:
     - (genel |aranan |aranilan |istenen |gerekli |beklenen |aradigimiz |teknik |zorunlu )?(nitelikler|yetkinlikler)
     - (genel|aranan|istenen|aradigimiz) (ozellikler|kriterler|sartlar)|gereksinimler|beklentilerimiz|aradigimiz profil|kimi ariyoruz
     - nitelik(?=:)|aday kriterleri|istenen yetenek ve uzmanliklar
     - (required |desired |minimum |basic |general |key |job |expected |your )?(qualifications|requirements)( (and|&) (skills|experience))?
     - (required|technical) skills|must.haves?|who you are|about you|your profile|(profile|skills)(?=:)
-    - (what|who) (we.re|we are|are we) looking for|what you(.ll| will)? (need|bring)
+    - (what|who) (we.re|we are|are we) looking for( in this (role|position))?|what you(.ll| will)? (need|bring)
     - what (do )?we (expect|look for|need)( from you)?|what do (you|i) (need|bring)|your (background|expertise|skills|experience)
     - (the )?ideal candidate(?= ?[:\n])|how do we describe the perfect match
   preferred:
@@ -30,7 +30,8 @@ headings:
     - what [a-z ]{2,30} (can|will|have to) offer( you)?|what you are offered|what(.s| is)? in (it|here) for you|your benefits|working conditions
     - (compensation|pay rates?|contact person)(?= ?[:\n])|why work (with|for) us|how to apply|basvuru sureci|neden biz
   introduction:
-    - (sirket|firma) hakkinda|hakkimizda|biz kimiz|about us|about the (company|team)|who (we are|are we)|company description
+    - (sirket|firma) hakkinda|hakkimizda|biz kimiz|about us|about the (company|team)|who (we are|are we)
+    - company (description|profile|overview)|(our|the [a-z]+) story
   footer:
     - benzer (is )?ilanlar(i)?|ilginizi cekebilecek|(sirketin |firmanin )?diger ilanlar(i)?|populer aramalar|onerilen ilanlar
     - similar jobs|people also viewed|similar searches|more jobs|show more\s+show less
@@ -48,15 +49,15 @@ clauses:
   requirement:
     - bilen|bilgisi|bilgili|bilgi sahibi|hakim|deneyim|tecrube|kullanabil|kullanmis|calismis|mezun|sertifika|belgesi
     - derecede|seviyede|duzeyde|sart(tir)?\b|beceri sahibi|asina|konusabil|zorunlu|gerekmekte|bekliyoruz|beklen|bilmek|bilmesi
-    - experienced? (in|with|is)|\d.{0,3}years?|years of|knowledge|proficien|familiar|command of|fluen|required|must\b|skills|a plus|preferred|tercih|bilgi(sine|ye) sahip
+    - experienced? (in|with|is)|\d.{0,3}years?|years of|knowledge|proficien|familiar|command of|fluen|(?<!when |as |if |where )required|must\b|skills|a plus|preferred|tercih|bilgi(sine|ye) sahip
   duty:
     - '[a-z]{3,20}(?<!ol|bil)(m[ae]k|m[ae]si)[,.;]?$'
     - ^(design|develop|prepar|conduct|support|manag|monitor|execut|contribut|coordinat|maintain|creat|build|lead|ensur|perform)(e|ing)?\b
   preferredBefore:
     - tercihen|tercihan|mumkunse|preferabl[ye]|ideally
   preferredAfter:
-    - tercih (sebeb|neden|edil)|avantaj|arti(dir| olarak| deger| puan)
-    - (a|big|strong|huge|as) plus|an? (added |strong |distinct |significant |big |great )?(asset|advantage)\b|preferred|desirable|nice.to.have|a bonus|(is|are|be) (advantageous|beneficial)
+    - tercih (sebeb|neden|edil)|avantaj|arti(dir| olarak| deger| puan)|(veya|ya da) (deneyimsiz|tecrubesiz|ogrenmeye (istekli|acik))
+    - (a|big|strong|huge|as) plus|an? (added |strong |distinct |significant |big |great )?(asset|advantage)\b|prefer(red|able)|desirable|nice.to.have|a bonus|(is|are|be) (advantageous|beneficial)
   waived:
     - fark ?etmez|aranmamakta|aranmaz|aranmiyor|(sart|zorunlu|gerekli) degil|gerekmez|gerekmiyor|gerekmemekte|not (required|necessary|needed|a requirement|a must|mandatory)
   boilerplate:
@@ -85,6 +86,9 @@ clauses:
   otherTeamAfter:
     - '^((,| ve| veya) [a-z-]+( [a-z]+)?){0,4}( gibi)?( ilgili| diger)? (eki[pb]|departman|birim|bolum)[a-z]*(l[ae]| ile| arasi[a-z]*)\b'
     - '^ (designers|engineers|teams|departments)\b'
+  # A list of tools that these words introduce or end is a list of examples.
+  examplesStart: ['(such as|like|e\.g\.?|for example|orn\.?|ornegin)[:,]? ?\(?$']
+  examplesEnd: ['^,? (vb|vs|gibi|(veya |ve )?benzeri|etc|or (similar|equivalent))\b']
   studyFieldsEnd:
     - bolum(ler)?([iu]nden|[iu]n[iu]n|[iu]? )|mezun|fakulte|(on ?)?lisans (derece|egitim|diploma)
   studyFieldsStart:
@@ -96,24 +100,33 @@ conditions:
   licence: [ehliyet, surucu belge, 'driv(ing|er.?s?) licen[cs]e']
   travel:
     [
-      'sey[ae]hat(e| engel| ed| kisit| et)',
+      'sey[ae]hat(e|( ve [a-z]+)? engel| ed| kisit| et)',
       '(willing|willingness|able|ability|available|availability|open|free|ready|flexibility|restrictions?|obstacles?|barriers?) to travel\b',
       'can travel\b',
       'travel (restriction|require|up to|frequently)',
     ]
-  residence: [ikamet, oturan, 'resid(e|es|ing|ent|ence|ency)\b', '(live|living) in']
+  residence: [ikamet, oturan, 'resid(e|es|ing|ent|ence|ency)\b', '(?<!we |are )(live|living) in']
+  deferral: ['tecil(?!li olma(yan|ma))', 'ertele', 'postpone', 'defer']
+  relocation:
+    [
+      'ikamet (ed[a-z]+( olan| olmak)?( ?[/,] ?| veya | ya ?da ))?ede(bil|cek)',
+      'tasin(abil|maya)',
+      'yerlesebil',
+      'relocat',
+      '(able|willing) to (reside|live|move)',
+    ]
 
 degrees:
   highSchool: ['lise(si|lerin|den)?\b', high school]
   associate: ['on ?lisans', 'meslek yuksek ?okul', 'yuksek ?okul', 'myo\b', 'associate.{0,2} degree']
   bachelor:
     - (?<!on |yuksek )lisans\b|universite|fakulte|bolum(ler)?[iu]nden mezun
-    - bachelor|universit(y|ies)|undergraduate|b\.?(sc?|a|ba|eng)\b
+    - (?<!(master|associate|doctoral|school).{0,3} )degree in|bachelor|universit(y|ies)|undergraduate|b\.?(sc?|a|ba|eng)\b
   master: [yuksek lisans, 'master.{0,2} (degree|of|in)', 'm\.?(sc|ba|a)\b']
   doctorate: [doktora, 'ph\.?d', doctorate]
 
 languageLevels:
-  basic: [temel, baslangic, 'az\b', basic, beginner, elementary, 'a[12]\b']
+  basic: [temel, baslangic, '(?<!en )az\b', basic, beginner, elementary, 'a[12]\b']
   intermediate: ['orta\b', '(?<!upper.)intermediate', limited working, 'b1\b']
   good:
     [
@@ -123,6 +136,7 @@ languageLevels:
       upper.intermediate,
       professional working,
       working proficiency,
+      proficiency in,
       'b2\b',
     ]
   advanced:
@@ -131,9 +145,14 @@ languageLevels:
 
 workModels:
   hybrid: ['hibrit(?! (bulut|arac|uygulama|mobil))', 'hybrid(?! (cloud|app|mobile|vehicle|environment))']
-  remote: ['uzaktan(?! (destek|erisim|baglanti|egitim|izleme|yonet))', 'remote(?! (support|access|desktop|team|sens))']
+  remote:
+    [
+      'uzaktan(?! (destek|erisim|baglanti|egitim|izleme|yonet))',
+      'remote(?!( (or|and) on.?site)? (support|access|desktop|team|sens))',
+    ]
   onsite:
-    ['is yerinde(?=\s*(\n|$|[·•(]))', 'calisma sekli\W{1,3}is yerinde', ofisten calis, 'on-?site(?! (support|visit))']
+    - 'is yerinde(?=\s*(\n|$|[·•(]|(tam|yari) zamanli))|calisma sekli\W{1,3}is yerinde|ofisten calis'
+    - 'on-?site(?! (support|visit|and in.app|personali|search|audit|training))'
 
 topics:
   pay:
@@ -145,7 +164,7 @@ topics:
   bonus: ['(?<!sgk |sigorta )prim(li)?\b(?! (bildirge|hesap))', 'bonus(?! point)', sales commission]
   benefits: [yan hak, saglik sigortasi, yemek (karti|ucreti), benefits, health insurance, meal (card|allowance)]
   longHours:
-    - esnek (calisma|mesai) saatlerine uyum|yogun (is |calisma )?tempo[a-z]*|(baski|stres) altinda
+    - esnek (calisma|mesai) saatlerine uyum|yogun ((is|calisma) temposu|tempo)|(baski|stres) altinda
     - fast.paced|under pressure|tight deadlines
   shifts: ['vardiya[a-z]*', '(night|rotating|in) shifts?', shift (work|system)]
   fixedTerm: ['belirli sureli', 'proje bazli', 'donemsel olarak (calis|gorev)', 'fixed.term', maternity cover]
@@ -159,17 +178,25 @@ topics:
     ]
 
 names:
-  managerRole: ['yoneticisi|mudur|direktor|lideri|sefi|manager|director|head of|lead|supervisor']
+  managerRole: ['(yoneticisi|muduru?|direktoru?|lideri|sefi|manager|director|head of|lead(er)?|supervisor)\b']
+  # These titles contain a manager's title and have no reports.
+  individualRole:
+    - (urun|proje|sistem|veri ?tabani|musteri|portfoy|hesap) yoneticisi|(product|project|program|account|success) manager
+    - asistan|assistant to|lead generation
+  seniority: ['(kidemli|senior|junior|sr|jr|lead|principal|stajyer)\b']
+  # The buttons of a job site that precede the title.
+  pageControl: [uye ol, giris yap, daha fazla secenek goster, show more options, sign in]
   internRole: [staj, 'intern(ship)?\b']
   roleNoun:
-    - (uzman|mudur|yonetmen|direktor|denetci) yardimcisi|takim lideri|ekip lideri|mali musavir|is ortagi
-    - ogretmeni|ascisi|chef|grafiker|merchandiser|resepsiyonist
+    - (uzman|mudur|yonetmen|yonetici|direktor|denetci|mufettis) (yardimcisi|adayi)|takim lideri|ekip lideri|mali musavir|is ortagi
+    - ogretmeni|egitmeni|ascisi|ustasi|soforu|iscisi|amiri|hemsire(si)?|mufettisi?|grafiker|resepsiyonist
     - uzmani?|yoneticisi|muduru|sorumlusu|muhendisi?|elemani|personeli|temsilcisi|danismani|asistani|analisti?|sefi|lideri
-    - direktoru|koordinatoru|teknisyeni|teknikeri|operatoru|gelistirici(si)?|tasarimci(si)?|yetkilisi|gorevlisi|stajyeri?
+    - direktoru?|koordinatoru?|teknisyeni?|teknikeri?|operatoru|gelistirici(si)?|tasarimci(si)?|yetkilisi|gorevlisi|stajyeri?
     - kontroloru?|denetci(si)?|avukati?|muhasebeci(si)?|yazilimci(si)?|mimari?|musaviri|yonetmeni|bilimci(si)?|editoru?|sekreteri?
     - specialist|manager|engineer|developer|analyst|consultant|director|lead(er)?|executive|associate|assistant|designer
     - architect|scientist|accountant|auditor|controller|officer|representative|coordinator|administrator|supervisor
     - intern|owner|expert|counsel|lawyer|recruiter|planner|buyer|technician|business partner|scrum master|generalist
+    - trainee|marketer|strategist|copywriter|researcher|tester|chef|merchandiser
   # Words that end the phrase before a name, where capitals do not show the boundary.
   leadIn:
     - '(sirketimiz|firmamiz|departmaninda|biriminde|bunyesinde|yilinda|calisacak|edecek|uzere|icin|deneyimli|tecrubeli|bayan|aciklama|^as|^about) '
@@ -177,8 +204,9 @@ names:
   roleBefore:
     - (pozisyon|pozisyon adi|unvan|is ilani|ilan basligi|position|job title|role|title) ?:\s*
     - '(looking for|seeking|seeks?|hiring(?: for)?|searching for|searches|we need|(?<![a-z] )as|position of|role of):? ((an?|our|the) )?([a-z,-]+ ){0,4}'
+    - 'join (us|[^.]{0,50} team) as (an?|our|the) '
   roleAfter:
-    - ' ?(ariyor|aran|arayis|aramakta|ihtiyac|alinacak|alimi|istihdam|pozisyon|rolu|kadro|olarak (gorev|calis|ekib|istihdam|yetis))'
+    - '\s?(ariyor|aran(?!an |ilan)|arayis|aramakta|ihtiyac|alinacak|alimi|istihdam|pozisyon|rolu|kadro|olarak (gorev(?! (almis|yapmis))|calis(?!mis)|ekib|istihdam|yetis|degerlendir))'
     - ' ?((ekip|takim|calisma) arkadas|position|role|to join)'
   # Page controls, departments and pronouns that stand where a company name can.
   notCompany:
@@ -196,3 +224,4 @@ cv:
   militaryPending: [tecil, yapilmadi, yapmadi, tamamla(n)?madi, postponed, deferred, not completed]
   negation: ['yok', 'bulunm[au]', 'no\b', 'none\b', 'not\b', cannot, unable, 'edem(em|iyor)']
   restriction: [engel, kisit, restriction]
+  relocation: ['tasin(abilir|maya (acik|hazir))', 'sehir degistirebilir', '(?<!not )(willing|open|able) to relocat']

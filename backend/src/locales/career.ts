@@ -5,12 +5,8 @@ import type { Position } from '../services/coach/careerFacts.ts';
 interface CareerWording {
   position(position: Position): string;
   education(degree: string): string;
-  areas(list: string): string;
-  tools(list: string): string;
   /** Introduces results that belong to no titled job. */
   otherWork: string;
-  /** The words that these sentences add to the CV's own. The fact guard takes them as evidence. */
-  connectives: string;
 }
 
 const ARTICLELESS_TITLE_PATTERN = /^(an?|the|head|chief|vice|director|president|c[a-z]o|vp)\b/i;
@@ -27,18 +23,12 @@ export const CAREER_WORDING: Localized<CareerWording> = {
     position: ({ title, organization, isCurrent }) =>
       `${organization ? `${organization} bünyesinde ` : ''}${title} olarak ${isCurrent ? 'çalışıyorum' : 'çalıştım'}.`,
     education: (degree) => `Eğitimim: ${degree}.`,
-    areas: (list) => `Yetkinliklerim arasında ${list} var.`,
-    tools: (list) => `${list} kullanıyorum.`,
     otherWork: 'Çalışmalarımdan:',
-    connectives: 'eğitimim',
   },
   en: {
     position: ({ title, organization, isCurrent }) =>
       `I ${isCurrent ? 'work' : 'worked'} ${organization ? `at ${organization} ` : ''}as ${addArticle(title)}.`,
     education: (degree) => `My education: ${degree}.`,
-    areas: (list) => `My skills include ${list}.`,
-    tools: (list) => `I use ${list}.`,
     otherWork: 'From my work:',
-    connectives: 'education',
   },
 };

@@ -5,12 +5,14 @@ interface DailyActionMessages {
   describeDay(daysAhead: number): string;
   offerDeadline(company: string, day: string): string;
   interview(company: string, day: string): string;
+  interviewToday(company: string): string;
   applicationDeadline(company: string, day: string): string;
   companyRisk(company: string, title: string): string;
   uploadCv: string;
   buildCv: string;
   followUp(company: string, dayCount: number): string;
-  cvFix(lineText: string, advice: string): string;
+  lineFix(lineText: string, advice: string): string;
+  documentFix(advice: string): string;
   sendApplication(company: string, dayCount: number): string;
   analysePosting(persona: string): string;
   analyseAnyPosting: string;
@@ -27,12 +29,14 @@ export const DAILY_ACTION_MESSAGES: Localized<DailyActionMessages> = {
     offerDeadline: (company, day) =>
       `${company} teklifinin süresi ${day} doluyor. Alt sınırınıza bakın ve yanıtınızı yazın.`,
     interview: (company, day) => `${company} görüşmesi ${day}. Rakamla biten üç örneği yüksek sesle prova edin.`,
+    interviewToday: (company) => `${company} görüşmesi bugün. Son bir prova yapın, soracağınız iki soruyu yazın.`,
     applicationDeadline: (company, day) => `${company} için son gün ${day}. İstenenleri şimdi gönderin.`,
     companyRisk: (company, title) => `${company}: “${title}”. Başvurunuz açık; kaynağı okuyun, kadroyu sorun.`,
     uploadCv: 'CV’nizi görmeden yol gösteremem. Elinizdeki son sürümü yükleyin.',
     buildCv: 'CV olmadan başvuru olmaz. Okulunuzu ve bir projenizi yazarak başlayın.',
     followUp: (company, dayCount) => `${company} ${dayCount} gündür sessiz. Beklemeyin, takip e-postası gönderin.`,
-    cvFix: (lineText, advice) => `CV’nizde “${lineText}” yazıyor. ${advice}`,
+    lineFix: (lineText, advice) => `CV’nizde “${lineText}” yazıyor. ${advice}`,
+    documentFix: (advice) => `Sıra CV’nizde. ${advice}`,
     sendApplication: (company, dayCount) =>
       `${company} ${dayCount} gündür kayıtlı duruyor. Bugün başvurun ya da kartı kapatın.`,
     analysePosting: (persona) => `Hedefiniz: ${persona}. Bu düzeyde bir ilan yapıştırın, eksiklerinizi çıkarayım.`,
@@ -50,6 +54,8 @@ export const DAILY_ACTION_MESSAGES: Localized<DailyActionMessages> = {
       `The ${company} offer expires ${day}. Check your walk-away point and write your answer.`,
     interview: (company, day) =>
       `${company}: your interview is ${day}. Rehearse three examples aloud, each ending in a number.`,
+    interviewToday: (company) =>
+      `${company}: your interview is today. Rehearse once more and write down two questions to ask.`,
     applicationDeadline: (company, day) => `${company}: the deadline is ${day}. Send what they asked for now.`,
     companyRisk: (company, title) =>
       `${company}: “${title}”. Your application is open; read the source and ask about the role.`,
@@ -57,7 +63,8 @@ export const DAILY_ACTION_MESSAGES: Localized<DailyActionMessages> = {
     buildCv: 'No CV, no application. Start with your degree and one project.',
     followUp: (company, dayCount) =>
       `${company} has been silent for ${dayCount} days. Stop waiting and send a follow-up.`,
-    cvFix: (lineText, advice) => `Your CV says “${lineText}”. ${advice}`,
+    lineFix: (lineText, advice) => `Your CV says “${lineText}”. ${advice}`,
+    documentFix: (advice) => `Open your CV. ${advice}`,
     sendApplication: (company, dayCount) =>
       `${company} has sat in Saved for ${dayCount} days. Apply today or close the card.`,
     analysePosting: (persona) =>

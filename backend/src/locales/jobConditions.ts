@@ -30,6 +30,8 @@ const tr = {
   licence: (licenceClass: string | null): string => (licenceClass ? `${licenceClass} sınıfı ehliyet` : 'Ehliyet'),
   travel: 'Seyahat edebilme',
   residence: (provinces: string): string => (provinces ? `İkamet: ${provinces}` : 'İlandaki bölgede ikamet'),
+  canRelocate: 'Taşınmaya açık',
+  noRelocation: 'Taşınma bilgisi yok',
   notStated: 'CV’de yazmıyor',
 };
 
@@ -62,6 +64,8 @@ const en: JobConditionMessages = {
   licence: (licenceClass) => (licenceClass ? `Class ${licenceClass} driving licence` : 'Driving licence'),
   travel: 'Able to travel',
   residence: (provinces) => (provinces ? `Living in ${provinces}` : 'Living in the stated area'),
+  canRelocate: 'Open to relocating',
+  noRelocation: 'Relocation not in CV',
   notStated: 'Not in CV',
 };
 

@@ -3,6 +3,7 @@ import type { Localized } from '@kerteriz/shared/locale';
 interface TailoringMessages {
   variantTitle(jobName: string): string;
   move(terms: string): string;
+  moveByImplication(postingTerms: string, cvTerms: string): string;
   reorder(terms: string): string;
   term(cvTerms: string, postingTerms: string): string;
   activeWording(quote: string): string;
@@ -22,7 +23,9 @@ export const TAILORING_MESSAGES: Localized<TailoringMessages> = {
   tr: {
     variantTitle: (jobName) => (jobName ? `${jobName} sürümü` : 'İlana özel sürüm'),
     move: (terms) => `İlan ${terms} istiyor. Bunu gösteren satır aşağıda kalmıştı.`,
-    reorder: (terms) => `Listenin sonu okunmaz. İlanın istedikleri başa geçti: ${terms}.`,
+    moveByImplication: (postingTerms, cvTerms) =>
+      `İlan ${postingTerms} istiyor. ${cvTerms} bunu kanıtlıyor, ama satır aşağıda kalmıştı.`,
+    reorder: (terms) => `Listenin sonu okunmaz. İlanla eşleşenler başa geçti: ${terms}.`,
     term: (cvTerms, postingTerms) =>
       `Siz ${cvTerms} yazmışsınız, ilan ${postingTerms} diyor. İK kendi terimini aratır.`,
     activeWording: (quote) => `Bu satır ilanla eşleşiyor ama ${quote} ifadesi ne yaptığınızı gölgeliyordu.`,
@@ -32,19 +35,21 @@ export const TAILORING_MESSAGES: Localized<TailoringMessages> = {
     immutableLine: 'CV’nizde böyle yazmıyor. İşveren, unvan, tarih ve eğitim satırları değiştirilmez.',
     unknownLine: 'CV’nizde böyle bir satır yok.',
     missingKeywords: (terms) =>
-      `İlan ${terms} istiyor, CV’nizde yok. Ben uydurmam. Yaptıysanız ilgili işin altına bir madde ekleyin; puanı asıl bu yükseltir.`,
+      `İlanda ${terms} geçiyor, CV’nizde yok. Ben uydurmam. Biliyorsanız nerede kullandığınızı bir maddeyle yazın; puanı asıl bu yükseltir.`,
     listedKeywords: (terms) =>
       `CV’nizde ${terms} yazıyor ama hiçbir işinizde geçmiyor. Nerede kullandığınızı bir maddeye yazın.`,
     unquantifiedLine: (line) =>
       `${line} ilanla eşleşiyor ama rakamı yok. Göndermeden önce adet, tutar ya da süre ekleyin.`,
     noKeywords:
-      'Bu metinde aranan bir beceri bulamadım. İlanı “Aranan nitelikler” bölümüyle birlikte yeniden yapıştırın.',
+      'Bu ilanda tanıdığım bir beceri yok. Metin eksikse tamamını yapıştırın; değilse güncel CV’nizle başvurun.',
     readyToSend: 'İlanın istediği her beceri CV’nizde var. Oyalanmayın: PDF olarak indirip bugün başvurun.',
   },
   en: {
     variantTitle: (jobName) => (jobName ? `${jobName} version` : 'Tailored version'),
     move: (terms) => `The posting asks for ${terms}. This line matches and was buried.`,
-    reorder: (terms) => `Nobody reads the end of a list. What the posting asks for now comes first: ${terms}.`,
+    moveByImplication: (postingTerms, cvTerms) =>
+      `The posting asks for ${postingTerms}. This line proves it with ${cvTerms}, and was buried.`,
+    reorder: (terms) => `Nobody reads the end of a list. What matches the posting now comes first: ${terms}.`,
     term: (cvTerms, postingTerms) =>
       `You wrote ${cvTerms}; the posting says ${postingTerms}. Recruiters search for their own term.`,
     activeWording: (quote) => `This line matches the posting, but ${quote} hid what you did.`,
@@ -54,37 +59,12 @@ export const TAILORING_MESSAGES: Localized<TailoringMessages> = {
     immutableLine: 'Not in your CV. Employer, title, date and education lines never change.',
     unknownLine: 'This line is not in your CV.',
     missingKeywords: (terms) =>
-      `The posting asks for ${terms}, which your CV lacks and I will not invent. If you have done it, add a bullet under that job; that is what moves the score.`,
-    listedKeywords: (terms) =>
-      `Your CV lists ${terms}, but none of your jobs shows it. Say in a bullet where you used it.`,
+      `The posting names ${terms}, which your CV lacks and I will not invent. If you have that experience, add a bullet for it; that is what moves the score.`,
+    listedKeywords: (terms) => `Your CV lists ${terms}, but no job backs that up. Add a bullet that shows the work.`,
     unquantifiedLine: (line) =>
       `${line} matches the posting but has no number. Add a count, an amount or a duration before you send it.`,
-    noKeywords: 'I found no required skill in this text. Paste the posting again with its requirements section.',
+    noKeywords:
+      'This posting names no skill that I know. If part of it is missing, paste all of it; if not, send your current CV.',
     readyToSend: 'Your CV shows every skill that the posting asks for. Stop polishing: export the PDF and apply today.',
-  },
-};
-
-interface LetterWording {
-  greeting: string;
-  application(job: { company: string; role: string }): string;
-  closing: string;
-  signOff: string;
-}
-
-/** The parts of a cover letter that state nothing about the user. */
-export const LETTER_WORDING: Localized<LetterWording> = {
-  tr: {
-    greeting: 'Sayın Yetkili,',
-    application: ({ company, role }) =>
-      `${company ? `${company} ilanındaki` : 'İlanınızdaki'} ${role ? `${role} pozisyonuna` : 'pozisyona'} başvuruyorum.`,
-    closing: 'Bu deneyimin ekibinizde nasıl işe yarayacağını bir görüşmede anlatmak isterim. Özgeçmişim ektedir.',
-    signOff: 'Saygılarımla,',
-  },
-  en: {
-    greeting: 'Dear Hiring Manager,',
-    application: ({ company, role }) =>
-      `I am applying for the ${role || 'advertised'} position${company ? ` at ${company.replace(/\.$/, '')}` : ''}.`,
-    closing: 'I would welcome an interview to discuss how this applies to your team. My CV is attached.',
-    signOff: 'Kind regards,',
   },
 };

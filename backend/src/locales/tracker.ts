@@ -7,6 +7,7 @@ export interface NoteValues {
   match: string;
   missing: string;
   matched: string;
+  condition: string;
 }
 
 type NoteTemplate = (values: NoteValues) => string;
@@ -15,6 +16,8 @@ const turkishNotes = {
   saved: ({ company, role }) => `${company} kaydettiğinizi bilmiyor. ${role} için bu hafta başvurun.`,
   savedWithLowMatch: ({ company, match, missing }) =>
     `${company} ile eşleşme ${match}; bu CV ile elenirsiniz. ${missing} deneyiminiz varsa CV’ye yazın, yoksa bu ilanı geçin.`,
+  savedWithUnmetCondition: ({ company, condition }) =>
+    `${company} ilanındaki ${condition} şartını CV’niz karşılamıyor. Başvurmadan önce esnek olup olmadığını sorun.`,
   savedWithGap: ({ company, missing }) =>
     `${company} ilanında ${missing} geçiyor, CV’nizde yok. Deneyiminiz varsa ekleyin, sonra başvurun.`,
   savedWithMatch: ({ company, match, matched }) =>
@@ -43,7 +46,7 @@ const turkishNotes = {
   rejected: ({ company, role }) =>
     `${company} görüşmeye çağırmadı. ${role} için gönderdiğiniz CV’nin ilk üç maddesine birer sonuç ekleyin.`,
   rejectedWithGap: ({ company, missing }) =>
-    `${company} görüşmeye çağırmadı; ilandaki ${missing} CV’nizde yok. Benzer bir ilana başvurmadan bu açığı kapatın.`,
+    `${company} görüşmeye çağırmadı; ilandaki ${missing} CV’nizde yok. Benzer bir ilana başvurmadan önce bu açığı kapatın.`,
   rejectedAfterInterview: ({ company }) =>
     `${company} görüştükten sonra hayır dedi. Bugün tek soru gönderin: “Seçtiğiniz adayda olup bende olmayan neydi?”`,
   withdrawn: ({ company }) =>
@@ -57,7 +60,9 @@ export type NoteKey = keyof typeof turkishNotes;
 const englishNotes: Record<NoteKey, NoteTemplate> = {
   saved: ({ company, role }) => `${company} cannot see that you saved it. Apply for ${role} this week.`,
   savedWithLowMatch: ({ company, match, missing }) =>
-    `${company} matches at only ${match}; this CV will not pass. Add ${missing} if you have done it, or skip this posting.`,
+    `${company} matches at ${match}; this CV will not pass. Add ${missing} if you have done it, or skip this posting.`,
+  savedWithUnmetCondition: ({ company, condition }) =>
+    `${company} lists ${condition}, and your CV falls short. Ask whether it is firm before you apply.`,
   savedWithGap: ({ company, missing }) =>
     `${company} lists ${missing} and your CV does not. Add it if you have done it, then apply.`,
   savedWithMatch: ({ company, match, matched }) =>

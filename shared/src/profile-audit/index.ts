@@ -26,11 +26,12 @@ const auditReasonSchema = z.object({
 export type AuditReason = z.infer<typeof auditReasonSchema>;
 
 const sectionAuditSchema = z.object({
+  /** The pasted text without LinkedIn's page chrome. */
   original: z.string(),
   score: scoreSchema,
   /** Most points lost first. Their points sum to `score`. */
   reasons: z.array(auditReasonSchema),
-  /** Equals `original` when no rewrite scores higher. Square brackets mark a fact that only the user knows. */
+  /** Equals `original` when no rewrite improves on it. Square brackets mark a fact that only the user knows. */
   rewrite: z.string(),
   rewriteScore: scoreSchema,
 });

@@ -1,20 +1,12 @@
 import { formatList, type Language } from '@kerteriz/shared/locale';
 import { CAREER_WORDING } from '../../locales/career.ts';
-import { formatInlineLabel } from '../cv-studio/fixes/summary.ts';
+import { formatInlineLabel } from '../jobs/inlineTerms.ts';
 import type { Keyword } from '../keywords/index.ts';
 import type { Achievement, CareerFacts } from './careerFacts.ts';
 
-export function describeSkills(skills: Keyword[], language: Language): string[] {
-  const { areas, tools } = Object.groupBy(skills, ({ category }) => (category === 'tool' ? 'tools' : 'areas'));
-  const formatLabels = (keywords: Keyword[]): string =>
-    formatList(
-      keywords.map((keyword) => formatInlineLabel(keyword, language)),
-      language,
-    );
-  const wording = CAREER_WORDING[language];
-  return [areas && wording.areas(formatLabels(areas)), tools && wording.tools(formatLabels(tools))].flatMap(
-    (text) => text ?? [],
-  );
+export function formatSkillList(skills: Keyword[], language: Language): string {
+  const labels = skills.map((skill) => formatInlineLabel(skill, language));
+  return formatList(labels, language);
 }
 
 function composeParagraph(introduction: string, achievements: Achievement[]): string {
@@ -23,7 +15,7 @@ function composeParagraph(introduction: string, achievements: Achievement[]): st
 }
 
 /**
- * Returns a paragraph on the latest job, or on the degree when there is no job, and one for each other job among
+ * Returns a paragraph on a graduate's degree, one on the latest job, and one for each other job among
  * `achievements`, so that every result stays with the job that it came from.
  */
 export function describeCareer(
@@ -39,6 +31,6 @@ export function describeCareer(
       achievementsByPosition.get(position) ?? [],
     ),
   );
-  if (latestPosition || !education) return paragraphs;
+  if (!education) return paragraphs;
   return [wording.education([education.title, education.organization].filter(Boolean).join(', ')), ...paragraphs];
 }

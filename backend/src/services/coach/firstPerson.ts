@@ -2,6 +2,7 @@ import type { Language, Localized } from '@kerteriz/shared/locale';
 import { foldText } from '@kerteriz/shared/text';
 import { diagnoseBullet } from '../cv-studio/wording/diagnoseLine.ts';
 import { removeFinalPunctuation, splitSentences } from '../cv-studio/wording/sentences.ts';
+import { findInventedFacts } from '../fact-guard/index.ts';
 import { WORD_LISTS } from '../fact-guard/lexicon.ts';
 
 /** Patterns over folded text. */
@@ -24,8 +25,9 @@ function addSubject(sentence: string, language: Language): string | undefined {
 
 /** Returns the sentences of a CV bullet that can be stated in the first person, as prose. */
 export function convertToStatements(bulletText: string, language: Language): string[] {
-  const activeText = diagnoseBullet(bulletText, language)?.rewrite ?? bulletText;
-  return splitSentences(activeText)
+  const rewrite = diagnoseBullet(bulletText, language)?.rewrite;
+  const isFaithful = rewrite && findInventedFacts(rewrite, [bulletText]).length === 0;
+  return splitSentences(isFaithful ? rewrite : bulletText)
     .flatMap((sentence) => addSubject(sentence, language) ?? [])
     .map((sentence) => `${removeFinalPunctuation(sentence).replace(/\.$/, '')}.`);
 }

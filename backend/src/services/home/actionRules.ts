@@ -1,7 +1,7 @@
 import type { CareerTarget } from '@kerteriz/shared/career';
 import type { DailyActionKind } from '@kerteriz/shared/home';
 import type { CandidateContext, CandidateFinder } from './candidate.ts';
-import { findCvFixes, findLogbookUpdate, findMissingCv, findPostingToAnalyse } from './growthCandidates.ts';
+import { findCvFixes, findLogbookUpdate, findMissingCv, findPostingToAnalyze } from './growthCandidates.ts';
 import { findNextAcademyTask, findTopGap, isAcademyTaskDone, isGapClosed } from './learningCandidates.ts';
 import {
   findApplicationDeadlines,
@@ -31,7 +31,7 @@ export const ACTION_RULES: Record<DailyActionKind, ActionRule> = {
   companyRisk: { findCandidates: findCompanyRisks, priority: 110, repeatAfterDays: 31 },
   uploadCv: { findCandidates: findMissingCv, priority: 100, repeatAfterDays: 2 },
   followUp: { findCandidates: findFollowUps, priority: 80, repeatAfterDays: 5, isDoneWhenGone: true },
-  cvFix: { findCandidates: findCvFixes, priority: 60, repeatAfterDays: 7, isDoneWhenGone: true },
+  cvFix: { findCandidates: findCvFixes, priority: 60, repeatAfterDays: 14, isDoneWhenGone: true },
   sendApplication: {
     findCandidates: findUnsentApplications,
     priority: 50,
@@ -40,10 +40,11 @@ export const ACTION_RULES: Record<DailyActionKind, ActionRule> = {
     isDoneWhenGone: true,
   },
   analysePosting: {
-    findCandidates: findPostingToAnalyse,
+    findCandidates: findPostingToAnalyze,
     priority: 40,
     priorityByTarget: { new_job: 50, promotion: 20 },
     repeatAfterDays: 2,
+    isDoneWhenGone: true,
   },
   skillGap: {
     findCandidates: findTopGap,

@@ -1,4 +1,4 @@
-import type { OnboardingProfile } from '@kerteriz/shared/onboarding';
+import type { OnboardingAnswers } from '@kerteriz/shared/onboarding';
 import type { UserContext } from '../../dependencies.ts';
 
 /** Something that could be today's action. */
@@ -11,8 +11,8 @@ export interface Candidate {
 export interface CandidateContext extends UserContext {
   /** `YYYY-MM-DD` in Europe/Istanbul. */
   today: string;
-  profile: OnboardingProfile | undefined;
+  profile: OnboardingAnswers | undefined;
 }
 
-/** Returns the candidates of one kind, most pressing first. */
+/** Returns the candidates of one kind, most urgent first. */
 export type CandidateFinder = (context: CandidateContext) => Promise<Candidate[]>;

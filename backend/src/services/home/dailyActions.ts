@@ -1,11 +1,12 @@
 import type { DailyAction } from '@kerteriz/shared/home';
 import { getIstanbulDate } from '@kerteriz/shared/locale';
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import isMatch from 'lodash/isMatch.js';
+import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { dailyActions } from '../../db/schema/home.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
-import { findOnboardingProfile } from '../onboarding/profiles.ts';
+import { findOnboardingAnswers } from '../onboarding/profiles.ts';
 import { buildOwnerFilter } from '../sync/records.ts';
 import { ACTION_RULES } from './actionRules.ts';
 import type { CandidateContext } from './candidate.ts';
@@ -15,16 +16,21 @@ const HISTORY_LENGTH = 31;
 
 type ActionRow = typeof dailyActions.$inferSelect;
 
-function selectHistory(context: UserContext): Promise<ActionRow[]> {
-  return context.db
+const getHistoryStatement = cachePerDatabase((db) =>
+  db
     .select()
     .from(dailyActions)
-    .where(buildOwnerFilter(context, dailyActions))
+    .where(buildOwnerFilter({ user: { id: sql.placeholder('userId') } }, dailyActions))
     .orderBy(desc(dailyActions.date))
-    .limit(HISTORY_LENGTH);
+    .limit(HISTORY_LENGTH)
+    .prepare('list_recent_daily_actions'),
+);
+
+function selectHistory({ db, user }: UserContext): Promise<ActionRow[]> {
+  return getHistoryStatement(db).execute({ userId: user.id });
 }
 
-/** Returns the columns that keep today's action true: its current wording and link, its completion, or a replacement. */
+/** Returns the columns that update today's action: its current wording and link, its completion, or a replacement. */
 async function reviseAction(
   context: CandidateContext,
   action: ActionRow,
@@ -43,7 +49,7 @@ export async function listDailyActions(userContext: UserContext): Promise<DailyA
   const context = {
     ...userContext,
     today: getIstanbulDate(getNow()),
-    profile: await findOnboardingProfile(userContext),
+    profile: await findOnboardingAnswers(userContext),
   };
   const actions = await selectHistory(context);
   const history = actions.filter(({ date }) => date < context.today);

@@ -1,36 +1,55 @@
-import { selectQueuedFixes } from '@kerteriz/shared/cv-studio';
+import { selectQueuedFixes, type CvFix } from '@kerteriz/shared/cv-studio';
+import { getIstanbulDate, type Language } from '@kerteriz/shared/locale';
 import { truncateText } from '@kerteriz/shared/text';
+import { max } from 'drizzle-orm';
+import { jobs } from '../../db/schema/jobs.ts';
 import { DAILY_ACTION_MESSAGES } from '../../locales/home.ts';
+import { loadCvLines } from '../coach/activeCv.ts';
 import { findActiveCv } from '../cv-studio/versions.ts';
 import { listSalaryEntries } from '../logbook/logEntries.ts';
 import { getPersonas } from '../onboarding/persona.ts';
+import { buildOwnerFilter } from '../sync/records.ts';
 import type { Candidate, CandidateContext } from './candidate.ts';
 
 const MAX_LINE_QUOTE_LENGTH = 48;
 
 export async function findMissingCv(context: CandidateContext): Promise<Candidate[]> {
-  if (await findActiveCv(context)) return [];
+  if ((await loadCvLines(context)).length > 0) return [];
   const messages = DAILY_ACTION_MESSAGES[context.user.language];
   return context.profile?.target === 'first_job'
     ? [{ subjectKey: '', text: messages.buildCv, target: '/cv-builder' }]
     : [{ subjectKey: '', text: messages.uploadCv, target: '/cv-import' }];
 }
 
-/** A fix gets a new id in each version, so its subject is its kind with its keyword or line. */
-export async function findCvFixes(context: CandidateContext): Promise<Candidate[]> {
-  const messages = DAILY_ACTION_MESSAGES[context.user.language];
-  return selectQueuedFixes((await findActiveCv(context))?.fixes ?? []).map((fix) => {
-    const lineQuote = truncateText(fix.lineText.replace(/\.$/, ''), MAX_LINE_QUOTE_LENGTH);
-    const isSelfContained = fix.advice.includes('“') || fix.kind === 'keyword';
-    return {
-      subjectKey: `${fix.kind}:${fix.keyword?.id ?? fix.lineId}`,
-      text: isSelfContained ? fix.advice : messages.cvFix(lineQuote, fix.advice),
-      target: `/cv?fixId=${fix.id}`,
-    };
-  });
+/** The `lineText` of an insertion or a move is only its anchor, so it is not quoted. */
+function describeFix({ kind, operation, lineText, advice }: CvFix, language: Language): string {
+  const messages = DAILY_ACTION_MESSAGES[language];
+  const editsLine = kind !== 'keyword' && (operation.type === 'replace' || operation.type === 'remove');
+  const lineQuote = truncateText(lineText.replace(/\.$/, ''), MAX_LINE_QUOTE_LENGTH);
+  if (editsLine && !advice.includes(lineQuote)) return messages.lineFix(lineQuote, advice);
+  return advice.includes('CV') ? advice : messages.documentFix(advice);
 }
 
-export async function findPostingToAnalyse({ profile, user }: CandidateContext): Promise<Candidate[]> {
+/** A fix gets a new id in each version, so its subject is its kind with its keyword or line. */
+export async function findCvFixes(context: CandidateContext): Promise<Candidate[]> {
+  return selectQueuedFixes((await findActiveCv(context))?.fixes ?? []).map((fix) => ({
+    subjectKey: `${fix.kind}:${fix.keyword?.id ?? fix.lineId}`,
+    text: describeFix(fix, context.user.language),
+    target: `/cv?fixId=${fix.id}`,
+  }));
+}
+
+async function hasAnalyzedPostingToday(context: CandidateContext): Promise<boolean> {
+  const [row] = await context.db
+    .select({ createdAt: max(jobs.createdAt) })
+    .from(jobs)
+    .where(buildOwnerFilter(context, jobs));
+  return getIstanbulDate(new Date(row?.createdAt ?? 0)) === context.today;
+}
+
+export async function findPostingToAnalyze(context: CandidateContext): Promise<Candidate[]> {
+  if (await hasAnalyzedPostingToday(context)) return [];
+  const { profile, user } = context;
   const messages = DAILY_ACTION_MESSAGES[user.language];
   const text = profile
     ? messages.analysePosting(getPersonas(profile, user.language).target.title)

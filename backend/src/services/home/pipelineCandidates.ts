@@ -2,10 +2,13 @@ import { countDaysBetween, getIstanbulDate } from '@kerteriz/shared/locale';
 import { hasFeature } from '@kerteriz/shared/plans';
 import { truncateText } from '@kerteriz/shared/text';
 import { countOverdueDays, type Application, type EventType } from '@kerteriz/shared/tracker';
-import { and, eq, gte, isNull, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNull, ne, or, sql } from 'drizzle-orm';
+import pick from 'lodash/pick.js';
+import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { offers } from '../../db/schema/negotiation.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import { DAILY_ACTION_MESSAGES } from '../../locales/home.ts';
+import { removeLegalForm } from '../coach/names.ts';
 import { listSignalAlerts } from '../signals/listSignals.ts';
 import { buildOwnerFilter } from '../sync/records.ts';
 import type { Candidate, CandidateContext } from './candidate.ts';
@@ -13,32 +16,52 @@ import type { Candidate, CandidateContext } from './candidate.ts';
 const LOOK_AHEAD_DAYS = 2;
 const MIN_SAVED_DAYS = 2;
 const MAX_QUOTE_LENGTH = 70;
+const APPLICATION_FIELDS = [
+  'id',
+  'company',
+  'role',
+  'stage',
+  'stageChangedAt',
+  'nextEventAt',
+  'nextEventType',
+  'followedUpAt',
+] as const;
 
-async function listOpenApplications(context: CandidateContext, filter: SQL | undefined): Promise<Application[]> {
-  const rows = await context.db
-    .select()
+type OpenApplication = Pick<Application, (typeof APPLICATION_FIELDS)[number]>;
+
+const getApplicationsStatement = cachePerDatabase((db) =>
+  db
+    .select(pick(getTableColumns(applications), APPLICATION_FIELDS))
     .from(applications)
-    .where(and(buildOwnerFilter(context, applications), ne(applications.stage, 'closed'), filter))
-    .orderBy(applications.nextEventAt, applications.stageChangedAt);
+    .where(
+      and(
+        buildOwnerFilter({ user: { id: sql.placeholder('userId') } }, applications),
+        ne(applications.stage, 'closed'),
+      ),
+    )
+    .orderBy(applications.nextEventAt, applications.stageChangedAt)
+    .prepare('list_open_applications'),
+);
+
+/** `company` is the name to show, and is never empty. */
+async function listOpenApplications(context: CandidateContext): Promise<OpenApplication[]> {
+  const rows = await getApplicationsStatement(context.db).execute({ userId: context.user.id });
   const { unnamedApplication } = DAILY_ACTION_MESSAGES[context.user.language];
   return rows.map((row) => ({
     ...row,
-    company: truncateText(row.company || row.role || unnamedApplication, MAX_QUOTE_LENGTH),
+    company: truncateText(removeLegalForm(row.company) || row.role || unnamedApplication, MAX_QUOTE_LENGTH),
   }));
 }
 
 async function listUpcomingEvents(
   context: CandidateContext,
   eventType: EventType,
-): Promise<(Application & { day: string })[]> {
-  const isUpcoming = and(
-    eq(applications.nextEventType, eventType),
-    gte(applications.nextEventAt, context.getNow().toISOString()),
-  );
-  return (await listOpenApplications(context, isUpcoming)).flatMap((application) => {
-    const daysAhead = countDaysBetween(context.today, getIstanbulDate(new Date(application.nextEventAt ?? 0)));
-    const day = DAILY_ACTION_MESSAGES[context.user.language].describeDay(daysAhead);
-    return daysAhead <= LOOK_AHEAD_DAYS ? [{ ...application, day }] : [];
+): Promise<(OpenApplication & { daysAhead: number })[]> {
+  return (await listOpenApplications(context)).flatMap((application) => {
+    const eventTime = new Date(application.nextEventAt ?? 0);
+    if (application.nextEventType !== eventType || eventTime < context.getNow()) return [];
+    const daysAhead = countDaysBetween(context.today, getIstanbulDate(eventTime));
+    return daysAhead <= LOOK_AHEAD_DAYS ? [{ ...application, daysAhead }] : [];
   });
 }
 
@@ -53,24 +76,27 @@ export async function findOfferDeadlines(context: CandidateContext): Promise<Can
     .orderBy(offers.deadline);
   return rows.flatMap(({ id, company, deadline }) => {
     const daysAhead = countDaysBetween(context.today, deadline ?? context.today);
-    const text = messages.offerDeadline(company, messages.describeDay(daysAhead));
+    const text = messages.offerDeadline(removeLegalForm(company), messages.describeDay(daysAhead));
     return daysAhead <= LOOK_AHEAD_DAYS ? [{ subjectKey: id, text, target: `/negotiation/${id}` }] : [];
   });
 }
 
 export async function findInterviews(context: CandidateContext): Promise<Candidate[]> {
   const { language, plan } = context.user;
-  return (await listUpcomingEvents(context, 'interview')).map(({ id, company, day }) => ({
+  const messages = DAILY_ACTION_MESSAGES[language];
+  return (await listUpcomingEvents(context, 'interview')).map(({ id, company, daysAhead }) => ({
     subjectKey: id,
-    text: DAILY_ACTION_MESSAGES[language].interview(company, day),
+    text:
+      daysAhead === 0 ? messages.interviewToday(company) : messages.interview(company, messages.describeDay(daysAhead)),
     target: hasFeature(plan, 'mockInterview') ? `/interview?applicationId=${id}` : `/applications/${id}`,
   }));
 }
 
 export async function findApplicationDeadlines(context: CandidateContext): Promise<Candidate[]> {
-  return (await listUpcomingEvents(context, 'deadline')).map(({ id, company, day }) => ({
+  const messages = DAILY_ACTION_MESSAGES[context.user.language];
+  return (await listUpcomingEvents(context, 'deadline')).map(({ id, company, daysAhead }) => ({
     subjectKey: id,
-    text: DAILY_ACTION_MESSAGES[context.user.language].applicationDeadline(company, day),
+    text: messages.applicationDeadline(company, messages.describeDay(daysAhead)),
     target: `/applications/${id}`,
   }));
 }
@@ -85,7 +111,7 @@ export async function findCompanyRisks(context: CandidateContext): Promise<Candi
 }
 
 export async function findFollowUps(context: CandidateContext): Promise<Candidate[]> {
-  return (await listOpenApplications(context, ne(applications.stage, 'saved'))).flatMap((application) => {
+  return (await listOpenApplications(context)).flatMap((application) => {
     const dayCount = countOverdueDays(application, context.getNow());
     if (dayCount === null) return [];
     const text = DAILY_ACTION_MESSAGES[context.user.language].followUp(application.company, dayCount);
@@ -94,11 +120,11 @@ export async function findFollowUps(context: CandidateContext): Promise<Candidat
 }
 
 export async function findUnsentApplications(context: CandidateContext): Promise<Candidate[]> {
-  return (await listOpenApplications(context, eq(applications.stage, 'saved'))).flatMap(
-    ({ id, company, stageChangedAt }) => {
+  return (await listOpenApplications(context))
+    .filter(({ stage }) => stage === 'saved')
+    .flatMap(({ id, company, stageChangedAt }) => {
       const dayCount = countDaysBetween(getIstanbulDate(new Date(stageChangedAt)), context.today);
       const text = DAILY_ACTION_MESSAGES[context.user.language].sendApplication(company, dayCount);
       return dayCount >= MIN_SAVED_DAYS ? [{ subjectKey: id, text, target: `/applications/${id}` }] : [];
-    },
-  );
+    });
 }

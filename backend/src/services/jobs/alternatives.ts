@@ -1,4 +1,9 @@
-interface Span {
+import { getKeyword } from '../keywords/index.ts';
+import { CUES } from './cues.ts';
+import { isGeneralSkill } from './keywordMatch.ts';
+
+interface Mention {
+  id: string | null;
   start: number;
   end: number;
 }
@@ -6,16 +11,34 @@ interface Span {
 const LIST_SEPARATOR_PATTERN = /^ ?[,/] ?$/;
 const OR_SEPARATOR_PATTERN = /^,? (?:veya|ya ?da|ve ?\/ ?veya|or|and ?\/ ?or) $/;
 const MAX_LIST_LENGTH = 12;
+const CONTEXT_LENGTH = 20;
 
-/** Returns the lists of `spans` of which any one item will do, such as "Logo, Mikro veya Netsis". */
-export function findAlternativeLists<Item extends Span>(foldedText: string, spans: Item[]): Item[][] {
-  const lists = new Set<Item[]>();
-  let list: Item[] = [];
-  for (const span of spans) {
-    const separator = foldedText.slice(list.at(-1)?.end, span.start);
-    if (OR_SEPARATOR_PATTERN.test(separator)) lists.add(list);
-    else if (lists.has(list) || !LIST_SEPARATOR_PATTERN.test(separator)) list = [];
-    list.push(span);
+function isExampleList(foldedText: string, list: Mention[]): boolean {
+  const [start, end] = [list[0]?.start ?? 0, list.at(-1)?.end ?? 0];
+  const hasOnlyTools = list.every(({ id }) => !id || (getKeyword(id)?.category === 'tool' && !isGeneralSkill({ id })));
+  return (
+    hasOnlyTools &&
+    (CUES.clauses.examplesStart.test(foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start)) ||
+      CUES.clauses.examplesEnd.test(foldedText.slice(end, end + CONTEXT_LENGTH)))
+  );
+}
+
+/** Returns the lists of `mentions` of which one item is sufficient: "Logo, Mikro veya Netsis" and "Jira, Trello gibi". */
+export function findAlternativeLists<Item extends Mention>(foldedText: string, mentions: Item[]): Item[][] {
+  const lists: { items: Item[]; hasOr: boolean }[] = [];
+  for (const mention of mentions) {
+    const list = lists.at(-1);
+    const separator = foldedText.slice(list?.items.at(-1)?.end, mention.start);
+    const isOr = OR_SEPARATOR_PATTERN.test(separator);
+    if (list && (isOr || (!list.hasOr && LIST_SEPARATOR_PATTERN.test(separator)))) {
+      list.items.push(mention);
+      list.hasOr = isOr;
+    } else {
+      lists.push({ items: [mention], hasOr: false });
+    }
   }
-  return [...lists].filter(({ length }) => length <= MAX_LIST_LENGTH);
+  return lists
+    .filter(({ items }) => items.length > 1 && items.length <= MAX_LIST_LENGTH)
+    .filter(({ items, hasOr }) => hasOr || isExampleList(foldedText, items))
+    .map(({ items }) => items);
 }

@@ -18,7 +18,7 @@ function normalizeSpacing(text: string): string {
     .normalize('NFKC')
     .slice(0, MAX_NORMALIZED_LENGTH)
     .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, (spacing) => (/[\n\r]/.test(spacing) ? '\n' : ' '));
+    .replace(/\s{2,}|[^\S \n]/g, (spacing) => (/[\n\r]/.test(spacing) ? '\n' : ' '));
 }
 
 function findTopics(text: string, foldedText: string): PostingFacts['topics'] {
@@ -45,9 +45,7 @@ export function analyzePosting(postingText: string): PostingAnalysis {
   const foldedText = foldTextPreservingOffsets(text);
   return {
     ...names,
-    keywords: extractPostingKeywords([...clauses, createClause(names.role, 'duties')]).filter(
-      ({ term }) => term !== names.company,
-    ),
+    keywords: extractPostingKeywords([...clauses, createClause(names.role, 'duties')], names.company),
     facts: {
       city: findCity(text.replaceAll(names.company, '')),
       workModel: workModelSchema.options.find((model) => CUES.workModels[model].test(foldedText)) ?? null,

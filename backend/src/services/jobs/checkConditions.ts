@@ -29,6 +29,7 @@ interface Check {
 type RequirementOf<Kind> = Extract<Requirement, { kind: Kind }>;
 
 const MAX_FINDING_LENGTH = 40;
+const FIELD_LABEL_PATTERN = /^ ?(?:asker|military)[^:]{0,15}:(?=.*\S)/i;
 
 function checkExperience({ minYears }: RequirementOf<'experience'>, { lines, now, messages }: CheckInput): Check {
   const label = messages.minYears(minYears);
@@ -64,16 +65,22 @@ function checkLanguage(
   return { label, isMet, finding: messages.languageLevels[cvLevel] };
 }
 
-function checkResidence({ provinces }: RequirementOf<'residence'>, { lines, messages }: CheckInput): Check {
+function checkResidence(
+  { provinces, acceptsRelocation = false }: RequirementOf<'residence'>,
+  { lines, messages }: CheckInput,
+): Check {
   const label = messages.residence(provinces.join(' / '));
   const [province] = lines
     .filter(({ section, kind }) => kind === 'contact' || (section === 'header' && kind === 'text'))
     .flatMap(({ text }) => findProvinces(text));
-  return {
-    label,
-    isMet: province && provinces.length > 0 ? provinces.includes(province) : undefined,
-    finding: province,
-  };
+  if (!province || provinces.length === 0) return { label, finding: province };
+
+  const isResident = provinces.includes(province);
+  if (isResident || !acceptsRelocation) return { label, isMet: isResident, finding: province };
+  const canRelocate = lines.some(({ text }) => CUES.cv.relocation.test(foldTextPreservingOffsets(text)));
+  return canRelocate
+    ? { label, isMet: true, finding: messages.canRelocate }
+    : { label, finding: messages.noRelocation };
 }
 
 /** Quotes the part of the CV that mentions `kind`, and lets `evaluate` judge its folded text. */
@@ -90,11 +97,20 @@ function checkStatement(
   if (!statement) return {};
   return {
     isMet: evaluate(foldTextPreservingOffsets(statement)),
-    finding: truncateText(statement.trim(), MAX_FINDING_LENGTH),
+    finding: truncateText(statement.replace(FIELD_LABEL_PATTERN, '').trim(), MAX_FINDING_LENGTH),
   };
 }
 
-function hasCompletedService(foldedText: string): boolean | undefined {
+function meetsMilitaryCondition(
+  foldedText: string,
+  { minDeferralYears }: RequirementOf<'military'>,
+  now: Date,
+): boolean | undefined {
+  if (minDeferralYears !== undefined && CUES.conditions.deferral.test(foldedText)) {
+    const endYear = /\b20\d\d/.exec(foldedText)?.[0];
+    if (endYear) return Number(endYear) >= now.getUTCFullYear() + minDeferralYears;
+    return minDeferralYears === 0 || undefined;
+  }
   if (CUES.cv.militaryPending.test(foldedText)) return false;
   return CUES.cv.militaryDone.test(foldedText) || undefined;
 }
@@ -124,7 +140,10 @@ function checkRequirement(requirement: Requirement, input: CheckInput): Check {
     case 'residence':
       return checkResidence(requirement, input);
     case 'military':
-      return { label: messages.military, ...checkStatement('military', input, hasCompletedService) };
+      return {
+        label: messages.military,
+        ...checkStatement('military', input, (text) => meetsMilitaryCondition(text, requirement, input.now)),
+      };
     case 'travel':
       return { label: messages.travel, ...checkStatement('travel', input, canTravel) };
     case 'licence':
@@ -135,7 +154,7 @@ function checkRequirement(requirement: Requirement, input: CheckInput): Check {
   }
 }
 
-/** Marks each condition as met, unmet or not stated in the CV. Silence is never read as a no. */
+/** Marks each condition as met, unmet or not stated in the CV. An omission is never `unmet`. */
 export function checkConditions(
   conditions: PostingCondition[],
   lines: CvLine[],
@@ -153,4 +172,9 @@ export function checkConditions(
     const status = isMet === undefined ? 'not_stated' : statedStatus;
     return { kind: condition.kind, isPreferred: condition.isPreferred, status, label, finding };
   });
+}
+
+/** Returns the required conditions that the CV contradicts. */
+export function listUnmetConditions(conditions: JobCondition[]): JobCondition[] {
+  return conditions.filter(({ status, isPreferred }) => status === 'unmet' && !isPreferred);
 }

@@ -11,28 +11,32 @@ export interface Clause {
 }
 
 const SEPARATOR_PATTERN =
-  /[\n•·▪●◦*\uf0a7\uf0b7]|\p{Emoji_Presentation}|(?<=[^\d] |[,.:])[-–] ?(?=[\p{Lu}\d])|(?<=[\p{Ll})]{2}|\p{Lu}{3})(?<!\bvb|\bvs|örn|\bSan|\bTic|\bLtd)[.!?](?!N[Ee][Tt]) ?(?=[\p{Lu}"“])/u;
-const CAPITALIZED_WORD_PATTERN = /(?<=[\p{Ll})][,;]? {0,2})(?:\p{Lu}|(?<=, )\d|(?<= )\d\d?\+)/gu;
+  /[\n•·▪●◦*\uf0a7\uf0b7]|\p{Emoji_Presentation}|(?<=[^\d] |[,.:])[-–] ?(?=[\p{Lu}\d])|(?<=[\p{Ll})]{2}|\p{Lu}{3})(?<!\bvb|\bvs|örn|\bSan|\bTic|\bLtd)[.!?](?!N[Ee][Tt]|COM\b) ?(?=[\p{Lu}"“])/u;
+const CAPITALIZED_WORD_PATTERN =
+  /[A-ZÇĞİÖŞÜ](?<=[\p{Ll})][,;]? {0,2}.)|\d(?<=[\p{Ll})], .)|\d(?<=[\p{Ll})][,;]? {1,2}.)\d?\+/gu;
 const URL_PATTERN = /https?:\/\/\S+|www\.\S+|(?<![\w.-])[\w.-]{1,64}@\S+/g;
 /** Kariyer.net prints a criterion's label and its value on separate lines. */
-const FIELD_LABEL_PATTERN = /^(Tecrübe|Eğitim Seviyesi|Askerlik Durumu|Ehliyet):?\n/gm;
+const FIELD_LABEL_PATTERN = /^(Tecr.be|E..t.m Sev.yes.|Askerl.k Durumu|Ehl.yet):?\n/gim;
 const ITEM_END_PATTERN = new RegExp(`${CUES.clauses.itemEnd.source}[,;]? {0,2}$`);
 const ITEM_START_PATTERN = new RegExp(`^${CUES.clauses.itemStart.source}`);
 const CONNECTIVE_PATTERN = /\b(?:tercihen|ozellikle|ve|veya|preferably|and|or|with|of) $/;
+/** "(tercihen)" applies to the list item before it, or to the whole clause that it ends. */
+const TRAILING_MARKER_PATTERN = /\(tercihen\)(?:(?<=^[^,]*)|\W*$)/;
 const CUE_WINDOW_LENGTH = 30;
 /** A marker such as "tercihen" reaches no further than this many characters. */
 const MAX_MARKER_DISTANCE = 200;
 
 /** Splits list items that lost their line breaks, such as "İngilizce bilenErkek adaylar için". */
 function splitJoinedItems(text: string): string[] {
+  const candidateStarts = [...text.matchAll(CAPITALIZED_WORD_PATTERN)].map(({ index }) => index);
+  if (candidateStarts.length === 0) return [text];
+
   const foldedText = foldTextPreservingOffsets(text);
-  const itemStarts = [...text.matchAll(CAPITALIZED_WORD_PATTERN)]
-    .map(({ index }) => index)
-    .filter((index) => {
-      const precedingText = foldedText.slice(Math.max(0, index - CUE_WINDOW_LENGTH), index);
-      const startsItem = ITEM_START_PATTERN.test(foldedText.slice(index, index + CUE_WINDOW_LENGTH));
-      return (startsItem && !CONNECTIVE_PATTERN.test(precedingText)) || ITEM_END_PATTERN.test(precedingText);
-    });
+  const itemStarts = candidateStarts.filter((index) => {
+    const precedingText = foldedText.slice(Math.max(0, index - CUE_WINDOW_LENGTH), index);
+    const startsItem = ITEM_START_PATTERN.test(foldedText.slice(index, index + CUE_WINDOW_LENGTH));
+    return (startsItem && !CONNECTIVE_PATTERN.test(precedingText)) || ITEM_END_PATTERN.test(precedingText);
+  });
   return [0, ...itemStarts].map((start, index) => text.slice(start, itemStarts[index]));
 }
 
@@ -72,7 +76,9 @@ export function getSurroundingText({ foldedText }: Clause, offset: number): { be
   const after = foldedText.slice(offset, offset + MAX_MARKER_DISTANCE);
   return {
     before: before.replace(/\([^()]*\)/g, ''),
-    after: after.replace(/\(tercihen\)/, 'preferred').replace(/\((?!tercih [sne]|preferred\))[^()]*\)|;.*/g, ''),
+    after: after
+      .replace(TRAILING_MARKER_PATTERN, ' preferred')
+      .replace(/\((?!tercih [sne]|preferred\))[^()]*\)|;.*/g, ''),
   };
 }
 

@@ -13,13 +13,13 @@ function createGroupSchema<const Name extends string>(names: readonly Name[]): z
   return z.record(z.enum(names), wordStartPatternSchema);
 }
 
-/** Patterns over text from `foldTextPreservingOffsets`. All but the headings match only at the start of a word. */
+/** Patterns over text from `foldTextPreservingOffsets`. A heading matches at `lastIndex`, the others at any word start. */
 export const CUES = loadContent(
   'jobs/cues.yaml',
   z.object({
     headings: z.record(
       z.enum(SECTION_KINDS),
-      sourceSchema.transform((source) => new RegExp(source, 'g')),
+      sourceSchema.transform((source) => new RegExp(source, 'y')),
     ),
     clauses: createGroupSchema([
       'itemEnd',
@@ -33,12 +33,22 @@ export const CUES = loadContent(
       'hiring',
       'companyStatement',
       'companyDescription',
+      'examplesStart',
+      'examplesEnd',
       'studyFieldsEnd',
       'studyFieldsStart',
       'otherTeamBefore',
       'otherTeamAfter',
     ]),
-    conditions: createGroupSchema(['experience', 'military', 'licence', 'travel', 'residence']),
+    conditions: createGroupSchema([
+      'experience',
+      'military',
+      'licence',
+      'travel',
+      'residence',
+      'deferral',
+      'relocation',
+    ]),
     degrees: createGroupSchema(DEGREE_LEVELS),
     languageLevels: createGroupSchema(LANGUAGE_LEVELS),
     workModels: createGroupSchema(workModelSchema.options),
@@ -49,9 +59,19 @@ export const CUES = loadContent(
       'roleAfter',
       'notCompany',
       'leadIn',
+      'seniority',
+      'pageControl',
       'managerRole',
+      'individualRole',
       'internRole',
     ]),
-    cv: createGroupSchema(['unfinishedDegree', 'militaryDone', 'militaryPending', 'negation', 'restriction']),
+    cv: createGroupSchema([
+      'unfinishedDegree',
+      'militaryDone',
+      'militaryPending',
+      'negation',
+      'restriction',
+      'relocation',
+    ]),
   }),
 );

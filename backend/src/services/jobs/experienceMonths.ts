@@ -1,7 +1,6 @@
 import { groupCvEntries, type CvLine } from '@kerteriz/shared/cv';
-import { foldTextPreservingOffsets } from '@kerteriz/shared/text';
 import range from 'lodash/range.js';
-import { CUES } from './cues.ts';
+import { isInternRole } from './roles.ts';
 
 function getMonthIndex(date: Date): number {
   return date.getUTCFullYear() * 12 + date.getUTCMonth();
@@ -13,7 +12,7 @@ export function countExperienceMonths(lines: CvLine[], now: Date): number | unde
   if (entries.length === 0) return undefined;
 
   const monthIndexes = entries.flatMap(({ title, period }) => {
-    if (!period || CUES.names.internRole.test(foldTextPreservingOffsets(title?.text ?? ''))) return [];
+    if (!period || isInternRole(title?.text ?? '')) return [];
     const endIndex = Math.min(getMonthIndex(new Date(period.end ?? now)), getMonthIndex(now));
     return range(getMonthIndex(new Date(period.start)), endIndex + 1, 1);
   });

@@ -1,12 +1,12 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { CreateJobRequest, Job, JobDetail, JobKeyword } from '@kerteriz/shared/jobs';
-import { desc, getTableColumns } from 'drizzle-orm';
-import omit from 'lodash/omit.js';
+import { desc, getTableColumns, sql } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
+import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { getOnlyRow } from '../../db/connection.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { findLatestVersionRow } from '../cv-studio/versions.ts';
+import { loadCvLines } from '../coach/activeCv.ts';
 import { assertCanCreateRecord } from '../sync/recordLimit.ts';
 import { buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { analyzePosting } from './analyzePosting.ts';
@@ -16,17 +16,27 @@ import { createQuestions } from './questions.ts';
 import { createVerdict } from './verdict.ts';
 
 const MAX_JOB_COUNT = 2000;
+const SUMMARY_FIELDS = ['id', 'userId', 'company', 'role', 'sourceUrl', 'createdAt'] as const;
 
-type JobRow = typeof jobs.$inferSelect;
-export type MatchedJob = Job & { keywords: JobKeyword[] };
+export type JobRow = typeof jobs.$inferSelect;
+type MatchedJob = Job & { keywords: JobKeyword[] };
 
-async function loadCvLines(context: UserContext): Promise<CvLine[]> {
-  return (await findLatestVersionRow(context, null))?.lines ?? [];
-}
+const getListStatement = cachePerDatabase((db) =>
+  db
+    .select(pick(getTableColumns(jobs), [...SUMMARY_FIELDS, 'facts', 'keywords']))
+    .from(jobs)
+    .where(buildOwnerFilter({ user: { id: sql.placeholder('userId') } }, jobs))
+    .orderBy(desc(jobs.createdAt), jobs.id)
+    .prepare('list_job_summaries'),
+);
 
-function buildMatchedJob(row: Omit<JobRow, 'postingText'>, keywords: KeywordEvidence[], hasCv: boolean): MatchedJob {
+function buildMatchedJob(
+  row: Pick<JobRow, (typeof SUMMARY_FIELDS)[number] | 'facts'>,
+  keywords: KeywordEvidence[],
+  hasCv: boolean,
+): MatchedJob {
   return {
-    ...pick(row, ['id', 'userId', 'company', 'role', 'sourceUrl', 'createdAt']),
+    ...pick(row, SUMMARY_FIELDS),
     city: row.facts.city,
     workModel: row.facts.workModel,
     isScored: hasCv && keywords.length > 0,
@@ -57,23 +67,13 @@ function buildJobDetail({ user: { language }, getNow }: UserContext, row: JobRow
   };
 }
 
-/** Loads the active CV once, for matching any number of jobs. */
-export async function createJobMatcher(
-  context: UserContext,
-): Promise<(row: Omit<JobRow, 'postingText'>) => MatchedJob> {
-  const cvLines = await loadCvLines(context);
-  const findEvidence = createEvidenceFinder(cvLines);
-  return (row) => buildMatchedJob(row, findEvidence(row.keywords), cvLines.length > 0);
-}
-
 /** Returns the user's jobs, newest first, matched against the active CV. */
 export async function listJobs(context: UserContext): Promise<MatchedJob[]> {
-  const rows = await context.db
-    .select(omit(getTableColumns(jobs), 'postingText'))
-    .from(jobs)
-    .where(buildOwnerFilter(context, jobs))
-    .orderBy(desc(jobs.createdAt), jobs.id);
-  return rows.length === 0 ? [] : rows.map(await createJobMatcher(context));
+  const rows = await getListStatement(context.db).execute({ userId: context.user.id });
+  if (rows.length === 0) return [];
+  const cvLines = await loadCvLines(context);
+  const findEvidence = createEvidenceFinder(cvLines);
+  return rows.map((row) => buildMatchedJob(row, findEvidence(row.keywords), cvLines.length > 0));
 }
 
 /** Returns one job matched against the active CV, or throws `not_found`. */

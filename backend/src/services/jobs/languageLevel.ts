@@ -6,6 +6,22 @@ import { CUES } from './cues.ts';
 import { LANGUAGE_LEVELS, type LanguageLevel } from './postingAnalysis.ts';
 
 const MAX_LEVEL_DISTANCE = 50;
+const EXAM_SCORE_PATTERN = /\b(ielts|toefl|yds|yokdil)\D{1,12}(\d+(?:[.,]\d)?)/;
+/** `minScores` holds the lowest score of each level above `basic`. */
+const EXAM_SCALES: Record<string, { minScores: number[]; maxScore: number }> = {
+  ielts: { minScores: [4, 5.5, 7], maxScore: 9 },
+  toefl: { minScores: [42, 72, 95], maxScore: 120 },
+  yds: { minScores: [50, 70, 80], maxScore: 100 },
+  yokdil: { minScores: [50, 70, 80], maxScore: 100 },
+};
+
+function findExamLevel(foldedText: string): LanguageLevel | undefined {
+  const [, exam = '', scoreText = ''] = EXAM_SCORE_PATTERN.exec(foldedText) ?? [];
+  const scale = EXAM_SCALES[exam];
+  const score = Number(scoreText.replace(',', '.'));
+  if (!scale || score > scale.maxScore) return undefined;
+  return LANGUAGE_LEVELS[scale.minScores.filter((minScore) => score >= minScore).length];
+}
 
 /** In "C1 / Almanca A2" the first level belongs to the language that precedes it. */
 function findFirstLevel(foldedText = ''): LanguageLevel | undefined {
@@ -19,8 +35,8 @@ function findFirstLevel(foldedText = ''): LanguageLevel | undefined {
 /** Returns the level written right after a language ("İngilizce: C1") or before it ("iyi derecede İngilizce"). */
 export function findLanguageLevel(foldedText: string, { start, end }: KeywordMatch): LanguageLevel | undefined {
   const before = foldedText.slice(Math.max(0, start - MAX_LEVEL_DISTANCE), start).split(/[,;|·•)]/);
-  const after = foldedText.slice(end, end + MAX_LEVEL_DISTANCE).split(/[,;|·•)]| (?:ve|and|bilen) /);
-  return findFirstLevel(after[0]) ?? findFirstLevel(before.at(-1));
+  const [after = ''] = foldedText.slice(end, end + MAX_LEVEL_DISTANCE).split(/,(?!\d)|[;|·•)]| (?:ve|and|bilen) /);
+  return findFirstLevel(after) ?? findExamLevel(after) ?? findFirstLevel(before.at(-1));
 }
 
 /** Returns the level of each mention of a language in a CV. Europass and tables put it on the next line. */

@@ -26,10 +26,11 @@ export type Requirement =
   | { kind: 'experience'; minYears: number }
   | { kind: 'degree'; level: DegreeLevel }
   | { kind: 'language'; keywordId: string; level: LanguageLevel }
-  | { kind: 'military' }
+  /** `minDeferralYears` is set when the posting accepts deferred service, and is 0 when it names no period. */
+  | { kind: 'military'; minDeferralYears?: number }
   | { kind: 'licence'; licenceClass: string | null }
   | { kind: 'travel' }
-  | { kind: 'residence'; provinces: Province[] };
+  | { kind: 'residence'; provinces: Province[]; acceptsRelocation?: boolean };
 
 export type PostingCondition = Requirement & { isPreferred: boolean };
 

@@ -11,24 +11,34 @@ import { findProvinces } from './provinces.ts';
 const NUMBER_WORDS =
   'bir iki uc dort bes alti yedi sekiz dokuz on one two three four five six seven eight nine ten'.split(' ');
 const YEARS_PATTERN = new RegExp(
-  `(?<!\\w|\\d[.,])(\\d{1,2}|${NUMBER_WORDS.join('|')})(?: ?(?:[-–/]|to|ila|ile|,? ?(?:maksimum|maximum|en fazla)) ?\\d{1,2})?(?: ?\\(\\w{1,5}\\))?\\)? ?\\+? ?(?:yil(?!diz)|sene|year)`,
+  `(?<!\\w|\\d[.,])(\\d{1,2}|${NUMBER_WORDS.join('|')})(?: ?(?:[-–/]|to|ila|ile|,? ?(?:maksimum|maximum|en fazla)) ?\\d{1,2})?(?: ?\\(\\w{1,5}\\))?\\)? ?[+-]? ?(?:yil(?!diz)|sene|year)[a-z]*`,
+  'g',
 );
+/** These words make a number of years the length of a degree or a deferral, or an age. */
+const OTHER_DURATION_PATTERN =
+  /^\)? (?:(?:bir|ilgili|sureyle) )?(?:universite|fakulte|bolum|(?:on ?)?lisans|myo|meslek yuksek|yuksek ?okul|tecil|degree|universit|old\b|of age)/;
 const UPPER_LIMIT_PATTERN = /(?:en (?:fazla|cok)|ma(?:ks|x)(?:imum|\.)?|up to) (?:of )?$/;
 // A larger figure describes the company's history, not the candidate.
 const MAX_REQUIRED_YEARS = 15;
-const DEGREE_CONTEXT_PATTERN = /mezun|derecesi|egitim seviyesi|diploma|degree|graduate|bachelor/;
+const DEGREE_CONTEXT_PATTERN = /mezun|derecesi|egitim seviyesi|diploma|degree|graduate|bachelor|\bb\.?sc\b/;
+const PERSONAL_KINDS = ['military', 'licence', 'travel', 'residence'] as const;
 
 function createConditions(clause: Clause, offset: number, requirement: Requirement): PostingCondition[] {
-  return offset < 0 || isWaivedAt(clause, offset)
-    ? []
-    : [{ ...requirement, isPreferred: isPreferredAt(clause, offset) }];
+  return isWaivedAt(clause, offset) ? [] : [{ ...requirement, isPreferred: isPreferredAt(clause, offset) }];
+}
+
+function parseYears([, number = '']: RegExpExecArray): number {
+  return NUMBER_WORDS.includes(number) ? (NUMBER_WORDS.indexOf(number) % 10) + 1 : Number(number);
 }
 
 function findExperience(clause: Clause): PostingCondition[] {
   const { foldedText } = clause;
-  const match = CUES.conditions.experience.test(foldedText) ? YEARS_PATTERN.exec(foldedText) : null;
-  if (!match?.[1] || UPPER_LIMIT_PATTERN.test(foldedText.slice(0, match.index))) return [];
-  const minYears = NUMBER_WORDS.includes(match[1]) ? (NUMBER_WORDS.indexOf(match[1]) % 10) + 1 : Number(match[1]);
+  if (!CUES.conditions.experience.test(foldedText)) return [];
+  const match = foldedText
+    .matchAll(YEARS_PATTERN)
+    .find(({ 0: years, index }) => !OTHER_DURATION_PATTERN.test(foldedText.slice(index + years.length)));
+  if (!match || UPPER_LIMIT_PATTERN.test(foldedText.slice(0, match.index))) return [];
+  const minYears = parseYears(match);
   if (minYears < 1 || minYears > MAX_REQUIRED_YEARS) return [];
   // In "tercihen üretim sektöründe en az 3 yıl" the sector is preferred and the years are required.
   const isPreferred = clause.section === 'preferred' || /tercihen (?:en az )?$/.test(foldedText.slice(0, match.index));
@@ -54,14 +64,27 @@ function findLanguages(clause: Clause): PostingCondition[] {
   });
 }
 
+function readPersonalRequirement(kind: (typeof PERSONAL_KINDS)[number], { text, foldedText }: Clause): Requirement {
+  switch (kind) {
+    case 'military': {
+      const statement = foldedText.slice(foldedText.search(CUES.conditions.military));
+      if (!CUES.conditions.deferral.test(statement)) return { kind };
+      const [years] = statement.matchAll(YEARS_PATTERN);
+      return { kind, minDeferralYears: years ? parseYears(years) : 0 };
+    }
+    case 'licence':
+      return { kind, licenceClass: findLicenceClass(foldedText) };
+    case 'travel':
+      return { kind };
+    case 'residence':
+      return { kind, provinces: findProvinces(text), acceptsRelocation: CUES.conditions.relocation.test(foldedText) };
+  }
+}
+
 function findPersonalConditions(clause: Clause): PostingCondition[] {
-  const { text, foldedText } = clause;
-  return (['military', 'licence', 'travel', 'residence'] as const).flatMap((kind) => {
-    const offset = foldedText.search(CUES.conditions[kind]);
-    if (offset < 0) return [];
-    if (kind === 'licence')
-      return createConditions(clause, offset, { kind, licenceClass: findLicenceClass(foldedText) });
-    return createConditions(clause, offset, kind === 'residence' ? { kind, provinces: findProvinces(text) } : { kind });
+  return PERSONAL_KINDS.flatMap((kind) => {
+    const offset = clause.foldedText.search(CUES.conditions[kind]);
+    return offset < 0 ? [] : createConditions(clause, offset, readPersonalRequirement(kind, clause));
   });
 }
 

@@ -55,17 +55,28 @@ function getPostingTerm(clause: Clause, { keyword, name, start, end }: KeywordMa
   return isRespelled && keepsSpelling ? writtenText : term;
 }
 
+/** Returns true for "Lojistik" in the company name "Ege Lojistik". */
+function isInCompanyName({ foldedText }: Clause, { start, end }: Mention, foldedCompany: string): boolean {
+  const index = foldedText.lastIndexOf(foldedCompany, start);
+  return index >= 0 && index + foldedCompany.length >= end;
+}
+
 function findMentions(clause: Clause, language: Language): Mention[] {
   const matches = findKeywordsAndParaphrases(clause.text);
   const listedMentions = matches
     .filter((match) => isAskedFor(clause, match))
-    .map((match) => ({ ...match, id: match.keyword.id, term: getPostingTerm(clause, match, language) }));
+    .map((match) => ({
+      start: match.start,
+      end: match.end,
+      id: match.keyword.id,
+      term: getPostingTerm(clause, match, language),
+    }));
   const unlistedMentions = findUnlistedTools(clause.text, matches).map((name) => ({ id: null, ...name }));
   return sortBy([...listedMentions, ...unlistedMentions], 'start').filter(({ start }) => !isWaivedAt(clause, start));
 }
 
-function findOccurrences(clause: Clause, language: Language): PostingKeyword[] {
-  const mentions = findMentions(clause, language);
+function findOccurrences(clause: Clause, language: Language, foldedCompany: string): PostingKeyword[] {
+  const mentions = findMentions(clause, language).filter((mention) => !isInCompanyName(clause, mention, foldedCompany));
   const alternativeIdsByMention = new Map(
     findAlternativeLists(clause.foldedText, mentions).flatMap((list) =>
       list.map((mention) => [mention, list.flatMap(({ id }) => (id && id !== mention.id ? id : []))]),
@@ -84,10 +95,11 @@ function isLabel({ id, term }: PostingKeyword): boolean {
 }
 
 /** Returns each keyword once, with its highest importance, most important first. */
-export function extractPostingKeywords(clauses: Clause[]): PostingKeyword[] {
+export function extractPostingKeywords(clauses: Clause[], company: string): PostingKeyword[] {
+  const foldedCompany = foldText(company);
   const language = detectLanguage(clauses.map(({ text }) => text).join(' '));
   const occurrences = sortBy(
-    clauses.flatMap((clause) => findOccurrences(clause, language)),
+    clauses.flatMap((clause) => findOccurrences(clause, language, foldedCompany)),
     ({ importance }) => KEYWORD_IMPORTANCES.indexOf(importance),
   );
   const groups = Map.groupBy(occurrences, ({ id, term }) => id ?? foldText(term));

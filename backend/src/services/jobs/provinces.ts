@@ -1,14 +1,23 @@
-import { findProvince, type Province } from '@kerteriz/shared/career';
+import { findProvince, PROVINCES, type Province } from '@kerteriz/shared/career';
+import { foldText, foldTextPreservingOffsets } from '@kerteriz/shared/text';
 import uniq from 'lodash/uniq.js';
 
-// A capital or an apostrophe marks a name, so "ordu" and "ağrı" stay everyday words.
-const NAME_PATTERN = /\p{Lu}(?:\p{Ll}+|\p{Lu}+)|(?<!\p{L})\p{Ll}+(?=['’])/gu;
-const LOCATIVE_PATTERN = /[dt][ae]$/;
+const PROVINCE_PATTERN = new RegExp(`(${PROVINCES.map(foldText).join('|')})(?:[dt][ae])?`, 'g');
+/** These names are also common words, so they count only with a capital or before an apostrophe. */
+const AMBIGUOUS_NAMES = new Set(['agri', 'aydin', 'batman', 'bolu', 'kars', 'mus', 'ordu', 'tokat', 'usak', 'van']);
+
+/** Where line breaks were lost, a capital after a lower-case letter also starts a word. */
+function isWordBoundary(text: string, offset: number): boolean {
+  return !/\p{L}\p{Ll}|\p{Lu}\p{Lu}/u.test(text.charAt(offset - 1) + text.charAt(offset));
+}
 
 export function findProvinces(text: string): Province[] {
-  return uniq(
-    (text.match(NAME_PATTERN) ?? []).flatMap(
-      (word) => findProvince(word) ?? findProvince(word.replace(LOCATIVE_PATTERN, '')) ?? [],
-    ),
+  const provinces = [...foldTextPreservingOffsets(text).matchAll(PROVINCE_PATTERN)].flatMap(
+    ({ 0: word, 1: name = '', index: start }) => {
+      const end = start + word.length;
+      const isName = !AMBIGUOUS_NAMES.has(name) || /^\p{Lu}|['’]$/u.test(text.slice(start, end + 1));
+      return isName && isWordBoundary(text, start) && isWordBoundary(text, end) ? (findProvince(name) ?? []) : [];
+    },
   );
+  return uniq(provinces);
 }

@@ -1,13 +1,13 @@
 import type { JobCondition } from '@kerteriz/shared/jobs';
 import type { Language } from '@kerteriz/shared/locale';
-import { foldText } from '@kerteriz/shared/text';
 import compact from 'lodash/compact.js';
 import { JOB_QUESTION_MESSAGES, type JobQuestionMessages } from '../../locales/jobQuestions.ts';
-import { getKeyword } from '../keywords/index.ts';
-import { CUES } from './cues.ts';
-import { formatInlineTerm } from './inlineTerm.ts';
-import type { KeywordEvidence } from './keywordMatch.ts';
+import { getKeyword, type KeywordCategory } from '../keywords/index.ts';
+import { listUnmetConditions } from './checkConditions.ts';
+import { formatInlineTerm, formatTermGroups } from './inlineTerms.ts';
+import { isGeneralSkill, listGaps, type KeywordEvidence } from './keywordMatch.ts';
 import type { PostingFacts } from './postingAnalysis.ts';
+import { isInternRole, isManagerRole } from './roles.ts';
 
 const MAX_QUESTION_COUNT = 5;
 
@@ -19,14 +19,14 @@ interface QuestionInput {
   conditions: JobCondition[];
 }
 
-function listTermsQuestions(
+function listContractQuestions(
   { company, role, facts: { topics } }: QuestionInput,
   messages: JobQuestionMessages,
 ): string[] {
   return compact([
     topics.pay ? messages.statedPay(topics.pay) : messages.omittedPay,
     !company && topics.agency && messages.hiddenEmployer,
-    CUES.names.internRole.test(foldText(role)) && messages.internship,
+    isInternRole(role) && messages.internship,
     topics.fixedTerm && messages.fixedTerm(topics.fixedTerm),
     topics.longHours && messages.longHours(topics.longHours),
     topics.shifts && messages.shifts,
@@ -34,27 +34,36 @@ function listTermsQuestions(
   ]);
 }
 
-function listFitQuestions({ keywords, conditions }: QuestionInput, messages: JobQuestionMessages): string[] {
-  const unmet = conditions.find(({ status, isPreferred }) => status === 'unmet' && !isPreferred);
-  const missingTool = keywords.find(
-    ({ id, importance, line }) =>
-      !line && importance === 'required' && id !== 'ms-office' && getKeyword(id ?? '')?.category === 'tool',
+function hasCategory({ id }: KeywordEvidence, category: KeywordCategory): boolean {
+  return getKeyword(id ?? '')?.category === category;
+}
+
+function listFitQuestions({ keywords, conditions }: QuestionInput, language: Language): string[] {
+  const messages = JOB_QUESTION_MESSAGES[language];
+  const [unmet] = listUnmetConditions(conditions);
+  const toolGap = listGaps(keywords).find(
+    ([keyword]) => keyword.importance === 'required' && hasCategory(keyword, 'tool') && !isGeneralSkill(keyword),
   );
   return compact([
     unmet && messages.unmetCondition(unmet.label),
-    missingTool && messages.missingTool(missingTool.term),
+    toolGap && messages.missingTool(formatTermGroups([toolGap], language)),
   ]);
 }
 
-function listWorkQuestions({ role, facts, keywords }: QuestionInput, language: Language): string[] {
+function listWorkQuestions({ role, facts, keywords, conditions }: QuestionInput, language: Language): string[] {
   const messages = JOB_QUESTION_MESSAGES[language];
-  const { topics, workModel, conditions } = facts;
-  const foreignLanguage = keywords.find(({ id }) => getKeyword(id ?? '')?.category === 'language');
+  const { topics, workModel } = facts;
+  const [firstArea, secondArea] = keywords
+    .filter((keyword) => hasCategory(keyword, 'skill') && ['required', 'duty'].includes(keyword.importance))
+    .map((keyword) => formatInlineTerm(keyword, language));
+  const hasLanguageQuestion = listUnmetConditions(conditions)[0]?.kind === 'language';
+  const foreignLanguage = !hasLanguageQuestion && keywords.find((keyword) => hasCategory(keyword, 'language'));
   return compact([
-    CUES.names.managerRole.test(foldText(role)) ? messages.managerTitle(role) : topics.teamLead && messages.teamSize,
+    isManagerRole(role) ? messages.managerTitle(role) : topics.teamLead && messages.teamSize,
     workModel === 'hybrid' && !topics.officeDays && messages.officeDays,
     workModel === 'remote' && messages.remoteWork,
     conditions.some(({ kind }) => kind === 'travel') && messages.travel,
+    firstArea && secondArea && messages.workloadSplit(firstArea, secondArea),
     foreignLanguage && messages.languageUse(formatInlineTerm(foreignLanguage, language)),
     !workModel && !topics.shifts && messages.omittedWorkModel,
     !topics.benefits && messages.omittedBenefits,
@@ -66,8 +75,8 @@ function listWorkQuestions({ role, facts, keywords }: QuestionInput, language: L
 export function createQuestions(input: QuestionInput, language: Language): string[] {
   const messages = JOB_QUESTION_MESSAGES[language];
   return [
-    ...listTermsQuestions(input, messages),
-    ...listFitQuestions(input, messages),
+    ...listContractQuestions(input, messages),
+    ...listFitQuestions(input, language),
     ...listWorkQuestions(input, language),
     messages.vacancyReason,
     messages.successMeasure,

@@ -1,5 +1,4 @@
 import { foldTextPreservingOffsets } from '@kerteriz/shared/text';
-import sortBy from 'lodash/sortBy.js';
 import { CUES, SECTION_KINDS, type SectionKind } from './cues.ts';
 
 export interface Section {
@@ -13,8 +12,11 @@ interface Heading {
   end: number;
 }
 
-/** Line breaks are often lost, so a heading is a capitalized phrase that no sentence continues. */
+const HEADING_START_PATTERN = /[A-ZÇİÖŞÜ]|^./gm;
+
+/** Line breaks are often lost, so a heading is a whole line or a capitalized phrase that no sentence continues. */
 function isHeading(text: string, { start, end }: Heading): boolean {
+  if ((start === 0 || text[start - 1] === '\n') && /^:?\n/.test(text.slice(end, end + 2))) return true;
   return (
     /\p{Lu}/u.test(text.charAt(start)) &&
     !/(?:&|\band|\bve) $/.test(text.slice(Math.max(0, start - 5), start)) &&
@@ -22,18 +24,24 @@ function isHeading(text: string, { start, end }: Heading): boolean {
   );
 }
 
+function matchHeading(text: string, foldedText: string, start: number): Heading | undefined {
+  for (const kind of SECTION_KINDS) {
+    const pattern = CUES.headings[kind];
+    pattern.lastIndex = start;
+    const heading = pattern.test(foldedText) && { kind, start, end: pattern.lastIndex };
+    if (heading && isHeading(text, heading)) return heading;
+  }
+  return undefined;
+}
+
 function findHeadings(text: string): Heading[] {
   const foldedText = foldTextPreservingOffsets(text);
-  const candidates = SECTION_KINDS.flatMap((kind) =>
-    [...foldedText.matchAll(CUES.headings[kind])].map(({ 0: phrase, index }) => ({
-      kind,
-      start: index,
-      end: index + phrase.length,
-    })),
-  );
-  return sortBy(candidates, 'start')
-    .filter((heading) => isHeading(text, heading))
-    .filter((heading, index, headings) => heading.start >= (headings[index - 1]?.end ?? 0));
+  const headings: Heading[] = [];
+  for (const { index } of text.matchAll(HEADING_START_PATTERN)) {
+    const heading = index >= (headings.at(-1)?.end ?? 0) && matchHeading(text, foldedText, index);
+    if (heading) headings.push(heading);
+  }
+  return headings;
 }
 
 /** Splits a posting at its headings, and drops the job site's footer with everything after it. */

@@ -12,7 +12,7 @@ interface NameMatch {
 
 const CONTEXT_LENGTH = 24;
 const COMMON_WORDS = new Set(loadContent('jobs/common-words.yaml', z.string()).split(/\s+/));
-const NAME_PATTERN = /(?<![\p{L}\d.'’-])[A-Z][A-Za-z\d]{2,19}(?:\.js| \d{3,5})?(?![\p{L}\d-])/gu;
+const NAME_PATTERN = /[A-Z](?<![\p{L}\d.'’-].)[A-Za-z\d]{2,19}(?:\.js| \d{3,5})?(?![\p{L}\d-])/gu;
 const LIST_SEPARATOR_PATTERN = /^(?: ?[,/] ?|,? (?:ve|veya|ya da|and|or) )$/;
 const ITEM_END_PATTERN = /^(?:\.?$| ?[,/)]| (?:ve|veya|ya da|vb|gibi|and|or|etc|is|bil\S+|deneyim\S*|kullan\S+)\b)/;
 const TOOL_LEAD_IN_PATTERN =
@@ -25,14 +25,11 @@ function isKnownTool(item: ListItem): boolean {
   return 'keyword' in item && ['tool', 'standard', 'certificate'].includes(item.keyword.category);
 }
 
-/** Returns the known matches and the capitalized names outside them, in order. */
-function findListItems(text: string, knownMatches: KeywordMatch[]): ListItem[] {
-  const isCovered = new Uint8Array(text.length);
-  for (const { start, end } of knownMatches) isCovered.fill(1, start, end);
-  const names = [...text.matchAll(NAME_PATTERN)]
+/** Returns the capitalized names that overlap none of `knownMatches`. */
+function findUnknownNames(text: string, knownMatches: KeywordMatch[]): NameMatch[] {
+  return [...text.matchAll(NAME_PATTERN)]
     .map(({ 0: term, index }) => ({ term, start: index, end: index + term.length }))
-    .filter(({ start, end }) => !isCovered.subarray(start, end).includes(1));
-  return sortBy([...knownMatches, ...names], 'start');
+    .filter(({ start, end }) => !knownMatches.some((match) => match.start < end && start < match.end));
 }
 
 function groupIntoLists(text: string, items: ListItem[]): ListItem[][] {
@@ -53,7 +50,10 @@ function canStartList(precedingText: string, { term }: NameMatch): boolean {
 /** Returns the names in `text` that the taxonomy lacks but that stand in a list of tools or before "programı". */
 export function findUnlistedTools(text: string, knownMatches: KeywordMatch[]): NameMatch[] {
   if (!/\p{Ll}/u.test(text)) return [];
-  return groupIntoLists(text, findListItems(text, knownMatches)).flatMap((list) => {
+  const names = findUnknownNames(text, knownMatches);
+  if (names.length === 0) return [];
+
+  return groupIntoLists(text, sortBy([...knownMatches, ...names], 'start')).flatMap((list) => {
     const listStart = list[0]?.start ?? 0;
     const precedingText = text.slice(Math.max(0, listStart - CONTEXT_LENGTH), listStart);
     const hasLeadIn = TOOL_LEAD_IN_PATTERN.test(precedingText);

@@ -1,17 +1,19 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { JobCondition, JobVerdict } from '@kerteriz/shared/jobs';
-import { formatList, type Language } from '@kerteriz/shared/locale';
+import type { Language } from '@kerteriz/shared/locale';
 import { truncateText } from '@kerteriz/shared/text';
+import chunk from 'lodash/chunk.js';
+import sortBy from 'lodash/sortBy.js';
 import { JOB_VERDICT_MESSAGES } from '../../locales/jobVerdicts.ts';
-import { getImpliedKeywordIds, getKeyword } from '../keywords/index.ts';
-import { formatInlineTerm } from './inlineTerm.ts';
-import { calculateMatchScore, type KeywordEvidence } from './keywordMatch.ts';
+import { getKeyword } from '../keywords/index.ts';
+import { listUnmetConditions } from './checkConditions.ts';
+import { formatTermGroups, MAX_NAMED_TERM_COUNT } from './inlineTerms.ts';
+import { calculateMatchScore, isGeneralSkill, listGaps, type KeywordEvidence } from './keywordMatch.ts';
 
 const MIN_APPLY_SCORE = 80;
 const MIN_TAILOR_SCORE = 35;
 /** With a required condition unmet or every required skill missing, only a match this strong is worth an application. */
 const MIN_EXCEPTION_SCORE = 60;
-const MAX_NAMED_KEYWORD_COUNT = 3;
 const MAX_QUOTE_LENGTH = 70;
 
 interface VerdictInput {
@@ -21,22 +23,25 @@ interface VerdictInput {
   language: Language;
 }
 
-function formatTerms(keywords: KeywordEvidence[], language: Language): string {
-  const terms = keywords.slice(0, MAX_NAMED_KEYWORD_COUNT).map((keyword) => formatInlineTerm(keyword, language));
-  return formatList(terms, language);
-}
-
-/** Nearly every posting asks for a language and Office, so those alone say nothing about fit. */
 function matchesOnlyGeneralSkills(keywords: KeywordEvidence[]): boolean {
-  const specificKeywords = keywords.filter(
-    ({ id }) => !id || (getKeyword(id)?.category !== 'language' && !getImpliedKeywordIds(id).includes('ms-office')),
-  );
-  return specificKeywords.length > 1 && specificKeywords.every(({ line }) => !line);
+  const specificKeywords = keywords.filter((keyword) => !isGeneralSkill(keyword));
+  return listGaps(specificKeywords).length > 1 && specificKeywords.every(({ line }) => !line);
 }
 
-function isOnlyListed({ id, line }: KeywordEvidence): boolean {
-  const category = getKeyword(id ?? '')?.category;
-  return line?.section === 'skills' && category !== 'language' && category !== 'certificate';
+/** Returns true when the keywords alone are a reason not to apply. */
+export function isPoorMatch(keywords: KeywordEvidence[]): boolean {
+  const score = calculateMatchScore(keywords);
+  const required = keywords.filter(({ importance }) => importance === 'required');
+  return (
+    score < MIN_TAILOR_SCORE ||
+    matchesOnlyGeneralSkills(keywords) ||
+    (score < MIN_EXCEPTION_SCORE && matchesOnlyGeneralSkills(required))
+  );
+}
+
+function isOnlyListed(keyword: KeywordEvidence): boolean {
+  const isCertificate = getKeyword(keyword.id ?? '')?.category === 'certificate';
+  return keyword.line?.section === 'skills' && !isGeneralSkill(keyword) && !isCertificate;
 }
 
 /** Returns the most useful change to a CV that lacks no required keyword. */
@@ -44,24 +49,19 @@ function suggestImprovement({ keywords, conditions, cvLines, language }: Verdict
   const { fixes } = JOB_VERDICT_MESSAGES[language];
   // Military service applies only to men, and a CV does not say who is one.
   const unstated = conditions.find(
-    ({ kind, status, isPreferred }) =>
-      status === 'not_stated' && !isPreferred && kind !== 'military' && kind !== 'residence',
+    ({ kind, status, isPreferred }) => status === 'not_stated' && !isPreferred && kind !== 'military',
   );
   if (unstated) return fixes.stateCondition(unstated.label);
 
   const listedKeyword = keywords.find(isOnlyListed);
   if (listedKeyword) return fixes.proveKeyword(listedKeyword.term);
 
-  const bullet = keywords.find(({ line }) => line?.kind === 'bullet')?.line;
+  const matched = sortBy(keywords, isGeneralSkill).filter(({ line }) => line);
+  const bullet = matched.find(({ line }) => line?.kind === 'bullet' && line.entryId)?.line;
   const firstBullet = cvLines.find(({ kind, entryId }) => kind === 'bullet' && entryId === bullet?.entryId);
   if (bullet && bullet !== firstBullet)
     return fixes.moveBullet(truncateText(bullet.text.replace(/\.$/, ''), MAX_QUOTE_LENGTH));
-  return fixes.openLetter(
-    formatTerms(
-      keywords.filter(({ line }) => line),
-      language,
-    ),
-  );
+  return fixes.openLetter(formatTermGroups(chunk(matched, 1), language));
 }
 
 /** Decides whether to apply, and names the one thing to do about it. */
@@ -69,40 +69,38 @@ export function createVerdict(input: VerdictInput): JobVerdict {
   const { conditions, cvLines, language } = input;
   const keywords = input.keywords.filter(({ importance }) => importance !== 'alternative');
   const { texts, fixes } = JOB_VERDICT_MESSAGES[language];
-  if (keywords.length === 0) return { decision: 'undecided', text: texts.noKeywords, fix: fixes.pasteWholePosting };
-  if (cvLines.length === 0)
-    return { decision: 'undecided', text: texts.noCv(formatTerms(keywords, language)), fix: fixes.addCv };
+  const [unmet, secondUnmet] = listUnmetConditions(conditions);
+  if (keywords.length === 0) {
+    const fix = conditions.length > 0 ? fixes.compareConditions : fixes.pasteWholePosting;
+    return { decision: 'undecided', text: texts.noKeywords, fix };
+  }
+
+  const gaps = listGaps(keywords);
+  const gapTerms = formatTermGroups(gaps, language);
+  if (cvLines.length === 0) return { decision: 'undecided', text: texts.noCv(gapTerms), fix: fixes.addCv };
 
   const score = calculateMatchScore(keywords);
-  const missing = keywords.filter(({ line }) => !line);
-  const missingRequired = missing.filter(({ importance }) => importance === 'required');
-  const [unmet, secondUnmet] = conditions.filter(({ status, isPreferred }) => status === 'unmet' && !isPreferred);
-
-  const required = keywords.filter(({ importance }) => importance === 'required');
-  const lacksCoreSkills =
-    matchesOnlyGeneralSkills(keywords) || (score < MIN_EXCEPTION_SCORE && matchesOnlyGeneralSkills(required));
-
-  if (score < MIN_TAILOR_SCORE || lacksCoreSkills) {
-    const text = texts.lowMatch(keywords.length - missing.length, keywords.length);
-    return { decision: 'skip', text, fix: fixes.addOrMoveOn(formatTerms(missing, language)) };
+  const matchedCount = keywords.filter(({ line }) => line).length;
+  if (isPoorMatch(keywords)) {
+    const text = score < MIN_TAILOR_SCORE ? texts.lowMatch(matchedCount, keywords.length) : texts.noCoreSkills;
+    return { decision: 'skip', text, fix: fixes.addOrMoveOn(gapTerms) };
   }
   if (unmet) {
     return score < MIN_EXCEPTION_SCORE || secondUnmet
       ? { decision: 'skip', text: texts.blockingCondition(unmet), fix: fixes.correctOrMoveOn }
       : { decision: 'tailor', text: texts.riskyCondition(unmet), fix: fixes.askAboutCondition };
   }
-  if (missingRequired.length > 0) {
-    return {
-      decision: 'tailor',
-      text: texts.missingRequired(formatTerms(missingRequired, language)),
-      fix: fixes.addIfTrue,
-    };
+
+  const requiredGaps = gaps.filter(([{ importance }]) => importance === 'required');
+  if (requiredGaps.length > 0) {
+    const terms = formatTermGroups(requiredGaps, language);
+    const text =
+      requiredGaps.length > MAX_NAMED_TERM_COUNT
+        ? texts.manyMissing(terms, requiredGaps.length)
+        : texts.missingRequired(terms);
+    return { decision: 'tailor', text, fix: fixes.addIfTrue };
   }
   return score < MIN_APPLY_SCORE
-    ? { decision: 'tailor', text: texts.missingOptional(formatTerms(missing, language)), fix: fixes.addIfTrue }
-    : {
-        decision: 'apply',
-        text: texts.strongMatch(keywords.length - missing.length, keywords.length),
-        fix: suggestImprovement(input),
-      };
+    ? { decision: 'tailor', text: texts.missingOptional(gapTerms), fix: fixes.addIfTrue }
+    : { decision: 'apply', text: texts.strongMatch(matchedCount, keywords.length), fix: suggestImprovement(input) };
 }

@@ -7,8 +7,9 @@ import {
   type OnboardingProfile,
 } from '@kerteriz/shared/onboarding';
 import { isSameBandQuery } from '@kerteriz/shared/pay';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
+import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { onboardingProfiles } from '../../db/schema/onboarding.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { addLogEntry } from '../logbook/logEntries.ts';
@@ -20,8 +21,16 @@ import { getPersonas } from './persona.ts';
 type ProfileRow = typeof onboardingProfiles.$inferSelect;
 type BandState = Pick<ProfileRow, 'bandQuery' | 'recalculationMonth' | 'recalculationCount'>;
 
+const getProfileStatement = cachePerDatabase((db) =>
+  db
+    .select()
+    .from(onboardingProfiles)
+    .where(eq(onboardingProfiles.userId, sql.placeholder('userId')))
+    .prepare('get_onboarding_profile'),
+);
+
 async function findProfileRow({ db, user }: UserContext): Promise<ProfileRow | undefined> {
-  const [row] = await db.select().from(onboardingProfiles).where(eq(onboardingProfiles.userId, user.id));
+  const [row] = await getProfileStatement(db).execute({ userId: user.id });
   return row;
 }
 
@@ -64,6 +73,11 @@ async function logPersonaChange(
     title: `${previousTitle} → ${nextTitle}`,
     date: getIstanbulDate(context.getNow()),
   });
+}
+
+/** Returns the answers without calculating the pay band. */
+export function findOnboardingAnswers(context: UserContext): Promise<OnboardingAnswers | undefined> {
+  return findProfileRow(context);
 }
 
 export async function findOnboardingProfile(context: UserContext): Promise<OnboardingProfile | undefined> {

@@ -1,13 +1,14 @@
 import { LINKEDIN_LIMITS, type ProfileSection } from '@kerteriz/shared/profile-audit';
 import { foldText, splitWords } from '@kerteriz/shared/text';
-import { rankSkills, type CareerFacts } from '../coach/careerFacts.ts';
+import type { CareerFacts } from '../coach/careerFacts.ts';
+import { isFirstPerson } from '../coach/firstPerson.ts';
 import { isQuantified } from '../cv-studio/scoring/quantification.ts';
 import { hasContactInvitation, hasRoleNoun, type TextFeatures } from './textFeatures.ts';
 
 /** Returns the share of a check's points that the text earns; values outside 0 to 1 are clamped. */
 type Measure = (features: TextFeatures, facts: CareerFacts) => number | boolean;
 
-/** LinkedIn folds the About section after about this many characters. */
+/** LinkedIn truncates the About section after about this many characters. */
 const OPENING_LENGTH = 250;
 const MAX_HEADLINE_SKILL_COUNT = 6;
 const MAX_PARAGRAPH_LENGTH = 600;
@@ -17,11 +18,15 @@ function includesAny(text: string, names: (string | undefined)[]): boolean {
 }
 
 function namesRole(text: string, { position, education }: CareerFacts): boolean {
-  return hasRoleNoun(text) || includesAny(text, [(position ?? education)?.title]);
+  return hasRoleNoun(text) || includesAny(text, [position?.title, education?.title]);
 }
 
-function countOwnWords({ ownSentences }: TextFeatures): number {
-  return new Set(splitWords(foldText(ownSentences.join(' ')))).size;
+function countDistinctWords({ substantiveSentences }: TextFeatures): number {
+  return new Set(substantiveSentences.flatMap(({ text }) => splitWords(foldText(text)))).size;
+}
+
+function hasFirstPersonSentence({ substantiveSentences }: TextFeatures, { language }: CareerFacts): boolean {
+  return substantiveSentences.some(({ text }) => isFirstPerson(text, language));
 }
 
 export const MEASURES = {
@@ -29,26 +34,27 @@ export const MEASURES = {
   searchTerms: ({ skills }) => skills.length / 3,
   proof: ({ text }, { position, education }) =>
     isQuantified(text) ||
-    /(?: at |@ ?)\p{Lu}/u.test(text) ||
+    /(?: at |@ ?)\p{Lu}| şirketinde /u.test(text) ||
     includesAny(
       text,
       [position, education].map((entry) => entry?.organization?.split(' ', 2).join(' ')),
     ),
   brevity: ({ text, skills }) => text.length <= LINKEDIN_LIMITS.headline && skills.length <= MAX_HEADLINE_SKILL_COUNT,
-  cliches: ({ cliches }) => cliches.length === 0,
+  cliches: ({ sentences }) => sentences.every(({ cliches }) => cliches.length === 0),
   opening: ({ text }, facts) => namesRole(text.slice(0, OPENING_LENGTH), facts),
-  results: ({ quantifiedSentenceCount }) => quantifiedSentenceCount / 3,
+  results: ({ resultCount }) => resultCount / 3,
   expertise: ({ skills }) => skills.length / 4,
-  depth: (features) => countOwnWords(features) / 40,
-  voice: ({ isFirstPerson }) => isFirstPerson,
+  depth: (features) => countDistinctWords(features) / 40,
+  voice: hasFirstPersonSentence,
   layout: ({ text }) =>
     text.length <= LINKEDIN_LIMITS.about && text.split('\n').every(({ length }) => length <= MAX_PARAGRAPH_LENGTH),
   invitation: ({ text }) => hasContactInvitation(text),
-  ownWords: (features) => countOwnWords(features) / 35,
-  topic: ({ ownSentences }) => rankSkills(ownSentences).length / 2,
-  example: ({ quantifiedSentenceCount, isFirstPerson }) =>
-    (Number(quantifiedSentenceCount > 0) * 2 + Number(isFirstPerson)) / 3,
-  conversation: ({ ownSentences }) => ownSentences.some((sentence) => sentence.includes('?')),
+  ownWords: (features) => countDistinctWords(features) / 35,
+  topic: ({ substantiveSentences }) =>
+    new Set(substantiveSentences.flatMap(({ skills }) => skills.map(({ id }) => id))).size / 2,
+  example: (features, facts) =>
+    (Number(features.resultCount > 0) * 2 + Number(hasFirstPersonSentence(features, facts))) / 3,
+  conversation: ({ substantiveSentences }) => substantiveSentences.some(({ text }) => text.includes('?')),
 } satisfies Record<string, Measure>;
 
 export type CheckName = keyof typeof MEASURES;

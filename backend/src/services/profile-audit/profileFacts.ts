@@ -1,27 +1,41 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { Language } from '@kerteriz/shared/locale';
-import type { ProfileTexts } from '@kerteriz/shared/profile-audit';
+import type { ProfileSection } from '@kerteriz/shared/profile-audit';
 import { detectLanguage } from '@kerteriz/shared/text';
-import union from 'lodash/union.js';
-import { rankSkills, readCareerFacts, type CareerFacts } from '../coach/careerFacts.ts';
-import { findCliches, measureText } from './textFeatures.ts';
+import orderBy from 'lodash/orderBy.js';
+import unionBy from 'lodash/unionBy.js';
+import { readCareerFacts, type CareerFacts, type Position } from '../coach/careerFacts.ts';
+import { rankSkills } from '../coach/statedSkills.ts';
+import type { TextFeatures } from './textFeatures.ts';
 
-/** Returns the facts that the rewrites may use, in the language of the pasted profile. */
-export function readProfileFacts(texts: ProfileTexts, cvLines: CvLine[], userLanguage: Language): CareerFacts {
+export type ProfileFeatures = Record<ProfileSection, TextFeatures>;
+
+/** Returns the facts that the rewrites may use, in the language of the pasted profile and with the best result first. */
+export function readProfileFacts(
+  { headline, about }: ProfileFeatures,
+  cvLines: CvLine[],
+  userLanguage: Language,
+): CareerFacts {
   const cvFacts = readCareerFacts(cvLines);
   const language = detectLanguage(
-    `${texts.headline}\n${texts.about}`,
+    `${headline.text}\n${about.text}`,
     cvLines.length > 0 ? cvFacts.language : userLanguage,
   );
-  // "Looking for data science roles" names a wish, not a skill.
-  const statedTexts = measureText(`${texts.headline}\n${texts.about}`.replaceAll('|', '\n'), language).sentences.filter(
-    (text) => findCliches(text).length === 0,
+  // "Looking for data science roles" names a goal, not a skill.
+  const pastedSkills = [...headline.sentences, ...about.sentences].flatMap(({ skills, cliches }) =>
+    cliches.length === 0 ? skills : [],
   );
+  // Sentences cannot be translated by rule, so those of a CV in the other language are omitted.
+  const achievements = language === cvFacts.language ? cvFacts.achievements : [];
   return {
     ...cvFacts,
     language,
-    // Sentences cannot be translated by rule, so those of a CV in the other language stay out.
-    achievements: language === cvFacts.language ? cvFacts.achievements : [],
-    skills: union(cvFacts.skills, rankSkills(statedTexts)),
+    achievements: orderBy(achievements, ['resultRank', 'isSentence'], ['desc', 'desc']),
+    skills: unionBy(cvFacts.skills, rankSkills(pastedSkills), 'id'),
   };
+}
+
+/** Returns what a headline starts with: the latest job, or the degree when that job is a finished internship. */
+export function getHeadlinePosition({ position, education }: CareerFacts): Position | undefined {
+  return position?.isCurrent ? position : (education ?? position);
 }

@@ -1,16 +1,18 @@
 import type { Language } from '@kerteriz/shared/locale';
 import type { CoverLetter } from '@kerteriz/shared/tailoring';
 import { and, eq } from 'drizzle-orm';
+import { jobs } from '../../db/schema/jobs.ts';
 import { coverLetters } from '../../db/schema/tailoring.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { ApiError, requireFound } from '../../errors.ts';
-import { LETTER_WORDING } from '../../locales/tailoring.ts';
+import { LETTER_WORDING } from '../../locales/coverLetter.ts';
 import { coverLetterPrompt } from '../../prompts/coverLetter.ts';
+import { requireActiveCv } from '../coach/activeCv.ts';
+import { normalizeNameCase, removeLegalForm } from '../coach/names.ts';
 import { rewriteWithModel } from '../coach/rewriteWithModel.ts';
 import { findInventedFacts } from '../fact-guard/index.ts';
-import { getJob } from '../jobs/jobs.ts';
+import { getRecord } from '../sync/records.ts';
 import { composeLetterBody } from './letterBody.ts';
-import { requireActiveCv } from './requireActiveCv.ts';
 
 /** Each rewording is checked against the paragraph that it replaces, so a result cannot move to another employer. */
 function rewordBody(context: UserContext, drafts: string[], language: Language): Promise<string[]> {
@@ -30,7 +32,7 @@ function rewordBody(context: UserContext, drafts: string[], language: Language):
 
 /** Writes a letter from the active CV, in the CV's language, and stores it in place of the job's previous one. */
 export async function writeCoverLetter(context: UserContext, jobId: string): Promise<CoverLetter> {
-  const job = await getJob(context, jobId);
+  const job = await getRecord(context, jobs, jobId);
   const { lines, language } = await requireActiveCv(context);
   const drafts = composeLetterBody(lines, job.keywords);
   if (drafts.length === 0) {
@@ -39,10 +41,14 @@ export async function writeCoverLetter(context: UserContext, jobId: string): Pro
     });
   }
 
-  const [introduction, ...results] = await rewordBody(context, drafts, language);
+  const [firstParagraph, ...otherParagraphs] = await rewordBody(context, drafts, language);
   const { greeting, application, closing, signOff } = LETTER_WORDING[language];
   const signature = `${signOff}\n${lines.find(({ kind }) => kind === 'name')?.text ?? ''}`.trim();
-  const text = [greeting, `${application(job)} ${introduction}`, ...results, closing, signature].join('\n\n');
+  const opening = application({
+    company: normalizeNameCase(removeLegalForm(job.company), language),
+    role: normalizeNameCase(job.role, language),
+  });
+  const text = [greeting, `${opening} ${firstParagraph}`, ...otherParagraphs, closing, signature].join('\n\n');
 
   const letter = { jobId, text, createdAt: context.getNow().toISOString() };
   await context.db

@@ -9,8 +9,9 @@ import { tailoringPrompt, type Suggestion } from '../../prompts/tailoring.ts';
 import { formatQuotes } from '../coach/quotes.ts';
 import { rewriteWithModel } from '../coach/rewriteWithModel.ts';
 import { findInventedFacts } from '../fact-guard/index.ts';
-import { createChange, isEditableLine, type TailoringInput } from './draft.ts';
+import { createChange } from './createChange.ts';
 import { calculateRelevance } from './relevance.ts';
+import { isEditableLine, type TailoringInput } from './tailoringInput.ts';
 
 interface ReviewedSuggestions {
   changes: TailoringChange[];

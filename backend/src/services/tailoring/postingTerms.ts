@@ -1,7 +1,7 @@
 import { capitalizeFirstLetter, foldText } from '@kerteriz/shared/text';
 import { GRAMMATICAL_CASES, inflectName, type GrammaticalCase } from '@kerteriz/shared/turkish';
 import { findKeywords, type KeywordMatch } from '../keywords/index.ts';
-import type { TailoringInput } from './draft.ts';
+import type { TailoringInput } from './tailoringInput.ts';
 
 export interface TermReplacement {
   start: number;
@@ -36,8 +36,14 @@ function isReplaceable(text: string, match: KeywordMatch, postingTerm: string, i
   const { category, label } = match.keyword;
   const isSameLanguage = input.cvLanguage === input.postingLanguage;
   if (ACRONYM_PATTERN.test(match.term) && ACRONYM_PATTERN.test(postingTerm)) return true;
-  if (category === 'tool' || category === 'standard') return isSameLanguage || label.tr === label.en;
-  return category === 'skill' && isSameLanguage && isListItem(text, match);
+  // The posting's "PowerBI" does not replace the correct "Power BI".
+  if (match.term === label.en && writtenTerm.replaceAll(' ', '') === foldText(postingTerm)) return false;
+
+  const hasCommonNoun = [match.term, postingTerm].some((term) => / \p{Ll}/u.test(term));
+  const isName = (category === 'tool' || category === 'standard') && !hasCommonNoun;
+  if (isName) return isSameLanguage || label.tr === label.en;
+  const isLabel = foldText(postingTerm) === foldText(label[input.cvLanguage]);
+  return (category === 'skill' || category === 'standard') && isLabel && isListItem(text, match);
 }
 
 /** Carries a Turkish case suffix over with the new term's harmony. Returns undefined for any other suffix. */

@@ -1,49 +1,68 @@
+import type { CvVersion } from '@kerteriz/shared/cv-studio';
 import { applyChanges, selectChanges, type Tailoring } from '@kerteriz/shared/tailoring';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
+import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import { cvVersions } from '../../db/schema/cvStudio.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import { tailorings } from '../../db/schema/tailoring.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { ApiError, requireFound } from '../../errors.ts';
-import { createCvVersion, findLatestVersionRow, getCvVersion } from '../cv-studio/versions.ts';
+import { loadCvLines } from '../coach/activeCv.ts';
+import { createCvVersion, getCvVersion } from '../cv-studio/versions.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
 import { getRecord } from '../sync/records.ts';
-import { scoreForPosting } from './advice.ts';
+import { createPostingScorer } from './postingScore.ts';
 
-/** Returns the job's latest tailoring. Throws `not_found` when there is none or its variant was deleted. */
-export async function getTailoring(context: UserContext, jobId: string): Promise<Tailoring> {
-  const isForJob = and(eq(tailorings.userId, context.user.id), eq(tailorings.jobId, jobId));
-  const row = requireFound((await context.db.select().from(tailorings).where(isForJob))[0], 'tailoring');
-  const cvVersion = await getCvVersion(context, row.cvVersionId);
-  const activeCv = await findLatestVersionRow(context, null);
-  const isOutdated = activeCv !== undefined && !isEqual(activeCv.lines, row.sourceLines);
+type TailoringRow = typeof tailorings.$inferSelect;
+
+const getTailoringStatement = cachePerDatabase((db) =>
+  db
+    .select()
+    .from(tailorings)
+    .where(and(eq(tailorings.userId, sql.placeholder('userId')), eq(tailorings.jobId, sql.placeholder('jobId'))))
+    .prepare('get_tailoring'),
+);
+
+async function getTailoringRow({ db, user }: UserContext, jobId: string): Promise<TailoringRow> {
+  const [row] = await getTailoringStatement(db).execute({ userId: user.id, jobId });
+  return requireFound(row, 'tailoring');
+}
+
+async function buildTailoring(context: UserContext, row: TailoringRow, cvVersion: CvVersion): Promise<Tailoring> {
+  const activeLines = await loadCvLines(context);
+  const isOutdated = activeLines.length > 0 && !isEqual(activeLines, row.sourceLines);
   return { ...omit(row, 'userId', 'jobId', 'cvVersionId', 'createdAt'), cvVersion, isOutdated };
 }
 
+/** Returns the job's latest tailoring. Throws `not_found` when there is none or its variant was deleted. */
+export async function getTailoring(context: UserContext, jobId: string): Promise<Tailoring> {
+  const row = await getTailoringRow(context, jobId);
+  return buildTailoring(context, row, await getCvVersion(context, row.cvVersionId));
+}
+
 /** Stores a variant with only the selected changes, and uses no quota. A version never changes: it may have been sent. */
-export function saveChangeSelection(
+export async function saveChangeSelection(
   userContext: UserContext,
   jobId: string,
   selectedIds: string[],
 ): Promise<Tailoring> {
+  const { keywords } = await getRecord(userContext, jobs, jobId);
   return runWithSyncLock(userContext, async (context) => {
-    const { keywords } = await getRecord(context, jobs, jobId);
-    const tailoring = await getTailoring(context, jobId);
-    if (!selectedIds.every((id) => tailoring.changes.some((change) => change.id === id))) {
+    const row = await getTailoringRow(context, jobId);
+    if (!selectedIds.every((id) => row.changes.some((change) => change.id === id))) {
       throw new ApiError('conflict', 'selectedChangeIds names a change that the latest tailoring does not have');
     }
-    const changes = selectChanges(tailoring.changes, selectedIds);
-    if (isEqual(changes, tailoring.changes)) return tailoring;
+    const changes = selectChanges(row.changes, selectedIds);
+    if (isEqual(changes, row.changes)) return getTailoring(context, jobId);
 
-    const lines = applyChanges(tailoring.sourceLines, changes);
-    const { title, parentId } = tailoring.cvVersion;
+    const lines = applyChanges(row.sourceLines, changes);
+    const { title, parentId, language } = await getRecord(context, cvVersions, row.cvVersionId);
     const cvVersion = await createCvVersion(context, { lines, title, origin: 'tailoring', parentId, jobId });
-    const scoreAfter = scoreForPosting(lines, keywords).score;
-    await context.db
-      .update(tailorings)
-      .set({ changes, scoreAfter, cvVersionId: cvVersion.id })
-      .where(and(eq(tailorings.userId, context.user.id), eq(tailorings.jobId, jobId)));
-    return { ...tailoring, changes, scoreAfter, cvVersion };
+    const scoreAfter = createPostingScorer(keywords, language)(lines).score;
+    const columns = { changes, scoreAfter, cvVersionId: cvVersion.id };
+    await context.db.update(tailorings).set(columns).where(eq(tailorings.id, row.id));
+    return buildTailoring(context, { ...row, ...columns }, cvVersion);
   });
 }

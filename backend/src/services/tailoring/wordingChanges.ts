@@ -5,13 +5,15 @@ import { formatQuotes } from '../coach/quotes.ts';
 import { isWorkLine } from '../cv-studio/scoring/lineFacts.ts';
 import { diagnoseBullet } from '../cv-studio/wording/diagnoseLine.ts';
 import { findInventedFacts } from '../fact-guard/index.ts';
-import { createChange, isEditableLine, quotePostingTerms, type TailoringInput } from './draft.ts';
-import { sortSkillList } from './orderChanges.ts';
+import { createChange } from './createChange.ts';
 import { applyTermReplacements, findTermReplacements } from './postingTerms.ts';
+import { quoteCvTerms } from './relevance.ts';
+import { sortSkillList } from './sortSkillList.ts';
+import { isEditableLine, type TailoringInput } from './tailoringInput.ts';
 
 type Edit = Pick<TailoringChange, 'kind' | 'after' | 'reason'>;
 
-function activateWording(line: CvLine, { cvLanguage, language }: TailoringInput): Edit | undefined {
+function convertToActiveVoice(line: CvLine, { cvLanguage, language }: TailoringInput): Edit | undefined {
   const diagnosis = isWorkLine(line) && line.kind === 'bullet' ? diagnoseBullet(line.text, cvLanguage) : null;
   if (!diagnosis?.rewrite || diagnosis.issue === 'tooLong') return undefined;
   const reason = TAILORING_MESSAGES[language].activeWording(formatQuotes([diagnosis.quote], language));
@@ -33,21 +35,24 @@ function adoptPostingTerms({ text }: CvLine, input: TailoringInput): Edit | unde
 }
 
 function reorderSkills({ text, section }: CvLine, input: TailoringInput): Edit | undefined {
-  const after = section === 'skills' ? sortSkillList(text, input) : text;
+  const after = section === 'skills' ? sortSkillList(text, input.findMatches) : text;
   if (after === text) return undefined;
-  const reason = TAILORING_MESSAGES[input.language].reorder(
-    quotePostingTerms(input.findMatches(after), input.language),
-  );
+  const reason = TAILORING_MESSAGES[input.language].reorder(quoteCvTerms(input.findMatches(after), input.language));
   return { kind: 'reorder', after, reason };
+}
+
+/** A `reorder` adds no word, so it needs no fact check. */
+function isValidEdit({ kind, after }: Edit, { text }: CvLine): boolean {
+  if (!cvLineSchema.shape.text.safeParse(after).success) return false;
+  return kind === 'reorder' || findInventedFacts(after, [text]).length === 0;
 }
 
 /** Joins the edits of one line into one change, because each builds on the text of the one before. */
 function proposeLineChange(line: CvLine, input: TailoringInput): TailoringChange | undefined {
   const edits: Edit[] = [];
-  for (const proposeEdit of [activateWording, adoptPostingTerms, reorderSkills]) {
+  for (const proposeEdit of [convertToActiveVoice, adoptPostingTerms, reorderSkills]) {
     const edit = proposeEdit({ ...line, text: edits.at(-1)?.after ?? line.text }, input);
-    const isValid = edit && cvLineSchema.shape.text.safeParse(edit.after).success;
-    if (isValid && findInventedFacts(edit.after, [line.text]).length === 0) edits.push(edit);
+    if (edit && isValidEdit(edit, line)) edits.push(edit);
   }
   const lastEdit = edits.at(-1);
   return (

@@ -2,8 +2,9 @@ import { appendStageChange } from '@kerteriz/shared/tracker';
 import type { applications } from '../../db/schema/tracker.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
+import type { JobRow } from '../jobs/jobs.ts';
 import type { RecordChange } from '../sync/recordSyncHandler.ts';
-import { findLinkedJob, matchLinkedJob, type JobRow } from './linkedJobs.ts';
+import { findLinkedJob, matchLinkedJob } from './linkedJobs.ts';
 import { renderStageNote } from './stageNotes.ts';
 
 export type ApplicationRow = typeof applications.$inferSelect;

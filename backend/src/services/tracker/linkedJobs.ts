@@ -1,13 +1,27 @@
+import type { CvLine } from '@kerteriz/shared/cv';
+import type { JobCondition } from '@kerteriz/shared/jobs';
+import type { Language } from '@kerteriz/shared/locale';
 import { and, eq, sql } from 'drizzle-orm';
 import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { createJobMatcher, type MatchedJob } from '../jobs/jobs.ts';
+import { loadCvLines } from '../coach/activeCv.ts';
+import { checkConditions, listUnmetConditions } from '../jobs/checkConditions.ts';
+import type { JobRow } from '../jobs/jobs.ts';
+import { createEvidenceFinder, type EvidenceFinder, type KeywordEvidence } from '../jobs/keywordMatch.ts';
 
-export type JobRow = typeof jobs.$inferSelect;
+export interface JobMatch {
+  keywords: KeywordEvidence[];
+  findUnmetCondition(language: Language): JobCondition | undefined;
+}
+
+interface ScannedCv {
+  lines: CvLine[];
+  findEvidence: EvidenceFinder;
+}
 
 /** A sync request has one `context`, so the CV is loaded once however many cards the request moves. */
-const matchersByContext = new WeakMap<UserContext, (job: JobRow) => MatchedJob>();
+const cvsByContext = new WeakMap<UserContext, ScannedCv>();
 
 const getJobStatement = cachePerDatabase((db) =>
   db
@@ -23,9 +37,19 @@ export async function findLinkedJob({ db, user }: UserContext, jobId: string): P
   return job;
 }
 
-/** Returns `job` matched against the active CV. */
-export async function matchLinkedJob(context: UserContext, job: JobRow): Promise<MatchedJob> {
-  const matchJob = matchersByContext.get(context) ?? (await createJobMatcher(context));
-  matchersByContext.set(context, matchJob);
-  return matchJob(job);
+async function scanActiveCv(context: UserContext): Promise<ScannedCv> {
+  const lines = await loadCvLines(context);
+  return { lines, findEvidence: createEvidenceFinder(lines) };
+}
+
+/** Returns `job` matched against the active CV, or undefined when there is no CV. */
+export async function matchLinkedJob(context: UserContext, job: JobRow): Promise<JobMatch | undefined> {
+  const cv = cvsByContext.get(context) ?? (await scanActiveCv(context));
+  cvsByContext.set(context, cv);
+  if (cv.lines.length === 0) return undefined;
+  return {
+    keywords: cv.findEvidence(job.keywords),
+    findUnmetCondition: (language) =>
+      listUnmetConditions(checkConditions(job.facts.conditions, cv.lines, language, context.getNow()))[0],
+  };
 }

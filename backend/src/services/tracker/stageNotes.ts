@@ -1,36 +1,51 @@
-import type { JobDetail } from '@kerteriz/shared/jobs';
 import { formatPercent, type Language } from '@kerteriz/shared/locale';
 import { truncateText } from '@kerteriz/shared/text';
 import { getLastBoardStage, getStageIndex, type Application } from '@kerteriz/shared/tracker';
+import sortBy from 'lodash/sortBy.js';
 import { STAGE_NOTE_MESSAGES, type NoteKey } from '../../locales/tracker.ts';
+import { removeLegalForm } from '../coach/names.ts';
+import { calculateMatchScore, isGeneralSkill, listGaps, type KeywordEvidence } from '../jobs/keywordMatch.ts';
+import { isPoorMatch } from '../jobs/verdict.ts';
 import { getKeyword } from '../keywords/index.ts';
+import type { JobMatch } from './linkedJobs.ts';
 
-/** Below this score the posting analysis also advises against applying. */
-const LOW_MATCH_SCORE = 35;
 const MAX_NAME_LENGTH = 60;
 
 type NoteSubject = Pick<Application, 'company' | 'role' | 'stage' | 'outcome' | 'stageHistory'>;
-type ScoredJob = Pick<JobDetail, 'isScored' | 'matchScore' | 'keywords'>;
 
-interface JobMatch {
-  matchScore: number;
+interface NoteFacts {
+  score: number;
+  isPoor: boolean;
   matchedTerm: string | undefined;
+  /** The first required keyword that the CV lacks; any missing keyword when the match is poor. */
   missingTerm: string | undefined;
+  unmetCondition: string | undefined;
 }
 
-/** A note asks for examples of work, so it names no language and no field of study. */
-function isWorkKeyword({ id }: { id: string | null }): boolean {
-  const category = id === null ? undefined : getKeyword(id)?.category;
+/** A note asks for examples of work, so it names no language and no sector. */
+function isWorkKeyword({ id }: KeywordEvidence): boolean {
+  const category = getKeyword(id ?? '')?.category;
   return category !== 'language' && category !== 'field';
 }
 
-function summarizeMatch(job: ScoredJob | undefined): JobMatch {
-  const keywords = job?.isScored ? job.keywords.filter(isWorkKeyword) : [];
+function collectNoteFacts({ stage }: NoteSubject, match: JobMatch | undefined, language: Language): NoteFacts {
+  const keywords = match?.keywords ?? [];
+  const workKeywords = sortBy(keywords.filter(isWorkKeyword), isGeneralSkill);
+  const isPoor = isPoorMatch(keywords);
   return {
-    matchScore: job?.matchScore ?? 0,
-    matchedTerm: keywords.find((keyword) => keyword.isMatched)?.term,
-    missingTerm: keywords.find((keyword) => !keyword.isMatched)?.term,
+    score: calculateMatchScore(keywords),
+    isPoor,
+    matchedTerm: workKeywords.find(({ line }) => line)?.term,
+    missingTerm: listGaps(workKeywords).find(([{ importance }]) => isPoor || importance === 'required')?.[0].term,
+    unmetCondition: stage === 'saved' ? match?.findUnmetCondition(language)?.label : undefined,
   };
+}
+
+function selectSavedNote({ isPoor, matchedTerm, missingTerm, unmetCondition }: NoteFacts): NoteKey {
+  if (isPoor && missingTerm) return 'savedWithLowMatch';
+  if (unmetCondition) return 'savedWithUnmetCondition';
+  if (missingTerm) return 'savedWithGap';
+  return matchedTerm && !isPoor ? 'savedWithMatch' : 'saved';
 }
 
 function selectClosingNote(application: NoteSubject, hasGap: boolean): NoteKey {
@@ -39,13 +54,12 @@ function selectClosingNote(application: NoteSubject, hasGap: boolean): NoteKey {
   return hasGap ? 'rejectedWithGap' : 'rejected';
 }
 
-function selectNote(application: NoteSubject, match: JobMatch): NoteKey {
-  const hasGap = match.missingTerm !== undefined;
-  const hasMatch = match.matchedTerm !== undefined;
+function selectNote(application: NoteSubject, facts: NoteFacts): NoteKey {
+  const hasGap = facts.missingTerm !== undefined;
+  const hasMatch = facts.matchedTerm !== undefined;
   switch (application.stage) {
     case 'saved':
-      if (hasGap) return match.matchScore < LOW_MATCH_SCORE ? 'savedWithLowMatch' : 'savedWithGap';
-      return hasMatch && match.matchScore >= LOW_MATCH_SCORE ? 'savedWithMatch' : 'saved';
+      return selectSavedNote(facts);
     case 'applied':
       return hasMatch ? 'appliedWithMatch' : 'applied';
     case 'recruiter':
@@ -68,16 +82,17 @@ function findReversal({ stage, stageHistory }: NoteSubject): 'reopened' | 'moved
   return getStageIndex(stage) < getStageIndex(previousStage) ? 'movedBack' : undefined;
 }
 
-/** Returns the note for the current stage. Keywords are named only when `job` was scored against a CV. */
-export function renderStageNote(application: NoteSubject, job: ScoredJob | undefined, language: Language): string {
+/** Returns the note for the current stage. `match` is undefined without a posting or without a CV. */
+export function renderStageNote(application: NoteSubject, match: JobMatch | undefined, language: Language): string {
   const messages = STAGE_NOTE_MESSAGES[language];
-  const match = summarizeMatch(job);
-  const note = messages.notes[selectNote(application, match)]({
-    company: truncateText(application.company, MAX_NAME_LENGTH) || messages.unknownCompany,
+  const facts = collectNoteFacts(application, match, language);
+  const note = messages.notes[selectNote(application, facts)]({
+    company: truncateText(removeLegalForm(application.company), MAX_NAME_LENGTH) || messages.unknownCompany,
     role: messages.describeRole(truncateText(application.role, MAX_NAME_LENGTH)),
-    match: formatPercent(match.matchScore, language),
-    missing: `“${match.missingTerm}”`,
-    matched: `“${match.matchedTerm}”`,
+    match: formatPercent(facts.score, language),
+    missing: `“${facts.missingTerm}”`,
+    matched: `“${facts.matchedTerm}”`,
+    condition: `“${facts.unmetCondition}”`,
   });
   const reversal = findReversal(application);
   return reversal ? `${messages[reversal]} ${note}` : note;

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, getIstanbulDate } from '@kerteriz/shared/locale';
 import { expect, it } from 'vitest';
 import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
+import { POSTING_TEXTS } from '../../../../test/factories/postingText.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { findCvFixes } from '../growthCandidates.ts';
 
 const backend = await setUpBackend();
 const addDays = (dayCount) => new Date(Date.now() + dayCount * DAY_MS);
@@ -72,7 +74,7 @@ it('puts an offer deadline before an interview', async () => {
   });
 });
 
-it('names a silent application and opens its draft', async () => {
+it('names an overdue application and opens its draft', async () => {
   const user = await createUserWithCv();
   const { id } = await addApplication(user, { stage: 'applied' });
   backend.setNow(addDays(9));
@@ -95,6 +97,29 @@ it('marks the action done when the user has followed up', async () => {
     .expect(200);
 
   expect((await getAction(user)).status).toBe('done');
+});
+
+it('marks the action done when the user has analysed a posting', async () => {
+  const user = await createUser();
+  await getAction(user);
+  backend.setNow(addDays(1));
+  await getAction(user);
+
+  await user.client.post('/jobs').send({ postingText: POSTING_TEXTS.dataEngineer.en }).expect(200);
+
+  expect(await getAction(user)).toMatchObject({ kind: 'analysePosting', status: 'done' });
+});
+
+it('quotes no line for a fix that inserts one', async () => {
+  const user = await createUser();
+  await user.client
+    .post('/cv-versions/import')
+    .send({ text: CV_TEXTS.en.replace(/SUMMARY\n.*\n/, '') })
+    .expect(200);
+
+  const texts = (await findCvFixes(user.context)).map(({ text }) => text);
+
+  expect(texts.find((text) => /summary/i.test(text))).toMatch(/^Open your CV\. /);
 });
 
 it('keeps a skipped action for the rest of the day', async () => {

@@ -1,3 +1,5 @@
+import { jobFieldsSchema } from '@kerteriz/shared/jobs';
+import { foldText, toUpperCase } from '@kerteriz/shared/text';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { POSTING_TEXTS } from '../../../../test/factories/postingText.ts';
@@ -14,6 +16,10 @@ describe('keywords', () => {
     ['SQL is required, Tableau is a plus', { SQL: 'required', Tableau: 'preferred' }],
     ['Requirements\nPython\nNice to have\nDocker', { Python: 'required', Docker: 'preferred' }],
     ['İŞ TANIMIAylık bordroyu hazırlamak', { Bordro: 'duty' }],
+    ['Excel, Netsis (tercihen), Jira bilen', { Excel: 'required', Netsis: 'preferred', Jira: 'required' }],
+    ['Bordro konusunda deneyimli veya deneyimsiz', { Bordro: 'preferred' }],
+    ['Responsibilities\nSupport React work when required', { React: 'duty' }],
+    ['requirements\npython\nnice to have\ndocker', { Python: 'required', Docker: 'preferred' }],
   ])('weights "%s"', (text, expectedImportances) => {
     expect(getImportances(text)).toEqual(expectedImportances);
   });
@@ -26,6 +32,7 @@ describe('keywords', () => {
     ['the company description', 'İş Tanımı\nİhracat alanında faaliyet göstermektedir.\nExcel bilen'],
     ['other teams', 'Satın alma ve üretim ekipleriyle çalışmak\nExcel bilen'],
     ['a closing company profile', 'Aranan Nitelikler\nExcel bilen\nŞirket Hakkında\nKöklü deneyimiyle CNC üretir.'],
+    ['the company’s name', 'Bordro Plus logo\nAranan Nitelikler\nExcel bilen'],
     ['a waived skill', 'Excel bilen\nİngilizce şart değildir'],
   ])('ignores %s', (_description, text) => {
     expect(getImportances(text)).toEqual({ Excel: 'required' });
@@ -68,6 +75,18 @@ describe('company and role', () => {
     ['Toros is a software company. We need a Product Manager.', 'Toros', 'Product Manager'],
     ['Satış Uzmanı\nGizli Firma\nİzmir', '', 'Satış Uzmanı'],
     ['Aktif olarak araç kullanan, Satış Müdürü ile çalışacak', '', ''],
+    ['Toros logosu\nToros\nYönetici Adayı (MT) Programı\nİzmir', 'Toros', 'Yönetici Adayı (MT) Programı'],
+    [
+      'Toros logo Toros Share Show more options Senior Data Analyst Istanbul, Türkiye · 2 days ago',
+      'Toros',
+      'Senior Data Analyst',
+    ],
+    ['Toros Yazılım Veri Mühendisi İstanbul, Türkiye · 2 gün önce · 100 başvuru', '', ''],
+    ['Pozisyon: Planlama Uzmanı Çalışma Yeri: Gebze', '', 'Planlama Uzmanı'],
+    ['Gebze tesisi için Bakım Mühendisi Aranıyor.', '', 'Bakım Mühendisi'],
+    ['At Toros we build tools. Join our growth team as a Data Engineer.', 'Toros', 'Data Engineer'],
+    ['Toros, ambalaj üreten bir aile şirketidir.', 'Toros', ''],
+    ['Daha önce Satış Uzmanı olarak çalışmış', '', ''],
   ])('reads posting %#', (text, company, role) => {
     expect(analyzePosting(text)).toMatchObject({ company, role });
   });
@@ -78,6 +97,11 @@ describe('conditions', () => {
     ['Aday Kriterleri\nTecrübe\n2 - 99 yıl arası', { kind: 'experience', minYears: 2 }],
     ['En az üç yıl deneyimli', { kind: 'experience', minYears: 3 }],
     ['5+ years of experience', { kind: 'experience', minYears: 5 }],
+    ['Minimum 1-year of experience', { kind: 'experience', minYears: 1 }],
+    ['Degree in economics', { kind: 'degree', level: 'bachelor' }],
+    ['Master’s degree in economics', { kind: 'degree', level: 'master' }],
+    ['En az orta seviyede Almanca', { kind: 'language', level: 'intermediate' }],
+    ['izmirde ikamet eden', { kind: 'residence', provinces: ['İzmir'] }],
     ['Ön lisans veya lisans mezunu', { kind: 'degree', level: 'associate' }],
     ['Çok iyi derecede Almanca bilen', { kind: 'language', keywordId: 'german', level: 'advanced' }],
     ['Askerliğini tamamlamış', { kind: 'military' }],
@@ -93,6 +117,9 @@ describe('conditions', () => {
     'En fazla 2 yıl deneyimli',
     '5 yıldızlı otellerde deneyimli',
     '10 yıllık tecrübemizle',
+    'En az bir yabancı dil (tercihen Almanca)',
+    '4 yıllık fakülte bitirmiş ve satışta deneyimli',
+    'Our customers are living in a digital world',
     'Give advice to travellers',
     'Askerlik şartı aranmamaktadır',
   ])('finds none in "%s"', (text) => {
@@ -111,18 +138,42 @@ it.each([
   expect(analyzePosting(transformText(text))).toEqual(analyzePosting(text));
 });
 
-it('returns distinct keywords for any text', () => {
-  const fragment = fc.oneof(
-    fc.constantFrom(...POSTING_TEXTS.budgetManager.tr.split(/(?= )/)),
-    fc.string({ unit: 'binary' }),
-  );
-  fc.assert(
-    fc.property(fc.array(fragment, { maxLength: 60 }), (fragments) => {
-      const terms = analyzePosting(fragments.join('')).keywords.map(({ term }) => term);
+it.each([
+  ['upper case', (text) => toUpperCase(text, 'tr')],
+  ['lower case without diacritics', foldText],
+])('finds the same keywords and conditions in %s', (_description, transformText) => {
+  const text = `${POSTING_TEXTS.budgetManager.tr}\nEhliyet\nB\nBenzer İlanlar\nJava Uzmanı`;
+  const { keywords, facts } = analyzePosting(text);
 
-      expect(new Set(terms).size).toBe(terms.length);
-    }),
-  );
+  expect(analyzePosting(transformText(text))).toMatchObject({ keywords, facts });
+});
+
+describe('fuzzing', () => {
+  const words = Object.values(POSTING_TEXTS).flatMap(({ tr, en }) => `${tr}\n${en}`.split(/(?=\s)/));
+  const postingText = fc
+    .array(fc.oneof({ weight: 5, arbitrary: fc.constantFrom(...words) }, fc.string({ unit: 'binary' })), {
+      maxLength: 200,
+      size: 'max',
+    })
+    .map((fragments) => fragments.join(''));
+
+  it('returns distinct keywords', () => {
+    fc.assert(
+      fc.property(postingText, (text) => {
+        const terms = analyzePosting(text).keywords.map(({ term }) => term);
+
+        expect(new Set(terms).size).toBe(terms.length);
+      }),
+    );
+  });
+
+  it('returns a company and a role that the edit form accepts', () => {
+    fc.assert(
+      fc.property(postingText, (text) => {
+        expect(jobFieldsSchema.safeParse(analyzePosting(text)).success).toBe(true);
+      }),
+    );
+  });
 });
 
 it('reads a pay rate that has no label', () => {

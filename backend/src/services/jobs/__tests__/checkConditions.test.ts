@@ -19,6 +19,13 @@ it.each([
   ['Akıcı İngilizce', 'Almanca (C1), İngilizce (orta)', 'unmet'],
   ['Akıcı İngilizce', 'İngilizce', 'not_stated'],
   ['Akıcı İngilizce', 'İngilizce: C1 · Almanca: A2', 'met'],
+  ['Akıcı İngilizce', 'İngilizce (IELTS 7,5)', 'met'],
+  ['Akıcı İngilizce', 'İngilizce: YDS 62', 'unmet'],
+  ['Akıcı İngilizce', 'İngilizce: TOEFL 2024', 'not_stated'],
+  ['Askerliğini yapmış veya tecilli', 'Askerlik: Tecilli', 'met'],
+  ['Askerliğini yapmış veya en az 2 yıl tecilli', 'Askerlik: 2030’a kadar tecilli', 'met'],
+  ['Askerliğini yapmış veya en az 2 yıl tecilli', 'Askerlik: 2028’e kadar tecilli', 'unmet'],
+  ['Askerliğini yapmış veya en az 2 yıl tecilli', 'Askerlik: Tecilli', 'not_stated'],
   ['Askerliğini yapmış', 'Askerlik: Yapıldı', 'met'],
   ['Askerliğini yapmış', 'Askerlik: 2028’e kadar tecilli', 'unmet'],
   ['Askerliğini yapmış', 'Satranç', 'not_stated'],
@@ -67,4 +74,13 @@ it('compares residence with the contact line', () => {
   const lines = [{ section: 'header', kind: 'contact', text: 'Kadıköy, İstanbul' }];
 
   expect(checkCondition("Ankara'da ikamet eden", lines)).toMatchObject({ status: 'unmet', finding: 'İstanbul' });
+});
+
+it.each([
+  ['Satranç', 'not_stated'],
+  ['İş için taşınabilirim', 'met'],
+])('reads "%s" when the posting accepts relocation', (text, expectedStatus) => {
+  const lines = [{ section: 'header', kind: 'contact', text: 'İstanbul' }, { text }];
+
+  expect(checkCondition("Ankara'da ikamet eden veya edebilecek", lines).status).toBe(expectedStatus);
 });

@@ -6,9 +6,10 @@ import { describe, expect, it } from 'vitest';
 import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
 import { PROFILE_TEXTS } from '../../../../test/factories/profileText.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { PROFILE_WORDING } from '../../../locales/profileWording.ts';
 import { parseCvText } from '../../cv-files/parseCvText.ts';
 import { findInventedFacts } from '../../fact-guard/index.ts';
-import { auditProfile, listEvidence } from '../auditProfile.ts';
+import { auditProfile } from '../auditProfile.ts';
 
 const backend = await setUpBackend();
 const EMPTY_TEXTS = { headline: '', about: '', activity: '' };
@@ -35,7 +36,12 @@ describe.each(LANGUAGES)('in %s', (language) => {
     });
 
     it('passes the fact guard', () => {
-      expect(findInventedFacts(audit(medium).rewrite, listEvidence(medium, lines, language))).toEqual([]);
+      const fixedPhrases = Object.values(PROFILE_WORDING[language]).map((phrase) =>
+        typeof phrase === 'string' ? phrase : phrase(''),
+      );
+      const evidence = [...Object.values(medium), ...lines.map(({ text }) => text), ...fixedPhrases];
+
+      expect(findInventedFacts(audit(medium).rewrite, evidence)).toEqual([]);
     });
 
     it('drafts an empty section from the CV', () => {

@@ -1,7 +1,10 @@
+import { LANGUAGES } from '@kerteriz/shared/locale';
 import { expect, it } from 'vitest';
 import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
 import { POSTING_TEXTS } from '../../../../test/factories/postingText.ts';
+import { LETTER_WORDING } from '../../../locales/coverLetter.ts';
 import { parseCvText } from '../../cv-files/parseCvText.ts';
+import { findInventedFacts } from '../../fact-guard/index.ts';
 import { analyzePosting } from '../../jobs/analyzePosting.ts';
 import { composeLetterBody } from '../letterBody.ts';
 
@@ -18,6 +21,22 @@ it.each([
 
 it('claims no skill that only the posting names', () => {
   expect(compose(CV_TEXTS.en).join()).not.toMatch(/Power BI|consolidation/i);
+});
+
+it('claims no skill that the CV has at beginner level', () => {
+  expect(compose(CV_TEXTS.en.replace('Excel, SAP FI', 'Excel, Power BI (beginner), SAP FI')).join()).not.toContain(
+    'Power BI',
+  );
+});
+
+it.each(LANGUAGES)('passes the fact guard against the whole CV (%s)', (language) => {
+  const evidence = [...CV_TEXTS[language].split('\n'), LETTER_WORDING[language].skills('')];
+
+  expect(compose(CV_TEXTS[language]).flatMap((paragraph) => findInventedFacts(paragraph, evidence))).toEqual([]);
+});
+
+it('starts with the degree when every job is an internship', () => {
+  expect(compose(CV_TEXTS.en.replaceAll(/Specialist|Assistant|Associate/g, 'Intern'))[0]).toMatch(/^My education/);
 });
 
 it('presents the degree of a graduate with no job', () => {

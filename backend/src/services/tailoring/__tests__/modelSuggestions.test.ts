@@ -62,7 +62,7 @@ it('keeps only the faithful paragraphs of a reworded cover letter', async () => 
   const { client, jobId } = await createEnglishApplicant();
   const rewording = 'As Finance Specialist at Ege Lojistik, I cut overdue receivables by 27% in eight months.';
   model.setReplies({
-    json: { paragraphs: ['I hold an MBA.', 'At Marmara Gıda I reduced overdue receivables by 27%.', rewording] },
+    json: { paragraphs: ['At Marmara Gıda I reduced overdue receivables by 27%.', rewording, 'I hold an MBA.'] },
   });
 
   await client.post(`/jobs/${jobId}/cover-letter`).send({});

@@ -26,7 +26,7 @@ describe('with no model', () => {
     expect(await getUsedCount()).toBe(1);
   });
 
-  it('lifts the strongest matching bullet to the top of its job', async () => {
+  it('moves the strongest matching bullet to the top of its job', async () => {
     const { user, body } = await tailor();
 
     expect(groupCvEntries(body.cvVersion.lines)[0].bullets[0].id).toBe(user.getLineId('tahmin modelini'));
@@ -57,6 +57,33 @@ describe('with no model', () => {
     expect(body.changes).toContainEqual(expect.objectContaining({ kind: 'term', before, after }));
   });
 
+  it.each([
+    ['SGK bildirgelerini hazırladım.', 'SGK mevzuatına hakim'],
+    ['Power BI raporlarını hazırladım.', 'PowerBI kullanabilen'],
+  ])('keeps the term in "%s" for "%s"', async (text, requirement) => {
+    const { body } = await tailor({
+      cvText: CV_TEXTS.tr.replace('Yönetim raporlarının hazırlanması', text),
+      postingText: requirement,
+    });
+
+    expect(body.cvVersion.lines).toContainEqual(expect.objectContaining({ text }));
+  });
+
+  it("names the CV's own term when it only implies the posting's", async () => {
+    const { body } = await tailor({
+      cvText: CV_TEXTS.tr.replace('Yönetim raporlarının hazırlanması', 'PostgreSQL ile 12 rapor hazırladım.'),
+      postingText: 'SQL bilen',
+    });
+
+    expect(body.changes.find(({ kind }) => kind === 'move').reason).toMatch(/“SQL”.*“PostgreSQL”/);
+  });
+
+  it('does not move a beginner skill to the start of a list', async () => {
+    const { body } = await tailor({ cvText: CV_TEXTS.tr.replace(/Excel, SAP FI.*/, 'Figma, Power BI (temel), Excel') });
+
+    expect(body.changes.find(({ kind }) => kind === 'reorder').after).toBe('Excel, Figma, Power BI (temel)');
+  });
+
   it('sorts a skill list without splitting a parenthesis', async () => {
     const cvText = CV_TEXTS.tr.replace(/Excel, SAP FI.*/, 'Araçlar: Photoshop, Excel (pivot, makro), Figma');
     const { body } = await tailor({ cvText });
@@ -75,10 +102,11 @@ describe('with no model', () => {
 });
 
 describe('quota', () => {
-  it('counts nothing for a run that changes nothing', async () => {
-    const { body, getUsedCount } = await tailor({
-      postingText: 'Aranan nitelikler: Python, Kubernetes ve Docker konularında deneyimli.',
-    });
+  it.each([
+    ['nothing', 'Python, Kubernetes ve Docker konularında deneyimli'],
+    ['only Office', 'Python ve MS Office konularında deneyimli'],
+  ])('counts nothing when %s matches', async (_description, postingText) => {
+    const { body, getUsedCount } = await tailor({ postingText, cvText: CV_TEXTS.tr.replace("Excel'de ", '') });
 
     expect(body).toMatchObject({ id: null, changes: [] });
     expect(await getUsedCount()).toBe(0);
