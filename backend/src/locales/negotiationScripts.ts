@@ -8,7 +8,6 @@ const tr = {
   experience: (years: number): string => `Bu role ${years} yıllık iş deneyimiyle geliyorum.`,
   market: (low: string, high: string): string =>
     `Araştırmama göre bu düzeydeki roller için aylık net ücret yaklaşık ${low} ile ${high} arasında.`,
-  payments: (count: number): string => ` (yılda ${count} maaş üzerinden)`,
   titles: { opening: 'Açılış', reasons: 'Gerekçe', ask: 'Rakamı söyleyin ve susun', closing: 'Kapanış' },
   objections: {
     budget: '“Bütçemiz bu kadar.”',
@@ -21,7 +20,7 @@ const tr = {
   offer: {
     subject: (company: string): string => `Konu: ${company} iş teklifi hakkında`,
     thanks: (role: string): string =>
-      `${role ? `${role} pozisyonu için ilettiğiniz teklife` : 'Teklifiniz için'} teşekkür ederim. Rolle ilgileniyorum; karar vermeden önce ücreti konuşmak isterim.`,
+      `${role ? `${role} pozisyonuna ilişkin teklifiniz` : 'Teklifiniz'} için teşekkür ederim. Rolle ilgileniyorum; karar vermeden önce ücreti konuşmak isterim.`,
     averageNet: (salary: string, net: string): string =>
       `Önerdiğiniz ${salary}, yıl ortalamasında ayda net ${net} ediyor.`,
     betterOffer: 'Elimde yıllık net paketi daha yüksek olan başka bir teklif var.',
@@ -49,8 +48,10 @@ const tr = {
     subject: 'Konu: Ücret görüşmesi talebi',
     opening: 'Ücretimi sizinle birlikte değerlendirmek istiyorum.',
     promotionOpening: 'Bir üst kademeye geçişimi ve ücretimi sizinle birlikte değerlendirmek istiyorum.',
-    inflation: (month: string, percent: string, amount: string, adjusted: string): string =>
-      `${month} tarihinden bu yana tüketici fiyatları ${percent} arttı. O gün net ${amount} olan maaşımın bugünkü karşılığı ${adjusted}.`,
+    inflation: (firstMonth: string, lastMonth: string, percent: string, amount: string, adjusted: string): string =>
+      `TÜİK’e göre tüketici fiyatları ${firstMonth} ile ${lastMonth} arasında ${percent} arttı. Dönemin başında net ${amount} olan maaşımın bugünkü karşılığı ${adjusted}.`,
+    outsideOffer:
+      'Dışarıdan, yıllık net paketi daha yüksek bir teklif aldım. Yanıt vermeden önce sizinle konuşmak istedim.',
     ask: (salary: string): string => `Aylık ücretimin ${salary} olarak güncellenmesini talep ediyorum.`,
     meeting: 'Önümüzdeki günlerde bunun için yarım saat ayırabilir misiniz?',
     budgetAnswer: (salary: string): string =>
@@ -69,7 +70,6 @@ const en: typeof tr = {
   results: 'My request rests on what I have delivered:',
   experience: (years) => `I bring ${years} ${years === 1 ? 'year' : 'years'} of work experience to this role.`,
   market: (low, high) => `My research puts roles at this level at roughly ${low} to ${high} net a month.`,
-  payments: (count) => ` (on ${count} payments a year)`,
   titles: { opening: 'Opening', reasons: 'Your case', ask: 'Name the figure, then stop talking', closing: 'Closing' },
   objections: {
     budget: '“This is all our budget allows.”',
@@ -91,7 +91,7 @@ const en: typeof tr = {
     midYearReview: 'I would also like to discuss a mid-year salary review.',
     meeting: (deadline) => `Could we have a short call ${deadline ? `before ${deadline}` : 'as soon as it suits you'}?`,
     budgetAnswer: (salary, benefits) =>
-      `I understand. Could we meet at ${salary}? If the salary cannot move at all, let us discuss ${benefits ? `adding ${benefits}, or ` : ''}a one-off signing bonus.`,
+      `I understand. Could we meet at ${salary}? If the salary cannot move at all, let us discuss ${benefits ? `adding ${benefits}, or else ` : ''}a one-off signing bonus.`,
     currentPayAnswer: (salary) =>
       `I would rather discuss the scope of this role than past pay. For this role I expect a monthly salary of ${salary}.`,
     otherOfferAnswer:
@@ -108,8 +108,10 @@ const en: typeof tr = {
     subject: 'Subject: Request for a salary review',
     opening: 'I would like to review my salary with you.',
     promotionOpening: 'I would like to discuss my move to the next grade and my salary with you.',
-    inflation: (month, percent, amount, adjusted) =>
-      `Consumer prices have risen ${percent} since ${month}. The ${amount} net that I earned then equals ${adjusted} today.`,
+    inflation: (firstMonth, lastMonth, percent, amount, adjusted) =>
+      `According to TÜİK, consumer prices rose ${percent} from ${firstMonth} to ${lastMonth}. The ${amount} net that I earned at the start of that period equals ${adjusted} today.`,
+    outsideOffer:
+      'I have an outside offer with a higher annual net package, and wanted to talk to you before I answer it.',
     ask: (salary) => `I am asking for my monthly salary to be raised to ${salary}.`,
     meeting: 'Could you set aside half an hour for this in the coming days?',
     budgetAnswer: (salary) => `I understand. Could we agree on ${salary} now and review the rest in six months?`,

@@ -3,7 +3,6 @@ import { languageSchema } from '../locale/index.ts';
 import { offerSchema } from './offers.ts';
 
 export const ASK_LEVELS = ['walkAway', 'target', 'opening'] as const;
-export type AskLevel = (typeof ASK_LEVELS)[number];
 
 const askSchema = z.object({
   averageMonthlyNet: z.number(),

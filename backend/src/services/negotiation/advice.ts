@@ -10,6 +10,7 @@ import { getNetDecline, type Offer } from '@kerteriz/shared/negotiation';
 import { adjustForInflation, getLatestIndexEntry, type PriceIndex } from '@kerteriz/shared/pay';
 import compact from 'lodash/compact.js';
 import { NEGOTIATION_TEXTS } from '../../locales/negotiation.ts';
+import { listComparableSalaries } from './inflationLoss.ts';
 import type { NegotiationInput } from './negotiationInput.ts';
 import { MAX_NEGOTIABLE_PERCENT, type Strategy } from './strategy.ts';
 
@@ -43,19 +44,21 @@ function findDeadlineAdvice({ offer: { deadline }, today }: NegotiationInput, la
 
 /** Returns the advice that applies besides the asks, most urgent first. */
 export function buildAdvice(input: NegotiationInput, strategy: Strategy, language: Language): string[] {
-  const { offer, salaryHistory, payData } = input;
+  const { offer, payData } = input;
   const { advice } = NEGOTIATION_TEXTS[language];
   const inflation = formatPercent(calculateAnnualInflationPercent(payData.priceIndex), language);
   const raiseAdvice = !hasMidYearRaise(offer) && advice.rareRaises(inflation);
-  if (offer.kind === 'raise')
-    return compact([salaryHistory.length === 0 && advice.noSalaryHistory, raiseAdvice, advice.raiseInWriting]);
+  if (offer.kind === 'raise') {
+    const historyAdvice = listComparableSalaries(input).length === 0 && advice.noSalaryHistory;
+    return compact([historyAdvice, raiseAdvice, advice.raiseInWriting]);
+  }
 
   const decline = getNetDecline(offer);
   const missingBenefits = formatMissingBenefits(offer, language);
   const walkAwayPercent = 100 * (strategy.walkAway.averageMonthlyNet / offer.averageMonthlyNet - 1);
   return compact([
     findDeadlineAdvice(input, language),
-    strategy.alternative.type === 'none' && advice.noAlternative,
+    strategy.walkAway.basis === 'none' && advice.noAlternative,
     walkAwayPercent > MAX_NEGOTIABLE_PERCENT && advice.distantWalkAway(formatPercent(walkAwayPercent, language)),
     decline.percent > 0 &&
       advice.netDecline(formatLira(decline.firstNet, language), formatLira(decline.lastNet, language)),

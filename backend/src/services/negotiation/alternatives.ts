@@ -39,3 +39,7 @@ export function findBestAlternative({ offer, competingOffer, payData }: Negotiat
   }
   return maxBy(alternatives, 'breakEvenNet') ?? { type: 'none', breakEvenNet: offer.averageMonthlyNet };
 }
+
+export function isBehindAlternative(offer: OfferPay, alternative: Alternative): boolean {
+  return alternative.breakEvenNet > offer.averageMonthlyNet;
+}

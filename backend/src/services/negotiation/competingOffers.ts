@@ -2,15 +2,32 @@ import { getIstanbulDate } from '@kerteriz/shared/locale';
 import { isOpenOffer } from '@kerteriz/shared/negotiation';
 import type { PayrollParameters } from '@kerteriz/shared/pay';
 import { foldText } from '@kerteriz/shared/text';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import maxBy from 'lodash/maxBy.js';
+import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { offers } from '../../db/schema/negotiation.ts';
 import { applications } from '../../db/schema/tracker.ts';
+import { selectRowAsJson } from '../../db/selectRowAsJson.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { buildOwnerFilter } from '../sync/records.ts';
 import type { CompetingOffer } from './negotiationInput.ts';
 import { calculateAnnualPackage, calculateOfferPay } from './offerPay.ts';
 import type { OfferRow } from './offers.ts';
+
+const getOtherOffersStatement = cachePerDatabase((db) =>
+  db
+    .select({ offer: selectRowAsJson(offers), stage: applications.stage })
+    .from(offers)
+    .leftJoin(applications, eq(applications.id, offers.applicationId))
+    .where(
+      and(
+        buildOwnerFilter({ user: { id: sql.placeholder('userId') } }, offers),
+        ne(offers.company, sql.placeholder('company')),
+      ),
+    )
+    .orderBy(offers.createdAt)
+    .prepare('list_other_offers'),
+);
 
 /** An offer that has expired, or whose application is closed, cannot be claimed in a script. */
 export async function findCompetingOffer(
@@ -20,12 +37,10 @@ export async function findCompetingOffer(
 ): Promise<CompetingOffer | undefined> {
   if (!row.includesOtherOffers) return undefined;
   const today = getIstanbulDate(context.getNow());
-  const storedOffers = await context.db
-    .select({ offer: offers, stage: applications.stage })
-    .from(offers)
-    .leftJoin(applications, eq(applications.id, offers.applicationId))
-    .where(buildOwnerFilter(context, offers))
-    .orderBy(offers.createdAt);
+  const storedOffers = await getOtherOffersStatement(context.db).execute({
+    userId: context.user.id,
+    company: row.company,
+  });
   const candidates = storedOffers.filter(
     ({ offer, stage }) =>
       stage !== 'closed' && isOpenOffer(offer, today) && foldText(offer.company) !== foldText(row.company),

@@ -10,7 +10,7 @@ export interface NegotiationInput {
   offer: Offer;
   /** The open offer from another company that has the largest annual package. */
   competingOffer: CompetingOffer | undefined;
-  /** Logged salaries up to `today`, latest first. */
+  /** Logged salaries up to `today`, latest first. Empty for a job offer. */
   salaryHistory: Pick<SalaryEntry, 'amount' | 'date'>[];
   payData: PayData;
   today: string;

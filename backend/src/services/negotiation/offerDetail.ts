@@ -1,11 +1,19 @@
-import { getIstanbulDate, type Language } from '@kerteriz/shared/locale';
-import { formatCallScript, getOfferBandQuery, type OfferDetail, type Scripts } from '@kerteriz/shared/negotiation';
+import { getIstanbulDate, type Language, type Localized } from '@kerteriz/shared/locale';
+import {
+  formatCallScript,
+  getOfferBandQuery,
+  type Batna,
+  type Offer,
+  type OfferDetail,
+  type Scripts,
+} from '@kerteriz/shared/negotiation';
 import type { BandQuery } from '@kerteriz/shared/pay';
+import mapValues from 'lodash/mapValues.js';
 import { offers } from '../../db/schema/negotiation.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { findActiveCv } from '../cv-studio/versions.ts';
+import { findActiveCvContent } from '../cv-studio/versions.ts';
 import { listSalaryEntries } from '../logbook/logEntries.ts';
-import { findOnboardingProfile } from '../onboarding/profiles.ts';
+import { findOnboardingAnswers } from '../onboarding/profiles.ts';
 import { calculatePayBand } from '../pay/bands.ts';
 import { loadPayData } from '../pay/payData.ts';
 import { getRecord } from '../sync/records.ts';
@@ -16,6 +24,13 @@ import type { NegotiationInput } from './negotiationInput.ts';
 import { buildOffer, type OfferRow } from './offers.ts';
 import { buildScripts, type CvFacts } from './scripts.ts';
 import { calculateStrategy } from './strategy.ts';
+
+interface Coaching {
+  offer: Offer;
+  batna: Batna;
+  /** The scripts before any rewording by the language model. */
+  scriptTemplates: Localized<Scripts>;
+}
 
 async function loadNegotiationInput(
   context: UserContext,
@@ -35,15 +50,29 @@ async function loadNegotiationInput(
 }
 
 async function findCvFacts(context: UserContext, { kind }: OfferRow): Promise<CvFacts | undefined> {
-  const cv = await findActiveCv(context);
+  const cv = await findActiveCvContent(context);
   if (!cv) return undefined;
   const name = cv.lines.find((line) => line.kind === 'name')?.text;
   return { name, language: cv.language, achievements: selectAchievements(cv.lines, kind) };
 }
 
-function applyRewrites(scripts: Scripts, { scriptRewrites }: OfferRow): Scripts {
-  const getWording = (text: string): string =>
-    scriptRewrites.find(({ template }) => template === text)?.rewrite ?? text;
+/** The coaching is computed on each read, so it follows the user's other offers, CV and logbook. */
+export async function buildCoaching(context: UserContext, row: OfferRow): Promise<Coaching> {
+  const profile = await findOnboardingAnswers(context);
+  const input = await loadNegotiationInput(context, row, getOfferBandQuery(row, profile));
+  const cvFacts = await findCvFacts(context, row);
+  const strategy = calculateStrategy(input);
+  const getTemplates = (language: Language): Scripts =>
+    buildScripts({ ...input, strategy, profile, language }, cvFacts);
+  return {
+    offer: input.offer,
+    batna: buildBatna(input, strategy, context.user.language),
+    scriptTemplates: { tr: getTemplates('tr'), en: getTemplates('en') },
+  };
+}
+
+function applyRewrites(scripts: Scripts, rewrites: OfferRow['scriptRewrites']): Scripts {
+  const getWording = (text: string): string => rewrites.find(({ template }) => template === text)?.rewrite ?? text;
   return {
     ...scripts,
     email: getWording(scripts.email),
@@ -51,22 +80,18 @@ function applyRewrites(scripts: Scripts, { scriptRewrites }: OfferRow): Scripts 
   };
 }
 
-/** The coaching is computed on each read, so it follows the user's other offers, CV and logbook. */
+export function presentOfferDetail(
+  { offer, batna, scriptTemplates }: Coaching,
+  rewrites: OfferRow['scriptRewrites'],
+  language: Language,
+): OfferDetail {
+  const scriptsByLanguage = mapValues(scriptTemplates, (templates) => applyRewrites(templates, rewrites));
+  const scripts = scriptsByLanguage[language];
+  return { ...offer, batna, scripts: { email: scripts.email, call: formatCallScript(scripts) }, scriptsByLanguage };
+}
+
 export async function buildOfferDetail(context: UserContext, row: OfferRow): Promise<OfferDetail> {
-  const profile = await findOnboardingProfile(context);
-  const input = await loadNegotiationInput(context, row, getOfferBandQuery(row, profile));
-  const cvFacts = await findCvFacts(context, row);
-  const strategy = calculateStrategy(input);
-  const getScripts = (language: Language): Scripts =>
-    applyRewrites(buildScripts({ ...input, strategy, profile, language }, cvFacts), row);
-  const scriptsByLanguage = { tr: getScripts('tr'), en: getScripts('en') };
-  const scripts = scriptsByLanguage[context.user.language];
-  return {
-    ...input.offer,
-    batna: buildBatna(input, strategy, context.user.language),
-    scripts: { email: scripts.email, call: formatCallScript(scripts) },
-    scriptsByLanguage,
-  };
+  return presentOfferDetail(await buildCoaching(context, row), row.scriptRewrites, context.user.language);
 }
 
 export async function getOfferDetail(context: UserContext, id: string): Promise<OfferDetail> {

@@ -1,13 +1,9 @@
 import { formatDate, formatLira } from '@kerteriz/shared/locale';
 import { SCRIPT_TEXTS } from '../../locales/negotiationScripts.ts';
 import { formatMissingBenefits, hasMidYearRaise } from './advice.ts';
-import {
-  findMarketArgument,
-  formatAskedSalary,
-  joinSentences,
-  type ScriptInput,
-  type ScriptParts,
-} from './scriptParts.ts';
+import { isBehindAlternative } from './alternatives.ts';
+import { formatSalary } from './formatSalary.ts';
+import { findMarketArgument, joinSentences, type ScriptInput, type ScriptParts } from './scriptParts.ts';
 
 function buildPayArgument(input: ScriptInput): string {
   const {
@@ -16,14 +12,14 @@ function buildPayArgument(input: ScriptInput): string {
     language,
   } = input;
   const texts = SCRIPT_TEXTS[language].offer;
-  const isBehindAlternative = alternative.breakEvenNet > offer.averageMonthlyNet;
+  const isBehind = isBehindAlternative(offer, alternative);
   const comparison = joinSentences([
     findMarketArgument(input),
-    isBehindAlternative && alternative.type === 'other_offer' && texts.betterOffer,
-    isBehindAlternative && alternative.type === 'current_job' && texts.belowCurrentPay,
+    isBehind && alternative.type === 'other_offer' && texts.betterOffer,
+    isBehind && alternative.type === 'current_job' && texts.belowCurrentPay,
   ]);
-  if (!comparison || offer.amountType === 'net') return comparison;
-  const offeredSalary = formatAskedSalary(offer, offer.monthlyAmount, language);
+  if (!comparison || offer.monthlyAmount === offer.averageMonthlyNet) return comparison;
+  const offeredSalary = formatSalary(offer, offer.monthlyAmount, language);
   return joinSentences([texts.averageNet(offeredSalary, formatLira(offer.averageMonthlyNet, language)), comparison]);
 }
 
@@ -31,9 +27,9 @@ function buildPayArgument(input: ScriptInput): string {
 export function buildOfferScriptParts(input: ScriptInput): ScriptParts {
   const { offer, competingOffer, strategy, today, language } = input;
   const { offer: texts, objections } = SCRIPT_TEXTS[language];
-  const openingSalary = formatAskedSalary(offer, strategy.opening.monthlyAmount, language);
-  const targetSalary = formatAskedSalary(offer, strategy.target.monthlyAmount, language);
-  const isFirm = strategy.opening.basis === 'opening' || strategy.alternative.breakEvenNet > offer.averageMonthlyNet;
+  const openingSalary = formatSalary(offer, strategy.opening.monthlyAmount, language);
+  const targetSalary = formatSalary(offer, strategy.target.monthlyAmount, language);
+  const isFirm = strategy.opening.basis === 'opening' || isBehindAlternative(offer, strategy.alternative);
   return {
     subject: texts.subject(offer.company),
     opening: texts.thanks(offer.role),

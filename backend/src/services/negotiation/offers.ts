@@ -1,18 +1,11 @@
 import { DEFAULT_OFFER_TERMS, getOfferBandQuery, type Offer, type OfferFields } from '@kerteriz/shared/negotiation';
-import {
-  calculateEquivalentGross,
-  getBandPosition,
-  type BandQuery,
-  type PayBand,
-  type PayrollParameters,
-} from '@kerteriz/shared/pay';
+import { calculateEquivalentGross, getBandPosition, type PayBand, type PayrollParameters } from '@kerteriz/shared/pay';
 import { and, eq } from 'drizzle-orm';
-import memoize from 'lodash/memoize.js';
 import { getOnlyRow } from '../../db/connection.ts';
 import { offers } from '../../db/schema/negotiation.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { findOnboardingProfile } from '../onboarding/profiles.ts';
+import { findOnboardingAnswers } from '../onboarding/profiles.ts';
 import { calculatePayBand } from '../pay/bands.ts';
 import { loadPayData } from '../pay/payData.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
@@ -43,12 +36,10 @@ export async function listOffers(context: UserContext): Promise<Offer[]> {
   const rows = await listRecords(context, offers);
   if (rows.length === 0) return [];
   const payData = await loadPayData(context);
-  const profile = await findOnboardingProfile(context);
-  const getBand = memoize(
-    (query: BandQuery) => calculatePayBand(query, payData),
-    (query) => JSON.stringify(query),
+  const profile = await findOnboardingAnswers(context);
+  return rows.map((row) =>
+    buildOffer(row, calculatePayBand(getOfferBandQuery(row, profile), payData), payData.payroll),
   );
-  return rows.map((row) => buildOffer(row, getBand(getOfferBandQuery(row, profile)), payData.payroll));
 }
 
 async function findRetriedOffer({ db, user, idempotencyKey }: UserContext): Promise<OfferRow | undefined> {

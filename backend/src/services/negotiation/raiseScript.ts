@@ -1,17 +1,18 @@
-import { formatDate, formatLira, formatPercent, type Language } from '@kerteriz/shared/locale';
+import { formatDate, formatLira, formatPercent } from '@kerteriz/shared/locale';
+import { getLatestIndexEntry } from '@kerteriz/shared/pay';
 import { SCRIPT_TEXTS } from '../../locales/negotiationScripts.ts';
-import {
-  findMarketArgument,
-  formatAskedSalary,
-  joinSentences,
-  type ScriptInput,
-  type ScriptParts,
-} from './scriptParts.ts';
-import type { InflationLoss } from './strategy.ts';
+import { isBehindAlternative } from './alternatives.ts';
+import { formatSalary } from './formatSalary.ts';
+import type { InflationLoss } from './inflationLoss.ts';
+import { findMarketArgument, joinSentences, type ScriptInput, type ScriptParts } from './scriptParts.ts';
 
-function describeInflationLoss({ date, percent, amount, adjustedAmount }: InflationLoss, language: Language): string {
+function describeInflationLoss(
+  { date, percent, amount, adjustedAmount }: InflationLoss,
+  { payData, language }: ScriptInput,
+): string {
   return SCRIPT_TEXTS[language].raise.inflation(
     formatDate(date, language, 'monthYear'),
+    formatDate(`${getLatestIndexEntry(payData.priceIndex).month}-01`, language, 'monthYear'),
     formatPercent(percent, language),
     formatLira(amount, language),
     formatLira(adjustedAmount, language),
@@ -21,7 +22,7 @@ function describeInflationLoss({ date, percent, amount, adjustedAmount }: Inflat
 export function buildRaiseScriptParts(input: ScriptInput): ScriptParts {
   const {
     offer,
-    strategy: { inflationLoss, opening, target },
+    strategy: { alternative, inflationLoss, opening, target },
     profile,
     language,
   } = input;
@@ -30,13 +31,14 @@ export function buildRaiseScriptParts(input: ScriptInput): ScriptParts {
     subject: texts.subject,
     opening: profile?.target === 'promotion' ? texts.promotionOpening : texts.opening,
     payArgument: joinSentences([
-      inflationLoss && describeInflationLoss(inflationLoss, language),
+      inflationLoss && describeInflationLoss(inflationLoss, input),
       findMarketArgument(input),
+      isBehindAlternative(offer, alternative) && texts.outsideOffer,
     ]),
-    ask: texts.ask(formatAskedSalary(offer, opening.monthlyAmount, language)),
+    ask: texts.ask(formatSalary(offer, opening.monthlyAmount, language)),
     meetingRequest: texts.meeting,
     objections: [
-      { title: objections.budget, text: texts.budgetAnswer(formatAskedSalary(offer, target.monthlyAmount, language)) },
+      { title: objections.budget, text: texts.budgetAnswer(formatSalary(offer, target.monthlyAmount, language)) },
       { title: objections.sameForAll, text: texts.sameForAllAnswer },
       { title: objections.later, text: texts.laterAnswer },
     ],

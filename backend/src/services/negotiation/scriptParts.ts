@@ -1,12 +1,9 @@
 import { formatLira, type Language } from '@kerteriz/shared/locale';
-import type { Offer } from '@kerteriz/shared/negotiation';
 import type { OnboardingAnswers } from '@kerteriz/shared/onboarding';
-import { MONTHS_PER_YEAR } from '@kerteriz/shared/pay';
 import compact from 'lodash/compact.js';
 import { SCRIPT_TEXTS } from '../../locales/negotiationScripts.ts';
 import type { NegotiationInput } from './negotiationInput.ts';
 import type { Strategy } from './strategy.ts';
-import { formatSalary } from './verdict.ts';
 
 export interface ScriptInput extends NegotiationInput {
   strategy: Strategy;
@@ -28,12 +25,6 @@ export interface ScriptParts {
 
 export function joinSentences(sentences: (string | false | undefined)[]): string {
   return compact(sentences).join(' ');
-}
-
-export function formatAskedSalary(offer: Offer, monthlyAmount: number, language: Language): string {
-  const payments =
-    offer.paymentsPerYear > MONTHS_PER_YEAR ? SCRIPT_TEXTS[language].payments(offer.paymentsPerYear) : '';
-  return formatSalary(offer, monthlyAmount, language) + payments;
 }
 
 /** Returns undefined when quoting the band would argue against the opening ask. */

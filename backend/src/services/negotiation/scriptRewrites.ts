@@ -12,7 +12,7 @@ import { rewriteWithModel } from '../coach/rewriteWithModel.ts';
 import { findInventedFacts } from '../fact-guard/index.ts';
 import { findQuantities } from '../fact-guard/quantities.ts';
 import { buildOwnerFilter, getRecord } from '../sync/records.ts';
-import { buildOfferDetail } from './offerDetail.ts';
+import { buildCoaching, presentOfferDetail } from './offerDetail.ts';
 
 const CLAIM_STEMS = loadContent('pay/script-claims.yaml', z.array(z.string()));
 
@@ -42,8 +42,8 @@ function listPassages({ email, callSections }: Scripts): string[] {
 /** Stores the model's wording of the scripts in `language`. A passage that changes a claim keeps its template text. */
 export async function rewriteScripts(context: UserContext, id: string, language: Language): Promise<OfferDetail> {
   const row = await getRecord(context, offers, id);
-  const { scriptsByLanguage } = await buildOfferDetail(context, { ...row, scriptRewrites: [] });
-  const templates = listPassages(scriptsByLanguage[language]);
+  const coaching = await buildCoaching(context, row);
+  const templates = listPassages(coaching.scriptTemplates[language]);
   const newRewrites = await rewriteWithModel(context, {
     prompt: negotiationScriptsPrompt,
     language,
@@ -57,12 +57,12 @@ export async function rewriteScripts(context: UserContext, id: string, language:
     }),
   });
 
-  const otherLanguageTemplates = listPassages(scriptsByLanguage[language === 'tr' ? 'en' : 'tr']);
+  const otherLanguageTemplates = listPassages(coaching.scriptTemplates[language === 'tr' ? 'en' : 'tr']);
   const keptRewrites = row.scriptRewrites.filter(({ template }) => otherLanguageTemplates.includes(template));
   const scriptRewrites = [...newRewrites, ...keptRewrites];
   await context.db
     .update(offers)
     .set({ scriptRewrites })
     .where(and(buildOwnerFilter(context, offers), eq(offers.id, id)));
-  return buildOfferDetail(context, { ...row, scriptRewrites });
+  return presentOfferDetail(coaching, scriptRewrites, context.user.language);
 }

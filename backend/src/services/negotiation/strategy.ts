@@ -1,10 +1,9 @@
-import { countDaysBetween } from '@kerteriz/shared/locale';
 import type { Ask } from '@kerteriz/shared/negotiation';
-import { adjustForInflation, calculateMinimumNet } from '@kerteriz/shared/pay';
+import { calculateMinimumNet } from '@kerteriz/shared/pay';
 import ceil from 'lodash/ceil.js';
-import maxBy from 'lodash/maxBy.js';
 import round from 'lodash/round.js';
 import { findBestAlternative, type Alternative } from './alternatives.ts';
+import { findInflationLoss, type InflationLoss } from './inflationLoss.ts';
 import type { NegotiationInput } from './negotiationInput.ts';
 import { convertToMonthlyAmount } from './offerPay.ts';
 
@@ -18,31 +17,22 @@ export const MARGINS = {
   jobChange: 10,
   realRaise: 10,
   opening: 5,
-  cautiousOpening: 3,
+  openingWithoutAlternative: 3,
+  openingAboveBand: 3,
 };
 
 /** The largest gap that one negotiation is assumed to close. */
 export const MAX_NEGOTIABLE_PERCENT = 25;
-
-/** 25 months, which holds the two annual raises before the latest one. */
-const RECENT_SALARY_DAYS = 762;
 
 interface Candidate<Basis> {
   basis: Basis;
   net: number;
 }
 
-export type WalkAwayBasis = Alternative['type'] | 'minimum_wage' | 'inflation' | 'current_pay';
+type WalkAwayBasis = Alternative['type'] | 'minimum_wage' | 'inflation' | 'current_pay';
 export type TargetBasis = 'bandTypical' | 'bandLow' | Exclude<keyof typeof MARGINS, OpeningBasis>;
-export type OpeningBasis = 'opening' | 'cautiousOpening';
+export type OpeningBasis = 'opening' | 'openingWithoutAlternative' | 'openingAboveBand';
 type PricedAsk<Basis> = Omit<Ask, 'reason'> & { basis: Basis };
-
-export interface InflationLoss {
-  date: string;
-  amount: number;
-  adjustedAmount: number;
-  percent: number;
-}
 
 export interface Strategy {
   alternative: Alternative;
@@ -59,19 +49,6 @@ function addMargin<Basis extends keyof typeof MARGINS>(net: number, basis: Basis
 
 function selectHigher<Basis>(first: Candidate<Basis>, second: Candidate<Basis>): Candidate<Basis> {
   return second.net > first.net ? second : first;
-}
-
-/** Compares the current pay with whichever of the latest and the recent salaries bought the most. */
-function findInflationLoss({ offer, salaryHistory, payData, today }: NegotiationInput): InflationLoss | undefined {
-  if (offer.kind !== 'raise') return undefined;
-  const losses = salaryHistory
-    .filter(({ date }, index) => index === 0 || countDaysBetween(date, today) <= RECENT_SALARY_DAYS)
-    .map(({ amount, date }) => {
-      const adjustedAmount = adjustForInflation(amount, date, payData.priceIndex);
-      return { date, amount, adjustedAmount, percent: Math.round(100 * (adjustedAmount / amount - 1)) };
-    })
-    .filter(({ percent, adjustedAmount }) => percent > 0 && adjustedAmount > offer.averageMonthlyNet);
-  return maxBy(losses, 'adjustedAmount');
 }
 
 function selectWalkAway(
@@ -105,18 +82,24 @@ function selectTarget(input: NegotiationInput, walkAway: PricedAsk<WalkAwayBasis
     const marketTarget = selectMarketTarget(input);
     return walkAway.basis === 'none' ? marketTarget : selectHigher(marketTarget, addMargin(walkAwayNet, margin));
   }
+  if (walkAway.basis === 'other_offer') return addMargin(walkAwayNet, 'overAlternative');
   const realRaise = addMargin(walkAwayNet, 'realRaise');
   const bandLow = input.offer.band.net.low;
   const isBandReachable = bandLow <= walkAwayNet * (1 + MAX_NEGOTIABLE_PERCENT / 100);
   return isBandReachable ? selectHigher<TargetBasis>(realRaise, { basis: 'bandLow', net: bandLow }) : realRaise;
 }
 
-/** Rounds to 1,000 lira, except for an ask that equals the offer. */
+/** Rounds up to 1,000 lira, except for an ask that equals the offer. */
 function priceAsk<Basis>({ basis, net }: Candidate<Basis>, { offer, payData }: NegotiationInput): PricedAsk<Basis> {
   if (net === offer.averageMonthlyNet) return { basis, averageMonthlyNet: net, monthlyAmount: offer.monthlyAmount };
-  const averageMonthlyNet = ceil(net, -3);
+  const averageMonthlyNet = ceil(round(net), -3);
   const monthlyAmount = ceil(round(convertToMonthlyAmount(averageMonthlyNet, offer, payData.payroll)), -3);
   return { basis, averageMonthlyNet, monthlyAmount };
+}
+
+function selectOpeningBasis({ offer }: NegotiationInput, alternative: Alternative, targetNet: number): OpeningBasis {
+  if (targetNet > offer.band.net.high) return 'openingAboveBand';
+  return alternative.type === 'none' ? 'openingWithoutAlternative' : 'opening';
 }
 
 export function calculateStrategy(input: NegotiationInput): Strategy {
@@ -124,7 +107,7 @@ export function calculateStrategy(input: NegotiationInput): Strategy {
   const inflationLoss = findInflationLoss(input);
   const walkAway = priceAsk(selectWalkAway(input, alternative, inflationLoss), input);
   const target = priceAsk(selectTarget(input, walkAway), input);
-  const isCautious = alternative.type === 'none' || target.averageMonthlyNet > input.offer.band.net.high;
-  const opening = priceAsk(addMargin(target.averageMonthlyNet, isCautious ? 'cautiousOpening' : 'opening'), input);
+  const openingBasis = selectOpeningBasis(input, alternative, target.averageMonthlyNet);
+  const opening = priceAsk(addMargin(target.averageMonthlyNet, openingBasis), input);
   return { alternative, inflationLoss, walkAway, target, opening };
 }

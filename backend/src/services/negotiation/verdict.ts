@@ -2,31 +2,42 @@ import { formatLira, formatPercent, type Language } from '@kerteriz/shared/local
 import { leadsOnlyEarlyInYear, type Offer } from '@kerteriz/shared/negotiation';
 import { calculateMinimumNet, MONTHS_PER_YEAR } from '@kerteriz/shared/pay';
 import { NEGOTIATION_TEXTS } from '../../locales/negotiation.ts';
-import type { Alternative } from './alternatives.ts';
-import type { NegotiationInput } from './negotiationInput.ts';
+import { isBehindAlternative, type Alternative } from './alternatives.ts';
+import { formatSalary } from './formatSalary.ts';
+import type { CompetingOffer, NegotiationInput } from './negotiationInput.ts';
 import { MARGINS, type Strategy } from './strategy.ts';
 
-export function formatSalary({ amountType }: Offer, monthlyAmount: number, language: Language): string {
-  return NEGOTIATION_TEXTS[language].salary[amountType](formatLira(monthlyAmount, language));
-}
+/** Two annual packages that differ by less than this fraction count as equal. */
+const EQUAL_PACKAGE_TOLERANCE = 0.01;
 
-function describeBetterOffer(offer: Offer, alternative: Alternative, language: Language): string | undefined {
-  if (alternative.type !== 'other_offer' || alternative.breakEvenNet <= offer.averageMonthlyNet) return undefined;
+/** Returns undefined when the offer pays clearly more than the other one, in January too. */
+function compareWithOtherOffer(offer: Offer, otherOffer: CompetingOffer, language: Language): string | undefined {
   const { verdicts } = NEGOTIATION_TEXTS[language];
-  const { company, annualPackage } = alternative.offer;
-  const gap = formatLira(annualPackage.total - offer.annualPackage.total, language);
-  if (offer.kind === 'raise') return verdicts.raiseBehindOffer(company, gap);
+  const { company, annualPackage } = otherOffer;
+  const annualLead = offer.annualPackage.total - annualPackage.total;
+  if (Math.abs(annualLead) < EQUAL_PACKAGE_TOLERANCE * annualPackage.total) return verdicts.equalOffer(company);
+
+  const gap = formatLira(Math.abs(annualLead), language);
+  if (annualLead > 0) return leadsOnlyEarlyInYear(otherOffer, offer) ? verdicts.aheadOverYear(company, gap) : undefined;
   const finding = verdicts.behindOffer(company, gap);
-  return leadsOnlyEarlyInYear(offer, alternative.offer) ? `${verdicts.misleadingJanuary} ${finding}` : finding;
+  return leadsOnlyEarlyInYear(offer, otherOffer) ? `${verdicts.misleadingJanuary} ${finding}` : finding;
 }
 
-function describeCurrentJobGap(offer: Offer, alternative: Alternative, language: Language): string | undefined {
-  if (alternative.type !== 'current_job') return undefined;
+/** Returns undefined when the gain justifies a job change. */
+function compareWithCurrentJob(offer: Offer, currentNet: number, language: Language): string | undefined {
   const { verdicts } = NEGOTIATION_TEXTS[language];
-  const monthlyGain = offer.averageMonthlyNet - alternative.breakEvenNet;
+  const monthlyGain = offer.averageMonthlyNet - currentNet;
   if (monthlyGain < 0) return verdicts.behindCurrentJob(formatLira(-monthlyGain * MONTHS_PER_YEAR, language));
-  const gainPercent = Math.round((100 * monthlyGain) / alternative.breakEvenNet);
+  const gainPercent = Math.round((100 * monthlyGain) / currentNet);
+  if (gainPercent === 0) return verdicts.noGain;
   return gainPercent < MARGINS.jobChange ? verdicts.smallGain(formatPercent(gainPercent, language)) : undefined;
+}
+
+function compareWithAlternative(offer: Offer, alternative: Alternative, language: Language): string | undefined {
+  if (alternative.type === 'other_offer') return compareWithOtherOffer(offer, alternative.offer, language);
+  return alternative.type === 'current_job'
+    ? compareWithCurrentJob(offer, alternative.breakEvenNet, language)
+    : undefined;
 }
 
 function describeBandPosition({ averageMonthlyNet, band, bandPosition }: Offer, language: Language): string {
@@ -37,17 +48,35 @@ function describeBandPosition({ averageMonthlyNet, band, bandPosition }: Offer, 
   return gap > 0 ? verdicts.lowerHalf(formatLira(gap, language)) : verdicts.upperHalf;
 }
 
-function describeMainFinding({ offer, payData }: NegotiationInput, strategy: Strategy, language: Language): string {
+/** Names the argument that sets the walk-away point, or else the strongest remaining one. */
+function describeRaiseArgument(
+  offer: Offer,
+  { alternative, inflationLoss, walkAway }: Strategy,
+  language: Language,
+): string {
   const { verdicts } = NEGOTIATION_TEXTS[language];
-  const { alternative, inflationLoss } = strategy;
-  const minimumNet = calculateMinimumNet(payData.payroll);
-  if (offer.averageMonthlyNet < minimumNet) return verdicts.belowMinimumWage(formatLira(minimumNet, language));
-  if (inflationLoss)
-    return verdicts.inflationLoss(formatLira(inflationLoss.adjustedAmount - offer.averageMonthlyNet, language));
+  const formatMonthlyGap = (net: number): string => formatLira(net - offer.averageMonthlyNet, language);
+  if (
+    alternative.type === 'other_offer' &&
+    walkAway.basis === 'other_offer' &&
+    isBehindAlternative(offer, alternative)
+  ) {
+    const { company, annualPackage } = alternative.offer;
+    return verdicts.raiseBehindOffer(company, formatLira(annualPackage.total - offer.annualPackage.total, language));
+  }
+  if (inflationLoss) return verdicts.inflationLoss(formatMonthlyGap(inflationLoss.adjustedAmount));
+  return offer.bandPosition === 'below'
+    ? verdicts.raiseBelowBand(formatMonthlyGap(offer.band.net.low))
+    : verdicts.raiseOnResults;
+}
 
-  const betterOffer = describeBetterOffer(offer, alternative, language);
-  if (offer.kind === 'raise') return betterOffer ?? verdicts.raiseOnResults;
-  return betterOffer ?? describeCurrentJobGap(offer, alternative, language) ?? describeBandPosition(offer, language);
+function describeMainFinding({ offer, payData }: NegotiationInput, strategy: Strategy, language: Language): string {
+  const minimumNet = calculateMinimumNet(payData.payroll);
+  if (offer.averageMonthlyNet < minimumNet) {
+    return NEGOTIATION_TEXTS[language].verdicts.belowMinimumWage(formatLira(minimumNet, language));
+  }
+  if (offer.kind === 'raise') return describeRaiseArgument(offer, strategy, language);
+  return compareWithAlternative(offer, strategy.alternative, language) ?? describeBandPosition(offer, language);
 }
 
 /** Returns the most important finding about the offer, followed by the figure to open with. */

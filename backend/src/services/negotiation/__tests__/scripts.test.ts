@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
+import { buildCvLines } from '../../../../test/factories/cvStudio.ts';
 import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
 import { createNegotiator, GROSS_OFFER, postOffer } from '../../../../test/factories/negotiation.ts';
 import { startLanguageModelServer } from '../../../../test/languageModelServer.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { selectAchievements } from '../achievements.ts';
 
 const model = await startLanguageModelServer();
 const backend = await setUpBackend({
@@ -30,6 +32,18 @@ it('quotes the CV’s results in both scripts', async () => {
   const achievement = expect.stringContaining('Reduced overdue receivables by 27% in 8 months.');
 
   expect((await postOfferWithCv()).scripts).toEqual({ email: achievement, call: achievement });
+});
+
+it('quotes no bullet whose only number is a standard or a label', () => {
+  const lines = buildCvLines(['Prepared the ISO 9001 audit', 'Achievement 1;', 'Trained 12 analysts']);
+
+  expect(selectAchievements(lines, 'offer')).toEqual(['Trained 12 analysts']);
+});
+
+it('converts extra payments to a monthly average before it quotes the band', async () => {
+  const { scripts } = await postOffer(await createNegotiator(backend), { monthlyAmount: 80_000, paymentsPerYear: 16 });
+
+  expect(scripts.email).toContain('averages ₺106,667 net a month');
 });
 
 it('quotes only the current job in a raise request', async () => {
