@@ -96,7 +96,7 @@ const tr = {
   },
 };
 
-export type CaseTexts = typeof tr;
+type CaseTexts = typeof tr;
 
 const en: CaseTexts = {
   units: { year: 'years', million: 'million' },

@@ -10,7 +10,7 @@ export const taskIdSchema = z.string().regex(/^[\w.:-]{1,60}$/);
 
 /** `route` is the app path that the task opens. */
 const academyTaskSchema = z.object({ id: taskIdSchema, title: z.string(), route: z.string() });
-export type AcademyTask = z.infer<typeof academyTaskSchema>;
+type AcademyTask = z.infer<typeof academyTaskSchema>;
 
 export const academyWeekSchema = z.object({
   week: weekNumberSchema,

@@ -5,7 +5,7 @@ export interface LevelSample {
   decibels: number;
 }
 
-export const LONG_PAUSE_MS = 3000;
+const LONG_PAUSE_MS = 3000;
 const SILENCE_DECIBELS = -55;
 const LOUD_DECIBELS = -10;
 /** A sample this far below the speaker's own level is silence, which adapts to the microphone and the room. */

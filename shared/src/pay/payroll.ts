@@ -21,14 +21,14 @@ export interface Salary {
   monthlyAmount: number;
 }
 
-export interface PayrollStart {
+interface PayrollStart {
   /** The first paid month, from 1 to 12. */
   startMonth: number;
   /** The cumulative income tax base carried over from the previous employer. */
   carriedTaxBase: number;
 }
 
-export interface Payslip {
+interface Payslip {
   month: number;
   gross: number;
   taxBase: number;

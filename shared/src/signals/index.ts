@@ -10,7 +10,7 @@ const companyFollowFieldsSchema = z.object({
   company: companyNameSchema,
   tickerCode: createFreeTextSchema(10).nullable().optional(),
 });
-export type CompanyFollowFields = z.infer<typeof companyFollowFieldsSchema>;
+type CompanyFollowFields = z.infer<typeof companyFollowFieldsSchema>;
 
 export const companyFollowSchema = z.object({
   id: z.string(),

@@ -10,7 +10,7 @@ import { lockSessionRow, presentSession, updateTurn, type SessionRow } from './s
 import { removeSpokenIds } from './spokenIds.ts';
 import { transcribeRecording } from './transcription.ts';
 
-export interface TurnReference {
+interface TurnReference {
   id: string;
   index: number;
 }

@@ -11,7 +11,7 @@ const MAX_SEARCH_RESULT_COUNT = 8;
 /** A word with no vowel, or one that starts with a doubled letter: QNB, BBVA. */
 const ACRONYM_PATTERN = /^[^AEIİOÖUÜY]+$|^(.)\1/;
 
-export interface ListedCompany {
+interface ListedCompany {
   key: string;
   displayName: string;
   tickers: string[];

@@ -17,7 +17,7 @@ export interface CompanyKeys {
   sectorId: string | undefined;
 }
 
-export interface ClassifiedItem {
+interface ClassifiedItem {
   topic: SignalTopic;
   subjectKeys: string[];
 }

@@ -12,7 +12,7 @@ import { assessRecommendation } from './recommendation.ts';
 import { assessRisks } from './risks.ts';
 import { assessStructure } from './structure.ts';
 
-export type GradedAnswer = CaseReview & { grade: number };
+type GradedAnswer = CaseReview & { grade: number };
 
 const RUBRIC: Record<CaseCriterion, { weight: number; assess: Assessor }> = {
   structure: { weight: 0.15, assess: assessStructure },

@@ -106,7 +106,7 @@ export const FINDING_IDS = [...Object.keys({ ...RULES, ...DEFECT_FACTORS }), 'fo
 /** These ask for a new answer, so later findings would be redundant. */
 const TERMINAL_FINDING_IDS: FindingId[] = ['tooShort', 'noAction'];
 
-export interface Finding {
+interface Finding {
   id: FindingId;
   span: Span;
 }

@@ -15,7 +15,7 @@ export interface Span {
   key: string;
 }
 
-export type TermMatcher = (words: Word[]) => Span[];
+type TermMatcher = (words: Word[]) => Span[];
 
 const STEM_LENGTH = 5;
 
