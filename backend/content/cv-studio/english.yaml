@@ -9,7 +9,8 @@ verbs: >-
   issued, launched, maintained, managed, mentored, migrated, monitored, negotiated, operated, optimised, optimized,
   organised, organized, performed, planned, prepared, presented, processed, produced, programmed, provided, reconciled,
   recorded, recruited, reduced, reported, researched, resolved, reviewed, scheduled, supervised, supported, tested,
-  tracked, trained, updated, verified, visited
+  posted, screened, sourced, submitted, tracked, trained, updated, verified, visited, achieved, attended,
+  collaborated, communicated, completed, expanded, facilitated, generated, inspected, investigated, liaised, promoted
 
 irregularVerbs:
   building: built
@@ -25,12 +26,12 @@ irregularVerbs:
   writing: wrote
 
 # Verbs whose object changed by a percentage.
-changeVerbs: boosted, cut, decreased, grew, increased, lowered, reduced, shortened
+changeVerbs: boosted, cut, decreased, grew, improved, increased, lowered, reduced, shortened
 
 # Gerunds that are often nouns or adjectives: "training materials".
 ambiguousGerunds: >-
   auditing, budgeting, building, coaching, controlling, filing, forecasting, hiring, leading, monitoring, operating,
-  planning, processing, programming, recruiting, reporting, scheduling, selling, supporting, testing, tracking, training
+  planning, processing, programming, recruiting, reporting, scheduling, screening, selling, sourcing, supporting, testing, tracking, training
 
 # "Preparation of reports" becomes "Prepared reports".
 actionNouns:

@@ -111,12 +111,12 @@ subjects:
     type: decrease
     source: dashboard
     tr:
-      terms: fire oran, fireyi, hurda, hata oran, ıskarta
+      terms: fire oran, fireyi, hurda, hata oran, ıskarta, personel devir oran, devamsızlık
       question: Oran yüzde kaçtan kaça indi?
       unit: '%'
       phrase: oran %{before:ablative} %{after:dative} indi
     en:
-      terms: scrap rate, defect rate, error rate, rework
+      terms: scrap rate, defect rate, error rate, rework, attrition, absenteeism, employee turnover
       question: What was the rate before, and after?
       unit: '%'
       phrase: the rate fell from {before}% to {after}%
@@ -201,6 +201,34 @@ subjects:
       question: What percentage of the target did you reach?
       unit: '%'
       phrase: '{value}% of target'
+  competitors:
+    type: count
+    source: records
+    tr:
+      terms: rakip
+      question: Kaç rakibi izliyordunuz?
+      unit: rakip
+      phrase: '{value} rakip'
+    en:
+      terms: competitor, competitive analysis
+      question: How many competitors did you track?
+      unit: competitors
+      phrase: '{value} {competitor/competitors}'
+  consolidation:
+    type: count
+    source: records
+    tr:
+      terms: konsolide, konsolidasyon, grup şirket
+      question: Kaç şirket kapsamdaydı?
+      unit: şirket
+      phrase: '{value} şirket'
+      adverbial: '{value} şirket için'
+    en:
+      terms: consolidation, consolidated financial, subsidiar*
+      question: How many entities were in scope?
+      unit: entities
+      phrase: '{value} {entity/entities}'
+      adverbial: for {value} {entity/entities}
   reconciliation:
     type: count
     source: records
@@ -220,7 +248,7 @@ subjects:
     type: count
     source: records
     tr:
-      terms: beyanname
+      terms: beyanname, ba-bs
       question: Ayda kaç beyanname çıkıyordu?
       unit: beyanname
       phrase: ayda {value} beyanname
@@ -238,7 +266,6 @@ subjects:
       question: Ayda kaç fatura elinizden geçiyordu?
       unit: fatura
       phrase: ayda {value} fatura
-      adverbial: ayda {value} belge için
     en:
       terms: invoice, accounts payable
       question: How many invoices did you handle a month?
@@ -252,7 +279,7 @@ subjects:
       question: Takip ettiğiniz alacak kaç liraydı?
       unit: ₺
       phrase: '{value} tutarında alacak'
-      adverbial: '{value} tutarında alacak için'
+      adverbial: '{value} tutarındaki alacak için'
     en:
       terms: receivable, collections
       question: How large were the receivables?
@@ -264,13 +291,13 @@ subjects:
     source: records
     relatedKeywords: sgk, erp
     tr:
-      terms: bordro*, özlük, puantaj, işe giriş, yıllık izin, izin takibi, yan hak
+      terms: bordro*, özlük, puantaj, işe giriş, yıllık izin, izin takibi, yan hak, sgk, işkur
       question: Kaç çalışanın işlemi sizdeydi?
       unit: çalışan
       phrase: '{value} çalışan'
       adverbial: '{value} çalışan için'
     en:
-      terms: payroll, personnel file
+      terms: payroll, personnel file, sgk, labor law, labour law
       question: How many employees did it cover?
       unit: employees
       phrase: '{value} {employee/employees}'
@@ -278,7 +305,7 @@ subjects:
   budget:
     type: amount
     source: records
-    relatedKeywords: excel, variance-analysis
+    relatedKeywords: excel
     tr:
       terms: bütçe
       question: Bütçe kaç liraydı?
@@ -289,6 +316,7 @@ subjects:
       question: How large was the budget?
       unit: ₺
       phrase: '{value} budget'
+      excludedTerms: under budget, within budget, on budget
   counter:
     type: count
     source: records
@@ -322,22 +350,34 @@ subjects:
     source: records
     relatedKeywords: excel
     tr:
-      terms: nakit, hazine, ödemeler, çek, senet, kasa takibi
-      question: Ayda kaç liralık akış söz konusuydu?
+      terms: nakit, hazine, ödemeler, ödeme liste, ödeme plan, çek, senet, kasa takibi
+      question: Aylık tutar kaç liraydı?
       unit: ₺
-      phrase: ayda {value}
-      adverbial: ayda {value} tutarında işlem için
+      phrase: aylık {value} hacim
     en:
       terms: cash flow, cash management, treasury
       question: How much cash moved in a month?
       unit: ₺
       phrase: '{value} a month'
+  banks:
+    type: count
+    source: records
+    tr:
+      terms: banka ilişki, bankalar, teminat mektu*, akreditif
+      question: Kaç bankayla çalışıyordunuz?
+      unit: banka
+      phrase: '{value} banka'
+    en:
+      terms: bank relation*, banks, letters of credit
+      question: How many banks did you work with?
+      unit: banks
+      phrase: '{value} {bank/banks}'
   transactions:
     type: count
     source: records
     relatedKeywords: erp
     tr:
-      terms: banka hareket, banka işlem, kasa hareket, muhasebe kay*, yevmiye, veri giriş
+      terms: banka hareket, banka işlem, kasa hareket, muhasebe kay*, yevmiye, veri giriş, ekstre, amortisman
       question: Günde kaç kayıt işliyordunuz?
       unit: kayıt
       phrase: günde {value} kayıt
@@ -346,23 +386,35 @@ subjects:
       question: How many entries did you post a day?
       unit: entries
       phrase: '{value} {entry/entries} a day'
+  screening:
+    type: count
+    source: records
+    tr:
+      terms: cv tara*, özgeçmiş, aday tara*, aday havuz
+      question: Ayda kaç başvuru inceliyordunuz?
+      unit: başvuru
+      phrase: ayda {value} başvuru
+    en:
+      terms: cvs, resumes, applicant
+      question: How many applications did you screen a month?
+      unit: applications
+      phrase: '{value} {application/applications} a month'
   interviews:
     type: count
     source: calendar
     tr:
-      terms: mülakat
+      terms: mülakat, adaylarla
       question: Ayda kaç mülakat sizden geçiyordu?
       unit: mülakat
       phrase: ayda {value} mülakat
     en:
-      terms: job interview, candidate interview, interviewed candidate
+      terms: job interview, exit interview, candidate interview, interviewed candidate
       question: How many interviews were there a month?
       unit: interviews
       phrase: '{value} {interview/interviews} a month'
   hiring:
     type: count
     source: records
-    relatedKeywords: interviewing
     tr:
       terms: işe alım, seçme ve yerleştirme
       question: Yılda kaç pozisyon kapandı?
@@ -526,13 +578,13 @@ subjects:
     type: count
     source: colleague
     tr:
-      terms: geçiş, devreye al*
+      terms: geçiş
       question: Geçiş kaç kullanıcıyı etkiledi?
       unit: kullanıcı
       phrase: '{value} kullanıcı'
       adverbial: '{value} kullanıcı için'
     en:
-      terms: migrat*, rollout, rolled out, go-live
+      terms: migrat*, implementation of, rollout, rolled out, go-live
       question: How many users did the change reach?
       unit: users
       phrase: '{value} {user/users}'
@@ -572,13 +624,13 @@ subjects:
     relatedKeywords: google-ads
     tr:
       terms: kampanya, reklam, lansman, dijital pazarlama
-      question: Kaç kişiye ulaştı?
+      question: Kampanyalar kaç kişiye ulaştı?
       unit: kişi
       phrase: '{value} kişilik erişim'
       adverbial: '{value} kişilik erişimle'
     en:
       terms: campaign, advertising
-      question: How many people did it reach?
+      question: How many people did the campaigns reach?
       unit: people
       phrase: '{value} {person/people} reached'
       adverbial: reaching {value} {person/people}
@@ -600,7 +652,7 @@ subjects:
     type: count
     source: records
     tr:
-      terms: belge, evrak, arşivle*
+      terms: belge, evrak, masraf, arşivle*
       question: Ayda kaç evrak elinizden geçiyordu?
       unit: evrak
       phrase: ayda {value} evrak
@@ -619,7 +671,7 @@ subjects:
       unit: denetim
       phrase: yılda {value} denetim
     en:
-      terms: audit, inspection
+      terms: audit, auditor, inspection
       question: How many audits were there a year?
       unit: audits
       phrase: '{value} {audit/audits} a year'
@@ -663,7 +715,7 @@ subjects:
       phrase: '{value} makine'
       adverbial: '{value} makine için'
     en:
-      terms: preventive maintenance, predictive maintenance, maintenance plan, machines, calibration
+      terms: preventive maintenance, predictive maintenance, maintenance plan, machines, equipment calibration
       question: How many machines did it cover?
       unit: machines
       phrase: '{value} {machine/machines}'
@@ -707,6 +759,7 @@ subjects:
       unit: ₺
       phrase: yılda {value} tutarında alım
       adverbial: yılda {value} alım hacmiyle
+      excludedTerms: şirket satın alma, birleşme
     en:
       terms: procure*, purchas*, tender
       question: How much was bought in a year?
@@ -801,7 +854,6 @@ subjects:
   contracts:
     type: count
     source: records
-    relatedKeywords: negotiation
     tr:
       terms: sözleşme
       question: Yılda kaç sözleşme sizden geçti?
@@ -830,13 +882,13 @@ subjects:
     source: calendar
     isGeneric: true
     tr:
-      terms: geri bildirim ver*, koçluk, performans değerlendirme
+      terms: geri bildirim ver*, koçluk, performans değerlendirme, eğitim plan, eğitim ihtiya*
       question: Kaç çalışanı kapsıyordu?
       unit: çalışan
       phrase: '{value} çalışan'
-      adverbial: '{value} kişilik bir kadroda'
+      adverbial: '{value} çalışan için'
     en:
-      terms: performance review, appraisal
+      terms: performance review, appraisal, training plan, training need
       question: How many employees did it cover?
       unit: employees
       phrase: '{value} {employee/employees}'
@@ -970,6 +1022,47 @@ subjects:
       unit: stores
       phrase: '{value} {store/stores}'
       adverbial: across {value} {store/stores}
+  fairs:
+    type: count
+    source: calendar
+    tr:
+      terms: fuar
+      question: Yılda kaç fuarda çalıştınız?
+      unit: fuar
+      phrase: yılda {value} fuar
+    en:
+      terms: trade show, trade fair, exhibition
+      question: How many fairs did you work at a year?
+      unit: fairs
+      phrase: '{value} {fair/fairs} a year'
+  procedures:
+    type: count
+    source: records
+    tr:
+      terms: talimat, prosedür, el kitab*, şartname
+      question: Kaç doküman sizden çıktı?
+      unit: doküman
+      phrase: '{value} doküman'
+    en:
+      terms: work instruction, sop, policies, handbook, specification
+      question: How many documents did you write?
+      unit: documents
+      phrase: '{value} {document/documents}'
+  products:
+    type: count
+    source: records
+    tr:
+      terms: ürün ağa*, reçete, ürün kart, fiyat liste, fiyatlandırma
+      question: Kaç ürünü kapsıyordu?
+      unit: ürün
+      phrase: '{value} ürün'
+      adverbial: '{value} ürün için'
+    en:
+      terms: bill of materials, price list, pricing, product catalog*
+      question: How many products did it cover?
+      unit: products
+      phrase: '{value} {product/products}'
+      adverbial: for {value} {product/products}
   training:
     type: count
     source: calendar
@@ -1005,13 +1098,13 @@ subjects:
     type: count
     source: calendar
     tr:
-      terms: etkinlik, etkinliği için, fuar, konferans, zirve
+      terms: etkinlik, etkinliği için, konferans, zirve
       question: Kaç kişi katıldı?
       unit: kişi
       phrase: '{value} katılımcı'
       adverbial: '{value} katılımcı için'
     en:
-      terms: events, conference, trade show
+      terms: events, conference
       question: How many people attended?
       unit: people
       phrase: '{value} {attendee/attendees}'
@@ -1022,12 +1115,12 @@ subjects:
     relatedKeywords: excel, power-bi, tableau, sql
     tr:
       terms: rapor, raporla*, dashboard, sunum
-      question: Bunları kaç yönetici kullanıyordu?
+      question: Raporları kaç yönetici kullanıyordu?
       unit: yönetici
       phrase: '{value} yönetici için'
       adverbial: '{value} yönetici için'
     en:
-      terms: reports, financial reporting, management reporting, dashboard, presentation
+      terms: reports, financial reporting, management reporting, dashboard, presentation, forecasts
       question: How many people relied on it?
       unit: people
       phrase: used by {value} {person/people}
@@ -1118,6 +1211,32 @@ subjects:
       question: How many clients did it involve?
       unit: clients
       phrase: '{value} {client/clients}'
+  studies:
+    type: count
+    source: calendar
+    tr:
+      terms: fizibilite, değerleme, due diligence
+      question: Yılda kaç çalışma tamamladınız?
+      unit: çalışma
+      phrase: yılda {value} çalışma
+    en:
+      terms: feasibility, valuation, due diligence, business case
+      question: How many studies did you complete a year?
+      unit: studies
+      phrase: '{value} {study/studies} a year'
+  advice:
+    type: count
+    source: calendar
+    tr:
+      terms: yöneticilere, müdürlere
+      question: Kaç yöneticiyle çalışıyordunuz?
+      unit: yönetici
+      phrase: '{value} yönetici'
+    en:
+      terms: managers, department heads, executives
+      question: How many managers did you work with?
+      unit: managers
+      phrase: '{value} {manager/managers}'
   team:
     type: count
     source: colleague
@@ -1132,6 +1251,20 @@ subjects:
       question: How many people were on the team?
       unit: people
       phrase: team of {value}
+  meetings:
+    type: count
+    source: calendar
+    isGeneric: true
+    tr:
+      terms: toplantı, çalıştay
+      question: Ayda kaç toplantı oluyordu?
+      unit: toplantı
+      phrase: ayda {value} toplantı
+    en:
+      terms: meetings, workshops
+      question: How many meetings were there a month?
+      unit: meetings
+      phrase: '{value} {meeting/meetings} a month'
   project:
     type: count
     source: calendar
@@ -1152,27 +1285,43 @@ subjects:
     source: calendar
     isGeneric: true
     tr:
-      terms: geliştirdim, yazdım, kurdum, tasarladım, modelledim, oluşturdum
+      terms: geliştirdim, yazdım, kurdum, tasarladım, modelledim, oluşturdum, devreye aldım
       question: Bu işi kaç haftada bitirdiniz?
       unit: hafta
       phrase: '{value} haftada'
       adverbial: '{value} hafta içinde'
+      excludedTerms: iletişim, ilişki
     en:
-      terms: built, developed, designed, implemented, set up
+      terms: built, developed, designed, implemented, set up, opened, launched
       question: How many weeks did it take you?
       unit: weeks
       phrase: in {value} {week/weeks}
       adverbial: within {value} {week/weeks}
+      excludedTerms: relationship
+  analyses:
+    type: count
+    source: calendar
+    isGeneric: true
+    tr:
+      terms: analiz
+      question: Ayda kaç analiz çıkarıyordunuz?
+      unit: analiz
+      phrase: ayda {value} analiz
+    en:
+      terms: analysis, analyses, analysed, analyzed
+      question: How many analyses did you deliver a month?
+      unit: analyses
+      phrase: '{value} {analysis/analyses} a month'
 
 percentChange:
   type: percent
   source: review
   tr:
-    question: Değişim yüzde kaçtı?
+    question: Sonuç var, ölçüsü yok. Fark yüzde kaçtı?
     unit: '%'
     phrase: '%{value}'
   en:
-    question: By what percentage did it change?
+    question: This result has no size. By what percentage did it change?
     unit: '%'
     phrase: by {value}%
 
@@ -1180,12 +1329,10 @@ fallback:
   type: count
   source: colleague
   tr:
-    question: Bu işi kaç kişilik bir kurumda yaptınız?
+    question: Bu iş kaç kişiyi doğrudan etkiliyordu?
     unit: kişi
-    phrase: '{value} kişilik kurum'
-    adverbial: '{value} kişilik bir kurumda'
+    phrase: 'kapsam: {value} kişi'
   en:
-    question: How many people worked in the organisation where you did this?
+    question: How many people did this work directly affect?
     unit: people
-    phrase: organisation of {value} {person/people}
-    adverbial: in an organisation of {value} {person/people}
+    phrase: affecting {value} {person/people}

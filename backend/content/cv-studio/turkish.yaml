@@ -52,6 +52,12 @@ processNouns: >-
   çalışma, denetim, faaliyet, iş, işlem, ilişki, kampanya, kapanış, mutabakat, operasyon, organizasyon, planlama, program,
   proje, raporlama, satış, süreç, tahsilat, yazışma, sayım, görüşme
 
+# What someone who is responsible for it manages.
+managedNouns: bütçe, depo, ekip, filo, hesap, kanal, kategori, mağaza, portföy, şube
+
+# Terms whose "ve" joins no duties.
+coordinatedTerms: sağlığı ve güvenliği, dışı ve yurt, içi ve yurt, yurtiçi ve yurtdışı
+
 nouns: >-
   akış, alacak, altyapı, analiz, anket, araç, arayüz, bakım, banka, bayi, belge, beyanname, bilanço, bilgi, bordro, bölge,
   bütçe, çağrı, depo, doküman, dosya, eğitim, ekip, ekipman, envanter, etkinlik, evrak, fatura, firma, fiyat, gelir, gider,
@@ -59,7 +65,8 @@ nouns: >-
   nakit, ödeme, performans, personel, plan, portföy, rapor, reklam, risk, sevkiyat, sipariş, sistem, sözleşme, stok, strateji,
   sunucu, sunum, şirket, tablo, talep, tedarikçi, teklif, test, toplantı, uygulama, üretim, ürün, vergi, veri, yazılım,
   yönetici, yönetim, aday, ay, bakkal, çalışan, çek, gün, hammadde, hasta, ilaç, mağaza, makine, market, misafir, mükellef,
-  mülakat, nöbet, öğrenci, rakip, şikayet, şube, telefon, vardiya, yıl, ziyaret, pres, kaynak, alış
+  mülakat, nöbet, öğrenci, rakip, şikayet, şube, telefon, vardiya, yıl, ziyaret, pres, kaynak, alış, artış, ciro,
+  tasarruf
 
 adjectives: >-
   alternatif, beyaz, bireysel, dış, finansal, geçici, gelen, giden, iç, kurumsal, mali, mavi, mevcut, potansiyel, resmi, teknik,

@@ -18,6 +18,8 @@ tr:
   inceleme: [incele]
   tarama: [tara]
   dusurme: [dusur]
+  kazanma: [kazandim, kazaniyorum, kazandir]
+  alma: [aldim, aliyorum]
 en:
   management: [manage, managing]
   analysis: [analyz, analyse, analysing]

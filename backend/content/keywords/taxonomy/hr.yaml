@@ -23,12 +23,12 @@ entries:
     Severance pay = Kıdem ve ihbar tazminatı | kıdem tazminatı, ihbar tazminatı, kıdem ihbar
     Leave management = İzin takibi | izin yönetimi
     Employment incentives = SGK teşvikleri | istihdam teşvikleri > sgk
-    Performance management = Performans yönetimi | performans değerlendirme, performans yönetim sistemi, *performans sistemi, performance appraisal, performance evaluation
+    Performance management = Performans yönetimi | performans değerlendirme, performans yönetim sistemi, *performans sistemi, performance appraisal, performance evaluation, *performance review
     Talent management = Yetenek yönetimi | talent development
     Career management = Kariyer yönetimi | kariyer planlama, career planning
     Succession planning = Yedekleme planlaması
-    Learning and development = Eğitim ve gelişim | eğitim gelişim, eğitim planlama, eğitim yönetimi, eğitim planı, eğitim organizasyonu, training and development, L&D
-    Training needs analysis = Eğitim ihtiyaç analizi
+    Learning and development = Eğitim ve gelişim | eğitim gelişim, eğitim planlama, eğitim yönetimi, eğitim planı, eğitim organizasyonu, training and development, L&D, *training plan
+    Training needs analysis = Eğitim ihtiyaç analizi | *training needs > learning-and-development
     Instructional design = Eğitim tasarımı | öğretim tasarımı
     E-learning = E-öğrenme
     Compensation and benefits = Ücret ve yan haklar yönetimi | ücret yönetimi, yan haklar yönetimi, C&B, total rewards, compensation management

@@ -37,7 +37,7 @@ entries:
     Key account management = Kilit müşteri yönetimi | key account, kilit müşteri, anahtar müşteri > account-management
     Account management = Müşteri yönetimi
     Customer portfolio = Müşteri portföyü | müşteri portföy yönetimi, client portfolio, *portföy oluşturma, *portföy geliştirme
-    Customer acquisition = Yeni müşteri kazanımı | müşteri kazanımı, *yeni müşteri bulma, yeni müşteri kazanma, yeni müşteriler kazanma, *yeni müşteriler bulma, yeni müşteri kazandırma, yeni müşteriler kazandırma, client acquisition, *yeni müşteri edinme, *yeni müşterilerin kazanılması, *yeni müşteriler edinme
+    Customer acquisition = Yeni müşteri kazanımı | müşteri kazanımı, *yeni müşteri bulma, yeni müşteri kazanma, *müşteri kazanma, yeni müşteriler kazanma, *yeni müşteriler bulma, yeni müşteri kazandırma, yeni müşteriler kazandırma, client acquisition, *yeni müşteri edinme, *yeni müşterilerin kazanılması, *yeni müşteriler edinme
     Customer visits = Müşteri ziyareti | customer visit, client visit
     Lead generation = Potansiyel müşteri bulma | prospecting, lead qualification
     Business development = İş geliştirme

@@ -16,7 +16,7 @@ entries:
     Total cost of ownership = Toplam sahip olma maliyeti | TCO
     Procure-to-pay | purchase-to-pay
     Order-to-cash | O2C
-    Inventory management = Stok yönetimi | stok takibi, stok takip, stok kontrolü, stok kontrol, envanter yönetimi, stok planlama, stok optimizasyonu, *stok hareketleri, *stok seviyeleri, stock management, inventory control, stock control, inventory planning, inventory optimization, *envanter takibi, *stokların takibi
+    Inventory management = Stok yönetimi | stok takibi, stok takip, stok kontrolü, stok kontrol, envanter yönetimi, stok planlama, stok optimizasyonu, *stok hareketleri, *stok seviyeleri, stock management, inventory control, stock control, inventory planning, inventory optimization, *inventory levels, *envanter takibi, *stokların takibi
     Stocktaking = Stok sayımı | sayım, cycle count, stock count
     Warehouse management = Depo yönetimi | depo operasyonları, *depo süreçleri, depoculuk, warehousing, warehouse operations
     Goods receipt = Mal kabul | goods receiving

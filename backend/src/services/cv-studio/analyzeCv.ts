@@ -13,7 +13,7 @@ import { draftMissingLineFixes } from './fixes/missingLineFixes.ts';
 import { draftNumberFixes } from './fixes/numberFixes.ts';
 import { draftOrderFixes } from './fixes/orderFixes.ts';
 import { inferJobFunction } from './scoring/keywordCoverage.ts';
-import { createLineAnalyzer, detectCvLanguage } from './scoring/lineFacts.ts';
+import { createLineAnalyzer, detectCvLanguage, type LineFacts } from './scoring/lineFacts.ts';
 import { estimateSkimStops } from './skimStops.ts';
 
 export interface AnalysisOptions {
@@ -42,6 +42,13 @@ function findRoles(lines: CvLine[]): Pick<ScoredCv, 'roles' | 'latestJob'> {
   };
 }
 
+/** A single bullet with no period shows no habit. */
+function detectPeriodUse(facts: LineFacts[]): boolean {
+  const bullets = facts.filter(({ isBullet }) => isBullet);
+  const bareCount = bullets.filter(({ line }) => !line.text.endsWith('.')).length;
+  return bareCount <= Math.max(1, bullets.length / 2);
+}
+
 /** Scores `lines` and drafts their fixes. The gain of a fix is measured by scoring the CV with it applied. */
 export function analyzeCv(lines: CvLine[], options: AnalysisOptions): CvAnalysis {
   const language = detectCvLanguage(lines);
@@ -54,6 +61,7 @@ export function analyzeCv(lines: CvLine[], options: AnalysisOptions): CvAnalysis
     ...findRoles(lines),
     lines,
     facts,
+    usesPeriods: detectPeriodUse(facts),
     jobFunction,
     atsScore,
     language,
@@ -66,7 +74,7 @@ export function analyzeCv(lines: CvLine[], options: AnalysisOptions): CvAnalysis
   return {
     language,
     atsScore: score,
-    report: { ...breakdown, jobFunction, skimStops: estimateSkimStops(lines, cv.roles) },
+    report: { ...breakdown, jobFunction, skimStops: estimateSkimStops(facts, cv.roles) },
     drafts: orderBy(drafts, ['isOptional', 'scoreGain'], ['asc', 'desc']),
   };
 }

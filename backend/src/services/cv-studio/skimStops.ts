@@ -2,7 +2,7 @@ import { groupCvEntries, type CvEntry, type CvLine } from '@kerteriz/shared/cv';
 import { SKIM_DURATION_MS, type SkimStop } from '@kerteriz/shared/cv-studio';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { isBodyLine } from './scoring/lineFacts.ts';
+import { isBodyLine, type LineFacts } from './scoring/lineFacts.ts';
 
 /** About 80% of a skim goes to the name, two roles and education (Ladders, 2012). The split is our estimate. */
 const ATTENTION_SHARES: Record<SkimStop['target'], number> = {
@@ -24,15 +24,23 @@ function selectEntryLines(entry: CvEntry | undefined): Omit<StopLines, 'target'>
   return { readLines: entry?.lines.filter((line) => !isBodyLine(line)) ?? [], glancedLine: entry?.bullets[0] };
 }
 
+/** Returns the header line that says what the person does, as opposed to a labelled detail or a document title. */
+export function findHeadline(facts: LineFacts[]): CvLine | undefined {
+  const isHeadline = ({ section, kind, text }: CvLine): boolean =>
+    section === 'header' && (kind === 'title' || kind === 'text') && !/:|^[+(]?\d\d/.test(text);
+  return facts.find(({ line, diagnosis }) => isHeadline(line) && !diagnosis)?.line;
+}
+
 /** Estimates where a recruiter's eyes stop in six seconds, from the top of the page down. */
-export function estimateSkimStops(lines: CvLine[], [currentRole, previousRole]: CvEntry[]): SkimStop[] {
+export function estimateSkimStops(facts: LineFacts[], [currentRole, previousRole]: CvEntry[]): SkimStop[] {
+  const lines = facts.map(({ line }) => line);
   const educationLines = lines.filter(({ section, kind }) => section === 'education' && kind !== 'heading');
   const degreeLines = selectEntryLines(groupCvEntries(educationLines)[0]).readLines;
   const candidates: StopLines[] = [
     {
       target: 'name',
       readLines: lines.filter(({ kind }) => kind === 'name').slice(0, 1),
-      glancedLine: lines.find(({ section, kind }) => section === 'header' && (kind === 'title' || kind === 'text')),
+      glancedLine: findHeadline(facts),
     },
     { target: 'currentRole', ...selectEntryLines(currentRole) },
     { target: 'previousRole', ...selectEntryLines(previousRole) },

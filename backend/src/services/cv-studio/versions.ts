@@ -10,10 +10,11 @@ import {
 } from '@kerteriz/shared/cv-studio';
 import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
+import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { getOnlyRow } from '../../db/connection.ts';
 import { cvVersions } from '../../db/schema/cvStudio.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { findOnboardingProfile } from '../onboarding/profiles.ts';
+import { findOnboardingAnswers } from '../onboarding/profiles.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
 import { buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { analyzeCv, type AnalysisOptions, type CvAnalysis } from './analyzeCv.ts';
@@ -48,8 +49,8 @@ function toCvVersion(row: Omit<CvVersion, 'fixes'>, fixes: CvFix[]): CvVersion {
 
 /** A switcher's CV is measured against the function that they are moving to. */
 async function findTargetFunction(context: UserContext): Promise<JobFunction | undefined> {
-  const profile = await findOnboardingProfile(context);
-  return profile?.targetFunction ?? profile?.function;
+  const answers = await findOnboardingAnswers(context);
+  return answers?.targetFunction ?? answers?.function;
 }
 
 async function isReviewCurrent(context: UserContext, { adviceLanguage, report }: ReviewSettings): Promise<boolean> {
@@ -105,6 +106,25 @@ export async function findLatestVersionRow(
     .where(and(buildOwnerFilter(context, cvVersions), isForJob))
     .orderBy(...NEWEST_FIRST)
     .limit(1);
+  return row;
+}
+
+const getActiveContentStatement = cachePerDatabase((db) =>
+  db
+    .select({ lines: cvVersions.lines, language: cvVersions.language })
+    .from(cvVersions)
+    .where(and(buildOwnerFilter({ user: { id: sql.placeholder('userId') } }, cvVersions), isNull(cvVersions.jobId)))
+    .orderBy(...NEWEST_FIRST)
+    .limit(1)
+    .prepare('get_active_cv_content'),
+);
+
+/** Returns the text of the active CV without its review, for features that only read it. */
+export async function findActiveCvContent({
+  db,
+  user,
+}: UserContext): Promise<Pick<VersionRow, 'lines' | 'language'> | undefined> {
+  const [row] = await getActiveContentStatement(db).execute({ userId: user.id });
   return row;
 }
 

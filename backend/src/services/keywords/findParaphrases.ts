@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
 import { findKeywordsInTokens, type KeywordMatch } from './findKeywords.ts';
-import { findSkill, listFirstWordStems } from './spellingIndex.ts';
+import { findSkill, findSkillOfVerb, listFirstWordStems } from './spellingIndex.ts';
 import { CONJUNCTION_KEY, tokenizeText, type Token } from './tokens.ts';
 
 const verbsByNounSchema = z.record(z.string(), z.array(z.string()));
@@ -41,6 +41,9 @@ function matchPhrase(text: string, verb: Token, noun: string, object: Token | un
 
 /** A Turkish verb follows its object ("siparişleri takip etmek"), and an English one precedes it. */
 function findVerbPhrase(text: string, tokens: Token[], verb: Token, index: number): KeywordMatch | undefined {
+  // Only the word that opens a bullet is surely a verb; a later "integrated" is often an adjective.
+  const skill = index === 0 && findSkillOfVerb(verb.key);
+  if (skill) return { keyword: skill.keyword, term: skill.term, name: skill.name, start: verb.start, end: verb.end };
   const turkishNoun = findTurkishNoun(verb);
   if (turkishNoun) {
     const distance = FILLER_PATTERN.test(tokens[index - 1]?.key ?? '') ? 2 : 1;

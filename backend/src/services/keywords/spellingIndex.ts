@@ -68,11 +68,20 @@ export function findIndexEntry(key: string, lastTokenLength: number): IndexEntry
   return longestStem === undefined ? undefined : entriesByStem.get(longestStem);
 }
 
+function isSkill(entry: IndexEntry | undefined): entry is Spelling {
+  return entry !== undefined && entry !== IGNORED_PHRASE && entry.keyword.category === 'skill';
+}
+
 /** Returns the skill whose name is the two given folded words. */
 export function findSkill(firstWord: string, lastWord: string): Spelling | undefined {
   const entry = isKeyPrefix(firstWord) ? findIndexEntry(firstWord + lastWord, lastWord.length) : undefined;
-  const isSkill = entry !== undefined && entry !== IGNORED_PHRASE && entry.keyword.category === 'skill';
-  return isSkill && entry.term.includes(' ') ? entry : undefined;
+  return isSkill(entry) && entry.term.includes(' ') ? entry : undefined;
+}
+
+/** Returns the skill that a folded English past form names: "negotiated" gives negotiation. */
+export function findSkillOfVerb(word: string): Spelling | undefined {
+  if (!word.endsWith('ed')) return undefined;
+  return ['ing', 'ion', 'iation'].map((suffix) => entriesByKey.get(word.slice(0, -2) + suffix)).find(isSkill);
 }
 
 /** Returns the first words of terms that the folded `word` is, or inflects. */

@@ -142,3 +142,9 @@ it('keeps the personal details under their heading when the name is one of them'
 
   expect(listTexts(cv)).toEqual(['Elif Kaya', 'KİŞİSEL BİLGİLER', 'Ehliyet: B']);
 });
+
+it('keeps personal details with no contact detail at the end of the CV', () => {
+  const cv = parseCvText('Elif Kaya\n\nDENEYİM\nUzman, Poyraz A.Ş.\n2020 – 2024\n\nKİŞİSEL BİLGİLER\nEhliyet: B');
+
+  expect(listTexts(cv).slice(-2)).toEqual(['KİŞİSEL BİLGİLER', 'Ehliyet: B']);
+});

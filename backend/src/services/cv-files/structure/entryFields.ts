@@ -68,7 +68,7 @@ function splitCell(cell: string, styleRuns: string[]): EntryField[] {
   for (let index = 0; index < pieces.length; index += 2) {
     const [separator = '', text = '', nextText = ''] = [pieces[index - 1], pieces[index], pieces[index + 2]];
     const previous = fields.at(-1);
-    const words = splitLookupWords(text);
+    const words = previous ? splitLookupWords(text) : [];
     const isPlace = index > 0 && (isStateCode(text) || (isStateCode(nextText) && isLocation(`${text}, ${nextText}`)));
     if (previous && !isPlace && words.length > 0 && words.every((word) => hasWordOfClass([word], 'legalForms')))
       previous.text += separator + text;

@@ -39,6 +39,18 @@ export function labelHeaderLine({ text }: SourceLine): DraftLine[] {
   return fields.map((field) => ({ text: field, section: 'header', kind: isContactField(field) ? 'contact' : 'text' }));
 }
 
+/** Personal details that follow the jobs and hold no contact detail stay there, instead of joining the header. */
+export function demoteTrailingDetails(blocks: SectionBlock[]): SectionBlock[] {
+  const experienceIndex = blocks.findIndex(({ section }) => section === 'experience');
+  return blocks.map((block, index) => {
+    const isTrailingDetails =
+      experienceIndex >= 0 && index > experienceIndex && block.section === 'header' && block.heading;
+    return isTrailingDetails && !block.lines.some(({ text }) => hasContactDetail(text))
+      ? { ...block, section: 'other' }
+      : block;
+  });
+}
+
 /** When the header has no e-mail address, moves there the contact details that stand under another heading. */
 export function hoistContactLines(blocks: SectionBlock[]): SectionBlock[] {
   const hasEmail = (block: SectionBlock): boolean =>

@@ -9,7 +9,7 @@ import { hasContent, type SourceDocument, type SourceLine } from '../sourceDocum
 import { labelEntryLines } from './entryLines.ts';
 import { attachLabels, findSensitiveKind } from './fieldLabels.ts';
 import { findName } from './findName.ts';
-import { hoistContactLines, labelHeaderLine } from './headerLines.ts';
+import { demoteTrailingDetails, hoistContactLines, labelHeaderLine } from './headerLines.ts';
 import { joinLikelyWraps, joinWrappedLines } from './joinWrappedLines.ts';
 import { isLocation, mentionsAny } from './lexicon.ts';
 import { redactText } from './redaction.ts';
@@ -60,7 +60,7 @@ export function labelDocument(document: SourceDocument, removedKinds: Set<Remove
   const flows = document.flows.map(joinWrappedLines);
   const nameMatch = findName(flows);
   const blocks: SectionBlock[] = [
-    ...splitUnheadedExperience(flows.flatMap((flow) => splitSections(flow, nameMatch))),
+    ...splitUnheadedExperience(flows.flatMap((flow) => demoteTrailingDetails(splitSections(flow, nameMatch)))),
     ...document.footer.map((line): SectionBlock => ({
       section: hasContactDetail(line.text) ? 'header' : 'other',
       lines: [line],

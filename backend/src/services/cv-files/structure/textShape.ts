@@ -13,7 +13,7 @@ const DURATION_PATTERN = new RegExp(`^\\(?${DURATION}\\)?$`);
 const TRAILING_DURATION_PATTERN = new RegExp(`^ ?(?:\\(${DURATION}\\)|[·•] ${DURATION}(?![a-z]))`);
 const UNFILLED_YEAR_PATTERN = /\b(?:(?:19|20)xx|yyyy|year(?= ?[-–] ?year)|(?<=year ?[-–] ?)year)\b/gi;
 const TURKISH_PREDICATE_PATTERN =
-  /(?:^| )\p{Ll}{2,30}(?:[dt][ıiuü][mk]|[ln]d[ıiuü]|m[ae]s[ıi]|m[ae]k|yorum|[ıiuü]yor)$/u;
+  /(?:^| )[a-zçğıöşüâîû]{2,30}(?:[dt][ıiuü][mk]|[ln]d[ıiuü]|m[ae]s[ıi]|m[ae]k|yorum|[ıiuü]yor)$/;
 const MINOR_WORD_PATTERN = /^(?:and|of|the|for|in|at|to|on|de|ve|ile)$/;
 const MAX_NAME_WORD_COUNT = 14;
 
@@ -53,7 +53,9 @@ export function endsSentence(text: string): boolean {
 
 /** Commas separate fields too in "Software engineer, Acme, Paris.", where a role starts a list of names. */
 function getFirstField(text: string): string {
-  const [field = ''] = text.split(/[\t|•·(]| [-–—@] /, 1);
+  const endIndex = text.search(/[\t|•·(]| [-–—@] /);
+  const field = endIndex < 0 ? text : text.slice(0, endIndex);
+  if (!field.includes(', ')) return field;
   const [firstPart = '', ...otherParts] = field.split(', ');
   const isNameList =
     otherParts.length > 0 && otherParts.every((part) => /^\p{Lu}/u.test(part) && !/ \p{Ll}{4}/u.test(part));

@@ -56,6 +56,8 @@ describe('ATS score', () => {
     'ISO 9001 denetimi',
     'Moved to Python 3.11',
     '7/24 destek',
+    '5S ve Kaizen çalışmaları',
+    'Designed a zero-trust network',
   ])('finds no quantification in "%s"', (text) => {
     expect(isQuantified(text)).toBe(false);
   });
@@ -125,6 +127,37 @@ describe('fix engine', () => {
       lineText: 'Excel',
       hasRewrite: false,
     });
+  });
+
+  it.each([
+    'Yeni müşteri kazanımı',
+    'Negotiating agreements with the retailers',
+    'Yöneticinin verdiği diğer görevleri yapmak',
+  ])('loses no points for the wording fix of "%s"', (text) => {
+    const { drafts } = analyzeCv(buildCvLines([text]), { jobFunction: 'sales', adviceLanguage: 'en' });
+    expect(drafts.find(({ kind }) => kind === 'clarity')?.scoreGain).toBeGreaterThanOrEqual(0);
+  });
+
+  it("does not propose an internship's title as the headline", () => {
+    const { lines } = parseCvText('Elif Kaya\n\nDeneyim\nPazarlama Stajyeri\nPoyraz A.Ş.\n2025 – 2026');
+    expect(analyzeCv(lines, FINANCE).drafts.find(({ rule }) => rule === 'missing:headline')?.suggestion).toBe('');
+  });
+
+  it('does not take a document title for the headline', () => {
+    const lines = buildCvLines([], [{ section: 'header', kind: 'text', text: 'Europass' }]);
+    expect(analyzeCv(lines, FINANCE).drafts.find(({ rule }) => rule === 'missing:headline')?.suggestion).toBe(
+      'Analyst',
+    );
+  });
+
+  it('adds no period to a rewrite when the other bullets have none', () => {
+    const { drafts } = analyzeCv(buildCvLines(['Preparation of the reports', 'Trained 4 users']), FINANCE);
+    expect(drafts.find(({ kind }) => kind === 'clarity')?.suggestion).toBe('Prepared the reports');
+  });
+
+  it('queues no number question for a bullet until its repeat is removed', () => {
+    const { drafts } = analyzeCv(buildCvLines(['Ran the payroll.', 'Ran the payroll.']), FINANCE);
+    expect(drafts.find(({ kind }) => kind === 'quantify')?.isOptional).toBe(true);
   });
 
   it('spreads six seconds over the stops of a skim', () => {

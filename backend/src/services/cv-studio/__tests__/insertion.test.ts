@@ -32,6 +32,8 @@ it.each([
   ['Processed supplier invoices in SAP', 'Processed {value} supplier {invoice/invoices} a month in SAP.'],
   ['Reduced churn through onboarding calls', 'Reduced churn by {value}% through onboarding calls.'],
   ['Led the sales team', 'Led the sales team of {value}.'],
+  ['Led a team of merchandisers', 'Led a team of {value} merchandisers.'],
+  ['Mentored junior planners', 'Mentored {value} junior {planner/planners}.'],
   ['Ran the payroll', 'Ran the payroll for {value} {employee/employees}.'],
 ])('works a number into "%s"', (text, expected) => {
   expect(findSuggestion('quantify', text, 'en')).toBe(expected);
@@ -39,6 +41,7 @@ it.each([
 
 it.each([
   ['Poyraz Holding bordrolarını hazırladım', 'Poyraz Holding bordrolarını hazırladım ({value} çalışan).'],
+  ['Sipariş aldım ve tahsilat yaptım', 'Sipariş aldım ve tahsilat yaptım ({value} tutarında alacak).'],
   ['Tüm tedarikçilerle görüştüm', 'Tüm tedarikçilerle görüştüm ({value} tedarikçi).'],
 ])('puts the number of "%s" in parentheses, since no rule is safe', (text, expected) => {
   expect(findSuggestion('quantify', text, 'tr')).toBe(expected);

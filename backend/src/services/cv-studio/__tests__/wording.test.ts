@@ -28,6 +28,15 @@ describe('Turkish rewrites', () => {
     ['Satış raporlarının hazırlanması (Excel)', 'Satış raporlarını hazırladım (Excel).'],
     ['Teşhir tanzim çalışmaları', 'Teşhir tanzim çalışmalarını yürüttüm.'],
     ['Teklif toplama ve sipariş açma', 'Teklif toplama ve sipariş açma işlerini yürüttüm.'],
+    ['Sayıma destek olunması', 'Sayıma destek oldum.'],
+    ['Birimler arası koordinasyonun sağlanması', 'Birimler arası koordinasyonu sağladım.'],
+    ['İş sağlığı ve güvenliği eğitimlerinin planlanması', 'İş sağlığı ve güvenliği eğitimlerini planladım.'],
+    ['Mavi ve beyaz yaka alımlarının yönetilmesi', 'Mavi ve beyaz yaka alımlarını yönettim.'],
+    ['Bayi kanalından sorumluyum', 'Bayi kanalını yönetiyorum.'],
+    ['Cari hesap takibi, çek işlemleri', 'Cari hesap takibini, çek işlemlerini yürüttüm.'],
+    ['Sonuçlar SPSS ile analiz edildi', 'Sonuçları SPSS ile analiz ettim.'],
+    ['Banka Ekstrelerinin Sisteme İşlenmesi', 'Banka ekstrelerini sisteme işledim.'],
+    ['fatura kesmek', 'Fatura kestim.'],
     ['Kalite denetimlerine katılım', 'Kalite denetimlerine katıldım.'],
     [
       'Yüklemelerin planlanması, araç takibi, tekliflerin alınması',
@@ -72,6 +81,9 @@ describe('English rewrites', () => {
       'Managed the ledger and prepared monthly reports.',
     ],
     ['In charge of the preparation of tax returns', 'Prepared tax returns.'],
+    ['Responsible for a team of 12', 'Managed a team of 12.'],
+    ['Preparation of offers and follow-up of orders', 'Prepared offers and tracked orders.'],
+    ['Posting ads, screening CVs and scheduling interviews', 'Posted ads, screened CVs and scheduled interviews.'],
     ['Preparing budgets, reducing errors by 10%', 'Prepared budgets, reducing errors by 10%.'],
     ['Built a comprehensive onboarding guide', 'Built an onboarding guide.'],
     ['Utilized SQL in order to analyse churn on a weekly basis.', 'Used SQL to analyse churn weekly.'],
@@ -104,6 +116,7 @@ it('drops only the sentence of a summary that holds no fact', () => {
 it.each([
   ['Takım çalışmasına yatkın, dinamik bir bordro uzmanıyım.', 'Bordro uzmanıyım.'],
   ['8 yıllık deneyime sahip, sonuç odaklı makine mühendisi.', '8 yıllık deneyime sahip makine mühendisi.'],
+  ['Çözüm odaklı, 5 yıl deneyimli bordro uzmanıyım.', '5 yıl deneyimli bordro uzmanıyım.'],
   ['Dinamik fiyatlama uzmanı olarak 4 yıl çalıştım.', null],
 ])('removes only the self-praise before a title in "%s"', (text, expected) => {
   expect(diagnoseSummary(text, 'tr')?.rewrite).toBe(expected);

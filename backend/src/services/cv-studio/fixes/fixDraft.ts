@@ -7,6 +7,7 @@ import type { LineEdit } from '../applyFix.ts';
 import type { AtsScore } from '../atsScore.ts';
 import type { LineFacts } from '../scoring/lineFacts.ts';
 import { diagnoseBullet } from '../wording/diagnoseLine.ts';
+import { removeFinalPunctuation } from '../wording/sentences.ts';
 
 /** Bounds the number of score simulations. Later lines get their fixes as earlier ones are resolved. */
 export const MAX_FIXES_PER_KIND = 60;
@@ -20,6 +21,8 @@ export interface ScoredCv {
   roles: CvEntry[];
   /** The job that ended last, wherever it stands. */
   latestJob: CvEntry | undefined;
+  /** False when the CV's bullets mostly end with no period. */
+  usesPeriods: boolean;
   jobFunction: JobFunction;
   atsScore: AtsScore;
   language: Language;
@@ -63,6 +66,20 @@ export function createFixDraft(
 
 export function formatQuote(text: string, language: Language): string {
   return capitalizeFirstLetter(truncateText(text, MAX_QUOTE_LENGTH), language);
+}
+
+/** Makes the rewritten bullets of `text`, one a row, end like the CV's other bullets. */
+export function punctuateBullets({ usesPeriods }: ScoredCv, text: string): string {
+  return usesPeriods ? text : text.split('\n').map(removeFinalPunctuation).join('\n');
+}
+
+/** Adding to one copy of a repeated bullet would hide the repetition, so the other copy is removed first. */
+export function isRepeatedBullet({ facts }: ScoredCv, bullet: LineFacts): boolean {
+  return facts.some((other) => other !== bullet && other.contentKey === bullet.contentKey);
+}
+
+export function isInternship({ title }: CvEntry): boolean {
+  return /staj|intern\b/i.test(title?.text ?? '');
 }
 
 export function formatRoleName({ organization, title, lines }: CvEntry): string {

@@ -4,17 +4,25 @@ import type { Language } from '@kerteriz/shared/locale';
 import { foldText, splitWords } from '@kerteriz/shared/text';
 import sortBy from 'lodash/sortBy.js';
 import { CV_ADVICE, CV_WORDING } from '../../../locales/cvStudio.ts';
+import { formatInlineLabel } from '../../jobs/inlineTerms.ts';
 import { getCoreKeywords, getImpliedKeywordIds, getKeyword, type Keyword } from '../../keywords/index.ts';
 import { listDistinctBullets } from '../scoring/bullets.ts';
 import { isBodyLine, type LineFacts } from '../scoring/lineFacts.ts';
 import { insertIntoSentence } from '../wording/insertion.ts';
 import { appendNote, removeFinalPunctuation, splitSentences } from '../wording/sentences.ts';
-import { createFixDraft, getCorrectedText, type FixDraft, type ScoredCv } from './fixDraft.ts';
+import {
+  createFixDraft,
+  getCorrectedText,
+  isRepeatedBullet,
+  punctuateBullets,
+  type FixDraft,
+  type ScoredCv,
+} from './fixDraft.ts';
 import { findNumberSubjects } from './numberSubjects.ts';
-import { formatInlineLabel } from './summary.ts';
 
 const MAX_KEYWORD_FIX_COUNT = 3;
-
+/** Tools so common that naming them in a bullet only pads it. */
+const COMMONPLACE_KEYWORD_IDS = ['git', 'github', 'html', 'css'];
 const MAX_BULLET_PLACEMENT_COUNT = 10;
 const SPECIALIST_RATIO = 4;
 const STEM_LENGTH = 5;
@@ -83,11 +91,13 @@ function listPlacements(
     .slice(0, MAX_BULLET_PLACEMENT_COUNT);
   const bulletPlacements = bullets.map((bullet) => ({
     line: bullet.line,
-    suggestion: addKeywordToBullet(getCorrectedText(cv, bullet), keyword, cv.language),
+    suggestion: punctuateBullets(cv, addKeywordToBullet(getCorrectedText(cv, bullet), keyword, cv.language)),
   }));
   const relatedIndex = bullets.findIndex(
     (bullet) =>
-      isRelated(bullet, keyword, cv.language) && insertKeyword(getCorrectedText(cv, bullet), keyword, cv.language),
+      !isRepeatedBullet(cv, bullet) &&
+      isRelated(bullet, keyword, cv.language) &&
+      insertKeyword(getCorrectedText(cv, bullet), keyword, cv.language),
   );
   return {
     candidates: [...bulletPlacements, ...skillPlacements],
@@ -136,7 +146,8 @@ export function draftKeywordFixes(cv: ScoredCv): FixDraft[] {
     const keyword = getKeyword(id);
     const namingLine = claims.findLast(({ keywordIds }) => keywordIds.includes(id))?.line;
     const isAddable = keyword && keyword.category !== 'language' && keyword.category !== 'field';
-    return isAddable && status === (namingLine ? 'listed' : 'missing') ? [{ keyword, namingLine }] : [];
+    const isPadding = namingLine && COMMONPLACE_KEYWORD_IDS.includes(id);
+    return isAddable && !isPadding && status === (namingLine ? 'listed' : 'missing') ? [{ keyword, namingLine }] : [];
   });
   const isSpecialist = isSpecialistCv(cv);
   const fixes = candidates
@@ -144,7 +155,11 @@ export function draftKeywordFixes(cv: ScoredCv): FixDraft[] {
     .slice(0, MAX_KEYWORD_FIX_COUNT)
     .flatMap(({ keyword, namingLine }) => draftKeywordFix(cv, keyword, namingLine));
   // One question at a time: the next keyword joins the queue once this one is in the CV.
-  return sortBy(fixes, [({ scoreGain }) => scoreGain <= 0, ({ hasRewrite }) => !hasRewrite]).map((fix, index) => ({
+  return sortBy(fixes, [
+    ({ scoreGain }) => scoreGain <= 0,
+    ({ hasRewrite }) => !hasRewrite,
+    ({ scoreGain }) => -scoreGain,
+  ]).map((fix, index) => ({
     ...fix,
     isOptional: index > 0 || fix.scoreGain <= 0,
   }));

@@ -3,7 +3,15 @@ import type { StructureCheck } from '@kerteriz/shared/cv-studio';
 import { toUpperCase } from '@kerteriz/shared/text';
 import { CV_ADVICE, CV_WORDING } from '../../../locales/cvStudio.ts';
 import { isBodyLine, isWorkLine } from '../scoring/lineFacts.ts';
-import { createFixDraft, formatRoleName, MAX_FIXES_PER_KIND, type FixDraft, type ScoredCv } from './fixDraft.ts';
+import { findHeadline } from '../skimStops.ts';
+import {
+  createFixDraft,
+  formatRoleName,
+  isInternship,
+  MAX_FIXES_PER_KIND,
+  type FixDraft,
+  type ScoredCv,
+} from './fixDraft.ts';
 import { SKIMMED_ROLE_COUNT } from './orderFixes.ts';
 import { composeSummary, listBulletKeywords } from './summary.ts';
 
@@ -81,16 +89,13 @@ function buildInsertion(cv: ScoredCv, check: Exclude<StructureCheck, 'dates'>): 
 
 function draftHeadline(cv: ScoredCv): FixDraft[] {
   const name = cv.lines.find(({ kind }) => kind === 'name');
-  const hasHeadline = cv.lines.some(
-    ({ section, kind, text }) => section === 'header' && (kind === 'title' || kind === 'text') && !text.includes(':'),
-  );
-  const text = cv.latestJob?.title?.text;
-  if (!name || !text || hasHeadline) return [];
-  return draftInsertion(cv, 'headline', CV_ADVICE[cv.adviceLanguage].missing.headline, {
-    line: { section: 'header', kind: 'text' },
-    previousLine: name,
-    text,
-  });
+  const job = cv.latestJob;
+  if (!name || !job?.title || findHeadline(cv.facts)) return [];
+  const { headline, graduateHeadline } = CV_ADVICE[cv.adviceLanguage].missing;
+  const insertion: Insertion = { line: { section: 'header', kind: 'text' }, previousLine: name };
+  return isInternship(job)
+    ? draftInsertion(cv, 'headline', graduateHeadline, insertion)
+    : draftInsertion(cv, 'headline', headline, { ...insertion, text: job.title.text });
 }
 
 function draftRoleInsertions(cv: ScoredCv, role: CvEntry, index: number): FixDraft[] {

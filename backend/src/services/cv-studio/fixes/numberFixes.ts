@@ -1,5 +1,5 @@
 import { fillNumberTemplate, isChangePrompt } from '@kerteriz/shared/cv-studio';
-import type { Language } from '@kerteriz/shared/locale';
+import type { Language, Localized } from '@kerteriz/shared/locale';
 import sortBy from 'lodash/sortBy.js';
 import { CV_ADVICE } from '../../../locales/cvStudio.ts';
 import { listDistinctBullets } from '../scoring/bullets.ts';
@@ -11,7 +11,9 @@ import {
   createFixDraft,
   formatQuote,
   getCorrectedText,
+  isRepeatedBullet,
   MAX_FIXES_PER_KIND,
+  punctuateBullets,
   type FixDraft,
   type ScoredCv,
 } from './fixDraft.ts';
@@ -26,9 +28,22 @@ import {
 /** Stands in for the user's answer while the score gain is measured. It is never shown or stored. */
 const SIMULATED_ANSWER = { value: 12, before: 12, after: 6 };
 const MAX_QUEUED_QUESTION_COUNT = 3;
+/** Separates clauses that each have their own object. */
+const CLAUSE_BOUNDARY_PATTERNS: Localized<RegExp> = {
+  tr: /(?<=[dt][ıiuü]m|yorum)(?:,| ve) (?=\S+ )/,
+  en: /(?<= \S+) and (?=[a-z]+ed )/,
+};
 
 function addPercentChange(sentence: string, language: Language): string | null {
   return insertIntoSentence(sentence, language, (inserter, statement) => inserter.insertPercentChange(statement));
+}
+
+/** An adverbial modifies the first clause of a Turkish sentence, and the last clause of an English one. */
+function isAdverbialInScope(sentence: string, subject: NumberSubject, language: Language): boolean {
+  const clauses = sentence.split(CLAUSE_BOUNDARY_PATTERNS[language]);
+  return (
+    clauses.length === 1 || findNumberSubjects(clauses.at(language === 'tr' ? 0 : -1) ?? '', language).includes(subject)
+  );
 }
 
 /** Works the subject's number into `sentence`, or adds it in parentheses when no rule is safe. */
@@ -43,7 +58,9 @@ function addPhrase(sentence: string, subject: NumberSubject, language: Language)
           language,
           (inserter, statement) =>
             inserter.insertQuantity(statement, phrase) ??
-            (adverbial ? inserter.insertAdverbial(statement, adverbial) : null),
+            (adverbial && isAdverbialInScope(statement, subject, language)
+              ? inserter.insertAdverbial(statement, adverbial)
+              : null),
         );
   return rewrite ?? appendNote(sentence, phrase);
 }
@@ -83,7 +100,7 @@ function draftNumberFix(cv: ScoredCv, bullet: LineFacts, subject: NumberSubject)
   const advice = isOnlyDuty
     ? `${CV_ADVICE[cv.adviceLanguage].notAResult(formatQuote(quote, cv.language))} ${question}`
     : question;
-  const suggestion = buildTemplate(cv, bullet, subject);
+  const suggestion = punctuateBullets(cv, buildTemplate(cv, bullet, subject));
   const simulatedText = fillNumberTemplate(suggestion, SIMULATED_ANSWER, subject.type, cv.language);
   return createFixDraft(
     cv,
@@ -97,7 +114,10 @@ function needsRewordingFirst({ diagnosis }: LineFacts): boolean {
   return diagnosis?.issue === 'tooLong' || (diagnosis?.issue === 'dutyWording' && !diagnosis.rewrite);
 }
 
-/** Asks a question for every bullet with no number. It is optional when repeated, not needed for full points, or the bullet needs rewording first. */
+/**
+ * Asks a question for every bullet with no number. It is optional when repeated, when not needed for full points,
+ * or when the bullet needs another fix first.
+ */
 export function draftNumberFixes(cv: ScoredCv): FixDraft[] {
   const bullets = listDistinctBullets(cv.facts).filter(
     (bullet) => bullet.quantifiedSentenceCount === 0 && !bullet.isKeywordList && bullet.diagnosis?.issue !== 'unneeded',
@@ -105,15 +125,20 @@ export function draftNumberFixes(cv: ScoredCv): FixDraft[] {
   const usedSubjects = new Set([FALLBACK_SUBJECT]);
   const candidates = bullets.slice(0, MAX_FIXES_PER_KIND).map((bullet) => {
     const [subject = FALLBACK_SUBJECT] = listSubjects(getCorrectedText(cv, bullet), cv.language);
-    const isWeakQuestion = usedSubjects.has(subject);
+    // A result that lacks only its size is the best question, however often it comes up.
+    const isDuty = subject !== PERCENT_CHANGE_SUBJECT;
+    const isWeakQuestion = isDuty && usedSubjects.has(subject);
+    const isDeferred = needsRewordingFirst(bullet) || isRepeatedBullet(cv, bullet);
     usedSubjects.add(subject);
-    return { fix: draftNumberFix(cv, bullet, subject), isWeakQuestion, isDeferred: needsRewordingFirst(bullet) };
+    return { fix: draftNumberFix(cv, bullet, subject), isDuty, isWeakQuestion, isDeferred };
   });
 
   const { targetCount, quantifiedCount } = cv.atsScore.quantification;
   const queuedCount = Math.min(targetCount - quantifiedCount, MAX_QUEUED_QUESTION_COUNT);
-  return sortBy(candidates, ['isDeferred', 'isWeakQuestion']).map(({ fix, isWeakQuestion, isDeferred }, index) => ({
-    ...fix,
-    isOptional: isDeferred || index >= queuedCount || (isWeakQuestion && index > 0),
-  }));
+  return sortBy(candidates, ['isDeferred', 'isDuty', 'isWeakQuestion']).map(
+    ({ fix, isWeakQuestion, isDeferred }, index) => ({
+      ...fix,
+      isOptional: isDeferred || index >= queuedCount || (isWeakQuestion && index > 0),
+    }),
+  );
 }

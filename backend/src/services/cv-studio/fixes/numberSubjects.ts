@@ -2,6 +2,8 @@ import { numberPromptSchema } from '@kerteriz/shared/cv-studio';
 import { localizedTextSchema, type Language, type Localized } from '@kerteriz/shared/locale';
 import { foldText } from '@kerteriz/shared/text';
 import escapeRegExp from 'lodash/escapeRegExp.js';
+import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
 import { loadContent } from '../../../loadContent.ts';
 import { termListSchema } from '../wording/lexicon.ts';
@@ -50,16 +52,32 @@ function buildTermPattern(subject: NumberSubject, language: Language): RegExp {
   return new RegExp(`\\b(?:${terms.join('|')})${INFLECTION_SUFFIXES[language]}\\b`);
 }
 
-const SUBJECT_PATTERNS = NUMBER_SUBJECTS.map((subject) => ({
-  subject,
-  patterns: { tr: buildTermPattern(subject, 'tr'), en: buildTermPattern(subject, 'en') },
-}));
+/** Returns the first letters of each word of `foldedText`. */
+function listWordBeginnings(foldedText: string): string[] {
+  return foldedText.match(/\b\w{1,3}/g) ?? [];
+}
+
+/** Indexes the subjects by the first letters of their terms, so that a sentence is tested against few patterns. */
+function indexSubjects(
+  language: Language,
+): Map<string | undefined, { subject: NumberSubject; pattern: RegExp; rank: number }[]> {
+  const entries = NUMBER_SUBJECTS.flatMap((subject, rank) => {
+    const pattern = buildTermPattern(subject, language);
+    return subject[language].terms.map((term) => ({ subject, pattern, rank, term }));
+  });
+  return Map.groupBy(entries, ({ term }) => listWordBeginnings(foldText(term))[0]);
+}
+
+const SUBJECT_INDEXES = { tr: indexSubjects('tr'), en: indexSubjects('en') };
 
 /** Returns the subjects that `sentence` is about, most specific first. "Sales team" is about a team, not about sales. */
 export function findNumberSubjects(sentence: string, language: Language): NumberSubject[] {
   const foldedSentence = foldText(sentence);
-  const matches = SUBJECT_PATTERNS.flatMap(({ subject, patterns }) => {
-    const match = patterns[language].exec(foldedSentence);
+  const candidates = listWordBeginnings(foldedSentence).flatMap(
+    (beginning) => SUBJECT_INDEXES[language].get(beginning) ?? [],
+  );
+  const matches = sortBy(uniqBy(candidates, 'rank'), 'rank').flatMap(({ subject, pattern }) => {
+    const match = pattern.exec(foldedSentence);
     return match && !subject[language].excludedTerms.some(createTermMatcher(sentence))
       ? { subject, start: match.index, end: match.index + match[0].length }
       : [];

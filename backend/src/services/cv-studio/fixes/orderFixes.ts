@@ -1,7 +1,7 @@
 import type { CvEntry, CvLine } from '@kerteriz/shared/cv';
 import { CV_ADVICE } from '../../../locales/cvStudio.ts';
-import { createFixDraft, formatQuote, formatRoleName, type FixDraft, type ScoredCv } from './fixDraft.ts';
-import { findBestResult } from './summary.ts';
+import { createFixDraft, formatQuote, formatRoleName, isInternship, type FixDraft, type ScoredCv } from './fixDraft.ts';
+import { findBestResult, rankResult } from './summary.ts';
 
 /** A skim reaches the first bullet of this many roles. */
 export const SKIMMED_ROLE_COUNT = 2;
@@ -28,11 +28,11 @@ function draftResultMove(cv: ScoredCv, role: CvEntry): FixDraft[] {
   );
   const result = findBestResult(cv, role.id)?.line;
   if (result?.kind !== 'bullet' || firstBullet?.quantifiedSentenceCount !== 0) return [];
-  const { buriedResult, buriedEarlierResult } = CV_ADVICE[cv.adviceLanguage];
+  const { buriedResult, buriedNumber } = CV_ADVICE[cv.adviceLanguage];
   const advice =
-    role === cv.roles[0]
+    role === cv.roles[0] && rankResult({ line: result }) > 0
       ? buriedResult(formatQuote(result.text, cv.language))
-      : buriedEarlierResult(formatRoleName(role));
+      : buriedNumber(formatRoleName(role));
   return draftMove(cv, { rule: 'buriedResult', advice, lines: [result], beforeLine: firstBullet.line });
 }
 
@@ -48,9 +48,7 @@ function draftLatestJobMove(cv: ScoredCv): FixDraft[] {
 
 /** A graduate's CV rightly opens with education, so this needs at least two jobs that are not internships. */
 function draftExperienceMove(cv: ScoredCv): FixDraft[] {
-  const jobs = cv.roles.filter(
-    ({ section, title }) => section === 'experience' && !/staj|intern\b/i.test(title?.text ?? ''),
-  );
+  const jobs = cv.roles.filter((role) => role.section === 'experience' && !isInternship(role));
   const beforeLine = cv.lines.find(
     ({ section, kind }) => kind === 'heading' && section !== 'header' && section !== 'summary',
   );

@@ -1,7 +1,8 @@
-import { formatList, type Language } from '@kerteriz/shared/locale';
-import { capitalizeFirstLetter, foldText, toLowerCase } from '@kerteriz/shared/text';
+import { formatList } from '@kerteriz/shared/locale';
+import { capitalizeFirstLetter, foldText } from '@kerteriz/shared/text';
 import maxBy from 'lodash/maxBy.js';
 import { CV_WORDING } from '../../../locales/cvStudio.ts';
+import { formatInlineLabel } from '../../jobs/inlineTerms.ts';
 import type { Keyword } from '../../keywords/index.ts';
 import { listNamedKeywords } from '../scoring/keywordCoverage.ts';
 import type { LineFacts } from '../scoring/lineFacts.ts';
@@ -9,13 +10,6 @@ import { removeFinalPunctuation } from '../wording/sentences.ts';
 import { getCorrectedText, type ScoredCv } from './fixDraft.ts';
 
 const SUMMARY_KEYWORD_COUNT = 3;
-
-/** Returns the label as it is written inside a sentence: a skill loses its capital and a product keeps it. */
-export function formatInlineLabel({ label, category }: Keyword, language: Language): string {
-  const text = label[language];
-  const isCommonNoun = (category === 'skill' || category === 'field') && /^\p{Lu}\P{Lu}+$/u.test(text);
-  return isCommonNoun ? toLowerCase(text, label.tr === label.en ? 'en' : language) : text;
-}
 
 /** Returns the skills and tools whose label is in a bullet, so that repeating the label adds no claim. */
 export function listBulletKeywords({ facts, language }: ScoredCv): Keyword[] {
@@ -28,7 +22,7 @@ export function listBulletKeywords({ facts, language }: ScoredCv): Keyword[] {
 }
 
 /** A change outranks an amount, which outranks a count. A count has rank 0. */
-function rankResult({ line }: LineFacts): number {
+export function rankResult({ line }: Pick<LineFacts, 'line'>): number {
   return 2 * Number(/%|from \d|[dt][ae]n \d/.test(line.text)) + Number(/[₺$€]|\b(TL|TRY)\b/.test(line.text));
 }
 

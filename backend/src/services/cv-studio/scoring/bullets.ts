@@ -40,13 +40,16 @@ export function scoreQuantification(facts: LineFacts[]): ComponentScore<AtsBreak
   };
 }
 
+/** A bullet that names no work earns nothing, so that deleting it costs no points. */
+function calculatePenalty({ isBullet, sentenceCount }: LineFacts, issue: ReadabilityIssue): number {
+  return (isBullet && issue === 'unneeded' ? 1 : PENALTIES[issue]) * Math.max(1, sentenceCount);
+}
+
 export function scoreReadability(facts: LineFacts[]): ComponentScore<AtsBreakdown['readability']> {
   const distinctBullets = new Set(listDistinctBullets(facts));
   const findings = facts.flatMap((lineFacts) => {
     const issue = lineFacts.isBullet && !distinctBullets.has(lineFacts) ? 'duplicate' : lineFacts.diagnosis?.issue;
-    return issue
-      ? [{ lineId: lineFacts.line.id, issue, penalty: PENALTIES[issue] * Math.max(1, lineFacts.sentenceCount) }]
-      : [];
+    return issue ? [{ lineId: lineFacts.line.id, issue, penalty: calculatePenalty(lineFacts, issue) }] : [];
   });
   const sentenceCount = sumBy([...distinctBullets], 'sentenceCount');
   return {

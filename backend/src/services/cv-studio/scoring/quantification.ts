@@ -9,6 +9,9 @@ const DATE_PATTERN = new RegExp(
 export const PHONE_PATTERN =
   /(?<![\d.,])(?:\+\d{1,3}[ -]?)?\(?0? ?\(?\d{3}\)?[ –-]{0,2}\d{3}[ –-]?\d{2}[ –-]?\d{1,2}(?!\d)|\+\d[\d ()-]{8,16}\d/;
 const ALL_PHONES_PATTERN = new RegExp(PHONE_PATTERN, 'g');
+/** Methods and technologies whose name reads as a number. */
+const NUMERIC_TERM_PATTERN =
+  /\b(?:\d[SD]|zero[- ](?:trust|day)|(?:6|six|Six|[Aa]ltı) [Ss]igma|5 (?:[Nn]eden|[Ww]hys?)|three-statement|one-(?:on|to)-ones?)\b/g;
 const PERCENTAGE_PATTERN = / %\d| \d+%/;
 /** A capitalized word before a bare number makes it a version or a name: `ISO 9001`, `Fortune 500`. */
 const NAME_PREFIX_PATTERN =
@@ -27,6 +30,6 @@ function isMeasurement(sentence: string, { unit, start, end }: Quantity): boolea
 /** Returns true when `sentence` measures something. Dates, phone numbers, versions and standards do not. */
 export function isQuantified(sentence: string): boolean {
   if (PERCENTAGE_PATTERN.test(sentence)) return true;
-  const text = sentence.replace(DATE_PATTERN, '').replace(ALL_PHONES_PATTERN, '');
+  const text = sentence.replace(NUMERIC_TERM_PATTERN, '').replace(DATE_PATTERN, '').replace(ALL_PHONES_PATTERN, '');
   return findQuantities(text).some((quantity) => isMeasurement(text, quantity));
 }

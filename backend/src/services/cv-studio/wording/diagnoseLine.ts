@@ -53,9 +53,9 @@ function rewriteBody(sentence: string, language: Language, rewrite: (body: strin
   const [body, note] = splitTrailingNote(removeFinalPunctuation(sentence));
   const newBody = rewrite(body) ?? body;
   if (newBody === body) return sentence;
-  // An unchanged first word keeps its letter case: "e-Fatura", "iOS".
-  const isStartUnchanged = newBody.split(' ')[0] === body.split(' ')[0];
-  const newSentence = (isStartUnchanged ? newBody : capitalizeFirstLetter(newBody, language)) + note;
+  // A term such as "e-Fatura" or "iOS" keeps its letter case.
+  const startsWithTerm = /^\p{Ll}[-\d\p{Lu}]/u.test(newBody);
+  const newSentence = (startsWithTerm ? newBody : capitalizeFirstLetter(newBody, language)) + note;
   return newSentence.replace(/\.?$/, '.');
 }
 
@@ -68,10 +68,12 @@ export function findRemovedPhrases(text: string, rewrite: string): string[] {
 }
 
 function findVagueRole(text: string, language: Language): string | undefined {
+  const findRole = TERM_FINDERS[language].vagueRole;
+  if (!findRole(text)) return undefined;
   const words = text.split(' ');
   // The main verb opens an English bullet and closes a Turkish one. "Lider olarak görev aldım" names the role.
   const verbPhrase = (language === 'en' ? words.slice(0, 3) : words.slice(-3)).join(' ');
-  return verbPhrase.startsWith('olarak') ? undefined : TERM_FINDERS[language].vagueRole(verbPhrase);
+  return verbPhrase.startsWith('olarak') ? undefined : findRole(verbPhrase);
 }
 
 function findCatchAllDuty(text: string, language: Language): string | undefined {
@@ -83,16 +85,12 @@ function findCatchAllDuty(text: string, language: Language): string | undefined 
 
 /** Returns the words of `text` that stand where `rewrite` has its verb. */
 function findReplacedWords(text: string, rewrite: string, language: Language): string {
-  const removedText = findRemovedPhrases(text, rewrite).join(' ');
-  if (language === 'en') return removedText.split(/,? /)[0] || text;
-  const removedWords = splitWords(removedText);
-  const words = splitWords(splitTrailingNote(removeFinalPunctuation(text))[0]);
-  const word = removedWords.at(-1) ?? words.at(-1) ?? text;
+  if (language === 'en') return findRemovedPhrases(text, rewrite)[0]?.split(/,? /)[0] || text;
+  const changedSentence = splitSentences(text).findLast((sentence) => !rewrite.includes(sentence)) ?? text;
+  const words = splitWords(splitTrailingNote(removeFinalPunctuation(changedSentence))[0]);
+  const word = words.at(-1) ?? text;
   const isFullVerb = /(m[ae]k|m[ae]s[ıi]|d[ıiuü]r?|t[ıiuü]r|y[ıi]m|yor)$/.test(word) && !/^(etm|edil|olm)/.test(word);
-  const index = words.lastIndexOf(word);
-  return (isFullVerb && removedWords.length > 0) || words[index - 1] === 've'
-    ? word
-    : words.slice(Math.max(0, index - 1), index + 1).join(' ');
+  return (isFullVerb && !rewrite.includes(word)) || words.at(-2) === 've' ? word : words.slice(-2).join(' ');
 }
 
 /** Returns the main wording problem of a bullet, with a rewrite that also solves its lesser ones. */
@@ -130,28 +128,37 @@ export function diagnoseBullet(bulletText: string, language: Language, tense: Te
   return vagueRole ? { issue: 'vagueRole', quote: vagueRole, rewrite: null } : null;
 }
 
+function listCliches(text: string, language: Language): string[] {
+  return PHRASES[language].cliches.filter(createTermMatcher(text));
+}
+
+/** Returns true when every sentence of `text` has a cliché and no number, name or skill. */
+export function isOnlyPraise(text: string, language: Language): boolean {
+  return splitSentences(text).every(
+    (sentence) =>
+      listCliches(sentence, language).length > 0 && !hasNumberOrName(sentence) && findKeywords(sentence).length === 0,
+  );
+}
+
 /** Finds self-praise in a summary. The rewrite puts it plainly, or drops a sentence that has nothing else. */
 export function diagnoseSummary(text: string, language: Language): Diagnosis | null {
-  const listCliches = (passage: string): string[] => PHRASES[language].cliches.filter(createTermMatcher(passage));
-  const cliches = listCliches(text);
+  const cliches = listCliches(text, language);
   if (!cliches[0]) return null;
 
   const sentences = splitSentences(text).flatMap((sentence) => {
     const plainSentence = rewriteBody(sentence, language, (body) =>
       removePraise(removeFillers(body, language), language),
     );
-    const isOnlyPraise =
-      listCliches(plainSentence).length > 0 && !hasNumberOrName(sentence) && findKeywords(sentence).length === 0;
-    return isOnlyPraise ? [] : plainSentence;
+    return isOnlyPraise(plainSentence, language) ? [] : plainSentence;
   });
   const rewrite = sentences.join(' ');
-  const removedCliche = rewrite && cliches.find((cliche) => !listCliches(rewrite).includes(cliche));
+  const removedCliche = rewrite && cliches.find((cliche) => !listCliches(rewrite, language).includes(cliche));
   return { issue: 'cliche', quote: removedCliche || cliches[0], rewrite: removedCliche ? rewrite : null };
 }
 
 /** Finds a line that holds only a document title, a personal detail or "references on request". */
 export function diagnoseDetail(text: string, language: Language): Diagnosis | null {
-  const foldedText = ` ${foldText(text)}`;
+  const foldedText = ` ${foldText(text).replace(/:$/, '')}`;
   if (PHRASES[language].documentTitles.some((title) => foldTerm(title) === foldedText))
     return { issue: 'unneeded', quote: text, rewrite: null };
   const quote = PHRASES[language].unneededLabels.find((label) => foldedText.startsWith(foldTerm(label)));

@@ -7,10 +7,12 @@ const PAST_FORMS_BY_GERUND = new Map([
 const DUTY_PATTERN =
   /^(?:I )?(?:was |am )?(responsible for|in charge of|accountable for|tasked with|(?:duties|responsibilities) included?):? /i;
 const ACTION_NOUN_PATTERN = /^(?:the )?([a-z-]+)(?: and ([a-z]+))? of (.+)$/i;
-/** A person is not "handled", and neither is a result. */
-const UNHANDLEABLE_PATTERN =
-  /%|\b(increase|growth|reduction|improvement|success|safety|quality|teams?|staff|people|employees|engineers)\b/i;
-const OBJECT_START_PATTERN = /^(the|an?|all|new|them|it|to|with|\d.*)$/;
+/** A result is neither handled nor managed. */
+const RESULT_PATTERN = /%|\b(increase|growth|reduction|improvement|success|safety|quality)\b/i;
+/** Authority, and responsibility for people or money, amount to managing. */
+const AUTHORITY_PATTERN =
+  /in charge of|accountable for|responsible for (?:[\w-]+ ){0,2}(teams?|staff|people|employees|engineers|budget|portfolio)(?:$| of | in | and )/i;
+const OBJECT_START_PATTERN = /^(the|an?|all|new|strong|long-term|them|it|to|with|\d.*)$/;
 
 function isGerund(word = ''): boolean {
   return /^[a-z]{3,}ing,?$/i.test(word);
@@ -21,6 +23,7 @@ function conjugateGerunds(phrase: string): string | null {
   const words = phrase.split(' ');
   // Without "and", a gerund after a comma is a participle that states a result.
   const isList = words.some((word, index) => word === 'and' && isGerund(words[index + 1]));
+  const isParallelList = /^(?:\w+ing [^,]+, )+\w+ing [^,]+,? and \w+ing \w/i.test(phrase);
   const conjugatedWords = words.map((word, index) => {
     const previousWord = words[index - 1];
     const isVerbPosition = !previousWord || previousWord === 'and' || (isList && previousWord.endsWith(','));
@@ -28,7 +31,12 @@ function conjugateGerunds(phrase: string): string | null {
 
     const gerund = word.toLowerCase().replace(',', '');
     const pastForm = PAST_FORMS_BY_GERUND.get(gerund);
-    const isClearlyVerb = OBJECT_START_PATTERN.test(words[index + 1] ?? '') || (index === 2 && previousWord === 'and');
+    const hasRecipient = index > 0 && words[index + 2] === 'to';
+    const isClearlyVerb =
+      OBJECT_START_PATTERN.test(words[index + 1] ?? '') ||
+      (index === 2 && previousWord === 'and') ||
+      hasRecipient ||
+      isParallelList;
     if (!pastForm || (ENGLISH.ambiguousGerunds.includes(gerund) && !isClearlyVerb)) return null;
     return pastForm + (word.endsWith(',') ? ',' : '');
   });
@@ -38,9 +46,15 @@ function conjugateGerunds(phrase: string): string | null {
 /** `Preparation and review of reports` becomes `prepared and reviewed reports`. */
 function conjugateActionNouns(phrase: string): string | null {
   const [, firstNoun, secondNoun, object] = ACTION_NOUN_PATTERN.exec(phrase) ?? [];
-  if (!object || /(,| and) (\w+ of|\w+ing) /.test(object)) return null;
+  if (!object || /(,| and) ([\w-]+ of|\w+ing) /.test(object)) return null;
   const verbs = [firstNoun, secondNoun].flatMap((noun) => (noun ? [ENGLISH.actionNouns.get(noun.toLowerCase())] : []));
   return verbs.includes(undefined) ? null : `${verbs.join(' and ')} ${object}`;
+}
+
+/** `Preparation of offers and follow-up of orders` is two duties. */
+function conjugateActionPhrases(phrase: string): string | null {
+  const duties = phrase.split(/(?<= of .{1,80}) and (?=[\w-]+ of )/).map(conjugateActionNouns);
+  return duties.includes(null) ? null : duties.join(' and ');
 }
 
 function conjugateCoordination(phrase: string): string | null {
@@ -54,14 +68,20 @@ function readResponsibility(sentence: string): string | null {
   return object === sentence || /(^|, |and )\w+ing (?!and)/.test(object) ? null : object;
 }
 
+function conjugateResponsibility(sentence: string): string | null {
+  const object = readResponsibility(sentence);
+  if (!object || RESULT_PATTERN.test(object)) return null;
+  if (AUTHORITY_PATTERN.test(sentence)) return `managed ${object}`;
+  return /^(?:(?!of |for )\S+ )*(teams?|staff|people|employees|engineers)\b/.test(object) ? null : `handled ${object}`;
+}
+
 function rewriteDuty(sentence: string): string | null {
   const phrase = sentence.replace(DUTY_PATTERN, '');
-  const object = readResponsibility(sentence);
   return (
-    conjugateActionNouns(phrase) ??
+    conjugateActionPhrases(phrase) ??
     conjugateGerunds(phrase) ??
     conjugateCoordination(phrase) ??
-    (object && !UNHANDLEABLE_PATTERN.test(object) ? `handled ${object}` : null)
+    conjugateResponsibility(sentence)
   );
 }
 

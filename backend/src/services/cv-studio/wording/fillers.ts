@@ -34,9 +34,10 @@ function buildPraiseList(language: Language): string {
 }
 
 const PRAISE_PATTERNS: Localized<RegExp> = {
-  // A title of up to four words must end the sentence. "Dinamik" with no article can start a term.
+  // A title of up to four words must end the sentence, or years of experience must follow.
+  // "Dinamik" with no article can start a term.
   tr: new RegExp(
-    `(?:^|(?<=sahip|deneyimli|tecrübeli|olan), )${buildPraiseList('tr')}(?: bir|(?<!dinamik|yenilikçi))(?=(?: (?!ve |bir |olarak )\\p{L}+){1,4}(?<=[ıiuü]m?)(?<!yorum|[dt][ıiuü]m|kt[ae]y[ıi]m|sahibim|biriyim|kişiyim|insanım|bireyim)$)`,
+    `(?:^|(?<=sahip|deneyimli|tecrübeli|olan), )${buildPraiseList('tr')}(?: bir|(?<!dinamik|yenilikçi))(?=(?: (?!ve |bir |olarak )\\p{L}+){1,4}(?<=[ıiuü]m?)(?<!yorum|[dt][ıiuü]m|kt[ae]y[ıi]m|sahibim|biriyim|kişiyim|insanım|bireyim)$)|^${buildPraiseList('tr')},(?= \\d+ yıl)`,
     'u',
   ),
   en: new RegExp(

@@ -17,6 +17,8 @@ export const TURKISH = loadContent(
     thirdPartyVerbs: termListSchema,
     thirdPartyTerms: termListSchema,
     adjectives: termListSchema,
+    coordinatedTerms: termListSchema,
+    managedNouns: termListSchema,
     processNouns: termListSchema,
     nouns: termListSchema,
     bareObjects: termListSchema,

@@ -6,12 +6,13 @@ import {
   isAdverbial,
   isBeforeConjunction,
   isGenitive,
+  isManagedObject,
   isProcessObject,
   normalizeWord,
   parseAblative,
 } from './turkishObjects.ts';
 import { findPassiveVerb, rewritePassive } from './turkishPassive.ts';
-import { isFirstPersonVerb } from './turkishVocabulary.ts';
+import { convertTitleCase, isFirstPersonVerb } from './turkishVocabulary.ts';
 
 /** Returns the rewritten sentence, or null when the rule does not apply or cannot guarantee its grammar. */
 type Rule = (sentence: string, tense: Tense) => string | null;
@@ -74,6 +75,19 @@ const rewriteTaskAndClause: Rule = (sentence, tense) => {
   return rewrite && `${isDefinite ? inflectPossessive(task, 'accusative') : task} ve ${rewrite}`;
 };
 
+/** Puts the last word, and each task that is listed before it, in the accusative. */
+function convertTasksToObjects(words: string[]): string {
+  const isListedTask = (word: string, index: number): boolean =>
+    isBeforeConjunction(words, index) && index > 0 && (isTaskNoun(word) || /l[ae]r[ıi]$/.test(word));
+  return words
+    .map((word, index) =>
+      index === words.length - 1 || isListedTask(normalizeWord(word), index)
+        ? word.replace(/^[^,]+/, (task) => inflectPossessive(task, 'accusative'))
+        : word,
+    )
+    .join(' ');
+}
+
 /** Completes a fragment that ends in a process (`çalışmaları`), an activity (`sipariş açma`) or an outcome. */
 const completeFragment: Rule = (sentence, tense) => {
   const words = sentence.split(' ');
@@ -81,7 +95,7 @@ const completeFragment: Rule = (sentence, tense) => {
   if (words.length < 2 || MIXED_LIST_PATTERN.test(sentence)) return null;
   const verb = conjugateFirstPerson('yürüt', tense);
   if (/(?<!program)l[ae]r[ıi]$/.test(lastWord) && isProcessObject(lastWord))
-    return `${inflectPossessive(sentence, 'accusative')} ${verb}`;
+    return `${convertTasksToObjects(words)} ${verb}`;
   if (words.some(isGenitive)) return null;
   if (lastWord === 'kazanımı' && !/,| ve /.test(sentence))
     return words.with(-1, conjugateFirstPerson('kazan', tense)).join(' ');
@@ -121,7 +135,9 @@ const rewriteResponsibility: Rule = (sentence, defaultTense) => {
   const object = readResponsibility(sentence, 'accusative');
   if (!duty || !object) return null;
   const tense = sentence.endsWith('sorumluyum') ? 'present' : defaultTense;
-  if (isProcessObject(object.split(' ').at(-1))) return `${object} ${conjugateFirstPerson('yürüt', tense)}`;
+  const head = object.split(' ').at(-1);
+  if (isManagedObject(head)) return `${object} ${conjugateFirstPerson('yönet', tense)}`;
+  if (isProcessObject(head)) return `${object} ${conjugateFirstPerson('yürüt', tense)}`;
   return rewriteNounPhrase(duty, tense);
 };
 
@@ -154,11 +170,12 @@ const conjugateInfinitives: Rule = (sentence, tense) => {
 const completeContribution: Rule = (sentence, tense) =>
   /[nyr][ae] (katkı|destek)$/.test(sentence) ? `${sentence} ${conjugateFirstPerson('sağla', tense)}` : null;
 
-/** `Denetimlere katılım` becomes `Denetimlere katıldım`. */
-const conjugateParticipation: Rule = (sentence, tense) =>
-  /[nyr][ae] katılım$/.test(sentence) && !MIXED_LIST_PATTERN.test(sentence) && !hasNounClause(sentence)
-    ? sentence.replace(/katılım$/, conjugateFirstPerson('katıl', tense))
-    : null;
+/** `Denetimlere katılım` becomes `Denetimlere katıldım`, and `Sayıma destek olunması` becomes `Sayıma destek oldum`. */
+const conjugateParticipation: Rule = (sentence, tense) => {
+  const match = /(?<=[ae] )(?:(katıl)ım|((?:destek|yardımcı) ol)unması)$/.exec(sentence);
+  if (!match || MIXED_LIST_PATTERN.test(sentence) || hasNounClause(sentence)) return null;
+  return sentence.slice(0, match.index) + conjugateFirstPerson(match[1] ?? match[2] ?? '', tense);
+};
 
 const rewriteImpersonalDuty = combineRules([
   rewriteResponsibility,
@@ -171,7 +188,9 @@ const rewriteImpersonalDuty = combineRules([
 ]);
 
 const rewriteDuty: Rule = (sentence, tense) =>
-  isFirstPersonVerb(sentence) ? rewriteResponsibility(sentence, tense) : rewriteImpersonalDuty(sentence, tense);
+  isFirstPersonVerb(sentence)
+    ? rewriteResponsibility(sentence, tense)
+    : rewriteImpersonalDuty(convertTitleCase(sentence), tense);
 
 export const turkishGrammar = {
   rewriteDuty,

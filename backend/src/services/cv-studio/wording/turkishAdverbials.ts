@@ -34,12 +34,12 @@ function insertBeforeVerb(sentence: string, adverbial: string): string | null {
 /** Returns true when `sentence` already has the adverbial's postposition, converb, counted noun or recipient. */
 function isRedundant(sentence: string, adverbial: string): boolean {
   const lowerCaseSentence = ` ${toLowerCase(sentence, 'tr')}`;
-  const countedNoun = /\{value\}( \p{L}+) için$/u.exec(adverbial)?.[1];
+  const countedNoun = /(?<=\}) \p{L}+(?= için$)|(?<= bir) \p{L}+(?=[dt][ae]$)/u.exec(adverbial)?.[0];
   return (
     lowerCaseSentence.includes(` ${adverbial.split(' ').at(-1)} `) ||
     (CONVERB_PATTERN.test(adverbial) && CONVERB_PATTERN.test(sentence)) ||
     (countedNoun !== undefined &&
-      (lowerCaseSentence.includes(countedNoun) || /l[ae]r([ıi]n)?[ae] (eğitim|bilgi|hizmet) /.test(sentence)))
+      (lowerCaseSentence.includes(countedNoun) || /l[ae]r([ıi]n)?[ae] (\S+ ){0,2}(eğitim|bilgi|hizmet)/.test(sentence)))
   );
 }
 

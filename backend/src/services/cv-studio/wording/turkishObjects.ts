@@ -10,19 +10,16 @@ import {
 import { TURKISH } from './lexicon.ts';
 
 export const NOUNS = [...TURKISH.nouns, ...TURKISH.processNouns];
+const UNINFLECTED_WORDS = new Set([...NOUNS, ...TURKISH.adjectives]);
 const NOUNS_BY_GENITIVE = indexNouns('genitive');
 const NOUNS_BY_ABLATIVE = indexNouns('ablative');
 const NOUNS_BY_DATIVE = indexNouns('dative');
-const PROCESS_OBJECTS = new Set(
-  TURKISH.processNouns.flatMap((noun) => {
-    const plural = noun + ('ıu'.includes(getHighVowel(noun)) ? 'ları' : 'leri');
-    const possessiveObjects = [plural, buildPossessive(noun)].map((form) => inflectPossessive(form, 'accusative'));
-    return [inflectNoun(noun, 'accusative'), plural, ...possessiveObjects];
-  }),
-);
+const PROCESS_OBJECTS = new Set(TURKISH.processNouns.flatMap(listObjectForms));
+const MANAGED_OBJECTS = new Set(TURKISH.managedNouns.flatMap(listObjectForms));
 
-/** After a plural, a possessive or `-lik`, the accusative is the genitive without its last letter. */
-const REGULAR_GENITIVE_PATTERN = /(ların|lerin|l[ıiuü]ğ[ıiuü]n|[^cç](ının|inin|unun|ünün))$/;
+/** After a plural, a possessive or a noun-forming suffix such as `-lik`, the accusative is the genitive without its last letter. */
+const REGULAR_GENITIVE_PATTERN =
+  /(ların|lerin|l[ıiuü]ğ[ıiuü]n|yonun|törün|iyetin|[ıiuü][mş][ıiuü]n|[^cç](ının|inin|unun|ünün))$/;
 const ADVERBIAL_PATTERN = /(^%\d+|[yr]l[ae]|[dt][ae]n?|[ae]r[ae]k|[ıiuü]n[ae]|[aeıiuü]y[ae]|l[ae]r[ae]|['’]y?[ae])$/;
 
 /** Returns `word` in lower case, without the comma after it. */
@@ -36,13 +33,20 @@ export function buildPossessive(noun: string): string {
   return endsWithVowel(noun) ? accusative.replace(/y(?=.$)/, 's') : accusative;
 }
 
+function listObjectForms(noun: string): string[] {
+  const plural = noun + ('ıu'.includes(getHighVowel(noun)) ? 'ları' : 'leri');
+  const possessiveObjects = [plural, buildPossessive(noun)].map((form) => inflectPossessive(form, 'accusative'));
+  return [inflectNoun(noun, 'accusative'), plural, ...possessiveObjects];
+}
+
 function indexNouns(grammaticalCase: GrammaticalCase): Map<string, string> {
   return new Map(NOUNS.map((noun) => [inflectNoun(noun, grammaticalCase), noun]));
 }
 
-/** Returns true when a comma or `ve` follows the word at `index`. */
+/** Returns true when a comma or `ve` follows the word at `index`, except inside a term such as "sağlığı ve güvenliği". */
 export function isBeforeConjunction(words: string[], index: number): boolean {
-  return Boolean(words[index]?.endsWith(',')) || words[index + 1] === 've';
+  if (words[index + 1] !== 've') return Boolean(words[index]?.endsWith(','));
+  return !TURKISH.coordinatedTerms.includes(normalizeWord(words.slice(index, index + 3).join(' ')));
 }
 
 export function isGenitive(word: string | undefined): boolean {
@@ -52,6 +56,10 @@ export function isGenitive(word: string | undefined): boolean {
 
 export function isProcessObject(word: string | undefined): boolean {
   return PROCESS_OBJECTS.has(normalizeWord(word));
+}
+
+export function isManagedObject(word: string | undefined): boolean {
+  return MANAGED_OBJECTS.has(normalizeWord(word));
 }
 
 export function isAdverbial(word: string): boolean {
@@ -89,7 +97,7 @@ function convertNounPhrase(phrase: string[]): string[] | null {
   const conjuncts = phrase.slice(0, -1).filter((_, index) => isBeforeConjunction(phrase, index));
   const hasPossessor = phrase.slice(0, -1).some((word) => isGenitive(word) && !conjuncts.includes(word));
   // "Fatura kontrolü ve raporların hazırlanması" may be two duties, and "A'nın ve B'nin raporları" has two possessors.
-  if (conjuncts.some((word) => /[ıiuü],?$/.test(word) && !NOUNS.includes(normalizeWord(word)))) return null;
+  if (conjuncts.some((word) => /[ıiuü],?$/.test(word) && !UNINFLECTED_WORDS.has(normalizeWord(word)))) return null;
   if (hasPossessor && conjuncts.some(isGenitive)) return null;
 
   const convertedWords = phrase.map((word, index) => {
@@ -113,7 +121,7 @@ export function convertSubjectToObject(words: string[]): string[] | null {
     return hasSecondDuty ? null : words;
   }
   if (TURKISH.bareObjects.includes(lastWord)) return words;
-  if (objectIndex < words.length - 1 && !isAdverbial(lastWord)) return null;
+  if (objectIndex < words.length - 1 && !isAdverbial(lastWord) && !isGenitive(lastWord)) return null;
 
   const startIndex = findPhraseStart(words.slice(0, objectIndex));
   const object = convertNounPhrase(words.slice(startIndex, objectIndex + 1));

@@ -39,7 +39,11 @@ function isIndefinite({ words, verb }: VerbMatch): boolean {
 
 /** Turns the nominative subject of a clause into an object. Returns null when the subject is uncertain. */
 function convertSubject({ words, verb }: VerbMatch): string[] | null {
-  const index = words.findLastIndex((word, wordIndex) => !isAdverbial(word) && words[wordIndex + 1] !== 'ederek');
+  const opensAdverbial = (word: string, nextWord?: string): boolean =>
+    nextWord === 'ederek' || (nextWord === 'ile' && /^\p{Lu}/u.test(word));
+  const index = words.findLastIndex(
+    (word, wordIndex) => !isAdverbial(word) && !opensAdverbial(word, words[wordIndex + 1]),
+  );
   if (index === words.length - 1 && isIndefinite({ words, verb })) return words;
 
   const subject = words[index] ?? '';

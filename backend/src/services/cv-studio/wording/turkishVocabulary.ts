@@ -42,6 +42,16 @@ export function isProperName(word: string): boolean {
   return /^.+\p{Lu}|[\d'’{]/u.test(word) || (!isCommonWord(word) && findKeywords(word)[0]?.keyword.category === 'tool');
 }
 
+/** Lowers the common words of a sentence in which every word has a capital. A word that may be a name keeps it. */
+export function convertTitleCase(sentence: string): string {
+  if (/ (?!ve |ile |için )\p{Ll}/u.test(sentence)) return sentence;
+  // A name takes its suffixes after an apostrophe.
+  const isCommon = (word: string): boolean => hasCommonStem(word) || /l[ae]r[ıi]n|m[ae]s[ıi]$|m[ae]k$/.test(word);
+  return sentence.replace(/(?<= )\p{Lu}\p{Ll}+(?=$|[, ])/gu, (word) =>
+    isCommon(word) || /^(Ve|İle|İçin)$/.test(word) ? toLowerCase(word, 'tr') : word,
+  );
+}
+
 /** Returns `sentence` as it is written after an opening phrase, or null when its first word may be a name. */
 export function uncapitalizeSentence(sentence: string): string | null {
   const [firstWord = '', secondWord = ''] = sentence.slice(0, 80).split(/,? /);
