@@ -24,14 +24,18 @@ it('closes when its screen loses focus', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-it('scrolls the focused input into view when the keyboard shrinks it', async () => {
+it.each([
+  ['the focused input', 900, 284],
+  ['the focused input and the button below it', 680, 380],
+])('scrolls %s into view when the keyboard shrinks it', async (_description, contentHeight, expectedOffset) => {
   const focusedInput = { measureLayout: (_content, onMeasure) => onMeasure(20, 500, 350, 52) };
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(focusedInput);
   await render(<NoteSheet />, { wrapper: SheetProviders });
   await screen.findByText('New note');
   const [scrollView] = screen.container.queryAll(({ type }) => type === 'RCTScrollView');
+  await fireEvent(screen.getByLabelText('New note'), 'layout', { nativeEvent: { layout: { height: contentHeight } } });
 
   await fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 300 } } });
 
-  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 284, animated: false });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: expectedOffset, animated: false });
 });

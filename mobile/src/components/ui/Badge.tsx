@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'neutral', icon, size = 'small', className
   const isLarge = size === 'large';
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1 rounded-full ${isLarge ? 'px-3 py-1.5' : 'px-2.5 py-1'} ${className}`}
+      className={`max-w-full flex-row items-center gap-1 rounded-full ${isLarge ? 'px-3 py-2' : 'px-2.5 py-1'} ${className}`}
       style={{ backgroundColor: colors[fill] }}
     >
       {icon && <Icon icon={icon} size={isLarge ? 15 : 13} color={content} />}

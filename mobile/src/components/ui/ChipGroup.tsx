@@ -38,7 +38,7 @@ export function ChipGroup<Value extends string | number>(
 ): ReactElement {
   const { label, options, value, onChange, isScrollable } = props;
   const chips = (
-    <View role="radiogroup" aria-label={label} className={`flex-row gap-x-1.5 ${isScrollable ? 'px-5' : 'flex-wrap'}`}>
+    <View role="radiogroup" aria-label={label} className={`flex-row gap-x-2 ${isScrollable ? 'px-5' : 'flex-wrap'}`}>
       {options.map((option) => (
         <Chip
           key={option.value}

@@ -9,9 +9,17 @@ interface DiffTextProps extends Omit<TextProps, 'children'> {
   showsRemovedWords?: boolean;
 }
 
+/** Compares without closing punctuation, so that a word is not marked because the sentence now ends after it. */
+function diffWords(before: string, after: string): { added: boolean; removed: boolean; value: string[] }[] {
+  const trimPunctuation = (word: string): string => word.replace(/[.,;:]$/, '');
+  return diffArrays<string>(before.match(/\S+/g) ?? [], after.match(/\S+/g) ?? [], {
+    comparator: (first, second) => trimPunctuation(first) === trimPunctuation(second),
+  });
+}
+
 /** A word-level diff. Screen readers hear `after`. */
 export function DiffText({ before, after, showsRemovedWords = true, ...textProps }: DiffTextProps): ReactElement {
-  const changes = useMemo(() => diffArrays(before.match(/\S+/g) ?? [], after.match(/\S+/g) ?? []), [before, after]);
+  const changes = useMemo(() => diffWords(before, after), [before, after]);
   const visibleChanges = changes.filter((change) => showsRemovedWords || !change.removed);
   return (
     <Text role="group" aria-label={after} {...textProps}>

@@ -61,7 +61,7 @@ export function EmptyState({ icon, tone = 'primary', title, message, children }:
           {message}
         </Text>
       </View>
-      {children}
+      {children ? <View className="min-w-44 max-w-full pt-2">{children}</View> : null}
     </View>
   );
 }

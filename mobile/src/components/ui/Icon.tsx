@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors, type ColorToken } from '../../theme';
 
@@ -12,10 +12,10 @@ interface IconProps {
 }
 
 /** Decorative: the text or control around it carries the label. */
-export function Icon({ icon: Glyph, size = 20, color = 'foreground' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'foreground' }: IconProps): ReactElement {
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} />
     </View>
   );
-}
+});

@@ -29,17 +29,18 @@ interface MeterProps extends ProgressBarProps {
   label: string;
   /** Such as `12 / 30`. */
   valueText: string;
+  textVariant?: 'small' | 'caption';
   className?: string;
 }
 
-export function Meter({ label, valueText, className = '', ...bar }: MeterProps): ReactElement {
+export function Meter({ label, valueText, textVariant = 'small', className = '', ...bar }: MeterProps): ReactElement {
   return (
     <View accessible role="img" aria-label={`${label}: ${valueText}`} className={`gap-1.5 ${className}`}>
       <View className="flex-row flex-wrap items-end justify-between gap-x-2">
-        <Text variant="small" color="secondary" className="shrink">
+        <Text variant={textVariant} color="secondary" className="shrink">
           {label}
         </Text>
-        <Text variant="small" weight="semibold">
+        <Text variant={textVariant} weight="semibold">
           {valueText}
         </Text>
       </View>

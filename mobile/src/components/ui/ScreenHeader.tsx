@@ -47,7 +47,13 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
       <View className="flex-1">
         {headerCenter ??
           (title !== undefined && (
-            <Text role="heading" weight="semibold" numberOfLines={2} className="text-center">
+            <Text
+              role="heading"
+              weight="semibold"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+              className="text-center"
+            >
               {title}
             </Text>
           ))}

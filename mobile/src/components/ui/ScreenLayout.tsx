@@ -8,7 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_INSET } from '../../theme';
 import { EdgeFade } from './EdgeFade';
-import { useBottomMargin, useTabBarClearance } from './insets';
+import { TAB_BAR_HEIGHT, useBottomMargin, useTabBarClearance } from './insets';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 const BLOCK_GAP = 16;
@@ -42,6 +42,9 @@ export function ScreenLayout(props: ScreenLayoutProps): ReactElement {
   const footerHeight = footer ? measuredFooterHeight : 0;
   const footerBottom = props.isTab ? tabBarClearance : bottomMargin;
   const paddingBottom = footerBottom + footerHeight + BLOCK_GAP;
+  // Content ends above a full-width footer, but fades gradually behind the floating controls of a tab.
+  const footerTop = footer ? footerBottom + footerHeight : 0;
+  const opaqueHeight = props.isTab ? bottomMargin + TAB_BAR_HEIGHT - BLOCK_GAP : footerTop;
 
   return (
     <View className="flex-1 overflow-hidden bg-background">
@@ -65,8 +68,10 @@ export function ScreenLayout(props: ScreenLayoutProps): ReactElement {
         ) : (
           children
         )}
-        {!backdrop && <EdgeFade edge="top" height={HEADER_FADE_HEIGHT} />}
-        {!backdrop && <EdgeFade edge="bottom" height={props.isTab ? tabBarClearance : paddingBottom} />}
+        {!backdrop && <EdgeFade edge="top" gradientHeight={HEADER_FADE_HEIGHT} />}
+        {!backdrop && (
+          <EdgeFade edge="bottom" gradientHeight={paddingBottom - opaqueHeight} opaqueHeight={opaqueHeight} />
+        )}
       </View>
       {footer ? (
         <KeyboardStickyView

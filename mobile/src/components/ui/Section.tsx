@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SectionProps {
   title: string;
@@ -12,6 +13,7 @@ interface SectionProps {
 }
 
 export function Section({ title, detail, onDetailPress, children }: SectionProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const detailText = detail ? (
     <Text variant="small" color="secondary">
       {detail}
@@ -26,7 +28,7 @@ export function Section({ title, detail, onDetailPress, children }: SectionProps
         {onDetailPress ? (
           <ScalePressable
             onPress={() => onDetailPress()}
-            containerClassName="-my-3"
+            containerClassName={isLargeText ? '' : '-my-3'}
             className="min-h-11 min-w-11 items-end justify-center"
           >
             {detailText}

@@ -6,6 +6,7 @@ import { playHaptic } from './haptics';
 import { ScalePressable } from './ScalePressable';
 import { SlidingIndicator } from './SlidingIndicator';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 import { useSelectedFrame } from './useSelectedFrame';
 
 const TRACK_PADDING = 4;
@@ -19,6 +20,8 @@ export function SegmentedControl<Value extends string | number>({
   const { containerRef, selectedRef, frame, measureFrame } = useSelectedFrame(
     [value, ...options.map((option) => option.label)].join(),
   );
+  // Four segments wrap into two rows of two, instead of leaving one alone.
+  const segmentClasses = useIsLargeText() && options.length > 3 ? 'grow basis-2/5' : 'grow';
   const selectValue = (selectedValue: Value): void => {
     playHaptic('select');
     onChange(selectedValue);
@@ -40,7 +43,12 @@ export function SegmentedControl<Value extends string | number>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <View key={option.value} ref={isSelected ? selectedRef : undefined} collapsable={false} className="grow">
+          <View
+            key={option.value}
+            ref={isSelected ? selectedRef : undefined}
+            collapsable={false}
+            className={segmentClasses}
+          >
             <ScalePressable
               role="tab"
               aria-selected={isSelected}

@@ -58,7 +58,7 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
   // The library reads a shared value during render when `topInset` changes, so it is fixed per presentation.
   const [topInset] = useState(useSafeAreaInsets().top + 8);
   const paddingBottom = useBottomMargin() + 4;
-  const { scrollRef, contentRef, scrollToFocusedInput } = useFocusedInputScroll();
+  const { scrollRef, contentRef, storeContentHeight, scrollToFocusedInput } = useFocusedInputScroll();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -90,6 +90,7 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
       <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" onLayout={scrollToFocusedInput}>
         <View
           ref={contentRef}
+          onLayout={storeContentHeight}
           role="dialog"
           aria-modal
           aria-label={title}

@@ -8,6 +8,7 @@ import { TAB_BAR_HEIGHT, useBottomMargin } from './insets';
 import { ScalePressable } from './ScalePressable';
 import { SlidingIndicator } from './SlidingIndicator';
 import { Text } from './Text';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { useSelectedFrame } from './useSelectedFrame';
 
 interface TabBarProps {
@@ -19,6 +20,7 @@ interface TabBarProps {
 /** The floating capsule. The selected tab widens to show its label. */
 export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactElement {
   const bottom = useBottomMargin();
+  const iconPaddingClass = useIsNarrowScreen() ? 'px-2.5' : 'px-3';
   const { containerRef, selectedRef, frame, measureFrame } = useSelectedFrame(selectedName);
   const selectTab = (name: string): void => {
     playHaptic('select');
@@ -38,7 +40,7 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactElem
                   aria-label={label}
                   aria-selected={isSelected}
                   onPress={() => selectTab(name)}
-                  className={`h-12 flex-row items-center gap-2 ${isSelected ? 'px-3.5' : 'px-3'}`}
+                  className={`h-12 flex-row items-center gap-2 ${isSelected ? 'px-3.5' : iconPaddingClass}`}
                 >
                   <Icon icon={icon} size={24} color={isSelected ? 'foreground' : 'inactive'} />
                   {isSelected && (

@@ -7,8 +7,14 @@ import { Field, type FieldProps } from './Field';
 import { Icon, type IconGlyph } from './Icon';
 import { IsInSheetContext } from './Sheet';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 cssInterop(BottomSheetTextInput, { className: 'style' });
+
+/** Three lines at 200% text. */
+const MIN_LARGE_TEXT_HEIGHT = 160;
+/** Keeps the text of a scrolled multiline field clear of the border. */
+const VERTICAL_INSET = 8;
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'className'> {
   icon?: IconGlyph;
@@ -22,6 +28,8 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { label, isLabelHidden, hint, error, className, icon, suffix, height = 120, ...inputProps } = props;
   const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
+  const frameHeight = useIsLargeText() ? Math.max(height, MIN_LARGE_TEXT_HEIGHT) : height;
+  const multilineStyle = { height: frameHeight - 2 * VERTICAL_INSET, marginVertical: VERTICAL_INSET, lineHeight: 22 };
   const validBorderClasses = isFocused ? 'border-2 border-foreground' : 'border border-border-strong';
   return (
     <Field {...{ label, isLabelHidden, hint, error, className }}>
@@ -37,8 +45,8 @@ export function TextField(props: TextFieldProps): ReactElement {
           maxFontSizeMultiplier={2}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...inputProps}
-          className="relative min-h-[52px] min-w-0 flex-1 py-3.5 font-inter text-input text-foreground outline-none"
-          style={inputProps.multiline ? { height, lineHeight: 22 } : undefined}
+          className={`relative min-h-[52px] min-w-0 flex-1 font-inter text-input text-foreground outline-none ${inputProps.multiline ? 'py-1.5' : 'py-3.5'}`}
+          style={inputProps.multiline ? multilineStyle : undefined}
           onFocus={(event) => {
             setIsFocused(true);
             inputProps.onFocus?.(event);

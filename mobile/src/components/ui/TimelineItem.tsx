@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { IconTile } from './IconTile';
 import { ListRowContent, type ListRowContentProps } from './List';
 import { ScalePressable } from './ScalePressable';
 
@@ -9,11 +10,11 @@ interface TimelineItemProps extends ListRowContentProps {
   onPress?: () => void;
 }
 
-export function TimelineItem({ isLast, onPress, ...content }: TimelineItemProps): ReactElement {
+export function TimelineItem({ isLast, onPress, icon, iconTone, ...content }: TimelineItemProps): ReactElement {
   const row = (
     <View className="flex-row items-start gap-3 pb-5">
       {!isLast && <View className="absolute bottom-1 left-[19px] top-11 w-0.5 bg-border" />}
-      <ListRowContent {...content} />
+      <ListRowContent {...content} leading={<IconTile icon={icon} tone={iconTone} />} />
     </View>
   );
   return onPress ? <ScalePressable onPress={() => onPress()}>{row}</ScalePressable> : row;

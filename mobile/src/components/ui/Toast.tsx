@@ -1,9 +1,9 @@
 import { OverlayProvider } from '@gluestack-ui/overlay';
 import { createToastHook, ToastProvider as GluestackToastProvider } from '@gluestack-ui/toast';
 import { createContext, Fragment, use, useCallback, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SHADOWS } from '../../theme';
+import { PAGE_INSET, SHADOWS } from '../../theme';
 import { AnimatedItem } from './AnimatedItem';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
@@ -31,15 +31,17 @@ function ToastCapsule({
   onClose: () => void;
 }): ReactElement {
   const { top } = useSafeAreaInsets();
+  // It spans the header, so that no half-covered title or button shows beside it.
+  const width = useWindowDimensions().width - 2 * PAGE_INSET;
   // The library wraps each toast in a SafeAreaView, which applies no inset on Android.
   const marginTop = 8 + (Platform.OS === 'android' ? top : 0);
   return (
     <View
       role="status"
-      className="mx-5 min-h-11 flex-row items-center gap-3 rounded-hero bg-foreground px-5"
-      style={{ marginTop, boxShadow: SHADOWS.floating }}
+      className="min-h-12 flex-row items-center gap-3 rounded-hero bg-foreground px-5"
+      style={{ width, marginTop, boxShadow: SHADOWS.floating }}
     >
-      <Text variant="small" weight="medium" color="inverse" className="shrink py-3">
+      <Text variant="small" weight="medium" color="inverse" className={`flex-1 py-3 ${action ? '' : 'text-center'}`}>
         {message}
       </Text>
       {action && (
