@@ -32,7 +32,7 @@ test('unknown route', async ({ app, page, language, capture, createUser }) => {
 });
 
 test('crash screen', async ({ app, page, language, capture, createUser }) => {
-  const { common, academy } = loadMessages(language);
+  const { common } = loadMessages(language);
   await page.route('**/academy-weeks', (route) => route.fulfill({ json: { items: [null] } }));
   await app.open('/academy', await createUser());
   await expect(page.getByText(common.crash.title)).toBeVisible();
@@ -41,6 +41,6 @@ test('crash screen', async ({ app, page, language, capture, createUser }) => {
   expect(app.loggedProblems.splice(0).join()).toContain('TypeError');
 
   await page.unroute('**/academy-weeks');
-  await page.getByRole('button', { name: common.actions.retry }).click();
-  await expect(page.getByRole('heading', { name: academy.tasks })).toBeVisible();
+  await page.getByRole('button', { name: common.crash.restart }).click();
+  await expect(page.getByRole('tab', { name: common.tabs.index, selected: true })).toBeVisible();
 });

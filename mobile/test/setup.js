@@ -11,6 +11,8 @@ jest.mock('expo-crypto', () => ({
   getRandomBytes: (byteCount) => new Uint8Array(require('node:crypto').randomBytes(byteCount)),
 }));
 require('./audioMocks');
+// React Native defines these globals, and its Jest preset does not.
+Object.assign(globalThis, { requestIdleCallback: jest.fn(), cancelIdleCallback: jest.fn() });
 
 // The router's testing library registers a Reanimated mock that bottom sheets cannot run on.
 require('expo-router/testing-library').configure({ asyncUtilTimeout: 15_000 });

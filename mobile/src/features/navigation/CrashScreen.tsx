@@ -9,7 +9,7 @@ import { Button, EmptyState } from '../../components/ui';
 import { useServices } from '../../services/services';
 import { clearStoredQueries } from '../../services/storage/clearStoredQueries';
 
-/** The root error boundary. It renders outside RootLayout's providers. */
+/** The root error boundary. It renders outside RootLayout's providers, and a restart opens Home. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
@@ -26,7 +26,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   return (
     <ScrollView className="bg-background" contentContainerClassName="grow px-5 py-16">
       <EmptyState icon={TriangleAlert} tone="warning" title={t('crash.title')} message={t('crash.message')}>
-        <Button label={t('actions.retry')} onPress={restartApp} />
+        <Button label={t('crash.restart')} onPress={restartApp} />
       </EmptyState>
     </ScrollView>
   );

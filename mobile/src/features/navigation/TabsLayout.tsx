@@ -4,10 +4,11 @@ import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '../../components/ui';
 import { OnboardingGate } from '../onboarding/OnboardingGate';
+import { HomeIdleListener } from './HomeIdleListener';
 import { renderScreenScope } from './renderScreenScope';
 
 const TABS = [
@@ -34,6 +35,8 @@ function AppTabBar({ state, navigateToTab }: BottomTabBarProps): ReactElement {
 }
 
 export function TabsLayout(): ReactElement {
+  // One more tab mounts in each idle period, so that the first switch to it has nothing to mount.
+  const [preloadedTabCount, setPreloadedTabCount] = useState(0);
   return (
     <OnboardingGate>
       <Tabs
@@ -41,10 +44,13 @@ export function TabsLayout(): ReactElement {
         screenLayout={renderScreenScope}
         tabBar={(props) => <AppTabBar {...props} />}
       >
-        {TABS.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
+        {TABS.map(({ name }, index) => (
+          <Tabs.Screen key={name} name={name} options={{ lazy: index >= preloadedTabCount }} />
         ))}
       </Tabs>
+      {preloadedTabCount < TABS.length && (
+        <HomeIdleListener onIdle={() => setPreloadedTabCount(preloadedTabCount + 1)} />
+      )}
     </OnboardingGate>
   );
 }

@@ -131,7 +131,7 @@ export const common: typeof tr.common = {
     },
     coach_unavailable: {
       title: 'The coach is unavailable',
-      message: 'Your text is still here and nothing was counted.',
+      message: 'What you entered is still here and nothing was counted.',
     },
     service_unavailable: {
       title: 'The server is not responding',
@@ -139,7 +139,7 @@ export const common: typeof tr.common = {
     },
     coach_timeout: {
       title: 'No answer within 30 seconds',
-      message: 'Your text is still here and nothing was counted.',
+      message: 'What you entered is still here and nothing was counted.',
     },
     network_error: {
       title: 'Could not reach the server',
@@ -154,5 +154,6 @@ export const common: typeof tr.common = {
   crash: {
     title: 'This screen failed to open',
     message: 'The fault is ours. Your records and queued changes are safe.',
+    restart: 'Restart the app',
   },
 };

@@ -129,7 +129,7 @@ export const common = {
     },
     coach_unavailable: {
       title: 'Koça şu an ulaşılamıyor',
-      message: 'Metniniz duruyor, hakkınızdan düşmedi.',
+      message: 'Girdikleriniz duruyor, hakkınızdan düşmedi.',
     },
     service_unavailable: {
       title: 'Sunucu şu an yanıt vermiyor',
@@ -137,7 +137,7 @@ export const common = {
     },
     coach_timeout: {
       title: '30 saniyede yanıt gelmedi',
-      message: 'Metniniz duruyor, hakkınızdan düşmedi.',
+      message: 'Girdikleriniz duruyor, hakkınızdan düşmedi.',
     },
     network_error: {
       title: 'Sunucuya ulaşılamadı',
@@ -152,5 +152,6 @@ export const common = {
   crash: {
     title: 'Bu ekran açılamadı',
     message: 'Sorun bizde. Kayıtlarınız ve sıradaki değişiklikleriniz duruyor.',
+    restart: 'Yeniden başlat',
   },
 };
