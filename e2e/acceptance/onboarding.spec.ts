@@ -39,6 +39,28 @@ test('acceptance check 1: a new account gets a grade, a pay band and a daily act
   await expect(page.getByRole('button', { name: 'Fix the line' })).toBeVisible();
 });
 
+test('the first fix is accepted within 12 taps of signing in', async ({ app, page, createUser }) => {
+  await app.open('/', await createUser({ seed: 'none' }));
+  let tapCount = 0;
+  await page.exposeFunction('countTap', () => (tapCount += 1));
+  await page.evaluate(() => addEventListener('pointerdown', () => globalThis.countTap(), { capture: true }));
+
+  await selectOptions(page, 'Finance', '6 years', 'İstanbul', /New job/);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await uploadCv(page);
+  await page.getByRole('button', { name: 'Go to today’s step' }).click();
+  await page.getByRole('button', { name: 'Fix the line' }).click();
+  for (const [name, dayCount] of Object.entries({ Before: '9', After: '5' })) {
+    await page.getByRole('textbox', { name }).click();
+    await page.keyboard.type(dayCount);
+  }
+  await page.getByRole('button', { name: 'Accept' }).click();
+
+  await expect(page.getByText('New version saved')).toBeVisible();
+  expect(tapCount).toBeGreaterThan(0);
+  expect(tapCount).toBeLessThanOrEqual(12);
+});
+
 test('a switcher’s answers survive a restart', async ({ app, page, createUser }) => {
   const user = await createUser({ seed: 'none' });
   await app.open('/', user);

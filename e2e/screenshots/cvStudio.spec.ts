@@ -84,7 +84,7 @@ test('stale fix', async ({ app, page, language, capture, createUser }) => {
   await page.getByRole('button', { name: fix.editText }).click();
   await capture('cv-studio/fix-edited');
 
-  await user.client.post(`/cv-fixes/${id}/accept`).send({});
+  await user.client.post(`/cv-fixes/${id}/accept`).send({ text: 'Reworded on another phone.' });
   await page.getByRole('button', { name: fix.accept }).click();
   await expect(page.getByText(fix.staleTitle)).toBeVisible();
   await capture('cv-studio/fix-stale');
@@ -121,7 +121,7 @@ test('version', async ({ app, page, language, capture, createUser }) => {
 test('first CV', async ({ app, page, language, capture, createUser }) => {
   const { cvStudio, cvFiles, common } = loadMessages(language);
   await app.open('/cv', await createUser());
-  await expect(page.getByText(cvStudio.empty.title)).toBeVisible();
+  await expect(page.getByText(cvStudio.noCv)).toBeVisible();
   await capture('cv-studio/empty');
 
   await page.getByRole('button', { name: cvFiles.panel.paste }).click();

@@ -2,6 +2,7 @@ import { SIGN_IN_CODE_LENGTH } from '@kerteriz/shared/auth';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { Field, Text } from '../../components/ui';
+import { colors } from '../../theme';
 
 interface CodeFieldProps {
   label: string;
@@ -32,7 +33,8 @@ export function CodeField({ label, code, error, onChange }: CodeFieldProps): Rea
         <TextInput
           aria-label={label}
           autoFocus
-          caretHidden
+          // `caretHidden` would also disable the Paste menu on Android.
+          selectionColor={colors.transparent}
           inputMode="numeric"
           autoComplete="one-time-code"
           value={code}

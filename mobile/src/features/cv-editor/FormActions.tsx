@@ -33,7 +33,14 @@ export function FormActions<Fields extends FieldValues>({
   const submitForm = (): Promise<void> => form.handleSubmit((fields) => runAndClose(() => onSave(fields)))();
   return (
     <View className="flex-row flex-wrap gap-2">
-      {onDelete && <Button label={t('actions.delete')} variant="danger" onPress={() => runAndClose(onDelete)} />}
+      {onDelete && (
+        <Button
+          label={t('actions.delete')}
+          variant="danger"
+          className="min-w-24"
+          onPress={() => runAndClose(onDelete)}
+        />
+      )}
       <Button label={t('actions.done')} icon={Check} className="grow" onPress={submitForm} />
     </View>
   );

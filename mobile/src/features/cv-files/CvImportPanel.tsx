@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, ListGroup, ListRow, playHaptic, Text, useToast } from '../../components/ui';
+import { useActiveCv } from '../cv-studio/queries';
 import { FilePickerCard } from './FilePickerCard';
 import { ImportError } from './ImportError';
 import { PasteCvSheet } from './PasteCvSheet';
@@ -18,6 +19,7 @@ import { useCvUpload } from './useCvUpload';
 export function CvImportPanel({ onImported }: { onImported: (cv: ImportedCv) => void }): ReactElement {
   const { t } = useTranslation('cvFiles');
   const showToast = useToast();
+  const hasCv = Boolean(useActiveCv().data);
   const [isPasting, setIsPasting] = useState(false);
   const [redactedCv, setRedactedCv] = useState<ImportedCv | null>(null);
 
@@ -48,7 +50,11 @@ export function CvImportPanel({ onImported }: { onImported: (cv: ImportedCv) => 
       )}
       <ListGroup>
         <ListRow icon={ClipboardPaste} title={t('panel.paste')} onPress={startPasting} />
-        <ListRow icon={PenLine} title={t('panel.build')} onPress={() => router.push('/cv-builder')} />
+        <ListRow
+          icon={PenLine}
+          title={t(hasCv ? 'panel.rebuild' : 'panel.build')}
+          onPress={() => router.push('/cv-builder')}
+        />
       </ListGroup>
       <View className="flex-row gap-2">
         <Icon icon={ShieldCheck} color="secondary" />

@@ -1,8 +1,7 @@
 import type { CvLine, CvLineKind } from '@kerteriz/shared/cv';
 import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { TextProps } from '../../components/ui';
-import { HighlightedText } from '../../components/ui/HighlightedText';
+import { HighlightedText, type TextProps } from '../../components/ui';
 import { groupDocumentRows, type DocumentRow } from './documentRows';
 
 const ROW_APPEARANCES: Record<CvLineKind, TextProps> = {

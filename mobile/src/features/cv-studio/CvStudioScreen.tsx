@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { PageIntro, type ScreenScrollView } from '../../components/ui';
+import { CoachNote, type ScreenScrollView } from '../../components/ui';
 import { ParallelVersionAlert } from '../cv-editor/ParallelVersionAlert';
 import { CvImportPanel } from '../cv-files/CvImportPanel';
 import { FixSheet } from './fix/FixSheet';
@@ -53,7 +53,7 @@ export function CvStudioScreen(): ReactElement {
           activeCv ? (
             <StudioContent cv={activeCv} tab={tab} scrollRef={scrollRef} onSelectTab={selectTab} onOpenFix={openFix} />
           ) : (
-            <PageIntro title={t('empty.title')} message={t('empty.message')} />
+            <CoachNote text={t('noCv')} />
           )
         }
       </QueryView>

@@ -1,30 +1,13 @@
 import { selectQueuedFixes, type CvVersion } from '@kerteriz/shared/cv-studio';
 import { router } from 'expo-router';
-import FileUp from 'lucide-react-native/icons/file-up';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, ListGroup, ListRow, ScoreRing, Text } from '../../components/ui';
-import { AdaptiveRow } from '../../components/ui/AdaptiveRow';
+import { AdaptiveRow, Badge, Card, ScoreRing, Text } from '../../components/ui';
 import { useCvVersions } from '../cv-studio/queries';
 import { calculateWeeklyScoreChange } from './homeSummary';
-
-export function MissingCvCard(): ReactElement {
-  const { t } = useTranslation('home');
-  return (
-    <ListGroup>
-      <ListRow
-        icon={FileUp}
-        iconTone="primary"
-        title={t('ats.noCvTitle')}
-        subtitle={t('ats.noCvMessage')}
-        onPress={() => router.push('/cv-import')}
-      />
-    </ListGroup>
-  );
-}
 
 export const AtsScoreCard = memo(function AtsScoreCard({ cv }: { cv: CvVersion }): ReactElement {
   const { t } = useTranslation('home');

@@ -32,16 +32,23 @@ export const DailyActionCard = memo(function DailyActionCard({ action }: { actio
         <Text variant="heading" color="inverse">
           {t('action.nextTomorrow')}
         </Text>
-        <View className="flex-row flex-wrap gap-2">
+        <View className="mt-1 flex-row flex-wrap gap-1.5">
           {!reminderSettings.daily && (
             <Button
               label={t('action.remindDaily')}
               icon={Bell}
               size="small"
+              className="grow"
               onPress={() => changeReminderSettings({ daily: true })}
             />
           )}
-          <Button label={t('common:actions.undo')} variant="inverse" size="small" onPress={() => setStatus('open')} />
+          <Button
+            label={t('common:actions.undo')}
+            variant="inverse"
+            size="small"
+            className="grow"
+            onPress={() => setStatus('open')}
+          />
         </View>
       </Card>
     );
@@ -56,7 +63,7 @@ export const DailyActionCard = memo(function DailyActionCard({ action }: { actio
       <Text variant={action.text.length > MAX_HEADING_LENGTH ? 'body' : 'heading'} weight="semibold" color="inverse">
         {action.text}
       </Text>
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="mt-1 flex-row flex-wrap gap-1.5">
         <Button
           label={t(`action.buttons.${action.kind}`)}
           icon={ArrowUpRight}

@@ -4,9 +4,8 @@ import { router } from 'expo-router';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { IconButton, Skeleton } from '../../components/ui';
+import { IconButton } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useApiQuery } from '../../services/api/useApiQuery';
 import { useRecords } from '../../services/sync/useRecords';
@@ -15,9 +14,10 @@ import { useOnboardingProfile } from '../onboarding/queries';
 import { PayBandCard } from '../pay/PayBandCard';
 import { useSignalAlerts, useUnseenSignalCount } from '../signals/queries';
 import { SignalCard } from '../signals/SignalCard';
-import { AtsScoreCard, MissingCvCard } from './AtsScoreCard';
-import { DailyActionCard } from './DailyActionCard';
-import { findFirstName, getDayPeriod } from './homeSummary';
+import { AtsScoreCard } from './AtsScoreCard';
+import { DailyActionSection } from './DailyActionSection';
+import { findFirstName, getDayPeriod, isActionForAlert } from './homeSummary';
+import { MissingCvCard } from './MissingCvCard';
 import { PersonaMapCard } from './PersonaMapCard';
 import { PipelineChart } from './PipelineChart';
 
@@ -37,7 +37,10 @@ export function HomeScreen(): ReactElement {
   const cv = useActiveCv().data;
   const profile = useOnboardingProfile().data;
   const personaMap = useApiQuery<PersonaMap>('/persona-map').data;
-  const [newestAlert] = useSignalAlerts();
+  // The cards below the daily action do not repeat it.
+  const dailyAction = actionsQuery.data?.[0];
+  const openAction = dailyAction?.status === 'open' ? dailyAction : undefined;
+  const newestAlert = useSignalAlerts().find((alert) => !isActionForAlert(openAction, alert));
   const now = new Date();
   const greeting = [t(`greetings.${getDayPeriod(now)}`), cv && findFirstName(cv.lines, cv.language)]
     .filter(Boolean)
@@ -50,11 +53,9 @@ export function HomeScreen(): ReactElement {
       subtitle={formatDate(now, language, 'dayMonthWeekday')}
       headerActions={<SignalsButton />}
     >
-      <QueryView query={actionsQuery} skeleton={<Skeleton count={1} />}>
-        {([action]) => action && <DailyActionCard action={action} />}
-      </QueryView>
+      <DailyActionSection query={actionsQuery} />
       {cv && <AtsScoreCard cv={cv} />}
-      {cv === null && <MissingCvCard />}
+      {cv === null && openAction?.kind !== 'uploadCv' && <MissingCvCard />}
       <PipelineChart />
       {newestAlert && <SignalCard signal={newestAlert} />}
       {personaMap && <PersonaMapCard personaMap={personaMap} />}

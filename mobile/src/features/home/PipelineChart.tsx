@@ -4,14 +4,21 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { ScalePressable, Section, Text } from '../../components/ui';
-import { useIsLargeText } from '../../components/ui/useIsLargeText';
+import {
+  ScalePressable,
+  Section,
+  Text,
+  useAnimatedNumber,
+  useIsLargeText,
+  useIsNarrowScreen,
+} from '../../components/ui';
 import { colors, MOTION, type ColorToken } from '../../theme';
 import { useApplications } from '../tracker/queries';
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 40;
 const BAR_MOTION = MOTION.figure;
+const BAR_STYLE = { alignSelf: 'stretch', marginHorizontal: 4, borderRadius: 8 } as const;
 
 const BAR_COLORS: Record<BoardStage, ColorToken> = {
   saved: 'border',
@@ -32,18 +39,26 @@ interface StageColumnProps {
 const StageColumn = memo(function StageColumn({ stage, count, fraction }: StageColumnProps): ReactElement {
   const { t } = useTranslation('tracker');
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
+  const displayedCount = useAnimatedNumber(count);
   const height = MIN_BAR_HEIGHT + fraction * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT);
   const heightStyle = useAnimatedStyle(() => ({ height: withTiming(height, BAR_MOTION) }));
   const backgroundColor = colors[count === 0 ? 'border' : BAR_COLORS[stage]];
   return (
     <ScalePressable
       onPress={() => router.navigate(`/jobs?stage=${stage}`)}
-      containerClassName={isLargeText ? 'grow basis-[30%]' : 'grow'}
-      className="min-w-10 items-center justify-end gap-1 px-px"
+      containerClassName={isLargeText ? 'w-[33.3%] pb-2' : 'flex-1'}
+      className="items-center justify-end gap-1"
     >
-      <Text weight="semibold">{count}</Text>
-      <Animated.View style={[{ alignSelf: 'stretch', borderRadius: 10, backgroundColor }, heightStyle]} />
-      <Text variant="caption" color="secondary">
+      <Text weight="semibold">{displayedCount}</Text>
+      <Animated.View style={[BAR_STYLE, { backgroundColor }, heightStyle]} />
+      <Text
+        variant="caption"
+        color="secondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className={isNarrow ? 'tracking-tighter' : ''}
+      >
         {t(`shortStages.${stage}`)}
       </Text>
     </ScalePressable>
@@ -62,7 +77,7 @@ export function PipelineChart(): ReactElement | null {
       title={t('pipeline.title')}
       detail={t('pipeline.openCount', { openCount: applications.length - groups.closed.length })}
     >
-      <View className="flex-row flex-wrap items-end gap-0.5">
+      <View className="-mx-1 flex-row flex-wrap items-end">
         {BOARD_STAGES.map((stage) => {
           const count = groups[stage].length;
           return <StageColumn key={stage} stage={stage} count={count} fraction={count / highestCount} />;

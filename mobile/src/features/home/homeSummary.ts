@@ -1,5 +1,7 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { CvVersionSummary } from '@kerteriz/shared/cv-studio';
+import type { DailyAction } from '@kerteriz/shared/home';
+import type { Signal } from '@kerteriz/shared/signals';
 import { DAY_MS, type Language } from '@kerteriz/shared/locale';
 import { toLowerCase } from '@kerteriz/shared/text';
 import { selectMainVersions } from '../cv-studio/versionSelectors';
@@ -25,4 +27,8 @@ export function calculateWeeklyScoreChange(versions: CvVersionSummary[], now: Da
   const baseline =
     mainVersions.find(({ createdAt }) => now.getTime() - Date.parse(createdAt) > 7 * DAY_MS) ?? mainVersions.at(-1);
   return (mainVersions[0]?.atsScore ?? 0) - (baseline?.atsScore ?? 0);
+}
+
+export function isActionForAlert(action: DailyAction | undefined, { applicationIds }: Signal): boolean {
+  return action?.kind === 'companyRisk' && applicationIds.some((id) => action.target === `/applications/${id}`);
 }

@@ -1,5 +1,5 @@
-import { jobEntity, jobFieldsSchema, type Job } from '@kerteriz/shared/jobs';
-import { useState, type ReactElement } from 'react';
+import { jobEntity, jobFieldsSchema, type Job, type JobFields as JobFieldValues } from '@kerteriz/shared/jobs';
+import { useRef, useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../components/forms';
@@ -7,17 +7,20 @@ import { Button } from '../../components/ui';
 import { pickChangedFields, useRecordWriter } from '../../services/sync/useRecordWriter';
 import { JobFields } from '../tracker/JobFields';
 
-export function EditJobForm({ job, onSaved }: { job: Job; onSaved: () => void }): ReactElement {
+export function EditJobForm({ job, onSaved }: { job: Job; onSaved: (fields: JobFieldValues) => void }): ReactElement {
   const { t } = useTranslation();
   const writer = useRecordWriter(jobEntity);
   // A field that another device changes while the form is open must not count as changed here.
   const [originalJob] = useState(job);
   const { id, company, role, sourceUrl } = originalJob;
   const form = useSchemaForm(jobFieldsSchema, { company, role, sourceUrl }, `jobs.edit.${id}`);
+  // The button stays pressable while its sheet closes.
+  const isSaved = useRef(false);
   const saveFields = form.handleSubmit((fields) => {
-    if (!writer.updateRecord(id, pickChangedFields(originalJob, fields))) return;
+    if (isSaved.current || !writer.updateRecord(id, pickChangedFields(originalJob, fields))) return;
+    isSaved.current = true;
     form.clearDraft();
-    onSaved();
+    onSaved(fields);
   });
 
   return (

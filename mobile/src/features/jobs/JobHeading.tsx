@@ -3,8 +3,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconTile, Text } from '../../components/ui';
-import { AdaptiveRow } from '../../components/ui/AdaptiveRow';
+import { AdaptiveRow, IconTile, Text } from '../../components/ui';
 import { MatchRing } from './MatchRing';
 
 /** The match ring beside the role, company and location. `isCompact` is for a list. */

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { QueryView } from '../../components/QueryView';
+import { QueryStatusPane } from '../../components/QueryStatusPane';
 import { RecordList } from '../../components/RecordList';
 import { Button, EmptyState } from '../../components/ui';
 import { useApplications } from '../tracker/queries';
@@ -15,21 +15,19 @@ export function JobList(): ReactElement {
   const { t } = useTranslation('jobs');
   const jobs = useJobs();
   const trackedJobIds = new Set(useApplications().data?.map((application) => application.jobId));
+  if (jobs.data?.length) {
+    return (
+      <RecordList
+        data={jobs.data}
+        renderItem={({ item }) => <JobCard job={item} isTracked={trackedJobIds.has(item.id)} />}
+      />
+    );
+  }
   return (
-    <RecordList
-      data={jobs.data}
-      renderItem={({ item }) => <JobCard job={item} isTracked={trackedJobIds.has(item.id)} />}
-      ListEmptyComponent={
-        <View className="pt-6">
-          <QueryView query={jobs}>
-            {() => (
-              <EmptyState icon={ScanSearch} title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
-                <Button label={t('list.add')} variant="dark" onPress={() => router.push('/postings/new')} />
-              </EmptyState>
-            )}
-          </QueryView>
-        </View>
-      }
-    />
+    <QueryStatusPane query={jobs}>
+      <EmptyState icon={ScanSearch} title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
+        <Button label={t('list.add')} icon={ClipboardPaste} onPress={() => router.push('/postings/new')} />
+      </EmptyState>
+    </QueryStatusPane>
   );
 }

@@ -1,34 +1,9 @@
 import { KEYWORD_IMPORTANCES, type JobDetail, type JobKeyword } from '@kerteriz/shared/jobs';
-import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Badge, ScalePressable, Section, Text } from '../../components/ui';
+import { Section } from '../../components/ui';
+import { KeywordGroup } from './KeywordGroup';
 import { KeywordSheet } from './KeywordSheet';
-
-interface KeywordChipProps {
-  keyword: JobKeyword;
-  hasCv: boolean;
-  onPress: (keyword: JobKeyword) => void;
-}
-
-function KeywordChip({ keyword, hasCv, onPress }: KeywordChipProps): ReactElement {
-  const { t } = useTranslation('jobs');
-  const { term, isMatched, importance } = keyword;
-  const missingTone = importance === 'alternative' ? 'neutral' : 'warning';
-  if (!hasCv) return <Badge label={term} size="large" className="my-1" />;
-  return (
-    <ScalePressable
-      aria-label={`${term}: ${t(isMatched ? 'keywords.matched' : 'keywords.missing')}`}
-      onPress={() => onPress(keyword)}
-      containerClassName="max-w-full"
-      className="min-h-11 justify-center"
-    >
-      <Badge label={term} size="large" icon={isMatched ? Check : Minus} tone={isMatched ? 'success' : missingTone} />
-    </ScalePressable>
-  );
-}
 
 /** The posting's keywords by importance, the missing ones first. */
 export function KeywordSection({ job }: { job: JobDetail }): ReactElement {
@@ -53,16 +28,13 @@ export function KeywordSection({ job }: { job: JobDetail }): ReactElement {
   return (
     <Section title={t('keywords.title')} detail={job.hasCv ? summary : undefined}>
       {groups.map(({ importance, keywords }) => (
-        <View key={importance}>
-          <Text variant="caption" weight="medium" color="secondary">
-            {t(`keywords.importance.${importance}`)}
-          </Text>
-          <View className="flex-row flex-wrap gap-x-1.5">
-            {keywords.map((keyword) => (
-              <KeywordChip key={keyword.term} keyword={keyword} hasCv={job.hasCv} onPress={openSheet} />
-            ))}
-          </View>
-        </View>
+        <KeywordGroup
+          key={importance}
+          title={t(`keywords.importance.${importance}`)}
+          keywords={keywords}
+          hasCv={job.hasCv}
+          onPress={openSheet}
+        />
       ))}
       {selectedKeyword && (
         <KeywordSheet keyword={selectedKeyword} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

@@ -1,4 +1,5 @@
-import { GRADE_LABELS, GRADES, type Grade } from '@kerteriz/shared/career';
+import { GRADE_LABELS, GRADES, type CareerTarget } from '@kerteriz/shared/career';
+import type { OnboardingProfile } from '@kerteriz/shared/onboarding';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,13 +10,14 @@ const FIRST_BAR_HEIGHT = 20;
 const BAR_HEIGHT_STEP = 10;
 
 /** `gradeOffset` is the bar's distance above the user's grade. */
-function getBarClasses(gradeOffset: number): string {
+function getBarClasses(gradeOffset: number, target: CareerTarget): string {
   if (gradeOffset < 0) return 'bg-secondary';
   if (gradeOffset === 0) return 'bg-primary';
-  return gradeOffset === 1 ? 'border border-dashed border-primary' : 'bg-inverse-surface';
+  // A switcher starts lower in the new function, so the grade above is not their next one.
+  return gradeOffset === 1 && target !== 'switch' ? 'border border-dashed border-primary' : 'bg-inverse-surface';
 }
 
-export function GradeCard({ grade }: { grade: Grade }): ReactElement {
+export function GradeCard({ profile: { grade, target } }: { profile: OnboardingProfile }): ReactElement {
   const { t } = useTranslation('onboarding');
   const language = useLanguage();
   return (
@@ -40,7 +42,7 @@ export function GradeCard({ grade }: { grade: Grade }): ReactElement {
         {GRADES.map((barGrade, index) => (
           <View key={barGrade} className="flex-1 gap-1.5">
             <View
-              className={`rounded-[10px] ${getBarClasses(index - GRADES.indexOf(grade))}`}
+              className={`rounded-[10px] ${getBarClasses(index - GRADES.indexOf(grade), target)}`}
               style={{ height: FIRST_BAR_HEIGHT + index * BAR_HEIGHT_STEP }}
             />
             <Text

@@ -7,8 +7,7 @@ import { ActionError } from '../../components/ActionError';
 import { CoachButton } from '../../components/OnlineButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { playHaptic, SelectField, Text, useToast } from '../../components/ui';
-import { useIsLargeText } from '../../components/ui/useIsLargeText';
+import { playHaptic, SelectField, Text, useIsLargeText, useToast } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useDraft } from '../../services/storage/useDraft';
 import { CITY_CHOICES, getFunctionChoices } from '../pay/careerChoices';
@@ -113,7 +112,7 @@ export function ProfileScreen(): ReactElement {
                 )}
                 <BandLimitAlert profile={profile} />
                 <PayBandCard band={profile.payBand} />
-                <GradeCard grade={profile.grade} />
+                <GradeCard profile={profile} />
               </>
             )}
           </>

@@ -35,7 +35,7 @@ export function ResultStep({ onFinish }: { onFinish: () => void }): ReactElement
                   profile.city,
                 ].join(' · ')}
               />
-              <GradeCard grade={profile.grade} />
+              <GradeCard profile={profile} />
               <PayBandCard band={profile.payBand} />
               <BandLimitAlert profile={profile} />
               <CvNote />

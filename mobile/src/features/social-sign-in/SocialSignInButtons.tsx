@@ -31,7 +31,7 @@ export function SocialSignInButtons(): ReactElement[] {
         disabled={signIn.isPending}
         aria-busy={isLoading}
         onPress={() => (isOnline ? signIn.mutate(provider) : showToast(t('common:states.needsConnection')))}
-        className={`min-h-12 flex-row items-center justify-center gap-2.5 rounded-full px-5 py-1.5 ${className}`}
+        className={`min-h-14 flex-row items-center justify-center gap-2.5 rounded-full px-5 py-1.5 ${className}`}
       >
         <View aria-hidden>{isLoading ? <ActivityIndicator color={colors[color]} /> : <Logo />}</View>
         <Text weight="medium" color={color} className="shrink text-center">

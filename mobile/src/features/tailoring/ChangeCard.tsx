@@ -7,8 +7,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, CheckMark, DiffText, ScalePressable, Text } from '../../components/ui';
-import { HighlightedText } from '../../components/ui/HighlightedText';
+import { Badge, CheckMark, DiffText, HighlightedText, ScalePressable, Text } from '../../components/ui';
 import { useIsReadOnly } from '../../services/api/accountQueries';
 
 const KIND_BADGES = {

@@ -10,7 +10,7 @@ import { CopyButton } from '../../components/CopyButton';
 import { FreeTextField } from '../../components/forms';
 import { CoachButton } from '../../components/OnlineButton';
 import { Screen } from '../../components/Screen';
-import { CoachNote, IconButton, Sheet } from '../../components/ui';
+import { Button, CoachNote, IconButton, Sheet } from '../../components/ui';
 import { useDraft } from '../../services/storage/useDraft';
 import { JobResultView } from './JobResultView';
 import { useCoverLetter } from './queries';
@@ -20,7 +20,7 @@ const MIN_FIELD_HEIGHT = 180;
 const SURROUNDING_HEIGHT = 340;
 
 export function CoverLetterScreen(): ReactElement {
-  const { t } = useTranslation('tailoring');
+  const { t } = useTranslation(['tailoring', 'common']);
   const { id: jobId } = useLocalSearchParams<{ id: string }>();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const fieldHeight = Math.max(MIN_FIELD_HEIGHT, useWindowDimensions().height - keyboardHeight - SURROUNDING_HEIGHT);
@@ -64,7 +64,10 @@ export function CoverLetterScreen(): ReactElement {
         title={t('letter.rewriteTitle')}
         message={t('letter.rewriteMessage')}
       >
-        <CoachButton label={t('letter.rewrite')} onPress={rewriteLetter} />
+        <View className="gap-2">
+          <CoachButton label={t('letter.rewrite')} onPress={rewriteLetter} />
+          <Button label={t('common:actions.cancel')} variant="secondary" onPress={() => setIsConfirmOpen(false)} />
+        </View>
       </Sheet>
     </Screen>
   );

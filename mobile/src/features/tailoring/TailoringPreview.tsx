@@ -1,13 +1,13 @@
 import { applyChanges, type Tailoring } from '@kerteriz/shared/tailoring';
 import { router } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
 import Mail from 'lucide-react-native/icons/mail';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoachButton } from '../../components/OnlineButton';
-import { CoachNote, InlineAlert, ListGroup, ListRow, SegmentedControl } from '../../components/ui';
+import { CoachNote, EmptyState, InlineAlert, ListGroup, ListRow, SegmentedControl } from '../../components/ui';
 import { CvDocument } from '../cv-studio/CvDocument';
 import { ChangeCard, RemovedSuggestionCard } from './ChangeCard';
 import { ScoreChangeCard } from './ScoreChangeCard';
@@ -30,7 +30,19 @@ export function TailoringPreview({ jobId, tailoring, selection, onTailorAgain }:
     value,
     label: t(`panes.${value}`, { total: selectedChangeIds.length }),
   }));
-  const hasChanges = changes.length > 0;
+  const removedCards = tailoring.removedSuggestions.map((suggestion, index) => (
+    <RemovedSuggestionCard key={index} suggestion={suggestion} />
+  ));
+
+  if (changes.length === 0) {
+    return (
+      <>
+        <EmptyState icon={Scissors} tone="neutral" title={t('noChanges.title')} message={t('noChanges.message')} />
+        {removedCards}
+        <CoachNote text={tailoring.advice} />
+      </>
+    );
+  }
   return (
     <>
       {tailoring.isOutdated && (
@@ -49,13 +61,8 @@ export function TailoringPreview({ jobId, tailoring, selection, onTailorAgain }:
         after={tailoring.scoreAfter}
         isStale={unsavedChanges.some(({ kind }) => kind === 'reword')}
       />
-      {!hasChanges && (
-        <InlineAlert icon={Info} tone="info" title={t('noChanges.title')} message={t('noChanges.message')} />
-      )}
 
-      {hasChanges && (
-        <SegmentedControl label={t('panes.label')} options={paneOptions} value={pane} onChange={setPane} />
-      )}
+      <SegmentedControl label={t('panes.label')} options={paneOptions} value={pane} onChange={setPane} />
       {pane === 'document' ? (
         <CvDocument lines={applyChanges(tailoring.sourceLines, changes)} />
       ) : (
@@ -63,22 +70,18 @@ export function TailoringPreview({ jobId, tailoring, selection, onTailorAgain }:
           {changes.map((change) => (
             <ChangeCard key={change.id} change={change} onToggle={() => toggleChange(change.id)} />
           ))}
-          {tailoring.removedSuggestions.map((suggestion, index) => (
-            <RemovedSuggestionCard key={index} suggestion={suggestion} />
-          ))}
+          {removedCards}
         </View>
       )}
       <CoachNote text={tailoring.advice} />
-      {hasChanges && (
-        <ListGroup>
-          <ListRow
-            icon={Mail}
-            title={t('letter.title')}
-            subtitle={t('letter.subtitle')}
-            onPress={() => router.push(`/postings/${jobId}/cover-letter`)}
-          />
-        </ListGroup>
-      )}
+      <ListGroup>
+        <ListRow
+          icon={Mail}
+          title={t('letter.title')}
+          subtitle={t('letter.subtitle')}
+          onPress={() => router.push(`/postings/${jobId}/cover-letter`)}
+        />
+      </ListGroup>
     </>
   );
 }

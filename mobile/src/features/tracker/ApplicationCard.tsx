@@ -8,13 +8,21 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, CoachNote, Icon, ScalePressable, Text, type ScalePressableProps } from '../../components/ui';
-import { AdaptiveRow } from '../../components/ui/AdaptiveRow';
-import { useIsLargeText } from '../../components/ui/useIsLargeText';
+import {
+  AdaptiveRow,
+  Badge,
+  CoachNote,
+  Icon,
+  ScalePressable,
+  Text,
+  useIsLargeText,
+  type ScalePressableProps,
+} from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { PendingBadge } from '../sync/PendingBadge';
 import { CompanyTile } from './CompanyTile';
 import { formatPastDate, formatStatus } from './labels';
+import { STAGE_ICONS } from './stageIcons';
 
 interface CardContentProps {
   application: Application;
@@ -23,6 +31,13 @@ interface CardContentProps {
   showsStatus?: boolean;
   hasSignalAlert?: boolean;
 }
+
+const OUTCOME_TONES = {
+  accepted: 'success',
+  rejected: 'danger',
+  withdrawn: 'neutral',
+  no_response: 'neutral',
+} as const;
 
 export const CARD_CLASSES = 'gap-2.5 rounded-card border border-border bg-background p-3.5';
 
@@ -56,7 +71,11 @@ export const ApplicationCardContent = memo(function ApplicationCardContent({
       {(showsStatus || hasSignalAlert || isPending) && (
         <View className="flex-row flex-wrap gap-1.5">
           {showsStatus && (
-            <Badge label={formatStatus(application)} tone={outcome === 'accepted' ? 'success' : 'dark'} />
+            <Badge
+              label={formatStatus(application)}
+              icon={STAGE_ICONS[stage]}
+              tone={outcome ? OUTCOME_TONES[outcome] : 'tint'}
+            />
           )}
           {hasSignalAlert && <Badge icon={TriangleAlert} tone="danger" label={t('signals:types.layoff')} />}
           {isPending && <PendingBadge />}

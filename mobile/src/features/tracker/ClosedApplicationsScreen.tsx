@@ -1,4 +1,4 @@
-import { OUTCOMES, type Application, type Outcome } from '@kerteriz/shared/tracker';
+import type { Application, Outcome } from '@kerteriz/shared/tracker';
 import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,16 +8,14 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Button, ChipGroup, EmptyState } from '../../components/ui';
 import { ApplicationList } from './ApplicationList';
+import { getOutcomeChoices } from './labels';
 import { useApplications } from './queries';
 
 export function ClosedApplicationsScreen(): ReactElement {
   const { t } = useTranslation(['tracker', 'common']);
   const query = useApplications();
   const [filter, setFilter] = useState<Outcome | 'all'>('all');
-  const filterOptions = [
-    { value: 'all' as const, label: t('closed.all') },
-    ...OUTCOMES.map((outcome) => ({ value: outcome, label: t(`outcomes.${outcome}`) })),
-  ];
+  const filterOptions = [{ value: 'all' as const, label: t('closed.all') }, ...getOutcomeChoices()];
   const isVisible = ({ stage, outcome }: Application): boolean =>
     stage === 'closed' && (filter === 'all' || outcome === filter);
   return (

@@ -9,24 +9,30 @@ import type { JobsPane } from './useJobsTabSelection';
 
 interface JobsTabActionsProps {
   pane: JobsPane;
-  hasApplications: boolean;
+  /** False while the pane shows its empty state, which has the screen's lime button. */
+  hasRows: boolean;
   onSelectPane: (pane: JobsPane) => void;
   onOpenSheet: (name: 'add' | 'funnel') => void;
 }
 
 export const JobsTabActions = memo(function JobsTabActions(props: JobsTabActionsProps): ReactElement {
-  const { pane, hasApplications, onSelectPane, onOpenSheet } = props;
+  const { pane, hasRows, onSelectPane, onOpenSheet } = props;
   const { t } = useTranslation('tracker');
   return (
     <>
-      {pane === 'tracker' && hasApplications && (
+      {pane === 'tracker' && hasRows && (
         <>
           <IconButton icon={ChartBarDecreasing} label={t('funnel.title')} onPress={() => onOpenSheet('funnel')} />
           <IconButton icon={Search} label={t('search.label')} onPress={() => onSelectPane('search')} />
         </>
       )}
       {pane === 'search' && <IconButton icon={X} label={t('search.close')} onPress={() => onSelectPane('tracker')} />}
-      <IconButton icon={Plus} variant="primary" label={t('add.title')} onPress={() => onOpenSheet('add')} />
+      <IconButton
+        icon={Plus}
+        variant={hasRows ? 'primary' : 'glass'}
+        label={t('add.title')}
+        onPress={() => onOpenSheet('add')}
+      />
     </>
   );
 });

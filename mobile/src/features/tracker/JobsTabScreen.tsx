@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { MenuSheet, SegmentedControl } from '../../components/ui';
 import { JobList } from '../jobs/JobList';
+import { useJobs } from '../jobs/queries';
 import { ApplicationSearch } from './ApplicationSearch';
 import { FunnelSheet } from './FunnelSheet';
 import { JobsTabActions } from './JobsTabActions';
@@ -19,13 +20,15 @@ const PANES = ['tracker', 'postings'] as const;
 
 export function JobsTabScreen(): ReactElement {
   const { t } = useTranslation(['tracker', 'common']);
-  const hasApplications = Boolean(useApplications().data?.length);
+  const applications = useApplications().data;
+  const jobs = useJobs().data;
   const { pane, stage, setPane, showStage } = useJobsTabSelection();
   const [openSheet, setOpenSheet] = useState<'add' | 'form' | 'funnel' | null>(null);
+  const hasRows = Boolean((pane === 'postings' ? jobs : applications)?.length);
   const closeSheet = (): void => setOpenSheet(null);
 
   const headerActions = (
-    <JobsTabActions pane={pane} hasApplications={hasApplications} onSelectPane={setPane} onOpenSheet={setOpenSheet} />
+    <JobsTabActions pane={pane} hasRows={hasRows} onSelectPane={setPane} onOpenSheet={setOpenSheet} />
   );
 
   return (

@@ -1,4 +1,4 @@
-import { BOARD_STAGES, type BoardStage } from '@kerteriz/shared/tracker';
+import type { BoardStage } from '@kerteriz/shared/tracker';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { Button, ChipGroup, Field, playHaptic, Sheet } from '../../components/ui
 import { generateId } from '../../services/generateId';
 import { newApplicationFormSchema } from './formSchemas';
 import { JobFields } from './JobFields';
+import { getStageChoices } from './labels';
 import { useApplicationWriter } from './queries';
 
 interface NewApplicationSheetProps {
@@ -37,7 +38,7 @@ function NewApplicationForm({ onClose, onCreated }: NewApplicationSheetProps): R
       <Field label={t('fields.stage')}>
         <ChipGroup
           label={t('fields.stage')}
-          options={BOARD_STAGES.map((stage) => ({ value: stage, label: t(`stages.${stage}`) }))}
+          options={getStageChoices()}
           value={stageField.value}
           onChange={stageField.onChange}
         />

@@ -1,7 +1,8 @@
-import { BOARD_STAGES, OUTCOMES, type Application, type Outcome, type Stage } from '@kerteriz/shared/tracker';
+import type { Application, Outcome, Stage } from '@kerteriz/shared/tracker';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup, Field, OptionList, Sheet } from '../../components/ui';
+import { getOutcomeChoices, getStageChoices } from './labels';
 import { useApplicationWriter } from './queries';
 
 interface StagePickerSheetProps {
@@ -24,14 +25,14 @@ export function StagePickerSheet({ application, onClose, onMoved }: StagePickerS
     <Sheet isOpen={application !== null} onClose={onClose} title={t('stagePicker.title')}>
       <OptionList<Stage>
         label={t('fields.stage')}
-        options={BOARD_STAGES.map((stage) => ({ value: stage, label: t(`stages.${stage}`) }))}
+        options={getStageChoices()}
         value={application?.stage}
         onChange={selectStage}
       />
       <Field label={t('stagePicker.close')}>
         <ChipGroup
           label={t('closed.filter')}
-          options={OUTCOMES.map((outcome) => ({ value: outcome, label: t(`outcomes.${outcome}`) }))}
+          options={getOutcomeChoices()}
           value={application?.outcome}
           onChange={(outcome) => selectStage('closed', outcome)}
         />

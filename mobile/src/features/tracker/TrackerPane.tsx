@@ -4,10 +4,8 @@ import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { QueryView } from '../../components/QueryView';
-import { Button, EmptyState, useTabBarClearance } from '../../components/ui';
-import { PAGE_INSET } from '../../theme';
+import { QueryStatusPane } from '../../components/QueryStatusPane';
+import { Button, EmptyState } from '../../components/ui';
 import { Board } from './board/Board';
 import { useApplications } from './queries';
 
@@ -20,20 +18,12 @@ interface TrackerPaneProps {
 export const TrackerPane = memo(function TrackerPane(props: TrackerPaneProps): ReactElement {
   const { t } = useTranslation('tracker');
   const query = useApplications();
-  const paddingBottom = useTabBarClearance();
   if (query.data?.length) return <Board applications={query.data} pendingIds={query.pendingIds} {...props} />;
   return (
-    <ScrollView
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ flexGrow: 1, padding: PAGE_INSET, paddingBottom }}
-    >
-      <QueryView query={query}>
-        {() => (
-          <EmptyState icon={BriefcaseBusiness} title={t('empty.title')} message={t('empty.message')}>
-            <Button label={t('add.analyse')} icon={ClipboardPaste} onPress={() => router.push('/postings/new')} />
-          </EmptyState>
-        )}
-      </QueryView>
-    </ScrollView>
+    <QueryStatusPane query={query}>
+      <EmptyState icon={BriefcaseBusiness} title={t('empty.title')} message={t('empty.message')}>
+        <Button label={t('add.analyse')} icon={ClipboardPaste} onPress={() => router.push('/postings/new')} />
+      </EmptyState>
+    </QueryStatusPane>
   );
 });

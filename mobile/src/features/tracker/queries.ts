@@ -15,8 +15,6 @@ import { useRecords, type QueryState } from '../../services/sync/useRecords';
 import { useRecordWriter, type RecordWriter } from '../../services/sync/useRecordWriter';
 import { useJobs } from '../jobs/queries';
 
-type TrackableJob = Pick<Job, 'id' | 'company' | 'role' | 'sourceUrl'>;
-
 interface ApplicationWriter extends RecordWriter<Application, ApplicationFields> {
   /** Returns false when nothing changes. */
   moveApplication(application: Application, stage: Stage, outcome?: Outcome | null): boolean;
@@ -68,16 +66,4 @@ export function useApplicationWriter(): ApplicationWriter {
     }),
     [writer],
   );
-}
-
-/**
- * Returns a function that adds a job to the Saved stage, unless it is tracked already. The function returns the
- * application's id, or null when the account is read-only.
- */
-export function useSaveToTracker(): (job: TrackableJob, fields?: ApplicationFields) => string | null {
-  const applications = useApplications().data;
-  const writer = useApplicationWriter();
-  return ({ id: jobId, company, role, sourceUrl }, fields) =>
-    applications?.find((application) => application.jobId === jobId)?.id ??
-    writer.createRecord({ jobId, stage: 'saved', ...fields }, { company, role, sourceUrl });
 }

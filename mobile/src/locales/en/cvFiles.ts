@@ -15,6 +15,7 @@ export const cvFiles: typeof tr.cvFiles = {
     sources: 'LinkedIn and Europass exports work too.',
     paste: 'Paste it as text',
     build: 'No CV yet? Let’s write one',
+    rebuild: 'Write a new one with me',
     privacy: 'We do not keep the file. If it contains a national ID, we remove that before saving.',
     pickerFailed: 'The file did not open. Download it to your phone and choose it again.',
   },

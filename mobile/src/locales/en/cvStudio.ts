@@ -11,7 +11,7 @@ export const cvStudio: typeof tr.cvStudio = {
   tailor: 'Tailor to a posting',
   export: 'Export the CV',
   tabs: { ats: 'ATS', numbers: 'Numbers', skim: '6 seconds', versions: 'Versions' },
-  empty: { title: 'Start with your CV', message: 'I score it and mark every line that needs work.' },
+  noCv: 'Start with your CV. I score it and mark every line that needs work.',
   unscored: 'Your change is saved on this phone. The score and fixes follow once it syncs.',
   kinds: { quantify: 'Number missing', keyword: 'Keyword', clarity: 'Wording', skim: 'First glance' },
   score: {
@@ -19,10 +19,10 @@ export const cvStudio: typeof tr.cvStudio = {
     components: { keywords: 'Keywords', structure: 'Sections', quantification: 'Numbers', readability: 'Readability' },
     methods: {
       keywords:
-        'Full points need {{keywordCount}} {{jobFunction}} keywords, mostly core ones. A keyword that appears in no job or project counts for less than half.',
+        'A full score takes {{keywordCount}} {{jobFunction}} keywords, mostly core ones. A keyword that appears in no job or project counts for less than half.',
       structure: 'Hiring systems split a CV into these fields. Internships and projects count as experience.',
       quantification:
-        'Bullets with a number: {{quantifiedCount}} of {{bulletCount}}. Full points need {{targetCount}}. Dates, phone numbers and versions do not count.',
+        'Bullets with a number: {{quantifiedCount}} of {{bulletCount}}. A full score takes {{targetCount}}. Dates, phone numbers and versions do not count.',
       readability: 'Job-description wording, filler, repeats and long paragraphs cost points.',
     },
     keywordStatuses: { backed: 'Backed by experience', listed: 'Named, not backed', missing: 'Not in your CV' },
@@ -46,7 +46,7 @@ export const cvStudio: typeof tr.cvStudio = {
       vagueRole: 'Your part is unclear',
     },
     noIssues: 'No line costs you points.',
-    tooFewBullets: 'The CV is too short. Full points need at least four bullets of experience.',
+    tooFewBullets: 'The CV is too short. A full score takes at least four bullets of experience.',
   },
   fix: {
     accept: 'Accept',
@@ -72,8 +72,8 @@ export const cvStudio: typeof tr.cvStudio = {
     unknownTitle: 'Do not make one up',
     later: 'I will look it up',
     showCurrentCv: 'Show the current CV',
-    staleTitle: 'This line has changed since',
-    staleMessage: 'Your latest wording is untouched. Close this and open the current fix.',
+    staleTitle: 'This line has already changed',
+    staleMessage: 'Your latest wording is untouched. Continue from the current CV.',
     errors: {
       required: 'Enter the number.',
       notANumber: 'Write a number such as 12 or 2.5.',
@@ -122,7 +122,7 @@ export const cvStudio: typeof tr.cvStudio = {
       fix: 'Fix',
       tailoring: 'Tailoring',
     },
-    views: { document: 'CV', parent: 'Changes', active: 'Against current' },
+    views: { document: 'CV', parent: 'Changes', active: 'Versus current' },
     changes: { added: 'Added', removed: 'Removed', changed: 'Changed', moved: 'Moved' },
     noChanges: 'Both versions have the same text',
     rename: 'Rename',

@@ -12,6 +12,7 @@ export const home: typeof tr.home = {
     open: 'Today’s step',
     done: 'Today’s step is done',
     skipped: 'You skipped today’s step',
+    unavailable: 'Today’s step did not load',
     nextTomorrow: 'Your next step will be here tomorrow.',
     markDone: 'Done',
     skip: 'Skip',

@@ -23,6 +23,7 @@ export const jobs: typeof tr.jobs = {
   detail: {
     title: 'Posting analysis',
     addNames: 'Complete company and role',
+    namesMissing: 'I could not find the company or the role in the posting. Fill them in so you recognise the card.',
     conditions: 'Conditions',
     conditionsDetail: 'Not in the score',
     questions: 'Ask before you apply',
@@ -31,6 +32,7 @@ export const jobs: typeof tr.jobs = {
     saved: 'Saved to tracker',
     openApplication: 'Open in tracker',
     tailor: 'Tailor CV',
+    openVariant: 'Tailored CV',
     addCv: 'Add a CV',
     coverLetter: 'Write a cover letter',
     postingText: 'Posting text',
@@ -50,11 +52,11 @@ export const jobs: typeof tr.jobs = {
     importance: {
       required: 'Required',
       preferred: 'Preferred',
-      duty: 'In the duties',
+      duty: 'In the job description',
       alternative: 'Your CV has an accepted alternative',
     },
     explanations: {
-      required: 'The posting requires this. It counts three times in the score.',
+      required: 'The posting requires this. It carries triple weight in the score.',
       preferred: 'The posting counts this as a plus.',
       duty: 'It is not a requirement, but the duties name it.',
       alternative: 'Your CV shows another of the options that the posting lists. Lacking this one costs no points.',

@@ -34,7 +34,7 @@ export const tailoring: typeof tr.tailoring = {
     action: 'Open my CV',
   },
   outdated: {
-    title: 'Your CV has changed since',
+    title: 'Your CV changed after this tailoring',
     message: 'Tailoring the current one counts as one more tailored CV.',
     action: 'Tailor again',
   },

@@ -52,7 +52,7 @@ export const tracker: typeof tr.tracker = {
     manualHint: 'Company and role are enough',
     submit: 'Save to tracker',
   },
-  fields: { company: 'Company', role: 'Role', sourceUrl: 'Link to the posting (optional)', stage: 'Stage' },
+  fields: { company: 'Company', role: 'Role', sourceUrl: 'Posting link (optional)', stage: 'Stage' },
   search: {
     label: 'Search applications',
     close: 'Close search',
@@ -91,7 +91,6 @@ export const tracker: typeof tr.tracker = {
     deleted: 'Application deleted',
   },
   nextStep: {
-    tailor: 'Tailor CV',
     markApplied: 'I have applied',
     followUp: 'Write a follow-up',
     rehearse: 'Rehearse this interview',

@@ -21,7 +21,7 @@ export const auth = {
     title: 'Kodu girin',
     message: '{{email}} adresine gönderdik. {{minutes}} dakika geçerli.',
     label: 'Giriş kodu',
-    wrong: 'Kod yanlış veya süresi dolmuş. En son gelen e-postaya bakın.',
+    wrong: 'Kod yanlış veya süresi dolmuş. En son gelen kodu girin.',
     resend: 'Kod gelmedi mi? Yeniden gönder',
     resent: 'Yeni kod gönderildi',
     signIn: 'Giriş yap',

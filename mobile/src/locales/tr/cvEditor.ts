@@ -131,9 +131,9 @@ export const cvEditor = {
         title: 'Bugüne kadar ne yaptınız?',
         message: 'Henüz çalışmadınız mı? Staj ve projeler de sayılır.',
       },
-      skills: { title: 'Neleri biliyorsunuz?', message: 'Yalnızca mülakatta sorulsa anlatabileceklerinizi seçin.' },
+      skills: { title: 'Becerileriniz neler?', message: 'Yalnızca mülakatta sorulsa anlatabileceklerinizi seçin.' },
       languages: {
-        title: 'Hangi dilleri konuşuyorsunuz?',
+        title: 'Hangi dilleri biliyorsunuz?',
         message: 'Gerçek düzeyinizi yazın. Mülakat o dilde sürebilir.',
       },
       review: { title: 'İşte CV’niz', message: 'Özeti yanıtlarınızdan yazdım, hiçbir şey eklemedim.' },

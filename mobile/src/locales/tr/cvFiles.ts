@@ -13,6 +13,7 @@ export const cvFiles = {
     sources: 'LinkedIn ve Europass çıktısı da olur.',
     paste: 'Metin olarak yapıştır',
     build: 'CV’m yok, birlikte yazalım',
+    rebuild: 'Baştan birlikte yazalım',
     privacy: 'Dosyanın kendisini saklamayız. İçinde kimlik numarası varsa kaydetmeden sileriz.',
     pickerFailed: 'Dosya açılamadı. Telefonunuza indirip yeniden seçin.',
   },

@@ -9,7 +9,7 @@ export const cvStudio = {
   tailor: 'Bir ilana uyarla',
   export: 'CV’yi dışa aktar',
   tabs: { ats: 'ATS', numbers: 'Rakamlar', skim: '6 saniye', versions: 'Sürümler' },
-  empty: { title: 'Önce CV’nizi görelim', message: 'Puanını hesaplar, düzeltilecek her satırı işaretlerim.' },
+  noCv: 'Önce CV’nizi görelim. Puanını hesaplar, düzeltilecek her satırı işaretlerim.',
   unscored: 'Değişikliğiniz telefonda kayıtlı. Puan ve düzeltmeler eşitlenince gelir.',
   kinds: { quantify: 'Rakam eksik', keyword: 'Anahtar kelime', clarity: 'İfade', skim: 'İlk bakış' },
   score: {
@@ -76,7 +76,7 @@ export const cvStudio = {
     later: 'Bulunca eklerim',
     showCurrentCv: 'Güncel CV’yi göster',
     staleTitle: 'Bu satır sonradan değişmiş',
-    staleMessage: 'Son hâline dokunmadık. Kapatıp güncel düzeltmeyi açın.',
+    staleMessage: 'Son hâline dokunmadık. Güncel CV’den devam edin.',
     errors: {
       required: 'Rakamı yazın.',
       notANumber: '12 ya da 2,5 gibi bir sayı yazın.',
@@ -131,6 +131,6 @@ export const cvStudio = {
     rename: 'Yeniden adlandır',
     name: 'Sürüm adı',
     restore: 'Bu sürümü geri yükle',
-    restored: 'Geri yüklendi ve yeni sürüm olarak kaydedildi',
+    restored: 'Yeni sürüm olarak geri yüklendi',
   },
 };

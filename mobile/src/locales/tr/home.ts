@@ -10,6 +10,7 @@ export const home = {
     open: 'Bugünün adımı',
     done: 'Bugünün adımı tamam',
     skipped: 'Bugünün adımını geçtiniz',
+    unavailable: 'Bugünün adımı yüklenemedi',
     nextTomorrow: 'Sıradaki adım yarın burada.',
     markDone: 'Yaptım',
     skip: 'Geç',

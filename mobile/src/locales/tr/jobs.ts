@@ -21,6 +21,7 @@ export const jobs = {
   detail: {
     title: 'İlan analizi',
     addNames: 'Şirket ve pozisyonu tamamla',
+    namesMissing: 'Şirketi ya da pozisyonu ilandan çıkaramadım. Kartı tanıyabilmeniz için yazın.',
     conditions: 'Şartlar',
     conditionsDetail: 'Puana dahil değil',
     questions: 'Başvurmadan önce sorun',
@@ -29,6 +30,7 @@ export const jobs = {
     saved: 'Takibe eklendi',
     openApplication: 'Başvuruyu aç',
     tailor: 'CV’yi uyarla',
+    openVariant: 'Uyarlanmış CV',
     addCv: 'CV ekle',
     coverLetter: 'Ön yazı hazırla',
     postingText: 'İlan metni',

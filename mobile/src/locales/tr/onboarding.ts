@@ -14,7 +14,7 @@ export const onboarding = {
   targets: {
     new_job: { title: 'Yeni iş', subtitle: 'Aynı alanda daha iyi bir şirket' },
     promotion: { title: 'Terfi', subtitle: 'Bir üst kademeye geçiş' },
-    switch: { title: 'Alan değiştirme', subtitle: 'Deneyiminizi başka bir alana taşıyın' },
+    switch: { title: 'Alan değiştirme', subtitle: 'Başka bir alana geçiş' },
     first_job: { title: 'İlk iş', subtitle: '12 haftalık Akademi ile' },
   },
   skipCv: 'Şimdilik geç',

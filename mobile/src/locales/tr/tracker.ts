@@ -89,7 +89,6 @@ export const tracker = {
     deleted: 'Başvuru silindi',
   },
   nextStep: {
-    tailor: 'CV’yi uyarla',
     markApplied: 'Başvurdum',
     followUp: 'Takip e-postası yaz',
     rehearse: 'Bu görüşmeyi prova et',

@@ -30,7 +30,12 @@ function StepButtons({ builder, isSkippable }: StepProps & { isSkippable: boolea
   return (
     <View className="flex-row gap-2">
       {builder.openPreviousStep && (
-        <Button label={t('common:actions.back')} variant="secondary" onPress={builder.openPreviousStep} />
+        <Button
+          label={t('common:actions.back')}
+          variant="secondary"
+          className="min-w-24"
+          onPress={builder.openPreviousStep}
+        />
       )}
       <Button
         label={isSkippable ? t('builder.skip') : submitLabel}

@@ -24,7 +24,7 @@ function SuggestedSkills({ builder, jobFunction }: StepProps & { jobFunction: Jo
       {!isLoading && !suggestions && (
         <InlineAlert icon={CloudOff} tone="neutral" title={t('builder.suggestionsUnavailable')} />
       )}
-      <View className="flex-row flex-wrap gap-x-1.5">
+      <View className="flex-row flex-wrap gap-x-2">
         {unionBy(suggestions?.items, selectedSkills, 'en').map((skill) => (
           <Chip
             key={skill.en}

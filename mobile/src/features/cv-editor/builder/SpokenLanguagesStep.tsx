@@ -30,7 +30,7 @@ export function SpokenLanguagesStep({ builder }: StepProps): ReactElement {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-1.5">
+      <View className="flex-row flex-wrap gap-x-2">
         {SPOKEN_LANGUAGES.map((code) => (
           <Chip
             key={code}

@@ -14,7 +14,7 @@ export function FixList({ fixes, onOpenFix }: { fixes: CvFix[]; onOpenFix: (fix:
             title={fix.advice}
             subtitle={fix.kind === 'quantify' ? fix.lineText : undefined}
             value={fix.status === 'dismissed' ? t('numbers.dismissed') : undefined}
-            trailing={fix.status === 'open' && fix.scoreGain > 0 ? <ScoreDelta points={fix.scoreGain} /> : undefined}
+            badge={fix.status === 'open' && fix.scoreGain > 0 && <ScoreDelta points={fix.scoreGain} />}
             onPress={() => onOpenFix(fix)}
           />
         </AnimatedItem>

@@ -3,8 +3,7 @@ import SearchCheck from 'lucide-react-native/icons/search-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, InlineAlert, TextField } from '../../../components/ui';
-import { useIsLargeText } from '../../../components/ui/useIsLargeText';
+import { Button, InlineAlert, TextField, useIsLargeText } from '../../../components/ui';
 import { listNumberFields, type FixInput, type NumberErrors } from './fixAnswer';
 
 interface NumberFieldsProps {

@@ -30,8 +30,8 @@ function StructureEvidence({ report }: PaneProps): ReactElement {
 function QuantificationEvidence({ cv, report, onOpenFix }: PaneProps): ReactElement {
   return (
     <>
-      <QuantifiedLines cv={cv} report={report} />
       <FixList fixes={selectQueuedFixes(cv.fixes).filter(({ kind }) => kind === 'quantify')} onOpenFix={onOpenFix} />
+      <QuantifiedLines cv={cv} report={report} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Badge, Button, Section } from '../../../components/ui';
 import type { PaneProps } from '../paneProps';
 
-const STATUSES = ['backed', 'listed', 'missing'] as const;
+const STATUSES = ['listed', 'missing', 'backed'] as const;
 
 /** Groups the keywords by credit. One that has a fix is a button that opens it. */
 export function KeywordEvidence({ cv, report, onOpenFix }: PaneProps): ReactElement[] {

@@ -8,7 +8,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Meter, ScalePressable, Text } from '../../../components/ui';
+import { Meter, ScalePressable, Text, useIsLargeText, useIsNarrowScreen } from '../../../components/ui';
 import { CvDocument, RowText } from '../CvDocument';
 import type { DocumentRow } from '../documentRows';
 import type { PaneProps } from '../paneProps';
@@ -18,6 +18,8 @@ import { MarkedRow } from './MarkedRow';
 export function ScorePane({ cv, report, onOpenFix }: PaneProps): ReactElement {
   const { t } = useTranslation('cvStudio');
   const [openComponent, setOpenComponent] = useState<AtsComponent | null>(null);
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
   const queuedFixes = selectQueuedFixes(cv.fixes);
 
   const renderRow = (row: DocumentRow): ReactElement => {
@@ -41,13 +43,14 @@ export function ScorePane({ cv, report, onOpenFix }: PaneProps): ReactElement {
               <ScalePressable
                 key={component}
                 aria-label={`${label}: ${valueText}`}
-                containerClassName="grow basis-2/5"
+                containerClassName={isLargeText ? 'w-full' : 'grow basis-2/5'}
                 className="min-h-11 justify-end pb-1.5"
                 onPress={() => setOpenComponent(component)}
               >
                 <Meter
                   label={label}
                   valueText={valueText}
+                  textVariant={isNarrow ? 'caption' : 'small'}
                   fraction={fraction}
                   color={fraction < 0.5 ? 'marker' : 'foreground'}
                 />

@@ -6,8 +6,16 @@ import { useCallback, useRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Button, IconTile, ListGroup, ListRow, Section, Text, type ScreenScrollView } from '../../../components/ui';
-import { AdaptiveRow } from '../../../components/ui/AdaptiveRow';
+import {
+  AdaptiveRow,
+  Button,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Section,
+  Text,
+  type ScreenScrollView,
+} from '../../../components/ui';
 import { useLanguage } from '../../../locales';
 import { FixList } from '../fix/FixList';
 import type { PaneProps } from '../paneProps';

@@ -5,11 +5,20 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { navigateBack } from '../../../components/navigateBack';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { Button, IconButton, playHaptic, ScoreRing, SegmentedControl, Text, useToast } from '../../../components/ui';
-import { AdaptiveRow } from '../../../components/ui/AdaptiveRow';
+import {
+  AdaptiveRow,
+  Button,
+  IconButton,
+  playHaptic,
+  ScoreRing,
+  SegmentedControl,
+  Text,
+  useToast,
+} from '../../../components/ui';
 import { useLanguage } from '../../../locales';
 import { CvDocument } from '../CvDocument';
 import { ExportButton } from '../ExportButton';
@@ -25,16 +34,16 @@ function VersionHeader({ version }: { version: CvVersion }): ReactElement {
   const language = useLanguage();
   const [isRenaming, setIsRenaming] = useState(false);
   return (
-    <AdaptiveRow
-      leading={version.report && <ScoreRing score={version.atsScore} label={t('atsScore')} />}
-      trailing={
+    <AdaptiveRow leading={version.report && <ScoreRing score={version.atsScore} label={t('atsScore')} />}>
+      <View className="flex-row gap-2">
+        <View className="flex-1 justify-center">
+          <Text weight="semibold">{version.title}</Text>
+          <Text variant="small" color="secondary">
+            {t(`versions.origins.${version.origin}`)} · {formatDate(version.createdAt, language, 'dayMonthYear')}
+          </Text>
+        </View>
         <IconButton icon={Pencil} variant="plain" label={t('versions.rename')} onPress={() => setIsRenaming(true)} />
-      }
-    >
-      <Text weight="semibold">{version.title}</Text>
-      <Text variant="small" color="secondary">
-        {t(`versions.origins.${version.origin}`)} · {formatDate(version.createdAt, language, 'dayMonthYear')}
-      </Text>
+      </View>
       <RenameSheet version={version} isOpen={isRenaming} onClose={() => setIsRenaming(false)} />
     </AdaptiveRow>
   );

@@ -35,7 +35,7 @@ function VersionList({
         {(version, index) => {
           const { id, jobId, origin, atsScore, createdAt } = version;
           const gain = jobId ? 0 : atsScore - (versions[index + 1]?.atsScore ?? atsScore);
-          const time = `${formatDate(createdAt, language, 'dayShortMonth')} ${formatDate(createdAt, language, 'time')}`;
+          const time = `${formatDate(createdAt, language, 'dayShortMonth')}, ${formatDate(createdAt, language, 'time')}`;
           return (
             <ListRow
               leading={
@@ -43,7 +43,7 @@ function VersionList({
               }
               title={version.title}
               subtitle={`${t(id === activeId ? 'versions.active' : `versions.origins.${origin}`)} · ${time}`}
-              trailing={gain === 0 ? undefined : <ScoreDelta points={gain} />}
+              badge={gain !== 0 && <ScoreDelta points={gain} />}
               onPress={() => router.push(`/cv-versions/${id}`)}
             />
           );

@@ -2,15 +2,17 @@ import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
 import { dailyActionEntity } from '@kerteriz/shared/home';
 import { getIstanbulDate } from '@kerteriz/shared/locale';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildSignal } from '../../../../test/fixtures/signals';
 import { createTestApp } from '../../../../test/testApp';
 import { generateId } from '../../../services/generateId';
 
 const ACTION_TEXT = 'Paste one posting for the job you want.';
 
-async function launchHome() {
-  const app = await createTestApp();
+async function launchHome(actionFields = {}, alerts = []) {
+  const app = await createTestApp({ plan: 'pro' });
   const action = { id: generateId(), date: getIstanbulDate(new Date()), kind: 'analysePosting', status: 'open' };
-  app.api.setRecords(dailyActionEntity, [{ ...action, text: ACTION_TEXT, target: '/postings/new' }]);
+  app.api.setRecords(dailyActionEntity, [{ ...action, text: ACTION_TEXT, target: '/postings/new', ...actionFields }]);
+  app.api.setResponse('GET /signal-alerts', { items: alerts });
   app.api.setRecords(cvVersionEntity, []);
   const router = await app.launch();
   await screen.findByText(ACTION_TEXT);
@@ -18,6 +20,8 @@ async function launchHome() {
 }
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+afterEach(() => jest.mocked(requestIdleCallback).mockReset());
 
 it('opens the target of the daily action', async () => {
   const { router } = await launchHome();
@@ -42,6 +46,26 @@ it('asks for a CV when there is none', async () => {
   await launchHome();
 
   expect(await screen.findByText('Upload your CV')).toBeOnTheScreen();
+});
+
+it('does not repeat the alert that the daily action is about', async () => {
+  const alerts = [
+    buildSignal({ title: 'Plant closes', applicationIds: ['a1'] }),
+    buildSignal({ title: 'Hiring freeze' }),
+  ];
+
+  await launchHome({ kind: 'companyRisk', target: '/applications/a1' }, alerts);
+
+  expect(await screen.findByText('Hiring freeze')).toBeOnTheScreen();
+  expect(screen.queryByText('Plant closes')).toBeNull();
+});
+
+it('mounts the next tab, hidden, when idle', async () => {
+  jest.mocked(requestIdleCallback).mockImplementation((callback) => setTimeout(callback));
+
+  await launchHome();
+
+  expect(await screen.findByText('CV Studio', { includeHiddenElements: true })).not.toBeVisible();
 });
 
 it('draws from the cache after a cold start while every request hangs', async () => {

@@ -1,7 +1,9 @@
+import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
 import { jobEntity } from '@kerteriz/shared/jobs';
 import { applicationEntity } from '@kerteriz/shared/tracker';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
+import { buildCvVersion } from '../../../../test/fixtures/cvStudio';
 import { buildJobDetail } from '../../../../test/fixtures/jobs';
 import { createTestApp } from '../../../../test/testApp';
 import { redirectSystemPath } from '../redirectSystemPath';
@@ -122,6 +124,26 @@ describe('result', () => {
     await pressButton('Save to tracker');
 
     await waitFor(() => expect(api.getRecords(applicationEntity)).toMatchObject([{ jobId: JOB.id, stage: 'saved' }]));
+  });
+
+  it('offers the saved variant in place of tailoring', async () => {
+    const app = await createAppWithJobs();
+    app.api.setRecords(cvVersionEntity, [buildCvVersion({ jobId: JOB.id })]);
+
+    await app.launch(JOB_PATH);
+
+    expect(await screen.findByRole('button', { name: 'Tailored CV' })).toBeOnTheScreen();
+  });
+
+  it('collapses a long group of keywords', async () => {
+    const keywords = Array.from({ length: 10 }, (_, index) => ({ ...JOB.keywords[0], term: `Skill ${index}` }));
+    await launchApp(JOB_PATH, [buildJobDetail({ keywords })]);
+    await screen.findByText('Skill 0');
+    expect(screen.queryByText('Skill 9')).toBeNull();
+
+    await pressButton('Show 4 more');
+
+    expect(screen.getByText('Skill 9')).toBeOnTheScreen();
   });
 
   it('asks for a CV in place of a score when there is none', async () => {

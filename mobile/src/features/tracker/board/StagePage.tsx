@@ -4,8 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RecordList } from '../../../components/RecordList';
-import { IconTile, Text } from '../../../components/ui';
-import { useIsLargeText } from '../../../components/ui/useIsLargeText';
+import { IconTile, Text, useIsLargeText } from '../../../components/ui';
 import { ClosedListRow } from '../ClosedListRow';
 import { STAGE_ICONS } from '../stageIcons';
 

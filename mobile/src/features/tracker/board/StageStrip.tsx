@@ -1,10 +1,9 @@
 import { BOARD_STAGES, type Application, type BoardStage } from '@kerteriz/shared/tracker';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
+import { useIsNarrowScreen } from '../../../components/ui';
 import { StageTab } from './StageTab';
-
-const NARROW_SCREEN_WIDTH = 375;
 
 interface StageStripProps {
   applicationsByStage: Record<BoardStage, Application[]>;
@@ -18,7 +17,7 @@ interface StageStripProps {
 export function StageStrip(props: StageStripProps): ReactElement {
   const { applicationsByStage, selectedStage, targetStage, onSelect, onFrameChange } = props;
   const { t } = useTranslation('tracker');
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View

@@ -1,4 +1,3 @@
-import { LANGUAGES } from '@kerteriz/shared/locale';
 import { countOverdueDays, isInterviewStage, type Application } from '@kerteriz/shared/tracker';
 import Check from 'lucide-react-native/icons/check';
 import Mail from 'lucide-react-native/icons/mail';
@@ -8,6 +7,7 @@ import { View } from 'react-native';
 import { CopyButton } from '../../../components/CopyButton';
 import { FreeTextField } from '../../../components/forms';
 import { Button, ChipGroup, SegmentedControl, Text, useToast } from '../../../components/ui';
+import { useLanguageChoices } from '../../../components/useLanguageChoices';
 import { useOpenLink } from '../../../components/useOpenLink';
 import { useLanguage } from '../../../locales';
 import { useDraft } from '../../../services/storage/useDraft';
@@ -25,9 +25,10 @@ export function EmailDraftEditor({
   onClose,
   initialKind,
 }: EditorProps & { initialKind?: DraftKind }): ReactElement {
-  const { t } = useTranslation(['tracker', 'common']);
+  const { t } = useTranslation('tracker');
   const showToast = useToast();
   const openLink = useOpenLink();
+  const languageChoices = useLanguageChoices();
   const writer = useApplicationWriter();
   const [kind, setKind] = useState(initialKind ?? suggestDraftKind(application));
   const [language, setLanguage] = useState(useLanguage());
@@ -52,12 +53,7 @@ export function EmailDraftEditor({
           value={kind}
           onChange={setKind}
         />
-        <ChipGroup
-          label={t('draft.language')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
-          value={language}
-          onChange={setLanguage}
-        />
+        <ChipGroup label={t('draft.language')} options={languageChoices} value={language} onChange={setLanguage} />
       </View>
       <Text variant="small" weight="medium" selectable>
         {t('draft.subject', { subject })}
@@ -67,7 +63,7 @@ export function EmailDraftEditor({
         isLabelHidden
         hint={body.includes('[') ? t('draft.bracketHint') : undefined}
         multiline
-        height={280}
+        height={300}
         value={body}
         onChangeText={setBody}
       />

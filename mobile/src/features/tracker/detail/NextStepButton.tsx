@@ -1,7 +1,6 @@
 import { getLastBoardStage } from '@kerteriz/shared/tracker';
 import { router } from 'expo-router';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import FileText from 'lucide-react-native/icons/file-text';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Mail from 'lucide-react-native/icons/mail';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -9,6 +8,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui';
+import { TailorButton } from '../../jobs/TailorButton';
 import { useApplicationWriter, useLinkedJob } from '../queries';
 import type { DetailSectionProps } from './DetailSheets';
 
@@ -22,7 +22,7 @@ export function NextStepButton({ application, onOpenSheet }: DetailSectionProps)
   switch (application.stage) {
     case 'saved':
       return job ? (
-        <Button label={t('tailor')} icon={FileText} onPress={() => router.push(`/postings/${job.id}/tailor`)} />
+        <TailorButton jobId={job.id} />
       ) : (
         <Button label={t('markApplied')} icon={Send} onPress={() => moveApplication(application, 'applied')} />
       );
