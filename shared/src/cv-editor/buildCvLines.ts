@@ -3,6 +3,7 @@ import { listSkills, listSpokenLanguages, type BuilderAnswers } from './builderA
 import { buildSummary } from './buildSummary.ts';
 import { sortEntries } from './chronology.ts';
 import { buildEntryLines } from './entryAnswers.ts';
+import { capitalizeName, formatTypedPhone } from './formatting.ts';
 import { createHeading } from './lineOperations.ts';
 
 const GRADUATE_SECTIONS: CvSection[] = ['summary', 'education', 'experience', 'projects', 'skills', 'languages'];
@@ -29,9 +30,15 @@ export function buildCvLines(answers: BuilderAnswers, currentMonth: string): CvL
     ...createLines('languages', 'text', listSpokenLanguages(answers)),
   ];
   const sections = entries.some(({ type }) => type === 'job') ? EMPLOYEE_SECTIONS : GRADUATE_SECTIONS;
+  // The user's name and city are Turkish in a CV of either language.
   return [
-    ...createLines('header', 'name', [contact.name]),
-    ...createLines('header', 'contact', [contact.email, contact.phone, contact.city, contact.link]),
+    ...createLines('header', 'name', [capitalizeName(contact.name, 'tr')]),
+    ...createLines('header', 'contact', [
+      contact.email,
+      formatTypedPhone(contact.phone),
+      capitalizeName(contact.city, 'tr'),
+      contact.link,
+    ]),
     ...sections.flatMap((section) => {
       const content = bodyLines.filter((line) => line.section === section);
       return content.length > 0 ? [createHeading(`${section}-heading`, section, language), ...content] : [];

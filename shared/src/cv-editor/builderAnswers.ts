@@ -5,6 +5,7 @@ import { MAX_CV_LINE_LENGTH } from '../cv/index.ts';
 import type { Language, Localized } from '../locale/index.ts';
 import { foldText } from '../text/index.ts';
 import type { EntryAnswers } from './entryAnswers.ts';
+import { capitalizeSentence } from './formatting.ts';
 import { getLevelLabel, SPOKEN_LANGUAGE_LABELS, type LanguageLevel, type SpokenLanguage } from './wording.ts';
 
 export const INVALID_PHONE_ISSUE = 'invalid_phone';
@@ -36,15 +37,15 @@ export interface BuilderAnswers {
   summary: string | null;
 }
 
-function splitList(text: string): string[] {
+function splitList(text: string, language: Language): string[] {
   return text
     .split(/[,;\n]/)
-    .map((item) => item.trim())
+    .map((item) => capitalizeSentence(item.trim(), language))
     .filter(Boolean);
 }
 
 export function listSkills({ selectedSkills, typedSkills, language }: BuilderAnswers): string[] {
-  return uniqBy([...selectedSkills.map((label) => label[language]), ...splitList(typedSkills)], foldText);
+  return uniqBy([...selectedSkills.map((label) => label[language]), ...splitList(typedSkills, language)], foldText);
 }
 
 export function listSpokenLanguages({ selectedLanguages, typedLanguages, language }: BuilderAnswers): string[] {
@@ -52,5 +53,5 @@ export function listSpokenLanguages({ selectedLanguages, typedLanguages, languag
     const name = SPOKEN_LANGUAGE_LABELS[code][language];
     return level ? `${name} (${getLevelLabel(level)[language]})` : name;
   });
-  return [...labels, ...splitList(typedLanguages)];
+  return [...labels, ...splitList(typedLanguages, language)];
 }

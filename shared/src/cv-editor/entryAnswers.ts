@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createFreeTextSchema } from '../api/index.ts';
 import { parseDateRange, type CvLine, type CvLineKind, type CvSection } from '../cv/index.ts';
 import type { Language } from '../locale/index.ts';
+import { capitalizeName, capitalizeSentence, formatTypedPeriod } from './formatting.ts';
 import { DEGREE_LABELS, DEGREES } from './wording.ts';
 
 export const INVALID_PERIOD_ISSUE = 'invalid_period';
@@ -46,12 +47,23 @@ export function listBullets(entry: EntryFields): string[] {
     .filter(Boolean);
 }
 
+/** Returns `entry` with its names capitalized and its period formatted. */
+export function formatEntry(entry: EntryAnswers, language: Language): EntryAnswers {
+  return {
+    ...entry,
+    title: capitalizeName(entry.title, language),
+    organization: capitalizeName(entry.organization, language),
+    period: formatTypedPeriod(entry.period, language),
+  };
+}
+
 export function buildEntryLines(entry: EntryAnswers, language: Language): CvLine[] {
+  const { title, organization, period, degree } = formatEntry(entry, language);
   const contents: [CvLineKind, string][] = [
-    ['title', entry.degree ? `${entry.title}, ${DEGREE_LABELS[entry.degree][language]}` : entry.title],
-    ['organization', entry.organization],
-    ['dateRange', entry.period],
-    ...listBullets(entry).map((text): [CvLineKind, string] => ['bullet', text]),
+    ['title', degree ? `${title}, ${DEGREE_LABELS[degree][language]}` : title],
+    ['organization', organization],
+    ['dateRange', period],
+    ...listBullets(entry).map((text): [CvLineKind, string] => ['bullet', capitalizeSentence(text, language)]),
   ];
   const section = ENTRY_SECTIONS[entry.type];
   return contents.map(([kind, text], index) => ({

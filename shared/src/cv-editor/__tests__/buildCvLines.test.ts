@@ -45,6 +45,34 @@ it('puts education first for a graduate and omits empty sections', () => {
   expect(listTexts('heading')).toEqual(['ÖZET', 'EĞİTİM', 'DENEYİM', 'BECERİLER']);
 });
 
+it('formats contact details that were typed in lower case and without separators', () => {
+  const contact = { ...ANSWERS.contact, name: 'ipek öztürk', phone: '05320000000', city: 'izmir' };
+
+  expect(listTexts('name', { contact })).toEqual(['İpek Öztürk']);
+  expect(listTexts('contact', { contact })).toEqual(['cagri@example.com', '+90 532 000 00 00', 'İzmir']);
+});
+
+it('capitalizes an entry that was typed in lower case', () => {
+  const entry = { ...createEntry('job', 'ik ve bordro uzmanı', 'toros gıda a.ş.', '2025'), task: 'instagram ilanları' };
+
+  expect(buildEntryLines(entry, 'tr').map(({ text }) => text)).toEqual([
+    'İK ve Bordro Uzmanı',
+    'Toros Gıda A.Ş.',
+    '2025',
+    'Instagram ilanları',
+  ]);
+});
+
+it.each([
+  ['temmuz 2025 - eylül 2025', 'Temmuz 2025 – Eylül 2025'],
+  ['2022-2026', '2022 – 2026'],
+  ['06/2024-08/2024', '06/2024 – 08/2024'],
+  ['2018-devam ediyor', '2018 – Devam ediyor'],
+  ['2021-03', '2021-03'],
+])('writes the period "%s" as "%s"', (period, expected) => {
+  expect(listTexts('dateRange', { entries: [{ ...JOB, period }] })).toEqual([expected]);
+});
+
 it('puts the current job first', () => {
   expect(listTexts('title', { entries: [EDUCATION, INTERNSHIP, JOB] })).toEqual([
     'Finans Uzmanı',
@@ -58,7 +86,7 @@ it.each([
     'tr',
     'Ege Üniversitesi bünyesinde İşletme okudum. Toros Ambalaj A.Ş. ekibinde staj yaptım. Bütçe ve Excel konularında bilgi sahibiyim.',
   ],
-  ['en', 'Studied İşletme at Ege Üniversitesi. Interned at Toros Ambalaj A.Ş. Skills include Budgeting and Excel.'],
+  ['en', 'Studied İşletme at Ege Üniversitesi. Interned at Toros Ambalaj A.Ş. Skills include budgeting and Excel.'],
 ])('builds the %s summary from the answers', (language, expected) => {
   expect(buildSummary({ ...ANSWERS, language }, CURRENT_MONTH)).toBe(expected);
 });
