@@ -4,7 +4,9 @@ import type { KeywordCategory } from '../services/keywords/index.ts';
 interface SkillMessages {
   listedInCv: string;
   usedInEntry(entryName: string): string;
-  requestedByPosting(company: string): string;
+  requestedByPosting(postingName: string): string;
+  requestedByUnnamedPosting: string;
+  requestedByAllPostings: string;
   requestedByPostings(postingCount: number, totalCount: number): string;
   neededForGrade(grade: string): string;
   expectedInFunction(jobFunction: string): string;
@@ -15,7 +17,9 @@ export const SKILL_MESSAGES: Localized<SkillMessages> = {
   tr: {
     listedInCv: 'CV’nizde yazıyor ama nerede kullandığınız belli değil. Bir deneyim satırında gösterin.',
     usedInEntry: (entryName) => `CV’nizde en son geçtiği yer: ${entryName}.`,
-    requestedByPosting: (company) => `${company} ilanı istiyor, CV’nizde yok.`,
+    requestedByPosting: (postingName) => `${postingName} ilanı istiyor, CV’nizde yok.`,
+    requestedByUnnamedPosting: 'Kaydettiğiniz bir ilan istiyor, CV’nizde yok.',
+    requestedByAllPostings: 'Kaydettiğiniz her ilan istiyor, CV’nizde yok.',
     requestedByPostings: (postingCount, totalCount) =>
       `Kaydettiğiniz ${totalCount} ilandan ${postingCount} tanesi istiyor, CV’nizde yok.`,
     neededForGrade: (grade) => `${grade} düzeyinde beklenir, CV’nizde yok.`,
@@ -32,11 +36,13 @@ export const SKILL_MESSAGES: Localized<SkillMessages> = {
   en: {
     listedInCv: 'Your CV lists it but not where you used it. Show it in an experience line.',
     usedInEntry: (entryName) => `Your CV last shows it under ${entryName}.`,
-    requestedByPosting: (company) => `The ${company} posting asks for it and your CV does not show it.`,
+    requestedByPosting: (postingName) => `The ${postingName} posting asks for it and your CV does not show it.`,
+    requestedByUnnamedPosting: 'A posting you saved asks for it and your CV does not show it.',
+    requestedByAllPostings: 'Every posting you saved asks for it and your CV does not show it.',
     requestedByPostings: (postingCount, totalCount) =>
       `It is in ${postingCount} of your ${totalCount} saved postings and not in your CV.`,
     neededForGrade: (grade) => `It is expected at ${grade} level and your CV does not show it.`,
-    expectedInFunction: (jobFunction) => `${jobFunction} employers expect it and your CV does not show it.`,
+    expectedInFunction: (jobFunction) => `Your target function (${jobFunction}) needs it and your CV does not show it.`,
     refreshAdvice: {
       skill: () => 'Take on one small task that needs it, or redo an old piece of work with current data.',
       tool: (name) => `Set aside two hours and do one of this week’s real tasks in ${name}, start to finish.`,

@@ -33,17 +33,20 @@ function findShownKeywords(text: string): Keyword[] {
   return [...findKeywordsAndParaphrases(text), ...phrases].map(({ keyword }) => keyword);
 }
 
+function canShowSkill({ kind, section }: CvLine): boolean {
+  if (kind === 'title') return section === 'experience';
+  return (kind === 'bullet' || kind === 'text') && section !== 'header';
+}
+
 /** Returns the keyword mentions of `lines`, latest first and undated last. */
 function listMentions(lines: CvLine[], currentMonth: string): Mention[] {
   const entries = groupCvEntries(lines).filter(({ section }) => section === 'experience' || section === 'projects');
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-  const mentions = lines
-    .filter(({ kind, section }) => (kind === 'bullet' || kind === 'text') && section !== 'header')
-    .flatMap(({ text, entryId }) => {
-      const entry = entriesById.get(entryId ?? '');
-      const lastUsed = getLastUsedDate(entry, currentMonth);
-      return findShownKeywords(text).map((keyword) => ({ keyword, entry, lastUsed }));
-    });
+  const mentions = lines.filter(canShowSkill).flatMap(({ text, entryId }) => {
+    const entry = entriesById.get(entryId ?? '');
+    const lastUsed = getLastUsedDate(entry, currentMonth);
+    return findShownKeywords(text).map((keyword) => ({ keyword, entry, lastUsed }));
+  });
   return orderBy(mentions, ({ lastUsed }) => lastUsed ?? '', 'desc');
 }
 

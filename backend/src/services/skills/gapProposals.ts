@@ -2,22 +2,30 @@ import { GRADE_LABELS, JOB_FUNCTION_LABELS } from '@kerteriz/shared/career';
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { PostingKeyword } from '@kerteriz/shared/jobs';
 import type { Language } from '@kerteriz/shared/locale';
-import countBy from 'lodash/countBy.js';
 import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { SKILL_MESSAGES } from '../../locales/skills.ts';
-import { createEvidenceFinder } from '../jobs/keywordMatch.ts';
+import { createEvidenceFinder, type EvidenceFinder } from '../jobs/keywordMatch.ts';
 import { getCoreKeywords, getKeyword, type Keyword } from '../keywords/index.ts';
 import type { Persona } from '../onboarding/persona.ts';
 import { GRADE_KEYWORDS } from './content.ts';
 import { getSkillKey } from './estimates.ts';
 import { isLearnable, type Proposal } from './proposal.ts';
 
-type EvidenceFinder = ReturnType<typeof createEvidenceFinder>;
+interface Posting {
+  company: string;
+  role: string;
+  keywords: PostingKeyword[];
+}
+
+interface PostingGap extends Pick<Proposal, 'keywordId' | 'name'> {
+  isRequired: boolean;
+  posting: Posting;
+}
 
 interface GapSources {
   cvLines: CvLine[];
-  postings: { company: string; keywords: PostingKeyword[] }[];
+  postings: Posting[];
   targetPersona: Persona | undefined;
   language: Language;
 }
@@ -27,31 +35,41 @@ function belongsToFunction(keyword: Keyword | undefined, persona: Persona | unde
   return keyword.functions.includes(persona.function) || getCoreKeywords(persona.function).includes(keyword);
 }
 
-function proposePostingGaps(
-  { postings, targetPersona, language }: GapSources,
-  findEvidence: EvidenceFinder,
-): Proposal[] {
+function listPostingGaps(posting: Posting, findEvidence: EvidenceFinder, language: Language): PostingGap[] {
+  return findEvidence(posting.keywords).flatMap(({ id: keywordId, term, importance, line }) => {
+    const keyword = getKeyword(keywordId ?? '');
+    if (line || importance === 'alternative' || (keyword && !isLearnable(keyword))) return [];
+    return { keywordId, name: keyword?.label[language] ?? term, isRequired: importance === 'required', posting };
+  });
+}
+
+function describePostingGap(
+  { company, role }: Posting,
+  postingCount: number,
+  { postings, language }: GapSources,
+): string {
   const messages = SKILL_MESSAGES[language];
-  const requests = postings.flatMap(({ company, keywords }) =>
-    findEvidence(keywords).flatMap(({ id: keywordId, term, importance, line }) => {
-      const keyword = getKeyword(keywordId ?? '');
-      if (line || importance === 'alternative' || (keyword && !isLearnable(keyword))) return [];
-      const name = keyword?.label[language] ?? term;
-      const isInFunction = belongsToFunction(keyword, targetPersona);
-      const isRequired = importance === 'required';
-      return [{ key: getSkillKey({ keywordId, name }), keywordId, name, company, isInFunction, isRequired }];
+  if (postingCount === 1)
+    return company || role ? messages.requestedByPosting(company || role) : messages.requestedByUnnamedPosting;
+  return postingCount === postings.length
+    ? messages.requestedByAllPostings
+    : messages.requestedByPostings(postingCount, postings.length);
+}
+
+function proposePostingGaps(sources: GapSources, findEvidence: EvidenceFinder): Proposal[] {
+  const gaps = sources.postings.flatMap((posting) => listPostingGaps(posting, findEvidence, sources.language));
+  const gapsByKey = Map.groupBy(gaps, getSkillKey);
+  const countPostings = (gap: PostingGap): number => gapsByKey.get(getSkillKey(gap))?.length ?? 0;
+  const isInFunction = ({ keywordId }: PostingGap): boolean =>
+    belongsToFunction(getKeyword(keywordId ?? ''), sources.targetPersona);
+  return orderBy(uniqBy(gaps, getSkillKey), [countPostings, isInFunction, 'isRequired'], ['desc', 'desc', 'desc']).map(
+    (gap) => ({
+      source: 'posting',
+      keywordId: gap.keywordId,
+      name: gap.name,
+      reason: describePostingGap(gap.posting, countPostings(gap), sources),
+      lastUsed: null,
     }),
-  );
-  const countsByKey = countBy(requests, 'key');
-  const gaps = uniqBy(requests, 'key').map((gap) => ({ ...gap, postingCount: countsByKey[gap.key] ?? 0 }));
-  return orderBy(gaps, ['postingCount', 'isInFunction', 'isRequired'], ['desc', 'desc', 'desc']).map(
-    ({ keywordId, name, company, postingCount }) => {
-      const reason =
-        postingCount === 1 && company
-          ? messages.requestedByPosting(company)
-          : messages.requestedByPostings(postingCount, postings.length);
-      return { source: 'posting', keywordId, name, reason, lastUsed: null };
-    },
   );
 }
 

@@ -1,17 +1,14 @@
-import { createHash } from 'node:crypto';
-import { skillEntity } from '@kerteriz/shared/skills';
-import { eq } from 'drizzle-orm';
-import isEqual from 'lodash/isEqual.js';
-import omit from 'lodash/omit.js';
+import { hash } from 'node:crypto';
 import partition from 'lodash/partition.js';
 import { skills, type SkillRow } from '../../db/schema/skills.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
-import { loadFieldClocks, type ClocksByRecordId } from '../sync/fieldClocks.ts';
+import type { ClocksByRecordId } from '../sync/fieldClocks.ts';
 import type { FieldClocks } from '../sync/mergeFields.ts';
 import { upsertRows } from '../sync/records.ts';
 import { getSkillKey } from './estimates.ts';
-import type { Proposal } from './proposal.ts';
+import { omitImpliedGaps, type Proposal } from './proposal.ts';
+import { loadStoredSkills, type StoredSkills } from './storedSkills.ts';
 import { INITIAL_SKILL_VALUES } from './syncHandlers.ts';
 
 const CV_SKILL_LEVEL = 3;
@@ -22,9 +19,7 @@ type ProposedColumns = Pick<SkillRow, 'name' | 'keywordId' | 'isGap' | 'lastUsed
 
 /** The id is stable, so the field clocks of a deleted proposal keep it deleted after its row is purged. */
 function deriveProposalId(userId: string, proposal: Proposal): string {
-  const digest = createHash('sha256')
-    .update(`${userId}:${getSkillKey(proposal)}`)
-    .digest('hex');
+  const digest = hash('sha256', `${userId}:${getSkillKey(proposal)}`);
   return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
@@ -34,13 +29,19 @@ function toColumns({ source, name, keywordId, lastUsed }: Proposal): ProposedCol
   return { name, keywordId, isGap, lastUsed, level, isDeleted: false };
 }
 
-/** A field with a clock was set by the user and is kept. Every edit also sets the clock of `isDeleted`. */
-function reviseRow(row: SkillRow, proposal: Proposal | undefined, clocks: FieldClocks = {}): SkillRow {
+/**
+ * Returns undefined when `row` needs no change. A field with a clock was set by the user and is kept, and every edit
+ * also sets the clock of `isDeleted`.
+ */
+function reviseRow(row: SkillRow, proposal: Proposal | undefined, clocks: FieldClocks = {}): SkillRow | undefined {
   const isSameSkill = proposal && getSkillKey(proposal) === getSkillKey(row);
-  return { ...row, ...omit(isSameSkill ? toColumns(proposal) : { isDeleted: true }, Object.keys(clocks)) };
+  const changes = Object.entries(isSameSkill ? toColumns(proposal) : { isDeleted: true }).filter(
+    ([name, value]) => !(name in clocks) && row[name as keyof ProposedColumns] !== value,
+  );
+  return changes.length > 0 ? { ...row, ...Object.fromEntries(changes) } : undefined;
 }
 
-/** Omits what the user added under another id, and limits each source. A closed or deleted gap frees its position. */
+/** Omits what the user added under another id, and limits each source. A closed or deleted gap is not counted. */
 function selectProposals(
   proposals: IdentifiedProposal[],
   rows: SkillRow[],
@@ -56,36 +57,43 @@ function selectProposals(
   const limitedProposals = Object.entries(MAX_COUNTS_BY_SOURCE).flatMap(([source, maxCount]) =>
     openProposals.filter((proposal) => proposal.source === source).slice(0, maxCount),
   );
-  return [...settledProposals, ...limitedProposals];
+  return [...settledProposals, ...omitImpliedGaps(limitedProposals)];
 }
 
-async function listChangedRows(context: UserContext, proposals: IdentifiedProposal[]): Promise<SkillRow[]> {
-  const userId = context.user.id;
-  const now = context.getNow().toISOString();
-  const rows = await context.db.select().from(skills).where(eq(skills.userId, userId));
+function listChangedRows(
+  { user, getNow }: UserContext,
+  proposals: IdentifiedProposal[],
+  { rows, clocksById }: StoredSkills,
+): SkillRow[] {
+  const now = getNow().toISOString();
   const rowIds = new Set(rows.map(({ id }) => id));
-  const clocksById = await loadFieldClocks(context, skillEntity.name, [...rowIds, ...proposals.map(({ id }) => id)]);
   const proposalsById = new Map(
     selectProposals(proposals, rows, clocksById).map((proposal) => [proposal.id, proposal]),
   );
 
-  const revisedRows = rows
-    .map((row) => reviseRow(row, proposalsById.get(row.id), clocksById.get(row.id)))
-    .filter((row, index) => !isEqual(row, rows[index]));
+  const revisedRows = rows.flatMap((row) => reviseRow(row, proposalsById.get(row.id), clocksById.get(row.id)) ?? []);
   const newRows = [...proposalsById]
     .filter(([id]) => !rowIds.has(id) && !clocksById.has(id))
-    .map(([id, proposal]) => ({ ...INITIAL_SKILL_VALUES, ...toColumns(proposal), id, userId, createdAt: now }));
+    .map(([id, proposal]) => ({
+      ...INITIAL_SKILL_VALUES,
+      ...toColumns(proposal),
+      id,
+      userId: user.id,
+      createdAt: now,
+    }));
   return [...revisedRows, ...newRows].map((row) => ({ ...row, updatedAt: now }));
 }
 
-/** Makes the stored skills follow `proposals`, except for what the user has edited or deleted. */
-export async function storeProposals(userContext: UserContext, proposals: Proposal[]): Promise<void> {
+/** Updates the stored skills to match `proposals`, except what the user has edited or deleted, and returns all rows. */
+export async function storeProposals(userContext: UserContext, proposals: Proposal[]): Promise<SkillRow[]> {
   const identifiedProposals = proposals.map((proposal) => ({
     ...proposal,
     id: deriveProposalId(userContext.user.id, proposal),
   }));
-  if ((await listChangedRows(userContext, identifiedProposals)).length === 0) return;
+  const storedSkills = await loadStoredSkills(userContext);
+  if (listChangedRows(userContext, identifiedProposals, storedSkills).length === 0) return storedSkills.rows;
   await runWithSyncLock(userContext, async (context) =>
-    upsertRows(context, skills, await listChangedRows(context, identifiedProposals)),
+    upsertRows(context, skills, listChangedRows(context, identifiedProposals, await loadStoredSkills(context))),
   );
+  return (await loadStoredSkills(userContext)).rows;
 }

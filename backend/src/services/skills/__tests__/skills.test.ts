@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
+import { buildCvLines } from '../../../../test/factories/cvStudio.ts';
 import { buildMutation, sendMutations } from '../../../../test/factories/sync.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { skills } from '../../../db/schema/skills.ts';
+import { proposeCvSkills } from '../cvProposals.ts';
 
 const backend = await setUpBackend();
 const listSkills = async (user) => (await user.client.get('/skills').expect(200)).body.items;
@@ -83,20 +85,45 @@ it('dates each CV skill by the latest job that mentions it', async () => {
   });
 });
 
-it('counts the postings that ask for a gap', async () => {
+it('dates a skill by a job title', () => {
+  const lines = buildCvLines([]).map((line) => (line.kind === 'title' ? { ...line, text: 'Java Developer' } : line));
+
+  expect(proposeCvSkills(lines, '2027-01', 'en')).toMatchObject([{ name: 'Java', lastUsed: '2027-01-01' }]);
+});
+
+async function createUserWithPostings(tools) {
   const user = await createUserWithCv();
-  for (const tool of ['SQL', 'SQL', 'Python']) {
+  for (const tool of tools) {
     const postingText = `Financial Analyst\nWe are hiring an analyst for our reporting team in İzmir.\nRequirements\n- Good command of Excel and ${tool}`;
     await user.client.post('/jobs').send({ postingText }).expect(200);
   }
+  return user;
+}
 
-  expect((await findSkill(user, 'SQL')).reason).toContain('2 of your 3 saved postings');
+it.each([
+  [['SQL', 'Python'], 'The Financial Analyst posting'],
+  [['SQL', 'SQL', 'Python'], '2 of your 3 saved postings'],
+  [['SQL', 'SQL'], 'Every posting you saved'],
+])('explains the SQL gap of postings for %j with "%s"', async (tools, expected) => {
+  expect((await findSkill(await createUserWithPostings(tools), 'SQL')).reason).toContain(expected);
+});
+
+it('proposes one gap for a skill and the broader one that it implies', async () => {
+  const names = (await listSkills(await createUserWithPostings(['Agile', 'Scrum']))).map(({ name }) => name);
+
+  expect(names).toContain('Scrum');
+  expect(names).not.toContain('Agile');
+});
+
+it('proposes no English gap for a CV written in English', async () => {
+  expect(await findSkill(await createUserWithPostings(['English']), 'English')).toBeUndefined();
 });
 
 it.each([
   ['Led a team of 4 analysts', false],
   ['Managed a 6-person finance team', false],
   ['5 kişilik ekibi yönettim', false],
+  ['Raporlama ekibinin yönetilmesi', false],
   ['Raporlama ekibine liderlik ettim', false],
   ['Managed the budget with sales teams', true],
   ['Ekibin yöneticisine rapor hazırladım', true],
