@@ -79,7 +79,7 @@ clauses:
     - faaliyet goster|kurulmus|kurulan|yilindan|yilinda|oncu|lider (bir|konum)|onde gelen|hizmet ver|misyon|vizyon|sirketidir|firmasidir
     - '[a-z]{2,20}(?<!ar|bekl|kullan)[iu]yoruz|[a-z]{2,20}(?<!aran|beklen|gerek)m[ae]kt[ae](dir|yiz)'
     - '[a-z]{2,20}(?<!ar|aran)[iu]yor\b|biridir|kurulusudur|markasidir|[a-z]{2,20}m[iu]st[iu]r'
-    - (offers|provides|helps|builds|creates|operates|serves|its|has become|have become)\b
+    - (offers|provides|delivers|produces|manufactures|helps|builds|creates|operates|serves|its|has become|have become)\b
     - founded|leading|headquarter|established|our (mission|vision|purpose|company|customers|clients)|we(?! are (looking|seeking|hiring)| need| use| expect| work with)\b|is (a|an|the|one)\b
   otherTeamBefore:
     - '(collaborat|work|partner|liais|coordinat|align)[a-z]* ([a-z-]+ly )?(with|between)  ((?!\b(to|on|for|in)\b)[^.]){0,90}$'
@@ -96,6 +96,7 @@ clauses:
 
 conditions:
   experience: ['deneyim(?!imiz)', 'tecrube(?!miz)', calismis, gorev (almis|yapmis), exp(e)?rience]
+  pastWork: [yonetmis, kullanmis, gorev(leri)? yapm]
   military: ['askerli[kg]', military]
   licence: [ehliyet, surucu belge, 'driv(ing|er.?s?) licen[cs]e']
   travel:
@@ -147,6 +148,7 @@ workModels:
   hybrid: ['hibrit(?! (bulut|arac|uygulama|mobil))', 'hybrid(?! (cloud|app|mobile|vehicle|environment))']
   remote:
     [
+      '(sekli|lokasyon)\W{1,3}home.office',
       'uzaktan(?! (destek|erisim|baglanti|egitim|izleme|yonet))',
       'remote(?!( (or|and) on.?site)? (support|access|desktop|team|sens))',
     ]
@@ -156,13 +158,15 @@ workModels:
 
 topics:
   pay:
-    - '(\d[\d.,]{3,9} ?(tl ?)?[-–] ?)?\d(?<=(maas|ucret|salary).{1,40})[\d.,]{3,9} ?(tl\b|try\b|₺|usd|eur)'
-    - '\d[\d.,]{3,9} ?(tl|₺)(?= (net |brut )?(maas|ucret))'
+    - '(\d[\d.,]{3,9} ?(tl ?)?[-–] ?)?\d(?<=(maas|ucret|salary).{1,40})[\d.,]{3,9} ?(tl\b|try\b|₺|usd|euro?)'
+    - '\d[\d.,]{3,9} ?(tl|₺)(?= ((toplam|aylik|net|brut|sabit) ){0,3}(maas|ucret))'
     - '\d[\d.,]{0,9} ?(tl|try|₺|usd|eur|€) ?(/ ?|per )(hr|hour|month|year|saat|ay)\b'
     - '[$€₺] ?\d[\d.,]{0,9} ?(gross |net )?(/ ?|per )(hr|hour|month|year)\b'
-    - '(₺|try |\$|€)(?<=(maas|ucret|salary).{1,40}) ?\d[\d.,]{3,8}\d|asgari ucret(?! (destek|hesap))'
+    - '(₺|try |\$|€)(?<=(maas|ucret|salary).{1,40}) ?\d[\d.,]{3,8}\d( ?[-–] ?[₺$€]?\d[\d.,]{3,8}\d)?|asgari ucret(?! (destek|hesap))'
   bonus: ['(?<!sgk |sigorta )prim(li)?\b(?! (bildirge|hesap))', 'bonus(?! point)', sales commission]
-  benefits: [yan hak, saglik sigortasi, yemek (karti|ucreti), benefits, health insurance, meal (card|allowance)]
+  benefits:
+    - yan hak|saglik sigortasi|yemek (karti|ucreti)|neler sunuyoruz|sunduklarimiz
+    - benefits|(health|medical|dental|vision) insurance|meal (card|allowance)|what (do )?we offer
   longHours:
     - esnek (calisma|mesai) saatlerine uyum|yogun ((is|calisma) temposu|tempo)|(baski|stres) altinda
     - fast.paced|under pressure|tight deadlines
@@ -203,7 +207,7 @@ names:
     - company information
   roleBefore:
     - (pozisyon|pozisyon adi|unvan|is ilani|ilan basligi|position|job title|role|title) ?:\s*
-    - '(looking for|seeking|seeks?|hiring(?: for)?|searching for|searches|we need|(?<![a-z] )as|position of|role of):? ((an?|our|the) )?([a-z,-]+ ){0,4}'
+    - '(looking for|seeking|seeks?|hiring(?: for)?|searching for|searches|we need|(?<![a-z] )as|position of|role (of|for)):? ((an?|our|the) )?([a-z,-]+ ){0,4}'
     - 'join (us|[^.]{0,50} team) as (an?|our|the) '
   roleAfter:
     - '\s?(ariyor|aran(?!an |ilan)|arayis|aramakta|ihtiyac|alinacak|alimi|istihdam|pozisyon|rolu|kadro|olarak (gorev(?! (almis|yapmis))|calis(?!mis)|ekib|istihdam|yetis|degerlendir))'

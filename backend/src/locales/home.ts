@@ -42,7 +42,7 @@ export const DAILY_ACTION_MESSAGES: Localized<DailyActionMessages> = {
     analysePosting: (persona) => `Hedefiniz: ${persona}. Bu düzeyde bir ilan yapıştırın, eksiklerinizi çıkarayım.`,
     analyseAnyPosting: 'İstediğiniz işin bir ilanını yapıştırın, eksiklerinizi çıkarayım.',
     skillGap: (name, weekCount) =>
-      `İlk eksiğiniz: ${name}. Yaklaşık ${weekCount} haftalık iş; bugün yarım saat çalışın.`,
+      `İlk eksiğiniz: ${name}. Yaklaşık ${weekCount} haftalık iş; bugün bir ders bitirip bir örnekte deneyin.`,
     academyTask: (week, title) => `Akademi, ${week}. hafta: ${title}.`,
     logSalary: 'Defterde maaşınız yok. Son net maaşınızı yazın; pazarlık o rakamdan başlar.',
     logProgress: 'Son aldığınız zammı, eğitimi veya sertifikayı deftere yazın. Mülakatta kanıt gerekir.',
@@ -71,7 +71,7 @@ export const DAILY_ACTION_MESSAGES: Localized<DailyActionMessages> = {
       `Your target: ${persona}. Paste one posting at that level and I will list what you lack.`,
     analyseAnyPosting: 'Paste one posting for the job you want and I will list what you lack.',
     skillGap: (name, weekCount) =>
-      `Your top gap: ${name}. It takes about ${weekCount === 1 ? 'a week' : `${weekCount} weeks`}; put in half an hour today.`,
+      `Your top gap: ${name}. It takes about ${weekCount === 1 ? 'a week' : `${weekCount} weeks`}; finish one lesson today and try it on an example.`,
     academyTask: (week, title) => `Academy, week ${week}: ${title}.`,
     logSalary: 'Your logbook has no salary. Enter your latest net pay; every negotiation starts there.',
     logProgress: 'Log your latest raise, course or certificate. You will need proof in the interview.',

@@ -4,9 +4,19 @@ function formatEnglishCount(count: number, unit: string): string {
   return `${count} ${unit}${count === 1 ? '' : 's'}`;
 }
 
+function formatTurkishDuration(months: number): string {
+  return months < 12 ? `${months} ay` : `${Math.floor(months / 12)} yıl`;
+}
+
+function formatEnglishDuration(months: number): string {
+  return months < 12 ? formatEnglishCount(months, 'month') : formatEnglishCount(Math.floor(months / 12), 'year');
+}
+
 const tr = {
   minYears: (years: number): string => `En az ${years} yıl deneyim`,
-  duration: (months: number): string => (months < 12 ? `Toplam ${months} ay` : `Toplam ${Math.floor(months / 12)} yıl`),
+  totalDuration: (months: number): string => `Toplam ${formatTurkishDuration(months)}`,
+  fieldDuration: (months: number): string => `Bu alanda ${formatTurkishDuration(months)}`,
+  noFieldJob: 'Bu alanda görünmüyor',
   onlyInternships: 'Yalnızca staj',
   minDegree: {
     highSchool: 'Lise mezuniyeti',
@@ -39,8 +49,9 @@ export type JobConditionMessages = typeof tr;
 
 const en: JobConditionMessages = {
   minYears: (years) => `At least ${formatEnglishCount(years, 'year')} of experience`,
-  duration: (months) =>
-    `${months < 12 ? formatEnglishCount(months, 'month') : formatEnglishCount(Math.floor(months / 12), 'year')} in total`,
+  totalDuration: (months) => `${formatEnglishDuration(months)} in total`,
+  fieldDuration: (months) => `${formatEnglishDuration(months)} in this field`,
+  noFieldJob: 'None shown in this field',
   onlyInternships: 'Internships only',
   minDegree: {
     highSchool: 'High school diploma',

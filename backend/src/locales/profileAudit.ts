@@ -25,7 +25,7 @@ const TURKISH_MESSAGES: AuditMessages = {
     headline: { critique: 'Başlıksız profil aramada çıkmaz.', fix: 'Taslağı kopyalayıp profilinize yapıştırın.' },
     about: { critique: 'Profilinize giren, ne yaptığınızı öğrenemiyor.', fix: 'Taslağı okuyun ve bugün yayımlayın.' },
     activity: {
-      critique: 'Paylaşım yoksa profil terk edilmiş görünür.',
+      critique: 'Kendi paylaşımınız yoksa profil terk edilmiş görünür.',
       fix: 'Taslaktaki boşluğu doldurup bu hafta paylaşın.',
     },
   },
@@ -64,7 +64,9 @@ const TURKISH_MESSAGES: AuditMessages = {
     ],
     results: ({ resultCount, unusedResult }) => [
       'Rakamlı sonuçlar',
-      resultCount > 0 ? `Yalnızca ${resultCount} cümlede rakam var; üç gerekir.` : 'Tek bir rakam yok; hepsi iddia.',
+      resultCount > 0
+        ? `İşinizi rakamla anlatan yalnızca ${resultCount} cümle var; üç gerekir.`
+        : 'İşinize dair tek bir rakam yok.',
       unusedResult ? `CV’nizdeki şu sonucu ekleyin: ${unusedResult}` : 'Bir işinizi adet, tutar ya da süreyle yazın.',
     ],
     expertise: ({ skillCount, unusedSkills }) => [
@@ -121,7 +123,7 @@ const ENGLISH_MESSAGES: AuditMessages = {
     headline: { critique: 'A profile with no headline is not found.', fix: 'Copy the draft into your profile.' },
     about: { critique: 'A visitor cannot tell what you do.', fix: 'Read the draft and publish it today.' },
     activity: {
-      critique: 'With no posts, the profile looks abandoned.',
+      critique: 'With no posts of your own, the profile looks abandoned.',
       fix: 'Fill in the blank and post the draft this week.',
     },
   },
@@ -150,7 +152,7 @@ const ENGLISH_MESSAGES: AuditMessages = {
     ],
     cliches: ({ cliches }) => [
       'No clichés',
-      `Everyone writes ${cliches}; it says nothing.`,
+      `Everyone writes ${cliches}; that says nothing.`,
       'Delete it and name something that you did.',
     ],
     opening: ({ opening, title }) => [
@@ -162,7 +164,7 @@ const ENGLISH_MESSAGES: AuditMessages = {
       'Results with numbers',
       resultCount > 0
         ? `It has ${resultCount} of the 3 numbers that it needs.`
-        : 'There is not one number; it is all claims.',
+        : 'There is not one number about your work.',
       unusedResult
         ? `Add this from your CV: ${unusedResult}`
         : 'State one piece of work with a count, an amount or a duration.',

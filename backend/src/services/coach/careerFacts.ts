@@ -66,7 +66,7 @@ function listAchievements(
   positions: Map<string, Position | undefined>,
   language: Language,
 ): Achievement[] {
-  const workLines = lines.filter((line) => isWorkLine(line) && isBodyLine(line));
+  const workLines = lines.filter((line) => isWorkLine(line) && isBodyLine(line) && !line.text.endsWith(':'));
   return uniqBy(workLines, 'text')
     .flatMap((line) => {
       const statements = convertToStatements(line.text, language);

@@ -1,7 +1,7 @@
 import { foldText } from '@kerteriz/shared/text';
 import cloneDeepWith from 'lodash/cloneDeepWith.js';
 
-export interface PersonalDataMask {
+interface PersonalDataMask {
   /** Returns a copy of `value` with a placeholder for each name, e-mail address, link and phone number. */
   maskValue(value: unknown): unknown;
   /** Returns a copy of `value` with the original text for each placeholder. */

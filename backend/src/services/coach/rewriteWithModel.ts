@@ -15,7 +15,7 @@ export interface Validation<Result> {
   shouldRegenerate?: boolean;
 }
 
-export interface RewriteOptions<Output, Result> {
+interface RewriteOptions<Output, Result> {
   prompt: Prompt<Output>;
   /** The language of the answer; the user's language by default. */
   language?: Language;

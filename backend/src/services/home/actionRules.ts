@@ -15,6 +15,7 @@ import {
 interface ActionRule {
   findCandidates: CandidateFinder;
   priority: number;
+  /** Applies from the second day. The first day continues with the CV fix that onboarding named. */
   priorityByTarget?: Partial<Record<CareerTarget, number>>;
   /** The number of days after which the same subject may return. */
   repeatAfterDays: number;

@@ -8,7 +8,7 @@ import type { Candidate, CandidateContext } from './candidate.ts';
 /** Subtracted from a kind's priority when it was yesterday's action; half as much a day later, and so on. */
 const REPEATED_KIND_PENALTY = 45;
 
-export type ChosenAction = Candidate & { kind: DailyActionKind };
+type ChosenAction = Candidate & { kind: DailyActionKind };
 type PastAction = Pick<ChosenAction, 'kind' | 'subjectKey'> & { date: string };
 
 function rankCandidate(
@@ -21,7 +21,8 @@ function rankCandidate(
   const kindHistory = history.filter(({ kind }) => kind === action.kind);
   const daysSinceSubject = countDaysSince(kindHistory.find(({ subjectKey }) => subjectKey === action.subjectKey));
   const rule = ACTION_RULES[action.kind];
-  const priority = (profile && rule.priorityByTarget?.[profile.target]) ?? rule.priority;
+  const target = history.length > 0 ? profile?.target : undefined;
+  const priority = (target && rule.priorityByTarget?.[target]) ?? rule.priority;
   return {
     // When every subject was shown recently, the one shown longest ago wins.
     readiness: daysSinceSubject >= rule.repeatAfterDays ? Infinity : daysSinceSubject,

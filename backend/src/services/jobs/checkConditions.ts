@@ -6,7 +6,7 @@ import { JOB_CONDITION_MESSAGES, type JobConditionMessages } from '../../locales
 import { getKeyword } from '../keywords/index.ts';
 import { CUES } from './cues.ts';
 import { findCvDegree } from './cvDegree.ts';
-import { countExperienceMonths } from './experienceMonths.ts';
+import { countExperienceMonths, isJobInField, listDatedJobs } from './experienceMonths.ts';
 import { findCvLanguageLevels } from './languageLevel.ts';
 import { findLicenceClass } from './licenceClass.ts';
 import { DEGREE_LEVELS, LANGUAGE_LEVELS, type PostingCondition, type Requirement } from './postingAnalysis.ts';
@@ -31,14 +31,27 @@ type RequirementOf<Kind> = Extract<Requirement, { kind: Kind }>;
 const MAX_FINDING_LENGTH = 40;
 const FIELD_LABEL_PATTERN = /^ ?(?:asker|military)[^:]{0,15}:(?=.*\S)/i;
 
-function checkExperience({ minYears }: RequirementOf<'experience'>, { lines, now, messages }: CheckInput): Check {
+function checkExperience(
+  { minYears, keywordIds = [] }: RequirementOf<'experience'>,
+  { lines, now, messages }: CheckInput,
+): Check {
   const label = messages.minYears(minYears);
-  const monthCount = countExperienceMonths(lines, now);
-  if (monthCount === undefined) return { label };
+  const jobs = listDatedJobs(lines);
+  if (jobs.length === 0) return { label };
+
+  const monthCount = countExperienceMonths(jobs, now);
+  const isMet = monthCount >= minYears * 12;
+  if (!isMet || keywordIds.length === 0) {
+    return { label, isMet, finding: monthCount > 0 ? messages.totalDuration(monthCount) : messages.onlyInternships };
+  }
+
+  const fieldJobs = jobs.filter((job) => isJobInField(job, keywordIds));
+  const fieldMonthCount = countExperienceMonths(fieldJobs, now);
+  // A job can be in the field without naming it, so too few months in the field are not `unmet`.
   return {
     label,
-    isMet: monthCount >= minYears * 12,
-    finding: monthCount > 0 ? messages.duration(monthCount) : messages.onlyInternships,
+    isMet: fieldMonthCount >= minYears * 12 || undefined,
+    finding: fieldMonthCount > 0 ? messages.fieldDuration(fieldMonthCount) : messages.noFieldJob,
   };
 }
 

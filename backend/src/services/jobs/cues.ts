@@ -42,6 +42,7 @@ export const CUES = loadContent(
     ]),
     conditions: createGroupSchema([
       'experience',
+      'pastWork',
       'military',
       'licence',
       'travel',

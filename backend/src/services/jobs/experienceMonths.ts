@@ -1,17 +1,36 @@
-import { groupCvEntries, type CvLine } from '@kerteriz/shared/cv';
+import { groupCvEntries, type CvEntry, type CvLine } from '@kerteriz/shared/cv';
+import intersection from 'lodash/intersection.js';
 import range from 'lodash/range.js';
+import { getKeyword } from '../keywords/index.ts';
+import { listShownKeywordIds } from './keywordMatch.ts';
 import { isInternRole } from './roles.ts';
 
 function getMonthIndex(date: Date): number {
   return date.getUTCFullYear() * 12 + date.getUTCMonth();
 }
 
-/** Counts the months worked, overlaps once and internships not at all. Undefined when the CV dates no job. */
-export function countExperienceMonths(lines: CvLine[], now: Date): number | undefined {
-  const entries = groupCvEntries(lines).filter(({ section, period }) => section === 'experience' && period);
-  if (entries.length === 0) return undefined;
+function listFunctions(keywordIds: string[]): string[] {
+  return keywordIds
+    .flatMap((id) => getKeyword(id) ?? [])
+    .flatMap(({ category, functions }) => (category === 'tool' ? [] : functions));
+}
 
-  const monthIndexes = entries.flatMap(({ title, period }) => {
+export function listDatedJobs(lines: CvLine[]): CvEntry[] {
+  return groupCvEntries(lines).filter(({ section, period }) => section === 'experience' && period);
+}
+
+/** Returns true when `job` shows one of `keywordIds` or another keyword of its function. A tool counts only as itself. */
+export function isJobInField(job: CvEntry, keywordIds: string[]): boolean {
+  const shownIds = job.lines.filter(({ kind }) => kind !== 'organization').flatMap(listShownKeywordIds);
+  return (
+    intersection(shownIds, keywordIds).length > 0 ||
+    intersection(listFunctions(shownIds), listFunctions(keywordIds)).length > 0
+  );
+}
+
+/** Counts the months worked, with overlaps counted once and internships excluded. */
+export function countExperienceMonths(jobs: CvEntry[], now: Date): number {
+  const monthIndexes = jobs.flatMap(({ title, period }) => {
     if (!period || isInternRole(title?.text ?? '')) return [];
     const endIndex = Math.min(getMonthIndex(new Date(period.end ?? now)), getMonthIndex(now));
     return range(getMonthIndex(new Date(period.start)), endIndex + 1, 1);

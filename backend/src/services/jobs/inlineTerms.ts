@@ -1,6 +1,6 @@
 import type { PostingKeyword } from '@kerteriz/shared/jobs';
 import { formatList, type Language } from '@kerteriz/shared/locale';
-import { detectLanguage, toLowerCase } from '@kerteriz/shared/text';
+import { toLowerCase } from '@kerteriz/shared/text';
 import { getKeyword, type Keyword } from '../keywords/index.ts';
 
 type Term = Pick<PostingKeyword, 'id' | 'term'>;
@@ -11,17 +11,20 @@ function isCommonNoun({ category, label }: Keyword): boolean {
   return category === 'skill' || category === 'field' || / (legislation|regulations|law|standards)$/.test(label.en);
 }
 
-/** Returns `term` as it reads inside a sentence: a skill in lower case, a name with its capitals. */
-export function formatInlineTerm({ id, term }: Term, language: Language): string {
-  const keyword = getKeyword(id ?? '');
-  if (keyword?.category === 'language') return keyword.label[language];
-  if (!keyword || !isCommonNoun(keyword) || !/^\p{Lu}[\p{Ll} -]+$/u.test(term)) return term;
-  return toLowerCase(term, detectLanguage(term, 'en'));
+/** Returns the label of `keyword` as it reads inside a sentence: a skill in lower case, a name with its capitals. */
+export function formatInlineLabel(keyword: Keyword, language: Language): string {
+  const { label } = keyword;
+  const text = label[language];
+  const isLowerCase = isCommonNoun(keyword) && /^\p{Lu}\P{Lu}+$/u.test(text);
+  return isLowerCase ? toLowerCase(text, label.tr === label.en ? 'en' : language) : text;
 }
 
-/** Returns the label of `keyword` in `language`, as it reads inside a sentence. */
-export function formatInlineLabel({ id, label }: Keyword, language: Language): string {
-  return formatInlineTerm({ id, term: label[language] }, language);
+/** Returns a posting's keyword for a sentence in `language`. A name or an acronym keeps the posting's spelling. */
+export function formatInlineTerm({ id, term }: Term, language: Language): string {
+  const keyword = getKeyword(id ?? '');
+  const isTranslatable =
+    keyword && (keyword.category === 'language' || (isCommonNoun(keyword) && /\p{Ll}/u.test(term)));
+  return isTranslatable ? formatInlineLabel(keyword, language) : term;
 }
 
 /** Returns the first `groups` as a list, with a slash between the terms of a group: "bordro ve Logo/Netsis". */

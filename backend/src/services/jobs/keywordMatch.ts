@@ -15,13 +15,13 @@ export interface KeywordEvidence extends PostingKeyword {
 }
 
 export type EvidenceFinder = (keywords: PostingKeyword[]) => KeywordEvidence[];
-export type Gap = [KeywordEvidence, ...KeywordEvidence[]];
+type Gap = [KeywordEvidence, ...KeywordEvidence[]];
 
 function joinWords(text: string): string {
   return ` ${foldText(text).replace(/[^a-z\d]+/g, ' ')} `;
 }
 
-function listShownKeywordIds({ text, kind, section }: CvLine): string[] {
+export function listShownKeywordIds({ text, kind, section }: CvLine): string[] {
   const texts = kind === 'title' && section === 'experience' ? [text, ...listRoleActivities(text)] : [text];
   return texts.flatMap(findKeywordsAndParaphrases).flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id));
 }

@@ -20,10 +20,11 @@ export const POSTING_TOPICS = [
   'reportingLine',
   'officeDays',
 ] as const;
-export type PostingTopic = (typeof POSTING_TOPICS)[number];
+type PostingTopic = (typeof POSTING_TOPICS)[number];
 
 export type Requirement =
-  | { kind: 'experience'; minYears: number }
+  /** `keywordIds` names the field of the experience. Without any, every job counts. */
+  | { kind: 'experience'; minYears: number; keywordIds?: string[] }
   | { kind: 'degree'; level: DegreeLevel }
   | { kind: 'language'; keywordId: string; level: LanguageLevel }
   /** `minDeferralYears` is set when the posting accepts deferred service, and is 0 when it names no period. */

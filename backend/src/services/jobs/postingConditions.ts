@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { findKeywords } from '../keywords/index.ts';
 import { isPreferredAt, isWaivedAt, type Clause } from './clauses.ts';
 import { CUES } from './cues.ts';
+import { isGeneralSkill } from './keywordMatch.ts';
 import { findLanguageLevel } from './languageLevel.ts';
 import { findLicenceClass } from './licenceClass.ts';
 import { DEGREE_LEVELS, type PostingCondition, type Requirement } from './postingAnalysis.ts';
@@ -20,6 +21,7 @@ const OTHER_DURATION_PATTERN =
 const UPPER_LIMIT_PATTERN = /(?:en (?:fazla|cok)|ma(?:ks|x)(?:imum|\.)?|up to) (?:of )?$/;
 // A larger figure describes the company's history, not the candidate.
 const MAX_REQUIRED_YEARS = 15;
+const MAX_FIELD_DISTANCE = 90;
 const DEGREE_CONTEXT_PATTERN = /mezun|derecesi|egitim seviyesi|diploma|degree|graduate|bachelor|\bb\.?sc\b/;
 const PERSONAL_KINDS = ['military', 'licence', 'travel', 'residence'] as const;
 
@@ -31,9 +33,19 @@ function parseYears([, number = '']: RegExpExecArray): number {
   return NUMBER_WORDS.includes(number) ? (NUMBER_WORDS.indexOf(number) % 10) + 1 : Number(number);
 }
 
+/** Returns the required keywords that stand near the number of years at `offset`. */
+function findFieldKeywordIds(clause: Clause, offset: number): string[] {
+  return findKeywords(clause.text)
+    .filter(
+      ({ keyword, start }) =>
+        Math.abs(start - offset) <= MAX_FIELD_DISTANCE && !isGeneralSkill(keyword) && !isPreferredAt(clause, start),
+    )
+    .map(({ keyword }) => keyword.id);
+}
+
 function findExperience(clause: Clause): PostingCondition[] {
   const { foldedText } = clause;
-  if (!CUES.conditions.experience.test(foldedText)) return [];
+  if (!CUES.conditions.experience.test(foldedText) && !CUES.conditions.pastWork.test(foldedText)) return [];
   const match = foldedText
     .matchAll(YEARS_PATTERN)
     .find(({ 0: years, index }) => !OTHER_DURATION_PATTERN.test(foldedText.slice(index + years.length)));
@@ -41,8 +53,10 @@ function findExperience(clause: Clause): PostingCondition[] {
   const minYears = parseYears(match);
   if (minYears < 1 || minYears > MAX_REQUIRED_YEARS) return [];
   // In "tercihen üretim sektöründe en az 3 yıl" the sector is preferred and the years are required.
-  const isPreferred = clause.section === 'preferred' || /tercihen (?:en az )?$/.test(foldedText.slice(0, match.index));
-  return [{ kind: 'experience', minYears, isPreferred }];
+  const isPreferred =
+    clause.section === 'preferred' ||
+    /(?:tercihen|preferably|ideally),? (?:en az |at least |minimum )?$/.test(foldedText.slice(0, match.index));
+  return [{ kind: 'experience', minYears, keywordIds: findFieldKeywordIds(clause, match.index), isPreferred }];
 }
 
 function findDegree(clause: Clause): PostingCondition[] {

@@ -26,7 +26,8 @@ function collectCritiqueValues(features: TextFeatures, facts: CareerFacts, langu
     cliches: quote(...features.sentences.flatMap(({ cliches }) => cliches)),
     title: quote(getHeadlinePosition(facts)?.title),
     unusedSkills: quote(...unusedSkills.map(({ label }) => label[facts.language])),
-    unusedResult: quote(unusedResult?.text),
+    // Truncation could remove the figure.
+    unusedResult: unusedResult ? `“${unusedResult.text}”` : '',
     skillCount: features.skills.length,
     resultCount: features.resultCount,
   };

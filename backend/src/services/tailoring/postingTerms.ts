@@ -3,7 +3,7 @@ import { GRAMMATICAL_CASES, inflectName, type GrammaticalCase } from '@kerteriz/
 import { findKeywords, type KeywordMatch } from '../keywords/index.ts';
 import type { TailoringInput } from './tailoringInput.ts';
 
-export interface TermReplacement {
+interface TermReplacement {
   start: number;
   cvTerm: string;
   postingTerm: string;

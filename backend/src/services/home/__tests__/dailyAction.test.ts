@@ -26,6 +26,15 @@ async function createUserWithCv(target) {
   return user;
 }
 
+async function createReturningUser(target) {
+  const user = await createUser(target);
+  backend.setNow(addDays(-1));
+  await getAction(user);
+  backend.setNow(null);
+  await importCv(user);
+  return user;
+}
+
 async function addApplication(user, fields) {
   const body = { company: 'Marmara Gıda', role: 'Analist', ...fields };
   return (await user.client.put(`/applications/${randomUUID()}`).send(body).expect(200)).body;
@@ -131,19 +140,21 @@ it('keeps a skipped action for the rest of the day', async () => {
   expect(await getAction(user)).toMatchObject({ id, status: 'skipped' });
 });
 
-it('follows the target', async () => {
-  const users = await Promise.all(['promotion', 'switch', 'first_job', 'new_job'].map(createUserWithCv));
+it.each([
+  ['promotion', 'skillGap'],
+  ['switch', 'skillGap'],
+  ['first_job', 'academyTask'],
+  ['new_job', 'cvFix'],
+])('follows the target %s with a %s', async (target, expectedKind) => {
+  expect((await getAction(await createReturningUser(target))).kind).toBe(expectedKind);
+});
 
-  expect((await Promise.all(users.map(getAction))).map(({ kind }) => kind)).toEqual([
-    'skillGap',
-    'skillGap',
-    'academyTask',
-    'cvFix',
-  ]);
+it('starts with the best CV fix for any target', async () => {
+  expect((await getAction(await createUserWithCv('switch'))).kind).toBe('cvFix');
 });
 
 it('names the top gap and opens it', async () => {
-  const user = await createUserWithCv('promotion');
+  const user = await createReturningUser('promotion');
   const [gap] = (await user.client.get('/skills')).body.items;
 
   expect(await getAction(user)).toMatchObject({
@@ -156,7 +167,7 @@ it.each([
   ['done', 'closed', { isGap: false }],
   ['open', 'outranked', { premium: 0 }],
 ])('leaves the action %s when its gap is %s', async (status, _change, fields) => {
-  const user = await createUserWithCv('promotion');
+  const user = await createReturningUser('promotion');
   const skillId = (await getAction(user)).target.split('=')[1];
 
   await user.client.put(`/skills/${skillId}`).send(fields).expect(200);
@@ -165,7 +176,7 @@ it.each([
 });
 
 it('completes and reopens the Academy task with its action', async () => {
-  const user = await createUserWithCv('first_job');
+  const user = await createReturningUser('first_job');
   const { id } = await getAction(user);
   const setStatus = async (status) => {
     await user.client.put(`/daily-actions/${id}`).send({ status }).expect(200);

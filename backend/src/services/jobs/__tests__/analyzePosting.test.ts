@@ -85,6 +85,12 @@ describe('company and role', () => {
     ['Pozisyon: Planlama Uzmanı Çalışma Yeri: Gebze', '', 'Planlama Uzmanı'],
     ['Gebze tesisi için Bakım Mühendisi Aranıyor.', '', 'Bakım Mühendisi'],
     ['At Toros we build tools. Join our growth team as a Data Engineer.', 'Toros', 'Data Engineer'],
+    ['Company Description Toros is a payment software company.', 'Toros', ''],
+    [
+      'This is a full-time hybrid role for a Product Manager at Toros. You will own the roadmap.',
+      'Toros',
+      'Product Manager',
+    ],
     ['Toros, ambalaj üreten bir aile şirketidir.', 'Toros', ''],
     ['Daha önce Satış Uzmanı olarak çalışmış', '', ''],
   ])('reads posting %#', (text, company, role) => {
@@ -98,6 +104,8 @@ describe('conditions', () => {
     ['En az üç yıl deneyimli', { kind: 'experience', minYears: 3 }],
     ['5+ years of experience', { kind: 'experience', minYears: 5 }],
     ['Minimum 1-year of experience', { kind: 'experience', minYears: 1 }],
+    ['Preferably at least 2 years of experience', { kind: 'experience', isPreferred: true }],
+    ['En az 5 yıl ekip yönetmiş', { kind: 'experience', minYears: 5 }],
     ['Degree in economics', { kind: 'degree', level: 'bachelor' }],
     ['Master’s degree in economics', { kind: 'degree', level: 'master' }],
     ['En az orta seviyede Almanca', { kind: 'language', level: 'intermediate' }],
@@ -176,6 +184,14 @@ describe('fuzzing', () => {
   });
 });
 
-it('reads a pay rate that has no label', () => {
-  expect(analyzePosting('Remote contract, 30 USD per hour').facts.topics.pay).toBe('30 USD per hour');
+it.each([
+  ['Remote contract, 30 USD per hour', '30 USD per hour'],
+  ['52.000 TL aylık net maaş', '52.000 TL'],
+  ['Maaş: 2.000 Euro', '2.000 Euro'],
+])('reads the pay in "%s"', (text, expectedPay) => {
+  expect(analyzePosting(text).facts.topics.pay).toBe(expectedPay);
+});
+
+it('notices benefits that are listed in one phrase', () => {
+  expect(analyzePosting('Health, dental, and vision insurance.').facts.topics).toHaveProperty('benefits');
 });

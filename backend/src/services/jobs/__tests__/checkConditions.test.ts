@@ -84,3 +84,12 @@ it.each([
 
   expect(checkCondition("Ankara'da ikamet eden veya edebilecek", lines).status).toBe(expectedStatus);
 });
+
+it.each([
+  ['Web Developer', 'not_stated', 'None shown in this field'],
+  ['Product Manager', 'met', '5 years in this field'],
+])('counts the years of a %s in the field that the posting names', (title, status, finding) => {
+  const lines = buildEntry('experience', title, 'Jan 2020 – Dec 2024');
+
+  expect(checkCondition('Experience in product management (min. 2 years)', lines)).toMatchObject({ status, finding });
+});

@@ -125,6 +125,15 @@ describe('advice', () => {
     expect((await createJob(await createUserWithCv(), postingText)).verdict.text).toContain('lacks 4 required skills');
   });
 
+  it("names a Turkish posting's skills in the user's language", async () => {
+    const job = await createJob(
+      await createUserWithCv(),
+      'Merkez ofisimizde çalışacak, bordro ve işe alım deneyimi olan',
+    );
+
+    expect(job.verdict.fix).toContain('payroll and recruitment');
+  });
+
   it('asks which of two duties is the larger part', async () => {
     const { questions } = await createJob(
       await createUserWithCv(),
