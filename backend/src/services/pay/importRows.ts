@@ -2,7 +2,7 @@ import { gradeSchema, typedJobFunctionSchema } from '@kerteriz/shared/career';
 import { z } from 'zod';
 import { amountCellSchema, indexCellSchema, monthCellSchema, singleLineSchema } from '../../csv/cellSchemas.ts';
 
-export const indexRowSchema = z.object({ month: monthCellSchema, value: indexCellSchema });
+export const indexRowSchema = z.object({ month: monthCellSchema, index_2025_100: indexCellSchema });
 
 export const bandRowSchema = z.object({
   function: typedJobFunctionSchema,

@@ -90,7 +90,7 @@ function assertValidBands(bands: ImportedBand[], { priceIndex, payroll }: PayDat
 }
 
 export async function importPriceIndex(dependencies: Dependencies, filePath: string): Promise<number> {
-  const entries = readCsvRows(filePath, indexRowSchema);
+  const entries = readCsvRows(filePath, indexRowSchema).map(({ month, index_2025_100: value }) => ({ month, value }));
   assertNoFutureMonth(dependencies, entries);
   return mergeDataset(dependencies, {
     name: 'priceIndex',

@@ -38,9 +38,9 @@ it('uses an imported payroll year', async () => {
 });
 
 it.each([
-  'month,value\n2026-12,143.5',
-  'month,"food, drink",value,housing\n2026-12,141,143.5,150',
-  '\ufeffTÜFE\r\n\r\nMONTH;Value\r\n01.12.2026;143,5\r\n;\r\n',
+  'month,index_2025_100\n2026-12,143.5',
+  'month,"food, drink",index_2025_100,housing\n2026-12,141,143.5,150',
+  '\ufeffTÜFE\r\n\r\nMONTH;Index 2025=100\r\n01.12.2026;143,5\r\n;\r\n',
 ])('extends the price index from %j', async (text) => {
   expect((await runImport('import-cpi', text)).priceIndex.items.at(-1)).toEqual({ month: '2026-12', value: 143.5 });
 });
@@ -56,13 +56,13 @@ it('replaces an estimate with imported bands, adjusted for the province', async 
 });
 
 it.each([
-  ['import-cpi', 'Line 3, value "n/a"', 'month,value\n2026-12,143.5\n2027-01,n/a'],
-  ['import-cpi', 'value more than once', 'month,value,Value\n2026-12,143,144'],
-  ['import-cpi', 'Line 2 has 3 cells', 'month,value,\n2026-12,143,5'],
-  ['import-cpi', 'use base 2025 = 100', 'month,value\n2026-12,4560'],
-  ['import-cpi', 'between 2026-11 and 2027-01', 'month,value\n2027-01,150'],
-  ['import-cpi', 'more than one entry for 2026-12', 'month,value\n2026-12,143\n12.2026,144'],
-  ['import-cpi', 'must be a month', 'month,value\n01/12/2026,143'],
+  ['import-cpi', 'Line 3, index_2025_100 "n/a"', 'month,index_2025_100\n2026-12,143.5\n2027-01,n/a'],
+  ['import-cpi', 'index_2025_100 more than once', 'month,index_2025_100,Index 2025=100\n2026-12,143,144'],
+  ['import-cpi', 'Line 2 has 3 cells', 'month,index_2025_100,\n2026-12,143,5'],
+  ['import-cpi', 'use base 2025 = 100', 'month,index_2025_100\n2026-12,4560'],
+  ['import-cpi', 'between 2026-11 and 2027-01', 'month,index_2025_100\n2027-01,150'],
+  ['import-cpi', 'more than one entry for 2026-12', 'month,index_2025_100\n2026-12,143\n12.2026,144'],
+  ['import-cpi', 'must be a month', 'month,index_2025_100\n01/12/2026,143'],
   ['import-pay-bands', 'must increase with grade', BANDS_CSV.replace('G2,60000', 'G2,45000')],
   ['import-pay-bands', 'low < typical < high', BANDS_CSV.replace('G8,120000', 'G8,135000')],
   ['import-pay-bands', 'one row for each of G1 to G8', BANDS_CSV.replace('hr,G8', 'legal,G8')],
