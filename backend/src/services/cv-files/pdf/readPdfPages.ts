@@ -1,6 +1,6 @@
 import { MAX_CV_PAGE_COUNT } from '@kerteriz/shared/cv-files';
 import sumBy from 'lodash/sumBy.js';
-import { getDocumentProxy } from 'unpdf';
+import { getResolvedPDFJS, type getDocumentProxy } from 'unpdf';
 import { ApiError } from '../../../errors.ts';
 import { isLineTag } from '../lineTags.ts';
 import { assertTextLength } from '../parseDocument.ts';
@@ -60,17 +60,18 @@ async function readPages(document: PdfDocument): Promise<PdfPage[]> {
 }
 
 export async function readPdfPages(bytes: Uint8Array): Promise<PdfPage[]> {
-  let document: PdfDocument | undefined;
+  // `getDocumentProxy` would look for the absent pdfjs-dist package on every call.
+  const { getDocument } = await getResolvedPDFJS();
+  // pdf.js takes ownership of its input, and its warnings can quote the file.
+  const loadingTask = getDocument({ data: new Uint8Array(bytes), verbosity: 0, useSystemFonts: true });
   try {
-    // pdf.js takes ownership of its input, and its warnings can quote the file.
-    document = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
-    return await readPages(document);
+    return await readPages(await loadingTask.promise);
   } catch (error) {
     if (error instanceof ApiError) throw error;
     if (error instanceof Error && error.name === 'PasswordException')
       throw createRefusal('encrypted', 'The PDF needs a password');
     throw createRefusal('corrupt', 'The PDF structure is invalid');
   } finally {
-    await document?.loadingTask.destroy();
+    await loadingTask.destroy();
   }
 }
