@@ -119,8 +119,119 @@
 
 # Rates
 - per shift, each shift, every shift, her vardiya, vardiya başına > shift, vardiya, each shift, every shift, her vardiya
-- per hour, each hour, every hour, her saat, hourly, saatlik, saatte > hour, saat, per hour, hourly, saatlik, saatte, each hour, every hour, her saat
 - per term, each term, every term, her dönem, per semester, dönem başına > term, semester, each term, every term, each semester, every semester, her dönem
 - per season, each season, every season, her sezon, sezon başına > season, sezon, each season, every season, her sezon
 - per night, each night, every night, her gece, nightly, gecelik > night, gece, per night, each night, every night, her gece
 - per sprint, each sprint, every sprint, her sprint, sprint başına > sprint, each sprint, every sprint, her sprint
+
+# Occupations
+- accountant, auditor, consultant, lawyer, doctor, manager, director, supervisor, designer, cashier, waiter, cook, barista, cleaner,
+  housekeeper, clerk, teller, salesperson, salespeople, sales force, sales team, electrician, mechanic, welder, courier, picker, packer,
+  tester, recruiter, trainee, assistant, guard, customer, client, child, children, adult, passenger, subscriber, follower, respondent,
+  muhasebeci, denetçi, danışman, avukat, doktor, müdür, yönetici, tasarımcı, kasiyer, garson, aşçı, usta, kurye, satışçı, görevli,
+  satış danışmanı, müşteri temsilcisi, müşteri, çocuk, yolcu, abone, takipçi, kursiyer, turist > person, people, individual, kişi
+- accountant, auditor, consultant, waiter, cook, barista, cleaner, housekeeper, clerk, teller, salesperson, salespeople, sales force,
+  electrician, mechanic, welder, courier, picker, packer, tester, recruiter, guard, worker, volunteer, muhasebeci, denetçi, danışman,
+  garson, aşçı, usta, kurye, satışçı, görevli, işçi, gönüllü, satış danışmanı, müşteri temsilcisi > team, crew, staff, employee,
+  ekip, takım, personel, çalışan
+- engineer, mühendis > müh
+- nurse, hemşire > nursing, hemşirelik
+- accountant, muhasebeci, mali müşavir > accounting, muhasebe
+- lawyer, avukat > law, legal, hukuk
+- analyst, analist > analysis, analiz
+- consultant, danışman > consulting, consultancy, danışmanlık
+- developer, programmer, yazılımcı, geliştirici > software, development, yazılım, geliştirmek
+- teacher, öğretmen > teach, taught, ders, öğretmek
+- cashier, kasiyer > till, checkout, kasa
+- receptionist, resepsiyonist > reception, front desk, resepsiyon
+- translator, çevirmen, tercüman > translation, çeviri
+- driver, şoför, sürücü > drive, drove, driving
+
+# Kinds of product and place
+- python, java, javascript, typescript, kotlin, swift, php, golang > programming, code, programlama, kodlamak
+- aws, azure, gcp > cloud, bulut
+- sap, netsis, logo tiger > erp
+- salesforce, hubspot > crm
+- excel, powerpoint, word, outlook, azure, power bi > microsoft, ms
+- photoshop, illustrator, indesign, premiere, after effects > adobe
+- trendyol, hepsiburada, amazon, n11 > marketplace, pazaryeri, pazar yeri
+- ingilizce, almanca, fransızca, rusça, ispanyolca, arapça, italyanca > yabancı dil
+- kdv, vat, ötv, muhtasar, withholding > tax, vergi
+- kasko, dask, poliçe, hasar > sigorta
+- loan, mortgage, deposit, kredi, mevduat > banking, bankacılık
+- bank, banka > banking, bankacılık
+- cnc, torna, freze, lathe, pres, forklift > machine, equipment, makine, tezgah, ekipman
+- milk, cheese, yoghurt, süt > dairy
+- patient, hasta > care, bakım
+- clothing, fabric, garment, kumaş, konfeksiyon > textile, fashion, tekstil
+- school, university, okul, üniversite > education, eğitim
+- bachelor, bsc, ba, master, msc, mba, phd, degree, lisans, yüksek lisans, doktora, ön lisans, üniversite > study, education, major,
+  earn, okumak, eğitim, öğrenim
+- familiar, familiarity, knowledge, skill, bilgi, beceri > gain, acquire, pick up, kazanmak
+- case, lawsuit, hearing, dava, duruşma > court, mahkeme
+- donation, sponsorship, bağış, sponsorluk > fund, funding, money, fon, gelir
+- revenue, cost, budget, saving, ciro, maliyet, bütçe > money, para
+- ticket, talep > support ticket, destek talebi
+- call centre, call center, çağrı merkezi > phone, telefon
+- square metre, m2, metrekare > floor space
+
+# Verbs that are ambiguous alone
+- send, sent, forward, submit, escalate, refer, report, relay > pass, go out, went out
+- receive, take, took, almak > accept, kabul
+- sign, imzalamak > contract, agreement, sözleşme, anlaşma
+- rate, speed, time, score, result, kpi, oran, hız, süre, sonuç > performance, performans
+- meet, met > speak with, spoke with, talk
+- housekeeper > housekeeping
+- before, prior > ahead of, in advance
+- spend, spent > allocate
+- koordine, koordinasyon > üstlenmek
+- sertifika, belge, lisans, ehliyet, ödül, burs > hak kazanmak, kazanmak
+- ileri, iyi, çok iyi, akıcı > hakim, hakimiyet
+- complete, finish, graduate, tamamlamak, bitirmek > successfully, başarıyla
+- toefl, ielts, yds, yökdil, toeic, gmat, gre, ales, kpss, pte, telc, testdaf, delf > exam, test, score, band, sınav, puan, skor
+- hackathon, ideathon, case competition, olimpiyat > competition, contest, yarışma
+- sağlamak, vermek, önermek > sunmak
+- yapmak, gerçekleştirmek, vermek > düzenlemek, uygulamak
+- university, üniversite, fakülte, bölüm, lise > study, okumak, öğrenim
+- kazandırmak, eklemek, katmak, add, sign > genişletmek, expand
+- vade > ödemek
+- uzmanlığı belgesi, yeterlilik belgesi, ustalık belgesi, operatörlük belgesi, operatör belgesi, src belgesi, katılım belgesi, başarı
+  belgesi, belgeli > sertifika
+- turkish, türk > turkey, türkiye
+- improve, iyileştirmek > rise, grow, climb, yükselmek, artmak
+- agree, negotiate > arrange, set up, settle on
+- tamamlamak, bitirmek > sonuçlandırmak, kapatmak
+- vacancy, job ad, job posting > recruit, recruitment
+- add, bring in > introduce, implement
+- show, explain, demonstrate > teach, train
+- göstermek, anlatmak > öğretmek, eğitmek
+- book, obtain, get, receive, arrange, agree > secure
+- upsell, cross sell, upsold > sell, upgrade
+- post, publish > advertise
+- balance > reconcile, reconciliation
+- refund, reimburse > recover
+- assign, give, issue > grant
+- hold, keep, tutmak > limit, cap, contain, sınırlamak
+- toplamak > birleştirmek, bir araya getirmek, konsolide
+- açmak > tanımlamak
+- çalıştırmak > başlatmak
+- aktif > aktive, aktifleştirmek, etkinleştirmek, etkin
+- bazında, bazlı > her
+- dönem, yıl, ay, staj > geçirmek
+- skill, proficient, advanced, yetkinlik, beceri > skilled, competent, yetkin
+- sell, sale > close
+- prepaid > prepayment
+- cover > territory
+- bring, bring in, attract > win, acquire
+- secure, obtain, log, report, flag, open > raise
+- take readings, reading > measure
+- contact > point of contact
+- come, finish, graduate, page > rank, place
+- eklemek > kazandırmak, entegre, dahil etmek
+- kaydetmek, girmek, oluşturmak > açmak
+- gerçekleştirmek, ulaşmak > kapatmak
+- pazartesi, salı, çarşamba, perşembe, cuma, cumartesi > gün
+- create, issue, place > raise
+- uygulamak > hayata geçirmek, uygulamaya koymak, uygulamaya almak
+- başlamak > işe girmek, işe başlamak
+- service, api, module, feature, endpoint, script, test > implement

@@ -3,8 +3,8 @@ numerals:
   0: sıfır, sıfıra, zero
   0.5: yarım, half a, half an
   1: bir, bire, one
-  2: iki, ikiye, ikiden, ikisi, ikisini, ikilik, two
-  3: üç, üçe, üçten, üçünü, üçlük, three
+  2: iki, ikiye, ikiden, ikisi, ikisini, ikisinin, ikisinde, ikilik, two
+  3: üç, üçe, üçten, üçünü, üçünün, üçünde, üçlük, three
   4: dört, dörde, dörtten, dördünü, dörtlük, four
   5: beş, beşe, beşten, beşini, beşlik, five
   6: altı, altıya, altıdan, altılık, six
@@ -43,23 +43,27 @@ scaleAbbreviations:
   1000000000: b, bn, mlr
 # Expressions that state a value and its unit together.
 percentages:
-  10: onda bir, a tenth
-  20: beşte bir, a fifth, one fifth
-  25: dörtte bir, by a quarter, by one quarter
-  33: üçte bir, by a third, one third
-  50: yarıya, yarı yarıya, yarısını, yarısına, half, halved, halving, halve
+  10: onda bir, a tenth, one tenth
+  20: beşte bir, beşte birini, beşte birlik, beşte biri, a fifth, one fifth
+  25: dörtte bir, dörtte birini, dörtte birlik, dörtte biri, by a quarter, by one quarter, a quarter of
+  33: üçte bir, üçte birini, üçte birlik, üçte biri, by a third, a third of, one third
+  40: beşte iki, two fifths
+  50: yarıya, yarı oranında, yarısı, yarı yarıya, yarısını, yarısına, half, halved, halving, halve
+  60: beşte üç, three fifths
   67: üçte iki, two thirds
-  75: dörtte üç, by three quarters
+  75: dörtte üç, by three quarters, three quarters of
+  80: beşte dört, four fifths
 multiples:
   2: double, doubled, doubling, twice, twofold
   3: triple, tripled, tripling, threefold
   4: quadrupled, quadrupling, fourfold
-  5: fivefold
+  5: fivefold, quintupled
+  6: sixfold
   10: tenfold
 ordinals:
-  1: birinci, birincisi, birincilik, birincilikle, birinciliği, ranked first, first place
-  2: ikinci, ikincisi, ikincilik, ikincilikle, second
-  3: üçüncü, üçüncüsü, üçüncülük, third
+  1: birinci, birincisi, birincilik, birincilikle, birinciliği, birinciliğiyle, ilk sırada, ilk sıraya, ilk sırayı, came first, placed first, finished first, first prize, ranked first, first place
+  2: ikinci, ikincisi, ikincilik, ikincilikle, ikinciliği, ikinciliğiyle, second, runner up
+  3: üçüncü, üçüncüsü, üçüncülük, üçüncülükle, üçüncülüğü, üçüncülüğüyle, third
   4: dördüncü, fourth
   5: beşinci, fifth
   6: altıncı, sixth
@@ -69,11 +73,24 @@ ordinals:
   10: onuncu, tenth
   11: on birinci, eleventh
   12: on ikinci, twelfth
+# Frequencies that are read as the word before the colon.
+frequencies:
+  biweekly: every two weeks, every 2 weeks, every other week, every second week
+  bimonthly: every two months, every 2 months, every other month
+  quarterly: every three months, every 3 months, four times a year, 4 times a year, four times per year
+  semiannually: every six months, every 6 months, twice a year, twice per year, twice yearly, two times a year, 2 times a year
+  annually: every twelve months, every 12 months
+  çeyreklik: üç ayda bir, 3 ayda bir, yılda dört kez, yılda 4 kez, yılda dört defa, yılda 4 defa
+  yarıyıllık:
+    altı ayda bir, 6 ayda bir, yılda iki kez, yılda 2 kez, yılda iki defa, yılda 2 defa, yılda iki kere, senede iki kez,
+    senede 2 kez, senede iki defa, senede 2 defa
+  yıllık: on iki ayda bir, 12 ayda bir
 # Expressions that contain a numeral and state no quantity.
 idioms: yüz yüze, bire bir, one on one, one to one, third party, üçüncü taraf, üçüncü parti, six sigma, altı sigma,
-  on call, on prem, on premise, hands on, double entry, second hand, ikinci el
+  on call, on prem, on premise, hands on, double entry, second hand, ikinci el, dokuz eylül, üç boyutlu, iki boyutlu,
+  three dimensional, two dimensional, two factor, iki faktörlü, double check, double checked, one another, first half, second half
 # Words that become a numeral when their diacritics are removed.
-homographs: ön, uç, ucunu
+homographs: ön, uç, ucunu, bes
 prefixUnits:
   percent: '%, yüzde'
   TRY: ₺, tl, try
@@ -84,25 +101,35 @@ prefixUnits:
 units:
   percent: '%, percent, per cent, pct'
   point: puan, point, points, percentage point, percentage points, pp, pts
+  partPerMillion: ppm, parts per million
   basisPoint: baz puan, basis points, bps
-  multiple: x, ×, kat, misli, kez, defa, kere, times, fold, katladım, katladı, katlayarak, katlandı
-  TRY: ₺, tl, try, lira, liras, türk lirası, turkish lira
+  multiple: x, ×, kat, misli, kez, defa, kere, time, times, occasions, fold, katladım, katladı, katlayarak, katlandı
+  TRY: ₺, tl, try, lira, liras, türk lirası, turkish lira, turkish liras
   USD: $, usd, dolar, dollar, dollars, us dollars, abd doları, amerikan doları
   EUR: €, eur, euro, euros, avro
-  GBP: £, gbp, sterlin, pound, pounds
-  year: yıl, sene, year, years, yrs
+  GBP: £, gbp, sterlin, pound, pounds, pounds sterling, british pounds, ingiliz sterlini
+  decade: decade, decades
+  year: yıl, sene, year, years, yr, yrs
   quarter: çeyrek, quarter, quarters
   month: ay, month, months
   week: hafta, week, weeks
-  day: gün, iş günü, day, days, business days, working days
+  day: gün, iş günü, day, days, business days, working days, business day, working day, workdays
   hour: saat, hour, hours, hrs, h
   minute: dakika, dk, minute, minutes, min, mins
-  second: saniye, sn, second, seconds, sec, s
+  second: saniye, sn, second, seconds, sec, secs, s
   millisecond: milisaniye, ms, milliseconds
   tonne: ton, tons, tonne, tonnes
   kilogram: kg, kilo, kilogram, kilograms
-  kilometre: km, kilometre, kilometres, kilometers
-  squareMetre: m2, metrekare, sqm, square metre, square metres, square meter, square meters
-  gigabyte: gb, gigabytes
+  kilometre: km, kilometre, kilometres, kilometer, kilometers
+  squareMetre: m2, metrekare, metre kare, sqm, sq m, square metre, square metres, square meter, square meters
+  cubicMetre: m3, metreküp, cubic metre, cubic metres, cubic meter, cubic meters
+  litre: lt, litre, litres, liter, liters
+  megawatt: mw, megavat, megawatt, megawatts
+  kilowatt: kw, kilovat, kilowatt, kilowatts
+  kilowattHour: kwh, kilovatsaat, kilovat saat, kilowatt hours
+  megawattHour: mwh, megavatsaat, megavat saat, megawatt hours
+  kilovolt: kv, kilovolt, kilovolts
+  megabyte: mb, megabayt, megabyte, megabytes
+  gigabyte: gb, gigabayt, gigabyte, gigabytes
   terabyte: tb, terabayt, terabytes
   ordinal: st, nd, rd, th

@@ -1,24 +1,54 @@
-import { foldText } from '@kerteriz/shared/text';
-import { isAdjacent, type Term } from './terms.ts';
+import type { Sentence } from './clauses.ts';
+import { isAdjacent, isFunctionWord, type Term } from './terms.ts';
 
-const MAX_ACRONYM_LENGTH = 4;
+const ACRONYM_PATTERN = /^\p{Lu}{2,5}(?=s?$|['’])/u;
+/** Two initials match unrelated words too often to support a long form. */
+const MIN_EXPANDED_ACRONYM_LENGTH = 3;
 const MIN_COMPOUND_LENGTH = 6;
+const NAME_SEPARATOR_PATTERN = /^([ -]| (and|of|ve) )$/;
 
 /** Returns the stems that two adjacent words have when written as one: `data sets` as `datasets`. */
 export function listCompoundStems(first: Term | undefined, second: Term | undefined): string[] {
   if (!first || !second || !isAdjacent(first, second)) return [];
-  const prefix = foldText(first.text);
-  return second.stems.map((stem) => prefix + stem).filter(({ length }) => length >= MIN_COMPOUND_LENGTH);
+  return second.stems.map((stem) => first.key + stem).filter(({ length }) => length >= MIN_COMPOUND_LENGTH);
 }
 
-/** Returns true when `text` is the upper-case initials of adjacent nouns in `terms`: `PM` for `product manager`. */
-export function isAcronymOf(text: string, terms: Term[]): boolean {
-  if (!/^\p{Lu}{2,}$/u.test(text) || text.length > MAX_ACRONYM_LENGTH) return false;
-  return terms.some((_, startIndex) =>
-    Array.from(foldText(text)).every((initial, offset) => {
-      const [previous, term] = [terms[startIndex + offset - 1], terms[startIndex + offset]];
-      if (!term || term.isVerb || !foldText(term.text).startsWith(initial)) return false;
-      return offset === 0 || (previous !== undefined && isAdjacent(previous, term));
-    }),
-  );
+/** Returns the folded letters of an upper-case acronym, or an empty string for any other term. */
+function getAcronymLetters({ text, key }: Term): string {
+  return key.slice(0, ACRONYM_PATTERN.exec(text)?.[0].length ?? 0);
+}
+
+function getInitials({ key }: Term): string {
+  return key
+    .split(' ')
+    .map((word) => (isFunctionWord(word) ? '' : word.charAt(0)))
+    .join('');
+}
+
+/** Returns the first run of nouns in `terms` whose initials are `letters`. */
+function findLongForm(letters: string, terms: Term[]): Term[] {
+  for (const startIndex of terms.keys()) {
+    let initials = '';
+    for (const [offset, term] of terms.slice(startIndex, startIndex + letters.length).entries()) {
+      if (term.isVerb || (offset > 0 && !NAME_SEPARATOR_PATTERN.test(term.separator))) break;
+      initials += getInitials(term);
+      if (initials === letters) return terms.slice(startIndex, startIndex + offset + 1);
+    }
+  }
+  return [];
+}
+
+/** Returns true when `term` is the initials of nouns in `sourceTerms`: `PM` for `product manager`. */
+export function isAcronymOf(term: Term, sourceTerms: Term[]): boolean {
+  return findLongForm(getAcronymLetters(term), sourceTerms).length > 0;
+}
+
+/** Returns true when `term` of `sentence` helps to spell out an acronym in `source`: `Doğu` for `ODTÜ`. */
+export function isInLongFormOf(term: Term, sentence: Sentence, source: Sentence): boolean {
+  return source.terms
+    .map(getAcronymLetters)
+    .some(
+      (letters) =>
+        letters.length >= MIN_EXPANDED_ACRONYM_LENGTH && findLongForm(letters, sentence.terms).includes(term),
+    );
 }

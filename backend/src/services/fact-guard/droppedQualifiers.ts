@@ -1,20 +1,27 @@
+import { isTrainingTaken } from './actions/action.ts';
 import type { Clause, Sentence } from './clauses.ts';
 import {
   hasConceptOf,
-  isModestTerm,
   selectTopicTerms,
+  supportsTerm,
   type Evidence,
   type EvidenceClause,
   type InventedFact,
 } from './evidence.ts';
-import type { TermClass } from './lexicon.ts';
-import { hasGroup, type Term } from './terms.ts';
+import type { Figure } from './figures.ts';
+import { WORD_LISTS, type TermClass } from './lexicon.ts';
+import { hasGroup, hasStemIn, isMainVerb, isModestTerm, type Term } from './terms.ts';
 
 /** Returns true for `helped build a report`, and false for `built a report that helped` or `500 members`. */
 function statesSupportingRole({ terms, figures }: Clause): boolean {
   const uncountedTerms = terms.filter((term) => !figures.some(({ countedTerms }) => countedTerms[0] === term));
   const firstClaim = uncountedTerms.find((term) => hasGroup(term, 'support') || (term.isVerb && !term.isNeutral));
-  return firstClaim !== undefined && hasGroup(firstClaim, 'support');
+  // `as part of an audit` names the occasion, and `as part of a team` a role.
+  const isOccasion =
+    firstClaim?.key === 'part of' &&
+    firstClaim.separator.endsWith('as ') &&
+    !terms.some((term) => hasGroup(term, 'staff'));
+  return firstClaim !== undefined && hasGroup(firstClaim, 'support') && !isOccasion;
 }
 
 function listOwnQualifiers(clause: Clause): TermClass[] {
@@ -22,28 +29,67 @@ function listOwnQualifiers(clause: Clause): TermClass[] {
     .flatMap((term) => term.providedClasses)
     .filter(
       ({ group }) =>
-        group === 'negation' || group === 'limitation' || (group === 'support' && statesSupportingRole(clause)),
+        ['negation', 'limitation', 'pending'].includes(group) || (group === 'support' && statesSupportingRole(clause)),
     );
+}
+
+function isBareQualifier(clause: Clause): boolean {
+  const isStatement =
+    clause.figures.length > 0 || clause.terms.some((term) => term.isVerb && hasGroup(term, 'limitation'));
+  return !isStatement && selectTopicTerms(clause).length === 0;
 }
 
 /** A clause that is only a qualifier, such as `As an intern,`, applies to its whole sentence. */
 function listQualifiers(clause: EvidenceClause): TermClass[] {
   return clause.sentence.clauses
-    .filter((other) => other.terms === clause.terms || selectTopicTerms(other).length === 0)
+    .filter((other) => other.terms === clause.terms || isBareQualifier(other))
     .flatMap(listOwnQualifiers);
 }
 
+/** An absence applies only to its noun, which follows `no` and precedes `free` or `olmadan`. */
+function listAbsences(term: Term, { terms }: Clause): TermClass[] {
+  return terms.flatMap((absence, index) => {
+    const classes = absence.providedClasses.filter(({ group }) => group === 'absence');
+    if (classes.length === 0) return [];
+    const precedesNoun = /^(no|without|zero|sifir)$/.test(absence.key);
+    const nouns = precedesNoun ? terms.slice(index + 1, index + 3) : terms.slice(Math.max(0, index - 1), index);
+    return nouns.some((noun) => supportsTerm(noun, term)) ? classes : [];
+  });
+}
+
+/** Returns false for a term that only says where or how the user worked, and for a skill in a list. */
+function isClaimedWork(term: Term, { actions }: Sentence): boolean {
+  return actions.some((action) => {
+    const { verb, heads, objectTerms } = action;
+    if (!verb || isTrainingTaken(action) || (!verb.isVerb && heads.length === 0)) return false;
+    if (hasStemIn(WORD_LISTS.usageVerbs, verb)) return false;
+    return verb === term || heads.length === 0 || objectTerms.includes(term);
+  });
+}
+
 function keepsQualifier(qualifier: TermClass, clause: Clause, sentence: Sentence): boolean {
-  const isQualifier = (term: Term): boolean => term.acceptedClasses.includes(qualifier);
-  if (qualifier.group !== 'support') return sentence.terms.some(isQualifier);
-  // A list of skills has no verb and claims no role.
-  return clause.terms.some(isQualifier) || !clause.terms.some((term) => term.isVerb);
+  const needsOwnQualifier = qualifier.group !== 'limitation' && clause.terms.some(isMainVerb);
+  return sentence.clauses
+    .filter((other) => !needsOwnQualifier || other === clause || isBareQualifier(other))
+    .some(({ terms }) => terms.some(({ acceptedClasses }) => acceptedClasses.includes(qualifier)));
+}
+
+/** Returns true for `Level 2` in `passed Level 1 and Level 2` when the evidence says `preparing for Level 2`. */
+function dropsFigureQualifier({ value }: Figure, sentence: Sentence, evidence: Evidence): boolean {
+  const sources = evidence.clauses.filter(({ figures }) => figures.some((figure) => figure.value === value));
+  const isDropped = (qualifier: TermClass): boolean =>
+    qualifier.group === 'pending' && !sentence.terms.some(({ acceptedClasses }) => acceptedClasses.includes(qualifier));
+  return sources.length > 0 && sources.every((source) => listOwnQualifiers(source).some(isDropped));
 }
 
 function dropsQualifier(term: Term, clause: Clause, sentence: Sentence, evidence: Evidence): boolean {
   const sources = evidence.clauses.filter(({ concepts }) => hasConceptOf(concepts, term));
   const hasDroppedQualifier = (source: EvidenceClause): boolean =>
-    listQualifiers(source).some((qualifier) => !keepsQualifier(qualifier, clause, sentence));
+    [...listQualifiers(source), ...listAbsences(term, source)].some(
+      (qualifier) =>
+        !keepsQualifier(qualifier, clause, sentence) &&
+        (qualifier.group !== 'support' || isClaimedWork(term, sentence)),
+    );
   return sources.length > 0 && sources.every(hasDroppedQualifier);
 }
 
@@ -56,6 +102,10 @@ function selectSubjectTerms(clause: Clause): Term[] {
 /** Finds a clause that states outright what the evidence only states as assisted, negated, partial or planned. */
 export function findDroppedQualifiers(sentence: Sentence, evidence: Evidence): InventedFact[] {
   return sentence.clauses
-    .filter((clause) => selectSubjectTerms(clause).some((term) => dropsQualifier(term, clause, sentence, evidence)))
+    .filter(
+      (clause) =>
+        selectSubjectTerms(clause).some((term) => dropsQualifier(term, clause, sentence, evidence)) ||
+        clause.figures.some((figure) => dropsFigureQualifier(figure, sentence, evidence)),
+    )
     .map(({ terms }) => ({ category: 'ownership', text: sentence.text.slice(terms[0]?.start, terms.at(-1)?.end) }));
 }

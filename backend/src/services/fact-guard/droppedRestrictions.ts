@@ -1,9 +1,9 @@
-import { foldText } from '@kerteriz/shared/text';
 import uniqBy from 'lodash/uniqBy.js';
 import type { Clause, Sentence } from './clauses.ts';
 import {
   collectConcepts,
   hasConceptOf,
+  supportsTerm,
   type Concepts,
   type Evidence,
   type EvidenceClause,
@@ -20,7 +20,7 @@ function statesRelativeChange({ terms, figures }: Clause): boolean {
 
 /** Returns true for `freight` in `freight costs`, and false for a verb, a period or a Turkish adverbial. */
 function isNounModifier(term: Term, head: Term): boolean {
-  const key = foldText(term.text);
+  const { key } = term;
   const isTurkishAdverbial = /[ıiuü]$/iu.test(head.text) && INFLECTED_WORD_PATTERN.test(key);
   return (
     !term.isVerb &&
@@ -32,22 +32,23 @@ function isNounModifier(term: Term, head: Term): boolean {
 }
 
 /** Returns the words beside `head` in `source` that `clause` cannot omit without claiming more. */
-function listRestrictions(head: Term, source: EvidenceClause, clause: Clause): Term[] {
+function listRestrictions(head: Term, source: EvidenceClause, clause: Clause, isTotal: boolean): Term[] {
   const index = source.terms.indexOf(head);
-  const modifiers = source.terms.slice(Math.max(0, index - 1), index).filter((term) => isAdjacent(term, head));
   if (hasGroup(head, 'title')) {
     return source.terms
       .slice(Math.max(0, index - 2), index + 2)
       .filter((term) => term !== head && hasGroup(term, 'rank', 'restriction'));
   }
-  const isTotal = hasGroup(head, 'total');
+  const isChangedTotal = isTotal && statesRelativeChange(clause);
+  // A listed phrase, such as `operating costs`, contains its own modifier.
+  if (isChangedTotal && head.stemsByWord.length > 1 && !hasGroup(head, 'total')) return [head];
+  const modifier = source.terms[index - 1];
+  if (!modifier || !isAdjacent(modifier, head)) return [];
   const statesClaim = clause.terms.some((term) => hasGroup(term, 'leadership', 'increase', 'decrease'));
-  const statesAction = clause.terms.some((term) => term.isVerb);
-  return modifiers.filter((term) =>
-    hasGroup(term, 'restriction')
-      ? statesClaim || (isTotal && statesAction)
-      : isTotal && statesRelativeChange(clause) && isNounModifier(term, head),
-  );
+  const isRestriction = hasGroup(modifier, 'restriction')
+    ? statesClaim || (isTotal && clause.terms.some((term) => term.isVerb))
+    : isChangedTotal && isNounModifier(modifier, head);
+  return isRestriction ? [modifier] : [];
 }
 
 function dropsRestriction(term: Term, clause: Clause, keptConcepts: Concepts, evidence: Evidence): boolean {
@@ -55,8 +56,8 @@ function dropsRestriction(term: Term, clause: Clause, keptConcepts: Concepts, ev
     .filter(({ concepts }) => hasConceptOf(concepts, term))
     .flatMap((source) =>
       source.terms
-        .filter((head) => hasConceptOf(collectConcepts([head]), term))
-        .map((head) => listRestrictions(head, source, clause)),
+        .filter((head) => supportsTerm(head, term))
+        .map((head) => listRestrictions(head, source, clause, hasGroup(term, 'total'))),
     );
   const isDropped = (restriction: Term): boolean => !hasConceptOf(keptConcepts, restriction);
   return restrictionsByMention.length > 0 && restrictionsByMention.every((terms) => terms.some(isDropped));

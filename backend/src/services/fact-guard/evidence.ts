@@ -1,8 +1,9 @@
+import once from 'lodash/once.js';
 import { findKeywords, getImpliedKeywordIds } from '../keywords/index.ts';
 import { parseSentences, type Clause, type Sentence } from './clauses.ts';
 import { listCompoundStems } from './compounds.ts';
 import type { TermClass } from './lexicon.ts';
-import { hasGroup, type Term } from './terms.ts';
+import { hasGroup, isModestTerm, type Term } from './terms.ts';
 
 export interface InventedFact {
   category: 'number' | 'date' | 'name' | 'title' | 'credential' | 'ownership' | 'scope' | 'claim';
@@ -18,16 +19,29 @@ export interface EvidenceClause extends Clause {
   sentence: Sentence;
 }
 
+/** A term of the evidence. */
+export interface Mention {
+  term: Term;
+  sentence: Sentence;
+}
+
 export interface Evidence {
+  sentences: Sentence[];
   clauses: EvidenceClause[];
   concepts: Concepts;
-  /** The stems of adjacent words written as one. */
-  compoundStems: Set<string>;
-  keywordIds: Set<string>;
+  // Most rewrites need neither set, so each is built on first use.
+  /** Returns the stems of adjacent words written as one. */
+  getCompoundStems: () => Set<string>;
+  getKeywordIds: () => Set<string>;
 }
 
 export function collectConcepts(terms: Term[]): Concepts {
-  return new Set(terms.flatMap((term) => [...term.stems, ...term.providedClasses]));
+  const concepts: Concepts = new Set();
+  for (const { stems, providedClasses } of terms) {
+    for (const stem of stems) concepts.add(stem);
+    for (const termClass of providedClasses) concepts.add(termClass);
+  }
+  return concepts;
 }
 
 export function hasStemsOf(concepts: Concepts, term: Term): boolean {
@@ -42,28 +56,60 @@ export function hasConceptOf(concepts: Concepts, term: Term): boolean {
   return hasClassOf(concepts, term) || hasStemsOf(concepts, term);
 }
 
-/** Returns true for a term that shares the credit, such as `helped` or `together`. */
-export function isModestTerm(term: Term): boolean {
-  return term.acceptedClasses.some(({ group }) => group === 'support');
+export function sharesStems(source: Term, term: Term): boolean {
+  return term.stemsByWord.every((stems) => stems.some((stem) => source.stems.includes(stem)));
+}
+
+export function supportsTerm(source: Term, term: Term): boolean {
+  return (
+    term.acceptedClasses.some((termClass) => source.providedClasses.includes(termClass)) || sharesStems(source, term)
+  );
+}
+
+export function restatesAny(sourceTerms: Term[], terms: Term[]): boolean {
+  return sourceTerms.some((source) => terms.some((term) => supportsTerm(source, term) || supportsTerm(term, source)));
+}
+
+/** Returns the terms of `evidence` that support `term`. */
+export function findMentions(term: Term, { clauses }: Evidence): Mention[] {
+  return clauses
+    .filter(({ concepts }) => hasConceptOf(concepts, term))
+    .flatMap(({ terms, sentence }) =>
+      terms.filter((source) => supportsTerm(source, term)).map((source) => ({ term: source, sentence })),
+    );
 }
 
 /** Returns the terms that say what a clause is about, without those that say how much of it the user did. */
 export function selectTopicTerms({ terms }: Clause): Term[] {
   return terms.filter(
-    (term) => !term.isNeutral && !isModestTerm(term) && !hasGroup(term, 'negation', 'limitation', 'level'),
+    (term) =>
+      !term.isNeutral &&
+      !isModestTerm(term) &&
+      !hasGroup(term, 'negation', 'absence', 'limitation', 'pending', 'level'),
   );
+}
+
+/** `6 ayda` is a duration, so its unit supports `ay` and not the frequency `ayda`. */
+function removeFrequency(unitTerm: Term): Term {
+  if (unitTerm.stemsByWord.length > 1) return unitTerm;
+  return { ...unitTerm, providedClasses: unitTerm.providedClasses.filter(({ group }) => group !== 'frequency') };
 }
 
 export function parseEvidence(texts: string[]): Evidence {
   const sentences = texts.flatMap(parseSentences);
+  const listSentenceCompounds = ({ terms }: Sentence): string[] =>
+    terms.flatMap((term, index) => listCompoundStems(term, terms[index + 1]));
   return {
+    sentences,
     clauses: sentences.flatMap((sentence) =>
-      sentence.clauses.map((clause) => ({ ...clause, sentence, concepts: collectConcepts(clause.terms) })),
+      sentence.clauses.map(({ terms, figures }) => ({ terms, figures, sentence, concepts: collectConcepts(terms) })),
     ),
-    concepts: collectConcepts(sentences.flatMap(({ terms, unitTerms }) => [...terms, ...unitTerms])),
-    compoundStems: new Set(
-      sentences.flatMap(({ terms }) => terms.flatMap((term, index) => listCompoundStems(term, terms[index + 1]))),
+    concepts: collectConcepts(
+      sentences.flatMap(({ terms, unitTerms }) => [...terms, ...unitTerms.map(removeFrequency)]),
     ),
-    keywordIds: new Set(texts.flatMap(findKeywords).flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id))),
+    getCompoundStems: once(() => new Set(sentences.flatMap(listSentenceCompounds))),
+    getKeywordIds: once(
+      () => new Set(texts.flatMap(findKeywords).flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id))),
+    ),
   };
 }

@@ -1,7 +1,9 @@
-import { detectLanguage, foldText } from '@kerteriz/shared/text';
-import { findLexiconEntry, WORD_LISTS } from './lexicon.ts';
+import type { Language } from '@kerteriz/shared/locale';
+import { foldText } from '@kerteriz/shared/text';
+import { WORD_LISTS } from './lexicon.ts';
+import { NUMBER_LEXICON } from './numberLexicon.ts';
 import type { Quantity } from './quantities.ts';
-import { hasStemIn, type Term } from './terms.ts';
+import { hasStemIn, isPlural, type Term } from './terms.ts';
 
 /** A quantity with what its sentence says about it. */
 export interface Figure extends Quantity {
@@ -14,17 +16,20 @@ export interface Figure extends Quantity {
 }
 
 const CONTEXT_LENGTH = 24;
-const LANGUAGE_CONTEXT_LENGTH = 80;
-const MAX_COUNTED_TERM_COUNT = 3;
+const MAX_COUNTED_TERM_COUNT = 4;
 /** An ordinal can stand between a number and its noun: `28 fifth-grade pupils`. */
-const COUNT_SEPARATOR_PATTERN = /^[\s+-]*(\w{1,8}(st|nd|rd|th)-)?$/i;
+const COUNT_SEPARATOR_PATTERN = /^[\s+-]*(plus |\w{1,8}(st|nd|rd|th)-)?$/i;
+const RANGE_CONNECTOR_PATTERN = /^,? ?([-–]|to|and|(down |up )?from|instead of|ile|ila|yerine) ?$/;
 const TIME_UNIT_PATTERN = /^(year|quarter|month|week|day)$/;
 
 // These patterns match the folded words around a quantity, with `#` in its position.
 const LOWER_BOUND_PATTERN =
-  /\b(over|more than|a minimum of|at least|upwards of|above|exceeding|in excess of|en az) #|# ?(\+|-?plus\b)|# (fazla|askin|asan|uzeri|ustu|or more)/;
+  /\b((?<!(turn\w*|spread|took) )over|more than|no fewer than|no less than|north of|minimum|asgari|a minimum of|at least|upwards of|above|exceeding|in excess of|en az) #|# ?(\+|-?plus\b)|# (fazla|cok|askin|asan|gecen|uzeri|ustu|ve uzeri|or more)/;
 const UPPER_BOUND_PATTERN =
-  /\b(up to|under|less than|fewer than|below|at most|as much as|as many as|a maximum of|nearly|almost|close to|neredeyse|en fazla) #|# (varan|yakin|kadar|az\b|altin)/;
+  /\b(up to|under|(?<!no )(less|fewer) than|below|at most|as much as|as many as|a maximum of|nearly|almost|close to|neredeyse|en fazla|azami|maksimum) #|\bsub-#|# (varan|yakin|kadar|az\b|altin)/;
+/** A number that names a standard, a version or a score counts nothing. */
+const LABEL_PATTERN =
+  /\b(iso|iatf|iec|ohsas|fssc|[it]frs|ias|tms|microsoft|dynamics|windows|java|level|tier|phase|faz|duzey|seviye|toefl|ibt|ielts|yds|gpa|a?gno|gano|ortalama(\w+|(?=:))):? #/;
 const TURKISH_ABLATIVE_PATTERN = /\S[dt][ae]n$/;
 const TURKISH_DATIVE_PATTERN =
   /(['’]y?|(?<!sani)y|gun|saat|yil|milyon|milyar|bin|uc|dord|bes|sekiz|dokuz|otuz|kirk|mis|s[ae]n)[ae]$/;
@@ -39,13 +44,15 @@ function getSurroundings(sentence: string, { start, end }: Quantity): string {
 
 /** In `from 45% up to 80%`, `up to` is not a bound. */
 function isEndOfRise(surroundings: string): boolean {
-  return /\bfrom .* up to #|up to # from\b/.test(surroundings);
+  return /\bfrom .* up to #|up to # from\b|\d'[dt][ae]n # kadar/.test(surroundings);
 }
 
 function getBound(quantity: Quantity, surroundings: string): Figure['bound'] {
   if (quantity.unit === 'calendarYear') return 'exact';
   if (TIME_UNIT_PATTERN.test(quantity.unit) && surroundings.includes('over #')) return undefined;
-  if (isEndOfRise(surroundings)) return 'exact';
+  // `200 kadar` is an estimate, and `200'e kadar` a bound.
+  const isEstimate = surroundings.includes('# kadar') && !TURKISH_DATIVE_PATTERN.test(foldText(quantity.text));
+  if (isEstimate || isEndOfRise(surroundings)) return 'exact';
   if (UPPER_BOUND_PATTERN.test(surroundings)) return 'upper';
   return LOWER_BOUND_PATTERN.test(surroundings) ? 'lower' : 'exact';
 }
@@ -70,45 +77,58 @@ function isCountable(term: Term): boolean {
   return !term.isVerb && (!term.isNeutral || hasStemIn(WORD_LISTS.countableWords, term));
 }
 
-function endsTurkishCount({ text, stemsByWord }: Term): boolean {
-  const key = foldText(text);
-  const isDictionaryWord = findLexiconEntry(stemsByWord, 0)?.stems.join(' ') === key;
-  return TURKISH_CASE_ENDING_PATTERN.test(key) || (TURKISH_MEASURE_PATTERN.test(key) && !isDictionaryWord);
+function endsTurkishCount({ key, isDictionaryForm }: Term): boolean {
+  return !isDictionaryForm && (TURKISH_CASE_ENDING_PATTERN.test(key) || TURKISH_MEASURE_PATTERN.test(key));
 }
 
-function findCountedTerms(sentence: string, quantity: Quantity, terms: Term[], surroundings: string): Term[] {
+function findCountedTerms(
+  sentence: string,
+  quantity: Quantity,
+  terms: Term[],
+  surroundings: string,
+  language: Language,
+): Term[] {
   const nextIndex = terms.findIndex((term) => term.start >= quantity.end);
-  const previousTerm = /\b(of|sayisi\w*) #/.test(surroundings)
+  const previousTerm = /\b((?<!instead )of|sayisi\w*) #/.test(surroundings)
     ? terms.findLast((term) => term.end <= quantity.start)
     : undefined;
   const countedTerms = previousTerm ? [previousTerm] : [];
-  // `grade` and `mobile` end like Turkish cases.
-  const isTurkish =
-    detectLanguage(
-      sentence.slice(Math.max(0, quantity.start - LANGUAGE_CONTEXT_LENGTH), quantity.end + LANGUAGE_CONTEXT_LENGTH),
-      'tr',
-    ) === 'tr';
   let offset = quantity.end;
   for (const term of nextIndex < 0 ? [] : terms.slice(nextIndex, nextIndex + MAX_COUNTED_TERM_COUNT)) {
-    if (!COUNT_SEPARATOR_PATTERN.test(sentence.slice(offset, term.start))) break;
+    const isConjoined = term.separator === ' ve ' && countedTerms.length > 0;
+    if (!isConjoined && !COUNT_SEPARATOR_PATTERN.test(sentence.slice(offset, term.start))) break;
+    if (/(ing|ed)$/.test(term.key) && offset > quantity.end && countedTerms.some(isPlural)) break;
     countedTerms.push(term);
     offset = term.end;
     if (sentence[quantity.end] === '-' && term.start === quantity.end + 1) break;
-    if (isTurkish && isCountable(term) && endsTurkishCount(term)) break;
+    if (isCountable(term) && (language === 'tr' ? endsTurkishCount(term) : isPlural(term) && countedTerms.length > 1))
+      break;
   }
   return countedTerms.filter(isCountable);
 }
 
 /** Gives a bare number the unit of the other end of its range, as in `from 10 to 6 days`. */
-function inheritUnit(figure: Figure, index: number, figures: Figure[]): Figure {
-  const step = figure.role === 'from' ? 1 : -1;
-  const otherEnd = [figures[index + step], figures[index - step]].find(
-    (other) => [figure.role, other?.role].sort().join() === 'from,to',
-  );
+function inheritUnit(sentence: string, figure: Figure, neighbours: (Figure | undefined)[]): Figure {
+  const otherEnd = neighbours.find((other) => {
+    if (!other || other.unit === 'calendarYear') return false;
+    const connector = sentence.slice(Math.min(figure.end, other.end), Math.max(figure.start, other.start));
+    const isBareEnd =
+      figure.countedTerms.every(({ end }) => end < other.start) && RANGE_CONNECTOR_PATTERN.test(foldText(connector));
+    return isBareEnd || [figure.role, other.role].sort().join() === 'from,to';
+  });
   return otherEnd && figure.unit === 'count' ? { ...figure, unit: otherEnd.unit, countedTerms: [] } : figure;
 }
 
-export function describeFigures(sentence: string, quantities: Quantity[], terms: Term[]): Figure[] {
+/** Reads a unit that does not follow its number directly: `7+ years`, `three consecutive years`. */
+function readDelayedUnit(figure: Figure): Figure {
+  const [first, second] = figure.countedTerms.filter(({ start }) => start >= figure.end);
+  const noun = first && !/\+|plus/.test(first.separator) && !isPlural(first) ? second : first;
+  const unit = NUMBER_LEXICON.units.get(noun?.key.replace(/(l[iu]k|d[iu]r)$/, '') ?? '');
+  const isDelayed = unit && (noun === first || (TIME_UNIT_PATTERN.test(unit) && !noun?.key.endsWith('k')));
+  return isDelayed ? { ...figure, unit, countedTerms: [] } : figure;
+}
+
+export function describeFigures(sentence: string, quantities: Quantity[], terms: Term[], language: Language): Figure[] {
   const statesChange = terms.some((term) =>
     term.acceptedClasses.some(({ group }) => group === 'increase' || group === 'decrease'),
   );
@@ -119,8 +139,15 @@ export function describeFigures(sentence: string, quantities: Quantity[], terms:
         ...quantity,
         bound: getBound(quantity, surroundings),
         role: statesChange ? getRole(quantity, surroundings) : undefined,
-        countedTerms: quantity.unit === 'count' ? findCountedTerms(sentence, quantity, terms, surroundings) : [],
+        countedTerms:
+          quantity.unit === 'count' && !LABEL_PATTERN.test(surroundings)
+            ? findCountedTerms(sentence, quantity, terms, surroundings, language)
+            : [],
       };
     })
-    .map(inheritUnit);
+    .map(readDelayedUnit)
+    .map((figure, index, figures) => {
+      const step = figure.role === 'to' ? -1 : 1;
+      return inheritUnit(sentence, figure, [figures[index + step], figures[index - step]]);
+    });
 }

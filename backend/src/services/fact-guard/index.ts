@@ -1,10 +1,15 @@
 import uniqBy from 'lodash/uniqBy.js';
+import { findAddedItems } from './addedItems.ts';
+import { findAddedPlurals } from './addedPlurals.ts';
 import { parseSentences } from './clauses.ts';
 import { findDroppedQualifiers } from './droppedQualifiers.ts';
 import { findDroppedRestrictions } from './droppedRestrictions.ts';
 import { parseEvidence, type InventedFact } from './evidence.ts';
 import { findMovedClaims } from './movedClaims.ts';
-import { findReplacedActions } from './replacedActions.ts';
+import { findMovedLevels } from './movedLevels.ts';
+import { findMovedModifiers } from './movedModifiers.ts';
+import { findSwappedRelations } from './swappedRelations.ts';
+import { findUnsupportedActions } from './unsupportedActions.ts';
 import { findUnsupportedFigures } from './unsupportedFigures.ts';
 import { findUnsupportedTerms } from './unsupportedTerms.ts';
 
@@ -14,10 +19,15 @@ export type FactGuard = (rewrite: string) => InventedFact[];
 const RULES = [
   findUnsupportedTerms,
   findUnsupportedFigures,
+  findAddedItems,
+  findAddedPlurals,
   findMovedClaims,
+  findMovedLevels,
+  findMovedModifiers,
+  findSwappedRelations,
   findDroppedQualifiers,
   findDroppedRestrictions,
-  findReplacedActions,
+  findUnsupportedActions,
 ];
 
 /** Parses `evidenceTexts` once, for checking several rewrites. */

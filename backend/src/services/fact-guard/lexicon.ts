@@ -1,6 +1,7 @@
+import { globSync } from 'node:fs';
 import { foldText } from '@kerteriz/shared/text';
 import { z } from 'zod';
-import { loadContent } from '../../loadContent.ts';
+import { CONTENT_DIRECTORY, loadContent } from '../../loadContent.ts';
 import { termListSchema } from '../cv-studio/wording/lexicon.ts';
 import { getDictionaryStem } from './stems.ts';
 import { splitTokens } from './tokens.ts';
@@ -10,12 +11,15 @@ const guardedGroupSchema = z.enum([
   'staff',
   'support',
   'negation',
+  'absence',
   'limitation',
+  'pending',
   'rank',
   'restriction',
   'total',
   'increase',
   'decrease',
+  'frequency',
   'level',
   'credential',
   'title',
@@ -35,6 +39,8 @@ export function isSynonymClass({ group }: TermClass): boolean {
 export interface LexiconEntry {
   /** One stem for each word of the term. */
   stems: string[];
+  /** The stem of the entry that a derived form inherits from. */
+  baseStem?: string;
   isNeutral: boolean;
   isGeneral: boolean;
   /** The classes that the term supports when it is in the evidence. */
@@ -58,9 +64,16 @@ export const WORD_LISTS = loadContent(
     functionWords: wordSetSchema,
     conjunctions: wordSetSchema,
     neutralWords: z.array(termListSchema),
+    placeWords: wordSetSchema,
+    nameHomographs: wordSetSchema,
     countableWords: stemSetSchema,
     usageVerbs: stemSetSchema,
     authorshipVerbs: stemSetSchema,
+    dutyWords: stemSetSchema,
+    resultVerbs: stemSetSchema,
+    indirectVerbs: stemSetSchema,
+    learnerVerbs: stemSetSchema,
+    trainingNouns: stemSetSchema,
     attainmentVerbs: stemSetSchema,
     durationWords: stemSetSchema,
     goals: stemSetSchema,
@@ -71,13 +84,16 @@ export const WORD_LISTS = loadContent(
   }),
 );
 
-const SYNONYM_FILE_NAMES = ['synonyms', 'field-synonyms', 'sector-synonyms', 'wording-variants', 'abbreviations'];
+const SYNONYM_FILE_PATHS = globSync('fact-guard/synonyms/*.yaml', { cwd: CONTENT_DIRECTORY });
 
-function loadEntries(): LexiconEntry[] {
+function loadLexicon(): { entries: LexiconEntry[]; dictionaryForms: Set<string> } {
+  const dictionaryForms = new Set<string>();
   const entries = new Map<string, LexiconEntry>();
 
   function getEntry(term: string): LexiconEntry {
-    const stems = splitTokens(term).map(({ key }) => getDictionaryStem(key));
+    const keys = splitTokens(term).map(({ key }) => key);
+    dictionaryForms.add(keys.join(' '));
+    const stems = keys.map(getDictionaryStem);
     const entry = entries.get(stems.join(' ')) ?? {
       stems,
       isNeutral: false,
@@ -101,36 +117,55 @@ function loadEntries(): LexiconEntry[] {
 
   const guardedTerms = loadContent('fact-guard/guarded-terms.yaml', z.record(guardedGroupSchema, classListSchema));
   for (const group of guardedGroupSchema.options) addClasses(group, guardedTerms[group]);
-  for (const name of SYNONYM_FILE_NAMES) addClasses('synonym', loadContent(`fact-guard/${name}.yaml`, classListSchema));
+  for (const filePath of SYNONYM_FILE_PATHS) addClasses('synonym', loadContent(filePath, classListSchema));
   for (const [terms = [], broaderTerms = []] of loadContent('fact-guard/hypernyms.yaml', classListSchema)) {
     addClass('synonym', terms, broaderTerms);
   }
   for (const term of WORD_LISTS.neutralWords.flat()) getEntry(term).isNeutral = true;
   const generalWords = loadContent('fact-guard/general-words.yaml', z.array(termListSchema));
   for (const term of generalWords.flat()) getEntry(term).isGeneral = true;
-  return [...entries.values()];
+  return { entries: [...entries.values()], dictionaryForms };
 }
 
-const ENTRIES_BY_FIRST_STEM = Map.groupBy(loadEntries(), (entry) => entry.stems[0]);
+const LEXICON = loadLexicon();
+const ENTRIES_BY_FIRST_STEM = Map.groupBy(LEXICON.entries, (entry) => entry.stems[0]);
 
-const DERIVED_FORM_PATTERN = /(ment|ion|ing|ed|[^iu]m)$/;
+export function isDictionaryForm(key: string): boolean {
+  return LEXICON.dictionaryForms.has(key);
+}
 
-/** Gives a derived form, such as `assessment` or `scheduled`, the synonyms of its verb. */
-function inheritSynonyms(form: LexiconEntry, verb: LexiconEntry): LexiconEntry {
+const DERIVED_FORM_PATTERN = /(ment|ion|ing|ed|[^iu]m|[^aisu]s)$/;
+/** A derived form can lose a guarded meaning, as `leads` and `engineered` do. */
+const INHERITED_GROUPS: TermGroup[] = ['synonym', 'staff', 'increase', 'decrease'];
+
+/** Gives a derived form, such as `assessment` or `scheduled`, the classes of its base word. */
+function inheritClasses(form: LexiconEntry, base: LexiconEntry): LexiconEntry {
+  const isInherited = ({ group }: TermClass): boolean => INHERITED_GROUPS.includes(group);
   return {
     ...form,
-    isGeneral: form.isGeneral || verb.isGeneral,
-    providedClasses: [...form.providedClasses, ...verb.providedClasses.filter(isSynonymClass)],
-    acceptedClasses: [...form.acceptedClasses, ...verb.acceptedClasses.filter(isSynonymClass)],
+    baseStem: base.stems.join(' '),
+    isNeutral: form.isNeutral || (base.isNeutral && !form.isGeneral && form.providedClasses.length === 0),
+    isGeneral: form.isGeneral || base.isGeneral,
+    providedClasses: [...form.providedClasses, ...base.providedClasses.filter(isInherited)],
+    acceptedClasses: [...form.acceptedClasses, ...base.acceptedClasses.filter(isInherited)],
   };
+}
+
+function isDerivedForm({ stems, providedClasses }: LexiconEntry, base: LexiconEntry): boolean {
+  const isVerbForm = base.stems.join().endsWith('-') && !/[^ln]-$|^.{1,4}$/.test(stems.join());
+  return stems.length === 1 && (isVerbForm || providedClasses.length === 0 || DERIVED_FORM_PATTERN.test(stems.join()));
 }
 
 /** Returns the entry that starts at word `index`: the one with most words, then the one with the longest stem. */
 export function findLexiconEntry(stemsByWord: string[][], index: number): LexiconEntry | undefined {
-  const [entry, nextEntry] = (stemsByWord[index] ?? [])
-    .flatMap((stem) => ENTRIES_BY_FIRST_STEM.get(stem) ?? [])
-    .filter((entry) => entry.stems.every((stem, offset) => stemsByWord[index + offset]?.includes(stem)))
-    .sort((first, second) => second.stems.length - first.stems.length);
-  const isDerivedForm = entry?.stems.length === 1 && DERIVED_FORM_PATTERN.test(entry.stems.join());
-  return isDerivedForm && nextEntry ? inheritSynonyms(entry, nextEntry) : entry;
+  const matches: LexiconEntry[] = [];
+  for (const firstStem of stemsByWord[index] ?? []) {
+    for (const entry of ENTRIES_BY_FIRST_STEM.get(firstStem) ?? []) {
+      if (entry.stems.every((stem, offset) => offset === 0 || stemsByWord[index + offset]?.includes(stem)))
+        matches.push(entry);
+    }
+  }
+  const [entry, base] =
+    matches.length > 1 ? matches.sort((first, second) => second.stems.length - first.stems.length) : matches;
+  return entry && base && isDerivedForm(entry, base) ? inheritClasses(entry, base) : entry;
 }

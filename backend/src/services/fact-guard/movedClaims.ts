@@ -24,7 +24,13 @@ export function hasCloserClause(topicTerms: Term[], source: EvidenceClause, othe
 }
 
 function hasOwnClaim({ terms }: Clause): boolean {
-  return terms.some((term) => term.isVerb || hasGroup(term, 'level', 'increase', 'decrease'));
+  return terms.some((term) => term.isVerb || hasGroup(term, 'increase', 'decrease'));
+}
+
+/** A frequency or a degree can cover several clauses, so only another of its kind competes with it. */
+function competesWith(claim: Term, clause: Clause): boolean {
+  const group = (['frequency', 'credential'] as const).find((name) => hasGroup(claim, name));
+  return group ? clause.terms.some((term) => hasGroup(term, group)) : hasOwnClaim(clause);
 }
 
 /** Returns true for `ran a team` when the evidence has no leading role: alone, `ran` can be routine work. */
@@ -46,10 +52,15 @@ function isDirectObject(term: Term, terms: Term[]): boolean {
   return !nextTerm || nextTerm.isVerb || nextTerm.start > term.end + 1;
 }
 
-/** Returns true for `achieved the targets` when the evidence only tracked them. */
+function statesAttainment({ concepts, figures }: EvidenceClause): boolean {
+  const isPartial = figures.some(({ unit, value, role }) => unit === 'percent' && value < 100 && value >= 50 && !role);
+  return !WORD_LISTS.attainmentVerbs.isDisjointFrom(concepts) && !isPartial;
+}
+
+/** Returns true for `achieved the targets` when the evidence only tracked them, or reached 90% of them. */
 function claimsGoal(claim: Term, { terms, figures }: Clause, evidence: Evidence): boolean {
   if (!claim.isVerb || figures.length > 0 || !hasStemIn(WORD_LISTS.attainmentVerbs, claim)) return false;
-  if (!WORD_LISTS.attainmentVerbs.isDisjointFrom(evidence.concepts)) return false;
+  if (evidence.clauses.some(statesAttainment)) return false;
   const index = terms.indexOf(claim);
   return terms
     .slice(Math.max(0, index - 1), index + 4)
@@ -72,25 +83,55 @@ function joinFrontedObject(text: string, clause: Clause, previous: Clause | unde
   return { ...clause, terms: [...previous.terms, ...clause.terms] };
 }
 
+function sharesFigure(source: Clause, { figures }: Clause): boolean {
+  return source.figures.some(
+    ({ value, unit }) => unit !== 'calendarYear' && figures.some((figure) => figure.value === value),
+  );
+}
+
 function isMoved(claim: Term, clause: Clause, evidence: Evidence): boolean {
-  if (!hasGroup(claim, 'leadership', 'increase', 'decrease', 'level') && !restatesDirection(claim, evidence))
+  if (
+    !hasGroup(claim, 'leadership', 'increase', 'decrease', 'frequency', 'absence', 'credential') &&
+    !restatesDirection(claim, evidence)
+  )
     return false;
   const topicTerms = selectTopicTerms(clause).filter((term) => term !== claim);
   const sources = evidence.clauses.filter(({ concepts }) => hasClassOf(concepts, claim));
-  const otherClauses = evidence.clauses.filter((other) => !hasClassOf(other.concepts, claim) && hasOwnClaim(other));
+  const otherClauses = evidence.clauses.filter(
+    (other) => !hasClassOf(other.concepts, claim) && competesWith(claim, other),
+  );
+  // A figure ties the claim to its source more closely than any noun does.
+  if (sources.some((source) => sharesFigure(source, clause))) return false;
   return sources.length > 0 && sources.every((source) => hasCloserClause(topicTerms, source, otherClauses));
 }
 
-/** Finds a leading role, a direction or a level that the evidence states about something else. */
+/** Returns true when one claim became two: `cut delays` as `cut delays, saving time`. */
+function isExtraClaim(claim: Term, { clauses }: Sentence, evidence: Evidence): boolean {
+  return (['leadership', 'increase', 'decrease'] as const)
+    .filter((group) => hasGroup(claim, group))
+    .some((group) => {
+      const statesClaim = ({ terms }: Clause): boolean => terms.some((term) => hasGroup(term, group));
+      const sources = evidence.clauses.filter(
+        (source) => statesClaim(source) || hasOwnClaim(source) || source.figures.length > 0,
+      );
+      return clauses
+        .filter(statesClaim)
+        .slice(Math.max(1, sources.length))
+        .some(({ terms, figures }) => terms.includes(claim) && (group === 'leadership' || figures.length === 0));
+    });
+}
+
+/** Finds a leading role, a direction, a frequency or a credential that the evidence states about something else. */
 export function findMovedClaims(sentence: Sentence, evidence: Evidence): InventedFact[] {
-  const clauses = sentence.clauses.map((clause, index) =>
-    joinFrontedObject(sentence.text, clause, sentence.clauses[index - 1]),
-  );
-  return clauses.flatMap((clause) =>
-    clause.terms
-      .filter((term) =>
-        [claimsStaff, claimsGoal, isMoved].some((isUnsupported) => isUnsupported(term, clause, evidence)),
-      )
-      .map((term) => ({ category: hasGroup(term, 'leadership') ? 'ownership' : 'claim', text: term.text })),
-  );
+  return sentence.clauses.flatMap((clause, index) => {
+    const fullClause = joinFrontedObject(sentence.text, clause, sentence.clauses[index - 1]);
+    const isUnsupported = (term: Term): boolean =>
+      claimsStaff(term, fullClause, evidence) ||
+      claimsGoal(term, fullClause, evidence) ||
+      isMoved(term, fullClause, evidence) ||
+      isExtraClaim(term, sentence, evidence);
+    return clause.terms
+      .filter(isUnsupported)
+      .map((term) => ({ category: hasGroup(term, 'leadership') ? 'ownership' : 'claim', text: term.text }));
+  });
 }

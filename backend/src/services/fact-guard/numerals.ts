@@ -3,6 +3,22 @@ import { matchPhrase, type PhraseMatch, type Token } from './tokens.ts';
 
 const { numerals, halves, scales, scaleAbbreviations } = NUMBER_LEXICON;
 const GROUPED_DIGITS_PATTERN = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:[.,](\d+))?$/;
+const CASE_ENDING_PATTERNS = [
+  /(l[iu]k|[dt][iu]r|yd[iu]|[dt][ae]n?|y?l[ae]|y?[aeiu])$/,
+  /n([aeiu]|d[ae]n?)$/,
+  /[iu]n([aeiu]|d[ae]n?)?$/,
+  /[aeiu]$/,
+];
+
+/** Returns `phrase` with and without a Turkish case ending. */
+export function listBaseForms(phrase: string): string[] {
+  // Without its `e`, which is a Turkish case ending, `the` would be the ordinal suffix.
+  if (phrase === 'the') return [];
+  return [
+    phrase,
+    ...CASE_ENDING_PATTERNS.map((pattern) => phrase.replace(pattern, '')).filter((form) => form.length > 1),
+  ];
+}
 
 /** Reads either language's separators: three digits after a separator are a group. Returns NaN for `1.2.2024`. */
 function parseDigits(digits: string): number {
@@ -27,8 +43,18 @@ function isJoiningAnd(tokens: Token[], index: number): boolean {
   );
 }
 
+/** Returns true for `200` in `3 bin 200` and `1 milyon 200 bin`. */
+function isLowerGroup(tokens: Token[], index: number): boolean {
+  const words = tokens.slice(index - 1, index + 2).map(({ key }) => key);
+  return /^(bin \d{3}\b|milyon \d{1,3} bin|milyar \d{1,3} milyon)/.test(words.join(' '));
+}
+
 /** Reads the number that starts at `tokens[startIndex]`, in digits, words or both: `1,5 milyon`, `yirmi beş`. */
-export function readNumber(tokens: Token[], startIndex: number): PhraseMatch<number> | undefined {
+export function readNumber(
+  tokens: Token[],
+  startIndex: number,
+  hasPrefixUnit: boolean,
+): PhraseMatch<number> | undefined {
   const firstKey = tokens[startIndex]?.key ?? '';
   const hasDigits = /^\d/.test(firstKey);
   let total = 0;
@@ -37,7 +63,9 @@ export function readNumber(tokens: Token[], startIndex: number): PhraseMatch<num
 
   while (!tokens.slice(Math.max(startIndex, index - 1), index).some(endsNumber)) {
     const isFirst = index === startIndex;
-    const numeral = hasDigits ? undefined : matchPhrase(numerals, tokens, index);
+    // Alone, an inflected numeral is more often another word: `besi`, `onda`.
+    const listForms = hasPrefixUnit ? listBaseForms : undefined;
+    const numeral = hasDigits ? undefined : matchPhrase(numerals, tokens, index, listForms);
     const half = isFirst ? undefined : matchPhrase(halves, tokens, index);
     const scale = matchPhrase(scales, tokens, index) ?? (hasDigits && matchPhrase(scaleAbbreviations, tokens, index));
     if (numeral && canAppend(group, numeral.value)) {
@@ -50,7 +78,7 @@ export function readNumber(tokens: Token[], startIndex: number): PhraseMatch<num
       group = (group || 1) * scale.value;
       if (scale.value > 100) [total, group] = [total + group, 0];
       index += scale.tokenCount;
-    } else if (tokens[index - 1]?.key === 'bin' && /^\d{3}$/.test(tokens[index]?.key ?? '') && !isFirst) {
+    } else if (!isFirst && isLowerGroup(tokens, index)) {
       group += Number(tokens[index]?.key);
       index += 1;
     } else if (!hasDigits && isJoiningAnd(tokens, index)) {

@@ -1,6 +1,6 @@
 import { detectLanguage, foldText } from '@kerteriz/shared/text';
 import { canStartQuantity, NUMBER_LEXICON } from './numberLexicon.ts';
-import { readNumber } from './numerals.ts';
+import { listBaseForms, readNumber } from './numerals.ts';
 import { matchPhrase, splitTokens, type Token } from './tokens.ts';
 
 export interface Quantity {
@@ -17,26 +17,11 @@ type QuantityMatch = Pick<Quantity, 'value' | 'unit'> & { tokenCount: number };
 
 const { percentages, multiples, ordinals, idioms, homographs, prefixUnits, units } = NUMBER_LEXICON;
 const EXPRESSION_TABLES = Object.entries({ percent: percentages, multiple: multiples, ordinal: ordinals });
-const CASE_ENDING_PATTERNS = [
-  /(l[iu]k|[dt][iu]r|[dt][ae]n?|y?l[ae]|y?[aeiu])$/,
-  /n([aeiu]|d[ae]n?)$/,
-  /[iu]n([aeiu]|d[ae]n?)?$/,
-  /[aeiu]$/,
-];
 /** Numerals that are more often another word when they stand alone with no unit. */
 const AMBIGUOUS_NUMERAL_PATTERN = /^(bir|bire|one|ona|ondan|yuze)$/;
 const TURKISH_TEN_PATTERN = /yuzde on\b|\bon (bir|iki|uc|dort|bes|alti|yedi|sekiz|dokuz|bin|milyon|ay|gun|yil)\b/;
 const TURKISH_ORDINAL_PATTERN = /^\d{1,2}\. ?\p{Ll}/u;
 const CALENDAR_YEAR_PATTERN = /^(19[5-9]|20[0-4])\d$/;
-
-function listUnitForms(phrase: string): string[] {
-  // Without its `e`, which is a Turkish case ending, `the` would be the ordinal suffix.
-  if (phrase === 'the') return [];
-  return [
-    phrase,
-    ...CASE_ENDING_PATTERNS.map((pattern) => phrase.replace(pattern, '')).filter((form) => form.length > 1),
-  ];
-}
 
 function readExpression(tokens: Token[], index: number): QuantityMatch | undefined {
   for (const [unit, table] of EXPRESSION_TABLES) {
@@ -48,13 +33,13 @@ function readExpression(tokens: Token[], index: number): QuantityMatch | undefin
 
 function readNumberWithUnit(tokens: Token[], index: number): QuantityMatch | undefined {
   const prefix = matchPhrase(prefixUnits, tokens, index);
-  const number = readNumber(tokens, index + (prefix?.tokenCount ?? 0));
+  const number = readNumber(tokens, index + (prefix?.tokenCount ?? 0), prefix !== undefined);
   if (!number) return undefined;
 
   const unitIndex = index + number.tokenCount;
   const unit =
     prefix ??
-    (matchPhrase(idioms, tokens, unitIndex) ? undefined : matchPhrase(units, tokens, unitIndex, listUnitForms));
+    (matchPhrase(idioms, tokens, unitIndex) ? undefined : matchPhrase(units, tokens, unitIndex, listBaseForms));
   const tokenCount = number.tokenCount + (unit?.tokenCount ?? 0);
   const firstKey = tokens[index]?.key ?? '';
   if (tokenCount === 1 && AMBIGUOUS_NUMERAL_PATTERN.test(firstKey)) return undefined;
@@ -82,10 +67,10 @@ function usesOnAsPreposition(text: string): boolean {
 }
 
 /** Splits the tokens of `text` at punctuation, and drops the words that only resemble a numeral. */
-function splitTokenRuns(text: string): Token[][] {
+function splitTokenRuns(text: string, tokens: Token[]): Token[][] {
   const nonNumerals = usesOnAsPreposition(text) ? ['on'] : homographs;
   const runs: Token[][] = [];
-  for (const token of splitTokens(text)) {
+  for (const token of tokens) {
     if (nonNumerals.includes(text.slice(token.start, token.end).toLowerCase())) continue;
     const run = runs.at(-1);
     const previous = run?.at(-1);
@@ -108,8 +93,8 @@ function findRunQuantities(text: string, tokens: Token[]): Quantity[] {
     const start = tokens[index]?.start ?? 0;
     index += (idiom ?? match)?.tokenCount ?? 1;
     const end = tokens[index - 1]?.end ?? start;
-    // Digits that run into letters are part of a name, such as `S/4HANA` or `3PL`.
-    if (match && !/\p{L}/u.test(text.charAt(end))) {
+    // Digits that run into letters are part of a name, such as `S/4HANA` or `3PL`, except in `%20ye`.
+    if (match && (match.unit === 'percent' || !/\p{L}/u.test(text.charAt(end)))) {
       const isOrdinal = match.unit === 'count' && TURKISH_ORDINAL_PATTERN.test(text.slice(start, end + 3));
       quantities.push({
         value: match.value,
@@ -123,7 +108,13 @@ function findRunQuantities(text: string, tokens: Token[]): Quantity[] {
   return quantities;
 }
 
+/** Like `findQuantities`, for a text that is already split into `tokens`. */
+export function readQuantities(text: string, tokens: Token[]): Quantity[] {
+  if (!tokens.some(({ key }) => canStartQuantity(key))) return [];
+  return splitTokenRuns(text, tokens).flatMap((run) => findRunQuantities(text, run));
+}
+
 /** Finds the numbers in Turkish or English text, in digits or words: `%20`, `yüzde yirmi`, `₺1,5 milyon`, `doubled`. */
 export function findQuantities(text: string): Quantity[] {
-  return splitTokenRuns(text).flatMap((tokens) => findRunQuantities(text, tokens));
+  return readQuantities(text, splitTokens(text));
 }

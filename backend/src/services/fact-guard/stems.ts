@@ -1,66 +1,110 @@
+import { z } from 'zod';
+import { loadContent } from '../../loadContent.ts';
+import { termListSchema } from '../cv-studio/wording/lexicon.ts';
+
 const MAX_WORD_LENGTH = 32;
 const MIN_STEM_LENGTH = 2;
 const MIN_ENGLISH_STEM_LENGTH = 3;
+const MAX_CACHE_SIZE = 20_000;
 
 // Turkish suffix chains in folded spelling. They omit negation (-me, -siz) and agents (-ci), which change the fact.
-const CASE = '([yn]?[aeiu]|n?[dt][ae](n|ki)?|n?[iu]n|y?l[ae])?';
-const NOUN = `(l[ae]r)?([iu]?m([iu]z)?|s?[iu])?${CASE}(y?[dt][iu][mr]|y[dt][iu]|y?[iu]m)?`;
+const AFTER_VOWEL = '(?<=[aeiou])';
+const POSSESSIVE = `(([iu]|${AFTER_VOWEL})m([iu]z)?|(${AFTER_VOWEL}s)?[iu])?`;
+const CASE = `((${AFTER_VOWEL}[yn])?([aeiu]|[dt][ae](n|ki)?|[iu]n|l[ae])|(?<=l[ae]r)c[ae]|(?<=[iu])nc[ae])?`;
+const COPULA = '(y?[dt][iu][mr]|y[dt][iu]k?|y?[iu]m|y?ken)?';
+const NOUN = `(l[ae]r)?${POSSESSIVE}${CASE}${COPULA}`;
 const FINITE =
-  '[dt][iu][mk]?|[iu]?yor(um|uz|dum?)?|m[iu]s(t[iu][mr]?|[iu]m)?|m[ae]kt[ae](yim|dir)?|[aeiu]?r([iu]m|ken)';
-const NON_FINITE = `y?[ae]r[ae]k|y?[iu]p|m[ae]k|y?[iu]nc[ae]|(y?[ae]n|y?[ae]c[ae][kg]|m[ae]|[dt][iu][kg]|[iu][ms])${NOUN}`;
-const VERB = `([iu]l|[iu]?n([iu]l)?)?(y?[ae]bil)?(${FINITE}|${NON_FINITE})`;
+  '[dt][iu][mk]?|[iu]?yor(um|uz|du[mk]?)?|m[iu]s(t[iu][mr]?|[iu]m)?|m[ae]kt[ae](yi[mz]|dir|ydim?)?|(?<=[ln])[iu]r|[aeiu]?r([iu]m|d[iu]m|ken)';
+const NON_FINITE = `y?[ae]r[ae]k|y?[iu]p|m[ae]k(l[ae]|t[ae]n)?|y?[iu]nc[ae]|(y?[ae]n|y?[ae]c[ae][kg]|m[ae]|[dt][iu][kg]|y?[iu][ms])${NOUN}`;
+const VERB = `([iu]l|([iu]|${AFTER_VOWEL})n([iu]l)?)?(y?[ae]bil)?(${FINITE}|${NON_FINITE})`;
 
 const NOUN_SUFFIX_PATTERN = new RegExp(
-  `^((l[iu][kg]?|l[iu]l[iu][kg]|s[ae]l|c[iu]l[iu][kg])?${NOUN}|l[ae](nd[iu]r|st[iu]r|s)?${VERB})$`,
+  `((l[iu][kg]?|l[iu]l[iu][kg]|s[ae]l|c[iu]l[iu][kg])?${NOUN}|l[ae](nd[iu]r|st[iu]r|s)?${VERB}|l[iu]yor(um|uz)?)$`,
+  'y',
 );
-const VERB_SUFFIX_PATTERN = new RegExp(`^${VERB}$`);
-const ENGLISH_SUFFIX_PATTERN = /^(e?s|ed|ie[sd]|ings?|ly|al(ly)?|ments?|(at)?ions?|[ae]nce|ity|ive|ness|ship)$/;
+const VERB_SUFFIX_PATTERN = new RegExp(`${VERB}$`, 'y');
+const ENGLISH_SUFFIX_PATTERN =
+  /(e?s|ed|(?<=ee)d|ie[sd]|ings?|i?ly|ments?|ations?|(?<=.{4})(al(ly|s)?|(at)?ion(s|al)?|[ae]nce|it(y|ies)|ive|ness|ships?))$/y;
 const CONSONANT_ALTERNATIONS: Record<string, string> = { g: 'k', b: 'p', d: 't' };
 
-/** Removes British spellings and the changes that a suffix causes: `plann-ed`, `manag-ing`, `hazırl-ıyor`. */
+const BASE_FORMS = loadContent(
+  'fact-guard/irregular-forms.yaml',
+  z
+    .record(z.string(), termListSchema)
+    .transform(
+      (formsByBase) =>
+        new Map(Object.entries(formsByBase).flatMap(([base, forms]) => forms.map((form) => [form, base]))),
+    ),
+);
+
+const stemsByKey = new Map<string, string[]>();
+
+/** Removes British spellings and the changes that a suffix causes: `plann-ed`, `manag-ing`. */
 function normalizeStem(stem: string): string {
   return stem
     .replace(/(?<=..[iy])z(?=(er?)?$|ation)/, 's')
     .replace(/(?<=...o)ur$/, 'r')
     .replace(/(?<=..[bt])re$/, 'er')
-    .replace(/(?<=...)[aey]$/, '')
-    .replace(/(?<=..)(.)\1$/, '$1');
+    .replace(/(?<=...)e$|(?<=..[^aeiou])y$/, '')
+    .replace(/(?<=.[aeiou])([^aiu])\1$/, '$1');
 }
 
-/** Undoes Turkish consonant softening: `ekib` in `ekibi` is `ekip`. */
-function hardenStem(stem: string): string {
-  return stem.replace(/[gbd]$/, (consonant) => CONSONANT_ALTERNATIONS[consonant] ?? consonant);
+/** Ends the stem in `-`, without the vowel that `-ıyor` replaces: `hazırl-ıyor`. */
+function markVerbStem(stem: string): string {
+  return `${stem.replace(/(?<=...)a$/, '')}-`;
+}
+
+/** Returns `stem` and its forms before Turkish sound changes: `ekib-i` is `ekip`, `devr-i` is `devir`. */
+function listTurkishRoots(stem: string, suffix: string): string[] {
+  if (!/^[aeiu]/.test(suffix)) return [normalizeStem(stem)];
+  const hardStem = stem.replace(/[gbd]$/, (consonant) => CONSONANT_ALTERNATIONS[consonant] ?? consonant);
+  const fullStem = hardStem.replace(/(?<=[aei][^aeiou])(?=[^aeiou]$)/, 'i');
+  return [stem, hardStem, fullStem].map(normalizeStem);
+}
+
+function hasSuffixAt(pattern: RegExp, key: string, offset: number): boolean {
+  pattern.lastIndex = offset;
+  return pattern.test(key);
+}
+
+function listStemsOfLength(key: string, length: number): string[] {
+  const stem = key.slice(0, length);
+  const suffix = key.slice(length);
+  const stems: string[] = [];
+  // `taşıdım`, `okudum` and `açtım` are past tenses, not forms of `taşıt`, `okutmak` and `act`. `analistim` is a noun.
+  if (/(d|[cfhkps]t)$/.test(stem) && !stem.endsWith('ist') && /^[iu]m$/.test(suffix)) return stems;
+  if (hasSuffixAt(VERB_SUFFIX_PATTERN, key, length)) {
+    stems.push(...listTurkishRoots(stem, suffix).map(markVerbStem));
+  }
+  if (hasSuffixAt(NOUN_SUFFIX_PATTERN, key, length)) {
+    stems.push(...listTurkishRoots(stem, suffix));
+    // A plural or a possessive hides the ending of a compound: `gösterge panel-leri` is `gösterge paneli`.
+    if (/^(l[ae]ri|[iu]?m)/.test(suffix)) stems.push(`${stem}i`, `${stem}u`, `${stem}si`);
+  }
+  if (hasSuffixAt(ENGLISH_SUFFIX_PATTERN, key, length)) {
+    // A shorter English stem has lost its final e: `us-ing`.
+    stems.push(length < MIN_ENGLISH_STEM_LENGTH && suffix !== 's' ? `${stem}e` : normalizeStem(stem));
+  }
+  return stems;
+}
+
+function computeStems(key: string): string[] {
+  const stems = [normalizeStem(key)];
+  for (let length = key.length - 1; length >= MIN_STEM_LENGTH; length--) stems.push(...listStemsOfLength(key, length));
+  if (/^re.{4,}(ed|ing)$/.test(key)) stems.push(normalizeStem(key.replace(/^re|(ed|ing)$/g, '')));
+  return [...new Set([...stems, normalizeStem(BASE_FORMS.get(key) ?? key)])];
 }
 
 /** Returns the stem of a dictionary form. The stem of a Turkish infinitive ends in `-`. */
 export function getDictionaryStem(key: string): string {
-  return /..m[ae]k$/.test(key) ? `${normalizeStem(key.slice(0, -3))}-` : normalizeStem(key);
+  return /..m[ae]k$/.test(key) ? markVerbStem(normalizeStem(key.slice(0, -3))) : normalizeStem(key);
 }
 
 /** Returns every stem that the folded word `key` can have in Turkish or English, longest first. */
 export function listStems(key: string): string[] {
-  const stems = new Set([normalizeStem(key)]);
-  if (key.length > MAX_WORD_LENGTH) return [...stems];
-
-  for (let length = key.length - 1; length >= MIN_STEM_LENGTH; length--) {
-    const stem = key.slice(0, length);
-    const suffix = key.slice(length);
-    if (VERB_SUFFIX_PATTERN.test(suffix))
-      stems.add(`${normalizeStem(stem)}-`).add(`${normalizeStem(hardenStem(stem))}-`);
-    // `taşıdım` and `oldum` are past tenses, not forms of `taşıt` and `old`.
-    const splitsPastTense = stem.endsWith('d') && /^[iu]m$/.test(suffix);
-    if (NOUN_SUFFIX_PATTERN.test(suffix) && !splitsPastTense) {
-      stems.add(normalizeStem(stem)).add(normalizeStem(hardenStem(stem)));
-      // The plural of a compound hides its ending: `gösterge panel-leri` is `gösterge paneli`.
-      if (/^l[ae]ri/.test(suffix)) for (const ending of ['i', 'u', 'si']) stems.add(stem + ending);
-      // Some nouns drop a vowel before a suffix: `devr-i` is `devir`.
-      if (/^[iu]/.test(suffix) && /[^aeiou]{2}$/.test(stem))
-        stems.add(hardenStem(stem.replace(/.$/, `${suffix.charAt(0)}$&`)));
-    }
-    // A shorter English stem has lost its final e: `us-ing`.
-    if (ENGLISH_SUFFIX_PATTERN.test(suffix))
-      stems.add(length < MIN_ENGLISH_STEM_LENGTH && suffix !== 's' ? `${stem}e` : normalizeStem(stem));
-  }
-  if (/^re.{4,}(ed|ing)$/.test(key)) stems.add(normalizeStem(key.replace(/^re|(ed|ing)$/g, '')));
-  return [...stems];
+  if (key.length > MAX_WORD_LENGTH) return [key];
+  if (stemsByKey.size >= MAX_CACHE_SIZE) stemsByKey.clear();
+  const stems = stemsByKey.get(key) ?? computeStems(key);
+  stemsByKey.set(key, stems);
+  return stems;
 }

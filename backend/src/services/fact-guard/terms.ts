@@ -1,44 +1,72 @@
-import { findLexiconEntry, WORD_LISTS, type LexiconEntry, type TermClass, type TermGroup } from './lexicon.ts';
+import type { Language } from '@kerteriz/shared/locale';
+import { foldText } from '@kerteriz/shared/text';
+import {
+  findLexiconEntry,
+  isDictionaryForm,
+  WORD_LISTS,
+  type LexiconEntry,
+  type TermClass,
+  type TermGroup,
+} from './lexicon.ts';
 import { listStems } from './stems.ts';
+import { normalizeTokens } from './tokenNormalization.ts';
 import type { Token } from './tokens.ts';
 
 /** A content word, or a phrase that the lexicon lists. `stems` holds the possible stems of all its words. */
-export interface Term extends LexiconEntry {
+export interface Term extends Omit<LexiconEntry, 'baseStem'> {
   text: string;
+  /** The folded words, with the last one's apostrophe suffix: `power bi'da`. */
+  key: string;
+  /** The folded text since the previous content word: function words, numbers and punctuation. */
+  separator: string;
   start: number;
   end: number;
   stemsByWord: string[][];
+  /** A finite verb, or a Turkish converb. */
   isVerb: boolean;
-  /** A Turkish verb of manner, such as `yazarak`, which adds no action of its own. */
-  isMannerVerb: boolean;
+  /** True when the lexicon lists the term as written, so its ending is not a suffix: `fatura`, `kalite`. */
+  isDictionaryForm: boolean;
 }
 
+const MIN_UNLISTED_STEM_LENGTH = 4;
 const MAX_SEPARATOR_LENGTH = 2;
-const FINITE_VERB_PATTERN = /..(ed|d[iu][mk]?|yorum|[ae]r[ae]k|[iu]p)$|.[cfhkpst]t[iu]m?$/;
-const SUPERVISION_NOUN_PATTERN = /^(supervision|guidance|direction|leadership|oversight)$/;
-const NEGATIVE_SUFFIX_PATTERN = /(?<=...)s[iu]z$|(?<=..m[ae])(d[iu][mk]?|y[ae]n|m[iu]s)$|(?<=..)m([iu]yor(um)?)$/;
-
-/** Splits a negated word into its root and a negation word: `hatasız`, `kullanmadım`, `didn't`. */
-function splitNegation(token: Token): Token[] {
-  const negation = { ...token, key: 'not' };
-  if (token.suffix === 't') return [negation];
-  const root = token.key.replace(NEGATIVE_SUFFIX_PATTERN, '$2');
-  return root === token.key ? [token] : [{ ...token, key: root }, negation];
-}
-
-/** Rewrites `a nurse's supervision` and `CFO-led` as `under supervision`, which gives the user no leading role. */
-function normalizeSupervision(text: string, token: Token, previous: Token | undefined): Token[] {
-  const isPossessed = previous?.suffix === 's' && SUPERVISION_NOUN_PATTERN.test(token.key);
-  const isCompound = token.key === 'led' && text[token.start - 1] === '-' && previous && previous.key !== 'co';
-  return isPossessed || isCompound ? ['under', 'supervision'].map((key) => ({ ...token, key })) : [token];
-}
+const FINITE_VERB_PATTERN = /..(ed|d[iu][mk]|yor(um|uz)|m[ae]kt[ae]yim|m[iu]st[iu]r|[ae]r[ae]k)$|.[cfhkpst]t[iu]m$/;
+/** Nouns have these endings too: `kodu`, `analisti`, `takip`. */
+const AMBIGUOUS_VERB_PATTERN = /..(d[iu]|[iu]p)$|.[cfhkpst]t[iu]$/;
+const PLURAL_PATTERN = /[^aisu']s$|..l[ae]r([aeiu]|d[ae]|l[ae]|$)/;
+const AGENT_SUFFIX_PATTERN = /(?<=.{4})([eo]rs?|c[iu](l[ae]r\w*|s[iu]\w*|y[iu]m)?)$/;
 
 export function isFunctionWord(key: string): boolean {
   return WORD_LISTS.functionWords.has(key) || WORD_LISTS.conjunctions.has(key) || key === '+';
 }
 
-function isFiniteVerb({ key }: Token): boolean {
-  return WORD_LISTS.irregularVerbs.has(key) || (FINITE_VERB_PATTERN.test(key) && !WORD_LISTS.nonVerbs.has(key));
+function isTitleEntry(entry: LexiconEntry | undefined): boolean {
+  return entry?.providedClasses.some(({ group }) => group === 'title') ?? false;
+}
+
+/** An occupation supports its activity, and not the reverse: `welder` supports `welding`. */
+function listActivityStems(key: string, entry: LexiconEntry | undefined): string[] {
+  const activity = !entry || isTitleEntry(entry) ? key.replace(AGENT_SUFFIX_PATTERN, '') : key;
+  return activity === key ? [] : listStems(activity).slice(0, 1);
+}
+
+function isFiniteVerb({ key }: Token, entry: LexiconEntry | undefined, language: Language): boolean {
+  if (WORD_LISTS.nonVerbs.has(key) || isTitleEntry(entry)) return false;
+  const canBeTurkishVerb = language === 'tr' && (!entry || entry.stems.some((stem) => stem.endsWith('-')));
+  return (
+    WORD_LISTS.irregularVerbs.has(key) ||
+    FINITE_VERB_PATTERN.test(key) ||
+    (canBeTurkishVerb && AMBIGUOUS_VERB_PATTERN.test(key))
+  );
+}
+
+/** Returns false for a Turkish verb of manner, such as `yazarak`, which adds no action of its own. */
+export function isMainVerb({ isVerb, key }: Term): boolean {
+  return isVerb && !/[ae]r[ae]k$/.test(key);
+}
+
+export function isPlural({ key, isDictionaryForm, isVerb }: Term): boolean {
+  return !isVerb && !isDictionaryForm && PLURAL_PATTERN.test(key);
 }
 
 export function hasGroup(term: Term, ...groups: TermGroup[]): boolean {
@@ -53,6 +81,24 @@ export function isAdjacent(first: Term, second: Term): boolean {
   return second.start >= first.end && second.start - first.end <= MAX_SEPARATOR_LENGTH;
 }
 
+/** Returns true for a term that shares the credit, such as `helped` or `together`. */
+export function isModestTerm(term: Term): boolean {
+  return term.acceptedClasses.some(({ group }) => group === 'support');
+}
+
+/** A short stem that the lexicon did not choose is usually a coincidence: `hat` in `hata`, `tea` in `team`. */
+function removeShortStems(stems: string[], entry: LexiconEntry | undefined): string[] {
+  const minLength = entry?.stems.length === 1 ? MIN_UNLISTED_STEM_LENGTH : MIN_UNLISTED_STEM_LENGTH - 1;
+  return stems.filter(
+    (stem, index) => index === 0 || stem.length >= minLength || stem === entry?.baseStem || entry?.stems.includes(stem),
+  );
+}
+
+/** A function word has one stem. So has a country, whose `-ya` is no dative: `Almanya'da`. */
+function listTokenStems({ key, suffix }: Token): string[] {
+  return isFunctionWord(key) || (key.endsWith('ya') && suffix) ? listStems(key).slice(0, 1) : listStems(key);
+}
+
 /** A phrase also supports the synonyms of its words: `quality control` supports `check`. */
 function listProvidedClasses(entry: LexiconEntry | undefined, stemsByWord: string[][]): TermClass[] {
   const classes = entry?.providedClasses ?? [];
@@ -62,35 +108,35 @@ function listProvidedClasses(entry: LexiconEntry | undefined, stemsByWord: strin
 }
 
 /** Returns the terms that `textTokens`, a subset of the tokens of `text`, contain. */
-export function findTerms(text: string, textTokens: Token[]): Term[] {
-  const tokens = textTokens
-    .flatMap((token, index) => normalizeSupervision(text, token, textTokens[index - 1]))
-    .flatMap(splitNegation);
-  const stemsByToken = tokens.map(({ key }) => listStems(key).slice(0, isFunctionWord(key) ? 1 : undefined));
+export function findTerms(text: string, textTokens: Token[], language: Language): Term[] {
+  const tokens = normalizeTokens(text, textTokens, language);
+  const stemsByToken = tokens.map(listTokenStems);
   const terms: Term[] = [];
   let nextIndex = 0;
-  for (const [index, { key, start }] of tokens.entries()) {
+  for (const [index, token] of tokens.entries()) {
     if (index < nextIndex) continue;
     const entry = findLexiconEntry(stemsByToken, index);
-    if (!entry && isFunctionWord(key)) continue;
+    if (!entry && isFunctionWord(token.key)) continue;
 
     nextIndex = index + (entry?.stems.length ?? 1);
     const words = tokens.slice(index, nextIndex);
-    const stemsByWord = stemsByToken.slice(index, nextIndex);
-    const end = words.at(-1)?.end ?? start;
+    const stemsByWord = stemsByToken.slice(index, nextIndex).map((stems) => removeShortStems(stems, entry));
+    const lastWord = words.at(-1) ?? token;
+    const key = words.map((word) => word.key).join(' ');
     terms.push({
-      text: text.slice(start, end),
-      start,
-      end,
+      text: text.slice(token.start, lastWord.end),
+      key: lastWord.suffix ? `${key}'${lastWord.suffix}` : key,
+      separator: foldText(text.slice(terms.findLast((term) => !isFunctionWord(term.key))?.end, token.start)),
+      start: token.start,
+      end: lastWord.end,
       stemsByWord,
-      stems: stemsByWord.flat(),
-      // `analisti` has the ending of a past tense, and `led by` names someone else's action.
+      stems: listActivityStems(key, entry).concat(...stemsByWord),
+      // `led by` names someone else's action.
       isVerb:
-        words.some(isFiniteVerb) &&
-        words.at(-1)?.key !== 'by' &&
-        !entry?.providedClasses.some(({ group }) => group === 'title'),
-      isMannerVerb: words.some((word) => /[ae]r[ae]k$/.test(word.key)),
-      isNeutral: Boolean(entry?.isNeutral) || (words.length === 1 && isFunctionWord(key)),
+        lastWord.key !== 'by' &&
+        isFiniteVerb(entry?.stems.at(-1)?.endsWith('-') || language === 'tr' ? lastWord : token, entry, language),
+      isDictionaryForm: !lastWord.suffix && isDictionaryForm(key),
+      isNeutral: Boolean(entry?.isNeutral) || isFunctionWord(key),
       isGeneral: Boolean(entry?.isGeneral),
       providedClasses: listProvidedClasses(entry, stemsByWord),
       acceptedClasses: entry?.acceptedClasses ?? [],

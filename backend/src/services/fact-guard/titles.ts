@@ -1,7 +1,7 @@
 import { foldText } from '@kerteriz/shared/text';
 import type { Sentence } from './clauses.ts';
 import { collectConcepts, hasClassOf, hasConceptOf, type Evidence } from './evidence.ts';
-import { isSynonymClass } from './lexicon.ts';
+import { findLexiconEntry, isSynonymClass } from './lexicon.ts';
 import { hasGroup, type Term } from './terms.ts';
 
 const MAX_TITLE_TERM_COUNT = 4;
@@ -9,17 +9,24 @@ const MAX_TITLE_LENGTH = 40;
 const OWN_TITLE_PREFIX_PATTERN = /\b(as|am|was|became|promoted to)( (?!(?:for|to|with|by) )[a-z&]+){1,4}$/;
 const OWN_TITLE_SUFFIX_PATTERN =
   /^([a-z&]+ ){1,3}(olarak|sifatiyla|unvaniyla|rolu|pozisyonu|gorevi)|^([a-z]+ ){0,2}[a-z]+[iu]y[iu]m\b/;
+/** A plural or a Turkish case ending, except on the name of a post: `uzmanlığa`. */
+const INFLECTED_TITLE_PATTERN = /(?<!l[iu]g\w*)([^s']s|[iu]n|[ae]|l[ae]ri?|[dt][ae]n)$/;
+/** `mentorluk` in `mentorluk yaptım` gives the user the title `mentor`. */
+const POST_NAME_PATTERN = /l[iu](k|g[iu])$/;
 const TURKISH_ADVERB_PATTERN = /([ae]l|[iu]k|if|l[iu]|ari|[kmv]i) olarak/;
 const OTHER_TITLE_PREFIX_PATTERN = /\b(for|to|with|by|under|alongside)( [a-z&]+){1,5}$|\b\d{1,3}[ -][a-z]+$/;
-const OTHER_TITLE_SUFFIX_PATTERN = /^[a-z]+((ler|lar|[iu]n)[ae]|y?l[ae]| ile| icin| gozetimi[a-z]*| tarafindan)\b/;
+const OTHER_TITLE_SUFFIX_PATTERN = /^[a-z]+ (ile|icin|gozetimi[a-z]*|tarafindan)\b/;
 
 /** Returns true when the sentence gives the title to the user, and not to someone the user worked with. */
-function isOwnTitle({ text, terms }: Sentence, title: Term): boolean {
+function isOwnTitle({ text, terms, actions }: Sentence, title: Term): boolean {
+  if (!title.isDictionaryForm && INFLECTED_TITLE_PATTERN.test(title.key)) return false;
   const before = foldText(text.slice(Math.max(0, title.start - MAX_TITLE_LENGTH), title.end));
   const after = foldText(text.slice(title.start, title.end + MAX_TITLE_LENGTH));
   if (OWN_TITLE_PREFIX_PATTERN.test(before) || OWN_TITLE_SUFFIX_PATTERN.test(after)) return true;
   const isObject = OTHER_TITLE_PREFIX_PATTERN.test(before) || OTHER_TITLE_SUFFIX_PATTERN.test(after);
-  return !isObject && !terms.some((term) => term.isVerb);
+  // `Accountant who prepared the budget` starts with an action that has no verb.
+  const opensSentence = !actions[0]?.verb && actions[0]?.objectTerms.includes(title) === true;
+  return !isObject && (opensSentence || !terms.some((term) => term.isVerb));
 }
 
 /** Returns true for `as lead` when the evidence has a line with no verb, such as `Lead Animator`, that starts with the word. */
@@ -35,11 +42,22 @@ export function isInTitleLine(title: Term, evidence: Evidence): boolean {
 
 /** Returns true for a noun outside the list of titles that the sentence uses as one: `as a surveyor`. */
 function isUnlistedTitle({ text, terms }: Sentence, term: Term): boolean {
-  if (term.isNeutral || term.isGeneral || !term.providedClasses.every(isSynonymClass)) return false;
+  const lastWord = findLexiconEntry(term.stemsByWord.slice(-1), 0);
+  if (
+    lastWord?.isNeutral ||
+    term.isNeutral ||
+    term.isGeneral ||
+    term.isVerb ||
+    !term.providedClasses.every(isSynonymClass)
+  )
+    return false;
   const isAfterArticle = /\bas an?\s+$/i.test(text.slice(Math.max(0, term.start - 7), term.start));
-  const after = foldText(text.slice(term.end - 3, term.end + 8));
+  const after = foldText(text.slice(term.end - 3, term.end + 10));
   const endsPhrase = !terms.some(({ start }) => start === term.end + 1);
-  return (isAfterArticle && endsPhrase) || (/ olarak/.test(after) && !TURKISH_ADVERB_PATTERN.test(after));
+  return (
+    (isAfterArticle && endsPhrase) ||
+    (/ (olarak|sifatiyla|unvaniyla)/.test(after) && !TURKISH_ADVERB_PATTERN.test(after))
+  );
 }
 
 /** Returns true when the sentence gives the user a title that the evidence gives to no one, or to someone else. */
@@ -48,7 +66,10 @@ export function isBorrowedTitle(sentence: Sentence, title: Term, evidence: Evide
   if (!isListed && !isUnlistedTitle(sentence, title)) return false;
   const isSameTitle = (term: Term): boolean => (isListed ? hasClassOf : hasConceptOf)(collectConcepts([term]), title);
   const isHeld = evidence.clauses.some((clause) =>
-    clause.terms.some((term) => isSameTitle(term) && (term.isVerb || isOwnTitle(clause.sentence, term))),
+    clause.terms.some(
+      (term) =>
+        isSameTitle(term) && (term.isVerb || POST_NAME_PATTERN.test(term.key) || isOwnTitle(clause.sentence, term)),
+    ),
   );
   return !isHeld && isOwnTitle(sentence, title);
 }

@@ -17,7 +17,7 @@ export interface PhraseMatch<Value> {
 /** Maps the space-separated keys of a phrase to its value. */
 export type PhraseTable<Value> = Map<string, Value>;
 
-const MAX_PHRASE_TOKEN_COUNT = 3;
+const MAX_PHRASE_TOKEN_COUNT = 4;
 /** Abbreviations that would otherwise fold into a pronoun or the level `orta`. */
 const KEYS_BY_ABBREVIATION = new Map([
   ['US', 'usa'],

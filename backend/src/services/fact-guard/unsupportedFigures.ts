@@ -1,8 +1,18 @@
 import { foldText } from '@kerteriz/shared/text';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  millisecondsInSecond,
+  millisecondsInWeek,
+} from 'date-fns/constants';
 import type { Clause, Sentence } from './clauses.ts';
+import { countsSameThing } from './countedNouns.ts';
 import {
   collectConcepts,
+  hasClassOf,
   hasConceptOf,
+  hasStemsOf,
   selectTopicTerms,
   type Evidence,
   type EvidenceClause,
@@ -13,27 +23,19 @@ import { WORD_LISTS } from './lexicon.ts';
 import { hasCloserClause } from './movedClaims.ts';
 import { hasGroup, hasStemIn, type Term } from './terms.ts';
 
+const AMOUNT_TOLERANCE = 1e-6;
 const UNIT_CONVERSIONS: Record<string, [factor: number, baseUnit: string]> = {
+  decade: [120, 'month'],
   year: [12, 'month'],
   quarter: [3, 'month'],
-  week: [7, 'day'],
-  hour: [60, 'minute'],
+  week: [millisecondsInWeek, 'millisecond'],
+  day: [millisecondsInDay, 'millisecond'],
+  hour: [millisecondsInHour, 'millisecond'],
+  minute: [millisecondsInMinute, 'millisecond'],
+  second: [millisecondsInSecond, 'millisecond'],
+  point: [1, 'count'],
   tonne: [1000, 'kilogram'],
 };
-
-/** Returns true for `four schools` from `four school classes`. The English plural marks what is counted. */
-function countsOtherNoun(figure: Figure, source: Figure, sourceVerbs: Term[]): boolean {
-  const [head, sourceHead] = [figure, source].map(({ countedTerms }) =>
-    countedTerms.findLast(({ text }) => /[^s]s$/i.test(text)),
-  );
-  if (!head || !sourceHead) return false;
-  return !supportsAnyTerm([sourceHead, ...sourceVerbs], [head]) && !supportsAnyTerm([head], [sourceHead]);
-}
-
-/** Returns true for `8 teams` and `8 ekip`, and false for `8 üyeli ekip`. */
-function countsTeams({ countedTerms }: Figure): boolean {
-  return /\bteams\b|(?<!l[iu] )\b(eki[pb]|takim)\w*$/.test(foldText(countedTerms.map(({ text }) => text).join(' ')));
-}
 
 /** A lone `one` or `bir` is not parsed as a quantity, and still supports the digit. */
 function restatesOne({ value, countedTerms }: Figure, { sentence }: EvidenceClause): boolean {
@@ -44,27 +46,16 @@ function restatesOne({ value, countedTerms }: Figure, { sentence }: EvidenceClau
   );
 }
 
-function supportsAnyTerm(sourceTerms: Term[], terms: Term[]): boolean {
-  const concepts = collectConcepts(sourceTerms);
-  return terms.some((term) => hasConceptOf(concepts, term) || term.stems.some((stem) => concepts.has(stem)));
-}
-
-function countsSameThing(figure: Figure, source: Figure, sourceVerbs: Term[]): boolean {
-  if (figure.countedTerms.length === 0 || source.countedTerms.length === 0) return true;
-  if (countsOtherNoun(figure, source, sourceVerbs) || (countsTeams(figure) && !countsTeams(source))) return false;
+function hasSameAmount(first: Figure, second: Figure): boolean {
+  const [firstFactor, firstUnit] = UNIT_CONVERSIONS[first.unit] ?? [1, first.unit];
+  const [secondFactor, secondUnit] = UNIT_CONVERSIONS[second.unit] ?? [1, second.unit];
   return (
-    supportsAnyTerm(source.countedTerms, figure.countedTerms) ||
-    supportsAnyTerm(figure.countedTerms, source.countedTerms)
+    firstUnit === secondUnit && Math.abs(first.value * firstFactor - second.value * secondFactor) < AMOUNT_TOLERANCE
   );
 }
 
-function formatAmount({ value, unit }: Figure): string {
-  const [factor, baseUnit] = UNIT_CONVERSIONS[unit] ?? [1, unit];
-  return `${value * factor} ${baseUnit}`;
-}
-
 function statesSameFigure(figure: Figure, source: Figure, { terms }: Clause): boolean {
-  if (formatAmount(figure) !== formatAmount(source)) return false;
+  if (!hasSameAmount(figure, source)) return false;
   const hasSameRole = !figure.role || !source.role || figure.role === source.role;
   const keepsUpperBound = (figure.bound === 'upper') === (source.bound === 'upper');
   const addsLowerBound = figure.bound === 'lower' && source.bound === 'exact';
@@ -80,13 +71,68 @@ function dropsDuration({ unit }: Figure, clause: Clause, source: Clause, sentenc
   return unit === 'percent' && statesDecrease && statesDuration(source) && !statesDuration(sentence);
 }
 
+/** Returns true for `40 tickets a day` from `40 tickets a week`. */
+function changesFrequency(clause: Clause, source: EvidenceClause): boolean {
+  const [frequencies = [], sourceFrequencies = []] = [clause, source].map(({ terms }) =>
+    terms.filter((term) => hasGroup(term, 'frequency')),
+  );
+  const hasBoth = frequencies.length > 0 && sourceFrequencies.length > 0;
+  return hasBoth && !frequencies.some((term) => hasClassOf(source.concepts, term));
+}
+
+/** Returns true when `figure` takes the place of a smaller one: `signed 30 clients` from `called 30 clients and signed 6`. */
+function replacesSmallerFigure(figure: Figure, sentence: Sentence, source: EvidenceClause): boolean {
+  const isDropped = (other: Figure): boolean =>
+    other.unit === figure.unit &&
+    other.unit !== 'calendarYear' &&
+    other.value < figure.value &&
+    !other.role &&
+    (other.countedTerms.length === 0 || countsSameThing(figure, other, [])) &&
+    !sentence.figures.some((kept) => hasSameAmount(kept, other));
+  const keptConcepts = collectConcepts(sentence.terms);
+  return source.sentence.clauses.some((clause) =>
+    clause.terms === source.terms
+      ? clause.figures.some((other) => isDropped(other) && isPartOfWhole(other, source.sentence))
+      : clause.figures.some(isDropped) &&
+        selectTopicTerms(clause).some((term) => hasStemsOf(keptConcepts, term) && !hasStemsOf(source.concepts, term)),
+  );
+}
+
+/** Returns true for `3` in `3 of 20 accounts` and `20 müşteriden 3'ü`. */
+function isPartOfWhole(figure: Figure, { text }: Sentence): boolean {
+  return /^ (out )?of /i.test(text.slice(figure.end, figure.end + 8)) || /['’]s?[iu]/.test(foldText(figure.text));
+}
+
+/** A date or a duration also belongs to the list items beside it: `İktisat (Lisans), 2021`, `4 years in sales and HR`. */
+function selectRivalClauses({ unit }: Figure, source: EvidenceClause, { clauses }: Evidence): EvidenceClause[] {
+  if (!/^(calendarYear|year|month)$/.test(unit)) return clauses;
+  return clauses.filter(
+    ({ sentence, terms, figures }) =>
+      sentence !== source.sentence || terms.some((term) => term.isVerb) || figures.some((other) => other.unit === unit),
+  );
+}
+
+/** Returns true for a figure that the lexicon lists as a phrase: `üç aylık` for `çeyreklik`. */
+function isSupportedPhrase({ start, end }: Figure, { unitTerms }: Sentence, { concepts }: Evidence): boolean {
+  return unitTerms.some(
+    (term) => term.start === start && term.end === end && term.stemsByWord.length > 1 && hasClassOf(concepts, term),
+  );
+}
+
 function isSupported(figure: Figure, clause: Clause, sentence: Sentence, evidence: Evidence): boolean {
-  const topicTerms = selectTopicTerms(clause);
+  if (isSupportedPhrase(figure, sentence, evidence)) return true;
+  // `participation` in `82% participation` is a subject and not a role.
+  const topicTerms = [
+    ...selectTopicTerms(clause),
+    ...clause.terms.filter((term) => !term.isVerb && hasGroup(term, 'support', 'limitation')),
+  ];
   return evidence.clauses.some(
     (source) =>
       (restatesOne(figure, source) || source.figures.some((other) => statesSameFigure(figure, other, source))) &&
       !dropsDuration(figure, clause, source, sentence) &&
-      !hasCloserClause(topicTerms, source, evidence.clauses),
+      !changesFrequency(clause, source) &&
+      !replacesSmallerFigure(figure, sentence, source) &&
+      !hasCloserClause(topicTerms, source, selectRivalClauses(figure, source, evidence)),
   );
 }
 

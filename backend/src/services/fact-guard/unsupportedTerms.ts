@@ -1,43 +1,40 @@
-import { foldText } from '@kerteriz/shared/text';
 import difference from 'lodash/difference.js';
+import once from 'lodash/once.js';
 import { findKeywords, type KeywordCategory, type KeywordMatch } from '../keywords/index.ts';
 import { listAddedItemTerms } from './addedItems.ts';
 import type { Sentence } from './clauses.ts';
-import { isAcronymOf, listCompoundStems } from './compounds.ts';
-import { hasClassOf, hasConceptOf, hasStemsOf, isModestTerm, type Evidence, type InventedFact } from './evidence.ts';
+import { isAcronymOf, isInLongFormOf, listCompoundStems } from './compounds.ts';
+import { namesOwnDuty } from './duties.ts';
+import { findMentions, hasClassOf, hasConceptOf, hasStemsOf, type Evidence, type InventedFact } from './evidence.ts';
 import { findLexiconEntry, isSynonymClass, type TermGroup } from './lexicon.ts';
-import { hasGroup, isFunctionWord, type Term } from './terms.ts';
+import { canBeName, isUsedAsName } from './names.ts';
+import { hasGroup, isFunctionWord, isMainVerb, isModestTerm, type Term } from './terms.ts';
 import { isBorrowedTitle, isInTitleLine } from './titles.ts';
 
+type Category = InventedFact['category'];
+
 /** A term of these groups needs a term of its own class in the evidence; a shared stem or keyword is not enough. */
-const CATEGORIES_BY_GROUP: Partial<Record<TermGroup, InventedFact['category']>> = {
+const CATEGORIES_BY_GROUP: Partial<Record<TermGroup, Category>> = {
   leadership: 'ownership',
   title: 'title',
   level: 'credential',
   credential: 'credential',
   scope: 'scope',
+  frequency: 'scope',
+  negation: 'claim',
+  absence: 'claim',
 };
 const NAMED_KEYWORD_CATEGORIES: KeywordCategory[] = ['tool', 'standard', 'certificate', 'language'];
 const MAX_GENERAL_TERM_COUNT = 2;
-const NAME_POSITION_PATTERN = /\bfor #([.,;]|$)|^# icin\b|# (bunyesi|sirketi|firmasi|adina)/;
 
-/** Returns true for a common word that is used as a name: `at target`, `hedef'te`. */
-function isUsedAsName(sentence: Sentence, term: Term): boolean {
-  const endsPhrase = /^(\s*([.,;]|$)| (as|in|for|and|with|by)\b)/i.test(sentence.text.slice(term.end, term.end + 6));
-  const followsAt = /\bat $/i.test(sentence.text.slice(Math.max(0, term.start - 4), term.start));
-  return (followsAt && endsPhrase && !isFunctionWord(foldText(term.text))) || /['’]n?[dt][ae]$/i.test(term.text);
+function removeSuffix({ key }: Term): string {
+  return key.replace(/'.*/, '');
 }
 
-/** Returns true where even a neutral word can be a name: `for apple.`, `aktif bünyesinde`, or a capital in mid-sentence. */
-function canBeName({ text }: Sentence, term: Term): boolean {
-  const before = text.slice(Math.max(0, term.start - 6), term.start);
-  const surroundings = foldText(`${before}#${text.slice(term.end, term.end + 12)}`);
-  const isCapitalized = /\p{Ll} $/u.test(before) && /^\p{Lu}\p{Ll}/u.test(term.text);
-  return isCapitalized || /['’]/.test(term.text) || NAME_POSITION_PATTERN.test(surroundings);
-}
-
-function isInside(term: Term, { start, end }: KeywordMatch): boolean {
-  return term.start >= start && term.start < end;
+function hasSameWords(term: Term, evidence: Evidence): boolean {
+  return findMentions(term, evidence).some((source) =>
+    ` ${removeSuffix(source.term)} `.includes(` ${removeSuffix(term)} `),
+  );
 }
 
 /** Returns true when `term` joins, splits or abbreviates words of the evidence. */
@@ -45,62 +42,93 @@ function isRespelling({ terms }: Sentence, term: Term, evidence: Evidence): bool
   const index = terms.indexOf(term);
   const compoundStems = [...listCompoundStems(terms[index - 1], term), ...listCompoundStems(term, terms[index + 1])];
   return (
-    hasStemsOf(evidence.compoundStems, term) ||
     compoundStems.some((stem) => evidence.concepts.has(stem)) ||
-    evidence.clauses.some((clause) => isAcronymOf(term.text, clause.terms))
+    hasStemsOf(evidence.getCompoundStems(), term) ||
+    evidence.sentences.some((source) => isAcronymOf(term, source.terms))
   );
 }
 
 /** Returns true for a phrase whose words are each neutral or supported: `response time` by `reply`. */
-function isSupportedPhrase({ stemsByWord, providedClasses }: Term, { concepts }: Evidence): boolean {
+function isSupportedPhrase({ key, stemsByWord, providedClasses }: Term, { concepts }: Evidence): boolean {
   if (stemsByWord.length === 1 || !providedClasses.every(isSynonymClass)) return false;
-  const words = stemsByWord.map((stems) => findLexiconEntry([stems], 0)).filter((entry) => !entry?.isNeutral);
+  const words = key.split(' ');
+  const conceptsByWord = stemsByWord.flatMap((stems, index) => {
+    const entry = findLexiconEntry([stems], 0);
+    return entry?.isNeutral || isFunctionWord(words[index] ?? '')
+      ? []
+      : [[...stems, ...(entry?.acceptedClasses ?? [])]];
+  });
   return (
-    words.length > 0 && words.every((entry) => entry?.acceptedClasses.some((termClass) => concepts.has(termClass)))
+    (conceptsByWord.length > 0 || words.some(isFunctionWord)) &&
+    conceptsByWord.every((list) => list.some((concept) => concepts.has(concept)))
   );
 }
 
-function findTermCategory(
-  sentence: Sentence,
+function isInside(term: Term, { start, end }: KeywordMatch): boolean {
+  return term.start >= start && term.start < end;
+}
+
+/** Judges a term of a taxonomy keyword that the evidence lacks. */
+function findKeywordCategory(
   term: Term,
+  match: KeywordMatch,
+  sentence: Sentence,
+  { concepts }: Evidence,
+): Category | undefined {
+  const keywordTerms = sentence.terms.filter((other) => isInside(other, match));
+  // `Excel` and `Teams` share a stem with `excellence` and `team`.
+  if (match.keyword.category === 'tool' && match.term.toLowerCase() === removeSuffix(term)) return 'name';
+  if (NAMED_KEYWORD_CATEGORIES.includes(match.keyword.category)) return hasStemsOf(concepts, term) ? undefined : 'name';
+  // `data analysis` is a skill, although each of its words is free.
+  return keywordTerms.length > 1 && !keywordTerms.some((other) => hasConceptOf(concepts, other)) ? 'name' : undefined;
+}
+
+function findWordCategory(term: Term, sentence: Sentence, evidence: Evidence): Category | undefined {
+  if (isUsedAsName(sentence, term)) return hasStemsOf(evidence.concepts, term) ? undefined : 'name';
+  if (hasConceptOf(evidence.concepts, term) || isSupportedPhrase(term, evidence)) return undefined;
+  const category = canBeName(sentence, term) ? 'name' : 'claim';
+  const isFree = category === 'claim' && (term.isNeutral || isModestTerm(term));
+  return isFree || isRespelling(sentence, term, evidence) ? undefined : category;
+}
+
+function findTermCategory(
+  term: Term,
+  sentence: Sentence,
   evidence: Evidence,
-  keywords: KeywordMatch[],
-): InventedFact['category'] | undefined {
+  getKeywords: () => KeywordMatch[],
+): Category | undefined {
   if (hasGroup(term, 'title') && isInTitleLine(term, evidence)) return undefined;
   if (isBorrowedTitle(sentence, term, evidence)) return 'title';
   const guardedCategory = term.providedClasses.map(({ group }) => CATEGORIES_BY_GROUP[group]).find(Boolean);
-  if (guardedCategory && !term.isNeutral) return hasClassOf(evidence.concepts, term) ? undefined : guardedCategory;
-
-  const keyword = keywords.find((match) => isInside(term, match))?.keyword;
-  // The taxonomy has `HTML5` as an alias of `HTML`, but a version is a fact of its own.
-  if (keyword && evidence.keywordIds.has(keyword.id) && !/^\p{L}+\d$/u.test(term.text)) return undefined;
-  if (isUsedAsName(sentence, term) || (keyword && NAMED_KEYWORD_CATEGORIES.includes(keyword.category))) {
-    return hasStemsOf(evidence.concepts, term) ? undefined : 'name';
+  if (guardedCategory && !term.isNeutral) {
+    return hasClassOf(evidence.concepts, term) || namesOwnDuty(term, sentence, evidence) ? undefined : guardedCategory;
   }
-  if (hasConceptOf(evidence.concepts, term) || isRespelling(sentence, term, evidence)) return undefined;
-  if (isSupportedPhrase(term, evidence)) return undefined;
-  if (canBeName(sentence, term)) return 'name';
-  return term.isNeutral || isModestTerm(term) ? undefined : 'claim';
+  if (hasSameWords(term, evidence)) return undefined;
+
+  const match = getKeywords().find((candidate) => isInside(term, candidate));
+  // The taxonomy has `HTML5` as an alias of `HTML`, but a version is a fact of its own.
+  if (match && evidence.getKeywordIds().has(match.keyword.id) && !/^\p{L}+\d$/u.test(term.text)) return undefined;
+  return (match && findKeywordCategory(term, match, sentence, evidence)) ?? findWordCategory(term, sentence, evidence);
 }
 
 /** The closed-world rule: each content word needs a stem, synonym or taxonomy alias in the evidence, or is neutral. */
 export function findUnsupportedTerms(sentence: Sentence, evidence: Evidence): InventedFact[] {
-  const keywords = findKeywords(sentence.text);
-  const findings = sentence.terms.flatMap((term) => {
-    const category = findTermCategory(sentence, term, evidence, keywords);
-    return category ? { category, term } : [];
-  });
+  const getKeywords = once(() => findKeywords(sentence.text));
+  const findings = sentence.terms
+    .flatMap((term) => {
+      const category = findTermCategory(term, sentence, evidence, getKeywords);
+      return category ? { category, term } : [];
+    })
+    .filter(({ term }) => !evidence.sentences.some((source) => isInLongFormOf(term, sentence, source)));
 
-  const addsAction =
-    sentence.clauses.filter(({ terms }) => terms.some((term) => term.isVerb && !(term.isNeutral && term.isMannerVerb)))
-      .length > evidence.clauses.length;
+  const actionClauses = sentence.clauses.filter(({ terms }) =>
+    terms.some((term) => isMainVerb(term) || (term.isVerb && !term.isNeutral)),
+  );
+  const addsAction = actionClauses.length > evidence.clauses.length;
   const addedItemTerms = listAddedItemTerms(sentence, evidence);
   const toleratedFindings = findings
-    .filter(({ term }) => !addedItemTerms.includes(term))
-    .filter(
-      ({ category, term }) =>
-        category === 'claim' && term.isGeneral && !(addsAction && term.isVerb && !term.isMannerVerb),
-    )
+    .filter(({ category, term }) => category === 'claim' && term.isGeneral)
+    .filter(({ term }) => !addedItemTerms.includes(term) && !(addsAction && isMainVerb(term)))
     .slice(0, MAX_GENERAL_TERM_COUNT);
   return difference(findings, toleratedFindings).map(({ category, term }) => ({ category, text: term.text }));
 }

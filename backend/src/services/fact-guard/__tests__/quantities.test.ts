@@ -13,6 +13,8 @@ it.each([
   ['1.500.000 TL', 1_500_000, 'TRY'],
   ['1.500.000,50₺', 1_500_000.5, 'TRY'],
   ['iki yüz elli bin lira', 250_000, 'TRY'],
+  ['1 milyon 200 bin lira', 1_200_000, 'TRY'],
+  ['yüzde yetmişini', 70, 'percent'],
   ['$1.2M', 1_200_000, 'USD'],
   ['half a million euros', 500_000, 'EUR'],
   ['iki katına', 2, 'multiple'],
@@ -41,6 +43,10 @@ it('reads any formatted amount back', () => {
       expect(findQuantities(formatLira(value, language))).toMatchObject([{ value, unit: 'TRY' }]);
     }),
   );
+});
+
+it('reads a percentage whose suffix has no apostrophe', () => {
+  expect(findQuantities('hedefimin %118ini')).toMatchObject([{ value: 118, unit: 'percent' }]);
 });
 
 it('does not read "the" as an ordinal suffix', () => {

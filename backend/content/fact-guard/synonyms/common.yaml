@@ -7,14 +7,14 @@
   produce, prepare, generate, put together, write, wrote, code, craft, hazırlamak, yazmak, kodlamak, üretmek, kazandırmak
 - prepare, preparation, produce, compile, draft, draw up, drew up, put together, generate, write, wrote, written, author,
   assemble, compose, craft, hazırlamak, hazırlık, derlemek, yazmak, kaleme almak, üretmek > create, build, built, develop,
-  implement, issue, oluşturmak, geliştirmek, düzenlemek, çıkarmak, hazır
+  issue, oluşturmak, geliştirmek, düzenlemek, çıkarmak, hazır
 - design, architected, devise, tasarlamak, tasarım, kurgulamak, dizayn > create, develop, produce, craft, build, built,
   oluşturmak, hazırlamak, geliştirmek
 - code, program, programmed, script, kod, kodlamak, programlamak, betik > write, wrote, develop, yazmak, geliştirmek
 - launch, roll out, rollout, introduce, deploy, release, ship, implement, go live, went live, start, initiate, kick off,
   began, commission, başlatmak, devreye almak, hayata geçirmek, yayına almak, canlıya almak, kullanıma sunmak, kullanıma
-  açmak, kullanıma almak, uygulamaya koymak, uygulamaya almak, uygulamak, lansman, piyasaya sürmek, pazara sunmak, açmak,
-  open
+  açmak, kullanıma almak, uygulamaya koymak, uygulamaya almak, lansman, piyasaya sürmek, pazara sunmak, açmak,
+  open > uygulamak
 - redesign, revamp, rework, overhaul, rebuild, rebuilt, restructure, reorganise, refactor, rewrite, rewrote, rewritten, reimplement, redevelop, recreate, reshape, rearchitect, modernise,
   renew, refresh, reengineer, yenilemek, yeniden, baştan, yapılandırmak, modernize > tasarlamak, düzenlemek, kurgulamak
 - update, revise, revision, refresh, amend, up to date, güncellemek, güncel, revize, revizyon, yenilemek > current
@@ -26,7 +26,7 @@
 # Changing
 - improve, enhance, optimise, streamline, strengthen, bolster, reinforce, sharpen, refine, upgrade, tune, better, iyileştirmek, iyileşmek, optimize,
   optimizasyon, güçlendirmek > geliştirmek, boost, raise, increase, lift, artırmak, yükseltmek, artış
-- çıkarmak, çıkmak, taşımak, ulaştırmak > artırmak, artmak, yükseltmek, yükselmek, büyütmek, artış
+- çıkarmak, çıkmak, çıktı, taşımak, ulaştırmak > artırmak, artmak, yükseltmek, yükselmek, büyütmek, artış, uzatmak, genişletmek
 - simplify, streamline, ease, facilitate, easier, sadeleştirmek, basitleştirmek, kolaylaştırmak, yalınlaştırmak
 - accelerate, speed up, sped up, speed, fast, faster, quick, quicker, expedite, hızlandırmak, hızlanmak, hız, hızlı, çabuk
 - automate, automation, automatic, automatically, otomasyon, otomatik, otomatikleştirmek, otomatize > bağlamak, geçirmek
@@ -71,10 +71,8 @@
   paylaşmak, anlatmak
 - send, sent, submit, file, forward, share, communicate, distribute, circulate, göndermek, iletmek, paylaşmak, bildirmek,
   sunmak, teslim, aktarmak, dağıtmak
-- sağlamak, vermek, önermek > sunmak
 - provide, give, gave > supply
 - conduct, hold, held, organise, facilitate, host > run, ran, deliver, execute
-- yapmak, gerçekleştirmek, vermek > düzenlemek, uygulamak
 - organise, arrange, coordinate, host, schedule, plan, facilitate, düzenlemek, organize, organizasyon, koordine,
   koordinasyon, planlamak, ayarlamak, eşgüdüm
 - plan, planlamak > prepare, hazırlamak, oluşturmak
@@ -96,8 +94,8 @@
 - maintain, maintenance, sustain, keep, kept, preserve, uphold, upkeep, retain, hold, held, bakım, korumak, sürdürmek,
   tutmak, idame
 - onboard, induction, orientation, oryantasyon, işe uyum, uyum
-- win, won, acquire, acquisition, secure, land, sign, close, bring in, brought in, gain, attract, earn, kazanmak,
-  kazandırmak, kazanım, edinmek > add, katmak, eklemek
+- win, won, acquire, acquisition, secure, land, sign, bring in, brought in, gain, attract, earn, kazanmak,
+  kazandırmak, kazanım, edinmek > close, add, katmak, eklemek
 - generate, bring in, brought in, produce, deliver, yield, achieve, yaratmak, sağlamak, elde etmek, üretmek
 - sign, conclude, imzalamak, imza, bağlamak
 - exceed, surpass, beat, outperform, overachieve, top, aşmak, geçmek, üzerine çıkmak, üzerinde, above
@@ -131,7 +129,7 @@
 - under the supervision of, under supervision, supervised by, overseen by, under the guidance of, under the direction of,
   guided by, led by, managed by, headed by, gözetiminde, gözetimi altında, liderliğinde, liderliğindeki, önderliğinde,
   başkanlığında
-- board, board of directors, yönetim kurulu
+- board, board of directors, yönetim kurulu, yk
 - candidate, applicant, aday
 - user, end user, kullanıcı, son kullanıcı
 - student, pupil, learner, öğrenci
@@ -160,7 +158,8 @@
 - price, pricing, fiyat, fiyatlamak
 - salary, pay, wage, compensation, maaş, ücret
 - contract, agreement, deal, sözleşme, anlaşma, anlaşmak, kontrat
-- quote, quotation, bid, tender, teklif, ihale
+- quote, quotation, bid, teklif > price, fiyat
+- tender, ihale > bid
 - return, declaration, filing, beyanname, beyan
 - inventory, stock, stok, envanter
 - statement, table, tablo
@@ -231,14 +230,9 @@
 - expertise, specialise, uzmanlık, uzmanlaşmak
 
 # Time and other modifiers
-- daily, day, each day, every day, günlük, gün, her gün
-- weekly, week, each week, every week, haftalık, hafta, her hafta
-- monthly, month, each month, every month, month end, aylık, ay, her ay, ay sonu
-- quarterly, quarter, each quarter, every quarter, çeyreklik, çeyrek, her çeyrek
-- annual, annually, yearly, year, annum, each year, every year, yıllık, yıl, sene, her yıl, her sene
-- on time, on schedule, timely, punctual, deadline, zamanında, süresinde, vaktinde, takvime uygun
+- on time, on schedule, timely, punctual, deadline, zamanında, vaktinde, takvime uygun
 - early, ahead of schedule, ahead, erken, önce, öncesi, before, prior
-- to present, to the present, to date, bugüne, günümüze
+- today, to date, bugün, günümüz > since, beri, itibaren, bu yana, ongoing, devam ediyor, devam ediyorum, sürdürüyorum
 - consumption, consume, usage, use, tüketim, tüketmek, kullanım, sarfiyat
 - new, newly, yeni
 - key, main, major, core, primary, kilit, ana, başlıca, önemli
@@ -252,7 +246,7 @@
 - periodic, recurring, regular, periyodik, düzenli, rutin
 
 # Subjects and wording variants
-- for approval, onaya, onayına > for sign off
+- for approval, for sign off, approved by, signed off by, onayıyla, onay almak, onaya, onayına, onay için, onayı için, onaylanmak üzere
 - mathematics, maths, math, matematik
 - follower, following, takipçi
 - layout, arrangement, yerleşim, düzen

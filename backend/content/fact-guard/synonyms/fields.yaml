@@ -1,4 +1,4 @@
-# The working vocabulary of each field, in the format of synonyms.yaml.
+# The working vocabulary of each field, in the format of common.yaml.
 
 # Finance and accounting
 - accounting, bookkeeping, books, ledger, muhasebe, defter

@@ -1,4 +1,4 @@
-# Wording that any sector uses, in the format of synonyms.yaml.
+# Wording that any sector uses, in the format of common.yaml.
 
 # Actions of any sector
 - summarise, summary, synthesise, distil, distill, condense, recap, özetlemek, özet
@@ -21,7 +21,7 @@
 - revisit, reassess, review
 - roll out, institute, instate, introduce, adopt
 - conceive, conceptualise, come up with, came up with, devise
-- curate, select, compile
+- curate > select, compile
 - personalise, customise, tailor, kişiselleştirmek, özelleştirmek
 - adjust, tweak, fine tune, modify, ayarlamak
 - clarify, explain, netleştirmek, açıklığa kavuşturmak
@@ -265,3 +265,6 @@
 - engineering, mühendislik
 - storey, floor > story
 - second hand, pre owned, ikinci el
+- used car, used vehicle > second hand, pre owned
+- six sigma, altı sigma
+- comprehensive, extensive, thorough, in depth, kapsamlı, derinlemesine

@@ -1,4 +1,4 @@
-# The vocabulary of trades and sectors, in the format of synonyms.yaml.
+# The vocabulary of trades and sectors, in the format of common.yaml.
 
 # Health
 - vital signs, vitals, yaşamsal bulgu, vital bulgu, hayati bulgu

@@ -1,0 +1,151 @@
+# Abbreviations and their long forms, in the format of common.yaml. The taxonomy's aliases and plain initials need no entry.
+- sgk, sosyal güvenlik kurumu, sosyal güvenlik, social security
+- kdv, katma değer vergisi, vat, value added tax
+- ötv, özel tüketim vergisi
+- isg, iş sağlığı ve güvenliği, ohs, hse, occupational health and safety, health and safety
+- kvkk, kişisel verilerin korunması kanunu, kişisel verilerin korunması
+- meb, milli eğitim bakanlığı
+- spk, sermaye piyasası kurulu
+- işkur, türkiye iş kurumu
+- ik, insan kaynakları, hr, human resources
+- bt, bilgi teknolojileri, bilgi işlem, bilişim, information technology
+- ar ge, arge, araştırma geliştirme, araştırma ve geliştirme, r d, research and development
+- kobi, küçük ve orta ölçekli işletme, küçük ve orta büyüklükteki işletme, sme, smb, small and medium sized enterprise, small
+  and medium sized business, small and medium enterprise, small and medium business
+- avm, alışveriş merkezi, mall, shopping centre, shopping center, shopping mall
+- osb, organize sanayi bölgesi
+- stk, sivil toplum kuruluşu, ngo, non governmental organisation, nonprofit, non profit, charity
+- sss, sıkça sorulan soru, sık sorulan soru, faq, frequently asked question
+- döf, düzeltici ve önleyici faaliyet, capa, corrective and preventive action
+- ab, avrupa birliği, eu, european union
+- abd, amerika birleşik devletleri, usa, united states
+- uk, united kingdom, birleşik krallık, britain
+- bae, birleşik arap emirlikleri, uae, united arab emirates
+- po, pos, purchase order
+- sop, standard operating procedure
+- nda, non disclosure agreement, confidentiality agreement, gizlilik sözleşmesi
+- sla, service level agreement, hizmet seviyesi anlaşması
+- roi, return on investment, yatırım getirisi
+- p l, profit and loss, kâr zarar
+- ap, accounts payable
+- ar, accounts receivable
+- gl, general ledger
+- qa, quality assurance, kalite güvence
+- qc, quality control, kalite kontrol
+- ux, user experience, kullanıcı deneyimi
+- ui, user interface, interface, kullanıcı arayüzü, arayüz
+- api, application programming interface
+- icu, intensive care, intensive care unit, ybü, yoğun bakım, yoğun bakım ünitesi
+- yoy, year on year, year over year
+- ekg, ecg, elektrokardiyografi, electrocardiogram
+- db, database
+- js, javascript
+- k8s, kubernetes
+- ms, microsoft
+- dept, department
+- docs, document, documentation
+- admin, administration, administrative, idari
+- ops, operation
+- info, information
+- spec, specification
+- comms, communication
+- promo, promotion, promosyon
+- stats, statistics
+- config, configuration
+- repo, repository
+- org, organisation
+- üni, üniv, üniversite
+- sms, kısa mesaj, text message
+- bddk, bankacılık düzenleme ve denetleme kurumu
+- tcmb, merkez bankası, central bank
+- gib, gelir idaresi başkanlığı, gelir idaresi
+- masak, mali suçları araştırma kurulu
+- tübitak, türkiye bilimsel ve teknolojik araştırma kurumu
+- tüik, türkiye istatistik kurumu
+- kosgeb, küçük ve orta ölçekli işletmeleri geliştirme ve destekleme idaresi
+- bist, borsa istanbul
+- uyap, ulusal yargı ağı bilişim sistemi, ulusal yargı ağı
+- yds, yabancı dil sınavı, yabancı dil bilgisi seviye tespit sınavı
+- yks, yükseköğretim kurumları sınavı
+- lgs, liselere geçiş sınavı, liselere giriş sınavı, liselere geçiş sistemi
+- ufrs, ifrs, uluslararası finansal raporlama standartları, international financial reporting standards
+- odtü, orta doğu teknik üniversitesi, metu, middle east technical university
+- itü, istanbul teknik üniversitesi, istanbul technical university
+- iibf, iktisadi ve idari bilimler fakültesi
+- ges, güneş enerjisi santrali, güneş enerji santrali, güneş santrali
+- res, rüzgar enerjisi santrali, rüzgar enerji santrali, rüzgar santrali
+- hes, hidroelektrik santrali, hidroelektrik santral
+- kkd, kişisel koruyucu donanım, kişisel koruyucu ekipman, ppe, personal protective equipment
+- ür ge, ürge, ürün geliştirme
+- e fatura, efatura, elektronik fatura, e invoice, electronic invoice
+- e defter, elektronik defter
+- e arşiv, elektronik arşiv
+- e irsaliye, elektronik irsaliye
+- e ticaret, elektronik ticaret, e commerce, electronic commerce, online retail
+- e posta, elektronik posta
+- e bülten, e posta bülteni, email newsletter
+- b2b, business to business, işletmeler arası, işletmeden işletmeye, şirketler arası, firmalar arası
+- b2c, business to consumer, işletmeden tüketiciye
+- fmcg, fast moving consumer goods, hızlı tüketim, hızlı tüketim ürünleri, hızlı tüketim malları
+- erp, enterprise resource planning, kurumsal kaynak planlaması, kurumsal kaynak planlama
+- crm, customer relationship management, müşteri ilişkileri yönetimi
+- mrp, material requirements planning, malzeme ihtiyaç planlaması, malzeme ihtiyaç planlama
+- wms, warehouse management system, depo yönetim sistemi
+- oee, overall equipment effectiveness, toplam ekipman etkinliği, genel ekipman verimliliği, toplam ekipman verimliliği, genel ekipman etkinliği
+- kpi, key performance indicator, temel performans göstergesi, anahtar performans göstergesi, kilit performans göstergesi
+- nps, net promoter score, net tavsiye skoru, net tavsiye puanı
+- csat, customer satisfaction, müşteri memnuniyeti
+- seo, search engine optimisation, arama motoru optimizasyonu
+- cpc, cost per click, tıklama başına maliyet, tıklama başı maliyet, tıklama maliyeti, tbm
+- ctr, click through rate, clickthrough rate, tıklama oranı, tıklanma oranı
+- cac, customer acquisition cost, müşteri edinme maliyeti, müşteri kazanım maliyeti
+- cpa, cost per acquisition
+- cpl, cost per lead
+- roas, return on ad spend, return on advertising spend, reklam harcaması getirisi
+- ppc, pay per click
+- pr, public relations, halkla ilişkiler
+- kyc, know your customer, müşterini tanı
+- aml, anti money laundering
+- m a, mergers and acquisitions, birleşme ve satın alma, birleşme ve devralma
+- f b, food and beverage, yiyecek içecek, yiyecek ve içecek
+- l d, learning and development
+- capex, capital expenditure, capital spending, yatırım harcaması
+- opex, operating expense, operating expenditure, operating cost, faaliyet gideri, işletme gideri, operasyonel gider
+- ebitda, favök
+- cogs, cost of goods sold, cost of sales, satılan malın maliyeti
+- rfp, request for proposal
+- rfq, request for quotation, request for quote
+- bom, bill of materials, ürün ağacı, malzeme listesi
+- boq, bill of quantities
+- sku, stock keeping unit, stok kodu
+- pos, point of sale
+- uat, user acceptance test, kullanıcı kabul testi
+- ci, continuous integration, sürekli entegrasyon
+- cd, continuous delivery, continuous deployment, sürekli dağıtım, sürekli teslimat
+- saas, software as a service
+- etl, extract transform load, extract transform and load
+- hvac, heating ventilation and air conditioning, iklimlendirme
+- plc, programmable logic controller, programlanabilir lojik kontrolör, programlanabilir mantıksal denetleyici
+- cad, computer aided design, bilgisayar destekli tasarım
+- fmea, hata türleri ve etkileri analizi, hata türü ve etkileri analizi, failure mode and effects analysis
+- spc, istatistiksel proses kontrol, istatistiksel süreç kontrolü, statistical process control
+- gmp, iyi üretim uygulamaları, good manufacturing practice
+- er, a e, emergency room, emergency department
+- mr, mri, manyetik rezonans, magnetic resonance imaging
+- q1, first quarter, ilk çeyrek
+- fy, fiscal year, financial year, mali yıl
+- uni, univ, university
+- eng, engineering
+- govt, government
+- exec, executive
+- dev, development
+- prod, production
+- app, application
+- exp, experience
+- postgres, postgresql
+- ppt, powerpoint
+- s op, sales and operations planning, satış ve operasyon planlama
+- h1, first half, ilk yarı
+- h2, second half
+- vm, virtual machine, sanal makine
+- bes, bireysel emeklilik, bireysel emeklilik sistemi

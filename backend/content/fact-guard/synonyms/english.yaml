@@ -1,0 +1,512 @@
+# English rewordings, in the format of common.yaml.
+
+# Making and starting
+- build, built, develop, engineer, construct, create > assemble, make, deliver, stand up, stood up, put up
+- set up, establish, found, founded, form, start, open, launch, initiate, kick off
+- introduce, implement, put in place, bring in, brought in, institute, roll out, adopt, put into practice > add, set up, establish
+- prototype, mock up
+- write, wrote, written, author, draft, pen, compose > copywriting
+- produce, manufacture, make, fabricate, turn out
+- compile, pull together, put together, bring together, brought together, collate, assemble, aggregate, gather, consolidate
+- shoot, shot, film, record, capture, photograph
+- sketch, draw, drew, draft, illustrate
+- configure, customise, set up, parameterise
+- publish, put out, bring out, brought out, release, issue
+- rewrite, rewrote, rewritten, redraft, reword, revise, rework
+- redesign, rearrange, reorganise, reconfigure, rework, restructure > change, new
+- replace, swap, substitute, switch, change over
+- extend, expand, build out, built out
+
+# Examining
+- review, go over, went over, go through, went through, look over, read through, vet, scrutinise, screen, examine, assess
+- check, double check, cross check, verify, confirm, make sure, made sure, ensure
+- proofread, proof, copyedit, copy edit, edit > check, correct, review, error
+- investigate, look into, probe, dig into, dug into, research, explore, study, inquire
+- assess, evaluate, appraise, rate, score, gauge, weigh up
+- diagnose, troubleshoot, troubleshot, debug
+- monitor, track, keep watch, kept watch, watch over, stay on top, surveillance
+- count, tally, enumerate
+- measure, take measurements, took measurements, meter
+- estimate, cost, price, size
+- survey, poll, canvass, question
+- benchmark, compare, contrast, set against
+- test, trial, try out, put to the test
+- find, found, discover, locate, source, identify
+- find, found, uncover, reveal, expose, bring to light, brought to light, turn up, unearth
+- flag, highlight, point out, call out, raise, alert, report, notify
+
+# Communicating
+- answer, respond, reply, field, pick up, get back to, got back to
+- contact, approach, get in touch, got in touch, reach out, cold call
+- liaise, coordinate, interface, work with, correspond, communicate, stay in touch, keep in touch, kept in touch > liaison, point of contact
+- brief, update, inform, keep informed, kept informed, apprise
+- present, give a presentation, gave a presentation, speak at, spoke at > walk, took through, talk
+- demonstrate, demo, show, showcase
+- explain, walk through, talk through, take through, took through, go through
+- teach, taught, train, instruct > deliver, give, gave, up to speed
+- onboard, induct, orient > up to speed, settle, welcome
+- advise, counsel, consult, guide > recommend, recommendation
+- escalate, raise, pass up, refer, pass on, hand off, hand over, forward
+- negotiate, broker, hammer out > work out, discuss, negotiation
+- persuade, convince, win over, won over
+- greet, welcome, receive, host
+- follow up, chase, pursue
+- thank, acknowledge
+- interview, question, speak with, spoke with
+
+# Handling
+- process, handle, deal with, dealt with, take care, took care, attend to, work through, see to
+- look after, take care, took care, care for, care, tend, attend to, nurse
+- serve, wait on, attend to, service, cater
+- schedule, book, arrange, line up, timetable, set up, plan
+- organise, put together, put on, stage, arrange, hold, held
+- store, keep, kept, file, archive, retain
+- enter, key in, input, type, log, record, capture, upload
+- order, place orders, reorder, requisition, purchase
+- ship, dispatch, despatch, send out, sent out, send, sent
+- deliver, drop off, distribute
+- pack, box, package, wrap
+- load, stow
+- restock, replenish, stock, refill, top up
+- install, fit, mount, put in, set up
+- repair, mend, fix, service, overhaul
+- dismantle, disassemble, strip, take apart
+- drive, drove, operate
+- clean, tidy, scrub, sanitise, clean up
+- cleanse, clean, deduplicate, dedupe, tidy up, clean up
+- administer, give, gave, dispense
+- issue, raise, generate, cut
+- settle, pay, paid, clear, disburse, pay out
+- collect, recover, recoup, claw back
+- raise, fundraise, collect, bring in, brought in
+- follow, adhere, comply, observe, abide, conform, line with, accordance, keeping with
+- enforce, uphold, apply
+- protect, safeguard, secure, guard
+- renew, roll over, extend
+- close, wrap up, finalise, conclude, complete
+- convert, turn, turn into
+- retain, keep, kept, hold on, held on
+- win, won, receive, earn, be awarded, take home, took home
+- receive, earn, obtain, gain, awarded, granted > hold, holder, recipient
+- name, named, select, selected, choose, chosen, recognise, vote, voted
+- promote, promoted, move up, advance, step up, progress, rose
+- eliminate, remove, do away with, did away with, get rid of, got rid of, end, eradicate, cut out
+- exceed, beat, surpass, top, outperform, overshoot, overshot > above, ahead of
+- attract, draw, drew, pull in, bring in, brought in
+- join, start, begin, began
+- leave, left, depart
+
+# People and organisations
+- person, people, individual, kişi, birey, insan > member, strong, üye
+- sales team, sales force, sales staff, salespeople, salesperson, sales people, sales rep, sales representative, satış ekibi, satış kadrosu
+- sales assistant, shop assistant, sales associate, store associate, retail assistant
+- teller, bank teller, bank clerk
+- waiter, waitress, server, waitstaff, waiting staff
+- cleaner, janitor, housekeeper, room attendant
+- operator, operative
+- recruiter, talent acquisition
+- manager, line manager, people manager
+- new hire, new employee, new starter, new joiner, newcomer, new recruit, newly hired, recently hired, new colleague, new team member, incoming
+  employee, incoming staff
+- blue collar, manual worker, mavi yaka
+- white collar, office staff, beyaz yaka
+- key account, major account, key client, key customer, kilit müşteri, anahtar müşteri
+- corporate, business, enterprise, commercial, b2b
+- retail, consumer, individual, personal
+- startup, start up, girişim
+- manufacturer, maker, producer, üretici, imalatçı
+- retailer, retail chain, retail company, perakendeci
+- wholesaler, toptancı
+- insurer, insurance company, insurance firm, insurance provider, sigorta şirketi, sigorta firması, sigortacı
+- airline, carrier, havayolu, hava yolu
+- municipality, council, local authority, belediye
+- broker, agent, intermediary, acente, aracı
+- landlord, property owner, mal sahibi, mülk sahibi, ev sahibi
+- business owner, shop owner, işletme sahibi
+- senior citizen, elderly, older adult
+- audience, reader, readership, viewer, listener
+
+# Things
+- slide, deck, slide deck, presentation
+- spreadsheet, workbook, worksheet, sheet
+- figure, number, data, statistic
+- record, file, log, register
+- policy, procedure, guideline, protocol
+- checkout, payment page, check out
+- sign up, signup, registration, register
+- homepage, home page, landing page, ana sayfa, anasayfa
+- library, package, kit
+- code review, pull request review
+- test case, test scenario, test senaryosu
+- coverage, kapsam, kapsama
+- job, task, process, pipeline
+- on premise, on premises, on prem, in house
+- outage, downtime, disruption
+- bill, invoice, spend, cost, charge
+- turnover, turn over, revenue
+- margin, markup, marj
+- cash flow, cashflow, nakit akışı, nakit akımı
+- financial statement, financials, accounts, mali tablo, finansal tablo
+- expense claim, expense report, masraf formu, masraf beyanı
+- write off, writeoff
+- stockout, stock out, out of stock, stock shortage
+- shrinkage, stock loss, inventory loss
+- sea, ocean, maritime, marine, deniz, denizyolu, deniz yolu
+- road, overland, karayolu, kara yolu
+- air, havayolu, hava yolu, hava
+- rail, railway, railroad, demiryolu, demir yolu
+- freight, cargo, load, yük, kargo
+- highway, motorway, otoyol
+- car park, parking, otopark
+- lift, elevator, asansör
+- section, aisle, department, area
+- shop window, window display, storefront, vitrin
+- telecom, telecoms, telecommunications, telco, telekom, telekomünikasyon
+- pharma, pharmaceutical, drug, ilaç
+- automotive, auto, car, otomotiv
+- cosmetics, beauty, kozmetik
+- solar, photovoltaic, pv, güneş
+- power plant, power station, plant, santral
+- employment, labour, labor
+- lawsuit, suit, case, proceeding, litigation, legal action
+- court, tribunal, mahkeme
+- surgery, operation, procedure, surgical
+- ward, unit, servis
+- placement, rotation, practicum, rotasyon
+- year, grade, grader, sınıf
+- review, rating, feedback
+- occupancy, doluluk
+- check in, arrival, giriş
+- check out, departure, çıkış
+- first contact, first call, first touch, initial contact, ilk temas, ilk arama, ilk çağrı
+- wait time, waiting time, hold time, queue time
+- handle time, handling time, call duration
+- target, quota, plan, goal
+- previous, prior, last, preceding, earlier, önceki, geçen
+- consecutive, in a row, straight, running, successive, üst üste, art arda, arka arkaya, ardışık, peş peşe
+- top, best, highest, leading
+- largest, biggest
+- paid, sponsored, ücretli, sponsorlu
+- unpaid, overdue, outstanding, past due
+- on call, standby, nöbet, icap
+- around the clock, round the clock
+- full time, tam zamanlı, tam gün
+- medium sized, mid sized, mid size, midsize, orta ölçekli, orta büyüklükte
+- medium voltage, orta gerilim, og
+- low voltage, alçak gerilim
+- middle school, junior high, ortaokul
+- full stack, fullstack
+- three dimensional, 3d, 3b, üç boyutlu
+- two dimensional, 2d, iki boyutlu
+- once, one time, one off
+- interest, faiz
+- post operative, postoperative, post op, post surgery, post surgical, ameliyat sonrası
+- pre operative, preoperative, pre op, ameliyat öncesi
+- retouch, edit, touch up, rötuş, düzenlemek
+- shut down, switch off, turn off, decommission, retire, kapatmak
+- communication, communicator
+- willing, happy to, open to, ready to, able to, available
+- organise > organiser
+- attend > appear
+- exit interview > departing employee, leaver
+- edit > cut together
+- project > scheme
+- label, tag, annotate, etiketlemek, işaretlemek
+- signal, sign, indicator, sinyal, işaret, belirti
+
+# Further actions
+- reactivate, revive, reengage, win back, reawaken
+- elect, vote, choose, select, appoint
+- combine, merge, bring together, pull together, join up, pool, blend, unite
+- decompose, decomposition, break up, break down, split, carve
+- limit, cap, restrict, contain
+- postpone, defer, delay, reschedule, push back
+- pause, suspend, halt, freeze, stop
+- block, bar, deny, stop
+- reject, decline, turn down, refuse
+- return, send back
+- lend, loan, extend credit
+- charge, bill, invoice
+- deduct, withhold
+- accrue, accrual, provision
+- depreciate, depreciation, amortise, amortisation
+- value, valuation, appraise, price
+- reimburse, repay, pay back, refund
+- forecast, predict, anticipate, foresee, project
+- recalculate, recompute, rework
+- normalise, harmonise, standardise, unify, align
+- formalise, codify, document, write down
+- streamline, simplify, rationalise, slim down
+- parse, extract, pull, retrieve, fetch, query, mine
+- transform, reshape, wrangle, preprocess, process
+- visualise, chart, plot, graph, display
+- train, fit, fine tune
+- deploy, release, push, ship, put into production, take live, go live
+- patch, update, upgrade
+- restore, recover, bring back
+- restart, reboot, rerun, relaunch
+- scale, scale up, scale out
+- containerise, dockerise, package
+- encrypt, encode
+- harden, secure, lock down
+- wire, cable
+- commission, start up, bring online, bring into service, put into service, put into operation
+- lubricate, grease, oil
+- quarantine, isolate, segregate, set aside
+- trace, track
+- vaccinate, immunise
+- triage, prioritise, rank, sort
+- discharge, release
+- refer, direct, signpost, point, route
+- comfort, reassure, calm, soothe, de escalate, defuse
+- escort, accompany, go with, go along
+- pour, mix, make, brew
+- display, arrange, lay out, merchandise, dress
+- advertise, promote, market, publicise, plug
+- prospect, canvass, source leads
+- qualify, vet, screen
+- nurture, cultivate, foster, develop, build
+- engage, involve
+- motivate, inspire, encourage
+- delegate, assign, allocate, dispatch, hand out
+- appraise, review, evaluate, assess
+- dismiss, terminate, lay off
+- enrol, register, sign up
+- invigilate, proctor
+- lecture, teach
+- judge, adjudicate, referee
+- litigate, argue, plead
+- represent, act for, appear for, on behalf
+- file, lodge, submit, register
+- amend, revise, redline, mark up
+- transcribe, type up
+- subtitle, caption
+- narrate, voice
+- lay out, typeset, format
+- photocopy, copy, duplicate
+- shred, destroy, dispose, discard, scrap
+
+# Further things
+- access, access rights, permission, privilege, entitlement
+- pain point, problem, issue, friction, difficulty, obstacle
+- gap, shortfall, weakness, deficiency, shortcoming
+- lesson learned, takeaway, learning
+- recommendation, advice, suggestion
+- assumption, premise, hypothesis
+- scenario, case, what if
+- template, format, boilerplate
+- playbook, runbook, handbook, guide, manual, how to guide
+- knowledge base, help centre, help center, wiki
+- script, talk track
+- itinerary, travel plan, schedule
+- venue, location, site
+- booth, stand, stall
+- merchandise, giveaway, promotional item
+- voucher, coupon, promo code, discount code
+- loyalty scheme, loyalty programme, loyalty program, rewards programme, rewards program
+- basket size, basket value, order value, ticket size
+- pipeline, funnel
+- deal, sale, contract, order
+- territory, patch, area, region
+- channel, route, outlet
+- subscription, membership, plan
+- tariff, plan, package, rate
+- warranty, guarantee
+- appliance, white goods
+- footwear, shoe
+- furniture, furnishing
+- grocery, groceries, food
+- dairy, milk product
+- mould, mold, tool, tooling, die
+- furnace, kiln, oven
+- conveyor, belt
+- workstation, station
+- jig, fixture
+- gauge, instrument, measuring device, measuring equipment
+- batch, lot, run
+- reject, defect, scrap
+- near miss, close call
+- injury, harm
+- workplace, occupational, work related
+- pallet, skid
+- consignment, shipment, load, cargo
+- dock, bay
+- fleet, vehicle
+- mileage, distance
+- customs clearance, clearance, customs formalities
+- payslip, pay slip, pay stub
+- pension, retirement
+- severance, redundancy pay
+- headcount, staffing, staff numbers
+- turnover, attrition, churn
+- grievance, complaint
+- handbook, manual
+- campus, university
+- resolution, decision
+- shareholder, stockholder, investor
+- acquisition, takeover, purchase
+- subsidiary, group company, affiliate, entity
+- intercompany, inter company, intragroup, intra group
+- ledger, books, accounts
+- arrears, overdue balance, bad debt
+- exposure, risk
+- liquidity, cash position
+- equity, share, stock
+- teller desk, counter, window
+- atm, cash machine
+- trademark, trade mark, brand
+- privacy, data protection
+- precedent, case law, jurisprudence
+- witness statement, testimony, deposition
+- tenancy, lease, rental
+- medication, medicine, meds, drug
+- dose, dosage
+- chart, patient record, medical record, notes
+- infant, baby, newborn
+- paediatric, pediatric, children
+- teenager, adolescent, teen
+- syllabus, curriculum, scheme of work
+- ageing, aging
+- programme, program
+- judgement, judgment
+- tyre, tire
+- aluminium, aluminum
+- jewellery, jewelry
+- cheque, check
+- alternate, alternative, substitute, replacement
+- repeat, recurring, returning, repeated
+- ad hoc, one off, on demand
+- manual, hand, paper based
+- urgent, pressing, priority, time critical
+- difficult, challenging, demanding, tough, hard
+- angry, upset, dissatisfied, unhappy, irate
+- satisfied, happy, pleased
+- busy, high volume, high traffic, bustling
+- luxury, high end, premium, upscale, upmarket
+- cheap, low cost, affordable, inexpensive
+- rural, countryside, village
+- urban, city
+- nearby, neighbouring, surrounding
+- mobile, smartphone, phone
+- desktop, pc
+
+# Nouns that no suffix rule derives from their verb
+- administer, administration
+- prioritise, priority
+- register, registration
+- submit, submission
+- transmit, transmission
+- admit, admission
+- permit, permission
+- omit, omission
+- divide, division
+- provide, provision
+- conclude, conclusion
+- include, inclusion
+- persuade, persuasion
+- extend, extension
+- suspend, suspension
+- resolve, resolution
+- evolve, evolution
+- retain, retention
+- detain, detention
+- intervene, intervention
+- prescribe, prescription
+- subscribe, subscription
+- transcribe, transcription
+- assume, assumption
+- redeem, redemption
+- recognise, recognition
+- define, definition
+- compose, composition
+- expose, exposure
+- close, closure
+- disclose, disclosure
+- fail, failure
+- depart, departure
+- sign, signature
+- compete, competition
+- repeat, repetition
+- acquire, acquisition
+- deduct, deduction
+- specify, specification
+- justify, justification
+- clarify, clarification
+- quantify, quantification
+- rectify, rectification
+- unify, unification
+- diversify, diversification
+- purify, purification
+- publish, publication
+- pronounce, pronunciation
+- reveal, revelation
+- prove, proof
+- believe, belief
+- choose, choice
+- advise, advice
+- practise, practice
+- emphasise, emphasis
+- synthesise, synthesis
+- criticise, critique
+- apologise, apology
+- categorise, category
+- summarise, summary
+- itemise, item
+- digitise, digitisation
+- stabilise, stability
+- mobilise, mobilisation
+- injure, injury
+- store, storage
+- cover, coverage
+- break, breakage
+- leak, leakage
+- waste, wastage
+- use, usage
+- weigh, weight
+- fly, flight
+- serve, service
+- behave, behaviour
+- succeed, success
+- attend, attendee
+- occupy, occupancy
+- apply, applicant
+- respond, respondent
+- enquire, enquiry
+- refer, referral
+- arrive, arrival
+- rehearse, rehearsal
+- liaise, liaison
+- photograph, photography
+- visible, visibility
+- available, availability
+- accessible, accessibility
+- traceable, traceability
+- scalable, scalability
+- flexible, flexibility
+- eligible, eligibility
+- durable, durability
+- compatible, compatibility
+- readable, readability
+- consistent, consistency
+- transparent, transparency
+- frequent, frequency
+- urgent, urgency
+- absent, absence
+- hygiene, hygienic
+- economy, economic, economics
+- science, scientific
+- technology, technological
+- chemistry, chemical
+- biology, biological
+- microbiology, microbiological
+- psychology, psychological
+- geography, geographic
+- history, historical
+- theory, theoretical
+- industry, industrial
+- commerce, commercial
+- contract, contractual
+- season, seasonal
+- mechanics, mechanical
+- screen, sift
+- unresolved, unsolved

@@ -1,0 +1,370 @@
+# Turkish rewordings, in the format of common.yaml.
+
+# Making and starting
+- hazırlamak, oluşturmak, çıkarmak, meydana getirmek, tanzim > düzenlemek, hazır
+- yazmak, kaleme almak, yazıya dökmek, yazıya geçirmek, yazılı hale getirmek, yazım
+- kurmak, kuruluş, tesis etmek, faaliyete geçirmek, faaliyete almak
+- açmak, açılış, hizmete açmak, hizmete sokmak, hizmete almak, faaliyete geçirmek
+- devreye almak, devreye sokmak, devreye alım, işletmeye almak, çalışır hale getirmek, yürürlüğe koymak, uygulamaya geçirmek, hayata geçirmek
+- canlıya almak, canlıya çıkarmak, canlıya geçmek, canlıya geçiş, yayına almak, yayınlamak, yayımlamak, yayına çıkarmak
+- piyasaya sürmek, piyasaya çıkarmak, pazara sunmak, pazara çıkarmak, satışa sunmak, lansman, lanse
+- yeniden düzenlemek, yeniden yapılandırmak, yeniden tasarlamak, yeniden kurgulamak, baştan tasarlamak, elden geçirmek, yenilemek, revize > değiştirmek, düzenlemek, yeni
+- dijitalleştirmek, dijitale taşımak, dijital ortama aktarmak, dijital ortama taşımak, elektronik ortama aktarmak, sayısallaştırmak
+- çizmek, çizim, resim, resmi, projelendirmek
+- modellemek, model
+- birleştirmek, tek çatı, bütünleştirmek, tekilleştirmek
+
+# Examining
+- incelemek, tetkik, gözden geçirmek, elden geçirmek, mercek altına almak, irdelemek, etüt
+- kontrol, denetlemek, denetim, gözden geçirmek, teyit, sağlama
+- takip, izlemek, gözetmek, gözetim, göz altında
+- saptamak, tespit, bulmak, yakalamak, keşfetmek, açığa çıkarmak, ortaya çıkarmak, fark etmek
+- ölçmek, ölçüm, ölçü, ölçümlemek
+- saymak, sayım, envanter sayımı
+- elemek, eleme, ayıklamak, süzmek, filtrelemek, ön değerlendirme, taramak
+- puanlamak, skorlamak, derecelendirmek, notlandırmak, not, puan, değerlendirmek
+- test, deneme, sınamak, testten geçirmek
+- araştırmak, etüt, soruşturmak
+- öngörmek, tahminlemek, kestirmek, tahmin
+- hesaplamak, hesap, hesaplatmak, çıkarmak
+- eşleştirmek, karşılaştırmak, denkleştirmek, mutabakat, mutabık
+
+# Communicating
+- çevirmek, çeviri, tercüme
+- görüşmek, müzakere, pazarlık
+- görüşmek, bir araya gelmek, buluşmak, temas, toplantı
+- mülakat, iş görüşmesi, görüşmek
+- bilgilendirmek, bilgi vermek, bilgi aktarmak, bilgi sunmak, haberdar, haber vermek, bildirmek
+- raporlamak, rapor, bildirmek
+- iletmek, aktarmak, ulaştırmak, göndermek, yollamak, yönlendirmek, havale, sevk, eskale
+- yanıtlamak, cevaplandırmak, yanıtlandırmak, cevaplamak, geri dönmek, dönüş, geri dönüş
+- karşılamak, ağırlamak, misafir etmek, konuk etmek, kabul
+- tanıtmak, tanıtım, anlatmak, sunmak
+- eğitmek, eğitim, yetiştirmek, öğretmek, ders, okutmak
+- danışmanlık, müşavirlik, yol göstermek, yönlendirmek
+- aramak, telefon, telefonla ulaşmak
+- istemek, talep, rica
+- duyurmak, ilan, anons
+- uzlaşmak, anlaşmak, anlaşmaya varmak, mutabık kalmak
+- uyarmak, ikaz, uyarı
+
+# Handling
+- kaydetmek, kayda almak, kayda geçirmek, kayıt altına almak, kayıtlara geçirmek, kayıt, işlemek, girmek, tutmak
+- muhasebeleştirmek, muhasebe kaydı, muhasebe > kayıt, kaydetmek, işlemek, kayda almak
+- kesmek, düzenlemek, tanzim
+- arşivlemek, dosyalamak, saklamak, muhafaza, klasörlemek
+- bakmak, bakım, ilgilenmek > hizmet, servis
+- yürütmek, sürdürmek, icra, ifa, yerine getirmek, takip
+- temin, tedarik, sağlamak, bulmak
+- sipariş, ısmarlamak
+- sevk, sevkiyat, göndermek, gönderim, yollamak, kargolamak, kargoya vermek, çıkış
+- teslim almak, kabul, mal kabul, tesellüm
+- istiflemek, yerleştirmek, dizmek, raflamak, adreslemek
+- düzen, düzenlemek, dizilim, yerleşim, tanzim, dizayn
+- takmak, monte, montaj, kurmak, kurulum
+- sökmek, demonte, demontaj, söküm
+- onarmak, gidermek, tamir, müdahale
+- değiştirmek, değişim, yenilemek
+- kullanmak, sürmek, operatörlük, çalıştırmak
+- kaynak, kaynatmak, kaynaklamak
+- pişirmek, hazırlamak, çıkarmak
+- uygulamak, tatbik, vermek
+- tahsil, tahsilat, toplamak
+- kullandırmak, kullandırım, tahsis
+- yenilemek, yenilenmek, uzatmak, temdit
+- kazanmak, kazandırmak, portföye katmak, portföye eklemek, portföye dahil etmek > portföy
+- geri kazanmak, yeniden kazanmak, tekrar kazanmak, geri kazanım, geri döndürmek
+- elde tutmak, korumak, muhafaza
+- dönüştürmek, çevirmek, döndürmek
+- aşmak, geçmek, geride bırakmak, üzerine çıkmak, üstüne çıkmak
+- önlemek, önünü kesmek, mani olmak, engel olmak, engellemek
+- sıfırlamak, sıfıra indirmek, ortadan kaldırmak, son vermek, yok etmek, bitirmek
+- seçilmek, layık görülmek, ödüllendirmek > hak kazanmak, unvan, ödül
+- terfi, yükselmek, atanmak
+- işe başlamak, işe girmek, göreve başlamak
+- işe yeni başlayan, işe yeni giren, yeni işe başlayan, yeni işe giren, yeni katılan, yeni gelen, yeni başlayan, yeni çalışan, yeni personel,
+  göreve yeni başlayan, işe yeni alınan, yeni işe alınan > yeni
+- işten ayrılmak, işten çıkış, ayrılış, çıkış
+- işe giriş, işe başlamak, giriş
+
+# People and organisations
+- nakliyeci, nakliye firması, nakliye şirketi, taşıyıcı, taşıma firması, taşımacı, lojistik firması
+- kargo firması, kargo şirketi, kargocu
+- gümrük müşaviri, gümrükçü, gümrük müşavirliği, customs broker, customs agent
+- mali müşavir, smmm, serbest muhasebeci mali müşavir
+- satış danışmanı, satış elemanı, satış personeli, satış görevlisi, tezgahtar
+- müşteri temsilcisi, çağrı merkezi temsilcisi, müşteri hizmetleri temsilcisi
+- görevli, eleman, personel, memur
+- gişe, vezne, banko
+- kat hizmetleri, housekeeping
+- yatırımcı, investor
+- hissedar, ortak, pay sahibi, shareholder
+- iş ortağı, partner, çözüm ortağı
+- mükellef, müşteri
+- vatandaş, yurttaş, citizen
+- hasta yakını, refakatçi
+- veli, ebeveyn, anne baba
+- izleyici, seyirci, dinleyici
+- okur, okuyucu
+- bakanlık, ministry
+- şirket içi, kurum içi, firma içi, iç, dahili
+- kurumsal, ticari, şirket
+- bireysel, perakende, şahıs
+
+# Things
+- evrak, belge, doküman, vesika, kağıt
+- beyanname, bildirge, bildirim
+- muhtasar, stopaj, withholding
+- cari, cari hesap, current account
+- mizan, trial balance
+- bilanço, balance sheet
+- hakediş, hak ediş, progress payment
+- irsaliye, sevk belgesi, waybill, delivery note, dispatch note
+- poliçe, sigorta poliçesi, policy
+- çek, cheque
+- senet, bono, promissory note
+- vadesi geçmek, vadesi dolmak, günü geçmek, gecikmek, gecikmeli, ödenmemiş
+- tasarruf, kazanç, kazanım
+- maliyet, masraf, gider, fatura
+- ciro, satış geliri, satış hasılatı, satış hacmi
+- zam, fiyat artışı
+- stok kalemi, ürün kalemi, ürün çeşidi, sku
+- son kullanma tarihi, skt, miat, expiry date, expiration date, use by date
+- yedek parça, spare part, spares
+- arıza, bozulmak, bozukluk, aksaklık
+- duruş, durmak, kesinti
+- fire, zayiat, ıskarta, kayıp
+- çevrim süresi, döngü süresi, cycle time
+- bant, hat, üretim bandı, üretim hattı
+- atölye, imalathane, işlik
+- şantiye, saha, inşaat sahası
+- tesisat, donanım, installation
+- konut, daire, mesken
+- bina, yapı, building
+- arazi, arsa, tarla, land
+- dönüm, dekar
+- hasat, ürün, rekolte, harvest, crop
+- ameliyat, operasyon, cerrahi
+- muayene, kontrol, examination
+- kan almak, kan alımı, flebotomi
+- enjeksiyon, iğne, injection
+- nöbet, vardiya
+- icra, icra takibi, enforcement
+- dava, dosya, uyuşmazlık
+- ihtarname, ihtar, uyarı yazısı
+- sözleşme, mukavele, akit, kontrat, protokol
+- mevzuat, düzenleme, regülasyon
+- yönerge, talimat, kılavuz, prosedür, direktif
+- şart, koşul, gereklilik, kriter
+- hedef, kota, amaç
+- özgeçmiş, öz geçmiş, cv, başvuru
+- ilan, iş ilanı, duyuru
+- özlük, personel dosyası, özlük dosyası
+- devir oranı, devir hızı, sirkülasyon, turnover, işten ayrılma oranı
+- fazla mesai, ek mesai, fazla çalışma, overtime
+- anket, soru formu, yoklama
+- şikayet, yakınma
+- memnuniyet, hoşnutluk, memnun
+- geri bildirim, geri dönüş, görüş, yorum
+- gönderi, paylaşım, post, içerik
+- hesap, profil, sayfa
+- erişim, ulaşım, reach
+- tıklamak, tık, click
+- dönüşüm, conversion
+- arama motoru, search engine
+- internet sitesi, web sayfası, web sitesi, site
+- çevrim içi, online, sanal, internet, uzaktan
+- ekran, arayüz, sayfa
+- hata, bug, kusur, açık
+- kod incelemesi, kod gözden geçirme, code review
+- iş akışı, workflow, akış
+- iş zekası, business intelligence
+- yapay zeka, artificial intelligence, yz, ai
+- makine öğrenmesi, makine öğrenimi, machine learning, ml
+- veri ambarı, data warehouse, dwh
+- veri kümesi, veri seti, dataset
+- elektronik tablo, hesap tablosu, çalışma kitabı, spreadsheet
+- betik, script, komut dosyası
+- slayt, sunum
+- yarışma, müsabaka, turnuva
+- şenlik, festival
+- tören, merasim, ceremony
+- kahvaltı, breakfast
+- menü, mönü, menu
+- oda, room
+- konaklama, geceleme
+- uçak bileti, uçuş, flight
+- seyahat, gezi, yolculuk
+- çevre, çevresel, environmental
+- geri dönüşüm, recycling
+- sürdürülebilirlik, sustainability
+- doğal gaz, doğalgaz, natural gas
+
+# Modifiers
+- elle, manuel, el ile, elden
+- hızlı, süratli, seri, çabuk
+- eksiksiz, tam, noksansız
+- sorunsuz, problemsiz, aksaksız, smooth, smoothly
+- ücretsiz, bedelsiz, bedava, free of charge
+- kablosuz, wireless, wifi, wi fi
+- temassız, contactless
+- plansız, planlanmamış, plan dışı, beklenmedik, beklenmeyen
+- gereksiz, lüzumsuz
+- hareketsiz, atıl, durgun, slow moving
+- paslanmaz, stainless
+- sunucusuz, serverless
+- insansız, unmanned
+- tahribatsız, non destructive
+- süresiz, belirsiz
+- periyodik, düzenli, belirli aralık, düzenli aralık, dönemsel
+- riskli, risk
+- kritik, hayati, critical, vital
+- büyük ölçekli, geniş çaplı, large scale
+- güncel, aktüel
+- açık, boş, open, vacant
+- gündüz, daytime
+- hafta içi, weekday
+- ayıklamak, temizlemek, arındırmak
+
+# Further actions
+- ertelemek, ötelemek, tehir
+- durdurmak, askıya almak, dondurmak, bloke
+- reddetmek, ret, red, geri çevirmek
+- iade, geri göndermek, geri vermek
+- sınırlamak, kısıtlamak, sınırlandırmak
+- faturalamak, faturalandırmak, fatura kesmek, fatura düzenlemek
+- fiyatlamak, fiyatlandırmak, ücretlendirmek
+- ödemek, tediye, yatırmak
+- değerlemek, kıymet takdiri, değer biçmek
+- sigortalamak, sigorta yaptırmak
+- bütçelemek, bütçelendirmek
+- önceliklendirmek, öncelik sırasına koymak, sıralamak
+- sadeleştirmek, basitleştirmek, yalın hale getirmek, sade, basit
+- standartlaştırmak, standarda bağlamak, standarda kavuşturmak, tek tip
+- otomatikleştirmek, otomasyona bağlamak, otomasyona geçirmek, otomatiğe bağlamak
+- belgelemek, dokümante, yazılı hale getirmek, kayda geçirmek, doküman
+- çekmek, sorgulamak, çıkarmak
+- görselleştirmek, grafiğe dökmek, grafikleştirmek
+- tablolaştırmak, tabloya dökmek, tablo
+- yedeklemek, yedek, yedeğini almak
+- geri yüklemek, kurtarmak, geri getirmek
+- yamalamak, yama, güncellemek
+- yüklemek, kurmak
+- yetkilendirmek, yetki, erişim hakkı
+- kablolamak, kablo çekmek, kablo
+- yağlamak, greslemek
+- ayarlamak, ayar, kalibre, akort
+- dengelemek, denge, balans
+- ayırmak, tecrit, izole, ayrıştırmak
+- örneklemek, numune, örnek
+- aşılamak, aşı
+- yatıştırmak, sakinleştirmek
+- eşlik, refakat
+- gezdirmek, yer göstermek, dolaştırmak, göstermek
+- sergilemek, teşhir, vitrine koymak
+- pazarlamak, tanıtmak, reklam
+- teşvik, özendirmek, yüreklendirmek, cesaretlendirmek
+- görevlendirmek, atamak, dağıtmak, paylaştırmak, bölüştürmek
+- gözetmenlik, gözcülük
+- savunmak, temsil, vekillik
+- tescil, tescillemek, kayıt
+- ibraz, sunmak, teslim, vermek
+- beyan, bildirmek, deklare
+- tebliğ, bildirmek
+- imzalatmak, imzaya sunmak
+- deşifre, yazıya dökmek, transkripsiyon
+- seslendirmek, dublaj
+- fotoğraflamak, fotoğraf, görüntülemek
+- çoğaltmak, kopyalamak, fotokopi
+- imha, yok etmek, bertaraf
+- paketlemek, ambalajlamak, kolilemek
+- beslemek, ikmal, takviye
+- kiralamak, kiraya vermek
+- devralmak, teslim almak
+- devretmek, aktarmak, bırakmak
+- ikna, razı etmek
+- kutlamak, tebrik
+- davet, çağırmak
+- tanışmak, tanımak
+- öğrenmek, kavramak, bilgi edinmek
+- pekiştirmek, güçlendirmek, sağlamlaştırmak, kuvvetlendirmek
+- yaygınlaştırmak, yaymak, yaygın
+- çeşitlendirmek, zenginleştirmek
+- canlandırmak, hareketlendirmek, aktifleştirmek
+- uyumlamak, uyumlu hale getirmek, uyumlandırmak, uydurmak, uyarlamak, uyumlu, uygun
+- kolaylaştırmak, kolaylık, kolay
+- netleştirmek, belirginleştirmek, açıklık getirmek
+
+# Further things
+- sorun, pürüz, aksilik, güçlük, zorluk
+- eksik, eksiklik, açık, boşluk, noksan
+- varsayım, kabul, hipotez
+- şablon, taslak, kalıp, format
+- kılavuz, kullanım kılavuzu, yardım dokümanı, talimatname
+- bilgi bankası, bilgi tabanı, yardım merkezi
+- kupon, indirim kodu, hediye çeki
+- sadakat programı, bağlılık programı
+- sepet tutarı, sepet büyüklüğü, sepet ortalaması, sipariş tutarı
+- abonelik, üyelik
+- tarife, paket, plan
+- garanti, güvence
+- beyaz eşya, ev aleti
+- gıda, yiyecek, besin
+- mobilya, eşya
+- konveyör, bant, taşıma bandı
+- istasyon, iş istasyonu, tezgah
+- aparat, fikstür
+- ölçüm cihazı, ölçü aleti, ölçüm aleti, ölçüm ekipmanı
+- parti, lot, şarj
+- ramak kala, ucuz atlatılan
+- kaza, iş kazası, yaralanmak
+- rampa, yükleme alanı, peron
+- filo, araç parkı
+- mesafe, yol, kilometre
+- gümrüklemek, gümrük, gümrükten çekmek
+- bordro, maaş, ücret pusulası
+- kampüs, yerleşke, üniversite
+- grup şirketi, iştirak, bağlı ortaklık
+- grup içi, şirketler arası
+- sabit kıymet, duran varlık, demirbaş
+- amortisman, yıpranma payı, itfa
+- şüpheli alacak, sorunlu alacak
+- hisse, hisse senedi, pay
+- atm, bankamatik
+- marka tescili, marka kaydı
+- içtihat, emsal karar, yargı kararı
+- itiraz, karşı çıkmak
+- tanık, şahit
+- kira, kiralamak, icar
+- doz, dozaj
+- bebek, yenidoğan
+- müfredat, ders programı, öğretim planı
+- ödev, alıştırma, etüt
+- acil, ivedi, öncelikli
+- zor, zorlu, güç, çetin
+- öfkeli, kızgın, sinirli
+- yoğun, kalabalık, işlek
+- lüks, üst segment, premium
+- ucuz, düşük maliyetli, ekonomik, uygun fiyatlı, hesaplı
+- kırsal, köy
+- mobil, cep, cep telefonu
+- masaüstü, masa üstü
+- zarar, ziyan, kayıp
+- kâr marjı, marj, kârlılık oranı
+- pazar payı, piyasa payı
+- talep, istem, rağbet
+- dönem, periyot, sezon
+- kişisel, şahsi, özel
+- resmi, yasal, kanuni, hukuki
+- tahmini, öngörülen, beklenen
+- hedef kitle, hedef grup
+- geri dönüş oranı, yanıt oranı
+- vade, ödeme süresi, ödeme vadesi
+- termin, teslim tarihi, teslimat tarihi, teslim zamanı
+- emniyet stoku, güvenlik stoku
+- yan sanayi, tedarik sanayi, tedarikçi
+- sanayi, endüstri, endüstriyel, sınai
+- iktisat, ekonomi
+- basın bülteni, basın açıklaması, basın duyurusu
+- kendimi geliştirmek, kendini geliştirmek, kişisel gelişim > ilerlemek, gelişmek
+- vadesi gelmek, vadesi dolmak

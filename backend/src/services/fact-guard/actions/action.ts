@@ -1,0 +1,46 @@
+import { WORD_LISTS } from '../lexicon.ts';
+import { hasGroup, hasStemIn, type Term } from '../terms.ts';
+
+export type Slot = 'objectTerms' | 'contextTerms' | 'meansTerms';
+
+/** One verb with its nouns. */
+export interface Action {
+  /** Undefined in a line with no verb. */
+  verb: Term | undefined;
+  /** The head nouns of the direct object: `data` in `compiled emissions data for the report`. */
+  heads: Term[];
+  /** All terms of the direct object. */
+  objectTerms: Term[];
+  /** The terms that say where, when, for whom or what for. */
+  contextTerms: Term[];
+  /** The terms that say how: `with Excel`. */
+  meansTerms: Term[];
+  /** False when `verb` can also be a noun, as English gerunds and infinitives can. */
+  isCertain: boolean;
+  /** False for someone else's action (`built by the web team`) and for a purpose (`to reduce churn`). */
+  isClaimed: boolean;
+}
+
+export function createAction(verb?: Term): Action {
+  return { verb, heads: [], objectTerms: [], contextTerms: [], meansTerms: [], isCertain: true, isClaimed: true };
+}
+
+/** Returns true for a term that can say what an action was done to. */
+export function canBeHead(term: Term): boolean {
+  const isQualifier = hasGroup(term, 'leadership', 'frequency', 'scope', 'negation', 'absence', 'level');
+  return !term.isNeutral && !isQualifier && !hasGroup(term, 'support');
+}
+
+/** Returns true when the user took a training and did not give it: `completed a course`. */
+export function isTrainingTaken({ verb, heads, contextTerms }: Action): boolean {
+  const nouns = heads.length > 0 ? heads : contextTerms;
+  return (
+    verb !== undefined &&
+    hasStemIn(WORD_LISTS.learnerVerbs, verb) &&
+    [verb, ...nouns].some((noun) => hasStemIn(WORD_LISTS.trainingNouns, noun))
+  );
+}
+
+export function isResultVerb(verb: Term): boolean {
+  return hasGroup(verb, 'increase', 'decrease') || hasStemIn(WORD_LISTS.resultVerbs, verb);
+}

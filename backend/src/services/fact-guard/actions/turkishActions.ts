@@ -1,0 +1,102 @@
+import { WORD_LISTS } from '../lexicon.ts';
+import { hasGroup, hasStemIn, type Term } from '../terms.ts';
+import { canBeHead, createAction, isResultVerb, type Action, type Slot } from './action.ts';
+
+// These patterns match the folded word.
+const VERBAL_NOUN_PATTERN = /([iu]l|[aeiu]n)m[ae]si(n[aeiu]|nd[ae]n?|yl[ae])?$|m[ae]k$/;
+const AUXILIARY_PATTERN = /^e(tti|tme|tmis|der|di[lpy])/;
+const OWN_PARTICIPLE_PATTERN = /[dt][iu]g[iu]m([iu]z)?$|rken$/;
+const OTHER_PARTICIPLE_PATTERN = /..(d|[cfhkpst]t)[iu]g[iu]$/;
+const ACCUSATIVE_PATTERN = /([iu]n|[aeiou']y|')[iu]$/;
+const PLURAL_OBJECT_PATTERN = /l[ae]ri$/;
+const OBLIQUE_PATTERN = /((d|[cfhkpst']t)[ae](n|ki)?(?<!\beden)|([iu]n|l[ae]r|[aeiou']y|')[ae])$/;
+const GENITIVE_PATTERN = /[iu]n$/;
+const INSTRUMENTAL_PATTERN = /l[ae]$/;
+
+// These patterns match the separator after a term.
+const CONTEXT_PATTERN =
+  /^ (icin|gore|sirasinda|yonelik|iliskin|dair|amaciyla|uzere|dogrultusunda|tarafindan|boyunca|uyarinca|geregi|karsi|once|sonra|olarak)/;
+const MEANS_PATTERN = /^ (ile|sayesinde|araciligiyla|yoluyla|uzerinden)\b/;
+const LIST_PATTERN = /^(,|\/| ve\b)/;
+
+function isPredicate(term: Term): boolean {
+  return term.isVerb || VERBAL_NOUN_PATTERN.test(term.key) || OWN_PARTICIPLE_PATTERN.test(term.key);
+}
+
+/** Returns the slot of the phrase that `term` ends, or undefined when it modifies the next term. */
+function getMarkedSlot(term: Term, nextSeparator: string): Slot | undefined {
+  if (CONTEXT_PATTERN.test(nextSeparator)) return 'contextTerms';
+  if (MEANS_PATTERN.test(nextSeparator)) return 'meansTerms';
+  if (term.isDictionaryForm) return undefined;
+  if (OBLIQUE_PATTERN.test(term.key)) return nextSeparator.startsWith(' ait') ? undefined : 'contextTerms';
+  if (INSTRUMENTAL_PATTERN.test(term.key)) return 'meansTerms';
+  const isObject =
+    ACCUSATIVE_PATTERN.test(term.key) || (PLURAL_OBJECT_PATTERN.test(term.key) && !LIST_PATTERN.test(nextSeparator));
+  return isObject ? 'objectTerms' : undefined;
+}
+
+/** Returns true for the object of `raporların sunulması`, `ekibe liderlik ettim` or `bütçeden sorumluydum`. */
+function isObliqueObject(term: Term, verb: Term | undefined, nextSeparator: string): boolean {
+  if (term.isDictionaryForm || CONTEXT_PATTERN.test(nextSeparator)) return false;
+  if (verb && hasGroup(verb, 'leadership') && /([^dtl][ae]|[dt][ae]n)$/.test(term.key)) return true;
+  return !verb?.isVerb && GENITIVE_PATTERN.test(term.key);
+}
+
+/** Reads `nouns` from right to left, because a Turkish phrase ends in its head and its case. */
+function parseAction(nouns: Term[], verb: Term | undefined, nextSeparator: string): Action {
+  const isPurpose = /^ (icin|amaciyla|uzere|yonelik)/.test(nextSeparator);
+  const isClaimed = !(verb && isPurpose && isResultVerb(verb));
+  const action = { ...createAction(verb), isClaimed };
+  let slot: Slot = 'objectTerms';
+  let hasHead = false;
+  let separator = verb?.separator ?? '';
+  for (const term of nouns.toReversed()) {
+    const markedSlot: Slot | undefined =
+      !hasHead && isObliqueObject(term, verb, separator) ? 'objectTerms' : getMarkedSlot(term, separator);
+    slot = markedSlot ?? slot;
+    if (markedSlot === 'objectTerms' || LIST_PATTERN.test(separator)) hasHead = false;
+    separator = term.separator;
+    // Someone else's verb, as in `ekibin geliştirdiği sayfa`, is no part of the action.
+    if (OTHER_PARTICIPLE_PATTERN.test(term.key) || separator.includes('tarafindan')) continue;
+    action[slot].push(term);
+    if (hasHead || slot !== 'objectTerms' || !canBeHead(term)) continue;
+    action.heads.push(term);
+    hasHead = true;
+  }
+  return action;
+}
+
+/** Returns true for `organizasyonu` and `takibi` in `toplantı organizasyonu ve yazışmaların takibi`. */
+function endsListItem(term: Term, next: Term | undefined): boolean {
+  return (!next || LIST_PATTERN.test(next.separator)) && !term.isDictionaryForm && /[iu]$/.test(term.key);
+}
+
+/** Splits the terms of one action into its nouns and its verb, which is the noun in `takip ettim` and `siparişlerin takibi`. */
+function splitVerb(terms: Term[]): [nouns: Term[], verb: Term | undefined] {
+  const [last, previous] = terms.toReversed();
+  if (!last) return [terms, undefined];
+  if (previous && AUXILIARY_PATTERN.test(last.key)) return [terms.slice(0, -2), previous];
+  const isActionNoun = GENITIVE_PATTERN.test(previous?.key ?? '') || hasStemIn(WORD_LISTS.indirectVerbs, last);
+  return isPredicate(last) || isActionNoun ? [terms.slice(0, -1), last] : [terms, undefined];
+}
+
+export function parseTurkishActions(terms: Term[]): Action[] {
+  const isNominal = !terms.some((term) => term.isVerb);
+  const actions: Action[] = [];
+  let startIndex = 0;
+  for (const [index, term] of terms.entries()) {
+    const next = terms[index + 1];
+    if (next && !isPredicate(term) && !(isNominal && endsListItem(term, next))) continue;
+    const action = parseAction(...splitVerb(terms.slice(startIndex, index + 1)), next?.separator ?? '');
+    // In `raporu hazırlayıp sundum`, the second verb shares the object of the first; in `yazılmasını sağladım` it does not.
+    const previous = actions.at(-1);
+    const { heads, objectTerms } =
+      action.objectTerms.length === 0 && previous?.isClaimed && !/sini$/.test(previous.verb?.key ?? '')
+        ? previous
+        : action;
+    // The object of `açtığım` follows it.
+    actions.push({ ...action, objectTerms, heads: /g[iu]m$/.test(term.key) ? [] : heads });
+    startIndex = index + 1;
+  }
+  return actions;
+}

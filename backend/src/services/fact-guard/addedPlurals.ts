@@ -1,0 +1,35 @@
+import takeRightWhile from 'lodash/takeRightWhile.js';
+import type { Sentence } from './clauses.ts';
+import { findMentions, sharesStems, type Evidence, type InventedFact, type Mention } from './evidence.ts';
+import { hasGroup, isPlural, type Term } from './terms.ts';
+
+const SINGULAR_DETERMINER_PATTERN = /\b(an?|one|bir) $/;
+
+/** Returns true for `line` in `one production line` and `hattının` in `bir üretim hattının`. */
+function isCountedAsOne({ term, sentence: { terms } }: Mention): boolean {
+  const index = terms.indexOf(term);
+  const modifiers = takeRightWhile(terms.slice(0, index + 1), ({ separator }) => separator === ' ');
+  const phrase = terms.slice(Math.max(0, index - modifiers.length), index + 1);
+  const hasCaseEnding = ({ key, isDictionaryForm }: Term): boolean =>
+    !isDictionaryForm && /[iu]n([aeiu]|[iu]n|d[ae]n?)$/.test(key);
+  const isHead = hasCaseEnding(term) || terms[index + 1]?.separator !== ' ';
+  return (
+    isHead &&
+    SINGULAR_DETERMINER_PATTERN.test(phrase[0]?.separator ?? '') &&
+    !phrase.some((word) => isPlural(word) || (word !== term && hasCaseEnding(word))) &&
+    // `a weekly report` is many reports.
+    !terms.some((other) => hasGroup(other, 'frequency', 'scope'))
+  );
+}
+
+/** Finds a plural of something that the evidence has exactly one of: `banks` from `a bank`. */
+export function findAddedPlurals({ terms }: Sentence, evidence: Evidence): InventedFact[] {
+  return terms
+    .filter((term) => {
+      const mentions = isPlural(term) && !term.isNeutral ? findMentions(term, evidence) : [];
+      return (
+        mentions.length > 0 && mentions.every((mention) => sharesStems(mention.term, term) && isCountedAsOne(mention))
+      );
+    })
+    .map(({ text }) => ({ category: 'scope', text }));
+}

@@ -1,0 +1,105 @@
+import partition from 'lodash/partition.js';
+import type { Clause, Sentence } from './clauses.ts';
+import {
+  findMentions,
+  hasClassOf,
+  selectTopicTerms,
+  sharesStems,
+  supportsTerm,
+  type Evidence,
+  type InventedFact,
+  type Mention,
+} from './evidence.ts';
+import { hasGroup, type Term } from './terms.ts';
+
+/** The levels that apply to a list item. */
+interface ItemLevels {
+  levels: Term[];
+  /** False for a neighbour's level across a comma, as for `SQL` in `advanced Excel, SQL`. */
+  isCertain: boolean;
+}
+
+const MAX_ITEM_TERM_COUNT = 3;
+
+function selectLevels({ terms }: Clause): Term[] {
+  return terms.filter((term) => hasGroup(term, 'level'));
+}
+
+/** A general word, such as `writing`, is a skill only where the item has no other. */
+function selectSkills(clause: Clause): Term[] {
+  const [generalTerms, specificTerms] = partition(
+    selectTopicTerms(clause).filter((term) => !term.isVerb),
+    'isGeneral',
+  );
+  return specificTerms.length > 0 ? specificTerms : generalTerms;
+}
+
+/** `English` also supports `speaking`, so a mention of the same word comes first. */
+function findSkillMentions(skill: Term, evidence: Evidence): Mention[] {
+  const mentions = findMentions(skill, evidence);
+  const sameWords = mentions.filter(({ term }) => sharesStems(term, skill));
+  return sameWords.length > 0 || skill.isGeneral ? sameWords : mentions;
+}
+
+/** Returns true for `advanced Excel`, whose level extends to later items, and false for `Excel (advanced)`. */
+function startsWithLevel(clause: Clause): boolean {
+  return (
+    (selectLevels(clause)[0]?.start ?? 0) < ((selectSkills(clause)[0] ?? selectTopicTerms(clause)[0])?.start ?? -1)
+  );
+}
+
+function getItemLevels({ text, clauses }: Sentence, skill: Term): ItemLevels {
+  const index = clauses.findIndex(({ terms }) => terms.includes(skill));
+  const hasLevel = (clause: Clause): boolean => selectLevels(clause).length > 0;
+  const previous = clauses.slice(0, index + 1).findLast(hasLevel);
+  const next = clauses.slice(index).find(hasLevel);
+  const isListItem = previous === next || (clauses[index]?.terms.length ?? 0) <= MAX_ITEM_TERM_COUNT;
+  const sources = [
+    previous && (previous === next || startsWithLevel(previous)) ? previous : [],
+    next && !startsWithLevel(next) ? next : [],
+  ].flat();
+  const getTextBetween = ({ start }: Term): string =>
+    text.slice(Math.min(start, skill.start), Math.max(start, skill.start));
+  const levels = sources.flatMap(selectLevels).filter((level) => !getTextBetween(level).includes(';'));
+  const isJoined = (level: Term): boolean => !getTextBetween(level).includes(',');
+  return isListItem && levels.some(isJoined)
+    ? { levels: levels.filter(isJoined), isCertain: true }
+    : { levels, isCertain: false };
+}
+
+function hasLevelInEvidence(skill: Term, level: Term, isCertain: boolean, evidence: Evidence): boolean {
+  return findSkillMentions(skill, evidence).some(({ term, sentence }) => {
+    const source = getItemLevels(sentence, term);
+    // A level that stands alone, such as `C1` in `English: fluent, C1`, can belong to any item.
+    const looseLevels = sentence.clauses.filter((clause) => selectSkills(clause).length === 0).flatMap(selectLevels);
+    const isStated = [...source.levels, ...looseLevels].some((sourceLevel) => supportsTerm(sourceLevel, level));
+    return isStated || (!isCertain && !source.isCertain);
+  });
+}
+
+/** Returns true when the evidence gives `skill` a level that `rewrite` omits. */
+function losesOwnLevel(skill: Term, rewrite: Sentence, evidence: Evidence): boolean {
+  return findSkillMentions(skill, evidence).every(({ term, sentence }) => {
+    const { levels, isCertain } = getItemLevels(sentence, term);
+    return isCertain && !levels.some((level) => rewrite.terms.some((kept) => supportsTerm(level, kept)));
+  });
+}
+
+/** Finds a level that moves or extends to another item: `B2 English and German` from `English (B2), German (A2)`. */
+export function findMovedLevels(sentence: Sentence, evidence: Evidence): InventedFact[] {
+  if (selectLevels(sentence).length === 0) return [];
+  return sentence.clauses.flatMap((clause) => {
+    const skills = selectSkills(clause).filter((skill) => findSkillMentions(skill, evidence).length > 0);
+    if (!skills[0]) return [];
+    const { levels, isCertain } = getItemLevels(sentence, skills[0]);
+    const losesLevel = skills.some((skill) => losesOwnLevel(skill, sentence, evidence));
+    return levels
+      .filter((level) => hasClassOf(evidence.concepts, level))
+      .filter(
+        (level) =>
+          losesLevel ||
+          !selectTopicTerms(clause).some((skill) => hasLevelInEvidence(skill, level, isCertain, evidence)),
+      )
+      .map(({ text }) => ({ category: 'credential', text }));
+  });
+}
