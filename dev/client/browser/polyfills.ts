@@ -17,6 +17,11 @@ export async function installBrowserPolyfills(): Promise<void> {
     Object.assign(metrics, { fontScale: (globalThis as { testFontScale?: number }).testFontScale ?? 1 });
   });
 
+  // React Native has idle callbacks, and Safari does not.
+  if (!('requestIdleCallback' in globalThis)) {
+    Object.assign(globalThis, { requestIdleCallback: setTimeout, cancelIdleCallback: clearTimeout });
+  }
+
   // A script element keeps canvaskit-wasm, which requires "fs", out of the iOS and Android module graphs.
   await new Promise((onload, onerror) => {
     document.head.append(Object.assign(document.createElement('script'), { src: '/canvaskit.js', onload, onerror }));

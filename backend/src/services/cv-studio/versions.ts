@@ -16,7 +16,7 @@ import { cvVersions } from '../../db/schema/cvStudio.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { findOnboardingAnswers } from '../onboarding/profiles.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
-import { buildOwnerFilter, getRecord } from '../sync/records.ts';
+import { OWNER_PLACEHOLDER, buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { analyzeCv, type AnalysisOptions, type CvAnalysis } from './analyzeCv.ts';
 import { deleteObsoleteFixes, listFixes, resolveDismissals, saveFixes, type ResolvedFix } from './storedFixes.ts';
 import { composeVerdict } from './verdict.ts';
@@ -113,7 +113,7 @@ const getActiveContentStatement = cachePerDatabase((db) =>
   db
     .select({ lines: cvVersions.lines, language: cvVersions.language })
     .from(cvVersions)
-    .where(and(buildOwnerFilter({ user: { id: sql.placeholder('userId') } }, cvVersions), isNull(cvVersions.jobId)))
+    .where(and(buildOwnerFilter(OWNER_PLACEHOLDER, cvVersions), isNull(cvVersions.jobId)))
     .orderBy(...NEWEST_FIRST)
     .limit(1)
     .prepare('get_active_cv_content'),

@@ -1,13 +1,13 @@
 import type { DailyAction } from '@kerteriz/shared/home';
 import { getIstanbulDate } from '@kerteriz/shared/locale';
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import isMatch from 'lodash/isMatch.js';
 import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { dailyActions } from '../../db/schema/home.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
 import { findOnboardingAnswers } from '../onboarding/profiles.ts';
-import { buildOwnerFilter } from '../sync/records.ts';
+import { OWNER_PLACEHOLDER, buildOwnerFilter } from '../sync/records.ts';
 import { ACTION_RULES } from './actionRules.ts';
 import type { CandidateContext } from './candidate.ts';
 import { chooseAction } from './chooseAction.ts';
@@ -20,7 +20,7 @@ const getHistoryStatement = cachePerDatabase((db) =>
   db
     .select()
     .from(dailyActions)
-    .where(buildOwnerFilter({ user: { id: sql.placeholder('userId') } }, dailyActions))
+    .where(buildOwnerFilter(OWNER_PLACEHOLDER, dailyActions))
     .orderBy(desc(dailyActions.date))
     .limit(HISTORY_LENGTH)
     .prepare('list_recent_daily_actions'),

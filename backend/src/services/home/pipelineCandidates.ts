@@ -2,7 +2,7 @@ import { countDaysBetween, getIstanbulDate } from '@kerteriz/shared/locale';
 import { hasFeature } from '@kerteriz/shared/plans';
 import { truncateText } from '@kerteriz/shared/text';
 import { countOverdueDays, type Application, type EventType } from '@kerteriz/shared/tracker';
-import { and, eq, getTableColumns, gte, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNull, ne, or } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
 import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { offers } from '../../db/schema/negotiation.ts';
@@ -10,7 +10,7 @@ import { applications } from '../../db/schema/tracker.ts';
 import { DAILY_ACTION_MESSAGES } from '../../locales/home.ts';
 import { removeLegalForm } from '../coach/names.ts';
 import { listSignalAlerts } from '../signals/listSignals.ts';
-import { buildOwnerFilter } from '../sync/records.ts';
+import { OWNER_PLACEHOLDER, buildOwnerFilter } from '../sync/records.ts';
 import type { Candidate, CandidateContext } from './candidate.ts';
 
 const LOOK_AHEAD_DAYS = 2;
@@ -33,12 +33,7 @@ const getApplicationsStatement = cachePerDatabase((db) =>
   db
     .select(pick(getTableColumns(applications), APPLICATION_FIELDS))
     .from(applications)
-    .where(
-      and(
-        buildOwnerFilter({ user: { id: sql.placeholder('userId') } }, applications),
-        ne(applications.stage, 'closed'),
-      ),
-    )
+    .where(and(buildOwnerFilter(OWNER_PLACEHOLDER, applications), ne(applications.stage, 'closed')))
     .orderBy(applications.nextEventAt, applications.stageChangedAt)
     .prepare('list_open_applications'),
 );

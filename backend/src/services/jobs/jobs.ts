@@ -1,6 +1,6 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { CreateJobRequest, Job, JobDetail, JobKeyword } from '@kerteriz/shared/jobs';
-import { desc, getTableColumns, sql } from 'drizzle-orm';
+import { desc, getTableColumns } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
 import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { getOnlyRow } from '../../db/connection.ts';
@@ -8,7 +8,7 @@ import { jobs } from '../../db/schema/jobs.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { loadCvLines } from '../coach/activeCv.ts';
 import { assertCanCreateRecord } from '../sync/recordLimit.ts';
-import { buildOwnerFilter, getRecord } from '../sync/records.ts';
+import { OWNER_PLACEHOLDER, buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { analyzePosting } from './analyzePosting.ts';
 import { checkConditions } from './checkConditions.ts';
 import { calculateMatchScore, createEvidenceFinder, type KeywordEvidence } from './keywordMatch.ts';
@@ -25,7 +25,7 @@ const getListStatement = cachePerDatabase((db) =>
   db
     .select(pick(getTableColumns(jobs), [...SUMMARY_FIELDS, 'facts', 'keywords']))
     .from(jobs)
-    .where(buildOwnerFilter({ user: { id: sql.placeholder('userId') } }, jobs))
+    .where(buildOwnerFilter(OWNER_PLACEHOLDER, jobs))
     .orderBy(desc(jobs.createdAt), jobs.id)
     .prepare('list_job_summaries'),
 );

@@ -9,7 +9,7 @@ import { offers } from '../../db/schema/negotiation.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import { selectRowAsJson } from '../../db/selectRowAsJson.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { buildOwnerFilter } from '../sync/records.ts';
+import { OWNER_PLACEHOLDER, buildOwnerFilter } from '../sync/records.ts';
 import type { CompetingOffer } from './negotiationInput.ts';
 import { calculateAnnualPackage, calculateOfferPay } from './offerPay.ts';
 import type { OfferRow } from './offers.ts';
@@ -19,12 +19,7 @@ const getOtherOffersStatement = cachePerDatabase((db) =>
     .select({ offer: selectRowAsJson(offers), stage: applications.stage })
     .from(offers)
     .leftJoin(applications, eq(applications.id, offers.applicationId))
-    .where(
-      and(
-        buildOwnerFilter({ user: { id: sql.placeholder('userId') } }, offers),
-        ne(offers.company, sql.placeholder('company')),
-      ),
-    )
+    .where(and(buildOwnerFilter(OWNER_PLACEHOLDER, offers), ne(offers.company, sql.placeholder('company'))))
     .orderBy(offers.createdAt)
     .prepare('list_other_offers'),
 );

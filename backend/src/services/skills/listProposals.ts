@@ -1,11 +1,11 @@
 import { getIstanbulMonth } from '@kerteriz/shared/locale';
-import { desc, sql } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 import differenceBy from 'lodash/differenceBy.js';
 import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { findActiveCvContent } from '../cv-studio/versions.ts';
-import { buildOwnerFilter } from '../sync/records.ts';
+import { OWNER_PLACEHOLDER, buildOwnerFilter } from '../sync/records.ts';
 import { proposeCvSkills } from './cvProposals.ts';
 import { getSkillKey } from './estimates.ts';
 import { proposeGaps } from './gapProposals.ts';
@@ -18,7 +18,7 @@ const getPostingsStatement = cachePerDatabase((db) =>
   db
     .select({ company: jobs.company, role: jobs.role, keywords: jobs.keywords })
     .from(jobs)
-    .where(buildOwnerFilter({ user: { id: sql.placeholder('userId') } }, jobs))
+    .where(buildOwnerFilter(OWNER_PLACEHOLDER, jobs))
     .orderBy(desc(jobs.createdAt), jobs.id)
     .limit(MAX_POSTING_COUNT)
     .prepare('list_posting_keywords'),

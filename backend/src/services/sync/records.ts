@@ -21,10 +21,11 @@ export function buildOwnerFilter({ user }: { user: { id: string | Placeholder } 
   return sql`${eq(table.userId, user.id)} and not ${table.isDeleted}`;
 }
 
-const ANY_OWNER = { user: { id: sql.placeholder('userId') } };
+/** The owner in a prepared statement, which takes `userId` as a parameter. */
+export const OWNER_PLACEHOLDER = { user: { id: sql.placeholder('userId') } };
 
 const getStatementCaches = memoize((table: SyncedTable) => {
-  const isOwned = buildOwnerFilter(ANY_OWNER, table);
+  const isOwned = buildOwnerFilter(OWNER_PLACEHOLDER, table);
   const name = getTableName(table);
   const selection = { row: selectRowAsJson(table) };
   return {
