@@ -46,9 +46,13 @@ async function measureUnscrolledPhone(page: Page): Promise<typeof PHONES.regular
 
 /** Saves the state on both phones, unscrolled and at 200% text, and checks it with axe and for small targets. */
 export async function captureScreen({ page, setPhone }: AppDriver, name: string, language: Language): Promise<void> {
-  async function saveScreenshot(suffix: string, phone: typeof PHONES.regular): Promise<void> {
+  async function resizePhone(phone: typeof PHONES.regular): Promise<void> {
     await setPhone(phone);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+  }
+
+  async function saveScreenshot(suffix: string, phone: typeof PHONES.regular): Promise<void> {
+    await resizePhone(phone);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${language}.${suffix}.png`) });
   }
 
@@ -57,14 +61,14 @@ export async function captureScreen({ page, setPhone }: AppDriver, name: string,
   expect.soft(await findSeriousViolations(page), `axe on ${name}`).toEqual([]);
   expect.soft(await findSmallTargets(page), `targets on ${name}`).toEqual([]);
 
+  // The unscrolled sizes come last, because they reset the scroll position.
   const unscrolledPhone = await measureUnscrolledPhone(page);
-  if (unscrolledPhone.viewport.height > regular.viewport.height) await saveScreenshot('full', unscrolledPhone);
   await saveScreenshot('320', small);
-  await setPhone(regular);
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  if (unscrolledPhone.viewport.height > regular.viewport.height) await saveScreenshot('full', unscrolledPhone);
+  await resizePhone(regular);
   await setFontScale(page, 2);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
   await saveScreenshot('large-text', await measureUnscrolledPhone(page));
   await setFontScale(page, 1);
-  await setPhone(regular);
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await resizePhone(regular);
 }

@@ -7,13 +7,18 @@ interface Fiber {
 
 /** Scales the drawn text as a phone's font size setting would. react-native-web has no such setting. */
 export function setFontScale(page: Page, fontScale: number): Promise<void> {
-  return page.evaluate((testFontScale) => {
+  return page.evaluate(async (testFontScale) => {
     // `maxFontSizeMultiplier` does not reach the DOM, so it is read from the element's React props.
     function getMaxScale(element: Element): number {
       let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] as Fiber | null;
       while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
       return fiber?.memoizedProps?.maxFontSizeMultiplier ?? Infinity;
     }
+
+    // The app renders first, so that the text that a large-text layout mounts is scaled too.
+    Object.assign(globalThis, { testFontScale });
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+    await new Promise(requestAnimationFrame);
 
     for (const animation of document.getAnimations()) if (animation.id === 'fontScale') animation.cancel();
     const scaledStyles = [...document.querySelectorAll('[class*=font-inter]')].map((element) => {
@@ -27,7 +32,5 @@ export function setFontScale(page: Page, fontScale: number): Promise<void> {
     for (const { element, scale, style } of scaledStyles) {
       if (scale > 1) element.animate(style, { id: 'fontScale', fill: 'forwards' });
     }
-    Object.assign(globalThis, { testFontScale });
-    window.visualViewport?.dispatchEvent(new Event('resize'));
   }, fontScale);
 }
