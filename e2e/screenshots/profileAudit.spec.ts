@@ -18,11 +18,13 @@ test('profile audit', async ({ app, page, model, language, capture, createUser }
   await capture('profile-audit/timed-out');
 
   await page.getByRole('button', { name: common.actions.retry }).click();
-  await expect(page.getByText(profileAudit.result.firstDraft)).toBeVisible();
+  await expect(page.getByText(profileAudit.result.rewrite)).toBeVisible();
   await capture('profile-audit/result');
 
-  await page.getByText(profileAudit.result.reasons).first().click();
-  await capture('profile-audit/reasons');
+  for (const section of ['about', 'activity']) {
+    await page.getByRole('tab', { name: profileAudit.sections[section] }).click();
+    await capture(`profile-audit/result-${section}`);
+  }
 });
 
 test('strong profile offline', async ({ app, page, model, language, capture, createUser }) => {
@@ -37,7 +39,7 @@ test('strong profile offline', async ({ app, page, model, language, capture, cre
 
 test('locked profile audit', async ({ app, page, language, capture, createUser }) => {
   await app.open('/profile-audit', await createUser());
-  await expect(page.getByText(loadMessages(language).profileAudit.locked.title)).toBeVisible();
+  await expect(page.getByText(loadMessages(language).profileAudit.heading)).toBeVisible();
   await capture('profile-audit/locked');
 });
 

@@ -12,7 +12,7 @@ import { ActionError } from '../../components/ActionError';
 import { FormTextField, useSchemaForm } from '../../components/forms';
 import { CoachButton } from '../../components/OnlineButton';
 import { Screen } from '../../components/Screen';
-import { CoachNote, ListGroup, ListRow } from '../../components/ui';
+import { Card, ListGroup, ListRow, Text } from '../../components/ui';
 import { useActiveCv } from '../cv-studio/queries';
 import { useAuditProfile } from './queries';
 
@@ -45,7 +45,14 @@ export function AuditForm({ previousAudit, onAudited }: AuditFormProps): ReactEl
   );
   return (
     <Screen title={t('title')} footer={footer}>
-      <CoachNote text={t('form.intro')} />
+      <Card variant="hero" className="gap-2">
+        <Text role="heading" variant="heading" color="inverse">
+          {t('heading')}
+        </Text>
+        <Text variant="small" color="inverse-secondary">
+          {t('form.intro')}
+        </Text>
+      </Card>
       {hasNoCv && (
         <ListGroup>
           <ListRow

@@ -27,10 +27,6 @@ export function LockedAudit(): ReactElement {
       ))}
     </View>
   );
-  const benefits = BENEFITS.map(({ name, icon }) => ({
-    icon,
-    title: t(`locked.${name}.title`),
-    subtitle: t(`locked.${name}.subtitle`),
-  }));
-  return <LockedView feature="profileAudit" title={t('locked.title')} benefits={benefits} preview={preview} />;
+  const benefits = BENEFITS.map(({ name, icon }) => ({ icon, ...t(`locked.${name}`, { returnObjects: true }) }));
+  return <LockedView feature="profileAudit" title={t('heading')} benefits={benefits} preview={preview} />;
 }

@@ -19,7 +19,7 @@ export const profileAudit: typeof tr.profileAudit = {
     rewrite: 'Suggested text',
     firstDraft: 'First draft',
     kept: 'Keep your own text',
-    rewriteScore: 'Scores {{score}}',
+    rewriteScore: 'Score {{score}}',
     blanks: 'Fill in the square brackets; I do not write what I do not know.',
     copy: 'Copy the {{section}} text',
     reasons: 'Reasons',
@@ -27,11 +27,11 @@ export const profileAudit: typeof tr.profileAudit = {
     confidentiality: 'Your profile is public. Check that company figures are not confidential before you post them.',
     auditAgain: 'Audit again',
   },
-  noCv: { title: 'Without your CV, the drafts have gaps', action: 'Add a CV' },
+  noCv: { title: 'Drafts have gaps without one', action: 'Add a CV' },
   locked: {
-    title: 'Do recruiters find you when they search?',
     scores: { title: 'Three sections, three scores', subtitle: 'Headline, About and Activity, with reasons' },
     rewrites: { title: 'Rewrites ready to copy', subtitle: 'Within LinkedIn’s length limits' },
     facts: { title: 'Nothing invented', subtitle: 'Only your own text and your CV' },
   },
+  heading: 'Do recruiters find you when they search?',
 };

@@ -27,9 +27,9 @@ export const profileAudit = {
   },
   noCv: { title: 'CV’niz olmadan taslaklar eksik kalır', action: 'CV ekle' },
   locked: {
-    title: 'İK sizi arattığında bulabiliyor mu?',
     scores: { title: 'Üç bölüme üç puan', subtitle: 'Başlık, Hakkında ve Etkinlik, gerekçeleriyle' },
     rewrites: { title: 'Kopyalamaya hazır metinler', subtitle: 'LinkedIn’in karakter sınırlarına uygun' },
     facts: { title: 'Uydurma yok', subtitle: 'Yalnızca sizin metniniz ve CV’niz' },
   },
+  heading: 'İK sizi aramada bulabiliyor mu?',
 };

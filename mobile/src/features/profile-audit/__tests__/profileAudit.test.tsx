@@ -21,6 +21,14 @@ it('keeps an audit readable after a downgrade', async () => {
   expect(await screen.findByText('Finance Specialist | Budgeting')).toBeOnTheScreen();
 });
 
+it('shows the rewrite of the selected section', async () => {
+  await openAudit('standard', [buildProfileAudit()]);
+
+  await fireEvent.press(await screen.findByRole('tab', { name: /About/ }));
+
+  expect(screen.getByText('I prepare budgets.')).toBeOnTheScreen();
+});
+
 it('keeps the typed text after a timeout', async () => {
   const { api } = await openAudit('standard', []);
   api.setError('POST /profile-audits', 'coach_timeout');

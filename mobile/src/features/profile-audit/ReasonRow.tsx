@@ -3,9 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, ListGroup, Sheet, Text, type SheetProps } from '../../components/ui';
+import { Icon, Text } from '../../components/ui';
 
-function ReasonRow({ label, points, maxPoints, problem }: AuditReason): ReactElement {
+export function ReasonRow({ label, points, maxPoints, problem }: AuditReason): ReactElement {
   return (
     <View className="gap-1.5 bg-surface px-4 py-3">
       <View className="flex-row items-center gap-2">
@@ -21,20 +21,5 @@ function ReasonRow({ label, points, maxPoints, problem }: AuditReason): ReactEle
         </Text>
       )}
     </View>
-  );
-}
-
-export function ReasonsSheet({
-  reasons,
-  ...sheet
-}: Omit<SheetProps, 'children'> & { reasons: AuditReason[] }): ReactElement {
-  return (
-    <Sheet {...sheet}>
-      <ListGroup>
-        {reasons.map((reason) => (
-          <ReasonRow key={reason.label} {...reason} />
-        ))}
-      </ListGroup>
-    </Sheet>
   );
 }
