@@ -17,6 +17,7 @@ test('acceptance check 11: the next user sees none of the previous records', asy
   await expect.poll(readStorage).toContain('Boğaziçi Enerji');
 
   await page.getByRole('button', { name: /^Sign out/ }).click();
+  await page.getByRole('button', { name: 'Yes, sign out' }).click();
   await page.getByRole('button', { name: 'Continue with e-mail' }).click();
   await page.getByRole('textbox').fill(secondUser.email);
   await page.getByRole('button', { name: 'Send the code' }).click();

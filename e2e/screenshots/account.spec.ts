@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures.ts';
 import { loadMessages } from '../support/messages.ts';
+import { closeSheet } from '../support/screenStates.ts';
 
 test('Me tab and settings', async ({ app, page, language, capture, createUser }) => {
   const { account, common } = loadMessages(language);
@@ -20,6 +21,11 @@ test('Me tab and settings', async ({ app, page, language, capture, createUser })
   await expect(page.getByRole('dialog')).toBeHidden();
   await capture('account/settings');
 
+  await pressButton(account.signOut.title);
+  await expect(page.getByText(account.signOut.message)).toBeVisible();
+  await capture('account/sign-out');
+  await closeSheet(page);
+
   await app.setOffline(true);
   await pressButton(common.languages[language]);
   await capture('account/language');
@@ -27,7 +33,7 @@ test('Me tab and settings', async ({ app, page, language, capture, createUser })
   await page.getByRole('radio', { name: common.languages[language] }).click();
   await page.getByRole('switch').click();
   await pressButton(account.signOut.title);
-  await expect(page.getByText(account.signOut.confirmTitle)).toBeVisible();
+  await expect(page.getByText(account.signOut.unsyncedTitle)).toBeVisible();
   await capture('account/sign-out-offline');
 });
 

@@ -21,6 +21,10 @@ test('Plan screen', async ({ app, page, language, capture, createUser }) => {
 
   await page.getByRole('button', { name: billing.manage.cancel }).click();
   await capture('billing/cancel');
+
+  await page.getByRole('button', { name: billing.stores.apple }).click();
+  await expect(page.getByRole('button', { name: billing.purchase.pro })).toBeEnabled();
+  await capture('billing/plan-cancelled');
 });
 
 test('Plan screen states', async ({ app, page, language, capture, createUser }) => {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { navigateBack } from '../../components/navigateBack';
 import { QueryView } from '../../components/QueryView';
-import { Button, Card, ScreenLayout, Section, Text } from '../../components/ui';
+import { AdaptiveRow, Button, Card, IconTile, ListGroup, ScreenLayout, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { useLegalDocument } from './queries';
@@ -24,7 +24,7 @@ function LegalText({ summary, sections, updatedOn, operator }: LegalDocument): R
           {summary}
         </Text>
       </Card>
-      <Card variant="filled" className="gap-1">
+      <Card className="gap-1">
         <Text variant="small" color="secondary">
           {t('legal.operator')}
         </Text>
@@ -32,17 +32,22 @@ function LegalText({ summary, sections, updatedOn, operator }: LegalDocument): R
           {[operator.name, operator.address, operator.registration, operator.email].filter(Boolean).join('\n')}
         </Text>
       </Card>
-      <View className="gap-6 py-2">
-        {sections.map(({ heading, paragraphs }) => (
-          <Section key={heading} title={heading}>
+      <ListGroup>
+        {sections.map(({ heading, paragraphs }, index) => (
+          <View key={heading} className="gap-2.5 bg-surface p-4">
+            <AdaptiveRow leading={<IconTile text={String(index + 1)} />}>
+              <Text role="heading" weight="semibold">
+                {heading}
+              </Text>
+            </AdaptiveRow>
             {paragraphs.map((paragraph) => (
-              <Text key={paragraph} selectable variant="small" color="secondary">
+              <Text key={paragraph} selectable variant="small">
                 {paragraph}
               </Text>
             ))}
-          </Section>
+          </View>
         ))}
-      </View>
+      </ListGroup>
       <Button label={t('legal.acknowledge')} onPress={navigateBack} />
     </>
   );

@@ -17,8 +17,8 @@ import { useAcademySummary } from '../academy/queries';
 import { PlanBadge } from '../billing/PlanBadge';
 import { PlanSummaryCard } from '../billing/PlanSummaryCard';
 import { useLogEntries } from '../logbook/queries';
-import { useSkillsSummary } from '../skills/queries';
 import { useUnseenSignalCount } from '../signals/queries';
+import { useSkillsSummary } from '../skills/queries';
 import { ProfileHeader } from './ProfileHeader';
 
 interface FeatureRowProps extends Pick<ListRowProps, 'icon' | 'subtitle' | 'badge'> {

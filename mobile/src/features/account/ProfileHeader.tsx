@@ -1,4 +1,3 @@
-import { JOB_FUNCTION_LABELS } from '@kerteriz/shared/career';
 import type { Language } from '@kerteriz/shared/locale';
 import { toUpperCase } from '@kerteriz/shared/text';
 import type { ReactElement } from 'react';
@@ -8,6 +7,7 @@ import { useLanguage } from '../../locales';
 import { useUser } from '../../services/api/accountQueries';
 import { useActiveCv } from '../cv-studio/queries';
 import { useOnboardingProfile } from '../onboarding/queries';
+import { formatBandQuery } from '../pay/careerChoices';
 
 /** Returns the initials of the first and the last word of `name`. */
 function getNameInitials(name: string, language: Language): string {
@@ -15,7 +15,7 @@ function getNameInitials(name: string, language: Language): string {
   return toUpperCase(firstWord.charAt(0) + (otherWords.at(-1)?.charAt(0) ?? ''), language);
 }
 
-/** The name comes from the active CV. Without one, the address stands in for it. */
+/** The name comes from the active CV. The fallback is the e-mail address. */
 export function ProfileHeader(): ReactElement {
   const language = useLanguage();
   const { email } = useUser();
@@ -34,7 +34,7 @@ export function ProfileHeader(): ReactElement {
         </Text>
         {profile && (
           <Text variant="small" color="secondary">
-            {[profile.grade, JOB_FUNCTION_LABELS[profile.function][language], profile.city].join(' · ')}
+            {formatBandQuery(profile, language)}
           </Text>
         )}
       </View>

@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactElement {
   const isReadOnly = useIsReadOnly();
   const scrollRef = useRef<ScreenScrollView>(null);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
-  const scrollToBanner = (): void => scrollRef.current?.scrollTo({ y: 0 });
+  const scrollToBanner = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false });
   return (
     <Screen title={t('settings.title')} scrollRef={scrollRef}>
       <AccountSection />

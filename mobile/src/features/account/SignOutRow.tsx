@@ -6,23 +6,22 @@ import { ActionRow } from '../../components/OnlineRow';
 import { ConfirmSheet } from '../../components/ui';
 import { useSession } from '../../services/session/SessionProvider';
 import { useAccount } from '../../services/session/useAccount';
-import { readPendingAnswers, usePendingAnswers } from '../interview/pendingAnswers';
+import { usePendingAnswers } from '../interview/pendingAnswers';
 
-/** Sends the queued edits, then signs out. It asks first when an edit or an interview answer is still unsent. */
+/** Flushes the queue, then asks for confirmation, because signing out deletes drafts and unsynced edits. */
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation('account');
-  const { queue, flushQueue, draftStore } = useAccount();
+  const { queue, flushQueue } = useAccount();
   const signOut = useSession((session) => session.signOut);
   const pendingAnswerCount = usePendingAnswers().length;
   const unsyncedCount = useStore(queue, (state) => state.mutations.length) + pendingAnswerCount;
   const [step, setStep] = useState<'idle' | 'flushing' | 'confirming'>('idle');
-  if (step === 'confirming' && unsyncedCount === 0) setStep('idle');
+  const isSynced = unsyncedCount === 0;
 
-  async function flushAndSignOut(): Promise<void> {
+  async function flushAndConfirm(): Promise<void> {
     setStep('flushing');
     await flushQueue();
-    if (queue.getState().mutations.length + readPendingAnswers(draftStore).length > 0) setStep('confirming');
-    else await signOut();
+    setStep('confirming');
   }
 
   return (
@@ -30,16 +29,16 @@ export function SignOutRow(): ReactElement {
       <ActionRow
         icon={LogOut}
         title={t('signOut.title')}
-        subtitle={t('signOut.hint')}
+
         isLoading={step === 'flushing'}
-        onPress={flushAndSignOut}
+        onPress={flushAndConfirm}
       />
       <ConfirmSheet
         isOpen={step === 'confirming'}
         onClose={() => setStep('idle')}
-        title={t('signOut.confirmTitle')}
-        message={t('signOut.unsyncedEdits', { count: unsyncedCount })}
-        confirmLabel={t('signOut.confirm')}
+        title={t(isSynced ? 'signOut.confirmTitle' : 'signOut.unsyncedTitle')}
+        message={isSynced ? t('signOut.message') : t('signOut.unsyncedEdits', { count: unsyncedCount })}
+        confirmLabel={t(isSynced ? 'signOut.confirm' : 'signOut.discard')}
         isDestructive
         onConfirm={signOut}
       />

@@ -18,7 +18,7 @@ import { applyQueuedMutations } from '../../services/sync/queuedMutation';
 import { usePendingMutations } from '../../services/sync/useRecords';
 import { useRecordWriter } from '../../services/sync/useRecordWriter';
 
-/** Returns the settings with pending edits applied. The signed-in user stands in until they have loaded. */
+/** Returns the settings with pending edits applied. Falls back to the signed-in user until they have loaded. */
 export function useSettings(): Settings {
   const user = useUser();
   const storedSettings = useApiQuery<List<Settings>>(settingsEntity.path).data?.items ?? [user];

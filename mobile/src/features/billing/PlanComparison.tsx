@@ -4,8 +4,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
-import { Icon, ListGroup, Section, Text } from '../../components/ui';
-import { useIsLargeText } from '../../components/ui/useIsLargeText';
+import { Icon, ListGroup, Section, Text, useIsLargeText } from '../../components/ui';
 import { UNMETERED_FEATURES } from './planBenefits';
 
 /** A monthly limit, or whether a feature is included. */
@@ -21,19 +20,19 @@ interface TableRowProps extends ViewProps {
 function TableRow({ label, selectedPlan, renderCell, ...viewProps }: TableRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row flex-wrap items-center bg-surface p-1.5" {...viewProps}>
-      <View className={isLargeText ? 'w-full' : 'grow-[99] basis-[108px]'}>
+    <View className="flex-row flex-wrap bg-surface" {...viewProps}>
+      <View className={isLargeText ? 'w-full' : 'grow-[99] basis-[92px] justify-center'}>
         {label !== undefined && (
-          <Text variant="small" className="py-1 pl-2">
+          <Text variant="small" className="py-2 pl-3">
             {label}
           </Text>
         )}
       </View>
-      <View className="grow basis-[224px] flex-row">
+      <View className="grow-[40] basis-[228px] flex-row">
         {PLANS.map((plan) => (
           <View
             key={plan}
-            className={`min-h-8 flex-1 items-center justify-center rounded-tile ${plan === selectedPlan ? 'bg-inserted' : ''}`}
+            className={`min-h-10 flex-1 items-center justify-center ${plan === selectedPlan ? 'bg-inserted' : ''}`}
           >
             {renderCell(plan)}
           </View>

@@ -15,7 +15,6 @@ import { PurchaseTerms } from './PurchaseTerms';
 import { useBillingStatus, usePurchase } from './queries';
 import { SubscriptionActions } from './SubscriptionActions';
 import { UsageMeters } from './UsageMeters';
-import { useResetText } from './useResetText';
 
 function getNextPlan(currentPlan: Plan): PaidPlan {
   return PAID_PLANS.find((plan) => isHigherPlan(plan, currentPlan)) ?? 'premium';
@@ -32,7 +31,6 @@ export function PlanScreen(): ReactElement {
   const { t } = useTranslation('billing');
   const [selectedPlan, setSelectedPlan] = useState(getNextPlan(useUser().plan));
   const statusQuery = useBillingStatus();
-  const resetText = useResetText();
   const purchase = usePurchase();
   function selectPlan(plan: PaidPlan): void {
     if (purchase.error) purchase.reset();
@@ -53,7 +51,7 @@ export function PlanScreen(): ReactElement {
             <PlanPicker currentPlan={status.plan} selectedPlan={selectedPlan} onSelect={selectPlan} />
             <PurchaseTerms plan={selectedPlan} />
             <PlanComparison selectedPlan={selectedPlan} />
-            <Section title={t('usage.title')} detail={resetText}>
+            <Section title={t('usage.title')}>
               <Card className="gap-3">
                 <UsageMeters />
               </Card>

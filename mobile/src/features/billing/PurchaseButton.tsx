@@ -17,7 +17,7 @@ import {
   type PurchaseAction,
 } from './queries';
 
-/** Takes the place of the buy button after a payment that the backend has not confirmed. */
+/** Replaces the purchase button after a payment that the backend has not confirmed. */
 function RestoreButton({ purchase }: { purchase: PurchaseAction }): ReactElement {
   const { t } = useTranslation('billing');
   const restoration = useRestorePurchases(() => {

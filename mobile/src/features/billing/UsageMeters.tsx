@@ -1,7 +1,9 @@
+import { formatDate } from '@kerteriz/shared/locale';
 import { findPlanWithHigherLimit, getMonthlyLimit, METERS, type Meter as MeterName } from '@kerteriz/shared/plans';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Meter, Text } from '../../components/ui';
+import { useLanguage } from '../../locales';
 import { useUsage, useUser } from '../../services/api/accountQueries';
 
 export function UsageMeter({ meter, ...props }: { meter: MeterName; label?: string }): ReactElement {
@@ -28,15 +30,16 @@ export function UsageMeter({ meter, ...props }: { meter: MeterName; label?: stri
 
 export function UsageMeters(): ReactElement {
   const { t } = useTranslation('billing');
-  const { data, isFetching } = useUsage();
+  const language = useLanguage();
+  const { data: usage, isFetching } = useUsage();
   return (
     <>
       {METERS.map((meter) => (
         <UsageMeter key={meter} meter={meter} />
       ))}
-      {!data && !isFetching && (
+      {(usage !== undefined || !isFetching) && (
         <Text variant="caption" color="secondary">
-          {t('usage.unavailable')}
+          {usage ? t('usage.resets', { date: formatDate(usage.resetDate, language) }) : t('usage.unavailable')}
         </Text>
       )}
     </>

@@ -2,7 +2,7 @@ import type { PaidPlan } from '@kerteriz/shared/billing';
 import { getMonthlyLimit, getRequiredPlan, METERS, planFeatureSchema, PLANS } from '@kerteriz/shared/plans';
 import type { TFunction } from 'i18next';
 
-/** The gated features that no meter already stands for. */
+/** The gated features that have no meter. */
 export const UNMETERED_FEATURES = planFeatureSchema.exclude(['salaryLookup', 'mockInterview']).options;
 
 /** Returns what `plan` adds to the plan below it. */

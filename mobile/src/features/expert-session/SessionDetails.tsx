@@ -1,7 +1,5 @@
 import { isOpenSession, type ExpertSession } from '@kerteriz/shared/expert-session';
 import { formatDate, HOUR_MS } from '@kerteriz/shared/locale';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Target from 'lucide-react-native/icons/target';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -65,9 +63,9 @@ export function SessionDetails({ session }: { session: ExpertSession }): ReactEl
     <>
       <StatusCard {...session} />
       <ListGroup>
-        <ListRow icon={Target} title={t('form.topic')} subtitle={session.topic} />
+        <ListRow title={t('form.topic')} subtitle={session.topic} />
         {session.status === 'requested' && (
-          <ListRow icon={CalendarClock} title={t('form.preferredTimes')} subtitle={session.preferredTimes} />
+          <ListRow title={t('form.preferredTimes')} subtitle={session.preferredTimes} />
         )}
       </ListGroup>
       {isOpenSession(session) && (

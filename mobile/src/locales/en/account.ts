@@ -39,11 +39,13 @@ export const account: typeof tr.account = {
   },
   signOut: {
     title: 'Sign out',
-    hint: 'Clears data and drafts on this phone',
-    confirmTitle: 'You have unsent work',
+    confirmTitle: 'Sign out?',
     unsyncedEdits_one: '{{count}} change has not reached the server. Signing out now deletes it.',
     unsyncedEdits_other: '{{count}} changes have not reached the server. Signing out now deletes them.',
-    confirm: 'Discard and sign out',
+    confirm: 'Yes, sign out',
+    message: 'Your records stay in your account. Drafts and reminders on this phone are deleted.',
+    unsyncedTitle: 'You have unsent changes',
+    discard: 'Discard and sign out',
   },
   deletion: {
     title: 'Delete my account',

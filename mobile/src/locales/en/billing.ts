@@ -7,7 +7,7 @@ export const billing: typeof tr.billing = {
   usage: {
     myPlan: 'My plan',
     title: 'Used this month',
-    resets: 'Resets on {{date}}',
+    resets: 'Your allowances reset on {{date}}.',
     notIncluded: 'Comes with {{plan}}',
     unavailable: 'Your allowances did not load. They update when you reconnect.',
   },

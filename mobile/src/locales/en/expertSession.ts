@@ -3,7 +3,7 @@ import type * as tr from '../tr';
 export const expertSession: typeof tr.expertSession = {
   title: 'Expert session',
   locked: {
-    title: 'Talk your hardest decision through with an expert.',
+    title: 'Talk your hardest decision through with an expert',
     topic: { title: 'You choose the topic', subtitle: 'An offer, a promotion or a switch' },
     time: { title: 'At a time that suits you', subtitle: 'Online and one to one' },
     allowance: { title: 'Once per subscription year', subtitle: 'Cancelling does not use it up' },

@@ -37,15 +37,17 @@ export const account = {
   },
   export: {
     title: 'Verilerimi dışa aktar',
-    hint: 'Tüm kayıtlarınız tek JSON dosyasında',
+    hint: 'Tüm kayıtlar, tek JSON dosyası',
   },
   signOut: {
     title: 'Çıkış yap',
-    hint: 'Telefondaki veriler ve taslaklar silinir',
-    confirmTitle: 'Gönderilmemiş değişiklikleriniz var',
+    confirmTitle: 'Çıkış yapılsın mı?',
     unsyncedEdits_one: '{{count}} değişiklik sunucuya ulaşmadı. Şimdi çıkarsanız silinir.',
     unsyncedEdits_other: '{{count}} değişiklik sunucuya ulaşmadı. Şimdi çıkarsanız silinir.',
-    confirm: 'Göndermeden çık',
+    confirm: 'Evet, çıkış yap',
+    message: 'Kayıtlarınız hesabınızda kalır. Bu telefondaki taslaklar ve hatırlatmalar silinir.',
+    unsyncedTitle: 'Gönderilmemiş değişiklikleriniz var',
+    discard: 'Göndermeden çık',
   },
   deletion: {
     title: 'Hesabımı sil',

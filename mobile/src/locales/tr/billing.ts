@@ -5,7 +5,7 @@ export const billing = {
   usage: {
     myPlan: 'Planım',
     title: 'Bu ayki kullanım',
-    resets: '{{date}} günü yenilenir',
+    resets: 'Haklarınız {{date}} günü yenilenir.',
     notIncluded: '{{plan}} ile açılır',
     unavailable: 'Kalan haklarınız yüklenemedi. Bağlantı gelince güncellenir.',
   },
@@ -42,7 +42,7 @@ export const billing = {
     },
     featureMessage: 'Planınızı yükseltin, kaldığınız yerden devam edin.',
     meterMessage: 'Çalışmanız kayıtlı. Planınızı yükseltin ya da bekleyin; hakkınız {{date}} günü yenilenir.',
-    highestLimitMessage: 'Daha yüksek sınırlı bir plan yok. Haklarınız {{date}} günü yenilenir.',
+    highestLimitMessage: 'Daha fazla hak veren bir plan yok. Hakkınız {{date}} günü yenilenir.',
     compare: 'Planları karşılaştır',
     notNow: 'Şimdi değil',
   },

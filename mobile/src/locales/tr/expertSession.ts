@@ -1,7 +1,7 @@
 export const expertSession = {
   title: 'Uzman görüşmesi',
   locked: {
-    title: 'En zor kararınızı bir uzmanla konuşun.',
+    title: 'En zor kararınızı bir uzmanla konuşun',
     topic: { title: 'Konuyu siz seçin', subtitle: 'Teklif, terfi veya alan değişikliği' },
     time: { title: 'Size uyan saatte', subtitle: 'Çevrim içi ve bire bir' },
     allowance: { title: 'Her abonelik yılında bir kez', subtitle: 'İptal ederseniz hakkınız yanmaz' },

@@ -75,6 +75,7 @@ describe('sign-out', () => {
     api.isReachable = true;
 
     await pressButton(/^Sign out/);
+    await pressButton('Yes, sign out');
 
     expect(await screen.findByRole('button', { name: 'Continue with e-mail' })).toBeOnTheScreen();
     expect(api.getRecords(settingsEntity)[0].isCrashReportingEnabled).toBe(false);
