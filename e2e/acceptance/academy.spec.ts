@@ -1,10 +1,15 @@
+import { DAY_MS } from '@kerteriz/shared/locale';
 import { expect, test } from '../support/fixtures.ts';
 
 const GRADUATE_ANSWERS = { function: 'finance', yearsExp: 0, city: 'Ankara', target: 'first_job' };
 
-test('a graduate on the Free plan finishes the first week', async ({ app, page, createUser }) => {
+test('a graduate on the Free plan finishes the first week', async ({ app, page, backend, createUser }) => {
   const user = await createUser({ seed: 'cv', plan: 'free' });
   await user.client.put('/onboarding-profile').send(GRADUATE_ANSWERS).expect(200);
+  // The first daily action is always a CV fix, so the test starts on the second day.
+  backend.setNow(new Date(Date.now() - DAY_MS).toISOString());
+  await user.client.get('/daily-actions').expect(200);
+  backend.setNow(null);
   await app.open('/', user);
 
   await expect(page.getByText('Academy, week 1: List everything you have done.')).toBeVisible();

@@ -52,7 +52,7 @@ test('acceptance check 9: a denied microphone offers text mode and leaves the co
 
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByText('Past mocks')).toBeVisible();
-  await expect(page.getByText('3 / 8 voice this month')).toBeVisible();
+  await expect(page.getByText('3 / 8 voice mocks this month')).toBeVisible();
 });
 
 test('a voice interview with slow transcription ends in a verdict that plays', async ({ page, context }) => {
@@ -73,7 +73,7 @@ test('a voice interview with slow transcription ends in a verdict that plays', a
   await expect(page.getByText(/^0:0[2-9] \/ /)).toBeVisible();
 
   await page.getByRole('button', { name: 'Close' }).click();
-  await expect(page.getByText('4 / 8 voice this month')).toBeVisible();
+  await expect(page.getByText('4 / 8 voice mocks this month')).toBeVisible();
 });
 
 test('an answer recorded offline survives a restart and is graded', async ({ app, page, context }) => {

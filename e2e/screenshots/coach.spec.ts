@@ -3,14 +3,9 @@ import { loadMessages } from '../support/messages.ts';
 import { captureLoadingStates } from '../support/screenStates.ts';
 
 test('coach tab', async ({ app, page, language, capture, createUser }) => {
-  const { cases, coach, common } = loadMessages(language);
-  const user = await createUser({ plan: 'pro', seed: 'history' });
-  await captureLoadingStates(
-    { app, capture },
-    { user, path: '/coach', apiPath: '/case-attempts', name: 'coach/tab', retryLabel: common.actions.retry },
-  );
+  const { cases } = loadMessages(language);
+  await app.open('/coach', await createUser({ plan: 'pro', seed: 'history' }));
   await expect(page.getByText(`· ${cases.title}`).first()).toBeVisible();
-  await page.getByRole('heading', { name: coach.interview.voiceTitle }).scrollIntoViewIfNeeded();
   await capture('coach/tab');
 });
 
@@ -21,8 +16,10 @@ test('coach tab at the limit', async ({ app, page, language, capture, createUser
 });
 
 test('locked coach tab', async ({ app, page, language, capture, createUser }) => {
-  await app.open('/coach', await createUser());
-  await expect(page.getByText(loadMessages(language).coach.recent.empty)).toBeVisible();
+  const { coach, common } = loadMessages(language);
+  const screen = { user: await createUser(), path: '/coach', apiPath: '/case-attempts', name: 'coach/tab' };
+  await captureLoadingStates({ app, capture }, { ...screen, retryLabel: common.actions.retry });
+  await expect(page.getByText(coach.recent.empty)).toBeVisible();
   await capture('coach/locked');
 
   await app.setOffline(true);

@@ -85,6 +85,34 @@ test('recording', async ({ app, page, context, language, capture, createUser }) 
   await capture('interview/inaudible');
 });
 
+test('paused and failed recording', async ({ app, page, context, language, capture, createUser }) => {
+  const { question } = loadMessages(language).interview;
+  await context.grantPermissions(['microphone']);
+  const user = await createUser({ plan: 'pro' });
+  await app.open(`/interview/${(await createMockSession(user, { mode: 'voice' })).id}`, user);
+  await page.evaluate(() => {
+    const { start } = MediaRecorder.prototype;
+    MediaRecorder.prototype.start = function () {
+      start.call(this);
+      window.addEventListener('interruption', () => this.pause(), { once: true });
+    };
+  });
+  await startRecording(page, language);
+  await page.evaluate(() => window.dispatchEvent(new Event('interruption')));
+  await expect(page.getByText(question.pausedTitle)).toBeVisible();
+  await capture('interview/recording-paused');
+
+  await page.getByRole('button', { name: question.restart }).click();
+  await page.evaluate(() => {
+    MediaRecorder.prototype.start = () => {
+      throw new Error('The microphone is in use');
+    };
+  });
+  await page.getByRole('button', { name: question.record, exact: true }).click();
+  await expect(page.getByText(question.failedTitle)).toBeVisible();
+  await capture('interview/recording-failed');
+});
+
 test('microphone denied and text mode', async ({ app, page, context, language, capture, createUser }) => {
   const { interview } = loadMessages(language);
   await context.grantPermissions([]);

@@ -1,9 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, CheckMark, ListGroup, ListRow, PageIntro, Text } from '../../components/ui';
+import {
+  AdaptiveRow,
+  Card,
+  CheckMark,
+  HighlightedText,
+  IconTile,
+  ListGroup,
+  ListRow,
+  PageIntro,
+  Text,
+} from '../../components/ui';
 import { useToggleTask } from './useToggleTask';
 import { getLessonPath, type WeekProps } from './WeekView';
+
+const QUOTATION_PATTERN = /“[^”]+”/g;
+
+/** Emphasizes the quoted examples, so that a lesson can be skimmed. */
+function LessonParagraph({ text }: { text: string }): ReactElement {
+  return <HighlightedText selectable text={text} highlights={text.match(QUOTATION_PATTERN) ?? []} />;
+}
 
 export function LessonView({ academy: { progress }, week }: WeekProps): ReactElement {
   const { t } = useTranslation('academy');
@@ -13,16 +30,15 @@ export function LessonView({ academy: { progress }, week }: WeekProps): ReactEle
   return (
     <>
       <PageIntro title={title} message={`${t('week', { week: week.week })} · ${week.title}`} />
-      {sections.map(({ heading, paragraphs }) => (
-        <View key={heading} className="gap-2.5 pb-2">
-          <View className="h-1 w-7 rounded-full bg-primary" />
-          <Text role="heading" variant="heading">
-            {heading}
-          </Text>
-          {paragraphs.map((paragraph) => (
-            <Text key={paragraph} selectable>
-              {paragraph}
+      {sections.map(({ heading, paragraphs }, index) => (
+        <View key={heading} className="gap-3 border-t border-border pb-1 pt-5">
+          <AdaptiveRow leading={<IconTile text={String(index + 1)} tone="tint" />}>
+            <Text role="heading" variant="heading">
+              {heading}
             </Text>
+          </AdaptiveRow>
+          {paragraphs.map((paragraph) => (
+            <LessonParagraph key={paragraph} text={paragraph} />
           ))}
         </View>
       ))}

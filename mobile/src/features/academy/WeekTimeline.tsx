@@ -23,7 +23,7 @@ export function WeekTimeline({ title, weeks, tasksDone }: WeekTimelineProps): Re
           return (
             <AnimatedItem key={week.week}>
               <TimelineItem
-                leading={<IconTile text={String(week.week)} tone={doneCount === taskCount ? 'primary' : 'neutral'} />}
+                leading={<IconTile text={String(week.week)} tone={doneCount === taskCount ? 'tint' : 'neutral'} />}
                 title={week.title}
                 subtitle={t(doneCount > 0 ? 'doneTaskCount' : 'taskCount', { doneCount, taskCount })}
                 isLast={index === weeks.length - 1}

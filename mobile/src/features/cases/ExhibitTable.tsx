@@ -1,8 +1,7 @@
 import type { PracticeCase } from '@kerteriz/shared/cases';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ListGroup, Text } from '../../components/ui';
-import { useIsLargeText } from '../../components/ui/useIsLargeText';
+import { ListGroup, Text, useIsLargeText } from '../../components/ui';
 
 export function ExhibitTable({ rows }: Pick<PracticeCase['exhibit'], 'rows'>): ReactElement {
   const isStacked = useIsLargeText();

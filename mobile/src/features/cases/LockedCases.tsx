@@ -5,8 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LockedView, UpgradeButton } from '../../components/LockedView';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/ui';
-import { PreviewBars } from '../../components/ui/PreviewBars';
+import { PreviewBars, Section } from '../../components/ui';
 import { AttemptHistory } from './AttemptHistory';
 import { useCaseAttempts } from './queries';
 

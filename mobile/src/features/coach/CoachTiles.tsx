@@ -6,8 +6,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, IconTile, Text } from '../../components/ui';
-import { useIsLargeText } from '../../components/ui/useIsLargeText';
+import { Card, IconTile, Text, useIsLargeText } from '../../components/ui';
 import { PlanBadge } from '../billing/PlanBadge';
 import { useTileSubtitles } from './useTileSubtitles';
 

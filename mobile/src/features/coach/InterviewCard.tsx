@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Button, Text } from '../../components/ui';
 import { PlanBadge } from '../billing/PlanBadge';
+import { GlowCard } from '../interview/GlowCard';
 import { useVoiceAllowance } from '../interview/useVoiceAllowance';
-import { VoiceGlow } from '../interview/VoiceGlow';
 import { useInterviewPrompt } from './useInterviewPrompt';
 
 export function InterviewCard(): ReactElement {
@@ -14,8 +14,7 @@ export function InterviewCard(): ReactElement {
   const { isOffered, usage, limit, remainingCount } = useVoiceAllowance();
   const { message, actionLabel, href } = useInterviewPrompt();
   return (
-    <View className="gap-3 overflow-hidden rounded-hero border border-border p-5">
-      <VoiceGlow height="70%" />
+    <GlowCard glowHeight={132}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text role="heading" variant="heading">
           {t(isOffered ? 'interview.voiceTitle' : 'interview.textTitle')}
@@ -37,6 +36,6 @@ export function InterviewCard(): ReactElement {
         className="mt-1 self-start"
         onPress={() => router.push(href)}
       />
-    </View>
+    </GlowCard>
   );
 }

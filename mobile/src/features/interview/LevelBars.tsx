@@ -4,12 +4,12 @@ import Animated, { useAnimatedStyle, useReducedMotion, type SharedValue } from '
 import { colors } from '../../theme';
 
 const BAR_HEIGHTS = [10, 20, 28, 16, 30, 22, 12, 18];
-const RESTING_SCALE = 0.35;
+const MIN_SCALE = 0.35;
 
 function LevelBar({ height, level }: { height: number; level: SharedValue<number> }): ReactElement {
-  const isStill = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
   const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleY: isStill ? 1 : RESTING_SCALE + (1 - RESTING_SCALE) * level.get() }],
+    transform: [{ scaleY: isMotionReduced ? 1 : MIN_SCALE + (1 - MIN_SCALE) * level.get() }],
   }));
   return (
     <Animated.View style={[{ width: 3, height, borderRadius: 2, backgroundColor: colors.foreground }, scaleStyle]} />

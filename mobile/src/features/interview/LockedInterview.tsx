@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LockedView, UpgradeButton } from '../../components/LockedView';
 import { Screen } from '../../components/Screen';
-import { PreviewBars } from '../../components/ui/PreviewBars';
+import { PreviewBars } from '../../components/ui';
 
 const BENEFITS = [
   { name: 'questions', icon: MessagesSquare },

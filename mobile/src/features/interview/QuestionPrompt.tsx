@@ -10,7 +10,7 @@ export function QuestionPrompt({ turn, variant }: { turn: MockTurn; variant: 'ti
   const language = useLanguage();
   return (
     <View className="items-center gap-4">
-      <Badge label={turn.topic[language]} />
+      <Badge tone="tint" label={turn.topic[language]} />
       <Text role="heading" aria-live="polite" variant={variant} className="text-center">
         {turn.question}
       </Text>

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, InlineAlert, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
+import { GlowCard } from './GlowCard';
 import type { VoiceAllowance } from './useVoiceAllowance';
-import { VoiceGlow } from './VoiceGlow';
 
 export function SetupIntro({ allowance, company }: { allowance: VoiceAllowance; company?: string }): ReactElement {
   const { t } = useTranslation('interview');
@@ -15,20 +15,19 @@ export function SetupIntro({ allowance, company }: { allowance: VoiceAllowance; 
   const { isOffered, usage, limit, remainingCount } = allowance;
   return (
     <>
-      <View className="gap-2 overflow-hidden rounded-hero border border-border px-5 pb-10 pt-5">
-        <VoiceGlow height="60%" />
-        {isOffered && usage && (
-          <Badge
-            icon={AudioLines}
-            label={t('setup.counter', { used: usage.voiceMocks, limit })}
-            className="self-start"
-          />
-        )}
-        <Text role="heading" variant="heading">
-          {t('setup.heading')}
-        </Text>
-        <Text color="secondary">{company ? t('setup.postingMessage', { company }) : t('setup.message')}</Text>
-      </View>
+      <GlowCard glowHeight={88}>
+        <View className="gap-1">
+          <Text role="heading" variant="heading">
+            {t('setup.heading')}
+          </Text>
+          <Text color="secondary">{company ? t('setup.postingMessage', { company }) : t('setup.message')}</Text>
+        </View>
+        <View className="min-h-6 items-start">
+          {isOffered && usage && (
+            <Badge icon={AudioLines} tone="plain" label={t('setup.counter', { used: usage.voiceMocks, limit })} />
+          )}
+        </View>
+      </GlowCard>
       {isOffered && usage && remainingCount === 0 && (
         <InlineAlert
           icon={Hourglass}

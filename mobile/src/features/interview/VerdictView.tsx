@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { UpgradeButton } from '../../components/LockedView';
 import { CoachButton } from '../../components/OnlineButton';
 import { Screen } from '../../components/Screen';
-import { CoachNote, Section, Text } from '../../components/ui';
+import { Card, CoachNote, Section, Text } from '../../components/ui';
 import { useHasFeature } from '../../services/api/accountQueries';
 import { CriteriaMeters } from '../practice/CriteriaMeters';
 import { ScoreHeadline } from '../practice/ScoreHeadline';
@@ -64,9 +64,11 @@ export function VerdictView({ session, verdict, score }: VerdictViewProps): Reac
         </Section>
       )}
       <Section title={t('verdict.summary')}>
-        <Text variant="small" color="secondary" selectable>
-          {session.verdictText}
-        </Text>
+        <Card variant="filled">
+          <Text variant="small" selectable>
+            {session.verdictText}
+          </Text>
+        </Card>
       </Section>
       <RetrySheet
         sessionId={id}

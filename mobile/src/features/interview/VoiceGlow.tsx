@@ -22,7 +22,7 @@ const LAYERS: GlowLayerShape[] = [
 ];
 
 interface VoiceGlowProps {
-  /** The loudness of the voice, from 0 to 1. Without it the glow is still. */
+  /** The loudness of the voice, from 0 to 1. Without `level`, the glow is static. */
   level?: SharedValue<number>;
   height?: DimensionValue;
 }

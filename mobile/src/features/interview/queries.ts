@@ -35,7 +35,7 @@ export function useMockSession(sessionId: string): UseQueryResult<MockSession> {
   return useApiQuery(getSessionPath(sessionId));
 }
 
-/** Discards a read that is still on its way, which would bring back an answered question. */
+/** Cancels an in-flight read first, because its stale response would reopen an answered question. */
 export async function cacheSession(queryClient: QueryClient, session: MockSession): Promise<void> {
   const queryKey = [getSessionPath(session.id)];
   await queryClient.cancelQueries({ queryKey });

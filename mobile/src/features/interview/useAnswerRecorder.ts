@@ -10,7 +10,7 @@ import { MOTION } from '../../theme';
 import type { RecordedAnswer } from './pendingAnswers';
 import { stopSpeaking } from './useSpokenQuestion';
 
-/** `paused` is the system's doing, such as an incoming call. */
+/** `paused` results from a system interruption, such as an incoming call. */
 type RecorderState = 'idle' | 'recording' | 'paused' | 'failed';
 
 export interface AnswerRecorder {
@@ -52,7 +52,7 @@ export function useAnswerRecorder(onRecorded: (answer: RecordedAnswer) => void):
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   const level = useSharedValue(0);
   const samples = useRef<LevelSample[]>([]);
-  // Ahead of `state`, which changes only with the next render.
+  // Updated synchronously, whereas `state` changes with the next render.
   const phase = useRef<RecorderState | 'transition'>('idle');
 
   /** Ignores a press while the recorder is still starting or stopping. */
@@ -107,10 +107,10 @@ export function useAnswerRecorder(onRecorded: (answer: RecordedAnswer) => void):
   }, [isActive]);
 
   // A layout effect's cleanup runs before expo-audio releases the recorder.
-  const abandonRecording = useEffectEvent(() => {
+  const deleteUnfinishedRecording = useEffectEvent(() => {
     if (phase.current === 'recording') void stopAndDeleteRecording(recorder, files);
   });
-  useLayoutEffect(() => () => abandonRecording(), []);
+  useLayoutEffect(() => () => deleteUnfinishedRecording(), []);
 
   return {
     state,

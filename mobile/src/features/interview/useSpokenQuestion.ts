@@ -1,8 +1,8 @@
 import type { Language, Localized } from '@kerteriz/shared/locale';
-import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { useCallback, useEffect } from 'react';
 import { Platform } from 'react-native';
+import { enablePlayback } from '../speech/enablePlayback';
 
 /** On Android, expo-speech rejects a tag with a region and falls back to the system language. */
 const VOICE_LANGUAGES: Localized = Platform.OS === 'android' ? { tr: 'tr', en: 'en' } : { tr: 'tr-TR', en: 'en-US' };
@@ -14,7 +14,7 @@ export function stopSpeaking(): Promise<void> {
 /** Speaks each new question with the phone's own voice, also on a silenced iPhone. Returns the function that repeats it. */
 export function useSpokenQuestion(question: string, language: Language): () => void {
   const speakQuestion = useCallback(() => {
-    Promise.all([setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false }), stopSpeaking()])
+    Promise.all([enablePlayback(), stopSpeaking()])
       .then(() => Speech.speak(question, { language: VOICE_LANGUAGES[language] }))
       // The question is on screen, so the interview goes on without a voice.
       .catch(() => undefined);

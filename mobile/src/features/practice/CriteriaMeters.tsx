@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Meter } from '../../components/ui';
-import { useIsLargeText } from '../../components/ui/useIsLargeText';
+import { Meter, useIsLargeText } from '../../components/ui';
 
 const WEAK_SCORE_THRESHOLD = 50;
 

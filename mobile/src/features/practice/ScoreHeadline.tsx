@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge, ScoreRing, Text } from '../../components/ui';
-import { useIsLargeText } from '../../components/ui/useIsLargeText';
+import { Badge, ScoreRing, Text, useIsLargeText } from '../../components/ui';
 
 interface ScoreHeadlineProps {
   score: number;

@@ -1,21 +1,24 @@
-import { companyFollowEntity } from '@kerteriz/shared/signals';
+import Plus from 'lucide-react-native/icons/plus';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, InlineAlert, playHaptic } from '../../components/ui';
-import { useRecordWriter } from '../../services/sync/useRecordWriter';
+import { Button, EmptyState, InlineAlert } from '../../components/ui';
+import { createNamedSuggestion } from './companySuggestions';
+import { useFollowCompany } from './useFollowCompany';
 
-export function FollowPrompt({ company }: { company: string }): ReactElement {
+/** Offers to follow `company`: as an alert above the feed, or as the empty state when `isFeedEmpty`. */
+export function FollowPrompt({ company, isFeedEmpty }: { company: string; isFeedEmpty: boolean }): ReactElement {
   const { t } = useTranslation('signals');
-  const { createRecord } = useRecordWriter(companyFollowEntity);
-
-  function followCompany(): void {
-    if (createRecord({ company, tickerCode: null })) playHaptic('accept');
-  }
-
-  return (
-    <InlineAlert icon={Radar} tone="tint" title={company} message={t('follow.notFollowing')}>
-      <Button label={t('follow.start')} variant="dark" size="small" className="grow" onPress={followCompany} />
+  const followCompany = useFollowCompany();
+  const content = { icon: Radar, title: company, message: t('follow.notFollowing') };
+  const button = { label: t('follow.start'), onPress: () => followCompany(createNamedSuggestion(company)) };
+  return isFeedEmpty ? (
+    <EmptyState {...content}>
+      <Button {...button} icon={Plus} />
+    </EmptyState>
+  ) : (
+    <InlineAlert {...content} tone="tint">
+      <Button {...button} variant="dark" size="small" className="grow" />
     </InlineAlert>
   );
 }

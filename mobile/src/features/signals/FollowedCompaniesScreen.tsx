@@ -5,16 +5,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FreeTextField } from '../../components/forms';
 import { Screen } from '../../components/Screen';
-import { IconButton, ListGroup, ListRow, playHaptic, Section, Text } from '../../components/ui';
+import { Badge, ListGroup, ListRow, Section, Text } from '../../components/ui';
 import { useHasFeature } from '../../services/api/accountQueries';
 import { useRecords } from '../../services/sync/useRecords';
-import { useRecordWriter } from '../../services/sync/useRecordWriter';
 import { CompanyTile } from '../tracker/CompanyTile';
 import { useApplications } from '../tracker/queries';
 import { createNamedSuggestion, selectNewCompanies } from './companySuggestions';
 import { FollowList } from './FollowList';
 import { LockedSignalsScreen } from './LockedSignalsScreen';
 import { useCompanySearch } from './queries';
+import { useFollowCompany } from './useFollowCompany';
 
 const MAX_RESULT_COUNT = 10;
 const MAX_TRACKER_SUGGESTION_COUNT = 4;
@@ -26,7 +26,7 @@ export function FollowedCompaniesScreen(): ReactElement {
   const listedCompanies = useCompanySearch(typedName);
   const openApplications = useApplications().data?.filter(({ stage }) => stage !== 'closed') ?? [];
   const follows = useRecords(companyFollowEntity).data ?? [];
-  const writer = useRecordWriter(companyFollowEntity);
+  const followCompany = useFollowCompany();
   if (!useHasFeature('signals')) return <LockedSignalsScreen />;
 
   const suggestions = typedName
@@ -37,12 +37,6 @@ export function FollowedCompaniesScreen(): ReactElement {
         MAX_TRACKER_SUGGESTION_COUNT,
       );
 
-  function followCompany({ company, tickerCode }: CompanySuggestion): void {
-    if (!writer.createRecord({ company, tickerCode })) return;
-    playHaptic('accept');
-    setSearchText('');
-  }
-
   function describeSuggestion({ tickerCode, sector }: CompanySuggestion): string | undefined {
     if (tickerCode) return [tickerCode, sector].filter(Boolean).join(' · ');
     return typedName ? t('follow.typedName') : undefined;
@@ -52,7 +46,10 @@ export function FollowedCompaniesScreen(): ReactElement {
     <Screen title={t('follow.title')}>
       <FreeTextField
         label={t('follow.search')}
+        isLabelHidden
+        placeholder={t('follow.search')}
         hint={t('follow.hint')}
+        enterKeyHint="search"
         icon={Search}
         autoCorrect={false}
         value={searchText}
@@ -69,14 +66,9 @@ export function FollowedCompaniesScreen(): ReactElement {
                 leading={<CompanyTile company={suggestion.company} />}
                 title={suggestion.company}
                 subtitle={describeSuggestion(suggestion)}
-                trailing={
-                  <IconButton
-                    icon={Plus}
-                    variant="plain"
-                    label={t('follow.add', suggestion)}
-                    onPress={() => followCompany(suggestion)}
-                  />
-                }
+                badge={<Badge icon={Plus} tone="plain" size="large" label={t('follow.add')} />}
+                trailing={null}
+                onPress={() => followCompany(suggestion) && setSearchText('')}
               />
             ))}
           </ListGroup>

@@ -32,11 +32,7 @@ function FeedPreview(): ReactElement {
 
 export function LockedSignalsScreen(): ReactElement {
   const { t } = useTranslation('signals');
-  const benefits = BENEFITS.map(({ name, icon }) => ({
-    icon,
-    title: t(`locked.${name}.title`),
-    subtitle: t(`locked.${name}.subtitle`),
-  }));
+  const benefits = BENEFITS.map(({ name, icon }) => ({ icon, ...t(`locked.${name}`, { returnObjects: true }) }));
   return (
     <Screen title={t('title')} footer={<UpgradeButton feature="signals" />}>
       <LockedView feature="signals" title={t('locked.title')} benefits={benefits} preview={<FeedPreview />} />

@@ -41,7 +41,7 @@ export function SignalFeed({ signals, follows, linkedCompany }: SignalFeedProps)
 
   return (
     <>
-      {showsFollowPrompt && <FollowPrompt company={linkedCompany} />}
+      {showsFollowPrompt && <FollowPrompt company={linkedCompany} isFeedEmpty={matchingSignals.length === 0} />}
       {follows.length > 0 && (
         <ChipGroup
           isScrollable
@@ -60,7 +60,7 @@ export function SignalFeed({ signals, follows, linkedCompany }: SignalFeedProps)
         {matchingSignals.slice(0, visibleCount).map((signal) => (
           <AnimatedItem key={signal.id}>
             {signal === firstRoutineSignal && (
-              <Text role="heading" weight="semibold" className="mt-2">
+              <Text role="heading" weight="semibold" className="py-2">
                 {t('routine')}
               </Text>
             )}

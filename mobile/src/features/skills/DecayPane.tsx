@@ -2,6 +2,7 @@ import { formatDate, getIstanbulDate } from '@kerteriz/shared/locale';
 import { selectStaleSkills, skillEntity, type Skill } from '@kerteriz/shared/skills';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,12 +13,14 @@ import {
   Card,
   CoachNote,
   EmptyState,
+  IconButton,
   ListRowContent,
   playHaptic,
   useToast,
 } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useRecordWriter } from '../../services/sync/useRecordWriter';
+import { formatUnusedPeriod } from './formatting';
 
 export function DecayPane({ skills, onEdit }: { skills: Skill[]; onEdit: (id: string) => void }): ReactElement {
   const { t } = useTranslation(['skills', 'common']);
@@ -51,32 +54,24 @@ export function DecayPane({ skills, onEdit }: { skills: Skill[]; onEdit: (id: st
               <ListRowContent
                 title={skill.name}
                 subtitle={t('decay.lastUsed', { date: formatDate(skill.lastUsed, language, 'monthYear') })}
-                badge={
-                  <Badge
-                    icon={Hourglass}
-                    tone="warning"
-                    label={t('decay.months', { monthCount: skill.unusedMonthCount })}
-                  />
-                }
+                badge={<Badge icon={Hourglass} tone="warning" label={formatUnusedPeriod(skill.unusedMonthCount)} />}
               />
             </View>
             {skill.refreshAdvice ? <CoachNote isMuted text={skill.refreshAdvice} /> : null}
-            <View className="flex-row flex-wrap gap-2">
+            <View className="flex-row items-center gap-2">
               <Button
                 label={t('decay.markUsed')}
                 accessibilityLabel={`${t('decay.markUsed')}: ${skill.name}`}
                 icon={Check}
                 variant="secondary"
                 size="small"
-                className="grow"
+                className="flex-1"
                 onPress={() => markAsUsed(skill)}
               />
-              <Button
-                label={t('common:actions.edit')}
-                accessibilityLabel={`${t('common:actions.edit')}: ${skill.name}`}
-                variant="ghost"
-                className="grow"
-                size="small"
+              <IconButton
+                icon={Pencil}
+                variant="plain"
+                label={`${t('common:actions.edit')}: ${skill.name}`}
                 onPress={() => onEdit(skill.id)}
               />
             </View>

@@ -2,8 +2,7 @@ import { calculateGapScore, GAP_FACTOR_NAMES, type Skill } from '@kerteriz/share
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/PagedList';
-import { CoachNote, ListGroup, ListRow, Section, Text } from '../../components/ui';
-import { InfoSheet } from '../../components/ui/InfoSheet';
+import { CoachNote, InfoSheet, ListGroup, ListRow, Section, Text } from '../../components/ui';
 import { GapRow } from './GapRow';
 import { NoGapsView } from './NoGapsView';
 import { useSkills } from './queries';
@@ -58,7 +57,6 @@ export function GapRanking({ gaps, onEdit }: GapRankingProps): ReactElement {
             <ListRow key={name} title={t(`factors.${name}`)} subtitle={t(`formula.${name}`)} />
           ))}
         </ListGroup>
-        <CoachNote text={t('gaps.estimateNote')} />
       </InfoSheet>
     </>
   );

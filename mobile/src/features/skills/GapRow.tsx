@@ -2,8 +2,7 @@ import { calculateGapScore, type GapFactors, type Skill } from '@kerteriz/shared
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconTile, ProgressBar, ScalePressable, Text } from '../../components/ui';
-import { useIsLargeText } from '../../components/ui/useIsLargeText';
+import { AdaptiveRow, IconTile, ProgressBar, ScalePressable, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { PendingBadge } from '../sync/PendingBadge';
 import { formatFactor, formatGapScore } from './formatting';
@@ -20,35 +19,30 @@ interface GapRowProps {
 export function GapRow({ gap, rank, topScore, isPending, onPress }: GapRowProps): ReactElement {
   const { t } = useTranslation('skills');
   const language = useLanguage();
-  const isStacked = useIsLargeText();
   const describeFactor = (name: keyof GapFactors): string =>
     `${gap.estimatedFactors.includes(name) ? '≈' : ''}${formatFactor(gap[name], language)}`;
-  const description = (
-    <View>
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <Text weight="medium" className="max-w-full">
-          {gap.name}
-        </Text>
-        {isPending && <PendingBadge />}
-      </View>
-      <Text variant="caption" color="secondary">
-        {t('gaps.factors', {
-          premium: describeFactor('premium'),
-          outlook: describeFactor('outlook'),
-          weeksToBridge: describeFactor('weeksToBridge'),
-        })}
-      </Text>
-    </View>
-  );
-
   return (
     <ScalePressable onPress={onPress} containerClassName="bg-surface" className="gap-2 px-4 py-3">
-      <View className="flex-row items-center justify-between gap-3">
-        <IconTile text={String(rank)} tone={rank === 1 ? 'primary' : 'plain'} />
-        {!isStacked && <View className="flex-1">{description}</View>}
-        <Text variant="heading">{formatGapScore(gap, language)}</Text>
-      </View>
-      {isStacked && description}
+      <AdaptiveRow leading={<IconTile text={String(rank)} tone={rank === 1 ? 'primary' : 'plain'} />}>
+        <View className="flex-row items-center gap-3">
+          <Text weight="medium" className="flex-1">
+            {gap.name}
+          </Text>
+          <Text variant="heading">{formatGapScore(gap, language)}</Text>
+        </View>
+        <Text variant="small" color="secondary">
+          {t('gaps.factors', {
+            premium: describeFactor('premium'),
+            outlook: describeFactor('outlook'),
+            weeksToBridge: describeFactor('weeksToBridge'),
+          })}
+        </Text>
+      </AdaptiveRow>
+      {isPending && (
+        <View className="self-end">
+          <PendingBadge />
+        </View>
+      )}
       <ProgressBar fraction={calculateGapScore(gap) / topScore} />
     </ScalePressable>
   );

@@ -5,10 +5,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/PagedList';
-import { ListRow, Section } from '../../components/ui';
-import { LinkCard } from '../../components/ui/LinkCard';
+import { LinkCard, ListRow, Section } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { PendingBadge } from '../sync/PendingBadge';
+import { formatUnusedPeriod } from './formatting';
 import { GapRanking } from './GapRanking';
 import { useSkills } from './queries';
 
@@ -37,7 +37,10 @@ export function GapsPane({ skills, onEdit, onShowDecay }: GapsPaneProps): ReactE
           icon={Hourglass}
           iconTone="warning"
           title={t('decay.count', { count: staleSkills.length })}
-          subtitle={t('decay.example', { name: firstStaleSkill.name, monthCount: firstStaleSkill.unusedMonthCount })}
+          subtitle={t('decay.example', {
+            name: firstStaleSkill.name,
+            period: formatUnusedPeriod(firstStaleSkill.unusedMonthCount),
+          })}
           onPress={onShowDecay}
         />
       )}

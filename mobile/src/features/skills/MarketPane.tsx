@@ -4,11 +4,11 @@ import type { MarketSkill, Skill, SkillMarket } from '@kerteriz/shared/skills';
 import uniqBy from 'lodash/uniqBy';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
+import Target from 'lucide-react-native/icons/target';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Badge, CoachNote, IconButton, ListGroup, ListRow, playHaptic, Section, Text } from '../../components/ui';
+import { Badge, CoachNote, ListGroup, ListRow, playHaptic, Section, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { generateId } from '../../services/generateId';
 import { useSaveSkill } from './useSaveSkill';
@@ -17,19 +17,22 @@ function MarketSkillRow({ item, skills }: { item: MarketSkill; skills: Skill[] }
   const { t } = useTranslation('skills');
   const saveSkill = useSaveSkill();
   const skill = skills.find(({ keywordId, name }) => keywordId === item.keywordId || name === item.name);
-  const row = { icon: TrendingUp, title: item.name };
-  if (skill?.isGap) return <ListRow {...row} badge={<Badge tone="plain" label={t('market.gap')} />} />;
-  if (skill) return <ListRow {...row} badge={<Badge icon={Check} tone="success" label={t('market.owned')} />} />;
+  if (skill?.isGap) return <ListRow icon={Target} iconTone="tint" title={item.name} subtitle={t('market.gap')} />;
+  if (skill) return <ListRow icon={Check} iconTone="success" title={item.name} subtitle={t('market.owned')} />;
 
   function addGap(): void {
     if (saveSkill({ id: generateId(), fields: { name: item.name, isGap: true }, prefill: item })) playHaptic('accept');
   }
-  const addButton = (
-    <View className="-my-0.5">
-      <IconButton icon={Plus} variant="plain" label={t('market.add', { name: item.name })} onPress={addGap} />
-    </View>
+  return (
+    <ListRow
+      icon={TrendingUp}
+      title={item.name}
+      subtitle={t('market.duration', { count: item.weeksToBridge })}
+      badge={<Badge icon={Plus} tone="plain" size="large" label={t('market.add')} />}
+      trailing={null}
+      onPress={addGap}
+    />
   );
-  return <ListRow {...row} trailing={addButton} />;
 }
 
 export function MarketPane({ market, skills }: { market: SkillMarket; skills: Skill[] }): ReactElement {

@@ -28,22 +28,40 @@ export function AudioPlayer({ requestPath, label }: AudioPlayerProps): ReactElem
   const needsConnection = !useIsOnline() && !isLoaded;
   if (!useCapabilities().data?.hasSpeechSynthesis) return null;
 
+  const stateTexts = { idle: label, loading: t('preparing'), playing: t('pause'), paused: label, failed: t('failed') };
+  const statusText = needsConnection ? t('common:states.needsConnection') : stateTexts[state];
+
   return (
     <View className="flex-row items-center gap-3 rounded-sheet bg-surface p-2 pr-5">
       <ScalePressable
-        aria-label={state === 'playing' ? t('pause') : label}
+        aria-label={statusText}
         aria-busy={state === 'loading'}
         disabled={needsConnection || state === 'loading'}
         onPress={togglePlayback}
-        className={`h-12 w-12 items-center justify-center rounded-full ${needsConnection ? 'bg-border' : 'bg-foreground'}`}
+        containerClassName={isLoaded ? '' : 'flex-1'}
+        className="flex-row items-center gap-3"
       >
-        {state === 'loading' ? (
-          <ActivityIndicator aria-hidden color={colors.primary} />
-        ) : (
-          <Icon icon={STATE_ICONS[state]} color={needsConnection ? 'secondary' : 'primary'} />
+        <View
+          className={`h-12 w-12 items-center justify-center rounded-full ${needsConnection ? 'bg-border' : 'bg-foreground'}`}
+        >
+          {state === 'loading' ? (
+            <ActivityIndicator aria-hidden color={colors.primary} />
+          ) : (
+            <Icon icon={STATE_ICONS[state]} color={needsConnection ? 'secondary' : 'primary'} />
+          )}
+        </View>
+        {!isLoaded && (
+          <Text
+            aria-live="polite"
+            weight="medium"
+            color={state === 'failed' ? 'warning' : 'foreground'}
+            className="flex-1"
+          >
+            {statusText}
+          </Text>
         )}
       </ScalePressable>
-      {isLoaded ? (
+      {isLoaded && (
         <>
           <View className="flex-1">
             <ProgressBar fraction={positionMs / durationMs} />
@@ -52,17 +70,6 @@ export function AudioPlayer({ requestPath, label }: AudioPlayerProps): ReactElem
             {formatDuration(positionMs)} / {formatDuration(durationMs)}
           </Text>
         </>
-      ) : (
-        <Text
-          aria-live="polite"
-          weight="medium"
-          color={state === 'failed' ? 'warning' : 'foreground'}
-          className="flex-1"
-        >
-          {needsConnection
-            ? t('common:states.needsConnection')
-            : { idle: label, loading: t('preparing'), failed: t('failed') }[state]}
-        </Text>
       )}
     </View>
   );

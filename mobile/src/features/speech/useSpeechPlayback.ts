@@ -1,9 +1,10 @@
 import type { SpeechAudio } from '@kerteriz/shared/speech';
-import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useOnlineAction } from '../../services/api/useOnlineAction';
 import { useServices } from '../../services/services';
+import { enablePlayback } from './enablePlayback';
 
 export type PlaybackState = 'idle' | 'loading' | 'playing' | 'paused' | 'failed';
 
@@ -23,7 +24,7 @@ export function useSpeechPlayback(requestPath: string): SpeechPlayback {
   const status = useAudioPlayerStatus(player);
   const request = useOnlineAction(
     async (api) => {
-      await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
+      await enablePlayback();
       return (await api.post<SpeechAudio>(requestPath, {})).data;
     },
     ({ path }) => {
@@ -47,6 +48,7 @@ export function useSpeechPlayback(requestPath: string): SpeechPlayback {
   }
 
   async function resumePlayback(): Promise<void> {
+    await enablePlayback();
     if (positionMs >= durationMs - STATUS_INTERVAL_MS) await player.seekTo(0);
     player.play();
   }

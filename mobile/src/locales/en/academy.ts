@@ -5,7 +5,7 @@ export const academy: typeof tr.academy = {
   week: 'Week {{week}}',
   weekOfTotal: 'Week {{week}} of {{weekCount}}',
   progress: 'Weeks completed: {{completedCount}} of {{weekCount}}',
-  lessonSummary: 'The week’s lesson · {{minutes}} min',
+  lessonSummary: 'Lesson · {{minutes}} min read',
   exercise: 'Do it now',
   tasks: 'Tasks',
   taskCount: '{{taskCount}} tasks',

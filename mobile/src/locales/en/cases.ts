@@ -45,7 +45,7 @@ export const cases: typeof tr.cases = {
   },
   result: {
     title: 'Verdict',
-    panes: { feedback: 'Feedback', modelAnswer: 'Solution', answer: 'Yours' },
+    panes: { feedback: 'Feedback', modelAnswer: 'Solution', answer: 'Answer' },
     comparison: 'Last time {{previous}}, now {{current}}',
     fixes: 'Fix this',
     strengths: 'Keep this',

@@ -24,10 +24,10 @@ export const interview: typeof tr.interview = {
   },
   setup: {
     heading: 'Five questions, ten minutes',
-    message: 'I score each answer and tell you what to fix.',
+    message: 'I score each of your answers and tell you exactly what to fix.',
     postingMessage: 'Prepare for {{company}}. I choose the questions for this application.',
     postingSet: 'For the posting: {{company}}',
-    counter: '{{used}} / {{limit}} voice this month',
+    counter: '{{used}} / {{limit}} voice mocks this month',
     role: 'Role',
     rolePlaceholder: 'For example, Financial Analyst',
     questionSet: 'Question set',
@@ -110,6 +110,6 @@ export const interview: typeof tr.interview = {
     hideDetails: 'Hide details',
     retry: 'Retry the weakest question',
     retryOnly: 'Retry the question',
-    retryVoiceCost: 'Uses one voice mock. Left: {{remaining}}',
+    retryVoiceCost: 'Uses one voice mock; {{remaining}} left.',
   },
 };

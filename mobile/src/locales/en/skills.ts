@@ -12,13 +12,13 @@ export const skills: typeof tr.skills = {
     duration_one: 'It takes about a week.',
     duration_other: 'It takes about {{count}} weeks.',
     factors: 'Premium {{premium}} · Outlook {{outlook}} · {{weeksToBridge}}\u00a0wk',
-    estimateNote: 'Values marked ≈ are our estimates. Tap a skill to change them.',
+    estimateNote: 'Values marked ≈ are estimates. Tap a skill to change them.',
     owned: 'Skills you have',
   },
   empty: {
     noCv: {
       title: 'Your gaps come from your CV',
-      message: 'I compare it with your target and your saved postings. You can also add skills yourself.',
+      message: 'I compare it with your target and your saved postings. You can also add your own.',
       action: 'Add a CV',
     },
     noGaps: {
@@ -39,8 +39,8 @@ export const skills: typeof tr.skills = {
   decay: {
     count_one: '{{count}} skill is fading',
     count_other: '{{count}} skills are fading',
-    example: '{{name}}: unused for {{monthCount}} months',
-    intro: 'You do not seem to have used these for over a year. Refresh them before an interviewer asks.',
+    example: '{{name}}: unused for {{period}}',
+    intro: 'By your records, you have not used these for over a year. Refresh them before an interviewer asks.',
     months: '{{monthCount}} months',
     lastUsed: 'Last used: {{date}}',
     noDate: 'No last-used date',
@@ -48,12 +48,15 @@ export const skills: typeof tr.skills = {
     markedUsed: '{{name}}: last used today',
     emptyTitle: 'Nothing is fading',
     emptyMessage: 'A skill appears here when you last used it more than 12 months ago.',
+    years: '{{yearCount}} years',
   },
   market: {
     intro: 'Rising in {{jobFunction}}. Add one to your gaps to see where it ranks.',
     owned: 'You have it',
     gap: 'In your gaps',
-    add: 'Add to gaps: {{name}}',
+    add: 'Add',
+    duration_one: 'About a week',
+    duration_other: 'About {{count}} weeks',
   },
   form: {
     name: 'Skill name',

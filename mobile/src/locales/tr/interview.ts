@@ -86,7 +86,7 @@ export const interview = {
     offline: 'Bağlantı bekleniyor',
     failed: 'Değerlendirme tamamlanmadı',
     message: 'Yanıtlarınız saklandı. Çıksanız da buradan devam edebilirsiniz.',
-    inaudibleTitle: 'Duyulmayan yanıt var: soru {{numbers}}',
+    inaudibleTitle: 'Duyamadığım yanıt var: soru {{numbers}}',
     inaudibleMessage: 'Kayıtta konuşma bulunamadı. Hakkınızdan düşmedi.',
     answerAgain: 'Yeniden yanıtla',
     skip: 'Atla ve değerlendir',

@@ -10,7 +10,7 @@ export const skills = {
     duration_one: 'Yaklaşık bir haftada kapanır.',
     duration_other: 'Yaklaşık {{count}} haftada kapanır.',
     factors: 'Getiri {{premium}} · Talep {{outlook}} · {{weeksToBridge}}\u00a0hf',
-    estimateNote: '≈ işaretli değerler bizim tahminimizdir. Değiştirmek için beceriye dokunun.',
+    estimateNote: '≈ işaretli değerler tahmindir. Değiştirmek için beceriye dokunun.',
     owned: 'Sahip olduklarınız',
   },
   empty: {
@@ -37,8 +37,8 @@ export const skills = {
   decay: {
     count_one: '{{count}} beceri köreliyor',
     count_other: '{{count}} beceri köreliyor',
-    example: '{{name}} {{monthCount}} aydır kullanılmadı',
-    intro: 'Bunları bir yılı aşkın süredir kullanmamış görünüyorsunuz. Mülakatta sorulmadan tazeleyin.',
+    example: '{{name}} en son {{period}} önce kullanıldı',
+    intro: 'Kayıtlarınıza göre bunları bir yıldan uzun süredir kullanmadınız. Mülakatta sorulmadan tazeleyin.',
     months: '{{monthCount}} ay',
     lastUsed: 'Son kullanım: {{date}}',
     noDate: 'Son kullanım tarihi yok',
@@ -46,12 +46,15 @@ export const skills = {
     markedUsed: '{{name}}: son kullanım bugün',
     emptyTitle: 'Körelen beceriniz yok',
     emptyMessage: 'Son kullanım tarihinin üzerinden 12 aydan fazla geçen beceriler burada görünür.',
+    years: '{{yearCount}} yıl',
   },
   market: {
     intro: '{{jobFunction}} alanında yükselenler. Birini eksiklerinize ekleyin, sıralamadaki yerini görün.',
     owned: 'Sizde var',
-    gap: 'Eksiklerde',
-    add: 'Eksiklere ekle: {{name}}',
+    gap: 'Eksiklerinizde',
+    add: 'Ekle',
+    duration_one: 'Yaklaşık bir hafta',
+    duration_other: 'Yaklaşık {{count}} hafta',
   },
   form: {
     name: 'Beceri adı',

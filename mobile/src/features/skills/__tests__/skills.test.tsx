@@ -45,6 +45,12 @@ it('refuses a duplicate name', async () => {
   expect(await screen.findByText('This skill is already on your list.')).toBeOnTheScreen();
 });
 
+it('states a long unused period in years', async () => {
+  await launchSkills(buildSkill({ name: 'VBA', isGap: false, lastUsed: '2020-03-01' }));
+
+  expect(await screen.findByText(/^VBA: unused for \d+ years$/)).toBeOnTheScreen();
+});
+
 it('removes a skill from the decay list when it was used', async () => {
   await launchSkills(buildSkill({ name: 'VBA', isGap: false, lastUsed: '2020-03-01' }));
 
