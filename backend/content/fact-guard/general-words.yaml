@@ -2,23 +2,23 @@
 # as long as it describes no additional action.
 
 # Routine actions
-- prepare, produce, generate, compile, draft, write, wrote, put together, assemble, document, record, log, capture, enter,
-  note, list, summarise, outline, detail, describe, report, submit, submission, file, send, sent, pass on, forward, relay,
-  route, hand, share, issue, supply, distribute, present, communicate, convey, inform, brief, update, track, monitor,
-  follow, check, review, examine, assess, evaluate, verify, confirm, compare, identify, flag, highlight, surface, spot,
-  collect, gather, pull, extract, feed, fed, sort, arrange, rearrange, schedule, book, ran, run, administer, operate,
-  maintain, sustain, address, answer, respond, field, attend to, look after, care, engage, interact, contact, liaise, meet,
-  met, speak, spoke, talk, walk, show, demonstrate, reflect, represent, turn, move, shift, push, place, set, adjust,
-  align, connect, combine, realise, fulfil, fulfill, pursue, tackle, translate into, post, add,
-  equip, facilitate, cater, dedicate, devote, tailor, span, feature, require, need, remain, stay, continue, become, became,
-  start, begin, began, wrap, welcome, greet, power, driven, backed, orient, gear, aim, locate, face,
-  cause, occur, arise, raised by, assign, task, count, map, structure, format, process, fill, go through, ask, seek, sought,
-  affect, touch, key in, keyed, input, type, upload, store, archive, retrieve, access, read, look, watch, study, explore,
-  interpret, understand, consider, weigh, reveal, indicate, state, explain, discuss, consult, confer,
-  reach out, call, visit, arrive, return, originate, stem, derive, emerge, encounter, belong, contain, surround,
-  link, tie, attach, pair, match, suit, fit, equal, exist, happen, last, stand, stood, organise, tidy, adapt, alter,
-  amend, modify, revise, refresh, allocate, spread, ready, dispatch, render, furnish, lend, lent, extend to, play, boast,
-  possess, accumulate, amass, benefit, harness, tap, engage in, embark, proceed, progress
+- prepare, produce, generate, compile, draft, write, wrote, put together, assemble, document, record, log, capture,
+  enter, note, list, summarise, outline, detail, describe, report, submit, submission, file, send, sent, pass on,
+  forward, relay, route, hand, share, issue, supply, distribute, communicate, convey, inform, brief, update, track,
+  monitor, follow, check, review, examine, assess, evaluate, verify, confirm, compare, identify, flag, highlight,
+  surface, spot, collect, gather, pull, extract, feed, fed, sort, arrange, rearrange, schedule, book, ran, run,
+  administer, operate, maintain, sustain, address, answer, respond, field, attend to, look after, care, engage,
+  interact, contact, liaise, meet, met, speak, spoke, talk, walk, show, demonstrate, reflect, represent, turn, move,
+  shift, push, place, set, adjust, align, connect, combine, realise, fulfil, fulfill, pursue, tackle, translate into,
+  post, add, equip, cater, dedicate, devote, tailor, span, feature, require, need, remain, stay, continue, become,
+  became, wrap, welcome, greet, power, driven, backed, orient, gear, aim, locate, face, cause, occur, arise, raised by,
+  assign, task, count, map, structure, format, process, fill, go through, ask, seek, sought, affect, touch, key in,
+  keyed, input, type, upload, store, archive, retrieve, access, read, look, watch, study, explore, interpret,
+  understand, consider, weigh, reveal, indicate, state, explain, discuss, consult, confer, reach out, call, visit,
+  arrive, return, originate, stem, derive, emerge, encounter, belong, contain, surround, link, tie, attach, pair, match,
+  suit, fit, equal, exist, happen, last, stand, stood, tidy, adapt, alter, amend, modify, revise, refresh, allocate,
+  spread, ready, dispatch, render, furnish, lend, lent, extend to, play, boast, possess, accumulate, amass, benefit,
+  harness, tap, engage in, proceed, progress
 - hazırlamak, derlemek, yazmak, düzenlemek, kaydetmek, belgelemek, raporlamak, listelemek, özetlemek, sunmak, iletmek,
   göndermek, paylaşmak, bildirmek, aktarmak, teslim, takip, izlemek, kontrol, incelemek, değerlendirmek, gözden geçirmek,
   doğrulamak, karşılaştırmak, tespit, saptamak, toplamak, işlemek, girmek, ayarlamak, uygulamak, karşılamak, yanıtlamak,
@@ -28,24 +28,25 @@
   bakmak, başvurmak, ağırlamak, hizmet, temin, mümkün, olanak tanımak, imkan, yol açmak, ortaya çıkmak,
   meydana gelmek, kaynaklanmak, işletmek, gitmek, gelmek, bilmek, anlatmak, buluşmak, yayılmak,
   istemek, sormak, aramak, etkilemek, yüklemek, saklamak, arşivlemek, okumak, yorumlamak, anlamak, belirtmek, açıklamak,
-  danışmak, ziyaret, dönmek, barındırmak, ilgilendirmek, eşleştirmek, uymak, yerleştirmek,
+  danışmak, ziyaret, dönmek, barındırmak, ilgilendirmek, eşleştirmek, uymak,
   dağıtmak, bölmek, yöneltmek, atanmak, biriktirmek, üretmek, yansımak,
-  sergilemek, icra, ifa, organize, güncellemek, uğraşmak, bulundurmak, tanımak, saymak, beklemek, bırakmak
+  sergilemek, icra, ifa, güncellemek, uğraşmak, bulundurmak, tanımak, saymak, beklemek, bırakmak
 
 # General nouns
 - record, file, document, documentation, material, content, item, detail, output, outcome, status, progress, update,
   summary, overview, matter, topic, subject, case, issue, request, need, requirement, type, kind, category, range, set,
-  series, base, pool, portfolio, audience, channel, source, resource, framework, technology, library,
-  language, stack, application, program, programme, package, module, component, technique, methodology, structure, format,
-  pipeline, function, service, session, lesson, class, course, round, point, share, ratio, percentage, frame,
-  timeframe, timeline, turnaround, span, window, length, speed, pace, frequency, change,
-  transaction, interaction, communication, relationship, discussion, conversation, position,
-  capacity, side, line, floor, site, location, space, domain, discipline, context, scope, aspect, element, piece, unit,
-  individual, professional, workload, handling, administration, execution, delivery, usage, completion, insight,
-  finding, analysis, assessment, score, metric, measure, cadence, presence, offering, lifecycle, paperwork, form, entry, step, action, job, assignment, engagement, exercise,
-  basis, body, roster, list, queue, stream, flow, batch, suite, collection, dataset, table, chart, version,
-  page, screen, interface, codebase, code, setting, premises, office, workplace, facility, counter, desk, party, contact,
-  deadline, date, interval, term, calendar, amount, sum, quantity, proportion, extent, degree of, point of, cause, reason
+  series, base, pool, portfolio, audience, channel, source, resource, framework, technology, library, language, stack,
+  application, program, programme, package, module, component, technique, methodology, structure, format, pipeline,
+  function, service, session, lesson, class, course, round, point, share, ratio, percentage, frame, timeframe, timeline,
+  turnaround, span, window, length, speed, pace, frequency, change, transaction, interaction, communication,
+  relationship, discussion, conversation, position, capacity, side, line, floor, site, location, space, domain,
+  discipline, context, scope, aspect, element, piece, unit, individual, professional, workload, handling,
+  administration, execution, delivery, usage, completion, insight, finding, analysis, assessment, score, metric,
+  measure, cadence, presence, offering, lifecycle, paperwork, form, entry, step, action, job, assignment, engagement,
+  exercise, basis, body, roster, list, queue, stream, flow, batch, suite, collection, dataset, table, chart, version,
+  page, screen, interface, codebase, code, setting, premises, office, workplace, facility, counter, desk, party,
+  contact, deadline, date, interval, term, calendar, amount, sum, quantity, proportion, extent, degree of, point of,
+  cause, reason
 - kayıt, kaydı, dosya, belge, doküman, evrak, materyal, içerik, kalem, ayrıntı, detay, çıktı, durum, ilerleme, özet, husus,
   başlık, talep, talebi, ihtiyaç, tür, çeşit, kategori, dizi, seri, küme, havuz, portföy, kitle, kanal, mecra, kaynak, çerçeve,
   çatı, teknoloji, kütüphane, dil, uygulama, program, yazılım, paket, modül, bileşen, araç, teknik, metodoloji, yaklaşım,
@@ -73,47 +74,67 @@
   register, transcribe, jot, chart, plot, depict, illustrate, display, exhibit, lay out, set out, spell out, write up,
   wrote up, draw up, drew up, work through, work out, look over, look at, look into, go over, went over, follow up,
   inspect, observe, survey, appraise, gauge, calculate, compute, analyse, investigate, research, validate, cross check,
-  stage, convene, host, line up, load, transfer, transmit, carry, lodge, escort, accompany, direct to, refer, tend,
+  stage, line up, load, transfer, transmit, carry, lodge, escort, accompany, direct to, refer, tend,
   service, cope, draw, drew, fetch, retrieve, formulate, phrase, word, compose, author, craft, create,
   form, frame, exchange, correspond, interface, reply, acknowledge, practise, exercise
-- oluşturmak, doldurmak, dökmek, dosyalamak, sınıflandırmak, gruplamak, sıralamak, tasnif, taramak,
+- oluşturmak, doldurmak, dosyalamak, sınıflandırmak, gruplamak, sıralamak, tasnif, taramak,
   kayda geçirmek, kayıt altına almak, kaleme almak, yazıya dökmek, bir araya getirmek, araştırmak, sorgulamak, hesaplamak,
   ölçmek, gözlemek, irdelemek, tanımlamak, bilgilendirmek, haber vermek, duyurmak, cevaplamak, konuşmak,
-  yazışmak, dinlemek, yönlendirmek, nakletmek, uğramak, gezmek, servis, çalıştırmak, işlemek, harcamak,
-  biçimlendirmek, kurgulamak, planlamak, programlamak, üstünde durmak, göz önünde, dikkate almak, esas almak
+  yazışmak, dinlemek, nakletmek, uğramak, gezmek, servis, çalıştırmak, işlemek, harcamak,
+  biçimlendirmek, üstünde durmak, göz önünde, dikkate almak, esas almak
 
 # Further general nouns and modifiers
-- goods, text, copy, wording, thing, pre, utility, mechanism, arrangement, setup, instance, occasion, episode, run, wave, bundle, lot, array,
-  variety, selection, mix, breakdown, outline, note, remark, commentary, detail, particulars, fact, observation, takeaway,
-  query, inquiry, enquiry, question, concern, response, message, material, asset, deliverable, artefact, artifact, sheet,
-  log, register, tracker, schedule, plan, agenda, section, segment, theme, front, sphere, venue, destination, route,
-  ahead, routine, everyday, ordinary, core, underlying, accompanying, given, said, applicable,
+- goods, text, copy, wording, thing, utility, mechanism, arrangement, setup, instance, occasion, episode, run, wave,
+  bundle, lot, array, variety, selection, mix, breakdown, outline, note, remark, commentary, detail, particulars, fact,
+  observation, takeaway, query, inquiry, enquiry, question, concern, response, message, material, asset, deliverable,
+  artefact, artifact, sheet, log, register, tracker, schedule, agenda, section, segment, theme, front, sphere, venue,
+  destination, route, ahead, routine, everyday, ordinary, core, underlying, accompanying, given, said, applicable,
   concerning, pertaining, aimed at, geared, oriented, centred, centered, themed, style, spanning, consecutive, combined
-- hazırlık, aktarım, paylaşım, gönderim, yazım, anlatım, sunum, dağıtım, metin, metni, aktivite, gereç, vasıta, mekanizma, düzenek, olay, vaka, örnek, parti, yelpaze, branş, çizelge,
-  tutanak, açıklama, yorum, gözlem, soru, yanıt, mesaj, bildirim, varlık, plan, gündem, kısım, kesim, tema, mekan,
-  güzergah, ünite, olağan, gündelik, ana, başlıca, anılan, bahsi geçen, konulu, temalı, içerikli,
-  nitelikli, tipi, türü, yönünde, yönüyle, açısından, özelinde, bazında, ekseninde, ışığında, karşılığında, itibariyle
+- hazırlık, aktarım, paylaşım, gönderim, yazım, anlatım, sunum, dağıtım, metin, metni, aktivite, gereç, vasıta,
+  mekanizma, düzenek, olay, vaka, örnek, parti, yelpaze, branş, çizelge, tutanak, açıklama, yorum, gözlem, soru, yanıt,
+  mesaj, bildirim, varlık, gündem, kısım, kesim, tema, mekan, güzergah, ünite, olağan, gündelik, ana, başlıca, anılan,
+  bahsi geçen, konulu, temalı, içerikli, nitelikli, tipi, türü, yönünde, yönüyle, açısından, özelinde, bazında,
+  ekseninde, ışığında, karşılığında, itibariyle
 
 # Sentence frames
-- class of, on board, bound, account for, occasion, adhere, abide, observe, comply, accordance, conjunction, respect, regard, relation, addition, course of,
-  part, means, aid of, view to, sent on, pass along, hand over, hand off, turn over, reside,
-  situate, operate in, worth of, equivalent, stint, tenure, spell, stretch, span of, ongoing basis,
+- class of, on board, bound, account for, occasion, adhere, abide, observe, comply, accordance, conjunction, respect,
+  regard, relation, addition, course of, part, means, aid of, view to, sent on, pass along, hand over, hand off, turn
+  over, reside, situate, operate in, worth of, equivalent, stint, tenure, spell, stretch, span of, ongoing basis,
   typically, generally, usually, mainly, primarily, mostly, specifically, routinely, accordingly, later, afterwards,
-  earlier, formerly, originally, presently, ultimately, finally, already, onward, holder,
-  comfortable, able, ability, capable, understanding, grasp, exposure to, knowhow, know how, know, competency, competence,
-  toolset, toolkit, skillset, tech stack, career, employer, employment, industry, sector, segment, business, company, firm,
-  organisation, variant, manner, effect, consequence, sake, favour, favor,
-  direction of, path, journey, movement, flow of, intake, uptake, come in, came in, went out, go out, sent out,
-  send out, carry over, write down, wrote down, note down, fill in, fill out, sit in, sat in, step, named, called, titled,
-  entitled, known, comprised, composed, made up, make up, consisting, featuring, bearing, carrying
-- getirmek, fırsat bulmak, fırsatı bulmak, yola çıkmak, uymak, riayet, bağlı kalmak, gözetmek, baz almak, temel almak, referans, göz önüne almak, konu almak, konu olmak, söz etmek,
-  değinmek, ibaret, teşkil, mensup, mensubu, ait olmak, eşit, eşdeğer, tekabül, mahiyet, kimlik, sıfat, unvan, statü, meslek,
-  mesleki, kariyer, profesyonel, sektör, şirket, firma, kurum, kuruluş, işletme, bünye, nezd, adlı, isimli, başlıklı, adında,
-  vakit, sıra, süreli, sürelik, kez, defa, kere, sefer, genellikle, çoğunlukla, ağırlıklı, özellikle, öncelikle,
-  sonradan, evvelki, eskiden, başta, başlangıçta, sonunda, neticesinde, nihayetinde, tam olarak, kendisi,
-  kayda almak, kayda, not almak, not etmek, yer vermek, yer, yardımcı araç, destekleyici, vesile, üstünden, bilgi sahibi, kabiliyet, yetenek, kullanıcısı, edinim, kazanım, dökümü, döküm, tutulmak, yaptırmak,
-  verdirmek, ettirmek, girişmek, koyulmak, yetişmek, sığmak, uzanmak, seyretmek, gidişat, akıbet, ilerlemek, ilerletmek
+  earlier, formerly, originally, presently, ultimately, already, onward, holder, comfortable, able, ability, capable,
+  understanding, grasp, exposure to, knowhow, know how, know, competency, competence, toolset, toolkit, skillset, tech
+  stack, career, employer, employment, industry, sector, segment, variant, manner, effect, consequence, direction of,
+  path, journey, movement, flow of, intake, uptake, come in, came in, went out, go out, sent out, send out, carry over,
+  write down, wrote down, note down, fill in, fill out, sit in, sat in, step, named, called, titled, entitled, known,
+  comprised, composed, made up, make up, consisting, featuring, bearing, carrying
+- getirmek, fırsat bulmak, fırsatı bulmak, yola çıkmak, uymak, riayet, bağlı kalmak, gözetmek, baz almak, temel almak,
+  referans, göz önüne almak, konu almak, konu olmak, söz etmek, değinmek, ibaret, teşkil, mensup, mensubu, ait olmak,
+  eşit, eşdeğer, tekabül, mahiyet, kimlik, sıfat, unvan, statü, meslek, mesleki, kariyer, profesyonel, sektör, bünye,
+  adlı, isimli, başlıklı, adında, vakit, sıra, süreli, sürelik, kez, defa, kere, sefer, genellikle, çoğunlukla,
+  ağırlıklı, özellikle, öncelikle, sonradan, evvelki, eskiden, başta, başlangıçta, sonunda, neticesinde, nihayetinde,
+  tam olarak, kendisi, kayda almak, kayda, not almak, not etmek, yer vermek, yer, yardımcı araç, destekleyici, vesile,
+  üstünden, bilgi sahibi, kabiliyet, yetenek, kullanıcısı, edinim, kazanım, tutulmak, girişmek, koyulmak, yetişmek,
+  uzanmak, seyretmek, gidişat, ilerlemek, ilerletmek
 
 # Abstract words that link or restate
-- handle, deal with, publicly, sub, inter, mindset, under supervision, grips, earn, other, another, diğer, end of, ones, department, dept, division, function, movements, fluctuation, installation, rights, ease, duty, tasked, occupied, engaged, input, magnitude, weight, height, width, depth, distance, onwards, thereafter, beforehand, meanwhile, simultaneously, concurrently, parallel, in turn, sequence, succession, outset, midst, moment, lifetime, history, past, former, latter, upcoming, forthcoming, latest, raw, actual, else, too, sort, style, nature, character, attribute, factor, parameter, variable, condition, circumstance, situation, example, reference, ground, origin, implication, connection, affiliation, attachment, obligation, expectation, intention, intent, rationale, view, perspective, angle, standpoint, emphasis, attention, consideration, preparation, provision, transmission, circulation, upkeep, formalities, dealings, affairs, errand, chore, remit, beneficiary, recipient, sender, counterpart, originator, cohort, population, subset, slice, remainder, tally
-- ele almak, çalışan, bir araya, kırılım, güç, kapasite, değişim, dalgalanma, yetmek, temsilen, en geç, en erken, departman, servis, iş kolu, uzunluk, genişlik, yükseklik, ağırlık, mesafe, ebat, yoğunluk, fiyatlı, bedelli, sayılı, adetlik, kalemlik, parçalık, bölümlük, dönemlik, başlangıcı, bitiş, bitim, evre, safha, etap, basamak, kademe, mertebe, silsile, eş zamanlı, eşzamanlı, paralel, birbiri, karşılıklı, geçmişte, yaklaşan, önümüzdeki, ertesi, müteakiben, hemen, henüz, artık, zaten, yine, belli, böyle, şöyle, öyle, benzer, aynen, örneğin, mesela, tarz, cins, özellik, vasıf, etken, faktör, parametre, değişken, koşul, şart, vaziyet, gerekçe, maksat, niyet, bakış, perspektif, vurgu, önem, alaka, bağlantı, ilinti, irtibatlı, ilişkili, bağlantılı, alakalı, köken, menşe, orijin, dayanak, zemin, kıstas, ölçüt, beklenti, yükümlülük, gereksinim, lüzum, girdi, gerçek, fiili, asıl, iletim, hazırlanış, yapılış, işleniş, sunuş, oluşum, yürütüm, icraat, muamele, formalite, uğraş, mesai, vazife, alıcı, gönderici, ilgili kişi, kalan, geri kalan, küsur, ihtiyaç duymak, gereksinim duymak, gerek duymak, ilgi göstermek, yer kaplamak, vakit ayırmak, zaman ayırmak, zaman harcamak, harcamak, el atmak, eline ulaşmak, önüne koymak, gündeme getirmek, dile getirmek, ifade, söylemek, sözlü, hesaba katmak, göz atmak, kulak vermek, yanıt aramak, hazır bulunmak, yerini almak, yerine koymak, başvuruda bulunmak
+- handle, deal with, mindset, under supervision, grips, other, another, diğer, end of, ones, function, movements,
+  fluctuation, rights, ease, duty, tasked, occupied, engaged, input, magnitude, weight, height, width, depth, distance,
+  onwards, thereafter, beforehand, meanwhile, simultaneously, concurrently, parallel, in turn, sequence, succession,
+  outset, moment, past, former, latter, upcoming, forthcoming, latest, raw, actual, else, too, sort, style, nature,
+  character, attribute, parameter, variable, condition, circumstance, situation, example, reference, ground, origin,
+  implication, connection, affiliation, attachment, obligation, expectation, intention, intent, rationale, view,
+  perspective, angle, standpoint, emphasis, attention, consideration, preparation, provision, circulation, upkeep,
+  formalities, dealings, affairs, remit, beneficiary, recipient, sender, counterpart, cohort, population, subset, slice,
+  remainder, tally
+- ele almak, bir araya, kırılım, güç, değişim, dalgalanma, yetmek, temsilen, en geç, en erken, servis, iş kolu, uzunluk,
+  genişlik, yükseklik, ağırlık, mesafe, ebat, yoğunluk, fiyatlı, bedelli, adetlik, kalemlik, parçalık, bölümlük,
+  dönemlik, başlangıcı, bitiş, bitim, evre, safha, etap, basamak, kademe, eş zamanlı, eşzamanlı, paralel, birbiri,
+  karşılıklı, geçmişte, yaklaşan, önümüzdeki, ertesi, müteakiben, henüz, artık, zaten, yine, belli, böyle, şöyle, öyle,
+  benzer, aynen, örneğin, mesela, tarz, cins, özellik, vasıf, etken, faktör, parametre, değişken, koşul, şart, vaziyet,
+  gerekçe, maksat, niyet, bakış, perspektif, vurgu, önem, alaka, bağlantı, irtibatlı, ilişkili, bağlantılı, alakalı,
+  köken, menşe, orijin, dayanak, zemin, kıstas, ölçüt, beklenti, yükümlülük, gereksinim, lüzum, girdi, gerçek, fiili,
+  asıl, iletim, hazırlanış, yapılış, işleniş, sunuş, oluşum, muamele, formalite, uğraş, mesai, vazife, alıcı, gönderici,
+  ilgili kişi, kalan, geri kalan, ihtiyaç duymak, gereksinim duymak, gerek duymak, ilgi göstermek, yer kaplamak, vakit
+  ayırmak, zaman ayırmak, zaman harcamak, harcamak, el atmak, eline ulaşmak, önüne koymak, gündeme getirmek, dile
+  getirmek, ifade, söylemek, sözlü, hesaba katmak, göz atmak, kulak vermek, yanıt aramak, hazır bulunmak, yerini almak,
+  yerine koymak, başvuruda bulunmak

@@ -1,10 +1,11 @@
 # Terms that carry a claim. The format is that of synonyms/common.yaml.
 
 leadership:
-  - lead, led, head, headed, directed, directing, spearhead, manage, management, oversee, oversaw, overseen, oversight, supervise, steer,
-    orchestrate, leadership, yönetmek, yönetim, liderlik, önderlik, öncülük, başkanlık, idare etmek, başında, sevk ve idare,
-    chair, chaired, helmed, line manage, direct report, reported to me, reporting to me, bana bağlı, nezaret > ran, run,
-    drove, drive, guide, coordinate, koordine, koordinasyon, yönlendirmek, yön vermek, çalıştırmak, organise, üstlenmek, responsible, in charge, sorumlu
+  - lead, led, head, headed, directed, directing, spearhead, manage, management, oversee, oversaw, overseen, oversight,
+    supervise, steer, orchestrate, leadership, yönetmek, yönetim, liderlik, önderlik, öncülük, başkanlık, idare etmek,
+    başında, sevk ve idare, chair, chaired, helmed, line manage, direct report, reported to me, reporting to me, bana
+    bağlı, nezaret > ran, run, drove, drive, guide, coordinate, koordine, koordinasyon, yönlendirmek, yön vermek,
+    çalıştırmak, organise, üstlenmek, responsible, in charge, sorumlu
   - responsible, responsibility, in charge, own, ownership, accountable, manage, management, oversee, oversaw, led,
     sorumlu, sorumluluk, üstlenmek, sahiplenmek, yönetmek, yönetim > ran, run, administer, maintain, look after
   - approve, approval, sign off, authorise, onay, onaylamak
@@ -20,13 +21,18 @@ staff:
 # A rewrite keeps a supporting role, a negation and each limitation that the evidence states.
 support:
   - assist, assistance, help, support, aid, contribute, contribution, contributor, participate, participant, take part,
-    took part, part of, member, involved, involvement, attend, join a project, join a team, join the project, provide input, gave input, input to, input into, worked on, working on, work in a team, work on a team, joint, ekipte çalışmak, takımda çalışmak, projesinde çalıştım, lend a hand, lent a hand, pitch in, had a hand, sat in, sit in, payım, pay sahibi, emek vermek, co, jointly, exposure, play a part,
-    play a role, destek, desteklemek, yardım, yardımcı olmak, katkı, katılmak, katılım, katılımcı, yer almak, görev almak,
-    rol almak, rol oynamak, dahil olmak, üye, parçası, eşlik, asiste, ortaklaşa, iştirak etmek > together,
-    collaborate, collaboration, alongside, partnered, work with, work in, serve on, birlikte, beraber, iş birliği,
-    işbirliği, üzerinde çalışmak, çalıştım, çalışarak, eğitim almak, course, çalışıyorum, görev yapmak, ortak, team member, ekip üyesi, takım üyesi,
-    one of, on a team, on the team, in a team, in the team, with a team, with the team, work within, serve in, served with, sat on,
-    ekiple, ekibiyle, ekibinde, ekipte, bulundum, görevli, görevlendirmek, görev üstlenmek, rol üstlenmek, side by side, assistant, asistan, join, share, appear at, appear in, omuz vermek, watch, observe, observer, shadow, gözlemci, gözlemlemek
+    took part, part of, member, involved, involvement, attend, join a project, join a team, join the project, provide
+    input, gave input, input to, input into, worked on, working on, work in a team, work on a team, joint, ekipte
+    çalışmak, takımda çalışmak, projesinde çalıştım, lend a hand, lent a hand, pitch in, had a hand, sat in, sit in,
+    payım, pay sahibi, emek vermek, co, jointly, exposure, play a part, play a role, destek, desteklemek, yardım,
+    yardımcı olmak, katkı, katılmak, katılım, katılımcı, yer almak, görev almak, rol almak, rol oynamak, dahil olmak,
+    üye, parçası, eşlik, asiste, ortaklaşa, iştirak etmek > together, collaborate, collaboration, alongside, partnered,
+    work with, work in, serve on, birlikte, beraber, iş birliği, işbirliği, üzerinde çalışmak, çalıştım, çalışarak,
+    eğitim almak, course, çalışıyorum, görev yapmak, ortak, team member, ekip üyesi, takım üyesi, one of, on a team, on
+    the team, in a team, in the team, with a team, with the team, work within, serve in, served with, sat on, ekiple,
+    ekibiyle, ekibinde, ekipte, bulundum, görevli, görevlendirmek, görev üstlenmek, rol üstlenmek, side by side,
+    assistant, asistan, join, share, appear at, appear in, omuz vermek, watch, observe, observer, shadow, gözlemci,
+    gözlemlemek
 negation:
   - never, none, neither, nor, değil, yok, hiç, hiçbir > no, without, free, zero, olmadan, olmaksızın, sıfır
 absence:
@@ -34,34 +40,42 @@ absence:
 limitation:
   - intern, internship, trainee, apprentice, staj, stajyer, çırak > placement
   - observe, observer, shadow, gözlemci, gözlemlemek > watch, sat in, sit in, follow, monitor, izlemek, gözlem, takip
-  - interested, interest in, keen, curious, passionate, enthusiast, ilgi duymak, ilgi alanı, meraklı, hevesli, ilgileniyorum > interest,
-    passion, enthusiasm, ilgi, merak, ilgilenmek
-  - want to, wish to, hope to, hoping to, aspire, aspiring, seeking, looking for, looking to, istiyorum, yapmak isteyen, olmak isteyen, çalışmak isteyen, geliştirmek isteyen, ilerlemek isteyen,
-    uzmanlaşmak isteyen, hedefliyorum, hedefleyen,
-    arıyorum, arayışında > want, seek, aim, keen, eager, in search of, goal, istemek, hedeflemek, amaçlamak, hedef, amaç, aramak, arayış, istekli
+  - interested, interest in, keen, curious, passionate, enthusiast, ilgi duymak, ilgi alanı, meraklı, hevesli,
+    ilgileniyorum > interest, passion, enthusiasm, ilgi, merak, ilgilenmek
+  - want to, wish to, hope to, hoping to, aspire, aspiring, seeking, looking for, looking to, istiyorum, yapmak isteyen,
+    olmak isteyen, çalışmak isteyen, geliştirmek isteyen, ilerlemek isteyen, uzmanlaşmak isteyen, hedefliyorum,
+    hedefleyen, arıyorum, arayışında > want, seek, aim, keen, eager, in search of, goal, istemek, hedeflemek, amaçlamak,
+    hedef, amaç, aramak, arayış, istekli
   - currently learning, learning to, self studying > learn, study
   - occasionally, occasional, sometimes, at times, from time to time, zaman zaman, ara sıra, bazen, arada bir, yer yer
   - cfa level > level
   - opportunity, fırsat > potential, possible, scope, room, imkan, olanak, potansiyel
-  - acting, interim, temporary, temporarily, temp, covered for, stood in, stand in, deputise, filled in for, vekil, vekaleten, vekalet, geçici > yerine
+  - acting, interim, temporary, temporarily, temp, covered for, stood in, stand in, deputise, filled in for, vekil,
+    vekaleten, vekalet, geçici > yerine
   - part time, yarı zamanlı, kısmi zamanlı, kısmi süreli
   - volunteer, voluntary, gönüllü
   - partly, partial, partially, portion, kısmen, kısmi, bazı, kısmı
-  - propose, proposal, suggest, suggestion, recommend, recommendation, put forward, önermek, öneri, tavsiye > pitch, offer, advise, idea, sunmak, teklif, fikir
-  - aim, aimed, targeting, intended, projected, potential, prospective, an estimated, hedeflemek, amaçlamak, öngörülen, potansiyel, beklenen > target,
-    goal, hedef, prospective, amaç, possible, estimate, expected, anticipated, forecast, olası, muhtemel, tahmini, yönelik
-  - preparation course, prep course, exam preparation, hazırlık kursu, hazırlık eğitimi > course, kurs, eğitim
+  - propose, proposal, suggest, suggestion, recommend, recommendation, put forward, önermek, öneri, tavsiye > pitch,
+    offer, advise, idea, sunmak, teklif, fikir
+  - aim, aimed, targeting, intended, projected, potential, prospective, an estimated, hedeflemek, amaçlamak, öngörülen,
+    potansiyel, beklenen > target, goal, hedef, prospective, amaç, possible, estimate, expected, anticipated, forecast,
+    olası, muhtemel, tahmini, yönelik
   - pilot, prototype, proof of concept, poc, trial, prototip, deneme
 
 # Unlike a limitation, one of these must stay in the same clause.
 pending:
+  - preparation course, prep course, exam preparation, hazırlık kursu, hazırlık eğitimi > course, kurs, eğitim
   - candidate for, pursuing, studying, student of, in progress, ongoing, preparing for, working toward, working towards,
     enrolled, expected, adayıyım, hazırlanıyorum, devam ediyor, devam ediyorum, öğrencisiyim, okuyorum, sürüyor,
-    sürdürüyorum, öğreniyorum, devam etmekte, devam etmekteyim, devam eden, sürdürmekteyim, okumaktayım, hazırlanmaktayım,
-    underway, under way, anticipated, mba candidate, mba student, msc candidate, msc student, master student, phd candidate,
-    phd student, doctoral candidate, doctoral student, cfa candidate, acca candidate, cpa candidate, year student, lisans öğrencisi,
-    yüksek lisans öğrencisi, doktora öğrencisi, doktora adayı, mba öğrencisi, sınıf öğrencisi, bölümü öğrencisi > in preparation, sınıf, pupil, learner, currently, candidate, due, projected, student, halen, öğrenci, aday, hazırlık, şu an, aşamasındayım, expecting
-  - nominated, nominee, shortlisted, finalist, aday gösterilmek, finale kalmak, finale yükselmek, finale çıkmak, reach the final, made the final
+    sürdürüyor, tez aşaması, thesis stage, sürdürüyorum, öğreniyorum, devam etmekte, devam etmekteyim, devam eden,
+    sürdürmekteyim, okumaktayım, hazırlanmaktayım, underway, under way, anticipated, mba candidate, mba student, msc
+    candidate, msc student, master student, phd candidate, phd student, doctoral candidate, doctoral student, cfa
+    candidate, acca candidate, cpa candidate, year student, lisans öğrencisi, yüksek lisans öğrencisi, doktora
+    öğrencisi, doktora adayı, mba öğrencisi, sınıf öğrencisi, bölümü öğrencisi > since, today, beri, bu yana, günümüz,
+    in preparation, sınıf, pupil, learner, currently, candidate, due, projected, student, halen, öğrenci, aday,
+    hazırlık, şu an, aşamasındayım, expecting
+  - nominated, nominee, shortlisted, finalist, aday gösterilmek, finale kalmak, finale yükselmek, finale çıkmak, reach
+    the final, made the final
   - apply for, applied for, patent application, patent pending, patent başvurusu, başvurdum > application, başvuru, başvurmak
 
 # A title keeps its rank.
@@ -87,27 +101,30 @@ total:
   - traffic, trafik
 
 increase:
-  - increase, raise, grow, grew, grown, growth, boost, lift, uplift, rise, rose, expand, expansion, scale, higher, elevate, double, triple, quadruple, katlamak,
-    ramp up, enlarge, climb, drive up, drove up, push up, extend, lengthen, uzatmak, widen, broaden, artırmak, arttırmak, artmak, artış, yükseltmek, yükselmek,
-    büyütmek, büyümek, genişletmek, çoğaltmak > improve, improvement, enhance, strengthen, çıkarmak, çıkmak, çıktı, taşımak,
-    ulaştırmak, iyileştirmek, iyileşmek, yukarı çekmek, geliştirmek, drove, drive, push, gain, jump, bump, step up, build up,
-    built up, multiply, greater, larger, bigger, add, yukarı, getirmek, kazandırmak, yüksek, gelişmek
+  - increase, raise, grow, grew, grown, growth, boost, lift, uplift, rise, rose, expand, expansion, scale, higher,
+    elevate, double, triple, quadruple, katlamak, ramp up, enlarge, climb, drive up, drove up, push up, extend,
+    lengthen, uzatmak, widen, broaden, artırmak, arttırmak, artmak, artış, yükseltmek, yükselmek, büyütmek, büyümek,
+    genişletmek, çoğaltmak > improve, improvement, enhance, strengthen, çıkarmak, çıkmak, çıktı, taşımak, ulaştırmak,
+    iyileştirmek, iyileşmek, yukarı çekmek, geliştirmek, drove, drive, push, build, take, move, bring, gain, jump, bump,
+    step up, build up, built up, multiply, greater, larger, bigger, add, yukarı, getirmek, kazandırmak, yüksek, gelişmek
 decrease:
-  - decrease, reduce, reduction, cut, lower, shorten, trim, shrink, shrank, slash, drop, fall, fell, decline, fewer, down,
-    bring down, minimise, minimize, lessen, pare, halve, shave, curb, azaltmak, azalmak, düşürmek, düşmek, düşüş, indirmek, inmek, kısaltmak, kısalmak, geriletmek,
-    gerilemek, kısmak, aşağı çekmek, save, saving, free up, tasarruf > çekmek, freed, kazandırmak, kazanç, hızlandırmak,
-    accelerate, speed up, sped up, sped, faster, drove, drive, improve, improvement, iyileştirmek, iyileşmek, quicker, shorter, smaller,
-    cheaper, compress, narrow, tighten, knock, lighten, release, streamline, aşağı, daraltmak, hafifletmek, ucuzlatmak, getirmek, hızlı, kısa, düşük, hızlanmak
+  - decrease, reduce, reduction, cut, lower, shorten, trim, shrink, shrank, slash, drop, fall, fell, decline, fewer,
+    down, bring down, minimise, minimize, lessen, pare, halve, shave, curb, azaltmak, azalmak, düşürmek, düşmek, düşüş,
+    indirmek, inmek, kısaltmak, kısalmak, geriletmek, gerilemek, kısmak, aşağı çekmek, save, saving, free up, tasarruf >
+    çekmek, freed, kazandırmak, kazanç, hızlandırmak, accelerate, speed up, sped up, sped, faster, drove, drive,
+    improve, improvement, iyileştirmek, iyileşmek, quicker, shorter, smaller, cheaper, compress, narrow, tighten, knock,
+    lighten, release, streamline, aşağı, daraltmak, hafifletmek, ucuzlatmak, getirmek, hızlı, kısa, düşük, hızlanmak
 
 frequency:
   - hourly, per hour, an hour, each hour, every hour, saatlik, saatte, her saat, saat başı > hour, saat
-  - daily, per day, a day, each day, every day, day end, end of day, end of the day, günlük, günde, her gün, gün sonu, gün başına > day, gün
+  - daily, per day, a day, each day, every day, day end, end of day, end of the day, günlük, günde, her gün, gün sonu,
+    gün başına > day, gün
   - weekly, per week, a week, each week, every week, haftalık, haftada, her hafta > week, hafta
   - biweekly, bi weekly, fortnightly, every fortnight > fortnight
   - monthly, per month, a month, each month, every month, month end, aylık, ayda, her ay, ay sonu > month, ay
   - bimonthly, bi monthly
-  - quarterly, per quarter, each quarter, every quarter, quarter end, çeyreklik, her çeyrek, çeyrek sonu, çeyrek dönem, üç aylık dönem, çeyrekte, a quarter, üç aylık, 3 aylık, çeyrek bazında >
-    quarter, çeyrek
+  - quarterly, per quarter, each quarter, every quarter, quarter end, çeyreklik, her çeyrek, çeyrek sonu, çeyrek dönem,
+    üç aylık dönem, üçer aylık, çeyrekte, a quarter, üç aylık, 3 aylık, çeyrek bazında > quarter, çeyrek
   - semiannual, semi annual, biannual, half yearly, yarıyıllık, altı aylık, 6 aylık
   - annual, yearly, per year, a year, per annum, each year, every year, year end, yıllık, yılda, senelik, senede, her yıl,
     her sene, yıl sonu, yılsonu, sene sonu > year, yıl, sene
@@ -118,7 +135,7 @@ level:
   - pre intermediate, lower intermediate, orta altı, ortanın altı, alt orta
   - upper intermediate, orta üstü, ortanın üstü, ortanın üzeri, üst orta, orta üzeri
   - working knowledge, working proficiency, working level
-  - professional level, profesyonel düzey, profesyonel seviye
+  - professional level, professionally, profesyonel düzey, profesyonel seviye
   - strong, solid, güçlü, kuvvetli, sağlam > good, iyi
   - excellent, outstanding, mükemmel > strong, very good, çok iyi
   - intermediate, moderate, conversational, orta
@@ -137,9 +154,13 @@ level:
 credential:
   - bachelor, bsc, b sc, ba, bs, beng, bba, llb, bachelor of science, bachelor of arts, bachelor of engineering, bachelor of laws,
     undergraduate, lisans, lisans öğrencisi > degree, graduate, mezun, derece, diploma
-  - master, msc, msc candidate, msc student, master student, yüksek lisans öğrencisi, m sc, ma, meng, llm, master of science, master of arts, master of laws, yüksek lisans, yl > postgraduate, lisansüstü, degree, graduate, mezun, derece, diploma
-  - mba, mba candidate, mba student, mba öğrencisi, master of business administration, işletme yüksek lisansı > degree, derece, graduate, mezun
-  - phd, phd candidate, phd student, doctoral candidate, doctoral student, doktora öğrencisi, doktora adayı, ph d, doctor of philosophy, doctorate, doctoral, doktora > degree, derece
+  - master, msc, msc candidate, msc student, master student, yüksek lisans öğrencisi, m sc, ma, meng, llm, master of
+    science, master of arts, master of laws, yüksek lisans, yl > postgraduate, lisansüstü, degree, graduate, mezun,
+    derece, diploma
+  - mba, mba candidate, mba student, mba öğrencisi, master of business administration, işletme yüksek lisansı > degree,
+    derece, graduate, mezun
+  - phd, phd candidate, phd student, doctoral candidate, doctoral student, doktora öğrencisi, doktora adayı, ph d,
+    doctor of philosophy, doctorate, doctoral, doktora > degree, derece
   - associate degree, ön lisans, önlisans > degree, graduate, mezun, derece, diploma
   - certificate, certification, certified, credential, sertifika, sertifikasyon, belgelendirmek > belge
   - licence, license, licensed, ruhsat, ehliyet, sürücü belgesi > belge
@@ -199,7 +220,7 @@ title:
   - vp, vice president
 
 scope:
-  - all, entire, whole, every, each, full, fully, tüm, bütün, tamamı, tamamen, her, hepsi
+  - all, entire, whole, every, each, full, fully, completely, totally, tamamıyla, tüm, bütün, tamamı, tamamen, her, hepsi
   - company wide, companywide, organisation wide, enterprise wide, firm wide, across the company, across the organisation,
     across the business, throughout the company, şirket geneli, şirket çapı, kurum geneli, kurum çapı
   - across the plant, across the factory, across the site, fabrika geneli, tesis geneli, fabrika çapı
@@ -212,8 +233,11 @@ scope:
   - global, worldwide, küresel, dünya geneli, dünya çapı
   - international, overseas, abroad, foreign, uluslararası, yurt dışı, yurtdışı, yabancı
   - end to end, start to finish, uçtan uca, baştan sona
-  - single handedly, singlehandedly, alone, solely, sole, independently, on my own, by myself, kendim, tek başıma, tek başına, bizzat
+  - single handedly, singlehandedly, alone, solely, sole, independently, on my own, by myself, kendim, tek başıma, tek
+    başına, bizzat
   - per, başına > each, every, her
+  - record time, record high, record low, record sales, record revenue, record growth, record level, record breaking, rekor
+  - for years, yıllarca, yıllardır, uzun yıllar
   - dozens, onlarca
   - hundreds, yüzlerce
   - thousands, binlerce

@@ -119,21 +119,23 @@
 
 # Rates
 - per shift, each shift, every shift, her vardiya, vardiya başına > shift, vardiya, each shift, every shift, her vardiya
-- per term, each term, every term, her dönem, per semester, dönem başına > term, semester, each term, every term, each semester, every semester, her dönem
+- per term, each term, every term, her dönem, per semester, dönem başına > term, semester, each term, every term, each
+  semester, every semester, her dönem
 - per season, each season, every season, her sezon, sezon başına > season, sezon, each season, every season, her sezon
 - per night, each night, every night, her gece, nightly, gecelik > night, gece, per night, each night, every night, her gece
 - per sprint, each sprint, every sprint, her sprint, sprint başına > sprint, each sprint, every sprint, her sprint
 
 # Occupations
-- accountant, auditor, consultant, lawyer, doctor, manager, director, supervisor, designer, cashier, waiter, cook, barista, cleaner,
-  housekeeper, clerk, teller, salesperson, salespeople, sales force, sales team, electrician, mechanic, welder, courier, picker, packer,
-  tester, recruiter, trainee, assistant, guard, customer, client, child, children, adult, passenger, subscriber, follower, respondent,
-  muhasebeci, denetçi, danışman, avukat, doktor, müdür, yönetici, tasarımcı, kasiyer, garson, aşçı, usta, kurye, satışçı, görevli,
-  satış danışmanı, müşteri temsilcisi, müşteri, çocuk, yolcu, abone, takipçi, kursiyer, turist > person, people, individual, kişi
-- accountant, auditor, consultant, waiter, cook, barista, cleaner, housekeeper, clerk, teller, salesperson, salespeople, sales force,
-  electrician, mechanic, welder, courier, picker, packer, tester, recruiter, guard, worker, volunteer, muhasebeci, denetçi, danışman,
-  garson, aşçı, usta, kurye, satışçı, görevli, işçi, gönüllü, satış danışmanı, müşteri temsilcisi > team, crew, staff, employee,
-  ekip, takım, personel, çalışan
+- accountant, auditor, consultant, lawyer, doctor, manager, director, supervisor, designer, cashier, waiter, cook,
+  barista, cleaner, housekeeper, clerk, teller, salesperson, salespeople, sales force, sales team, electrician,
+  mechanic, welder, courier, picker, packer, tester, recruiter, trainee, assistant, guard, customer, client, child,
+  children, adult, passenger, subscriber, follower, respondent, muhasebeci, denetçi, danışman, avukat, doktor, müdür,
+  yönetici, tasarımcı, kasiyer, garson, aşçı, usta, kurye, satışçı, görevli, satış danışmanı, müşteri temsilcisi,
+  müşteri, çocuk, yolcu, abone, takipçi, kursiyer, turist > person, people, individual, kişi
+- accountant, auditor, consultant, waiter, cook, barista, cleaner, housekeeper, clerk, teller, salesperson, salespeople,
+  sales force, electrician, mechanic, welder, courier, picker, packer, tester, recruiter, guard, worker, volunteer,
+  muhasebeci, denetçi, danışman, garson, aşçı, usta, kurye, satışçı, görevli, işçi, gönüllü, satış danışmanı, müşteri
+  temsilcisi > team, crew, staff, employee, ekip, takım, personel, çalışan
 - engineer, mühendis > müh
 - nurse, hemşire > nursing, hemşirelik
 - accountant, muhasebeci, mali müşavir > accounting, muhasebe
@@ -175,7 +177,7 @@
 - call centre, call center, çağrı merkezi > phone, telefon
 - square metre, m2, metrekare > floor space
 
-# Verbs that are ambiguous alone
+# Words that hold only in the context of another
 - send, sent, forward, submit, escalate, refer, report, relay > pass, go out, went out
 - receive, take, took, almak > accept, kabul
 - sign, imzalamak > contract, agreement, sözleşme, anlaşma
@@ -195,8 +197,8 @@
 - university, üniversite, fakülte, bölüm, lise > study, okumak, öğrenim
 - kazandırmak, eklemek, katmak, add, sign > genişletmek, expand
 - vade > ödemek
-- uzmanlığı belgesi, yeterlilik belgesi, ustalık belgesi, operatörlük belgesi, operatör belgesi, src belgesi, katılım belgesi, başarı
-  belgesi, belgeli > sertifika
+- uzmanlığı belgesi, yeterlilik belgesi, ustalık belgesi, operatörlük belgesi, operatör belgesi, src belgesi, katılım
+  belgesi, başarı belgesi, belgeli > sertifika
 - turkish, türk > turkey, türkiye
 - improve, iyileştirmek > rise, grow, climb, yükselmek, artmak
 - agree, negotiate > arrange, set up, settle on
@@ -235,3 +237,31 @@
 - uygulamak > hayata geçirmek, uygulamaya koymak, uygulamaya almak
 - başlamak > işe girmek, işe başlamak
 - service, api, module, feature, endpoint, script, test > implement
+- lesson, lecture > teach
+- guidance, advice > advise
+- obtain, receive > collect, gather
+- current > up to date
+- listed > publicly
+- story, floor > storey
+- check in, check out, otel, hotel > guest, misafir, konuk
+- kobi, sme, small business > client, customer, müşteri
+- marketing, finance, engineering, hr, legal, accounting, pazarlama, finans, muhasebe, ik > team, ekip
+- purchase, buy, procure > spend
+- talep, kayıt, ticket > açılan
+- tour > guide
+- ayarlamak > oluşturmak
+- join, hire > start, begin
+- schedule, calendar, rota, budget, takvim, çizelge, program, randevu > plan, planlamak
+- report, share, brief > present
+- score, promotion, rating, receive, obtain, pass > earn
+- university, üniversite, fakülte, lisans > department, programme, bölüm, program
+- operate, kullanmak > operator, operatör
+- upgrade, yükseltmek > migrate, move, geçiş, geçirmek
+- freight, cargo > shipment
+- material > collateral
+- rule, kural > regulation, mevzuat, düzenleme
+- attendee, participant > visitor
+- sales, quality, marketing, finance, engineering, hr, legal, accounting, procurement, logistics, production, satış,
+  kalite, pazarlama, finans, muhasebe, ik, hukuk, satınalma, lojistik, üretim > department, departman
+- customer, client, bank, müşteri, mükellef, rakip, competitor, sektör, industry > company, firm, firma, şirket
+- deneyim, tecrübe, vardiya > çalışan

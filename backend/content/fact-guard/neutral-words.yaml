@@ -2,59 +2,68 @@
 
 # Matched exactly.
 functionWords:
-  a, an, the, of, in, on, at, to, for, from, by, with, within, into, onto, via, through, throughout, across,
-  over, under, per, as, that, which, who, whom, whose, where, when, this, these, those, it, its, their, them, they, i, me,
-  my, we, our, you, your, is, am, are, was, were, be, been, being, has, have, had, having, do, did, done, doing, will,
+  a, an, the, of, in, on, at, to, for, from, by, with, within, into, onto, via, through, throughout, across, over,
+  under, per, as, that, which, who, whom, whose, where, when, this, these, those, it, its, their, them, they, i, me, my,
+  we, our, you, your, is, am, are, was, were, be, been, being, has, have, had, having, do, did, done, doing, will,
   would, can, could, also, both, than, more, less, least, up, out, off, about, around, approximately, roughly, nearly,
-  almost, during, after, before, between, among, against, along, toward, towards, upon, until, so, such, well,
-  there, here, thereby, thus, how, what, why, whether, because, due, therefore, hence, either, inside, amid, amongst, whenever, wherever, us, themselves, itself, like, namely, respectively, altogether, additionally, subsequently,
-  or, back, away, behind, above, below, upwards, if, much, approx, avg, circa, incl, etc, vb, one, bir, bu, o,
-  bunu, bunun, bunlar, bunları, bunların, bunlara, ben, benim, siz, size, sizin, sizinle, ile, için, olarak, olan, da, de,
-  ki, ya, veya, ise, gibi, göre, kadar, üzere, daha, fazla, aşkın, aşan, üzeri, üzerinde, üzerindeki, üzerinden, üzerine,
-  altında, altına, yaklaşık, civarı, civarında, yakın, neredeyse, içinde, içindeki, içerisinde, boyunca, süresince, sırasında, sonra,
+  almost, during, after, before, between, among, against, along, toward, towards, upon, until, so, such, well, there,
+  here, thereby, thus, how, what, why, whether, because, due, therefore, hence, either, inside, amid, amongst, whenever,
+  wherever, us, themselves, itself, like, namely, respectively, altogether, additionally, subsequently, or, back, away,
+  behind, above, below, upwards, if, much, approx, avg, circa, incl, etc, vb, one, bir, bu, o, bunu, bunun, bunlar,
+  bunları, bunların, bunlara, ben, benim, siz, size, sizin, sizinle, ile, için, olarak, olan, da, de, ki, ya, veya, ise,
+  gibi, göre, kadar, üzere, daha, fazla, aşkın, aşan, üzeri, üzerinde, üzerindeki, üzerinden, üzerine, altında, altına,
+  yaklaşık, civarı, civarında, yakın, neredeyse, içinde, içindeki, içerisinde, boyunca, süresince, sırasında, sonra,
   sonrası, sonrasında, önce, ardından, arası, arasında, arasındaki, yönelik, ilişkin, ait, dair, ilgili, karşı,
-  aracılığıyla, vasıtasıyla, yoluyla, yardımıyla, sayesinde, sayede, böylece, böylelikle, nasıl, hangi, ne, niçin, çünkü, dolayısıyla, onlar, onları, onların, onlara, buna,
-  bunda, bundan, burada, biz, bana, dek, değin, yani, üstünde, üstü, akabinde, devamında, esnasında, dahilinde,
-  içerisindeki, sırasındaki, sonrasındaki, vesilesiyle, suretiyle, eliyle, eşliğinde, nezdinde, kıyasla, oranla,
-  ayrıca, hem, yanı, sıra, yanında, şekilde,
-  biçimde, doğrultusunda, çerçevesinde, amacıyla, adına, bünyesinde, bünyesindeki, tarafından, tarafımdan, tarafımca, tarafında,
-  başına, dahil, var, yana, aynı, zamanda, en, az, uyarınca, gereğince, gereği, istinaden, binaen, nedeniyle, sebebiyle,
-  sıfatıyla, unvanıyla, dolayında, takriben, içerisine, arasından, arasına, içine, içinden, müddetince, takiben, müteakip, iken, onun, onu, bunlardan, bunlarla, bununla, orada, kendime, birinde, biri, hususunda, suretle, she, his,
-  altındaki, üstündeki, civarındaki, yanındaki, dahilindeki, nezdindeki, tarafındaki, esnasındaki, aradaki, maximum, minimum, arada, whereby, wherein, beside, besides, alike, ourselves, mine, though, although
+  aracılığıyla, vasıtasıyla, yoluyla, yardımıyla, sayesinde, sayede, böylece, böylelikle, nasıl, hangi, ne, niçin,
+  çünkü, dolayısıyla, onlar, onları, onların, onlara, buna, bunda, bundan, burada, biz, bana, dek, değin, yani, üstünde,
+  üstü, akabinde, devamında, esnasında, dahilinde, içerisindeki, sırasındaki, sonrasındaki, vesilesiyle, suretiyle,
+  eliyle, eşliğinde, nezdinde, kıyasla, oranla, ayrıca, hem, yanı, sıra, yanında, şekilde, biçimde, doğrultusunda,
+  çerçevesinde, amacıyla, adına, bünyesinde, bünyesindeki, tarafından, tarafımdan, tarafımca, tarafında, başına, dahil,
+  var, yana, aynı, zamanda, en, az, uyarınca, gereğince, gereği, istinaden, binaen, nedeniyle, sebebiyle, sıfatıyla,
+  unvanıyla, dolayında, takriben, içerisine, arasından, arasına, içine, içinden, müddetince, takiben, müteakip, iken,
+  onun, onu, bunlardan, bunlarla, bununla, orada, kendime, birinde, biri, hususunda, suretle, she, his, altındaki,
+  üstündeki, civarındaki, yanındaki, dahilindeki, nezdindeki, tarafındaki, esnasındaki, aradaki, sub, pre, inter,
+  finally, maximum, minimum, arada, whereby, wherein, beside, besides, alike, ourselves, mine, though, although
 
 # These also end a clause.
 conjunctions: and, but, while, then, plus, whilst, ve, ama, ancak, fakat
 
 # Matched with any inflection. A Turkish verb is listed as its infinitive.
 neutralWords:
-  - perform, conduct, carry out, execute, handle, complete, deliver, provide, make, made, take, took, taken, give, gave, given, undertaken, get, got,
-    bring, brought, put, keep, kept, hold, held, use, utilise, leverage, apply, employ, work, serve, act, undertake,
-    undertook, achieve, reach, attain, accomplish, ensure, enable, allow, result, lead to, led to, yield, cover, include,
-    involve, comprise, consist, span, total, amount, focus, base, relate, regard, concern, deal with, dealt with, offer,
-    finish, finalise, obtain, receive, go, went, see, saw, let, spent, rely, draw on, drew on, come, came, actively, regularly, consistently, directly, currently, previously, overall, closely
+  - perform, conduct, carry out, execute, handle, complete, deliver, provide, make, made, take, took, taken, give, gave,
+    given, undertaken, get, got, bring, brought, put, keep, kept, hold, held, use, utilise, leverage, apply, employ,
+    work, serve, act, undertake, undertook, achieve, reach, attain, accomplish, ensure, enable, allow, result, lead to,
+    led to, yield, cover, include, involve, comprise, consist, span, total, amount, focus, base, relate, regard,
+    concern, deal with, dealt with, offer, finish, finalise, obtain, receive, go, went, see, saw, let, spent, rely, draw
+    on, drew on, come, came, actively, regularly, consistently, directly, currently, previously, overall, closely
   - process, activity, task, duty, effort, operation, workflow, procedure, cycle, routine, practice, approach, method,
     time, duration, period, rate, level, number, count, volume, value, worth, size, figure, area, field, experience,
-    background, knowledge, skill, tool, system, platform, software, solution, environment, role, project, initiative,
-    as many as, close to, at work, at present, at the moment, average, order to, use of, means, basis, hands on, day to day, relevant, associated, various, different, separate,
-    incoming, behalf, line with, thanks, purpose, stage, phase, step, way, data, information
+    background, knowledge, skill, tool, system, platform, software, solution, environment, role, project, initiative, as
+    many as, run up to, out of every, written in, close to, at work, at present, at the moment, average, order to, use
+    of, means, basis, hands on, day to day, relevant, associated, various, different, separate, incoming, behalf, line
+    with, thanks, purpose, stage, phase, step, way, data, information
   - yapmak, etmek, olmak, vermek, almak, sağlamak, gerçekleştirmek, gerçekleşmek, yürütmek, tamamlamak, kullanmak,
     çalışmak, bulunmak, yararlanmak, faydalanmak, elde etmek, ulaşmak, yakalamak, kapsamak, içermek, oluşmak, dayanmak,
     hale getirmek, haline getirmek, yerine getirmek, ele almak, ilgilenmek, sürdürmek, bitirmek, tutmak,
     odaklanmak, edinmek, göstermek, gelen, süren, duymak, imza atmak, aktif,
     düzenli, doğrudan, toplam, halen, şu an, yakından
   - süreç, faaliyet, işlem, iş, görev, operasyon, akış, yöntem, süre, zaman, dönem, oran, düzey, seviye, sayı, adet,
-    hacim, hacmi, tutar, değer, büyüklük, miktar, alan, konu, kapsam, deneyim, tecrübe, bilgi, beceri, yetkinlik, sistem,
-    platform, ortam, rol, proje, ortalama, sonuç, aşama, adım, taban, baz, odak, çeşitli, farklı, ayrı, genelinde,
-    uygun, oldu, sahip, tane, aşağı yukarı, hemen hemen, zarf, müddet, şekil, biçim, husus, itibarıyla, itibariyle, hâlihazırda, şimdi, bağlam,
-    genelindeki, pozisyon, veri, kişi, person, people, yapı
+    hacim, hacmi, tutar, değer, büyüklük, miktar, alan, konu, kapsam, deneyim, tecrübe, bilgi, beceri, yetkinlik,
+    sistem, platform, ortam, rol, proje, ortalama, sonuç, aşama, adım, taban, baz, odak, çeşitli, farklı, ayrı,
+    genelinde, olup olmadığı, kısa sürmek, uygun, yer alan, oldu, sahip, tane, aşağı yukarı, hemen hemen, zarf, müddet,
+    şekil, biçim, husus, itibarıyla, itibariyle, hâlihazırda, şimdi, bağlam, genelindeki, pozisyon, veri, kişi, person,
+    people, yapı
 
 # These follow "at" and name no employer.
 placeWords: present, home, university, college, school, reception, checkout, launch, night, head office, hq, court, month end, year end
 
-# Tools, employers and places that look like a neutral or a general word, and are never free.
+# Tools, employers, places and ranks that look like a neutral or a general word, and are never free.
 nameHomographs:
   word, windows, unity, sage, access, teams, aris, meta, apple, aksa, aksu, arena, doğan, doğuş, çorum, içim, takas, termal,
-  dokuma, textile, cam, casa, sur
+  dokuma, textile, cam, casa, sur, baş, node, getir, medium, storyline
+
+# Neutral words that can be the whole object of a verb.
+dataNouns: data, information, veri
 
 # Neutral words that state a fact after a number.
 countableWords: person, people, project, system, platform, role, kişi, proje, sistem, pozisyon
@@ -66,12 +75,15 @@ usageVerbs:
 
 # These claim to have made, run, judged or finished their object, so they replace only a synonym or a neutral verb.
 authorshipVerbs:
-  create, craft, author, compose, write, wrote, draft, prepare, produce, generate, formulate, form, shape, fashion, frame,
-  define, specify, set, determine, plan, structure, organise, arrange, host, stage, convene, run, ran, operate, administer,
-  deliver, execute, start, begin, began, open, collect, close, conclude, build, built, design, develop, assess, evaluate, interpret,
-  inspect, present, address, allocate, analyse, investigate, research, accept, launch, implement, establish, introduce,
-  resolve, adjust, publish, yayımlamak, turn, geçirmek, çevirmek, dönüştürmek, kavuşturmak, kılmak, kapatmak, sonuçlandırmak, analiz, araştırmak, kabul, kurmak, başlatmak, çözmek, yerleştirmek, geliştirmek, tasarlamak, değerlendirmek, yorumlamak, yönlendirmek, oluşturmak, yazmak, hazırlamak, üretmek, kurgulamak, şekillendirmek,
-  belirlemek, tanımlamak, planlamak, programlamak, düzenlemek, organize, işletmek, çalıştırmak, uygulamak, açmak, edinmek
+  create, craft, author, compose, write, wrote, draft, prepare, produce, generate, formulate, form, shape, fashion,
+  frame, define, specify, set, determine, plan, structure, organise, arrange, host, stage, convene, run, ran, operate,
+  administer, deliver, execute, start, begin, began, open, collect, close, conclude, build, built, design, develop,
+  assess, evaluate, interpret, inspect, present, address, allocate, analyse, investigate, research, accept, launch,
+  implement, establish, introduce, resolve, adjust, publish, yayımlamak, turn, geçirmek, çevirmek, dönüştürmek,
+  kavuşturmak, kılmak, kapatmak, sonuçlandırmak, analiz, araştırmak, kabul, kurmak, başlatmak, çözmek, yerleştirmek,
+  geliştirmek, tasarlamak, değerlendirmek, yorumlamak, yönlendirmek, oluşturmak, yazmak, hazırlamak, üretmek,
+  kurgulamak, şekillendirmek, belirlemek, tanımlamak, planlamak, programlamak, düzenlemek, organize, işletmek,
+  çalıştırmak, uygulamak, açmak, edinmek
 
 # These may introduce work that the evidence says the user did.
 dutyWords: responsible, responsibility, sorumlu, üstlenmek
@@ -81,16 +93,21 @@ resultVerbs:
   improve, enhance, strengthen, prevent, avoid, eliminate, accelerate, speed, win, secure, önlemek, önüne, engellemek, iyileştirmek,
   güçlendirmek, hızlandırmak, kazanmak, kaldırmak
 
+# Neither does an increase or a decrease before one of these: "a cost reduction project".
+initiativeNouns:
+  project, programme, initiative, plan, strategy, study, workshop, team, target, goal, idea, campaign, proje, program, çalışma,
+  strateji, ekip, hedef, fikir, kampanya
+
 # The user did not carry out the object of these: to schedule interviews is not to interview.
 indirectVerbs:
-  schedule, book, track, monitor, observe, shadow, watch, attend, identify, estimate, forecast, calculate, request, apply for, invite, review,
-  examine, davet, incelemek,
-  takip, izlemek, gözlemlemek, planlamak, tespit, saptamak, belirlemek, hesaplamak, talep, başvurmak
+  schedule, book, track, monitor, observe, shadow, watch, attend, identify, estimate, forecast, calculate, request,
+  apply for, invite, review, examine, davet, incelemek, takip, izlemek, gözlemlemek, planlamak, tespit, saptamak,
+  belirlemek, hesaplamak, talep, başvurmak
 
 # With one of these verbs, the user took the training and did not give it.
 learnerVerbs:
-  attend, complete, finish, take, took, receive, undergo, underwent, undertook, pass, join, participate, study, learn, graduate, öğrenmek, okumak, almak, görmek,
-  tamamlamak, bitirmek, katılmak
+  attend, complete, finish, take, took, receive, undergo, underwent, undertook, pass, join, participate, study, learn,
+  graduate, öğrenmek, okumak, almak, görmek, tamamlamak, bitirmek, katılmak
 trainingNouns:
   training, course, class, lesson, workshop, seminar, webinar, bootcamp, programme, mentoring, coaching, eğitim, kurs, ders,
   atölye, çalıştay, seminer, program, mentorluk, koçluk
@@ -112,7 +129,7 @@ nonRestrictingModifiers:
 # Clause splitting recognises a finite verb by its ending; these are the exceptions.
 irregularVerbs: led, ran, built, wrote, cut, grew, drove, won, made, took, gave, set, sold, taught, oversaw, kept, held,
   brought, put, did, met, drew, rebuilt, rewrote, undertook, sped, sent, spoke, bought, began, chose, caught, found, proofread,
-  underwent, dealt, came, fed, rose, fell, told, lent, left, spent, paid, got, went, saw, shot, drawn, written, taken, given, grown, overseen, stood, laid, sought, slid
+  underwent, dealt, came, fed, rose, fell, told, lent, left, spent, paid, got, went, saw, shot, drawn, taken, given, grown, overseen, stood, laid, sought, slid
 nonVerbs:
   kaydı, hattı, testi, yardım, kredi, adım, maddi, ciddi, şimdi, kendi, girdi, çıktı, ekip, takip, sahip, rakip, grup, kayıp, kalıp,
   olarak, speed, based, related, need, feed, group, setup, startup, backup, leadership, relationship, partnership,

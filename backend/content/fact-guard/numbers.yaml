@@ -61,7 +61,8 @@ multiples:
   6: sixfold
   10: tenfold
 ordinals:
-  1: birinci, birincisi, birincilik, birincilikle, birinciliği, birinciliğiyle, ilk sırada, ilk sıraya, ilk sırayı, came first, placed first, finished first, first prize, ranked first, first place
+  1: birinci, birincisi, birincilik, birincilikle, birinciliği, birinciliğiyle, ilk sırada, ilk sıraya, ilk sırayı, came
+    first, placed first, finished first, first prize, ranked first, first place
   2: ikinci, ikincisi, ikincilik, ikincilikle, ikinciliği, ikinciliğiyle, second, runner up
   3: üçüncü, üçüncüsü, üçüncülük, üçüncülükle, üçüncülüğü, üçüncülüğüyle, third
   4: dördüncü, fourth
@@ -87,7 +88,8 @@ frequencies:
   yıllık: on iki ayda bir, 12 ayda bir
 # Expressions that contain a numeral and state no quantity.
 idioms: yüz yüze, bire bir, one on one, one to one, third party, üçüncü taraf, üçüncü parti, six sigma, altı sigma,
-  on call, on prem, on premise, hands on, double entry, second hand, ikinci el, dokuz eylül, üç boyutlu, iki boyutlu,
+  on call, on prem, on premise, hands on, double entry, second hand, ikinci el,
+  ön lisans, ön muhasebe, ön büro, ön eleme, ön görüşme, ön yüz, dokuz eylül, üç boyutlu, iki boyutlu,
   three dimensional, two dimensional, two factor, iki faktörlü, double check, double checked, one another, first half, second half
 # Words that become a numeral when their diacritics are removed.
 homographs: ön, uç, ucunu, bes

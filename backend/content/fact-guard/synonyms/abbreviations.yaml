@@ -91,7 +91,8 @@
 - crm, customer relationship management, müşteri ilişkileri yönetimi
 - mrp, material requirements planning, malzeme ihtiyaç planlaması, malzeme ihtiyaç planlama
 - wms, warehouse management system, depo yönetim sistemi
-- oee, overall equipment effectiveness, toplam ekipman etkinliği, genel ekipman verimliliği, toplam ekipman verimliliği, genel ekipman etkinliği
+- oee, overall equipment effectiveness, toplam ekipman etkinliği, genel ekipman verimliliği, toplam ekipman verimliliği,
+  genel ekipman etkinliği
 - kpi, key performance indicator, temel performans göstergesi, anahtar performans göstergesi, kilit performans göstergesi
 - nps, net promoter score, net tavsiye skoru, net tavsiye puanı
 - csat, customer satisfaction, müşteri memnuniyeti

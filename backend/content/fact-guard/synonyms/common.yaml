@@ -15,8 +15,9 @@
   began, commission, başlatmak, devreye almak, hayata geçirmek, yayına almak, canlıya almak, kullanıma sunmak, kullanıma
   açmak, kullanıma almak, uygulamaya koymak, uygulamaya almak, lansman, piyasaya sürmek, pazara sunmak, açmak,
   open > uygulamak
-- redesign, revamp, rework, overhaul, rebuild, rebuilt, restructure, reorganise, refactor, rewrite, rewrote, rewritten, reimplement, redevelop, recreate, reshape, rearchitect, modernise,
-  renew, refresh, reengineer, yenilemek, yeniden, baştan, yapılandırmak, modernize > tasarlamak, düzenlemek, kurgulamak
+- redesign, revamp, rework, overhaul, rebuild, rebuilt, restructure, reorganise, refactor, rewrite, rewrote, rewritten,
+  reimplement, redevelop, recreate, reshape, rearchitect, modernise, renew, refresh, reengineer, yenilemek, yeniden,
+  baştan, yapılandırmak, modernize > tasarlamak, düzenlemek, kurgulamak
 - update, revise, revision, refresh, amend, up to date, güncellemek, güncel, revize, revizyon, yenilemek > current
 - publish, post, release, issue, yayımlamak, yayınlamak, yayın, paylaşım > share, paylaşmak
 - install, configure, set up, setup, kurmak, kurulum, yapılandırmak, konfigüre
@@ -24,8 +25,9 @@
 - model, modellemek > build, built, create, kurmak, oluşturmak
 
 # Changing
-- improve, enhance, optimise, streamline, strengthen, bolster, reinforce, sharpen, refine, upgrade, tune, better, iyileştirmek, iyileşmek, optimize,
-  optimizasyon, güçlendirmek > geliştirmek, boost, raise, increase, lift, artırmak, yükseltmek, artış
+- improve, enhance, optimise, streamline, strengthen, bolster, reinforce, sharpen, refine, upgrade, tune, better,
+  iyileştirmek, iyileşmek, optimize, optimizasyon, güçlendirmek > geliştirmek, boost, raise, increase, lift, artırmak,
+  yükseltmek, artış
 - çıkarmak, çıkmak, çıktı, taşımak, ulaştırmak > artırmak, artmak, yükseltmek, yükselmek, büyütmek, artış, uzatmak, genişletmek
 - simplify, streamline, ease, facilitate, easier, sadeleştirmek, basitleştirmek, kolaylaştırmak, yalınlaştırmak
 - accelerate, speed up, sped up, speed, fast, faster, quick, quicker, expedite, hızlandırmak, hızlanmak, hız, hızlı, çabuk
@@ -246,7 +248,8 @@
 - periodic, recurring, regular, periyodik, düzenli, rutin
 
 # Subjects and wording variants
-- for approval, for sign off, approved by, signed off by, onayıyla, onay almak, onaya, onayına, onay için, onayı için, onaylanmak üzere
+- for approval, for sign off, approved by, signed off by, onayıyla, onay almak, onaya, onayına, onay için, onayı için,
+  onaylanmak üzere
 - mathematics, maths, math, matematik
 - follower, following, takipçi
 - layout, arrangement, yerleşim, düzen

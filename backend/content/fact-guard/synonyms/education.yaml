@@ -3,14 +3,15 @@
 # Studies
 - graduate, graduation, alumnus, alumna, alumni, mezun, mezuniyet > class of, study, okumak, öğrenim, eğitim, program, earn
 - study, studies, major, okumak, öğrenim, tahsil
-- student, öğrenci > study, enrolled, studying, okumak, öğrenim, eğitim, okuyorum, okumaktayım, öğrencisiyim, sürdürüyorum, devam ediyorum
+- student, öğrenci > study, enrolled, studying, okumak, öğrenim, eğitim, okuyorum, okumaktayım, öğrencisiyim,
+  sürdürüyorum, devam ediyorum
 - öğrencisiyim, okuyorum, okumaktayım, studying, student of > öğrenci, student, öğrenim, eğitim, okumak, study
 - faculty, school, fakülte
 - vocational school, vocational college, meslek yüksekokulu, myo
 - vocational high school, meslek lisesi
 - institute, enstitü
-- gpa, cgpa, grade point average, grade average, gno, agno, gano, not ortalaması, genel not ortalaması, genel ortalama, ağırlıklı not
-  ortalaması, mezuniyet ortalaması
+- gpa, cgpa, grade point average, grade average, gno, agno, gano, not ortalaması, genel not ortalaması, genel ortalama,
+  ağırlıklı not ortalaması, mezuniyet ortalaması > ortalama, average
 - ortalama > not ortalaması, not
 - double major, çift anadal, çift ana dal, çap
 - minor, yan dal, yandal
@@ -19,7 +20,8 @@
 - exchange, exchange programme, değişim, değişim programı
 - erasmus > exchange, değişim, değişim programı, exchange programme, student, öğrenci, study, okumak, öğrenim, eğitim
 - semester, term, dönem, yarıyıl, sömestr
-- capstone, graduation project, final year project, senior project, senior design project, bitirme projesi, mezuniyet projesi, bitirme çalışması
+- capstone, graduation project, final year project, senior project, senior design project, bitirme projesi, mezuniyet
+  projesi, bitirme çalışması
 - final year, senior year, last year, son sınıf
 - preparatory, prep, preparation, hazırlık
 - coursework, course, module, class, ders
@@ -48,7 +50,8 @@
 - listen, listening, dinlemek
 
 # Profile summary
-- detail oriented, attention to detail, eye for detail, detail focused, meticulous, detay odaklı, detaycı, ayrıntı odaklı, titiz > önem, özen, dikkat
+- detail oriented, attention to detail, eye for detail, detail focused, meticulous, detay odaklı, detaycı, ayrıntı
+  odaklı, titiz > önem, özen, dikkat
 - results oriented, results driven, results focused, outcome focused, sonuç odaklı
 - oriented, focused, centric, driven, minded, odaklı, merkezli
 - teamwork, team player, team work, team oriented, ekip çalışması, takım çalışması, takım oyuncusu

@@ -38,7 +38,8 @@
 # Communicating
 - answer, respond, reply, field, pick up, get back to, got back to
 - contact, approach, get in touch, got in touch, reach out, cold call
-- liaise, coordinate, interface, work with, correspond, communicate, stay in touch, keep in touch, kept in touch > liaison, point of contact
+- liaise, coordinate, interface, work with, correspond, communicate, stay in touch, keep in touch, kept in touch >
+  liaison, point of contact
 - brief, update, inform, keep informed, kept informed, apprise
 - present, give a presentation, gave a presentation, speak at, spoke at > walk, took through, talk
 - demonstrate, demo, show, showcase
@@ -98,7 +99,8 @@
 
 # People and organisations
 - person, people, individual, kişi, birey, insan > member, strong, üye
-- sales team, sales force, sales staff, salespeople, salesperson, sales people, sales rep, sales representative, satış ekibi, satış kadrosu
+- sales team, sales force, sales staff, salespeople, salesperson, sales people, sales rep, sales representative, satış
+  ekibi, satış kadrosu
 - sales assistant, shop assistant, sales associate, store associate, retail assistant
 - teller, bank teller, bank clerk
 - waiter, waitress, server, waitstaff, waiting staff
@@ -106,8 +108,8 @@
 - operator, operative
 - recruiter, talent acquisition
 - manager, line manager, people manager
-- new hire, new employee, new starter, new joiner, newcomer, new recruit, newly hired, recently hired, new colleague, new team member, incoming
-  employee, incoming staff
+- new hire, new employee, new starter, new joiner, newcomer, new recruit, newly hired, recently hired, new colleague,
+  new team member, incoming employee, incoming staff
 - blue collar, manual worker, mavi yaka
 - white collar, office staff, beyaz yaka
 - key account, major account, key client, key customer, kilit müşteri, anahtar müşteri
@@ -510,3 +512,7 @@
 - mechanics, mechanical
 - screen, sift
 - unresolved, unsolved
+- an offer, job offer, return offer, iş teklifi
+- offer, proposal, quote, bid > an offer
+- effective, effectively, etkili, etkin
+- achievement, accomplishment

@@ -5,10 +5,12 @@
 - yazmak, kaleme almak, yazıya dökmek, yazıya geçirmek, yazılı hale getirmek, yazım
 - kurmak, kuruluş, tesis etmek, faaliyete geçirmek, faaliyete almak
 - açmak, açılış, hizmete açmak, hizmete sokmak, hizmete almak, faaliyete geçirmek
-- devreye almak, devreye sokmak, devreye alım, işletmeye almak, çalışır hale getirmek, yürürlüğe koymak, uygulamaya geçirmek, hayata geçirmek
+- devreye almak, devreye sokmak, devreye alım, işletmeye almak, çalışır hale getirmek, yürürlüğe koymak, uygulamaya
+  geçirmek, hayata geçirmek
 - canlıya almak, canlıya çıkarmak, canlıya geçmek, canlıya geçiş, yayına almak, yayınlamak, yayımlamak, yayına çıkarmak
 - piyasaya sürmek, piyasaya çıkarmak, pazara sunmak, pazara çıkarmak, satışa sunmak, lansman, lanse
-- yeniden düzenlemek, yeniden yapılandırmak, yeniden tasarlamak, yeniden kurgulamak, baştan tasarlamak, elden geçirmek, yenilemek, revize > değiştirmek, düzenlemek, yeni
+- yeniden düzenlemek, yeniden yapılandırmak, yeniden tasarlamak, yeniden kurgulamak, baştan tasarlamak, elden geçirmek,
+  yenilemek, revize > değiştirmek, düzenlemek, yeni
 - dijitalleştirmek, dijitale taşımak, dijital ortama aktarmak, dijital ortama taşımak, elektronik ortama aktarmak, sayısallaştırmak
 - çizmek, çizim, resim, resmi, projelendirmek
 - modellemek, model
@@ -82,8 +84,8 @@
 - seçilmek, layık görülmek, ödüllendirmek > hak kazanmak, unvan, ödül
 - terfi, yükselmek, atanmak
 - işe başlamak, işe girmek, göreve başlamak
-- işe yeni başlayan, işe yeni giren, yeni işe başlayan, yeni işe giren, yeni katılan, yeni gelen, yeni başlayan, yeni çalışan, yeni personel,
-  göreve yeni başlayan, işe yeni alınan, yeni işe alınan > yeni
+- işe yeni başlayan, işe yeni giren, yeni işe başlayan, yeni işe giren, yeni katılan, yeni gelen, yeni başlayan, yeni
+  çalışan, yeni personel, göreve yeni başlayan, işe yeni alınan, yeni işe alınan > yeni
 - işten ayrılmak, işten çıkış, ayrılış, çıkış
 - işe giriş, işe başlamak, giriş
 

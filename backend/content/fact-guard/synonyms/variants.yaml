@@ -268,3 +268,9 @@
 - used car, used vehicle > second hand, pre owned
 - six sigma, altı sigma
 - comprehensive, extensive, thorough, in depth, kapsamlı, derinlemesine
+- chat support, live chat support
+- phone support, telephone support
+- user support, end user support, kullanıcı desteği
+- remote support, uzaktan destek
+- after sales support, satış sonrası destek
+- support team, destek ekibi

@@ -35,6 +35,11 @@ export interface Evidence {
   getKeywordIds: () => Set<string>;
 }
 
+const DIRECTION_TERMS = {
+  increase: parseSentences('higher').flatMap(({ terms }) => terms),
+  decrease: parseSentences('fewer').flatMap(({ terms }) => terms),
+};
+
 export function collectConcepts(terms: Term[]): Concepts {
   const concepts: Concepts = new Set();
   for (const { stems, providedClasses } of terms) {
@@ -95,6 +100,13 @@ function removeFrequency(unitTerm: Term): Term {
   return { ...unitTerm, providedClasses: unitTerm.providedClasses.filter(({ group }) => group !== 'frequency') };
 }
 
+/** Returns the direction that the figures show, whatever the verb: a decrease for `took it from 12 days to 7`. */
+function listImpliedDirections({ figures }: Clause): Term[] {
+  const end = figures.find(({ role }) => role === 'to');
+  const start = figures.find((figure) => figure !== end && figure.unit === end?.unit && figure.role !== 'by');
+  return start && end ? DIRECTION_TERMS[end.value > start.value ? 'increase' : 'decrease'] : [];
+}
+
 export function parseEvidence(texts: string[]): Evidence {
   const sentences = texts.flatMap(parseSentences);
   const listSentenceCompounds = ({ terms }: Sentence): string[] =>
@@ -102,10 +114,19 @@ export function parseEvidence(texts: string[]): Evidence {
   return {
     sentences,
     clauses: sentences.flatMap((sentence) =>
-      sentence.clauses.map(({ terms, figures }) => ({ terms, figures, sentence, concepts: collectConcepts(terms) })),
+      sentence.clauses.map(({ terms, figures }) => ({
+        terms,
+        figures,
+        sentence,
+        concepts: collectConcepts([...terms, ...listImpliedDirections({ terms, figures })]),
+      })),
     ),
     concepts: collectConcepts(
-      sentences.flatMap(({ terms, unitTerms }) => [...terms, ...unitTerms.map(removeFrequency)]),
+      sentences.flatMap(({ terms, unitTerms, clauses }) => [
+        ...terms,
+        ...unitTerms.map(removeFrequency),
+        ...clauses.flatMap(listImpliedDirections),
+      ]),
     ),
     getCompoundStems: once(() => new Set(sentences.flatMap(listSentenceCompounds))),
     getKeywordIds: once(

@@ -26,7 +26,7 @@ const TIME_UNIT_PATTERN = /^(year|quarter|month|week|day)$/;
 const LOWER_BOUND_PATTERN =
   /\b((?<!(turn\w*|spread|took) )over|more than|no fewer than|no less than|north of|minimum|asgari|a minimum of|at least|upwards of|above|exceeding|in excess of|en az) #|# ?(\+|-?plus\b)|# (fazla|cok|askin|asan|gecen|uzeri|ustu|ve uzeri|or more)/;
 const UPPER_BOUND_PATTERN =
-  /\b(up to|under|(?<!no )(less|fewer) than|below|at most|as much as|as many as|a maximum of|nearly|almost|close to|neredeyse|en fazla|azami|maksimum) #|\bsub-#|# (varan|yakin|kadar|az\b|altin)/;
+  /\b(up to|under|(?<!no )(less|fewer) than|below|at most|as much as|as many as|a maximum of|nearly|almost|close to|neredeyse|en fazla|azami|maksimum) #|\bsub-#|# (varan|yakin|kisa (bir )?sur|kadar|az\b|altin)/;
 /** A number that names a standard, a version or a score counts nothing. */
 const LABEL_PATTERN =
   /\b(iso|iatf|iec|ohsas|fssc|[it]frs|ias|tms|microsoft|dynamics|windows|java|level|tier|phase|faz|duzey|seviye|toefl|ibt|ielts|yds|gpa|a?gno|gano|ortalama(\w+|(?=:))):? #/;

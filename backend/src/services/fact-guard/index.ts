@@ -1,17 +1,18 @@
 import uniqBy from 'lodash/uniqBy.js';
-import { findAddedItems } from './addedItems.ts';
-import { findAddedPlurals } from './addedPlurals.ts';
 import { parseSentences } from './clauses.ts';
-import { findDroppedQualifiers } from './droppedQualifiers.ts';
-import { findDroppedRestrictions } from './droppedRestrictions.ts';
 import { parseEvidence, type InventedFact } from './evidence.ts';
-import { findMovedClaims } from './movedClaims.ts';
-import { findMovedLevels } from './movedLevels.ts';
-import { findMovedModifiers } from './movedModifiers.ts';
-import { findSwappedRelations } from './swappedRelations.ts';
-import { findUnsupportedActions } from './unsupportedActions.ts';
-import { findUnsupportedFigures } from './unsupportedFigures.ts';
-import { findUnsupportedTerms } from './unsupportedTerms.ts';
+import { findAddedItems } from './rules/addedItems.ts';
+import { findAddedPlurals } from './rules/addedPlurals.ts';
+import { findAddedVerbs } from './rules/addedVerbs.ts';
+import { findDroppedQualifiers } from './rules/droppedQualifiers.ts';
+import { findDroppedRestrictions } from './rules/droppedRestrictions.ts';
+import { findMovedClaims } from './rules/movedClaims.ts';
+import { findMovedLevels } from './rules/movedLevels.ts';
+import { findMovedModifiers } from './rules/movedModifiers.ts';
+import { findSwappedRelations } from './rules/swappedRelations.ts';
+import { findUnsupportedActions } from './rules/unsupportedActions.ts';
+import { findUnsupportedFigures } from './rules/unsupportedFigures.ts';
+import { findUnsupportedTerms } from './rules/unsupportedTerms.ts';
 
 export type { InventedFact };
 export type FactGuard = (rewrite: string) => InventedFact[];
@@ -21,6 +22,7 @@ const RULES = [
   findUnsupportedFigures,
   findAddedItems,
   findAddedPlurals,
+  findAddedVerbs,
   findMovedClaims,
   findMovedLevels,
   findMovedModifiers,

@@ -66,11 +66,13 @@ export const WORD_LISTS = loadContent(
     neutralWords: z.array(termListSchema),
     placeWords: wordSetSchema,
     nameHomographs: wordSetSchema,
+    dataNouns: stemSetSchema,
     countableWords: stemSetSchema,
     usageVerbs: stemSetSchema,
     authorshipVerbs: stemSetSchema,
     dutyWords: stemSetSchema,
     resultVerbs: stemSetSchema,
+    initiativeNouns: stemSetSchema,
     indirectVerbs: stemSetSchema,
     learnerVerbs: stemSetSchema,
     trainingNouns: stemSetSchema,
@@ -135,6 +137,7 @@ export function isDictionaryForm(key: string): boolean {
 }
 
 const DERIVED_FORM_PATTERN = /(ment|ion|ing|ed|[^iu]m|[^aisu]s)$/;
+const VERB_FORM_PATTERN = /..([ln]-|.[ae]n|[iu]s|yor)$/;
 /** A derived form can lose a guarded meaning, as `leads` and `engineered` do. */
 const INHERITED_GROUPS: TermGroup[] = ['synonym', 'staff', 'increase', 'decrease'];
 
@@ -145,14 +148,16 @@ function inheritClasses(form: LexiconEntry, base: LexiconEntry): LexiconEntry {
     ...form,
     baseStem: base.stems.join(' '),
     isNeutral: form.isNeutral || (base.isNeutral && !form.isGeneral && form.providedClasses.length === 0),
-    isGeneral: form.isGeneral || base.isGeneral,
+    // A noun with a meaning of its own is not free: `distinction` from `distinct`.
+    isGeneral:
+      form.isGeneral || (base.isGeneral && (form.providedClasses.length === 0 || /(ed|-)$/.test(form.stems.join()))),
     providedClasses: [...form.providedClasses, ...base.providedClasses.filter(isInherited)],
     acceptedClasses: [...form.acceptedClasses, ...base.acceptedClasses.filter(isInherited)],
   };
 }
 
 function isDerivedForm({ stems, providedClasses }: LexiconEntry, base: LexiconEntry): boolean {
-  const isVerbForm = base.stems.join().endsWith('-') && !/[^ln]-$|^.{1,4}$/.test(stems.join());
+  const isVerbForm = base.stems.join().endsWith('-') && VERB_FORM_PATTERN.test(stems.join());
   return stems.length === 1 && (isVerbForm || providedClasses.length === 0 || DERIVED_FORM_PATTERN.test(stems.join()));
 }
 
@@ -166,6 +171,12 @@ export function findLexiconEntry(stemsByWord: string[][], index: number): Lexico
     }
   }
   const [entry, base] =
-    matches.length > 1 ? matches.sort((first, second) => second.stems.length - first.stems.length) : matches;
+    matches.length > 1
+      ? matches.sort(
+          (first, second) =>
+            second.stems.length - first.stems.length ||
+            second.stems.slice(1).join().length - first.stems.slice(1).join().length,
+        )
+      : matches;
   return entry && base && isDerivedForm(entry, base) ? inheritClasses(entry, base) : entry;
 }

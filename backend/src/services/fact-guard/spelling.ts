@@ -44,6 +44,7 @@ export function normalizeSpelling(text: string): string {
       (_, numerator: string, denominator: string) => `%${Math.round((100 * Number(numerator)) / Number(denominator))}`,
     )
     .replace(ROMAN_NUMERAL_PATTERN, (numeral) => String(ROMAN_NUMERALS.indexOf(foldText(numeral)) + 1))
+    .replace(/(?<=[a-z\d])\/(?=(?:hour|day|week|month|year)\b)/gi, ' per ')
     .replace(SINGLE_PERIOD_PATTERN, 'one')
     .replace(OPEN_END_PATTERN, (word) => (/^h/i.test(word) ? 'günümüz' : 'today'))
     .replace(LOWER_CASE_ACRONYM_PATTERN, (acronym) => acronym.toUpperCase())

@@ -30,7 +30,8 @@ export interface Term extends Omit<LexiconEntry, 'baseStem'> {
 
 const MIN_UNLISTED_STEM_LENGTH = 4;
 const MAX_SEPARATOR_LENGTH = 2;
-const FINITE_VERB_PATTERN = /..(ed|d[iu][mk]|yor(um|uz)|m[ae]kt[ae]yim|m[iu]st[iu]r|[ae]r[ae]k)$|.[cfhkpst]t[iu]m$/;
+const FINITE_VERB_PATTERN =
+  /..(ed|d[iu][mk]|[iu]yor|yor(um|uz)|m[ae]kt[ae]yim|m[iu]st[iu]r|[ae]r[ae]k)$|.[cfhkpst]t[iu]m$/;
 /** Nouns have these endings too: `kodu`, `analisti`, `takip`. */
 const AMBIGUOUS_VERB_PATTERN = /..(d[iu]|[iu]p)$|.[cfhkpst]t[iu]$/;
 const PLURAL_PATTERN = /[^aisu']s$|..l[ae]r([aeiu]|d[ae]|l[ae]|$)/;

@@ -32,12 +32,13 @@ function foldWord(word: string): string {
 }
 
 export function splitTokens(text: string): Token[] {
-  return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: match, 1: word = '', 2: suffix, index }) => ({
-    key: foldWord(word),
-    suffix: suffix ? foldText(suffix) : '',
-    start: index,
-    end: index + match.length,
-  }));
+  const tokens: Token[] = [];
+  // `matchAll` copies the pattern on every call.
+  for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
+    const { 1: word = '', 2: suffix, index: start } = match;
+    tokens.push({ key: foldWord(word), suffix: suffix ? foldText(suffix) : '', start, end: TOKEN_PATTERN.lastIndex });
+  }
+  return tokens;
 }
 
 function joinKeys(tokens: Token[]): string {

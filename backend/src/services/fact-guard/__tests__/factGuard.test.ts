@@ -72,6 +72,10 @@ it.each([
   expect(findInventedFacts(rewrite, [source])).toMatchObject([{ category }]);
 });
 
+it.each(['on time', 'in record time', 'with distinction'])('rejects "%s", which is built from free words', (phrase) => {
+  expect(findInventedFacts(`Completed the course ${phrase}.`, ['Completed the course.'])).toHaveLength(1);
+});
+
 it('rejects a version that the evidence does not name', () => {
   expect(findInventedFacts('HTML5', ['HTML'])).toEqual([{ category: 'name', text: 'HTML5' }]);
 });

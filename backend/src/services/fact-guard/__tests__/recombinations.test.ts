@@ -9,6 +9,7 @@ describe.each([
         'Gathered sales figures and presented the annual budget.',
         'Gathered sales figures for the annual budget presentation.',
       ],
+      ['Wrote the report.', 'Compiled data for the report.'],
       ['Built and tested the checkout page.', 'Tested the checkout page built by the web team.'],
       ['Ödeme sayfasını geliştirdim ve test ettim.', 'Web ekibinin geliştirdiği ödeme sayfasını test ettim.'],
       ['Conducted interviews for hiring managers.', 'Scheduled interviews for hiring managers.'],

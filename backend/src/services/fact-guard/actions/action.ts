@@ -1,5 +1,5 @@
 import { WORD_LISTS } from '../lexicon.ts';
-import { hasGroup, hasStemIn, type Term } from '../terms.ts';
+import { hasGroup, hasStemIn, isModestTerm, type Term } from '../terms.ts';
 
 export type Slot = 'objectTerms' | 'contextTerms' | 'meansTerms';
 
@@ -43,4 +43,32 @@ export function isTrainingTaken({ verb, heads, contextTerms }: Action): boolean 
 
 export function isResultVerb(verb: Term): boolean {
   return hasGroup(verb, 'increase', 'decrease') || hasStemIn(WORD_LISTS.resultVerbs, verb);
+}
+
+export function listTerms({ verb, objectTerms, contextTerms, meansTerms }: Action): Term[] {
+  return [verb ?? [], objectTerms, contextTerms, meansTerms].flat();
+}
+
+export function claimsAuthorship(verb: Term): boolean {
+  return hasStemIn(WORD_LISTS.authorshipVerbs, verb) || hasGroup(verb, 'leadership');
+}
+
+/** Returns true for a verb of clerical work, such as `recorded`, which claims no more than any other verb. */
+export function isRoutineVerb(verb: Term): boolean {
+  return verb.isGeneral && !claimsAuthorship(verb);
+}
+
+/** Returns true when the verb leaves the kind of work open: `handled`, `helped with`, `responsible for`. */
+export function isVague({ verb }: Action): boolean {
+  return !verb || verb.isNeutral || isModestTerm(verb) || hasGroup(verb, 'leadership');
+}
+
+/** Returns true when the user did not carry out the object: `scheduled interviews`, `completed a course`. */
+export function isIndirect(action: Action): boolean {
+  return isTrainingTaken(action) || (action.verb !== undefined && hasStemIn(WORD_LISTS.indirectVerbs, action.verb));
+}
+
+/** Returns true for a neutral noun that is an object when it stands alone: `data` in `compiled data for the report`. */
+export function isDataNoun(term: Term): boolean {
+  return hasStemIn(WORD_LISTS.dataNouns, term);
 }

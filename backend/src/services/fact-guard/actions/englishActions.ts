@@ -1,7 +1,7 @@
 import { WORD_LISTS } from '../lexicon.ts';
 import type { Quantity } from '../quantities.ts';
 import { hasGroup, hasStemIn, type Term } from '../terms.ts';
-import { canBeHead, createAction, isResultVerb, type Action, type Slot } from './action.ts';
+import { canBeHead, createAction, isDataNoun, isResultVerb, type Action, type Slot } from './action.ts';
 
 // These patterns match the separator before a term.
 const CLAUSE_START_PATTERN = /(^\W*|[,;:]|\b(and|but|then|also|i|we|was|were|been|am|have|has|had|that|which|who))\s*$/;
@@ -39,7 +39,7 @@ function startsAction(terms: Term[], index: number, { verb }: Action): boolean {
   const startsClause = followsWord ? /ly$/.test(previous.key) : CLAUSE_START_PATTERN.test(term.separator);
   if (hasOtherAgent(term, next) || isInfinitive(term)) return true;
   if (followsWord && previous === verb && verb.stems.includes('help')) return !INFLECTED_WORD_PATTERN.test(term.key);
-  if (term.isVerb) return startsClause || (!verb && followsWord);
+  if (term.isVerb) return startsClause || previous?.key === 'co' || (!verb && followsWord);
   if (WORD_LISTS.presentVerbs.has(term.key) || term.key === 'responsible') return startsClause;
   if (ACTION_NOUN_PATTERN.test(term.key) && /^ (of|with) /.test(next?.separator ?? '') && !verb?.isVerb)
     return startsClause;
@@ -50,6 +50,8 @@ function startsAction(terms: Term[], index: number, { verb }: Action): boolean {
 
 /** The first noun phrase is the object even after a preposition, as in `responded to tickets`. */
 function getSlot(term: Term, action: Action, previousSlot: Slot): Slot {
+  if (action.verb && /\b(by|through|via)\b\D*$/.test(term.separator) && action.isClaimed) return 'meansTerms';
+  if (term.separator.startsWith(' for ') && action.objectTerms.some(isDataNoun)) return 'contextTerms';
   const lacksObject = !action.objectTerms.some((other) => canBeHead(other) && !hasGroup(other, 'title'));
   if (
     (action.verb ?? action.objectTerms[0]) &&
@@ -83,7 +85,14 @@ function findHeads(objectTerms: Term[]): Term[] {
     heads.push(term);
     hasHead = true;
   }
-  return heads;
+  return heads.length > 0 ? heads : objectTerms.filter(isDataNoun);
+}
+
+/** Removes the subject of a passive verb from `previous` and returns it: `alerts were read and incidents escalated`. */
+function takePassiveSubject(previous: Action, slot: Slot): Term[] {
+  if (!previous.verb) return previous.objectTerms.splice(0);
+  const index = previous[slot].findLastIndex(({ separator }) => /\band\b/.test(separator));
+  return index < 0 ? [] : previous[slot].splice(index);
 }
 
 /** A purpose with a figure, as in `to cut costs by 9%`, counts as a result. */
@@ -92,21 +101,24 @@ export function parseEnglishActions(terms: Term[], figures: Quantity[]): Action[
   const actions = [action];
   let slot: Slot = 'objectTerms';
   for (const [index, term] of terms.entries()) {
-    if (startsAction(terms, index, action)) {
-      const isPassive = !action.verb && PASSIVE_PATTERN.test(term.separator);
-      const isPurpose = isInfinitive(term) && isResultVerb(term) && !figures.some(({ start }) => start > term.start);
-      action = {
-        ...createAction(term),
-        objectTerms: isPassive ? action.objectTerms.splice(0) : [],
-        isCertain: term.isVerb || WORD_LISTS.presentVerbs.has(term.key),
-        isClaimed: !isPurpose && !hasOtherAgent(term, terms[index + 1]),
-      };
-      actions.push(action);
-      slot = 'objectTerms';
-    } else {
+    const isPassive: boolean =
+      term.isVerb && PASSIVE_PATTERN.test(term.separator === ' ' ? (action.verb?.separator ?? '') : term.separator);
+    if (!isPassive && !startsAction(terms, index, action)) {
       slot = getSlot(term, action, slot);
       action[slot].push(term);
+      continue;
     }
+    const isPurpose = isInfinitive(term) && isResultVerb(term) && !figures.some(({ start }) => start > term.start);
+    action = {
+      ...createAction(term),
+      objectTerms: isPassive ? takePassiveSubject(action, slot) : [],
+      // A fronted phrase, such as `For the report,`, belongs to the first verb.
+      contextTerms: action.verb || action.objectTerms.length > 0 ? [] : action.contextTerms.splice(0),
+      isCertain: term.isVerb || WORD_LISTS.presentVerbs.has(term.key),
+      isClaimed: !isPurpose && !hasOtherAgent(term, terms[index + 1]),
+    };
+    actions.push(action);
+    slot = 'objectTerms';
   }
   // A verb shares the next object in `built and tested the app`, and the previous one in `and sent them to HR`.
   return actions.map((current, index) => {

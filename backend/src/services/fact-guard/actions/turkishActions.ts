@@ -1,6 +1,6 @@
 import { WORD_LISTS } from '../lexicon.ts';
 import { hasGroup, hasStemIn, type Term } from '../terms.ts';
-import { canBeHead, createAction, isResultVerb, type Action, type Slot } from './action.ts';
+import { canBeHead, createAction, isDataNoun, isResultVerb, type Action, type Slot } from './action.ts';
 
 // These patterns match the folded word.
 const VERBAL_NOUN_PATTERN = /([iu]l|[aeiu]n)m[ae]si(n[aeiu]|nd[ae]n?|yl[ae])?$|m[ae]k$/;
@@ -63,7 +63,7 @@ function parseAction(nouns: Term[], verb: Term | undefined, nextSeparator: strin
     action.heads.push(term);
     hasHead = true;
   }
-  return action;
+  return action.heads.length > 0 ? action : { ...action, heads: action.objectTerms.filter(isDataNoun) };
 }
 
 /** Returns true for `organizasyonu` and `takibi` in `toplantı organizasyonu ve yazışmaların takibi`. */
@@ -75,8 +75,13 @@ function endsListItem(term: Term, next: Term | undefined): boolean {
 function splitVerb(terms: Term[]): [nouns: Term[], verb: Term | undefined] {
   const [last, previous] = terms.toReversed();
   if (!last) return [terms, undefined];
-  if (previous && AUXILIARY_PATTERN.test(last.key)) return [terms.slice(0, -2), previous];
-  const isActionNoun = GENITIVE_PATTERN.test(previous?.key ?? '') || hasStemIn(WORD_LISTS.indirectVerbs, last);
+  if (
+    previous &&
+    (AUXILIARY_PATTERN.test(last.key) || (last.isNeutral && last.isVerb && hasGroup(previous, 'support')))
+  )
+    return [terms.slice(0, -2), previous];
+  const isActionNoun =
+    (last.separator === ' ' && GENITIVE_PATTERN.test(previous?.key ?? '')) || hasStemIn(WORD_LISTS.indirectVerbs, last);
   return isPredicate(last) || isActionNoun ? [terms.slice(0, -1), last] : [terms, undefined];
 }
 

@@ -6,8 +6,7 @@ import {
   millisecondsInSecond,
   millisecondsInWeek,
 } from 'date-fns/constants';
-import type { Clause, Sentence } from './clauses.ts';
-import { countsSameThing } from './countedNouns.ts';
+import type { Clause, Sentence } from '../clauses.ts';
 import {
   collectConcepts,
   hasClassOf,
@@ -17,11 +16,12 @@ import {
   type Evidence,
   type EvidenceClause,
   type InventedFact,
-} from './evidence.ts';
-import type { Figure } from './figures.ts';
-import { WORD_LISTS } from './lexicon.ts';
+} from '../evidence.ts';
+import type { Figure } from '../figures.ts';
+import { WORD_LISTS } from '../lexicon.ts';
+import { hasGroup, hasStemIn, isMainVerb, type Term } from '../terms.ts';
+import { countsSameThing } from './countedNouns.ts';
 import { hasCloserClause } from './movedClaims.ts';
-import { hasGroup, hasStemIn, type Term } from './terms.ts';
 
 const AMOUNT_TOLERANCE = 1e-6;
 const UNIT_CONVERSIONS: Record<string, [factor: number, baseUnit: string]> = {
@@ -103,13 +103,19 @@ function isPartOfWhole(figure: Figure, { text }: Sentence): boolean {
   return /^ (out )?of /i.test(text.slice(figure.end, figure.end + 8)) || /['’]s?[iu]/.test(foldText(figure.text));
 }
 
-/** A date or a duration also belongs to the list items beside it: `İktisat (Lisans), 2021`, `4 years in sales and HR`. */
-function selectRivalClauses({ unit }: Figure, source: EvidenceClause, { clauses }: Evidence): EvidenceClause[] {
-  if (!/^(calendarYear|year|month)$/.test(unit)) return clauses;
-  return clauses.filter(
-    ({ sentence, terms, figures }) =>
-      sentence !== source.sentence || terms.some((term) => term.isVerb) || figures.some((other) => other.unit === unit),
-  );
+/** Returns true when `figure` of `source` also belongs to `other`, a clause of the same sentence. */
+function extendsToClause({ unit, countedTerms }: Figure, source: Clause, other: Clause): boolean {
+  if (other.figures.some((figure) => figure.unit === unit)) return false;
+  const [verb, otherVerb] = [source, other].map(({ terms }) => terms.findLast((term) => term.isVerb));
+  // The object stands before a verb of manner: `süreyi, önbellek ekleyerek %20 kısalttım`.
+  if (otherVerb && !isMainVerb(otherVerb) && selectTopicTerms(source).every((term) => term.isVerb)) return true;
+  if (countedTerms.length > 0) return !verb || !otherVerb;
+  // `İktisat (Lisans), 2021`, `4 years in sales and HR`
+  return /^(calendarYear|year|month)$/.test(unit) && !otherVerb;
+}
+
+function selectRivalClauses(figure: Figure, source: EvidenceClause, { clauses }: Evidence): EvidenceClause[] {
+  return clauses.filter((other) => other.sentence !== source.sentence || !extendsToClause(figure, source, other));
 }
 
 /** Returns true for a figure that the lexicon lists as a phrase: `üç aylık` for `çeyreklik`. */

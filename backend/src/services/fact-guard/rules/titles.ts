@@ -1,18 +1,18 @@
 import { foldText } from '@kerteriz/shared/text';
-import type { Sentence } from './clauses.ts';
-import { collectConcepts, hasClassOf, hasConceptOf, type Evidence } from './evidence.ts';
-import { findLexiconEntry, isSynonymClass } from './lexicon.ts';
-import { hasGroup, type Term } from './terms.ts';
+import type { Sentence } from '../clauses.ts';
+import { collectConcepts, hasClassOf, hasConceptOf, type Evidence } from '../evidence.ts';
+import { findLexiconEntry, isSynonymClass } from '../lexicon.ts';
+import { hasGroup, type Term } from '../terms.ts';
 
 const MAX_TITLE_TERM_COUNT = 4;
 const MAX_TITLE_LENGTH = 40;
-const OWN_TITLE_PREFIX_PATTERN = /\b(as|am|was|became|promoted to)( (?!(?:for|to|with|by) )[a-z&]+){1,4}$/;
+const OWN_TITLE_PREFIX_PATTERN = /\b(as|am|was|became|promoted to)( (?!(?:for|to|with|by) )[a-z&']+){1,4}$/;
 const OWN_TITLE_SUFFIX_PATTERN =
   /^([a-z&]+ ){1,3}(olarak|sifatiyla|unvaniyla|rolu|pozisyonu|gorevi)|^([a-z]+ ){0,2}[a-z]+[iu]y[iu]m\b/;
 /** A plural or a Turkish case ending, except on the name of a post: `uzmanlığa`. */
 const INFLECTED_TITLE_PATTERN = /(?<!l[iu]g\w*)([^s']s|[iu]n|[ae]|l[ae]ri?|[dt][ae]n)$/;
 /** `mentorluk` in `mentorluk yaptım` gives the user the title `mentor`. */
-const POST_NAME_PATTERN = /l[iu](k|g[iu])$/;
+const POST_NAME_PATTERN = /l[iu](k|g[iu](n[iu])?)$/;
 const TURKISH_ADVERB_PATTERN = /([ae]l|[iu]k|if|l[iu]|ari|[kmv]i) olarak/;
 const OTHER_TITLE_PREFIX_PATTERN = /\b(for|to|with|by|under|alongside)( [a-z&]+){1,5}$|\b\d{1,3}[ -][a-z]+$/;
 const OTHER_TITLE_SUFFIX_PATTERN = /^[a-z]+ (ile|icin|gozetimi[a-z]*|tarafindan)\b/;
@@ -60,6 +60,10 @@ function isUnlistedTitle({ text, terms }: Sentence, term: Term): boolean {
   );
 }
 
+function namesPost(title: Term, terms: Term[]): boolean {
+  return terms.some((term) => (term === title || hasGroup(term, 'rank')) && POST_NAME_PATTERN.test(term.key));
+}
+
 /** Returns true when the sentence gives the user a title that the evidence gives to no one, or to someone else. */
 export function isBorrowedTitle(sentence: Sentence, title: Term, evidence: Evidence): boolean {
   const isListed = hasGroup(title, 'title');
@@ -68,7 +72,7 @@ export function isBorrowedTitle(sentence: Sentence, title: Term, evidence: Evide
   const isHeld = evidence.clauses.some((clause) =>
     clause.terms.some(
       (term) =>
-        isSameTitle(term) && (term.isVerb || POST_NAME_PATTERN.test(term.key) || isOwnTitle(clause.sentence, term)),
+        isSameTitle(term) && (term.isVerb || namesPost(term, clause.terms) || isOwnTitle(clause.sentence, term)),
     ),
   );
   return !isHeld && isOwnTitle(sentence, title);

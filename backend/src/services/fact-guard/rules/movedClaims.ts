@@ -1,4 +1,4 @@
-import type { Clause, Sentence } from './clauses.ts';
+import type { Clause, Sentence } from '../clauses.ts';
 import {
   hasClassOf,
   hasConceptOf,
@@ -7,9 +7,9 @@ import {
   type Evidence,
   type EvidenceClause,
   type InventedFact,
-} from './evidence.ts';
-import { WORD_LISTS } from './lexicon.ts';
-import { hasGroup, hasStemIn, type Term } from './terms.ts';
+} from '../evidence.ts';
+import { WORD_LISTS, type TermGroup } from '../lexicon.ts';
+import { hasGroup, hasStemIn, type Term } from '../terms.ts';
 
 /** Returns true when one of `otherClauses` has every topic term that `source` has, and more. */
 export function hasCloserClause(topicTerms: Term[], source: EvidenceClause, otherClauses: EvidenceClause[]): boolean {
@@ -69,6 +69,7 @@ function claimsGoal(claim: Term, { terms, figures }: Clause, evidence: Evidence)
 
 /** Returns true for a word such as `accelerated` when only a direction in the evidence supports it. */
 function restatesDirection(term: Term, { concepts }: Evidence): boolean {
+  if (term.isNeutral) return false;
   const groups = term.acceptedClasses.filter((termClass) => concepts.has(termClass)).map(({ group }) => group);
   return (
     groups.length > 0 &&
@@ -79,7 +80,9 @@ function restatesDirection(term: Term, { concepts }: Evidence): boolean {
 
 /** Joins a clause to an object that a comma separates from it: `Yakıt giderini, planlamayla azalttım`. */
 function joinFrontedObject(text: string, clause: Clause, previous: Clause | undefined): Clause {
-  if (!previous || hasOwnClaim(previous) || text[previous.terms.at(-1)?.end ?? -1] !== ',') return clause;
+  const isObject =
+    previous && !hasOwnClaim(previous) && !previous.terms.some((term) => hasGroup(term, 'frequency', 'credential'));
+  if (!isObject || text[previous.terms.at(-1)?.end ?? -1] !== ',') return clause;
   return { ...clause, terms: [...previous.terms, ...clause.terms] };
 }
 
@@ -107,10 +110,12 @@ function isMoved(claim: Term, clause: Clause, evidence: Evidence): boolean {
 
 /** Returns true when one claim became two: `cut delays` as `cut delays, saving time`. */
 function isExtraClaim(claim: Term, { clauses }: Sentence, evidence: Evidence): boolean {
+  const statesGroup = (term: Term, group: TermGroup): boolean =>
+    hasGroup(term, group) || (term.isVerb && group !== 'leadership' && restatesDirection(term, evidence));
   return (['leadership', 'increase', 'decrease'] as const)
-    .filter((group) => hasGroup(claim, group))
+    .filter((group) => statesGroup(claim, group))
     .some((group) => {
-      const statesClaim = ({ terms }: Clause): boolean => terms.some((term) => hasGroup(term, group));
+      const statesClaim = ({ terms }: Clause): boolean => terms.some((term) => statesGroup(term, group));
       const sources = evidence.clauses.filter(
         (source) => statesClaim(source) || hasOwnClaim(source) || source.figures.length > 0,
       );

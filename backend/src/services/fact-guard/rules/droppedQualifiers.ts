@@ -1,5 +1,5 @@
-import { isTrainingTaken } from './actions/action.ts';
-import type { Clause, Sentence } from './clauses.ts';
+import { isTrainingTaken } from '../actions/action.ts';
+import type { Clause, Sentence } from '../clauses.ts';
 import {
   hasConceptOf,
   selectTopicTerms,
@@ -7,13 +7,22 @@ import {
   type Evidence,
   type EvidenceClause,
   type InventedFact,
-} from './evidence.ts';
-import type { Figure } from './figures.ts';
-import { WORD_LISTS, type TermClass } from './lexicon.ts';
-import { hasGroup, hasStemIn, isMainVerb, isModestTerm, type Term } from './terms.ts';
+} from '../evidence.ts';
+import type { Figure } from '../figures.ts';
+import { WORD_LISTS, type TermClass } from '../lexicon.ts';
+import { hasGroup, hasStemIn, isMainVerb, isModestTerm, type Term } from '../terms.ts';
+
+/** Returns true for `katıldığım denetimde bulguları raporladım`, whose main verb is the user's own work. */
+function endsInOwnVerb(terms: Term[]): boolean {
+  const [verb, previous] = terms.toReversed();
+  if (!verb?.isVerb || !/[iu]m$/.test(verb.key) || hasStemIn(WORD_LISTS.usageVerbs, verb)) return false;
+  const statesRole = terms.some(({ separator }) => /^ (olarak|sifatiyla)/.test(separator));
+  return !statesRole && !isModestTerm(verb) && !(previous && isModestTerm(previous));
+}
 
 /** Returns true for `helped build a report`, and false for `built a report that helped` or `500 members`. */
 function statesSupportingRole({ terms, figures }: Clause): boolean {
+  if (endsInOwnVerb(terms)) return false;
   const uncountedTerms = terms.filter((term) => !figures.some(({ countedTerms }) => countedTerms[0] === term));
   const firstClaim = uncountedTerms.find((term) => hasGroup(term, 'support') || (term.isVerb && !term.isNeutral));
   // `as part of an audit` names the occasion, and `as part of a team` a role.
@@ -35,7 +44,8 @@ function listOwnQualifiers(clause: Clause): TermClass[] {
 
 function isBareQualifier(clause: Clause): boolean {
   const isStatement =
-    clause.figures.length > 0 || clause.terms.some((term) => term.isVerb && hasGroup(term, 'limitation'));
+    clause.figures.some(({ unit }) => unit !== 'calendarYear') ||
+    clause.terms.some((term) => term.isVerb && hasGroup(term, 'limitation'));
   return !isStatement && selectTopicTerms(clause).length === 0;
 }
 

@@ -1,14 +1,22 @@
 import difference from 'lodash/difference.js';
 import once from 'lodash/once.js';
-import { findKeywords, type KeywordCategory, type KeywordMatch } from '../keywords/index.ts';
+import { findKeywords, type KeywordCategory, type KeywordMatch } from '../../keywords/index.ts';
+import type { Sentence } from '../clauses.ts';
+import { isAcronymOf, isInLongFormOf, listCompoundStems } from '../compounds.ts';
+import {
+  findMentions,
+  hasClassOf,
+  hasConceptOf,
+  hasStemsOf,
+  supportsTerm,
+  type Evidence,
+  type InventedFact,
+} from '../evidence.ts';
+import { findLexiconEntry, isSynonymClass, type TermGroup } from '../lexicon.ts';
+import { hasGroup, isFunctionWord, isMainVerb, isModestTerm, type Term } from '../terms.ts';
 import { listAddedItemTerms } from './addedItems.ts';
-import type { Sentence } from './clauses.ts';
-import { isAcronymOf, isInLongFormOf, listCompoundStems } from './compounds.ts';
 import { namesOwnDuty } from './duties.ts';
-import { findMentions, hasClassOf, hasConceptOf, hasStemsOf, type Evidence, type InventedFact } from './evidence.ts';
-import { findLexiconEntry, isSynonymClass, type TermGroup } from './lexicon.ts';
-import { canBeName, isUsedAsName } from './names.ts';
-import { hasGroup, isFunctionWord, isMainVerb, isModestTerm, type Term } from './terms.ts';
+import { canBeName, isHomographName, isUsedAsName } from './names.ts';
 import { isBorrowedTitle, isInTitleLine } from './titles.ts';
 
 type Category = InventedFact['category'];
@@ -49,7 +57,7 @@ function isRespelling({ terms }: Sentence, term: Term, evidence: Evidence): bool
 }
 
 /** Returns true for a phrase whose words are each neutral or supported: `response time` by `reply`. */
-function isSupportedPhrase({ key, stemsByWord, providedClasses }: Term, { concepts }: Evidence): boolean {
+function isSupportedPhrase({ key, stemsByWord, providedClasses, isVerb }: Term, { concepts }: Evidence): boolean {
   if (stemsByWord.length === 1 || !providedClasses.every(isSynonymClass)) return false;
   const words = key.split(' ');
   const conceptsByWord = stemsByWord.flatMap((stems, index) => {
@@ -59,8 +67,15 @@ function isSupportedPhrase({ key, stemsByWord, providedClasses }: Term, { concep
       : [[...stems, ...(entry?.acceptedClasses ?? [])]];
   });
   return (
-    (conceptsByWord.length > 0 || words.some(isFunctionWord)) &&
+    (conceptsByWord.length > 0 || isVerb) &&
     conceptsByWord.every((list) => list.some((concept) => concepts.has(concept)))
+  );
+}
+
+/** Returns true when the lexicon lists `term` as the short or long form of a name in the evidence: `SPK`. */
+function isAbbreviation(term: Term, evidence: Evidence): boolean {
+  return findMentions(term, evidence).some(
+    (source) => source.term.stemsByWord.length !== term.stemsByWord.length && supportsTerm(term, source.term),
   );
 }
 
@@ -84,6 +99,7 @@ function findKeywordCategory(
 }
 
 function findWordCategory(term: Term, sentence: Sentence, evidence: Evidence): Category | undefined {
+  if (isHomographName(sentence, term)) return 'name';
   if (isUsedAsName(sentence, term)) return hasStemsOf(evidence.concepts, term) ? undefined : 'name';
   if (hasConceptOf(evidence.concepts, term) || isSupportedPhrase(term, evidence)) return undefined;
   const category = canBeName(sentence, term) ? 'name' : 'claim';
@@ -108,6 +124,7 @@ function findTermCategory(
   const match = getKeywords().find((candidate) => isInside(term, candidate));
   // The taxonomy has `HTML5` as an alias of `HTML`, but a version is a fact of its own.
   if (match && evidence.getKeywordIds().has(match.keyword.id) && !/^\p{L}+\d$/u.test(term.text)) return undefined;
+  if (match && isAbbreviation(term, evidence)) return undefined;
   return (match && findKeywordCategory(term, match, sentence, evidence)) ?? findWordCategory(term, sentence, evidence);
 }
 

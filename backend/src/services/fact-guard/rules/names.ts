@@ -1,7 +1,7 @@
 import { foldText } from '@kerteriz/shared/text';
-import type { Sentence } from './clauses.ts';
-import { WORD_LISTS } from './lexicon.ts';
-import { isFunctionWord, type Term } from './terms.ts';
+import type { Sentence } from '../clauses.ts';
+import { WORD_LISTS } from '../lexicon.ts';
+import { isFunctionWord, type Term } from '../terms.ts';
 
 const CONTEXT_LENGTH = 12;
 
@@ -22,17 +22,25 @@ export function isUsedAsName(sentence: Sentence, term: Term): boolean {
     /^\p{Lu}{2,4}['’]\p{Ll}/u.test(term.text)
   )
     return false;
-  return /'n?[dt][ae]$/.test(term.key) || EMPLOYER_POSITION_PATTERN.test(getSurroundings(sentence, term));
+  return /'[dt][ae]$/.test(term.key) || EMPLOYER_POSITION_PATTERN.test(getSurroundings(sentence, term));
+}
+
+function isInNamePosition(sentence: Sentence, term: Term): boolean {
+  const isCapitalized = /\p{Ll} \p{Lu}\p{Ll}/u.test(sentence.text.slice(Math.max(0, term.start - 2), term.start + 2));
+  const hasCaseSuffix = /'(?!s$)/.test(term.key);
+  return isCapitalized || hasCaseSuffix || NAME_POSITION_PATTERN.test(getSurroundings(sentence, term));
+}
+
+function isHomograph({ key }: Term): boolean {
+  return WORD_LISTS.nameHomographs.has(key.replace(/'.*/, ''));
+}
+
+/** Returns true for `Teams` in `using Teams`, which `team` in the evidence does not support. */
+export function isHomographName(sentence: Sentence, term: Term): boolean {
+  return isHomograph(term) && isInNamePosition(sentence, term);
 }
 
 /** Returns true where even a neutral word can be a name: `using word.`, `aktif bünyesinde`, or a capital in mid-sentence. */
 export function canBeName(sentence: Sentence, term: Term): boolean {
-  const isCapitalized = /\p{Ll} \p{Lu}\p{Ll}/u.test(sentence.text.slice(Math.max(0, term.start - 2), term.start + 2));
-  const hasCaseSuffix = /'(?!s$)/.test(term.key);
-  return (
-    WORD_LISTS.nameHomographs.has(term.key.replace(/'.*/, '')) ||
-    isCapitalized ||
-    hasCaseSuffix ||
-    NAME_POSITION_PATTERN.test(getSurroundings(sentence, term))
-  );
+  return isHomograph(term) || isInNamePosition(sentence, term);
 }

@@ -1,5 +1,5 @@
 import uniqBy from 'lodash/uniqBy.js';
-import type { Clause, Sentence } from './clauses.ts';
+import type { Clause, Sentence } from '../clauses.ts';
 import {
   collectConcepts,
   hasConceptOf,
@@ -8,9 +8,9 @@ import {
   type Evidence,
   type EvidenceClause,
   type InventedFact,
-} from './evidence.ts';
-import { isSynonymClass, WORD_LISTS } from './lexicon.ts';
-import { hasGroup, isAdjacent, type Term } from './terms.ts';
+} from '../evidence.ts';
+import { isSynonymClass, WORD_LISTS } from '../lexicon.ts';
+import { hasGroup, isAdjacent, type Term } from '../terms.ts';
 
 const INFLECTED_WORD_PATTERN = /(['’].*|l[ae]|[dt][ae]n?)$/;
 

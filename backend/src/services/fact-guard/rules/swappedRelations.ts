@@ -1,6 +1,6 @@
-import type { Sentence } from './clauses.ts';
-import { findMentions, type Evidence, type InventedFact } from './evidence.ts';
-import type { Term } from './terms.ts';
+import type { Sentence } from '../clauses.ts';
+import { findMentions, type Evidence, type InventedFact } from '../evidence.ts';
+import type { Term } from '../terms.ts';
 
 type Relation = 'origin' | 'destination' | 'employer' | 'client';
 

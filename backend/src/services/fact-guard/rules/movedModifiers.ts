@@ -1,7 +1,7 @@
 import takeWhile from 'lodash/takeWhile.js';
-import type { Sentence } from './clauses.ts';
-import { findMentions, restatesAny, type Evidence, type InventedFact } from './evidence.ts';
-import { hasGroup, type Term } from './terms.ts';
+import type { Sentence } from '../clauses.ts';
+import { findMentions, restatesAny, type Evidence, type InventedFact } from '../evidence.ts';
+import { hasGroup, type Term } from '../terms.ts';
 
 function isGuardedModifier(term: Term): boolean {
   if (term.stemsByWord.length > 1 || term.isNeutral) return false;

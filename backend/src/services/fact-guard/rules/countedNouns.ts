@@ -1,7 +1,7 @@
-import { isAcronymOf } from './compounds.ts';
-import { collectConcepts, hasConceptOf } from './evidence.ts';
-import type { Figure } from './figures.ts';
-import type { Term } from './terms.ts';
+import { isAcronymOf } from '../compounds.ts';
+import { collectConcepts, hasConceptOf } from '../evidence.ts';
+import type { Figure } from '../figures.ts';
+import type { Term } from '../terms.ts';
 
 function supportsAnyTerm(sourceTerms: Term[], terms: Term[]): boolean {
   const concepts = collectConcepts(sourceTerms);

@@ -1,7 +1,6 @@
-import uniqBy from 'lodash/uniqBy.js';
-import type { Clause, Sentence } from './clauses.ts';
-import { findMentions, hasConceptOf, hasStemsOf, type Evidence, type InventedFact, type Mention } from './evidence.ts';
-import { isAdjacent, isFunctionWord, type Term } from './terms.ts';
+import type { Clause, Sentence } from '../clauses.ts';
+import { findMentions, hasConceptOf, hasStemsOf, type Evidence, type InventedFact } from '../evidence.ts';
+import { isAdjacent, isFunctionWord, isPlural, type Term } from '../terms.ts';
 
 /** Returns the phrase that `and` or `ve` joins to a word of the same kind, noun to noun or verb to verb. */
 function listConjoinedTerms({ terms: [first, second] }: Clause, previous: Term | undefined): Term[] {
@@ -19,7 +18,9 @@ export function listAddedItemTerms({ clauses }: Sentence, evidence: Evidence): T
   return clauses.flatMap((clause, index) => {
     const previous = clauses[index - 1]?.terms.at(-1);
     const conjoinedTerms = listConjoinedTerms(clause, previous);
-    if (!hasExtraClause) return conjoinedTerms.slice(0, 1).filter(({ key }) => /l[ae]r|s$/.test(key));
+    const isNewItem =
+      conjoinedTerms.length > 1 && !conjoinedTerms.some((term) => hasConceptOf(evidence.concepts, term));
+    if (!hasExtraClause) return conjoinedTerms.slice(0, isNewItem ? 2 : 1).filter(isPlural);
 
     const nouns = hasSupportedNoun(clause, evidence) ? [] : clause.terms.filter((term) => !term.isVerb);
     const previousTerms = previous && !previous.isVerb && conjoinedTerms.length > 0 ? [previous] : [];
@@ -42,34 +43,20 @@ function listNeutralItems({ clauses }: Sentence, evidence: Evidence): Term[] {
     );
 }
 
-function isConjoined(first: Term, second: Term): boolean {
-  const isConverbPair = first.isVerb && /[iu]p$/.test(first.key) && second.separator === ' ';
-  return first.isVerb === second.isVerb && (isConverbPair || /^(( for)? (and|ve) |\/)$/.test(second.separator));
-}
-
-/** Returns the second use of one word of the evidence: `built` in `designed and built`, which rests on `designed`. */
-function findDoubledTerm(first: Term, second: Term, { terms }: Sentence, evidence: Evidence): Term | undefined {
-  const isUsedElsewhere = ({ term: source }: Mention): boolean =>
-    first.isVerb && terms.some((term) => term !== first && term !== second && term.key === source.key);
-  const mentionLists = [first, second].map((term) =>
-    findMentions(term, evidence).filter((mention) => !isUsedElsewhere(mention)),
-  );
-  const [mention, ...otherMentions] = uniqBy(mentionLists.flat(), 'term');
-  if (!mention || otherMentions.length > 0) return undefined;
-
-  const sourceVerbCount = mention.sentence.actions.filter(({ verb }) => verb).length;
-  const addsVerb = first.isVerb && terms.filter((term) => term.isVerb).length > sourceVerbCount;
-  const isDoubled = addsVerb || mentionLists.every(({ length }) => length > 0);
-  return isDoubled
-    ? [second, first].find((term) => !hasStemsOf(evidence.concepts, term) && !(term === first && term.isNeutral))
-    : undefined;
+/** Returns the second use of one noun of the evidence: `accounts` in `clients and accounts`, which rests on `clients`. */
+function findDoubledNoun(first: Term, second: Term, evidence: Evidence): Term | undefined {
+  if (first.isVerb || second.isVerb || !/^( (and|ve) |\/)$/.test(second.separator)) return undefined;
+  const [firstMentions = [], secondMentions = []] = [first, second].map((term) => findMentions(term, evidence));
+  const isDoubled =
+    firstMentions.length === 1 && secondMentions.length === 1 && firstMentions[0]?.term === secondMentions[0]?.term;
+  return isDoubled ? [second, first].find((term) => !hasStemsOf(evidence.concepts, term)) : undefined;
 }
 
 /** Finds a list item that the closed-world rule accepts, because it is a neutral word or a synonym of its neighbour. */
 export function findAddedItems(sentence: Sentence, evidence: Evidence): InventedFact[] {
   const doubledTerms = sentence.terms.flatMap((second, index) => {
     const first = sentence.terms[index - 1];
-    return (first && isConjoined(first, second) && findDoubledTerm(first, second, sentence, evidence)) || [];
+    return (first && findDoubledNoun(first, second, evidence)) ?? [];
   });
   return [...listNeutralItems(sentence, evidence), ...doubledTerms].map(({ text }) => ({ category: 'claim', text }));
 }

@@ -1,5 +1,5 @@
 import partition from 'lodash/partition.js';
-import type { Clause, Sentence } from './clauses.ts';
+import type { Clause, Sentence } from '../clauses.ts';
 import {
   findMentions,
   hasClassOf,
@@ -9,8 +9,8 @@ import {
   type Evidence,
   type InventedFact,
   type Mention,
-} from './evidence.ts';
-import { hasGroup, type Term } from './terms.ts';
+} from '../evidence.ts';
+import { hasGroup, type Term } from '../terms.ts';
 
 /** The levels that apply to a list item. */
 interface ItemLevels {

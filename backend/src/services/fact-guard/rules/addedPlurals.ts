@@ -1,7 +1,7 @@
 import takeRightWhile from 'lodash/takeRightWhile.js';
-import type { Sentence } from './clauses.ts';
-import { findMentions, sharesStems, type Evidence, type InventedFact, type Mention } from './evidence.ts';
-import { hasGroup, isPlural, type Term } from './terms.ts';
+import type { Sentence } from '../clauses.ts';
+import { findMentions, sharesStems, type Evidence, type InventedFact, type Mention } from '../evidence.ts';
+import { hasGroup, isPlural, type Term } from '../terms.ts';
 
 const SINGULAR_DETERMINER_PATTERN = /\b(an?|one|bir) $/;
 
