@@ -23,6 +23,8 @@ test('offers', async ({ app, page, language, capture, createUser }) => {
   await page.getByRole('button', { name: /Karya Tekstil/ }).click();
   await expect(page.getByText(negotiation.batna.reasons)).toBeVisible();
   await capture('negotiation/offer');
+  await page.getByText(negotiation.batna.walkAway).evaluate((label) => label.scrollIntoView({ block: 'start' }));
+  await capture('negotiation/offer-verdict');
   for (const [sheetName, name] of Object.entries({
     months: negotiation.chart.title,
     reasons: negotiation.batna.reasons,
@@ -32,16 +34,15 @@ test('offers', async ({ app, page, language, capture, createUser }) => {
     await page.getByRole('button', { name: common.actions.done }).click();
     await expect(page.getByRole('dialog')).toBeHidden();
   }
-  await scrollToHeading(page, negotiation.package.title);
-  await capture('negotiation/offer-package');
-  await scrollToHeading(page, negotiation.scripts.title);
+  await page.getByRole('button', { name: negotiation.scripts.open }).click();
   await capture('negotiation/offer-email');
-  await page.getByRole('tab', { name: negotiation.scripts.call }).click();
+  await page.getByRole('tab', { name: negotiation.panes.call }).click();
   await capture('negotiation/offer-call');
 
   await app.setOffline(true);
   await page.getByRole('button', { name: common.actions.edit }).click();
   await page.getByLabel(negotiation.form.monthlyAmount.gross).fill('170000');
+  await capture('negotiation/edit');
   await page.getByRole('button', { name: common.actions.save }).click();
   await page.getByText(negotiation.pendingEdit).scrollIntoViewIfNeeded();
   await capture('negotiation/offer-offline-edit');
@@ -62,13 +63,13 @@ test('new offer and raise request', async ({ app, page, language, capture, creat
   await page.getByRole('button', { name: list.offer.add }).click();
   await capture('negotiation/form');
   await page.getByRole('button', { name: form.benefits.title }).click();
-  await page.getByLabel(form.monthlyMealCard).fill('9 bin');
-  await capture('negotiation/form-benefits');
+  await page.getByLabel(form.monthlyMealCard).fill('9000');
+  await page.getByRole('button', { name: form.band }).dispatchEvent('click');
+  await page.getByRole('button', { name: form.start.title }).dispatchEvent('click');
+  await capture('negotiation/form-expanded');
   await page.getByRole('switch', { name: form.currentJob }).click();
   await page.getByRole('button', { name: form.submit.offer }).click();
   await capture('negotiation/form-invalid');
-  await scrollToHeading(page, form.alternatives);
-  await capture('negotiation/form-alternatives');
 
   await app.open('/negotiation/new?kind=raise');
   await page.getByLabel(form.company).fill('Marmara Gıda');
@@ -111,8 +112,6 @@ test('offer form states', async ({ app, page, language, capture, createUser }) =
   await app.open('/negotiation/new', await createUser({ plan: 'pro' }));
   await page.getByLabel(negotiation.form.company).fill('Karya Tekstil');
   await page.getByLabel(negotiation.form.monthlyAmount.gross).fill('150000');
-  await capture('negotiation/form-filled');
-
   await mockTimeout(page, '/offers');
   await submitButton.click();
   await expect(page.getByText(common.errors.coach_timeout.title)).toBeVisible();

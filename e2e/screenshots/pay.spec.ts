@@ -23,7 +23,7 @@ test('salary lookup', async ({ app, page, language, capture, createUser }) => {
   await expect(page.getByText(pay.band.grossTitle)).toBeVisible();
   await capture('pay/result');
 
-  await page.getByRole('button', { name: `${pay.query.function}:` }).click();
+  await page.getByRole('button', { name: pay.query.function }).click();
   await page.getByRole('radio', { name: JOB_FUNCTION_LABELS.software[language] }).click();
   await app.setOffline(true);
   await capture('pay/offline');

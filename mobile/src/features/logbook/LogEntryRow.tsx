@@ -1,5 +1,5 @@
-import type { LogEntry, LogEntryType, SalaryStep } from '@kerteriz/shared/logbook';
 import { formatLira } from '@kerteriz/shared/locale';
+import type { LogEntry, LogEntryType, SalaryStep } from '@kerteriz/shared/logbook';
 import Award from 'lucide-react-native/icons/award';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -41,7 +41,7 @@ export function LogEntryRow({ entry, salaryStep, isPending, ...props }: LogEntry
         {...APPEARANCES[entry.type]}
         title={salaryStep ? t('netAmount', { amount: formatLira(salaryStep.entry.amount, language) }) : entry.title}
         subtitle={`${salaryStep ? entry.title : t(`types.${entry.type}`)} · ${date}`}
-        trailing={isPending ? <PendingBadge /> : salaryStep && <RaiseBadges step={salaryStep} />}
+        badge={isPending ? <PendingBadge /> : salaryStep && <RaiseBadges step={salaryStep} />}
       />
     </PendingTransition>
   );

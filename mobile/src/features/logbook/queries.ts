@@ -1,4 +1,5 @@
-import { logEntryEntity, type LogEntry } from '@kerteriz/shared/logbook';
+import { getIstanbulDate } from '@kerteriz/shared/locale';
+import { isSalaryEntry, logEntryEntity, type LogEntry, type SalaryEntry } from '@kerteriz/shared/logbook';
 import type { PriceIndex } from '@kerteriz/shared/pay';
 import orderBy from 'lodash/orderBy';
 import { useMemo } from 'react';
@@ -16,4 +17,11 @@ export function useLogEntries(): QueryState<LogEntry[]> & { pendingIds: Set<stri
 
 export function usePriceIndex(): PriceIndex | undefined {
   return useApiQuery<PriceIndex>(PRICE_INDEX_PATH).data;
+}
+
+/** Returns the latest salary that is not dated in the future. */
+export function useLastSalary(): SalaryEntry | undefined {
+  const today = getIstanbulDate(new Date());
+  const salaries = useLogEntries().data?.filter(isSalaryEntry);
+  return salaries?.find(({ date }) => date <= today);
 }

@@ -4,16 +4,61 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, ListGroup, ListRow, ScalePressable, Text } from '../../components/ui';
-import { InfoSheet } from '../../components/ui/InfoSheet';
+import {
+  Card,
+  Icon,
+  InfoSheet,
+  ListGroup,
+  ListRow,
+  ScalePressable,
+  Text,
+  useIsNarrowScreen,
+} from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { formatSalary } from './formatting';
 
-export function BatnaCard({ offer: { batna, amountType } }: { offer: OfferDetail }): ReactElement {
+/** Three amounts with more digits do not fit in one row. */
+const MAX_SINGLE_ROW_AMOUNT = 999_999;
+
+function AskFigures({ offer: { batna, amountType } }: { offer: OfferDetail }): ReactElement {
+  const { t } = useTranslation('negotiation');
+  const language = useLanguage();
+  const isStacked = useIsNarrowScreen() || batna.asks.opening.monthlyAmount > MAX_SINGLE_ROW_AMOUNT;
+  return (
+    <View className={`gap-3 ${isStacked ? '' : 'flex-row flex-wrap justify-between'}`}>
+      {ASK_LEVELS.map((level) => {
+        const { averageMonthlyNet, monthlyAmount } = batna.asks[level];
+        return (
+          <View
+            key={level}
+            accessible
+            className={isStacked ? 'flex-row flex-wrap items-center justify-between gap-x-3' : ''}
+          >
+            <Text variant={isStacked ? 'small' : 'caption'} color="inverse-secondary">
+              {t(`batna.${level}`)}
+            </Text>
+            <View className={isStacked ? 'grow items-end' : ''}>
+              <Text variant="heading" color="inverse">
+                {formatLira(averageMonthlyNet, language)}
+              </Text>
+              {monthlyAmount !== averageMonthlyNet && (
+                <Text variant="caption" color="inverse-secondary">
+                  {formatSalary({ amountType, monthlyAmount }, language)}
+                </Text>
+              )}
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export function BatnaCard({ offer }: { offer: OfferDetail }): ReactElement {
   const { t } = useTranslation('negotiation');
   const language = useLanguage();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const asks = ASK_LEVELS.map((level) => ({ ...batna.asks[level], label: t(`batna.${level}`) }));
+  const { batna } = offer;
   return (
     <Card variant="hero" className="gap-3">
       <Text role="heading" variant="small" weight="medium" color="primary">
@@ -22,23 +67,7 @@ export function BatnaCard({ offer: { batna, amountType } }: { offer: OfferDetail
       <Text weight="medium" color="inverse">
         {batna.verdict}
       </Text>
-      <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-3">
-        {asks.map(({ label, averageMonthlyNet, monthlyAmount }) => (
-          <View key={label} accessible>
-            <Text variant="caption" color="inverse-secondary">
-              {label}
-            </Text>
-            <Text weight="semibold" color="inverse">
-              {formatLira(averageMonthlyNet, language)}
-            </Text>
-            {monthlyAmount !== averageMonthlyNet && (
-              <Text variant="caption" color="inverse-secondary">
-                {formatSalary({ amountType, monthlyAmount }, language)}
-              </Text>
-            )}
-          </View>
-        ))}
-      </View>
+      <AskFigures offer={offer} />
       <ScalePressable
         onPress={() => setIsSheetOpen(true)}
         containerClassName="-mb-3"
@@ -56,8 +85,12 @@ export function BatnaCard({ offer: { batna, amountType } }: { offer: OfferDetail
         message={t('batna.unit')}
       >
         <ListGroup>
-          {asks.map(({ label, averageMonthlyNet, reason }) => (
-            <ListRow key={label} title={`${label}: ${formatLira(averageMonthlyNet, language)}`} subtitle={reason} />
+          {ASK_LEVELS.map((level) => (
+            <ListRow
+              key={level}
+              title={`${t(`batna.${level}`)}: ${formatLira(batna.asks[level].averageMonthlyNet, language)}`}
+              subtitle={batna.asks[level].reason}
+            />
           ))}
         </ListGroup>
       </InfoSheet>

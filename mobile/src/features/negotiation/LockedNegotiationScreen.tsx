@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LockedView, UpgradeButton } from '../../components/LockedView';
 import { Screen } from '../../components/Screen';
-import { PreviewBars } from '../../components/ui/PreviewBars';
+import { PreviewBars } from '../../components/ui';
 import { BandTrack } from '../pay/BandTrack';
 
 const BENEFITS = [

@@ -8,13 +8,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Badge, Card, Icon, Text, useAnimatedNumber } from '../../components/ui';
-import { InfoSheet } from '../../components/ui/InfoSheet';
+import { Badge, Card, Icon, InfoSheet, Text, useAnimatedNumber } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { colors } from '../../theme';
+import { FigureRow } from '../pay/FigureRow';
 import { PayrollYearNote } from '../pay/PayrollYearNote';
-import { FigureRow } from './FigureRow';
-import { describeMonthlyAmounts, formatMonthName } from './formatting';
+import { describeMonthlyAmounts, formatMonthAmount, formatMonthName } from './formatting';
 import { MonthAxis } from './MonthAxis';
 
 const CHART_HEIGHT = 72;
@@ -42,8 +41,7 @@ export function MonthlyNetCard({ offer }: { offer: Offer }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { monthlyNetAmounts: amounts, startMonth } = offer;
   const { firstNet, lastNet, percent } = getNetDecline(offer);
-  const formatMonthNet = (monthIndex: number, net: number): string =>
-    `${formatMonthName(monthIndex, language)} ${formatLira(net, language)}`;
+
   return (
     <>
       <Card className="gap-2" onPress={() => setIsSheetOpen(true)}>
@@ -77,10 +75,10 @@ export function MonthlyNetCard({ offer }: { offer: Offer }): ReactElement {
         </View>
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="small" weight="medium">
-            {formatMonthNet(startMonth - 1, firstNet)}
+            {formatMonthAmount(startMonth - 1, firstNet, language)}
           </Text>
           <Text variant="small" weight="medium">
-            {formatMonthNet(MONTHS_PER_YEAR - 1, lastNet)}
+            {formatMonthAmount(MONTHS_PER_YEAR - 1, lastNet, language)}
           </Text>
         </View>
         <PayrollYearNote year={offer.payrollYear} />

@@ -14,7 +14,7 @@ import { playHaptic } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useHasFeature } from '../../services/api/accountQueries';
 import { useRecords } from '../../services/sync/useRecords';
-import { useLastSalary } from '../pay/queries';
+import { useLastSalary } from '../logbook/queries';
 import { useApplications } from '../tracker/queries';
 import { LockedNegotiationScreen } from './LockedNegotiationScreen';
 import { buildOfferFormValues, offerFormSchema } from './offerForm';

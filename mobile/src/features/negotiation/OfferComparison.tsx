@@ -3,7 +3,7 @@ import { getNetDecline, isOpenOffer, leadsOnlyEarlyInYear, type Offer } from '@k
 import sortBy from 'lodash/sortBy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, CoachNote, Section, SelectField, Text, type Choice } from '../../components/ui';
+import { AnimatedItem, Card, CoachNote, Section, SelectField, Text, type Choice } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { PayrollYearNote } from '../pay/PayrollYearNote';
 import { ComparisonChart, type OfferPair } from './ComparisonChart';
@@ -67,7 +67,9 @@ export function OfferComparison({ offers }: { offers: Offer[] }): ReactElement |
       <ComparisonVerdict offers={[first, second]} />
       <Card className="gap-3">
         <Text weight="semibold">{t('chart.title')}</Text>
-        <ComparisonChart offers={[first, second]} />
+        <AnimatedItem key={first.id + second.id}>
+          <ComparisonChart offers={[first, second]} />
+        </AnimatedItem>
         <ComparisonTable offers={[first, second]} />
         <PayrollYearNote year={first.payrollYear} />
       </Card>

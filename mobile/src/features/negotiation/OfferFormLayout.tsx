@@ -55,14 +55,16 @@ export function OfferFormLayout({ title, form, note, onSubmit, renderFooter }: O
     >
       {note !== undefined && <CoachNote text={note} />}
       <FormTextField control={control} name="company" label={t('form.company')} autoCapitalize="words" />
-      {kind === 'offer' && (
-        <FormTextField control={control} name="role" label={t('form.role')} autoCapitalize="words" />
-      )}
       <View className="gap-2">
         <AmountTypeField control={control} name="amountType" label={t('form.amountType')} />
         <AmountField control={control} name="monthlyAmount" label={t(`form.monthlyAmount.${amountType}`)} />
       </View>
-      {kind === 'offer' && <DeadlineField control={control} />}
+      {kind === 'offer' && (
+        <>
+          <FormTextField control={control} name="role" label={t('form.role')} autoCapitalize="words" />
+          <DeadlineField control={control} />
+        </>
+      )}
       <BenefitFields control={control} />
       <AlternativeFields control={control} />
       <View className="gap-2">

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Section } from '../../components/ui';
 import { useLanguage } from '../../locales';
-import { FigureRow } from './FigureRow';
+import { FigureRow } from '../pay/FigureRow';
 
 export const PACKAGE_COMPONENTS = ['salary', 'extraPayments', 'bonus', 'mealCard', 'transport'] as const;
 

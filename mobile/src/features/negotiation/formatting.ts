@@ -11,11 +11,13 @@ export function formatSalary({ amountType, monthlyAmount }: Salary, language: La
   return i18n.t(`negotiation:salary.${amountType}`, { amount: formatLira(monthlyAmount, language) });
 }
 
+export function formatMonthAmount(monthIndex: number, amount: number, language: Language): string {
+  return `${formatMonthName(monthIndex, language)} ${formatLira(amount, language)}`;
+}
+
 /** Returns the text equivalent of a chart of `monthlyNetAmounts`. */
 export function describeMonthlyAmounts(monthlyNetAmounts: number[], language: Language): string {
   return monthlyNetAmounts
-    .flatMap((amount, index) =>
-      amount > 0 ? `${formatMonthName(index, language)} ${formatLira(amount, language)}` : [],
-    )
+    .flatMap((amount, index) => (amount > 0 ? formatMonthAmount(index, amount, language) : []))
     .join(', ');
 }

@@ -1,5 +1,6 @@
 import { formatLira } from '@kerteriz/shared/locale';
 import { INVALID_AMOUNT_ISSUE, parseAmount } from '@kerteriz/shared/pay';
+import TurkishLira from 'lucide-react-native/icons/turkish-lira';
 import type { ComponentProps, ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ export function AmountField<Input extends FieldValues, Output>(
   return (
     <FormTextField
       inputMode="decimal"
-      placeholder="₺"
+      icon={TurkishLira}
       {...props}
       hint={amount === undefined ? props.hint : formatLira(amount, language, Number.isInteger(amount) ? 0 : 2)}
       errorMessages={{ [INVALID_AMOUNT_ISSUE]: t('invalidAmount'), ...props.errorMessages }}

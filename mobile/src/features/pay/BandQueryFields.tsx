@@ -1,10 +1,10 @@
 import type { BandQuery } from '@kerteriz/shared/pay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { SelectField } from '../../components/ui';
+import { ListGroup } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { CITY_CHOICES, getFunctionChoices, getGradeChoices } from './careerChoices';
+import { SelectRow } from './SelectRow';
 
 interface BandQueryFieldsProps {
   value: BandQuery;
@@ -15,25 +15,25 @@ export function BandQueryFields({ value, onChange }: BandQueryFieldsProps): Reac
   const { t } = useTranslation('pay');
   const language = useLanguage();
   return (
-    <View className="gap-3">
-      <SelectField
+    <ListGroup>
+      <SelectRow
         label={t('query.function')}
         options={getFunctionChoices(language)}
         value={value.function}
         onChange={(jobFunction) => onChange({ ...value, function: jobFunction })}
       />
-      <SelectField
+      <SelectRow
         label={t('query.grade')}
         options={getGradeChoices(language)}
         value={value.grade}
         onChange={(grade) => onChange({ ...value, grade })}
       />
-      <SelectField
+      <SelectRow
         label={t('query.city')}
         options={CITY_CHOICES}
         value={value.city}
         onChange={(city) => onChange({ ...value, city })}
       />
-    </View>
+    </ListGroup>
   );
 }

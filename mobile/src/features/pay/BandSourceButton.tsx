@@ -3,8 +3,7 @@ import type { PayBand } from '@kerteriz/shared/pay';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, ListGroup, ListRow, ScalePressable, Text } from '../../components/ui';
-import { InfoSheet } from '../../components/ui/InfoSheet';
+import { Badge, InfoSheet, ListGroup, ListRow, ScalePressable, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { formatBandQuery } from './careerChoices';
 

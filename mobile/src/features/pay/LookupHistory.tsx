@@ -22,8 +22,10 @@ export function LookupHistory({ lookups, onSelect }: LookupHistoryProps): ReactE
       <PagedList items={lookups} initialCount={5}>
         {(lookup) => (
           <ListRow
-            title={formatBandQuery(lookup.band, language)}
-            subtitle={`${formatPayRange(lookup.band.net, language)} · ${formatDate(lookup.createdAt, language, 'dayShortMonth')}`}
+            title={formatPayRange(lookup.band.net, language)}
+            subtitle={formatBandQuery(lookup.band, language)}
+            value={formatDate(lookup.createdAt, language, 'dayShortMonth')}
+            trailing={null}
             onPress={() => onSelect(lookup)}
           />
         )}

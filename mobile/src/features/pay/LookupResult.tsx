@@ -8,10 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CoachNote, ListGroup, ListRow, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
+import { useLastSalary } from '../logbook/queries';
 import { RANGE_POINTS } from './BandBar';
+import { FigureRow } from './FigureRow';
 import { PayBandCard } from './PayBandCard';
 import { PayrollYearNote } from './PayrollYearNote';
-import { useLastSalary } from './queries';
 import { getSalaryPosition } from './salaryPosition';
 
 function GrossAmounts({ band }: { band: PayBand }): ReactElement {
@@ -57,12 +58,12 @@ export function LookupResult({ band }: { band: PayBand }): ReactElement {
         {lastSalary && (
           <View className="flex-row items-center gap-2">
             <View className="h-3 w-3 rounded-full bg-foreground" />
-            <Text variant="small" color="secondary" className="flex-1">
-              {t('lookup.lastSalary', { date: formatDate(lastSalary.date, language, 'shortMonthYear') })}
-            </Text>
-            <Text variant="small" weight="semibold">
-              {formatLira(lastSalary.amount, language)}
-            </Text>
+            <View className="flex-1">
+              <FigureRow
+                label={t('lookup.lastSalary', { date: formatDate(lastSalary.date, language, 'shortMonthYear') })}
+                value={formatLira(lastSalary.amount, language)}
+              />
+            </View>
           </View>
         )}
         <GrossAmounts band={band} />

@@ -2,7 +2,7 @@ import type { PayBand } from '@kerteriz/shared/pay';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Text } from '../../components/ui';
+import { Card, Text, useAnimatedNumber } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { BandBar } from './BandBar';
 import { BandSourceButton } from './BandSourceButton';
@@ -17,6 +17,7 @@ interface PayBandCardProps {
 export function PayBandCard({ band, markedAmount, children }: PayBandCardProps): ReactElement {
   const { t } = useTranslation('pay');
   const language = useLanguage();
+  const displayedRange = { ...band.net, low: useAnimatedNumber(band.net.low), high: useAnimatedNumber(band.net.high) };
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -25,7 +26,7 @@ export function PayBandCard({ band, markedAmount, children }: PayBandCardProps):
         </Text>
         <BandSourceButton band={band} />
       </View>
-      <Text variant="title">{formatPayRange(band.net, language)}</Text>
+      <Text variant="title">{formatPayRange(displayedRange, language)}</Text>
       <BandBar range={band.net} markedAmount={markedAmount} />
       {children}
     </Card>

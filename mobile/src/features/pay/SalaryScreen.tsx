@@ -8,7 +8,7 @@ import { UpgradeButton } from '../../components/LockedView';
 import { CoachButton } from '../../components/OnlineButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { CoachNote, Section, type ScreenScrollView } from '../../components/ui';
+import { Section, type ScreenScrollView } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useHasFeature } from '../../services/api/accountQueries';
 import { UsageMeter } from '../billing/UsageMeters';
@@ -17,6 +17,7 @@ import { BandQueryFields } from './BandQueryFields';
 import { formatBandQuery } from './careerChoices';
 import { LockedSalaryView } from './LockedSalaryView';
 import { LookupHistory } from './LookupHistory';
+import { LookupPrompt } from './LookupPrompt';
 import { LookupResult } from './LookupResult';
 import { useLookUpSalary, useSalaryLookups } from './queries';
 
@@ -76,7 +77,7 @@ export function SalaryScreen(): ReactElement {
         <QueryView query={lookups}>
           {() => (
             <>
-              {!result && <CoachNote text={t('lookup.intro')} />}
+              {!result && <LookupPrompt query={query} />}
               <UsageMeter meter="salaryLookups" label={t('lookup.usage')} />
             </>
           )}

@@ -36,7 +36,7 @@ export const pay: typeof tr.pay = {
     title: 'Salary lookup',
     submit: 'Show the band',
     usage: 'Lookups this month',
-    intro: 'Choose a function, grade and city. Know the band before you name a figure.',
+    intro: 'What does the market pay for this role?',
     history: 'Earlier lookups',
     historyDetail: 'Free to reopen',
     lastSalary: 'Your last salary ({{date}})',
@@ -50,7 +50,7 @@ export const pay: typeof tr.pay = {
     addSalaryDetail: 'See where you stand in the band',
   },
   locked: {
-    title: 'See the band before you name a figure.',
+    title: 'See the band before you name a figure',
     coverage: { title: 'Every function, grade and city', subtitle: '{{limit}} lookups a month' },
     amounts: { title: 'Net and gross side by side', subtitle: 'With the source and its date' },
     position: { title: 'Where you stand', subtitle: 'Your last salary against the band' },

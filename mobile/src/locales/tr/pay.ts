@@ -35,7 +35,7 @@ export const pay = {
     title: 'Maaş sorgusu',
     submit: 'Bandı göster',
     usage: 'Bu ayki sorgular',
-    intro: 'Alanı, kademeyi ve şehri seçin. Mülakatta rakam söylemeden önce bandı bilin.',
+    intro: 'Piyasa bu pozisyona ne ödüyor?',
     history: 'Önceki sorgular',
     historyDetail: 'Hakkınızdan düşmez',
     lastSalary: 'Son maaşınız ({{date}})',
@@ -50,7 +50,7 @@ export const pay = {
     addSalaryDetail: 'Bantta nerede durduğunuzu görün',
   },
   locked: {
-    title: 'Rakam söylemeden önce bandı görün.',
+    title: 'Rakam söylemeden önce bandı görün',
     coverage: { title: 'Her alan, kademe ve şehir', subtitle: 'Ayda {{limit}} sorgu' },
     amounts: { title: 'Net ve brüt yan yana', subtitle: 'Kaynağı ve tarihiyle' },
     position: { title: 'Sizin yeriniz', subtitle: 'Son maaşınız bandın neresinde?' },

@@ -99,7 +99,7 @@ it('deletes an offer and restores it with Undo while offline', async () => {
   await screen.findByText(OFFER.batna.verdict);
   await app.setOnline(false);
 
-  await pressControl('Delete');
+  await pressControl('Delete the offer');
   await screen.findByText('Do not accept the first figure');
   await pressControl('Undo');
 

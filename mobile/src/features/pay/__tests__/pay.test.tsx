@@ -18,7 +18,7 @@ async function openSalaryScreen({ plan = 'standard', bands = [], salaries = [] }
 it('is locked on the Free plan', async () => {
   await openSalaryScreen({ plan: 'free' });
 
-  expect(await screen.findByText('See the band before you name a figure.')).toBeOnTheScreen();
+  expect(await screen.findByText('See the band before you name a figure')).toBeOnTheScreen();
 });
 
 it('reopens a lookup without a request, also after a downgrade', async () => {
@@ -62,7 +62,7 @@ it('drops a failed lookup when another band is opened', async () => {
   await fireEvent.press(await screen.findByRole('button', { name: 'Show the band' }));
   await screen.findByRole('button', { name: 'Try again' });
 
-  await fireEvent.press(screen.getByRole('button', { name: /^City:/ }));
+  await fireEvent.press(screen.getByRole('button', { name: /^City/ }));
   await fireEvent.press(await screen.findByText('Ankara'));
 
   expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();

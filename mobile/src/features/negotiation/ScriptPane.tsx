@@ -8,17 +8,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionError } from '../../components/ActionError';
 import { CoachButton } from '../../components/OnlineButton';
-import { Button, Card, ChipGroup, InlineAlert, ListGroup, SegmentedControl, Text } from '../../components/ui';
+import { Button, ChipGroup, InlineAlert, ListGroup, Text } from '../../components/ui';
 import { useLanguageChoices } from '../../components/useLanguageChoices';
 import { useCapabilities, useHasFeature } from '../../services/api/accountQueries';
 import { AudioPlayer } from '../speech/AudioPlayer';
 import { getOfferPath, useRewriteScripts } from './queries';
 
-const CHANNELS = ['email', 'call'] as const;
-
-export interface ScriptSelection {
-  channel: (typeof CHANNELS)[number];
-  language: Language;
+function EmailScript({ text }: { text: string }): ReactElement {
+  const [subject, ...paragraphs] = text.split('\n\n');
+  return (
+    <ListGroup>
+      <Text selectable weight="semibold" className="bg-surface px-4 py-3">
+        {subject}
+      </Text>
+      <View className="gap-3 bg-surface p-4">
+        {paragraphs.map((paragraph, index) => (
+          <Text key={index} selectable>
+            {paragraph}
+          </Text>
+        ))}
+      </View>
+    </ListGroup>
+  );
 }
 
 function CallScript({ scripts, audioPath }: { scripts: Scripts; audioPath: string }): ReactElement {
@@ -60,35 +71,30 @@ function RewriteButton({ offerId, language }: { offerId: string; language: Langu
   );
 }
 
-interface ScriptSectionProps {
+interface ScriptPaneProps {
   offer: OfferDetail;
-  selection: ScriptSelection;
-  onChange: (selection: ScriptSelection) => void;
+  channel: 'email' | 'call';
+  language: Language;
+  onLanguageChange: (language: Language) => void;
 }
 
-export function ScriptSection({ offer, selection, onChange }: ScriptSectionProps): ReactElement {
+export function ScriptPane({ offer, channel, language, onLanguageChange }: ScriptPaneProps): ReactElement {
   const { t } = useTranslation('negotiation');
   const languageChoices = useLanguageChoices();
-  const scripts = offer.scriptsByLanguage[selection.language];
+  const scripts = offer.scriptsByLanguage[language];
   return (
-    <View className="gap-2">
+    <View className="-mt-1 gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text role="heading" weight="semibold">
-          {t('scripts.title')}
+        <Text variant="small" color="secondary">
+          {t('scripts.language')}
         </Text>
         <ChipGroup
           label={t('scripts.language')}
           options={languageChoices}
-          value={selection.language}
-          onChange={(language) => onChange({ ...selection, language })}
+          value={language}
+          onChange={onLanguageChange}
         />
       </View>
-      <SegmentedControl
-        label={t('scripts.title')}
-        options={CHANNELS.map((value) => ({ value, label: t(`scripts.${value}`) }))}
-        value={selection.channel}
-        onChange={(channel) => onChange({ ...selection, channel })}
-      />
       {scripts.achievementGap && (
         <InlineAlert icon={Info} tone="info" title={t(`scripts.gaps.${scripts.achievementGap}`)}>
           {scripts.achievementGap !== 'other_language' && (
@@ -102,14 +108,12 @@ export function ScriptSection({ offer, selection, onChange }: ScriptSectionProps
           )}
         </InlineAlert>
       )}
-      {selection.channel === 'email' ? (
-        <Card variant="filled">
-          <Text selectable>{scripts.email}</Text>
-        </Card>
+      {channel === 'email' ? (
+        <EmailScript text={scripts.email} />
       ) : (
-        <CallScript scripts={scripts} audioPath={`${getOfferPath(offer.id)}/audio?language=${selection.language}`} />
+        <CallScript scripts={scripts} audioPath={`${getOfferPath(offer.id)}/audio?language=${language}`} />
       )}
-      <RewriteButton offerId={offer.id} language={selection.language} />
+      <RewriteButton offerId={offer.id} language={language} />
     </View>
   );
 }
