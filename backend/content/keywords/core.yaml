@@ -125,19 +125,20 @@ data:
     a-b-testing,
     english,
   ]
+# Only what support, systems and DevOps roles share, so no vendor's product.
 it:
   [
     linux,
-    windows-server,
-    active-directory,
-    network-administration,
-    virtualization,
-    firewall,
-    backup,
-    technical-support,
     cloud-computing,
+    system-monitoring,
+    system-administration,
+    network-administration,
+    scripting,
+    virtualization,
+    backup,
+    troubleshooting,
+    firewall,
     tcp-ip,
-    microsoft-365,
     cybersecurity,
     itil,
     iso-27001,

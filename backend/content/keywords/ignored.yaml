@@ -65,3 +65,42 @@
 - translating data
 - Google algoritma
 - ihale ettiği
+- now recruiting
+- is recruiting
+- are recruiting
+- currently recruiting
+- işe alımı gerçekleşen
+- işe alımı yapılacak
+- personel alımı yapılacaktır
+- retention bonus
+- onboarding schedule
+- health insurance
+- medical insurance
+- stock exchange
+- compliance with
+- budget compliance
+- maintain compliance
+- maintaining compliance
+- title classification
+- job classification
+- this classification
+- knowledge retention
+- record retention
+- talent retention
+- vendor onboarding
+- member onboarding
+- onboarding of customers
+- onboarding of new clients
+- onboarding of new customers
+- recruiting team
+- recruitment team
+- backup care
+- as a backup
+- motivational interviewing
+- translation of analysis
+- inbound shipment
+- outbound shipment
+- inbound order
+- outbound order
+- compensation and benefits package
+- compensation and benefits program

@@ -13,7 +13,7 @@ entries:
     Foreign trade accounting = Dış ticaret muhasebesi > accounting
     Journal entries = Muhasebe kayıtları | muhasebe kaydı, yevmiye kaydı, yevmiye kayıtları, muhasebe fişi, mahsup fişi, journal entry, accounting entries, accounting record > accounting
     Trial balance = Mizan
-    Month-end close = Ay sonu kapanışı | dönem sonu işlemleri, aylık kapanış, dönem sonu kapanış, dönem kapanışı, *kapanış işlemleri, *kapanış süreçleri, mali kapanış, finansal kapanış, month-end closing, monthly closing, monthly close, financial close, financial closing, period-end close, *closing process, *ay kapama, *ay sonu işlemleri
+    Month-end close = Ay sonu kapanışı | dönem sonu işlemleri, aylık kapanış, dönem sonu kapanış, dönem kapanışı, *kapanış işlemleri, *kapanış süreçleri, mali kapanış, finansal kapanış, month-end closing, monthly closing, monthly close, financial close, financial closing, period-end close, *closing process, *ay kapama, *ay sonu işlemleri, *quarter close, *quarter-end close, *quarterly close
     Year-end close = Yıl sonu kapanış | yıllık kapanış, year-end closing
     Reconciliation = Mutabakat | hesap mutabakatı, cari mutabakat, cari hesap mutabakatı, account reconciliation, *reconciled, *reconcile
     Bank reconciliation = Banka mutabakatı > reconciliation
@@ -22,7 +22,7 @@ entries:
     Accounts receivable = Alacak takibi | alacak yönetimi, account receivable, receivables, *alacak takip, *vadesi geçen alacaklar
     Collections = Tahsilat | tahsilat takibi, tahsilat yönetimi, debt collection, cash collection, *tahsil edilmesi
     Payment processing = Ödeme takibi | ödeme planı, ödeme planlaması, ödeme işlemleri
-    Invoicing = Fatura | faturalama, faturalandırma, fatura kesme, fatura takibi, fatura kontrolü, fatura işlemleri, *invoice, billing
+    Invoicing = Fatura | faturalama, faturalandırma, fatura kesme, fatura takibi, fatura kontrolü, fatura işlemleri, *invoice, billing, *satış faturası
     Waybill = İrsaliye | delivery note
     Bank transactions = Banka işlemleri | banka hareketleri, banka kayıtları, banka ekstresi, banka takibi, *bankacılık işlemleri
     Cash handling = Kasa işlemleri | kasa takibi, kasa yönetimi, kasa hareketleri, petty cash
@@ -32,7 +32,7 @@ entries:
     Accruals = Tahakkuk | accrual
     Expense management = Masraf yönetimi | masraf takibi, masraf formu, expense report
     Intercompany accounting = Grup içi işlemler | intercompany
-    Tax returns = Beyanname | vergi beyannamesi, tax return, tax declaration, tax filing, *beyannamelerin hazırlanması
+    Tax returns = Beyanname | vergi beyannamesi, tax return, tax declaration, tax filing, *beyannamelerin hazırlanması, tax preparation
     VAT = KDV | katma değer vergisi
     VAT refund = KDV iadesi | KDV iade > vat
     Withholding tax = Muhtasar | stopaj, MUHSGK, WHT
@@ -63,11 +63,21 @@ entries:
     Bank inspection = Teftiş > audit
     Operational audit = Operasyonel denetim > audit
     Store audit = Mağaza denetimi > audit
-    Ageing analysis = Yaşlandırma | aging analysis
+    Ageing analysis = Yaşlandırma | aging analysis, aging report, ageing report
     Fund accounting = Fon muhasebesi > accounting
     Lease accounting = Kiralama muhasebesi > accounting
     Record-to-report | R2R
     Credit control = Alacak risk kontrolü
+    Control testing = Kontrol testi | controls testing > internal-control
+    Audit planning = Denetim planı | audit plan
+    Tax accounting = Vergi muhasebesi | tax provision
+    Project accounting = Proje muhasebesi
+    Revenue accounting = Gelir muhasebesi
+    Hedge accounting = Riskten korunma muhasebesi
+    Indirect tax = Dolaylı vergi
+    Cost allocation = Maliyet dağıtımı
+    Cash application = Tahsilat eşleştirme
+    Account analysis = Hesap analizi
   tool: |
     e-Invoice = e-Fatura | e-invoicing, elektronik fatura > invoicing
     e-Archive = e-Arşiv | e-Arşiv fatura
@@ -90,6 +100,7 @@ entries:
     Luca Koza > luca
     e-Receipt = e-SMM
     Mikro Müşavir > mikro
+    Sage Intacct | Intacct > sage
   standard: |
     Tax legislation = Vergi mevzuatı | *vergi kanunları, mali mevzuat, *vergi uygulamaları, *tax regulation, tax law, tax compliance, taxation
     Tax Procedure Law = VUK | Vergi Usul Kanunu > tax-legislation

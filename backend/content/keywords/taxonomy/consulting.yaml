@@ -37,6 +37,8 @@ entries:
     R&D incentives = Ar-Ge teşvikleri | *5746
     Grant writing = Proje yazımı | project writing
     Literature review = Literatür taraması
+    Policy analysis = Politika analizi
+    Corporate development
   tool: |
     think-cell
     Euromonitor

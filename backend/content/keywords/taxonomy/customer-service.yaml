@@ -2,16 +2,16 @@ functions: [customer_service]
 entries:
   skill: |
     Customer service = Müşteri hizmetleri | customer care
-    Customer relations = Müşteri ilişkileri | müşteri ilişkileri yönetimi, client relations, client relationship management, *müşterilerle ilişkiler, *müşteriler ile ilişkiler
+    Customer relations = Müşteri ilişkileri | müşteri ilişkileri yönetimi, client relations, client relationship management, *müşterilerle ilişkiler, *müşteriler ile ilişkiler, customer relationship, client relationship
     Customer support = Müşteri desteği | müşteri destek > customer-service
     Customer experience = Müşteri deneyimi | CX
     Customer success = Müşteri başarısı
     Call centre = Çağrı merkezi | call center, contact center, contact centre > customer-service
     Complaint management = Şikayet yönetimi | *müşteri şikayetleri, *customer complaint, complaint handling
-    Inbound calls = Gelen çağrı | inbound, çağrı karşılama
+    Inbound calls = Gelen çağrı | inbound, çağrı karşılama, incoming calls
     Outbound calls = Dış arama | outbound
     Live chat = Canlı destek
-    After-sales service = Satış sonrası hizmetler | satış sonrası destek, after-sales
+    After-sales service = Satış sonrası hizmetler | satış sonrası destek, after-sales, *satış sonrası süreçler, *satış sonrası faaliyetler
     Customer retention = Müşteri elde tutma | retention, müşteri tutundurma
     Churn analysis = Müşteri kaybı analizi | churn
     Customer journey = Müşteri yolculuğu | journey mapping
@@ -31,6 +31,7 @@ entries:
     Ticket management = Çağrı kaydı yönetimi | ticketing system, ticket sistemi, *ticketing tool
     Content moderation = İçerik denetimi | içerik moderasyonu
     Trust and safety
+    Service advising = Servis danışmanlığı
   tool: |
     Zendesk
     Freshdesk

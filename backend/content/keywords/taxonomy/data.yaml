@@ -1,7 +1,7 @@
 functions: [data]
 entries:
   skill: |
-    Data analysis = Veri analizi | veri analitiği, data analytics, data analyses, *data analizi, *verilerin analizi, *verileri analiz, *verilerini analiz, *analyze data, *analyzing data
+    Data analysis = Veri analizi | veri analitiği, data analytics, *data analizi, *verilerin analizi, *verileri analiz, *verilerini analiz, *analyze data, *analyzing data
     Data science = Veri bilimi | *data scientist, *veri bilimci
     Data engineering = Veri mühendisliği
     Data visualization = Veri görselleştirme | data visualisation, *verileri görselleştirme, *visualization tool
@@ -52,7 +52,7 @@ entries:
     Feature engineering = Öznitelik mühendisliği | özellik mühendisliği
     MLOps
     Predictive analytics = Tahmine dayalı analitik | predictive modeling, predictive modelling, *predictive model, *predictive analysis
-    Statistical analysis = İstatistiksel analiz | istatistiksel modelleme, istatistiksel yöntem, statistical modeling, statistical modelling, *statistical method, *statistical model
+    Statistical analysis = İstatistiksel analiz | istatistiksel modelleme, istatistiksel yöntem, statistical modeling, statistical modelling, *statistical method, *statistical model, statistical technique
     Regression analysis = Regresyon | regression
     Classification = Sınıflandırma modelleri
     Clustering = Kümeleme
@@ -111,6 +111,8 @@ entries:
     Self-service analytics
     Propensity modelling = Eğilim modelleme
     Uplift modelling
+    Data mapping = Veri eşleme
+    Spatial analysis = Mekansal analiz
   tool: |
     SQL > database
     PL/SQL > sql
@@ -149,7 +151,7 @@ entries:
     Redshift | Amazon Redshift, AWS Redshift > data-warehouse
     Databricks
     Azure Synapse | Synapse > azure
-    Microsoft Fabric | MS Fabric
+    Microsoft Fabric | MS Fabric, ~Fabric
     Azure Data Factory | ADF, Data Factory > azure, etl
     Azure ML | Azure Machine Learning > azure
     AWS Glue | ~Glue > aws, etl
@@ -184,7 +186,7 @@ entries:
     SSAS | SQL Server Analysis Services
     ^Toad
     Power BI | Microsoft Power BI, MS Power BI > business-intelligence, data-visualization
-    Tableau | *Tableu > business-intelligence, data-visualization
+    Tableau | *Tableu, Tableau Cloud, Tableau Server, Tableau Desktop > business-intelligence, data-visualization
     Qlik > business-intelligence
     Qlik Sense > qlik
     QlikView > qlik
@@ -195,7 +197,7 @@ entries:
     MicroStrategy
     Cognos
     OBIEE | Oracle BI
-    SAP BW | SAP Business Warehouse > sap
+    SAP BW | SAP Business Warehouse, ~BW > sap
     SAP BusinessObjects | SAP BO, Business Objects > sap
     SAP Analytics Cloud | SAP SAC > sap
     Crystal Reports | *Crystal Report
@@ -276,5 +278,10 @@ entries:
     SAP BW/4HANA | BW/4HANA > sap-bw
     Dataform
     Snowpipe
+    Azure Data Studio
+    SSMS | SQL Server Management Studio > sql-server
+    DBeaver
+    SAP Datasphere > sap
+    SAP Data Services | BODS > sap
   standard: |
     Model Context Protocol | ~MCP

@@ -24,10 +24,10 @@ entries:
     Typography = Tipografi
     Colour theory = Renk teorisi | color theory
     Illustration = İllüstrasyon
-    Brand identity = Kurumsal kimlik | corporate identity, visual identity
+    Brand identity = Kurumsal kimlik | corporate identity, visual identity, marka kimliği, brand guidelines
     Logo design = Logo tasarımı
     Packaging design = Ambalaj tasarımı
-    Catalogue design = Katalog tasarımı | mizanpaj
+    Catalogue design = Katalog tasarımı
     Prepress = Baskı öncesi hazırlık | baskı öncesi, baskı teknikleri, *baskı süreçleri, baskıya hazırlık, matbaa
     Motion graphics = Hareketli grafik | motion design, motion graphic
     Animation = Animasyon
@@ -53,7 +53,7 @@ entries:
     Textile pattern design = Desen tasarımı
     3D visualization = 3D görselleştirme | mimari görselleştirme
     Vector graphics = Vektörel çizim | vektörel tasarım
-    Banner design = Banner tasarımı
+    Banner design = Banner tasarımı | *banner çalışması
     Colour management = Renk yönetimi
     Furniture design = Mobilya tasarımı
     Exhibition stand design = Stand tasarımı
@@ -64,6 +64,9 @@ entries:
     Offset printing = Ofset baskı
     Flexography = Flekso
     Conversational design = Diyalog tasarımı
+    Page layout = Mizanpaj | layout design, sayfa tasarımı
+    Print design = Basılı tasarım
+    Infographics = İnfografik | infographic
   tool: |
     Adobe Creative Suite | Adobe Creative Cloud, Adobe CC, *Adobe programları, Adobe Suite
     Photoshop | Adobe Photoshop > adobe-creative-suite

@@ -6,7 +6,7 @@ entries:
     Production management = Üretim yönetimi | manufacturing management
     Manufacturing methods = İmalat yöntemleri | üretim yöntemleri, üretim teknikleri
     Process engineering = Proses geliştirme | proses tasarımı, process development
-    Lean manufacturing = Yalın üretim | ^Lean, lean production, yalın yönetim, yalın dönüşüm
+    Lean manufacturing = Yalın üretim | ^Lean, lean production, yalın yönetim, yalın dönüşüm, lean principles, lean methodology
     Six Sigma = Altı Sigma | 6 Sigma, Lean Six Sigma, Yalın Altı Sigma
     DMAIC > six-sigma
     Kaizen
@@ -19,7 +19,7 @@ entries:
     Value stream mapping = Değer akış haritalama | VSM
     Time study = Zaman etüdü | iş etüdü, metot etüdü, zaman etütleri, MTM, metod etüdü, *metod etüt, *metot etüt, time and motion study, method study
     Line balancing = Hat dengeleme
-    Bill of materials = Ürün ağacı | ^BOM
+    Bill of materials = Ürün ağacı | ^BOM, bills of materials, bills of material
     Industry 4.0 = Endüstri 4.0
     Technical drawing = Teknik resim | teknik çizim, teknik resmi, imalat resmi, imalat resimleri, engineering drawing
     Mechanical design = Mekanik tasarım | makine tasarımı, machine design
@@ -69,7 +69,7 @@ entries:
     Fire protection systems = Yangın algılama
     Fire suppression = Yangın söndürme | yangın tesisatı
     Maintenance and repair = Bakım onarım | bakım ve onarım, bakım yönetimi, bakım planlama, bakım planı, maintenance management, maintenance planning, *bakım ve tamir
-    Preventive maintenance = Önleyici bakım | periyodik bakım, koruyucu bakım, planlı bakım
+    Preventive maintenance = Önleyici bakım | periyodik bakım, koruyucu bakım, planlı bakım, preventative maintenance
     Predictive maintenance = Kestirimci bakım
     Fault diagnosis = Arıza tespiti | arıza analizi, arıza giderme, *arızaların giderilmesi, *arızaları tespit, *arıza tespit
     Commissioning = Devreye alma | *devreye alınması, *devreye alım
@@ -113,7 +113,7 @@ entries:
     Hardware-in-the-loop | ^HIL
     Site management = Şantiye yönetimi | construction management
     Quantity surveying = Metraj | quantity take-off
-    Cost estimation = Yaklaşık maliyet | birim fiyat analizi
+    Cost estimation = Yaklaşık maliyet | birim fiyat analizi, cost estimating, cost estimate, project estimating
     Reinforced concrete = Betonarme
     Steel structures = Çelik konstrüksiyon | çelik yapı
     Finishing works = İnce işler
@@ -167,11 +167,11 @@ entries:
     Heat pumps = Isı pompası
     Air handling units = Klima santrali > hvac
     Air conditioning = Klima sistemleri > hvac
-    Blueprint reading = Proje okuma
+    Blueprint reading = Proje okuma | blueprints
     Final account = Kesin hesap
     Bill of quantities = Keşif | BOQ
     Site measurement records = Ataşman
-    Construction scheduling = İş programı
+    Construction scheduling = İş programı | construction schedule
     Production tracking = Üretim takibi | üretim takip
     Process control = Proses kontrol
     Productivity analysis = Verimlilik analizi
@@ -200,6 +200,43 @@ entries:
     Work orders = İş emri | iş emirleri, work order
     Aircraft maintenance = Uçak bakımı | uçak bakım
     Value engineering = Değer mühendisliği
+    Energy modelling = Enerji modelleme | energy modeling
+    Energy audit = Enerji etüdü
+    Heat load calculation = Isı kaybı hesabı | *ısı kaybı, ısı yükü hesabı, soğutma yükü hesabı
+    Smoke control = Duman tahliye
+    Thermal insulation = Isı yalıtımı
+    Waterproofing = Su yalıtımı
+    Medical gas systems = Medikal gaz
+    Semiconductors = Yarı iletken | semiconductor
+    Thin films = İnce film | thin film
+    Chemical vapour deposition = Kimyasal buhar biriktirme | CVD, MOCVD, PECVD, chemical vapor deposition
+    Physical vapour deposition = Fiziksel buhar biriktirme | PVD, sputtering
+    Lithography = Litografi | photolithography, fotolitografi
+    Microfabrication = Mikrofabrikasyon
+    MEMS
+    Photonics = Fotonik
+    Nanotechnology = Nanoteknoloji
+    Materials characterization = Malzeme karakterizasyonu | karakterizasyon
+    Spectroscopy = Spektroskopi
+    Electrochemistry = Elektrokimya
+    Metallography = Metalografi
+    Rheology = Reoloji
+    Thermal management = Isıl yönetim
+    Urban planning = Şehir planlama | urban design, kentsel tasarım
+    New product introduction = Yeni ürün devreye alma | NPI
+    Powertrain = Güç aktarma organları | drivetrain
+    Vehicle dynamics = Araç dinamiği
+    Engineering change management = Mühendislik değişikliği yönetimi | engineering change
+    Structural design = Yapısal tasarım
+    Process safety = Proses güvenliği
+    Machine vision = Yapay görme
+    Signal integrity = Sinyal bütünlüğü
+    Garment construction = Dikim teknikleri
+    Tech packs = Teknik föy | tech pack
+    Fit approval = Kalıp onayı
+    3D scanning = 3D tarama
+    Change orders = İş değişikliği emri | change order
+    Submittals = Malzeme onay dosyası
   tool: |
     ^CAD | bilgisayar destekli tasarım
     ^CAM
@@ -317,6 +354,20 @@ entries:
     Dewesoft
     Sinamics
     ~Delta
+    ANSYS Fluent > ansys, cfd
+    ANSYS CFX | CFX > ansys, cfd
+    ANSYS Workbench > ansys
+    OpenFOAM > cfd
+    STAR-CCM+ | STAR-CCM > cfd
+    HFSS
+    Procore
+    Bluebeam
+    MicroStation
+    Aspen HYSYS | HYSYS
+    AVEVA
+    ~Cadence
+    Synopsys
+    Flotherm
   standard: |
     CAN bus | ~CAN, *CAN protokolü
     Modbus

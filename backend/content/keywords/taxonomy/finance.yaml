@@ -2,7 +2,7 @@ functions: [finance, accounting]
 entries:
   skill: |
     Budgeting = Bütçe | budget, bütçeleme, bütçe yönetimi, bütçe planlama, bütçe kontrolü, bütçe takibi, bütçe hazırlama, bütçelendirme, budget management, budget control, budget planning
-    Financial analysis = Finansal analiz | mali analiz, financial analyses, mali tablo analizi, finansal tablo analizi, bilanço analizi, mali tahlil
+    Financial analysis = Finansal analiz | mali analiz, mali tablo analizi, finansal tablo analizi, bilanço analizi, mali tahlil
     Financial reporting = Finansal raporlama | finansal rapor, mali raporlama, mali rapor, financial report > reporting
     Management reporting = Yönetim raporlaması | yönetim raporları, yönetim raporlama, management report, yönetimsel raporlama > reporting
     Financial modelling = Finansal modelleme | financial modeling, financial model, finansal model
@@ -50,7 +50,7 @@ entries:
     Hedging | hedge
     Foreign exchange = Döviz işlemleri | forex, ^FX
     Currency risk = Kur riski | FX risk
-    Risk management = Risk yönetimi | kurumsal risk yönetimi
+    Risk management = Risk yönetimi
     Credit risk = Kredi riski | kredi risk > risk-management
     Market risk = Piyasa riski > risk-management
     Operational risk = Operasyonel risk > risk-management
@@ -61,7 +61,7 @@ entries:
     Loan operations = Kredi işlemleri | *kredi süreçleri, banka kredileri, kredi yönetimi, kredi kullanımı
     Bank relations = Banka ilişkileri | *bankalarla ilişkiler, banking relationship, bank relationship
     Letter of credit = Akreditif | letters of credit, ^LC
-    Letter of guarantee = Teminat mektubu | letters of guarantee
+    Letter of guarantee = Teminat mektubu | letters of guarantee, bank guarantee
     Leasing | finansal kiralama
     Factoring = Faktoring
     Eximbank
@@ -77,7 +77,7 @@ entries:
     Actuarial science = Aktüerya | actuarial
     Underwriting
     Reinsurance = Reasürans
-    Claims management = Hasar yönetimi | *hasar süreçleri, *hasar dosyası
+    Claims management = Hasar yönetimi | *hasar süreçleri, *hasar dosyası, claims processing, hasar danışmanlığı, *hasar prosedürü
     Policy issuance = Poliçe | poliçe üretimi
     Non-life insurance = Elementer
     Payment systems = Ödeme sistemleri
@@ -114,12 +114,32 @@ entries:
     Algorithmic trading = Algoritmik işlem | trading system
     Quantitative finance = Kantitatif finans
     Revenue recognition = Hasılat muhasebesi
-    Standard costing = Standart maliyet
+    Standard costing = Standart maliyet | standard cost
     Motor insurance = Kasko
     Loss adjusting = Ekspertiz
     Private pensions = Bireysel emeklilik satışı
     Finance business partnering = Finans iş ortaklığı
     SWIFT payments = SWIFT işlemleri | SWIFT mesajları, SWIFT transfer, SWIFT message, SWIFT ödemeleri
+    Reserving = Teknik karşılıklar | loss reserving, IBNR, rezerv hesaplama
+    Mortgage lending = Konut kredisi | mortgage, konut finansmanı
+    Debt financing = Borç finansmanı | debt capital markets
+    Equity financing = Özkaynak finansmanı | equity capital markets
+    Syndicated loans = Sendikasyon | syndicated loan
+    Securitization = Menkul kıymetleştirme | seküritizasyon
+    Bond issuance = Tahvil ihracı | bono ihracı
+    Sukuk | kira sertifikası
+    LBO | leveraged buyout
+    Comparable company analysis = Çarpan analizi | comparable companies > valuation
+    Pitch books = Yatırımcı sunumu | pitch book, pitch deck, investor presentation
+    Enterprise risk management = Kurumsal risk yönetimi > risk-management
+    Portfolio analysis = Portföy analizi
+    Capital budgeting = Sermaye bütçelemesi
+    Asset allocation = Varlık dağılımı
+    Investment management = Yatırım yönetimi
+    Loan origination = Kredi kullandırım
+    Consumer lending = Bireysel kredi
+    Unit economics = Birim ekonomisi
+    Retirement planning = Emeklilik planlaması
   tool: |
     SAP FI | *FI modülü, ~FI > sap
     SAP CO | *CO modülü, ~CO > sap

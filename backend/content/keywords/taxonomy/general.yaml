@@ -39,7 +39,7 @@ entries:
     Urdu = Urduca
     Sign language = İşaret dili
   tool: |
-    MS Office | Microsoft Office, *MS Ofis, *Microsoft Ofis, *Office programları, *ofis programları, *Office uygulamaları, *ofis uygulamaları, *Office program, *Office application, *Office tool, *Office suite, *Office araçları, *ofis yazılımları, *MS Ofice, ~Office, *M.Office, *Ofis araçları, *MS Ofiice, *Office yazılımları
+    MS Office | Microsoft Office, *MS Ofis, *Microsoft Ofis, *Office programları, *ofis programları, *Office uygulamaları, *ofis uygulamaları, *Office program, *Office application, *Office tool, *Office suite, *Office araçları, *ofis yazılımları, *MS Ofice, ~Office, *M.Office, *Ofis araçları, *MS Ofiice, *Office yazılımları, *Microsoft Suite, *MS Suite
     Excel | MS Excel, Microsoft Excel, *Excell, *Exel > ms-office
     ~Word | MS Word, Microsoft Word > ms-office
     PowerPoint | MS PowerPoint, Microsoft PowerPoint > ms-office
@@ -49,7 +49,7 @@ entries:
     Microsoft 365 | Office 365, O365, M365, Microsoft Office 365 > ms-office
     Microsoft Teams | MS Teams, ~Teams
     SharePoint
-    Google Workspace | G Suite
+    Google Workspace | G Suite, Google Suite
     Google Sheets | Google E-Tablolar, *gsheet
     Google Docs
     Google Slides
@@ -106,10 +106,11 @@ entries:
     ^Claude | Claude Code
     ^Cursor
     ~Gemini
+    Google Drive
   field: |
     Reporting = Raporlama
     Banking = Bankacılık
-    Insurance industry = Sigortacılık | sigorta sektörü
+    Insurance industry = Sigortacılık | sigorta sektörü, insurance
     Retail = Perakende | perakendecilik
     FMCG | hızlı tüketim, *FMGC, fast moving consumer goods
     Automotive = Otomotiv
@@ -127,6 +128,13 @@ entries:
     Automation = Otomasyon
     Store retail = Mağazacılık > retail
     Database = Veri tabanı | DBMS
+    Publishing = Yayıncılık
+    Life insurance = Hayat sigortası > insurance-industry
+    Construction = İnşaat sektörü
+    Food industry = Gıda sektörü
+    Oil and gas = Petrol ve doğal gaz
+    Medical devices = Tıbbi cihaz | medical device
+    Renewable energy = Yenilenebilir enerji
   certificate: |
     TOEFL > english
     IELTS > english

@@ -9,7 +9,7 @@ entries:
     Executive search = Üst düzey işe alım | headhunting > recruitment
     Campus recruitment = Kampüs işe alım > recruitment
     Candidate sourcing = Aday araştırma | aday arama, talent sourcing, *aday havuzu
-    Candidate screening = Aday tarama | CV tarama, özgeçmiş tarama, CV screening, resume screening
+    Candidate screening = Aday tarama | CV tarama, özgeçmiş tarama, CV screening, resume screening, *screening resumes, *screening candidates, *screen resumes
     Interviewing = Mülakat | mülakat teknikleri, *interview technique, *conduct interviews, *conducting interviews
     Competency-based interviewing = Yetkinlik bazlı mülakat | competency-based interview > interviewing
     Assessment centre = Değerlendirme merkezi | assessment center
@@ -59,6 +59,11 @@ entries:
     Salary benchmarking = Ücret araştırması
     Candidate experience = Aday deneyimi > recruitment
     Talent mapping = Yetenek haritalama
+    HR policies = İK politikaları | HR policy
+    Benefits administration = Yan haklar uygulaması
+    Employee development = Çalışan gelişimi
+    Training delivery = Eğitim sunumu
+    Adult learning = Yetişkin eğitimi
   tool: |
     SAP HR | SAP HCM, SAP İK, SAP Payroll > sap, hris
     SuccessFactors | SAP SuccessFactors > hris
@@ -83,10 +88,22 @@ entries:
     ^DISC
     Korn Ferry Hay | Hay metodolojisi
     Mercer IPE
+    ~ADP
+    UKG
+    Personio
+    Paylocity
+    Paycom
+    Dayforce
+    iCIMS
+    SmartRecruiters
+    Teamtailor
+    HiBob
   standard: |
     Labour law = İş hukuku | İş Kanunu, *4857, çalışma mevzuatı, iş mevzuatı, labor law, employment law, labor legislation
     SGK | SGK mevzuatı, SGK işlemleri, sosyal güvenlik mevzuatı, sosyal güvenlik, SSK, *5510, social security
     e-Bildirge > sgk
+    ADDIE
+    SCORM
   certificate: |
     SHRM
     CIPD

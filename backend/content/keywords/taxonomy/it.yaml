@@ -10,9 +10,9 @@ entries:
     Cloud computing = Bulut bilişim | cloud, bulut
     Containerization | *konteyner teknolojileri, *container technologies, *container teknolojileri, *konteyner mimarisi
     Virtualization = Sanallaştırma | virtualisation
-    Observability = Gözlemlenebilirlik
+    Observability = Gözlemlenebilirlik > system-monitoring
     System administration = Sistem yönetimi | systems administration
-    Server administration = Sunucu yönetimi | server management, sunucu kurulumu, sunucu sistemleri
+    Server administration = Sunucu yönetimi | server management, sunucu kurulumu, sunucu sistemleri > system-administration
     Network administration = Ağ yönetimi | network yönetimi, network management, ağ altyapısı, network altyapısı, *network bilgisi, *ağ bilgisi, ağ sistemleri, ağ teknolojileri, ağ protokolleri, networking, network protocol
     Routing and switching = Yönlendirme ve anahtarlama | routing, switching
     Router > routing-and-switching
@@ -28,7 +28,7 @@ entries:
     ^NAS > storage-systems
     ~SAN > storage-systems
     Data centre operations = Veri merkezi | data center
-    Technical support = Teknik destek | IT support, BT destek, IT destek, kullanıcı desteği, kullanıcı destek, end-user support
+    Technical support = Teknik destek | IT support, BT destek, IT destek, kullanıcı desteği, kullanıcı destek, end-user support, desktop support
     Help desk = Yardım masası | service desk > technical-support
     Troubleshooting = Sorun giderme | *troubleshoot
     Computer hardware = Bilgisayar donanımı | *donanım bilgisi
@@ -41,7 +41,7 @@ entries:
     FinOps
     Mobile device management = Mobil cihaz yönetimi | MDM
     Cybersecurity = Siber güvenlik | cyber security
-    Information security = Bilgi güvenliği | IT security
+    Information security = Bilgi güvenliği | IT security, BT güvenliği, BT güvenlik
     Network security = Ağ güvenliği | network güvenliği > cybersecurity
     Application security = Uygulama güvenliği | secure coding, güvenli kodlama, güvenli yazılım geliştirme > cybersecurity
     Cloud security = Bulut güvenliği > cybersecurity
@@ -60,7 +60,7 @@ entries:
     Log management = Log yönetimi | log analizi, log analysis
     ^SOC
     Zero trust
-    Network monitoring = Ağ izleme
+    Network monitoring = Ağ izleme > system-monitoring
     Patch management = Yama yönetimi
     Web security = Web güvenliği
     Problem management = Problem yönetimi
@@ -70,6 +70,20 @@ entries:
     SDN
     NFV
     System monitoring = Sistem izleme | *monitoring tool, *monitoring system, application monitoring
+    IT risk management = BT risk yönetimi | IT risk, bilgi risk yönetimi, information risk management > risk-management
+    IT general controls = BT genel kontrolleri | ITGC
+    GRC
+    Cloud infrastructure = Bulut altyapısı > cloud-computing
+    Cloud architecture = Bulut mimarisi > cloud-computing
+    Cloud migration = Bulut geçişi > cloud-computing
+    Platform engineering = Platform mühendisliği
+    System hardening = Sistem sıkılaştırma
+    High-performance computing = Yüksek başarımlı hesaplama | HPC
+    Application support = Uygulama desteği
+    Network design = Ağ tasarımı | network architecture
+    Security architecture = Güvenlik mimarisi
+    Access control = Erişim kontrolü
+    Threat detection = Tehdit tespiti
   tool: |
     AWS | Amazon Web Services > cloud-computing
     Azure | Microsoft Azure, MS Azure > cloud-computing
@@ -86,7 +100,7 @@ entries:
     RDS
     SQS > aws
     CloudFormation > aws
-    CloudWatch > aws
+    CloudWatch > aws, system-monitoring
     Cloudflare
     Docker > containerization
     Docker Compose > docker
@@ -113,8 +127,8 @@ entries:
     Artifactory | JFrog
     HashiCorp Vault | ~Vault
     ~Consul
-    Prometheus
-    Grafana
+    Prometheus > system-monitoring
+    Grafana > system-monitoring
     ELK | ELK Stack, Elastic Stack
     Kibana
     Logstash
@@ -122,15 +136,15 @@ entries:
     ~Loki
     Jaeger
     OpenTelemetry
-    Datadog
-    New Relic
-    Dynatrace
-    AppDynamics
+    Datadog > system-monitoring
+    New Relic > system-monitoring
+    Dynatrace > system-monitoring
+    AppDynamics > system-monitoring
     ~Sentry
-    Zabbix
-    Nagios
-    PRTG
-    SolarWinds
+    Zabbix > system-monitoring
+    Nagios > system-monitoring
+    PRTG > system-monitoring
+    SolarWinds > system-monitoring
     Nginx
     HAProxy
     Tomcat
@@ -147,17 +161,17 @@ entries:
     AIX > unix
     Solaris > unix
     ^Windows
-    Windows Server | Windows sunucu > windows
+    Windows Server | Windows sunucu > windows, system-administration
     macOS
     AS/400
     Mainframe | z/OS
-    Active Directory
+    Active Directory > system-administration
     Entra ID | Azure AD, Azure Active Directory
     Group Policy | GPO
     Microsoft Exchange | Exchange Server, ~Exchange, MS Exchange
     Intune
     SCCM
-    SCOM
+    SCOM > system-monitoring
     WSUS
     Jamf
     VMware > virtualization
@@ -200,7 +214,7 @@ entries:
     WAF
     NAC
     ^PAM | ayrıcalıklı hesap yönetimi
-    IDS/IPS | IPS/IDS, ^IPS, ^IDS
+    IDS/IPS | IPS/IDS, ^IPS, ^IDS, intrusion detection
     CrowdStrike
     Microsoft Defender
     Trend Micro
@@ -232,11 +246,29 @@ entries:
     VMware NSX | NSX > vmware
     vSAN > vmware
     Zerto
-    Checkmk
+    Checkmk > system-monitoring
     ~Proxy
     SailPoint
     EnCase
     OWASP ZAP
+    AWS CDK | CDK > aws, infrastructure-as-code
+    Fargate | AWS Fargate > aws
+    CloudFront > aws
+    Route 53 > aws
+    VPC
+    Bicep > azure, infrastructure-as-code
+    Kustomize > kubernetes
+    ~Packer
+    ^Vagrant
+    PagerDuty
+    Opsgenie
+    Freshservice
+    Slurm
+    Auth0
+    Netskope
+    Zscaler
+    BMC Remedy
+    Azure Blob Storage | Azure Blob > azure
   standard: |
     TCP/IP | TCP
     UDP

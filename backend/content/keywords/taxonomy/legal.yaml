@@ -5,7 +5,7 @@ entries:
     Contract drafting = Sözleşme hazırlama | sözleşme inceleme, sözleşmelerin hazırlanması, *sözleşmelerin incelenmesi, sözleşmeleri hazırlama, contract review, *drafting contracts
     Contract negotiation = Sözleşme müzakeresi > negotiation
     Contract law = Sözleşmeler hukuku | sözleşme hukuku
-    Commercial law = Ticaret hukuku | Türk Ticaret Kanunu, TTK
+    Commercial law = Ticaret hukuku | Türk Ticaret Kanunu, TTK, business law
     Corporate law = Şirketler hukuku
     Law of obligations = Borçlar hukuku | Borçlar Kanunu
     Enforcement and bankruptcy law = İcra ve iflas hukuku | icra iflas, icra hukuku
@@ -27,7 +27,7 @@ entries:
     Health law = Sağlık hukuku
     Tax litigation = Vergi hukuku
     International law = Uluslararası hukuk
-    Zoning law = İmar mevzuatı | imar hukuku
+    Zoning law = İmar mevzuatı | imar hukuku, land use law
     Intellectual property = Fikri mülkiyet | fikri ve sınai, sınai mülkiyet, fikri haklar
     Trademark registration = Marka tescili | trademark
     Patents = Patent
@@ -45,7 +45,7 @@ entries:
     Compliance = Mevzuata uyum | regulatory compliance, yasal uyum, mevzuat uyumu, uyum yönetimi, uyum programı
     AML | anti-money laundering, *kara para
     KYC | know your customer, müşterini tanı
-    Sanctions compliance = Yaptırım uyumu | sanctions
+    Sanctions compliance = Yaptırım uyumu | sanctions screening, economic sanctions, international sanctions
     Anti-corruption = Yolsuzlukla mücadele | anti-bribery, FCPA
     Regulatory affairs = Ruhsatlandırma
     Data privacy = Veri gizliliği | data protection, veri koruma
@@ -59,6 +59,12 @@ entries:
     Capital markets law = Sermaye piyasası hukuku
     Immigration law = Yabancılar hukuku
     Transaction monitoring = İşlem izleme
+    Estate planning = Miras planlama | probate
+    Environmental law = Çevre hukuku
+    Construction law = İnşaat hukuku
+    Legal writing = Hukuki yazım | legal drafting, legal memoranda
+    Document review = Doküman inceleme
+    Joint ventures = Ortak girişim
   standard: |
     KVKK | kişisel verilerin korunması, *6698, PDPL > data-privacy
     VERBİS > kvkk

@@ -13,7 +13,7 @@ entries:
     Content marketing = İçerik pazarlaması
     Content strategy = İçerik stratejisi | içerik planı, içerik planlama, içerik takvimi, content calendar, content strategies
     Content management = İçerik yönetimi
-    Copywriting = Metin yazarlığı | metin yazımı, reklam yazarlığı, içerik yazarlığı, content writing
+    Copywriting = Metin yazarlığı | metin yazımı, reklam yazarlığı, içerik yazarlığı, content writing, *writing content
     Email marketing = E-posta pazarlaması | e-mail marketing, e-mail pazarlama, e-posta pazarlama, *e-posta kampanyası, *email campaign, mailing
     SMS marketing = SMS pazarlama
     Mobile marketing = Mobil pazarlama
@@ -26,7 +26,7 @@ entries:
     Account-based marketing | ABM
     Inbound marketing
     Lifecycle marketing
-    Omnichannel = Çok kanallı pazarlama | omni-channel
+    Omnichannel = Çok kanallı pazarlama | omni-channel, multichannel marketing
     SEO | arama motoru optimizasyonu, search engine optimization
     ^SEM | arama motoru pazarlaması, search engine marketing, paid search
     ^ASO | app store optimization
@@ -55,15 +55,15 @@ entries:
     Crisis communication = Kriz iletişimi
     Media planning = Medya planlama | media plan, medya planı
     Media buying = Medya satın alma
-    Event management = Etkinlik yönetimi | etkinlik organizasyonu, etkinlik planlama, event planning
+    Event management = Etkinlik yönetimi | etkinlik organizasyonu, etkinlik planlama, event planning, event coordination
     Trade fairs = Fuar organizasyonu | fuar yönetimi, trade show
     Sponsorship = Sponsorluk
     Community management = Topluluk yönetimi
     ATL
     BTL
     Market research = Pazar araştırması | pazar araştırma, piyasa araştırması, pazarlama araştırması, *pazar ve rakip araştırması
-    Market analysis = Pazar analizi | piyasa analizi, market analyses, *analyze market trends
-    Competitor analysis = Rakip analizi | rekabet analizi, competitive analysis, competitive intelligence, competitor research, *rakip firma analizi, *rakip takibi, *rakipleri analiz
+    Market analysis = Pazar analizi | piyasa analizi, market analyses, *analyze market trends, market analytics
+    Competitor analysis = Rakip analizi | rekabet analizi, competitive analysis, competitive intelligence, competitor research, *rakip firma analizi, *rakip takibi, *rakipleri analiz, market intelligence
     Consumer insights = Tüketici içgörüsü | consumer insight, consumer research, tüketici araştırması
     Segmentation = Segmentasyon | müşteri segmentasyonu, customer segmentation
     Audience analysis = Hedef kitle analizi
@@ -98,6 +98,31 @@ entries:
     RFM | RFM analysis, RFM analizi > segmentation
     Off-page SEO = Site dışı SEO > seo
     Retail media = Perakende medyası
+    Editing = Editörlük | copy editing, line editing, developmental editing, redaksiyon
+    Fact-checking = Doğruluk kontrolü
+    Journalism = Gazetecilik | habercilik
+    News writing = Haber yazımı
+    Scriptwriting = Senaryo yazarlığı | screenwriting
+    Speechwriting = Konuşma metni yazımı
+    Editorial planning = Yayın planlama | editorial calendar
+    Newsletters = E-bülten | newsletter
+    Podcast production = Podcast yapımı
+    Fundraising = Bağış toplama
+    Creative writing = Yaratıcı yazarlık
+    Proofreading = Son okuma
+    Video marketing = Video pazarlama
+    Integrated marketing = Bütünleşik pazarlama
+    Direct marketing = Doğrudan pazarlama | direct mail
+    Field marketing = Saha pazarlama
+    Event marketing = Etkinlik pazarlaması
+    Partner marketing = İş ortağı pazarlaması | channel marketing
+    Demand generation = Talep yaratma
+    Marketing operations = Pazarlama operasyonları
+    Creative strategy = Kreatif strateji
+    Lead nurturing
+    Landing pages = Açılış sayfası | landing page
+    Communication strategy = İletişim stratejisi | communications strategy
+    Public affairs = Kamu ilişkileri | government relations
   tool: |
     Google Ads | Google AdWords, AdWords, Google reklamları, *Google Adwards > digital-advertising
     Meta Ads | Meta reklamları, ~Meta > digital-advertising
@@ -178,3 +203,16 @@ entries:
     eBay
     ~Alibaba
     ~Çiçeksepeti
+    SAP Commerce Cloud | SAP Commerce, Hybris, SAP Hybris > sap, e-commerce
+    Salesforce Commerce Cloud > salesforce, e-commerce
+    Akinon > e-commerce
+    BigCommerce > e-commerce
+    PrestaShop > e-commerce
+    Adobe Experience Manager | AEM > cms
+    Sitecore > cms
+    Contentful > cms
+    Strapi > cms
+  standard: |
+    AP style | AP Stylebook, Associated Press Stylebook, Associated Press style
+    Chicago Manual of Style | Chicago style
+    APA style

@@ -12,12 +12,12 @@ entries:
     Office management = Ofis yönetimi | office administration
     Facility management = Tesis yönetimi | facilities management, bina yönetimi
     Executive assistance = Yönetici asistanlığı | sekreterlik, sekreterya
-    Calendar management = Ajanda yönetimi | takvim yönetimi, ajanda takibi, randevu takibi, randevu planlama
+    Calendar management = Ajanda yönetimi | takvim yönetimi, ajanda takibi, randevu takibi, randevu planlama, diary management, appointment scheduling
     Travel arrangements = Seyahat organizasyonu | seyahat planlama, travel management
     Meeting organization = Toplantı organizasyonu
     Business correspondence = Resmi yazışma | ticari yazışma, yazışma kuralları
     Document management = Doküman yönetimi | evrak takibi, belge yönetimi, evrak yönetimi, document control
-    Archiving = Arşivleme | dosyalama, arşiv yönetimi
+    Archiving = Arşivleme | dosyalama, arşiv yönetimi, arşiv, filing system
     Data entry = Veri girişi
     Touch typing = On parmak klavye | 10 parmak, F klavye
     Switchboard = Telefon santrali
@@ -48,6 +48,14 @@ entries:
     Patient care = Hasta bakımı
     Intensive care = Yoğun bakım
     Sterilization = Sterilizasyon
+    Document registration = Evrak kayıt | gelen giden evrak, evrak kaydı
+    Records management = Kayıt yönetimi
+    Minute taking = Toplantı tutanağı | meeting minutes
+    Process documentation = Süreç dokümantasyonu
+    Administrative support = İdari destek
+    Property management = Mülk yönetimi
+    Lease administration = Kira yönetimi | lease management
+    Word processing = Kelime işlem
   tool: |
     Opera PMS | ~Opera
     Fidelio

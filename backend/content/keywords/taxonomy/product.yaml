@@ -6,7 +6,7 @@ entries:
     Use cases = Kullanım senaryoları
   skill: |
     Project management = Proje yönetimi | proje yönetim
-    Project planning = Proje planlama | proje planı, project plan > project-management
+    Project planning = Proje planlama | proje planı, project plan, project scheduling, project schedule > project-management
     Programme management = Program yönetimi | program management > project-management
     PMO | proje yönetim ofisi > project-management
     Product management = Ürün yönetimi | product ownership, ürün sahipliği
@@ -27,8 +27,8 @@ entries:
     Systems analysis = Sistem analizi | system analysis
     Functional specification = Analiz dokümanı | BRD, FRD, fonksiyonel analiz, functional analysis
     PRD | product requirements document
-    UAT | kullanıcı kabul testi, user acceptance testing, *user acceptance test, kabul testi, user acceptance
-    Resource planning = Kaynak planlama | resource management
+    UAT | kullanıcı kabul testi, user acceptance testing, *user acceptance test, kabul testi, user acceptance, son kullanıcı testi
+    Resource planning = Kaynak planlama | resource management, resource allocation
     Scope management = Kapsam yönetimi
     Earned value management = Kazanılmış değer analizi | EVM
     Gantt chart = Gantt şeması | Gantt
@@ -50,6 +50,14 @@ entries:
     Project coordination = Proje koordinasyonu | proje takibi
     Project portfolio management = Proje portföy yönetimi
     Stage-Gate
+    Software implementation = Yazılım uyarlama | system implementation
+    ERP implementation = ERP uyarlama > erp
+    Project controls = Proje kontrol
+    Project governance = Proje yönetişimi
+    Feature prioritization = Özellik önceliklendirme
+    Product requirements = Ürün gereksinimleri
+    Critical path method = Kritik yol yöntemi | critical path
+    Work breakdown structure = İş kırılım yapısı | WBS
   standard: |
     Agile | *çevik metodoloji, *çevik yöntem, *çevik yazılım, *çevik proje yönetimi, *çevik çalışma, *çevik geliştirme
     Scrum > agile

@@ -8,7 +8,7 @@ entries:
     Supplier quality = Tedarikçi kalitesi
     Quality audit = İç tetkik | kalite denetimi, proses denetimi, process audit
     Root cause analysis = Kök neden analizi | *kök neden, *kök sebep, *root cause
-    Corrective action = Düzeltici ve önleyici faaliyet | DÖF, ^CAPA, düzeltici faaliyet, düzeltici önleyici faaliyet
+    Corrective action = Düzeltici ve önleyici faaliyet | DÖF, ^CAPA, düzeltici faaliyet, düzeltici önleyici faaliyet, corrective and preventive action
     8D
     5 Whys = 5 neden analizi | 5 Why
     Fishbone diagram = Balık kılçığı | Ishikawa
@@ -45,7 +45,7 @@ entries:
     Permit to work = İş izin sistemi
     Incoming inspection = Girdi kontrol | giriş kalite kontrol > quality-control
     Final inspection = Final kontrol > quality-control
-    Nonconformity management = Uygunsuzluk yönetimi
+    Nonconformity management = Uygunsuzluk yönetimi | nonconformance, nonconformity
     Traceability = İzlenebilirlik
     Sampling = Numune alma
     Laboratory testing = Laboratuvar analizi | laboratuvar testi
@@ -60,6 +60,13 @@ entries:
     Change control = Değişiklik kontrolü
     Technology transfer = Teknoloji transferi | tech transfer
     Equipment qualification = Kalifikasyon
+    Quality improvement = Kalite iyileştirme
+    Hygiene rules = Hijyen kuralları | hijyen standartları, hygiene standards
+    First article inspection = İlk ürün muayenesi
+    Process capability = Proses yeterliliği | Cpk
+    Quality planning = Kalite planlama
+    Lockout-tagout = Etiketleme ve kilitleme | LOTO
+    Safety audit = İSG denetimi
   tool: |
     Minitab
     CMM
@@ -77,6 +84,13 @@ entries:
     ^AAS
     LC-MS
     NGS
+    XRD | X-ışını kırınımı, X-ray diffraction
+    XRF
+    AFM | atomik kuvvet mikroskobu
+    Electron microscope = Elektron mikroskobu
+    TGA
+    DSC
+    NMR
   standard: |
     ISO 9001 | *9001 > quality-management-system
     ISO 14001 | *14001
@@ -116,7 +130,7 @@ entries:
     Medical Device Directive = Tıbbi Cihaz Direktifi | 93/42/EEC, MDD
   certificate: |
     Lead auditor = Baş denetçi sertifikası | baş tetkikçi
-    Safety specialist licence = İş güvenliği uzmanlığı | İSG uzmanlığı > occupational-health-and-safety
+    Safety specialist licence = İş güvenliği uzmanlığı | İSG uzmanlığı, iş güvenliği sertifikası, iş güvenliği uzmanlık belgesi, İSG sertifikası, İSG belgesi > occupational-health-and-safety
     NEBOSH
     Environmental officer licence = Çevre görevlisi belgesi
     IOSH

@@ -8,7 +8,7 @@ entries:
     B2C sales = B2C satış > sales
     B2C
     Corporate sales = Kurumsal satış | enterprise sales > b2b-sales
-    Field sales = Saha satış | *sahada satış, saha satışı > sales
+    Field sales = Saha satış | *sahada satış, saha satışı, outside sales > sales
     Active selling = Aktif satış > sales
     Van sales = Sıcak satış > field-sales
     Cold calling = Soğuk arama | cold call, soğuk satış, cold outreach
@@ -20,7 +20,7 @@ entries:
     Project sales = Proje satışı > sales
     Direct sales = Doğrudan satış | direkt satış > sales
     Solution selling = Çözüm satışı | solution sales, consultative selling, consultative sales > sales
-    Pre-sales = Satış öncesi destek | ön satış
+    Pre-sales = Satış öncesi destek | ön satış, *satış öncesi çözüm
     Cross-selling = Çapraz satış | cross-sell
     Upselling = Ek satış | up-sell, up-selling
     Sales management = Satış yönetimi > sales
@@ -45,12 +45,12 @@ entries:
     Dealer management = Bayi yönetimi | bayi ağı, bayi kanalı, bayi satış, bayi ilişkileri, dealer network
     Distributor management = Distribütör yönetimi | distribütör kanalı
     Channel management = Kanal yönetimi | channel sales, kanal satış
-    Territory management = Bölge yönetimi
+    Territory management = Bölge yönetimi | territory planning
     Modern trade = Modern kanal | ulusal zincir, zincir market
     Traditional trade = Geleneksel kanal
     HORECA | ev dışı tüketim
     Franchising | franchise
-    Proposal preparation = Teklif hazırlama | teklif hazırlığı, fiyat teklifi, teklif yönetimi, *teklif süreçleri, *tekliflendirme, tekliflerin hazırlanması, teklifleri hazırlama, teklif hazırlanması, teklifler hazırlama, *teklif oluşturma, proposal writing, quotation, *teklif verme, *teklif dosyası, *teklif takibi
+    Proposal preparation = Teklif hazırlama | teklif hazırlığı, fiyat teklifi, teklif yönetimi, *teklif süreçleri, *tekliflendirme, tekliflerin hazırlanması, teklifleri hazırlama, teklif hazırlanması, teklifler hazırlama, *teklif oluşturma, proposal writing, quotation, *teklif verme, *teklif dosyası, *teklif takibi, proposal development, bid preparation
     Tender management = İhale | *ihale süreçleri, ihale yönetimi, tender, tendering, bid management
     RFP
     RFQ
@@ -59,7 +59,7 @@ entries:
     Merchandising = Tanzim teşhir | tanzim ve teşhir, teşhir tanzim
     Visual merchandising = Görsel düzenleme | vitrin düzenleme
     Store management = Mağaza yönetimi | mağaza operasyonları, store operations
-    Medical sales = Medikal satış | tıbbi satış, tıbbi tanıtım > sales
+    Medical sales = Medikal satış | tıbbi satış, tıbbi tanıtım, medical equipment sales, medical device sales, pharmaceutical sales > sales
     Insurance sales = Sigorta satışı > sales
     Property sales = Gayrimenkul satışı | konut satışı > sales
     Vehicle sales = Araç satışı | otomotiv satış > sales
@@ -79,6 +79,15 @@ entries:
     Route to market
     Outbound sales = Dış arama ile satış > sales
     Market development = Pazar geliştirme
+    RFI
+    Shelf management = Reyon düzenleme | reyon düzeni, raf düzeni, planogram
+    Loss prevention = Kayıp önleme
+    Account planning = Müşteri planı | account plan
+    Contract renewals = Sözleşme yenileme | contract renewal
+    Sales cycle management = Satış döngüsü yönetimi | full sales cycle
+    SaaS sales = SaaS satışı | software sales > sales
+    Value selling = Değer odaklı satış | value-based selling
+    Sales training = Satış eğitmenliği
   tool: |
     CRM | customer relationship management
     Salesforce | SFDC > crm
@@ -96,3 +105,4 @@ entries:
     ZoomInfo
     ~Panorama
     EKAP
+    SAP Sales Cloud > crm, sap

@@ -1,7 +1,7 @@
 functions: [software]
 entries:
   field: |
-    Software development = Yazılım geliştirme | *software developer, *web developer, *software engineer, *yazılım geliştirici
+    Software development = Yazılım geliştirme | *software developer, *web developer, *software engineer, *yazılım geliştirici, application development
     Scripting
   tool: |
     Java
@@ -39,9 +39,9 @@ entries:
     ~Apex
     X++
     PL/I
-    Bash
-    Shell scripting | *shell script, ~Shell
-    PowerShell
+    Bash > scripting
+    Shell scripting | *shell script, ~Shell > scripting
+    PowerShell > scripting
     HTML | HTML5
     CSS | CSS3
     Sass | SCSS > css
@@ -317,7 +317,7 @@ entries:
     Socket programming = Soket programlama
     Web scraping
     Augmented reality = Artırılmış gerçeklik | AR/VR
-    Software testing = Yazılım testi
+    Software testing = Yazılım testi | yazılım test
     Unit testing = Birim testi | unit test, birim test > software-testing
     Integration testing = Entegrasyon testi | integration test > software-testing
     Test automation = Test otomasyonu | automated testing, automation testing, otomasyon testi, *automated test > software-testing
@@ -326,8 +326,8 @@ entries:
     Performance testing = Performans testi | load testing, yük testi, performance test > software-testing
     Functional testing = Fonksiyonel test | functional test > software-testing
     End-to-end testing = Uçtan uca test | E2E test > software-testing
-    API testing = API testi > software-testing
-    Test cases = Test senaryoları | test case, test scenario
+    API testing = API testi | API test > software-testing
+    Test cases = Test senaryoları | test case, test scenario, test script
     Test planning = Test planı | test plan
     TDD | test-driven development, test güdümlü geliştirme
     BDD | behavior-driven development
@@ -348,6 +348,10 @@ entries:
     Event sourcing
     Pair programming = Eşli programlama
     Authentication = Kimlik doğrulama
+    Software design = Yazılım tasarımı
+    Test strategy = Test stratejisi
+    Exploratory testing = Keşif testi
+    Defect tracking = Hata takibi | bug tracking
   standard: |
     ^SOAP | *soap servis
     GraphQL

@@ -7,7 +7,7 @@ entries:
     Procurement = Satın alma | purchasing, *satın alım
     Strategic sourcing = Stratejik satın alma | sourcing, stratejik tedarik > procurement
     Indirect procurement = Endirekt satın alma | indirect purchasing > procurement
-    Supplier management = Tedarikçi yönetimi | tedarikçi değerlendirme, tedarikçi ilişkileri, *tedarikçi performansı, tedarikçi seçimi, tedarikçi geliştirme, vendor management, supplier evaluation, *supplier relationship, *supplier performance, supplier selection, supplier development, *tedarikçi performans değerlendirme, *tedarikçilerin değerlendirilmesi, *tedarikçilerle ilişkiler, *vendor relationship, *tedarikçi firmalar ile ilişkiler, *tedarikçiler ile ilişkiler
+    Supplier management = Tedarikçi yönetimi | tedarikçi değerlendirme, tedarikçi ilişkileri, *tedarikçi performansı, tedarikçi seçimi, tedarikçi geliştirme, vendor management, supplier evaluation, *supplier relationship, *supplier performance, supplier selection, supplier development, *tedarikçi performans değerlendirme, *tedarikçilerin değerlendirilmesi, *tedarikçilerle ilişkiler, *vendor relationship, *tedarikçi firmalar ile ilişkiler, *tedarikçiler ile ilişkiler, vendor selection
     Supplier research = Tedarikçi araştırması | *alternatif tedarikçi, *yeni tedarikçi
     Supplier audit = Tedarikçi denetimi
     Bid evaluation = Teklif toplama | teklif alma, teklif değerlendirme, teklif karşılaştırma, *tekliflerin alınması, tekliflerin toplanması
@@ -17,9 +17,9 @@ entries:
     Procure-to-pay | purchase-to-pay
     Order-to-cash | O2C
     Inventory management = Stok yönetimi | stok takibi, stok takip, stok kontrolü, stok kontrol, envanter yönetimi, stok planlama, stok optimizasyonu, *stok hareketleri, *stok seviyeleri, stock management, inventory control, stock control, inventory planning, inventory optimization, *inventory levels, *envanter takibi, *stokların takibi
-    Stocktaking = Stok sayımı | sayım, cycle count, stock count
+    Stocktaking = Stok sayımı | sayım, cycle count, stock count, cycle counting, physical inventory
     Warehouse management = Depo yönetimi | depo operasyonları, *depo süreçleri, depoculuk, warehousing, warehouse operations
-    Goods receipt = Mal kabul | goods receiving
+    Goods receipt = Mal kabul | goods receiving, shipping and receiving
     Order management = Sipariş yönetimi | sipariş takibi, sipariş takip, *sipariş süreçleri, sipariş girişi, order processing, order fulfillment, *satış siparişleri, *müşteri siparişleri, *sipariş alma
     Returns management = İade yönetimi | *iade süreçleri, reverse logistics
     Demand planning = Talep planlama | talep tahmini, demand forecasting, demand forecast
@@ -50,12 +50,12 @@ entries:
     Cold chain = Soğuk zincir
     Bonded warehouse = Antrepo
     Foreign trade = Dış ticaret | international trade, uluslararası ticaret
-    Export = İhracat | ihracat satış, yurt dışı satış, export sales, international sales, *ihracat operasyonu > foreign-trade
+    Export = İhracat | ihracat satış, yurt dışı satış, export sales, international sales, *ihracat operasyonu, uluslararası satış > foreign-trade
     Import = İthalat | *ithalat operasyonu > foreign-trade
     Customs clearance = Gümrük | gümrükleme, gümrük işlemleri, *gümrük süreçleri, gümrük mevzuatı, gümrük beyannamesi, customs
     Inward processing = Dahilde işleme | DİİB
     Tariff classification = GTİP | HS code
-    Bill of lading = Konşimento
+    Bill of lading = Konşimento | bills of lading
     Certificate of origin = Menşe şahadetnamesi
     Movement certificate = Dolaşım belgesi | EUR.1, ^ATR
     Export documentation = İhracat evrakları | ihracat belgeleri, *export document > export
@@ -70,7 +70,18 @@ entries:
     Transit trade = Transit ticaret
     Intralogistics = İç lojistik > logistics
     Dangerous goods = Tehlikeli madde | hazardous materials
-    Order picking = Sipariş toplama
+    Order picking = Sipariş toplama | picking and packing
+    Outsourcing = Dış kaynak yönetimi
+    Purchase orders = Satın alma siparişi | purchase order > procurement
+    Rail freight = Demiryolu taşımacılığı | rail logistics, rail transport
+    Chartering = Gemi kiralama
+    Demurrage = Demuraj
+    Safety stock = Emniyet stoku
+    Master production schedule = Ana üretim çizelgesi > production-planning
+    Carrier management = Nakliyeci yönetimi
+    Trade compliance = Dış ticaret uyumu
+    Cross-docking = Çapraz sevkiyat
+    Should-cost analysis = Hedef maliyet analizi | should-cost
   tool: |
     SAP MM | *MM modülü, ~MM > sap
     SAP PP | *PP modülü, ~PP > sap

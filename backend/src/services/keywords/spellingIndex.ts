@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
-import { isInflection, listBoundStems } from './suffixes.ts';
+import { getIrregularPlural, isInflection, listBoundStems } from './suffixes.ts';
 import { SPELLINGS, type Spelling } from './taxonomy.ts';
 import { tokenizeText } from './tokens.ts';
 
@@ -28,6 +28,8 @@ function addTerm(term: string, entry: IndexEntry): void {
   const isInflectable = /\p{Ll}{2}$/u.test(term) && (entry === IGNORED_PHRASE || !entry.needsCapitals);
   if (!isInflectable || entriesByKey.get(key) !== entry) return;
   entriesByStem.set(key, entry);
+  const plural = isSkill(entry) && getIrregularPlural(key);
+  if (plural && !entriesByKey.has(plural)) entriesByKey.set(plural, entry);
   for (const stem of listBoundStems(key, term.includes(' '))) {
     if (!entriesByStem.has(stem)) entriesByStem.set(stem, entry);
   }

@@ -32,6 +32,15 @@ export function isInflection(stem: string, suffix: string): boolean {
   return isInfinitive || (/[aeiou]$/.test(stem) ? SUFFIXES_AFTER_VOWEL : SUFFIXES_AFTER_CONSONANT).has(suffix);
 }
 
+/** Returns the English plural of a folded term that does not only add an "s": "strategies", "analyses". */
+export function getIrregularPlural(key: string): string | undefined {
+  const plural = key
+    .replace(/(?<![aeiou])y$/, 'ies')
+    .replace(/sis$/, 'ses')
+    .replace(/(?<=ss|x|[cs]h)$/, 'es');
+  return plural === key ? undefined : plural;
+}
+
 /**
  * Returns the other forms that a folded term takes before a suffix: "lojistik" softens in "lojistiği", and the
  * compound "yönetim raporu" drops its ending in "yönetim raporları".

@@ -68,7 +68,7 @@ function convertToAmericanSpelling(label: string): string {
     .replace('gramme', 'gram')
     .replace('logue', 'log')
     .replace('centre', 'center')
-    .replace('labour', 'labor');
+    .replace(/(lab|col)our/, '$1or');
 }
 
 function findName(term: string, aliases: string[], { label, category }: Keyword): string | undefined {

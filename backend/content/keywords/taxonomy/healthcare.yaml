@@ -1,0 +1,77 @@
+functions: []
+entries:
+  skill: |
+    Medical terminology = Tıbbi terminoloji | medikal terminoloji
+    Medical coding = Tıbbi kodlama | clinical coding, klinik kodlama
+    Medical records = Tıbbi kayıt | medical record, hasta dosyası, patient record, tıbbi dokümantasyon
+    Medical billing = Medikal muhasebe | hasta faturalama, medikal faturalama > invoicing
+    Prior authorization = Provizyon işlemleri | pre-authorization
+    Health information management = Sağlık bilgi yönetimi
+    Anatomy = Anatomi
+    Physiology = Fizyoloji
+    Pharmacology = Farmakoloji
+    Pathology = Patoloji
+    Toxicology = Toksikoloji
+    Biochemistry = Biyokimya
+    Molecular biology = Moleküler biyoloji
+    Cell culture = Hücre kültürü
+    Radiology = Radyoloji | medical imaging, tıbbi görüntüleme
+    Oncology = Onkoloji
+    Cardiology = Kardiyoloji
+    Dialysis = Diyaliz | hemodiyaliz
+    Anaesthesia = Anestezi | anesthesia
+    Physiotherapy = Fizyoterapi | physical therapy, fizik tedavi
+    Psychotherapy = Psikoterapi
+    Cognitive behavioural therapy = Bilişsel davranışçı terapi | cognitive behavioral therapy > psychotherapy
+    Patient triage = Triyaj
+    Phlebotomy = Kan alma
+    Wound care = Yara bakımı | pansuman
+    Infection control = Enfeksiyon kontrolü
+    Medication administration = İlaç uygulama
+    Patient safety = Hasta güvenliği
+    Clinical monitoring = Klinik izlem
+    Medical writing = Medikal yazarlık
+    Health economics = Sağlık ekonomisi | farmakoekonomi
+    Bioequivalence = Biyoeşdeğerlik
+    Public health = Halk sağlığı | population health, community health
+    Epidemiology = Epidemiyoloji
+    Biostatistics = Biyoistatistik
+    Health informatics = Sağlık bilişimi | clinical informatics
+    Managed care
+    Utilization review | utilization management
+    Case management = Vaka yönetimi
+    Care coordination
+    Patient education = Hasta eğitimi
+    Drug development = İlaç geliştirme
+  tool: |
+    Clinical information system = Klinik bilgi sistemi
+    PACS
+    CTMS
+    eTMF
+    Medidata
+    REDCap
+    e-Nabız
+    MHRS
+    Electronic health records = Elektronik sağlık kaydı | EHR, electronic health record, electronic medical record, EMR system
+    ~Epic
+    Cerner
+    athenahealth | Athena Practice
+  standard: |
+    ICD-10 | ICD-10-CM, ICD
+    DRG
+    SNOMED
+    MedDRA
+    DICOM
+    HIPAA
+    JCI
+    Good clinical practice = İyi klinik uygulamaları | ICH-GCP
+    Health quality standards = Sağlıkta kalite standartları | ^SKS
+    Health Implementation Communique = Sağlık Uygulama Tebliği
+    CPT coding | CPT code
+    HCPCS
+    HEDIS
+    NCQA
+  certificate: |
+    Basic life support = Temel yaşam desteği | BLS, CPR
+    ACLS
+    CPHQ
