@@ -16,6 +16,7 @@ const tr = {
   minYears: (years: number): string => `En az ${years} yıl deneyim`,
   totalDuration: (months: number): string => `Toplam ${formatTurkishDuration(months)}`,
   fieldDuration: (months: number): string => `Bu alanda ${formatTurkishDuration(months)}`,
+  noJob: 'CV’de iş deneyimi yok',
   noFieldJob: 'Bu alanda görünmüyor',
   onlyInternships: 'Yalnızca staj',
   minDegree: {
@@ -51,6 +52,7 @@ const en: JobConditionMessages = {
   minYears: (years) => `At least ${formatEnglishCount(years, 'year')} of experience`,
   totalDuration: (months) => `${formatEnglishDuration(months)} in total`,
   fieldDuration: (months) => `${formatEnglishDuration(months)} in this field`,
+  noJob: 'No job in CV',
   noFieldJob: 'None shown in this field',
   onlyInternships: 'Internships only',
   minDegree: {

@@ -13,11 +13,15 @@ const OR_SEPARATOR_PATTERN = /^,? (?:veya|ya ?da|ve ?\/ ?veya|or|and ?\/ ?or) $/
 const MAX_LIST_LENGTH = 12;
 const CONTEXT_LENGTH = 20;
 
+function canBeExample({ id }: Mention): boolean {
+  const category = id ? getKeyword(id)?.category : 'tool';
+  return (category === 'tool' || category === 'certificate') && !isGeneralSkill({ id });
+}
+
 function isExampleList(foldedText: string, list: Mention[]): boolean {
   const [start, end] = [list[0]?.start ?? 0, list.at(-1)?.end ?? 0];
-  const hasOnlyTools = list.every(({ id }) => !id || (getKeyword(id)?.category === 'tool' && !isGeneralSkill({ id })));
   return (
-    hasOnlyTools &&
+    list.every(canBeExample) &&
     (CUES.clauses.examplesStart.test(foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start)) ||
       CUES.clauses.examplesEnd.test(foldedText.slice(end, end + CONTEXT_LENGTH)))
   );

@@ -8,16 +8,20 @@ import { extractConditions } from './postingConditions.ts';
 import { extractPostingKeywords } from './postingKeywords.ts';
 import { detectNames } from './postingNames.ts';
 import { findProvinces } from './provinces.ts';
+import { listRoleActivities } from './roles.ts';
 import { splitSections } from './sections.ts';
 
 /** NFKC can expand one character into 18. */
 const MAX_NORMALIZED_LENGTH = 2 * MAX_POSTING_LENGTH;
+/** Some sites leave a run of spaces between list items. */
+const LOST_LINE_BREAK_PATTERN = /(?<=[^\s,:]) {3,}(?=\p{Lu})/gu;
 
 function normalizeSpacing(text: string): string {
   return text
     .normalize('NFKC')
     .slice(0, MAX_NORMALIZED_LENGTH)
     .replace(/\p{Cf}/gu, '')
+    .replace(LOST_LINE_BREAK_PATTERN, '\n')
     .replace(/\s{2,}|[^\S \n]/g, (spacing) => (/[\n\r]/.test(spacing) ? '\n' : ' '));
 }
 
@@ -43,13 +47,15 @@ export function analyzePosting(postingText: string): PostingAnalysis {
   const names = detectNames(sections);
   const text = sections.map((section) => section.text).join('\n');
   const foldedText = foldTextPreservingOffsets(text);
+  const roleClauses = [names.role, ...listRoleActivities(names.role)].map((role) => createClause(role, 'duties'));
+  const keywords = extractPostingKeywords([...clauses, ...roleClauses], names.company);
   return {
     ...names,
-    keywords: extractPostingKeywords([...clauses, createClause(names.role, 'duties')], names.company),
+    keywords,
     facts: {
       city: findCity(text.replaceAll(names.company, '')),
       workModel: workModelSchema.options.find((model) => CUES.workModels[model].test(foldedText)) ?? null,
-      conditions: extractConditions(clauses),
+      conditions: extractConditions(clauses, keywords),
       topics: findTopics(text, foldedText),
     },
   };

@@ -37,6 +37,9 @@ function checkExperience(
 ): Check {
   const label = messages.minYears(minYears);
   const jobs = listDatedJobs(lines);
+  const sections = new Set(lines.map(({ section }) => section));
+  // An education section shows that the CV's headings were recognized.
+  if (sections.has('education') && !sections.has('experience')) return { label, isMet: false, finding: messages.noJob };
   if (jobs.length === 0) return { label };
 
   const monthCount = countExperienceMonths(jobs, now);

@@ -11,7 +11,7 @@ export interface Clause {
 }
 
 const SEPARATOR_PATTERN =
-  /[\n•·▪●◦*\uf0a7\uf0b7]|\p{Emoji_Presentation}|(?<=[^\d] |[,.:])[-–] ?(?=[\p{Lu}\d])|(?<=[\p{Ll})]{2}|\p{Lu}{3})(?<!\bvb|\bvs|örn|\bSan|\bTic|\bLtd)[.!?](?!N[Ee][Tt]|COM\b) ?(?=[\p{Lu}"“])/u;
+  /[\n•·▪●◦*\uf0a7\uf0b7]|\p{Emoji_Presentation}|(?:(?<=[^\d] )-|(?<=[,.:] ?)[-–]) ?(?=[\p{Lu}\d])|(?<=[\p{Ll})]{2}|\p{Lu}{3})(?<!\bvb|\bvs|örn|\bSan|\bTic|\bLtd)[.!?](?!N[Ee][Tt]|COM\b) ?(?=[\p{Lu}"“])/u;
 const CAPITALIZED_WORD_PATTERN =
   /[A-ZÇĞİÖŞÜ](?<=[\p{Ll})][,;]? {0,2}.)|\d(?<=[\p{Ll})], .)|\d(?<=[\p{Ll})][,;]? {1,2}.)\d?\+/gu;
 const URL_PATTERN = /https?:\/\/\S+|www\.\S+|(?<![\w.-])[\w.-]{1,64}@\S+/g;

@@ -42,6 +42,7 @@ export const CUES = loadContent(
     ]),
     conditions: createGroupSchema([
       'experience',
+      'ownField',
       'pastWork',
       'military',
       'licence',
@@ -58,6 +59,7 @@ export const CUES = loadContent(
       'roleNoun',
       'roleBefore',
       'roleAfter',
+      'vacancy',
       'notCompany',
       'leadIn',
       'seniority',

@@ -19,9 +19,16 @@ export function listDatedJobs(lines: CvLine[]): CvEntry[] {
   return groupCvEntries(lines).filter(({ section, period }) => section === 'experience' && period);
 }
 
+/** A discipline such as "sales" is named in passing in other functions' bullets, so it counts only in a title. */
+function listFieldKeywordIds(line: CvLine): string[] {
+  return listShownKeywordIds(line).filter(
+    (id) => line.kind === 'title' || getKeyword(id)?.category !== 'field' || listFunctions([id]).length === 0,
+  );
+}
+
 /** Returns true when `job` shows one of `keywordIds` or another keyword of its function. A tool counts only as itself. */
 export function isJobInField(job: CvEntry, keywordIds: string[]): boolean {
-  const shownIds = job.lines.filter(({ kind }) => kind !== 'organization').flatMap(listShownKeywordIds);
+  const shownIds = job.lines.filter(({ kind }) => kind !== 'organization').flatMap(listFieldKeywordIds);
   return (
     intersection(shownIds, keywordIds).length > 0 ||
     intersection(listFunctions(shownIds), listFunctions(keywordIds)).length > 0

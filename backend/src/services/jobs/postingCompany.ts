@@ -8,28 +8,29 @@ import { isRoleName } from './postingRole.ts';
 const MAX_TRADE_NAME_WORD_COUNT = 5;
 
 const LEAD_IN_PATTERN = new RegExp(`^.*(?:${CUES.names.leadIn.source}|(?:^| )${CUES.names.roleNoun.source}-? )`);
-const LEGAL_FORM = String.raw`(?:A\. ?Ş\.?|A\.S\.|L(?:td|TD)\.? ?[ŞS](?:ti|T[İI])\.?|(?:ANONİM|LİMİTED) ŞİRKETİ|(?:Anonim|Limited) Şirketi|Inc\.|GmbH)`;
+const LEGAL_FORM = String.raw`(?:A\. ?Ş\.?|A\.S\.|AŞ\.|L(?:td|TD)\.? ?[ŞS](?:ti|T[İI])\.?|(?:ANONİM|LİMİTED) ŞİRKETİ|(?:Anonim|Limited) Şirketi|Inc\.|GmbH)`;
 const LEGAL_FORM_PATTERN = new RegExp(LEGAL_FORM);
 const INNER_LEGAL_FORM_PATTERN = new RegExp(`${LEGAL_FORM} |(?:Group|Grubu|Holding) (?:ve|and) `);
 
 /** `suffix` is tested first, because it is rare and capitalized phrases are not. */
 function capturePhraseBefore(suffix: string): string {
-  return `(?=${suffix})(?<=(${PHRASE}))`;
+  return String.raw`(?=${suffix})(?<=((?:\p{Lu}\p{L}{1,25}['’]s )?${PHRASE}))`;
 }
 
 /** The ways that a posting names its employer, most certain first. */
 const COMPANY_PATTERNS = [
   String.raw`(?:Şirket|Firma|Company)(?: [Aa]dı| [Nn]ame)? ?: ?(${PHRASE})(?=\n|$)`,
   capturePhraseBefore(
-    String.raw` (?:ailesi )?olarak(?! görev| çalış| yetiş)[^.\n]{0,250}(?:yoruz|m[ıiuü]z|[ae]y[ıi]z)`,
+    String.raw` (?:ailesi )?olarak(?! görev| çalış| yetiş| faaliyet gösteren| hizmet veren)[^.\n]{0,250}(?:yoruz|m[ıiuü]z|[ae]y[ıi]z)`,
   ),
   String.raw`\b(?:At|As|(?:[Ww]e,?|Here) at) (${PHRASE})(?:, (?:we|our|all|you)| are| we| you can)\b`,
   capturePhraseBefore(' is (?:looking|seeking|hiring|(?:a|the|one of the) (?:leading|global|largest|world))'),
   String.raw` role for an? [^.\n]{3,80}? at (${PHRASE})`,
   String.raw`(?:^|\n)(${PHRASE}) is an? [^.\n]{0,60} (?:company|firm|platform|provider)\b`,
-  String.raw`(?:^|\n|\. )(${PHRASE})(?:,[^.\n]{0,160} arıyor\b(?!uz)|(?<=\p{L} \p{L}{2,25}) bünyesinde)`,
+  String.raw`(?:^|\n|\. )(${PHRASE})(?:,[^.\n]{0,160} arıyor\b(?!uz)|(?<=\p{L} \p{L}{2,25}) (?:bünyesinde(?! faaliyet| yer alan| hizmet veren)|şirketimiz(?:in|de)))`,
   String.raw`(?:^|\n)(${PHRASE}), [^.\n]{0,300} (?:şirketidir|firmasıdır|kuruluşudur)`,
   String.raw` ${LEGAL_FORM}(?<=(${PHRASE} ${LEGAL_FORM}))`,
+  String.raw`(?:^|\n|\. ?)(${PHRASE}) (?:is an [Ee]qual [Oo]pportunity|offers a (?:comprehensive|competitive))`,
 ].map((source) => new RegExp(source, 'gu'));
 
 /** Removes a heading that ran into the name after it: "TOROS GIDA Toros Gıda A.Ş.". */

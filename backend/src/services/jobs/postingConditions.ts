@@ -1,3 +1,4 @@
+import type { PostingKeyword } from '@kerteriz/shared/jobs';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { findKeywords } from '../keywords/index.ts';
@@ -11,8 +12,10 @@ import { findProvinces } from './provinces.ts';
 
 const NUMBER_WORDS =
   'bir iki uc dort bes alti yedi sekiz dokuz on one two three four five six seven eight nine ten'.split(' ');
+/** Where line breaks were lost, "3+" or "0-2" can follow a word without a space. */
+const NUMBER_START = String.raw`(?:(?<!\w|\d[.,])|(?<=[a-z]{2})(?=\d\d?(?:\+| ?[-–] ?\d)))`;
 const YEARS_PATTERN = new RegExp(
-  `(?<!\\w|\\d[.,])(\\d{1,2}|${NUMBER_WORDS.join('|')})(?: ?(?:[-–/]|to|ila|ile|,? ?(?:maksimum|maximum|en fazla)) ?\\d{1,2})?(?: ?\\(\\w{1,5}\\))?\\)? ?[+-]? ?(?:yil(?!diz)|sene|year)[a-z]*`,
+  `${NUMBER_START}(\\d{1,2}|${NUMBER_WORDS.join('|')})(?: ?(?:[-–/]|to|ila|ile|,? ?(?:maksimum|maximum|en fazla)) ?\\d{1,2})?(?: ?\\(\\w{1,5}\\))?\\)? ?(?:[+-]|or more)? ?(?:yil(?!diz)|sene|year)[a-z]*`,
   'g',
 );
 /** These words make a number of years the length of a degree or a deferral, or an age. */
@@ -23,6 +26,8 @@ const UPPER_LIMIT_PATTERN = /(?:en (?:fazla|cok)|ma(?:ks|x)(?:imum|\.)?|up to) (
 const MAX_REQUIRED_YEARS = 15;
 const MAX_FIELD_DISTANCE = 90;
 const DEGREE_CONTEXT_PATTERN = /mezun|derecesi|egitim seviyesi|diploma|degree|graduate|bachelor|\bb\.?sc\b/;
+const OPTIONAL_BACHELOR_PATTERN = /bachelor.{0,2} degree (?:is )?(?:preferred|a plus)/;
+const ISTANBUL_SIDE_PATTERN = /(?:anadolu|avrupa|asya) yakasi|(?:anatolian|asian|european) side/;
 const PERSONAL_KINDS = ['military', 'licence', 'travel', 'residence'] as const;
 
 function createConditions(clause: Clause, offset: number, requirement: Requirement): PostingCondition[] {
@@ -33,17 +38,19 @@ function parseYears([, number = '']: RegExpExecArray): number {
   return NUMBER_WORDS.includes(number) ? (NUMBER_WORDS.indexOf(number) % 10) + 1 : Number(number);
 }
 
-/** Returns the required keywords that stand near the number of years at `offset`. */
-function findFieldKeywordIds(clause: Clause, offset: number): string[] {
-  return findKeywords(clause.text)
+/** Returns the required keywords near the number of years at `offset`, or `postingKeywords` for "in a similar role". */
+function findFieldKeywordIds(clause: Clause, offset: number, postingKeywords: PostingKeyword[]): string[] {
+  const namedIds = findKeywords(clause.text)
     .filter(
       ({ keyword, start }) =>
         Math.abs(start - offset) <= MAX_FIELD_DISTANCE && !isGeneralSkill(keyword) && !isPreferredAt(clause, start),
     )
     .map(({ keyword }) => keyword.id);
+  if (namedIds.length > 0 || !CUES.conditions.ownField.test(clause.foldedText)) return namedIds;
+  return postingKeywords.flatMap((keyword) => (isGeneralSkill(keyword) ? [] : (keyword.id ?? [])));
 }
 
-function findExperience(clause: Clause): PostingCondition[] {
+function findExperience(clause: Clause, postingKeywords: PostingKeyword[]): PostingCondition[] {
   const { foldedText } = clause;
   if (!CUES.conditions.experience.test(foldedText) && !CUES.conditions.pastWork.test(foldedText)) return [];
   const match = foldedText
@@ -56,7 +63,8 @@ function findExperience(clause: Clause): PostingCondition[] {
   const isPreferred =
     clause.section === 'preferred' ||
     /(?:tercihen|preferably|ideally),? (?:en az |at least |minimum )?$/.test(foldedText.slice(0, match.index));
-  return [{ kind: 'experience', minYears, keywordIds: findFieldKeywordIds(clause, match.index), isPreferred }];
+  const keywordIds = findFieldKeywordIds(clause, match.index, postingKeywords);
+  return [{ kind: 'experience', minYears, keywordIds, isPreferred }];
 }
 
 function findDegree(clause: Clause): PostingCondition[] {
@@ -66,8 +74,9 @@ function findDegree(clause: Clause): PostingCondition[] {
   if (!level) return [];
   const precedingText = foldedText.slice(0, foldedText.search(CUES.degrees[level]));
   const isPreferred = clause.section === 'preferred' || CUES.clauses.preferredBefore.test(precedingText);
-  const isOptionalHigherDegree = level !== 'bachelor' && CUES.clauses.preferredAfter.test(foldedText);
-  return [{ kind: 'degree', level, isPreferred: isPreferred || isOptionalHigherDegree }];
+  // After a bachelor's degree, a later "preferred" usually applies to its subject or to a higher degree.
+  const optionalPattern = level === 'bachelor' ? OPTIONAL_BACHELOR_PATTERN : CUES.clauses.preferredAfter;
+  return [{ kind: 'degree', level, isPreferred: isPreferred || optionalPattern.test(foldedText) }];
 }
 
 function findLanguages(clause: Clause): PostingCondition[] {
@@ -90,8 +99,10 @@ function readPersonalRequirement(kind: (typeof PERSONAL_KINDS)[number], { text, 
       return { kind, licenceClass: findLicenceClass(foldedText) };
     case 'travel':
       return { kind };
-    case 'residence':
-      return { kind, provinces: findProvinces(text), acceptsRelocation: CUES.conditions.relocation.test(foldedText) };
+    case 'residence': {
+      const provinces = findProvinces(ISTANBUL_SIDE_PATTERN.test(foldedText) ? `İstanbul ${text}` : text);
+      return { kind, provinces, acceptsRelocation: CUES.conditions.relocation.test(foldedText) };
+    }
   }
 }
 
@@ -103,10 +114,13 @@ function findPersonalConditions(clause: Clause): PostingCondition[] {
 }
 
 /** Returns one condition per kind and language. A required statement wins over a preferred one. */
-export function extractConditions(clauses: Clause[]): PostingCondition[] {
-  const conditions = [findExperience, findDegree, findLanguages, findPersonalConditions].flatMap((findConditions) =>
-    clauses.flatMap(findConditions),
-  );
+export function extractConditions(clauses: Clause[], keywords: PostingKeyword[]): PostingCondition[] {
+  const conditions = [
+    ...clauses.flatMap((clause) => findExperience(clause, keywords)),
+    ...clauses.flatMap(findDegree),
+    ...clauses.flatMap(findLanguages),
+    ...clauses.flatMap(findPersonalConditions),
+  ];
   return uniqBy(sortBy(conditions, 'isPreferred'), (condition) =>
     condition.kind === 'language' ? condition.keywordId : condition.kind,
   );

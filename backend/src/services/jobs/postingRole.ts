@@ -4,11 +4,12 @@ import { CUES } from './cues.ts';
 import { isShortName, PHRASE, trimName } from './namePhrases.ts';
 
 const CONTEXT_LENGTH = 70;
+const MAX_CUE_DISTANCE = 150;
 const MAX_SHORTENED_WORD_COUNT = 4;
 const MAX_TOP_CARD_LENGTH = 300;
 
 const ROLE_NOUN = CUES.names.roleNoun.source;
-const PHRASE_PATTERN = new RegExp(PHRASE, 'gu');
+const PHRASE_PATTERN = new RegExp(`(?!The )${PHRASE}`, 'gu');
 const OPENING_PHRASE_PATTERN = new RegExp(`^${PHRASE}`, 'u');
 const ROLE_END_PATTERN = new RegExp(
   String.raw`${ROLE_NOUN}(?: ?\(.*\)(?: [-–] \D*)?| [-–] .*|, [^,]+)?(?: program(?:i|me)?)?$|^head of `,
@@ -18,15 +19,17 @@ const UP_TO_LAST_NOUN_PATTERN = new RegExp(String.raw`^.*${ROLE_NOUN}(?!\S)`);
 const TITLE_WORD_PATTERN = new RegExp(`${ROLE_NOUN}|^head of `);
 const ROLE_BEFORE_PATTERN = new RegExp(`${CUES.names.roleBefore.source}["“‘']?$`);
 const ROLE_AFTER_PATTERN = new RegExp(`^["”’']{0,2}${CUES.names.roleAfter.source}`);
-const LEAD_IN_PATTERN = new RegExp(`^.*${CUES.names.leadIn.source}`);
+const VACANCY_PATTERN = new RegExp(`${CUES.clauses.hiring.source}|${CUES.names.vacancy.source}`);
+const LEAD_IN_PATTERN = new RegExp(`^[^(]*${CUES.names.leadIn.source}`);
 const PAGE_CONTROLS_PATTERN = new RegExp(`^.*${CUES.names.pageControl.source} `);
 
 export function isRoleName(text: string): boolean {
-  if (!isShortName(text) || text.includes(':')) return false;
+  if (!isShortName(text) || /:|, \p{Ll}{2}/u.test(text)) return false;
   const foldedText = foldTextPreservingOffsets(text);
   // "Uzmanı" alone is the end of a title whose start is not capitalized.
   const isFragment = /^[a-z]+[iu]$/.test(foldedText) && !foldedText.endsWith('ci');
-  return !isFragment && ROLE_END_PATTERN.test(foldedText);
+  const isAdjective = /(?:konusunda|alaninda) uzman$/.test(foldedText);
+  return !isFragment && !isAdjective && ROLE_END_PATTERN.test(foldedText);
 }
 
 export function removeRoleLeadIn(role: string): string {
@@ -42,8 +45,12 @@ function isStatedRole(role: string, start: number, foldedText: string): boolean 
   if (!isRoleName(role)) return false;
   const before = foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start);
   const after = foldedText.slice(start + role.length, start + role.length + CONTEXT_LENGTH);
-  const isQuoted = /["“‘'] ?$/.test(before) && /^ ?["”’']/.test(after);
-  return isQuoted || ROLE_BEFORE_PATTERN.test(before) || ROLE_AFTER_PATTERN.test(after);
+  const isQuoted = /["“‘'] ?$/.test(before) && /^ ?["“”’']/.test(after);
+  const context = foldedText.slice(Math.max(0, start - MAX_CUE_DISTANCE), start + role.length + MAX_CUE_DISTANCE);
+  // An award or a certificate is also quoted, so a quoted title needs a hiring phrase near it.
+  if (isQuoted && VACANCY_PATTERN.test(context)) return true;
+  const isSubject = /(?:^|[\n.:] ?)the $/.test(before) && /^ (?:will|is responsible|serves)\b/.test(after);
+  return isSubject || ROLE_BEFORE_PATTERN.test(before) || ROLE_AFTER_PATTERN.test(after);
 }
 
 /** Removes the capitalized words after a title: "Satış Uzmanı Aranıyor". A long remainder is a sentence in capitals. */

@@ -16,7 +16,7 @@ const NAME_PATTERN = /[A-Z](?<![\p{L}\d.'’-].)[A-Za-z\d]{2,19}(?:\.js| \d{3,5}
 const LIST_SEPARATOR_PATTERN = /^(?: ?[,/] ?|,? (?:ve|veya|ya da|and|or) )$/;
 const ITEM_END_PATTERN = /^(?:\.?$| ?[,/)]| (?:ve|veya|ya da|vb|gibi|and|or|etc|is|bil\S+|deneyim\S*|kullan\S+)\b)/;
 const TOOL_LEAD_IN_PATTERN =
-  /(?:(?:tools|frameworks|platforms|libraries|technologies|software),? (?:like |such as |\((?:e\.g\.,? )?)|(?:program|yazılım|araç)lar\p{L}{0,6} ?\()$/u;
+  /(?:(?:tools|frameworks|platforms|libraries|technologies|software),? (?:like |such as |\((?:e\.g\.,? )?)|(?:[Ee]xperience|[Ff]amiliarity) (?:with|using) |(?:program|yazılım|araç)lar\p{L}{0,6} ?\()$/u;
 const TOOL_NOUN_PATTERN = /^ (?:programı|yazılımı|sertifika|certifi)/;
 
 type ListItem = NameMatch | KeywordMatch;

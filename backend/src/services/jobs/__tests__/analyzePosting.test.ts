@@ -20,6 +20,9 @@ describe('keywords', () => {
     ['Bordro konusunda deneyimli veya deneyimsiz', { Bordro: 'preferred' }],
     ['Responsibilities\nSupport React work when required', { React: 'duty' }],
     ['requirements\npython\nnice to have\ndocker', { Python: 'required', Docker: 'preferred' }],
+    ['Preferred Skills   PHP   Education and Experience   Python', { PHP: 'preferred', Python: 'required' }],
+    ['Requirements\nPython   Docker is a plus', { Python: 'required', Docker: 'preferred' }],
+    ['Responsibilities\nRun variance analyses', { 'Variance analysis': 'duty' }],
   ])('weights "%s"', (text, expectedImportances) => {
     expect(getImportances(text)).toEqual(expectedImportances);
   });
@@ -33,6 +36,9 @@ describe('keywords', () => {
     ['other teams', 'Satın alma ve üretim ekipleriyle çalışmak\nExcel bilen'],
     ['a closing company profile', 'Aranan Nitelikler\nExcel bilen\nŞirket Hakkında\nKöklü deneyimiyle CNC üretir.'],
     ['the company’s name', 'Bordro Plus logo\nAranan Nitelikler\nExcel bilen'],
+    ['a company sentence with dashes', 'Toros, İş Zekası – Bütçe – Bordro çözümleri sunmaktadır.\nExcel bilen'],
+    ['a list of benefits without a heading', 'Excel bilen\nYol Yemek Servis SGK'],
+    ['a visa notice', 'Requirements\nExcel\nThis vacancy comes without sponsorship'],
     ['a waived skill', 'Excel bilen\nİngilizce şart değildir'],
   ])('ignores %s', (_description, text) => {
     expect(getImportances(text)).toEqual({ Excel: 'required' });
@@ -52,6 +58,14 @@ describe('keywords', () => {
       });
     },
   );
+
+  it('counts the work that the title stands for', () => {
+    expect(getImportances('We are looking for a Cost Accountant.')).toEqual({ 'Cost accounting': 'duty' });
+  });
+
+  it('reads a list of example certificates as alternatives', () => {
+    expect(analyzePosting('CISA, CISM gibi bir belgesi olan').keywords[0].alternativeIds).toEqual(['cism']);
+  });
 
   it('keeps the posting’s own term', () => {
     expect(analyzePosting('UFRS bilgisi olan').keywords).toMatchObject([{ id: 'ifrs', term: 'UFRS' }]);
@@ -92,6 +106,15 @@ describe('company and role', () => {
       'Product Manager',
     ],
     ['Toros, ambalaj üreten bir aile şirketidir.', 'Toros', ''],
+    ['Satış Uzmanı pozisyonunda en az 2 yıl çalışmış', '', ''],
+    ['Geçen yıl “En İyi Tur Operatörü” ödülünü aldık.', '', ''],
+    ['Meetings with the architect, and with suppliers', '', ''],
+    ['The Payroll Specialist will run two payrolls.', '', 'Payroll Specialist'],
+    ['Toros Holding bünyesinde faaliyet gösteren bir fabrika', '', ''],
+    ['Toros Makine şirketimizde çalışacak', 'Toros Makine', ''],
+    ['Toros is an equal opportunity employer.', 'Toros', ''],
+    ['The Marketing Department is seeking help.', '', ''],
+    ['Toros, Inc is a leading producer.', '', ''],
     ['Daha önce Satış Uzmanı olarak çalışmış', '', ''],
   ])('reads posting %#', (text, company, role) => {
     expect(analyzePosting(text)).toMatchObject({ company, role });
@@ -106,6 +129,10 @@ describe('conditions', () => {
     ['Minimum 1-year of experience', { kind: 'experience', minYears: 1 }],
     ['Preferably at least 2 years of experience', { kind: 'experience', isPreferred: true }],
     ['En az 5 yıl ekip yönetmiş', { kind: 'experience', minYears: 5 }],
+    ['Two or more years of experience', { kind: 'experience', minYears: 2 }],
+    ['Kimya Mühendisliği mezunu', { kind: 'degree', level: 'bachelor' }],
+    ['Bachelor’s degree is preferred', { kind: 'degree', isPreferred: true }],
+    ['Avrupa yakasında oturan', { kind: 'residence', provinces: ['İstanbul'] }],
     ['Degree in economics', { kind: 'degree', level: 'bachelor' }],
     ['Master’s degree in economics', { kind: 'degree', level: 'master' }],
     ['En az orta seviyede Almanca', { kind: 'language', level: 'intermediate' }],
@@ -123,6 +150,7 @@ describe('conditions', () => {
 
   it.each([
     'En fazla 2 yıl deneyimli',
+    'Team player0 - 2 years of experience',
     '5 yıldızlı otellerde deneyimli',
     '10 yıllık tecrübemizle',
     'En az bir yabancı dil (tercihen Almanca)',
@@ -133,6 +161,14 @@ describe('conditions', () => {
   ])('finds none in "%s"', (text) => {
     expect(analyzePosting(text).facts.conditions).toEqual([]);
   });
+});
+
+it.each([
+  ['Base pay is $40,000 - $50,000.', '$40,000 - $50,000'],
+  ['We offer $20 - $30 per hour.', '$20 - $30 per hour'],
+  ['We pay suppliers $20 million.', undefined],
+])('reads the pay in "%s"', (text, expectedPay) => {
+  expect(analyzePosting(text).facts.topics.pay).toBe(expectedPay);
 });
 
 it.each([

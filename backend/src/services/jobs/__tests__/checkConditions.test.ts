@@ -93,3 +93,33 @@ it.each([
 
   expect(checkCondition('Experience in product management (min. 2 years)', lines)).toMatchObject({ status, finding });
 });
+
+it('marks years in a field as unmet when the total experience is too short', () => {
+  const lines = buildEntry('experience', 'Web Developer', 'Jan 2024 – Dec 2024');
+
+  expect(checkCondition('3 years of experience in product management', lines).status).toBe('unmet');
+});
+
+it('marks years as unmet for a graduate with no job', () => {
+  const lines = buildEntry('education', 'Lisans', '2022 – 2026');
+
+  expect(checkCondition('En az 3 yıl deneyimli', lines)).toMatchObject({ status: 'unmet', finding: 'No job in CV' });
+});
+
+it.each([
+  ['Muhasebe Uzmanı', 'not_stated'],
+  ['Grafik Tasarımcı', 'met'],
+])('counts the years of a %s in the field of the posting’s keywords', (title, expectedStatus) => {
+  const lines = buildEntry('experience', title, 'Oca 2020 – Ara 2024');
+
+  expect(checkCondition('Benzer görevde 2 yıl deneyimli\nGrafik tasarım bilen', lines).status).toBe(expectedStatus);
+});
+
+it('does not count a job whose bullet names the field in passing', () => {
+  const lines = [
+    ...buildEntry('experience', 'Muhasebe Uzmanı', 'Oca 2020 – Ara 2024'),
+    { section: 'experience', kind: 'bullet', entryId: 'Muhasebe Uzmanı', text: 'Satış kayıtlarını tuttum.' },
+  ];
+
+  expect(checkCondition('Satış alanında en az 2 yıl deneyimli', lines).status).toBe('not_stated');
+});
