@@ -71,7 +71,9 @@ function compareWithLabel(fileName: string, label: CvLabel, lines: CvLine[]): Fi
     ).length,
     isNameCorrect:
       toLookupKey(lines.find((line) => line.kind === 'name')?.text ?? '') === toLookupKey(label.name ?? ''),
-    isEmailCorrect: label.email ? contactText.includes(label.email.toLowerCase()) : !/\w@\w/.test(contactText),
+    isEmailCorrect: label.email
+      ? contactText.split(/[^\w.@+-]+/).includes(label.email.toLowerCase())
+      : !/\w@\w/.test(contactText),
   };
 }
 

@@ -44,7 +44,9 @@ sections:
       hedef,
       hedefi,
       hedefim,
+      hedefler,
       hedefleri,
+      hedeflerim,
       amaç,
       amacı,
       ben kimim,
@@ -54,6 +56,7 @@ sections:
       experience,
       experiences,
       employment,
+      employments,
       work history,
       career history,
       job history,
@@ -157,6 +160,8 @@ sections:
       courses,
       training,
       trainings,
+      workshop,
+      workshops,
       professional development,
       sertifika,
       sertifikalar,
@@ -177,13 +182,16 @@ sections:
       scholarships,
       references,
       referees,
+      areas of interest,
       interests,
       hobbies,
       awards,
+      recognition,
       honors,
       honours,
       achievements,
       accomplishments,
+      publication,
       publications,
       patents,
       talks,
@@ -358,7 +366,11 @@ exceptions:
   iş bilgileri: experience
   training and education: education
   personal: header
+  details: header
+  info: header
+  bilgiler: header
   diğer: other
+  additional: other
   çalıştığım yerler: experience
   çalıştığı yerler: experience
   çalıştığım firmalar: experience

@@ -47,6 +47,7 @@ fields:
       company,
       company name,
       employer,
+      firm,
       organization,
       organisation,
       name and address of employer,

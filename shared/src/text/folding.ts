@@ -21,9 +21,18 @@ function addToFoldingTable(code: number): number {
   return foldingTable[code] ?? 0;
 }
 
+function isFolded(text: string): boolean {
+  for (let index = 0; index < text.length; index += 1) {
+    const code = text.charCodeAt(index);
+    if (foldingTable[code] !== code) return false;
+  }
+  return true;
+}
+
 /** The fast path of folding. Returns undefined unless every character folds to exactly one character. */
 function foldByTable(text: string): string | undefined {
   if (text.length > MAX_TABLE_FOLDED_LENGTH) return undefined;
+  if (isFolded(text)) return text;
   const codes = new Array<number>(text.length);
   for (let index = 0; index < text.length; index += 1) {
     const code = text.charCodeAt(index);

@@ -8,6 +8,7 @@ const LIGATURE_FRAGMENTS = Object.entries(
 const LIGATURE_CONTEXT_LENGTH = 8;
 /** Word maps Calibri's ligatures to these unrelated letters. */
 const CALIBRI_LIGATURES: Record<string, string> = { Ɵ: 'ti', Ʃ: 'tt', ƫ: 'tti', ƞ: 'tf' };
+const LIGATURE_OR_FULLWIDTH_PATTERN = /[\ufb00-\ufb06\uff01-\uff5e]/g;
 const ICON_PATTERN =
   /(?![©®™])[\p{Co}\p{Extended_Pictographic}\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\u{1f000}-\u{1faff}]/gu;
 
@@ -40,7 +41,8 @@ export function repairText(text: string): string {
   if (isPlainText(text)) return text;
   return attachDiacritics(text.toWellFormed())
     .replaceAll('\0', (_glyph, index: number, wholeText: string) => guessLigature(wholeText, index))
-    .replace(/[\ufb00-\ufb06]/g, (ligature) => ligature.normalize('NFKC'))
+    .replace(LIGATURE_OR_FULLWIDTH_PATTERN, (character) => character.normalize('NFKC'))
+    .replace(/[│┃丨]/g, '|')
     .replace(/[ƟƩƫƞ]/g, (letter) => CALIBRI_LIGATURES[letter] ?? letter)
     .replace(/\p{Cf}|\p{Variation_Selector}/gu, '')
     .replace(/(?!\s)\p{Cc}/gu, '•')

@@ -1,11 +1,15 @@
-import { groupCvEntries, type CvLineKind } from '@kerteriz/shared/cv';
+import { groupCvEntries, type CvLineKind, type CvSection } from '@kerteriz/shared/cv';
 import type { ParsedCv } from '../parseDocument.ts';
 
-/** Returns `[title, employer]` for each job. */
-export function listJobs({ lines }: ParsedCv) {
+/** Returns `[title, organization]` for each entry of `section`. */
+export function listEntries({ lines }: ParsedCv, section: CvSection) {
   return groupCvEntries(lines)
-    .filter((entry) => entry.section === 'experience')
+    .filter((entry) => entry.section === section)
     .map((entry) => [entry.title?.text, entry.organization?.text]);
+}
+
+export function listJobs(cv: ParsedCv) {
+  return listEntries(cv, 'experience');
 }
 
 export function listTexts({ lines }: ParsedCv, kind?: CvLineKind) {

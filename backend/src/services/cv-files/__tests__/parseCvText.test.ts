@@ -21,6 +21,7 @@ it.each([
   ['İ Ş  D E N E Y İ M İ', 'experience'],
   ['IS TECRUBESI:', 'experience'],
   ['## Education & Training', 'education'],
+  ['Deneyim (8 yıl)', 'experience'],
   ['Dil Becerileri', 'languages'],
   ['Kurs ve Sertifikalar', 'certifications'],
   ['Volunteer Experience', 'other'],
@@ -32,12 +33,78 @@ it.each([
   'Finans Uzmanı | Lodos | İzmir | 2019 - 2021',
   'Lodos – Finans Uzmanı (03/2019 – 05/2021)',
   'Finans Uzmanı at Lodos\n2019 - 2021',
+  'Finans Uzmanı at Lodos, Little Rock\n2019 - 2021',
+  'Lodos- Finans Uzmanı\n2019 - 2021',
+  'Finans Uzmanı | 2019 ( 3 ay )\nLodos',
+  'Finans Uzmanı, Lodos\n2019 - 2021\nGörev ve Sorumluluklar\n• Bütçe hazırladım.',
   '2019-2021\tFinans Uzmanı, Lodos, İzmir',
   'Lodos\nFinans Uzmanı\nMart 2019 - Present (2 yıl 3 ay)\nİzmir, Türkiye',
   'Firma Adı\nLodos\nPozisyon\nFinans Uzmanı\nBaşlangıç Tarihi\n03.2019\nBitiş Tarihi\nHalen',
   'Tarihler\t2019 - 2021\nGörevi\tFinans Uzmanı\nİş Tanımı\tBütçe hazırladım.\nİşveren\tLodos',
 ])('separates title and employer in %j', (head) => {
   expect(listJobs(parseExperience(head))).toEqual([['Finans Uzmanı', 'Lodos']]);
+});
+
+it.each(['Finans Uzmanı Lodos Holding', 'Lodos Holding Finans Uzmanı', 'Lodos Holding-Finans Uzmanı'])(
+  'separates title and employer by their words in "%s"',
+  (head) => {
+    expect(listJobs(parseExperience(head, '2019 - 2021'))).toEqual([['Finans Uzmanı', 'Lodos Holding']]);
+  },
+);
+
+it('reads a list of undated jobs', () => {
+  const cv = parseExperience('1. Lodos Gıda - Stajyer', '2. Poyraz Sigorta - Uzman');
+
+  expect(listJobs(cv)).toEqual([
+    ['Stajyer', 'Lodos Gıda'],
+    ['Uzman', 'Poyraz Sigorta'],
+  ]);
+});
+
+it('does not take an academic department for a job title', () => {
+  const cv = parseExperience('Lodos University, Economics Department\t2019 - 2021', 'Teaching Assistant');
+
+  expect(listJobs(cv)).toEqual([['Teaching Assistant', 'Lodos University, Economics Department']]);
+});
+
+it('keeps a duty that ends like a subheading', () => {
+  const cv = parseExperience('Clerk, Lodos, 2019', 'Performed clerical tasks');
+
+  expect(listTexts(cv, 'bullet')).toEqual(['Performed clerical tasks']);
+});
+
+it('starts a section at an unlisted heading that has a school word', () => {
+  const cv = parseCvText(
+    'Elif Kaya\n\nEXPERIENCE\nClerk, Lodos, 2019\n\nAWARDS & UNIVERSITY ACTIVITIES\nChess Cup, 2018',
+  );
+
+  expect(listJobs(cv)).toHaveLength(1);
+});
+
+it('splits contact details at a separator of two colons', () => {
+  expect(listTexts(parseCvText('Elif Kaya\n0532 000 00 00 :: elif@example.com'), 'contact')).toEqual([
+    '0532 000 00 00',
+    'elif@example.com',
+  ]);
+});
+
+it('moves an e-mail address to the header with its label and the link under it', () => {
+  const cv = parseCvText('Elif Kaya\n\nYetenekler\nExcel\nE-posta\nelif@example.com\nwww.example.com');
+
+  expect(listTexts(cv, 'contact')).toEqual(['E-posta: elif@example.com', 'www.example.com']);
+});
+
+it.each(['KİŞİSEL BİLGİLER\tElif Kaya', 'KİŞİSEL BİLGİLER\nElif Kaya'])(
+  'keeps the heading of %j above its details',
+  (text) => {
+    const { lines } = parseCvText(`${text}\nelif@example.com`);
+
+    expect(lines.map(({ kind }) => kind)).toEqual(['name', 'heading', 'contact']);
+  },
+);
+
+it('takes no name from a dated line', () => {
+  expect(listTexts(parseCvText('Poyraz Yapı, Stajyer, 2019 - 2021'), 'name')).toEqual([]);
 });
 
 it('gives each of several roles their shared employer', () => {

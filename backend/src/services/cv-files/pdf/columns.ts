@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 import partition from 'lodash/partition.js';
+import sumBy from 'lodash/sumBy.js';
 import { hasContent } from '../sourceDocument.ts';
 import { isLocation } from '../structure/lexicon.ts';
 import type { Span } from './spans.ts';
@@ -28,12 +29,11 @@ function trimBand({ gutter, spans }: Band): Band {
   const rightSpans = spans.filter((span) => span.left >= gutter);
   const headingIndex = rightSpans.findIndex((span) => span.isHeading);
   const heading = rightSpans[headingIndex];
-  if (
-    !heading ||
-    headingIndex === 0 ||
-    !rightSpans.slice(0, headingIndex).every((span) => span.isDate || isLocation(span.text))
-  )
-    return { gutter, spans };
+  if (!heading || headingIndex === 0) return { gutter, spans };
+  const upperSpans = rightSpans.slice(0, headingIndex);
+  // A grade or an unlisted town can stand under each date.
+  const detailCount = sumBy(upperSpans, ({ isDate, text }) => (isDate ? 2 : Number(isLocation(text))));
+  if (detailCount < upperSpans.length) return { gutter, spans };
   return { gutter, spans: spans.filter((span) => span.baseline > heading.baseline - heading.fontSize) };
 }
 
@@ -43,11 +43,16 @@ function countSideSwitches({ gutter, spans }: Band): number {
   return sides.filter((side, index) => index > 0 && side !== sides[index - 1]).length;
 }
 
+function endsAbove(upper: Span[], lower: Span[]): boolean {
+  return (upper.at(-1)?.baseline ?? 0) < (lower[0]?.baseline ?? 0);
+}
+
 /** Returns the narrower side of a band when it reads on its own, unlike a table's column of dates or labels. */
 function findSidebar(band: Band, pageWidth: number, pageSpanCount: number): Span[] {
   const [left, right] = partition(band.spans, (span) => span.left < band.gutter);
   const [sidebar, main] = band.gutter < 0.48 * pageWidth ? [left, right] : [right, left];
   if (Math.min(sidebar.length, main.length) < MIN_COLUMN_SPAN_COUNT) return [];
+  if (endsAbove(sidebar, main) || endsAbove(main, sidebar)) return [];
   const contentCount = sidebar.filter((span) => !span.isHeading && !span.isDate && hasContent(span)).length;
   const dateCount = sidebar.filter((span) => span.isDate).length;
   if (contentCount <= dateCount) return [];

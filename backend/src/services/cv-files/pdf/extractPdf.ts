@@ -4,7 +4,7 @@ import { splitColumns } from './columns.ts';
 import { removeRunningText } from './pageMargins.ts';
 import { readPdfPages, type PdfItem } from './readPdfPages.ts';
 import { createColumnLines } from './rows.ts';
-import { createSpans, findIconFonts } from './spans.ts';
+import { createSpans, findFontDefects } from './spans.ts';
 import { joinStackedSpans } from './wrappedCells.ts';
 
 /** A scanner app's watermark is shorter than this. */
@@ -18,7 +18,7 @@ function assertTextLayer(items: PdfItem[], pageCount: number): void {
     .join('')
     .replace(/[\s._-]/g, '');
   if (text.length < MIN_CHARACTERS_PER_PAGE * pageCount) throw createRefusal('scanned', 'The PDF has no text layer');
-  const symbolCount = text.replace(/[a-z]+|[\p{L}\d]/gu, '').length;
+  const symbolCount = text.replace(/[\p{L}\d]+/gu, '').length;
   if (text.length - symbolCount < MIN_LETTER_SHARE * text.length) {
     throw createRefusal('garbled_text', 'The fonts of the PDF do not map to Unicode text');
   }
@@ -26,9 +26,8 @@ function assertTextLayer(items: PdfItem[], pageCount: number): void {
 
 function listTaggedTexts(items: PdfItem[]): TaggedText[] {
   if (!items.some((item) => item.tag)) return [];
-  const visibleItems = items.filter(({ text }) => text.trim());
-  return visibleItems.map(({ text, tag, left, baseline }, index) => {
-    const previous = visibleItems[index - 1];
+  return items.map(({ text, tag, left, baseline }, index) => {
+    const previous = items[index - 1];
     const touchesPrevious = baseline === previous?.baseline && left - previous.right < 1;
     return { tag, text: touchesPrevious ? text : ` ${text}` };
   });
@@ -39,9 +38,9 @@ export async function extractPdf(bytes: Uint8Array): Promise<SourceDocument> {
   const items = itemPages.flatMap((page) => page.items);
   assertTextLayer(items, itemPages.length);
 
-  const iconFonts = findIconFonts(items);
+  const fontDefects = findFontDefects(items);
   const { pages, footer } = removeRunningText(
-    itemPages.map((page) => ({ ...page, spans: joinStackedSpans(createSpans(page.items, iconFonts)) })),
+    itemPages.map((page) => ({ ...page, spans: joinStackedSpans(createSpans(page.items, fontDefects)) })),
   );
   const columnPages = pages.map((page) => splitColumns(page.spans, page.width));
   return {

@@ -6,6 +6,7 @@ import { isLineTag } from '../lineTags.ts';
 import { assertTextLength } from '../parseDocument.ts';
 import { createRefusal } from '../refusal.ts';
 import type { TaggedText } from '../sourceDocument.ts';
+import { joinSpacedLetters, lacksWordGaps, restoreWordGaps } from './letterSpacing.ts';
 
 /** A run of glyphs. Coordinates are points from the page's top left corner. */
 export interface PdfItem extends TaggedText {
@@ -19,11 +20,22 @@ export interface PdfItem extends TaggedText {
 export interface PdfPage {
   width: number;
   height: number;
-  /** In the order in which the file draws them. */
+  /** In the order in which the file draws them. None is blank. */
   items: PdfItem[];
 }
 
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
+type PdfPageProxy = Awaited<ReturnType<PdfDocument['getPage']>>;
+
+/** Returns the characters of the page's glyphs in drawing order. It takes about as long as text extraction. */
+async function readGlyphText(page: PdfPageProxy): Promise<string> {
+  const { OPS, AnnotationMode } = await getResolvedPDFJS();
+  const { fnArray, argsArray } = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
+  const glyphs: ({ unicode: string } | number)[] = argsArray.flatMap((args, index) =>
+    fnArray[index] === OPS.showText ? args[0] : [],
+  );
+  return glyphs.map((glyph) => (typeof glyph === 'number' ? '' : glyph.unicode)).join('');
+}
 
 async function readPage(document: PdfDocument, pageNumber: number): Promise<PdfPage> {
   const page = await document.getPage(pageNumber);
@@ -34,14 +46,17 @@ async function readPage(document: PdfDocument, pageNumber: number): Promise<PdfP
     if (!('str' in item)) {
       // pdf.js reports the `tag` of marked content, but its types leave it out.
       tag = 'tag' in item && isLineTag(String(item.tag)) ? String(item.tag) : undefined;
-    } else if (item.str) {
+    } else if (item.str.trim()) {
       const [, , skew, scale, x, y] = item.transform;
       const [left, baseline] = viewport.convertToViewportPoint(x, y);
       const fontSize = Math.round(10 * Math.hypot(skew, scale)) / 10 || 1;
       items.push({ text: item.str, tag, left, right: left + item.width, baseline, fontName: item.fontName, fontSize });
     }
   }
-  return { width: viewport.width, height: viewport.height, items };
+  // Only the first page, with the name and the headline, is worth a second pass.
+  const glyphText = pageNumber === 1 && items.some(lacksWordGaps) ? await readGlyphText(page) : '';
+  const spacedItems = glyphText ? items.map((item) => restoreWordGaps(item, glyphText)) : items;
+  return { width: viewport.width, height: viewport.height, items: joinSpacedLetters(spacedItems) };
 }
 
 async function readPages(document: PdfDocument): Promise<PdfPage[]> {
@@ -62,8 +77,8 @@ async function readPages(document: PdfDocument): Promise<PdfPage[]> {
 export async function readPdfPages(bytes: Uint8Array): Promise<PdfPage[]> {
   // `getDocumentProxy` would look for the absent pdfjs-dist package on every call.
   const { getDocument } = await getResolvedPDFJS();
-  // pdf.js takes ownership of its input, and its warnings can quote the file.
-  const loadingTask = getDocument({ data: new Uint8Array(bytes), verbosity: 0, useSystemFonts: true });
+  // pdf.js takes ownership of its input, and its warnings can quote the file. `maxImageSize` keeps it from decoding images.
+  const loadingTask = getDocument({ data: new Uint8Array(bytes), verbosity: 0, useSystemFonts: true, maxImageSize: 0 });
   try {
     return await readPages(await loadingTask.promise);
   } catch (error) {

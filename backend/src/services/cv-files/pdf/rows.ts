@@ -1,5 +1,7 @@
 import max from 'lodash/max.js';
+import sortBy from 'lodash/sortBy.js';
 import { createSourceLine, hasContent, type SourceLine } from '../sourceDocument.ts';
+import { hasContactDetail } from '../structure/textShape.ts';
 import { BASELINE_TOLERANCE, type Span } from './spans.ts';
 import { isRowFull, joinWrappedCells, separateSideCells } from './wrappedCells.ts';
 
@@ -42,7 +44,9 @@ function getSeparator(previous: Span | undefined, span: Span): string {
   if (!previous) return '';
   const gap = (span.left - previous.right) / span.fontSize;
   if (Math.abs(gap) < 0.1) return '';
-  const isJustified = previous.style === span.style && !`${previous.text}${span.text}`.includes(' ');
+  const isJustified =
+    previous.style === span.style &&
+    [previous, span].every(({ text }) => !text.includes(' ') && !hasContactDetail(text));
   return gap > MIN_CELL_GAP || previous.isDate || (gap > 0.6 && !isJustified) ? '\t' : ' ';
 }
 
@@ -78,19 +82,17 @@ function findRightEdge(rows: Row[]): number {
   return max(longSpans.map((span) => span.right)) ?? Infinity;
 }
 
-/** A full row followed by a small letter has wrapped, which shows the line pitch of its font size. */
+/** A full row followed by a small letter has wrapped. The median pitch of such rows is the line pitch of their font size. */
 function measureColumn(rows: Row[]): ColumnMetrics {
   const rightEdge = findRightEdge(rows);
-  const wrapPitchBySize = new Map<number, number>();
-  for (const [index, row] of rows.entries()) {
+  const wraps = rows.flatMap((row, index) => {
     const upper = rows[index - 1];
-    if (!upper || !/^\p{Ll}/u.test(row.first.text) || !isRowFull(upper.last, row.first, rightEdge)) continue;
-    const { fontSize } = row.first;
-    wrapPitchBySize.set(
-      fontSize,
-      Math.min(Math.max(1, getPitch(upper, row)), wrapPitchBySize.get(fontSize) ?? Infinity),
-    );
-  }
+    const hasWrapped = upper && /^\p{Ll}/u.test(row.first.text) && isRowFull(upper.last, row.first, rightEdge);
+    return hasWrapped ? { fontSize: row.first.fontSize, pitch: Math.max(1, getPitch(upper, row)) } : [];
+  });
+  const wrapPitchBySize = new Map<number, number>();
+  for (const [fontSize, group] of Map.groupBy(sortBy(wraps, 'pitch'), (wrap) => wrap.fontSize))
+    wrapPitchBySize.set(fontSize, group[Math.floor((group.length - 1) / 2)]?.pitch ?? DEFAULT_LINE_PITCH);
   return { rightEdge, wrapPitchBySize };
 }
 

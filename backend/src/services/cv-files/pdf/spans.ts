@@ -4,6 +4,7 @@ import { hasContent } from '../sourceDocument.ts';
 import { findHeadingSection } from '../structure/headingWords.ts';
 import { findDateField } from '../structure/textShape.ts';
 import type { PdfItem } from './readPdfPages.ts';
+import { findTiSubstitutes, isUnmappedLetterI } from './unmappedGlyphs.ts';
 
 /** Text on one baseline with no wide gap in it. */
 export interface Span {
@@ -22,6 +23,11 @@ export interface Span {
   isDate: boolean;
 }
 
+interface FontDefects {
+  iconFonts: Set<string>;
+  tiSubstitutes: Map<string, RegExp>;
+}
+
 // Distances are multiples of the font size.
 const MIN_SPACE_WIDTH = 0.14;
 const MAX_SPACE_WIDTH = 0.75;
@@ -32,14 +38,10 @@ const MAX_DATE_LENGTH = 60;
 const SOFT_HYPHEN_PATTERN = /-\u00ad\u2010|\u00ad/g;
 
 /** An icon font maps its pictures to arbitrary letters. It shows itself by never drawing two in a row. */
-export function findIconFonts(items: PdfItem[]): Set<string> {
+function findIconFonts(items: PdfItem[]): Set<string> {
   const iconFonts = new Set(items.map((item) => item.fontName));
   const touches = (first?: PdfItem, second?: PdfItem): boolean =>
-    Boolean(
-      first?.text.trim() &&
-      second?.text.trim() &&
-      Math.abs(second.left - first.right) < MIN_SPACE_WIDTH * first.fontSize,
-    );
+    Boolean(first && second && Math.abs(second.left - first.right) < MIN_SPACE_WIDTH * first.fontSize);
   for (const [index, item] of items.entries()) {
     if (!iconFonts.has(item.fontName)) continue;
     const isInWord = /\p{L}/u.test(item.text) && (touches(items[index - 1], item) || touches(item, items[index + 1]));
@@ -48,13 +50,21 @@ export function findIconFonts(items: PdfItem[]): Set<string> {
   return iconFonts;
 }
 
-function cleanItem(item: PdfItem, iconFonts: Set<string>): PdfItem {
+export function findFontDefects(items: PdfItem[]): FontDefects {
+  return { iconFonts: findIconFonts(items), tiSubstitutes: findTiSubstitutes(items) };
+}
+
+function cleanItem(item: PdfItem, { iconFonts, tiSubstitutes }: FontDefects): PdfItem {
+  if (isUnmappedLetterI(item)) return { ...item, text: item.text.replaceAll('\0', 'i') };
   // Font Awesome for TeX maps one glyph to the icon's whole name.
   const width = item.right - item.left;
   const isNamedIcon =
     item.text.length > 4 && width > 0 && width < item.fontSize * Math.min(1.3, 0.23 * item.text.length);
   const isIcon = isNamedIcon || (iconFonts.has(item.fontName) && item.text !== '\0');
-  return { ...item, text: isIcon ? '•' : collapseLetterSpacing(item.text.replace(SOFT_HYPHEN_PATTERN, '-')) };
+  if (isIcon) return { ...item, text: '•' };
+  const tiSubstitute = tiSubstitutes.get(item.fontName);
+  const text = tiSubstitute ? item.text.replace(tiSubstitute, 'ti') : item.text;
+  return { ...item, text: collapseLetterSpacing(text.replace(SOFT_HYPHEN_PATTERN, '-')) };
 }
 
 function continuesSpan(group: PdfItem[], item: PdfItem): boolean {
@@ -109,9 +119,9 @@ function createSpan(items: [PdfItem, ...PdfItem[]], drawIndex: number): Span {
   };
 }
 
-export function createSpans(items: PdfItem[], iconFonts: Set<string>): Span[] {
+export function createSpans(items: PdfItem[], fontDefects: FontDefects): Span[] {
   const groups: [PdfItem, ...PdfItem[]][] = [];
-  for (const item of items.filter(({ text }) => text.trim()).map((visibleItem) => cleanItem(visibleItem, iconFonts))) {
+  for (const item of items.map((rawItem) => cleanItem(rawItem, fontDefects))) {
     const group = groups.at(-1);
     const previous = group?.at(-1);
     // Some producers fake bold type by drawing the text twice.

@@ -1,8 +1,8 @@
 import { containsDatePart } from '@kerteriz/shared/cv';
 import { hasContent } from '../sourceDocument.ts';
 import { findHeadingSection, MAX_HEADING_LENGTH } from '../structure/headingWords.ts';
-import { joinRowTexts } from '../structure/joinWrappedLines.ts';
-import { isDateOnly, isDuration } from '../structure/textShape.ts';
+import { isSplitAddress, joinRowTexts } from '../structure/joinWrappedLines.ts';
+import { isDateOnly, isDuration, isProse } from '../structure/textShape.ts';
 import { classifyText, type Span } from './spans.ts';
 
 /** The space that a table keeps between two cells, in font sizes. */
@@ -71,26 +71,33 @@ export function joinStackedSpans(spans: Span[]): Span[] {
   });
 }
 
+function continuesCell(upper: Span, lower: Span, neighbor: Span | undefined): boolean {
+  const isAligned = Math.abs(lower.left - upper.textLeft) < 1 && isDirectlyBelow(upper, lower);
+  if (!isAligned || lower.style !== upper.style || lower.isDate || upper.isDate) return false;
+  if (isSplitAddress(upper.text, lower.text)) return true;
+  if (!neighbor || !upper.text.includes(' ') || !/^[\p{L}\d(&]/u.test(lower.text)) return false;
+  return isRowFull(upper, lower, neighbor.left - CELL_PADDING * upper.fontSize);
+}
+
 /** Moves text that wrapped inside a cell, such as a long title beside its date, up into the cell's first row. */
 export function joinWrappedCells(rows: Span[][]): Span[][] {
+  const spansByDrawIndex = new Map(rows.flat().map((span) => [span.drawIndex, span]));
   const joinedSpans = new Set<Span>();
-  const joinCell = (span: Span, neighbor: Span | undefined, nextRow: Span[] = []): Span => {
-    const lower = nextRow.find((candidate) => candidate.drawIndex === span.drawIndex + 1);
-    if (!neighbor || !lower || lower.style !== span.style || lower.isDate || span.isDate || !span.text.includes(' '))
-      return span;
-    const isAligned = Math.abs(lower.left - span.textLeft) < 1 && /^[\p{L}\d(&]/u.test(lower.text);
-    if (
-      !isAligned ||
-      !isDirectlyBelow(span, lower) ||
-      !isRowFull(span, lower, neighbor.left - CELL_PADDING * span.fontSize)
-    )
-      return span;
+  const readCell = (upper: Span, neighbor: Span | undefined): string => {
+    const lower = spansByDrawIndex.get(upper.drawIndex + 1);
+    if (!lower || !continuesCell(upper, lower, neighbor)) return upper.text;
     joinedSpans.add(lower);
-    return { ...span, text: joinRowTexts(span.text, lower.text) };
+    const rest = readCell(lower, neighbor);
+    return isSplitAddress(upper.text, lower.text) ? upper.text + rest : joinRowTexts(upper.text, rest);
   };
-  return rows.map((row, rowIndex) =>
-    row.flatMap((span, index) => (joinedSpans.has(span) ? [] : [joinCell(span, row[index + 1], rows[rowIndex + 1])])),
-  );
+  return rows.map((wholeRow) => {
+    const row = wholeRow.filter((span) => !joinedSpans.has(span));
+    return row.length > 1 ? row.map((span, index) => ({ ...span, text: readCell(span, row[index + 1]) })) : row;
+  });
+}
+
+function isListMarker(span: Span): boolean {
+  return !hasContent(span) || /^\d{1,2}[.)]$/.test(span.text);
 }
 
 /** Reads all rows of a table's left cell before the text beside it, instead of interleaving the two. */
@@ -99,7 +106,7 @@ export function separateSideCells(rows: Span[][]): Span[][] {
   return rows.flatMap((wholeRow, rowIndex) => {
     const row = wholeRow.filter((span) => !movedSpans.has(span));
     const [top, neighbor] = row;
-    if (!top || !neighbor || !hasContent(top) || neighbor.isDate || neighbor.left - top.left > SIDE_CELL.maxWidth)
+    if (!top || !neighbor || isListMarker(top) || neighbor.isDate || neighbor.left - top.left > SIDE_CELL.maxWidth)
       return [row];
     if (neighbor.drawIndex - top.drawIndex > 2 * SIDE_CELL.maxRowCount) return [row];
     const cellSpans = rows
@@ -114,6 +121,7 @@ export function separateSideCells(rows: Span[][]): Span[][] {
     )
       return [row];
     for (const span of cellSpans) movedSpans.add(span);
-    return [row, ...cellSpans.map((span) => [span])];
+    const cellRows = cellSpans.map((span) => [span]);
+    return cellRows.length > 0 && isProse(neighbor.text) ? [[top], ...cellRows, row.slice(1)] : [row, ...cellRows];
   });
 }

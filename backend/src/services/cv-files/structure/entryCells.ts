@@ -4,6 +4,13 @@ import { parseLabelledField } from './fieldLabels.ts';
 import { mentionsAny } from './lexicon.ts';
 import { isDateOnly, isProse } from './textShape.ts';
 
+/** How the first entry of a section is set. */
+export interface HeadFormat {
+  isBulleted: boolean;
+  /** The style of its first line. Undefined when the body text has the same style. */
+  style: string | undefined;
+}
+
 const RANGE_DASH = ' – ';
 
 /** Rewrites a start cell and an end cell, with or without labels, as one range. */
@@ -20,16 +27,17 @@ function joinDateCells(line: SourceLine): SourceLine {
 }
 
 /** Gives a duty its own line when it shares a row with its label, a date or an employer. */
-function separateDuties(line: SourceLine, hasBulletedHeads: boolean): SourceLine[] {
+function separateDuties(line: SourceLine, heads: HeadFormat): SourceLine[] {
   const field = parseLabelledField(line.text);
   if (field?.fieldName === 'duties' && field.value) return [createSourceLine(field.value, { isBullet: true })];
   if (!line.text.includes('\t')) return [line];
-  const [duties, others] = partition(
-    line.text.split('\t'),
-    (cell) =>
-      (line.isBullet && !hasBulletedHeads && line.text.startsWith(cell) && !mentionsAny(cell, 'jobTitles')) ||
-      (isProse(cell.replace(/^•/, '')) && !parseLabelledField(cell)),
-  );
+  const isDuty = (cell: string): boolean => {
+    const isFirstCell = line.text.startsWith(cell);
+    if (isFirstCell && !line.isBullet && line.style === heads.style) return false;
+    if (isFirstCell && line.isBullet && !heads.isBulleted && !mentionsAny(cell, 'jobTitles')) return true;
+    return isProse(cell.replace(/^•/, '')) && !parseLabelledField(cell);
+  };
+  const [duties, others] = partition(line.text.split('\t'), isDuty);
   if (duties.length === 0 || others.length === 0) return [line];
   return [
     { ...line, text: others.join('\t'), isBullet: false },
@@ -38,10 +46,8 @@ function separateDuties(line: SourceLine, hasBulletedHeads: boolean): SourceLine
 }
 
 /** Undoes the table layouts of an entry, so that each line is either part of a head or a duty. */
-export function normalizeEntryCells(lines: SourceLine[]): SourceLine[] {
+export function normalizeEntryCells(lines: SourceLine[], heads: HeadFormat): SourceLine[] {
   const joinEndDate = (previous: SourceLine, { text }: SourceLine): string | undefined =>
     text.startsWith(RANGE_DASH) ? previous.text + text : undefined;
-  return mergeLines(lines.map(joinDateCells), joinEndDate).flatMap((line) =>
-    separateDuties(line, lines[0]?.isBullet ?? false),
-  );
+  return mergeLines(lines.map(joinDateCells), joinEndDate).flatMap((line) => separateDuties(line, heads));
 }

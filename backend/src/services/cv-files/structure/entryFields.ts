@@ -1,7 +1,15 @@
 import type { DateRangeMatch } from '@kerteriz/shared/cv';
 import { hasContent, type SourceLine } from '../sourceDocument.ts';
 import { findFieldName, parseLabelledField } from './fieldLabels.ts';
-import { hasWordOfClass, isLocation, isStateCode, isWorkArrangement, splitLookupWords } from './lexicon.ts';
+import {
+  hasWordOfClass,
+  isLocation,
+  isStateCode,
+  isWorkArrangement,
+  mentionsAny,
+  mentionsEmployer,
+  splitLookupWords,
+} from './lexicon.ts';
 import { FIELD_SEPARATOR_PATTERN, hasContactDetail, isDuration, startsWithLabel } from './textShape.ts';
 
 /** What stands before a field, from the strongest boundary to the weakest. */
@@ -17,8 +25,10 @@ export interface EntryField {
   role: 'name' | 'title' | 'organization' | 'detail';
 }
 
-const INNER_SEPARATOR_PATTERN = /( (?:[-–—]{1,2}|\/{1,2}|at) | ?@ ?|—|[,;:] | (?=\())(?![^()]{0,80}\))/;
-const GRADE_PATTERN = /^(?:c?gpa|gno|agno|not ortalaması|ortalama|grade)\b/i;
+const INNER_SEPARATOR_PATTERN =
+  /( (?:[-–—]{1,2}|\/{1,2}|at) |(?:[-–] | [-–]|–)(?=\p{Lu})| ?@ ?|—|[,;:] | (?=\()|(?<=\)) (?=\p{Lu}))(?![^()]{0,80}\))/u;
+const GRADE_PATTERN =
+  /^(?:(?:cumulative|overall|genel|mezuniyet) )?(?:c?gpa|a?gno|(?:not )?ortalama(?:sı)?|grade)(?!\p{L})/iu;
 
 function getBoundary(separator: string, text: string): Boundary {
   if (/at|@/.test(separator)) return 'at';
@@ -48,11 +58,24 @@ function splitAtStyleChange(text: string, styleRuns: string[]): string[] {
   return index > 0 ? [text.slice(0, index), ' ', text.slice(index + 1)] : [text];
 }
 
+/** Splits "Lodos Yazılım-Stajyer", where a hyphen with no spaces follows the last word of an employer or a title. */
+function splitAtBareHyphen(text: string): string[] | undefined {
+  const [, before, lastWord, after] = (text.includes('-') && /^(.*?([\p{L}.]{4,30}))-(\p{Lu}.+)$/u.exec(text)) || [];
+  if (!before || !lastWord || !after) return undefined;
+  const isBoundary = mentionsAny(after, 'jobTitles')
+    ? mentionsEmployer(lastWord)
+    : mentionsAny(lastWord, 'jobTitles') && mentionsEmployer(after);
+  return isBoundary ? [before, '-', after] : undefined;
+}
+
 function splitCell(cell: string, styleRuns: string[]): EntryField[] {
   const labelled = parseLabelledField(cell);
   const labelledRole =
     labelled?.fieldName === 'title' || labelled?.fieldName === 'organization' ? labelled.fieldName : undefined;
-  const isOtherLabel = startsWithLabel(cell) && !hasWordOfClass(splitLookupWords(cell), 'jobTitles');
+  const isOtherLabel =
+    startsWithLabel(cell) &&
+    !mentionsAny(cell, 'jobTitles', 'schools') &&
+    !mentionsAny(cell.slice(0, cell.indexOf(':')), 'degrees');
   if (
     !labelledRole &&
     (labelled || isOtherLabel || isDetail(cell) || (hasContactDetail(cell) && !cell.includes(' ')))
@@ -63,7 +86,9 @@ function splitCell(cell: string, styleRuns: string[]): EntryField[] {
   const value = labelled && labelledRole ? labelled.value : cell;
   const pieces = value
     .split(INNER_SEPARATOR_PATTERN)
-    .flatMap((piece, index) => (index % 2 ? [piece] : splitAtStyleChange(piece, styleRuns)));
+    .flatMap((piece, index) =>
+      index % 2 ? [piece] : (splitAtBareHyphen(piece) ?? splitAtStyleChange(piece, styleRuns)),
+    );
   const fields: EntryField[] = [];
   for (let index = 0; index < pieces.length; index += 2) {
     const [separator = '', text = '', nextText = ''] = [pieces[index - 1], pieces[index], pieces[index + 2]];
@@ -98,7 +123,9 @@ function splitOffPlace(cell: string): string[] {
 }
 
 function trimSeparators(cell: string): string {
-  return cell.replace(/^[ ,;:/)\]–—-]+/, '').replace(/[ ,;/([–—-]{1,6}$/, '');
+  const text = cell.replace(/^[ ,;:/)\]–—-]+/, '').replace(/[ ,;/([–—-]{1,6}$/, '');
+  // Removing the date from "(2025, Summer)" leaves an unmatched parenthesis.
+  return text.endsWith(')') && text.split(')').length > text.split('(').length ? text.slice(0, -1) : text;
 }
 
 /** Splits a line of an entry's head into its date, which `match` locates, and its other fields. */

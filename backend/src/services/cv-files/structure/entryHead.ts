@@ -2,6 +2,7 @@ import type { CvSection } from '@kerteriz/shared/cv';
 import type { EntryField } from './entryFields.ts';
 import type { EntryRow } from './entryRows.ts';
 import { chooseRoles, precedesLocation, type Roles } from './fieldRoles.ts';
+import { mentionsAny, mentionsEmployer } from './lexicon.ts';
 import { isProse } from './textShape.ts';
 
 export interface EntryHead {
@@ -16,8 +17,16 @@ export interface EntryHead {
 }
 
 /** A dash or a long parenthesis after an employer starts a description of it. */
-function describesEmployer({ boundary, text }: EntryField, employer: EntryField | undefined): boolean {
-  return boundary === 'dash' || (boundary === 'parenthesis' && text.length > (employer?.text.length ?? 0));
+function describesEmployer({ boundary, text }: EntryField, employer: EntryField): boolean {
+  return boundary === 'dash' || (boundary === 'parenthesis' && text.length > employer.text.length);
+}
+
+/** Returns true for a short name after an employer's comma, as in "Acme, Little Rock", unless it names a unit or a campus. */
+function isTown(field: EntryField, employer: EntryField, fields: EntryField[]): boolean {
+  if (field.boundary !== 'comma') return false;
+  const isShortName = /^\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+)?$/u.test(field.text) && !mentionsAny(employer.text, 'schools');
+  const isLastPart = fields[fields.indexOf(field) + 1]?.boundary !== 'comma';
+  return precedesLocation(field, fields) || (isShortName && isLastPart && !mentionsEmployer(field.text));
 }
 
 /** Joins the fields that got no role to the field before them, as in "Uzman, Hazine" or "Kadıköy, İstanbul". */
@@ -26,13 +35,10 @@ function mergeFields(fields: EntryField[], { title, organization }: Roles): Map<
   let owner: EntryField | undefined;
   for (const field of fields) {
     const isOwnerChosen = owner === title || owner === organization;
-
-    const isTown = owner === organization && field.boundary === 'comma' && precedesLocation(field, fields);
     const isAside =
       field.role === 'detail' ||
-      isTown ||
       isProse(field.text) ||
-      (owner === organization && describesEmployer(field, owner));
+      (owner && owner === organization && (isTown(field, owner, fields) || describesEmployer(field, owner)));
     if (!owner || field === title || field === organization || !field.separator || (isOwnerChosen && isAside)) {
       owner = field;
       texts.set(field, field.text);
@@ -51,10 +57,26 @@ export function readEntryHead(rows: EntryRow[], section: CvSection, prefersOrgan
     field ? rows.findIndex((row) => row.fields.includes(field)) : Infinity;
   return {
     title: title && texts.get(title),
-    organization: organization && texts.get(organization),
+    organization: organization && texts.get(organization)?.replace(/^\(([^()]+)\)$/, '$1'),
     date: rows.find((row) => row.date)?.date,
     details: [...texts].filter(([field]) => field !== title && field !== organization).map(([, text]) => text),
     hasEmployerRow: findRowIndex(organization) < findRowIndex(title),
     isOrganizationFirst: organization !== undefined && (!title || fields.indexOf(organization) < fields.indexOf(title)),
   };
+}
+
+/** Splits a title and an employer that only a space separates, as in "Sales Manager Lodos Holding", in either order. */
+export function splitMergedNames(head: EntryHead): EntryHead {
+  if (head.title && head.organization) return head;
+  const words = (head.title ?? head.organization ?? '').split(' ');
+  const isTitleWord = (word: string): boolean => mentionsAny(word, 'jobTitles');
+  const isEmployerWord = (word: string): boolean => mentionsAny(word, 'legalForms', 'schools');
+  const isTitleFirst = mentionsEmployer(words.at(-1) ?? '');
+  if (!isTitleFirst && !isTitleWord(words.at(-1) ?? '')) return head;
+
+  const splitIndex = words.findLastIndex(isTitleFirst ? isTitleWord : isEmployerWord) + 1;
+  const [first, second] = [words.slice(0, splitIndex).join(' '), words.slice(splitIndex).join(' ')];
+  const [title, organization] = isTitleFirst ? [first, second] : [second, first];
+  const isSplit = first.includes(' ') && organization.includes(' ') && /^\p{Lu}/u.test(second);
+  return isSplit ? { ...head, title, organization, hasEmployerRow: false } : head;
 }

@@ -1,18 +1,32 @@
 import type { CvLineKind, CvSection } from '@kerteriz/shared/cv';
 import type { DraftLine } from '../lineTags.ts';
 import type { SourceLine } from '../sourceDocument.ts';
-import { readEntryHead, type EntryHead } from './entryHead.ts';
+import { attachDatedNotes, normalizeDegreeLine, separateSubject } from './degrees.ts';
+import { readEntryHead, splitMergedNames, type EntryHead } from './entryHead.ts';
 import { createEntryRows, type EntryRow } from './entryRows.ts';
-import { mentionsAny } from './lexicon.ts';
-import { segmentEntries } from './segmentEntries.ts';
-import { startsWithLabel } from './textShape.ts';
+import { segmentEntries, type EntrySegment } from './segmentEntries.ts';
+import { markFurtherRoles, shareEmployers, type Entry } from './sharedEmployers.ts';
+import { isDutyHeading, startsWithLabel } from './textShape.ts';
 
-type Entry = EntryHead & { body: EntryRow[] };
+/** These split a head in which no separator stands between the title and the organization. */
+const NAME_SPLITTERS: Partial<Record<CvSection, (head: EntryHead) => EntryHead>> = {
+  experience: splitMergedNames,
+  education: separateSubject,
+};
+
+function createSegments(lines: SourceLine[], section: CvSection): EntrySegment[] {
+  return section === 'education'
+    ? attachDatedNotes(segmentEntries(createEntryRows(lines.flatMap(normalizeDegreeLine), 'degrees'), 'degrees'))
+    : markFurtherRoles(segmentEntries(createEntryRows(lines, 'jobTitles'), 'jobTitles'));
+}
 
 function readEntries(lines: SourceLine[], section: CvSection): Entry[] {
-  const segments = segmentEntries(createEntryRows(lines));
+  const segments = createSegments(lines, section);
   const readAll = (prefersOrganizationFirst: boolean): Entry[] =>
-    segments.map(({ head, body }) => ({ ...readEntryHead(head, section, prefersOrganizationFirst), body }));
+    segments.map(({ head, body }) => {
+      const entryHead = readEntryHead(head, section, prefersOrganizationFirst);
+      return { ...(NAME_SPLITTERS[section]?.(entryHead) ?? entryHead), body };
+    });
   // A CV keeps one order, so the entries whose words are clear decide for the others.
   const countOrder = (entries: Entry[], isOrganizationFirst: boolean): number =>
     entries.filter((entry) => entry.title && entry.organization && entry.isOrganizationFirst === isOrganizationFirst)
@@ -24,43 +38,12 @@ function readEntries(lines: SourceLine[], section: CvSection): Entry[] {
   return employerFirstCount > countOrder(employerFirstReading, false) ? employerFirstReading : titleFirstReading;
 }
 
-/** Returns the employer of an entry that only introduces the roles under it. */
-function getGroupEmployer({ title, organization, body }: Entry): string | undefined {
-  if (body.some((row) => row.line.isBullet)) return undefined;
-  if (!title) return organization;
-  const isJob =
-    organization || mentionsAny(title, 'jobTitles', 'jobFields') || body.some((row) => row.type === 'description');
-  return isJob ? undefined : title;
-}
-
-/** Gives each of several roles under one employer its own copy of the employer. */
-function shareEmployers(entries: Entry[]): Entry[] {
-  const result: Entry[] = [];
-  for (const entry of entries) {
-    const previous = result.at(-1);
-    const groupEmployer = previous && getGroupEmployer(previous);
-    if (!previous || !entry.title || entry.organization) result.push(entry);
-    else if (groupEmployer) {
-      const groupTexts = [previous.date ?? [], previous.details, previous.body.map((row) => row.line.text)].flat();
-      result.splice(-1, 1, {
-        ...entry,
-        organization: groupEmployer,
-        hasEmployerRow: true,
-        details: [...groupTexts, ...entry.details],
-      });
-    } else if (previous.hasEmployerRow)
-      result.push({ ...entry, organization: previous.organization, hasEmployerRow: true });
-    else result.push(entry);
-  }
-  return result;
-}
-
 /** A duty is a bullet even without a glyph, since many PDFs draw their bullets as shapes. */
 function getBodyKind({ line, type }: EntryRow, section: CvSection): CvLineKind {
   if (type === 'detail') return 'text';
   if (line.isBullet) return 'bullet';
-  const isLabel = startsWithLabel(line.text) || line.text.endsWith(':');
-  const isDuty = type === 'description' || / \p{Ll}{4}/u.test(line.text);
+  const isLabel = startsWithLabel(line.text) || line.text.endsWith(':') || isDutyHeading(line.text);
+  const isDuty = type === 'description' || (/ \p{Ll}{4}/u.test(line.text) && !line.text.includes('|'));
   return section !== 'education' && isDuty && !isLabel ? 'bullet' : 'text';
 }
 

@@ -1,10 +1,11 @@
 import type { DateRangeMatch } from '@kerteriz/shared/cv';
+import partition from 'lodash/partition.js';
 import { findBodyStyle, type SourceLine } from '../sourceDocument.ts';
-import { normalizeEntryCells } from './entryCells.ts';
+import { normalizeEntryCells, type HeadFormat } from './entryCells.ts';
 import { splitEntryFields, type EntryField } from './entryFields.ts';
 import { parseLabelledField } from './fieldLabels.ts';
-import { mentionsAny } from './lexicon.ts';
-import { endsSentence, findDateField, isProse } from './textShape.ts';
+import { mentionsAny, mentionsEmployer, type WordClass } from './lexicon.ts';
+import { endsSentence, findDateField, getLastWord, isDutyHeading, isProse } from './textShape.ts';
 
 /** A line of a section that has entries. */
 export interface EntryRow {
@@ -15,14 +16,8 @@ export interface EntryRow {
   fields: EntryField[];
 }
 
-/** How the first line of a section is set. */
-interface HeadFormat {
-  isBulleted: boolean;
-  /** Undefined when the body text has the same style. */
-  style: string | undefined;
-}
-
 const MAX_HEAD_LINE_LENGTH = 220;
+const HONOUR_PATTERN = /(?:dean['’]s list|honou?r (?:roll|list)|scholarship|bursu|onur (?:listesi|belgesi)),? \(?$/i;
 const MAX_STYLED_NAME_LENGTH = 70;
 
 export function getNameFields(rows: EntryRow[]): EntryField[] {
@@ -31,6 +26,17 @@ export function getNameFields(rows: EntryRow[]): EntryField[] {
 
 export function namesRoleOrEmployer(text: string): boolean {
   return mentionsAny(text, 'jobTitles', 'legalForms', 'organizations', 'schools', 'degrees');
+}
+
+/** Returns true when one field of `rows` has a word of `titleWords` and another names an employer. */
+export function hasTitleAndEmployer(rows: EntryRow[], titleWords: WordClass): boolean {
+  const [titles, others] = partition(getNameFields(rows), ({ text }) => mentionsAny(text, titleWords));
+  return titles.length > 0 && others.some(({ text }) => mentionsEmployer(text));
+}
+
+function endsInEmployerWord(text: string): boolean {
+  const word = getLastWord(text);
+  return /^\p{Lu}/u.test(word) && mentionsAny(word, 'schools', 'legalForms');
 }
 
 /** Returns true for a duty that mentions a date, as opposed to the dated head of an entry. */
@@ -42,7 +48,7 @@ function isDatedDuty(
 ): boolean {
   if (text.includes('\t') || (!date.isSingleDate && !isBullet && !endsSentence(text))) return false;
   if (isProse(firstName) || (endsSentence(text) && isProse(text))) return true;
-  const namesRole = !date.isSingleDate && mentionsAny(firstName.split(' ').at(-1) ?? '', 'jobTitles');
+  const namesRole = !date.isSingleDate && mentionsAny(getLastWord(firstName), 'jobTitles');
   return isBullet && !heads.isBulleted && date.startIndex > 0 && !namesRole;
 }
 
@@ -50,6 +56,10 @@ function createRow(line: SourceLine, heads: HeadFormat): EntryRow {
   const description: EntryRow = { line, type: 'description', date: undefined, fields: [] };
   if (line.text.length > MAX_HEAD_LINE_LENGTH) return description;
   const dateMatch = findDateField(line.text);
+  const isDutyBullet = line.isBullet && !heads.isBulleted && !dateMatch && / \p{Ll}\S* \p{Ll}/u.test(line.text);
+  if (isDutyBullet || isDutyHeading(line.text)) return description;
+  // The years of an honour are not those of a degree.
+  if (dateMatch && HONOUR_PATTERN.test(line.text.slice(0, dateMatch.startIndex))) return description;
   const hasHeadStyle = line.style === heads.style && line.text.length <= MAX_STYLED_NAME_LENGTH;
   if (!dateMatch && !hasHeadStyle && !parseLabelledField(line.text) && isProse(line.text)) return description;
 
@@ -64,16 +74,18 @@ function createRow(line: SourceLine, heads: HeadFormat): EntryRow {
   return isLabelledBullet ? description : { line, type: 'detail', date, fields };
 }
 
-export function createEntryRows(lines: SourceLine[]): EntryRow[] {
+export function createEntryRows(lines: SourceLine[], titleWords: WordClass): EntryRow[] {
   const { style, isBullet = false } = lines[0] ?? {};
   const heads = { isBulleted: isBullet, style: style === findBodyStyle(lines) ? undefined : style };
-  const rows = normalizeEntryCells(lines).map((line) => createRow(line, heads));
-  // A bullet names an entry only when it has a date, or when the unmarked line under it goes on with the head.
+  const rows = normalizeEntryCells(lines, heads).map((line) => createRow(line, heads));
+  // A bullet is part of a head only when it has a date, opens a head like the first line, or is a lone employer.
   return rows.map((row, index) => {
     const next = rows[index + 1];
     if (!row.line.isBullet || row.date || row.type !== 'name') return row;
-    const opensHead =
-      isBullet && row.line.style === style && next && !next.line.isBullet && next.type !== 'description';
-    return opensHead ? row : { ...row, type: 'description', fields: [] };
+    const isContinued = next && !next.line.isBullet && next.type !== 'description';
+    const opensHead = isBullet && row.line.style === style && (isContinued || hasTitleAndEmployer([row], titleWords));
+    const isEmployerItem =
+      rows[index - 1]?.line.isBullet === false && !next?.line.isBullet && endsInEmployerWord(row.line.text);
+    return opensHead || isEmployerItem ? row : { ...row, type: 'description', fields: [] };
   });
 }

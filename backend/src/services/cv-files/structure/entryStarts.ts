@@ -24,6 +24,7 @@ function listPossibleStarts(rows: EntryRow[], dateIndex: number): number[] {
 
 function findStart(rows: EntryRow[], dateIndex: number, pattern: EntryPattern): number {
   const starts = listPossibleStarts(rows, dateIndex);
+  if (starts.length === 1) return dateIndex;
   const largestGap = Math.max(...starts.map((index) => rows[index]?.line.gapBefore ?? 0));
   const scoreStart = (index: number): number => {
     const { gapBefore = 0, style, text = '' } = rows[index]?.line ?? {};

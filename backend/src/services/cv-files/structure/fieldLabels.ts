@@ -2,7 +2,7 @@ import { REMOVED_DATA_KINDS } from '@kerteriz/shared/cv-files';
 import { z } from 'zod';
 import { loadContent } from '../../../loadContent.ts';
 import { mergeLines, type SourceLine } from '../sourceDocument.ts';
-import { toLookupKey, wordListSchema } from './lexicon.ts';
+import { isLocation, toLookupKey, wordListSchema } from './lexicon.ts';
 
 const FIELD_NAMES = ['name', 'title', 'organization', 'date', 'endDate', 'duties', 'detail'] as const;
 export type FieldName = (typeof FIELD_NAMES)[number];
@@ -52,9 +52,12 @@ function attachLabelCells(text: string): string {
   return cells.map((cell, index) => cell + getSeparator(cell, cells[index + 1])).join('');
 }
 
-/** A template's "Job Title" beside a date is a value, not a label. */
+/** A template's "Job Title" beside a date or a location is a value, not a label. */
 function isUnfilledName(cell: string, next: string): boolean {
-  return ['title', 'organization'].includes(findFieldName(cell) ?? '') && /\d{2}/.test(next);
+  return (
+    ['title', 'organization'].includes(findFieldName(cell) ?? '') &&
+    (/\d{2}|yyyy/i.test(next) || isLocation(next.replace(/ \(.*/, '')))
+  );
 }
 
 /** Returns the text of a row of labels merged with the row of values under it. */

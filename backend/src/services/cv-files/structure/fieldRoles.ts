@@ -53,7 +53,7 @@ export function precedesLocation(field: EntryField, fields: EntryField[]): boole
 /** A title or employer comes early in the head, stands apart from its neighbours and is capitalized. */
 function scoreProminence(field: EntryField, index: number, fields: EntryField[]): number {
   const penalty =
-    Number(isProse(field.text)) + Number(endsInLowerCaseWord(field.text)) + Number(precedesLocation(field, fields));
+    Number(endsInLowerCaseWord(field.text) || isProse(field.text)) + Number(precedesLocation(field, fields));
   return BOUNDARY_SCORES[field.boundary] - 0.3 * index - penalty;
 }
 

@@ -5,7 +5,7 @@ import { findBodyStyle, type SourceLine } from '../sourceDocument.ts';
 import { findSensitiveKind, isKnownLabel } from './fieldLabels.ts';
 import { findHeadingSection, MAX_HEADING_LENGTH } from './headingWords.ts';
 import { mentionsAny } from './lexicon.ts';
-import { hasContactDetail } from './textShape.ts';
+import { getLastWord, hasContactDetail } from './textShape.ts';
 
 export interface Heading {
   section: CvSection;
@@ -80,13 +80,14 @@ function findHeadingStyles(allLines: SourceLine[], headings: Map<SourceLine, Hea
   return new Set(styles.map(([style]) => style).filter(Boolean));
 }
 
-/** Returns the section that the first half of "Skills & Superpowers" or "Deneyim (seçki)" names. */
-function findLeadingSection(text: string): CvSection | undefined {
-  return findHeadingSection(text.split(/ (?:(?:ve|and|&|\/) |\()/i, 1)[0] ?? '');
+/** Returns the section that one half of "Skills & Superpowers" or "Deneyim (seçki)" names. */
+function findPartialSection(text: string): CvSection | undefined {
+  const [firstHalf = ''] = text.split(/ (?:(?:ve|and|&|\/) |\()/i, 1);
+  return findHeadingSection(firstHalf) ?? findHeadingSection(text.split(' / ')[1] ?? '');
 }
 
 function guessSection(text: string): CvSection {
-  return findLeadingSection(text) ?? text.split(' ').map(findHeadingSection).findLast(Boolean) ?? 'other';
+  return findPartialSection(text) ?? text.split(' ').map(findHeadingSection).findLast(Boolean) ?? 'other';
 }
 
 /** Finds the section headings of one flow, from their words and from looking like each other. */
@@ -103,10 +104,11 @@ export function findHeadings(lines: SourceLine[]): Map<SourceLine, Heading> {
   const isUnlistedHeading = ({ text, style, gapBefore }: SourceLine): boolean => {
     if (gapBefore >= 1 && findSensitiveKind(text)) return true;
     const standsOut = style !== bodyStyle || text === text.toUpperCase();
-    const looksLikeHeading = headingStyles.has(style) || (standsOut && findLeadingSection(text) !== undefined);
+    const looksLikeHeading = headingStyles.has(style) || (standsOut && findPartialSection(text) !== undefined);
+    if (!looksLikeHeading || /[\d\t@|]/.test(text)) return false;
+    const endsInSectionWord = findHeadingSection(getLastWord(text)) !== undefined;
     return (
-      looksLikeHeading &&
-      !/[\d\t@|]/.test(text) &&
+      (endsInSectionWord && findPartialSection(text) !== undefined) ||
       !mentionsAny(text, 'jobTitles', 'legalForms', 'schools', 'documentTitles')
     );
   };

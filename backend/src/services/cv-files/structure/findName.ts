@@ -4,7 +4,14 @@ import type { SourceLine } from '../sourceDocument.ts';
 import { findFieldName, isKnownLabel } from './fieldLabels.ts';
 import { findHeadingSection } from './headingWords.ts';
 import { isLocation, mentionsAny, splitLookupWords, toLookupKey } from './lexicon.ts';
-import { EMAIL_PATTERN, FIELD_SEPARATOR_PATTERN, isProse, PHONE_PATTERN } from './textShape.ts';
+import {
+  EMAIL_PATTERN,
+  FIELD_SEPARATOR_PATTERN,
+  findDateField,
+  getLastWord,
+  isProse,
+  PHONE_PATTERN,
+} from './textShape.ts';
 
 export interface NameMatch {
   name: string;
@@ -45,7 +52,7 @@ function isNameLike(text: string): boolean {
   if (!NAME_PATTERN.test(text) || findHeadingSection(text) || isKnownLabel(text)) return false;
   return (
     !mentionsAny(text, 'documentTitles', 'schools') &&
-    !/\p{Ll}\.\p{Ll}/u.test(text) &&
+    !/\p{Ll}\.\p{Ll}|\p{Ll}{3}\.$/u.test(text) &&
     (text === text.toLowerCase() || !isProse(text))
   );
 }
@@ -95,9 +102,13 @@ function listCandidates(flow: SourceLine[], bodyFontSize: number): Candidate[] {
   const headingIndex = lines.findIndex((line) => (findHeadingSection(line.text) ?? 'header') !== 'header');
   return lines.flatMap((line, index) => {
     const isUnderHeading = headingIndex >= 0 && index > headingIndex;
-    if (isUnderHeading && bodyFontSize && line.fontSize <= bodyFontSize) return [];
+    const isSmall = line.fontSize <= bodyFontSize || line.fontSize < (lines[headingIndex]?.fontSize ?? 0);
+    if (isUnderHeading && bodyFontSize && isSmall) return [];
     const match = matchStackedName(line, flow.slice(index + 1, index + 3)) ?? matchName(line);
-    return match ? [{ match, index, isUnderHeading, sizeRatio: bodyFontSize ? line.fontSize / bodyFontSize : 1 }] : [];
+    if (!match || findDateField(line.text)?.isSingleDate === false) return [];
+    // A single large word between sections is an unlisted heading.
+    if (isUnderHeading && !match.name.includes(' ')) return [];
+    return [{ match, index, isUnderHeading, sizeRatio: bodyFontSize ? line.fontSize / bodyFontSize : 1 }];
   });
 }
 
@@ -110,6 +121,7 @@ function scoreCandidate({ match, index, isUnderHeading, sizeRatio }: Candidate, 
     8 * Number(match.isLabelled ?? false) -
     // A surname can be a trade, as in "Kemal Usta", so a role word weighs less on the first line.
     (index === 0 ? 2.5 : 5) * Number(mentionsAny(match.name, 'jobTitles', 'legalForms', 'organizations')) -
+    5 * Number(mentionsAny(getLastWord(match.name), 'degrees', 'jobFields')) -
     2 * Number(isUnderHeading) -
     2.8 * Number(words.length === 1)
   );

@@ -1,4 +1,5 @@
 import partition from 'lodash/partition.js';
+import takeWhile from 'lodash/takeWhile.js';
 import type { DraftLine } from '../lineTags.ts';
 import { hasContent, type SourceLine } from '../sourceDocument.ts';
 import { isLocation, mentionsAny } from './lexicon.ts';
@@ -14,12 +15,15 @@ import {
 
 const MIN_SUMMARY_LENGTH = 60;
 const ADDRESS_PATTERN =
-  /^(?:adres|address|şehir|konum|location|linkedin|github)\b|\b(?:mah|cad|sok)\.|\b\d{5}\b|^[\w.-]{1,63}\.[a-z]{2,4}$/i;
+  /^(?:adres|address|şehir|konum|location|linkedin|github)\b|\b\d{5}\b|^[\w.-]{1,63}\.[a-z]{2,4}$/i;
+const STREET_PATTERN =
+  /\b(?:mah|mahallesi|cad|caddesi|sok|sokak)[. ].*\d|\b(?:mah|cad|sok)\.|^\d{1,5} .{2,40} (?:st|street|rd|road|ave|avenue|drive|lane|blvd)\b/i;
 
 function isContactField(text: string): boolean {
   return (
     hasContactDetail(text) ||
     ADDRESS_PATTERN.test(text) ||
+    STREET_PATTERN.test(text) ||
     isLocation(text) ||
     (!isProse(text) && text.split(/[,/(]/).some(isLocation) && !mentionsAny(text, 'jobTitles'))
   );
@@ -29,7 +33,7 @@ function isContactField(text: string): boolean {
 export function labelHeaderLine({ text }: SourceLine): DraftLine[] {
   const fields = text
     .split(FIELD_SEPARATOR_PATTERN)
-    .flatMap((field) => (EMAIL_PATTERN.test(field) ? field.split(/;(?: |$)| [-–—/] /) : field))
+    .flatMap((field) => (EMAIL_PATTERN.test(field) ? field.split(/;(?: |$)| [-–—/#*~] | ?:: /) : field))
     .map((field) => field.replace(/^[^\p{L}\d+(] /u, ''))
     .filter((field) => hasContent({ text: field }));
   if (text.length >= MIN_SUMMARY_LENGTH && isProse(text) && !hasContactDetail(text) && !startsWithLabel(text)) {
@@ -59,9 +63,15 @@ export function hoistContactLines(blocks: SectionBlock[]): SectionBlock[] {
   if (emailBlocks.some((block) => block.section === 'header')) return blocks;
   return blocks.flatMap((block) => {
     if (block !== emailBlocks[0]) return [block];
+    const isDetail = ({ text }: SourceLine): boolean =>
+      (hasContactDetail(text) || STREET_PATTERN.test(text)) && !isProse(text);
+    const emailIndex = block.lines.findIndex(({ text }) => EMAIL_PATTERN.test(text));
+    const adjacentDetails = takeWhile(block.lines.slice(emailIndex), isDetail);
     const [contactLines, lines] = partition(
       block.lines,
-      ({ text }) => (EMAIL_PATTERN.test(text) || PHONE_PATTERN.test(text)) && hasContactDetail(text) && !isProse(text),
+      (line) =>
+        adjacentDetails.includes(line) ||
+        ((EMAIL_PATTERN.test(line.text) || PHONE_PATTERN.test(line.text)) && isDetail(line)),
     );
     return [
       { ...block, lines },

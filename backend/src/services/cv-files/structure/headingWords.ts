@@ -4,6 +4,8 @@ import { loadContent } from '../../../loadContent.ts';
 import { toLookupKey, wordListSchema } from './lexicon.ts';
 
 export const MAX_HEADING_LENGTH = 60;
+/** As in "Experience (8 years)". Months are left out, because "Staj (3 ay)" is an entry. */
+const TRAILING_COUNT_PATTERN = / \(\d{1,2}\+?(?: (?:adet|y[ıi]l|years))?\)$/i;
 
 const sectionSchema = z.enum(CV_SECTIONS);
 const headings = loadContent(
@@ -26,10 +28,24 @@ const WORDS_LONGEST_FIRST = [...FINAL_WORDS, ...headings.qualifiers.map(toLookup
 );
 const WORD_PATTERN = new RegExp(WORDS_LONGEST_FIRST.join('|'), 'gy');
 
+const PHRASES_BY_KEY = new Map(
+  [...Object.values(headings.sections).flat(), ...headings.qualifiers].map((phrase) => [toLookupKey(phrase), phrase]),
+);
+
+/** pdf.js misplaces the word gaps of letter-spaced text. Turns "İŞDENEYİMİ" into "İŞ DENEYİMİ". */
+export function restoreHeadingSpaces(text: string): string {
+  if (text.includes('&') && findHeadingSection(text)) return text.split(/ ?& ?/).map(restoreHeadingSpaces).join(' & ');
+  const keys = toLookupKey(text).match(WORD_PATTERN) ?? [];
+  const letters = [...text.replaceAll(' ', '')];
+  if (keys.join('').length !== letters.length) return text;
+  const spacedPhrase = keys.map((key) => PHRASES_BY_KEY.get(key) ?? key).join(' ');
+  return spacedPhrase.replace(/\S/g, () => letters.shift() ?? '');
+}
+
 /** Returns the section that `text` names when it consists of heading words only. Spacing does not matter. */
 export function findHeadingSection(text: string): CvSection | undefined {
   if (text.length > MAX_HEADING_LENGTH || /[.,]$/.test(text)) return undefined;
-  const key = toLookupKey(text).replace(/^\d{1,2}/, '');
+  const key = toLookupKey(text.replace(TRAILING_COUNT_PATTERN, '')).replace(/^\d{1,2}/, '');
   if (EXCEPTIONS.has(key)) return EXCEPTIONS.get(key);
   const words = key.match(WORD_PATTERN) ?? [];
   if (words.join('') !== key || !FINAL_WORDS.has(words.at(-1) ?? '')) return undefined;

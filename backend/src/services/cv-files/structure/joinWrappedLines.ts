@@ -10,13 +10,15 @@ const MAX_DATE_LENGTH = 30;
 /** Prefixes whose hyphen belongs to the word, also at the end of a row. */
 const COMPOUND_PREFIX_PATTERN =
   /(?:^|[ -])(?:\p{L}|\p{Lu}+|cross|self|full|part|high|low|real|end|front|back|long|short|well|non|user|data|large|open|third|month|year|to)-$/u;
+const COMPOUND_SUFFIX_PATTERN = /^(?:based|driven|facing|focused|friendly|level|oriented|related|specific)\b/;
 
-function isSplitAddress(previous: string, { text, continuation }: SourceLine): boolean {
+/** Returns true when `text` is the rest of an e-mail address or a link that ends `previous`. */
+export function isSplitAddress(previous: string, text: string, isLikelyWrap = false): boolean {
   if (!/^[a-z\d.@]/.test(text)) return false;
   const ending = previous.slice(previous.lastIndexOf(' ') + 1);
   if (/@[\w-]*\.?$|@[\w.-]+\.\w$/.test(ending)) return /^[a-z.][\w.-]*$/.test(text);
   if (/@[\w.-]+\.co$/.test(ending)) return /^m(?:\.tr)?$/.test(text);
-  if (continuation === 'likely' && hasContactDetail(ending) && /^[a-z\d]{1,8}$/.test(text)) return true;
+  if (isLikelyWrap && hasContactDetail(ending) && /^[a-z\d]{1,8}$/.test(text)) return true;
   return /^@[\w-]+\.\w/.test(text) || (hasContactDetail(ending) && /-$|\/in\/$/.test(ending) && /^[a-z\d]/.test(text));
 }
 
@@ -34,14 +36,15 @@ function isSplitDateRange(previous: string, text: string): boolean {
 }
 
 /** Returns true when the letter case, punctuation and length of the two rows read as one sentence. */
-function readsAsOneSentence({ text: previousText }: SourceLine, { text, continuation }: SourceLine): boolean {
+function readsAsOneSentence({ text: previousText, isBullet }: SourceLine, { text, continuation }: SourceLine): boolean {
   const isLikely = continuation === 'likely';
   if (/^[\p{Ll}%(]/u.test(text))
     return (
       isLikely ||
       (previousText.length >= MIN_WRAPPED_LENGTH && !endsSentence(previousText) && !findHeadingSection(text))
     );
-  return isLikely && !endsSentence(previousText) && (isProse(previousText) || previousText.split(',').length > 3);
+  if (!isLikely || endsSentence(previousText)) return false;
+  return isProse(previousText) || previousText.split(',').length > 3 || (isBullet && isProse(text));
 }
 
 function hasContactOrDateField({ text }: SourceLine): boolean {
@@ -64,14 +67,16 @@ function continuesLine(previous: SourceLine, line: SourceLine): boolean {
 export function joinRowTexts(previous: string, text: string): string {
   const ending = previous.slice(-12);
   if (!/\p{L}[-‐]$/u.test(ending)) return `${previous} ${text}`;
-  const isHyphenation = /^\p{Ll}/u.test(text) && !COMPOUND_PREFIX_PATTERN.test(ending);
+  const isHyphenation =
+    /^\p{Ll}/u.test(text) && !COMPOUND_PREFIX_PATTERN.test(ending) && !COMPOUND_SUFFIX_PATTERN.test(text);
   return (isHyphenation ? previous.slice(0, -1) : previous) + text;
 }
 
 /** Joins the rows of each wrapped bullet, paragraph or address into one line. */
 export function joinWrappedLines(lines: SourceLine[]): SourceLine[] {
   return mergeLines(lines, (previous, line) => {
-    if (isSplitAddress(previous.text.slice(-100), line)) return previous.text + line.text;
+    if (isSplitAddress(previous.text.slice(-100), line.text, line.continuation === 'likely'))
+      return previous.text + line.text;
     return continuesLine(previous, line) ? joinRowTexts(previous.text, line.text) : undefined;
   });
 }

@@ -11,7 +11,7 @@ import { attachLabels, findSensitiveKind } from './fieldLabels.ts';
 import { findName } from './findName.ts';
 import { demoteTrailingDetails, hoistContactLines, labelHeaderLine } from './headerLines.ts';
 import { joinLikelyWraps, joinWrappedLines } from './joinWrappedLines.ts';
-import { isLocation, mentionsAny } from './lexicon.ts';
+import { isLocation, mentionsAny, mentionsEmployer } from './lexicon.ts';
 import { redactText } from './redaction.ts';
 import { splitSections, type SectionBlock } from './splitSections.ts';
 import { endsSentence, hasContactDetail } from './textShape.ts';
@@ -28,7 +28,12 @@ function isWrappedName(previous: SourceLine, line: SourceLine): boolean {
     previous.style === line.style &&
     previous.text.length > MIN_WRAPPED_NAME_LENGTH &&
     [previous, line].every(isPlainName) &&
-    !isLocation(line.text)
+    !isLocation(line.text.slice(line.text.lastIndexOf(',') + 1)) &&
+    !(
+      mentionsAny(previous.text, 'jobTitles', 'degrees') &&
+      !mentionsEmployer(previous.text) &&
+      mentionsAny(line.text, 'schools', 'legalForms')
+    )
   );
 }
 
@@ -48,7 +53,7 @@ function redactBlock(block: SectionBlock, removedKinds: Set<RemovedDataKind>): S
     const endIndex = block.lines.findIndex((line, index) => index > 0 && line.gapBefore >= 1);
     return endIndex < 0 ? [] : redactBlock({ section: 'other', lines: block.lines.slice(endIndex) }, removedKinds);
   }
-  const lines = attachLabels(block.lines).map((line) => ({
+  const lines = block.lines.map((line) => ({
     ...line,
     text: redactText(line.text, block.section, removedKinds),
   }));
@@ -62,11 +67,15 @@ export function labelDocument(document: SourceDocument, removedKinds: Set<Remove
   const blocks: SectionBlock[] = [
     ...splitUnheadedExperience(flows.flatMap((flow) => demoteTrailingDetails(splitSections(flow, nameMatch)))),
     ...document.footer.map((line): SectionBlock => ({
-      section: hasContactDetail(line.text) ? 'header' : 'other',
+      section: hasContactDetail(line.text) && !line.text.includes('©') ? 'header' : 'other',
       lines: [line],
     })),
   ];
-  const lines = sortBy(hoistContactLines(blocks), (block) => block.section !== 'header' || block.heading !== undefined)
+  const labelledBlocks = blocks.map((block) => ({ ...block, lines: attachLabels(block.lines) }));
+  const lines = sortBy(
+    hoistContactLines(labelledBlocks),
+    (block) => block.section !== 'header' || block.heading !== undefined,
+  )
     .flatMap((block) => redactBlock(block, removedKinds))
     .flatMap((block, index): DraftLine[] => {
       const content = labelContent(block, index);

@@ -11,6 +11,7 @@ const WORD_CLASSES = [
   'organizations',
   'schools',
   'degrees',
+  'dutyHeadings',
   'languages',
   'documentTitles',
 ] as const;
@@ -44,6 +45,7 @@ function listInflections(word: string): string[] {
 
 const WORD_SETS = new Map(WORD_CLASSES.map((name) => [name, new Set(entryWords[name].flatMap(listInflections))]));
 const LOCATION_KEYS = new Set([...entryWords.locations, ...PROVINCES, ...listCountryNames()].map(toLookupKey));
+const LOCATION_AFFIX_PATTERN = /^greater|(?<=.)(?:(?:bay|metropolitan)?area|turkiye|turkey|united(?:states|kingdom))$/g;
 const WORK_ARRANGEMENT_KEYS = new Set(entryWords.workArrangements.map(toLookupKey));
 
 /** Splits `text` into folded words. Dots vanish, so "A.Ş." is one word. */
@@ -56,12 +58,17 @@ export function splitLookupWords(text: string): string[] {
 }
 
 export function hasWordOfClass(words: readonly string[], wordClass: WordClass): boolean {
-  return words.some((word) => WORD_SETS.get(wordClass)?.has(word));
+  const wordSet = WORD_SETS.get(wordClass);
+  return words.some((word) => wordSet?.has(word));
 }
 
 export function mentionsAny(text: string, ...wordClasses: WordClass[]): boolean {
   const words = splitLookupWords(text);
   return wordClasses.some((wordClass) => hasWordOfClass(words, wordClass));
+}
+
+export function mentionsEmployer(text: string): boolean {
+  return mentionsAny(text, 'legalForms', 'organizations', 'schools');
 }
 
 /** Returns true for "CA" and "CA 94588". */
@@ -74,7 +81,7 @@ export function isLocation(text: string): boolean {
   const parts = text.split(/[,/(]| [-–] /).map((part) => part.trim());
   if (parts.length === 2 && isStateCode(parts[1] ?? ''))
     return text.split(' ').length <= 4 && !mentionsAny(text, 'organizations', 'schools', 'jobTitles');
-  return parts.every((part) => LOCATION_KEYS.has(toLookupKey(part).replace(/^greater|(bay|metropolitan)?area$/g, '')));
+  return parts.every((part) => LOCATION_KEYS.has(toLookupKey(part).replace(LOCATION_AFFIX_PATTERN, '')));
 }
 
 export function isWorkArrangement(text: string): boolean {

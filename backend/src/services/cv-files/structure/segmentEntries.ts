@@ -1,6 +1,7 @@
-import { getNameFields, namesRoleOrEmployer, type EntryRow } from './entryRows.ts';
+import { startsWithDegree } from './degrees.ts';
+import { getNameFields, hasTitleAndEmployer, namesRoleOrEmployer, type EntryRow } from './entryRows.ts';
 import { findDatedStarts } from './entryStarts.ts';
-import { mentionsAny } from './lexicon.ts';
+import { mentionsAny, type WordClass } from './lexicon.ts';
 
 export interface EntrySegment {
   /** The rows with the title, employer and date. Empty for the text before the first entry. */
@@ -13,19 +14,25 @@ const MAX_HEAD_ROW_COUNT = 8;
 const MIN_ENTRY_GAP = 0.3;
 
 /** Returns true when the head already has both a title and an employer. */
-function isHeadComplete(head: EntryRow[]): boolean {
+function isHeadComplete(head: EntryRow[], titleWords: WordClass): boolean {
   const names = getNameFields(head);
   const separateCount = names.filter((field) => ['line', 'cell', 'at', 'style'].includes(field.boundary)).length;
-  const hasEmployer = names.some(
-    (field) =>
-      mentionsAny(field.text, 'legalForms', 'organizations', 'schools') && !mentionsAny(field.text, 'jobTitles'),
-  );
-  const hasTitle = names.some((field) => mentionsAny(field.text, 'jobTitles', 'degrees'));
+  const hasTitle = names.some((field) => mentionsAny(field.text, titleWords));
   const lineCount = head.filter((row) => row.type === 'name').length;
-  return hasTitle ? separateCount >= 2 || (hasEmployer && names.length >= 2) : lineCount >= 2;
+  return hasTitle ? separateCount >= 2 || hasTitleAndEmployer(head, titleWords) : lineCount >= 2;
 }
 
-function countHeadRows(rows: EntryRow[], startIndex: number): number {
+/** Returns true when `row` is a whole entry like `firstRow`, as in a list with one job or degree a row. */
+function isParallelEntry(row: EntryRow, firstRow: EntryRow | undefined, titleWords: WordClass): boolean {
+  if (row.type !== 'name' || !firstRow) return false;
+  const rows = [row, firstRow];
+  return (
+    rows.every((each) => hasTitleAndEmployer([each], titleWords)) ||
+    rows.every(({ line }) => startsWithDegree(line.text))
+  );
+}
+
+function countHeadRows(rows: EntryRow[], startIndex: number, titleWords: WordClass): number {
   const candidates = rows.slice(startIndex, startIndex + MAX_HEAD_ROW_COUNT);
   const head = candidates.slice(
     0,
@@ -35,9 +42,15 @@ function countHeadRows(rows: EntryRow[], startIndex: number): number {
     ) + 1,
   );
   for (const row of candidates.slice(head.length)) {
-    const lacksTitle = !head.some(({ line }) => mentionsAny(line.text, 'jobTitles', 'degrees'));
-    const isNeeded = lacksTitle && mentionsAny(row.line.text, 'jobTitles', 'degrees');
-    if (row.type === 'description' || (row.type === 'name' && !isNeeded && isHeadComplete(head))) break;
+    if (row.type === 'description' || isParallelEntry(row, head[0], titleWords)) break;
+    if (row.type === 'detail') {
+      head.push(row);
+      continue;
+    }
+    const mentionsTitle = ({ line }: EntryRow): boolean => mentionsAny(line.text, titleWords);
+    const restartsStyles = row.line.style === head[0]?.line.style && row.line.style !== head.at(-1)?.line.style;
+    const isNeeded = !restartsStyles && mentionsTitle(row) && !head.some(mentionsTitle);
+    if (!isNeeded && isHeadComplete(head, titleWords)) break;
     head.push(row);
   }
   return head.findLastIndex((row) => row.type === 'name' || row.date) + 1;
@@ -49,14 +62,19 @@ function startsUndatedEntry(rows: EntryRow[], index: number, headStyle: string |
   if (row?.type !== 'name' || row.line.text.endsWith(':') || nextRows.length === 0) return false;
   if (headStyle) return row.line.style === headStyle;
   const isSetApart = row.line.gapBefore > (nextRows[0]?.line.gapBefore ?? 0) + MIN_ENTRY_GAP;
-  if (isSetApart && rows[index - 1]?.type === 'description' && !rows.some((other) => other.date)) return true;
+  const isBetweenLists = rows[index - 1]?.line.isBullet && nextRows[0]?.line.isBullet;
+  if ((isSetApart || isBetweenLists) && rows[index - 1]?.type === 'description' && !rows.some((other) => other.date))
+    return true;
   return (isSetApart || (rows[index - 1]?.line.isBullet ?? false)) && namesRoleOrEmployer(row.line.text);
 }
 
 /** A form can name the employer after the duties. */
-function hasMissingLabelledField(row: EntryRow, head: EntryRow[]): boolean {
+function hasMissingLabelledField(row: EntryRow, head: EntryRow[], titleWords: WordClass): boolean {
   const headRoles = getNameFields(head).map((field) => field.role);
-  return getNameFields([row]).some(({ role }) => role !== 'name' && !headRoles.includes(role)) && !isHeadComplete(head);
+  return (
+    getNameFields([row]).some(({ role }) => role !== 'name' && !headRoles.includes(role)) &&
+    !isHeadComplete(head, titleWords)
+  );
 }
 
 /** A date that stands under or beside the duties belongs to the undated entry above it. */
@@ -71,24 +89,27 @@ function attachLoneDates(segments: EntrySegment[]): EntrySegment[] {
   return result;
 }
 
-function splitUndatedEntries(rows: EntryRow[], headStyle: string | undefined): EntrySegment[] {
+function splitUndatedEntries(rows: EntryRow[], headStyle: string | undefined, titleWords: WordClass): EntrySegment[] {
   const segments: EntrySegment[] = [{ head: [], body: [] }];
   let nextIndex = 0;
   for (const [index, row] of rows.entries()) {
     if (index < nextIndex) continue;
-    const isStart = index === 0 ? row.type === 'name' || row.date : startsUndatedEntry(rows, index, headStyle);
     const head = segments.at(-1)?.head ?? [];
-    if (index > 0 && hasMissingLabelledField(row, head)) head.push(row);
+    const isStart =
+      index === 0
+        ? row.type === 'name' || row.date
+        : startsUndatedEntry(rows, index, headStyle) || isParallelEntry(row, head[0], titleWords);
+    if (index > 0 && hasMissingLabelledField(row, head, titleWords)) head.push(row);
     else if (isStart) {
-      nextIndex = index + countHeadRows(rows, index);
+      nextIndex = index + countHeadRows(rows, index, titleWords);
       segments.push({ head: rows.slice(index, nextIndex), body: [] });
     } else segments.at(-1)?.body.push(row);
   }
   return segments.filter(({ head, body }) => head.length + body.length > 0);
 }
 
-/** Splits the rows of a section into its jobs, degrees or projects. */
-export function segmentEntries(rows: EntryRow[]): EntrySegment[] {
+/** Splits the rows of a section into its jobs, degrees or projects. `titleWords` are the words of their titles. */
+export function segmentEntries(rows: EntryRow[], titleWords: WordClass): EntrySegment[] {
   const datedStarts = findDatedStarts(rows);
   const firstStyle = rows[datedStarts[0] ?? 0]?.line.style;
   const isBodyStyle =
@@ -97,7 +118,7 @@ export function segmentEntries(rows: EntryRow[]): EntrySegment[] {
   const starts = [...new Set([0, ...datedStarts])];
   return attachLoneDates(
     starts.flatMap((start, index) =>
-      splitUndatedEntries(rows.slice(start, starts[index + 1]), isBodyStyle ? undefined : firstStyle),
+      splitUndatedEntries(rows.slice(start, starts[index + 1]), isBodyStyle ? undefined : firstStyle, titleWords),
     ),
   );
 }

@@ -1,7 +1,8 @@
 import type { CvSection } from '@kerteriz/shared/cv';
 import { createSourceLine, hasContent, type SourceLine } from '../sourceDocument.ts';
-import { findHeadings } from './findHeadings.ts';
+import { findHeadings, type Heading } from './findHeadings.ts';
 import type { NameMatch } from './findName.ts';
+import { findHeadingSection, restoreHeadingSpaces } from './headingWords.ts';
 import { mentionsAny } from './lexicon.ts';
 
 export interface SectionBlock {
@@ -28,6 +29,13 @@ function listsProgrammingLanguages({ section, lines }: SectionBlock): boolean {
   return section === 'languages' && /python|java|sql|c\+\+|c#/i.test(text) && !mentionsAny(text, 'languages');
 }
 
+/** An unlisted heading directly under another heading is a subheading of that section. */
+function findBlockSection({ section, text }: Heading, previous: SectionBlock | undefined): CvSection {
+  const isSubheading =
+    previous?.heading && previous.lines.length === 0 && section === 'other' && !findHeadingSection(text);
+  return isSubheading ? previous.section : section;
+}
+
 /** Splits one flow at its headings. The text before the first heading and after the name is the header. */
 export function splitSections(lines: SourceLine[], nameMatch: NameMatch | undefined): SectionBlock[] {
   const headings = findHeadings(lines);
@@ -36,14 +44,21 @@ export function splitSections(lines: SourceLine[], nameMatch: NameMatch | undefi
     const heading = headings.get(line);
     if (nameMatch?.lines.includes(line)) {
       if (line !== nameMatch.lines[0]) continue;
-      // A labelled name is a field of the personal details, whose heading goes on.
-      if (!nameMatch.isLabelled || blocks.at(-1)?.section !== 'header') blocks.push({ section: 'header', lines: [] });
+      const remainder = nameMatch.remainder.trim();
+      if (findHeadingSection(remainder) === 'header') {
+        blocks.push({ section: 'header', heading: cleanHeading(remainder), lines: [] });
+        continue;
+      }
+      // A name that has a label, or opens the personal details, is one of their fields, so their heading goes on.
+      const block = blocks.at(-1);
+      const isDetailField = block?.section === 'header' && (nameMatch.isLabelled || block.lines.length === 0);
+      if (!isDetailField) blocks.push({ section: 'header', lines: [] });
       blocks.at(-1)?.lines.push(...createRemainderLines(line, nameMatch.remainder));
     } else if (heading) {
       const remainderLines = createRemainderLines(line, line.text.slice(heading.text.length));
       blocks.push({
-        section: heading.section,
-        heading: cleanHeading(heading.text),
+        section: findBlockSection(heading, blocks.at(-1)),
+        heading: restoreHeadingSpaces(cleanHeading(heading.text)),
         lines: remainderLines,
       });
     } else blocks.at(-1)?.lines.push(line);

@@ -9,13 +9,17 @@ export const URL_PATTERN = /(?<!\S)(?:(?:https?:\/\/|www\.)\S+|[\w.-]{1,63}\.(?:
 export const FIELD_SEPARATOR_PATTERN = / ?[\t|•·∙⋅⋄][\t|•·∙⋅⋄ ]*/;
 
 const DURATION = '(?:less than a year|bir yildan az|(?:\\d{1,2} ?(?:years?|yrs?|months?|mos?|yil|sene|ay),? ?){1,2})';
-const DURATION_PATTERN = new RegExp(`^\\(?${DURATION}\\)?$`);
-const TRAILING_DURATION_PATTERN = new RegExp(`^ ?(?:\\(${DURATION}\\)|[·•] ${DURATION}(?![a-z]))`);
+const DURATION_PATTERN = new RegExp(`^\\(? ?${DURATION}\\)?$`);
+const TRAILING_DURATION_PATTERN = new RegExp(`^ ?(?:\\( ?${DURATION}\\)|[·•] ${DURATION}(?![a-z]))`);
 const UNFILLED_YEAR_PATTERN = /\b(?:(?:19|20)xx|yyyy|year(?= ?[-–] ?year)|(?<=year ?[-–] ?)year)\b/gi;
 const TURKISH_PREDICATE_PATTERN =
   /(?:^| )[a-zçğıöşüâîû]{2,30}(?:[dt][ıiuü][mk]|[ln]d[ıiuü]|m[ae]s[ıi]|m[ae]k|yorum|[ıiuü]yor)$/;
 const MINOR_WORD_PATTERN = /^(?:and|of|the|for|in|at|to|on|de|ve|ile)$/;
 const MAX_NAME_WORD_COUNT = 14;
+
+export function getLastWord(text: string): string {
+  return text.slice(text.lastIndexOf(' ') + 1);
+}
 
 export function hasContactDetail(text: string): boolean {
   if (text.includes('@') && EMAIL_PATTERN.test(text)) return true;
@@ -59,7 +63,7 @@ function getFirstField(text: string): string {
   const [firstPart = '', ...otherParts] = field.split(', ');
   const isNameList =
     otherParts.length > 0 && otherParts.every((part) => /^\p{Lu}/u.test(part) && !/ \p{Ll}{4}/u.test(part));
-  return isNameList && mentionsAny(firstPart.split(' ').at(-1) ?? '', 'jobTitles', 'degrees') ? firstPart : field;
+  return isNameList && mentionsAny(getLastWord(firstPart), 'jobTitles', 'degrees') ? firstPart : field;
 }
 
 /** Returns true when `text` reads as a sentence or a duty, not as the name of a role or an employer. */
@@ -85,4 +89,9 @@ export function startsWithLabel(text: string): boolean {
 /** Names of roles and employers are capitalized; a short duty such as "Stok takibi" is not. */
 export function endsInLowerCaseWord(text: string): boolean {
   return / \p{Ll}{4,30}$/u.test(text);
+}
+
+/** Returns true for a subheading inside an entry, such as "Key Achievements" or "Görev ve Sorumluluklar". */
+export function isDutyHeading(text: string): boolean {
+  return /^(?:(?:\p{Lu}\p{L}*|and|ve|[&/]) ){0,4}\p{L}+$/u.test(text) && mentionsAny(getLastWord(text), 'dutyHeadings');
 }

@@ -30,9 +30,11 @@ export function splitUnheadedExperience(blocks: SectionBlock[]): SectionBlock[] 
   return blocks.flatMap((block) => {
     const index = ['header', 'summary'].includes(block.section) ? findFirstJobIndex(block.lines) : -1;
     if (index < 0) return [block];
+    const { text = '' } = block.lines[index] ?? {};
+    const isDegree = mentionsAny(text, 'degrees') && mentionsAny(text, 'schools');
     return [
       { ...block, lines: block.lines.slice(0, index) },
-      { section: 'experience', lines: block.lines.slice(index) },
+      { section: isDegree ? 'education' : 'experience', lines: block.lines.slice(index) },
     ];
   });
 }
