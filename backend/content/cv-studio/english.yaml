@@ -28,6 +28,15 @@ irregularVerbs:
 # Verbs whose object changed by a percentage.
 changeVerbs: boosted, cut, decreased, grew, improved, increased, lowered, reduced, shortened
 
+# After a comma, these open a clause of result or manner and are no item of a list.
+participles: >-
+  accelerating, achieving, allowing, applying, contributing, cutting, delivering, enabling, enhancing, ensuring, extending,
+  focusing, improving, including, incorporating, increasing, optimising, optimizing, promoting, protecting, providing,
+  reducing, removing, resulting, using
+
+# What can stand between a number and the people that it counts: "for 12 senior managers".
+recipientAdjectives: corporate, enterprise, existing, external, internal, international, key, local, new, potential, regional, retail, senior
+
 # Gerunds that are often nouns or adjectives: "training materials".
 ambiguousGerunds: >-
   auditing, budgeting, building, coaching, controlling, filing, forecasting, hiring, leading, monitoring, operating,

@@ -2,8 +2,10 @@
 # A term matches a whole word in any inflection, and `*` matches any further letters. A term directly before another
 # subject's term is only a modifier ("satış ekibi"), unless that subject has `isGeneric`.
 # `excludedTerms` rule the subject out.
-# `phrase` claims nothing beyond the user's answer. Its number goes on the bullet's own use of its noun. Failing that,
-# `adverbial` opens a Turkish bullet or closes an English one. Failing that, `phrase` follows in parentheses.
+# `phrase` claims nothing beyond the user's answer. Its number goes on the bullet's own use of its noun, or of one of its
+# `synonyms`. Failing that, `adverbial` opens a Turkish bullet or closes an English main clause. Failing that, `clause`
+# follows a bullet that has a verb: it ends in a Turkish verb stem or starts with an English participle. Failing that,
+# `phrase` follows in parentheses.
 # `ownerSentence` replaces a bullet that says only that the user was responsible for the subject.
 # `relatedKeywords` are the taxonomy ids that a keyword fix proposes for a bullet of this subject.
 # `percentChange` is for a bullet whose verb is an increase or a decrease.
@@ -134,6 +136,7 @@ subjects:
       unit: ₺
       phrase: '{value} saved a year'
       adverbial: for a saving of {value} a year
+      excludedTerms: savings account
   satisfaction:
     type: increase
     source: dashboard
@@ -196,11 +199,13 @@ subjects:
       question: Hedefin yüzde kaçını gerçekleştirdiniz?
       unit: '%'
       phrase: hedef gerçekleşmesi %{value}
+      clause: hedefi %{value} oranında gerçekleştir
     en:
       terms: quota, sales target
       question: What percentage of the target did you reach?
       unit: '%'
       phrase: '{value}% of target'
+      clause: reaching {value}% of target
   competitors:
     type: count
     source: records
@@ -209,11 +214,13 @@ subjects:
       question: Kaç rakibi izliyordunuz?
       unit: rakip
       phrase: '{value} rakip'
+      clause: '{value} rakibi izle'
     en:
       terms: competitor, competitive analysis
       question: How many competitors did you track?
       unit: competitors
       phrase: '{value} {competitor/competitors}'
+      clause: tracking {value} {competitor/competitors}
   consolidation:
     type: count
     source: records
@@ -238,12 +245,14 @@ subjects:
       question: Ayda kaç mutabakat sizden geçiyordu?
       unit: mutabakat
       phrase: ayda {value} mutabakat
+      clause: ayda {value} mutabakat tamamla
     en:
       terms: reconcil*
       question: How many accounts did you reconcile a month?
       unit: accounts
       phrase: '{value} {account/accounts} a month'
       adverbial: for {value} {account/accounts} a month
+      clause: covering {value} {account/accounts} a month
   tax:
     type: count
     source: records
@@ -252,11 +261,13 @@ subjects:
       question: Ayda kaç beyanname çıkıyordu?
       unit: beyanname
       phrase: ayda {value} beyanname
+      clause: ayda {value} beyanname üzerinde çalış
     en:
       terms: tax return, vat return, tax filing, declaration
       question: How many returns went out a month?
       unit: returns
       phrase: '{value} {return/returns} a month'
+      clause: covering {value} {return/returns} a month
   invoice:
     type: count
     source: records
@@ -266,11 +277,14 @@ subjects:
       question: Ayda kaç fatura elinizden geçiyordu?
       unit: fatura
       phrase: ayda {value} fatura
+      clause: ayda {value} fatura işle
+      excludedTerms: modül
     en:
       terms: invoice, accounts payable
       question: How many invoices did you handle a month?
       unit: invoices
       phrase: '{value} {invoice/invoices} a month'
+      clause: processing {value} {invoice/invoices} a month
   receivables:
     type: amount
     source: records
@@ -280,6 +294,7 @@ subjects:
       unit: ₺
       phrase: '{value} tutarında alacak'
       adverbial: '{value} tutarındaki alacak için'
+      clause: '{value} tutarında alacak takip et'
     en:
       terms: receivable, collections
       question: How large were the receivables?
@@ -302,6 +317,7 @@ subjects:
       unit: employees
       phrase: '{value} {employee/employees}'
       adverbial: for {value} {employee/employees}
+      clause: covering {value} {employee/employees}
   budget:
     type: amount
     source: records
@@ -311,12 +327,14 @@ subjects:
       question: Bütçe kaç liraydı?
       unit: ₺
       phrase: '{value} tutarında bütçe'
+      clause: '{value} tutarında bir bütçeyle çalış'
     en:
       terms: budget
       question: How large was the budget?
       unit: ₺
       phrase: '{value} budget'
       excludedTerms: under budget, within budget, on budget
+      clause: working with a budget of {value}
   counter:
     type: count
     source: records
@@ -325,11 +343,13 @@ subjects:
       question: Günde kaç işlem yapıyordunuz?
       unit: işlem
       phrase: günde {value} işlem
+      clause: günde {value} işlem gerçekleştir
     en:
       terms: teller, cash register, checkout
       question: How many transactions did you handle a day?
       unit: transactions
       phrase: '{value} {transaction/transactions} a day'
+      clause: handling {value} {transaction/transactions} a day
   loans:
     type: amount
     source: review
@@ -354,11 +374,13 @@ subjects:
       question: Aylık tutar kaç liraydı?
       unit: ₺
       phrase: aylık {value} hacim
+      clause: aylık {value} hacimle çalış
     en:
       terms: cash flow, cash management, treasury
       question: How much cash moved in a month?
       unit: ₺
       phrase: '{value} a month'
+      clause: covering {value} a month
   banks:
     type: count
     source: records
@@ -367,11 +389,13 @@ subjects:
       question: Kaç bankayla çalışıyordunuz?
       unit: banka
       phrase: '{value} banka'
+      clause: '{value} bankayla çalış'
     en:
       terms: bank relation*, banks, letters of credit
       question: How many banks did you work with?
       unit: banks
       phrase: '{value} {bank/banks}'
+      clause: working with {value} {bank/banks}
   transactions:
     type: count
     source: records
@@ -381,11 +405,13 @@ subjects:
       question: Günde kaç kayıt işliyordunuz?
       unit: kayıt
       phrase: günde {value} kayıt
+      clause: günde {value} kayıt gir
     en:
       terms: journal entr*, bookkeeping, data entry, ledger
       question: How many entries did you post a day?
       unit: entries
       phrase: '{value} {entry/entries} a day'
+      clause: posting {value} {entry/entries} a day
   screening:
     type: count
     source: records
@@ -394,11 +420,15 @@ subjects:
       question: Ayda kaç başvuru inceliyordunuz?
       unit: başvuru
       phrase: ayda {value} başvuru
+      clause: ayda {value} başvuru incele
+      excludedTerms: uygulama, program
     en:
       terms: cvs, resumes, applicant
       question: How many applications did you screen a month?
       unit: applications
       phrase: '{value} {application/applications} a month'
+      clause: reviewing {value} {application/applications} a month
+      excludedTerms: applicant tracking
   interviews:
     type: count
     source: calendar
@@ -407,6 +437,7 @@ subjects:
       question: Ayda kaç mülakat sizden geçiyordu?
       unit: mülakat
       phrase: ayda {value} mülakat
+      clause: ayda {value} mülakata gir
     en:
       terms: job interview, exit interview, candidate interview, interviewed candidate
       question: How many interviews were there a month?
@@ -427,6 +458,7 @@ subjects:
       unit: hires
       phrase: '{value} {hire/hires} a year'
       adverbial: for {value} {role/roles} a year
+      clause: filling {value} {role/roles} a year
   experiment:
     type: count
     source: dashboard
@@ -450,6 +482,7 @@ subjects:
       unit: müşteri
       phrase: '{value} müşteri'
       adverbial: '{value} müşteri için'
+      clause: '{value} müşterinin verisiyle çalış'
     en:
       terms: segmentation, churn
       question: How many customers did it cover?
@@ -481,11 +514,13 @@ subjects:
       question: Günde kaç kayıt işleniyordu?
       unit: kayıt
       phrase: günde {value} kayıt
+      clause: günde {value} kayıtlık veriyle çalış
     en:
       terms: etl, data pipeline, data warehouse
       question: How many records went through a day?
       unit: records
       phrase: '{value} {record/records} a day'
+      clause: processing {value} {record/records} a day
   deployment:
     type: count
     source: dashboard
@@ -495,11 +530,14 @@ subjects:
       question: Ayda kaç sürüm çıkıyordu?
       unit: sürüm
       phrase: ayda {value} sürüm
+      clause: ayda {value} sürümü destekle
     en:
       terms: ci/cd, deployment, release
       question: How many releases went out a month?
       unit: releases
       phrase: '{value} {release/releases} a month'
+      clause: supporting {value} {release/releases} a month
+      excludedTerms: press release
   api:
     type: count
     source: dashboard
@@ -509,12 +547,13 @@ subjects:
       question: Servisler günde kaç istek karşılıyordu?
       unit: istek
       phrase: günde {value} istek
+      clause: günde {value} isteklik trafikle çalış
     en:
       terms: microservice, api, backend, back-end
       question: How many requests did it serve a day?
       unit: requests
       phrase: '{value} {request/requests} a day'
-      adverbial: serving {value} {request/requests} a day
+      clause: serving {value} {request/requests} a day
   testCoverage:
     type: percent
     source: dashboard
@@ -538,11 +577,14 @@ subjects:
       question: Kaç sistem birbirine bağlandı?
       unit: sistem
       phrase: '{value} sistem'
+      clause: '{value} sistemi birbirine bağla'
     en:
       terms: integration
       question: How many systems were connected?
       unit: systems
       phrase: '{value} {system/systems}'
+      clause: connecting {value} {system/systems}
+      excludedTerms: acquisition
   security:
     type: count
     source: dashboard
@@ -574,6 +616,7 @@ subjects:
       unit: servers
       phrase: '{value} {server/servers}'
       adverbial: across {value} {server/servers}
+      excludedTerms: sql server
   rollout:
     type: count
     source: colleague
@@ -618,6 +661,7 @@ subjects:
       question: How many visits did the site get a month?
       unit: visits
       phrase: '{value} {visit/visits} a month'
+      clause: supporting {value} site {visit/visits} a month
   campaign:
     type: count
     source: dashboard
@@ -633,7 +677,7 @@ subjects:
       question: How many people did the campaigns reach?
       unit: people
       phrase: '{value} {person/people} reached'
-      adverbial: reaching {value} {person/people}
+      clause: reaching {value} {person/people}
   rootCause:
     type: count
     source: records
@@ -643,11 +687,14 @@ subjects:
       question: Yılda kaç problem kapandı?
       unit: problem
       phrase: yılda {value} problem
+      clause: yılda {value} problem kapat
     en:
       terms: root cause, nonconform*, troubleshoot, bug
       question: How many problems were closed a year?
       unit: problems
       phrase: '{value} {problem/problems} a year'
+      clause: closing {value} {problem/problems} a year
+      synonyms: bug
   documents:
     type: count
     source: records
@@ -656,11 +703,14 @@ subjects:
       question: Ayda kaç evrak elinizden geçiyordu?
       unit: evrak
       phrase: ayda {value} evrak
+      clause: ayda {value} evrak işle
+      synonyms: belge
     en:
       terms: paperwork, documents, archiv*
       question: How many documents did you handle a month?
       unit: documents
       phrase: '{value} {document/documents} a month'
+      clause: handling {value} {document/documents} a month
   audit:
     type: count
     source: calendar
@@ -670,11 +720,13 @@ subjects:
       question: Yılda kaç denetim yapıldı?
       unit: denetim
       phrase: yılda {value} denetim
+      clause: yılda {value} denetimde çalış
     en:
       terms: audit, auditor, inspection
       question: How many audits were there a year?
       unit: audits
       phrase: '{value} {audit/audits} a year'
+      clause: covering {value} {audit/audits} a year
   safety:
     type: count
     source: records
@@ -735,6 +787,7 @@ subjects:
       unit: m²
       phrase: '{value} square metres'
       adverbial: on a site of {value} square metres
+      excludedTerms: backend, frontend, software
   parts:
     type: count
     source: records
@@ -744,11 +797,13 @@ subjects:
       question: Kaç farklı parça üzerinde çalıştınız?
       unit: parça
       phrase: '{value} farklı parça'
+      clause: '{value} farklı parça üzerinde çalış'
     en:
       terms: technical drawing, tooling, parts
       question: How many different parts did you work on?
       unit: parts
       phrase: '{value} {part/parts}'
+      clause: covering {value} {part/parts}
   purchasing:
     type: amount
     source: records
@@ -774,11 +829,14 @@ subjects:
       question: Kaç tedarikçiyle çalıştınız?
       unit: tedarikçi
       phrase: '{value} tedarikçi'
+      clause: '{value} tedarikçiyle çalış'
     en:
       terms: supplier, vendor
       question: How many suppliers did you work with?
       unit: suppliers
       phrase: '{value} {supplier/suppliers}'
+      clause: working with {value} {supplier/suppliers}
+      synonyms: vendor
   inventory:
     type: count
     source: records
@@ -832,11 +890,13 @@ subjects:
       question: Ayda kaç teklif sizden geçiyordu?
       unit: teklif
       phrase: ayda {value} teklif
+      clause: ayda {value} teklif üzerinde çalış
     en:
       terms: quotes, quotation
       question: How many quotes did you handle a month?
       unit: quotes
       phrase: '{value} {quote/quotes} a month'
+      clause: handling {value} {quote/quotes} a month
   orders:
     type: count
     source: records
@@ -846,11 +906,13 @@ subjects:
       question: Ayda kaç sipariş geliyordu?
       unit: sipariş
       phrase: ayda {value} sipariş
+      clause: ayda {value} siparişlik hacimle çalış
     en:
       terms: orders, order processing
       question: How many orders came in a month?
       unit: orders
       phrase: '{value} {order/orders} a month'
+      clause: handling {value} {order/orders} a month
   contracts:
     type: count
     source: records
@@ -859,11 +921,14 @@ subjects:
       question: Yılda kaç sözleşme sizden geçti?
       unit: sözleşme
       phrase: yılda {value} sözleşme
+      clause: yılda {value} sözleşme üzerinde çalış
     en:
       terms: contracts, agreement
       question: How many contracts did you handle a year?
       unit: contracts
       phrase: '{value} {contract/contracts} a year'
+      clause: handling {value} {contract/contracts} a year
+      synonyms: agreement
   litigation:
     type: count
     source: records
@@ -872,11 +937,14 @@ subjects:
       question: Aynı anda kaç dosyanız vardı?
       unit: dosya
       phrase: '{value} dosya'
+      clause: aynı anda {value} dosya takip et
+      synonyms: dava
     en:
       terms: litigation, lawsuit, dispute
       question: How many cases did you carry at once?
       unit: cases
       phrase: '{value} {case/cases}'
+      clause: carrying {value} {case/cases} at once
   coaching:
     type: count
     source: calendar
@@ -902,11 +970,13 @@ subjects:
       question: Günde kaç çağrı sizden geçiyordu?
       unit: çağrı
       phrase: günde {value} çağrı
+      clause: günde {value} çağrıyla ilgilen
     en:
       terms: calls, cold calling
       question: How many calls did you handle a day?
       unit: calls
       phrase: '{value} {call/calls} a day'
+      clause: handling {value} {call/calls} a day
   complaints:
     type: count
     source: dashboard
@@ -916,11 +986,13 @@ subjects:
       question: Ayda kaç şikayet kapatıyordunuz?
       unit: şikayet
       phrase: ayda {value} şikayet
+      clause: ayda {value} şikayet kapat
     en:
       terms: complaint
       question: How many complaints did you close a month?
       unit: complaints
       phrase: '{value} {complaint/complaints} a month'
+      clause: closing {value} {complaint/complaints} a month
   retention:
     type: percent
     source: review
@@ -944,11 +1016,14 @@ subjects:
       question: Ayda kaç talep kapatıyordunuz?
       unit: talep
       phrase: ayda {value} talep
+      clause: ayda {value} talep kapat
     en:
       terms: ticket, help desk, customer support, inquir*, enquir*
       question: How many requests did you close a month?
       unit: requests
       phrase: '{value} {request/requests} a month'
+      clause: closing {value} {request/requests} a month
+      synonyms: ticket
   visits:
     type: count
     source: calendar
@@ -957,11 +1032,13 @@ subjects:
       question: Haftada kaç ziyaret yapıyordunuz?
       unit: ziyaret
       phrase: haftada {value} ziyaret
+      clause: haftada {value} ziyaret gerçekleştir
     en:
       terms: visit
       question: How many visits did you make a week?
       unit: visits
       phrase: '{value} {visit/visits} a week'
+      clause: making {value} {visit/visits} a week
   patients:
     type: count
     source: records
@@ -1030,11 +1107,13 @@ subjects:
       question: Yılda kaç fuarda çalıştınız?
       unit: fuar
       phrase: yılda {value} fuar
+      clause: yılda {value} fuarda çalış
     en:
       terms: trade show, trade fair, exhibition
       question: How many fairs did you work at a year?
       unit: fairs
       phrase: '{value} {fair/fairs} a year'
+      clause: working at {value} {fair/fairs} a year
   procedures:
     type: count
     source: records
@@ -1043,11 +1122,14 @@ subjects:
       question: Kaç doküman sizden çıktı?
       unit: doküman
       phrase: '{value} doküman'
+      clause: '{value} doküman yaz'
+      synonyms: talimat, prosedür
     en:
       terms: work instruction, sop, policies, handbook, specification
       question: How many documents did you write?
       unit: documents
       phrase: '{value} {document/documents}'
+      clause: producing {value} {document/documents}
   products:
     type: count
     source: records
@@ -1073,12 +1155,14 @@ subjects:
       phrase: '{value} katılımcı'
       adverbial: '{value} kişi için'
       excludedTerms: eğitim aldım, eğitimi aldım, eğitimleri aldım, eğitimine katıl, eğitimlere katıl, eğitimlerine katıl
+      clause: '{value} katılımcıya ulaş'
     en:
       terms: trained, training, mentor*, coached, onboard, taught
       question: How many people did you train?
       unit: people
       phrase: '{value} {person/people}'
-      excludedTerms: attended, completed training, model
+      excludedTerms: attended, completed training, model, trained in
+      clause: reaching {value} {participant/participants}
   research:
     type: count
     source: records
@@ -1133,11 +1217,14 @@ subjects:
       question: Ayda kaç içerik teslim ediyordunuz?
       unit: içerik
       phrase: ayda {value} içerik
+      clause: ayda {value} içerik teslim et
     en:
       terms: content, video, animation, article, newsletter
       question: How many pieces did you deliver a month?
       unit: pieces
       phrase: '{value} {piece/pieces} a month'
+      clause: delivering {value} {piece/pieces} a month
+      synonyms: video, animation, article, newsletter
   newCustomers:
     type: count
     source: review
@@ -1147,11 +1234,13 @@ subjects:
       question: Yılda kaç yeni müşteri kazandınız?
       unit: müşteri
       phrase: yılda {value} yeni müşteri
+      clause: yılda {value} yeni müşteri kazan
     en:
       terms: new customer, new client, new business, customer acquisition
       question: How many new clients did you win a year?
       unit: clients
       phrase: '{value} new {client/clients} a year'
+      clause: winning {value} new {client/clients} a year
   sales:
     type: amount
     source: review
@@ -1192,11 +1281,15 @@ subjects:
       question: Kaç bayiyle çalışıyordunuz?
       unit: bayi
       phrase: '{value} bayi'
+      clause: '{value} bayiyle çalış'
+      synonyms: distribütör
     en:
       terms: dealer, distributor
       question: How many dealers did you work with?
       unit: dealers
       phrase: '{value} {dealer/dealers}'
+      clause: working with {value} {dealer/dealers}
+      synonyms: distributor, reseller
   customers:
     type: count
     source: records
@@ -1206,11 +1299,14 @@ subjects:
       question: Kaç müşteriyle çalışıyordunuz?
       unit: müşteri
       phrase: '{value} müşteri'
+      clause: '{value} müşteriyle çalış'
     en:
       terms: client, customer, key account
       question: How many clients did it involve?
       unit: clients
       phrase: '{value} {client/clients}'
+      clause: serving {value} {client/clients}
+      synonyms: customer, account
   studies:
     type: count
     source: calendar
@@ -1219,11 +1315,13 @@ subjects:
       question: Yılda kaç çalışma tamamladınız?
       unit: çalışma
       phrase: yılda {value} çalışma
+      clause: yılda {value} çalışma tamamla
     en:
       terms: feasibility, valuation, due diligence, business case
       question: How many studies did you complete a year?
       unit: studies
       phrase: '{value} {study/studies} a year'
+      clause: completing {value} {study/studies} a year
   advice:
     type: count
     source: calendar
@@ -1232,11 +1330,13 @@ subjects:
       question: Kaç yöneticiyle çalışıyordunuz?
       unit: yönetici
       phrase: '{value} yönetici'
+      clause: '{value} yöneticiyle çalış'
     en:
       terms: managers, department heads, executives
       question: How many managers did you work with?
       unit: managers
       phrase: '{value} {manager/managers}'
+      clause: working with {value} {manager/managers}
   team:
     type: count
     source: colleague
@@ -1251,6 +1351,7 @@ subjects:
       question: How many people were on the team?
       unit: people
       phrase: team of {value}
+      clause: working in a team of {value}
   meetings:
     type: count
     source: calendar
@@ -1260,11 +1361,13 @@ subjects:
       question: Ayda kaç toplantı oluyordu?
       unit: toplantı
       phrase: ayda {value} toplantı
+      clause: ayda {value} toplantıya katıl
     en:
       terms: meetings, workshops
       question: How many meetings were there a month?
       unit: meetings
       phrase: '{value} {meeting/meetings} a month'
+      clause: covering {value} {meeting/meetings} a month
   project:
     type: count
     source: calendar
@@ -1307,11 +1410,13 @@ subjects:
       question: Ayda kaç analiz çıkarıyordunuz?
       unit: analiz
       phrase: ayda {value} analiz
+      clause: ayda {value} analiz çıkar
     en:
       terms: analysis, analyses, analysed, analyzed
       question: How many analyses did you deliver a month?
       unit: analyses
       phrase: '{value} {analysis/analyses} a month'
+      clause: delivering {value} {analysis/analyses} a month
 
 percentChange:
   type: percent

@@ -4,7 +4,6 @@ import type { CvReport } from '@kerteriz/shared/cv-studio';
 import type { Language } from '@kerteriz/shared/locale';
 import maxBy from 'lodash/maxBy.js';
 import orderBy from 'lodash/orderBy.js';
-import { applyFix } from './applyFix.ts';
 import { scoreLineFacts } from './atsScore.ts';
 import { draftClarityFixes } from './fixes/clarityFixes.ts';
 import type { FixDraft, ScoredCv } from './fixes/fixDraft.ts';
@@ -66,8 +65,7 @@ export function analyzeCv(lines: CvLine[], options: AnalysisOptions): CvAnalysis
     atsScore,
     language,
     adviceLanguage: options.adviceLanguage,
-    measureGain: (edit) =>
-      scoreLineFacts(applyFix(lines, edit).map(analyzeLine), { jobFunction }, language).score - score,
+    analyzeLine,
   };
 
   const drafts = FIX_DRAFTERS.flatMap((draftFixes) => draftFixes(cv));

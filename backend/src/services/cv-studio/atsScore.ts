@@ -3,7 +3,7 @@ import { ATS_WEIGHTS, type AtsBreakdown, type AtsComponent } from '@kerteriz/sha
 import type { Language } from '@kerteriz/shared/locale';
 import mapValues from 'lodash/mapValues.js';
 import sum from 'lodash/sum.js';
-import { scoreQuantification, scoreReadability } from './scoring/bullets.ts';
+import { listDistinctBullets, scoreQuantification, scoreReadability } from './scoring/bullets.ts';
 import { scoreKeywords, type KeywordTarget } from './scoring/keywordCoverage.ts';
 import { createLineAnalyzer, detectCvLanguage, type LineFacts } from './scoring/lineFacts.ts';
 import { scoreStructure } from './scoring/structure.ts';
@@ -18,11 +18,12 @@ export function convertToPoints(component: AtsComponent, ratio: number): number 
 }
 
 export function scoreLineFacts(facts: LineFacts[], target: KeywordTarget, language: Language): AtsScore {
+  const bullets = listDistinctBullets(facts);
   const components = {
     keywords: scoreKeywords(facts, target, language),
     structure: scoreStructure(facts.map(({ line }) => line)),
-    quantification: scoreQuantification(facts),
-    readability: scoreReadability(facts),
+    quantification: scoreQuantification(bullets),
+    readability: scoreReadability(facts, bullets),
   };
   const points = mapValues(components, ({ ratio }, name) => convertToPoints(name as AtsComponent, ratio));
   return {

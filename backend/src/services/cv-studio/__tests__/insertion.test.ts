@@ -23,6 +23,7 @@ it.each([
   ['Satış ekibini yönettim', '{value} kişilik satış ekibini yönettim.'],
   ['Bordro işlemlerini yaptım', '{value} çalışan için bordro işlemlerini yaptım.'],
   ['Satış hedeflerini gerçekleştirdim', 'Satış hedeflerini %{value} oranında gerçekleştirdim.'],
+  ['İş talimatlarını hazırladım', '{value} iş talimatını hazırladım.'],
   ['Kalıp değişim sürelerini kısalttım', 'Kalıp değişim sürelerini %{value} kısalttım.'],
 ])('works a number into "%s"', (text, expected) => {
   expect(findSuggestion('quantify', text, 'tr')).toBe(expected);
@@ -34,15 +35,37 @@ it.each([
   ['Led the sales team', 'Led the sales team of {value}.'],
   ['Led a team of merchandisers', 'Led a team of {value} merchandisers.'],
   ['Mentored junior planners', 'Mentored {value} junior {planner/planners}.'],
+  ['Manage the payroll', 'Manage the payroll for {value} {employee/employees}.'],
+  ['Built trust with distributors', 'Built trust with {value} {distributor/distributors}.'],
+  ['Packed goods and tracked orders', 'Packed goods and tracked {value} {order/orders} a month.'],
+  [
+    'Checked the payroll, ensuring accuracy',
+    'Checked the payroll for {value} {employee/employees}, ensuring accuracy.',
+  ],
   ['Ran the payroll', 'Ran the payroll for {value} {employee/employees}.'],
 ])('works a number into "%s"', (text, expected) => {
   expect(findSuggestion('quantify', text, 'en')).toBe(expected);
 });
 
 it.each([
+  ['Sipariş aldım ve tahsilat yaptım', 'tr', 'Sipariş aldım ve tahsilat yaptım; {value} tutarında alacak takip ettim.'],
+  ['Ege bayi kanalını yönetiyorum', 'tr', 'Ege bayi kanalını yönetiyorum; {value} bayiyle çalışıyorum.'],
+  ['Handled accounts payable', 'en', 'Handled accounts payable, processing {value} {invoice/invoices} a month.'],
+  ['Built an API, cutting errors', 'en', 'Built an API, serving {value} {request/requests} a day and cutting errors.'],
+] as const)('adds a clause with the number to "%s"', (text, language, expected) => {
+  expect(findSuggestion('quantify', text, language)).toBe(expected);
+});
+
+it('adds no participle clause to a bullet that has no verb', () => {
+  expect(findSuggestion('quantify', 'Accounts payable desk', 'en')).toBe(
+    'Accounts payable desk ({value} {invoice/invoices} a month).',
+  );
+});
+
+it.each([
   ['Poyraz Holding bordrolarını hazırladım', 'Poyraz Holding bordrolarını hazırladım ({value} çalışan).'],
-  ['Sipariş aldım ve tahsilat yaptım', 'Sipariş aldım ve tahsilat yaptım ({value} tutarında alacak).'],
-  ['Tüm tedarikçilerle görüştüm', 'Tüm tedarikçilerle görüştüm ({value} tedarikçi).'],
+  ['Mali müşavire evrakların teslimi', 'Mali müşavire evrakların teslimi (ayda {value} evrak).'],
+  ['Ekstreleri sisteme işledi', 'Ekstreleri sisteme işledi (günde {value} kayıt).'],
 ])('puts the number of "%s" in parentheses, since no rule is safe', (text, expected) => {
   expect(findSuggestion('quantify', text, 'tr')).toBe(expected);
 });

@@ -2,11 +2,10 @@ import type { ReadabilityIssue } from '@kerteriz/shared/cv-studio';
 import type { Language } from '@kerteriz/shared/locale';
 import { splitWords, toLowerCase } from '@kerteriz/shared/text';
 import { CV_ADVICE } from '../../../locales/cvStudio.ts';
-import { scoreReadability } from '../scoring/bullets.ts';
+import { measureReplacementGain } from '../scoreGain.ts';
 import type { LineFacts } from '../scoring/lineFacts.ts';
 import { findRemovedPhrases, isOnlyPraise, MAX_BULLET_WORD_COUNT } from '../wording/diagnoseLine.ts';
 import { PHRASES, TURKISH } from '../wording/lexicon.ts';
-import { convertToPoints } from '../atsScore.ts';
 import { hasNumberOrName, splitSentences } from '../wording/sentences.ts';
 import { findPassiveVerb } from '../wording/turkishPassive.ts';
 import {
@@ -79,11 +78,8 @@ function findRewrite(cv: ScoredCv, lineFacts: LineFacts): string | null {
 }
 
 /** Returns the points that the CV gains once the user's own wording clears the line's issue. */
-function measureRewordingGain({ facts, atsScore }: ScoredCv, lineFacts: LineFacts): number {
-  const { ratio } = scoreReadability(
-    facts.map((other) => (other === lineFacts ? { ...other, diagnosis: null } : other)),
-  );
-  return convertToPoints('readability', ratio) - atsScore.points.readability;
+function measureRewordingGain(cv: ScoredCv, lineFacts: LineFacts): number {
+  return measureReplacementGain(cv, lineFacts, { ...lineFacts, diagnosis: null });
 }
 
 function draftClarityFix(cv: ScoredCv, lineFacts: LineFacts, issue: ReadabilityIssue): FixDraft {

@@ -3,9 +3,9 @@ import type { CvEntry, CvLine } from '@kerteriz/shared/cv';
 import type { CvFixKind, FixDetails } from '@kerteriz/shared/cv-studio';
 import type { Language } from '@kerteriz/shared/locale';
 import { capitalizeFirstLetter, truncateText } from '@kerteriz/shared/text';
-import type { LineEdit } from '../applyFix.ts';
 import type { AtsScore } from '../atsScore.ts';
-import type { LineFacts } from '../scoring/lineFacts.ts';
+import { measureGain } from '../scoreGain.ts';
+import type { LineAnalyzer, LineFacts } from '../scoring/lineFacts.ts';
 import { diagnoseBullet } from '../wording/diagnoseLine.ts';
 import { removeFinalPunctuation } from '../wording/sentences.ts';
 
@@ -27,8 +27,7 @@ export interface ScoredCv {
   atsScore: AtsScore;
   language: Language;
   adviceLanguage: Language;
-  /** Scores the CV with `edit` applied and returns the change in points. */
-  measureGain(edit: LineEdit): number;
+  analyzeLine: LineAnalyzer;
 }
 
 export interface FixDraft extends FixDetails {
@@ -51,7 +50,7 @@ export function createFixDraft(
   simulatedText = fields.suggestion,
 ): FixDraft {
   const operation = fields.operation ?? { type: 'replace' };
-  const scoreGain = fields.scoreGain ?? cv.measureGain({ operation, lineId: line.id, text: simulatedText });
+  const scoreGain = fields.scoreGain ?? measureGain(cv, { operation, lineId: line.id, text: simulatedText });
   return {
     lineId: line.id,
     lineText: line.text,

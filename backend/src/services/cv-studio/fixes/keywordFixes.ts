@@ -6,6 +6,7 @@ import sortBy from 'lodash/sortBy.js';
 import { CV_ADVICE, CV_WORDING } from '../../../locales/cvStudio.ts';
 import { formatInlineLabel } from '../../jobs/inlineTerms.ts';
 import { getCoreKeywords, getImpliedKeywordIds, getKeyword, type Keyword } from '../../keywords/index.ts';
+import { measureGain } from '../scoreGain.ts';
 import { listDistinctBullets } from '../scoring/bullets.ts';
 import { isBodyLine, type LineFacts } from '../scoring/lineFacts.ts';
 import { insertIntoSentence } from '../wording/insertion.ts';
@@ -114,7 +115,7 @@ function draftKeywordFix(cv: ScoredCv, keyword: Keyword, namingLine: CvLine | un
   const placements = candidates.map(({ line: { id: lineId }, suggestion }) => ({
     lineId,
     suggestion,
-    scoreGain: cv.measureGain({ operation: { type: 'replace' }, lineId, text: suggestion }),
+    scoreGain: measureGain(cv, { operation: { type: 'replace' }, lineId, text: suggestion }),
   }));
   const gains = placements.filter(({ lineId }) => !proposal || lineId === line.id).map(({ scoreGain }) => scoreGain);
   const fix = createFixDraft(cv, line, {

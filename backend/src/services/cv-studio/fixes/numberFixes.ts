@@ -5,7 +5,7 @@ import { CV_ADVICE } from '../../../locales/cvStudio.ts';
 import { listDistinctBullets } from '../scoring/bullets.ts';
 import type { LineFacts } from '../scoring/lineFacts.ts';
 import { GRAMMARS } from '../wording/diagnoseLine.ts';
-import { insertIntoSentence } from '../wording/insertion.ts';
+import { insertIntoSentence, type Inserter } from '../wording/insertion.ts';
 import { appendNote, removeFinalPunctuation, splitSentences } from '../wording/sentences.ts';
 import {
   createFixDraft,
@@ -46,21 +46,32 @@ function isAdverbialInScope(sentence: string, subject: NumberSubject, language: 
   );
 }
 
+function insertNumber(
+  inserter: Inserter,
+  statement: string,
+  subject: NumberSubject,
+  language: Language,
+): string | null {
+  const { phrase, synonyms, adverbial, clause } = subject[language];
+  const [mainClause, rest] = inserter.splitMainClause(statement);
+  const isInMainClause = !rest || findNumberSubjects(mainClause, language).includes(subject);
+  const canTakeAdverbial = adverbial && isInMainClause && isAdverbialInScope(mainClause, subject, language);
+  const newMainClause =
+    inserter.insertQuantity(mainClause, phrase, synonyms) ??
+    (canTakeAdverbial ? inserter.insertAdverbial(mainClause, adverbial) : null);
+  if (newMainClause) return newMainClause + rest;
+  return clause ? inserter.appendClause(statement, clause) : null;
+}
+
 /** Works the subject's number into `sentence`, or adds it in parentheses when no rule is safe. */
 function addPhrase(sentence: string, subject: NumberSubject, language: Language): string {
-  const { phrase, adverbial } = subject[language];
+  const { phrase } = subject[language];
   if (isChangePrompt(subject)) return `${removeFinalPunctuation(sentence)}; ${phrase}.`;
   const rewrite =
     subject === PERCENT_CHANGE_SUBJECT
       ? addPercentChange(sentence, language)
-      : insertIntoSentence(
-          sentence,
-          language,
-          (inserter, statement) =>
-            inserter.insertQuantity(statement, phrase) ??
-            (adverbial && isAdverbialInScope(statement, subject, language)
-              ? inserter.insertAdverbial(statement, adverbial)
-              : null),
+      : insertIntoSentence(sentence, language, (inserter, statement) =>
+          insertNumber(inserter, statement, subject, language),
         );
   return rewrite ?? appendNote(sentence, phrase);
 }

@@ -17,7 +17,9 @@ const wordingSchema = z.strictObject({
   question: z.string(),
   unit: z.string(),
   phrase: z.string(),
+  synonyms: termListSchema.default([]),
   adverbial: z.string().optional(),
+  clause: z.string().optional(),
   ownerSentence: z.string().optional(),
 });
 const subjectSchema = z.strictObject({

@@ -1,7 +1,6 @@
 import type { AtsBreakdown, ReadabilityIssue } from '@kerteriz/shared/cv-studio';
 import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
-import uniqBy from 'lodash/uniqBy.js';
 import type { ComponentScore } from './componentScore.ts';
 import type { LineFacts } from './lineFacts.ts';
 
@@ -21,17 +20,16 @@ const PENALTIES: Record<ReadabilityIssue, number> = {
 };
 
 export function listDistinctBullets(facts: LineFacts[]): LineFacts[] {
-  return uniqBy(
-    facts.filter(({ isBullet }) => isBullet),
-    'contentKey',
+  const contentKeys = new Set<string>();
+  return facts.filter(
+    ({ isBullet, contentKey }) => isBullet && !contentKeys.has(contentKey) && contentKeys.add(contentKey),
   );
 }
 
-/** Half of the bullets need a number. Each sentence of a paragraph counts as a bullet. */
-export function scoreQuantification(facts: LineFacts[]): ComponentScore<AtsBreakdown['quantification']> {
-  const bullets = listDistinctBullets(facts);
-  const bulletCount = sumBy(bullets, 'sentenceCount');
-  const quantifiedCount = sumBy(bullets, 'quantifiedSentenceCount');
+/** Half of the distinct `bullets` need a number. Each sentence of a paragraph counts as a bullet. */
+export function scoreQuantification(bullets: LineFacts[]): ComponentScore<AtsBreakdown['quantification']> {
+  const bulletCount = sumBy(bullets, (bullet) => bullet.sentenceCount);
+  const quantifiedCount = sumBy(bullets, (bullet) => bullet.quantifiedSentenceCount);
   const targetCount = clamp(Math.ceil(bulletCount / 2), MIN_QUANTIFIED_COUNT, MAX_QUANTIFIED_COUNT);
   const quantifiedLineIds = bullets.filter((bullet) => bullet.quantifiedSentenceCount > 0).map(({ line }) => line.id);
   return {
@@ -45,15 +43,22 @@ function calculatePenalty({ isBullet, sentenceCount }: LineFacts, issue: Readabi
   return (isBullet && issue === 'unneeded' ? 1 : PENALTIES[issue]) * Math.max(1, sentenceCount);
 }
 
-export function scoreReadability(facts: LineFacts[]): ComponentScore<AtsBreakdown['readability']> {
-  const distinctBullets = new Set(listDistinctBullets(facts));
-  const findings = facts.flatMap((lineFacts) => {
-    const issue = lineFacts.isBullet && !distinctBullets.has(lineFacts) ? 'duplicate' : lineFacts.diagnosis?.issue;
-    return issue ? [{ lineId: lineFacts.line.id, issue, penalty: calculatePenalty(lineFacts, issue) }] : [];
-  });
-  const sentenceCount = sumBy([...distinctBullets], 'sentenceCount');
-  return {
-    ratio: Math.max(0, sentenceCount - sumBy(findings, 'penalty')) / Math.max(sentenceCount, MIN_SENTENCE_COUNT),
-    evidence: findings.map(({ lineId, issue }) => ({ lineId, issue })),
-  };
+/** `distinctBullets` is in the order of `facts`. Any other bullet is a duplicate. */
+export function scoreReadability(
+  facts: LineFacts[],
+  distinctBullets: LineFacts[],
+): ComponentScore<AtsBreakdown['readability']> {
+  const evidence: AtsBreakdown['readability'] = [];
+  let penalty = 0;
+  let distinctCount = 0;
+  for (const lineFacts of facts) {
+    const isDistinct = lineFacts === distinctBullets[distinctCount];
+    if (isDistinct) distinctCount += 1;
+    const issue = lineFacts.isBullet && !isDistinct ? 'duplicate' : lineFacts.diagnosis?.issue;
+    if (!issue) continue;
+    evidence.push({ lineId: lineFacts.line.id, issue });
+    penalty += calculatePenalty(lineFacts, issue);
+  }
+  const sentenceCount = sumBy(distinctBullets, (bullet) => bullet.sentenceCount);
+  return { ratio: Math.max(0, sentenceCount - penalty) / Math.max(sentenceCount, MIN_SENTENCE_COUNT), evidence };
 }

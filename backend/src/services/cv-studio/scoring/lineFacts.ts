@@ -44,8 +44,8 @@ export function isBodyLine({ kind }: CvLine): boolean {
 }
 
 function isBulletLine(line: CvLine): boolean {
-  // A link, a lead-in or a labelled detail such as "Şehir: Bursa" describes no work.
-  const isDetail = /^\S+$|:$/.test(line.text) || (line.kind === 'text' && /^[^:]{1,20}:/.test(line.text));
+  // A link, a lead-in, a row of details or a labelled detail such as "Şehir: Bursa" describes no work.
+  const isDetail = /^\S+$|:$/.test(line.text) || (line.kind === 'text' && /^[^:]{1,25}:| · /.test(line.text));
   if (!isWorkLine(line) || !isBodyLine(line) || isDetail) return false;
   return line.kind === 'bullet' || splitWords(line.text).length >= MIN_PARAGRAPH_WORD_COUNT;
 }

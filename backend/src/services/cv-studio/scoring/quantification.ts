@@ -12,7 +12,11 @@ const ALL_PHONES_PATTERN = new RegExp(PHONE_PATTERN, 'g');
 /** Methods and technologies whose name reads as a number. */
 const NUMERIC_TERM_PATTERN =
   /\b(?:\d[SD]|zero[- ](?:trust|day)|(?:6|six|Six|[Aa]ltı) [Ss]igma|5 (?:[Nn]eden|[Ww]hys?)|three-statement|one-(?:on|to)-ones?)\b/g;
-const PERCENTAGE_PATTERN = / %\d| \d+%/;
+/** A percentage, or a small count before a lower-case word. Most quantified sentences have one and need no parsing. */
+const PLAIN_QUANTITY_PATTERN = new RegExp(
+  ` %\\d| \\d+%|(?:^|^\\p{Lu}\\p{Ll}+[dt][ae] | \\p{Ll}+ )[1-9]\\d{1,2} (?!${MONTH_NAMES}|sayılı|derece)\\p{Ll}`,
+  'u',
+);
 /** A capitalized word before a bare number makes it a version or a name: `ISO 9001`, `Fortune 500`. */
 const NAME_PREFIX_PATTERN =
   /(?: \(?\p{Lu}[\p{L}.]*|^\p{Lu}{2,}|^(?:Java|Python|Angular|Vue|Windows|Office|Microsoft))[ -]?$/u;
@@ -29,7 +33,7 @@ function isMeasurement(sentence: string, { unit, start, end }: Quantity): boolea
 
 /** Returns true when `sentence` measures something. Dates, phone numbers, versions and standards do not. */
 export function isQuantified(sentence: string): boolean {
-  if (PERCENTAGE_PATTERN.test(sentence)) return true;
+  if (PLAIN_QUANTITY_PATTERN.test(sentence)) return true;
   const text = sentence.replace(NUMERIC_TERM_PATTERN, '').replace(DATE_PATTERN, '').replace(ALL_PHONES_PATTERN, '');
   return findQuantities(text).some((quantity) => isMeasurement(text, quantity));
 }

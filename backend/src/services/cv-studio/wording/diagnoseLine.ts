@@ -67,6 +67,10 @@ export function findRemovedPhrases(text: string, rewrite: string): string[] {
   return maskedText.split('\n').flatMap((phrase) => phrase.trim() || []);
 }
 
+function hasTooManyWords(text: string): boolean {
+  return text.length > 2 * MAX_BULLET_WORD_COUNT && splitWords(text).length > MAX_BULLET_WORD_COUNT;
+}
+
 function findVagueRole(text: string, language: Language): string | undefined {
   const findRole = TERM_FINDERS[language].vagueRole;
   if (!findRole(text)) return undefined;
@@ -104,16 +108,14 @@ export function diagnoseBullet(bulletText: string, language: Language, tense: Te
     rewriteBody(sentence, language, (body) => shortenSentence(removeFillers(body, language))),
   );
   const activeSentences = shortSentences.map((sentence) =>
-    splitWords(sentence).length > MAX_BULLET_WORD_COUNT
-      ? sentence
-      : rewriteBody(sentence, language, (body) => rewriteDuty(body, tense)),
+    hasTooManyWords(sentence) ? sentence : rewriteBody(sentence, language, (body) => rewriteDuty(body, tense)),
   );
   const text = sentences.join(' ');
   const shortText = shortSentences.join(' ');
   const activeText = activeSentences.join(' ');
 
   const rows = activeText === text ? sentences : splitSentences(activeText);
-  if (splitWords(activeText).length > MAX_BULLET_WORD_COUNT || rows.length > MAX_BULLET_SENTENCE_COUNT) {
+  if (hasTooManyWords(activeText) || rows.length > MAX_BULLET_SENTENCE_COUNT) {
     return { issue: 'tooLong', quote: text, rewrite: rows.length > 1 ? rows.join('\n') : null };
   }
   const dutyPhrase = findDutyPhrase(splitTrailingNote(removeFinalPunctuation(shortText))[0]);

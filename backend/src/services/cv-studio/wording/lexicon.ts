@@ -34,6 +34,8 @@ export const ENGLISH = loadContent(
     verbs: termListSchema,
     irregularVerbs: termMapSchema,
     changeVerbs: termListSchema,
+    participles: termListSchema,
+    recipientAdjectives: termListSchema,
     ambiguousGerunds: termListSchema,
     actionNouns: termMapSchema,
   }),

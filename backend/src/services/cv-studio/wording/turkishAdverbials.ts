@@ -56,3 +56,11 @@ export function insertPercentChange(sentence: string): string | null {
     ? words.toSpliced(-1, 0, '%{value}').join(' ')
     : null;
 }
+
+/** Adds `clause`, which ends in a verb stem, in the tense of `sentence`: `Ekstreleri işledim; günde {value} kayıt girdim`. */
+export function appendClause(sentence: string, clause: string): string | null {
+  const verb = sentence.split(' ').at(-1) ?? '';
+  if (!isFirstPersonVerb(verb) || sentence.includes(';')) return null;
+  const conjugatedClause = conjugateFirstPerson(clause, verb.endsWith('yorum') ? 'present' : 'past');
+  return `${sentence}; ${conjugatedClause}`;
+}

@@ -104,13 +104,13 @@ function insertMeasure(words: string[], quantifier: string, noun: string): strin
   return insertBeforePhrase(words.with(0, toLowerCase(words[0] ?? '', 'tr')), 0, quantifier);
 }
 
-export function insertQuantity(sentence: string, phrase: string): string | null {
+export function insertQuantity(sentence: string, phrase: string, synonyms: string[]): string | null {
   const [, quantifier, adjective = '', noun] =
-    /^([^%]*\{value\}(?: kişilik| tutarında)?) (yeni )?(\p{L}+)$/u.exec(phrase) ?? [];
+    /^([^%]*\{value\}(?: kişilik| aylık| tutarında)?) (yeni )?(\p{L}+)$/u.exec(phrase) ?? [];
   const words = sentence.split(' ');
   if (!quantifier || !noun || !isFirstPersonVerb(words.at(-1))) return null;
   if (adjective && !toLowerCase(sentence, 'tr').startsWith(adjective + noun)) return null;
   return quantifier.startsWith('{value} ')
     ? insertMeasure(words, quantifier.replace(/tutarında$/, 'tutarındaki'), noun)
-    : insertCount(words, quantifier, noun);
+    : ([noun, ...synonyms].map((countedNoun) => insertCount(words, quantifier, countedNoun)).find(Boolean) ?? null);
 }

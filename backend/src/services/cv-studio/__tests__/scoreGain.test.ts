@@ -1,0 +1,23 @@
+import { expect, it } from 'vitest';
+import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
+import { parseCvText } from '../../cv-files/parseCvText.ts';
+import { analyzeCv } from '../analyzeCv.ts';
+import { applyFix } from '../applyFix.ts';
+import { calculateAtsScore } from '../atsScore.ts';
+
+it.each(['tr', 'en'] as const)(
+  'gives each rewrite of the %s CV the gain that scoring the edited CV gives',
+  (language) => {
+    const { lines } = parseCvText(CV_TEXTS[language]);
+    const { atsScore, drafts } = analyzeCv(lines, { jobFunction: 'finance', adviceLanguage: language });
+    const rewrites = drafts.filter(({ kind, hasRewrite }) => hasRewrite && kind !== 'quantify');
+
+    const expectedGains = rewrites.map((fix) => {
+      const editedLines = applyFix(lines, { ...fix, text: fix.suggestion });
+      return calculateAtsScore(editedLines, { jobFunction: 'finance' }).score - atsScore;
+    });
+
+    expect(rewrites).not.toHaveLength(0);
+    expect(rewrites.map(({ scoreGain }) => scoreGain)).toEqual(expectedGains);
+  },
+);
