@@ -7,7 +7,7 @@ test('an item in a loopback feed reaches a follower’s Home', async ({ app, pag
   const user = await createUser({ plan: 'pro' });
   await app.open('/signals/companies', user);
   await page.getByRole('textbox').fill('toros ambalaj');
-  await page.getByRole('button', { name: 'Follow toros ambalaj' }).click();
+  await page.getByRole('button', { name: /^toros ambalaj/ }).click();
   await expect.poll(async () => (await user.client.get('/company-follows')).body.items).toHaveLength(1);
 
   const feedServer = await startFeedServer();

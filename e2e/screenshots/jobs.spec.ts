@@ -49,6 +49,10 @@ test('new posting', async ({ app, page, backend, language, capture, createUser }
   await analyzeButton.click();
   await expect(page.getByRole('button', { name: jobs.detail.addCv })).toBeVisible();
   await capture('jobs/result-no-cv');
+
+  await page.getByRole('button', { name: jobs.detail.save }).click();
+  await expect(page.getByText(jobs.detail.namesMissing)).toBeVisible();
+  await capture('jobs/save-unnamed');
 });
 
 test('result and its sheets', async ({ app, page, language, capture, createUser }) => {

@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION } from '../../theme';
 import { useBottomMargin } from './insets';
@@ -57,6 +57,8 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
   const modalRef = useRef<BottomSheetModal>(null);
   // The library reads a shared value during render when `topInset` changes, so it is fixed per presentation.
   const [topInset] = useState(useSafeAreaInsets().top + 8);
+  // The library ignores a move to position 0 after a window resize, so a full sheet stays 1 point short of it.
+  const maxHeight = useWindowDimensions().height - topInset - 1;
   const paddingBottom = useBottomMargin() + 4;
   const { scrollRef, contentRef, storeContentHeight, scrollToFocusedInput } = useFocusedInputScroll();
 
@@ -79,6 +81,7 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
       accessibilityLabel={null}
       stackBehavior="push"
       topInset={topInset}
+      maxDynamicContentSize={maxHeight}
       animationConfigs={MOTION.sheet}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture

@@ -14,7 +14,7 @@ export function TimelineItem({ isLast, onPress, icon, iconTone, ...content }: Ti
   const row = (
     <View className="flex-row items-start gap-3 pb-5">
       {!isLast && <View className="absolute bottom-1 left-[19px] top-11 w-0.5 bg-border" />}
-      <ListRowContent {...content} leading={<IconTile icon={icon} tone={iconTone} />} />
+      <ListRowContent leading={<IconTile icon={icon} tone={iconTone} />} {...content} />
     </View>
   );
   return onPress ? <ScalePressable onPress={() => onPress()}>{row}</ScalePressable> : row;

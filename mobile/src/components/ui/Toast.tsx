@@ -1,7 +1,7 @@
 import { OverlayProvider } from '@gluestack-ui/overlay';
 import { createToastHook, ToastProvider as GluestackToastProvider } from '@gluestack-ui/toast';
 import { createContext, Fragment, use, useCallback, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_INSET, SHADOWS } from '../../theme';
 import { AnimatedItem } from './AnimatedItem';
@@ -31,19 +31,21 @@ function ToastCapsule({
   onClose: () => void;
 }): ReactElement {
   const { top } = useSafeAreaInsets();
-  // It spans the header, so that no half-covered title or button shows beside it.
+  // It spans the header, so that no half-covered title or button shows beside it. A tap dismisses it.
   const width = useWindowDimensions().width - 2 * PAGE_INSET;
   // The library wraps each toast in a SafeAreaView, which applies no inset on Android.
   const marginTop = 8 + (Platform.OS === 'android' ? top : 0);
   return (
     <View
       role="status"
-      className="min-h-12 flex-row items-center gap-3 rounded-hero bg-foreground px-5"
+      className="flex-row items-center gap-3 rounded-hero bg-foreground px-5"
       style={{ width, marginTop, boxShadow: SHADOWS.floating }}
     >
-      <Text variant="small" weight="medium" color="inverse" className={`flex-1 py-3 ${action ? '' : 'text-center'}`}>
-        {message}
-      </Text>
+      <Pressable accessible={false} className="min-h-12 flex-1 justify-center py-3" onPress={onClose}>
+        <Text variant="small" weight="medium" color="inverse" className={action ? '' : 'text-center'}>
+          {message}
+        </Text>
+      </Pressable>
       {action && (
         <ScalePressable
           className="min-h-11 min-w-11 justify-center"

@@ -32,7 +32,7 @@ export const PersonaMapCard = memo(function PersonaMapCard({ personaMap }: { per
           const persona = personaMap[end];
           const alignment = end === 'target' ? 'text-right' : '';
           return (
-            <View key={end} className="shrink">
+            <View key={end} className="flex-1">
               <Text variant="caption" color="secondary" className={alignment}>
                 {t(`map.${end}`)} · {persona.grade}
               </Text>

@@ -26,7 +26,7 @@ function KeywordChip({ keyword, hasCv, onPress }: KeywordChipProps): ReactElemen
       aria-label={`${term}: ${t(isMatched ? 'keywords.matched' : 'keywords.missing')}`}
       onPress={() => onPress(keyword)}
       containerClassName="max-w-full"
-      className="min-h-11 justify-center"
+      className="py-1"
     >
       <Badge label={term} size="large" icon={isMatched ? Check : Minus} tone={isMatched ? 'success' : missingTone} />
     </ScalePressable>
@@ -53,11 +53,7 @@ export function KeywordGroup({ title, keywords, ...chipProps }: KeywordGroupProp
           <KeywordChip key={keyword.term} keyword={keyword} {...chipProps} />
         ))}
         {isCollapsed && (
-          <ScalePressable
-            containerClassName="max-w-full"
-            className="min-h-11 justify-center"
-            onPress={() => setIsExpanded(true)}
-          >
+          <ScalePressable containerClassName="max-w-full" className="py-1" onPress={() => setIsExpanded(true)}>
             <Badge
               size="large"
               label={t('actions.showMoreRows', { rowCount: keywords.length - COLLAPSED_CHIP_COUNT })}

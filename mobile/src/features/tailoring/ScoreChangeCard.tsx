@@ -18,7 +18,7 @@ export function ScoreChangeCard({ before, after, isStale }: ScoreChangeCardProps
   return (
     <Card variant="filled" className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View accessible role="img" aria-label={t('score.description', { before, after })}>
+        <View accessible role="img" aria-label={t('score.description', { before, after })} className="max-w-full">
           <Text variant="small" color="secondary">
             {t('score.label')}
           </Text>

@@ -10,7 +10,7 @@ export const auth: typeof tr.auth = {
     coachLine: '“Responsible for” is not a result.\nWrite how many days you saved.',
     continueWithEmail: 'Continue with e-mail',
     otherLanguage: 'Türkçe',
-    privacyNote: 'Your data is stored in Frankfurt. We never ask for a national ID.',
+    privacyNote: 'Your data is stored in Frankfurt.\nWe never ask for a national ID.',
   },
   email: {
     title: 'What is your e-mail address?',

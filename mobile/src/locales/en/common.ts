@@ -143,12 +143,12 @@ export const common: typeof tr.common = {
     },
     network_error: {
       title: 'Could not reach the server',
-      message: 'Check your connection. What you typed is still here.',
+      message: 'Check your connection. Nothing was lost.',
     },
   },
   notFound: {
     title: 'You are off course',
-    message: 'This link does not lead to a screen in the app.',
+    message: 'This link leads nowhere in the app.',
     goHome: 'Back to Today',
   },
   crash: {

@@ -4,7 +4,7 @@ export const cvStudio: typeof tr.cvStudio = {
   title: 'CV Studio',
   atsScore: 'ATS score',
   fixNext: 'Fix next',
-  edit: 'Edit the CV',
+  edit: 'Edit CV',
   editHint: 'Add, delete and reorder lines',
   replace: 'Upload a new CV',
   replaceHint: 'This one stays in Versions',

@@ -41,7 +41,7 @@ export const home: typeof tr.home = {
     weeklyChange: '{{change}} this week',
     unscored: 'Calculated once your last edit syncs',
     noCvTitle: 'Upload your CV',
-    noCvMessage: 'See your ATS score and the lines to fix.',
+    noCvMessage: 'See your score and what to fix.',
   },
   pipeline: {
     title: 'Applications',

@@ -14,7 +14,7 @@ export const onboarding: typeof tr.onboarding = {
     cv: { title: 'Let’s see your CV', message: 'I will read it line by line and tell you what to fix.' },
   },
   targets: {
-    new_job: { title: 'New job', subtitle: 'A better company in the same function' },
+    new_job: { title: 'New job', subtitle: 'Same function, better company' },
     promotion: { title: 'Promotion', subtitle: 'Move up one grade' },
     switch: { title: 'Career switch', subtitle: 'Move to another function' },
     first_job: { title: 'First job', subtitle: 'With the 12-week Academy' },

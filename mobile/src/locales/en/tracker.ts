@@ -135,7 +135,7 @@ export const tracker: typeof tr.tracker = {
     language: 'Language of the draft',
     subject: 'Subject: {{subject}}',
     body: 'E-mail text',
-    bracketHint: 'Fill in the square brackets in your own words before you send it.',
+    bracketHint: 'Fill in the square brackets before you send it.',
     openMail: 'Open in mail',
     markSent: 'I sent it',
     sent: 'Recorded. Give them a week to answer.',

@@ -8,7 +8,7 @@ export const auth = {
     coachLine: '“Sorumluydum” sonuç değildir.\nKaç gün kazandırdınız, onu yazın.',
     continueWithEmail: 'E-posta ile devam et',
     otherLanguage: 'English',
-    privacyNote: 'Verileriniz Frankfurt’ta saklanır. Kimlik numarası istemeyiz.',
+    privacyNote: 'Verileriniz Frankfurt’ta saklanır.\nKimlik numarası istemeyiz.',
   },
   email: {
     title: 'E-posta adresiniz ne?',

@@ -141,7 +141,7 @@ export const common = {
     },
     network_error: {
       title: 'Sunucuya ulaşılamadı',
-      message: 'Bağlantınızı kontrol edin. Yazdıklarınız duruyor.',
+      message: 'Bağlantınızı kontrol edin. Hiçbir şey kaybolmadı.',
     },
   },
   notFound: {

@@ -133,7 +133,7 @@ export const tracker = {
     language: 'Taslağın dili',
     subject: 'Konu: {{subject}}',
     body: 'E-posta metni',
-    bracketHint: 'Göndermeden önce köşeli parantezleri kendi sözlerinizle doldurun.',
+    bracketHint: 'Göndermeden önce köşeli parantezleri doldurun.',
     openMail: 'E-postada aç',
     markSent: 'Gönderdim',
     sent: 'Kaydedildi. Yanıt için bir hafta bekleyin.',

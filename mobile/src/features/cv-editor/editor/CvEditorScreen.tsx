@@ -62,9 +62,7 @@ function CvEditor({ cv, openSheet, setOpenSheet }: CvEditorProps): ReactElement 
           <IconButton icon={RotateCcw} label={t('discard.action')} onPress={() => setOpenSheet('discard')} />
         )
       }
-      footer={
-        draft.isChanged && <Button label={t('save')} className="self-center" isLoading={isSaving} onPress={saveDraft} />
-      }
+      footer={draft.isChanged && <Button label={t('save')} isLoading={isSaving} onPress={saveDraft} />}
     >
       {draft.isOutdated ? (
         <InlineAlert icon={GitBranch} title={t('conflict.title')} message={t('conflict.notice')} />

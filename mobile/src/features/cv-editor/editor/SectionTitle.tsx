@@ -1,7 +1,7 @@
 import { SECTION_LABELS, type OutlineSection } from '@kerteriz/shared/cv-editor';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconTile, Text } from '../../../components/ui';
+import { IconTile, Text, useIsLargeText } from '../../../components/ui';
 import { getAppLanguage } from '../../../locales';
 import { SECTION_ICONS } from '../sectionIcons';
 
@@ -10,9 +10,10 @@ export function getSectionLabel({ heading, section }: OutlineSection): string {
 }
 
 export function SectionTitle({ section }: { section: OutlineSection }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View className="min-h-11 shrink grow flex-row items-center gap-3">
-      <IconTile icon={SECTION_ICONS[section.section]} tone="tint" />
+      {!isLargeText && <IconTile icon={SECTION_ICONS[section.section]} tone="tint" />}
       <Text weight="semibold" className="flex-1">
         {getSectionLabel(section)}
       </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/ui';
+import { Button, useIsLargeText } from '../../../components/ui';
 
 interface FixActionsProps {
   dismissLabel: string;
@@ -10,9 +10,15 @@ interface FixActionsProps {
 }
 
 export function FixActions({ dismissLabel, onDismiss, children }: FixActionsProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row flex-wrap gap-3">
-      <Button label={dismissLabel} variant="secondary" className="min-w-24" onPress={onDismiss} />
+      <Button
+        label={dismissLabel}
+        variant="secondary"
+        className={isLargeText ? 'w-full' : 'min-w-24'}
+        onPress={onDismiss}
+      />
       {children}
     </View>
   );

@@ -6,7 +6,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TimestampField } from '../../../components/forms';
-import { Button, SegmentedControl } from '../../../components/ui';
+import { Button, SegmentedControl, useIsLargeText } from '../../../components/ui';
 import { eventFormSchema } from '../formSchemas';
 import { useApplicationWriter } from '../queries';
 import { useEditForm, type EditorProps } from './useEditForm';
@@ -15,6 +15,7 @@ const DEFAULT_HOUR = 10;
 
 export function EventEditor(props: EditorProps): ReactElement {
   const { t } = useTranslation(['tracker', 'common']);
+  const isLargeText = useIsLargeText();
   const writer = useApplicationWriter();
   const { id, stage, nextEventAt, nextEventType } = props.application;
   const { form, saveChanges } = useEditForm(props, eventFormSchema, {
@@ -43,7 +44,12 @@ export function EventEditor(props: EditorProps): ReactElement {
         onChange={typeField.onChange}
       />
       <View className="flex-row flex-wrap gap-3">
-        <TimestampField mode="date" label={t('event.date')} className="grow basis-52" {...timestampProps} />
+        <TimestampField
+          mode="date"
+          label={t('event.date')}
+          className={isLargeText ? 'w-full' : 'grow basis-52'}
+          {...timestampProps}
+        />
         <TimestampField mode="time" label={t('event.time')} className="grow basis-28" {...timestampProps} />
       </View>
       <Button label={t('common:actions.save')} onPress={saveChanges} />
