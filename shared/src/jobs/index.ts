@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createFreeTextSchema, idSchema, scoreSchema, timestampSchema, webUrlSchema } from '../api/index.ts';
+import { createFreeTextSchema, idSchema, scoreSchema, timestampSchema, userUrlSchema } from '../api/index.ts';
 import type { Entity } from '../sync/index.ts';
 
 export const MIN_POSTING_LENGTH = 50;
@@ -11,7 +11,7 @@ const sourceUrlSchema = z
   .string()
   .trim()
   .transform((url) => url || null)
-  .pipe(webUrlSchema.nullable())
+  .pipe(userUrlSchema.nullable())
   .nullish();
 
 export const createJobRequestSchema = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createFreeTextSchema, emailSchema, idSchema, timestampSchema, webUrlSchema } from '../api/index.ts';
+import { createFreeTextSchema, emailSchema, idSchema, timestampSchema, userUrlSchema } from '../api/index.ts';
 import type { Entity } from '../sync/index.ts';
 
 /** The columns of the board, in order. */
@@ -28,7 +28,7 @@ export const APPLICATION_FIELD_SCHEMAS = {
   jobId: idSchema.nullable(),
   company: createFreeTextSchema(200, 1),
   role: createFreeTextSchema(200, 1),
-  sourceUrl: webUrlSchema.nullable(),
+  sourceUrl: userUrlSchema.nullable(),
   stage: stageSchema,
   outcome: outcomeSchema.nullable(),
   notes: createFreeTextSchema(MAX_NOTES_LENGTH),

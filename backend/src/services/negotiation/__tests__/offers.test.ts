@@ -105,3 +105,11 @@ it('keeps an offer readable and deletable after a downgrade', async () => {
   expect((await client.get(path)).status).toBe(200);
   expect((await client.delete(path)).status).toBe(204);
 });
+
+it('keeps the list readable after a name that normalization lengthens past the limit', async () => {
+  const { client } = await createNegotiator(backend);
+
+  await client.post('/offers').send({ ...GROSS_OFFER, company: '\u0958'.repeat(200) });
+
+  expect((await client.get('/offers')).body).toEqual({ items: [] });
+});
