@@ -115,7 +115,8 @@ CREATE TABLE "expert_sessions" (
 	"preferred_times" text NOT NULL,
 	"scheduled_at" timestamp with time zone,
 	"meeting_url" text,
-	"cancelled_at" timestamp with time zone
+	"cancelled_at" timestamp with time zone,
+	"idempotency_key" text
 );
 --> statement-breakpoint
 CREATE TABLE "daily_actions" (
@@ -157,7 +158,8 @@ CREATE TABLE "mock_sessions" (
 	"score" integer,
 	"previous_score" integer,
 	"verdict" jsonb,
-	"verdict_text" text
+	"verdict_text" text,
+	"idempotency_key" text
 );
 --> statement-breakpoint
 CREATE TABLE "jobs" (
@@ -466,6 +468,7 @@ CREATE UNIQUE INDEX "daily_actions_user_id_date_index" ON "daily_actions" USING 
 CREATE INDEX "mock_recordings_user_id_index" ON "mock_recordings" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "mock_recordings_session_id_turn_index_index" ON "mock_recordings" USING btree ("session_id","turn_index");--> statement-breakpoint
 CREATE INDEX "mock_sessions_user_id_created_at_index" ON "mock_sessions" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "mock_sessions_user_id_idempotency_key_index" ON "mock_sessions" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "jobs_user_id_created_at_index" ON "jobs" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_user_id_idempotency_key_index" ON "jobs" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "log_entries_user_id_date_index" ON "log_entries" USING btree ("user_id","date");--> statement-breakpoint

@@ -45,6 +45,15 @@ otherQuestion:
     label: Answers another question
     headline: An example, but for another question. Choose one that fits.
     fix: This sounds like the answer to another question. They want to hear {outline}. If your example has none of that, choose another.
+noWorkplace:
+  tr:
+    label: İş ortamı yok
+    headline: Örneğin işle bağı belli değil. İşten ya da okuldan örnek verin.
+    fix: Bunu nerede, kimin için yaptığınızı söylemediniz. Şirketi, ekibi ya da müşteriyi anın. Örnek özel hayatınızdansa işten, stajdan ya da okuldan birini seçin.
+  en:
+    label: No workplace
+    headline: Nothing ties this story to a job. Draw on work or your studies.
+    fix: You never said where this happened or who it was for. Name the company, team or customer. If it comes from your private life, choose one from work, an internship or your studies.
 weakLink:
   tr:
     label: Bağ kurulmamış

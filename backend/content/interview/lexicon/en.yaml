@@ -95,11 +95,16 @@ payBasis: net, gross, after tax, before tax, take home, base
 payPeriod: month, monthly, a year, per year, annual*, per annum
 benefits: benefit*, bonus*, package*, insurance, meal*, review*, hybrid, remote, equity, stock, pension, car, total compensation
 work: >-
-  work*, manag*, director*, boss*, colleague*, coworker*, meeting*, report*, budget*, sale*, process*, system*, data*, analy*, product*, supplier*, vendor*,
-  order*, invoice*, cost*, revenue*, contract*, campaign*, present*, deliver*, deadline*, code*, test*, server*, service*, user*, software, design*, stock*,
-  shipment*, quality, audit*, perform*, candidate*, staff*, employee*, training, payment*, cash*, account*, financ*, marketing, operat*, shift*, machine*,
-  ticket*, legal, assignment*, course*, professor*, lecturer*, exam, exams, thesis, sponsor*, event, volunteer*, student*, career*, position*, role*,
-  industr*, engineer*, salar*, stakeholder*, guest*, restaurant*, menu*, waste, propos*, pric*, spreadsheet*, dashboard*, model*, release*, deploy*, feature*, patient*, nurse*, graduat*, forecast*, ceo, cfo
+  work*, manag*, report*, budget*, sale*, process*, system*, data*, analy*, product*, order*, cost*, contract*, present*,
+  deliver*, deadline*, code*, test*, service*, software, design*, quality, perform*, training, payment*, cash*, account*, financ*,
+  operat*, machine*, ticket*, assignment*, course*, event, career*, position*, role*, industr*, salar*, guest*, restaurant*,
+  menu*, waste, propos*, pric*, spreadsheet*, dashboard*, model*, feature*
+workplace: >-
+  director*, boss*, colleague*, coworker*, meeting*, supplier*, vendor*, invoice*, revenue*, campaign*, server*, user*, stock*,
+  shipment*, audit*, candidate*, staff*, employee*, marketing, shift*, legal, professor*, lecturer*, exam, exams, thesis,
+  sponsor*, volunteer*, student*, engineer*, stakeholder*, release*, deploy*, patient*, nurse*, graduat*, forecast*, ceo, cfo,
+  manager*, management, sales, compan*, factory, plant, team*, department*, client*, customer*, warehouse*, branch*, university,
+  intern, internship*, office*, employer*, school*, board, production
 leisure: >-
   holiday*, vacation*, beach*, sea, pool, dinner*, recipe*, pasta, soup, onion*, tomato*, garlic, oven, cook*, bak*, cake*, dough, sauce, delicious, breakfast,
   football, soccer, movie*, film*, cinema, netflix, cat, cats, dog*, puppy, weather, rain*, sunny, mother, mom, mum, father, dad, family, wife, husband, sister, brother, cousin*,

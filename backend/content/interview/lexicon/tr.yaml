@@ -98,12 +98,17 @@ payBasis: net, neti, nette, brüt*
 payPeriod: aylık, ayda, yıllık brüt, yıllık net, yılda, senelik
 benefits: yan hak*, prim*, paket*, bonus*, sigorta*, yemek*, zam, zamm*, hibrit*, uzaktan, hisse*, ikramiye*, araç*
 work: >-
-  iş, işe, işi, işim*, işin*, işler*, çalış*, yönet*, müdür*, direktör*, patron*, toplantı*, rapor*, bütçe*, satış*, süreç*, sürec*, sistem*,
-  veri, veriler*, veriyi, veritaban*, analiz*, ürün*, üretim*, tedarik*, sipariş*, fatura*, maliyet*, gelir*, ciro*, sözleşme*, kampanya*, sunum*, teslim*, kod*,
-  test*, sunucu*, servis*, kullanıcı*, yazılım*, tasarım*, stok*, sevkiyat*, kalite*, denet*, performans*, aday*, personel*, eğitim*,
-  ödeme*, tahsil*, nakit*, kapanış*, muhasebe*, finans*, pazarlama*, operasyon*, vardiya*, makine*, hattı*, çağrı*, dava*, hukuk*, ödev*,
-  ders*, hoca*, sınav*, tez*, sponsor*, etkinli*, gönüllü*, öğrenci*, kariyer*, pozisyon*, rol*, sektör*, mühendis*, uzman*, maaş*, bayi*,
-  talep*, taleb*, teklif*, fiyat*, tablo*, model*, uygulama*, hasta, hastalar*, hemşire*, şantiye*, paydaş*, misafir*, restoran*, menü*, israf*, fire*, mezun*
+  iş, işe, işi, işim*, işin*, işler*, çalış*, yönet*, rapor*, bütçe*, süreç*, sürec*, sistem*, veri, veriler*, veriyi, veritaban*,
+  analiz*, ürün*, sipariş*, fatura*, maliyet*, gelir*, sözleşme*, sunum*, teslim*, kod*, test*, servis*, yazılım*, tasarım*,
+  kalite*, performans*, eğitim*, ödeme*, nakit*, finans*, makine*, hattı*, çağrı*, dava*, ders*, tez*, etkinli*, kariyer*,
+  pozisyon*, rol*, sektör*, uzman*, maaş*, talep*, taleb*, teklif*, fiyat*, tablo*, model*, uygulama*, hasta, hastalar*, misafir*,
+  restoran*, menü*, israf*, fire*
+# People, institutions and documents that a private story does not have, unlike a cost or a plan.
+workplace: >-
+  müdür*, direktör*, patron*, toplantı*, satış*, üretim*, tedarik*, ciro*, kampanya*, sunucu*, kullanıcı*, stok*, sevkiyat*,
+  denet*, aday*, personel*, tahsil*, kapanış*, muhasebe*, pazarlama*, operasyon*, vardiya*, hukuk*, ödev*, hoca*, sınav*,
+  sponsor*, gönüllü*, öğrenci*, mühendis*, bayi*, hemşire*, şantiye*, paydaş*, mezun*, yönetici*, yönetim*, şirket*, fabrika*,
+  ekip*, ekib*, departman*, müşteri*, depo*, şube*, üniversite*, staj*, ofis*, okul*
 leisure: >-
   tatil*, plaj*, deniz*, havuz*, yemek*, yemeğ*, tarif, tarifi*, makarna*, çorba*, soğan*, domates*, fırın*, tencere*, pişir*, kek*, hamur*, lezzet*, kahvaltı*,
   maç*, futbol*, gol, golü, film*, dizi, diziyi, sinema*, kedi*, köpe*, hava, havalar*, yağmur*, annem*, babam*, ailem*, eşim*, kardeşim*, kuzen*, bahçe*,

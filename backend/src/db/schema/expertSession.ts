@@ -11,6 +11,7 @@ export const expertSessions = pgTable(
     scheduledAt: isoTimestamp(),
     meetingUrl: text(),
     cancelledAt: isoTimestamp(),
+    idempotencyKey: text(),
   },
   (table) => [index().on(table.userId)],
 );

@@ -19,8 +19,9 @@ export const mockSessions = pgTable(
     previousScore: integer(),
     verdict: jsonb().$type<Verdict>(),
     verdictText: text(),
+    idempotencyKey: text(),
   },
-  (table) => [index().on(table.userId, table.createdAt)],
+  (table) => [index().on(table.userId, table.createdAt), uniqueIndex().on(table.userId, table.idempotencyKey)],
 );
 
 /** The transcription queue. A row is deleted in the transaction that stores its transcript. */

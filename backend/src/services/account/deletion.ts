@@ -1,7 +1,7 @@
 import { DELETION_CANCELLATION_DAYS, getDeletionDeadlines } from '@kerteriz/shared/account';
 import type { User } from '@kerteriz/shared/auth';
 import { DAY_MS, formatDate, getIstanbulDate } from '@kerteriz/shared/locale';
-import { and, eq, isNull, lte, not, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lte, not, or, type SQL } from 'drizzle-orm';
 import { users } from '../../db/schema/auth.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
@@ -37,8 +37,8 @@ export async function requestDeletion(context: UserContext): Promise<User> {
 }
 
 export async function cancelDeletion({ db, user, getNow }: UserContext): Promise<User> {
-  if (!user.deletionRequestedAt) return user;
-  const isCancellable = and(eq(users.id, user.id), not(buildPurgeDueFilter(getNow())));
+  const isNotDue = or(isNull(users.deletionRequestedAt), not(buildPurgeDueFilter(getNow())));
+  const isCancellable = and(eq(users.id, user.id), isNotDue);
   const [unlockedUser] = await db.update(users).set({ deletionRequestedAt: null }).where(isCancellable).returning();
   if (unlockedUser) return unlockedUser;
   throw new ApiError('account_locked', `A deletion can be cancelled only within ${DELETION_CANCELLATION_DAYS} days`);

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@kerteriz/shared/locale';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kerteriz/shared/locale';
 import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/connection.ts';
 import { rateLimits } from '../../db/schema/auth.ts';
@@ -10,6 +10,8 @@ import { hashWithSecret } from './hashing.ts';
 export const RATE_LIMITS = {
   userRequests: { maxCount: 1200, windowMs: MINUTE_MS },
   coachActions: { maxCount: 120, windowMs: MINUTE_MS },
+  // Only a verdict counts as a voice mock, so this bounds transcription for sessions that are never completed.
+  recordings: { maxCount: 100, windowMs: DAY_MS },
   syncedMutations: { maxCount: 100_000, windowMs: HOUR_MS },
   signInRequestsPerIp: { maxCount: 1000, windowMs: HOUR_MS },
   codeRequestsPerEmail: { maxCount: 10, windowMs: HOUR_MS },

@@ -5,11 +5,13 @@ import { getOnlyRow } from '../../db/connection.ts';
 import { caseAttempts } from '../../db/schema/cases.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
+import { assertCanCreateRecord } from '../sync/recordLimit.ts';
 import { gradeAnswer } from './grading/gradeAnswer.ts';
 import { getCase } from './library.ts';
 import { presentModelAnswer } from './presentCase.ts';
 import { rewordFixes } from './rewordFixes.ts';
 
+const MAX_ATTEMPT_COUNT = 2000;
 const MAX_LISTED_ATTEMPT_COUNT = 200;
 
 function formatFeedback({ headline, fixes, strengths }: CaseReview): string {
@@ -32,6 +34,7 @@ function presentAttempt({ user }: UserContext, row: typeof caseAttempts.$inferSe
 /** A retry with the same idempotency key returns the stored attempt. */
 export async function createCaseAttempt(context: UserContext, input: CaseAttemptInput): Promise<CaseAttempt> {
   const { db, user, idempotencyKey } = context;
+  await assertCanCreateRecord(context, caseAttempts, MAX_ATTEMPT_COUNT);
   const { grade, ...review } = gradeAnswer(getCase(input.caseId), input.answer, user.language);
   const fixes = await rewordFixes(context, review.fixes);
   const createdAt = context.getNow().toISOString();

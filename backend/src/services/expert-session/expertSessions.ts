@@ -67,13 +67,22 @@ async function assertRequestAllowed(context: UserContext): Promise<void> {
   }
 }
 
+async function findRetriedRequest({ db, user, idempotencyKey }: UserContext): Promise<ExpertSessionRow | undefined> {
+  if (!idempotencyKey) return undefined;
+  const isRetried = and(eq(expertSessions.userId, user.id), eq(expertSessions.idempotencyKey, idempotencyKey));
+  return (await db.select().from(expertSessions).where(isRetried))[0];
+}
+
 /** The request is stored only if the operator's mail was accepted, so that none waits unseen. */
 export function requestExpertSession(context: UserContext, request: ExpertSessionRequest): Promise<ExpertSession> {
-  const { user, getNow, logger } = context;
+  const { user, getNow, logger, idempotencyKey } = context;
   return context.db.transaction(async (db) => {
     await acquireTransactionLock(db, `expert-session:${user.id}`);
+    const retriedRow = await findRetriedRequest({ ...context, db });
+    if (retriedRow) return { ...retriedRow, status: getStatus(retriedRow, getNow()) };
+
     await assertRequestAllowed({ ...context, db });
-    const values = { ...request, userId: user.id, createdAt: getNow().toISOString() };
+    const values = { ...request, userId: user.id, idempotencyKey, createdAt: getNow().toISOString() };
     const row = getOnlyRow(await db.insert(expertSessions).values(values).returning());
 
     const text = `${describeSession(row, user)}\n\nnpm run admin -- schedule-expert-session ${row.id} TIME MEETING_URL`;

@@ -56,7 +56,7 @@ export async function saveRecordedAnswer(
   audio: Buffer,
   measurements: AnswerInput,
 ): Promise<MockSession> {
-  await consumeRateLimit(context, 'coachActions', context.user.id);
+  await consumeRateLimit(context, 'recordings', context.user.id);
   const format = detectRecordingFormat(audio);
   const durationMs = measurements.durationMs ?? (await readDurationMs(audio, format));
   const longPauseCount = measurements.longPauseCount ?? null;

@@ -1,4 +1,4 @@
-import type { MockSession, MockSessionInput, MockMode } from '@kerteriz/shared/interview';
+import { POSTING_SET_ID, type MockSession, type MockSessionInput, type MockMode } from '@kerteriz/shared/interview';
 import { getMonthlyLimit } from '@kerteriz/shared/plans';
 import { and, eq, isNull } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/connection.ts';
@@ -6,6 +6,7 @@ import { mockSessions } from '../../db/schema/interview.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
 import { POSTING_SET_TITLE, RETRY_TITLE } from '../../locales/interview.ts';
+import { assertCanCreateRecord } from '../sync/recordLimit.ts';
 import { createQuotaError } from '../usage/meteredAction.ts';
 import { getUsage } from '../usage/usage.ts';
 import { buildPostingTurns } from './postingQuestions.ts';
@@ -14,6 +15,8 @@ import { getSessionRow, presentSession } from './sessions.ts';
 
 type SessionFields = Omit<typeof mockSessions.$inferInsert, 'userId'>;
 
+const MAX_SESSION_COUNT = 2000;
+
 /** Refuses before the first question, although the use is counted only with the verdict. */
 async function assertVoiceAvailable(context: UserContext): Promise<void> {
   const { voiceMocks } = await getUsage(context);
@@ -21,14 +24,22 @@ async function assertVoiceAvailable(context: UserContext): Promise<void> {
   if (!context.transcriber) throw new ApiError('coach_unavailable', 'mode "voice" requires TRANSCRIPTION_URL');
 }
 
+/** A retry with the same idempotency key returns the stored session. */
 async function insertSession(context: UserContext, fields: SessionFields): Promise<MockSession> {
+  const { db, user, idempotencyKey } = context;
+  await assertCanCreateRecord(context, mockSessions, MAX_SESSION_COUNT);
   if (fields.mode === 'voice') await assertVoiceAvailable(context);
-  const values = { ...fields, userId: context.user.id, createdAt: context.getNow().toISOString() };
-  return presentSession(context, getOnlyRow(await context.db.insert(mockSessions).values(values).returning()));
+  const rows = await db
+    .insert(mockSessions)
+    .values({ ...fields, userId: user.id, idempotencyKey, createdAt: context.getNow().toISOString() })
+    .onConflictDoUpdate({ target: [mockSessions.userId, mockSessions.idempotencyKey], set: { userId: user.id } })
+    .returning();
+  return presentSession(context, getOnlyRow(rows));
 }
 
 export async function startSession(context: UserContext, input: MockSessionInput): Promise<MockSession> {
-  const { role, mode, questionSetId, applicationId, language = context.user.language } = input;
+  const { role, mode, applicationId, language = context.user.language } = input;
+  const questionSetId = applicationId ? POSTING_SET_ID : input.questionSetId;
   const previousCount = await context.db.$count(
     mockSessions,
     and(

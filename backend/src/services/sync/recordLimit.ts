@@ -1,8 +1,11 @@
 import { count, eq, getTableName, sql } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { getOnlyRow } from '../../db/connection.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
-import type { SyncedTable } from './records.ts';
+
+/** `isDeleted` is absent from a table whose rows are deleted at once. */
+type LimitedTable = PgTable & { userId: PgColumn; isDeleted?: PgColumn };
 
 /** Deleted rows are kept for Undo, so repeated creation and deletion needs a limit of its own. */
 const MAX_ROWS_PER_RECORD = 5;
@@ -13,12 +16,12 @@ export interface RecordCounts {
   rowCount: number;
 }
 
-export async function countRecords({ db, user }: UserContext, table: SyncedTable): Promise<RecordCounts> {
-  const recordCount = sql`count(*) filter (where not ${table.isDeleted})`.mapWith(Number);
+export async function countRecords({ db, user }: UserContext, table: LimitedTable): Promise<RecordCounts> {
+  const recordCount = sql`count(*) filter (where not ${table.isDeleted ?? false})`.mapWith(Number);
   return getOnlyRow(await db.select({ recordCount, rowCount: count() }).from(table).where(eq(table.userId, user.id)));
 }
 
-export function assertWithinRecordLimit(table: SyncedTable, counts: RecordCounts, maxRecordCount: number): void {
+export function assertWithinRecordLimit(table: LimitedTable, counts: RecordCounts, maxRecordCount: number): void {
   const maxRowCount = maxRecordCount * MAX_ROWS_PER_RECORD;
   if (counts.recordCount <= maxRecordCount && counts.rowCount <= maxRowCount) return;
   throw new ApiError(
@@ -31,7 +34,7 @@ export function assertWithinRecordLimit(table: SyncedTable, counts: RecordCounts
 /** For routes that insert a row without a sync handler. */
 export async function assertCanCreateRecord(
   context: UserContext,
-  table: SyncedTable,
+  table: LimitedTable,
   maxRecordCount: number,
 ): Promise<void> {
   const { recordCount, rowCount } = await countRecords(context, table);

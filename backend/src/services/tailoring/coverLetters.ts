@@ -58,7 +58,9 @@ export async function writeCoverLetter(context: UserContext, jobId: string): Pro
   return letter;
 }
 
-export async function getCoverLetter({ db, user }: UserContext, jobId: string): Promise<CoverLetter> {
+export async function getCoverLetter(context: UserContext, jobId: string): Promise<CoverLetter> {
+  const { db, user } = context;
+  await getRecord(context, jobs, jobId);
   const [letter] = await db
     .select({ jobId: coverLetters.jobId, text: coverLetters.text, createdAt: coverLetters.createdAt })
     .from(coverLetters)

@@ -36,8 +36,9 @@ async function buildTailoring(context: UserContext, row: TailoringRow, cvVersion
   return { ...omit(row, 'userId', 'jobId', 'cvVersionId', 'createdAt'), cvVersion, isOutdated };
 }
 
-/** Returns the job's latest tailoring. Throws `not_found` when there is none or its variant was deleted. */
+/** Returns the job's latest tailoring. Throws `not_found` when there is none, or its job or variant was deleted. */
 export async function getTailoring(context: UserContext, jobId: string): Promise<Tailoring> {
+  await getRecord(context, jobs, jobId);
   const row = await getTailoringRow(context, jobId);
   return buildTailoring(context, row, await getCvVersion(context, row.cvVersionId));
 }

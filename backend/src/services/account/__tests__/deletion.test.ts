@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { rateLimits, signInCodes } from '../../../db/schema/auth.ts';
+import { cancelDeletion } from '../deletion.ts';
 import { purgeDueAccounts } from '../purge.ts';
 
 const REQUEST_TIME = '2027-01-08T09:00:00.000Z';
@@ -61,6 +62,14 @@ describe('a deletion request', () => {
     await purgeAt(PURGE_TIME);
 
     expect((await client.put('/me').send({ language: 'en' })).body.deletionRequestedAt).toBeNull();
+  });
+
+  it('is reported as cancelled to a request that another one overtook', async () => {
+    const { client, context } = await createLockedUser();
+    const lockedUser = (await client.get('/me')).body;
+    await client.delete('/account/deletion').expect(200);
+
+    expect((await cancelDeletion({ ...context, user: lockedUser })).deletionRequestedAt).toBeNull();
   });
 
   it('cannot be cancelled after day 7', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { CASE_ANSWERS, SAMPLE_CASE_ID } from '../../../../test/factories/cases.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { caseAttempts } from '../../../db/schema/cases.ts';
 import { createCaseAttempt } from '../attempts.ts';
 
 const backend = await setUpBackend();
@@ -86,4 +87,13 @@ it("does not delete another user's attempt", async () => {
 
   expect((await client.delete(`/case-attempts/${id}`)).status).toBe(404);
   expect((await owner.client.get(`/case-attempts/${id}`)).status).toBe(200);
+});
+
+it('limits a user to 2,000 attempts', async () => {
+  const { id: userId, client } = await createProUser();
+  await backend.dependencies.db
+    .insert(caseAttempts)
+    .values(Array(2000).fill({ ...INPUT, userId, grade: 0, review: {} }));
+
+  expect((await client.post('/case-attempts').send(INPUT)).body.error).toMatchObject({ reason: 'record_limit' });
 });

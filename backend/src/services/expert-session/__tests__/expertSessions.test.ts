@@ -30,6 +30,13 @@ describe('a request', () => {
     expect(response.body.error).toMatchObject({ code: 'plan_required', feature: 'expertSession' });
   });
 
+  it('is stored and answered once for a retry', async () => {
+    const user = await backend.createUser({ plan: 'premium' });
+    const { body } = await sendRequest(user).set('Idempotency-Key', 'request');
+
+    expect((await sendRequest(user).set('Idempotency-Key', 'request')).body).toEqual(body);
+  });
+
   it('mails the operator the topic and the command that schedules it', async () => {
     const { session } = await createRequest();
 

@@ -108,6 +108,13 @@ it.each(loadExamples('nonAnswers.yaml'))('scores $type for $language $questionId
   expect(gradeTranscript(example, example.answer).score).toBeLessThanOrEqual(20);
 });
 
+it.each(loadExamples('privateStories.yaml'))('asks for the workplace in private story %#', (example) => {
+  const { score, critiques } = gradeTranscript(example, example.answer);
+
+  expect(score).toBeLessThanOrEqual(50);
+  expect(critiques[0].label).toBe(FINDING_TEXTS.noWorkplace[example.language].label);
+});
+
 it.each([
   ['en', 'graduate-3', 'finance-2'],
   ['en', 'finance-2', 'leadership-2'],

@@ -6,7 +6,9 @@ import {
   SESSION_INPUT,
   STRONG_ANSWER,
 } from '../../../../test/factories/interview.ts';
+import { createApplication } from '../../../../test/factories/tracker.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { mockSessions } from '../../../db/schema/interview.ts';
 
 const backend = await setUpBackend();
 const createProUser = (options) => backend.createUser({ plan: 'pro', language: 'en', ...options });
@@ -150,4 +152,30 @@ it('removes a deleted session from the history', async () => {
   expect((await user.client.get('/mock-sessions')).body.items).toMatchObject([
     { id: kept.id, score: kept.score, questionCount: 5 },
   ]);
+});
+
+it('starts one session for a retried request', async () => {
+  const { client } = await createProUser();
+  const sendRequest = () => client.post('/mock-sessions').set('Idempotency-Key', 'start').send(SESSION_INPUT);
+
+  await Promise.all([sendRequest().expect(200), sendRequest().expect(200)]);
+
+  expect((await client.get('/mock-sessions')).body.items).toHaveLength(1);
+});
+
+it('stores no text of the client as the question set of a tracker card', async () => {
+  const user = await createProUser();
+  const input = { ...SESSION_INPUT, questionSetId: '10000000146', applicationId: (await createApplication(user)).id };
+
+  expect((await user.client.post('/mock-sessions').send(input)).body.questionSetId).toBe('posting');
+});
+
+it('limits a user to 2,000 sessions', async () => {
+  const { id: userId, client } = await createProUser();
+  const row = { ...SESSION_INPUT, userId, title: {}, language: 'en', turns: [] };
+  await backend.dependencies.db.insert(mockSessions).values(Array(2000).fill(row));
+
+  expect((await client.post('/mock-sessions').send(SESSION_INPUT)).body.error).toMatchObject({
+    reason: 'record_limit',
+  });
 });

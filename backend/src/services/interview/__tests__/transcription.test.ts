@@ -9,6 +9,7 @@ import { buildWav } from '../../../../test/factories/speech.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { startSpeechServer } from '../../../../test/speechServer.ts';
 import { mockRecordings } from '../../../db/schema/interview.ts';
+import { consumeRateLimit, RATE_LIMITS } from '../../auth/rateLimits.ts';
 import { LEASE_DURATION_MS, processRecordingBacklog } from '../transcription.ts';
 
 const speechServer = await startSpeechServer();
@@ -190,4 +191,11 @@ it('takes over a recording only after the process that held it is killed', { tim
   await once(child, 'exit');
   backend.setNow(new Date(Date.now() + LEASE_DURATION_MS));
   expect((await completeSession()).turns[0].transcript).toBe(STRONG_ANSWER);
+});
+
+it('limits the recordings of sessions that are never completed', async () => {
+  const { user, uploadAnswer } = await startVoiceSession();
+  await consumeRateLimit(user.context, 'recordings', user.id, RATE_LIMITS.recordings.maxCount);
+
+  expect((await uploadAnswer()).body.error.code).toBe('rate_limited');
 });

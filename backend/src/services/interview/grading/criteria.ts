@@ -44,7 +44,9 @@ export function findAchievements({ measurements, quantities, terms, ownActions }
 export function statesTenure({ quantities, terms }: AnswerAnalysis): boolean {
   return quantities.some(
     (quantity) =>
-      TENURE_UNITS.includes(quantity.unit) && isNear(quantity, terms.experience, 1) && isNear(quantity, terms.work, 4),
+      TENURE_UNITS.includes(quantity.unit) &&
+      isNear(quantity, terms.experience, 1) &&
+      isNear(quantity, [...terms.work, ...terms.workplace], 4),
   );
 }
 
@@ -98,7 +100,7 @@ function scoreResult(analysis: AnswerAnalysis): number {
 function scoreBackground({ terms, quantities, years, details }: AnswerAnalysis): number {
   return (
     awardPoints(25, terms.experience, 2) +
-    awardPoints(25, [...terms.settings, ...terms.work], 6) +
+    awardPoints(25, [...terms.settings, ...terms.work, ...terms.workplace], 6) +
     awardPoints(20, [...quantities, ...years], 2) +
     awardPoints(30, details, 28)
   );

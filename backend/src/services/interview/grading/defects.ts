@@ -11,6 +11,7 @@ export const DEFECT_FACTORS = {
   offTopic: 0.2,
   noExample: 0.4,
   otherQuestion: 0.5,
+  noWorkplace: 0.55,
   weakLink: 0.8,
 };
 export type Defect = keyof typeof DEFECT_FACTORS;
@@ -45,6 +46,11 @@ function lacksEvent({ terms, ownActions, groupActions, measurements }: AnswerAna
   return measurements.length === 0 && actionCount < 2 && terms.generalities.length > actionCount;
 }
 
+/** Private subjects cannot all be listed, so a complete story must show that it comes from work or study. */
+function lacksWorkplace({ terms, ownActions }: AnswerAnalysis): boolean {
+  return ownActions.length >= 2 && terms.workplace.length === 0;
+}
+
 export function findDefect(analysis: AnswerAnalysis, gradedQuestion: GradedQuestion): Defect | undefined {
   const { question, kind } = gradedQuestion;
   const questionStems = new Set(locateWords(question).map(getStem));
@@ -58,5 +64,6 @@ export function findDefect(analysis: AnswerAnalysis, gradedQuestion: GradedQuest
   if (!isAboutWork) return 'offTopic';
   if (kind === 'story' && lacksEvent(analysis)) return 'noExample';
   if (addressesOtherTopic) return 'otherQuestion';
+  if (kind === 'story' && lacksWorkplace(analysis)) return 'noWorkplace';
   return addressesQuestion ? undefined : 'weakLink';
 }

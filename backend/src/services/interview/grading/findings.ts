@@ -119,7 +119,7 @@ export function listFindings(
   defect: Defect | undefined,
 ): [Finding, ...Finding[]] {
   if (defect === 'noExample') return [{ id: defect, span: analysis.terms.generalities[0] ?? OPENING }];
-  if (defect && defect !== 'weakLink') return [{ id: defect, span: OPENING }];
+  if (defect && defect !== 'weakLink' && defect !== 'noWorkplace') return [{ id: defect, span: OPENING }];
   const findings = RULES_BY_KIND[kind].flatMap((id): Finding[] => {
     const span = RULES[id](analysis, scores);
     return span ? [{ id, span }] : [];

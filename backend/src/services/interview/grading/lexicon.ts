@@ -43,6 +43,7 @@ const categorySchema = z.enum([
   'payPeriod',
   'benefits',
   'work',
+  'workplace',
   'leisure',
 ]);
 const lexiconSchema = z.record(categorySchema, termListSchema);

@@ -71,7 +71,8 @@ export function assessRelevance(analysis: AnswerAnalysis, question: GradedQuesti
 
   // The terms of an open-ended topic, such as "goal" and "result", also occur in private stories.
   const topicWorkCount = isOpenEnded ? 0 : topicPoints / 4;
-  const workCount = countDistinct([...terms.work, ...terms.settings]) + keywordIds.size + topicWorkCount;
+  const workCount =
+    countDistinct([...terms.work, ...terms.workplace, ...terms.settings]) + keywordIds.size + topicWorkCount;
   const isLeisure = countDistinct(terms.leisure) > (addressesQuestion ? workCount + 1 : workCount / 2 + 1);
   const isPlausibleWorkStory = ownActions.length >= 3 && workCount >= 1 && terms.leisure.length === 0;
   const lacksWorkWords = requiredPoints > 0 && !isPlausibleWorkStory && workCount < MIN_WORK_SHARE * details.length;

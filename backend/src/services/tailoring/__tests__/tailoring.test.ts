@@ -184,3 +184,12 @@ it.each(['tailor', 'cover-letter'])('requires a CV for %s', async (resource) => 
 
   expect((await client.post(`/jobs/${job.id}/${resource}`).send({})).body.error.reason).toBe('cv_required');
 });
+
+it.each(['tailoring', 'cover-letter'])('has no %s for a deleted job', async (resource) => {
+  const { client, jobId } = (await tailor()).user;
+  await client.post(`/jobs/${jobId}/cover-letter`).expect(200);
+
+  await client.delete(`/jobs/${jobId}`).expect(204);
+
+  expect((await client.get(`/jobs/${jobId}/${resource}`)).status).toBe(404);
+});
