@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Config } from '../config/loadConfig.ts';
 import { HttpStatusError } from '../errors.ts';
+import { findJsonDefect } from '../middleware/jsonLimits.ts';
 
 export interface CompletionRequest {
   systemMessage: string;
@@ -57,7 +58,10 @@ export function createLanguageModel({ LLM_URL, LLM_MODEL, LLM_API_KEY }: Config)
       if ((choice.finish_reason ?? 'stop') !== 'stop') {
         throw new IncompleteAnswerError(`finish_reason is ${choice.finish_reason}`);
       }
-      return JSON.parse(choice.message.content);
+      const answer: unknown = JSON.parse(choice.message.content);
+      const defect = findJsonDefect(answer);
+      if (defect) throw new SyntaxError(`The answer ${defect}`);
+      return answer;
     },
   };
 }

@@ -10,6 +10,8 @@ interface PersonalDataMask {
 
 const EMAIL_PATTERN = /[\p{L}\d._%+-]{1,64}@[\p{L}\d-]{1,63}(?:\.[\p{L}\d-]{1,63}){1,5}/gu;
 const LINK_PATTERN = /(?:https?:\/\/|www\.|\b(?:linkedin|github)\.com\/)\S{1,2000}/gi;
+/** A handle or a link with no scheme. Tools such as ASP.NET have the same form, so it is masked only with a name in it. */
+const HANDLE_PATTERN = /(?<![\w-])(?:@\w|[\w-]{1,63}\.[a-z]{2})(?:[\w./@-]{0,200}\w)?/gi;
 const PHONE_CANDIDATE_PATTERN = /(?<!\d)\+?\(?\d(?:[\p{Zs}\p{Pd}().]{0,3}\d){9,14}(?!\d)/gu;
 const AMOUNT_OR_DATE_RANGE_PATTERN = /^\(?[1-9]\d{0,2}(\.\d{3})+(?![.\d])|^\(?(\d\d?\.){1,2}(19|20)\d\d\b/;
 const NAME_WORD_PATTERN = /\[private-[a-z]+\]|[\p{L}\p{M}]{2,}/gu;
@@ -38,10 +40,12 @@ export function createPersonalDataMask(names: string[]): PersonalDataMask {
     return placeholder;
   }
 
+  const containsName = (text: string): boolean => nameWords.values().some((word) => foldText(text).includes(word));
   const maskText = (text: string): string =>
     text
       .replace(LINK_PATTERN, getPlaceholder)
       .replace(EMAIL_PATTERN, getPlaceholder)
+      .replace(HANDLE_PATTERN, (handle) => (containsName(handle) ? getPlaceholder(handle) : handle))
       .replace(PHONE_CANDIDATE_PATTERN, (match) =>
         AMOUNT_OR_DATE_RANGE_PATTERN.test(match) ? match : getPlaceholder(match),
       )

@@ -24,8 +24,6 @@ interface RewriteOptions<Output, Result> {
   /** The complete result with no model. */
   template: Result;
   validate(output: Output): Validation<Result>;
-  /** Names in `input` to mask besides the user's own, such as a recruiter's. */
-  otherNames?: string[];
   /** Throws `coach_unavailable` when the model fails, so that quota is not spent on the template alone. */
   isFallbackDisabled?: boolean;
 }
@@ -46,9 +44,9 @@ function createRequest(prompt: Prompt<unknown>, language: Language, input: unkno
 async function createOutputGenerator<Output>(
   context: UserContext,
   languageModel: LanguageModel,
-  { prompt, language = context.user.language, input, otherNames = [] }: RewriteOptions<Output, unknown>,
+  { prompt, language = context.user.language, input }: RewriteOptions<Output, unknown>,
 ): Promise<() => Promise<Output | null>> {
-  const mask = createPersonalDataMask([...(await listUserNames(context)), ...otherNames]);
+  const mask = createPersonalDataMask(await listUserNames(context));
   const request = createRequest(prompt, language, mask.maskValue(input));
   const signal = context.signal ?? AbortSignal.timeout(context.config.COACH_TIMEOUT_MS);
   return async () => {

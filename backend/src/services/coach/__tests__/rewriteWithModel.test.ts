@@ -56,6 +56,7 @@ it.each([
   ['invalid JSON', { content: 'Certainly! {' }],
   ['another shape', { json: { text: 'Done.' } }],
   ['a truncated answer', { content: '{"items": []}', finishReason: 'length' }],
+  ['a character that cannot be stored', { json: { items: [{ ...WITH_FIX, critique: 'No\0 result.' }] } }],
   ['status 429', { status: 429 }],
   ['status 500', { status: 500 }],
 ])('falls back to the template on %s', async (_, reply) => {
@@ -85,8 +86,20 @@ it.each([
   '0532.000.00.00',
   '532 000 0000',
   'linkedin.com/in/ek1',
+  'behance.net/elifkaya',
+  'elifkaya.dev',
+  '@elifkaya',
 ])('does not send %s', async (personalData) => {
   expect(await captureUserMessage(`Ask ${personalData} today`)).toContain('Ask [private-a] today');
+});
+
+it('does not send the name in the address of a user with no CV', async () => {
+  const { client } = await backend.createUser({ plan: 'standard', email: 'sule.demirci92@example.com' });
+  model.setReplies({ json: { headline: '', about: '', activity: '' } });
+
+  await client.post('/profile-audits').send({ about: 'Ben Şule Demirci, 12 şirketin bütçe sürecini yönettim.' });
+
+  expect(model.requestBodies[0]).toContain('Ben [private-a] [private-b]');
 });
 
 it('sends amounts and date ranges unchanged', async () => {
