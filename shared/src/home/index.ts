@@ -39,7 +39,12 @@ export const dailyActionEntity: Entity<DailyAction, z.infer<typeof dailyActionFi
   fieldsSchema: dailyActionFieldsSchema,
 };
 
-const personaSchema = z.object({ title: z.string(), grade: gradeSchema, function: jobFunctionSchema });
+const personaSchema = z.object({
+  title: z.string(),
+  grade: gradeSchema,
+  gradeLabel: z.string(),
+  function: jobFunctionSchema,
+});
 
 export const personaMapSchema = z.object({
   current: personaSchema,

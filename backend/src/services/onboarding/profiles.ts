@@ -91,9 +91,11 @@ export function saveOnboardingProfile(
 ): Promise<OnboardingProfile> {
   return runWithSyncLock(userContext, async (context) => {
     const previousRow = await findProfileRow(context);
+    const month = getIstanbulMonth(context.getNow());
+    const currentState = previousRow && getBandState(previousRow, previousRow, month);
     const row: ProfileRow = {
       ...answers,
-      ...getBandState(previousRow, answers, getIstanbulMonth(context.getNow())),
+      ...getBandState(currentState, answers, month),
       userId: context.user.id,
       targetFunction: answers.target === 'switch' ? (answers.targetFunction ?? null) : null,
     };

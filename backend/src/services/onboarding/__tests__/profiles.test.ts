@@ -76,5 +76,24 @@ it('logs only the edit that changes the persona', async () => {
 it('puts a switcher’s target persona one grade lower in the target function', () => {
   const { target } = getPersonas({ ...ANSWERS, target: 'switch', targetFunction: 'data' }, 'tr');
 
-  expect(target).toEqual({ title: 'Uzman, Veri ve analitik', grade: 'G3', function: 'data' });
+  expect(target).toEqual({ title: 'Uzman, Veri ve analitik', grade: 'G3', gradeLabel: 'Uzman', function: 'data' });
+});
+
+it('counts the first edit of a later month as a recalculation', async () => {
+  backend.setNow('2027-01-31T20:59:00Z');
+  const { client } = await saveAnswers({});
+  backend.setNow('2027-01-31T21:00:00Z');
+
+  const { body } = await client.put('/onboarding-profile').send({ ...ANSWERS, city: 'Van' });
+
+  expect(body.remainingBandRecalculations).toBe(2);
+});
+
+it.each([
+  ['a director', { yearsExp: 25 }, 'Vice President, Finance'],
+  ['a switcher who names no other function', { target: 'switch' }, 'Team Lead, Finance'],
+])('gives %s a higher target persona', async (_, edit, expectedTitle) => {
+  const { client } = await saveAnswers(edit);
+
+  expect((await client.get('/persona-map')).body.target.title).toBe(expectedTitle);
 });
