@@ -11,31 +11,47 @@ signposts: >-
   framework, calculat*, math*, working*, result*, summary, conclusion, answer, bottom line, scenario*, today, current*,
   compar*, versus, vs, against, therefore, so, total*, difference, after, gives, leaves, leaving, recommend*
 decisions: >-
-  öner*, tavsiye*, karar, kararım*, evet, hayır, bence, cevabım, yanıtım, mantıklı, vazgeç*, devam ed*, recommend*,
+  öner*, !öneriyor, !önerdiği, !önerilen, gerekir, lazım, tavsiye*, karar, kararım*, evet, hayır, bence, cevabım, yanıtım, mantıklı, vazgeç*, devam ed*, recommend*,
   advise, advice, suggest*, propose, should, shouldnt, decision, verdict, yes, go ahead, go for, no go, proceed, approve,
   reject, decline, walk away, do not, dont, my call, my answer, my view, stay with, stick with,
   hold off, worth doing, worth it, worthwhile, ought, must, makes sense, conclusion, bottom line, short answer,
   green light, do it, take it, take the deal, its a go, is a go, görüşüm*, cevap, cevab*, kısa yanıt, sonuç olarak,
   kanaat*, uygun*, doğru ol*, onay*, cazip, avantajlı, değer katar, kazandır*, right to, right call, good idea,
   good deal, attractive, justified, viable, pays off, i support, in favo*, i back, my backing, ben olsam, iyi olur, akıllıca
-advice: öner*, mantıklı, advice is to, recommendation is to, tavsiye*, karar*, recommend*, advise, advice, suggest*, should, decision, verdict
+verdicts: >-
+  öneri, önerim*, öneriler*, tavsiye, tavsiyem, karar, kararım*, sonuç, sonuç olarak, sonuç ve öneri*, cevap, cevabım, yanıtım, kısa yanıt, bence, görüşüm*,
+  recommendation*, my recommendation, decision, my decision, verdict, my verdict, conclusion, bottom line, short answer, my answer,
+  my advice, my call, my view, i recommend
+advice: öner*, !öneriyor, !önerdiği, !önerilen, mantıklı, advice is to, recommendation is to, tavsiye*, karar*, recommend*, advise, advice, suggest*, should, decision, verdict
 intentions: i would, id, we would, lets, !also lets, !it lets, !that lets, !which lets, ben olsam, derim
-methods: karşılaştır*, kıyasla*, hesapla*, yan yana, bakalım, bulalım, compar*, calculat*, look at, work out
+methods: karşılaştır*, kıyasla*, hesapla*, yan yana, bakalım, bulalım, compar*, calculat*, look at, work out, first i, !first i would
 deferrals: >-
-  kalsın, kalmak, kalalım, kalmalı*, kalın, kalınma*, koruyun, korun*, devam ed*, devam etsin*, sürdürsün*, sürdürmeli*, sürdürün, carry on with, continue with, bekleyin, beklemeli*, bekleyelim, beklesin, ertele*,
+  kalsın, kalmak, kalalım, kalmalı*, kalın, kalınma*, koruyun, korun*, devam ed*, devam etsin*, devam etmeli*, sürdürsün*, sürdürmeli*, sürdürün, carry on with, continue with, bekleyin, beklemeli*, bekleyelim, beklesin, ertele*,
   pahalı, !daha pahalı, not yet,
   not now, too high, too expensive, overpriced, overpay*, too small, better off
 deferralVerbs: keep*, remain, stay*, stick*, wait*, postpon*, defer*, pass, drop the, leave the
 rejections: >-
-  hayır, walk away, no go, so no, is a no, say no, turn it down, bad idea, skip the, skip it, shelve, scrap the, drop the idea,
-  drop the plan, as they are, where it is, im against, am against, stay out, stay away, gerek yok, uzak dur*,
+  hayır, walk away, no go, so no, is a no, !is a no brainer, say no, turn it down, bad idea, skip it, shelve, scrap the, drop the idea,
+  drop the plan, as they are, where it is, im against, am against, stay out, stay away,  uzak dur*,
   olduğu gibi kal*, rafa kaldır*, vazgeç*, masadan kalk*,
   dokunmasın*, dokunmayın, dokunulma*, never worth, hold the price*
 refusals: >-
-  önerm*, !önermek*, tavsiye etm*, redde*, mantıklı değil*, should not, shouldnt, do not, dont,
+  gerek yok, skip the, önerm*, !önermek*, tavsiye etm*, redde*, mantıklı değil*, should not, shouldnt, do not, dont,
   would not, wouldnt, not recommend*, not to, recommend against, advise against, reject*, decline,
   hold off, is no, not worth, no sense, değmez, uygun değil*, doğru değil*,
   karşıyım, hata olur, yanlış olur, karşılamıyor, be a mistake
+# Words that make a clause negative, or that prefer the present state.
+negations: >-
+  değil*, yok, yanlış*, hata, kötü, olumsuz, mantıksız, gereksiz, anlamsız, yetersiz, kârsız, zararlı, zararına, kaybettir*, maliyetli, erken,
+  henüz, çok yüksek, kaçın*, bırak*, bekleme*, koruma*, mevcut, en fazla, iptal ed*, iptal et*, geri çevir*, not, no, never, cannot, cant, isnt,
+  doesnt, wont, hardly, against, avoid*, without, wrong, bad, poor, worse, mistake, unprofitable, uneconomic*, premature, too, fails,
+  falls short, loses, destroy*, drop, dropped, abandon*, skip*, walk, down, leave, leaving, hold*, renew, current, at most, elsewhere,
+  somewhere else, another, continue, maintain*, freeze, frozen, unchanged, başka bir, sürdürül*, !sürdürülebilir*, askıya, dondur*,
+  rather, !rather than, !no brainer
+merits: >-
+  kârlı, olumlu, doğru, yerinde, yeterli, yeterince, makul, isabetli, haklı, iyi, değer, değiyor, kabul*, destek*, yanayım, sağl*, karşılıyor,
+  profitable, worth*, sound, good, better, best, right, sensible, enough, justif*, acceptable, pays, meets, clears, passes, wins, support,
+  sense, agree, needs to, beneficial, positive, lehine, katılıyorum, faydalı, pozitif
 reservations: >-
   değil*, yerine, yalnız*, sadece, ancak, bekle*, ertele*, koru*, kalın, kalma*, devam*, pazarlı*, altında*, en fazla,
   en çok, hedefli, pilot*, yok, no, not, never, against, instead, only, unless, rather, wait*, postpone*, defer*, keep*,
@@ -57,9 +73,9 @@ risks: >-
   aksi halde, downside*, danger*, threat*, uncertain*, sensitiv*, caveat*, concern*, worr*, watch*, optimistic, fragile,
   go wrong, be wrong, change my, exposure, vulnerab*
 conditions: eğer, halinde, durumunda, takdirde, if, could, may, might, unless
-approvals: evet, fiyata alınır, fiyattan alınır, onayl*, yes, go ahead, proceed, approve, do it, do the deal, take the deal, green light, is a go, is go, go for it, going ahead, proceeding
+approvals: evet, bu iş olur, fiyata alınır, fiyattan alınır, onayl*, yes, go ahead, proceed, approve, be approved, do it, do the deal, take the deal, green light, is a go, is go, go for it, going ahead, proceeding
 contrasts: >-
-  ama, fakat, ancak, üzerin*, üstün*, fazlası*, fazla öde*, hepsi*, birden, but, above, more than, at once, all,
+  üzerin*, üstün*, fazlası*, fazla öde*, hepsi*, birden, above, more than, at once, all,
   before, until, without, önce, kadar
 concessions: >-
   ama, fakat, ancak, yine de, öte yandan, bununla birlikte, varsay*, tahmin*, bağlı, olmadan, but, however, still, though,

@@ -69,7 +69,7 @@ recommendation:
   tr: Saatleri uzatmanızı öneririm, çünkü yıllık kâr yaklaşık ₺5,7 milyon artıyor. Başa baş noktası günde 50 yeni bardak; pay dar olduğu için en işlek şubelerde pilotla başlayın.
   en: I recommend extending the hours, because annual profit rises by about ₺5.7 million. Break-even is 50 new cups a day, so the cushion is thin; start with a pilot in the busiest shops.
 isProposalSound: true
-proposalTerms: uzat*, açık tut*, extend*, extension, stay open, late hours, açık kal*, open late, open until
+proposalTerms: uzat*, açık tut*, extend*, extension, stay* open, keep* the shops open, keep* its shops open, late hours, açık kal*, open late, open until
 topicTerms: köpük, kahve*, bardak*, bardağ*, gece yarısı*, gündüz*, şube*, coffee, cup, cups, midnight, daytime, shop, shops
 risks:
   - terms: talep*, taleb*, trafi*, semt*, lokasyon*, bardak*, demand, footfall, traffic, location*, cups, volume*

@@ -4,6 +4,7 @@ import partition from 'lodash/partition.js';
 import type { Word } from '../../interview/grading/terms.ts';
 import { listResults, type CaseDefinition, type CaseStep, type CaseValue } from '../library.ts';
 import { isCopiedFromPrompt } from './copiedText.ts';
+import { readDecisions, type Decision } from './decisions.ts';
 import {
   countSignificantDigits,
   hasCompatibleUnit,
@@ -32,6 +33,7 @@ export interface AnswerAnalysis {
   reachedSteps: CaseStep[];
   /** Where the user states the correct result. */
   answerMention: Mention | undefined;
+  decisions: Decision[];
 }
 
 export interface Assessment {
@@ -40,7 +42,7 @@ export interface Assessment {
   strength: Omit<CaseStrength, 'criterion'>;
   fixes: Omit<CaseFix, 'criterion'>[];
   /** An error that a good score on the other criteria cannot offset. */
-  fatalError?: 'wrong' | 'missing' | 'contradiction';
+  fatalError?: 'wrong' | 'missing' | 'contradiction' | 'undecided';
 }
 
 export type Assessor = (analysis: AnswerAnalysis, language: Language) => Assessment;
@@ -93,6 +95,7 @@ export function analyzeAnswer(definition: CaseDefinition, answer: string): Answe
       ownMentions.some(({ figure }) => matchesValue(figure, step)),
     ),
     answerMention: findAnswerMention(ownMentions, definition),
+    decisions: readDecisions(sentences, definition),
   };
 }
 

@@ -27,11 +27,13 @@ const WEAK_SCORE = 50;
 const DEFECT_FACTOR = 0.2;
 const NO_CALCULATION_FACTOR = 0.42;
 const FATAL_ERROR_FACTOR = 0.7;
+/** A decision that cannot be read may be the wrong one, so the answer stays below `STRONG_SCORE`. */
+const MAX_UNDECIDED_GRADE = 70;
 
 function getErrorFactor(analysis: AnswerAnalysis, fatalError: Assessment['fatalError']): number {
   const { reachedSteps, mentions } = analysis;
   const isBareResult = reachedSteps.length === 0 && new Set(mentions.map(({ figure }) => figure.value)).size < 3;
-  if (!fatalError) return isBareResult ? NO_CALCULATION_FACTOR : 1;
+  if (!fatalError || fatalError === 'undecided') return isBareResult ? NO_CALCULATION_FACTOR : 1;
   return fatalError === 'missing' && reachedSteps.length === 0 ? NO_CALCULATION_FACTOR : FATAL_ERROR_FACTOR;
 }
 
@@ -54,7 +56,8 @@ export function gradeAnswer(definition: CaseDefinition, answer: string, language
   }
 
   const fatalError = assessments.find((assessment) => assessment.fatalError)?.fatalError;
-  const grade = Math.round(getErrorFactor(analysis, fatalError) * weightedScore);
+  const maxGrade = fatalError === 'undecided' ? MAX_UNDECIDED_GRADE : 100;
+  const grade = Math.min(maxGrade, Math.round(getErrorFactor(analysis, fatalError) * weightedScore));
   const isComplete = grade >= STRONG_SCORE && assessments.every(({ score }) => score > WEAK_SCORE);
   const rankedAssessments = sortBy(
     assessments,

@@ -1,29 +1,22 @@
 import maxBy from 'lodash/maxBy.js';
 import { CASE_TEXTS } from '../../../locales/cases.ts';
 import { awardPoints, isKnownResult, type AnswerAnalysis, type Assessor } from './analyzeAnswer.ts';
-import { hasCue, hasWord, quoteSentence, type Sentence } from './sentences.ts';
+import { hasCue, hasWord, isCalculation, isHypothetical, quoteSentence, type Sentence } from './sentences.ts';
 
-/** Folded Turkish endings of possibility and condition, as in `düşebilir`, `düşerse` and `tutmazsa`. */
-const POSSIBILITY_PATTERN = /[ae]bilir|..[rz]s[ae]$/;
 /** Folded Turkish endings of intention and advice, as in `sabitlerdim` and `sabitlenmeli`. */
 const PLAN_PATTERN = /..(rd[iu]m|m[ae]li)$/;
 /** How many sentences a risk cue, such as a heading, introduces. */
 const RISK_CUE_SENTENCE_COUNT = 4;
 const COMPLETE_SCORE = 70;
 
-export function isHypothetical(sentence: Sentence): boolean {
-  return hasCue(sentence, 'conditions') || hasWord(sentence, POSSIBILITY_PATTERN);
-}
-
 /** Returns the sentences that follow the start of the working and derive none of the solution's figures. */
 function findCommentary({ sentences, definition, ownMentions }: AnswerAnalysis): Set<Sentence> {
   const resultSentences = new Set(
     ownMentions.filter(({ figure }) => isKnownResult(figure, definition)).map(({ sentence }) => sentence),
   );
-  const isWorking = ({ figures, text }: Sentence): boolean => figures.length > 2 || text.includes('=');
-  const workingIndex = sentences.findIndex(isWorking);
+  const workingIndex = sentences.findIndex(isCalculation);
   const laterSentences = workingIndex < 0 ? [] : sentences.slice(workingIndex);
-  return new Set(laterSentences.filter((sentence) => !isWorking(sentence) && !resultSentences.has(sentence)));
+  return new Set(laterSentences.filter((sentence) => !isCalculation(sentence) && !resultSentences.has(sentence)));
 }
 
 /** A risk is announced as one, stated as a hypothesis, or raised in the commentary without the word "risk". */

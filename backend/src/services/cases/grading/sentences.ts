@@ -10,6 +10,7 @@ const cueSchema = z.enum([
   'functionWords',
   'signposts',
   'decisions',
+  'verdicts',
   'advice',
   'intentions',
   'methods',
@@ -18,6 +19,8 @@ const cueSchema = z.enum([
   'deferralVerbs',
   'rejections',
   'refusals',
+  'negations',
+  'merits',
   'contrasts',
   'reservations',
   'reasons',
@@ -31,23 +34,33 @@ type Cue = z.infer<typeof cueSchema>;
 const LEXICON = loadContent('cases/lexicon.yaml', z.record(cueSchema, termListSchema));
 const MAX_QUOTE_LENGTH = 180;
 const LIST_MARKER_PATTERN = /^(?:[-–*•#>]{1,4}|\(?\d{1,2}[.)])(?:\s+|$)/;
+const CLAUSE_BOUNDARY_PATTERN =
+  /(?<=[,;:]) | [-–] |—| (?=(?:but|because|since|so|ama|ancak|fakat|[cç][uü]nk[uü]|zira) )/i;
+/** Folded Turkish endings of possibility and condition, as in `düşebilir`, `düşerse` and `tutmazsa`. */
+const POSSIBILITY_PATTERN = /[ae]bilir|..[rz]s[ae]$/;
 
-/** A sentence, a heading or a list item. */
-export interface Sentence {
+export interface Clause {
   text: string;
   /** Without numerals. */
   words: Word[];
-  figures: Figure[];
-  equations: Equation[];
   cues: Record<Cue, Span[]>;
 }
 
-function parseSentence(text: string): Sentence {
+/** A sentence, a heading or a list item. */
+export interface Sentence extends Clause {
+  figures: Figure[];
+  equations: Equation[];
+}
+
+function parseClause(text: string): Clause {
   const words = locateWords(text).filter(({ key }) => !/^\d/.test(key));
+  return { text, words, cues: mapValues(LEXICON, (matchTerms) => matchTerms(words)) };
+}
+
+function parseSentence(text: string): Sentence {
   const notation = normalizeNotation(text);
   const figures = findFigures(notation);
-  const cues = mapValues(LEXICON, (matchTerms) => matchTerms(words));
-  return { text, words, figures, cues, equations: findEquations(notation, figures) };
+  return { ...parseClause(text), figures, equations: findEquations(notation, figures) };
 }
 
 export function parseSentences(text: string): Sentence[] {
@@ -59,12 +72,24 @@ export function parseSentences(text: string): Sentence[] {
     .map(parseSentence);
 }
 
-export function hasCue(sentence: Sentence, cue: Cue): boolean {
-  return sentence.cues[cue].length > 0;
+export function splitClauses({ text }: Sentence): Clause[] {
+  return text.split(CLAUSE_BOUNDARY_PATTERN).map(parseClause);
 }
 
-export function hasWord({ words }: Sentence, pattern: RegExp): boolean {
+export function hasCue({ cues }: Clause, cue: Cue): boolean {
+  return cues[cue].length > 0;
+}
+
+export function hasWord({ words }: Clause, pattern: RegExp): boolean {
   return words.some(({ key }) => pattern.test(key));
+}
+
+export function isCalculation({ figures, text }: Sentence): boolean {
+  return figures.length > 2 || text.includes('=');
+}
+
+export function isHypothetical(sentence: Sentence): boolean {
+  return hasCue(sentence, 'conditions') || hasWord(sentence, POSSIBILITY_PATTERN);
 }
 
 /** Returns the sentence as the user wrote it. A long one is cut so that `figure` stays visible. */

@@ -3,7 +3,6 @@ import memoize from 'lodash/memoize.js';
 import { getStem, locateWords } from '../../interview/grading/terms.ts';
 import { listResults, type CaseDefinition, type CaseStep, type CaseValue } from '../library.ts';
 import { COMMON_CONSTANTS, isKnownResult, type AnswerAnalysis, type Mention } from './analyzeAnswer.ts';
-import { findDecisions } from './decisions.ts';
 import type { Equation } from './equations.ts';
 import { hasCompatibleUnit, isClose, matchesValue, type Figure } from './figures.ts';
 import type { Sentence } from './sentences.ts';
@@ -76,7 +75,7 @@ export function findClaimedAnswer(analysis: AnswerAnalysis): Mention | undefined
       : hasCompatibleUnit(figure, answer) && !isKnownResult(figure, definition),
   );
   const mentionsByValue = Map.groupBy(candidates, ({ figure }) => figure.value.toPrecision(2));
-  const decisions = new Set(findDecisions(analysis));
+  const decisions = new Set(analysis.decisions.map(({ sentence }) => sentence));
   const rateSentence = memoize(
     (sentence: Sentence) => Math.min(1, countLabelWords(sentence, answer) / 2) + (decisions.has(sentence) ? 0.7 : 0),
   );
