@@ -322,6 +322,7 @@ jobTitles:
     öğretmen,
     personel,
     planlamacı,
+    pozisyon,
     programcı,
     psikolog,
     rehber,
@@ -598,7 +599,7 @@ dutyHeadings:
     sorumluluklar,
     sorumluluklarım,
   ]
-# These describe a job only when they stand alone.
+# These describe a job or a degree only when they stand alone.
 workArrangements:
   [
     full-time,
@@ -626,6 +627,12 @@ workArrangements:
     other,
     internships,
     stajlar,
+    expected,
+    anticipated,
+    graduated,
+    beklenen,
+    beklenen mezuniyet,
+    mezun,
   ]
 # Provinces and countries are added in code.
 locations:

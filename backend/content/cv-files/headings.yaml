@@ -119,6 +119,7 @@ sections:
       technologies,
       tools,
       tech stack,
+      technical knowledge,
       strengths,
       abilities,
       proficiencies,
@@ -330,6 +331,13 @@ qualifiers:
     aldığım,
     on campus,
     campus,
+    course,
+    class,
+    school,
+    university,
+    ders,
+    okul,
+    bitirme,
     yazılım,
   ]
 # A heading ends in a section word or in one of these, so "Project Management" is none.

@@ -31,7 +31,8 @@ export interface SourceDocument {
   taggedTexts: TaggedText[];
 }
 
-const BULLET_PATTERN = /^(?:[•·∙⋅‣⁃→⇒»›]\s?|(?:[-–—−*+>§]|o(?=\t| \p{Lu})|\d{1,2}[.)](?=\s\p{Lu}))\s|[-–*](?=\p{L}))+/u;
+const BULLET_PATTERN =
+  /^(?:[•·∙⋅‣⁃→⇒»›]\s?|(?:[-–—−*+>§?]|o(?=\t| \p{Lu})|\d{1,2}[.)](?=\s\p{Lu}))\s|[-–*](?=\p{L}))+/u;
 
 /** Builds a line from repaired text, normalizing its white space and taking off its bullet glyph. */
 export function createSourceLine(rawText: string, layout: Partial<SourceLine> = {}): SourceLine {

@@ -10,6 +10,7 @@ it.each([
   'Lodos Üniversitesi Fizik | 2016 - 2020',
   'Üniversite: Lodos Üniversitesi\nBölüm: Fizik',
   'Fizik\n2016 - 2020\n• Lodos Üniversitesi',
+  'Fizik\tBeklenen Haziran 2027\nLodos Üniversitesi',
   'Fizik (Lodos Üniversitesi)\n2016 - 2020',
   'Fizik, Lodos Üniversitesi, 2016 - 2020\nBurs: 2017 - 2019',
   "Fizik, Lodos Üniversitesi, 2016 - 2020\nDean's List 2017 - 2019",

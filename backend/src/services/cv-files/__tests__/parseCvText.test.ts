@@ -34,6 +34,8 @@ it.each([
   'Lodos – Finans Uzmanı (03/2019 – 05/2021)',
   'Finans Uzmanı at Lodos\n2019 - 2021',
   'Finans Uzmanı at Lodos, Little Rock\n2019 - 2021',
+  'Finans Uzmanı | Hazine\t2019 - 2021\nLodos | İzmir',
+  'Finans Uzmanı\t2019 - 2021\nLodos (Urla, İzmir)',
   'Lodos- Finans Uzmanı\n2019 - 2021',
   'Finans Uzmanı | 2019 ( 3 ay )\nLodos',
   'Finans Uzmanı, Lodos\n2019 - 2021\nGörev ve Sorumluluklar\n• Bütçe hazırladım.',
@@ -51,6 +53,19 @@ it.each(['Finans Uzmanı Lodos Holding', 'Lodos Holding Finans Uzmanı', 'Lodos 
     expect(listJobs(parseExperience(head, '2019 - 2021'))).toEqual([['Finans Uzmanı', 'Lodos Holding']]);
   },
 );
+
+it('applies the column labels of a table to all of its rows', () => {
+  const cv = parseExperience('Firma\tGörev\tTarih', 'Lodos\tVitrinist\t2021 - 2023', 'Kemal Usta\tPideci\t2019 - 2021');
+
+  expect(listJobs(cv)).toEqual([
+    ['Vitrinist', 'Lodos'],
+    ['Pideci', 'Kemal Usta'],
+  ]);
+});
+
+it('keeps a phone number with middle dots in one piece', () => {
+  expect(listTexts(parseCvText('Elif Kaya\n(532) · 000 · 0000'), 'contact')).toEqual(['(532) 000 0000']);
+});
 
 it('reads a list of undated jobs', () => {
   const cv = parseExperience('1. Lodos Gıda - Stajyer', '2. Poyraz Sigorta - Uzman');

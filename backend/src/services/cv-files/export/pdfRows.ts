@@ -12,6 +12,8 @@ export type MeasureText = (text: string, isBold: boolean) => number;
 const MIN_DATE_GAP = 16;
 /** A line with more characters rarely fits in one row. */
 const MAX_ROW_LENGTH = 100;
+/** A longer word fits in no row, so it is split without being measured. */
+const MAX_WORD_LENGTH = 250;
 
 /** A word is bold as a whole, so a highlighted keyword keeps its Turkish suffix. */
 function splitStyledWords({ text, highlights, kind, tag }: TaggedLine): StyledText[] {
@@ -27,7 +29,7 @@ function splitStyledWords({ text, highlights, kind, tag }: TaggedLine): StyledTe
 }
 
 function breakLongWord(word: StyledText, maxWidth: number, measureText: MeasureText): StyledText[] {
-  if (measureText(word.text, word.isBold) <= maxWidth) return [word];
+  if (word.text.length <= MAX_WORD_LENGTH && measureText(word.text, word.isBold) <= maxWidth) return [word];
   const characters = [...word.text];
   const middle = Math.ceil(characters.length / 2);
   return [characters.slice(0, middle), characters.slice(middle)].flatMap((half) =>

@@ -40,7 +40,7 @@ function getBoundary(separator: string, text: string): Boundary {
 function isDetail(text: string): boolean {
   const bareText = text.replace(/^\(|\)$/g, '');
   return (
-    isLocation(bareText) ||
+    isLocation(text.startsWith('(') ? bareText.slice(bareText.lastIndexOf(',') + 1) : bareText) ||
     isWorkArrangement(bareText) ||
     isDuration(bareText) ||
     GRADE_PATTERN.test(bareText) ||
@@ -133,6 +133,8 @@ export function splitEntryFields(
   { text, styleRuns }: SourceLine,
   match: DateRangeMatch | null,
 ): { date: string | undefined; fields: EntryField[] } {
+  if (match && match.endIndex - match.startIndex === text.length)
+    return { date: text.replaceAll('\t', ' '), fields: [] };
   const undatedText = match ? `${text.slice(0, match.startIndex)}\t${text.slice(match.endIndex)}` : text;
   const fields = undatedText
     .split(FIELD_SEPARATOR_PATTERN)

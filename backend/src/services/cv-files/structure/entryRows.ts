@@ -57,7 +57,7 @@ function createRow(line: SourceLine, heads: HeadFormat): EntryRow {
   if (line.text.length > MAX_HEAD_LINE_LENGTH) return description;
   const dateMatch = findDateField(line.text);
   const isDutyBullet = line.isBullet && !heads.isBulleted && !dateMatch && / \p{Ll}\S* \p{Ll}/u.test(line.text);
-  if (isDutyBullet || isDutyHeading(line.text)) return description;
+  if (isDutyBullet || (!dateMatch && isDutyHeading(line.text))) return description;
   // The years of an honour are not those of a degree.
   if (dateMatch && HONOUR_PATTERN.test(line.text.slice(0, dateMatch.startIndex))) return description;
   const hasHeadStyle = line.style === heads.style && line.text.length <= MAX_STYLED_NAME_LENGTH;

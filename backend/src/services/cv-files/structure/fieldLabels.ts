@@ -7,6 +7,7 @@ import { isLocation, toLookupKey, wordListSchema } from './lexicon.ts';
 const FIELD_NAMES = ['name', 'title', 'organization', 'date', 'endDate', 'duties', 'detail'] as const;
 export type FieldName = (typeof FIELD_NAMES)[number];
 const MAX_LABEL_LENGTH = 40;
+const MIN_TABLE_COLUMN_COUNT = 3;
 
 const sensitiveLabelsSchema = z.partialRecord(z.enum(REMOVED_DATA_KINDS), wordListSchema);
 export const LABELS = loadContent(
@@ -81,9 +82,21 @@ function mergeSensitiveItem(labelLine: SourceLine, item: SourceLine): string | u
   return !labelLine.isBullet && isOpenList && findSensitiveKind(label) ? `${label}:${value} ${item.text};` : undefined;
 }
 
+/** Repeats a table's row of column labels above each further row that has as many cells. */
+function repeatColumnLabels(lines: SourceLine[]): SourceLine[] {
+  let labelRow: SourceLine | undefined;
+  return lines.flatMap((line, index) => {
+    const cells = line.text.split('\t');
+    if (cells.length >= MIN_TABLE_COLUMN_COUNT && cells.every(isKnownLabel)) labelRow = line;
+    else if (cells.length !== labelRow?.text.split('\t').length) labelRow = undefined;
+    else if (lines[index - 1] !== labelRow) return [{ ...line, text: labelRow.text }, line];
+    return [line];
+  });
+}
+
 /** Brings every labelled field to the form "label: value", whether the value stood beside or under its label. */
 export function attachLabels(lines: SourceLine[]): SourceLine[] {
-  const labelledLines = lines.map((line) =>
+  const labelledLines = repeatColumnLabels(lines).map((line) =>
     /[\t:]/.test(line.text) ? { ...line, text: attachLabelCells(line.text) } : line,
   );
   return mergeLines(labelledLines, (previous, line) =>

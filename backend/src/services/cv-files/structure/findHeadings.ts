@@ -28,7 +28,9 @@ function getAppearance(line: SourceLine, text: string): string {
 
 function findCandidate(line: SourceLine): Candidate | undefined {
   const firstField = /^[^\t:]*:?/.exec(line.text)?.[0] ?? '';
-  const text = [...new Set([line.text, firstField])].find((option) => !/:./.test(option) && findHeadingSection(option));
+  const text = (firstField === line.text ? [firstField] : [line.text, firstField]).find(
+    (option) => !/:./.test(option) && findHeadingSection(option),
+  );
   const section = text && findHeadingSection(text);
   return section
     ? { section, text, line, appearance: getAppearance(line, text), isAlone: text === line.text }

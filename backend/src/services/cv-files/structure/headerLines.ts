@@ -16,6 +16,7 @@ import {
 const MIN_SUMMARY_LENGTH = 60;
 const ADDRESS_PATTERN =
   /^(?:adres|address|şehir|konum|location|linkedin|github)\b|\b\d{5}\b|^[\w.-]{1,63}\.[a-z]{2,4}$/i;
+const DOTTED_PHONE_PATTERN = /(\(?\d{3}\)?) · (\d{3}) · (\d{4})/;
 const STREET_PATTERN =
   /\b(?:mah|mahallesi|cad|caddesi|sok|sokak)[. ].*\d|\b(?:mah|cad|sok)\.|^\d{1,5} .{2,40} (?:st|street|rd|road|ave|avenue|drive|lane|blvd)\b/i;
 
@@ -32,8 +33,9 @@ function isContactField(text: string): boolean {
 /** Gives each contact detail its own line. A paragraph with no heading is the summary. */
 export function labelHeaderLine({ text }: SourceLine): DraftLine[] {
   const fields = text
+    .replace(DOTTED_PHONE_PATTERN, '$1 $2 $3')
     .split(FIELD_SEPARATOR_PATTERN)
-    .flatMap((field) => (EMAIL_PATTERN.test(field) ? field.split(/;(?: |$)| [-–—/#*~] | ?:: /) : field))
+    .flatMap((field) => (EMAIL_PATTERN.test(field) ? field.split(/;(?: |$)| [-–—/#*~,] | ?:: /) : field))
     .map((field) => field.replace(/^[^\p{L}\d+(] /u, ''))
     .filter((field) => hasContent({ text: field }));
   if (text.length >= MIN_SUMMARY_LENGTH && isProse(text) && !hasContactDetail(text) && !startsWithLabel(text)) {

@@ -1,7 +1,7 @@
 import { startsWithDegree } from './degrees.ts';
 import { getNameFields, hasTitleAndEmployer, namesRoleOrEmployer, type EntryRow } from './entryRows.ts';
 import { findDatedStarts } from './entryStarts.ts';
-import { mentionsAny, type WordClass } from './lexicon.ts';
+import { isLocation, mentionsAny, type WordClass } from './lexicon.ts';
 
 export interface EntrySegment {
   /** The rows with the title, employer and date. Empty for the text before the first entry. */
@@ -32,6 +32,22 @@ function isParallelEntry(row: EntryRow, firstRow: EntryRow | undefined, titleWor
   );
 }
 
+/** An employer's row has a legal form, a school or a location. */
+function isEmployerRow({ line, fields }: EntryRow): boolean {
+  return (
+    mentionsAny(line.text, 'legalForms', 'schools') ||
+    fields.some(({ role, text }) => role === 'detail' && isLocation(text))
+  );
+}
+
+/** Returns true when `row` clearly names a title or an employer, and no row of `head` does. */
+function addsMissingName(row: EntryRow, head: EntryRow[], titleWords: WordClass): boolean {
+  const { style } = row.line;
+  const startsNextHead = style === head[0]?.line.style && style !== head.at(-1)?.line.style;
+  const isTitleRow = ({ line }: EntryRow): boolean => mentionsAny(line.text, titleWords);
+  return !startsNextHead && [isTitleRow, isEmployerRow].some((hasName) => hasName(row) && !head.some(hasName));
+}
+
 function countHeadRows(rows: EntryRow[], startIndex: number, titleWords: WordClass): number {
   const candidates = rows.slice(startIndex, startIndex + MAX_HEAD_ROW_COUNT);
   const head = candidates.slice(
@@ -43,14 +59,7 @@ function countHeadRows(rows: EntryRow[], startIndex: number, titleWords: WordCla
   );
   for (const row of candidates.slice(head.length)) {
     if (row.type === 'description' || isParallelEntry(row, head[0], titleWords)) break;
-    if (row.type === 'detail') {
-      head.push(row);
-      continue;
-    }
-    const mentionsTitle = ({ line }: EntryRow): boolean => mentionsAny(line.text, titleWords);
-    const restartsStyles = row.line.style === head[0]?.line.style && row.line.style !== head.at(-1)?.line.style;
-    const isNeeded = !restartsStyles && mentionsTitle(row) && !head.some(mentionsTitle);
-    if (!isNeeded && isHeadComplete(head, titleWords)) break;
+    if (row.type === 'name' && !addsMissingName(row, head, titleWords) && isHeadComplete(head, titleWords)) break;
     head.push(row);
   }
   return head.findLastIndex((row) => row.type === 'name' || row.date) + 1;

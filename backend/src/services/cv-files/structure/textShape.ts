@@ -68,6 +68,7 @@ function getFirstField(text: string): string {
 
 /** Returns true when `text` reads as a sentence or a duty, not as the name of a role or an employer. */
 export function isProse(text: string): boolean {
+  if (text.length <= 2 * MAX_NAME_WORD_COUNT && !/(?:^| )\p{Ll}/u.test(text)) return false;
   const firstField = getFirstField(text);
   const words = firstField.split(' ').filter((word) => /^\p{L}/u.test(word) && !MINOR_WORD_PATTERN.test(word));
   const lowerCaseCount = words.filter((word) => /^\p{Ll}/u.test(word)).length;
@@ -93,5 +94,5 @@ export function endsInLowerCaseWord(text: string): boolean {
 
 /** Returns true for a subheading inside an entry, such as "Key Achievements" or "Görev ve Sorumluluklar". */
 export function isDutyHeading(text: string): boolean {
-  return /^(?:(?:\p{Lu}\p{L}*|and|ve|[&/]) ){0,4}\p{L}+$/u.test(text) && mentionsAny(getLastWord(text), 'dutyHeadings');
+  return mentionsAny(getLastWord(text), 'dutyHeadings') && /^(?:(?:\p{Lu}\p{L}*|and|ve|[&/]) ){0,4}\p{L}+$/u.test(text);
 }
