@@ -8,7 +8,7 @@ import { createRecordSyncHandler } from '../sync/recordSyncHandler.ts';
 import { buildOwnerFilter } from '../sync/records.ts';
 import type { SyncHandler } from '../sync/syncHandler.ts';
 import type { FixRow } from './storedFixes.ts';
-import { findLatestVersionRow, refreshReview, reviewLines, type VersionRow } from './versions.ts';
+import { findLatestVersionRow, MAX_CV_VERSION_COUNT, refreshReview, reviewLines, type VersionRow } from './versions.ts';
 
 const IMMUTABLE_FIELDS = ['lines', 'parentId', 'origin'] as const;
 
@@ -28,6 +28,7 @@ async function getCreationTime(context: UserContext, { parentId, createdAt }: Ve
 export const cvVersionSyncHandler = createRecordSyncHandler({
   entity: cvVersionEntity,
   table: cvVersions,
+  maxRecordCount: MAX_CV_VERSION_COUNT,
   initialValues: { parentId: null, jobId: null, origin: 'edit' },
   references: { parentId: cvVersions },
   async deriveColumns(context, { previous, next }) {

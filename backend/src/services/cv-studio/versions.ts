@@ -16,10 +16,13 @@ import { cvVersions } from '../../db/schema/cvStudio.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { findOnboardingAnswers } from '../onboarding/profiles.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
+import { assertCanCreateRecord } from '../sync/recordLimit.ts';
 import { OWNER_PLACEHOLDER, buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { analyzeCv, type AnalysisOptions, type CvAnalysis } from './analyzeCv.ts';
 import { deleteObsoleteFixes, listFixes, resolveDismissals, saveFixes, type ResolvedFix } from './storedFixes.ts';
 import { composeVerdict } from './verdict.ts';
+
+export const MAX_CV_VERSION_COUNT = 2000;
 
 export type VersionRow = typeof cvVersions.$inferSelect;
 
@@ -168,6 +171,7 @@ export function createCvVersion(
   precomputedAnalysis?: CvAnalysis,
 ): Promise<CvVersion> {
   return runWithSyncLock(userContext, async (context) => {
+    await assertCanCreateRecord(context, cvVersions, MAX_CV_VERSION_COUNT);
     // An import numbers its lines anew, so its ids say nothing about the lines of its parent.
     const previousVersionId = version.origin === 'import' ? null : (version.parentId ?? null);
     const { columns, fixes } = await reviewLines(context, version.lines, previousVersionId, precomputedAnalysis);

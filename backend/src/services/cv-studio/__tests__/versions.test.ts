@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import omit from 'lodash/omit.js';
 import { describe, expect, it, vi } from 'vitest';
 import { buildCvLines } from '../../../../test/factories/cvStudio.ts';
 import { buildMutation, sendMutations } from '../../../../test/factories/sync.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
-import { createCvVersion, findActiveCv } from '../versions.ts';
+import { cvVersions } from '../../../db/schema/cvStudio.ts';
+import { getRecord } from '../../sync/records.ts';
+import { createCvVersion, findActiveCv, MAX_CV_VERSION_COUNT } from '../versions.ts';
 
 const generateJson = vi.fn();
 const backend = await setUpBackend({ overrides: { languageModel: { generateJson } } });
@@ -24,6 +27,17 @@ async function createUserWithCv() {
 
 const findFix = (cv, kind, lineText) => cv.fixes.find((fix) => fix.kind === kind && fix.lineText === lineText);
 const listBullets = (cv) => cv.lines.filter(({ kind }) => kind === 'bullet').map(({ text }) => text);
+
+it('refuses a version beyond the record limit', async () => {
+  const { user, cv } = await createUserWithCv();
+  const row = omit(await getRecord(user.context, cvVersions, cv.id), 'sequence');
+  const copies = Array.from({ length: MAX_CV_VERSION_COUNT - 1 }, () => ({ ...row, id: randomUUID() }));
+  await user.context.db.insert(cvVersions).values(copies);
+
+  await expect(createCvVersion(user.context, NEW_VERSION)).rejects.toThrow(
+    `limited to ${MAX_CV_VERSION_COUNT} records`,
+  );
+});
 
 describe('accepting a fix', () => {
   it('creates a rescored child version', async () => {

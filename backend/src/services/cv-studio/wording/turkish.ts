@@ -33,7 +33,7 @@ function combineRules(rules: Rule[]): Rule {
 
 /** Returns what `sentence` says the user was responsible for, in the given case. */
 function readResponsibility(sentence: string, form: 'nominative' | 'accusative'): string | null {
-  if (!RESPONSIBILITY_PATTERN.test(sentence)) return null;
+  if (!sentence.includes(' sorumlu') || !RESPONSIBILITY_PATTERN.test(sentence)) return null;
   const words = sentence.replace(RESPONSIBILITY_PATTERN, '').split(' ');
   if (!parseAblative(words.at(-1) ?? '')) return null;
   const convertedWords = words.map((word, index) => {
