@@ -1,1 +1,5 @@
-export { MeScreen as default } from '../../../src/features/account/MeScreen';
+import { memo } from 'react';
+import { MeScreen } from '../../../src/features/account/MeScreen';
+
+// The router renders a preloaded route again when it is first selected.
+export default memo(MeScreen);

@@ -1,4 +1,4 @@
-import { GRADE_LABELS, JOB_FUNCTION_LABELS } from '@kerteriz/shared/career';
+import { JOB_FUNCTION_LABELS } from '@kerteriz/shared/career';
 import type { PersonaMap } from '@kerteriz/shared/home';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -37,7 +37,7 @@ export const PersonaMapCard = memo(function PersonaMapCard({ personaMap }: { per
                 {t(`map.${end}`)} · {persona.grade}
               </Text>
               <Text variant="small" weight="semibold" className={alignment}>
-                {GRADE_LABELS[persona.grade][language]}
+                {persona.gradeLabel}
               </Text>
               {current.function !== target.function && (
                 <Text variant="caption" className={alignment}>
