@@ -18,11 +18,20 @@ test('a purchase in the upgrade sheet unlocks the screen in place', async ({ app
   expect((await user.client.get('/me')).body.plan).toBe('pro');
 });
 
-test('restore delivers a purchase that did not reach the backend', async ({ app, page, createUser }) => {
-  await app.open('/plan', await createUser());
+async function payWithoutConfirmation(page) {
   await page.route('**/billing/purchases', (route) => route.abort(), { times: 1 });
   await page.getByRole('button', { name: 'Switch to Standard' }).click();
   await expect(page.getByText('Do not pay again')).toBeVisible();
+}
+
+async function cancelSubscription(page) {
+  await page.getByRole('button', { name: 'Cancel subscription' }).click();
+  await page.getByRole('button', { name: 'Cancel in the App Store' }).click();
+}
+
+test('restore delivers a purchase that did not reach the backend', async ({ app, page, createUser }) => {
+  await app.open('/plan', await createUser());
+  await payWithoutConfirmation(page);
 
   await page.getByRole('button', { name: 'Restore purchases', exact: true }).click();
 
@@ -30,12 +39,22 @@ test('restore delivers a purchase that did not reach the backend', async ({ app,
   await expect(page.getByText('Do not pay again')).toBeHidden();
 });
 
+test('the payment warning does not return after a restore and a cancellation', async ({ app, page, createUser }) => {
+  await app.open('/plan', await createUser());
+  await payWithoutConfirmation(page);
+
+  await page.getByRole('button', { name: 'If a plan you paid for is missing' }).click();
+  await cancelSubscription(page);
+
+  await expect(page.getByRole('button', { name: 'Subscribe again' })).toBeVisible();
+  await expect(page.getByText('Do not pay again')).toBeHidden();
+});
+
 test('a cancelled plan lasts to the end of its period', async ({ app, page, backend, createUser }) => {
   await app.open('/plan', await createUser());
   await page.getByRole('button', { name: 'Switch to Standard' }).click();
 
-  await page.getByRole('button', { name: 'Cancel subscription' }).click();
-  await page.getByRole('button', { name: 'Cancel in the App Store' }).click();
+  await cancelSubscription(page);
   await expect(page.getByText('Cancelled. Your Standard subscription lasts until')).toBeVisible();
 
   backend.setNow(new Date(Date.now() + 32 * DAY_MS));

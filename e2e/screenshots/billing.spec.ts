@@ -23,7 +23,7 @@ test('Plan screen', async ({ app, page, language, capture, createUser }) => {
   await capture('billing/cancel');
 
   await page.getByRole('button', { name: billing.stores.apple }).click();
-  await expect(page.getByRole('button', { name: billing.purchase.pro })).toBeEnabled();
+  await expect(page.getByRole('button', { name: billing.purchase.resubscribe })).toBeEnabled();
   await capture('billing/plan-cancelled');
 });
 

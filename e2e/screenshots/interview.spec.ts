@@ -104,9 +104,7 @@ test('paused and failed recording', async ({ app, page, context, language, captu
 
   await page.getByRole('button', { name: question.restart }).click();
   await page.evaluate(() => {
-    MediaRecorder.prototype.start = () => {
-      throw new Error('The microphone is in use');
-    };
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('The microphone is in use'));
   });
   await page.getByRole('button', { name: question.record, exact: true }).click();
   await expect(page.getByText(question.failedTitle)).toBeVisible();

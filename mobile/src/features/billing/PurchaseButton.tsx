@@ -56,7 +56,7 @@ export function PurchaseButton({ plan, purchase }: { plan: PaidPlan; purchase: P
   }
   return (
     <CoachButton
-      label={t(`purchase.${plan}`)}
+      label={t(plan === subscription?.plan ? 'purchase.resubscribe' : `purchase.${plan}`)}
       isLoading={!isReady || purchase.isPending}
       onPress={() => purchase.run(plan)}
     />

@@ -2,7 +2,7 @@ import type { BillingStatus, PaidPlan, StoreName } from '@kerteriz/shared/billin
 import type { Plan } from '@kerteriz/shared/plans';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { playHaptic, useToast } from '../../components/ui';
 import { useCapabilities } from '../../services/api/accountQueries';
@@ -50,7 +50,7 @@ export function usePurchase(onPurchased?: () => void): PurchaseAction {
   const { t } = useTranslation(['billing', 'common']);
   const billing = useBilling();
   const showToast = useToast();
-  return useOnlineAction(
+  const purchase = useOnlineAction(
     (_api, plan: PaidPlan) => billing.purchase(plan),
     (outcome, plan) => {
       if (outcome === 'cancelled') return;
@@ -59,6 +59,14 @@ export function usePurchase(onPurchased?: () => void): PurchaseAction {
       onPurchased?.();
     },
   );
+
+  // A restore or a recovered purchase changes the status, which makes the error of an earlier attempt obsolete.
+  const status = useBillingStatus().data;
+  const clearError = useEffectEvent(() => {
+    if (purchase.error) purchase.reset();
+  });
+  useEffect(() => clearError(), [status]);
+  return purchase;
 }
 
 export function useRestorePurchases(onFinished?: () => void): OnlineAction<void, Plan | null> {

@@ -81,6 +81,7 @@ export const billing: typeof tr.billing = {
     storeUnavailable: 'Plans are not on sale on this phone right now.',
     otherStore: 'You subscribed through {{store}}. Change your plan there, so that you do not pay twice.',
     reloadPrices: 'Price did not load, try again',
+    resubscribe: 'Subscribe again',
   },
   manage: {
     restore: 'Restore purchases',

@@ -79,6 +79,7 @@ export const billing = {
     storeUnavailable: 'Bu telefonda plan satışı şu an kapalı.',
     otherStore: 'Aboneliğiniz {{store}} üzerinde. İki kez ödememek için planı oradan değiştirin.',
     reloadPrices: 'Fiyat alınamadı, tekrar dene',
+    resubscribe: 'Yeniden abone ol',
   },
   manage: {
     restore: 'Satın alımları geri yükle',

@@ -42,7 +42,8 @@ export const pay = {
     position: {
       below:
         'Maaşınız bandın {{gap}} altında. Bu pozisyon için pazarlığı net {{typical}} ile açın; {{low}} altına inmeyin.',
-      lowerHalf: 'Banttasınız ama tipik maaşın {{gap}} altındasınız. Bu pozisyon için en az net {{typical}} isteyin.',
+      lowerHalf:
+        'Bandın içindesiniz ama tipik maaşın {{gap}} altındasınız. Bu pozisyon için en az net {{typical}} isteyin.',
       upperHalf: 'Bandın üst yarısındasınız. Net {{high}} istemek için masaya rakamlı iki sonuç koyun.',
       above: 'Maaşınız bu bandın üstünde. Bu pozisyon gelirinizi artırmaz; bir üst kademe için pazarlık edin.',
     },

@@ -23,7 +23,7 @@ export const signals = {
   follow: {
     open: 'Şirket izle',
     title: 'İzlenen şirketler',
-    search: 'Şirket, marka veya borsa kodu',
+    search: 'Şirket veya borsa kodu',
     results: 'Sonuçlar',
     typedName: 'Yazdığınız adla',
     fromTracker: 'Başvurularınızdan',
