@@ -26,15 +26,17 @@ advice: öner*, !öneriyor, !önerdiği, !önerilen, mantıklı, advice is to, r
 intentions: i would, id, we would, lets, !also lets, !it lets, !that lets, !which lets, ben olsam, derim
 methods: karşılaştır*, kıyasla*, hesapla*, yan yana, bakalım, bulalım, compar*, calculat*, look at, work out, first i, !first i would
 deferrals: >-
-  kalsın, kalmak, kalalım, kalmalı*, kalın, kalınma*, koruyun, korun*, devam ed*, devam etsin*, devam etmeli*, sürdürsün*, sürdürmeli*, sürdürün, carry on with, continue with, bekleyin, beklemeli*, bekleyelim, beklesin, ertele*,
+  kalsın, kalmak, kalalım, kalmalı*, kalın, kalınma*, koruyun, korun*, devam ed*, devam et*, sürdürsün*, sürdürmeli*, sürdürün, carry on with, continue with, bekleyin, beklemeli*, bekleyelim, beklesin, ertele*,
   pahalı, !daha pahalı, not yet,
-  not now, too high, too expensive, overpriced, overpay*, too small, better off
+  not now, too high, too expensive, overpriced, overpay*, too small, better off,
+  beklet*, beklemek
 deferralVerbs: keep*, remain, stay*, stick*, wait*, postpon*, defer*, pass, drop the, leave the
 rejections: >-
   hayır, walk away, no go, so no, is a no, !is a no brainer, say no, turn it down, bad idea, skip it, shelve, scrap the, drop the idea,
   drop the plan, as they are, where it is, im against, am against, stay out, stay away,  uzak dur*,
   olduğu gibi kal*, rafa kaldır*, vazgeç*, masadan kalk*,
-  dokunmasın*, dokunmayın, dokunulma*, never worth, hold the price*
+  dokunmasın*, dokunmayın, dokunulma*, never worth, hold the price*,
+  pas geç*, no deal, sit this one out
 refusals: >-
   gerek yok, skip the, önerm*, !önermek*, tavsiye etm*, redde*, mantıklı değil*, should not, shouldnt, do not, dont,
   would not, wouldnt, not recommend*, not to, recommend against, advise against, reject*, decline,
@@ -55,7 +57,8 @@ merits: >-
 reservations: >-
   değil*, yerine, yalnız*, sadece, ancak, bekle*, ertele*, koru*, kalın, kalma*, devam*, pazarlı*, altında*, en fazla,
   en çok, hedefli, pilot*, yok, no, not, never, against, instead, only, unless, rather, wait*, postpone*, defer*, keep*,
-  stay*, drop*, negotiat*, renegotiat*, below, at most, targeted, pass, if, when, once, until
+  stay*, drop*, negotiat*, renegotiat*, below, at most, targeted, pass, if, when, once, until,
+  !altında ama
 reasons: >-
   çünkü, zira, için, nedenle, yüzden, dolayı*, üzerinde*, üstünde*, altında*, aşıyor, eşi*, rağmen, because, since,
   therefore, so, as, given, above, below, exceed*, outweigh*, clears, threshold, short of, within, inside
@@ -67,11 +70,13 @@ nextSteps: >-
   diligence, earn out, earnout, hedg*, lock*, secur*, mitigat*, instead, clause*, roll out, rollout, explore, reassess*,
   start with, start in, start by, begin, offer*, option, sign, re run, rerun, try, ask for, insist*, require, tie, prepare,
   alternat*, imzala*, protokol*, bağlan*, bağla*, başlay*, gözden geçir*, sunul*, sunar*, yaygınlaştır*, veri topla*,
-  başlamak, yokla*, roll it, prove, expand on, sıradaki
+  başlamak, yokla*, roll it, prove, expand on, sıradaki,
+  sınama*, sınar*
 risks: >-
   risk*, tehlike*, tehdit*, belirsiz*, duyarlılı*, hassas*, dikkat*, endişe*, çekince*, kırılgan*, iyimser*, zayıf nokta*,
   aksi halde, downside*, danger*, threat*, uncertain*, sensitiv*, caveat*, concern*, worr*, watch*, optimistic, fragile,
-  go wrong, be wrong, change my, exposure, vulnerab*
+  go wrong, be wrong, change my, exposure, vulnerab*,
+  hangs on, hinges on, only an estimate
 conditions: eğer, halinde, durumunda, takdirde, if, could, may, might, unless
 approvals: evet, bu iş olur, fiyata alınır, fiyattan alınır, onayl*, yes, go ahead, proceed, approve, be approved, do it, do the deal, take the deal, green light, is a go, is go, go for it, going ahead, proceeding
 contrasts: >-
@@ -79,4 +84,4 @@ contrasts: >-
   before, until, without, önce, kadar
 concessions: >-
   ama, fakat, ancak, yine de, öte yandan, bununla birlikte, varsay*, tahmin*, bağlı, olmadan, but, however, still, though,
-  although, that said, assum*, depend*, rests on, hinges, guess, ignores, leaves out, without
+  although, that said, assum*, depend*, rests on, guess, ignores, leaves out, without

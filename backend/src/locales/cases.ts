@@ -62,12 +62,9 @@ const tr = {
   },
   recommendation: {
     strength: 'Açık bir karar verdiniz ve gerekçesini yazdınız.',
-    missing: {
-      text: 'Açık bir evet ya da hayır göremiyorum.',
-      fix: 'İlk cümlede evet ya da hayır deyin ve bulduğunuz rakamı gerekçe gösterin.',
-    },
+    statePlainly: 'İlk cümlede evet ya da hayır deyin ve bulduğunuz rakamı gerekçe gösterin.',
     unclear: (isSound: boolean): string =>
-      `Rakamlar “${isSound ? 'evet' : 'hayır'}” diyor. Cümleniz bunu açıkça söylemiyor.`,
+      `Rakamlar “${isSound ? 'evet' : 'hayır'}” diyor. Yanıtınızda bunu açıkça göremiyorum.`,
     unsupported: {
       text: 'Kararınız bir rakama dayanmıyor.',
       fix: 'Karar cümlesine “çünkü” ekleyin ve bulduğunuz rakamı yazın.',
@@ -160,11 +157,9 @@ const en: CaseTexts = {
   },
   recommendation: {
     strength: 'You make a clear call and give its reason.',
-    missing: {
-      text: 'I cannot find a plain yes or no.',
-      fix: 'Say yes or no in the first sentence, and give your figure as the reason.',
-    },
-    unclear: (isSound) => `The figures say ${isSound ? 'yes' : 'no'}. Your sentence does not say so outright.`,
+    statePlainly: 'Say yes or no in the first sentence, and give your figure as the reason.',
+    unclear: (isSound) =>
+      `The figures say ${isSound ? 'yes' : 'no'}. I cannot find that stated plainly in your answer.`,
     unsupported: {
       text: 'Your decision rests on no figure.',
       fix: 'Add “because” to that sentence, followed by the figure you found.',

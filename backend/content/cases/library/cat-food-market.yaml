@@ -58,7 +58,7 @@ recommendation:
   tr: İşe başlamanızı öneririm, çünkü yaklaşık ₺1,36 milyarlık pazar ₺900 milyonluk eşiğin üzerinde. Birkaç ilçede pilot yapıp müşteri edinme maliyetini ölçün.
   en: I recommend launching, because a market of about ₺1.36 billion is well above the ₺900 million threshold. Pilot in a few districts and measure the cost of acquiring a customer.
 isProposalSound: true
-proposalTerms: başla*, girme*, giril*, girsin*, girelim, launch*, enter*
+proposalTerms: başla*, girme*, giril*, girsin*, girelim, launch*, enter*, girer*
 topicTerms: mırmır, kedi*, mama*, hane*, cat, cats, household*, pet
 risks:
   - terms: varsayım*, tahmin*, oran*, sahipli*, assum*, estimate*, ownership, online share

@@ -67,7 +67,7 @@ recommendation:
   tr: Bu fiyattan almayı önermiyorum, çünkü hisseler ₺279 milyon ediyor, satıcı ise ₺420 milyon istiyor. Bu değeri tavan alarak pazarlık yapın; fazlasını hastaların kalması şartına bağlayın.
   en: I do not recommend buying at this price, because the shares are worth ₺279 million and the seller asks ₺420 million. Negotiate with that value as the ceiling, and tie anything more to patient retention.
 isProposalSound: false
-proposalTerms: satın al*, almalı*, almama*, alınma*, alsın*, buy*, acquir*, pay the asking price, go for the deal, go with the deal
+proposalTerms: satın al*, almalı*, almama*, alınma*, alsın*, buy*, acquir*, pay the asking price, go for the deal, go with the deal, fiyattan al*, fiyata al*, sign the deal, pay up
 topicTerms: çınar, klini*, kurucu*, hekim*, başhekim*, hasta*, dental, dentist*, clinic*, founder*, patient*
 risks:
   - terms: hasta*, kurucu*, patient*, founder*

@@ -55,7 +55,7 @@ recommendation:
   tr: Robotu kiralamanızı öneririm, çünkü yıllık kâr ₺3,8 milyon artıyor. Yeni darboğaz boya olacak; sonraki adım olarak boya kapasitesini artırmanın maliyetini çıkarın.
   en: I recommend leasing the robot, because annual profit rises by ₺3.8 million. Painting becomes the bottleneck, so the next step is to cost extra painting capacity.
 isProposalSound: true
-proposalTerms: kirala*, lease, leasing, robotu al*, robot alın*, get the robot, take the robot, go for the robot, go with the robot
+proposalTerms: kirala*, lease, leasing, robotu al*, robot alın*, get the robot, take the robot, go for the robot, go with the robot, skip the robot, robota gerek, robota ihtiyaç
 topicTerms: örs, robot*, kaynak, kaynağ*, boya*, pres, darboğaz*, weld*, paint*, pressing, bottleneck*
 risks:
   - terms: talep*, taleb*, sipariş*, otomotiv*, demand, order*, automotive, volume*

@@ -65,7 +65,7 @@ recommendation:
   tr: İade ücretini önermiyorum, çünkü kaybedilen siparişler tasarruftan büyük ve aylık kâr ₺2,06 milyon düşüyor. Bunun yerine beden rehberini iyileştirip en çok iade edilen ürünlerde test edin.
   en: I do not recommend the fee, because the lost orders outweigh the saving and monthly profit falls by ₺2.06 million. Instead, test better size guides on the most returned products.
 isProposalSound: false
-proposalTerms: getir*, introduc*, charge, charging, bring in the fee, go for the fee, go with the fee
+proposalTerms: getir*, introduc*, charge, charging, bring in the fee, go for the fee, go with the fee, ücret uygula*, ücreti uygula*, ücret koy*, ücreti koy*, ücret al*, add the fee
 topicTerms: askıda, iade*, giyim*, beden*, sipariş*, returns, returned, return rate, return fee, fashion, cloth*, orders
 risks:
   - terms: tahmin*, varsayım*, düşüş*, esnekli*, estimate*, assum*, drop, elastic*, forecast*

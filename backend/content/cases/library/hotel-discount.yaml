@@ -56,7 +56,7 @@ recommendation:
   tr: Genel indirimi önermiyorum, çünkü ciro artsa da kâr ₺1,68 milyon düşüyor. Bunun yerine yalnızca yeni talep getiren gruplara ve uzun konaklamalara özel fiyatı test edin.
   en: I do not recommend a blanket discount, because profit falls by ₺1.68 million even though revenue grows. Instead, test special rates only for groups and long stays that bring new demand.
 isProposalSound: false
-proposalTerms: indirim yap*, indirimi yap*, indirimi uygula*, indirim uygula*, offer the, offering the, offer it, run the discount, indirime gid*, indirime git*, give the discount, cut the price*, go for the discount, go with the discount
+proposalTerms: indirim yap*, indirimi yap*, indirimi uygula*, indirim uygula*, offer the, offering the, offer it, run the discount, indirime gid*, indirime git*, give the discount, cut the price*, go for the discount, go with the discount, indirimi başlat*, fiyatı indir*, cut the rate*, run the promotion
 topicTerms: turunç, otel*, oda, odal*, odan*, doluluk*, doluluğ*, kasım*, hotel*, room, rooms, occupancy, november
 risks:
   - terms: rakip*, rakib*, rekabet*, doluluk*, doluluğ*, talep*, compet*, rival*, occupancy, demand

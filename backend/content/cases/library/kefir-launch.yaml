@@ -54,7 +54,7 @@ recommendation:
   tr: Pazara girmenizi öneririm, çünkü yatırım 3,2 yılda dönüyor ve 4 yıllık sınırın altında kalıyor. Hattı sipariş etmeden önce zincirlerle raf sözleşmesi imzalayın.
   en: I recommend entering, because the investment pays back in 3.2 years, inside the limit of 4 years. Sign shelf contracts with the chains before ordering the line.
 isProposalSound: true
-proposalTerms: gir, girme*, giril*, girin, girsin*, girelim, enter*, entry, launch*, invest, hattı kur*, hat kur*, build the line
+proposalTerms: gir, girme*, giril*, girin, girsin*, girelim, enter*, entry, launch*, invest, hattı kur*, hat kur*, build the line, girer*, yatırım yap*, yatırımı yap*, build it
 topicTerms: bozkır, kefir*, süt*, litre*, raf*, dairy, milk, liter*, shelf, retailer*
 risks:
   - terms: pay, payı*, paya, rakip*, rakib*, rekabet*, hacim*, share, compet*, incumbent*, ramp*, volume*

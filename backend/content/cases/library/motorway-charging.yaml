@@ -45,7 +45,7 @@ recommendation:
   tr: Şimdi yatırım yapmayı önermiyorum, çünkü yaklaşık ₺163 milyonluk pazar ₺220 milyonluk eşiğin altında. Elektrikli payı %8,1 olunca eşik aşılır; bu oranı izleyin ve kararı o gün yeniden değerlendirin.
   en: I do not recommend investing now, because a market of about ₺163 million is below the ₺220 million threshold. It clears the bar once 8.1% of cars are electric; monitor that share and revisit the decision.
 isProposalSound: false
-proposalTerms: yatırım yap*, kurul*, kurma*, invest, investing, build*
+proposalTerms: yatırım yap*, kurul*, kurma*, invest, investing, build*, yatırımı yap*, kuralım, kurar*, yatırımı hemen yap*, yatırıma hemen başla*, yatırıma başla*
 topicTerms: akım, şarj*, elektrikli*, bolu*, otoyol*, kwh, charging, electric, evs, motorway, highway
 risks:
   - terms: rakip*, rakib*, rekabet*, lokasyon*, arsa*, geç kal*, compet*, rival*, site*, location*, mover

@@ -46,7 +46,7 @@ recommendation:
   tr: Satın almanızı öneririm, çünkü ₺513 milyonluk tavan, istenen ₺450 milyonun üzerinde. Farkın tamamı sinerjiden geliyor; imzadan önce tasarrufları durum tespitiyle doğrulayın.
   en: I recommend buying, because the ceiling of ₺513 million is above the ₺450 million asked. All of that headroom comes from synergies, so verify them in due diligence before signing.
 isProposalSound: true
-proposalTerms: satın al*, almalı*, almama*, alınma*, şirketi alın, fiyattan alın, fiyata alın, alsın*, buy*, acquir*, pay the asking price, go for the deal, go with the deal
+proposalTerms: satın al*, almalı*, almama*, alınma*, şirketi alın, fiyattan alın, fiyata alın, alsın*, buy*, acquir*, pay the asking price, go for the deal, go with the deal, sign the deal, şirketi alab*
 topicTerms: lokma*, fıstı*, gaziantep*, sinerji*, entegrasyon*, pistachio*, synerg*, integration
 risks:
   - terms: sinerji*, tasarruf*, synerg*, saving*

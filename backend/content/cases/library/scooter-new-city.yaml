@@ -46,7 +46,7 @@ recommendation:
   tr: Bu planla şehre girmeyi önermiyorum, çünkü yılda yaklaşık ₺3,56 milyon zarar ediyor. Başa baş için skuter başına günde 4,7 sürüş gerekir; kampüs çevresinde küçük bir pilotla bunu ölçün.
   en: I do not recommend entering on this plan, because it loses about ₺3.56 million a year. Break-even needs 4.7 rides per scooter a day; measure that with a small pilot near the campuses.
 isProposalSound: false
-proposalTerms: gir, girme*, giril*, girin, girsin*, girelim, enter*, entry, launch*
+proposalTerms: gir, girme*, giril*, girin, girsin*, girelim, enter*, entry, launch*, girer*, açılma*, açılalım, go in, expand to
 topicTerms: fırıl, skuter*, scooter*, sürüş*, eskişehir*, belediye*, ride, rides, municipal*
 risks:
   - terms: kış*, hava*, mevsim*, öğrenci*, talep*, taleb*, kullanım*, sürüş*, winter, weather, season*, student*, demand, utili*, rides

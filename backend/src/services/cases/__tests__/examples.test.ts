@@ -79,6 +79,13 @@ it('resumes the calculation at the wrong step, not at one that was merged into a
   expect(gradeAnswer(getCase('pistachio-acquisition'), answer, 'en').fixes[0].fix).toContain('Enterprise value');
 });
 
+it('names the wrong result, not a correct cost of a similar size', () => {
+  const answer =
+    'Kargo firmasına 62 liradan 8,7 milyon ödüyoruz. Kendi filomuz için 60 araç gerekir; şoför ve kira araç başı 115 bin, toplam 7,9 milyon. Yakıt 1,97 milyon, depo 1,1 milyon, hepsi 10,97 milyon. Yani filo ayda 2,26 milyon lira daha pahalı.';
+
+  expect(gradeAnswer(getCase('delivery-fleet'), answer, 'en').fixes[0].text).toContain('“2,26 milyon lira” is wrong');
+});
+
 describe('bilingual examples', () => {
   const examples = readYamlFixture('bilingualExamples.yaml', import.meta.url);
 

@@ -41,8 +41,8 @@ export interface Assessment {
   score: number;
   strength: Omit<CaseStrength, 'criterion'>;
   fixes: Omit<CaseFix, 'criterion'>[];
-  /** An error that a good score on the other criteria cannot offset. */
-  fatalError?: 'wrong' | 'missing' | 'contradiction' | 'undecided';
+  /** Selects the headline and the first fix. All values except `undecided` also scale the whole grade. */
+  mainError?: 'wrong' | 'missing' | 'contradiction' | 'undecided';
 }
 
 export type Assessor = (analysis: AnswerAnalysis, language: Language) => Assessment;

@@ -67,7 +67,7 @@ function assessWrongResult(analysis: AnswerAnalysis, language: Language): Omit<A
   return {
     score: awardPoints(40, analysis.reachedSteps.length, Object.keys(steps).length) + (mention ? 5 : 0),
     fixes: causeFix && causeFix.quote !== resultFix.quote ? [resultFix, causeFix] : [resultFix],
-    fatalError: mention || causeFix ? 'wrong' : 'missing',
+    mainError: mention || causeFix ? 'wrong' : 'missing',
   };
 }
 

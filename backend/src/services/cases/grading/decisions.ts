@@ -94,9 +94,9 @@ function readStance(clause: Clause, { proposalTerms }: CaseDefinition, isOpening
 }
 
 /** "Not in every shop at once" and "yes, but only as a pilot" limit a decision and do not oppose it. */
-function isQualified(sentence: Sentence, { isApproval }: Stance): boolean {
+function isQualified(sentence: Sentence, clause: Clause, { isApproval }: Stance): boolean {
   if (isApproval) return hasCue(sentence, 'reservations');
-  return hasCue(sentence, 'contrasts') || isHypothetical(sentence) || hasWord(sentence, PRECONDITION_PATTERN);
+  return hasCue(clause, 'contrasts') || isHypothetical(sentence) || hasWord(sentence, PRECONDITION_PATTERN);
 }
 
 /** Returns the sentences in which an opinion concerns the proposal, unlike "do not forget depreciation". */
@@ -130,8 +130,10 @@ export function readDecisions(sentences: Sentence[], definition: CaseDefinition)
       const stance = isHeading(clause) ? undefined : readStance(clause, definition, sentence === sentences[0]);
       if (!stance || (stance.form !== 'explicit' && !conclusions.has(sentence))) return [];
       if (stance.form === 'evaluation' && (isCalculation(sentence) || hasCue(sentence, 'methods'))) return [];
+      // A figure in the working, as in `60 araç gerekir`, states a need and advises nothing.
+      if (stance.form === 'advice' && isCalculation(sentence) && /\d/.test(clause.text)) return [];
       const agreesWithSolution = stance.isApproval === definition.isProposalSound;
-      const isReservation = stance.form === 'explicit' && !agreesWithSolution && isQualified(sentence, stance);
+      const isReservation = stance.form === 'explicit' && !agreesWithSolution && isQualified(sentence, clause, stance);
       return [{ sentence, form: isReservation ? 'advice' : stance.form, agreesWithSolution }];
     }),
   );

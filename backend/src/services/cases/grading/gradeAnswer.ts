@@ -27,14 +27,12 @@ const WEAK_SCORE = 50;
 const DEFECT_FACTOR = 0.2;
 const NO_CALCULATION_FACTOR = 0.42;
 const FATAL_ERROR_FACTOR = 0.7;
-/** A decision that cannot be read may be the wrong one, so the answer stays below `STRONG_SCORE`. */
-const MAX_UNDECIDED_GRADE = 70;
 
-function getErrorFactor(analysis: AnswerAnalysis, fatalError: Assessment['fatalError']): number {
+function getErrorFactor(analysis: AnswerAnalysis, mainError: Assessment['mainError']): number {
   const { reachedSteps, mentions } = analysis;
   const isBareResult = reachedSteps.length === 0 && new Set(mentions.map(({ figure }) => figure.value)).size < 3;
-  if (!fatalError || fatalError === 'undecided') return isBareResult ? NO_CALCULATION_FACTOR : 1;
-  return fatalError === 'missing' && reachedSteps.length === 0 ? NO_CALCULATION_FACTOR : FATAL_ERROR_FACTOR;
+  if (!mainError || mainError === 'undecided') return isBareResult ? NO_CALCULATION_FACTOR : 1;
+  return mainError === 'missing' && reachedSteps.length === 0 ? NO_CALCULATION_FACTOR : FATAL_ERROR_FACTOR;
 }
 
 /** Grades an answer in either language; `language` is that of the feedback. */
@@ -55,18 +53,17 @@ export function gradeAnswer(definition: CaseDefinition, answer: string, language
     };
   }
 
-  const fatalError = assessments.find((assessment) => assessment.fatalError)?.fatalError;
-  const maxGrade = fatalError === 'undecided' ? MAX_UNDECIDED_GRADE : 100;
-  const grade = Math.min(maxGrade, Math.round(getErrorFactor(analysis, fatalError) * weightedScore));
+  const mainError = assessments.find((assessment) => assessment.mainError)?.mainError;
+  const grade = Math.round(getErrorFactor(analysis, mainError) * weightedScore);
   const isComplete = grade >= STRONG_SCORE && assessments.every(({ score }) => score > WEAK_SCORE);
   const rankedAssessments = sortBy(
     assessments,
-    (assessment) => !assessment.fatalError,
+    (assessment) => !assessment.mainError,
     ({ id, score }) => RUBRIC[id].weight * (score - 100),
   );
   return {
     grade,
-    headline: texts.headlines[fatalError ?? (isComplete ? 'strong' : 'incomplete')],
+    headline: texts.headlines[mainError ?? (isComplete ? 'strong' : 'incomplete')],
     criteria: assessments.map(({ id, score }) => ({ id, score: Math.round(score) })),
     strengths: assessments
       .filter(({ score, fixes }) => score >= STRONG_SCORE && fixes.length === 0)

@@ -24,19 +24,15 @@ export const assessRecommendation: Assessor = (analysis, language) => {
   const strength = { quote, text: texts.strength };
   const hasNextStep = sentences.some((sentence) => hasCue(sentence, 'nextSteps'));
 
-  if (!decision) {
+  if (decision?.form === 'explicit' && !decision.agreesWithSolution) {
+    const remark = definition.isProposalSound ? texts.shouldAccept : texts.shouldRefuse;
+    return { score: 20, strength, fixes: [{ quote, ...remark }], mainError: 'contradiction' };
+  }
+  if (!decision?.agreesWithSolution) {
     // An answer that discusses a correct result usually has a decision, in words that the lexicon lacks.
     const isImplied = answerMention && (hasNextStep || findRiskSentences(analysis).length > 1);
-    const fixes = [{ quote, ...texts.missing }];
-    return { score: isImplied ? UNCLEAR_SCORE : 0, strength, fixes, fatalError: 'undecided' };
-  }
-  if (!decision.agreesWithSolution && decision.form === 'explicit') {
-    const remark = definition.isProposalSound ? texts.shouldAccept : texts.shouldRefuse;
-    return { score: 20, strength, fixes: [{ quote, ...remark }], fatalError: 'contradiction' };
-  }
-  if (!decision.agreesWithSolution) {
-    const fixes = [{ quote, text: texts.unclear(definition.isProposalSound), fix: texts.missing.fix }];
-    return { score: UNCLEAR_SCORE, strength, fixes, fatalError: 'undecided' };
+    const fixes = [{ quote, text: texts.unclear(definition.isProposalSound), fix: texts.statePlainly }];
+    return { score: decision || isImplied ? UNCLEAR_SCORE : 0, strength, fixes, mainError: 'undecided' };
   }
 
   const isSupported = hasSupport(analysis);

@@ -83,10 +83,9 @@ export function findClaimedAnswer(analysis: AnswerAnalysis): Mention | undefined
     const isRepeated = (mentionsByValue.get(figure.value.toPrecision(2))?.length ?? 0) > 1;
     const isOperand = sentence.equations.some(({ result }) => result.start > figure.start);
     const distance = Math.abs(Math.log10(figure.value / answer.value));
+    const bonus = (isRepeated ? 0.5 : 0) + (figure === sentence.figures.at(-1) ? 0.2 : 0);
     const mayBeIntermediate = answer.unit !== 'year' && isDerivable(figure, definition);
-    return (
-      rateSentence(sentence) + (isRepeated ? 0.5 : 0) - (isOperand ? 1 : 0) - (mayBeIntermediate ? 1 : 0) - distance
-    );
+    return rateSentence(sentence) + bonus - (isOperand ? 1 : 0) - (mayBeIntermediate ? 1 : 0) - distance;
   };
   const bestMention = maxBy(candidates, rateMention);
   return bestMention && rateMention(bestMention) > MIN_CLAIM_RATING ? bestMention : undefined;
