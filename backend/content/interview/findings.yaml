@@ -36,33 +36,24 @@ offTopic:
     label: Off topic
     headline: That is not what was asked. Answer the question.
     fix: 'This is not what was asked. Draw on work, an internship or your studies. They want to hear {outline}.'
-otherQuestion:
-  tr:
-    label: Başka sorunun yanıtı
-    headline: Örnek var, soruya uymuyor. Sorulana göre örnek seçin.
-    fix: 'Bu, başka bir sorunun yanıtına benziyor. Duymak istedikleri: {outline}. Örneğinizde bunlar yoksa başka bir örnek seçin.'
-  en:
-    label: Answers another question
-    headline: An example, but for another question. Choose one that fits.
-    fix: This sounds like the answer to another question. They want to hear {outline}. If your example has none of that, choose another.
 noWorkplace:
   tr:
-    label: İş ortamı yok
-    headline: Örneğin işle bağı belli değil. İşten ya da okuldan örnek verin.
-    fix: Bunu nerede, kimin için yaptığınızı söylemediniz. Şirketi, ekibi ya da müşteriyi anın. Örnek özel hayatınızdansa işten, stajdan ya da okuldan birini seçin.
+    label: Yeri belirtin
+    headline: Örneğin nerede geçtiğini ilk cümlede söyleyin.
+    fix: Şirketi, ekibi, okulu ya da müşteriyi ilk cümlede anın. Örnek özel hayatınızdansa işten, stajdan ya da okuldan birini seçin.
   en:
-    label: No workplace
-    headline: Nothing ties this story to a job. Draw on work or your studies.
-    fix: You never said where this happened or who it was for. Name the company, team or customer. If it comes from your private life, choose one from work, an internship or your studies.
+    label: Name the setting
+    headline: Say where the story happened in your first sentence.
+    fix: Name the company, team, school or customer in your first sentence. If the story comes from your private life, choose one from work, an internship or your studies.
 weakLink:
   tr:
-    label: Bağ kurulmamış
-    headline: Soruyla bağı dinleyene bırakıyorsunuz. İlk cümlede siz kurun.
-    fix: 'Verdiğiniz örneğin bu soruyu neden yanıtladığını açıkça söylemediniz. İlk cümlede sorunun sözcüklerini kullanın. Duymak istedikleri: {outline}.'
+    label: Soruya bağlayın
+    headline: Soruyla bağı dinleyene bırakmayın. İlk cümlede siz kurun.
+    fix: 'İlk cümlede sorunun sözcüklerini kullanın. Duymak istedikleri: {outline}. Örneğinizde bunlar yoksa başka bir örnek seçin.'
   en:
-    label: Link not stated
-    headline: You leave the link to the listener. Make it in your first sentence.
-    fix: You never said outright why this example answers the question. Use its words in your first sentence. They want to hear {outline}.
+    label: State the link
+    headline: Do not leave the link to the listener. Make it in your first sentence.
+    fix: Use the question's words in your first sentence. They want to hear {outline}. If your example has none of that, choose another.
 tooShort:
   tr:
     label: Çok kısa
@@ -139,20 +130,20 @@ noResult:
   tr:
     label: Sonuç yok
     headline: Hikâye var, sonuç yok. Her yanıtı bir rakamla bitirin.
-    fix: Yanıt sonuca varmadan bitti. Son cümlede neyin değiştiğini süre, tutar ya da oran olarak söyleyin.
+    fix: Açık bir sonuç duyamadım. Son cümlede neyin değiştiğini süre, tutar ya da oran olarak söyleyin.
   en:
     label: No result
     headline: A story, but no result. End every answer with a number.
-    fix: The answer stops before the result. In the last sentence, state what changed as a time, an amount or a rate.
+    fix: I could not find a plain result. In the last sentence, state what changed as a time, an amount or a rate.
 unmeasuredResult:
   tr:
     label: Rakam yok
     headline: Sonuç var, ölçüsü yok. Her yanıtı bir rakamla bitirin.
-    fix: Sonucu söylediniz, ölçüsünü vermediniz. Öncesini ve sonrasını süre, tutar, oran ya da puan olarak ekleyin.
+    fix: Sonucu rakamla da söyleyin. Öncesini ve sonrasını süre, tutar, oran ya da puan olarak ekleyin.
   en:
     label: No number
     headline: Results, but no measure. End every answer with a number.
-    fix: You named the result and gave no measure. Add the before and after as a time, an amount, a rate or a score.
+    fix: Put a figure on the result. Add the before and after as a time, an amount, a rate or a score.
 fewActions:
   tr:
     label: Adımlar eksik
@@ -166,11 +157,11 @@ noTask:
   tr:
     label: Görev belirsiz
     headline: Sizden ne beklendiği belli değil. Hedefinizi baştan söyleyin.
-    fix: Neyi başarmanız gerektiğini söylemediniz. Durumdan hemen sonra “Hedefim…” diye başlayıp hedefi ve süresini verin.
+    fix: Neyi başarmanız gerektiğini açıkça söyleyin. Durumdan hemen sonra “Hedefim…” diye başlayıp hedefi ve süresini verin.
   en:
     label: Task unclear
     headline: What was expected of you is unclear. State your goal early.
-    fix: You never said what you had to achieve. Right after the situation, add “My goal was to…” with the target and its deadline.
+    fix: Say outright what you had to achieve. Right after the situation, add “My goal was to…” with the target and its deadline.
 noTimeAnchor:
   tr:
     label: Zaman yok

@@ -30,26 +30,32 @@ timeAnchors: >-
   monday, tuesday, wednesday, thursday, friday, saturday, sunday, !every monday, !every friday, when i joined, when i started, when i took over,
   last year, last month, last quarter, last spring, last summer, last autumn, last fall, last winter, ago, january, february, march, april,
   in may, june, july, august, september, october, november, december, quarter, q1, q2, q3, q4, during, when i was, while i was, while working, previous,
-  last job, last role, last company, first job, old job, final year, third year, second year, first year, semester, this year, year end, current*, for the past, for the last, years, once, one time, season
+  last job, last role, last company, first job, old job, final year, third year, second year, first year, semester, this year, year end, current*, for the past, for the last, years, once, one time, season,
+  last term, this term, final term
 settings: >-
   compan*, firm*, bank*, factory, plant, team*, department*, project*, client*, customer*, agency, store*, warehouse*, branch*, university,
-  club*, intern, internship*, startup*, hospital*, office*, retailer*, manufacturer*, distributor*, employer*, business*, centre, center, region*, platform*, school*, job
+  club*, intern, internship*, startup*, hospital*, office*, retailer*, manufacturer*, distributor*, employer*, business*, centre, center, region*, platform*, school*, job,
+  !my job,
+  !online club
 problems: >-
   problem*, issue*, delay*, error*, mistake*, complain*, crisis, risk*, oppos*, object*, missing, miss, missed, los*, dropp*, fall*, late, behind, fail*,
   outage*, disagree*, wrong*, resign*, quit, difficult*, slow*, refus*, reject*, pressure, broke*, crash*, cancel*, manual*, by hand, over budget, backlog*,
   struggl*, threat*, was taking, pushed back, conflict*, gap*, short*, stuck, down, churn*, too
 goals: >-
-  goal*, target*, objective*, aim*, had to, needed to, had a week to, had a month to, had a quarter to, had one month to, had one quarter to, wanted, required, expected to, supposed to, deadline*, brief was, mandate, challenge was
+  goal*, target*, objective*, aim*, had to, needed to, had a week to, had a month to, had a quarter to, had one month to, had one quarter to, wanted, required, expected to, supposed to, deadline*, brief was, mandate, challenge was,
+  decided to
 ownership: >-
   my job, my task, my role, my responsibilit*, my goal, my target, my aim, my objective, my brief, responsible for, accountable for, answerable for, in charge of,
-  asked me, i was asked, tasked, gave me, gives me, asks me, its mine, set myself, i was given, assigned, i owned, i had to, i needed to, up to me, fell to me, handed to me, handed me, i inherited, i took on, i took over, i volunteered, on me, was mine
+  asked me, i was asked, tasked, gave me, gives me, asks me, its mine, set myself, i was given, assigned, i owned, i had to, i needed to, up to me, fell to me, handed to me, handed me, i inherited, i took on, i took over, i volunteered, on me, was mine,
+  i needed, i was the, i was told to,
+  was my account, was my project, was my call, i was lead, i ran the
 elapsed: later, ago, after
 deadlines: within, by the end, deadline*, before, until, by friday, by monday, in time
 reasons: because, so i, turned out, turns out, notice, realise, realize, saw that, found out, so that, so he, so she, so his, so her, so they could, so we could, to avoid, to make sure, since, in order to, thats why, that is why, which is why, instead of, rather than, realised, realized, noticed, found that, reason*, which showed, which meant, exactly
 resultMarkers: as a result, result, in the end, eventually, ultimately, finally, outcome, thanks to, which led to, by the end, ended up, since then
 changes: >-
   reduc*, cut, cutting, increas*, grew, rose, fell, dropped, decreas*, improved, improving, saved, saving*, shortened, doubled, tripled, halved, raised, lowered,
-  boosted, climbed, jumped, lifted, shrank, went from, went up, went down, came down, down to, up from, down from, recovered,
+  boosted, climbed, jumped, lifted, shrank, went from, went up, went down, came down, down to, down by, up by, up from, down from, recovered,
   go from, goes from, go up, goes up, go down, goes down, are up, is up, were up, drops, drop to, fall to, falls, rises, grows, recover, freed, broke even,
   !dropped it, !dropped the, !was down to, !fell to me
 outcomes: >-
@@ -68,7 +74,8 @@ nonVerbs: need, speed, feed, indeed, exceed, succeed, proceed, hundred, red, bed
 irregularVerbs: >-
   said, rang, built, rebuilt, wrote, rewrote, led, ran, reran, set, cut, made, took, gave, sent, spoke, met, found, drew, drove, brought, chose, put, sat, split, taught,
   told, held, kept, sold, won, broke, began, spent, dug, read, grew, paid, bought, shut, laid, sought, oversaw, undertook, went through, went to, went back, did, got, saw, flew, caught, froze,
-  run, redrew, redid, withdrew, overcame, stood, rode, came up with, left, swept, hid, spun, threw, understood, went over
+  run, redrew, redid, withdrew, overcame, stood, rode, came up with, left, swept, hid, spun, threw, understood, went over,
+  let
 infinitiveLeads: did was, decided to, managed to, chose to, step was to, went on to, started by, began by
 baseVerbs: >-
   sit, sitting, map, mapping, write, writing, build*, set, setting, run, running, call*, talk*, meet, ask*, check*, review*, creat*, design, analyse, analyze,
@@ -78,7 +85,7 @@ baseVerbs: >-
   remove, restart, roll back, pause, stop, start, open, read, spot, post, roll, look at, look into, dig, hire, assign, hand, organise, organize, arrange, plan, schedule, launch,
   convince, suggest, invite, agree, apologise, apologize, escalate, contact, collect, count, introduce, update, walk, order, drop, raise, shift, lock
 adverbs: then, also, first, just, even, later, next, still, soon, had, have, therefore, myself, now, once, um, uh, re, co
-determiners: the, a, an, our, their, his, her, my, them, it, him, each, every, all, up, out, with, that, two, three, four, five, both, those, this
+determiners: the, a, an, our, their, his, her, my, them, it, him, each, every, all, up, out, with, that, two, three, four, five, both, those, this, off
 singularPronouns: i, im, id, ive, my, me, myself
 pluralPronouns: we, weve, our, us, ourselves
 complaints: >-
@@ -87,7 +94,7 @@ complaints: >-
   toxic, dont listen, dont really listen, never listen*, didnt listen, didnt care, bad boss, bad manager, cant stand, dont appreciate
 employer: your, yours, youre, youve, you are, you have, this role, this position, this job, this team, this company, this field, this programme, this program, the role, the posting, here, with you
 research: i read, ive read, i saw, followed, following, i spoke, i talked, researched, report*, announce*, invest*, launch*, posting, job description, expan*, i use, i tried, blog*
-aspirations: i want, id like, i would like, i aim, my goal, i plan, looking for, looking to, contribute, next step, applied, applying, bring, ready to, i hope, i can help, i see myself
+aspirations: i want, id like, i would like, i aim, my goal, i plan, looking for, looking to, contribute, next step, applied, applying, bring, ready to, i hope, i can help, i see myself, me want, i could help
 experience: >-
   years, !years old, experience*, i work, i worked, i manage, i lead, led, i run, i own, responsible for, graduat*, intern, internship*, certif*, speciali*, current*, ive been, ive spent, track record, background
 market: market*, postings, this level, going rate, research*, similar, comparable, survey*, benchmark*, industry, average, median, another offer, other offer*, scope, report*
@@ -101,11 +108,18 @@ work: >-
   menu*, waste, propos*, pric*, spreadsheet*, dashboard*, model*, feature*
 workplace: >-
   director*, boss*, colleague*, coworker*, meeting*, supplier*, vendor*, invoice*, revenue*, campaign*, server*, user*, stock*,
-  shipment*, audit*, candidate*, staff*, employee*, marketing, shift*, legal, professor*, lecturer*, exam, exams, thesis,
+  shipment*, audit*, candidate*, staff*, employee*, marketing, shift*, legal, professor*, lecture*, the class, exam, exams, thesis,
   sponsor*, volunteer*, student*, engineer*, stakeholder*, release*, deploy*, patient*, nurse*, graduat*, forecast*, ceo, cfo,
   manager*, management, sales, compan*, factory, plant, team*, department*, client*, customer*, warehouse*, branch*, university,
-  intern, internship*, office*, employer*, school*, board, production
+  intern, internship*, office*, employer*, school*, board, production,
+  club*, society, campus, midterm*, scholarship*, classmate*, hotel*, hospital*, clinic*, quota,
+  !my football team,
+  !online club
+privateLife: >-
+  my mother, my mom, my mum, my father, my dad, my parents, my family, my wife, my husband, my sister*, my brother*, my cousin*, my son, my daughter*,
+  my kids, my girlfriend, my boyfriend, my cat, my dog, my car, my flat, our flat, my apartment, our apartment, my house, our house, my garden, bedroom, the wedding
 leisure: >-
   holiday*, vacation*, beach*, sea, pool, dinner*, recipe*, pasta, soup, onion*, tomato*, garlic, oven, cook*, bak*, cake*, dough, sauce, delicious, breakfast,
-  football, soccer, movie*, film*, cinema, netflix, cat, cats, dog*, puppy, weather, rain*, sunny, mother, mom, mum, father, dad, family, wife, husband, sister, brother, cousin*,
-  garden*, picnic*, swim*, swam, hik*, weekend*, birthday*, wedding*, fishing, camping, music, concert*, tea, coffee, marathon*, gym, balcony, pizza*, trip, friends, guitar
+  football, soccer, movie*, film*, cinema, netflix, weather, rain*, sunny, family, cousin*,
+  garden*, picnic*, swim*, swam, hik*, birthday*, wedding*, fishing, camping, music, concert*, laundry, wardrobe*, diet, chess, marathon*, gym, balcony, pizza*, trip, friends, guitar,
+  stadium

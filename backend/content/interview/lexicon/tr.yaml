@@ -43,7 +43,8 @@ goals: >-
   bekleniyordu, beklenen, şarttı
 ownership: >-
   görevim*, sorumluluğum*, sorumluydum, sorumlusuydum, sorumlu*, benden, bana ver*, bana devr*, bana emanet*, bana düş*, bana kal*, beni görevlendir*, görevlendirildim,
-  üstlendim, devraldım, hedefim*, amacım*, benim işim, rolüm*, bendeydi, bendim, bana ait*, zorundaydım, benim üzerim*, gönüllü oldum
+  üstlendim, devraldım, hedefim*, amacım*, benim işim, rolüm*, bendeydi, bendim, bana ait*, zorundaydım, benim üzerim*, gönüllü oldum,
+  etmeliydim, yapmalıydım, bulmalıydım, çözmeliydim
 elapsed: sonra, sonunda
 deadlines: kadar, içinde, son tarih*, teslim tarih*, kala, bitmeden, öncesinde
 reasons: çünkü, diye, o yüzden, meğer, anladım, ortaya çık*, fark ediyorum, görüyorum, bu yüzden, bu nedenle, için, nedeni*, sebebi*, yerine, fark ettim, gördüm, böylece, amacıyla, dolayı*, zira, birincisi
@@ -63,7 +64,7 @@ outcomes: >-
 lessons: >-
   öğrendim, anladım, ders*, o günden, o zamandan, artık, hâlâ, halen, bugün, standart*, yaygınlaş*, diğer, kalıcı*, beri, öğretti
 weakVerbs: >-
-  düşündüm, istedim, çalıştım, oldum, gittim, geldim, dedim, kaldım, hissettim, üzüldüm, sevindim, sandım, uğraştım, hallettim, yaşadım,
+  düşündüm, istedim, çalıştım, oldum, geldim, dedim, kaldım, hissettim, üzüldüm, sevindim, sandım, uğraştım, hallettim, yaşadım,
   bekledim, zorlandım, karşılaştım, sinirlendim, şaşırdım, korktum, unuttum, öğrendim, anladım, olarak, giderek, olup, gerek, olduk, yaşadık, baktım, yer aldım, çalıştık,
   düşünüyorum, istiyorum, çalışıyorum, oluyorum, gidiyorum, geliyorum, diyorum, kalıyorum, sanıyorum, bekliyorum, zorlanıyorum, seviyorum,
   inanıyorum, biliyorum, atıyorum, hatırlıyorum, güveniyorum, yorulduk, atlattık, tartıştık, sevdim, severek
@@ -108,8 +109,13 @@ workplace: >-
   müdür*, direktör*, patron*, toplantı*, satış*, üretim*, tedarik*, ciro*, kampanya*, sunucu*, kullanıcı*, stok*, sevkiyat*,
   denet*, aday*, personel*, tahsil*, kapanış*, muhasebe*, pazarlama*, operasyon*, vardiya*, hukuk*, ödev*, hoca*, sınav*,
   sponsor*, gönüllü*, öğrenci*, mühendis*, bayi*, hemşire*, şantiye*, paydaş*, mezun*, yönetici*, yönetim*, şirket*, fabrika*,
-  ekip*, ekib*, departman*, müşteri*, depo*, şube*, üniversite*, staj*, ofis*, okul*
+  ekip*, ekib*, departman*, müşteri*, depo*, şube*, üniversite*, staj*, ofis*, okul*,
+  kulüp*, kulüb*, topluluk*, topluluğ*, kampüs*, fakülte*, burs, bursu*, hastane*, mağaza*, ihale*, kota, kotam*, terfi*
+# The speaker's own family and home. `leisure` is weaker evidence, because its terms are also somebody's job or club.
+privateLife: >-
+  annem*, babam*, ailem*, eşim*, kardeşim*, ablam*, abim*, ağabeyim*, kuzen*, oğlum*, kızım*, çocuğum*, sevgilim*, kedim*, köpeğim*, arabam*,
+  evde, !evde bakım*, !evde çalış*, evimi*, evimde
 leisure: >-
   tatil*, plaj*, deniz*, havuz*, yemek*, yemeğ*, tarif, tarifi*, makarna*, çorba*, soğan*, domates*, fırın*, tencere*, pişir*, kek*, hamur*, lezzet*, kahvaltı*,
-  maç*, futbol*, gol, golü, film*, dizi, diziyi, sinema*, kedi*, köpe*, hava, havalar*, yağmur*, annem*, babam*, ailem*, eşim*, kardeşim*, kuzen*, bahçe*,
-  piknik*, gezdi*, gezme*, yüzdü*, yürüyüş*, hafta sonu*, doğum günü*, düğün*, balık*, kamp, müzik*, konser*, çay, kahve, sahil*, koşu, maraton*, antrenman*,  balkon*
+  maç*, futbol*, gol, golü, film*, dizi, diziyi, sinema*, kedi*, köpe*, hava, havalar*, yağmur*, bahçe*,
+  piknik*, gezdi*, gezme*, yüzdü*, yürüyüş*, doğum günü*, düğün*, balık*, kamp, müzik*, konser*, çamaşır*, ütü*, diyet*, satranç*, sahil*, koşu, maraton*, antrenman*,  balkon*

@@ -19,11 +19,6 @@ export type Topic = z.infer<typeof topicSchema>;
 
 const TOPICS = loadContent('interview/topics.yaml', z.record(z.string(), topicSchema));
 
-/** The story topics that have a subject of their own. */
-export const SPECIFIC_TOPICS = Object.values(TOPICS).filter(
-  ({ kind, isOpenEnded }) => kind === 'story' && !isOpenEnded,
-);
-
 export const topicIdSchema = z.enum(Object.keys(TOPICS));
 
 export function getTopic(topicId: string): Topic {

@@ -5,7 +5,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { findQuantities } from '../../fact-guard/quantities.ts';
 import { findFirstPersonVerbs, type FirstPersonVerbs } from './firstPersonVerbs.ts';
 import { findTerms, type TermSpans } from './lexicon.ts';
-import { findMeasurements, findOutcomes, type QuantitySpan } from './outcomes.ts';
+import { findEnding, findMeasurements, findOutcomes, type QuantitySpan } from './outcomes.ts';
 import { collectIndexes, getStem, isNear, locateWords, type Span, type Word } from './terms.ts';
 
 /** What an answer contains. Positions are word indexes, so punctuation and letter case change nothing. */
@@ -87,10 +87,15 @@ export function analyzeAnswer(text: string, expectedLanguage: Language): AnswerA
 
   const resultMarker = terms.resultMarkers.find(({ first }) => first >= words.length * (1 - CLOSING_FRACTION));
   const closingIndex = Math.min(Math.floor(words.length * CLOSING_FRACTION), resultMarker?.first ?? Infinity);
-  const outcomes = findOutcomes(terms, [...ownActions, ...groupActions], closingIndex);
+  const actions = [...ownActions, ...groupActions];
+  const outcomes = findOutcomes(terms, actions, closingIndex);
+  const ending = findEnding(words, actions, language);
   const years = numbers.filter(({ unit }) => unit === 'calendarYear');
   const quantities = numbers.filter(({ unit }) => unit !== 'calendarYear' && unit !== 'ordinal');
-  const measurements = findMeasurements({ words, terms, quantities, outcomes, closingIndex }, ownActions.length > 0);
+  const measurements = findMeasurements(
+    { words, terms, quantities, outcomes, ending, closingIndex },
+    ownActions.length > 0,
+  );
 
   return {
     text,
@@ -104,7 +109,7 @@ export function analyzeAnswer(text: string, expectedLanguage: Language): AnswerA
     ownActions,
     groupActions,
     closingIndex,
-    outcomes,
+    outcomes: outcomes.length > 0 ? outcomes : ending,
     measurements,
   };
 }

@@ -62,7 +62,7 @@ function scoreSituation({ terms, years, quantities, details, closingIndex }: Ans
   const selectOpening = (spans: Span[]): Span[] => spans.filter(({ first }) => first < 0.75 * closingIndex);
   return (
     awardPoints(20, selectOpening([...terms.timeAnchors, ...years])) +
-    awardPoints(15, selectOpening(terms.settings)) +
+    awardPoints(15, selectOpening([...terms.settings, ...terms.workplace])) +
     awardPoints(15, selectOpening(terms.problems)) +
     awardPoints(20, selectOpening(quantities), 2) +
     awardPoints(30, selectOpening(details), 18)
@@ -93,7 +93,7 @@ function scoreResult(analysis: AnswerAnalysis): number {
   const { terms, outcomes, measurements } = analysis;
   const lessonPoints = awardPoints(10, selectClosing(terms.lessons, analysis));
   if (measurements.length > 0) return 54 + awardPoints(36, measurements, 3) + lessonPoints;
-  const claimPoints = awardPoints(30, outcomes) + awardPoints(10, selectClosing(terms.resultMarkers, analysis));
+  const claimPoints = awardPoints(40, outcomes) + awardPoints(10, selectClosing(terms.resultMarkers, analysis));
   return (findVagueResults(analysis).length > 0 ? 0.7 : 1) * claimPoints + lessonPoints;
 }
 

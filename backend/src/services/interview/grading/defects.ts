@@ -1,6 +1,6 @@
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
 import { findSalaryAmounts } from './criteria.ts';
-import { assessRelevance, type GradedQuestion } from './relevance.ts';
+import type { GradedQuestion, Relevance } from './relevance.ts';
 import { countDistinct, getStem, listTrigrams, locateWords } from './terms.ts';
 
 /** A defect of the whole answer multiplies every criterion by its factor. */
@@ -10,9 +10,6 @@ export const DEFECT_FACTORS = {
   wordList: 0.15,
   offTopic: 0.2,
   noExample: 0.4,
-  otherQuestion: 0.5,
-  noWorkplace: 0.55,
-  weakLink: 0.8,
 };
 export type Defect = keyof typeof DEFECT_FACTORS;
 
@@ -46,24 +43,17 @@ function lacksEvent({ terms, ownActions, groupActions, measurements }: AnswerAna
   return measurements.length === 0 && actionCount < 2 && terms.generalities.length > actionCount;
 }
 
-/** Private subjects cannot all be listed, so a complete story must show that it comes from work or study. */
-function lacksWorkplace({ terms, ownActions }: AnswerAnalysis): boolean {
-  return ownActions.length >= 2 && terms.workplace.length === 0;
-}
-
-export function findDefect(analysis: AnswerAnalysis, gradedQuestion: GradedQuestion): Defect | undefined {
-  const { question, kind } = gradedQuestion;
+export function findDefect(
+  analysis: AnswerAnalysis,
+  { question, kind }: GradedQuestion,
+  relevance: Relevance,
+): Defect | undefined {
   const questionStems = new Set(locateWords(question).map(getStem));
   const hasSalaryAmount = kind === 'salary' && findSalaryAmounts(analysis).length > 0;
   if (!hasSalaryAmount && isEcho(analysis, questionStems)) return 'echo';
   if (isRepetition(analysis)) return 'repetition';
   if (isWordList(analysis)) return 'wordList';
 
-  const { addressesQuestion, addressesOtherTopic, isAboutWork } = assessRelevance(analysis, gradedQuestion);
-  if (kind === 'salary') return addressesQuestion ? undefined : 'offTopic';
-  if (!isAboutWork) return 'offTopic';
-  if (kind === 'story' && lacksEvent(analysis)) return 'noExample';
-  if (addressesOtherTopic) return 'otherQuestion';
-  if (kind === 'story' && lacksWorkplace(analysis)) return 'noWorkplace';
-  return addressesQuestion ? undefined : 'weakLink';
+  if (kind === 'salary' ? !relevance.addressesQuestion : relevance.isOffTopic) return 'offTopic';
+  return kind === 'story' && lacksEvent(analysis) ? 'noExample' : undefined;
 }

@@ -3,11 +3,12 @@ import maxBy from 'lodash/maxBy.js';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
 import { findAchievements, findSalaryAmounts, findVagueResults, selectClosing, statesTenure } from './criteria.ts';
 import { DEFECT_FACTORS, type Defect } from './defects.ts';
+import type { Relevance } from './relevance.ts';
 import { isNear, type Span } from './terms.ts';
 
 type Scores = Partial<Record<CriterionId, number>>;
 /** Returns the words that show the problem, or nothing when the answer does not have it. */
-type Rule = (analysis: AnswerAnalysis, scores: Scores) => Span | false | undefined;
+type Rule = (analysis: AnswerAnalysis, scores: Scores, relevance: Relevance) => Span | false | undefined;
 
 const MIN_WORD_COUNTS = { tr: 12, en: 16 };
 const MAX_WORD_COUNT = 380;
@@ -38,6 +39,7 @@ const RULES = {
   complaint: ({ terms, ownActions }) => ownActions.length < 3 && terms.complaints[0],
   cliche: ({ terms, measurements }, { result }) =>
     (result === undefined || measurements.length === 0) && terms.cliches[0],
+  weakLink: (_analysis, _scores, { addressesQuestion }) => !addressesQuestion && OPENING,
 
   noAction: ({ ownActions, groupActions, measurements }) =>
     ownActions.length + groupActions.length + measurements.length === 0 && OPENING,
@@ -53,6 +55,7 @@ const RULES = {
     getEnding(analysis),
   fewActions: ({ ownActions }) => ownActions.length < 3 && (ownActions[0] ?? OPENING),
   noTask: ({ terms }, { task }) => isFailing(task) && terms.ownership.length === 0 && (terms.problems[0] ?? OPENING),
+  noWorkplace: ({ terms }) => terms.workplace.length + terms.settings.length === 0 && OPENING,
   noTimeAnchor: ({ terms, years }) => terms.timeAnchors.length + years.length === 0 && OPENING,
   noScale: ({ quantities, closingIndex, terms }) =>
     quantities.every(({ first }) => first >= closingIndex) && (terms.problems[0] ?? OPENING),
@@ -82,11 +85,13 @@ const RULES_BY_KIND: Record<QuestionKind, RuleId[]> = {
     'complaint',
     'cliche',
     'noAction',
+    'weakLink',
     'groupVoice',
     'vagueResult',
     'noResult',
     'unmeasuredResult',
     'fewActions',
+    'noWorkplace',
     'noTask',
     'tooLong',
     'noScale',
@@ -115,16 +120,14 @@ interface Finding {
 export function listFindings(
   analysis: AnswerAnalysis,
   kind: QuestionKind,
-  scores: Scores,
-  defect: Defect | undefined,
+  { scores, relevance, defect }: { scores: Scores; relevance: Relevance; defect: Defect | undefined },
 ): [Finding, ...Finding[]] {
   if (defect === 'noExample') return [{ id: defect, span: analysis.terms.generalities[0] ?? OPENING }];
-  if (defect && defect !== 'weakLink' && defect !== 'noWorkplace') return [{ id: defect, span: OPENING }];
+  if (defect) return [{ id: defect, span: OPENING }];
   const findings = RULES_BY_KIND[kind].flatMap((id): Finding[] => {
-    const span = RULES[id](analysis, scores);
+    const span = RULES[id](analysis, scores, relevance);
     return span ? [{ id, span }] : [];
   });
-  if (defect) return [{ id: defect, span: OPENING }, ...findings];
 
   const nextStep: Finding =
     kind === 'salary'

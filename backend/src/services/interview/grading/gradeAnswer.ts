@@ -10,11 +10,13 @@ import { DEFECT_FACTORS, findDefect } from './defects.ts';
 import { listFindings, type FindingId } from './findings.ts';
 import { FINDING_TEXTS } from './findingTexts.ts';
 import { getSpanText, quoteSpan } from './quotes.ts';
-import type { GradedQuestion } from './relevance.ts';
+import { assessRelevance, type GradedQuestion } from './relevance.ts';
 
 const MAX_CRITIQUE_COUNT = 3;
 /** Rules cannot tell whether a story is true or impressive, so none earns 100. */
 const MAX_SCORE = 95;
+/** The points of Situation that a story earns by stating its link to the question. */
+const LINK_POINTS = 25;
 /** The number of distinct details at which an answer is no longer marked down as thin. */
 const FULL_DETAIL_COUNTS: Record<QuestionKind, number> = { story: 20, introduction: 20, motivation: 16, salary: 8 };
 
@@ -35,19 +37,20 @@ export function gradeAnswer(
   question: GradedQuestion,
   language: Language,
 ): { grade: AnswerGrade; mainFindingId: FindingId } {
-  const defect = findDefect(analysis, question);
+  const relevance = assessRelevance(analysis, question);
+  const defect = findDefect(analysis, question, relevance);
   const factor = calculateSubstanceFactor(analysis, question.kind) * (defect ? DEFECT_FACTORS[defect] : 1);
-  const criteria = CRITERIA_BY_KIND[question.kind].map((id) => ({
-    id,
-    score: Math.round(factor * scalePoints(CRITERIA[id].calculateScore(analysis))),
-  }));
+  const criteria = CRITERIA_BY_KIND[question.kind].map((id) => {
+    const withheldPoints = id === 'situation' && !relevance.addressesQuestion ? LINK_POINTS : 0;
+    return { id, score: Math.round(factor * scalePoints(CRITERIA[id].calculateScore(analysis) - withheldPoints)) };
+  });
   const totalWeight = sumBy(criteria, ({ id }) => CRITERIA[id].weight);
   const score = Math.round(
     sumBy(criteria, (criterion) => criterion.score * CRITERIA[criterion.id].weight) / totalWeight,
   );
 
   const scores = Object.fromEntries(criteria.map((criterion) => [criterion.id, criterion.score]));
-  const findings = listFindings(analysis, question.kind, scores, defect);
+  const findings = listFindings(analysis, question.kind, { scores, relevance, defect });
   const outline = getTopic(question.topicId).outline[language];
   const critiques = findings.slice(0, MAX_CRITIQUE_COUNT).map(({ id, span }) => {
     const { label, fix } = FINDING_TEXTS[id][language];

@@ -44,6 +44,7 @@ const categorySchema = z.enum([
   'benefits',
   'work',
   'workplace',
+  'privateLife',
   'leisure',
 ]);
 const lexiconSchema = z.record(categorySchema, termListSchema);

@@ -1,3 +1,4 @@
+import type { Language } from '@kerteriz/shared/locale';
 import type { Quantity } from '../../fact-guard/quantities.ts';
 import type { TermSpans } from './lexicon.ts';
 import { getStem, isNear, type Span, type Word } from './terms.ts';
@@ -9,19 +10,31 @@ interface OutcomeEvidence {
   terms: TermSpans;
   quantities: QuantitySpan[];
   outcomes: Span[];
+  ending: Span[];
   closingIndex: number;
 }
 
 export const MEASUREMENT_DISTANCE = 7;
 const MIN_AMOUNT = 1000;
+/** How many words of its clause can follow a verb. A Turkish clause ends with the verb. */
+const CLAUSE_TAIL_LENGTHS = { tr: 0, en: 8 };
+const MIN_ENDING_WORD_COUNT = 3;
 
 /** A change counts once the speaker has acted; before that it describes the problem. */
 export function findOutcomes(terms: TermSpans, actions: Span[], closingIndex: number): Span[] {
   const firstActionIndex = Math.min(closingIndex, ...actions.map(({ first }) => first));
   return [
-    ...terms.outcomes.filter(({ first }) => first >= closingIndex),
+    ...[...terms.outcomes, ...terms.lessons].filter(({ first }) => first >= closingIndex),
     ...terms.changes.filter(({ first }) => first >= firstActionIndex),
   ];
+}
+
+/** A story that continues after its last step tells what came of it, also in words that the lexicon lacks. */
+export function findEnding(words: Word[], actions: Span[], language: Language): Span[] {
+  if (actions.length < 2) return [];
+  const lastActionEnd = Math.max(...actions.map(({ last }) => last)) + CLAUSE_TAIL_LENGTHS[language];
+  const last = words.length - 1;
+  return last - lastActionEnd < MIN_ENDING_WORD_COUNT ? [] : [{ first: lastActionEnd + 1, last, key: '' }];
 }
 
 function isRateOrAmount({ unit, value }: QuantitySpan): boolean {
@@ -39,9 +52,9 @@ function getDimension({ unit, last }: QuantitySpan, words: Word[]): string {
   return unit === 'count' && nextWord ? getStem(nextWord) : unit;
 }
 
-/** A quantity measures a result when it is beside an outcome, or closes a story as a rate, an amount or a changed value. */
+/** A quantity measures a result beside an outcome, in `ending`, or as a closing rate, amount or changed value. */
 export function findMeasurements(
-  { words, terms, quantities, outcomes, closingIndex }: OutcomeEvidence,
+  { words, terms, quantities, outcomes, ending, closingIndex }: OutcomeEvidence,
   hasActed: boolean,
 ): Span[] {
   const candidates = quantities.filter((quantity) => !isNarrative(quantity, terms));
@@ -55,6 +68,7 @@ export function findMeasurements(
   return candidates.filter(
     (quantity) =>
       isNear(quantity, outcomes, MEASUREMENT_DISTANCE) ||
+      isNear(quantity, ending, 0) ||
       (hasActed && quantity.first >= closingIndex && isResultValue(quantity)),
   );
 }

@@ -1,25 +1,25 @@
 import type { MockTurn } from '@kerteriz/shared/interview';
 import { findKeywords } from '../../keywords/index.ts';
-import { getTopic, SPECIFIC_TOPICS, type Topic } from '../topics.ts';
+import { getTopic, type Topic } from '../topics.ts';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
 import { countDistinct, getStem, locateWords } from './terms.ts';
 
 export type GradedQuestion = Pick<MockTurn, 'question' | 'kind' | 'topicId'>;
 
-interface Relevance {
+export interface Relevance {
+  /** False is no proof of a wrong story, because a good one need not use its topic's vocabulary. */
   addressesQuestion: boolean;
-  /** A good story need not name its topic, so only clear evidence of another one shows that it is the wrong story. */
-  addressesOtherTopic: boolean;
-  isAboutWork: boolean;
+  isOffTopic: boolean;
 }
 
 const EVIDENCE_POINTS = { subject: 3, term: 2, hint: 1, questionWord: 1 };
 /** A longer answer contains more topic words by chance, so it needs one point for each of these details. */
 const DETAILS_PER_POINT = 11;
 const MAX_REQUIRED_POINTS = 3;
-const MIN_OTHER_TOPIC_POINTS = 6;
 const MIN_QUESTION_WORD_LENGTH = 4;
 const MIN_WORK_SHARE = 0.1;
+/** "Our customer" or "my sister" shows where a story is set; "cost" and "dinner" occur in both settings and count 1. */
+const SETTING_POINTS = 4;
 
 function findKeywordIds(text: string): Set<string> {
   return new Set(findKeywords(text).map(({ keyword }) => keyword.id));
@@ -66,15 +66,19 @@ export function assessRelevance(analysis: AnswerAnalysis, question: GradedQuesti
   const requiredPoints = Math.min(MAX_REQUIRED_POINTS, Math.floor(details.length / DETAILS_PER_POINT));
   const { isOpenEnded } = getTopic(question.topicId);
   const addressesQuestion = isOpenEnded || topicPoints >= requiredPoints;
-  const addressesOtherTopic =
-    !addressesQuestion && SPECIFIC_TOPICS.some((topic) => scoreTopic(analysis, topic) >= MIN_OTHER_TOPIC_POINTS);
 
   // The terms of an open-ended topic, such as "goal" and "result", also occur in private stories.
-  const topicWorkCount = isOpenEnded ? 0 : topicPoints / 4;
-  const workCount =
-    countDistinct([...terms.work, ...terms.workplace, ...terms.settings]) + keywordIds.size + topicWorkCount;
-  const isLeisure = countDistinct(terms.leisure) > (addressesQuestion ? workCount + 1 : workCount / 2 + 1);
-  const isPlausibleWorkStory = ownActions.length >= 3 && workCount >= 1 && terms.leisure.length === 0;
-  const lacksWorkWords = requiredPoints > 0 && !isPlausibleWorkStory && workCount < MIN_WORK_SHARE * details.length;
-  return { addressesQuestion, addressesOtherTopic, isAboutWork: !isLeisure && !lacksWorkWords };
+  const workPoints =
+    SETTING_POINTS * countDistinct(terms.workplace) +
+    countDistinct([...terms.work, ...terms.settings]) +
+    keywordIds.size +
+    (isOpenEnded ? 0 : topicPoints);
+  // Food, sport and music are the work of a hotel or a student club.
+  const leisurePoints = terms.workplace.length > 0 ? 0 : countDistinct(terms.leisure);
+  // An introduction may mention the speaker's family.
+  const privateLifeWeight = question.kind === 'story' ? SETTING_POINTS : 1;
+  const privatePoints = privateLifeWeight * countDistinct(terms.privateLife) + leisurePoints;
+  const minWorkPoints = ownActions.length >= 2 ? 1 : MIN_WORK_SHARE * details.length;
+  const lacksWorkTerms = requiredPoints > 0 && workPoints < minWorkPoints;
+  return { addressesQuestion, isOffTopic: lacksWorkTerms || privatePoints >= Math.max(2, workPoints) };
 }
