@@ -2,9 +2,9 @@ import { Router, type Request, type Response } from 'express';
 import type { Dependencies, UserContext } from '../dependencies.ts';
 import { ApiError } from '../errors.ts';
 import type { PublicRoute, Route, UserRoute } from '../routes/defineRoute.ts';
+import { createAuthenticator, type Authenticator } from '../services/auth/authenticator.ts';
 import { hashToken } from '../services/auth/hashing.ts';
 import { consumeRateLimit } from '../services/auth/rateLimits.ts';
-import { createAuthenticator, type Authenticator } from '../services/auth/sessions.ts';
 import { assertPlanFeature } from '../services/usage/usage.ts';
 import { runWithCoachDeadline } from './coachDeadline.ts';
 import { createInputReader } from './readInput.ts';
@@ -35,7 +35,7 @@ function createPublicRunner(dependencies: Dependencies, route: PublicRoute): Rou
 function createUserRunner(dependencies: Dependencies, route: UserRoute, authenticate: Authenticator): RouteRunner {
   const readInput = createInputReader(route);
   return async (request, response) => {
-    const user = await authenticate(getBearerToken(request), route.isCoachAction ? 'coachActions' : 'userRequests');
+    const user = await authenticate(getBearerToken(request));
     const context: UserContext = { ...dependencies, user };
     if (user.deletionRequestedAt && route.method !== 'get' && !route.isAllowedWhenLocked) {
       throw new ApiError('account_locked', 'The account is read-only because its deletion was requested');
@@ -52,12 +52,13 @@ function createUserRunner(dependencies: Dependencies, route: UserRoute, authenti
 
 export function createRouter(dependencies: Dependencies, routes: Route[]): Router {
   const router = Router();
-  const authenticate = createAuthenticator(dependencies);
+  const authenticateRequest = createAuthenticator(dependencies, 'userRequests');
+  const authenticateCoachAction = createAuthenticator(dependencies, 'coachActions');
   for (const route of routes) {
     const runRoute =
       route.access === 'public'
         ? createPublicRunner(dependencies, route)
-        : createUserRunner(dependencies, route, authenticate);
+        : createUserRunner(dependencies, route, route.isCoachAction ? authenticateCoachAction : authenticateRequest);
     router[route.method](route.path, async (request, response) => {
       const result = await runRoute(request, response);
       if (response.headersSent) return;

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kerteriz/shared/locale';
-import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { eq, inArray, lt, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { getOnlyRow } from '../../db/connection.ts';
 import { rateLimits } from '../../db/schema/auth.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -19,7 +19,7 @@ export const RATE_LIMITS = {
 };
 export type RateLimitName = keyof typeof RATE_LIMITS;
 
-interface Counter {
+export interface Counter {
   requestCount: number;
   expiresAt: string;
 }
@@ -75,4 +75,14 @@ export async function refundRateLimit(dependencies: Dependencies, name: RateLimi
     .update(rateLimits)
     .set({ requestCount: sql`greatest(${rateLimits.requestCount} - 1, 0)` })
     .where(eq(rateLimits.key, buildCounterKey(dependencies, name, subject)));
+}
+
+/** Skips the counters that a request has locked, because waiting for one could deadlock with its batch. */
+export async function deleteExpiredCounters({ db, getNow }: Dependencies): Promise<void> {
+  const expiredKeys = db
+    .select({ key: rateLimits.key })
+    .from(rateLimits)
+    .where(lt(rateLimits.expiresAt, getNow().toISOString()))
+    .for('update', { skipLocked: true });
+  await db.delete(rateLimits).where(inArray(rateLimits.key, expiredKeys));
 }

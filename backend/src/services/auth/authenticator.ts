@@ -1,0 +1,99 @@
+import type { User } from '@kerteriz/shared/auth';
+import DataLoader from 'dataloader';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { rateLimits, sessions, users } from '../../db/schema/auth.ts';
+import { selectRowAsJson } from '../../db/selectRowAsJson.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../errors.ts';
+import { hashToken } from './hashing.ts';
+import {
+  assertWithinRateLimit,
+  buildCounterIncrement,
+  getWindowEnd,
+  type Counter,
+  type RateLimitName,
+} from './rateLimits.ts';
+import { extendSession } from './sessions.ts';
+
+export type Authenticator = (token: string) => Promise<User>;
+
+interface CountedRequest extends Counter {
+  user: User;
+  sessionExpiresAt: string;
+}
+
+/** Returns one result per token hash, in order. It is undefined when the hash has no valid session. */
+type RequestCounter = (tokenHashes: readonly string[]) => Promise<(CountedRequest | undefined)[]>;
+
+function createRequestCounter({ db, getNow }: Dependencies, rateLimitName: RateLimitName): RequestCounter {
+  const now = sql.placeholder('now');
+  // The subquery hides the array's length, which would make PostgreSQL plan each execution again.
+  const tokens = sql`unnest((select ${sql.placeholder('tokenHashes')}::text[])) with ordinality as token(hash, position)`;
+  const request = db.$with('request').as(
+    db
+      .select({
+        userId: sessions.userId,
+        expiresAt: sessions.expiresAt,
+        index: sql<number>`token.position::int - 1`.as('index'),
+      })
+      .from(sessions)
+      .innerJoin(tokens, and(eq(sessions.tokenHash, sql`token.hash`), gt(sessions.expiresAt, now))),
+  );
+  const key = sql`${`${rateLimitName}:`} || ${request.userId}::text`;
+  // Counters are locked in key order, so that two batches cannot deadlock.
+  const counter = db.$with('counter').as(
+    db
+      .insert(rateLimits)
+      .select(
+        sql`select ${key} as key, count(*), ${sql.placeholder('windowEnd')} from request group by key order by key`,
+      )
+      .onConflictDoUpdate(buildCounterIncrement(now))
+      .returning(),
+  );
+  const laterRequestCount = sql`row_number() over (partition by ${request.userId} order by ${request.index} desc) - 1`;
+  const statement = db
+    .with(request, counter)
+    .select({
+      index: request.index,
+      user: selectRowAsJson(users),
+      sessionExpiresAt: request.expiresAt,
+      requestCount: sql<number>`${counter.requestCount} - (${laterRequestCount})::int`,
+      expiresAt: counter.expiresAt,
+      // A request counter need not survive a database crash, so its commit does not wait for the disk.
+      commitMode: sql`set_config('synchronous_commit', 'off', true)`,
+    })
+    .from(request)
+    .innerJoin(users, eq(users.id, request.userId))
+    .innerJoin(counter, eq(counter.key, key))
+    .prepare('authenticate');
+
+  return async (tokenHashes) => {
+    const time = getNow();
+    const rows = await statement.execute({
+      tokenHashes,
+      now: time.toISOString(),
+      windowEnd: getWindowEnd(rateLimitName, time),
+    });
+    const rowsByIndex = new Map(rows.map((row) => [row.index, row]));
+    return tokenHashes.map((_tokenHash, index) => rowsByIndex.get(index));
+  };
+}
+
+/**
+ * Returns a function that resolves a bearer token to its user and counts the request against `rateLimitName`.
+ * The requests of one event loop iteration share one statement.
+ */
+export function createAuthenticator(dependencies: Dependencies, rateLimitName: RateLimitName): Authenticator {
+  const loader = new DataLoader(createRequestCounter(dependencies, rateLimitName), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+  return async (token) => {
+    const tokenHash = hashToken(token);
+    const request = await loader.load(tokenHash);
+    if (!request) throw new ApiError('unauthenticated', 'The bearer token is unknown, expired or revoked');
+    assertWithinRateLimit(rateLimitName, request, dependencies.getNow());
+    await extendSession(dependencies, tokenHash, request.sessionExpiresAt);
+    return request.user;
+  };
+}
