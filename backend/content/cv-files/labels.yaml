@@ -1,142 +1,38 @@
 # Field labels of form-like CVs such as Kariyer.net's and Europass. Case and diacritics are ignored.
 fields:
   name:
-    [
-      ad soyad,
-      adı soyadı,
-      ad ve soyad,
-      adı ve soyadı,
-      isim,
-      isim soyisim,
-      name,
-      full name,
-      name surname,
-      first name(s) / surname(s),
-    ]
+    - ad soyad, adı soyadı, ad ve soyad, adı ve soyadı, isim, isim soyisim, name, full name, name surname,
+      first name(s) / surname(s), adım soyadım, isim soyad, isim ve soyisim, candidate name, name and surname
   title:
-    [
-      pozisyon,
-      pozisyonu,
-      firmadaki pozisyon,
-      unvan,
-      unvanı,
-      görev,
-      görevi,
-      meslek veya pozisyon,
-      position,
-      job title,
-      title,
-      role,
-      designation,
-      occupation or position held,
-    ]
+    - pozisyon, pozisyonu, firmadaki pozisyon, unvan, unvanı, görev, görevi, meslek veya pozisyon, position, job title,
+      title, role, designation, occupation or position held, görevim, görev unvanı, unvan / görev, görev / unvan,
+      görev / pozisyon, pozisyon adı, iş unvanı, çalıştığı pozisyon, post, position held, post held, job role
   organization:
-    [
-      firma,
-      firma adı,
-      şirket,
-      şirket adı,
-      kurum,
-      kurum adı,
-      iş yeri,
-      işveren,
-      işverenin adı ve adresi,
-      okul,
-      okul adı,
-      üniversite,
-      company,
-      company name,
-      employer,
-      firm,
-      organization,
-      organisation,
-      name and address of employer,
-    ]
+    - firma, firma adı, şirket, şirket adı, kurum, kurum adı, iş yeri, işveren, işverenin adı ve adresi, okul,
+      okul adı, üniversite, company, company name, employer, firm, organization, organisation,
+      name and address of employer, iş yeri adı, iş yerinin adı, firma ismi, firma unvanı, şirket ismi, kuruluş,
+      kurum / kuruluş, kurum / firma, çalıştığı kurum, çalıştığı yer, çalıştığı firma, görev yeri, staj yeri,
+      employer name, name of employer, name of company, name of the company, organization name, organisation name,
+      name of organization, name of the organization
   date:
-    [
-      tarih,
-      tarihler,
-      tarih aralığı,
-      dönem,
-      süre,
-      yıl,
-      çalışma süresi,
-      çalışma tarihleri,
-      başlangıç,
-      başlangıç tarihi,
-      giriş tarihi,
-      mezuniyet,
-      mezuniyet tarihi,
-      date,
-      dates,
-      period,
-      duration,
-      start date,
-    ]
-  endDate: [bitiş, bitiş tarihi, çıkış tarihi, ayrılış tarihi, end date]
+    - tarih, tarihler, tarih aralığı, dönem, süre, yıl, çalışma süresi, çalışma tarihleri, başlangıç, başlangıç tarihi,
+      giriş tarihi, mezuniyet, mezuniyet tarihi, date, dates, period, duration, start date, yıllar, çalışma yılı,
+      çalışma yılları, çalışma tarihi, çalışma dönemi, işe giriş tarihi, işe başlama tarihi, başlama tarihi,
+      staj tarihi, staj süresi, görev süresi, tenure, time period, employment period, date of joining
+  endDate:
+    - bitiş, bitiş tarihi, çıkış tarihi, ayrılış tarihi, end date, işten çıkış tarihi, işten ayrılma tarihi,
+      ayrılma tarihi
   duties:
-    [
-      açıklama,
-      iş tanımı,
-      görev tanımı,
-      görevler,
-      sorumluluklar,
-      başlıca faaliyetler ve sorumluluklar,
-      responsibilities,
-      main activities and responsibilities,
-    ]
+    - açıklama, iş tanımı, görev tanımı, görevler, sorumluluklar, başlıca faaliyetler ve sorumluluklar,
+      responsibilities, main activities and responsibilities, job description, duties, yapılan işler
   detail:
-    [
-      şehir,
-      il,
-      ülke,
-      yer,
-      konum,
-      sektör,
-      firma sektörü,
-      departman,
-      bölüm,
-      iş alanı,
-      çalışma şekli,
+    - şehir, il, ülke, yer, konum, sektör, firma sektörü, departman, bölüm, iş alanı, çalışma şekli, ayrılma nedeni,
+      doğum tarihi, doğum yeri, medeni durum, medeni durumu, medeni hali, cinsiyet, uyruk, uyruğu, askerlik,
+      askerlik durumu, ehliyet, sürücü belgesi, adres, telefon, cep telefonu, tel, e-posta, e-posta adresi, cep tel,
+      doğum yeri ve tarihi, city, country, location, sector, industry, department, type of business or sector,
+      date of birth, marital status, gender, nationality, address, phone, mobile, email, çalıştığı bölüm, birim,
+      referans, environment, team size, reporting to, reports to, reason for leaving, business or sector
 
-      ayrılma nedeni,
-      doğum tarihi,
-      doğum yeri,
-      medeni durum,
-      medeni durumu,
-      medeni hali,
-      cinsiyet,
-      uyruk,
-      uyruğu,
-      askerlik,
-      askerlik durumu,
-      ehliyet,
-      sürücü belgesi,
-      adres,
-      telefon,
-      cep telefonu,
-      tel,
-      e-posta,
-      e-posta adresi,
-      cep tel,
-      doğum yeri ve tarihi,
-      city,
-      country,
-      location,
-      sector,
-      industry,
-      department,
-      type of business or sector,
-
-      date of birth,
-      marital status,
-      gender,
-      nationality,
-      address,
-      phone,
-      mobile,
-      email,
-    ]
 # Special categories of personal data (KVKK article 6) and the national ID. The label and its value are removed.
 sensitiveFields:
   national_id:

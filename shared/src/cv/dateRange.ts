@@ -33,20 +33,21 @@ const MONTH_NUMBERS = new Map(MONTH_NAMES.flatMap((names, index) => names.split(
 const MONTH_NAME = `(?:${MONTH_NAMES.join('|')})(?![a-z])(?:\\.| donemi)?`;
 const MONTH = '(?:1[0-2]|0?[1-9])';
 const DAY = '(?:3[01]|[12]\\d|0?[1-9])';
+const ORDINAL_DAY = `${DAY}(?:st|nd|rd|th)?`;
 const YEAR = '(?:19[4-9]\\d|20[0-4]\\d)';
 const DATE = [
-  `(?:${DAY} )?${MONTH_NAME}(?: ${DAY}(?:st|nd|rd|th)?)?,?[ /-]?${YEAR}`,
-  `${MONTH_NAME} ?['’‘]\\d\\d`,
+  `(?:${ORDINAL_DAY}[ -])?${MONTH_NAME}(?: ${ORDINAL_DAY})?,?[ /-]?${YEAR}`,
+  `${MONTH_NAME} ?['’‘] ?(?:${YEAR}|\\d\\d)`,
   `(?:${DAY}[./-])?${DAY}(?:[.-]| ?/ ?)${YEAR}`,
   `${YEAR} ${MONTH_NAME}(?! ?\\d)`,
   `${YEAR}(?:[.-]| ?/ ?)${MONTH}(?:[./-]${DAY})?(?![./]?\\d)`,
   YEAR,
 ].join('|');
-const SHORT_DATE = `${MONTH}/\\d\\d|${MONTH_NAME} \\d\\d`;
+const SHORT_DATE = `${MONTH}/\\d\\d|${MONTH_NAME}[ -]\\d\\d`;
 // The end of "2018-19". After a hyphen or slash, a number up to 12 is a month.
 const SHORT_END_YEAR = '(?<=\\d{4} ?[-–/] ?)(?:1[3-9]|[2-4]\\d|(?<=–)[01]\\d)';
 const CURRENT =
-  'hal(?:en|a)(?: (?:devam ediyor|calisiyor)(?:um)?| calismaktayim)?|devam(?: ediyor(?:um)?| etmekte(?:dir)?)?|gunumuze?|guncel|su ?an(?:da)?|simdi|bugun|mevcut|suruyor|calisiyor(?:um)?|present|currently|current|now|today|ongoing|date';
+  'hal(?:en|a)(?: (?:devam ediyor|calisiyor)(?:um)?| calismaktayim)?|devam(?: ediyor(?:um)?| etmekte(?:dir)?)?|gunumuze?|guncel|su ?an(?:da)?|simdi|bugun|mevcut|suruyor|calisiyor(?:um)?|present|currently|current|now|today|ongoing|continuing|presently|(?:till |to )?date|till now|still(?: working)?';
 // A space alone separates two months, because pdf.js drops a dash that its font maps to a soft hyphen.
 const SEPARATOR = `(?: ?(?:[-‐‑‒–—―−~→]{1,3}|to |until |till |and |ile |/) ?| (?=${MONTH_NAME}))`;
 

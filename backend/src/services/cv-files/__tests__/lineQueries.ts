@@ -1,5 +1,10 @@
 import { groupCvEntries, type CvLineKind, type CvSection } from '@kerteriz/shared/cv';
+import { parseCvText } from '../parseCvText.ts';
 import type { ParsedCv } from '../parseDocument.ts';
+
+export function parseExperience(...rows: string[]) {
+  return parseCvText(['Elif Kaya', '', 'Deneyim', ...rows].join('\n'));
+}
 
 /** Returns `[title, organization]` for each entry of `section`. */
 export function listEntries({ lines }: ParsedCv, section: CvSection) {

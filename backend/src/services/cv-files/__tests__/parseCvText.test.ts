@@ -4,11 +4,7 @@ import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
 import { parseCvText } from '../parseCvText.ts';
-import { listJobs, listTexts } from './lineQueries.ts';
-
-function parseExperience(...rows: string[]) {
-  return parseCvText(['Elif Kaya', '', 'Deneyim', ...rows].join('\n'));
-}
+import { listJobs, listTexts, parseExperience } from './lineQueries.ts';
 
 it.each(['tr', 'en'] as const)('keeps every word of the %s CV in order', (language) => {
   const text = listTexts(parseCvText(CV_TEXTS[language])).join(' ');
@@ -157,12 +153,31 @@ it.each([
   expect(listTexts(parseCvText(`Elif Kaya\n\n${heading}\nelif@example.com`), 'contact')).toEqual(expected);
 });
 
-it.each(['ÖZGEÇMİŞ\nAdı Soyadı : Selin Usta', 'Adı: Selin\nSoyadı: Usta', 'Selin Usta | selin@example.com'])(
-  'finds the name in %j',
-  (text) => {
-    expect(listTexts(parseCvText(text), 'name')).toEqual(['Selin Usta']);
-  },
-);
+it.each([
+  'ÖZGEÇMİŞ\nAdı Soyadı : Selin Usta',
+  'Adı: Selin\nSoyadı: Usta',
+  'Selin Usta | selin@example.com',
+  'Gıda Mühendisi\nSelin Usta',
+  'Curriculum Vitae\nSelin Usta',
+  'Name :- Selin Usta',
+  'Ad Soyad Selin Usta',
+  'İsim: Selin\nSoyisim: Usta',
+  'Selin Usta Özgeçmiş',
+  'Selin Usta (she/her)',
+  'Merhaba, ben Selin Usta',
+  'Selin Usta Email: selin@example.com',
+  'Selin Usta linkedin.com/in/selin',
+])('finds the name in %j', (text) => {
+  expect(listTexts(parseCvText(text), 'name')).toEqual(['Selin Usta']);
+});
+
+it.each([
+  ['elif @example.com', 'elif@example.com'],
+  ['elif@example.com.', 'elif@example.com'],
+  ['Email-elif@example.com', 'Email: elif@example.com'],
+])('repairs the e-mail address in "%s"', (text, expected) => {
+  expect(listTexts(parseCvText(`Elif Kaya\n${text}`), 'contact')).toEqual([expected]);
+});
 
 it('finds jobs that have no heading', () => {
   const cv = parseCvText('Elif Kaya\nelif@example.com\n\nFinans Uzmanı, Lodos\n2019 - 2021\n- Bütçe hazırladım.');
@@ -213,6 +228,7 @@ it('splits an overlong paragraph without losing a word', () => {
 it.each([
   ['Lodos A.Ş. | Finans Uzmanı | Mart 2019 –\nNisan 2021', 'Mart 2019 – Nisan 2021'],
   ['Lodos A.Ş. | Finans Uzmanı | Mart\n2019 – Nisan 2021', 'Mart 2019 – Nisan 2021'],
+  ['2019 –\nHalen\tFinans Uzmanı, Lodos A.Ş.', '2019 – Halen'],
   ['Lodos A.Ş. (2019-...)\nFinans Uzmanı', '2019-...'],
   ['Finans Uzmanı\nLodos A.Ş.\n04.2021 - Hâlâ çalışıyorum', '04.2021 - Hâlâ çalışıyorum'],
 ])('reads one date range in %j', (job, expected) => {

@@ -1,3 +1,4 @@
+import range from 'lodash/range.js';
 import { expect, it } from 'vitest';
 import { buildPdf } from '../../../../test/factories/cvFiles.ts';
 import { parseCvFile } from '../parseCvFile.ts';
@@ -130,4 +131,81 @@ it('takes no subheading for the name when the name is a picture', async () => {
   ]);
 
   expect(listTexts(cv, 'name')).toEqual([]);
+});
+
+it('reads a heading that wraps beside its first job', async () => {
+  const cv = await parseLayout([
+    ...HEADER,
+    ['WORK', 40, 110, 12],
+    ['EXPERIENCE', 40, 125, 12],
+    ['Analyst', 160, 112],
+    ['Lodos', 160, 127],
+    ['2019 - 2021', 160, 142],
+  ]);
+
+  expect(listJobs(cv)).toEqual([['Analyst', 'Lodos']]);
+});
+
+it('reads jobs that stand side by side', async () => {
+  const placeColumn = (left: number, texts: string[]) =>
+    texts.map((text, index): PlacedText => [text, left, 130 + 15 * index]);
+  const cv = await parseLayout([
+    ...HEADER,
+    ['DENEYİM', 40, 105, 14],
+    ...placeColumn(40, ['Uzman', 'Lodos', '2021 - 2023', '• Bütçe hazırladım.', '• Rapor yazdım.']),
+    ...placeColumn(320, ['Kasiyer', 'Poyraz', '2019 - 2021', '• Kasa saydım.', '• Fatura kestim.']),
+  ]);
+
+  expect(listJobs(cv)).toEqual([
+    ['Uzman', 'Lodos'],
+    ['Kasiyer', 'Poyraz'],
+  ]);
+});
+
+it('does not take the first cells of job rows for a sidebar', async () => {
+  const placeJob = (top: number, title: string, employer: string): PlacedText[] => [
+    [title, 40, top],
+    [employer, 220, top],
+    ['2019 - 2021', 420, top],
+    ...range(1, 7).map((row): PlacedText => ['• Bütçe takibi', 40, top + 15 * row]),
+  ];
+  const cv = await parseLayout([
+    ...HEADER,
+    ['DENEYİM', 40, 105, 14],
+    ...placeJob(130, 'Uzman', 'Lodos'),
+    ...placeJob(250, 'Kasiyer', 'Poyraz'),
+  ]);
+
+  expect(listJobs(cv)).toEqual([
+    ['Uzman', 'Lodos'],
+    ['Kasiyer', 'Poyraz'],
+  ]);
+});
+
+it('keeps a wide column of dates with the jobs beside it', async () => {
+  const cv = await parseLayout([
+    ...HEADER,
+    ['DENEYİM', 40, 105, 14],
+    ['2021 - 2023', 40, 130],
+    ['2019 - 2021', 40, 170],
+    ['Uzman', 320, 130],
+    ['Lodos', 320, 145],
+    ['Kasiyer', 320, 170],
+    ['Poyraz', 320, 185],
+  ]);
+
+  expect(listJobs(cv)).toEqual([
+    ['Uzman', 'Lodos'],
+    ['Kasiyer', 'Poyraz'],
+  ]);
+});
+
+it('does not take an employer in the font of the headings for a heading', async () => {
+  const pdf = await buildPdf((document) => {
+    document.text('Elif Kaya\nelif.kaya@example.com').moveDown();
+    document.font('bold').text('Deneyim\nLodos').font('regular').text('Uzman\n2019 - 2021').moveDown();
+    document.font('bold').text('Diller').font('regular').text('Almanca');
+  });
+
+  expect(listJobs(await parseCvFile(pdf))).toEqual([['Uzman', 'Lodos']]);
 });

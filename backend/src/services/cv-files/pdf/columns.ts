@@ -47,6 +47,21 @@ function endsAbove(upper: Span[], lower: Span[]): boolean {
   return (upper.at(-1)?.baseline ?? 0) < (lower[0]?.baseline ?? 0);
 }
 
+/** Returns true when `spans` hold little but the headings, dates and locations of the rows beside them. */
+function isDateColumn(spans: Span[]): boolean {
+  const [dates, others] = partition(
+    spans.filter((span) => !span.isHeading),
+    (span) => span.isDate,
+  );
+  return others.length <= 2 * dates.length && others.filter(({ text }) => !isLocation(text)).length < dates.length / 2;
+}
+
+/** Returns true when each of `spans` is a further cell in a row of `otherSpans`. */
+function continuesRows(spans: Span[], otherSpans: Span[]): boolean {
+  const baselines = new Set(otherSpans.map((span) => span.baseline));
+  return spans.every((span) => baselines.has(span.baseline));
+}
+
 /** Returns the narrower side of a band when it reads on its own, unlike a table's column of dates or labels. */
 function findSidebar(band: Band, pageWidth: number, pageSpanCount: number): Span[] {
   const [left, right] = partition(band.spans, (span) => span.left < band.gutter);
@@ -55,7 +70,7 @@ function findSidebar(band: Band, pageWidth: number, pageSpanCount: number): Span
   if (endsAbove(sidebar, main) || endsAbove(main, sidebar)) return [];
   const contentCount = sidebar.filter((span) => !span.isHeading && !span.isDate && hasContent(span)).length;
   const dateCount = sidebar.filter((span) => span.isDate).length;
-  if (contentCount <= dateCount) return [];
+  if (contentCount <= dateCount || isDateColumn(main)) return [];
 
   const mainHeadings = main.filter((span) => span.isHeading);
   const sidebarHeadings = sidebar.filter((span) => span.isHeading);
@@ -65,6 +80,7 @@ function findSidebar(band: Band, pageWidth: number, pageSpanCount: number): Span
     mainHeadings.some((heading) => heading.style === span.style),
   );
   if (haveMatchingHeadings || Math.min(mainHeadings.length, sidebarHeadings.length) >= 2) return sidebar;
+  if (mainHeadings.length === 0 && continuesRows(main, sidebar)) return [];
   const isLarge =
     band.spans.length >= 0.5 * pageSpanCount && contentCount >= Math.max(3, 3 * dateCount, sidebarHeadings.length);
   return isLarge && countSideSwitches(band) <= Math.max(1, contentCount / 3) ? sidebar : [];

@@ -50,7 +50,12 @@ function joinDateStack(stack: Span[]): string | undefined {
 }
 
 function joinHeadingStack(stack: Span[]): string | undefined {
-  if (stack.some((span) => span.style !== stack[0]?.style) || stack.every((span) => span.isHeading)) return undefined;
+  if (stack.some((span) => span.style !== stack[0]?.style)) return undefined;
+  // "WORK" above "EXPERIENCE" is one heading, and "EDUCATION" above "SKILLS" is two.
+  const isOneTerm = stack.every(
+    ({ text, isHeading }) => isHeading && !text.includes(' ') && findHeadingSection(text) === 'experience',
+  );
+  if (stack.every((span) => span.isHeading) && !isOneTerm) return undefined;
   const text = joinCellRows(stack);
   return text && findHeadingSection(text) ? text : undefined;
 }

@@ -12,6 +12,7 @@ export interface HeadFormat {
 }
 
 const RANGE_DASH = ' – ';
+const CLIENT_LABEL_PATTERN = /^(?:client|müşteri): /i;
 
 /** Rewrites a start cell and an end cell, with or without labels, as one range. */
 function joinDateCells(line: SourceLine): SourceLine {
@@ -45,9 +46,17 @@ function separateDuties(line: SourceLine, heads: HeadFormat): SourceLine[] {
   ];
 }
 
+/** A consultant's entries start with their client, which is then the organization. Elsewhere a client is a detail. */
+function removeClientLabels(lines: SourceLine[]): SourceLine[] {
+  if (!CLIENT_LABEL_PATTERN.test(lines[0]?.text ?? '')) return lines;
+  return lines.map((line) => ({ ...line, text: line.text.replace(CLIENT_LABEL_PATTERN, '') }));
+}
+
 /** Undoes the table layouts of an entry, so that each line is either part of a head or a duty. */
 export function normalizeEntryCells(lines: SourceLine[], heads: HeadFormat): SourceLine[] {
   const joinEndDate = (previous: SourceLine, { text }: SourceLine): string | undefined =>
     text.startsWith(RANGE_DASH) ? previous.text + text : undefined;
-  return mergeLines(lines.map(joinDateCells), joinEndDate).flatMap((line) => separateDuties(line, heads));
+  return mergeLines(removeClientLabels(lines).map(joinDateCells), joinEndDate).flatMap((line) =>
+    separateDuties(line, heads),
+  );
 }

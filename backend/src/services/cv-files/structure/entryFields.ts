@@ -1,4 +1,5 @@
 import type { DateRangeMatch } from '@kerteriz/shared/cv';
+import { findKeywords } from '../../keywords/index.ts';
 import { hasContent, type SourceLine } from '../sourceDocument.ts';
 import { findFieldName, parseLabelledField } from './fieldLabels.ts';
 import {
@@ -9,8 +10,9 @@ import {
   mentionsAny,
   mentionsEmployer,
   splitLookupWords,
+  startsWithKnownEmployer,
 } from './lexicon.ts';
-import { FIELD_SEPARATOR_PATTERN, hasContactDetail, isDuration, startsWithLabel } from './textShape.ts';
+import { FIELD_SEPARATOR_PATTERN, getLastWord, hasContactDetail, isDuration, startsWithLabel } from './textShape.ts';
 
 /** What stands before a field, from the strongest boundary to the weakest. */
 export type Boundary = 'at' | 'line' | 'cell' | 'dash' | 'comma' | 'style' | 'parenthesis';
@@ -26,12 +28,14 @@ export interface EntryField {
 }
 
 const INNER_SEPARATOR_PATTERN =
-  /( (?:[-–—]{1,2}|\/{1,2}|at) |(?:[-–] | [-–]|–)(?=\p{Lu})| ?@ ?|—|[,;:] | (?=\()|(?<=\)) (?=\p{Lu}))(?![^()]{0,80}\))/u;
+  /( (?:[-–—]{1,2}|\/{1,2}|[~»›>\\]|at|AT|l) |(?:[-–] | [-–]|–)(?=\p{Lu})| ?@ ?|—|[,;:] | (?=\()|(?<=\)) (?=\p{Lu}))(?![^()]{0,80}\))/u;
+const WEAK_SEPARATOR_PATTERN =
+  /(?<=[\p{L}.]{4})(?:[-/]|(?<=\p{L}{5})\. |['’]n?[dt][ae] | (?:for|with) )(?=\p{Lu}[^-]{3})/u;
 const GRADE_PATTERN =
   /^(?:(?:cumulative|overall|genel|mezuniyet) )?(?:c?gpa|a?gno|(?:not )?ortalama(?:sı)?|grade)(?!\p{L})/iu;
 
 function getBoundary(separator: string, text: string): Boundary {
-  if (/at|@/.test(separator)) return 'at';
+  if (/at|@/i.test(separator)) return 'at';
   if (/[,;]/.test(separator)) return 'comma';
   if (separator.trim()) return 'dash';
   return text.startsWith('(') ? 'parenthesis' : 'style';
@@ -44,6 +48,7 @@ function isDetail(text: string): boolean {
     isWorkArrangement(bareText) ||
     isDuration(bareText) ||
     GRADE_PATTERN.test(bareText) ||
+    (text.startsWith('(') && startsWithLabel(bareText)) ||
     !/\p{L}/u.test(text)
   );
 }
@@ -58,14 +63,28 @@ function splitAtStyleChange(text: string, styleRuns: string[]): string[] {
   return index > 0 ? [text.slice(0, index), ' ', text.slice(index + 1)] : [text];
 }
 
-/** Splits "Lodos Yazılım-Stajyer", where a hyphen with no spaces follows the last word of an employer or a title. */
-function splitAtBareHyphen(text: string): string[] | undefined {
-  const [, before, lastWord, after] = (text.includes('-') && /^(.*?([\p{L}.]{4,30}))-(\p{Lu}.+)$/u.exec(text)) || [];
-  if (!before || !lastWord || !after) return undefined;
+/** Splits "Lodos Yazılım-Stajyer" or "Copywriter with Lodos", whose separators can also stand inside one name. */
+function splitAtWeakSeparator(text: string): string[] | undefined {
+  const match = WEAK_SEPARATOR_PATTERN.exec(text);
+  if (!match) return undefined;
+  const [separator] = match;
+  const [before, after] = [text.slice(0, match.index), text.slice(match.index + separator.length)];
   const isBoundary = mentionsAny(after, 'jobTitles')
-    ? mentionsEmployer(lastWord)
-    : mentionsAny(lastWord, 'jobTitles') && mentionsEmployer(after);
-  return isBoundary ? [before, '-', after] : undefined;
+    ? /['’]/.test(separator) || mentionsEmployer(getLastWord(before)) || startsWithKnownEmployer(before)
+    : mentionsAny(getLastWord(before), 'jobTitles') && (mentionsEmployer(after) || !mentionsAny(after, 'jobFields'));
+  return isBoundary ? [before, separator, after] : undefined;
+}
+
+function createDetailField(cell: string): EntryField {
+  return { text: cell, separator: '', boundary: 'cell', role: 'detail' };
+}
+
+/** Returns true for a cell such as "Python, Django, AWS". */
+function isToolList(cell: string): boolean {
+  const items = cell.split(', ');
+  return (
+    items.length > 1 && items.every((item) => findKeywords(item).some(({ start, end }) => end - start === item.length))
+  );
 }
 
 function splitCell(cell: string, styleRuns: string[]): EntryField[] {
@@ -80,14 +99,14 @@ function splitCell(cell: string, styleRuns: string[]): EntryField[] {
     !labelledRole &&
     (labelled || isOtherLabel || isDetail(cell) || (hasContactDetail(cell) && !cell.includes(' ')))
   ) {
-    return [{ text: cell, separator: '', boundary: 'cell', role: 'detail' }];
+    return [createDetailField(cell)];
   }
 
   const value = labelled && labelledRole ? labelled.value : cell;
   const pieces = value
     .split(INNER_SEPARATOR_PATTERN)
     .flatMap((piece, index) =>
-      index % 2 ? [piece] : (splitAtBareHyphen(piece) ?? splitAtStyleChange(piece, styleRuns)),
+      index % 2 ? [piece] : (splitAtWeakSeparator(piece) ?? splitAtStyleChange(piece, styleRuns)),
     );
   const fields: EntryField[] = [];
   for (let index = 0; index < pieces.length; index += 2) {
@@ -98,7 +117,7 @@ function splitCell(cell: string, styleRuns: string[]): EntryField[] {
     if (previous && !isPlace && words.length > 0 && words.every((word) => hasWordOfClass([word], 'legalForms')))
       previous.text += separator + text;
     else if (text) {
-      const role = isPlace || isDetail(text) || hasContactDetail(text) ? 'detail' : 'name';
+      const role = isPlace || (text !== cell && isDetail(text)) || hasContactDetail(text) ? 'detail' : 'name';
       fields.push({
         text,
         separator,
@@ -123,7 +142,7 @@ function splitOffPlace(cell: string): string[] {
 }
 
 function trimSeparators(cell: string): string {
-  const text = cell.replace(/^[ ,;:/)\]–—-]+/, '').replace(/[ ,;/([–—-]{1,6}$/, '');
+  const text = cell.replace(/^(?:\.(?= |$))?[ ,;:/)\]–—-]*/, '').replace(/(?:[ ,;/([~»›>\\–—-]{1,6}| from| l)$/, '');
   // Removing the date from "(2025, Summer)" leaves an unmatched parenthesis.
   return text.endsWith(')') && text.split(')').length > text.split('(').length ? text.slice(0, -1) : text;
 }
@@ -141,7 +160,7 @@ export function splitEntryFields(
     .map(trimSeparators)
     .flatMap(splitOffPlace)
     .filter((cell) => hasContent({ text: cell }) && !(match && findFieldName(cell) === 'date'))
-    .flatMap((cell) => splitCell(cell, styleRuns));
+    .flatMap((cell, index) => (index > 0 && isToolList(cell) ? createDetailField(cell) : splitCell(cell, styleRuns)));
   const firstName = fields.find((field) => field.role !== 'detail');
   if (firstName && firstName.boundary !== 'at') firstName.boundary = 'line';
   return { date: match ? text.slice(match.startIndex, match.endIndex).replaceAll('\t', ' ') : undefined, fields };

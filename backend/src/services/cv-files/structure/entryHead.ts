@@ -1,8 +1,8 @@
-import type { CvSection } from '@kerteriz/shared/cv';
 import type { EntryField } from './entryFields.ts';
 import type { EntryRow } from './entryRows.ts';
-import { chooseRoles, precedesLocation, type Roles } from './fieldRoles.ts';
-import { mentionsAny, mentionsEmployer } from './lexicon.ts';
+import type { Roles } from './fieldRoles.ts';
+import { precedesLocation } from './fieldScores.ts';
+import { isContractType, mentionsAny, mentionsEmployer } from './lexicon.ts';
 import { isProse } from './textShape.ts';
 
 export interface EntryHead {
@@ -11,14 +11,15 @@ export interface EntryHead {
   date: string | undefined;
   /** The rest of the head, such as the city. */
   details: string[];
-  isOrganizationFirst: boolean;
   /** The employer has a row of its own above the title, so further roles can stand under it. */
   hasEmployerRow: boolean;
 }
 
 /** A dash or a long parenthesis after an employer starts a description of it. */
 function describesEmployer({ boundary, text }: EntryField, employer: EntryField): boolean {
-  return boundary === 'dash' || (boundary === 'parenthesis' && text.length > employer.text.length);
+  return (
+    boundary === 'dash' || isContractType(text) || (boundary === 'parenthesis' && text.length > employer.text.length)
+  );
 }
 
 /** Returns true for a short name after an employer's comma, as in "Acme, Little Rock", unless it names a unit or a campus. */
@@ -29,7 +30,14 @@ function isTown(field: EntryField, employer: EntryField, fields: EntryField[]): 
   return precedesLocation(field, fields) || (isShortName && isLastPart && !mentionsEmployer(field.text));
 }
 
-/** Joins the fields that got no role to the field before them, as in "Uzman, Hazine" or "Kadıköy, İstanbul". */
+/** Returns true when `field` and the part before it are one name, unless that part is an employer's department. */
+function continuesName(field: EntryField, { role, text }: EntryField, isTitle: boolean): boolean {
+  const isDepartment =
+    !isTitle && mentionsAny(text, 'jobFields', 'degrees', 'schools') && !mentionsAny(text, 'organizations');
+  return role === 'name' && !isDepartment && !isContractType(text) && ['dash', 'comma'].includes(field.boundary);
+}
+
+/** Joins the fields that got no role to their neighbour in the cell, as in "Uzman, Hazine" or "Kadıköy, İstanbul". */
 function mergeFields(fields: EntryField[], { title, organization }: Roles): Map<EntryField, string> {
   const texts = new Map<EntryField, string>();
   let owner: EntryField | undefined;
@@ -39,7 +47,11 @@ function mergeFields(fields: EntryField[], { title, organization }: Roles): Map<
       field.role === 'detail' ||
       isProse(field.text) ||
       (owner && owner === organization && (isTown(field, owner, fields) || describesEmployer(field, owner)));
-    if (!owner || field === title || field === organization || !field.separator || (isOwnerChosen && isAside)) {
+    const isChosen = field === title || field === organization;
+    if (isChosen && owner && !isOwnerChosen && continuesName(field, owner, field === title)) {
+      texts.set(field, texts.get(owner) + field.separator + field.text).delete(owner);
+      owner = field;
+    } else if (!owner || isChosen || !field.separator || (isOwnerChosen && isAside)) {
       owner = field;
       texts.set(field, field.text);
     } else texts.set(owner, texts.get(owner) + field.separator + field.text);
@@ -47,10 +59,9 @@ function mergeFields(fields: EntryField[], { title, organization }: Roles): Map<
   return texts;
 }
 
-/** Reads the title, employer and date from the head of an entry. `prefersOrganizationFirst` breaks ties. */
-export function readEntryHead(rows: EntryRow[], section: CvSection, prefersOrganizationFirst: boolean): EntryHead {
+/** Reads the title, employer and date from the head of an entry. */
+export function readEntryHead(rows: EntryRow[], roles: Roles = {}): EntryHead {
   const fields = rows.flatMap((row) => row.fields);
-  const roles = chooseRoles(fields, section, prefersOrganizationFirst);
   const { title, organization } = roles;
   const texts = mergeFields(fields, roles);
   const findRowIndex = (field: EntryField | undefined): number =>
@@ -61,22 +72,5 @@ export function readEntryHead(rows: EntryRow[], section: CvSection, prefersOrgan
     date: rows.find((row) => row.date)?.date,
     details: [...texts].filter(([field]) => field !== title && field !== organization).map(([, text]) => text),
     hasEmployerRow: findRowIndex(organization) < findRowIndex(title),
-    isOrganizationFirst: organization !== undefined && (!title || fields.indexOf(organization) < fields.indexOf(title)),
   };
-}
-
-/** Splits a title and an employer that only a space separates, as in "Sales Manager Lodos Holding", in either order. */
-export function splitMergedNames(head: EntryHead): EntryHead {
-  if (head.title && head.organization) return head;
-  const words = (head.title ?? head.organization ?? '').split(' ');
-  const isTitleWord = (word: string): boolean => mentionsAny(word, 'jobTitles');
-  const isEmployerWord = (word: string): boolean => mentionsAny(word, 'legalForms', 'schools');
-  const isTitleFirst = mentionsEmployer(words.at(-1) ?? '');
-  if (!isTitleFirst && !isTitleWord(words.at(-1) ?? '')) return head;
-
-  const splitIndex = words.findLastIndex(isTitleFirst ? isTitleWord : isEmployerWord) + 1;
-  const [first, second] = [words.slice(0, splitIndex).join(' '), words.slice(splitIndex).join(' ')];
-  const [title, organization] = isTitleFirst ? [first, second] : [second, first];
-  const isSplit = first.includes(' ') && organization.includes(' ') && /^\p{Lu}/u.test(second);
-  return isSplit ? { ...head, title, organization, hasEmployerRow: false } : head;
 }

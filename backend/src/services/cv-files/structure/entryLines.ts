@@ -2,40 +2,30 @@ import type { CvLineKind, CvSection } from '@kerteriz/shared/cv';
 import type { DraftLine } from '../lineTags.ts';
 import type { SourceLine } from '../sourceDocument.ts';
 import { attachDatedNotes, normalizeDegreeLine, separateSubject } from './degrees.ts';
-import { readEntryHead, splitMergedNames, type EntryHead } from './entryHead.ts';
+import { readEntryHead } from './entryHead.ts';
 import { createEntryRows, type EntryRow } from './entryRows.ts';
+import { chooseRoles } from './fieldRoles.ts';
+import { expandJobSentence } from './jobSentences.ts';
+import { splitMergedNames } from './mergedNames.ts';
 import { segmentEntries, type EntrySegment } from './segmentEntries.ts';
 import { markFurtherRoles, shareEmployers, type Entry } from './sharedEmployers.ts';
 import { isDutyHeading, startsWithLabel } from './textShape.ts';
 
-/** These split a head in which no separator stands between the title and the organization. */
-const NAME_SPLITTERS: Partial<Record<CvSection, (head: EntryHead) => EntryHead>> = {
-  experience: splitMergedNames,
-  education: separateSubject,
-};
-
 function createSegments(lines: SourceLine[], section: CvSection): EntrySegment[] {
   return section === 'education'
     ? attachDatedNotes(segmentEntries(createEntryRows(lines.flatMap(normalizeDegreeLine), 'degrees'), 'degrees'))
-    : markFurtherRoles(segmentEntries(createEntryRows(lines, 'jobTitles'), 'jobTitles'));
+    : markFurtherRoles(segmentEntries(createEntryRows(lines.flatMap(expandJobSentence), 'jobTitles'), 'jobTitles'));
 }
 
 function readEntries(lines: SourceLine[], section: CvSection): Entry[] {
   const segments = createSegments(lines, section);
-  const readAll = (prefersOrganizationFirst: boolean): Entry[] =>
-    segments.map(({ head, body }) => {
-      const entryHead = readEntryHead(head, section, prefersOrganizationFirst);
-      return { ...(NAME_SPLITTERS[section]?.(entryHead) ?? entryHead), body };
-    });
-  // A CV keeps one order, so the entries whose words are clear decide for the others.
-  const countOrder = (entries: Entry[], isOrganizationFirst: boolean): number =>
-    entries.filter((entry) => entry.title && entry.organization && entry.isOrganizationFirst === isOrganizationFirst)
-      .length;
-  const titleFirstReading = readAll(false);
-  const employerFirstCount = countOrder(titleFirstReading, true);
-  if (employerFirstCount === 0) return titleFirstReading;
-  const employerFirstReading = readAll(true);
-  return employerFirstCount > countOrder(employerFirstReading, false) ? employerFirstReading : titleFirstReading;
+  const roles = chooseRoles(
+    segments.map(({ head }) => head.flatMap((row) => row.fields)),
+    section,
+  );
+  const entries = segments.map(({ head, body }, index) => ({ ...readEntryHead(head, roles[index]), body }));
+  if (section === 'education') return entries.map((entry) => ({ ...entry, ...separateSubject(entry) }));
+  return section === 'experience' ? splitMergedNames(entries) : entries;
 }
 
 /** A duty is a bullet even without a glyph, since many PDFs draw their bullets as shapes. */

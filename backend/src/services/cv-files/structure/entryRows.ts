@@ -46,6 +46,8 @@ function isDatedDuty(
   firstName: string,
   heads: HeadFormat,
 ): boolean {
+  if (/\p{Ll} (?:in|during) $/u.test(text.slice(0, date.startIndex)) && !mentionsAny(firstName, 'jobTitles', 'degrees'))
+    return true;
   if (text.includes('\t') || (!date.isSingleDate && !isBullet && !endsSentence(text))) return false;
   if (isProse(firstName) || (endsSentence(text) && isProse(text))) return true;
   const namesRole = !date.isSingleDate && mentionsAny(getLastWord(firstName), 'jobTitles');

@@ -9,7 +9,7 @@ export type FieldName = (typeof FIELD_NAMES)[number];
 const MAX_LABEL_LENGTH = 40;
 const MIN_TABLE_COLUMN_COUNT = 3;
 
-const sensitiveLabelsSchema = z.partialRecord(z.enum(REMOVED_DATA_KINDS), wordListSchema);
+const sensitiveLabelsSchema = z.partialRecord(z.enum(REMOVED_DATA_KINDS), z.array(z.string().min(1)));
 export const LABELS = loadContent(
   'cv-files/labels.yaml',
   z.object({
@@ -61,6 +61,14 @@ function isUnfilledName(cell: string, next: string): boolean {
   );
 }
 
+/** Rewrites "Position - Cashier" as "Position: Cashier". */
+function replaceLabelDash(line: SourceLine): SourceLine {
+  const [prefix = '', label = ''] = /^(\p{L}{4,12}) ?[-–] /u.exec(line.text) ?? [];
+  if (!label || !['title', 'organization'].includes(findFieldName(label) ?? '')) return line;
+  const value = line.text.slice(prefix.length);
+  return isKnownLabel(value) || isUnfilledName(label, value) ? line : { ...line, text: `${label}: ${value}` };
+}
+
 /** Returns the text of a row of labels merged with the row of values under it. */
 function mergeLabelRow(labelRow: string, valueRow: string): string | undefined {
   const labels = labelRow.split('\t');
@@ -96,7 +104,7 @@ function repeatColumnLabels(lines: SourceLine[]): SourceLine[] {
 
 /** Brings every labelled field to the form "label: value", whether the value stood beside or under its label. */
 export function attachLabels(lines: SourceLine[]): SourceLine[] {
-  const labelledLines = repeatColumnLabels(lines).map((line) =>
+  const labelledLines = repeatColumnLabels(lines.map(replaceLabelDash)).map((line) =>
     /[\t:]/.test(line.text) ? { ...line, text: attachLabelCells(line.text) } : line,
   );
   return mergeLines(labelledLines, (previous, line) =>

@@ -1,105 +1,92 @@
 import type { CvSection } from '@kerteriz/shared/cv';
+import clamp from 'lodash/clamp.js';
 import maxBy from 'lodash/maxBy.js';
-import type { Boundary, EntryField } from './entryFields.ts';
-import { hasWordOfClass, isLocation, splitLookupWords, type WordClass } from './lexicon.ts';
-import { endsInLowerCaseWord, isProse } from './textShape.ts';
+import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import type { EntryField } from './entryFields.ts';
+import { scoreNames, type ScoredField } from './fieldScores.ts';
 
 export interface Roles {
   title?: EntryField;
   organization?: EntryField;
 }
 
-interface ScoredField {
-  field: EntryField;
-  index: number;
-  titleLikeness: number;
-  prominence: number;
+/** One way to assign the roles in a head. */
+interface Candidate extends Required<Roles> {
+  score: number;
+  isOrganizationFirst: boolean;
+  /** The positions of the two fields, whichever role each has. */
+  layout: string;
 }
 
-const BOUNDARY_SCORES: Record<Boundary, number> = {
-  at: 2,
-  line: 2,
-  cell: 1.2,
-  dash: 0.8,
-  comma: 0.5,
-  style: 2,
-  parenthesis: -2,
-};
-const MAX_NAME_FIELD_COUNT = 8;
+/** With no other evidence, the title comes first. */
+const TITLE_FIRST_PRIOR = 0.7;
+const MAX_ORDER_WEIGHT = 6;
+const MAX_LAYOUT_WEIGHT = 2;
 
-/** Returns a positive number for a field that reads like a title, and a negative one for an employer or school. */
-function scoreTitleLikeness({ text, role, boundary }: EntryField, section: CvSection): number {
-  if (role !== 'name') return role === 'title' ? 20 : -20;
-  const words = splitLookupWords(text);
-  // The last word is the head of the phrase in both languages: "Sigorta Uzmanı", "Uzman Sigorta".
-  const weigh = (wordClass: WordClass, weight: number): number =>
-    weight * (Number(hasWordOfClass(words, wordClass)) + 0.5 * Number(hasWordOfClass(words.slice(-1), wordClass)));
-  if (section === 'education') return weigh('degrees', 2) - weigh('schools', 4);
-  return (
-    Math.max(weigh('jobTitles', 3), weigh('jobFields', 0.6)) -
-    weigh('legalForms', 2.5) -
-    weigh('organizations', 0.8) -
-    weigh('schools', 1) -
-    3 * Number(boundary === 'at')
-  );
-}
-
-/** Returns true for the first part of "Gölcük, Kocaeli", which can be a town as well as an employer. */
-export function precedesLocation(field: EntryField, fields: EntryField[]): boolean {
-  const next = fields[fields.indexOf(field) + 1];
-  return next?.boundary === 'comma' && isLocation(next.text);
-}
-
-/** A title or employer comes early in the head, stands apart from its neighbours and is capitalized. */
-function scoreProminence(field: EntryField, index: number, fields: EntryField[]): number {
-  const penalty =
-    Number(endsInLowerCaseWord(field.text) || isProse(field.text)) + Number(precedesLocation(field, fields));
-  return BOUNDARY_SCORES[field.boundary] - 0.3 * index - penalty;
-}
-
-function scoreNames(fields: EntryField[], section: CvSection): ScoredField[] {
-  const names = fields.filter((field) => field.role !== 'detail').slice(0, MAX_NAME_FIELD_COUNT);
-  // Under an employer's own row, "Intern at Data Lab" names a unit of that employer.
-  const isUnit = ({ field, index }: ScoredField): boolean =>
-    field.boundary === 'at' && names.slice(0, index).filter(({ boundary }) => boundary === 'line').length > 1;
-  const isAside = ({ field, titleLikeness }: ScoredField): boolean =>
-    field.boundary === 'parenthesis' && titleLikeness === 0;
-  return names
-    .map((field, index) => ({
-      field,
-      index,
-      titleLikeness: scoreTitleLikeness(field, section),
-      prominence: scoreProminence(field, index, fields),
-    }))
-    .filter((name) => !isUnit(name) && !isAside(name));
-}
-
-/** Picks the pair of fields that best reads as a title and an employer. */
-export function chooseRoles(fields: EntryField[], section: CvSection, prefersOrganizationFirst: boolean): Roles {
-  const names = scoreNames(fields, section);
-  const [first, ...others] = names;
-  if (!first || section === 'projects') return { title: first?.field };
-
+/** Returns the candidates of one head, best first. */
+function listCandidates(names: ScoredField[], section: CvSection): Candidate[] {
   // Within one cell, "Uzman / Takım Lideri" is a single title.
-  const isOneCell = others.every(({ field }) => field.separator);
+  const isOneCell = names.slice(1).every(({ field }) => field.separator);
   const employers = names.filter(
-    ({ titleLikeness }) => !isOneCell || titleLikeness < (section === 'education' ? 3 : 4),
+    ({ canBeEmployer, titleLikeness }) =>
+      canBeEmployer && (!isOneCell || titleLikeness < (section === 'education' ? 3 : 4)),
   );
-  const pairs = names.flatMap((title) =>
-    employers.filter((employer) => employer !== title).map((employer) => ({ title, employer })),
-  );
-  const best = maxBy(pairs, ({ title, employer }) => {
-    const hasUsualOrder = prefersOrganizationFirst ? employer.index < title.index : title.index < employer.index;
-    return (
-      title.titleLikeness -
-      employer.titleLikeness +
-      title.prominence +
-      employer.prominence +
-      0.7 * Number(hasUsualOrder)
-    );
+  const createCandidate = (title: ScoredField, employer: ScoredField): Candidate => ({
+    title: title.field,
+    organization: employer.field,
+    score: title.titleLikeness - employer.titleLikeness + title.prominence + employer.prominence,
+    isOrganizationFirst: employer.index < title.index,
+    layout: [title.position, employer.position].sort().join(),
   });
-  if (best) return { title: best.title.field, organization: best.employer.field };
+  return names
+    .filter(({ canBeTitle }) => canBeTitle)
+    .flatMap((title) =>
+      employers.filter((employer) => employer !== title).map((employer) => createCandidate(title, employer)),
+    )
+    .sort((first, second) => second.score - first.score);
+}
 
-  const isOrganization = first.titleLikeness < 0 || (first.titleLikeness === 0 && prefersOrganizationFirst);
-  return isOrganization ? { organization: first.field } : { title: first.field };
+/** Returns a positive weight when the heads put the employer first, and a negative one when they put the title first. */
+function weighOrder(candidateLists: Candidate[][]): number {
+  const evidence = sumBy(candidateLists, (candidates) => {
+    const [employerFirstScore = 0, titleFirstScore = 0] = [true, false].map(
+      (order) => candidates.find(({ isOrganizationFirst }) => isOrganizationFirst === order)?.score,
+    );
+    return clamp(employerFirstScore - titleFirstScore, -MAX_ORDER_WEIGHT, MAX_ORDER_WEIGHT);
+  });
+  return clamp(evidence - TITLE_FIRST_PRIOR, -MAX_ORDER_WEIGHT, MAX_ORDER_WEIGHT);
+}
+
+/** Each head votes for the layouts that score best, or nearly so, in it. */
+function weighLayouts(candidateLists: Candidate[][]): Map<string, number> {
+  const weights = new Map<string, number>();
+  for (const candidates of candidateLists) {
+    const bestScore = candidates[0]?.score ?? 0;
+    for (const { layout, score } of uniqBy(candidates, 'layout')) {
+      const vote = Math.max(0, MAX_LAYOUT_WEIGHT - (bestScore - score));
+      weights.set(layout, (weights.get(layout) ?? 0) + vote / candidateLists.length);
+    }
+  }
+  return weights;
+}
+
+function chooseSingleRole(name: ScoredField | undefined, orderWeight: number): Roles {
+  if (!name) return {};
+  const isOrganization = name.titleLikeness < 0 || (name.titleLikeness === 0 && orderWeight > 0);
+  return isOrganization ? { organization: name.field } : { title: name.field };
+}
+
+/** Picks the title and employer of each head. A section keeps one layout, so its clear heads decide for the others. */
+export function chooseRoles(heads: EntryField[][], section: CvSection): Roles[] {
+  if (section === 'projects') return heads.map((fields) => ({ title: fields.find(({ role }) => role !== 'detail') }));
+  const nameLists = heads.map((fields) => scoreNames(fields, section));
+  const candidateLists = nameLists.map((names) => listCandidates(names, section));
+  const orderWeight = weighOrder(candidateLists);
+  const layoutWeights = weighLayouts(candidateLists);
+  const scoreInSection = ({ score, isOrganizationFirst, layout }: Candidate): number =>
+    score + orderWeight * Number(isOrganizationFirst) + (layoutWeights.get(layout) ?? 0);
+  return candidateLists.map(
+    (candidates, index) => maxBy(candidates, scoreInSection) ?? chooseSingleRole(nameLists[index]?.[0], orderWeight),
+  );
 }

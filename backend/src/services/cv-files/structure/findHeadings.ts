@@ -4,8 +4,8 @@ import sumBy from 'lodash/sumBy.js';
 import { findBodyStyle, type SourceLine } from '../sourceDocument.ts';
 import { findSensitiveKind, isKnownLabel } from './fieldLabels.ts';
 import { findHeadingSection, MAX_HEADING_LENGTH } from './headingWords.ts';
-import { mentionsAny } from './lexicon.ts';
-import { getLastWord, hasContactDetail } from './textShape.ts';
+import { mentionsAny, mentionsEmployer } from './lexicon.ts';
+import { findDateField, getLastWord, hasContactDetail } from './textShape.ts';
 
 export interface Heading {
   section: CvSection;
@@ -92,6 +92,17 @@ function guessSection(text: string): CvSection {
   return findPartialSection(text) ?? text.split(' ').map(findHeadingSection).findLast(Boolean) ?? 'other';
 }
 
+/** Headings that are only bold look like the first row of an entry, which has a date range just under it. */
+function startsEntry(line: SourceLine, lines: SourceLine[]): boolean {
+  const index = lines.indexOf(line);
+  return (
+    line.fontSize > 0 &&
+    lines
+      .slice(index + 1, index + 3)
+      .some(({ text, fontSize }) => fontSize >= line.fontSize && findDateField(text)?.isSingleDate === false)
+  );
+}
+
 /** Finds the section headings of one flow, from their words and from looking like each other. */
 export function findHeadings(lines: SourceLine[]): Map<SourceLine, Heading> {
   const bodyStyle = findBodyStyle(lines);
@@ -103,16 +114,18 @@ export function findHeadings(lines: SourceLine[]): Map<SourceLine, Heading> {
 
   const headingStyles = findHeadingStyles(lines, headings);
   const appearances = new Set(candidates.map((candidate) => candidate.appearance));
-  const isUnlistedHeading = ({ text, style, gapBefore }: SourceLine): boolean => {
+  const isUnlistedHeading = (line: SourceLine): boolean => {
+    const { text, style, gapBefore } = line;
     if (gapBefore >= 1 && findSensitiveKind(text)) return true;
     const standsOut = style !== bodyStyle || text === text.toUpperCase();
-    const looksLikeHeading = headingStyles.has(style) || (standsOut && findPartialSection(text) !== undefined);
-    if (!looksLikeHeading || /[\d\t@|]/.test(text)) return false;
+    if (/[\d\t@|]/.test(text) || !(standsOut || gapBefore >= 1 || headingStyles.has(style))) return false;
+    const hasPartialSection = findPartialSection(text) !== undefined;
     const endsInSectionWord = findHeadingSection(getLastWord(text)) !== undefined;
-    return (
-      (endsInSectionWord && findPartialSection(text) !== undefined) ||
-      !mentionsAny(text, 'jobTitles', 'legalForms', 'schools', 'documentTitles')
-    );
+    if (hasPartialSection && endsInSectionWord) return true;
+    const looksLikeHeading =
+      (headingStyles.has(style) && (endsInSectionWord || text === text.toUpperCase() || !startsEntry(line, lines))) ||
+      (standsOut && (hasPartialSection || (endsInSectionWord && gapBefore >= 0.5 && !mentionsEmployer(text))));
+    return looksLikeHeading && !mentionsAny(text, 'jobTitles', 'legalForms', 'schools', 'documentTitles');
   };
   // A headline can look like a heading, so the search starts under the contact details.
   const headerLines = lines.slice(

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import type { SourceLine } from '../sourceDocument.ts';
 import { findFieldName, isKnownLabel } from './fieldLabels.ts';
 import { findHeadingSection } from './headingWords.ts';
-import { isLocation, mentionsAny, splitLookupWords, toLookupKey } from './lexicon.ts';
+import { isGivenName, isLocation, mentionsAny, splitLookupWords, toLookupKey } from './lexicon.ts';
 import {
   EMAIL_PATTERN,
   FIELD_SEPARATOR_PATTERN,
@@ -11,6 +11,7 @@ import {
   getLastWord,
   isProse,
   PHONE_PATTERN,
+  URL_PATTERN,
 } from './textShape.ts';
 
 export interface NameMatch {
@@ -24,7 +25,7 @@ export interface NameMatch {
 
 interface Candidate {
   match: NameMatch;
-  /** The position of the line in its flow. */
+  /** The position of the line in its flow, not counting a title such as "Özgeçmiş". */
   index: number;
   isUnderHeading: boolean;
   /** The font size relative to the body text. */
@@ -37,14 +38,20 @@ const NAME_BOUNDARY_PATTERN = new RegExp(
     FIELD_SEPARATOR_PATTERN.source,
     EMAIL_PATTERN.source,
     PHONE_PATTERN.source,
-    "[,:]| [-–—/] |(?:['’]s)? (?:CV|R[eé]sum[eé])$|^(?:CV|R[eé]sum[eé]|Curriculum Vitae)(?: of)? ",
+    URL_PATTERN.source,
+    ':-?|[,_[\\]]| [-–—/] | (?=\\d|\\(\\p{L}+/)',
+    ' (?=(?:e-?mail|e-?posta|phone|mobile|tel|telefon|address|adres) ?:)',
+    "(?:['’]s)? (?:CV|R[eé]sum[eé]|Curriculum Vitae|Özgeçm[iİ]ş)$",
+    '^(?:CV|R[eé]sum[eé]|Curriculum Vitae)(?: of)? ',
+    "(?:^| )(?:I['’]m|I am|(?<=, )ben|Mr\\.|Mrs\\.|Ms\\.) ",
   ].join('|'),
   'iu',
 );
 /** The part of an e-mail or LinkedIn address that usually holds the name. */
 const USER_NAME_PATTERN = /[\w.-]{1,64}(?=@)|(?<=\/in\/)[\w-]+/g;
 const MAX_SEARCHED_LINE_COUNT = 80;
-const NAME_PART_LABEL_PATTERN = /^(?:(?:soy)?ad[ıI]?|first name|last name|surname)\s?:\s?/i;
+const NAME_PART_LABEL_PATTERN = /^(?:(?:soy)?(?:ad[ıI]?|[iİ]s[iİ]m)|first name|last name|surname)\s?:\s?/i;
+const BARE_NAME_LABEL_PATTERN = /^ad[ıI]?[ /-]{1,3}soyad[ıI]?(?= \p{L})/iu;
 const MIN_DISPLAY_FONT_SIZE = 14;
 const MAX_NAME_LINE_LENGTH = 200;
 
@@ -80,7 +87,7 @@ function matchStackedName(line: SourceLine, followingLines: SourceLine[]): NameM
 function matchName(line: SourceLine): NameMatch | undefined {
   // Wide word spacing in a display font reads as a cell boundary.
   const isSpacedName = line.fontSize >= MIN_DISPLAY_FONT_SIZE && /^\p{L}+(?:\t\p{L}+){1,2}$/u.test(line.text);
-  const text = isSpacedName ? line.text.replaceAll('\t', ' ') : line.text;
+  const text = isSpacedName ? line.text.replaceAll('\t', ' ') : line.text.replace(BARE_NAME_LABEL_PATTERN, '$&:');
   if (text.length > MAX_NAME_LINE_LENGTH) return undefined;
   const fields = text
     .split(NAME_BOUNDARY_PATTERN)
@@ -99,6 +106,7 @@ function matchName(line: SourceLine): NameMatch | undefined {
 
 function listCandidates(flow: SourceLine[], bodyFontSize: number): Candidate[] {
   const lines = flow.slice(0, MAX_SEARCHED_LINE_COUNT);
+  const titleLineCount = Number(mentionsAny(lines[0]?.text ?? '', 'documentTitles'));
   const headingIndex = lines.findIndex((line) => (findHeadingSection(line.text) ?? 'header') !== 'header');
   return lines.flatMap((line, index) => {
     const isUnderHeading = headingIndex >= 0 && index > headingIndex;
@@ -108,20 +116,24 @@ function listCandidates(flow: SourceLine[], bodyFontSize: number): Candidate[] {
     if (!match || findDateField(line.text)?.isSingleDate === false) return [];
     // A single large word between sections is an unlisted heading.
     if (isUnderHeading && !match.name.includes(' ')) return [];
-    return [{ match, index, isUnderHeading, sizeRatio: bodyFontSize ? line.fontSize / bodyFontSize : 1 }];
+    const sizeRatio = bodyFontSize ? line.fontSize / bodyFontSize : 1;
+    return [{ match, index: Math.max(0, index - titleLineCount), isUnderHeading, sizeRatio }];
   });
 }
 
 function scoreCandidate({ match, index, isUnderHeading, sizeRatio }: Candidate, userNames: string): number {
   const words = splitLookupWords(match.name);
+  const hasGivenName = words.length > 1 && isGivenName(words[0] ?? '');
   return (
     8 * (sizeRatio - 1) +
     3 / (1 + index) +
     3 * Number(words.some((word) => word.length > 2 && userNames.includes(word))) +
+    2 * Number(hasGivenName) +
     8 * Number(match.isLabelled ?? false) -
-    // A surname can be a trade, as in "Kemal Usta", so a role word weighs less on the first line.
-    (index === 0 ? 2.5 : 5) * Number(mentionsAny(match.name, 'jobTitles', 'legalForms', 'organizations')) -
-    5 * Number(mentionsAny(getLastWord(match.name), 'degrees', 'jobFields')) -
+    // A surname can be a trade, as in "Kemal Usta", so a role word weighs less on the first line or after a given name.
+    (index === 0 || hasGivenName ? 2.5 : 5) *
+      Number(mentionsAny(match.name, 'jobTitles', 'legalForms', 'organizations')) -
+    5 * Number(!hasGivenName && mentionsAny(getLastWord(match.name), 'degrees', 'jobFields')) -
     2 * Number(isUnderHeading) -
     2.8 * Number(words.length === 1)
   );

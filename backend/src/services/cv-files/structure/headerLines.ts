@@ -30,9 +30,18 @@ function isContactField(text: string): boolean {
   );
 }
 
+/** Separates an address from "Email-" and from a full stop, and closes a gap beside its "@". */
+function repairEmail(text: string): string {
+  if (!text.includes('@')) return text;
+  return text
+    .replace(/(?<=(?:^|[\s:])[a-z][\w.-]{1,63})(?: @|@ )(?=[a-z\d-]{1,63}\.(?:com|edu|net|org)\b)/, '@')
+    .replace(/\b(e-?mail(?: id)?|e-?posta)-(?=\w)/i, '$1: ')
+    .replace(/(?<=@[\w.-]{1,80})\.$/, '');
+}
+
 /** Gives each contact detail its own line. A paragraph with no heading is the summary. */
 export function labelHeaderLine({ text }: SourceLine): DraftLine[] {
-  const fields = text
+  const fields = repairEmail(text)
     .replace(DOTTED_PHONE_PATTERN, '$1 $2 $3')
     .split(FIELD_SEPARATOR_PATTERN)
     .flatMap((field) => (EMAIL_PATTERN.test(field) ? field.split(/;(?: |$)| [-–—/#*~,] | ?:: /) : field))

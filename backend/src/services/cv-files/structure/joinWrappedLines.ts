@@ -25,7 +25,7 @@ export function isSplitAddress(previous: string, text: string, isLikelyWrap = fa
 /** Returns true when one date range starts at the end of `previous` and ends in `text`. */
 function isSplitDateRange(previous: string, text: string): boolean {
   if (
-    !/^[^\t]{0,12}(?:\d{4}|\)$)|^\S+(?: \S+)?$/.test(text) ||
+    !/^[^\t]{0,12}(?:\d{4}|\)$)|^\S+(?: \S+)?(?:$|\t)/.test(text) ||
     !/\d{4}(?: ?[-–—])?$|[|(,–—-] ?\p{L}{3,9}$/u.test(previous)
   )
     return false;

@@ -1,27 +1,35 @@
 import { PROVINCES } from '@kerteriz/shared/career';
 import { LANGUAGES } from '@kerteriz/shared/locale';
 import { foldText } from '@kerteriz/shared/text';
+import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { loadContent } from '../../../loadContent.ts';
+import { termListSchema } from '../../cv-studio/wording/lexicon.ts';
 
-const WORD_CLASSES = [
-  'jobTitles',
-  'jobFields',
-  'legalForms',
-  'organizations',
-  'schools',
-  'degrees',
-  'dutyHeadings',
-  'languages',
-  'documentTitles',
-] as const;
-export type WordClass = (typeof WORD_CLASSES)[number];
+/** A YAML list of comma-separated strings. */
+export const wordListSchema = z.array(termListSchema).transform((lists) => lists.flat());
 
-export const wordListSchema = z.array(z.string().min(1));
-const entryWords = loadContent(
-  'cv-files/entry-words.yaml',
-  z.record(z.enum([...WORD_CLASSES, 'workArrangements', 'locations', 'stateCodes']), wordListSchema),
-);
+function loadWordLists<Name extends string>(fileName: string, names: Name[]): Record<Name, string[]> {
+  return loadContent(`cv-files/${fileName}.yaml`, z.record(z.literal(names), wordListSchema));
+}
+
+const titleWords = loadWordLists('job-titles', ['jobTitles', 'seniorities', 'jobFields']);
+const { employers, workArrangements, contractTypes, ...otherWords } = {
+  ...loadWordLists('organizations', ['legalForms', 'organizations', 'sectors', 'schools', 'employers']),
+  ...loadWordLists('entry-words', [
+    'degrees',
+    'dutyHeadings',
+    'workArrangements',
+    'contractTypes',
+    'languages',
+    'documentTitles',
+  ]),
+};
+const { locations, stateCodes } = loadWordLists('locations', ['locations', 'stateCodes']);
+const { givenNames } = loadWordLists('given-names', ['givenNames']);
+export type WordClass = keyof typeof titleWords | keyof typeof otherWords;
+
+const MAX_EMPLOYER_WORD_COUNT = 3;
 
 /** Returns the letters and digits of `text`, folded: the form in which phrases are looked up. */
 export function toLookupKey(text: string): string {
@@ -37,16 +45,28 @@ function listCountryNames(): string[] {
   });
 }
 
-function listInflections(word: string): string[] {
+function listPossessiveForms(word: string): string[] {
   const key = toLookupKey(word);
-  const suffixes = /[aeiou]$/.test(key) ? ['s', 'si', 'su'] : ['s', 'i', 'u'];
+  const suffixes = /[aeiou]$/.test(key) ? ['si', 'su'] : ['i', 'u'];
   return key.length < 3 ? [key] : [key, ...suffixes.map((suffix) => key + suffix)];
 }
 
-const WORD_SETS = new Map(WORD_CLASSES.map((name) => [name, new Set(entryWords[name].flatMap(listInflections))]));
-const LOCATION_KEYS = new Set([...entryWords.locations, ...PROVINCES, ...listCountryNames()].map(toLookupKey));
+function listInflections(word: string): string[] {
+  const forms = listPossessiveForms(word);
+  return forms.length > 1 ? [...forms, `${forms[0]}s`] : forms;
+}
+
+// A title has no plural: "Lodos Builders" is an employer.
+const WORD_SETS: Record<WordClass, Set<string>> = {
+  ...mapValues(titleWords, (words) => new Set(words.flatMap(listPossessiveForms))),
+  ...mapValues(otherWords, (words) => new Set(words.flatMap(listInflections))),
+};
+const EMPLOYER_KEYS = new Set(employers.map(toLookupKey));
+const GIVEN_NAME_KEYS = new Set(givenNames.map(toLookupKey));
+const CONTRACT_TYPE_KEYS = new Set(contractTypes.map(toLookupKey));
+const LOCATION_KEYS = new Set([...locations, ...PROVINCES, ...listCountryNames()].map(toLookupKey));
 const LOCATION_AFFIX_PATTERN = /^greater|(?<=.)(?:(?:bay|metropolitan)?area|turkiye|turkey|united(?:states|kingdom))$/g;
-const WORK_ARRANGEMENT_KEYS = new Set(entryWords.workArrangements.map(toLookupKey));
+const WORK_ARRANGEMENT_KEYS = new Set(workArrangements.map(toLookupKey));
 
 /** Splits `text` into folded words. Dots vanish, so "A.Ş." is one word. */
 export function splitLookupWords(text: string): string[] {
@@ -58,8 +78,8 @@ export function splitLookupWords(text: string): string[] {
 }
 
 export function hasWordOfClass(words: readonly string[], wordClass: WordClass): boolean {
-  const wordSet = WORD_SETS.get(wordClass);
-  return words.some((word) => wordSet?.has(word));
+  const wordSet = WORD_SETS[wordClass];
+  return words.some((word) => wordSet.has(word));
 }
 
 export function mentionsAny(text: string, ...wordClasses: WordClass[]): boolean {
@@ -67,13 +87,27 @@ export function mentionsAny(text: string, ...wordClasses: WordClass[]): boolean 
   return wordClasses.some((wordClass) => hasWordOfClass(words, wordClass));
 }
 
+export function startsWithKnownEmployer(text: string): boolean {
+  const words = foldText(text).split(/[^\p{L}\d]+/u, MAX_EMPLOYER_WORD_COUNT);
+  return words.some((_word, index) => EMPLOYER_KEYS.has(words.slice(0, index + 1).join('')));
+}
+
 export function mentionsEmployer(text: string): boolean {
-  return mentionsAny(text, 'legalForms', 'organizations', 'schools');
+  return mentionsAny(text, 'legalForms', 'organizations', 'sectors', 'schools') || startsWithKnownEmployer(text);
+}
+
+export function isGivenName(word: string): boolean {
+  return GIVEN_NAME_KEYS.has(toLookupKey(word));
 }
 
 /** Returns true for "CA" and "CA 94588". */
 export function isStateCode(text: string): boolean {
-  return entryWords.stateCodes.includes(text.replace(/( \d{5})?\.?$/, ''));
+  return stateCodes.includes(text.replace(/( \d{5})?\.?$/, ''));
+}
+
+function isPlaceName(text: string): boolean {
+  const key = toLookupKey(text);
+  return LOCATION_KEYS.has(key) || LOCATION_KEYS.has(key.replace(LOCATION_AFFIX_PATTERN, ''));
 }
 
 /** Returns true when all of `text` names places, such as "Kadıköy/İstanbul" or "Springfield, IL". */
@@ -81,9 +115,13 @@ export function isLocation(text: string): boolean {
   const parts = text.split(/[,/(]| [-–] /).map((part) => part.trim());
   if (parts.length === 2 && isStateCode(parts[1] ?? ''))
     return text.split(' ').length <= 4 && !mentionsAny(text, 'organizations', 'schools', 'jobTitles');
-  return parts.every((part) => LOCATION_KEYS.has(toLookupKey(part).replace(LOCATION_AFFIX_PATTERN, '')));
+  return parts.every((part, index) => isPlaceName(part) || (index > 0 && isStateCode(part)));
 }
 
 export function isWorkArrangement(text: string): boolean {
   return WORK_ARRANGEMENT_KEYS.has(toLookupKey(text));
+}
+
+export function isContractType(text: string): boolean {
+  return CONTRACT_TYPE_KEYS.has(toLookupKey(text));
 }

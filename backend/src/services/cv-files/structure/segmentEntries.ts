@@ -1,7 +1,8 @@
 import { startsWithDegree } from './degrees.ts';
 import { getNameFields, hasTitleAndEmployer, namesRoleOrEmployer, type EntryRow } from './entryRows.ts';
 import { findDatedStarts } from './entryStarts.ts';
-import { isLocation, mentionsAny, type WordClass } from './lexicon.ts';
+import { isContractType, isLocation, mentionsAny, type WordClass } from './lexicon.ts';
+import { getLastWord } from './textShape.ts';
 
 export interface EntrySegment {
   /** The rows with the title, employer and date. Empty for the text before the first entry. */
@@ -15,21 +16,37 @@ const MIN_ENTRY_GAP = 0.3;
 
 /** Returns true when the head already has both a title and an employer. */
 function isHeadComplete(head: EntryRow[], titleWords: WordClass): boolean {
-  const names = getNameFields(head);
+  const names = getNameFields(head).filter(({ text, boundary }) => boundary !== 'cell' || !isContractType(text));
   const separateCount = names.filter((field) => ['line', 'cell', 'at', 'style'].includes(field.boundary)).length;
   const hasTitle = names.some((field) => mentionsAny(field.text, titleWords));
   const lineCount = head.filter((row) => row.type === 'name').length;
   return hasTitle ? separateCount >= 2 || hasTitleAndEmployer(head, titleWords) : lineCount >= 2;
 }
 
+/** Describes a row such as "Uzman - Lodos" by its separator and by the side that has the title. */
+function getRowPattern(row: EntryRow, titleWords: WordClass): string | undefined {
+  const [first, second] = getNameFields([row]);
+  if (!first || !second) return undefined;
+  const [isTitleFirst, isTitleSecond] = [first, second].map(({ text }) => mentionsAny(getLastWord(text), titleWords));
+  return isTitleFirst === isTitleSecond ? undefined : [row.line.style, isTitleFirst, second.separator].join();
+}
+
 /** Returns true when `row` is a whole entry like `firstRow`, as in a list with one job or degree a row. */
 function isParallelEntry(row: EntryRow, firstRow: EntryRow | undefined, titleWords: WordClass): boolean {
   if (row.type !== 'name' || !firstRow) return false;
   const rows = [row, firstRow];
+  const pattern = getRowPattern(row, titleWords);
   return (
+    (pattern !== undefined && pattern === getRowPattern(firstRow, titleWords)) ||
     rows.every((each) => hasTitleAndEmployer([each], titleWords)) ||
     rows.every(({ line }) => startsWithDegree(line.text))
   );
+}
+
+/** Each entry of a form starts with the same label, such as "Firma:". */
+function repeatsFirstLabel(row: EntryRow, head: EntryRow[]): boolean {
+  const role = row.fields[0]?.role;
+  return (role === 'title' || role === 'organization') && role === head[0]?.fields[0]?.role;
 }
 
 /** An employer's row has a legal form, a school or a location. */
@@ -58,7 +75,7 @@ function countHeadRows(rows: EntryRow[], startIndex: number, titleWords: WordCla
     ) + 1,
   );
   for (const row of candidates.slice(head.length)) {
-    if (row.type === 'description' || isParallelEntry(row, head[0], titleWords)) break;
+    if (row.type === 'description' || repeatsFirstLabel(row, head) || isParallelEntry(row, head[0], titleWords)) break;
     if (row.type === 'name' && !addsMissingName(row, head, titleWords) && isHeadComplete(head, titleWords)) break;
     head.push(row);
   }
@@ -71,10 +88,13 @@ function startsUndatedEntry(rows: EntryRow[], index: number, headStyle: string |
   if (row?.type !== 'name' || row.line.text.endsWith(':') || nextRows.length === 0) return false;
   if (headStyle) return row.line.style === headStyle;
   const isSetApart = row.line.gapBefore > (nextRows[0]?.line.gapBefore ?? 0) + MIN_ENTRY_GAP;
-  const isBetweenLists = rows[index - 1]?.line.isBullet && nextRows[0]?.line.isBullet;
-  if ((isSetApart || isBetweenLists) && rows[index - 1]?.type === 'description' && !rows.some((other) => other.date))
-    return true;
-  return (isSetApart || (rows[index - 1]?.line.isBullet ?? false)) && namesRoleOrEmployer(row.line.text);
+  const previous = rows[index - 1];
+  const followsBullet = previous?.type === 'description' && previous.line.isBullet;
+  const isBetweenLists = followsBullet && nextRows[0]?.line.isBullet;
+  const namesJob = [row, nextRows[0]].some((each) => each?.type === 'name' && namesRoleOrEmployer(each.line.text));
+  if (previous?.type === 'description' && !rows.some((other) => other.date))
+    return isSetApart || isBetweenLists || namesJob;
+  return (isSetApart || followsBullet) && namesJob;
 }
 
 /** A form can name the employer after the duties. */
@@ -86,14 +106,16 @@ function hasMissingLabelledField(row: EntryRow, head: EntryRow[], titleWords: Wo
   );
 }
 
-/** A date that stands under or beside the duties belongs to the undated entry above it. */
+/** A date that stands under or beside the duties belongs to the entry above it: as its date, or else as a note. */
 function attachLoneDates(segments: EntrySegment[]): EntrySegment[] {
   const result: EntrySegment[] = [];
   for (const segment of segments) {
     const previous = result.at(-1);
-    if (previous?.head.length && !previous.head.some((row) => row.date) && getNameFields(segment.head).length === 0) {
-      result.splice(-1, 1, { head: [...previous.head, ...segment.head], body: [...previous.body, ...segment.body] });
-    } else result.push(segment);
+    if (!previous?.head.length || getNameFields(segment.head).length > 0) result.push(segment);
+    else {
+      (previous.head.some((row) => row.date) ? previous.body : previous.head).push(...segment.head);
+      previous.body.push(...segment.body);
+    }
   }
   return result;
 }
@@ -107,7 +129,9 @@ function splitUndatedEntries(rows: EntryRow[], headStyle: string | undefined, ti
     const isStart =
       index === 0
         ? row.type === 'name' || row.date
-        : startsUndatedEntry(rows, index, headStyle) || isParallelEntry(row, head[0], titleWords);
+        : repeatsFirstLabel(row, head) ||
+          startsUndatedEntry(rows, index, headStyle) ||
+          isParallelEntry(row, head[0], titleWords);
     if (index > 0 && hasMissingLabelledField(row, head, titleWords)) head.push(row);
     else if (isStart) {
       nextIndex = index + countHeadRows(rows, index, titleWords);

@@ -8,7 +8,8 @@ export const URL_PATTERN = /(?<!\S)(?:(?:https?:\/\/|www\.)\S+|[\w.-]{1,63}\.(?:
 /** What separates fields on one line. */
 export const FIELD_SEPARATOR_PATTERN = / ?[\t|•·∙⋅⋄][\t|•·∙⋅⋄ ]*/;
 
-const DURATION = '(?:less than a year|bir yildan az|(?:\\d{1,2} ?(?:years?|yrs?|months?|mos?|yil|sene|ay),? ?){1,2})';
+const DURATION =
+  '(?:less than a year|bir yildan az|(?:yaklasik |about )?(?:\\d{1,2}(?:[.,]\\d|\\+)? ?(?:years?|yrs?|months?|mos?|weeks?|yil|sene|ay|hafta|is gunu),? ?){1,2})';
 const DURATION_PATTERN = new RegExp(`^\\(? ?${DURATION}\\)?$`);
 const TRAILING_DURATION_PATTERN = new RegExp(`^ ?(?:\\( ?${DURATION}\\)|[·•] ${DURATION}(?![a-z]))`);
 const UNFILLED_YEAR_PATTERN = /\b(?:(?:19|20)xx|yyyy|year(?= ?[-–] ?year)|(?<=year ?[-–] ?)year)\b/gi;

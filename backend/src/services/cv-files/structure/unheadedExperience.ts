@@ -1,5 +1,6 @@
 import type { SourceLine } from '../sourceDocument.ts';
 import { namesRoleOrEmployer } from './entryRows.ts';
+import { findHeadingSection } from './headingWords.ts';
 import { mentionsAny } from './lexicon.ts';
 import type { SectionBlock } from './splitSections.ts';
 import { findDateField, hasContactDetail, isProse } from './textShape.ts';
@@ -24,9 +25,28 @@ function findFirstJobIndex(lines: SourceLine[]): number {
   return startIndex;
 }
 
-/** Finds the jobs of a CV that has no experience heading, where they follow the header or the summary. */
+function isUnlistedExperience({ section, heading = '', lines }: SectionBlock): boolean {
+  const hasSectionWord = heading.split(' ').some(findHeadingSection) || findHeadingSection(heading);
+  return section === 'other' && !hasSectionWord && findFirstJobIndex(lines) >= 0;
+}
+
+/** Jobs set in two columns leave the second one as a sidebar that starts with a job instead of a heading. */
+function appendSecondJobColumn(blocks: SectionBlock[], experienceIndex: number): SectionBlock[] {
+  const column = blocks
+    .slice(experienceIndex)
+    .find(({ section, heading, lines }) => section === 'header' && !heading && findFirstJobIndex(lines) >= 0);
+  if (!column || column.lines.some(({ text }) => hasContactDetail(text))) return blocks;
+  return blocks
+    .map((block, index) => (index === experienceIndex ? { ...block, lines: [...block.lines, ...column.lines] } : block))
+    .filter((block) => block !== column);
+}
+
+/** Finds jobs that have no known heading: in a second column, under an unlisted one, or after the header or summary. */
 export function splitUnheadedExperience(blocks: SectionBlock[]): SectionBlock[] {
-  if (blocks.some((block) => block.section === 'experience')) return blocks;
+  const experienceIndex = blocks.findIndex((block) => block.section === 'experience');
+  if (experienceIndex >= 0) return appendSecondJobColumn(blocks, experienceIndex);
+  const unlistedBlock = blocks.find(isUnlistedExperience);
+  if (unlistedBlock) return blocks.with(blocks.indexOf(unlistedBlock), { ...unlistedBlock, section: 'experience' });
   return blocks.flatMap((block) => {
     const index = ['header', 'summary'].includes(block.section) ? findFirstJobIndex(block.lines) : -1;
     if (index < 0) return [block];

@@ -1,0 +1,82 @@
+# Case and diacritics are ignored. A name that is also a common surname or employer is left out.
+
+# The provinces of Türkiye and the countries are added in code.
+locations:
+  - city, country, czech republic, england, europe, great britain, holland, hong kong, kktc, korea, ksa, location,
+    northern ireland, republic of korea, s.korea, scotland, south korea, state, tr, turkey, uae, uk,
+    united states of america, us, usa, wales, worldwide
+  # Districts and business quarters of Türkiye
+  - adalar, adapazarı, afyon, akçaabat, akçakoca, akhisar, aksu, akşehir, akyazı, akyurt, alaçatı, alanya, alaşehir,
+    aliağa, alsancak, altıeylül, altındağ, altınordu, altunizade, anadolu yakası, anamur, antakya, antep, ardeşen,
+    arifiye, arnavutköy, artuklu, asya, atakum, ataşehir, avanos, avcılar, avr, avrupa, avrupa yakası, ayazağa,
+    ayvalık, babaeski, bafra, bağcılar, bağlar, bahçelievler, bahçeşehir, bakırköy, balçova, balgat, bandırma,
+    başakşehir, başiskele, batıkent, battalgazi, bayraklı, bayrampaşa, belek, bergama, beşiktaş, beykoz, beylikdüzü,
+    beyoğlu, beypazarı, beyşehir, biga, birecik, bismil, bodrum, bolvadin, bornova, bostancı, boyabat, bozüyük, buca,
+    bucak, bulancak, burhaniye, büyükçekmece, canik, ceyhan, cizre, çankaya, çarşamba, çatalca, çaycuma, çayeli,
+    çayırova, çayyolu, çekmeköy, çerkezköy, çeşme, çiğli, çorlu, çukurova, dalaman, darıca, datça, defne, derince,
+    develi, didim, dilovası, doğubayazıt, dörtyol, döşemealtı, dudullu, dulkadiroğlu, edremit, efeler, elbistan,
+    elmadağ, erbaa, erciş, erdemli, ereğli, erenler, ergani, ergene, esenler, esentepe, esenyurt, etiler, etimesgut,
+    eyüp, eyüpsultan, eyyübiye, fatih, fatsa, fethiye, finike, florya, foça, gayrettepe, gaziemir, gaziosmanpaşa,
+    gazipaşa, gebze, gelibolu, gemlik, gölbaşı, gölcük, gönen, göreme, göztepe, güneşli, güngören, gürsu, güzelbahçe,
+    hadımköy, haliliye, hendek, hopa, ikitelli, ilkadım, inegöl, ipekyolu, iskenderun, izmit, iznik, kadıköy, kadirli,
+    kağıthane, kahramankazan, kahta, kapadokya, kapaklı, karabağlar, karacabey, karaköprü, karaköy, karamürsel, karasu,
+    karatay, karesi, karşıyaka, kartal, kartepe, kaş, kavacık, kayapınar, kazan, kdz ereğli, keçiören, kemalpaşa,
+    kemer, kepez, kestel, keşan, kızıltepe, kocasinan, konak, konyaaltı, kozan, kozyatağı, körfez, kumluca, kurtköy,
+    kuşadası, küçükçekmece, levent, lüleburgaz, malkara, maltepe, mamak, manavgat, maraş, marmaris, maslak,
+    mecidiyeköy, melikgazi, menderes, menemen, menteşe, meram, merkez, merkezefendi, merter, merzifon, mezitli, milas,
+    mudanya, muratlı, muratpaşa, mustafakemalpaşa, narlıdere, nazilli, niksar, nilüfer, nişantaşı, nizip, nusaybin,
+    odunpazarı, onikişubat, orhangazi, ortaca, ortahisar, osmangazi, ostim, ödemiş, palandöken, pamukkale, pendik,
+    polatlı, pursaklar, reyhanlı, safranbolu, salihli, samandağ, sancaktepe, sandıklı, sapanca, sarıçam, sarıyer,
+    seferihisar, selçuklu, serdivan, serik, seydişehir, seyhan, silifke, silivri, silopi, simav, sincan, siverek, soma,
+    sorgun, söğütözü, söke, sultanbeyli, sultangazi, suluova, süleymanpaşa, şahinbey, şehitkamil, şehzadeler, şile,
+    şişli, taksim, talas, tarsus, tatvan, tavşanlı, tepebaşı, tire, torbalı, toroslar, turgutlu, turhal, tuzla, urfa,
+    urla, uzunköprü, ümraniye, ünye, ürgüp, üsküdar, vezirköprü, viranşehir, yakutiye, yalıkavak, yatağan, yenibosna,
+    yenimahalle, yenişehir, yeşilköy, yeşilyurt, yunusemre, yüksekova, yüreğir, zeytinburnu, zile, zincirlikuyu
+  # Cities abroad
+  - aachen, aarhus, aberdeen, abu dhabi, abuja, accra, addis ababa, adelaide, ahmedabad, albany, albuquerque,
+    alexandria, algiers, almaty, amman, amsterdam, anaheim, anchorage, ann arbor, antwerp, arlington, ashgabat, astana,
+    aşkabat, athens, atina, atlanta, auckland, austin, baghdad, bağdat, baku, baltimore, bandung, bangalore, bangkok,
+    barcelona, basel, batum, beijing, beirut, belfast, belgrad, belgrade, bellevue, bengaluru, berkeley, berlin, bern,
+    bhopal, bhubaneswar, bilbao, birmingham, bishkek, bişkek, bogota, boise, bologna, bonn, bordeaux, boston, boulder,
+    bratislava, bremen, brighton, brisbane, bristol, brno, bronx, brooklyn, brussels, brüksel, bucharest, budapest,
+    budapeşte, buenos aires, buffalo, busan, bükreş, cairo, calgary, cambridge, canberra, cape town, cardiff,
+    casablanca, chandigarh, charlotte, chengdu, chennai, chicago, cincinnati, cleveland, cluj-napoca, coimbatore,
+    cologne, colombo, columbus, copenhagen, coventry, cupertino, dallas, darmstadt, delft, delhi, denver, detroit,
+    dhaka, doha, dortmund, dresden, dubai, dublin, durban, durham, düsseldorf, edinburgh, edmonton, eindhoven, erbil,
+    espoo, essen, florence, fort worth, frankfurt, fremont, gazimağusa, gdansk, geneva, ghent, girne, glasgow,
+    gothenburg, graz, guadalajara, guangzhou, gurgaon, gurugram, halifax, hamburg, hangzhou, hannover, hanoi, hartford,
+    heidelberg, helsinki, ho chi minh city, honolulu, houston, hyderabad, indianapolis, indore, irvine, islamabad,
+    ithaca, jacksonville, jaipur, jakarta, jeddah, jersey city, johannesburg, kahire, kampala, kanpur, kansas city,
+    karachi, karlsruhe, kathmandu, kharkiv, kiev, kochi, kolkata, köln, krakow, kuala lumpur, kyiv, kyoto, lagos,
+    lahore, las vegas, lausanne, leeds, lefkoşa, leicester, leiden, leipzig, leuven, lille, lima, lisbon, liverpool,
+    ljubljana, london, londra, long beach, los angeles, louisville, lucknow, lviv, lyon, madrid, malaga, malmö,
+    manchester, manhattan, manila, mannheim, marseille, medellin, melbourne, memphis, menlo park, mexico city, miami,
+    milan, milano, milwaukee, minneapolis, minsk, mississauga, mohali, monterrey, montreal, moscow, moskova,
+    mountain view, mumbai, munich, muscat, münchen, münih, mysore, nagpur, nairobi, nanjing, naples, nashville,
+    navi mumbai, new delhi, new haven, new orleans, new york, new york city, newark, newcastle, nicosia, noida,
+    nottingham, nuremberg, nyc, oakland, oklahoma city, omaha, orlando, osaka, oslo, ottawa, oxford, palo alto, paris,
+    pasadena, pekin, perth, philadelphia, phoenix, pittsburgh, plano, portland, porto, poznan, prag, prague, pretoria,
+    princeton, priştine, providence, pune, raleigh, redmond, redwood city, reston, richmond, riga, rio de janeiro,
+    riyad, riyadh, rochester, roma, rome, rotterdam, sacramento, saint petersburg, salt lake city, san antonio,
+    san diego, san francisco, san jose, san mateo, santa barbara, santa clara, santa monica, santiago, sao paulo,
+    sarajevo, saraybosna, scottsdale, seattle, seoul, seville, shanghai, sharjah, sheffield, shenzhen, silicon valley,
+    skopje, sofia, sofya, southampton, springfield, st louis, st petersburg, stockholm, strasbourg, stuttgart,
+    sunnyvale, surat, sydney, syracuse, tahran, taipei, tallinn, tampa, tashkent, taşkent, tbilisi, tehran, tel aviv,
+    tempe, thane, the hague, thessaloniki, tiflis, tirana, tokyo, toronto, toulouse, trivandrum, tucson, tulsa, tunis,
+    turin, utrecht, üsküp, vadodara, valencia, vancouver, varşova, venice, vienna, vilnius, visakhapatnam, viyana,
+    warsaw, washington, washington dc, waterloo, wellington, winnipeg, wroclaw, wuhan, yerevan, zagreb, zurich, zürih
+  # States and regions abroad
+  - alabama, alaska, alberta, andhra pradesh, arizona, arkansas, bavaria, british columbia, california, catalonia,
+    colorado, connecticut, delaware, district of columbia, florida, gujarat, haryana, hawaii, idaho, illinois, indiana,
+    iowa, kansas, karnataka, kentucky, kerala, louisiana, madhya pradesh, maharashtra, maine, manitoba, maryland,
+    massachusetts, michigan, minnesota, mississippi, missouri, montana, nebraska, nevada, new hampshire, new jersey,
+    new mexico, new south wales, newfoundland, north carolina, north dakota, nova scotia, odisha, ohio, oklahoma,
+    ontario, oregon, pennsylvania, punjab, quebec, queensland, rajasthan, rhode island, saskatchewan, south carolina,
+    south dakota, tamil nadu, telangana, tennessee, texas, utah, uttar pradesh, vermont, virginia, west bengal,
+    west virginia, wisconsin, wyoming
+
+# These match only in capitals.
+stateCodes:
+  - AK, AL, AR, AZ, BC, CA, CO, CT, DC, DE, FL, GA, HI, IA, ID, IL, IN, KS, KY, LA, MA, MB, MD, ME, MI, MN, MO, MS, MT,
+    NB, NC, ND, NE, NH, NJ, NL, NM, NS, NSW, NV, NY, OH, OK, ON, OR, PA, QC, QLD, RI, SC, SD, SK, ST, TN, TX, UT, VA,
+    VIC, VT, WA, WI, WV, WY
