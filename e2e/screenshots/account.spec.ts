@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures.ts';
 import { loadMessages } from '../support/messages.ts';
-import { closeSheet } from '../support/screenStates.ts';
+import { captureLoadingStates, closeSheet } from '../support/screenStates.ts';
 
 test('Me tab and settings', async ({ app, page, language, capture, createUser }) => {
   const { account, common } = loadMessages(language);
@@ -60,4 +60,13 @@ test('legal documents', async ({ app, page, language, capture }) => {
     await capture(`account/${name}`);
     await page.getByRole('button', { name: legal.acknowledge }).click();
   }
+});
+
+test('legal document states', async ({ app, language, capture, createUser }) => {
+  const retryLabel = loadMessages(language).common.actions.retry;
+  const [path, apiPath] = ['/legal/privacy', '/legal/privacy?*'];
+  await captureLoadingStates(
+    { app, capture },
+    { user: await createUser(), path, apiPath, name: 'account/legal', retryLabel },
+  );
 });

@@ -18,6 +18,11 @@ test('Home with data', async ({ app, page, language, capture, createUser }) => {
   await app.open('/settings/notifications');
   await expect(page.getByText(reminders.daily.time)).toBeVisible();
   await capture('home/reminders');
+
+  await page.addInitScript(() => Object.assign(globalThis, { testNotificationsDenied: true }));
+  await page.reload();
+  await expect(page.getByText(reminders.denied.title)).toBeVisible();
+  await capture('home/reminders-denied');
 });
 
 test('Home of a new user', async ({ app, page, language, capture, createUser }) => {

@@ -103,3 +103,12 @@ test('states', async ({ app, page, language, capture, createUser }) => {
   await expect(page.getByText(common.errors.not_found.title)).toBeVisible();
   await capture('tracker/state-not-found');
 });
+
+test('read-only board', async ({ app, page, language, capture, createUser }) => {
+  const user = await createUser({ plan: 'pro', seed: 'history' });
+  await user.client.post('/account/deletion').expect(200);
+  await app.open('/jobs?stage=applied', user);
+  await expect(page.getByRole('alert').getByText(loadMessages(language).account.deletion.bannerTitle)).toBeVisible();
+  await expect(page.getByRole('button', { name: /Kuzey Sigorta/ })).toBeInViewport();
+  await capture('tracker/board-read-only');
+});

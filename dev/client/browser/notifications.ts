@@ -2,7 +2,8 @@ import type { NotificationService } from '@kerteriz/mobile/src/services/device/n
 
 /** A browser cannot schedule local notifications, so the reminders are printed to its console. */
 export const browserNotifications: NotificationService = {
-  getPermission: async () => 'granted',
+  // Screenshots define this global to draw the denied state.
+  getPermission: async () => ('testNotificationsDenied' in globalThis ? 'denied' : 'granted'),
   requestPermission: async () => 'granted',
   replaceReminders: async (reminders) => console.debug('Scheduled reminders', reminders),
   subscribeToTaps: () => () => undefined,

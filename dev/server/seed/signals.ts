@@ -3,11 +3,11 @@ import type { UserContext } from '@kerteriz/backend/src/dependencies.ts';
 import { storeSignals } from '@kerteriz/backend/src/services/signals/storeSignals.ts';
 import { DAY_MS, getIstanbulDate } from '@kerteriz/shared/locale';
 
-const COMPANIES = ['Kuzey Sigorta', 'Marmara Gıda', 'Boğaziçi Enerji'];
+const COMPANIES = ['Kuzey Sigorta', 'Lodos Makine', 'Boğaziçi Enerji'];
 
 /** Titles stay in Turkish in both languages, as a source's own title does. */
 const SIGNALS: [ageInDays: number, company: string, title: string][] = [
-  [1, 'Marmara Gıda', 'Bursa tesisinde üretime ara verildi'],
+  [1, 'Lodos Makine', 'Bursa tesisinde üretime ara verildi'],
   [2, 'Boğaziçi Enerji', 'Yeni rüzgâr santrali için yatırım kararı'],
   [6, '', 'Sigorta sektöründe istihdam arttı'],
   [12, 'Kuzey Sigorta', 'Mali işlerden sorumlu genel müdür yardımcısı ataması'],

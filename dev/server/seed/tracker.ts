@@ -33,7 +33,7 @@ const APPLICATIONS: SeedApplication[] = [
     daysAgoByStage: { saved: 6, applied: 3, recruiter: 0 },
     hasDetails: true,
   },
-  { company: 'Marmara Gıda', role: BUDGET_MANAGER, daysAgoByStage: { saved: 11, applied: 9 } },
+  { company: 'Lodos Makine', role: BUDGET_MANAGER, daysAgoByStage: { saved: 11, applied: 9 } },
   { company: 'Kuzey Sigorta', role: ANALYST, daysAgoByStage: { saved: 2, applied: 1 } },
   { company: 'Meltem Perakende', role: BUDGET_MANAGER, daysAgoByStage: { applied: 4 } },
   { company: 'Ilgaz Otomotiv', role: CONTROLLER, daysAgoByStage: { saved: 1 } },

@@ -29,7 +29,7 @@ export function Screen(props: ScreenProps): ReactElement {
     >
       {isReadOnly && (
         <View className={bannerClassName}>
-          <ReadOnlyBanner />
+          <ReadOnlyBanner isCompact={!isScrollable} />
         </View>
       )}
       <SyncStatus className={bannerClassName} />

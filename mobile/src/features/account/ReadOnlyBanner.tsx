@@ -11,14 +11,20 @@ import { useLanguage } from '../../locales';
 import { useUser } from '../../services/api/accountQueries';
 import { useCancelDeletion } from './queries';
 
+interface ReadOnlyBannerProps {
+  /** Shows only the title, for a screen on which the banner cannot scroll away. */
+  isCompact: boolean;
+}
+
 /** Gives the dates of a requested deletion, and cancels it while that is possible. */
-export function ReadOnlyBanner(): ReactElement | null {
+export function ReadOnlyBanner({ isCompact }: ReadOnlyBannerProps): ReactElement | null {
   const { t } = useTranslation('account');
   const language = useLanguage();
   const showToast = useToast();
   const { deletionRequestedAt } = useUser();
   const cancellation = useCancelDeletion(() => showToast(t('deletion.cancelled')));
   if (!deletionRequestedAt) return null;
+  if (isCompact) return <InlineAlert icon={Lock} tone="danger" title={t('deletion.bannerTitle')} />;
 
   const { cancellationDeadline, completionDeadline } = getDeletionDeadlines(deletionRequestedAt);
   const isCancellable = new Date() < cancellationDeadline;
