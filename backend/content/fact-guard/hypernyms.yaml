@@ -1,24 +1,26 @@
 # Any term before ">" supports the broader terms after it. Unlike synonyms, the terms on one side do not support each other.
 
 # People
-- employee, staff, personnel, worker, team, group, crew, member, colleague, new hire, candidate, applicant, user, student, guest,
-  visitor, attendee, participant, patient, representative, rep, agent, engineer, developer, analyst, technician, operator,
-  intern, volunteer, driver, nurse, teacher, specialist, çalışan, personel, işçi, ekip, takım, grup, üye, aday, kullanıcı,
-  öğrenci, misafir, ziyaretçi, katılımcı, hasta, temsilci, mühendis, yazılımcı, geliştirici, analist, teknisyen, operatör,
-  stajyer, gönüllü, şoför, hemşire, öğretmen, uzman > person, people, individual, kişi
+- employee, staff, personnel, worker, team, group, crew, member, colleague, new hire, candidate, applicant, user,
+  student, guest, visitor, attendee, participant, patient, representative, rep, agent, engineer, developer, analyst,
+  technician, operator, intern, volunteer, driver, nurse, teacher, specialist, çalışan, personel, işçi, ekip, takım,
+  grup, üye, aday, kullanıcı, öğrenci, misafir, ziyaretçi, katılımcı, hasta, temsilci, mühendis, yazılımcı, geliştirici,
+  analist, teknisyen, operatör, stajyer, gönüllü, şoför, hemşire, öğretmen, uzman > person, people, individual, kişi
 - person, people, kişi > employee, staff, member, colleague, attendee, participant, çalışan, personel, üye, katılımcı
 - engineer, developer, analyst, technician, operator, nurse, cashier, driver, agent, representative, designer, mühendis,
-  yazılımcı, geliştirici, analist, teknisyen, operatör, hemşire, kasiyer, şoför, temsilci, tasarımcı > team, crew, staff,
-  ekip, takım, personel
+  yazılımcı, geliştirici, analist, teknisyen, operatör, hemşire, kasiyer, şoför, temsilci, tasarımcı > team, crew,
+  staff, ekip, takım, personel
 - engineer, mühendis > engineering, mühendislik
 - visitor, guest, ziyaretçi > attendee, participant, katılımcı
 - new hire, new employee, new starter, yeni çalışan, yeni personel > joiner, starter, employee, staff, çalışan, personel
-- supplier, vendor, dealer, distributor, carrier, agency, tedarikçi, bayi, nakliyeci, ajans > company, firm, firma, şirket
+- supplier, vendor, dealer, distributor, carrier, agency, tedarikçi, bayi, nakliyeci, ajans > company, firm, firma,
+  şirket
 - customer, client, account, müşteri > business, buyer, alıcı
 
 # Places and organisations
 - store, shop, mağaza > retail, retailer, perakende, nokta
-- branch, warehouse, factory, plant, office, şube, depo, fabrika, ofis > site, location, facility, lokasyon, nokta, tesis
+- branch, warehouse, factory, plant, office, şube, depo, fabrika, ofis > site, location, facility, lokasyon, nokta,
+  tesis
 - hotel, restaurant, cafe, otel, restoran, kafe > property, venue, establishment, tesis, işletme, mekan
 - hospital, clinic, hastane, klinik > healthcare, clinical, medical, sağlık
 - school, university, bank, hospital, okul, üniversite, banka, hastane > institution, kurum, kuruluş
@@ -29,12 +31,15 @@
 - fair, conference, seminar, webinar, workshop, festival, wedding, fuar, konferans, seminer, çalıştay, düğün > event,
   etkinlik, organizasyon
 - export, import, order, ihracat, ithalat, sipariş > goods, shipment, product, mal, ürün, sevkiyat, gönderi
-- stock, inventory, shelf, shelves, stok, envanter, raf, reyon > goods, product, merchandise, supplies, mal, ürün, malzeme
-- invoice, contract, receipt, form, petition, fatura, sözleşme, makbuz, dilekçe, irsaliye > document, paperwork, belge, evrak
-- brochure, poster, catalogue, banner, logo, broşür, afiş, katalog > material, collateral, asset, artwork, materyal, görsel
+- stock, inventory, shelf, stok, envanter, raf, reyon > goods, product, merchandise, supplies, mal, ürün, malzeme
+- invoice, contract, receipt, form, petition, fatura, sözleşme, makbuz, dilekçe, irsaliye > document, paperwork, belge,
+  evrak
+- brochure, poster, catalogue, banner, logo, broşür, afiş, katalog > material, collateral, asset, artwork, materyal,
+  görsel
 - presentation, sunum > slide, deck, slayt
 - laptop, computer, printer, server, dizüstü, bilgisayar, yazıcı, sunucu > device, machine, hardware, cihaz, donanım
-- pump, compressor, press, generator, boiler, pompa, kompresör, pres, jeneratör, tezgah > equipment, machine, ekipman, makine
+- pump, compressor, press, generator, boiler, pompa, kompresör, pres, jeneratör, tezgah > equipment, machine, ekipman,
+  makine
 - truck, van, lorry, bus, fleet, kamyon, tır, otobüs, filo > vehicle, araç
 - instagram, facebook, tiktok, twitter, linkedin > social media, sosyal medya
 - sql, postgresql, mysql, mongodb > database, query, veritabanı, sorgu
@@ -50,20 +55,20 @@
 - ad, advert, campaign, reklam, kampanya > marketing, promotional, pazarlama, tanıtım
 
 # Actions
-- summarise, summary, özetlemek, özet > write up, wrote up, compile, report, derlemek, raporlamak
-- interview, call, mülakat, aramak > speak, spoke, talk, conversation, konuşmak, görüşmek
-- attend, visit, katılmak > draw, drew, attract, ağırlamak, çekmek
+- summarise, summary, özetlemek, özet > write up, compile, report, derlemek, raporlamak
+- interview, call, mülakat, aramak > speak, talk, conversation, konuşmak, görüşmek
+- attend, visit, katılmak > draw, attract, ağırlamak, çekmek
 - test, audit, reconcile, denetlemek, mutabakat > check, verify, validate, kontrol, doğrulamak
 - translate, çevirmek > render, aktarmak
-- sell, sold, sale, satış > market, offer, pazarlamak
+- sell, sale, satış > offer
 - repair, maintain, maintenance, bakım, onarım > service, servis
-- train, teach, taught, eğitim > show, instruction, lesson, aktarmak, anlatmak
+- train, teach, eğitim > show, instruction, lesson, aktarmak, anlatmak
 - yatak, oda, kişi, palet, bed, room, seat, pallet > kapasite, capacity
-- remove, delete, kaldırmak, silmek > decommission, retire, shut down, switch off, get rid of, got rid of, kapatmak
-- photo, photograph, video, fotoğraf > shoot, shot, çekim
+- remove, delete, kaldırmak, silmek > decommission, retire, shut down, switch off, get rid of, kapatmak
+- photo, photograph, video, fotoğraf > shoot, çekim
 - flight, uçuş, uçak > air, travel, seyahat
 - hotel, otel > accommodation, lodging, hospitality, konaklama
-- maintain, keep, kept, tutmak > up to date, current, güncel
+- maintain, keep, tutmak > up to date, current, güncel
 - crash, çökmek, failure > bug, error, fault, hata
 - fix, resolve, repair, gidermek, onarmak > problem, issue, sorun
 - alet, instrument > ekipman, gereç, equipment
@@ -74,7 +79,7 @@
 - shift, vardiya > rota, roster
 - payroll, bordro > employee, staff, çalışan, personel
 - hire, recruit, işe alım > candidate, talent, vacancy, staffing, aday
-- teach, taught, lesson, ders > student, pupil, classroom, öğrenci
+- teach, lesson, ders > student, pupil, classroom, öğrenci
 - order, sipariş > purchase, reorder, alım
 - pay, payment, ödemek > settle, disburse
 - email, e posta > written, yazılı
@@ -86,29 +91,28 @@
 - meeting, toplantı > convene
 - form, formu > doldurmak
 - data, veri > figure, statistics
-- plan, schedule, forecast, model, map, report, draft, design, planlamak > build, built, develop, kurmak, geliştirmek
+- plan, schedule, forecast, model, map, report, draft, design, planlamak > build, develop, kurmak, geliştirmek
 - dönüşüm, dönüştürmek, değiştirmek, convert, replace > geçiş, switch, transition
 - segment, segmentasyon > ayırmak
-- experience, knowledge, certificate, degree, award, revenue, deneyim, tecrübe, sertifika, ödül, burs > gain, earn, kazanmak
-- renew, save, saving, increase, grow, grew, tasarruf, artırmak > gain, secure, kazanmak, kazandırmak
+- experience, knowledge, certificate, degree, award, revenue, deneyim, tecrübe, sertifika, ödül, burs > gain, earn,
+  kazanmak
+- renew, save, saving, increase, grow, tasarruf, artırmak > gain, secure, kazanmak, kazandırmak
 - book, schedule, arrange, organise > set up
 - undergraduate > student
-- perform, carry out, execute, deliver, process, test, analyse, interview, survey, train, audit, check > run, ran, execute
-- run, ran, present, train, teach, taught, tutor, coach, save, build, built, prepare, write, wrote, increase, reduce, cut,
-  grew > deliver
-- save, sell, sold, increase, grew, report, forecast, estimate, translate, document, record, calculate, summarise > produce,
-  generate, prepare
-- record, document, summarise, report, note > write, wrote, draft
+- perform, carry out, execute, deliver, process, test, analyse, interview, survey, train, audit, check > run, execute
+- run, present, train, teach, tutor, coach, save, build, prepare, write, increase, reduce, cut, grew > deliver
+- save, sell, increase, grew, report, forecast, estimate, record, calculate > produce, generate, prepare
+- record, note > write, draft
 - raise, issue, open, book, schedule > create, arrange
 - collect, gather, receive, toplamak, almak > obtain, edinmek
-- teach, taught, tutor, coach, train, eğitmek > prepare, hazırlamak
+- teach, tutor, coach, train, eğitmek > prepare, hazırlamak
 - biçimlendirmek, güncellemek, derlemek, oluşturmak, kesmek, doldurmak, arşivlemek > düzenlemek
-- raporlamak, özetlemek, hesaplamak, doldurmak, kesmek, girmek, kaydetmek, açmak, belirlemek > hazırlamak, oluşturmak
+- raporlamak, hesaplamak, doldurmak, kesmek, girmek, kaydetmek, açmak, belirlemek > hazırlamak, oluşturmak
 - explain, describe, present > walk, outline, talk through
 - show, tour > viewing
 - lesson, class, course > teaching, learning, educational, instructional
 - home, house, apartment, flat > property
-- drive, drove > operate
+- drive > operate
 - iletişim, temas, irtibat > iletişime geçmek, temasa geçmek
 - vehicle, truck, van, araç, kamyon > fleet, filo
 - export, ihracat > market, pazar
@@ -122,16 +126,17 @@
 - per term, each term, every term, her dönem, per semester, dönem başına > term, semester, each term, every term, each
   semester, every semester, her dönem
 - per season, each season, every season, her sezon, sezon başına > season, sezon, each season, every season, her sezon
-- per night, each night, every night, her gece, nightly, gecelik > night, gece, per night, each night, every night, her gece
+- per night, each night, every night, her gece, nightly, gecelik > night, gece, per night, each night, every night, her
+  gece
 - per sprint, each sprint, every sprint, her sprint, sprint başına > sprint, each sprint, every sprint, her sprint
 
 # Occupations
 - accountant, auditor, consultant, lawyer, doctor, manager, director, supervisor, designer, cashier, waiter, cook,
   barista, cleaner, housekeeper, clerk, teller, salesperson, salespeople, sales force, sales team, electrician,
   mechanic, welder, courier, picker, packer, tester, recruiter, trainee, assistant, guard, customer, client, child,
-  children, adult, passenger, subscriber, follower, respondent, muhasebeci, denetçi, danışman, avukat, doktor, müdür,
-  yönetici, tasarımcı, kasiyer, garson, aşçı, usta, kurye, satışçı, görevli, satış danışmanı, müşteri temsilcisi,
-  müşteri, çocuk, yolcu, abone, takipçi, kursiyer, turist > person, people, individual, kişi
+  adult, passenger, subscriber, follower, respondent, muhasebeci, denetçi, danışman, avukat, doktor, müdür, yönetici,
+  tasarımcı, kasiyer, garson, aşçı, usta, kurye, satışçı, görevli, satış danışmanı, müşteri temsilcisi, müşteri, çocuk,
+  yolcu, abone, takipçi, kursiyer, turist > person, people, individual, kişi
 - accountant, auditor, consultant, waiter, cook, barista, cleaner, housekeeper, clerk, teller, salesperson, salespeople,
   sales force, electrician, mechanic, welder, courier, picker, packer, tester, recruiter, guard, worker, volunteer,
   muhasebeci, denetçi, danışman, garson, aşçı, usta, kurye, satışçı, görevli, işçi, gönüllü, satış danışmanı, müşteri
@@ -143,11 +148,11 @@
 - analyst, analist > analysis, analiz
 - consultant, danışman > consulting, consultancy, danışmanlık
 - developer, programmer, yazılımcı, geliştirici > software, development, yazılım, geliştirmek
-- teacher, öğretmen > teach, taught, ders, öğretmek
+- teacher, öğretmen > teach, ders, öğretmek
 - cashier, kasiyer > till, checkout, kasa
 - receptionist, resepsiyonist > reception, front desk, resepsiyon
 - translator, çevirmen, tercüman > translation, çeviri
-- driver, şoför, sürücü > drive, drove, driving
+- driver, şoför, sürücü > drive, driving
 
 # Kinds of product and place
 - python, java, javascript, typescript, kotlin, swift, php, golang > programming, code, programlama, kodlamak
@@ -167,8 +172,8 @@
 - patient, hasta > care, bakım
 - clothing, fabric, garment, kumaş, konfeksiyon > textile, fashion, tekstil
 - school, university, okul, üniversite > education, eğitim
-- bachelor, bsc, ba, master, msc, mba, phd, degree, lisans, yüksek lisans, doktora, ön lisans, üniversite > study, education, major,
-  earn, okumak, eğitim, öğrenim
+- bachelor, bsc, ba, master, msc, mba, phd, degree, lisans, yüksek lisans, doktora, ön lisans, üniversite > study,
+  education, major, earn, okumak, eğitim, öğrenim
 - familiar, familiarity, knowledge, skill, bilgi, beceri > gain, acquire, pick up, kazanmak
 - case, lawsuit, hearing, dava, duruşma > court, mahkeme
 - donation, sponsorship, bağış, sponsorluk > fund, funding, money, fon, gelir
@@ -178,37 +183,34 @@
 - square metre, m2, metrekare > floor space
 
 # Words that hold only in the context of another
-- send, sent, forward, submit, escalate, refer, report, relay > pass, go out, went out
-- receive, take, took, almak > accept, kabul
+- send, forward, submit, escalate, refer, report, relay > pass, go out
+- receive, take, almak > accept, kabul
 - sign, imzalamak > contract, agreement, sözleşme, anlaşma
 - rate, speed, time, score, result, kpi, oran, hız, süre, sonuç > performance, performans
-- meet, met > speak with, spoke with, talk
+- meet > speak with, talk
 - housekeeper > housekeeping
 - before, prior > ahead of, in advance
-- spend, spent > allocate
-- koordine, koordinasyon > üstlenmek
+- spend > allocate
 - sertifika, belge, lisans, ehliyet, ödül, burs > hak kazanmak, kazanmak
 - ileri, iyi, çok iyi, akıcı > hakim, hakimiyet
 - complete, finish, graduate, tamamlamak, bitirmek > successfully, başarıyla
-- toefl, ielts, yds, yökdil, toeic, gmat, gre, ales, kpss, pte, telc, testdaf, delf > exam, test, score, band, sınav, puan, skor
+- toefl, ielts, yds, yökdil, toeic, gmat, gre, ales, kpss, pte, telc, testdaf, delf > exam, test, score, band, sınav,
+  puan, skor
 - hackathon, ideathon, case competition, olimpiyat > competition, contest, yarışma
 - sağlamak, vermek, önermek > sunmak
 - yapmak, gerçekleştirmek, vermek > düzenlemek, uygulamak
 - university, üniversite, fakülte, bölüm, lise > study, okumak, öğrenim
 - kazandırmak, eklemek, katmak, add, sign > genişletmek, expand
 - vade > ödemek
-- uzmanlığı belgesi, yeterlilik belgesi, ustalık belgesi, operatörlük belgesi, operatör belgesi, src belgesi, katılım
-  belgesi, başarı belgesi, belgeli > sertifika
 - turkish, türk > turkey, türkiye
 - improve, iyileştirmek > rise, grow, climb, yükselmek, artmak
 - agree, negotiate > arrange, set up, settle on
 - tamamlamak, bitirmek > sonuçlandırmak, kapatmak
-- vacancy, job ad, job posting > recruit, recruitment
 - add, bring in > introduce, implement
 - show, explain, demonstrate > teach, train
 - göstermek, anlatmak > öğretmek, eğitmek
 - book, obtain, get, receive, arrange, agree > secure
-- upsell, cross sell, upsold > sell, upgrade
+- upsell, cross sell > sell, upgrade
 - post, publish > advertise
 - balance > reconcile, reconciliation
 - refund, reimburse > recover
@@ -218,7 +220,6 @@
 - açmak > tanımlamak
 - çalıştırmak > başlatmak
 - aktif > aktive, aktifleştirmek, etkinleştirmek, etkin
-- bazında, bazlı > her
 - dönem, yıl, ay, staj > geçirmek
 - skill, proficient, advanced, yetkinlik, beceri > skilled, competent, yetkin
 - sell, sale > close
@@ -265,3 +266,105 @@
   kalite, pazarlama, finans, muhasebe, ik, hukuk, satınalma, lojistik, üretim > department, departman
 - customer, client, bank, müşteri, mükellef, rakip, competitor, sektör, industry > company, firm, firma, şirket
 - deneyim, tecrübe, vardiya > çalışan
+- hourly, daily, weekly, monthly, annual, per day, per week, per month, a day, a week, a month, a year, typical, mean,
+  günlük, günde, haftalık, haftada, aylık, ayda, yıllık, yılda > average, ortalama
+- experience, specialist, uzman, deneyim, tecrübe > professional, profesyonel
+
+# A word that its context implies
+- write, author > writer
+- illustrate > illustrator
+- guide, guided > tour
+- departure, arrival, airline, aircraft, boarding > flight
+- turboprop, jet, helicopter, boeing, airbus > aircraft
+- post operative, postoperative, pre operative, preoperative > surgery, operation
+- ameliyat sonrası, ameliyat öncesi > operasyon
+- win, kazanmak > successful, başarılı
+- increase, reduce, improve, win, artırmak, azaltmak, düşürmek, çekmek, indirmek, çıkarmak, yükseltmek, kısaltmak,
+  ulaşmak, kazanmak > başarmak
+- exposure to > gain, experience
+- sold > close
+- almak > alım
+- yapmak > yapım
+- kariyer > kurmak, inşa
+- career > build, pursue
+- drawing, blueprint > plan
+- residential, housing > development
+- upsell, cross sell, sell, return, stock, catalogue > product
+- satmak, satış, iade > ürün
+- aged > ageing
+- onboard, induct, train > induction
+- sprint review, retrospective, stand up, standup, committee, board > meeting
+- partner, subcontractor, contractor, insurer, retailer, manufacturer, exporter > company, firm, business
+- hotel, resort, restaurant > hospitality
+- novel, textbook, roman > book, title, kitap
+- documentary, belgesel > film
+- podcast, radio, radyo > broadcast, show, yayın
+- bread, cake, pastry, loaf > baked goods
+- shirt, trousers, jeans, dress, jacket, gömlek, pantolon, elbise, ceket > garment, clothing, giysi
+- tablet, capsule, vaccine, antibiotic, aşı, antibiyotik > medicine, drug, ilaç
+- bridge, tunnel, dam, köprü, tünel, baraj > structure
+- olive, wheat, cotton, hazelnut > crop
+- plc, scada > automation, otomasyon
+- router, switch, firewall, modem > network, device, ağ, cihaz
+- mortgage > loan
+- district, county, ilçe, mahalle > area, bölge
+- germany, france, italy, spain, russia, almanya, fransa, italya, ispanya, rusya > market, pazar
+- europe, avrupa, gulf, körfez, balkan, africa, afrika, asia, asya, middle east, orta doğu > country, market, ülke,
+  pazar
+- ispanyolca, fransızca, rusça, arapça, italyanca, japonca, çince, korece, farsça, bulgarca, yunanca, portekizce, kürtçe >
+  konuşmak, dil
+- japanese, chinese, mandarin, korean, persian, greek, portuguese, dutch, polish, bulgarian, kurdish > speak, speaker,
+  command
+- digitise, automate, animate > convert
+- vacancy, opening > open
+- represent > appear
+- certification, certified, licence > earn, gain
+- case law, court, ruling > judicial
+- rebook, rebuild, redesign, reissue > new
+- işlemek, çalışmak > çalışan, koşmak
+- çalışan > koşan
+- öğrenciyim, öğrencisiyim, okuyorum > devam ediyor
+- yaz, kış, summer, winter > ay, sezon, month, season
+- authority > authorised
+- transcribe > transcript
+- newsletter, bulletin, magazine, journal, blog, bülten, dergi > publish, yayımlamak
+- turkey, türkiye > market, pazar, turkish market
+- end of > close
+- aged > age, old
+- yazar, yazarlık > yazmak
+- reader, viewer, listener, okur, izleyici, dinleyici, resident, tourist, donor, parent, veli, farmer, çiftçi > person,
+  people, kişi
+- admit > gain
+- introductory > introduction
+- focus group, interview, usability test, webinar, seminar, consultation, briefing > session
+- kaynaklı, kaynaklanmak > doğan
+- onboard > set up
+- apply > implement
+- on behalf, adına > represent, temsil
+- cfa, cfa level, acca, cpa, cima, frm, pmp, smmm, segem > exam, sınav
+- bootcamp > graduate, mezun
+- avro, euro, lira, tl, dolar > tutarlı
+- customer, client, account, dealer, product, loan, müşteri, mükellef, bayi, ürün, kredi, kobi > portfolio, portföy
+- walk through, talk through > guide
+- hand over, hand off > pass
+- kırtasiye, kitapçı, fırın, eczane > dükkan, mağaza
+- bakery, pharmacy, bookshop, supermarket, boutique > shop, store
+- tasarruf > tüketim
+- hayata geçirmek > hayata geçmek
+- share, hand > pass
+- win, finish > come
+- improve, optimise, accelerate, simplify, automate > more
+- perakende > perakendeci
+- onur, şeref > onur öğrencisi, şeref öğrencisi
+- regulation > rule
+- wholesaler, importer, distributor > business, company, firm
+- source, headhunt > candidate
+- talk, speech > present
+- return > resume
+- picker > picking
+- packer > packing
+- welder > welding
+- cleaner > cleaning
+- tester > testing
+- work, answer > staffed
+- yarı final, çeyrek final > yükselmek

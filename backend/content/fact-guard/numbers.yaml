@@ -3,17 +3,17 @@ numerals:
   0: sıfır, sıfıra, zero
   0.5: yarım, half a, half an
   1: bir, bire, one
-  2: iki, ikiye, ikiden, ikisi, ikisini, ikisinin, ikisinde, ikilik, two
-  3: üç, üçe, üçten, üçünü, üçünün, üçünde, üçlük, three
-  4: dört, dörde, dörtten, dördünü, dörtlük, four
+  2: iki, ikiye, ikiden, ikisi, ikisini, ikisinin, ikisinde, ikisinden, ikisine, ikilik, two
+  3: üç, üçe, üçten, üçünü, üçünün, üçünde, üçünden, üçüne, üçlük, three
+  4: dört, dörde, dörtten, dördü, dördünü, dördünün, dördünde, dörtlük, four
   5: beş, beşe, beşten, beşini, beşlik, five
-  6: altı, altıya, altıdan, altılık, six
-  7: yedi, yediye, yediden, yedilik, seven
-  8: sekiz, sekize, sekizden, sekizlik, eight
-  9: dokuz, dokuza, dokuzdan, dokuzluk, nine
+  6: altı, altıya, altıdan, altısı, altısını, altılık, six
+  7: yedi, yediye, yediden, yedisi, yedisini, yedilik, seven
+  8: sekiz, sekize, sekizden, sekizi, sekizini, sekizlik, eight
+  9: dokuz, dokuza, dokuzdan, dokuzu, dokuzunu, dokuzluk, nine
   10: on, ona, ondan, onluk, ten
   11: eleven, onbir
-  12: twelve, oniki, dozen
+  12: twelve, oniki
   13: thirteen, onüç
   14: fourteen, ondört
   15: fifteen, onbeş
@@ -32,21 +32,23 @@ numerals:
   90: doksan, doksana, doksandan, doksanı, doksanını, doksanlık, ninety
 halves: buçuk, buçuğa, buçuktan, and a half
 scales:
-  100: yüz, yüze, hundred
-  1000: bin, bine, binden, binlik, bini, thousand
-  1000000: milyon, milyona, milyondan, milyonluk, milyonu, million
-  1000000000: milyar, milyara, milyardan, milyarlık, milyarı, billion
+  12: dozen, düzine
+  100: yüz, yüze, yüzden, hundred
+  1000: bin, bine, binden, binlik, bini, binin, binle, bindi, bindir, thousand
+  1000000: milyon, milyona, milyondan, milyonluk, milyonu, milyonun, milyonda, milyonla, milyondu, milyondur, million
+  1000000000: milyar, milyara, milyardan, milyarlık, milyarı, milyarın, milyarda, milyarla, milyardı, milyardır, billion
 # A scale only after a number.
 scaleAbbreviations:
   1000: k
-  1000000: m, mn, mio, mln
+  1000000: m, mil, mn, mio, mln
   1000000000: b, bn, mlr
 # Expressions that state a value and its unit together.
 percentages:
   10: onda bir, a tenth, one tenth
-  20: beşte bir, beşte birini, beşte birlik, beşte biri, a fifth, one fifth
-  25: dörtte bir, dörtte birini, dörtte birlik, dörtte biri, by a quarter, by one quarter, a quarter of
-  33: üçte bir, üçte birini, üçte birlik, üçte biri, by a third, a third of, one third
+  20: beşte bir, beşte birden, beşte bire, beşte birini, beşte birlik, beşte biri, a fifth, one fifth
+  25: dörtte bir, dörtte birden, dörtte bire, dörtte birini, dörtte birlik, dörtte biri, by a quarter, by one quarter, a
+    quarter of
+  33: üçte bir, üçte birden, üçte bire, üçte birini, üçte birlik, üçte biri, by a third, a third of, one third
   40: beşte iki, two fifths
   50: yarıya, yarı oranında, yarısı, yarı yarıya, yarısını, yarısına, half, halved, halving, halve
   60: beşte üç, three fifths
@@ -74,27 +76,40 @@ ordinals:
   10: onuncu, tenth
   11: on birinci, eleventh
   12: on ikinci, twelfth
-# Frequencies that are read as the word before the colon.
-frequencies:
+# Phrases that are read as the words before the colon.
+replacements:
+  at most: no more than, no later than, no longer than, not exceeding, not more than
+  altında: geçmeyen, aşmayan
+  at least: no fewer than, no less than
+  nonstop: 24 7, 7 24, 7 gün 24 saat, 24 hours a day
+  q1: first quarter, 1st quarter, ilk çeyrek, ilk çeyrekte, ilk çeyreği, ilk çeyreğinde, birinci çeyrek, birinci
+    çeyreğinde, 1 çeyreğinde
+  q2: second quarter, 2nd quarter, ikinci çeyrek, ikinci çeyrekte, ikinci çeyreği, ikinci çeyreğinde, 2 çeyreğinde
+  q3: third quarter, 3rd quarter, üçüncü çeyrek, üçüncü çeyrekte, üçüncü çeyreği, üçüncü çeyreğinde, 3 çeyreğinde
+  q4: fourth quarter, 4th quarter, final quarter, last quarter, dördüncü çeyrek, dördüncü çeyrekte, dördüncü çeyreği,
+    dördüncü çeyreğinde, son çeyrek, son çeyrekte, son çeyreği, son çeyreğinde, 4 çeyreğinde
   biweekly: every two weeks, every 2 weeks, every other week, every second week
   bimonthly: every two months, every 2 months, every other month
   quarterly: every three months, every 3 months, four times a year, 4 times a year, four times per year
-  semiannually: every six months, every 6 months, twice a year, twice per year, twice yearly, two times a year, 2 times a year
+  semiannually: every six months, every 6 months, twice a year, twice per year, twice yearly, two times a year, 2 times
+    a year
   annually: every twelve months, every 12 months
   çeyreklik: üç ayda bir, 3 ayda bir, yılda dört kez, yılda 4 kez, yılda dört defa, yılda 4 defa
   yarıyıllık:
     altı ayda bir, 6 ayda bir, yılda iki kez, yılda 2 kez, yılda iki defa, yılda 2 defa, yılda iki kere, senede iki kez,
     senede 2 kez, senede iki defa, senede 2 defa
   yıllık: on iki ayda bir, 12 ayda bir
-# Expressions that contain a numeral and state no quantity.
-idioms: yüz yüze, bire bir, one on one, one to one, third party, üçüncü taraf, üçüncü parti, six sigma, altı sigma,
-  on call, on prem, on premise, hands on, double entry, second hand, ikinci el,
-  ön lisans, ön muhasebe, ön büro, ön eleme, ön görüşme, ön yüz, dokuz eylül, üç boyutlu, iki boyutlu,
-  three dimensional, two dimensional, two factor, iki faktörlü, double check, double checked, one another, first half, second half
+# Expressions that resemble a numeral or a unit and state no quantity.
+idioms: 1 st line, 5 s, kat şefi, kat görevlisi, mba, nda, ppa, ppe, msa, lte, mini, yüz yüze, bu yüzden, o yüzden, bire
+  bir, one on one, one to one, third party, üçüncü taraf, üçüncü parti, six sigma, altı sigma, on call, on prem, on
+  premise, hands on, double entry, second hand, ikinci el, ön lisans, ön muhasebe, ön büro, ön eleme, ön görüşme, ön
+  yüz, dokuz eylül, üç boyutlu, iki boyutlu, three dimensional, two dimensional, two factor, iki faktörlü, double check,
+  double checked, one another, first half, second half
 # Words that become a numeral when their diacritics are removed.
 homographs: ön, uç, ucunu, bes
 prefixUnits:
   percent: '%, yüzde'
+  perMille: binde
   TRY: ₺, tl, try
   USD: $, usd
   EUR: €, eur
@@ -115,7 +130,7 @@ units:
   quarter: çeyrek, quarter, quarters
   month: ay, month, months
   week: hafta, week, weeks
-  day: gün, iş günü, day, days, business days, working days, business day, working day, workdays
+  day: gün, iş günü, iş gün, day, days, business days, working days, business day, working day, workdays
   hour: saat, hour, hours, hrs, h
   minute: dakika, dk, minute, minutes, min, mins
   second: saniye, sn, second, seconds, sec, secs, s
@@ -125,13 +140,25 @@ units:
   kilometre: km, kilometre, kilometres, kilometer, kilometers
   squareMetre: m2, metrekare, metre kare, sqm, sq m, square metre, square metres, square meter, square meters
   cubicMetre: m3, metreküp, cubic metre, cubic metres, cubic meter, cubic meters
-  litre: lt, litre, litres, liter, liters
+  litre: l, lt, litre, litres, liter, liters
   megawatt: mw, megavat, megawatt, megawatts
   kilowatt: kw, kilovat, kilowatt, kilowatts
   kilowattHour: kwh, kilovatsaat, kilovat saat, kilowatt hours
   megawattHour: mwh, megavatsaat, megavat saat, megawatt hours
   kilovolt: kv, kilovolt, kilovolts
+  kilobyte: kb, kilobayt, kilobyte, kilobytes
   megabyte: mb, megabayt, megabyte, megabytes
   gigabyte: gb, gigabayt, gigabyte, gigabytes
   terabyte: tb, terabayt, terabytes
+  celsius: °c, derece, santigrat, santigrat derece, degrees, degrees celsius, celsius
+  metre: metre, metres, meter, meters
+  centimetre: cm, santimetre, santim, centimetre, centimetres, centimeters
+  millimetre: mm, milimetre, millimetre, millimetres, millimeter, millimeters
+  hectare: hektar, hectare, hectares
+  gigawattHour: gwh, gigavatsaat, gigavat saat, gigawatt hours
+  megawattPeak: mwp, megawatt peak, megavat pik
+  kilowattPeak: kwp, kilowatt peak, kilovat pik
+  megabitPerSecond: mbps, megabit, megabits per second
+  kilovoltAmpere: kva
+  volt: v, volt, volts
   ordinal: st, nd, rd, th

@@ -10,17 +10,14 @@
 - ik, insan kaynakları, hr, human resources
 - bt, bilgi teknolojileri, bilgi işlem, bilişim, information technology
 - ar ge, arge, araştırma geliştirme, araştırma ve geliştirme, r d, research and development
-- kobi, küçük ve orta ölçekli işletme, küçük ve orta büyüklükteki işletme, sme, smb, small and medium sized enterprise, small
-  and medium sized business, small and medium enterprise, small and medium business
+- kobi, küçük ve orta ölçekli işletme, küçük ve orta büyüklükteki işletme, sme, smb, small and medium sized enterprise,
+  small and medium sized business, small and medium enterprise, small and medium business
 - avm, alışveriş merkezi, mall, shopping centre, shopping center, shopping mall
 - osb, organize sanayi bölgesi
 - stk, sivil toplum kuruluşu, ngo, non governmental organisation, nonprofit, non profit, charity
 - sss, sıkça sorulan soru, sık sorulan soru, faq, frequently asked question
 - döf, düzeltici ve önleyici faaliyet, capa, corrective and preventive action
 - ab, avrupa birliği, eu, european union
-- abd, amerika birleşik devletleri, usa, united states
-- uk, united kingdom, birleşik krallık, britain
-- bae, birleşik arap emirlikleri, uae, united arab emirates
 - po, pos, purchase order
 - sop, standard operating procedure
 - nda, non disclosure agreement, confidentiality agreement, gizlilik sözleşmesi
@@ -93,7 +90,8 @@
 - wms, warehouse management system, depo yönetim sistemi
 - oee, overall equipment effectiveness, toplam ekipman etkinliği, genel ekipman verimliliği, toplam ekipman verimliliği,
   genel ekipman etkinliği
-- kpi, key performance indicator, temel performans göstergesi, anahtar performans göstergesi, kilit performans göstergesi
+- kpi, key performance indicator, temel performans göstergesi, anahtar performans göstergesi, kilit performans
+  göstergesi
 - nps, net promoter score, net tavsiye skoru, net tavsiye puanı
 - csat, customer satisfaction, müşteri memnuniyeti
 - seo, search engine optimisation, arama motoru optimizasyonu
@@ -101,7 +99,7 @@
 - ctr, click through rate, clickthrough rate, tıklama oranı, tıklanma oranı
 - cac, customer acquisition cost, müşteri edinme maliyeti, müşteri kazanım maliyeti
 - cpa, cost per acquisition
-- cpl, cost per lead
+- cpl, cost per lead, per lead cost
 - roas, return on ad spend, return on advertising spend, reklam harcaması getirisi
 - ppc, pay per click
 - pr, public relations, halkla ilişkiler
@@ -133,7 +131,6 @@
 - gmp, iyi üretim uygulamaları, good manufacturing practice
 - er, a e, emergency room, emergency department
 - mr, mri, manyetik rezonans, magnetic resonance imaging
-- q1, first quarter, ilk çeyrek
 - fy, fiscal year, financial year, mali yıl
 - uni, univ, university
 - eng, engineering
@@ -150,3 +147,161 @@
 - h2, second half
 - vm, virtual machine, sanal makine
 - bes, bireysel emeklilik, bireysel emeklilik sistemi
+
+# Business
+- mvp, minimum viable product, minimum uygulanabilir ürün
+- poc, proof of concept, kavram kanıtlama, kavram kanıtı
+- okr, objectives and key results, hedefler ve anahtar sonuçlar, hedefler ve temel sonuçlar
+- prd, product requirements document, ürün gereksinim dokümanı
+- gtm, go to market, pazara giriş
+- bd, business development, iş geliştirme
+- bi, business intelligence
+- cx, customer experience, müşteri deneyimi
+- cs, customer service, customer success, customer support
+- cs, computer science
+- pmo, project management office, proje yönetim ofisi
+- ta, teaching assistant
+- ra, research assistant
+- pa, personal assistant
+- ea, executive assistant
+- ir, international relations
+- ir, investor relations
+- ip, intellectual property, fikri mülkiyet
+- pe, private equity
+- pe, physical education, beden eğitimi
+- vc, venture capital, girişim sermayesi
+- jv, joint venture, ortak girişim
+- ipo, initial public offering, halka arz
+- dcf, discounted cash flow, ina, indirgenmiş nakit akışı, indirgenmiş nakit akımı
+- npv, net present value, nbd, net bugünkü değer
+- irr, internal rate of return, iç verim oranı, iç kârlılık oranı
+- fp a, financial planning and analysis, finansal planlama ve analiz
+- dso, days sales outstanding, alacak tahsil süresi
+- npl, non performing loan, takipteki kredi, takipteki alacak
+- lc, l c, letter of credit, akreditif
+- b l, bill of lading, konşimento
+- tfrs, türkiye finansal raporlama standartları
+- tms, türkiye muhasebe standartları
+- vuk, vergi usul kanunu
+- ttk, türk ticaret kanunu
+- ymm, yeminli mali müşavir
+- eft, elektronik fon transferi
+- gyo, gayrimenkul yatırım ortaklığı, reit
+- gdpr, general data protection regulation, genel veri koruma tüzüğü
+- arr, annual recurring revenue, yıllık yinelenen gelir
+- mrr, monthly recurring revenue, aylık yinelenen gelir
+- mau, monthly active user, aylık aktif kullanıcı
+- dau, daily active user, günlük aktif kullanıcı
+- ltv, clv, lifetime value, customer lifetime value, yaşam boyu değer
+- aov, average order value
+- gmv, gross merchandise value
+- cro, conversion rate optimisation, dönüşüm oranı optimizasyonu
+- sem, search engine marketing, arama motoru pazarlaması
+- aso, app store optimisation, uygulama mağazası optimizasyonu
+- ooh, out of home, outdoor, açık hava
+- csr, corporate social responsibility, kss, kurumsal sosyal sorumluluk
+- esg, environmental social and governance, çsy, çevresel sosyal ve yönetişim
+- fcr, first call resolution, first contact resolution, ilk temasta çözüm, ilk aramada çözüm
+- aht, average handling time, average handle time, ortalama görüşme süresi
+- ivr, interactive voice response, sesli yanıt sistemi
+- ats, applicant tracking system, aday takip sistemi
+- lms, learning management system, öğrenme yönetim sistemi
+- cms, content management system, içerik yönetim sistemi
+- hris, hr information system, human resources information system
+- fte, full time equivalent
+- q a, question and answer, soru cevap
+- tv, television, televizyon
+- mgmt, management
+- intl, international
+- acct, account
+- mktg, marketing
+- mfg, manufacturing
+- a ş, anonim şirketi
+
+# Industry and logistics
+- ev, electric vehicle, electric car, elektrikli araç
+- oem, original equipment manufacturer, ana sanayi, orijinal ekipman üreticisi
+- tpm, total productive maintenance, toplam verimli bakım, toplam üretken bakım
+- qms, quality management system, kys, kalite yönetim sistemi
+- isms, information security management system, bgys, bilgi güvenliği yönetim sistemi
+- ppap, production part approval process, üretim parçası onay süreci, üretim parçası onay prosesi
+- apqp, advanced product quality planning, ileri ürün kalite planlaması
+- msa, measurement system analysis, ölçüm sistemleri analizi
+- cmm, coordinate measuring machine, koordinat ölçüm cihazı, koordinat ölçüm makinesi
+- cnc, computer numerical control, bilgisayarlı sayısal kontrol
+- fea, fem, finite element analysis, sonlu elemanlar analizi
+- cfd, computational fluid dynamics, hesaplamalı akışkanlar dinamiği
+- ndt, non destructive testing, tahribatsız muayene
+- rca, root cause analysis, kök neden analizi
+- jit, just in time, tam zamanında üretim
+- wip, work in progress, ara stok, yarı mamul
+- fifo, first in first out, ilk giren ilk çıkar
+- mttr, mean time to repair, mean time to recovery, ortalama onarım süresi
+- mtbf, mean time between failures, arızalar arası ortalama süre
+- haccp, hazard analysis and critical control points, tehlike analizi ve kritik kontrol noktaları
+- eia, environmental impact assessment, çed, çevresel etki değerlendirmesi
+- ghg, greenhouse gas, sera gazı
+- co2, carbon dioxide, karbondioksit
+- bim, building information modelling, yapı bilgi modellemesi
+- mep, mechanical electrical and plumbing
+- mv, medium voltage
+- lv, low voltage
+- hv, high voltage, yg, yüksek gerilim
+- pcb, printed circuit board, baskı devre kartı, baskılı devre kartı
+- rf, radio frequency, radyo frekansı
+- ups, uninterruptible power supply, kesintisiz güç kaynağı
+- lng, liquefied natural gas, sıvılaştırılmış doğal gaz
+- uav, drone, iha, insansız hava aracı
+- 3pl, third party logistics, üçüncü parti lojistik
+- ftl, full truckload, komple tır
+- fcl, full container load
+- gtip, gümrük tarife istatistik pozisyonu, hs code
+- ota, online travel agency, online seyahat acentesi
+- epdk, enerji piyasası düzenleme kurumu, emra
+- btk, bilgi teknolojileri ve iletişim kurumu
+- tse, türk standartları enstitüsü
+- thy, türk hava yolları, turkish airlines
+- ibb, istanbul büyükşehir belediyesi
+- un, united nations, bm, birleşmiş milletler
+
+# Health, science and software
+- hplc, high performance liquid chromatography, yüksek performanslı sıvı kromatografisi, yüksek basınçlı sıvı
+  kromatografisi
+- gc, gas chromatography, gaz kromatografisi
+- pcr, polymerase chain reaction, polimeraz zincir reaksiyonu
+- ct, computed tomography, bilgisayarlı tomografi
+- bt, bilgisayarlı tomografi
+- usg, ultrason, ultrasonografi, ultrasound
+- iv, intravenous, intravenöz, damar içi
+- cpr, cardiopulmonary resuscitation
+- otc, over the counter, reçetesiz
+- gp, general practitioner, family doctor
+- ehr, emr, electronic health record, electronic medical record
+- hbys, hastane bilgi yönetim sistemi
+- asm, aile sağlığı merkezi
+- kbb, kulak burun boğaz
+- titck, türkiye ilaç ve tıbbi cihaz kurumu
+- pdr, psikolojik danışmanlık ve rehberlik, rehberlik ve psikolojik danışmanlık
+- bdt, bilişsel davranışçı terapi, cbt
+- bep, bireyselleştirilmiş eğitim programı, bireyselleştirilmiş eğitim planı, iep
+- ybs, yönetim bilişim sistemleri, mis, management information systems
+- nlp, natural language processing, doğal dil işleme
+- llm, large language model, büyük dil modeli
+- ocr, optical character recognition, optik karakter tanıma
+- iot, internet of things, nesnelerin interneti
+- rpa, robotic process automation, robotik süreç otomasyonu
+- vr, virtual reality, sanal gerçeklik
+- ar, augmented reality, artırılmış gerçeklik
+- gis, geographic information system, cbs, coğrafi bilgi sistemi
+- os, operating system, işletim sistemi
+- pr, pull request
+- ts, typescript
+- tdd, test driven development, test güdümlü geliştirme
+- oop, object oriented programming, nesne yönelimli programlama
+- sdk, software development kit, yazılım geliştirme kiti
+- vpn, virtual private network, sanal özel ağ
+- lan, local area network, yerel ağ
+- mfa, multi factor authentication, çok faktörlü kimlik doğrulama
+- soc, security operations centre, güvenlik operasyon merkezi
+- pentest, pen test, penetration test, sızma testi, penetrasyon testi
+- upt, units per transaction

@@ -2,38 +2,38 @@
 # Terms after ">" may replace those before it, but not the reverse.
 
 # Creating
-- build, built, create, creation, develop, set up, setup, establish, implement, construct, engineered, put in place, stood
-  up, introduce, devise, formed, kurmak, kurulum, oluşturmak, geliştirmek, inşa, hayata geçirmek, kurgulamak, yaratmak >
-  produce, prepare, generate, put together, write, wrote, code, craft, hazırlamak, yazmak, kodlamak, üretmek, kazandırmak
-- prepare, preparation, produce, compile, draft, draw up, drew up, put together, generate, write, wrote, written, author,
-  assemble, compose, craft, hazırlamak, hazırlık, derlemek, yazmak, kaleme almak, üretmek > create, build, built, develop,
-  issue, oluşturmak, geliştirmek, düzenlemek, çıkarmak, hazır
-- design, architected, devise, tasarlamak, tasarım, kurgulamak, dizayn > create, develop, produce, craft, build, built,
+- build, create, creation, develop, set up, setup, establish, implement, construct, engineered, put in place, stood up,
+  introduce, devise, formed, kurmak, kurulum, oluşturmak, geliştirmek, inşa, hayata geçirmek, kurgulamak, yaratmak >
+  produce, prepare, generate, put together, write, code, craft, hazırlamak, yazmak, kodlamak, üretmek, kazandırmak
+- prepare, preparation, produce, compile, draft, draw up, put together, generate, write, author, assemble, compose,
+  craft, hazırlamak, hazırlık, derlemek, yazmak, kaleme almak, üretmek > create, build, develop, issue, oluşturmak,
+  geliştirmek, düzenlemek, çıkarmak, hazır
+- design, architected, devise, tasarlamak, tasarım, kurgulamak, dizayn > create, develop, produce, craft, build,
   oluşturmak, hazırlamak, geliştirmek
-- code, program, programmed, script, kod, kodlamak, programlamak, betik > write, wrote, develop, yazmak, geliştirmek
-- launch, roll out, rollout, introduce, deploy, release, ship, implement, go live, went live, start, initiate, kick off,
-  began, commission, başlatmak, devreye almak, hayata geçirmek, yayına almak, canlıya almak, kullanıma sunmak, kullanıma
-  açmak, kullanıma almak, uygulamaya koymak, uygulamaya almak, lansman, piyasaya sürmek, pazara sunmak, açmak,
-  open > uygulamak
+- code, program, programmed, script, kod, kodlamak, programlamak, betik > write, develop, yazmak, geliştirmek
+- launch, roll out, rollout, introduce, deploy, release, ship, implement, go live, start, initiate, kick off, began,
+  commission, başlatmak, devreye almak, hayata geçirmek, yayına almak, canlıya almak, kullanıma sunmak, kullanıma açmak,
+  kullanıma almak, uygulamaya koymak, uygulamaya almak, lansman, piyasaya sürmek, pazara sunmak, açmak, open > uygulamak
 - redesign, revamp, rework, overhaul, rebuild, rebuilt, restructure, reorganise, refactor, rewrite, rewrote, rewritten,
   reimplement, redevelop, recreate, reshape, rearchitect, modernise, renew, refresh, reengineer, yenilemek, yeniden,
   baştan, yapılandırmak, modernize > tasarlamak, düzenlemek, kurgulamak
 - update, revise, revision, refresh, amend, up to date, güncellemek, güncel, revize, revizyon, yenilemek > current
 - publish, post, release, issue, yayımlamak, yayınlamak, yayın, paylaşım > share, paylaşmak
 - install, configure, set up, setup, kurmak, kurulum, yapılandırmak, konfigüre
-- draw, drew, drawing, çizmek, çizim > prepare, produce, create, hazırlamak, oluşturmak
-- model, modellemek > build, built, create, kurmak, oluşturmak
+- draw, drawing, çizmek, çizim > prepare, produce, create, hazırlamak, oluşturmak
+- model, modellemek > build, create, kurmak, oluşturmak
 
 # Changing
 - improve, enhance, optimise, streamline, strengthen, bolster, reinforce, sharpen, refine, upgrade, tune, better,
   iyileştirmek, iyileşmek, optimize, optimizasyon, güçlendirmek > geliştirmek, boost, raise, increase, lift, artırmak,
   yükseltmek, artış
-- çıkarmak, çıkmak, çıktı, taşımak, ulaştırmak > artırmak, artmak, yükseltmek, yükselmek, büyütmek, artış, uzatmak, genişletmek
+- çıkarmak, çıkmak, çıktı, taşımak, ulaştırmak > artırmak, artmak, yükseltmek, yükselmek, büyütmek, artış, uzatmak,
+  genişletmek
 - simplify, streamline, ease, facilitate, easier, sadeleştirmek, basitleştirmek, kolaylaştırmak, yalınlaştırmak
-- accelerate, speed up, sped up, speed, fast, faster, quick, quicker, expedite, hızlandırmak, hızlanmak, hız, hızlı, çabuk
+- accelerate, speed up, speed, fast, faster, quick, quicker, expedite, hızlandırmak, hızlanmak, hız, hızlı, çabuk
 - automate, automation, automatic, automatically, otomasyon, otomatik, otomatikleştirmek, otomatize > bağlamak, geçirmek
-- migrate, move, transition, transfer, port, switch, shift, convert, relocate, taşımak, geçiş, geçirmek, geçmek, aktarmak,
-  aktarım, migrasyon, göç
+- migrate, move, transition, transfer, port, switch, shift, convert, relocate, taşımak, geçiş, geçirmek, geçmek,
+  aktarmak, aktarım, migrasyon, göç
 - transform, convert, turn, change, replace, dönüştürmek, dönüşüm, çevirmek, değiştirmek, değişim, değişiklik
 - digitise, digitalise, digital, dijital, dijitalleştirmek, elektronik, electronic > taşımak, aktarmak
 - integrate, connect, link, entegre, entegrasyon, bağlamak, bütünleştirmek
@@ -48,14 +48,14 @@
 # Examining
 - analyse, analysis, analytics, analytical, examine, study, assess, evaluate, review, investigate, research, look into,
   appraise, analiz, incelemek, değerlendirmek, araştırmak, gözden geçirmek, çözümlemek, irdelemek
-- check, verify, verification, validate, review, inspect, control, confirm, kontrol, doğrulamak, denetlemek, teyit, gözden
-  geçirmek, incelemek, muayene > denetim
+- check, verify, verification, validate, review, inspect, control, confirm, kontrol, doğrulamak, denetlemek, teyit,
+  gözden geçirmek, incelemek, muayene > denetim
 - audit, denetim, denetlemek, teftiş, tetkik > review, inspect, check, examine, incelemek, kontrol
 - test, sınamak, denemek
-- track, monitor, follow, follow up, watch, chase, keep track, kept track, takip, izlemek, gözlem
+- track, monitor, follow, follow up, watch, chase, keep track, takip, izlemek, gözlem
 - measure, quantify, gauge, ölçmek, ölçüm, ölçümlemek
 - identify, identification, find, found, detect, spot, uncover, discover, pinpoint, determine, flag, diagnose, catch,
-  caught, surface, tespit, belirlemek, saptamak, bulmak, ortaya çıkarmak, ortaya koymak
+  surface, tespit, belirlemek, saptamak, bulmak, ortaya çıkarmak, ortaya koymak
 - define, set, specify, determine, tanımlamak, belirlemek
 - calculate, compute, work out, hesaplamak, hesap
 - forecast, project, projection, predict, estimate, tahmin, öngörü, öngörmek, projeksiyon > prepare, produce, hazırlamak
@@ -67,59 +67,59 @@
 
 # Communicating and organising
 - report, rapor, raporlamak > create, oluşturmak, üretmek
-- document, record, log, register, enter, entry, write up, wrote up, belgelemek, doküman, dokümante, dokümantasyon, belge,
-  evrak, kayıt, kaydı, kaydetmek, kayıt altına almak, girmek, giriş, işlemek, paperwork > hazırlamak, yazmak
+- document, record, log, register, enter, entry, write up, belgelemek, doküman, dokümante, dokümantasyon, belge, evrak,
+  kayıt, kaydı, kaydetmek, kayıt altına almak, girmek, giriş, işlemek, paperwork > hazırlamak, yazmak
 - present, presentation, brief, pitch, showcase, demonstrate, demo, sunmak, sunum, tanıtmak > share, report, aktarmak,
   paylaşmak, anlatmak
-- send, sent, submit, file, forward, share, communicate, distribute, circulate, göndermek, iletmek, paylaşmak, bildirmek,
-  sunmak, teslim, aktarmak, dağıtmak
-- provide, give, gave > supply
-- conduct, hold, held, organise, facilitate, host > run, ran, deliver, execute
+- send, mail, submit, file, forward, share, communicate, distribute, circulate, göndermek, iletmek, paylaşmak,
+  bildirmek, sunmak, teslim, aktarmak, dağıtmak
+- provide, give > supply
+- conduct, hold, organise, facilitate, host > run, deliver, execute
 - organise, arrange, coordinate, host, schedule, plan, facilitate, düzenlemek, organize, organizasyon, koordine,
   koordinasyon, planlamak, ayarlamak, eşgüdüm
 - plan, planlamak > prepare, hazırlamak, oluşturmak
-- train, teach, taught, educate, instruct, coach, upskill, tutor, eğitmek, eğitim, öğretmek, yetiştirmek, ders > session
+- train, teach, educate, instruct, coach, upskill, tutor, eğitmek, eğitim, öğretmek, yetiştirmek, ders > session
 - mentor, mentorship, coach, guide, guidance, mentorluk, mentörlük, koçluk, rehberlik, yol göstermek
 - advise, advice, advisory, consult, counsel, danışmanlık, tavsiye > guide, guidance
 - inform, notify, explain, brief, bilgilendirmek, bilgi vermek, açıklamak, anlatmak
 - answer, respond, response, reply, address, yanıtlamak, yanıt, cevaplamak, cevap, karşılamak, dönüş
-- handle, ran, run, administer, look after, yürütmek > manage, yönetmek, üstlenmek, sorumlu, responsible
-- handle, take, took > answer, respond, address
-- resolve, resolution, solve, fix, troubleshoot, address, settle, correct, repair, debug, remediate, close, çözmek, çözüm,
-  gidermek, düzeltmek, çözümlemek, çözüme kavuşturmak, çözüme ulaştırmak, onarmak, onarım, tamir, kapatmak, sonuçlandırmak
+- handle, run, administer, look after, yürütmek
+- handle, take > answer, respond, address
+- resolve, resolution, solve, fix, troubleshoot, address, settle, correct, repair, debug, remediate, close, çözmek,
+  çözüm, gidermek, düzeltmek, çözümlemek, çözüme kavuşturmak, çözüme ulaştırmak, onarmak, onarım, tamir, kapatmak,
+  sonuçlandırmak
 - negotiate, renegotiate, bargain, müzakere, pazarlık > görüşmek, talks
-- meet, met, meeting, session, toplantı, görüşmek, oturum, bir araya gelmek
+- meet, meeting, session, toplantı, görüşmek, oturum, bir araya gelmek
 - interview, mülakat, görüşmek
 - collaborate, partner, cooperate, liaise, work with, together, alongside, team up, with, ile, birlikte, beraber, iş
   birliği, işbirliği, ortak, çalışmak
 - communicate, communication, contact, liaise, correspondence, iletişim, temas, irtibat, yazışmak > kurmak
-- maintain, maintenance, sustain, keep, kept, preserve, uphold, upkeep, retain, hold, held, bakım, korumak, sürdürmek,
-  tutmak, idame
+- maintain, maintenance, sustain, keep, preserve, uphold, upkeep, retain, hold, bakım, korumak, sürdürmek, tutmak, idame
 - onboard, induction, orientation, oryantasyon, işe uyum, uyum
-- win, won, acquire, acquisition, secure, land, sign, bring in, brought in, gain, attract, earn, kazanmak,
-  kazandırmak, kazanım, edinmek > close, add, katmak, eklemek
-- generate, bring in, brought in, produce, deliver, yield, achieve, yaratmak, sağlamak, elde etmek, üretmek
+- win, acquire, acquisition, secure, land, sign, bring in, gain, attract, earn, kazanmak, kazandırmak, kazanım, edinmek >
+  close, add, katmak, eklemek
+- generate, bring in, produce, deliver, yield, achieve, yaratmak, sağlamak, elde etmek, üretmek
 - sign, conclude, imzalamak, imza, bağlamak
 - exceed, surpass, beat, outperform, overachieve, top, aşmak, geçmek, üzerine çıkmak, üzerinde, above
-- meet, met, hit, reach, achieve, attain, fulfil, fulfill, tutturmak, ulaşmak, karşılamak, gerçekleştirmek, erişmek
-- sell, sold, sale, satmak, satış
-- buy, bought, purchase, procure, source, satın almak, satın alım, satınalma, tedarik, temin, alım
-- select, choose, chose, pick, seçmek, seçim
+- meet, hit, reach, achieve, attain, fulfil, fulfill, tutturmak, ulaşmak, karşılamak, gerçekleştirmek, erişmek
+- sell, sale, satmak, satış
+- buy, purchase, procure, source, satın almak, satın alım, satınalma, tedarik, temin, alım
+- select, choose, pick, seçmek, seçim
 - translate, çeviri, çevirmek, tercüme
 - visit, ziyaret, call on
 - graduate, graduation, degree, mezun, mezuniyet, bitirmek, diploma > eğitim, öğrenim, study, bölüm
-- speak, spoke, speaker, know, command, konuşmak, bilmek, dil, language
+- speak, speaker, know, command, konuşmak, bilmek, dil, language
 - english, ingilizce > speak, speaker, command, language, konuşmak, bilmek, dil
 - german, almanca > speak, speaker, command, language, konuşmak, bilmek, dil
 - learn, öğrenmek
-- operate, run, ran, use, çalıştırmak, işletmek, kullanmak
+- operate, run, use, çalıştırmak, işletmek, kullanmak
 - edit, proofread, düzenlemek, redaksiyon, kurgu, kurgulamak > montaj
 - promote, promotion, terfi, yükselmek
 
 # People and organisations
 - customer, client, account, müşteri
-- new hire, hires, new employee, new starter, new joiner, newcomer, new staff, new recruit, yeni çalışan, yeni başlayan, işe yeni
-  başlayan, yeni personel
+- new hire, hires, new employee, new starter, new joiner, newcomer, new staff, new recruit, yeni çalışan, yeni başlayan,
+  işe yeni başlayan, yeni personel
 - company, firm, business, organisation, enterprise, corporate, şirket, firma, kurum, kuruluş, işletme
 - department, unit, division, function, departman, birim, bölüm > team, ekip
 - supplier, vendor, provider, tedarikçi, satıcı, sağlayıcı > firma
@@ -128,8 +128,9 @@
 - to management, for management, yönetime > to leadership, for leadership
 - management report, yönetim raporu, yönetim raporları, yönetim raporlaması > for management, to management, yönetime
 - management system, management tool, management software, yönetim sistemi, yönetim aracı
-- under the supervision of, under supervision, supervised by, overseen by, under the guidance of, under the direction of,
-  guided by, led by, managed by, headed by, gözetiminde, gözetimi altında, liderliğinde, liderliğindeki, önderliğinde,
+- under the supervision of, under supervision, supervised by, overseen by, under the guidance of, under the direction
+  of, guided by, directed by, led by, managed by, headed by, gözetiminde, gözetimi altında, nezaretinde, süpervizyon
+  altında, süpervizyon eşliğinde, süpervizyonunda, süpervizyonla, liderliğinde, liderliğindeki, önderliğinde,
   başkanlığında
 - board, board of directors, yönetim kurulu, yk
 - candidate, applicant, aday
@@ -189,7 +190,7 @@
 - material, malzeme, materyal
 - machine, machinery, equipment, device, makine, ekipman, cihaz, teçhizat
 - production, manufacture, üretim, imalat
-- shipment, delivery, dispatch, shipping, consignment, sevkiyat, teslimat, gönderi, sevk, teslim
+- shipment, delivery, dispatch, shipping, consignment, sevkiyat, yükleme, teslimat, gönderi, sevk, teslim
 - transport, transportation, freight, shipping, haulage, nakliye, taşımacılık, navlun, taşımak
 - route, rota, güzergah
 - waste, scrap, wastage, fire, hurda, israf, atık
@@ -248,8 +249,8 @@
 - periodic, recurring, regular, periyodik, düzenli, rutin
 
 # Subjects and wording variants
-- for approval, for sign off, approved by, signed off by, onayıyla, onay almak, onaya, onayına, onay için, onayı için,
-  onaylanmak üzere
+- for approval, for sign off, to approve, to sign off, approved by, signed off by, onayıyla, onay almak, onaya, onayına,
+  onay için, onayı için, onaylanmak üzere, onaylı, onaylanan, onaylanmış
 - mathematics, maths, math, matematik
 - follower, following, takipçi
 - layout, arrangement, yerleşim, düzen
@@ -257,40 +258,41 @@
 - advertisement, posting, vacancy, opening, position, ilan, pozisyon
 - photo, photograph, image, visual, picture, graphic, fotoğraf, görsel, resim, grafik
 - vehicle, car, truck, araç, taşıt
-- payment, pay, paid, ödemek
+- payment, pay, ödemek
 - loan, credit, lending, kredi
 - safety, safe, security, secure, güvenlik, emniyet
 - lawsuit, case, litigation, dava
-- child, children, kid, çocuk
+- child, kid, çocuk
 - parent, family, veli, aile
 - thesis, dissertation, tez
 - legacy, old, outdated, eski
 - excel > spreadsheet, workbook
 
 # Looser wording that claims no more than the term before ">"
-- team, ekip, takım > staff, personnel, colleague, team member, staff member, çalışan, personel, ekip üyesi, ekip arkadaşı
+- team, ekip, takım > staff, personnel, colleague, team member, staff member, çalışan, personel, ekip üyesi, ekip
+  arkadaşı
 - employee, staff, personnel, çalışan, personel > team, ekip, member
 - propose, suggest, recommend, önermek, öneri > pitch, develop, advise, idea, geliştirmek, oluşturmak, fikir, getirdim
 - prepare, produce, hazırlamak > formulate, shape, şekillendirmek
-- build, built, develop, create, design, geliştirmek, tasarlamak > formulate, shape, author, devise, ship, implement, kurmak,
+- build, develop, create, design, geliştirmek, tasarlamak > formulate, shape, author, devise, ship, implement, kurmak,
   şekillendirmek, ortaya koymak, uygulamaya geçirmek
 - set up, establish, install, kurmak > launch, deploy, roll out, devreye almak, kullanıma almak, başlatmak
 - improve, optimise, iyileştirmek, optimize > efficient, efficiency, verimli, verimlilik, daha iyi
 - automate, otomatikleştirmek, otomasyon > streamline, manual, manuel
 - shorten, kısaltmak > expedite, quicker, shorter, kısa, hızlı
-- increase, grow, grew, artırmak > additional, more, ek
-- train, teach, taught, eğitim, eğitmek > introduce, familiarise, bilgilendirmek, tanıtmak
+- increase, grow, artırmak > additional, more, ek
+- train, teach, eğitim, eğitmek > introduce, familiarise, bilgilendirmek, tanıtmak
 - customer, client, müşteri > clientele, customer base, client base
 - supplier, vendor, tedarikçi > supply
 - error, hata > incorrect, wrong, erroneous
 - complaint, şikayet > issue, problem, sorun, yakınma
 - request, ticket, talep > problem, sorun
 - meeting, toplantı > gathering, buluşma
-- analyse, analiz > break down, broke down, dig, dug, scrutinise, crunch, mercek altına almak
+- analyse, analiz > break down, dig, scrutinise, crunch, mercek altına almak
 - negotiate, müzakere, pazarlık > agree, anlaşmak
 - answer, respond, yanıtlamak, cevaplamak > reply, geri dönüş
-- write, wrote, yazmak > pen, penned
+- write, yazmak > pen, penned
 - present, sunmak > walk through, takdim, raporlamak
-- win, won, acquire, kazanmak, kazandırmak > onboard, bring on, brought on, dahil etmek
+- win, acquire, kazanmak, kazandırmak > onboard, bring on, dahil etmek
 - organise, düzenlemek, organize > put on, set up, ev sahipliği
 - experience, deneyim, tecrübe > career, kariyer, track record

@@ -1,7 +1,8 @@
 # Education, languages and the profile summary, in the format of common.yaml.
 
 # Studies
-- graduate, graduation, alumnus, alumna, alumni, mezun, mezuniyet > class of, study, okumak, öğrenim, eğitim, program, earn
+- graduate, graduation, alumnus, alumna, alumni, mezun, mezuniyet > class of, study, okumak, öğrenim, eğitim, program,
+  earn
 - study, studies, major, okumak, öğrenim, tahsil
 - student, öğrenci > study, enrolled, studying, okumak, öğrenim, eğitim, okuyorum, okumaktayım, öğrencisiyim,
   sürdürüyorum, devam ediyorum
@@ -60,7 +61,8 @@
 - seek, seeking, look for, looking, search, in search of, aramak, arayış
 - want, wish, hope, aspire, aim, seek, looking, istemek, hedeflemek, amaçlamak, arzu
 - recent, recently, new, newly, fresh, yeni
-- specialise, specialised, specialising, specialisation, specialty, speciality, uzmanlaşmak, uzmanlık, ihtisas > concentrate
+- specialise, specialised, specialising, specialisation, specialty, speciality, uzmanlaşmak, uzmanlık, ihtisas >
+  concentrate
 - hardworking, hard working, diligent, çalışkan
 - organised, methodical, düzenli, planlı
 - creative, inventive, yaratıcı
@@ -79,22 +81,9 @@
 - reside, resident, live, based, ikamet, oturmak, yaşamak
 - hobby, pastime, hobi
 - current, currently, ongoing, halen, devam > today, günümüz, since, beri, itibaren, bu yana
-- since, beri, itibaren, bu yana > today, to date, ongoing, günümüz, bugün, devam ediyor,
-  devam ediyorum, sürdürüyorum
+- since, beri, itibaren, bu yana > today, to date, ongoing, günümüz, bugün, devam ediyor, devam ediyorum, sürdürüyorum
 - summer, yaz, yazında
 - winter, kış
 - spring, ilkbahar, bahar
 - autumn, fall, sonbahar, güz
-
-# Places
-- middle east, orta doğu, ortadoğu
-- central asia, orta asya
-- central europe, orta avrupa
-- central anatolia, iç anadolu, orta anadolu
-- aegean, ege > region, bölge
-- marmara > region, bölge
-- black sea, karadeniz > region, bölge
-- mediterranean, akdeniz > region, bölge
-- netherlands, holland, hollanda
-- gulf, körfez
 - skilled, adept, competent, accomplished, yetkin, becerikli

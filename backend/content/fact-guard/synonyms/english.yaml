@@ -1,70 +1,70 @@
 # English rewordings, in the format of common.yaml.
 
 # Making and starting
-- build, built, develop, engineer, construct, create > assemble, make, deliver, stand up, stood up, put up
+- build, develop, engineer, construct, create > assemble, make, deliver, stand up, put up
 - set up, establish, found, founded, form, start, open, launch, initiate, kick off
-- introduce, implement, put in place, bring in, brought in, institute, roll out, adopt, put into practice > add, set up, establish
+- introduce, implement, put in place, bring in, institute, roll out, adopt, put into practice > add, set up, establish
 - prototype, mock up
-- write, wrote, written, author, draft, pen, compose > copywriting
+- write, author, draft, pen, compose > copywriting
 - produce, manufacture, make, fabricate, turn out
-- compile, pull together, put together, bring together, brought together, collate, assemble, aggregate, gather, consolidate
-- shoot, shot, film, record, capture, photograph
-- sketch, draw, drew, draft, illustrate
+- compile, pull together, put together, bring together, collate, assemble, aggregate, gather, consolidate
+- shoot, film, record, capture, photograph
+- sketch, draw, draft, illustrate
 - configure, customise, set up, parameterise
-- publish, put out, bring out, brought out, release, issue
+- publish, put out, bring out, release, issue
 - rewrite, rewrote, rewritten, redraft, reword, revise, rework
 - redesign, rearrange, reorganise, reconfigure, rework, restructure > change, new
 - replace, swap, substitute, switch, change over
-- extend, expand, build out, built out
+- extend, expand, build out
 
 # Examining
-- review, go over, went over, go through, went through, look over, read through, vet, scrutinise, screen, examine, assess
-- check, double check, cross check, verify, confirm, make sure, made sure, ensure
+- review, go over, go through, look over, read through, vet, scrutinise, screen, examine, assess
+- check, double check, cross check, verify, confirm, make sure, ensure
 - proofread, proof, copyedit, copy edit, edit > check, correct, review, error
-- investigate, look into, probe, dig into, dug into, research, explore, study, inquire
+- investigate, look into, probe, dig into, research, explore, study, inquire
 - assess, evaluate, appraise, rate, score, gauge, weigh up
-- diagnose, troubleshoot, troubleshot, debug
-- monitor, track, keep watch, kept watch, watch over, stay on top, surveillance
+- diagnose, troubleshoot, debug
+- monitor, track, keep watch, watch over, stay on top, surveillance
 - count, tally, enumerate
-- measure, take measurements, took measurements, meter
+- measure, take measurements, meter
 - estimate, cost, price, size
 - survey, poll, canvass, question
 - benchmark, compare, contrast, set against
 - test, trial, try out, put to the test
 - find, found, discover, locate, source, identify
-- find, found, uncover, reveal, expose, bring to light, brought to light, turn up, unearth
+- find, found, uncover, reveal, expose, bring to light, turn up, unearth
 - flag, highlight, point out, call out, raise, alert, report, notify
 
 # Communicating
-- answer, respond, reply, field, pick up, get back to, got back to
-- contact, approach, get in touch, got in touch, reach out, cold call
-- liaise, coordinate, interface, work with, correspond, communicate, stay in touch, keep in touch, kept in touch >
-  liaison, point of contact
-- brief, update, inform, keep informed, kept informed, apprise
-- present, give a presentation, gave a presentation, speak at, spoke at > walk, took through, talk
+- answer, respond, reply, field, pick up, get back to
+- contact, approach, get in touch, reach out, cold call
+- liaise, coordinate, interface, work with, correspond, communicate, stay in touch, keep in touch > liaison, point of
+  contact
+- brief, update, inform, keep informed, apprise
+- present, give a presentation, speak at > walk, took through, talk
 - demonstrate, demo, show, showcase
-- explain, walk through, talk through, take through, took through, go through
-- teach, taught, train, instruct > deliver, give, gave, up to speed
+- explain, walk through, talk through, take through, go through
+- teach, train, instruct > deliver, give, up to speed
 - onboard, induct, orient > up to speed, settle, welcome
 - advise, counsel, consult, guide > recommend, recommendation
 - escalate, raise, pass up, refer, pass on, hand off, hand over, forward
 - negotiate, broker, hammer out > work out, discuss, negotiation
-- persuade, convince, win over, won over
+- persuade, convince, win over
 - greet, welcome, receive, host
 - follow up, chase, pursue
 - thank, acknowledge
-- interview, question, speak with, spoke with
+- interview, question, speak with
 
 # Handling
-- process, handle, deal with, dealt with, take care, took care, attend to, work through, see to
-- look after, take care, took care, care for, care, tend, attend to, nurse
+- process, handle, deal with, take care, attend to, work through, see to
+- look after, take care, care for, care, tend, attend to, nurse
 - serve, wait on, attend to, service, cater
 - schedule, book, arrange, line up, timetable, set up, plan
-- organise, put together, put on, stage, arrange, hold, held
-- store, keep, kept, file, archive, retain
+- organise, put together, put on, stage, arrange, hold
+- store, keep, file, archive, retain
 - enter, key in, input, type, log, record, capture, upload
 - order, place orders, reorder, requisition, purchase
-- ship, dispatch, despatch, send out, sent out, send, sent
+- ship, dispatch, despatch, send out, send
 - deliver, drop off, distribute
 - pack, box, package, wrap
 - load, stow
@@ -72,33 +72,33 @@
 - install, fit, mount, put in, set up
 - repair, mend, fix, service, overhaul
 - dismantle, disassemble, strip, take apart
-- drive, drove, operate
+- drive, operate
 - clean, tidy, scrub, sanitise, clean up
 - cleanse, clean, deduplicate, dedupe, tidy up, clean up
-- administer, give, gave, dispense
+- administer, give, dispense
 - issue, raise, generate, cut
-- settle, pay, paid, clear, disburse, pay out
-- collect, recover, recoup, claw back
-- raise, fundraise, collect, bring in, brought in
+- settle, pay, clear, disburse, pay out
+- collect, recover, reclaim, recoup, claw back
+- raise, fundraise, collect, bring in
 - follow, adhere, comply, observe, abide, conform, line with, accordance, keeping with
 - enforce, uphold, apply
 - protect, safeguard, secure, guard
 - renew, roll over, extend
 - close, wrap up, finalise, conclude, complete
 - convert, turn, turn into
-- retain, keep, kept, hold on, held on
-- win, won, receive, earn, be awarded, take home, took home
+- retain, keep, hold on
+- win, receive, earn, be awarded, take home
 - receive, earn, obtain, gain, awarded, granted > hold, holder, recipient
-- name, named, select, selected, choose, chosen, recognise, vote, voted
+- name, named, select, selected, choose, recognise, vote, voted
 - promote, promoted, move up, advance, step up, progress, rose
-- eliminate, remove, do away with, did away with, get rid of, got rid of, end, eradicate, cut out
+- eliminate, remove, do away with, did away with, get rid of, end, eradicate, cut out
 - exceed, beat, surpass, top, outperform, overshoot, overshot > above, ahead of
-- attract, draw, drew, pull in, bring in, brought in
-- join, start, begin, began
-- leave, left, depart
+- attract, draw, pull in, bring in
+- join, start, begin
+- leave, depart
 
 # People and organisations
-- person, people, individual, kişi, birey, insan > member, strong, üye
+- person, people, individual, kişi, birey, insan
 - sales team, sales force, sales staff, salespeople, salesperson, sales people, sales rep, sales representative, satış
   ekibi, satış kadrosu
 - sales assistant, shop assistant, sales associate, store associate, retail assistant
@@ -191,7 +191,7 @@
 - paid, sponsored, ücretli, sponsorlu
 - unpaid, overdue, outstanding, past due
 - on call, standby, nöbet, icap
-- around the clock, round the clock
+- around the clock, round the clock, nonstop
 - full time, tam zamanlı, tam gün
 - medium sized, mid sized, mid size, midsize, orta ölçekli, orta büyüklükte
 - medium voltage, orta gerilim, og
@@ -511,8 +511,133 @@
 - season, seasonal
 - mechanics, mechanical
 - screen, sift
-- unresolved, unsolved
+- unresolved, unsolved, outstanding, open, pending
 - an offer, job offer, return offer, iş teklifi
 - offer, proposal, quote, bid > an offer
 - effective, effectively, etkili, etkin
 - achievement, accomplishment
+
+# Phrasal and formal verbs
+- enjoy, like, love
+- affect, impact, influence
+- flag, mark, tag, single out
+- enlist, recruit, enrol, sign up
+- balance, even out, level, equalise, rebalance, smooth
+- expedite, chase, speed up, hurry, fast track
+- lay out, layout, page layout
+- accept, agree, adopt, take up
+- expire, lapse, run out, valid until, expiry, expiration
+- compete, competing, competitor, rival
+- simplify, simple, simpler, easier
+- deepen, strengthen, cement, solidify
+- carry, transport, ferry, shuttle, convey
+- collect, pick up, fetch
+- distribute, hand out, give out, pass out, disseminate
+- display, exhibit, show, screen, showcase
+- broadcast, air, stream, televise, transmit
+- host, present, anchor, compere
+- cover, report on
+- fact check, verify, check
+- ghostwrite, ghost write
+- abridge, condense, shorten, summarise
+- adapt, rework, repurpose, convert
+- restore, conserve, renovate, refurbish
+- demolish, knock down, tear down, demolition
+- erect, put up, assemble, install, raise
+- lay, install, fit
+- pour, cast, place
+- dig, excavate
+- pave, surface, asphalt
+- mill > machine
+- grind, sand, polish, buff
+- tighten, fasten, secure, torque
+- retrofit, upgrade, refit
+- service, maintain, overhaul
+- recharge, charge, top up
+- unpack, unbox
+- sort, separate, segregate
+- relabel, label, retag
+- recycle, reuse, reclaim, salvage
+- plant, sow
+- harvest, pick, reap
+- irrigate, water, irrigation
+- prune, trim
+- breed, rear
+- season, flavour
+- garnish, decorate, plate
+- chop, slice, dice
+- iron, press
+- launder, wash, laundry
+- seat, show to
+- bathe, wash
+- screen, test, check
+- rehabilitate, rehab, rehabilitation
+- counsel, advise, educate
+- safeguard, protect, shield
+- patrol, make rounds, do rounds
+- evacuate, evacuation
+- lobby, advocate, campaign
+- mediate, arbitrate, conciliate
+- appeal, challenge, contest, object, dispute
+- defend, represent, defence
+- notarise, attest
+- trade, deal, buy and sell
+- clear, clearance
+- claim, reclaim, claim back
+- audit trail, audit log
+- offset, net off
+- waive, write off
+- quote, price, quotation
+- bid, tender
+- pitch, propose, present
+- cross sell, crosssell
+- target, aim at, address
+- segment, cluster, group
+- profile, characterise
+- validate, test, verify, prove
+- reproduce, replicate, recreate
+- simulate, model, mock, emulate
+- anonymise, anonymous, mask, redact, de identify
+- sync, synchronise
+- export, download, extract
+- index, catalogue
+- refactor, clean up, restructure, tidy
+- deprecate, retire, sunset, phase out
+- roll back, revert, undo, reverse
+- provision, spin up, set up, create
+- embed, integrate, incorporate, build in
+- enable, turn on, switch on, activate
+- disable, deactivate, turn off, revoke
+- unlock, unblock
+- log, note, note down, write down, record, minute
+- chase, remind, follow up
+- reply, write back, correspond
+- phone, telephone, call, ring
+- acknowledge, confirm
+- explain, outline, describe, set out, communicate
+- introduce, present, familiarise
+- demystify, explain, clarify
+- practise, rehearse, drill
+- revise, study, review
+- learn, study, pick up
+- self taught, teach myself, self study
+- mark, grade, correct, score
+- cofound, co found
+- commute, travel
+- visit, tour, go to, travel to, call on
+- reach, contact, get through
+- accommodate, house, host, lodge
+- recover, retrieve, trace, locate
+- overcharge, overbill, overpay
+- undercharge, underbill
+- double check, recheck, verify
+- cross reference, cross check, match, compare, reconcile, tie out
+- quantify, size, estimate, calculate
+- rank, rate, score, order
+- earmark, allocate, set aside, reserve
+- reallocate, shift, redirect, move, reassign, divert, reroute
+- outsource, contract out, subcontract
+- phase in, introduce, roll out
+- sustain, keep up, maintain
+- resume, restart, continue
+- finish, wrap up, close out, round off

@@ -26,8 +26,8 @@
 - term, condition, koşul, şart
 
 # Sales and marketing
-- prospect, leads, sales lead, potential customer, prospective customer, potential client, prospective client, potansiyel müşteri,
-  müşteri adayı
+- prospect, leads, sales lead, potential customer, prospective customer, potential client, prospective client,
+  potansiyel müşteri, müşteri adayı
 - announce, publicise, promote, advertise, market, duyurmak, duyuru, tanıtmak, tanıtım, pazarlamak
 - press release, basın bülteni > announce, duyurmak
 - newsletter, bulletin, bülten
@@ -41,9 +41,9 @@
 - brochure, leaflet, flyer, broşür, el ilanı
 - copy, text, wording, metin, metni, yazı
 - video, clip, film, klip
-- shoot, shot, film, çekim
+- shoot, film, çekim
 - display, merchandise, showcase, teşhir, sergilemek, vitrin
-- shelf, shelves, aisle, raf, reyon
+- shelf, aisle, raf, reyon
 - basket, cart, sepet
 - shopper, buyer, consumer, customer, alıcı, tüketici, müşteri
 - proposal, offer, bid, teklif
@@ -120,7 +120,7 @@
 - changeover, setup, kalıp değişimi, ayar
 - output, throughput, production, yield, çıktı, üretim
 - defective, faulty, broken, nonconforming, hatalı, kusurlu, arızalı, bozuk, uygunsuz
-- nonconformity, non conformity, nonconformance, uygunsuzluk
+- nonconformity, non conformity, nonconformance, non conformance, uygunsuzluk
 - preventive, preventative, önleyici, koruyucu
 - corrective, remedial, düzeltici
 - measure, precaution, action, önlem, tedbir, aksiyon
@@ -150,9 +150,9 @@
 - persuade, convince, ikna
 - protect, safeguard, korumak, güvence altına almak
 - cancel, terminate, discontinue, retire, decommission, iptal, feshetmek, sonlandırmak
-- split, divide, break, broke, decompose, separate, bölmek, ayırmak, ayrıştırmak
+- split, divide, break, decompose, separate, bölmek, ayırmak, ayrıştırmak
 - assign, allocate, distribute, atamak, tahsis, dağıtmak
-- recover, regain, win back, won back, restore, geri kazanmak, kurtarmak
+- recover, regain, win back, restore, geri kazanmak, kurtarmak
 - pass, clear, geçmek
 - rent, lease, kira, kiralamak
 - missing, incomplete, eksik
@@ -170,7 +170,6 @@
 - seasonal, season, sezon, mevsim, dönemsel
 - night, nightly, overnight, gece
 - turkey, türkiye
-- europe, european, avrupa
 
 # Neutral nouns that a number can count
 - project, initiative, proje
@@ -179,7 +178,7 @@
 - transaction, işlem
 - role, position, vacancy, job, rol, pozisyon, kadro
 
-- since, beri, itibaren, bu yana > from
+- since, onward, beri, itibaren, bu yana > from
 
 # Months
 - january, jan, ocak, oca, ocak ayı

@@ -75,7 +75,7 @@
 - apartment, flat, daire
 - tenant, renter, kiracı
 - suspicious, suspect, şüpheli, kuşkulu
-- unpaid, outstanding, delinquent, arrears
+- unpaid, outstanding, delinquent, overdue, arrears
 - donation, fundraising, bağış
 - grant, subsidy, hibe
 - post, book, record, enter, muhasebeleştirmek, kaydetmek

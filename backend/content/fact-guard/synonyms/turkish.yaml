@@ -11,7 +11,8 @@
 - piyasaya sürmek, piyasaya çıkarmak, pazara sunmak, pazara çıkarmak, satışa sunmak, lansman, lanse
 - yeniden düzenlemek, yeniden yapılandırmak, yeniden tasarlamak, yeniden kurgulamak, baştan tasarlamak, elden geçirmek,
   yenilemek, revize > değiştirmek, düzenlemek, yeni
-- dijitalleştirmek, dijitale taşımak, dijital ortama aktarmak, dijital ortama taşımak, elektronik ortama aktarmak, sayısallaştırmak
+- dijitalleştirmek, dijitale taşımak, dijital ortama aktarmak, dijital ortama taşımak, elektronik ortama aktarmak,
+  sayısallaştırmak
 - çizmek, çizim, resim, resmi, projelendirmek
 - modellemek, model
 - birleştirmek, tek çatı, bütünleştirmek, tekilleştirmek
@@ -370,3 +371,102 @@
 - basın bülteni, basın açıklaması, basın duyurusu
 - kendimi geliştirmek, kendini geliştirmek, kişisel gelişim > ilerlemek, gelişmek
 - vadesi gelmek, vadesi dolmak
+
+# Idioms and formal verbs
+- piyasaya sürmek, piyasaya sunmak, pazara çıkarmak, satışa çıkarmak, lansman
+- kurmak, açmak
+- iptal, kapatmak, fesih, feshetmek, sona erdirmek
+- bitmek, dolmak, sona ermek, süresi dolmak, tükenmek
+- kayıp, kaybolmak, kaybetmek, yitirmek
+- eksiği tamamlamak, eksikleri tamamlamak, eksikleri gidermek, eksiklikleri gidermek, eksikleri kapatmak
+- dondurmak, donuk, donmuş
+- soğutmak, soğuk
+- kişiye özel, kişiselleştirmek, bireyselleştirmek, kişiye özgü, bireye özel, kişisel, bireysel
+- tutarlı, tutarlılık, uyumlu, uyum, uyuşmak, örtüşmek
+- yetki, yetkili
+- yanlış, hatalı
+- aksamak, gecikmek, rötar, sarkmak
+- gözden kaçmak, atlanmak
+- sevmek, hoşlanmak, keyif almak, zevk almak
+- benimsemek, kabul, kabul görmek
+- ikna, inandırmak
+- özetlemek, özet çıkarmak, toparlamak
+- gözlemlemek, gözlem, gözlemek, müşahede
+- sorgulamak, sormak, soru yöneltmek
+- danışmak, görüş almak, fikir almak
+- bilinçlendirmek, farkındalık, bilgilendirmek
+- alıştırmak, oryante, adaptasyon
+- sınav okumak, kağıt okumak, notlandırmak
+- çalıştırmak, antrenman, idman
+- yarışmak, yarışma, müsabaka
+- sahnelemek, sahneye koymak, oynamak, sergilemek
+- göstermek, gösterim, izleyiciyle buluşmak, seyirciyle buluşmak
+- yayımlamak, basmak, neşretmek, okurla buluşmak
+- haberleştirmek, haber yapmak, haber
+- redakte, redaksiyon, düzelti, tashih, son okuma, düzeltmek
+- yerelleştirmek, lokalize, lokalizasyon
+- kurgulamak, montajlamak, montaj
+- canlandırmak, animasyon, anime, hareketlendirmek
+- resimlemek, resimlendirmek, illüstrasyon, çizmek
+- mizanpaj, sayfa düzeni, sayfa tasarımı, dizgi
+- kodlamak, kod yazmak, programlamak
+- hata ayıklamak, debug, hata gidermek
+- eşitlemek, senkronize, senkronizasyon, eşlemek
+- maskelemek, anonimleştirmek, gizlemek
+- sanallaştırmak, sanal
+- ölçeklemek, ölçeklendirmek
+- etiketlemek, etiket basmak, etiket yapıştırmak, barkodlamak
+- okutmak, taramak
+- yüklemek, yükleme, tahmil
+- elleçlemek, elleçleme, taşımak
+- rotalamak, rota planlamak, güzergah belirlemek
+- konumlandırmak, yerleştirmek, konuşlandırmak
+- döşemek, çekmek, sermek
+- dökmek, döküm
+- yıkmak, yıkım
+- güçlendirmek, takviye
+- inşa, yapım, inşaat
+- kazmak, kazı
+- delmek, delik, sondaj
+- bükmek, büküm
+- kesmek, kesim
+- örmek, örgü, örme
+- ütülemek, ütü, preslemek
+- taşlamak, zımparalamak
+- biçmek, hasat, toplamak
+- ilaçlamak, zirai mücadele, haşere mücadelesi
+- yetiştirmek, yetiştiricilik, üretmek
+- sağmak, sağım
+- tatmak, tadım, duyusal
+- servis, sunmak, ikram
+- konaklamak, kalmak, gecelemek
+- rehabilite, rehabilitasyon
+- yatırmak, yatış
+- doğurtmak, doğum yaptırmak
+- dava açmak, dava ikame etmek
+- haczetmek, haciz
+- uzlaştırmak, arabuluculuk, sulh
+- tazmin, tazminat
+- mahsup, mahsuplaşmak, netleştirmek
+- yapılandırmak, taksitlendirmek
+- fonlamak, finanse, finansman
+- borçlanmak, kredi kullanmak
+- bozdurmak, çevirmek
+- virman, aktarmak, transfer
+- poliçeleştirmek, poliçe kesmek, poliçe düzenlemek
+- işten çıkarmak, iş akdini feshetmek
+- istifa, ayrılmak
+- emekli, emeklilik
+- ödüllendirmek, ödül vermek
+- ağırlamak, ev sahipliği
+- uğurlamak, yolcu etmek
+- dolaşmak, gezmek, ziyaret
+- keşif, keşfetmek, yerinde inceleme, saha incelemesi, etüt
+- değiştirmek, değişmek
+- birleştirmek, birleşmek
+- dönüştürmek, dönüşmek
+- kapatmak, kapanmak, kapanış
+- uzatmak, uzamak
+- genişletmek, genişlemek
+- çalıştırmak, koşturmak, koşmak
+- önceliklendirmek, öncelik sırasına göre dizmek

@@ -13,21 +13,21 @@
 - invite, invitation, davet
 - reserve, book, arrange, ayırtmak, rezerve
 - represent, temsil
-- moderate, facilitate, moderasyon, modere
+- moderated, moderating, moderation, facilitate, moderasyon, modere
 - print, basmak, baskı, yazdırmak
 - activate, enable, etkinleştirmek, aktifleştirmek, aktive, aktivasyon
 - mitigate, alleviate, hafifletmek
 - rectify, remedy, correct, fix, patch, sort out, resolve
 - revisit, reassess, review
 - roll out, institute, instate, introduce, adopt
-- conceive, conceptualise, come up with, came up with, devise
+- conceive, conceptualise, come up with, devise
 - curate > select, compile
 - personalise, customise, tailor, kişiselleştirmek, özelleştirmek
 - adjust, tweak, fine tune, modify, ayarlamak
 - clarify, explain, netleştirmek, açıklığa kavuşturmak
 - interpret, yorumlamak, anlamlandırmak
 - trace, track down, locate, isolate, find, found
-- keep an eye on, kept an eye on, keep tabs on, kept tabs on, monitor, monitör, monitörize
+- keep an eye on, keep tabs on, monitor, monitör, monitörize
 - tanzim, düzenlemek, hazırlamak
 - tesis etmek, kurmak, oluşturmak
 - neticelendirmek, sonuçlandırmak, sonuca bağlamak, sonuca ulaştırmak, halletmek, çözmek
@@ -90,13 +90,13 @@
 - feasibility, viability, fizibilite, yapılabilirlik
 - strategy, strategic, strateji, stratejik
 - scenario, case, senaryo
-- criteria, criterion, kriter, ölçüt
+- criterion, kriter, ölçüt
 - quality, kalite, nitelik
 - demand, talep
 - delete, remove, purge, silmek, kaldırmak, ayıklamak
 - scan, digitise, taramak
 - fill, refill, replenish, top up, doldurmak, dolum
-- lay out, laid out, arrange, dizmek, yerleştirmek, düzenlemek
+- lay out, arrange, dizmek, yerleştirmek, düzenlemek
 - carry, transport, move, haul, deliver, taşımak, nakletmek, nakil, ulaştırmak
 - hand over, handover, devretmek, devir, teslim
 - weigh, tartmak, tartım
@@ -217,19 +217,7 @@
 - encrypt, encryption, şifrelemek
 
 # Irregular forms
-- give, gave, given
-- take, took, taken
-- choose, chose, chosen
-- speak, spoke, spoken
-- draw, drew, drawn
-- drive, drove, driven
-- begin, began, begun
-- show, shown
-- feed, fed
-- lend, lent
-- lose, lost, loss
-- seek, sought
-- tell, told
+- lose, loss
 - decide, decision, karar
 - receive, receipt, reception
 - apply, application
@@ -253,7 +241,7 @@
 - technical support, tech support, teknik destek
 - customer support, customer service, customer care, müşteri desteği, müşteri destek, müşteri hizmetleri
 - live support, live chat, canlı destek, canlı sohbet
-- support line, helpline, hotline, destek hattı
+- support line, helpline, hotline, phone line, destek hattı
 - sales support, satış destek
 - first aid, ilk yardım
 - job fair, career fair
@@ -274,3 +262,30 @@
 - remote support, uzaktan destek
 - after sales support, satış sonrası destek
 - support team, destek ekibi
+- student teacher, öğretmen adayı, aday öğretmen
+- student nurse, nursing student
+- mühendis adayı, aday mühendis
+- instagram, ig
+- facebook, fb
+- youtube, yt
+- işveren vekili, işveren temsilcisi
+- led lighting, led light, led lamp, led bulb, led fixture, to led, led aydınlatma, led armatür, led lamba, led
+  dönüşümü, led geçiş
+- led screen, led display, led ekran
+- 2fa, two factor authentication, iki faktörlü kimlik doğrulama, iki aşamalı doğrulama
+- first line, 1st line, first level, frontline, front line
+- hs, harmonised system
+- vekalet, vekillik, vekaleten
+- replace, supersede, take the place of
+- yerini almak, yerini alan, yerine geçmek, ikame
+- cctv, closed circuit television, security camera, surveillance camera, güvenlik kamerası
+- düzenli, tertipli
+- müvekkil, müşteri
+- reject, turn away
+- organised, well organised
+- en fazla satan, en fazla satış yapan, en çok satan, en çok satış yapan
+
+# Phrases that are listed so that their words are not read one by one
+- active directory
+- well established
+- yönetici adayı

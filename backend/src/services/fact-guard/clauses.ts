@@ -44,7 +44,10 @@ function statesAbsence(text: string, { value, start, end }: Quantity): boolean {
 }
 
 function parseSentence(text: string): Sentence {
-  const language = detectLanguage(text, /[çğıöşüİ]/.test(text) ? 'tr' : 'en');
+  // An English line can have more Turkish names than English marker words.
+  const language = / (at|for|of|the|and) /.test(text)
+    ? 'en'
+    : detectLanguage(text, /[çğıöşüİ]/.test(text) ? 'tr' : 'en');
   const tokens = splitTokens(text);
   const quantities = readQuantities(text, tokens).filter((quantity) => !statesAbsence(text, quantity));
   const quantityOffsets = quantities.flatMap(({ start, end }) => [start, end]);

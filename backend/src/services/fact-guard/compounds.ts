@@ -1,7 +1,7 @@
 import type { Sentence } from './clauses.ts';
 import { isAdjacent, isFunctionWord, type Term } from './terms.ts';
 
-const ACRONYM_PATTERN = /^\p{Lu}{2,5}(?=s?$|['’])/u;
+const ACRONYM_PATTERN = /^\p{Lu}{2,5}(?=s?(?!\p{L}))/u;
 /** Two initials match unrelated words too often to support a long form. */
 const MIN_EXPANDED_ACRONYM_LENGTH = 3;
 const MIN_COMPOUND_LENGTH = 6;

@@ -22,6 +22,7 @@ export interface EvidenceClause extends Clause {
 /** A term of the evidence. */
 export interface Mention {
   term: Term;
+  clause: EvidenceClause;
   sentence: Sentence;
 }
 
@@ -75,13 +76,17 @@ export function restatesAny(sourceTerms: Term[], terms: Term[]): boolean {
   return sourceTerms.some((source) => terms.some((term) => supportsTerm(source, term) || supportsTerm(term, source)));
 }
 
-/** Returns the terms of `evidence` that support `term`. */
+/** Returns the terms of `evidence` that have the stems of `term` or, when there are none, support it as a synonym. */
 export function findMentions(term: Term, { clauses }: Evidence): Mention[] {
-  return clauses
+  const mentions = clauses
     .filter(({ concepts }) => hasConceptOf(concepts, term))
-    .flatMap(({ terms, sentence }) =>
-      terms.filter((source) => supportsTerm(source, term)).map((source) => ({ term: source, sentence })),
+    .flatMap((clause) =>
+      clause.terms
+        .filter((source) => supportsTerm(source, term))
+        .map((source) => ({ term: source, clause, sentence: clause.sentence })),
     );
+  const stemMentions = mentions.filter((mention) => sharesStems(mention.term, term));
+  return stemMentions.length > 0 ? stemMentions : mentions;
 }
 
 /** Returns the terms that say what a clause is about, without those that say how much of it the user did. */

@@ -3,19 +3,19 @@ import { foldText } from '@kerteriz/shared/text';
 import { WORD_LISTS } from './lexicon.ts';
 import { NUMBER_LEXICON } from './numberLexicon.ts';
 import type { Quantity } from './quantities.ts';
-import { hasStemIn, isPlural, type Term } from './terms.ts';
+import { hasStemIn, isFunctionWord, isPlural, type Term } from './terms.ts';
 
 /** A quantity with what its sentence says about it. */
 export interface Figure extends Quantity {
   /** Undefined when the wording allows both an exact value and a lower bound, as in `over 6 months`. */
   bound: 'exact' | 'lower' | 'upper' | undefined;
-  /** Its part in a change: `from 12% to 4%`, `by 8%`. */
-  role: 'from' | 'to' | 'by' | undefined;
-  /** What a plain number counts: `users` in `14 users`. */
+  /** Its part in a change (`from 12% to 4%`, `by 8%`), or the kind of a duration. */
+  role: 'from' | 'to' | 'by' | 'for' | 'within' | undefined;
+  /** What a plain number counts (`users` in `14 users`), or the month of a year. */
   countedTerms: Term[];
 }
 
-const CONTEXT_LENGTH = 24;
+const CONTEXT_LENGTH = 36;
 const MAX_COUNTED_TERM_COUNT = 4;
 /** An ordinal can stand between a number and its noun: `28 fifth-grade pupils`. */
 const COUNT_SEPARATOR_PATTERN = /^[\s+-]*(plus |\w{1,8}(st|nd|rd|th)-)?$/i;
@@ -24,16 +24,17 @@ const TIME_UNIT_PATTERN = /^(year|quarter|month|week|day)$/;
 
 // These patterns match the folded words around a quantity, with `#` in its position.
 const LOWER_BOUND_PATTERN =
-  /\b((?<!(turn\w*|spread|took) )over|more than|no fewer than|no less than|north of|minimum|asgari|a minimum of|at least|upwards of|above|exceeding|in excess of|en az) #|# ?(\+|-?plus\b)|# (fazla|cok|askin|asan|gecen|uzeri|ustu|ve uzeri|or more)/;
+  /\b((?<!(turn\w*|spread|took) )over|more than|north of|minimum|asgari|a minimum of|at least|upwards of|above|exceeding|in excess of|en az) #|# ?(\+|-?plus\b)|# (\w+[niu] )?(fazla|cok|askin|asan|uzeri(?!nden)|ustu)|# (minimum|gecen|ve uzeri|or more)/;
 const UPPER_BOUND_PATTERN =
-  /\b(up to|under|(?<!no )(less|fewer) than|below|at most|as much as|as many as|a maximum of|nearly|almost|close to|neredeyse|en fazla|azami|maksimum) #|\bsub-#|# (varan|yakin|kisa (bir )?sur|kadar|az\b|altin)/;
+  /\b(up to|under|(less|fewer) than|below|at most|as much as|as many as|a maximum of|nearly|almost|close to|neredeyse|en fazla|en cok|azami|maksimum) #|\bsub-#|# (\w+[aen] )?(varan|yakin\b|kadar|az\b)|# (kisa (bir )?sur|altin)/;
 /** A number that names a standard, a version or a score counts nothing. */
 const LABEL_PATTERN =
-  /\b(iso|iatf|iec|ohsas|fssc|[it]frs|ias|tms|microsoft|dynamics|windows|java|level|tier|phase|faz|duzey|seviye|toefl|ibt|ielts|yds|gpa|a?gno|gano|ortalama(\w+|(?=:))):? #/;
+  /\b(iso|iatf|iec|ohsas|fssc|[it]frs|ias|tms|microsoft|dynamics|windows|java|boeing|aql|toefl|ibt|ielts|yds|gpa|a?gno|gano|ortalama(\w+|(?=:))):? #/;
+const ORDINAL_LABEL_PATTERN = /\b(year|grade|level|tier|phase|camera|terminal|faz|duzey|seviye) #/;
 const TURKISH_ABLATIVE_PATTERN = /\S[dt][ae]n$/;
 const TURKISH_DATIVE_PATTERN =
-  /(['’]y?|(?<!sani)y|gun|saat|yil|milyon|milyar|bin|uc|dord|bes|sekiz|dokuz|otuz|kirk|mis|s[ae]n)[ae]$/;
-const TURKISH_CASE_ENDING_PATTERN = /(y[aeiu]|l[ae]|[dt][ae]n|d[ae]|n[iu]n?)$/;
+  /(['’]y?|(?<!sani)y|[iu]n|saat|yil|milyon|milyar|uc|dord|bes|sekiz|dokuz|otuz|kirk|mis|s[ae]n)[ae]$/;
+const TURKISH_CASE_ENDING_PATTERN = /(y[aeiu]|l[ae]|[dt][ae]n|d[ae]|[dt][ae]ki|n[iu]n?|[iu]n[ae])$/;
 /** `odalı` in `210 odalı otel` is what the number counts. */
 const TURKISH_MEASURE_PATTERN = /l[iu]k?$/;
 
@@ -44,7 +45,9 @@ function getSurroundings(sentence: string, { start, end }: Quantity): string {
 
 /** In `from 45% up to 80%`, `up to` is not a bound. */
 function isEndOfRise(surroundings: string): boolean {
-  return /\bfrom .* up to #|up to # from\b|\d'[dt][ae]n # kadar/.test(surroundings);
+  return /\b(from|bring|bringing|brought|pushed|drove) (.* )?(?<!(by|of) )up to #|up to # from\b|\d'[dt][ae]n # kadar/.test(
+    surroundings,
+  );
 }
 
 function getBound(quantity: Quantity, surroundings: string): Figure['bound'] {
@@ -64,13 +67,19 @@ function getRole(quantity: Quantity, surroundings: string): Figure['role'] {
   if (quantity.unit === 'multiple' || /^(yari|hal[fv])/.test(words)) return undefined;
   if (/\bfrom #/.test(surroundings)) return 'from';
   if (isEndOfRise(surroundings) || /(?<!up )\bto #|# (seviye|duzey)\w*[ae]\b/.test(surroundings)) return 'to';
-  if (/\bby #/.test(surroundings)) return 'by';
+  if (/\bby #|\b(cut|shaved|trimmed|took) # (off|from)/.test(surroundings)) return 'by';
   if (getBound(quantity, surroundings) !== 'exact') return undefined;
   if (TURKISH_ABLATIVE_PATTERN.test(words)) return 'from';
   if (TURKISH_DATIVE_PATTERN.test(words)) return 'to';
   return /# (oraninda )?(art|azal|dus|kisal|yuksel|buyu|increase|reduction|decrease|growth)/.test(surroundings)
     ? 'by'
     : undefined;
+}
+
+function getDurationRole({ unit, text }: Quantity, surroundings: string): Figure['role'] {
+  if (!TIME_UNIT_PATTERN.test(unit)) return undefined;
+  if (/\bfor #|# (of an? |(\w+ )?okudu)/.test(surroundings)) return 'for';
+  return /\b(with)?in #|# icinde/.test(surroundings) || /(ay|l)da$/i.test(text) ? 'within' : undefined;
 }
 
 function isCountable(term: Term): boolean {
@@ -88,16 +97,20 @@ function findCountedTerms(
   surroundings: string,
   language: Language,
 ): Term[] {
-  const nextIndex = terms.findIndex((term) => term.start >= quantity.end);
-  const previousTerm = /\b((?<!instead )of|sayisi\w*) #/.test(surroundings)
-    ? terms.findLast((term) => term.end <= quantity.start)
-    : undefined;
-  const countedTerms = previousTerm ? [previousTerm] : [];
+  const previousTerms = terms.filter((term) => term.end <= quantity.start).slice(-1);
+  if (quantity.unit === 'calendarYear')
+    return previousTerms.filter((term) => quantity.start - term.end <= 2 && hasStemIn(WORD_LISTS.months, term));
+  // Any other unit has a noun only as a measure: `a $40 million contract`, `5 yıllık deneyim`.
+  const isMeasure = /\ban? # /.test(surroundings) || /l[ıiuü]k$/iu.test(quantity.text);
+  if ((quantity.unit !== 'count' && !isMeasure) || LABEL_PATTERN.test(surroundings)) return [];
+
+  const countedTerms = /\b((?<!instead )of( up to)?|sayisi\w*) #/.test(surroundings) ? previousTerms : [];
   let offset = quantity.end;
-  for (const term of nextIndex < 0 ? [] : terms.slice(nextIndex, nextIndex + MAX_COUNTED_TERM_COUNT)) {
+  for (const term of terms.filter(({ start }) => start >= quantity.end).slice(0, MAX_COUNTED_TERM_COUNT)) {
     const isConjoined = term.separator === ' ve ' && countedTerms.length > 0;
+    if (isFunctionWord(term.key)) break;
     if (!isConjoined && !COUNT_SEPARATOR_PATTERN.test(sentence.slice(offset, term.start))) break;
-    if (/(ing|ed)$/.test(term.key) && offset > quantity.end && countedTerms.some(isPlural)) break;
+    if (/(ing|ed)\b/.test(term.key) && offset > quantity.end && countedTerms.some(isPlural)) break;
     countedTerms.push(term);
     offset = term.end;
     if (sentence[quantity.end] === '-' && term.start === quantity.end + 1) break;
@@ -123,8 +136,11 @@ function inheritUnit(sentence: string, figure: Figure, neighbours: (Figure | und
 function readDelayedUnit(figure: Figure): Figure {
   const [first, second] = figure.countedTerms.filter(({ start }) => start >= figure.end);
   const noun = first && !/\+|plus/.test(first.separator) && !isPlural(first) ? second : first;
-  const unit = NUMBER_LEXICON.units.get(noun?.key.replace(/(l[iu]k|d[iu]r)$/, '') ?? '');
-  const isDelayed = unit && (noun === first || (TIME_UNIT_PATTERN.test(unit) && !noun?.key.endsWith('k')));
+  const unit = NUMBER_LEXICON.units.get(noun?.key.replace(/(l[iu]k|d[iu]r|i)$/, '') ?? '');
+  const isDelayed =
+    figure.unit === 'count' &&
+    unit &&
+    (noun === first || ((unit === 'hour' || TIME_UNIT_PATTERN.test(unit)) && !noun?.key.endsWith('k')));
   return isDelayed ? { ...figure, unit, countedTerms: [] } : figure;
 }
 
@@ -135,14 +151,13 @@ export function describeFigures(sentence: string, quantities: Quantity[], terms:
   return quantities
     .map((quantity) => {
       const surroundings = getSurroundings(sentence, quantity);
+      const unit = quantity.unit === 'count' && ORDINAL_LABEL_PATTERN.test(surroundings) ? 'ordinal' : quantity.unit;
       return {
         ...quantity,
+        unit,
         bound: getBound(quantity, surroundings),
-        role: statesChange ? getRole(quantity, surroundings) : undefined,
-        countedTerms:
-          quantity.unit === 'count' && !LABEL_PATTERN.test(surroundings)
-            ? findCountedTerms(sentence, quantity, terms, surroundings, language)
-            : [],
+        role: statesChange ? getRole(quantity, surroundings) : getDurationRole(quantity, surroundings),
+        countedTerms: findCountedTerms(sentence, { ...quantity, unit }, terms, surroundings, language),
       };
     })
     .map(readDelayedUnit)

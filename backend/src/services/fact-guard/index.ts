@@ -3,7 +3,6 @@ import { parseSentences } from './clauses.ts';
 import { parseEvidence, type InventedFact } from './evidence.ts';
 import { findAddedItems } from './rules/addedItems.ts';
 import { findAddedPlurals } from './rules/addedPlurals.ts';
-import { findAddedVerbs } from './rules/addedVerbs.ts';
 import { findDroppedQualifiers } from './rules/droppedQualifiers.ts';
 import { findDroppedRestrictions } from './rules/droppedRestrictions.ts';
 import { findMovedClaims } from './rules/movedClaims.ts';
@@ -22,7 +21,6 @@ const RULES = [
   findUnsupportedFigures,
   findAddedItems,
   findAddedPlurals,
-  findAddedVerbs,
   findMovedClaims,
   findMovedLevels,
   findMovedModifiers,

@@ -3,7 +3,7 @@ import { foldText } from '@kerteriz/shared/text';
 import { z } from 'zod';
 import { CONTENT_DIRECTORY, loadContent } from '../../loadContent.ts';
 import { termListSchema } from '../cv-studio/wording/lexicon.ts';
-import { getDictionaryStem } from './stems.ts';
+import { getDictionaryStem, isIrregularForm } from './stems.ts';
 import { splitTokens } from './tokens.ts';
 
 const guardedGroupSchema = z.enum([
@@ -24,6 +24,7 @@ const guardedGroupSchema = z.enum([
   'credential',
   'title',
   'scope',
+  'paraphrase',
 ]);
 export type TermGroup = z.infer<typeof guardedGroupSchema> | 'synonym';
 
@@ -66,13 +67,13 @@ export const WORD_LISTS = loadContent(
     neutralWords: z.array(termListSchema),
     placeWords: wordSetSchema,
     nameHomographs: wordSetSchema,
+    months: stemSetSchema,
     dataNouns: stemSetSchema,
     countableWords: stemSetSchema,
     usageVerbs: stemSetSchema,
     authorshipVerbs: stemSetSchema,
     dutyWords: stemSetSchema,
     resultVerbs: stemSetSchema,
-    initiativeNouns: stemSetSchema,
     indirectVerbs: stemSetSchema,
     learnerVerbs: stemSetSchema,
     trainingNouns: stemSetSchema,
@@ -136,10 +137,10 @@ export function isDictionaryForm(key: string): boolean {
   return LEXICON.dictionaryForms.has(key);
 }
 
-const DERIVED_FORM_PATTERN = /(ment|ion|ing|ed|[^iu]m|[^aisu]s)$/;
-const VERB_FORM_PATTERN = /..([ln]-|.[ae]n|[iu]s|yor)$/;
+const DERIVED_FORM_PATTERN = /(ment|ion|ing|ed|l[iu]|[^iu]m|[^aisu]s)$/;
+const VERB_FORM_PATTERN = /..([ln]-|.[ae]n|[iu]s|yor|ma)$/;
 /** A derived form can lose a guarded meaning, as `leads` and `engineered` do. */
-const INHERITED_GROUPS: TermGroup[] = ['synonym', 'staff', 'increase', 'decrease'];
+const INHERITED_GROUPS: TermGroup[] = ['synonym', 'paraphrase', 'staff', 'increase', 'decrease'];
 
 /** Gives a derived form, such as `assessment` or `scheduled`, the classes of its base word. */
 function inheritClasses(form: LexiconEntry, base: LexiconEntry): LexiconEntry {
@@ -152,12 +153,17 @@ function inheritClasses(form: LexiconEntry, base: LexiconEntry): LexiconEntry {
     isGeneral:
       form.isGeneral || (base.isGeneral && (form.providedClasses.length === 0 || /(ed|-)$/.test(form.stems.join()))),
     providedClasses: [...form.providedClasses, ...base.providedClasses.filter(isInherited)],
-    acceptedClasses: [...form.acceptedClasses, ...base.acceptedClasses.filter(isInherited)],
+    acceptedClasses: [
+      ...form.acceptedClasses,
+      ...base.acceptedClasses.filter((termClass) => isInherited(termClass) || termClass.group === 'limitation'),
+    ],
   };
 }
 
 function isDerivedForm({ stems, providedClasses }: LexiconEntry, base: LexiconEntry): boolean {
-  const isVerbForm = base.stems.join().endsWith('-') && VERB_FORM_PATTERN.test(stems.join());
+  const isVerbForm = base.stems.join().endsWith('-')
+    ? VERB_FORM_PATTERN.test(stems.join())
+    : isIrregularForm(stems.join());
   return stems.length === 1 && (isVerbForm || providedClasses.length === 0 || DERIVED_FORM_PATTERN.test(stems.join()));
 }
 
@@ -166,7 +172,8 @@ export function findLexiconEntry(stemsByWord: string[][], index: number): Lexico
   const matches: LexiconEntry[] = [];
   for (const firstStem of stemsByWord[index] ?? []) {
     for (const entry of ENTRIES_BY_FIRST_STEM.get(firstStem) ?? []) {
-      if (entry.stems.every((stem, offset) => offset === 0 || stemsByWord[index + offset]?.includes(stem)))
+      if (entry.stems[1] && !stemsByWord[index + 1]?.includes(entry.stems[1])) continue;
+      if (entry.stems.every((stem, offset) => offset < 2 || stemsByWord[index + offset]?.includes(stem)))
         matches.push(entry);
     }
   }

@@ -4,7 +4,7 @@ import { matchPhrase, type PhraseMatch, type Token } from './tokens.ts';
 const { numerals, halves, scales, scaleAbbreviations } = NUMBER_LEXICON;
 const GROUPED_DIGITS_PATTERN = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:[.,](\d+))?$/;
 const CASE_ENDING_PATTERNS = [
-  /(l[iu]k|[dt][iu]r|yd[iu]|[dt][ae]n?|y?l[ae]|y?[aeiu])$/,
+  /(l[iu]k|[dt][iu]r|y?d[iu]|[dt][ae]n?|y?l[ae]|y?[aeiu])$/,
   /n([aeiu]|d[ae]n?)$/,
   /[iu]n([aeiu]|d[ae]n?)?$/,
   /[aeiu]$/,
@@ -64,7 +64,7 @@ export function readNumber(
   while (!tokens.slice(Math.max(startIndex, index - 1), index).some(endsNumber)) {
     const isFirst = index === startIndex;
     // Alone, an inflected numeral is more often another word: `besi`, `onda`.
-    const listForms = hasPrefixUnit ? listBaseForms : undefined;
+    const listForms = hasPrefixUnit || !isFirst ? listBaseForms : undefined;
     const numeral = hasDigits ? undefined : matchPhrase(numerals, tokens, index, listForms);
     const half = isFirst ? undefined : matchPhrase(halves, tokens, index);
     const scale = matchPhrase(scales, tokens, index) ?? (hasDigits && matchPhrase(scaleAbbreviations, tokens, index));

@@ -3,7 +3,8 @@ import { format } from 'date-fns/format';
 import { NUMBER_LEXICON } from './numberLexicon.ts';
 import { matchPhrase, splitTokens } from './tokens.ts';
 
-const ABBREVIATION_PERIOD_PATTERN = /\.(?<=\b(?:sr|jr|asst|mgr|dept|avg|approx|incl|ort|yrd|uzm)\.)(?=\s)/gi;
+const ABBREVIATION_PERIOD_PATTERN =
+  /\.(?<=\b(?:sr|jr|asst|mgr|dept|avg|approx|incl|ort|yrd|uzm|arş|öğr|gör|müh|üniv)\.)(?=\s)/gi;
 /** `us` and `it` where they cannot be pronouns. */
 const LOWER_CASE_ACRONYM_PATTERN = /(?<=\b(?:the|an|our) )(?:us|it)\b|(?<=\band )it(?= [a-z]{3,20}s\b)/g;
 const NUMERIC_MONTH_PATTERN = /(?<![\d./])(0[1-9]|1[0-2])[./](?=(?:19|20)\d\d(?!\d))/g;
@@ -12,19 +13,20 @@ const SINGLE_PERIOD_PATTERN =
   /\ban?(?<=\b(?:in|within|for|under|over|than|to|from|spent)\s+an?)(?: single)?(?=\s+(?:year|month|week|day|hour)\b)/gi;
 /** The end of a date range, where these words state that a job continues. */
 const OPEN_END_PATTERN = /\b(?:present|now|current|h[aâ]len)\b(?<=\d{4}\s*(?:[-–—]|to|until)\s*(?:the\s+)?\S+)/gi;
-const FRACTION_PATTERN = /(?<![\d/.,])([1-4])\/([2-5])(?![\d/]|[.,]\d)(?:(?= oran| of )|(?<=by ...))/g;
+const FRACTION_PATTERN = /(?<![\d/.,])([1-4])\/([2-5])(?![\d/]|[.,]\d)(?:(?= oran| of |['’])|(?<=by ...))/g;
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv'];
 const ROMAN_NUMERAL_PATTERN = /(?:[iıİ]{1,3}|[iıİ]v)(?!\p{L})(?<=\b(?:level|phase|tier|faz|düzey|seviye)\s+[iıİv]+)/giu;
 /** A quick test that spares most lines the phrase lookups. */
-const FREQUENCY_CUE_PATTERN = /\b(every|twice|times|kez|defa|kere)\b|[dt][ae]\s+b[iİ]r\b/iu;
+const PHRASE_CUE_PATTERN =
+  /\b(every|twice|times|kez|defa|kere|quarter|not?|24|ge[cç]meyen|a[sş]mayan)\b|[cç]eyre|[dt][ae]\s+b[iİ]r\b/iu;
 
-/** Replaces a frequency that contains a number with one word: `üç ayda bir` with `çeyreklik`. */
-function normalizeFrequencies(text: string): string {
-  const tokens = FREQUENCY_CUE_PATTERN.test(text) ? splitTokens(text) : [];
+/** Replaces a phrase that would be misread word by word: `üç ayda bir` with `çeyreklik`. */
+function replacePhrases(text: string): string {
+  const tokens = PHRASE_CUE_PATTERN.test(text) ? splitTokens(text) : [];
   let result = '';
   let offset = 0;
   for (const [index, { start }] of tokens.entries()) {
-    const match = start >= offset && matchPhrase(NUMBER_LEXICON.frequencies, tokens, index);
+    const match = start >= offset && matchPhrase(NUMBER_LEXICON.replacements, tokens, index);
     if (!match) continue;
     result += text.slice(offset, start) + match.value;
     offset = tokens[index + match.tokenCount - 1]?.end ?? start;
@@ -34,17 +36,19 @@ function normalizeFrequencies(text: string): string {
 
 /** Spells `Sr.`, `re-built`, `06/2022` and `twice a year` as `Sr`, `rebuilt`, `june 2022` and `semiannually`. */
 export function normalizeSpelling(text: string): string {
-  return normalizeFrequencies(text)
+  return replacePhrases(text)
     .replace(ABBREVIATION_PERIOD_PATTERN, '')
     .replace(/\b(re)-/gi, '$1')
     .replace(/\ban? (year|month|hour) and a half/gi, '1.5 $1s')
-    .replace(/\ba(?= decade\b)/gi, 'one')
+    .replace(/(?<!half )\ba(?= (?:decade|dozen|hundred|thousand|million|billion)\b)/gi, 'one')
     .replace(
       FRACTION_PATTERN,
       (_, numerator: string, denominator: string) => `%${Math.round((100 * Number(numerator)) / Number(denominator))}`,
     )
     .replace(ROMAN_NUMERAL_PATTERN, (numeral) => String(ROMAN_NUMERALS.indexOf(foldText(numeral)) + 1))
     .replace(/(?<=[a-z\d])\/(?=(?:hour|day|week|month|year)\b)/gi, ' per ')
+    .replace(/(?<=\b20\d\d[-–/])(?=(1[3-9]|[23]\d)\b)/g, '20')
+    .replace(/\ben çok(?= %?\d)/giu, 'en fazla')
     .replace(SINGLE_PERIOD_PATTERN, 'one')
     .replace(OPEN_END_PATTERN, (word) => (/^h/i.test(word) ? 'günümüz' : 'today'))
     .replace(LOWER_CASE_ACRONYM_PATTERN, (acronym) => acronym.toUpperCase())

@@ -15,7 +15,7 @@ const COPULA = '(y?[dt][iu][mr]|y[dt][iu]k?|y?[iu]m|y?ken)?';
 const NOUN = `(l[ae]r)?${POSSESSIVE}${CASE}${COPULA}`;
 const FINITE =
   '[dt][iu][mk]?|[iu]?yor(um|uz|du[mk]?)?|m[iu]s(t[iu][mr]?|[iu]m)?|m[ae]kt[ae](yi[mz]|dir|ydim?)?|(?<=[ln])[iu]r|[aeiu]?r([iu]m|d[iu]m|ken)';
-const NON_FINITE = `y?[ae]r[ae]k|y?[iu]p|m[ae]k(l[ae]|t[ae]n)?|y?[iu]nc[ae]|(y?[ae]n|y?[ae]c[ae][kg]|m[ae]|[dt][iu][kg]|y?[iu][ms])${NOUN}`;
+const NON_FINITE = `y?[ae]r[ae]k|y?[iu]p|m[ae]k(l[ae]|t[ae]n)?|y?[iu]nc[ae]|(y?[ae]n|y?[ae]c[ae][kg]|m[ae]|[dt][iu][kg]|y?[iu][ms](l[iu])?)${NOUN}`;
 const VERB = `([iu]l|([iu]|${AFTER_VOWEL})n([iu]l)?)?(y?[ae]bil)?(${FINITE}|${NON_FINITE})`;
 
 const NOUN_SUFFIX_PATTERN = new RegExp(
@@ -24,7 +24,7 @@ const NOUN_SUFFIX_PATTERN = new RegExp(
 );
 const VERB_SUFFIX_PATTERN = new RegExp(`${VERB}$`, 'y');
 const ENGLISH_SUFFIX_PATTERN =
-  /(e?s|ed|(?<=ee)d|ie[sd]|ings?|i?ly|ments?|ations?|(?<=.{4})(al(ly|s)?|(at)?ion(s|al)?|[ae]nce|it(y|ies)|ive|ness|ships?))$/y;
+  /(e?s|ed|(?<=ee)d|ie[sd]|ings?|i?ly|ments?|ations?|(?<=.{4})(al(ly|s)?|(at)?ion(s|al)?|[ae]nce|it(y|ies)|ive|ness|ships?)|(?<=.{6})(i[sz](e[ds]?|ing|ations?|m)|ic(s|al)?))$/y;
 const CONSONANT_ALTERNATIONS: Record<string, string> = { g: 'k', b: 'p', d: 't' };
 
 const BASE_FORMS = loadContent(
@@ -56,7 +56,8 @@ function markVerbStem(stem: string): string {
 
 /** Returns `stem` and its forms before Turkish sound changes: `ekib-i` is `ekip`, `devr-i` is `devir`. */
 function listTurkishRoots(stem: string, suffix: string): string[] {
-  if (!/^[aeiu]/.test(suffix)) return [normalizeStem(stem)];
+  // `verme` is a verbal noun, not a form of `verim`.
+  if (!/^[aeiu]/.test(suffix) || /m[ae]$/.test(stem + suffix)) return [normalizeStem(stem)];
   const hardStem = stem.replace(/[gbd]$/, (consonant) => CONSONANT_ALTERNATIONS[consonant] ?? consonant);
   const fullStem = hardStem.replace(/(?<=[aei][^aeiou])(?=[^aeiou]$)/, 'i');
   return [stem, hardStem, fullStem].map(normalizeStem);
@@ -93,6 +94,10 @@ function computeStems(key: string): string[] {
   for (let length = key.length - 1; length >= MIN_STEM_LENGTH; length--) stems.push(...listStemsOfLength(key, length));
   if (/^re.{4,}(ed|ing)$/.test(key)) stems.push(normalizeStem(key.replace(/^re|(ed|ing)$/g, '')));
   return [...new Set([...stems, normalizeStem(BASE_FORMS.get(key) ?? key)])];
+}
+
+export function isIrregularForm(stem: string): boolean {
+  return BASE_FORMS.has(stem) || BASE_FORMS.has(`${stem}e`);
 }
 
 /** Returns the stem of a dictionary form. The stem of a Turkish infinitive ends in `-`. */

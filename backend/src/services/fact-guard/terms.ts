@@ -70,6 +70,11 @@ export function isPlural({ key, isDictionaryForm, isVerb }: Term): boolean {
   return !isVerb && !isDictionaryForm && PLURAL_PATTERN.test(key);
 }
 
+/** Returns true for the last word of a Turkish noun phrase, such as `hattının` or `merkezinde`. */
+export function hasCaseEnding(term: Term | undefined): boolean {
+  return term?.isDictionaryForm === false && /[aeiu]n([aeiu]|[iu]n|d[ae]n?)$/.test(term.key);
+}
+
 export function hasGroup(term: Term, ...groups: TermGroup[]): boolean {
   return term.providedClasses.some(({ group }) => groups.includes(group));
 }
@@ -116,7 +121,10 @@ export function findTerms(text: string, textTokens: Token[], language: Language)
   let nextIndex = 0;
   for (const [index, token] of tokens.entries()) {
     if (index < nextIndex) continue;
-    const entry = findLexiconEntry(stemsByToken, index);
+    // A phrase does not span a number: `a 3.05 grade`.
+    const nextStart = tokens[index + 1]?.start ?? 0;
+    const precedesNumber = nextStart - token.end > 1 && /\w/.test(text.slice(token.end, nextStart));
+    const entry = findLexiconEntry(precedesNumber ? stemsByToken.slice(0, index + 1) : stemsByToken, index);
     if (!entry && isFunctionWord(token.key)) continue;
 
     nextIndex = index + (entry?.stems.length ?? 1);

@@ -2,12 +2,16 @@ import type { Language } from '@kerteriz/shared/locale';
 import { isDictionaryForm } from './lexicon.ts';
 import type { Token } from './tokens.ts';
 
-const LETTER_POSITION_PATTERN = /^(class|grade|series|category) #|# (sinif|grub|segment|seri|level|grade$)/;
+const LETTER_POSITION_PATTERN = /^(class|grade|series|category) #|# (sinif|grub|segmenti|serisi|levels|grade$)/;
 const SUPERVISION_NOUN_PATTERN = /^(supervision|guidance|direction|leadership|oversight)$/;
 /** The first group of each pattern is the part of the suffix that stays on the root. */
 const NEGATIVE_SUFFIXES: [negation: string, pattern: RegExp][] = [
   ['olmadan', /(?<=...)(m[ae]k?)?(?:s[iu]z(?:c[ae]|in)?|(?<=yapma|yasama|verme|etme)d[ae]n)$/],
-  ['never', /(?<=..m[ae])(?:d[iu][mk]?|y[ae]n|m[iu]s)$|(?<=..)m([iu]yor(?:um)?)$/],
+  [
+    'never',
+    /(?:(?<=...)y?[ae])?(?<=..)(m[ae])(?:d[iu][mk]?|(?<!^olma)d[iu]g[iu]|y[ae]n(?:l[ae]r\w*)?|y[ae]c[ae]k|m[iu]s)$/,
+  ],
+  ['never', /(?<=..)m([iu]yor(?:um)?)$/],
 ];
 
 /** Splits a negated word into its root and a negation word: `hatasız`, `kullanmadım`, `didn't`. */
@@ -21,14 +25,15 @@ function splitNegation({ key, suffix }: Token, language: Language): string[] | u
 /** Rewrites `a nurse's supervision`, `CFO-led` and `the board's approval` as phrases that give the user no leading role. */
 function expandSupervision(text: string, { key, start }: Token, previous: Token | undefined): string[] | undefined {
   const isPossessed = previous?.suffix === 's';
-  if (isPossessed && key === 'approval') return ['for', key];
-  const isCompound = key === 'led' && text[start - 1] === '-' && previous && previous.key !== 'co';
+  if (isPossessed && /^(approval|sign)$/.test(key)) return ['for', key];
+  const isCompound = /^(led|approved)$/.test(key) && text[start - 1] === '-' && previous && previous.key !== 'co';
   return isCompound || (isPossessed && SUPERVISION_NOUN_PATTERN.test(key)) ? ['under', 'supervision'] : undefined;
 }
 
 /** Marks the letter in `A sınıfı` and `class A`, which would otherwise be read as an article. */
-function markLetter({ key }: Token, previous: Token | undefined, next: Token | undefined): string[] | undefined {
-  return key === 'a' && LETTER_POSITION_PATTERN.test(`${previous?.key} # ${next?.key}`) ? ['a#'] : undefined;
+function markLetter({ key, end }: Token, previous: Token | undefined, next: Token | undefined): string[] | undefined {
+  const nextKey = next?.start === end + 1 ? next.key : '';
+  return key === 'a' && LETTER_POSITION_PATTERN.test(`${previous?.key} # ${nextKey}`) ? ['a#'] : undefined;
 }
 
 /** Replaces each token that hides its meaning with words that the lexicon lists, at the same offsets. */

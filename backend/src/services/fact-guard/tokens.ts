@@ -24,7 +24,7 @@ const KEYS_BY_ABBREVIATION = new Map([
   ['IT', 'bt'],
   ['ort', 'ortalama'],
 ]);
-const TOKEN_PATTERN = /(\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{M}\p{N}]*(?:\+\+|#)?|[%\p{Sc}\p{N}×+])(?:['’‘`´ʼ](\p{L}+))?/gu;
+const TOKEN_PATTERN = /(\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{M}\p{N}]*(?:\+\+|#)?|[%\p{Sc}\p{N}×+°])(?:['’‘`´ʼ](\p{L}+))?/gu;
 
 function foldWord(word: string): string {
   const key = foldText(word);

@@ -15,6 +15,9 @@ it.each([
   ['iki yüz elli bin lira', 250_000, 'TRY'],
   ['1 milyon 200 bin lira', 1_200_000, 'TRY'],
   ['yüzde yetmişini', 70, 'percent'],
+  ['6 milyondu', 6_000_000, 'count'],
+  ['two dozen', 24, 'count'],
+  ['binde 8', 8, 'perMille'],
   ['$1.2M', 1_200_000, 'USD'],
   ['half a million euros', 500_000, 'EUR'],
   ['iki katına', 2, 'multiple'],
@@ -51,4 +54,8 @@ it('reads a percentage whose suffix has no apostrophe', () => {
 
 it('does not read "the" as an ordinal suffix', () => {
   expect(findQuantities('at a multiple of 6 the value')).toMatchObject([{ value: 6, unit: 'count', text: '6' }]);
+});
+
+it('does not read "MBA" as megabytes with a case ending', () => {
+  expect(findQuantities('two MBA courses')).toMatchObject([{ value: 2, unit: 'count' }]);
 });

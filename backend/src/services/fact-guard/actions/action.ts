@@ -19,6 +19,8 @@ export interface Action {
   isCertain: boolean;
   /** False for someone else's action (`built by the web team`) and for a purpose (`to reduce churn`). */
   isClaimed: boolean;
+  /** True when `verb` only describes a noun or an occasion: `a poster that was presented`. */
+  isSubordinate?: boolean;
 }
 
 export function createAction(verb?: Term): Action {
@@ -28,7 +30,7 @@ export function createAction(verb?: Term): Action {
 /** Returns true for a term that can say what an action was done to. */
 export function canBeHead(term: Term): boolean {
   const isQualifier = hasGroup(term, 'leadership', 'frequency', 'scope', 'negation', 'absence', 'level');
-  return !term.isNeutral && !isQualifier && !hasGroup(term, 'support');
+  return !term.isNeutral && !isQualifier && !isModestTerm(term) && !/(al|ous|ent|ive)ly$/.test(term.key);
 }
 
 /** Returns true when the user took a training and did not give it: `completed a course`. */

@@ -48,6 +48,18 @@ function startsAction(terms: Term[], index: number, { verb }: Action): boolean {
   return isGerund(term, next) && (GERUND_START_PATTERN.test(term.separator) || (startsClause && !verb?.isVerb));
 }
 
+/** Returns true for `affected` in `an upgrade that affected users`, and for `paid` in `without paid ads`. */
+function describesNoun(terms: Term[], index: number): boolean {
+  const [previous, term, next] = [terms[index - 1], terms[index], terms[index + 1]];
+  const isAdjective =
+    term?.isVerb === true &&
+    (term.separator === ' ' || (term.separator === '-' && index > 1)) &&
+    next?.separator === ' ';
+  return isAdjective
+    ? !/(ly|^co)$/.test(previous?.key ?? '')
+    : /(\bthat|which|s who) $/.test(`${previous?.key}${term?.separator}`);
+}
+
 /** The first noun phrase is the object even after a preposition, as in `responded to tickets`. */
 function getSlot(term: Term, action: Action, previousSlot: Slot): Slot {
   if (action.verb && /\b(by|through|via)\b\D*$/.test(term.separator) && action.isClaimed) return 'meansTerms';
@@ -73,12 +85,13 @@ function findHeads(objectTerms: Term[]): Term[] {
   const heads: Term[] = [];
   let hasHead = false;
   for (const [index, term] of objectTerms.entries()) {
-    if (hasHead && /ing$/.test(term.key) && /^ (the|an?) |\d/.test(objectTerms[index + 1]?.separator ?? '')) break;
+    if (hasHead && /ing\b/.test(term.key) && /^ (the|an?) |\d/.test(objectTerms[index + 1]?.separator ?? '')) break;
     const followsPlural = hasHead && /[^s']s$/.test(heads.at(-1)?.key ?? '');
     const isMember =
       term.separator.startsWith(' of ') && heads.slice(-1).some((head) => head.isGeneral || hasGroup(head, 'staff'));
     if (isMember || /[,/]|\band\b/.test(term.separator)) hasHead = false;
-    else if (hasHead && !COMPOUND_PATTERN.test(term.separator) && !/\d/.test(term.separator)) break;
+    else if (hasHead && !COMPOUND_PATTERN.test(term.separator) && !/^(?! (that|which) ).*[\d-]/.test(term.separator))
+      break;
     else if (followsPlural && (/\d/.test(term.separator) || /(ed|ing|ly)$/.test(term.key) || term.isVerb)) break;
     if (!canBeHead(term)) continue;
     if (hasHead) heads.pop();
@@ -109,9 +122,11 @@ export function parseEnglishActions(terms: Term[], figures: Quantity[]): Action[
       continue;
     }
     const isPurpose = isInfinitive(term) && isResultVerb(term) && !figures.some(({ start }) => start > term.start);
+    const objectTerms = isPassive ? takePassiveSubject(action, slot) : [];
     action = {
       ...createAction(term),
-      objectTerms: isPassive ? takePassiveSubject(action, slot) : [],
+      objectTerms,
+      isSubordinate: isPassive ? objectTerms.length === 0 : describesNoun(terms, index),
       // A fronted phrase, such as `For the report,`, belongs to the first verb.
       contextTerms: action.verb || action.objectTerms.length > 0 ? [] : action.contextTerms.splice(0),
       isCertain: term.isVerb || WORD_LISTS.presentVerbs.has(term.key),

@@ -1,37 +1,48 @@
-import { WORD_LISTS } from '../lexicon.ts';
+import { isDictionaryForm, WORD_LISTS } from '../lexicon.ts';
 import { hasGroup, hasStemIn, type Term } from '../terms.ts';
 import { canBeHead, createAction, isDataNoun, isResultVerb, type Action, type Slot } from './action.ts';
 
 // These patterns match the folded word.
 const VERBAL_NOUN_PATTERN = /([iu]l|[aeiu]n)m[ae]si(n[aeiu]|nd[ae]n?|yl[ae])?$|m[ae]k$/;
+const SUBORDINATE_PATTERN = /(m[ae]sini|m[ae]k|[ln][iu]rken)$/;
+const USAGE_CONVERB_PATTERN = /^(kullan|yararlan|faydalan)(il)?arak$/;
 const AUXILIARY_PATTERN = /^e(tti|tme|tmis|der|di[lpy])/;
-const OWN_PARTICIPLE_PATTERN = /[dt][iu]g[iu]m([iu]z)?$|rken$/;
+const OWN_PARTICIPLE_PATTERN = /[dt][iu]g[iu]m([iu]z)?$|rken$|[dt][iu]kt[ae]n$/;
 const OTHER_PARTICIPLE_PATTERN = /..(d|[cfhkpst]t)[iu]g[iu]$/;
 const ACCUSATIVE_PATTERN = /([iu]n|[aeiou']y|')[iu]$/;
 const PLURAL_OBJECT_PATTERN = /l[ae]ri$/;
 const OBLIQUE_PATTERN = /((d|[cfhkpst']t)[ae](n|ki)?(?<!\beden)|([iu]n|l[ae]r|[aeiou']y|')[ae])$/;
-const GENITIVE_PATTERN = /[iu]n$/;
 const INSTRUMENTAL_PATTERN = /l[ae]$/;
 
 // These patterns match the separator after a term.
 const CONTEXT_PATTERN =
-  /^ (icin|gore|sirasinda|yonelik|iliskin|dair|amaciyla|uzere|dogrultusunda|tarafindan|boyunca|uyarinca|geregi|karsi|once|sonra|olarak)/;
+  /^ (icin|gore|sirasinda|yonelik|iliskin|dair|amaciyla|uzere|dogrultusunda|tarafindan|boyunca|uyarinca|geregi|karsi|once|sonra|ardindan|olarak|altinda|uzerinde\b|icinde)/;
 const MEANS_PATTERN = /^ (ile|sayesinde|araciligiyla|yoluyla|uzerinden)\b/;
 const LIST_PATTERN = /^(,|\/| ve\b)/;
 
 function isPredicate(term: Term): boolean {
+  if (USAGE_CONVERB_PATTERN.test(term.key)) return false;
   return term.isVerb || VERBAL_NOUN_PATTERN.test(term.key) || OWN_PARTICIPLE_PATTERN.test(term.key);
+}
+
+function isGenitive(term: Term | undefined): boolean {
+  return /[iu]n$/.test(term?.key ?? '');
+}
+
+function isParticiple({ key, stems }: Term): boolean {
+  return /[^dt][ae]n$|^eden/.test(key) && stems.some((stem) => stem.endsWith('-'));
 }
 
 /** Returns the slot of the phrase that `term` ends, or undefined when it modifies the next term. */
 function getMarkedSlot(term: Term, nextSeparator: string): Slot | undefined {
   if (CONTEXT_PATTERN.test(nextSeparator)) return 'contextTerms';
-  if (MEANS_PATTERN.test(nextSeparator)) return 'meansTerms';
+  if (MEANS_PATTERN.test(nextSeparator) || USAGE_CONVERB_PATTERN.test(term.key)) return 'meansTerms';
   if (term.isDictionaryForm) return undefined;
   if (OBLIQUE_PATTERN.test(term.key)) return nextSeparator.startsWith(' ait') ? undefined : 'contextTerms';
   if (INSTRUMENTAL_PATTERN.test(term.key)) return 'meansTerms';
-  const isObject =
-    ACCUSATIVE_PATTERN.test(term.key) || (PLURAL_OBJECT_PATTERN.test(term.key) && !LIST_PATTERN.test(nextSeparator));
+  // The `n` of `ürünü` belongs to the root.
+  const isAccusative = ACCUSATIVE_PATTERN.test(term.key) && !isDictionaryForm(term.key.slice(0, -1));
+  const isObject = isAccusative || (PLURAL_OBJECT_PATTERN.test(term.key) && !LIST_PATTERN.test(nextSeparator));
   return isObject ? 'objectTerms' : undefined;
 }
 
@@ -39,7 +50,7 @@ function getMarkedSlot(term: Term, nextSeparator: string): Slot | undefined {
 function isObliqueObject(term: Term, verb: Term | undefined, nextSeparator: string): boolean {
   if (term.isDictionaryForm || CONTEXT_PATTERN.test(nextSeparator)) return false;
   if (verb && hasGroup(verb, 'leadership') && /([^dtl][ae]|[dt][ae]n)$/.test(term.key)) return true;
-  return !verb?.isVerb && GENITIVE_PATTERN.test(term.key);
+  return !verb?.isVerb && isGenitive(term);
 }
 
 /** Reads `nouns` from right to left, because a Turkish phrase ends in its head and its case. */
@@ -54,12 +65,15 @@ function parseAction(nouns: Term[], verb: Term | undefined, nextSeparator: strin
     const markedSlot: Slot | undefined =
       !hasHead && isObliqueObject(term, verb, separator) ? 'objectTerms' : getMarkedSlot(term, separator);
     slot = markedSlot ?? slot;
-    if (markedSlot === 'objectTerms' || LIST_PATTERN.test(separator)) hasHead = false;
+    // A participle and a genitive have nouns of their own: `bakımı yapan ekip`, `temizlik ve bakım ihalesinin`.
+    if (markedSlot === 'objectTerms' && !action.objectTerms.some(isParticiple)) hasHead = false;
+    if (LIST_PATTERN.test(separator) && !(term.isDictionaryForm && action.objectTerms.some(isGenitive)))
+      hasHead = false;
     separator = term.separator;
     // Someone else's verb, as in `ekibin geliştirdiği sayfa`, is no part of the action.
     if (OTHER_PARTICIPLE_PATTERN.test(term.key) || separator.includes('tarafindan')) continue;
     action[slot].push(term);
-    if (hasHead || slot !== 'objectTerms' || !canBeHead(term)) continue;
+    if (hasHead || slot !== 'objectTerms' || !canBeHead(term) || isParticiple(term)) continue;
     action.heads.push(term);
     hasHead = true;
   }
@@ -80,8 +94,7 @@ function splitVerb(terms: Term[]): [nouns: Term[], verb: Term | undefined] {
     (AUXILIARY_PATTERN.test(last.key) || (last.isNeutral && last.isVerb && hasGroup(previous, 'support')))
   )
     return [terms.slice(0, -2), previous];
-  const isActionNoun =
-    (last.separator === ' ' && GENITIVE_PATTERN.test(previous?.key ?? '')) || hasStemIn(WORD_LISTS.indirectVerbs, last);
+  const isActionNoun = (last.separator === ' ' && isGenitive(previous)) || hasStemIn(WORD_LISTS.indirectVerbs, last);
   return isPredicate(last) || isActionNoun ? [terms.slice(0, -1), last] : [terms, undefined];
 }
 
@@ -95,12 +108,12 @@ export function parseTurkishActions(terms: Term[]): Action[] {
     const action = parseAction(...splitVerb(terms.slice(startIndex, index + 1)), next?.separator ?? '');
     // In `raporu hazırlayıp sundum`, the second verb shares the object of the first; in `yazılmasını sağladım` it does not.
     const previous = actions.at(-1);
+    const lacksObject = action.objectTerms.length === 0 && /^ (ve )?$/.test(terms[startIndex]?.separator ?? '');
     const { heads, objectTerms } =
-      action.objectTerms.length === 0 && previous?.isClaimed && !/sini$/.test(previous.verb?.key ?? '')
-        ? previous
-        : action;
+      lacksObject && previous?.isClaimed && !/sini$/.test(previous.verb?.key ?? '') ? previous : action;
+    const isSubordinate = SUBORDINATE_PATTERN.test(term.key) && next?.isVerb === false;
     // The object of `açtığım` follows it.
-    actions.push({ ...action, objectTerms, heads: /g[iu]m$/.test(term.key) ? [] : heads });
+    actions.push({ ...action, isSubordinate, objectTerms, heads: /g[iu]m$/.test(term.key) ? [] : heads });
     startIndex = index + 1;
   }
   return actions;

@@ -1,6 +1,9 @@
 import type { Clause, Sentence } from '../clauses.ts';
-import { findMentions, hasConceptOf, hasStemsOf, type Evidence, type InventedFact } from '../evidence.ts';
+import { findMentions, hasConceptOf, type Evidence, type InventedFact } from '../evidence.ts';
 import { isAdjacent, isFunctionWord, isPlural, type Term } from '../terms.ts';
+
+const CONJUNCTION_PATTERN = /^( (and|ve) ((the|its|their|an?|bun\w+) )?|\/)$/;
+const LIST_SEPARATOR_PATTERN = /[-/&+(]|\b(ile|with|well as|yanı sıra)\b/i;
 
 /** Returns the phrase that `and` or `ve` joins to a word of the same kind, noun to noun or verb to verb. */
 function listConjoinedTerms({ terms: [first, second] }: Clause, previous: Term | undefined): Term[] {
@@ -43,20 +46,25 @@ function listNeutralItems({ clauses }: Sentence, evidence: Evidence): Term[] {
     );
 }
 
-/** Returns the second use of one noun of the evidence: `accounts` in `clients and accounts`, which rests on `clients`. */
-function findDoubledNoun(first: Term, second: Term, evidence: Evidence): Term | undefined {
-  if (first.isVerb || second.isVerb || !/^( (and|ve) |\/)$/.test(second.separator)) return undefined;
-  const [firstMentions = [], secondMentions = []] = [first, second].map((term) => findMentions(term, evidence));
-  const isDoubled =
-    firstMentions.length === 1 && secondMentions.length === 1 && firstMentions[0]?.term === secondMentions[0]?.term;
-  return isDoubled ? [second, first].find((term) => !hasStemsOf(evidence.concepts, term)) : undefined;
+/** Returns true when one phrase of the evidence became two list items: `line and fixtures` from `fixtures for a line`. */
+function splitsPhrase(first: Term | undefined, second: Term, sentence: Sentence, evidence: Evidence): boolean {
+  // A Turkish noun in the first person, such as `mezunum`, is a predicate.
+  if (!first || (first.isVerb || (/[iu]m$/.test(first.key) && !first.isDictionaryForm)) !== second.isVerb) return false;
+  if (!CONJUNCTION_PATTERN.test(second.separator) && !(first.isVerb && /[iu]p$/.test(first.key))) return false;
+  const [firstSource, secondSource] = [first, second].map((term) => {
+    const mentions = findMentions(term, evidence);
+    return mentions.length === 1 ? mentions[0] : undefined;
+  });
+  if (!firstSource || firstSource.clause !== secondSource?.clause) return false;
+  const { text, clauses } = firstSource.sentence;
+  const isListed = LIST_SEPARATOR_PATTERN.test(text.substring(firstSource.term.start, secondSource.term.start));
+  return sentence.clauses.length > clauses.length && !isListed;
 }
 
-/** Finds a list item that the closed-world rule accepts, because it is a neutral word or a synonym of its neighbour. */
+/** Finds a new list item that the closed-world rule accepts, because its words are neutral or in the evidence. */
 export function findAddedItems(sentence: Sentence, evidence: Evidence): InventedFact[] {
-  const doubledTerms = sentence.terms.flatMap((second, index) => {
-    const first = sentence.terms[index - 1];
-    return (first && findDoubledNoun(first, second, evidence)) ?? [];
-  });
-  return [...listNeutralItems(sentence, evidence), ...doubledTerms].map(({ text }) => ({ category: 'claim', text }));
+  const splitTerms = sentence.terms.filter((term, index, terms) =>
+    splitsPhrase(terms[index - 1], term, sentence, evidence),
+  );
+  return [...listNeutralItems(sentence, evidence), ...splitTerms].map(({ text }) => ({ category: 'claim', text }));
 }

@@ -1,21 +1,20 @@
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import type { Sentence } from '../clauses.ts';
 import { findMentions, sharesStems, type Evidence, type InventedFact, type Mention } from '../evidence.ts';
-import { hasGroup, isPlural, type Term } from '../terms.ts';
+import { hasCaseEnding, hasGroup, isPlural } from '../terms.ts';
 
 const SINGULAR_DETERMINER_PATTERN = /\b(an?|one|bir) $/;
 
 /** Returns true for `line` in `one production line` and `hattının` in `bir üretim hattının`. */
-function isCountedAsOne({ term, sentence: { terms } }: Mention): boolean {
+function isCountedAsOne({ term, sentence: { terms, figures } }: Mention): boolean {
   const index = terms.indexOf(term);
   const modifiers = takeRightWhile(terms.slice(0, index + 1), ({ separator }) => separator === ' ');
   const phrase = terms.slice(Math.max(0, index - modifiers.length), index + 1);
-  const hasCaseEnding = ({ key, isDictionaryForm }: Term): boolean =>
-    !isDictionaryForm && /[iu]n([aeiu]|[iu]n|d[ae]n?)$/.test(key);
+  const isDefinite = /(?<!l[ae]ri)n[iu]n$/.test(term.key) && !figures.some(({ start }) => start < term.start);
   const isHead = hasCaseEnding(term) || terms[index + 1]?.separator !== ' ';
   return (
     isHead &&
-    SINGULAR_DETERMINER_PATTERN.test(phrase[0]?.separator ?? '') &&
+    (isDefinite || SINGULAR_DETERMINER_PATTERN.test(phrase[0]?.separator ?? '')) &&
     !phrase.some((word) => isPlural(word) || (word !== term && hasCaseEnding(word))) &&
     // `a weekly report` is many reports.
     !terms.some((other) => hasGroup(other, 'frequency', 'scope'))

@@ -10,7 +10,7 @@ import {
 import type { Sentence } from '../clauses.ts';
 import { findMentions, restatesAny, sharesStems, supportsTerm, type Evidence } from '../evidence.ts';
 import { WORD_LISTS } from '../lexicon.ts';
-import { hasGroup, hasStemIn, isAdjacent, isPlural, type Term } from '../terms.ts';
+import { hasGroup, hasStemIn, isAdjacent, type Term } from '../terms.ts';
 
 /** An action of the rewrite. */
 export interface Claim extends Action {
@@ -19,10 +19,6 @@ export interface Claim extends Action {
 }
 
 const { usageVerbs, learnerVerbs } = WORD_LISTS;
-
-function raisesRole(verb: Term, source: Action): boolean {
-  return hasGroup(verb, 'leadership') && !(source.verb && hasGroup(source.verb, 'leadership'));
-}
 
 /** Returns true when both name the same work, as a verb or as a noun: `tested X` and `ran tests on X`. */
 function isSameWork(claim: Claim, source: Action, object: Term): boolean {
@@ -37,9 +33,12 @@ function isSameWork(claim: Claim, source: Action, object: Term): boolean {
 }
 
 /** Returns true when `claim` has the object of `source` and lists no further one. */
-function keepsObject({ verb, heads, objectTerms }: Claim, source: Action): boolean {
+function keepsObject({ verb, heads }: Claim, source: Action): boolean {
   const listedHeads = heads.filter((head) => !head.isGeneral);
-  return listedHeads.length <= source.heads.length && restatesAny(source.heads, [verb, ...objectTerms]);
+  return (
+    listedHeads.length <= source.heads.length &&
+    (restatesAny(source.heads, heads) || source.heads.some((head) => supportsTerm(verb, head)))
+  );
 }
 
 function canTakeHead(claim: Claim, source: Action, term: Term): boolean {
@@ -64,7 +63,8 @@ function canTakeContextTerm(claim: Claim, source: Action, term: Term): boolean {
     return isRoutineVerb(verb) && restatesAny(source.heads, addsAction ? listTerms(claim) : sentence.terms);
   }
   if (verb.isNeutral) return restatesAny(source.heads, listTerms(claim));
-  return !claimsAuthorship(verb) || keepsObject(claim, source);
+  if (claimsAuthorship(verb)) return keepsObject(claim, source);
+  return sharesStems(source.verb ?? verb, verb) || restatesAny(source.heads, sentence.terms);
 }
 
 /** Returns true when `term`, a noun of `source`, may be the object of `claim`. */
@@ -75,11 +75,13 @@ function canTakeObject(claim: Claim, source: Action, term: Term): boolean {
   if (source.contextTerms.includes(term)) return canTakeContextTerm(claim, source, term);
   if (source.meansTerms.includes(term)) {
     const keepsAction = restatesAny([source.verb ?? term, ...source.heads], sentence.terms);
-    return !claimsAuthorship(verb) || (keepsAction && !raisesRole(verb, source));
+    const isOnlyUsed = source.meansTerms.some((means) => hasStemIn(usageVerbs, means));
+    return !claimsAuthorship(verb) || (keepsAction && !isOnlyUsed && !hasGroup(verb, 'leadership'));
   }
-  if (!source.objectTerms.includes(term)) return false;
+  if (!source.objectTerms.includes(term) || (!source.isClaimed && verb.isNeutral)) return false;
   const isHeadTaken = sentence.actions.some(
-    (other) => other.verb !== verb && other.isCertain && restatesAny(source.heads, other.heads),
+    (other) =>
+      other.verb && other.verb !== verb && other.isCertain && restatesAny(source.heads, [other.verb, ...other.heads]),
   );
   const keptTerms = isHeadTaken && !isRoutineVerb(verb) ? listTerms(claim) : sentence.terms;
   if (source.heads.length === 0 || restatesAny(source.heads, keptTerms)) return canTakeHead(claim, source, term);
@@ -99,20 +101,13 @@ function restatesWholeSentence(claim: Claim, { actions }: Sentence): boolean {
   return actions.some(keepsAction) && actions.every(keepsVerb);
 }
 
-/** Returns true for `React` in `a React and TypeScript portal`, which is listed and is no object of its own. */
-function isSharedModifier(head: Term, { objectTerms, sentence: { terms } }: Claim): boolean {
-  const [next, afterNext] = terms.slice(terms.indexOf(head) + 1).filter((term) => objectTerms.includes(term));
-  const isBare = !isPlural(head) && (head.isDictionaryForm || !/[iu]n?$/.test(head.key));
-  return isBare && /^(-? and | ve |\/)$/.test(next?.separator ?? '') && /^[ -]$/.test(afterNext?.separator ?? '');
-}
-
 /** Returns true when the evidence allows `head` as the object of `claim`. */
 export function isSupportedObject(claim: Claim, head: Term, evidence: Evidence): boolean {
   const mentions = findMentions(head, evidence);
   // A broader word, such as `candidates` for `hiring`, is not the noun of that mention's action.
   const isSameNoun = mentions.some(({ term }) => sharesStems(term, head) || supportsTerm(head, term));
   const leadsStaff = hasGroup(claim.verb, 'leadership') && hasGroup(head, 'staff');
-  if (isSharedModifier(head, claim) || !(isSameNoun || leadsStaff)) return true;
+  if (!isSameNoun && !leadsStaff) return true;
   return mentions.some(
     ({ term, sentence }) =>
       restatesWholeSentence(claim, sentence) || sentence.actions.some((source) => canTakeObject(claim, source, term)),

@@ -1,4 +1,3 @@
-import { isAcronymOf } from '../compounds.ts';
 import { collectConcepts, hasConceptOf } from '../evidence.ts';
 import type { Figure } from '../figures.ts';
 import type { Term } from '../terms.ts';
@@ -17,19 +16,15 @@ function countsOtherNoun(figure: Figure, source: Figure, sourceVerbs: Term[]): b
   return !supportsAnyTerm([sourceHead, ...sourceVerbs], [head]) && !supportsAnyTerm([head], [sourceHead]);
 }
 
-/** Returns true for `8 teams` and `8 ekip`, and false for `8 üyeli ekip`. */
-function countsTeams({ countedTerms }: Figure): boolean {
-  return /\bteams\b|(?<!l[iu] )\b(eki[pb]|takim)\w*$/.test(countedTerms.map(({ key }) => key).join(' '));
-}
-
-function abbreviatesNouns({ countedTerms }: Figure, other: Figure): boolean {
-  return countedTerms.some((term) => isAcronymOf(term, other.countedTerms));
+/** Returns true for `8 teams` and `8 grup`, and false for `groups of 8` and `8 üyeli ekip`. */
+function countsGroups({ countedTerms, end }: Figure): boolean {
+  const keys = countedTerms.filter(({ start }) => start > end).map(({ key }) => key);
+  return /\b(teams|groups|crews|classes)\b|(?<!l[iu] )\b(eki[pb]|takim|gru[pb]|sinif)(\w|$)/.test(keys.join(' '));
 }
 
 export function countsSameThing(figure: Figure, source: Figure, sourceVerbs: Term[]): boolean {
   if (figure.countedTerms.length === 0 || source.countedTerms.length === 0) return true;
-  if (abbreviatesNouns(figure, source) || abbreviatesNouns(source, figure)) return true;
-  if (countsOtherNoun(figure, source, sourceVerbs) || (countsTeams(figure) && !countsTeams(source))) return false;
+  if (countsOtherNoun(figure, source, sourceVerbs) || (countsGroups(figure) && !countsGroups(source))) return false;
   return (
     supportsAnyTerm(source.countedTerms, figure.countedTerms) ||
     supportsAnyTerm(figure.countedTerms, source.countedTerms)

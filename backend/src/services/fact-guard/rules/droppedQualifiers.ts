@@ -1,7 +1,7 @@
 import { isTrainingTaken } from '../actions/action.ts';
 import type { Clause, Sentence } from '../clauses.ts';
 import {
-  hasConceptOf,
+  findMentions,
   selectTopicTerms,
   supportsTerm,
   type Evidence,
@@ -12,19 +12,17 @@ import type { Figure } from '../figures.ts';
 import { WORD_LISTS, type TermClass } from '../lexicon.ts';
 import { hasGroup, hasStemIn, isMainVerb, isModestTerm, type Term } from '../terms.ts';
 
-/** Returns true for `katıldığım denetimde bulguları raporladım`, whose main verb is the user's own work. */
-function endsInOwnVerb(terms: Term[]): boolean {
-  const [verb, previous] = terms.toReversed();
-  if (!verb?.isVerb || !/[iu]m$/.test(verb.key) || hasStemIn(WORD_LISTS.usageVerbs, verb)) return false;
-  const statesRole = terms.some(({ separator }) => /^ (olarak|sifatiyla)/.test(separator));
-  return !statesRole && !isModestTerm(verb) && !(previous && isModestTerm(previous));
-}
+/** Matches a separator and a key that name someone else's part, or a purpose: `katıldığı`, `evidence supporting`. */
+const OTHER_ROLE_PATTERN = /([dt][iu]g[iu]|cilar\w*|parts of|participants)$|^ \w+ing$| to \w+$/;
 
 /** Returns true for `helped build a report`, and false for `built a report that helped` or `500 members`. */
 function statesSupportingRole({ terms, figures }: Clause): boolean {
-  if (endsInOwnVerb(terms)) return false;
-  const uncountedTerms = terms.filter((term) => !figures.some(({ countedTerms }) => countedTerms[0] === term));
-  const firstClaim = uncountedTerms.find((term) => hasGroup(term, 'support') || (term.isVerb && !term.isNeutral));
+  const isOwnRole = (term: Term): boolean =>
+    !OTHER_ROLE_PATTERN.test(term.separator + term.key) &&
+    !figures.some(({ countedTerms }) => countedTerms[0] === term);
+  const firstClaim = terms.find((term) =>
+    hasGroup(term, 'support') ? isOwnRole(term) : term.isVerb && !term.isNeutral,
+  );
   // `as part of an audit` names the occasion, and `as part of a team` a role.
   const isOccasion =
     firstClaim?.key === 'part of' &&
@@ -93,7 +91,7 @@ function dropsFigureQualifier({ value }: Figure, sentence: Sentence, evidence: E
 }
 
 function dropsQualifier(term: Term, clause: Clause, sentence: Sentence, evidence: Evidence): boolean {
-  const sources = evidence.clauses.filter(({ concepts }) => hasConceptOf(concepts, term));
+  const sources = findMentions(term, evidence).map((mention) => mention.clause);
   const hasDroppedQualifier = (source: EvidenceClause): boolean =>
     [...listQualifiers(source), ...listAbsences(term, source)].some(
       (qualifier) =>
@@ -111,6 +109,9 @@ function selectSubjectTerms(clause: Clause): Term[] {
 
 /** Finds a clause that states outright what the evidence only states as assisted, negated, partial or planned. */
 export function findDroppedQualifiers(sentence: Sentence, evidence: Evidence): InventedFact[] {
+  const isQualifier = (term: Term): boolean =>
+    hasGroup(term, 'support', 'negation', 'absence', 'limitation', 'pending');
+  if (!evidence.sentences.some(({ terms }) => terms.some(isQualifier))) return [];
   return sentence.clauses
     .filter(
       (clause) =>

@@ -2,37 +2,29 @@ import uniqBy from 'lodash/uniqBy.js';
 import type { Clause, Sentence } from '../clauses.ts';
 import {
   collectConcepts,
+  findMentions,
   hasConceptOf,
-  supportsTerm,
   type Concepts,
   type Evidence,
-  type EvidenceClause,
   type InventedFact,
 } from '../evidence.ts';
-import { isSynonymClass, WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../lexicon.ts';
 import { hasGroup, isAdjacent, type Term } from '../terms.ts';
-
-const INFLECTED_WORD_PATTERN = /(['’].*|l[ae]|[dt][ae]n?)$/;
 
 function statesRelativeChange({ terms, figures }: Clause): boolean {
   return figures.some(({ unit }) => unit === 'percent') && terms.some((term) => hasGroup(term, 'increase', 'decrease'));
 }
 
 /** Returns true for `freight` in `freight costs`, and false for a verb, a period or a Turkish adverbial. */
-function isNounModifier(term: Term, head: Term): boolean {
-  const { key } = term;
-  const isTurkishAdverbial = /[ıiuü]$/iu.test(head.text) && INFLECTED_WORD_PATTERN.test(key);
+function isNounModifier(term: Term): boolean {
+  if (term.isVerb || term.isNeutral || /('.*|yl[ae]|nd[ae]n?)$/.test(term.key)) return false;
   return (
-    !term.isVerb &&
-    !term.isNeutral &&
-    !isTurkishAdverbial &&
-    !WORD_LISTS.nonRestrictingModifiers.has(key) &&
-    term.providedClasses.every(isSynonymClass)
+    !WORD_LISTS.nonRestrictingModifiers.has(term.key) && !hasGroup(term, 'frequency', 'scope', 'increase', 'decrease')
   );
 }
 
 /** Returns the words beside `head` in `source` that `clause` cannot omit without claiming more. */
-function listRestrictions(head: Term, source: EvidenceClause, clause: Clause, isTotal: boolean): Term[] {
+function listRestrictions(head: Term, source: Clause, clause: Clause, isTotal: boolean): Term[] {
   const index = source.terms.indexOf(head);
   if (hasGroup(head, 'title')) {
     return source.terms
@@ -47,18 +39,14 @@ function listRestrictions(head: Term, source: EvidenceClause, clause: Clause, is
   const statesClaim = clause.terms.some((term) => hasGroup(term, 'leadership', 'increase', 'decrease'));
   const isRestriction = hasGroup(modifier, 'restriction')
     ? statesClaim || (isTotal && clause.terms.some((term) => term.isVerb))
-    : isChangedTotal && isNounModifier(modifier, head);
+    : isChangedTotal && isNounModifier(modifier);
   return isRestriction ? [modifier] : [];
 }
 
 function dropsRestriction(term: Term, clause: Clause, keptConcepts: Concepts, evidence: Evidence): boolean {
-  const restrictionsByMention = evidence.clauses
-    .filter(({ concepts }) => hasConceptOf(concepts, term))
-    .flatMap((source) =>
-      source.terms
-        .filter((head) => supportsTerm(head, term))
-        .map((head) => listRestrictions(head, source, clause, hasGroup(term, 'total'))),
-    );
+  const restrictionsByMention = findMentions(term, evidence).map((mention) =>
+    listRestrictions(mention.term, mention.clause, clause, hasGroup(term, 'total')),
+  );
   const isDropped = (restriction: Term): boolean => !hasConceptOf(keptConcepts, restriction);
   return restrictionsByMention.length > 0 && restrictionsByMention.every((terms) => terms.some(isDropped));
 }

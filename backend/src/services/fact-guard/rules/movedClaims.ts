@@ -8,7 +8,7 @@ import {
   type EvidenceClause,
   type InventedFact,
 } from '../evidence.ts';
-import { WORD_LISTS, type TermGroup } from '../lexicon.ts';
+import { WORD_LISTS } from '../lexicon.ts';
 import { hasGroup, hasStemIn, type Term } from '../terms.ts';
 
 /** Returns true when one of `otherClauses` has every topic term that `source` has, and more. */
@@ -67,25 +67,6 @@ function claimsGoal(claim: Term, { terms, figures }: Clause, evidence: Evidence)
     .some((term) => hasStemIn(WORD_LISTS.goals, term) && isDirectObject(term, terms));
 }
 
-/** Returns true for a word such as `accelerated` when only a direction in the evidence supports it. */
-function restatesDirection(term: Term, { concepts }: Evidence): boolean {
-  if (term.isNeutral) return false;
-  const groups = term.acceptedClasses.filter((termClass) => concepts.has(termClass)).map(({ group }) => group);
-  return (
-    groups.length > 0 &&
-    groups.every((group) => group === 'increase' || group === 'decrease') &&
-    !hasStemsOf(concepts, term)
-  );
-}
-
-/** Joins a clause to an object that a comma separates from it: `Yakıt giderini, planlamayla azalttım`. */
-function joinFrontedObject(text: string, clause: Clause, previous: Clause | undefined): Clause {
-  const isObject =
-    previous && !hasOwnClaim(previous) && !previous.terms.some((term) => hasGroup(term, 'frequency', 'credential'));
-  if (!isObject || text[previous.terms.at(-1)?.end ?? -1] !== ',') return clause;
-  return { ...clause, terms: [...previous.terms, ...clause.terms] };
-}
-
 function sharesFigure(source: Clause, { figures }: Clause): boolean {
   return source.figures.some(
     ({ value, unit }) => unit !== 'calendarYear' && figures.some((figure) => figure.value === value),
@@ -93,11 +74,7 @@ function sharesFigure(source: Clause, { figures }: Clause): boolean {
 }
 
 function isMoved(claim: Term, clause: Clause, evidence: Evidence): boolean {
-  if (
-    !hasGroup(claim, 'leadership', 'increase', 'decrease', 'frequency', 'absence', 'credential') &&
-    !restatesDirection(claim, evidence)
-  )
-    return false;
+  if (!hasGroup(claim, 'leadership', 'increase', 'decrease', 'frequency', 'absence', 'credential')) return false;
   const topicTerms = selectTopicTerms(clause).filter((term) => term !== claim);
   const sources = evidence.clauses.filter(({ concepts }) => hasClassOf(concepts, claim));
   const otherClauses = evidence.clauses.filter(
@@ -110,30 +87,25 @@ function isMoved(claim: Term, clause: Clause, evidence: Evidence): boolean {
 
 /** Returns true when one claim became two: `cut delays` as `cut delays, saving time`. */
 function isExtraClaim(claim: Term, { clauses }: Sentence, evidence: Evidence): boolean {
-  const statesGroup = (term: Term, group: TermGroup): boolean =>
-    hasGroup(term, group) || (term.isVerb && group !== 'leadership' && restatesDirection(term, evidence));
-  return (['leadership', 'increase', 'decrease'] as const)
-    .filter((group) => statesGroup(claim, group))
-    .some((group) => {
-      const statesClaim = ({ terms }: Clause): boolean => terms.some((term) => statesGroup(term, group));
-      const sources = evidence.clauses.filter(
-        (source) => statesClaim(source) || hasOwnClaim(source) || source.figures.length > 0,
-      );
-      return clauses
-        .filter(statesClaim)
-        .slice(Math.max(1, sources.length))
-        .some(({ terms, figures }) => terms.includes(claim) && (group === 'leadership' || figures.length === 0));
-    });
+  const group = (['leadership', 'increase', 'decrease'] as const).find((name) => hasGroup(claim, name));
+  if (!group) return false;
+  const statesClaim = ({ terms }: Clause): boolean => terms.some((term) => hasGroup(term, group));
+  const sources = evidence.clauses.filter(
+    (source) => statesClaim(source) || hasOwnClaim(source) || source.figures.length > 0,
+  );
+  return clauses
+    .filter(statesClaim)
+    .slice(Math.max(1, sources.length))
+    .some(({ terms, figures }) => terms.includes(claim) && (group === 'leadership' || figures.length === 0));
 }
 
 /** Finds a leading role, a direction, a frequency or a credential that the evidence states about something else. */
 export function findMovedClaims(sentence: Sentence, evidence: Evidence): InventedFact[] {
-  return sentence.clauses.flatMap((clause, index) => {
-    const fullClause = joinFrontedObject(sentence.text, clause, sentence.clauses[index - 1]);
+  return sentence.clauses.flatMap((clause) => {
     const isUnsupported = (term: Term): boolean =>
-      claimsStaff(term, fullClause, evidence) ||
-      claimsGoal(term, fullClause, evidence) ||
-      isMoved(term, fullClause, evidence) ||
+      claimsStaff(term, clause, evidence) ||
+      claimsGoal(term, clause, evidence) ||
+      isMoved(term, clause, evidence) ||
       isExtraClaim(term, sentence, evidence);
     return clause.terms
       .filter(isUnsupported)

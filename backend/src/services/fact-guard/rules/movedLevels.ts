@@ -4,11 +4,9 @@ import {
   findMentions,
   hasClassOf,
   selectTopicTerms,
-  sharesStems,
   supportsTerm,
   type Evidence,
   type InventedFact,
-  type Mention,
 } from '../evidence.ts';
 import { hasGroup, type Term } from '../terms.ts';
 
@@ -25,27 +23,15 @@ function selectLevels({ terms }: Clause): Term[] {
   return terms.filter((term) => hasGroup(term, 'level'));
 }
 
-/** A general word, such as `writing`, is a skill only where the item has no other. */
+/** A verb or a general word, such as `writing`, is a skill only where the item has no other. */
 function selectSkills(clause: Clause): Term[] {
-  const [generalTerms, specificTerms] = partition(
-    selectTopicTerms(clause).filter((term) => !term.isVerb),
-    'isGeneral',
-  );
+  const [generalTerms, specificTerms] = partition(selectTopicTerms(clause), (term) => term.isGeneral || term.isVerb);
   return specificTerms.length > 0 ? specificTerms : generalTerms;
-}
-
-/** `English` also supports `speaking`, so a mention of the same word comes first. */
-function findSkillMentions(skill: Term, evidence: Evidence): Mention[] {
-  const mentions = findMentions(skill, evidence);
-  const sameWords = mentions.filter(({ term }) => sharesStems(term, skill));
-  return sameWords.length > 0 || skill.isGeneral ? sameWords : mentions;
 }
 
 /** Returns true for `advanced Excel`, whose level extends to later items, and false for `Excel (advanced)`. */
 function startsWithLevel(clause: Clause): boolean {
-  return (
-    (selectLevels(clause)[0]?.start ?? 0) < ((selectSkills(clause)[0] ?? selectTopicTerms(clause)[0])?.start ?? -1)
-  );
+  return (selectLevels(clause)[0]?.start ?? 0) < (selectTopicTerms(clause).at(-1)?.start ?? -1);
 }
 
 function getItemLevels({ text, clauses }: Sentence, skill: Term): ItemLevels {
@@ -68,7 +54,7 @@ function getItemLevels({ text, clauses }: Sentence, skill: Term): ItemLevels {
 }
 
 function hasLevelInEvidence(skill: Term, level: Term, isCertain: boolean, evidence: Evidence): boolean {
-  return findSkillMentions(skill, evidence).some(({ term, sentence }) => {
+  return findMentions(skill, evidence).some(({ term, sentence }) => {
     const source = getItemLevels(sentence, term);
     // A level that stands alone, such as `C1` in `English: fluent, C1`, can belong to any item.
     const looseLevels = sentence.clauses.filter((clause) => selectSkills(clause).length === 0).flatMap(selectLevels);
@@ -79,7 +65,7 @@ function hasLevelInEvidence(skill: Term, level: Term, isCertain: boolean, eviden
 
 /** Returns true when the evidence gives `skill` a level that `rewrite` omits. */
 function losesOwnLevel(skill: Term, rewrite: Sentence, evidence: Evidence): boolean {
-  return findSkillMentions(skill, evidence).every(({ term, sentence }) => {
+  return findMentions(skill, evidence).every(({ term, sentence }) => {
     const { levels, isCertain } = getItemLevels(sentence, term);
     return isCertain && !levels.some((level) => rewrite.terms.some((kept) => supportsTerm(level, kept)));
   });
@@ -89,7 +75,7 @@ function losesOwnLevel(skill: Term, rewrite: Sentence, evidence: Evidence): bool
 export function findMovedLevels(sentence: Sentence, evidence: Evidence): InventedFact[] {
   if (selectLevels(sentence).length === 0) return [];
   return sentence.clauses.flatMap((clause) => {
-    const skills = selectSkills(clause).filter((skill) => findSkillMentions(skill, evidence).length > 0);
+    const skills = selectSkills(clause).filter((skill) => findMentions(skill, evidence).length > 0);
     if (!skills[0]) return [];
     const { levels, isCertain } = getItemLevels(sentence, skills[0]);
     const losesLevel = skills.some((skill) => losesOwnLevel(skill, sentence, evidence));

@@ -1,7 +1,7 @@
 import takeWhile from 'lodash/takeWhile.js';
 import type { Sentence } from '../clauses.ts';
 import { findMentions, restatesAny, type Evidence, type InventedFact } from '../evidence.ts';
-import { hasGroup, type Term } from '../terms.ts';
+import { hasCaseEnding, hasGroup, type Term } from '../terms.ts';
 
 function isGuardedModifier(term: Term): boolean {
   if (term.stemsByWord.length > 1 || term.isNeutral) return false;
@@ -11,7 +11,7 @@ function isGuardedModifier(term: Term): boolean {
 function listModifiedNouns(modifier: Term, { terms }: Sentence): Term[] {
   const phrase = takeWhile(
     terms.slice(terms.indexOf(modifier) + 1),
-    (term) => /^ (bir )?$/.test(term.separator) && !term.isVerb,
+    (term, index, nouns) => /^([ -]| bir )$/.test(term.separator) && !term.isVerb && !hasCaseEnding(nouns[index - 1]),
   );
   return phrase.filter((term) => !term.isNeutral);
 }

@@ -1,6 +1,7 @@
+import { findKeywords } from '../../keywords/index.ts';
 import type { Sentence } from '../clauses.ts';
-import { findMentions, type Evidence, type InventedFact } from '../evidence.ts';
-import type { Term } from '../terms.ts';
+import { findMentions, type Evidence, type InventedFact, type Mention } from '../evidence.ts';
+import { isAdjacent, type Term } from '../terms.ts';
 
 type Relation = 'origin' | 'destination' | 'employer' | 'client';
 
@@ -9,30 +10,40 @@ const RELATION_PATTERNS: [Relation, RegExp][] = [
   ['origin', /\bfrom (the |an? )?\[|(d|[cfhkpst']t)[ae]n\]/],
   ['employer', /\bat \[|'n?[dt][ae]\]|\] bunyesinde/],
   ['client', /\bfor \[|\] icin/],
-  ['destination', /\b(in)?to (the |an? )?\[|([iu]n|[aeiou']y|')[ae]\]/],
+  ['destination', /\b(in)?to (the |an? )?\[|([iu]n|c[ae]y|'y?)[ae]\]/],
 ];
 
-function getRelation(term: Term, { terms }: Sentence): Relation | undefined {
+function getRelation({ term, sentence: { terms } }: Omit<Mention, 'clause'>): Relation | undefined {
   const index = terms.indexOf(term);
   // In `worked for Arçelik`, the client is the employer.
-  if (term.isVerb || terms[index - 1]?.stems.some((stem) => stem === 'work')) return undefined;
+  if (term.isVerb || (term.separator === ' for ' && terms[index - 1]?.stems.includes('work'))) return undefined;
   const phrase = `${term.separator}[${term.isDictionaryForm ? '' : term.key}]${terms[index + 1]?.separator ?? ''}`;
   return RELATION_PATTERNS.find(([, pattern]) => pattern.test(phrase))?.[0];
 }
 
-function selectChangedTerms(sentence: Sentence, evidence: Evidence, before: Relation, after: Relation): Term[] {
-  return sentence.terms.filter((term) => {
-    const mentions = getRelation(term, sentence) === after ? findMentions(term, evidence) : [];
-    return mentions.length > 0 && mentions.every((source) => getRelation(source.term, source.sentence) === before);
-  });
+/** Returns true for a client, a recipient, a sender or a brand: `Bosch` in `sold Bosch appliances`. */
+function isThirdParty(source: Mention): boolean {
+  const isModifier = source.sentence.actions.some(
+    ({ verb, heads }) => verb?.isNeutral === false && heads.some((head) => isAdjacent(source.term, head)),
+  );
+  const head = source.sentence.terms.find((term) => isAdjacent(source.term, term)) ?? source.term;
+  const relation = getRelation(source) ?? getRelation({ ...source, term: head });
+  return relation ? relation !== 'employer' : isModifier;
 }
 
-/** Finds a reversed direction (`from Turkish into English`) and a client that became the employer. */
+/** Finds a reversed direction (`from Turkish into English`) and a third party that became the employer. */
 export function findSwappedRelations(sentence: Sentence, evidence: Evidence): InventedFact[] {
-  const newOrigins = selectChangedTerms(sentence, evidence, 'destination', 'origin');
-  const reversedTerms = newOrigins.length > 0 ? selectChangedTerms(sentence, evidence, 'origin', 'destination') : [];
-  const newEmployers = selectChangedTerms(sentence, evidence, 'client', 'employer').filter(
-    ({ providedClasses }) => providedClasses.length === 0,
+  const termsByRelation = Map.groupBy(sentence.terms, (term) => getRelation({ term, sentence }));
+  const selectChangedTerms = (relation: Relation, isChanged: (source: Mention) => boolean): Term[] =>
+    (termsByRelation.get(relation) ?? []).filter((term) => {
+      const mentions = findMentions(term, evidence);
+      return mentions.length > 0 && mentions.every(isChanged);
+    });
+  const origins = selectChangedTerms('origin', (source) => getRelation(source) === 'destination');
+  const destinations = selectChangedTerms('destination', (source) => getRelation(source) === 'origin');
+  // A common noun has several classes, and `Jira'da` names a tool.
+  const employers = selectChangedTerms('employer', isThirdParty).filter(
+    ({ providedClasses, text }) => providedClasses.length < 2 && findKeywords(text)[0]?.keyword.category !== 'tool',
   );
-  return [...reversedTerms, ...newEmployers].map(({ text }) => ({ category: 'claim', text }));
+  return employers.concat(origins.length > 0 ? destinations : []).map(({ text }) => ({ category: 'claim', text }));
 }

@@ -1,29 +1,31 @@
 import { foldText } from '@kerteriz/shared/text';
 import type { Sentence } from '../clauses.ts';
 import { collectConcepts, hasClassOf, hasConceptOf, type Evidence } from '../evidence.ts';
-import { findLexiconEntry, isSynonymClass } from '../lexicon.ts';
-import { hasGroup, type Term } from '../terms.ts';
+import { findLexiconEntry } from '../lexicon.ts';
+import { hasGroup, isAdjacent, isPlural, type Term } from '../terms.ts';
 
 const MAX_TITLE_TERM_COUNT = 4;
-const MAX_TITLE_LENGTH = 40;
-const OWN_TITLE_PREFIX_PATTERN = /\b(as|am|was|became|promoted to)( (?!(?:for|to|with|by) )[a-z&']+){1,4}$/;
+const MAX_TITLE_LENGTH = 48;
+const OWN_TITLE_PREFIX_PATTERN = /\b(as|am|was|became|promoted to)( (?!(?:for|to|with|by) )[a-z&'.-]+){1,5}$/;
 const OWN_TITLE_SUFFIX_PATTERN =
-  /^([a-z&]+ ){1,3}(olarak|sifatiyla|unvaniyla|rolu|pozisyonu|gorevi)|^([a-z]+ ){0,2}[a-z]+[iu]y[iu]m\b/;
+  /^([a-z&]+ ){1,3}(olarak|oldugum|sifatiyla|unvaniyla|rolu|pozisyonu|gorevi)|^([a-z]+ ){0,2}[a-z]+[iu]y[iu]m\b/;
 /** A plural or a Turkish case ending, except on the name of a post: `uzmanlığa`. */
-const INFLECTED_TITLE_PATTERN = /(?<!l[iu]g\w*)([^s']s|[iu]n|[ae]|l[ae]ri?|[dt][ae]n)$/;
+const INFLECTED_TITLE_PATTERN = /(?<!l[iu]g\w*)([^s]s|l[iu]|[iu]n|[ae]|l[ae]ri?|[dt][ae]n)$/;
 /** `mentorluk` in `mentorluk yaptım` gives the user the title `mentor`. */
 const POST_NAME_PATTERN = /l[iu](k|g[iu](n[iu])?)$/;
-const TURKISH_ADVERB_PATTERN = /([ae]l|[iu]k|if|l[iu]|ari|[kmv]i) olarak/;
-const OTHER_TITLE_PREFIX_PATTERN = /\b(for|to|with|by|under|alongside)( [a-z&]+){1,5}$|\b\d{1,3}[ -][a-z]+$/;
-const OTHER_TITLE_SUFFIX_PATTERN = /^[a-z]+ (ile|icin|gozetimi[a-z]*|tarafindan)\b/;
+const TURKISH_ADVERB_PATTERN = /([ae]l|[iu]k|if|l[iu]|ari|[kmv]i|nce|ine) olarak/;
+const OTHER_TITLE_PREFIX_PATTERN = /\b(for|to|with|by|under|alongside)( [a-z&]+){1,5}$/;
+const OTHER_TITLE_SUFFIX_PATTERN =
+  /^([a-z]+ ){1,3}(ile|icin|(gozetimi|nezareti|esligi|kontrolu)[a-z]*|yaninda|adina|tarafindan)\b/;
 
 /** Returns true when the sentence gives the title to the user, and not to someone the user worked with. */
-function isOwnTitle({ text, terms, actions }: Sentence, title: Term): boolean {
+function isOwnTitle({ text, terms, actions, figures }: Sentence, title: Term): boolean {
   if (!title.isDictionaryForm && INFLECTED_TITLE_PATTERN.test(title.key)) return false;
   const before = foldText(text.slice(Math.max(0, title.start - MAX_TITLE_LENGTH), title.end));
   const after = foldText(text.slice(title.start, title.end + MAX_TITLE_LENGTH));
   if (OWN_TITLE_PREFIX_PATTERN.test(before) || OWN_TITLE_SUFFIX_PATTERN.test(after)) return true;
-  const isObject = OTHER_TITLE_PREFIX_PATTERN.test(before) || OTHER_TITLE_SUFFIX_PATTERN.test(after);
+  const isCounted = figures.some(({ unit, countedTerms }) => unit === 'count' && countedTerms.includes(title));
+  const isObject = isCounted || OTHER_TITLE_PREFIX_PATTERN.test(before) || OTHER_TITLE_SUFFIX_PATTERN.test(after);
   // `Accountant who prepared the budget` starts with an action that has no verb.
   const opensSentence = !actions[0]?.verb && actions[0]?.objectTerms.includes(title) === true;
   return !isObject && (opensSentence || !terms.some((term) => term.isVerb));
@@ -40,18 +42,15 @@ export function isInTitleLine(title: Term, evidence: Evidence): boolean {
   );
 }
 
-/** Returns true for a noun outside the list of titles that the sentence uses as one: `as a surveyor`. */
+/** Returns true for a noun outside the list of titles that the sentence uses as one: `as a customs broker`. */
 function isUnlistedTitle({ text, terms }: Sentence, term: Term): boolean {
-  const lastWord = findLexiconEntry(term.stemsByWord.slice(-1), 0);
-  if (
-    lastWord?.isNeutral ||
-    term.isNeutral ||
-    term.isGeneral ||
-    term.isVerb ||
-    !term.providedClasses.every(isSynonymClass)
-  )
+  const isFree = term.isNeutral || term.isGeneral || findLexiconEntry(term.stemsByWord.slice(-1), 0)?.isNeutral;
+  if (isFree || term.isVerb || hasGroup(term, 'limitation', 'frequency', 'scope', 'level', 'support', 'staff'))
     return false;
-  const isAfterArticle = /\bas an?\s+$/i.test(text.slice(Math.max(0, term.start - 7), term.start));
+  const isAfterArticle =
+    /(?<!(well|such) )\bas ((an?|the) \S+|((an?|the) (\S+ ){1,3})?\w{3,}([eo]ry?|ist|[ae]nt|ian|ive))$/i.test(
+      text.slice(Math.max(0, term.start - MAX_TITLE_LENGTH), term.end),
+    );
   const after = foldText(text.slice(term.end - 3, term.end + 10));
   const endsPhrase = !terms.some(({ start }) => start === term.end + 1);
   return (
@@ -60,7 +59,9 @@ function isUnlistedTitle({ text, terms }: Sentence, term: Term): boolean {
   );
 }
 
+/** Returns false for `arabuluculuk` in `arabuluculuk toplantıları`, where the post describes another noun. */
 function namesPost(title: Term, terms: Term[]): boolean {
+  if (terms.some((term) => isAdjacent(title, term) && isPlural(term) && !term.isNeutral)) return false;
   return terms.some((term) => (term === title || hasGroup(term, 'rank')) && POST_NAME_PATTERN.test(term.key));
 }
 

@@ -5,9 +5,18 @@ import {
   isRoutineVerb,
   isTrainingTaken,
   isVague,
+  listTerms,
 } from '../actions/action.ts';
 import type { Sentence } from '../clauses.ts';
-import { findMentions, hasStemsOf, restatesAny, type Evidence, type InventedFact, type Mention } from '../evidence.ts';
+import {
+  findMentions,
+  hasStemsOf,
+  restatesAny,
+  sharesStems,
+  type Evidence,
+  type InventedFact,
+  type Mention,
+} from '../evidence.ts';
 import { WORD_LISTS } from '../lexicon.ts';
 import { hasGroup, hasStemIn, isModestTerm, type Term } from '../terms.ts';
 import { isSupportedObject, type Claim } from './claimedObjects.ts';
@@ -15,21 +24,15 @@ import { namesOwnDuty } from './duties.ts';
 
 const { usageVerbs, learnerVerbs } = WORD_LISTS;
 
-/** Returns true for `reduction` in `a cost reduction project`, which states no result. */
-function namesGoal(term: Term, { terms }: Sentence): boolean {
-  const next = terms[terms.indexOf(term) + 1];
-  const isNoun = /(tion|ment|th|saving|m[ae]|is|uf)$/.test(term.key);
-  return (
-    isNoun &&
-    hasGroup(term, 'increase', 'decrease') &&
-    next?.separator === ' ' &&
-    hasStemIn(WORD_LISTS.initiativeNouns, next)
-  );
+/** Returns true when the evidence states `verb` as a noun, which has no object to compare: `product photography`. */
+function namesWork({ term, sentence }: Mention, verb: Term): boolean {
+  const source = sentence.actions.find(({ heads, isClaimed }) => isClaimed && heads.includes(term));
+  if (!source || isIndirect(source)) return false;
+  return !claimsAuthorship(verb) || (isVague(source) && sharesStems(term, verb));
 }
 
 /** Returns false when the mention names only the occasion of the user's work, its purpose, or someone else's work. */
 function isOwnWork({ term, sentence }: Mention, claim: Claim): boolean {
-  if (claim.verb.isVerb && namesGoal(term, sentence)) return false;
   return sentence.actions.some((source) => {
     if (!source.isClaimed || (isTrainingTaken(source) && !hasStemIn(learnerVerbs, claim.verb))) return false;
     // A participle, as in `a newly opened territory`, names no agent.
@@ -38,7 +41,7 @@ function isOwnWork({ term, sentence }: Mention, claim: Claim): boolean {
     if (source.contextTerms.includes(term)) return isVague(source) && !isIndirect(source);
     if (!source.objectTerms.includes(term) || isIndirect(source)) return false;
     if (claim.verb.isVerb && source.verb && hasGroup(source.verb, 'decrease')) return false;
-    return !source.verb || source.heads.length === 0 || restatesAny(source.heads, claim.sentence.terms);
+    return !source.verb || source.heads.length === 0 || restatesAny(source.heads, listTerms(claim));
   });
 }
 
@@ -48,6 +51,20 @@ function findVerbMentions(verb: Term, evidence: Evidence): Mention[] {
   return verb.isGeneral && !hasStemsOf(evidence.concepts, verb) ? [] : findMentions(verb, evidence);
 }
 
+/** Returns true when other verbs of the rewrite repeat every verb of the evidence, and leave no object for this one. */
+function isAddedVerb({ verb, heads, sentence }: Claim, evidence: Evidence): boolean {
+  const sources = evidence.sentences.flatMap(({ actions }) => actions);
+  const isRepeated = (sourceVerb: Term): boolean =>
+    sentence.actions.some((other) => other.verb && other.verb !== verb && sharesStems(sourceVerb, other.verb));
+  if (sources.some((source) => (source.verb ? source.heads.length > 1 || !isRepeated(source.verb) : source.heads[0])))
+    return false;
+  const hasOwnSource = findMentions(verb, evidence).some(
+    ({ term }) => !term.isNeutral && (sharesStems(term, verb) || !sources.some((source) => source.verb === term)),
+  );
+  const takesMeans = sources.some(({ meansTerms }) => restatesAny(meansTerms, heads));
+  return !hasOwnSource && !takesMeans && (heads.length > 0 || claimsAuthorship(verb));
+}
+
 function isSupportedClaim(claim: Claim, evidence: Evidence): boolean {
   const { verb, heads } = claim;
   if (!claim.isClaimed || isModestTerm(verb) || hasStemIn(usageVerbs, verb)) return true;
@@ -55,7 +72,10 @@ function isSupportedClaim(claim: Claim, evidence: Evidence): boolean {
   // In `bütçenin hazırlanmasına destek verdim`, the user claims only the support.
   if (!verb.isVerb && claim.sentence.terms.some((term) => hasGroup(term, 'support'))) return true;
   if (!claim.isCertain && !claimsAuthorship(verb) && !isResultVerb(verb)) return true;
+  if (claim.isSubordinate && !isResultVerb(verb) && !hasGroup(verb, 'leadership')) return true;
+  if (isAddedVerb(claim, evidence) && !hasGroup(verb, 'increase', 'decrease')) return false;
   const verbMentions = findVerbMentions(verb, evidence);
+  if (heads.length < 2 && verbMentions.some((mention) => namesWork(mention, verb))) return true;
   if (verbMentions.length > 0 && !verbMentions.some((mention) => isOwnWork(mention, claim))) return false;
   // The rules for figures and moved claims check what a direction applies to.
   if (hasGroup(verb, 'increase', 'decrease')) return true;

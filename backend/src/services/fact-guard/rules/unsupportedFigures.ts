@@ -1,17 +1,10 @@
 import { foldText } from '@kerteriz/shared/text';
-import {
-  millisecondsInDay,
-  millisecondsInHour,
-  millisecondsInMinute,
-  millisecondsInSecond,
-  millisecondsInWeek,
-} from 'date-fns/constants';
+import { secondsInDay, secondsInHour, secondsInMinute, secondsInWeek } from 'date-fns/constants';
 import type { Clause, Sentence } from '../clauses.ts';
 import {
-  collectConcepts,
   hasClassOf,
-  hasConceptOf,
   hasStemsOf,
+  restatesAny,
   selectTopicTerms,
   type Evidence,
   type EvidenceClause,
@@ -28,39 +21,43 @@ const UNIT_CONVERSIONS: Record<string, [factor: number, baseUnit: string]> = {
   decade: [120, 'month'],
   year: [12, 'month'],
   quarter: [3, 'month'],
-  week: [millisecondsInWeek, 'millisecond'],
-  day: [millisecondsInDay, 'millisecond'],
-  hour: [millisecondsInHour, 'millisecond'],
-  minute: [millisecondsInMinute, 'millisecond'],
-  second: [millisecondsInSecond, 'millisecond'],
+  week: [secondsInWeek, 'second'],
+  day: [secondsInDay, 'second'],
+  hour: [secondsInHour, 'second'],
+  minute: [secondsInMinute, 'second'],
+  millisecond: [0.001, 'second'],
   point: [1, 'count'],
+  perMille: [0.1, 'percent'],
   tonne: [1000, 'kilogram'],
 };
 
 /** A lone `one` or `bir` is not parsed as a quantity, and still supports the digit. */
-function restatesOne({ value, countedTerms }: Figure, { sentence }: EvidenceClause): boolean {
-  const followsOne = ({ start }: Term): boolean =>
-    /\b(one|bir)\s+$/i.test(sentence.text.slice(Math.max(0, start - 6), start));
-  return (
-    value === 1 && countedTerms.some((term) => hasConceptOf(collectConcepts(sentence.terms.filter(followsOne)), term))
-  );
+function restatesOne({ value, unit }: Figure, { sentence }: EvidenceClause): boolean {
+  return value === 1 && unit === 'count' && /\b(one|bir(i|ini)?)\b/i.test(sentence.text);
+}
+
+/** Returns `first` minus `second` in their base unit, or NaN when they have none in common. */
+function subtractAmounts(first: Figure, second: Figure): number {
+  const [firstFactor, firstUnit] = UNIT_CONVERSIONS[first.unit] ?? [1, first.unit];
+  const [secondFactor, secondUnit] = UNIT_CONVERSIONS[second.unit] ?? [1, second.unit];
+  return firstUnit === secondUnit ? first.value * firstFactor - second.value * secondFactor : NaN;
 }
 
 function hasSameAmount(first: Figure, second: Figure): boolean {
-  const [firstFactor, firstUnit] = UNIT_CONVERSIONS[first.unit] ?? [1, first.unit];
-  const [secondFactor, secondUnit] = UNIT_CONVERSIONS[second.unit] ?? [1, second.unit];
-  return (
-    firstUnit === secondUnit && Math.abs(first.value * firstFactor - second.value * secondFactor) < AMOUNT_TOLERANCE
-  );
+  return Math.abs(subtractAmounts(first, second)) < AMOUNT_TOLERANCE;
 }
 
 function statesSameFigure(figure: Figure, source: Figure, { terms }: Clause): boolean {
-  if (!hasSameAmount(figure, source)) return false;
+  const verbs = terms.filter((term) => term.isVerb);
+  // A count with no noun of its own can be a rank or a repetition: `50 downloads` from `downloaded 50 times`.
+  const isUnitless = ({ unit, countedTerms }: Figure): boolean =>
+    /^(count|ordinal|multiple)$/.test(unit) && countedTerms.every((term) => restatesAny(verbs, [term]));
+  const isSameCount = figure.value === source.value && [figure.unit, source.unit].includes('count');
+  if (!hasSameAmount(figure, source) && !(isSameCount && [figure, source].every(isUnitless))) return false;
   const hasSameRole = !figure.role || !source.role || figure.role === source.role;
   const keepsUpperBound = (figure.bound === 'upper') === (source.bound === 'upper');
   const addsLowerBound = figure.bound === 'lower' && source.bound === 'exact';
-  const sourceVerbs = terms.filter((term) => term.isVerb);
-  return hasSameRole && keepsUpperBound && !addsLowerBound && countsSameThing(figure, source, sourceVerbs);
+  return hasSameRole && keepsUpperBound && !addsLowerBound && countsSameThing(figure, source, verbs);
 }
 
 /** Returns true for `halved complaints` from `halved the response time to complaints`. */
@@ -71,36 +68,29 @@ function dropsDuration({ unit }: Figure, clause: Clause, source: Clause, sentenc
   return unit === 'percent' && statesDecrease && statesDuration(source) && !statesDuration(sentence);
 }
 
-/** Returns true for `40 tickets a day` from `40 tickets a week`. */
-function changesFrequency(clause: Clause, source: EvidenceClause): boolean {
-  const [frequencies = [], sourceFrequencies = []] = [clause, source].map(({ terms }) =>
-    terms.filter((term) => hasGroup(term, 'frequency')),
-  );
-  const hasBoth = frequencies.length > 0 && sourceFrequencies.length > 0;
-  return hasBoth && !frequencies.some((term) => hasClassOf(source.concepts, term));
-}
-
 /** Returns true when `figure` takes the place of a smaller one: `signed 30 clients` from `called 30 clients and signed 6`. */
 function replacesSmallerFigure(figure: Figure, sentence: Sentence, source: EvidenceClause): boolean {
   const isDropped = (other: Figure): boolean =>
-    other.unit === figure.unit &&
+    (other.unit === 'count' ? other.value < figure.value : subtractAmounts(other, figure) < 0) &&
     other.unit !== 'calendarYear' &&
-    other.value < figure.value &&
-    !other.role &&
-    (other.countedTerms.length === 0 || countsSameThing(figure, other, [])) &&
-    !sentence.figures.some((kept) => hasSameAmount(kept, other));
-  const keptConcepts = collectConcepts(sentence.terms);
+    !/^(from|to|by)$/.test(other.role ?? '') &&
+    !sentence.figures.some((kept) => kept.value === other.value || hasSameAmount(kept, other));
   return source.sentence.clauses.some((clause) =>
-    clause.terms === source.terms
-      ? clause.figures.some((other) => isDropped(other) && isPartOfWhole(other, source.sentence))
-      : clause.figures.some(isDropped) &&
-        selectTopicTerms(clause).some((term) => hasStemsOf(keptConcepts, term) && !hasStemsOf(source.concepts, term)),
+    clause.figures.filter(isDropped).some((other) => {
+      const isSameClause = clause.terms === source.terms;
+      if (isSameClause && isPartOfWhole(other, source.sentence)) return true;
+      if (other.countedTerms[0] && (other.unit !== figure.unit || !countsSameThing(figure, other, []))) return false;
+      const end = clause.figures.find(({ start }) => start > other.start)?.start ?? Infinity;
+      const isSubject = (term: Term): boolean =>
+        isSameClause ? term.start > other.start && term.start < end : !hasStemsOf(source.concepts, term);
+      return restatesAny(selectTopicTerms(clause).filter(isSubject), sentence.terms);
+    }),
   );
 }
 
 /** Returns true for `3` in `3 of 20 accounts` and `20 müşteriden 3'ü`. */
-function isPartOfWhole(figure: Figure, { text }: Sentence): boolean {
-  return /^ (out )?of /i.test(text.slice(figure.end, figure.end + 8)) || /['’]s?[iu]/.test(foldText(figure.text));
+function isPartOfWhole({ text, end }: Figure, sentence: Sentence): boolean {
+  return /^ (out )?of /i.test(sentence.text.slice(end, end + 8)) || /['’]s?[iu]|(si|u)n(de|[iu])/.test(foldText(text));
 }
 
 /** Returns true when `figure` of `source` also belongs to `other`, a clause of the same sentence. */
@@ -136,7 +126,6 @@ function isSupported(figure: Figure, clause: Clause, sentence: Sentence, evidenc
     (source) =>
       (restatesOne(figure, source) || source.figures.some((other) => statesSameFigure(figure, other, source))) &&
       !dropsDuration(figure, clause, source, sentence) &&
-      !changesFrequency(clause, source) &&
       !replacesSmallerFigure(figure, sentence, source) &&
       !hasCloserClause(topicTerms, source, selectRivalClauses(figure, source, evidence)),
   );

@@ -3,17 +3,9 @@ import once from 'lodash/once.js';
 import { findKeywords, type KeywordCategory, type KeywordMatch } from '../../keywords/index.ts';
 import type { Sentence } from '../clauses.ts';
 import { isAcronymOf, isInLongFormOf, listCompoundStems } from '../compounds.ts';
-import {
-  findMentions,
-  hasClassOf,
-  hasConceptOf,
-  hasStemsOf,
-  supportsTerm,
-  type Evidence,
-  type InventedFact,
-} from '../evidence.ts';
+import { findMentions, hasConceptOf, hasStemsOf, supportsTerm, type Evidence, type InventedFact } from '../evidence.ts';
 import { findLexiconEntry, isSynonymClass, type TermGroup } from '../lexicon.ts';
-import { hasGroup, isFunctionWord, isMainVerb, isModestTerm, type Term } from '../terms.ts';
+import { hasGroup, isFunctionWord, isMainVerb, isModestTerm, isPlural, type Term } from '../terms.ts';
 import { listAddedItemTerms } from './addedItems.ts';
 import { namesOwnDuty } from './duties.ts';
 import { canBeName, isHomographName, isUsedAsName } from './names.ts';
@@ -21,7 +13,7 @@ import { isBorrowedTitle, isInTitleLine } from './titles.ts';
 
 type Category = InventedFact['category'];
 
-/** A term of these groups needs a term of its own class in the evidence; a shared stem or keyword is not enough. */
+/** A term of these groups needs a term of its own class in the evidence; a stem, a synonym or a keyword is not enough. */
 const CATEGORIES_BY_GROUP: Partial<Record<TermGroup, Category>> = {
   leadership: 'ownership',
   title: 'title',
@@ -57,8 +49,9 @@ function isRespelling({ terms }: Sentence, term: Term, evidence: Evidence): bool
 }
 
 /** Returns true for a phrase whose words are each neutral or supported: `response time` by `reply`. */
-function isSupportedPhrase({ key, stemsByWord, providedClasses, isVerb }: Term, { concepts }: Evidence): boolean {
-  if (stemsByWord.length === 1 || !providedClasses.every(isSynonymClass)) return false;
+function isSupportedPhrase(term: Term, { concepts }: Evidence): boolean {
+  const { key, stemsByWord, isVerb } = term;
+  if (stemsByWord.length === 1 || hasGroup(term, 'increase', 'decrease')) return false;
   const words = key.split(' ');
   const conceptsByWord = stemsByWord.flatMap((stems, index) => {
     const entry = findLexiconEntry([stems], 0);
@@ -93,9 +86,12 @@ function findKeywordCategory(
   const keywordTerms = sentence.terms.filter((other) => isInside(other, match));
   // `Excel` and `Teams` share a stem with `excellence` and `team`.
   if (match.keyword.category === 'tool' && match.term.toLowerCase() === removeSuffix(term)) return 'name';
+  // `a German client` names a country.
+  if (match.keyword.category === 'language' && /\b(an?|the|for|to) $/.test(term.separator)) return undefined;
   if (NAMED_KEYWORD_CATEGORIES.includes(match.keyword.category)) return hasStemsOf(concepts, term) ? undefined : 'name';
   // `data analysis` is a skill, although each of its words is free.
-  return keywordTerms.length > 1 && !keywordTerms.some((other) => hasConceptOf(concepts, other)) ? 'name' : undefined;
+  const isNew = (term.isNeutral ? keywordTerms : [term]).every((other) => !hasConceptOf(concepts, other));
+  return keywordTerms.length > 1 && isNew ? 'name' : undefined;
 }
 
 function findWordCategory(term: Term, sentence: Sentence, evidence: Evidence): Category | undefined {
@@ -103,7 +99,7 @@ function findWordCategory(term: Term, sentence: Sentence, evidence: Evidence): C
   if (isUsedAsName(sentence, term)) return hasStemsOf(evidence.concepts, term) ? undefined : 'name';
   if (hasConceptOf(evidence.concepts, term) || isSupportedPhrase(term, evidence)) return undefined;
   const category = canBeName(sentence, term) ? 'name' : 'claim';
-  const isFree = category === 'claim' && (term.isNeutral || isModestTerm(term));
+  const isFree = category === 'claim' && term.isNeutral;
   return isFree || isRespelling(sentence, term, evidence) ? undefined : category;
 }
 
@@ -116,14 +112,17 @@ function findTermCategory(
   if (hasGroup(term, 'title') && isInTitleLine(term, evidence)) return undefined;
   if (isBorrowedTitle(sentence, term, evidence)) return 'title';
   const guardedCategory = term.providedClasses.map(({ group }) => CATEGORIES_BY_GROUP[group]).find(Boolean);
-  if (guardedCategory && !term.isNeutral) {
-    return hasClassOf(evidence.concepts, term) || namesOwnDuty(term, sentence, evidence) ? undefined : guardedCategory;
+  if (guardedCategory) {
+    const isSupported = term.acceptedClasses.some(
+      (termClass) => !isSynonymClass(termClass) && evidence.concepts.has(termClass),
+    );
+    return isSupported || namesOwnDuty(term, sentence, evidence) ? undefined : guardedCategory;
   }
   if (hasSameWords(term, evidence)) return undefined;
 
   const match = getKeywords().find((candidate) => isInside(term, candidate));
   // The taxonomy has `HTML5` as an alias of `HTML`, but a version is a fact of its own.
-  if (match && evidence.getKeywordIds().has(match.keyword.id) && !/^\p{L}+\d$/u.test(term.text)) return undefined;
+  if (match && evidence.getKeywordIds().has(match.keyword.id) && !/^\p{L}*[\d.]+$/u.test(term.text)) return undefined;
   if (match && isAbbreviation(term, evidence)) return undefined;
   return (match && findKeywordCategory(term, match, sentence, evidence)) ?? findWordCategory(term, sentence, evidence);
 }
@@ -142,9 +141,12 @@ export function findUnsupportedTerms(sentence: Sentence, evidence: Evidence): In
     terms.some((term) => isMainVerb(term) || (term.isVerb && !term.isNeutral)),
   );
   const addsAction = actionClauses.length > evidence.clauses.length;
-  const addedItemTerms = listAddedItemTerms(sentence, evidence);
+  const countedTerms = sentence.figures.flatMap((figure) =>
+    figure.unit === 'count' ? figure.countedTerms.filter(isPlural) : [],
+  );
+  const addedItemTerms = [...listAddedItemTerms(sentence, evidence), ...countedTerms];
   const toleratedFindings = findings
-    .filter(({ category, term }) => category === 'claim' && term.isGeneral)
+    .filter(({ category, term }) => category === 'claim' && (term.isGeneral || isModestTerm(term)))
     .filter(({ term }) => !addedItemTerms.includes(term) && !(addsAction && isMainVerb(term)))
     .slice(0, MAX_GENERAL_TERM_COUNT);
   return difference(findings, toleratedFindings).map(({ category, term }) => ({ category, text: term.text }));

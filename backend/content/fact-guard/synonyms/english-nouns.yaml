@@ -1,0 +1,423 @@
+# English names for the same thing, by sector, in the format of common.yaml.
+
+# People and organisations
+- bookshop, bookstore, book shop, book store, bookseller
+- pharmacy, chemist, drugstore
+- community pharmacy, retail pharmacy, high street pharmacy
+- petrol station, gas station, fuel station, filling station, service station
+- garage, repair shop, workshop, service centre
+- showroom, dealership
+- estate agent, real estate agent, realtor, estate agency, real estate agency
+- law firm, law office, legal practice, law practice
+- accounting firm, accountancy firm, accounting practice, accountancy practice, accounting office
+- consultancy, consulting firm, consulting company
+- bank > lender
+- carmaker, automaker, car manufacturer, car maker, vehicle manufacturer, automotive manufacturer
+- shipping line, ocean carrier, shipping company, sea carrier, container line > carrier
+- freight forwarder, forwarding agent, forwarding company
+- courier, delivery driver, delivery rider, rider
+- mobile operator, mobile carrier, network operator, telecom operator, telecoms operator, telco
+- ferry company, ferry operator
+- bus company, bus operator, coach operator, coach company
+- tour operator, tour company
+- utility, utility company, energy supplier
+- care home, nursing home, residential home, retirement home
+- nursery, daycare, day care, creche
+- gym, fitness centre, fitness club, health club
+- resort, holiday resort, holiday village
+- canteen, cafeteria, dining hall
+- bakery, bakehouse
+- mill, plant, factory
+- refinery > plant
+- shipyard, dockyard
+- port, harbour, seaport
+- marina, yacht harbour
+- theatre, playhouse
+- cinema, movie theatre
+- hostel, dormitory, dorm, hall of residence
+- shelter, refuge
+- union, trade union, labour union
+- cooperative, co op
+- ministry, government department
+- tax office, tax authority, revenue authority
+- marketplace, online marketplace, platform
+- seller, merchant, vendor, trader
+- freelancer, freelance, independent contractor
+- homeowner, home owner, householder
+- motorist, driver
+- tourist, visitor, holidaymaker, traveller
+- diner, guest, patron, customer
+- player, gamer
+- fan, supporter
+- athlete, sportsperson
+- caller, customer
+- relatives, family, family member, next of kin
+- carer, caregiver
+- parent, guardian
+- expectant mother, pregnant woman, expecting mother
+- mother, mum
+- toddler, young child, small child
+- schoolchildren, school children, pupil, schoolchild
+- pensioner, retiree
+- jobseeker, job seeker
+- expatriate, expat
+- migrant, immigrant
+- newcomer, new arrival
+- speaker, presenter
+- exhibitor, exhibiting company
+- journalist, reporter, correspondent
+- writer, author
+- veterinarian, vet, veterinary
+- physiotherapist, physical therapist, physio
+- dietitian, dietician, nutritionist
+- flight attendant, cabin crew, cabin attendant
+- bartender, barman
+- porter, bellboy, bellhop
+- security guard, security officer, guard
+- storekeeper, storeman, stock clerk
+- shopkeeper, shop owner, store owner
+- tradesperson, tradesman, tradespeople
+- fitter, installer
+- labourer, worker, hand
+- decision maker, decisionmaker
+
+# Commerce and money
+- fare, ticket price, airfare
+- offer, deal, promotion, special
+- price list, pricelist, rate card, price sheet
+- price tag, price label, shelf label
+- gift card, gift voucher
+- bundle, package, set, pack
+- add on, addon, extra, ancillary
+- range, line, product line, collection, lineup
+- own brand, private label, own label, store brand
+- best seller, bestseller, best selling, top selling
+- trial, test, tryout
+- demo, demonstration
+- roadshow, road show
+- billboard, hoarding
+- commercial, advert, advertisement, ad, spot
+- slogan, tagline, strapline
+- mailshot, mailing, mailout
+- mailing list, email list, subscriber list
+- push notification, push message
+- listing, product page, product listing
+- testimonial, review, reference
+- case study, success story
+- white paper, whitepaper
+- focus group, group discussion
+- mystery shopper, secret shopper, mystery shopping
+- journey, path, flow, funnel
+- drop off, dropoff, abandonment, dropout
+- no show, noshow, missed appointment
+- chargeback, charge back, payment dispute
+- working paper, workpaper, work paper
+- footnote, note, disclosure
+- provision, reserve, allowance
+- prepayment, advance, advance payment, down payment
+- remuneration, pay, compensation
+- allowance, per diem, stipend
+- petty cash, cash float
+- takings, cash takings, sales receipts
+- bank statement, account statement
+- standing order, direct debit, automatic payment
+- credit limit, credit line, line of credit, credit facility
+- creditworthiness, credit standing, credit quality
+- default, non payment, delinquency
+- letter of guarantee, guarantee letter, bank guarantee
+- bond, fixed income, debt security
+- mutual fund, investment fund
+- stock exchange, stock market, bourse
+- insurance, cover, coverage, assurance
+- motor, car, auto, vehicle, automobile
+- loss adjuster, claims adjuster, adjuster, assessor, surveyor
+- endorsement, amendment, addendum, rider
+- dossier, file, submission
+- power of attorney, proxy
+- bylaw, articles of association
+- ruling, judgment, decision, verdict
+- bankruptcy, insolvency
+- eviction, repossession
+- dismissal, termination
+- redundancy, layoff
+- probation, trial period, probationary period
+- sick leave, sickness absence, medical leave
+- maternity leave, parental leave
+- job description, role profile, job profile, job specification
+- job ad, job advert, job posting, job listing, job post, vacancy notice
+- background check, reference check, background screening
+- org chart, organisation chart, organisational chart, organigram
+- rota, rotation, roster
+- badge, pass, id card, access card
+- stationery, office supplies
+- switchboard, phone line
+- post, mail
+- enquiry desk, information desk, help desk
+
+# Transport, sites and production
+- aircraft, plane, aeroplane, airplane
+- apron, ramp, tarmac
+- boarding pass, boarding card
+- turnaround, turn around
+- layover, stopover, connection, transfer
+- short haul, short distance
+- long haul, long distance
+- coach, bus
+- metro, underground, subway
+- tram, tramway, light rail
+- motorbike, motorcycle
+- bike, bicycle, cycle
+- boat, vessel, craft
+- berth, quay, dock, wharf
+- groupage, consolidation, part load
+- last mile, final mile
+- cold chain, temperature controlled, refrigerated, chilled
+- cold store, cold storage, cold room
+- distribution centre, fulfilment centre, fulfillment centre, logistics centre, dc
+- stockroom, storeroom, stock room, store room, back store
+- barcode, bar code
+- handheld, hand held, portable
+- packing list, packing slip
+- proof of delivery, delivery confirmation
+- snag list, punch list, snagging list, defect list, snagging
+- fit out, fitout, interior works
+- formwork, shuttering
+- rebar, reinforcement, reinforcing steel
+- scaffold, scaffolding
+- earthworks, groundworks, earthmoving
+- plumbing, pipework, piping
+- pipe, pipeline, main
+- sewer, sewerage, sewage, wastewater, waste water, effluent
+- drinking water, potable water
+- roof, rooftop
+- facade, cladding, exterior
+- high rise, tower, tower block
+- block, building
+- house, home, dwelling, residence
+- plot, parcel, lot, site
+- site diary, site log, daily log
+- toolbox talk, safety briefing, safety talk
+- permit to work, work permit
+- as built, asbuilt
+- floor plan, floorplan, layout
+- render, rendering, visualisation
+- earthquake, seismic, quake
+- soil, ground, geotechnical
+- borehole, well, drill hole
+- grid, network
+- power line, transmission line
+- substation, transformer station
+- switchgear, switchboard, electrical panel
+- power cut, blackout, outage, power failure
+- wind farm, wind power plant, wind park, wind plant
+- solar farm, solar plant, solar park, solar power plant, pv plant
+- hydro, hydroelectric, hydropower
+- output, generation, production
+- charger, charging station, charging point, charge point
+- air conditioning, air conditioner, aircon, ac
+- refrigerator, fridge
+- lighting, light, lamp
+- shutdown, outage, turnaround, stoppage
+- spare, replacement part, spare part
+- consumable, supplies
+- wiring harness, cable harness, wire harness, wiring loom
+- gearbox, transmission
+- bodywork, body
+- sheet metal, metal sheet
+- work order, job order, job card
+- work instruction, operating instruction, job instruction
+- time study, time and motion study
+- rework, reprocess
+- finished goods, finished product, end product
+- shelf life, storage life
+- fabric, cloth, textile
+- yarn, thread
+- dyehouse, dye house, dyeing plant
+- womenswear, women wear, women clothing, ladieswear
+- menswear, men wear, men clothing
+- childrenswear, kidswear, children clothing, children wear
+- knitwear, knitted garment
+- tech pack, specification sheet, spec sheet
+- orchard, grove
+- greenhouse, glasshouse
+- livestock, farm animal
+- cattle, cow, herd
+- poultry, chicken
+- feed, fodder
+- pesticide, crop protection
+- fish farm, aquaculture
+
+# Health, education and media
+- oncology, cancer
+- cardiology, cardiac, heart
+- renal, kidney, nephrology
+- respiratory, pulmonary, lung
+- dermatology, skin
+- ophthalmology, eye
+- dental, dentistry, tooth
+- orthopaedic, orthopedic
+- anaesthesia, anesthesia, anaesthetic, anesthetic
+- gynaecology, gynecology
+- haematology, hematology
+- haemodialysis, hemodialysis, dialysis
+- geriatric, elderly
+- neonatal, newborn
+- antenatal, prenatal
+- postnatal, postpartum
+- birth, childbirth, delivery
+- diabetes, diabetic
+- operating theatre, operating room, theatre
+- x ray, radiograph, radiography
+- scan, imaging
+- blood draw, phlebotomy, venepuncture, blood collection
+- checkup, check up, health check, examination
+- side effect, adverse event, adverse reaction, adverse effect
+- clinical trial, clinical study
+- consultation, appointment, visit
+- meal plan, diet plan, nutrition plan
+- workout, exercise, training
+- wellbeing, well being, wellness
+- illness, disease, condition, sickness
+- school year, academic year
+- classroom, class
+- field trip, school trip, excursion
+- after school, extracurricular
+- special needs, special educational needs, learning difficulties
+- mock, practice, trial, simulated, dummy
+- drill, exercise
+- report card, progress report, school report
+- transcript, academic record
+- tuition, tuition fee, school fee
+- fieldwork, field work, field study
+- abstract, summary
+- manuscript, draft, paper
+- citation, reference, bibliography
+- textbook, course book, coursebook
+- e learning, elearning, online learning, online course, distance learning
+- tutorial, lesson, walkthrough
+- match, game, fixture
+- football, soccer
+- tournament, championship, competition
+- league, division, tier
+- programme, show, broadcast
+- episode, instalment, part
+- series, serial
+- film, movie
+- footage, video
+- trailer, teaser, promo
+- audio, sound
+- voiceover, voice over, narration
+- soundtrack, score, music
+- concert, gig, live show
+- headline, title, heading
+- column, article
+- press conference, news conference, press briefing
+- press kit, media kit
+- booklet, brochure, pamphlet
+- sign, signage, signboard
+- typeface, font
+- artwork, graphic, visual, creative
+- mood board, moodboard
+- style guide, brand guidelines, brand book, brand manual
+
+# Software
+- laptop, notebook
+- handset, phone, device, smartphone
+- broadband, internet
+- base station, cell site, cell tower, mast
+- data centre, datacentre, datacenter
+- plugin, plug in, extension, add on
+- chatbot, chat bot, bot, virtual assistant
+- help article, support article, knowledge base article
+- changelog, change log
+- setting, configuration, parameter
+- bug report, defect report, issue report
+- test suite, test set
+- load test, stress test, performance test
+- flaky, unstable, unreliable, intermittent
+- slowdown, lag, slowness
+- memory leak, leak
+- attack, cyberattack, cyber attack
+- cybersecurity, cyber security, information security, infosec
+- recommender, recommendation engine, recommendation system
+- classifier, classification model
+- pivot table, pivot, pivottable
+- macro, script
+
+# Modifiers
+- preset, predefined, pre set, pre defined, predetermined
+- suspicious, questionable, dubious, doubtful
+- lost, missing, misplaced, mishandled
+- late, delayed, behind schedule
+- vacant, open, unfilled, empty
+- unanswered, missed, abandoned
+- unsold, leftover, surplus
+- unauthorised, unapproved
+- disused, abandoned, derelict
+- worn, worn out
+- historic, historical, heritage
+- ancient, antique
+- coastal, seaside, beachfront, beach
+- downtown, city centre, central, inner city
+- indoor, interior, inside
+- outdoor, exterior, open air
+- on foot, walking
+- overnight, night, nighttime, night time
+- out of hours, after hours
+- same day, on the day
+- next day, following day
+- short term, near term
+- long term, long range
+- last minute, short notice
+- upfront, in advance, beforehand
+- virtual, online, remote
+- in store, instore, store
+- walk in, drop in
+- door to door, doorstep
+- family owned, family run, family business
+- state owned, state run, public, government owned, state
+- private, privately owned, independent
+- nonprofit, not for profit, charitable
+- high value, big ticket
+- low income, disadvantaged, underprivileged
+- handmade, hand made, handcrafted, artisan, artisanal
+- homemade, home made
+- vegan, plant based
+- eco friendly, environmentally friendly, green, sustainable
+- renewable, clean, green
+- reusable, shared, common
+- interactive, clickable
+- user friendly, easy to use, intuitive
+- step by step, stepwise
+- written, in writing
+- multilingual, multi language
+- free of charge, complimentary
+- random, spot
+- preliminary, initial, provisional
+- technical, technological
+- customer facing, client facing
+- customer focused, customer oriented, customer centric, client focused
+- calm, composed, level headed
+- patient, patience
+- polite, courteous
+- curious, inquisitive, curiosity
+- energetic, dynamic
+- ambitious, driven
+- conscientious, diligent, thorough, careful
+- punctual, punctuality
+- outgoing, sociable, personable
+- caring, compassionate, empathetic
+- honest, trustworthy
+- self motivated, self driven, self starter
+- quick learner, fast learner
+- passion, passionate, enthusiasm, enthusiastic
+- specialism, specialise, speciality
+- red flag, warning sign, warning signal
+- deal, transaction
+- health, medical, healthcare
+- lead generation, lead gen, prospecting
+- lead list, prospect list
+- idea, suggestion
+- section, chapter, part
+- vulnerability, security flaw, security weakness, security hole, security issue, security gap
+- collective agreement, collective bargaining agreement, cba

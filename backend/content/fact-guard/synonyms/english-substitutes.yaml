@@ -1,0 +1,235 @@
+# English words that may replace the frequent CV word before ">", in the format of common.yaml.
+
+# Nouns
+- customer > purchaser
+- product > merchandise, article
+- supplier > seller
+- order > purchase order
+- bank > financial institution
+- store > branch
+- branch > outlet
+- report > summary
+- line > route
+- route > line, lane
+- university > higher education
+- plan > scheme, blueprint
+- market > marketplace
+- model > style
+- price > tariff, charge
+- rate > price, charge, fee
+- port > terminal, dock
+- package > packet
+- application > submission, filing
+- submission > application
+- account > profile, page
+- sample > swatch
+- warehouse > storage
+- supplies > stock, goods
+- cash > money, funds
+- campaign > drive
+- travel > business trip
+- survey > study
+- retail > store, shop
+- loan > facility, borrowing, financing
+- search > lookup
+- risk > threat
+- policy > insurance policy
+- truck > hgv
+- finding > observation, conclusion
+- module > unit
+- portfolio > book of business
+- hospital > medical centre
+- churn > cancellation, dropout
+- committee > panel
+- feature > function
+- material > asset, supplies, literature
+- asset > material
+- part > piece
+- buyer > purchaser, client
+- workshop > seminar, class
+- score > points
+- refund > money back
+- external > third party
+- station > point, stop
+- component > element, module
+- alert > notice
+- food > meal
+- fraud > scam
+- site > ground
+- change > modification, amendment, alteration, revision, adjustment
+- container > box
+- form > sheet
+- feedback > comment, input, opinion
+- room > bedroom
+- connection > line
+- video > recording
+- investment > capital
+- category > class, group
+- event > function, gathering, occasion
+- backlog > queue
+- battery > cell
+- description > copy
+- rooftop > roof mounted
+- range > series
+- electricity > power
+- power > electricity, electrical
+- fault > glitch
+- delay > slippage
+- apartment > unit, home, residential
+- dispute > case, claim
+- tour > trip, sightseeing
+- group > party
+- legacy > older, existing, ageing
+- receipt > voucher
+- terminal > device, machine
+- gas > natural gas
+- resort > hotel
+- rule > requirement, criteria
+- upgrade > modernisation
+- problem > trouble, challenge
+- technology > tech
+- club > group
+- appointment > slot
+- difference > variation
+- need > demand
+- incident > event, occurrence
+- panel > board
+- temperature > heat
+- subject > topic
+- class > group
+- library > collection
+- currency > exchange
+- news > newsroom
+- clothing > wear
+- job > post
+- qualification > assessment
+- benefit > allowance
+- emission > footprint
+- displays > window
+- zone > region, district
+- charge > penalty
+- availability > in stock
+- content > copy, post
+- term > clause
+- banner > display ad
+- strategy > plan
+- counter > desk
+- skincare > skin care, cosmetics
+- security > protection
+- location > place, spot
+- register > ledger, list
+- overview > outline, summary
+- lender > bank, creditor
+- exhibit > evidence
+- scenario > situation
+- expectation > outlook, forecast
+- bond > debt
+- entity > company
+- adhesive > glue
+- formula > recipe
+- recipe > formula, formulation
+- mailbox > inbox, email account
+- oil > petroleum
+- hiking > trekking, walking, trek
+- loss > damage
+- flavour > taste
+- picture > illustrated
+- title > book
+- domain > domain name
+- storefront > shop, store
+- rug > carpet
+- prototype > model, sample
+- concept > idea
+- evidence > proof
+- plastic > polymer
+- damage > defect, breakage
+- departure > outbound, outgoing
+- inspection > walkround
+- walkthrough > walk through
+- training > tuition
+- skill > ability
+
+# Verbs
+- prepare > ready, put up
+- answer > deal
+- track > log
+- audit > scrutinise
+- present > show, display
+- collect > retrieve, solicit
+- improve > polish
+- negotiate > talk
+- monitor > observe, check
+- sell > retail
+- analyse > parse, interpret, explore
+- organise > order, sort
+- update > maintain, modify, change
+- onboard > introduce, integrate, bring on board
+- launch > debut, unveil, bring to market
+- fix > put right, iron out
+- log > ticket
+- clean > prepare
+- explain > break down, tell
+- place > submit
+- identify > recognise, highlight, reveal, trace
+- estimate > assess
+- translate > convert
+- submit > supply, put in
+- revise > edit
+- compare > check, weigh
+- benchmark > analyse, assess, review
+- map > diagram, document, plot
+- remove > strip
+- pick > pull
+- promote > present, introduce, detail
+- guide > walk, show, escort
+- gather > source
+- measure > record, track
+- match > pair, link
+- edit > cut, revise, polish
+- summarise > digest, abstract
+- calibrate > adjust, tune
+- diagnose > trace
+- localise > translate
+- dispense > supply
+- listen > hear, review, monitor
+- qualify > assess
+- classify > assign, code
+- scrape > collect, extract, harvest
+- focus > concentrate, centre
+- add > insert, append
+- adjust > change, vary, revise
+- upload > post, add
+- accompany > join
+- print > output
+- reduce > ease
+- attend > go to
+- hold > carry
+- name > recognition
+- split > migration, migrate
+
+# Modifiers
+- second > another, other, fellow
+- other > another, fellow
+- colleague > other, another
+- existing > current
+- old > former, previous
+- former > previous, past, earlier
+- internal > company
+- private > one to one
+- organic > unpaid, natural
+- slow > long running
+- seasonal > peak season
+- complex > difficult, intricate, tricky
+- low > small
+- reliable > trustworthy
+- cheaper > lower cost, less expensive, lower priced
+- affluent > wealthy, high net worth, high income
+- smart > connected, intelligent
+- busy > high footfall
+- fresh > perishable
+- frozen > freezer
+- municipal > city, council
+- overall > general
+- final > closing
+- short > quick
+- mid market > mid sized, midmarket

@@ -1,0 +1,93 @@
+# Countries and regions with their adjectives, in the format of common.yaml.
+- germany, german, almanya, alman
+- france, french, fransa, fransız
+- italy, italian, italya, italyan
+- spain, spanish, ispanya, ispanyol
+- portugal, portuguese, portekiz
+- netherlands, holland, dutch, hollanda
+- belgium, belgian, belçika
+- switzerland, swiss, isviçre
+- austria, austrian, avusturya
+- uk, united kingdom, britain, british, birleşik krallık, ingiltere, ingiliz
+- ireland, irish, irlanda
+- sweden, swedish, isveç
+- norway, norwegian, norveç
+- denmark, danish, danimarka
+- finland, finlandiya
+- poland, polish, polonya
+- czechia, czech republic, czech, çekya, çek cumhuriyeti
+- slovakia, slovak, slovakya
+- hungary, hungarian, macaristan, macar
+- romania, romanian, romanya, rumen
+- bulgaria, bulgarian, bulgaristan, bulgar
+- greece, greek, yunanistan, yunan
+- serbia, serbian, sırbistan, sırp
+- croatia, croatian, hırvatistan, hırvat
+- albania, albanian, arnavutluk, arnavut
+- cyprus, cypriot, kıbrıs
+- russia, russian, rusya, rus
+- ukraine, ukrainian, ukrayna
+- georgia, georgian, gürcistan, gürcü
+- azerbaijan, azerbaijani, azeri, azerbaycan
+- kazakhstan, kazakh, kazakistan
+- uzbekistan, uzbek, özbekistan, özbek
+- turkmenistan, turkmen
+- iran, iranian
+- iraq, iraqi, ırak
+- syria, syrian, suriye
+- lebanon, lebanese, lübnan
+- jordan, jordanian, ürdün
+- israel, israeli, israil
+- saudi arabia, saudi, ksa, suudi arabistan, suudi
+- qatar, qatari, katar
+- kuwait, kuwaiti, kuveyt
+- uae, united arab emirates, emirati, bae, birleşik arap emirlikleri
+- egypt, egyptian, mısır
+- libya, libyan
+- tunisia, tunisian, tunus
+- algeria, algerian, cezayir
+- morocco, moroccan, fas
+- nigeria, nigerian, nijerya
+- kenya, kenyan
+- india, indian, hindistan, hint
+- pakistan, pakistani
+- bangladesh, bangladeshi, bangladeş
+- china, chinese, çin
+- taiwan, taiwanese, tayvan
+- japan, japanese, japonya, japon
+- korea, south korea, korean, south korean, kore, güney kore
+- vietnam, vietnamese
+- thailand, thai, tayland
+- malaysia, malaysian, malezya
+- indonesia, indonesian, endonezya
+- australia, australian, avustralya
+- usa, u s, united states, american, abd, amerika birleşik devletleri, amerika, amerikan
+- canada, canadian, kanada
+- mexico, mexican, meksika
+- brazil, brazilian, brezilya
+- argentina, argentinian, arjantin
+- europe, european, avrupa
+- asia, asian, asya
+- africa, african, afrika
+- scandinavia, scandinavian, nordic, iskandinavya, iskandinav
+- middle east, middle eastern, orta doğu, ortadoğu
+- far east, far eastern, uzak doğu, uzakdoğu
+- central asia, central asian, orta asya
+- central europe, central european, orta avrupa
+- latin america, latin american, latam, latin amerika
+- mena, middle east and north africa, orta doğu ve kuzey afrika
+- apac, asia pacific, asya pasifik
+- cee, central and eastern europe, orta ve doğu avrupa
+- gulf, gcc, körfez
+- north, northern, kuzey
+- south, southern, güney
+- east, eastern, doğu
+- west, western, batı
+- southeast, southeastern, south east, south eastern, güneydoğu
+- anatolia, anatolian, anadolu
+- central anatolia, central anatolian, iç anadolu, orta anadolu > region, bölge
+- aegean, ege > region, bölge
+- marmara > region, bölge
+- thrace, trakya > region, bölge
+- black sea, karadeniz > region, bölge
+- mediterranean, akdeniz > region, bölge

@@ -1,0 +1,394 @@
+# Turkish names and English loans for the same thing, by sector, in the format of common.yaml.
+
+# People and organisations
+- lokasyon, nokta, konum, adres
+- iş yeri, işyeri, işletme
+- hukuk bürosu, avukatlık bürosu, avukatlık ofisi, hukuk ofisi
+- muhasebe bürosu, muhasebe ofisi, mali müşavirlik ofisi, mali müşavirlik bürosu
+- emlak ofisi, emlakçı, gayrimenkul ofisi
+- kitabevi, kitapçı, kitap mağazası
+- yayınevi, yayıncı, yayın evi
+- matbaa, basımevi
+- akaryakıt istasyonu, benzin istasyonu, benzinlik
+- yetkili servis, servis
+- galeri, showroom, teşhir salonu
+- zincir market, market zinciri
+- pazaryeri, pazar yeri, marketplace
+- acente, acenta
+- havalimanı, havaalanı, hava limanı, hava alanı, meydan
+- liman, iskele, rıhtım
+- otogar, terminal
+- tatil köyü, resort
+- yemekhane, kantin, kafeterya
+- fırın, unlu mamul
+- pastane, pastahane
+- spor salonu, fitness merkezi, spor merkezi, fitness salonu
+- kreş, yuva, gündüz bakımevi
+- dershane, kurs merkezi, etüt merkezi
+- yurt, öğrenci yurdu
+- huzurevi, bakımevi, bakım evi, yaşlı bakım merkezi
+- sağlık ocağı, aile sağlığı merkezi
+- muayenehane, klinik
+- adliye, mahkeme
+- icra dairesi, icra müdürlüğü
+- vergi dairesi, vergi idaresi
+- yerel yönetim, belediye
+- sendika, işçi örgütü
+- fason, fasoncu, taşeron
+- üretici, çiftçi, yetiştirici
+- turist, gezgin, ziyaretçi
+- kafile, grup, heyet
+- sporcu, atlet
+- taraftar, seyirci
+- konuşmacı, panelist
+- gazeteci, muhabir, basın mensubu
+- akademisyen, öğretim elemanı
+- öğretim görevlisi, öğr gör, okutman
+- kabin memuru, kabin görevlisi, hostes
+- güvenlik görevlisi, güvenlik personeli, bekçi
+- temizlik görevlisi, temizlikçi
+- kat görevlisi, oda görevlisi
+- depocu, depo görevlisi, depo personeli, depo elemanı
+- eksper, bilirkişi
+- gebe, hamile, anne adayı
+- ergen, genç, adölesan
+- mülteci, sığınmacı, göçmen
+- özel gereksinimli, özel ihtiyaçlı, engelli
+- depremzede, afetzede
+- kadın, bayan
+- erkek, bay
+
+# Commerce and money
+- metrik, ölçüm, ölçüt, gösterge
+- dipnot, açıklama notu
+- ekstre, hesap özeti, hesap dökümü
+- döküm, liste, rapor
+- karşılık, provizyon, rezerv
+- avans, ön ödeme, peşinat, kapora
+- harcırah, yolluk
+- ikramiye, prim
+- faiz, getiri
+- ihtiyaç kredisi, tüketici kredisi
+- taşıt kredisi, araç kredisi, oto kredisi
+- teminat mektubu, banka garantisi
+- tahvil, bono, borçlanma aracı
+- temettü, kâr payı
+- kambiyo, döviz, yabancı para
+- kur farkı, kur değişimi
+- likit, nakit
+- matrah, vergi tabanı
+- muafiyet, istisna
+- kaçak, usulsüz, yasa dışı
+- usulsüzlük, suistimal, suiistimal, yolsuzluk, hile
+- sahte, düzmece
+- ihbar, bildirim
+- zeyilname, zeyil, ek protokol, ek sözleşme
+- taahhüt, taahhütname
+- vekaletname, yetki belgesi
+- muvafakat, rıza, onam
+- karar, hüküm, ilam
+- delil, kanıt
+- tapu, mülkiyet belgesi
+- genel kurul, ortaklar kurulu
+- deneme süresi, deneme dönemi
+- görev tanımı, iş tanımı
+- organizasyon şeması, teşkilat şeması
+- kıdem, hizmet süresi
+- yaka kartı, giriş kartı, kimlik kartı
+- kırtasiye, ofis malzemesi, büro malzemesi
+- sarf, sarf malzemesi, tüketim malzemesi
+- santral, telefon santrali
+- fiyat listesi, tarife
+- özel marka, market markası, private label
+- koleksiyon, seri
+- eşantiyon, promosyon ürünü, hediye, numune
+- tabela, levha, pano
+- billboard, reklam panosu
+- slogan, motto
+- reklam filmi, tanıtım filmi, spot
+- huni, funnel
+- müşteri yolculuğu, kullanıcı yolculuğu
+- odak grup, odak grubu, fokus grup
+- gizli müşteri, gizli alışverişçi
+- soğuk arama, cold call
+- çapraz satış, cross sell
+- dış arama, giden arama, giden çağrı, outbound
+- gelen çağrı, gelen arama, inbound
+- anlık bildirim, push bildirim, push bildirimi
+- brif, brief
+- segment, kesim, dilim, grup
+- trend, eğilim, akım
+- rut, rota, güzergah
+- planogram, raf planı, raf düzeni
+
+# Transport, sites and production
+- sefer, uçuş
+- uçak, hava aracı
+- biniş, boarding
+- check in, bilet ve bagaj işlemi
+- aktarma, transfer, transit
+- parsiyel, parça yük, grupaj
+- dorse, treyler, römork
+- konteyner, konteynır
+- tekne, bot, yat
+- kruvaziyer, yolcu gemisi
+- motosiklet, motor
+- servis aracı, personel servisi
+- antrepo, gümrüklü depo
+- soğuk hava deposu, soğuk depo, soğuk oda
+- frigorifik, frigo, soğutuculu, soğutmalı
+- dağıtım merkezi, lojistik merkezi
+- el terminali, barkod okuyucu
+- çeki listesi, paketleme listesi
+- menşe, köken, orijin
+- kaba inşaat, kaba yapı, kaba işler
+- ince işler, ince yapı, ince inşaat
+- donatı, demir
+- iskele, yapı iskelesi
+- cephe, dış cephe
+- çatı, dam
+- zemin, taban
+- parsel, arsa
+- villa, müstakil ev, müstakil konut
+- site, toplu konut
+- plaza, iş merkezi, ofis binası
+- iç mekan, iç mimari
+- peyzaj, çevre düzenlemesi
+- rölöve, mevcut durum çizimi
+- render, görselleştirme
+- maket, model
+- statik, yapısal
+- deprem, sismik
+- atık su, atıksu, kanalizasyon
+- içme suyu, içmesuyu
+- arıtma, arıtım
+- boru hattı, isale hattı
+- trafo, transformatör
+- enerji nakil hattı, iletim hattı, enerji iletim hattı
+- santral, tesis
+- sayaç, ölçer
+- klima, iklimlendirme
+- aydınlatma, ışıklandırma
+- batarya, akü, pil
+- sensör, algılayıcı
+- vana, valf
+- şanzıman, vites kutusu
+- kaporta, gövde, karoser
+- sac, sac metal
+- talaşlı imalat, talaşlı üretim, işleme
+- titreşim, vibrasyon
+- nem, rutubet
+- korozyon, paslanma, pas
+- aşınma, yıpranma
+- sızıntı, kaçak
+- kestirimci, öngörücü, prediktif
+- revizyon, büyük bakım
+- iş emri, üretim emri, servis emri
+- zaman etüdü, iş etüdü, süre ölçümü
+- yeniden işleme, tashih, rework
+- mamul, bitmiş ürün, nihai ürün, son ürün
+- girdi kontrol, giriş kalite kontrol, girdi kalite kontrol
+- final kontrol, son kontrol
+- izlenebilirlik, takip edilebilirlik
+- raf ömrü, dayanma süresi
+- formül, formülasyon, reçete
+- tekstil, mensucat
+- hazır giyim, konfeksiyon
+- denim, kot
+- triko, örgü
+- föy, teknik dosya
+- sera, örtü altı
+- büyükbaş, sığır, inek
+- küçükbaş, koyun
+- kanatlı, tavuk
+- zirai ilaç, tarım ilacı, pestisit, bitki koruma ürünü
+- fide, fidan
+- mahsul, ürün
+- kg, kilogram, kilo
+- km, kilometre
+- m2, metrekare
+
+# Health, education and media
+- onkoloji, kanser
+- kardiyoloji, kalp
+- pediatri, pediatrik, çocuk
+- dahiliye, iç hastalıkları
+- dermatoloji, cildiye
+- kadın doğum, jinekoloji
+- diyaliz, hemodiyaliz
+- diyabet, diyabetik, şeker hastalığı, şeker hastası, diyabet hastası
+- tansiyon, kan basıncı
+- obezite, obez
+- enfeksiyon, bulaş
+- hastalık, rahatsızlık
+- semptom, belirti, şikayet
+- anamnez, öykü, hasta öyküsü
+- vaka, olgu
+- röntgen, grafi, radyografi
+- görüntüleme, radyoloji
+- ameliyathane, ameliyat salonu
+- anestezi, narkoz
+- triyaj, triaj, önceliklendirme
+- damar yolu, damaryolu
+- yan etki, advers etki, advers olay, istenmeyen etki
+- klinik çalışma, klinik araştırma
+- jenerik, eşdeğer
+- takviye edici gıda, gıda takviyesi, besin takviyesi
+- terapi, tedavi
+- egzersiz, alıştırma
+- psikolojik danışma, psikolojik danışmanlık
+- hijyen, temizlik, sanitasyon
+- evde bakım, evde sağlık
+- eğitim öğretim yılı, öğretim yılı, eğitim yılı, akademik yıl, ders yılı
+- ana sınıfı, anasınıfı, anaokulu
+- vize, ara sınav
+- yazılı, yazılı sınav
+- soru bankası, soru havuzu
+- ölçme değerlendirme, ölçme ve değerlendirme
+- hizmet içi, kurum içi
+- uzaktan eğitim, çevrim içi eğitim, e öğrenme, online eğitim
+- fen bilimleri, fen bilgisi, fen
+- kaynakça, bibliyografya
+- saha çalışması, alan çalışması, saha araştırması, alan araştırması
+- maç, karşılaşma, müsabaka
+- şampiyona, turnuva
+- dizi, seri
+- bölüm, epizot
+- öykü, hikaye
+- eser, yapıt
+- tiyatro oyunu, oyun, piyes, temsil
+- konser, dinleti
+- gösteri, şov, performans
+- altyazı, alt yazı
+- manşet, başlık
+- köşe yazısı, makale
+- canlı yayın, naklen yayın
+- prodüksiyon, yapım
+- kostüm, giysi
+- dekor, sahne tasarımı
+- logo, amblem, logotayp
+- ikon, simge
+- yazı tipi, font, yazı karakteri
+- infografik, bilgi grafiği
+- kitapçık, broşür
+- kartvizit, kart
+
+# Software
+- dizüstü, laptop, notebook, dizüstü bilgisayar
+- akıllı telefon, cep telefonu, telefon
+- yazıcı, printer
+- yönlendirici, router
+- anahtar, switch
+- güvenlik duvarı, firewall
+- dolaşım, roaming
+- fiber, fiber optik
+- geniş bant, genişbant, internet
+- veri merkezi, data center, sistem odası
+- eklenti, plugin, uzantı
+- kütüphane, library
+- çerçeve, çatı, framework
+- sohbet botu, chatbot, sohbet robotu, sanal asistan
+- oltalama, phishing, kimlik avı
+- zararlı yazılım, kötü amaçlı yazılım, malware
+- siber güvenlik, bilgi güvenliği
+- felaket kurtarma, olağanüstü durum kurtarma, disaster recovery
+- iş listesi, backlog
+- kullanıcı hikayesi, user story
+- kabul kriteri, kabul ölçütü
+- çevik, agile
+- yalın, lean
+- tel kafes, wireframe
+- yük testi, stres testi, performans testi
+- özet tablo, pivot tablo, pivot
+- saklı yordam, stored procedure
+- öznitelik, özellik, değişken
+- kümeleme, gruplama, segmentasyon
+- duygu analizi, sentiment analizi
+- öneri motoru, öneri sistemi, tavsiye sistemi
+- karekod, qr kod
+- dijital cüzdan, e cüzdan, mobil cüzdan
+- elektronik imza, e imza
+
+# Modifiers
+- sınırlı, kısıtlı, biraz
+- şehir içi, kent içi
+- şehirler arası, şehirlerarası, iller arası
+- açık hava, dış mekan
+- geleneksel, klasik
+- yöresel, yerel
+- modern, çağdaş
+- özgün, orijinal
+- doğal, tabii
+- çevre dostu, çevreci, yeşil
+- kullanıcı dostu, kullanımı kolay, kullanışlı
+- etkileşimli, interaktif, tıklanabilir
+- duyarlı, responsive
+- ortak, paylaşımlı, yeniden kullanılabilir
+- çok dilli, çokdilli
+- isteğe bağlı, opsiyonel, seçmeli
+- rastgele, rastlantısal, tesadüfi
+- habersiz, ani
+- kalıcı, daimi, sürekli
+- kronik, süreğen
+- mevsimlik, sezonluk, mevsimsel
+- dönüşümlü, rotasyonlu, nöbetleşe
+- peşin, nakit
+- vadeli, taksitli
+- toptan, toplu
+- brüt, gayrisafi
+- özenli, titiz, dikkatli
+- sabırlı, sabır
+- disiplinli, disiplin
+- dinamik, enerjik
+- yenilikçi, inovatif
+- analitik, çözümleyici
+- dürüst, güvenilir
+- sakin, soğukkanlı
+- nazik, kibar
+- tutkulu, tutku
+
+# Everyday nouns
+- kelime, sözcük
+- cümle, tümce
+- malzeme, ekipman, teçhizat, gereç, donanım
+- oda, salon
+- cevap anahtarı, yanıt anahtarı
+- vilayet, il
+- semt, mahalle, muhit
+- yöre, bölge, havali
+- ülke, memleket
+- sahil, kıyı
+- nehir, ırmak
+- tabiat, doğa
+- millet, ulus
+- toplum, halk, kamuoyu
+- toplumsal, sosyal
+- fikir, düşünce, görüş
+- olasılık, ihtimal
+- hafıza, bellek
+- teori, kuram, teorik, kuramsal
+- pratik, uygulamalı
+- yetenek, kabiliyet
+- hediye, armağan
+- nüsha, kopya
+- fihrist, dizin
+- evlilik, düğün, nikah
+- arkadaş, dost
+- yaşam, hayat
+- sağlık, sıhhat, sıhhi
+- yıl, sene
+- alan, bölge, saha
+- nakit, para
+- kote, borsada işlem gören, borsaya kote, halka açık
+- tis, toplu iş sözleşmesi, toplu sözleşme
+- ilan açmak, ilan vermek, ilan yayımlamak, ilan yayınlamak, ilana çıkmak
+- kardiyolog, kardiyoloji hekimi, kardiyoloji uzmanı, kalp doktoru
+- onkolog, onkoloji hekimi, onkoloji uzmanı
+- nörolog, nöroloji hekimi, nöroloji uzmanı
+- dermatolog, dermatoloji hekimi, dermatoloji uzmanı, cildiye uzmanı
+- pediatrist, çocuk hekimi, çocuk doktoru
+- diş hekimi, diş doktoru, dişçi
+- görüntü, görsel, imge, resim
+- para birimi, döviz cinsi, döviz
+- hat, pipeline
+- uçuş > uçak

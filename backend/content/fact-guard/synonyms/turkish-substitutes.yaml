@@ -1,0 +1,149 @@
+# Turkish words that may replace the frequent CV word before ">", in the format of common.yaml.
+
+# Nouns
+- ürün > mamul, emtia
+- uygulama > aplikasyon
+- sipariş > talep
+- bayi > yetkili satıcı, satıcı
+- dosya > klasör, evrak
+- stok > mevcut
+- fiyat > ücret, bedel, tarife
+- ücret > fiyat
+- kayıt > not, tutanak
+- servis > klinik
+- mağaza > şube
+- puan > not, derece
+- hasar > zarar
+- kurumsal > firma
+- sayım > envanter
+- şikayet > memnuniyetsizlik
+- kredi > finansman, ödeme
+- dağıtım > sevkiyat
+- oryantasyon > işe alıştırma, intibak, uyum eğitimi
+- şantiye > inşaat
+- ambalaj > paket, kutu
+- kasa > nakit
+- modül > bölüm
+- montaj > birleştirme
+- bulgu > tespit
+- reyon > bölüm
+- bölüm > reyon, kısım
+- neden > gerekçe
+- parça > aksam, komponent
+- arıza > hata
+- fabrika > üretim tesisi, işletme
+- organizasyon > davet
+- tahmin > beklenti
+- sepet > alışveriş sepeti, alışveriş
+- randevu > görüşme
+- otomotiv > otomobil, araç
+- tanıtım > reklam, promosyon
+- numune > örneklem
+- panel > ekran
+- tüketim > harcama, sarf
+- performans > başarım
+- arşiv > dosya
+- değişiklik > güncelleme, revizyon
+- navlun > taşıma ücreti
+- çağrı > görüşme
+- kanal > mecra
+- kulüp > öğrenci topluluğu, öğrenci kulübü
+- bağlılık > aidiyet
+- atölye > işletme
+- görsel > imaj
+- kamu > resmi kurum, kamu kurumu
+- koleksiyon > ürün grubu
+- misafir > müşteri
+- kategori > ürün grubu
+- tutanak > zabıt, kayıt, not
+- kurs > ders
+- sapma > varyans
+- restoran > yeme içme
+- yemek > menü
+- portföy > müşteri
+- sayfa > site
+- komite > heyet
+- senaryo > metin
+- cihaz > alet, aygıt
+- alet > cihaz
+- olay > vaka, hadise
+- ihbar > başvuru
+- kargo > gönderi, teslimat
+- lise > okul
+- sigorta > poliçe
+- mutfak > yemek
+- uygunsuzluk > hata, kusur, eksiklik
+- puantaj > mesai, çalışma saati
+- talimat > komut, emir
+- emsal > örnek, benzer
+- haber > bülten
+- kitap > eser, yayın
+- dava > yargılama
+- alarm > ikaz
+- sunucu > makine
+- transfer > ulaşım, nakil
+- ulaşım > transfer
+- ilerleme > gelişme, gelişim, gidişat
+- gelişim > ilerleme
+- fikir > öneri
+- nöbet > mesai
+- not > tutanak
+- fotoğraf > kare
+- karantina > tecrit
+- ayak izi > emisyon, salım
+- profil > özellik
+- aidat > ödeme
+- varyant > seçenek, çeşit, alternatif, varyasyon
+- fakülte > fak
+- deneyim > birikim, geçmiş
+
+# Verbs
+- takip > kovalamak, gözlemlemek, kontrol
+- görüşmek > konuşmak
+- kontrol > gözetmek, bakmak, sınamak
+- incelemek > bakmak, okumak
+- güncellemek > tazelemek, değiştirmek
+- toplamak > geri toplamak, geri almak, temin
+- araştırmak > taramak, aramak
+- taramak > araştırmak
+- ziyaret > gitmek
+- satmak > elden çıkarmak
+- derlemek > birleştirmek, toparlamak, konsolide
+- çekmek > görüntülemek, kaydetmek
+- belirlemek > seçmek, netleştirmek
+- iletmek > devretmek, paslamak
+- göndermek > postalamak, çıkarmak
+- işlemek > aktarmak, geçirmek
+- yönlendirmek > devretmek
+- tespit > teşhis
+- denetlemek > gözetmek
+- değiştirmek > yeniden düzenlemek, güncellemek, revize
+- dinlemek > incelemek
+- tanımlamak > kaydetmek, kayıt, açmak, girmek, eklemek
+- tanıtmak > bilgi vermek
+- ayıklamak > çıkarmak
+- eklemek > katmak
+- anlatmak > aktarmak
+- düzeltmek > doğrultmak
+- simüle > modellemek
+- biçimlendirmek > formatlamak
+- kataloglamak > kaydetmek, tasnif
+- bırakmak > terk
+- terk > bırakmak
+- anlamak > kavramak
+- başlamak > adım atmak
+- kullanmak > başvurmak
+- yüklemek > aktarmak, eklemek
+- ilan > yayımlamak
+- dağıtmak > ulaştırmak
+
+# Modifiers
+- eski > önceki, geçmiş
+- toplu > topluca
+- otomatik > kendiliğinden
+- mükerrer > çift, kopya, yinelenmek, tekrarlamak, tekrarlı
+- pasif > hareketsiz, durgun, uyuyan, inaktif
+- yavaş > ağır
+- kritik > önemli
+- serbest > bağımsız
+- olumlu > başarılı
