@@ -11,6 +11,7 @@ const CELL_PADDING = 1.5;
 const SIDE_CELL = { maxRowCount: 4, maxWidth: 200 };
 /** The longest row of a wrapped date that has no date part, such as "until" or "months)". */
 const MAX_DATE_CONNECTOR_LENGTH = 8;
+const MAX_STACKED_ROW_LENGTH = 45;
 
 function isDirectlyBelow(upper: Span | undefined, lower: Span, maxDistance = 2): boolean {
   if (!upper) return false;
@@ -65,6 +66,7 @@ export function joinStackedSpans(spans: Span[]): Span[] {
   let nextIndex = 0;
   return spans.flatMap((span, index) => {
     if (index < nextIndex) return [];
+    if (span.text.length > MAX_STACKED_ROW_LENGTH) return [span];
     for (const rowCount of [3, 2]) {
       const stack = spans.slice(index, index + rowCount);
       const text = stack.some(({ isDate }) => isDate) ? joinDateStack(stack) : joinHeadingStack(stack);

@@ -1,3 +1,4 @@
+import { containsDatePart } from '@kerteriz/shared/cv';
 import partition from 'lodash/partition.js';
 import { createSourceLine, mergeLines, type SourceLine } from '../sourceDocument.ts';
 import { parseLabelledField } from './fieldLabels.ts';
@@ -20,7 +21,9 @@ function joinDateCells(line: SourceLine): SourceLine {
   const cells = line.text.split(/\t| \| /).map((cell, index, allCells) => {
     const field = parseLabelledField(cell);
     if (field?.fieldName === 'endDate') return RANGE_DASH + field.value;
-    return index > 0 && isDateOnly(allCells[index - 1] + RANGE_DASH + cell) ? RANGE_DASH + cell : `\t${cell}`;
+    const previousCell = allCells[index - 1] ?? '';
+    const endsRange = containsDatePart(previousCell) && isDateOnly(previousCell + RANGE_DASH + cell);
+    return endsRange ? RANGE_DASH + cell : `\t${cell}`;
   });
   return cells.some((cell) => cell.startsWith(RANGE_DASH))
     ? { ...line, text: cells.join('').replace(/^\t/, '') }

@@ -31,9 +31,10 @@ export function createLabelLookup<Group extends string>(
 
 export const findFieldName = createLabelLookup(LABELS.fields);
 export const findSensitiveKind = createLabelLookup(LABELS.sensitiveFields);
+const findLabelGroup = createLabelLookup({ ...LABELS.fields, ...LABELS.sensitiveFields });
 
 export function isKnownLabel(text: string): boolean {
-  return Boolean(findFieldName(text) ?? findSensitiveKind(text));
+  return findLabelGroup(text) !== undefined;
 }
 
 /** Splits "Pozisyon: Uzman" into the field that the label names and its value. */

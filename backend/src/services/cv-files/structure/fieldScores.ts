@@ -50,8 +50,10 @@ function findHeadNoun(words: string[]): string {
 function scoreTitleLikeness({ text, role, boundary }: EntryField, words: string[], section: CvSection): number {
   if (role !== 'name') return role === 'title' ? 20 : -20;
   const headNoun = findHeadNoun(words);
-  const weigh = (wordClass: WordClass, headWeight: number, otherWeight: number): number =>
-    hasWordOfClass([headNoun], wordClass) ? headWeight : otherWeight * Number(hasWordOfClass(words, wordClass));
+  const weigh = (wordClass: WordClass, headWeight: number, otherWeight: number): number => {
+    if (!hasWordOfClass(words, wordClass)) return 0;
+    return hasWordOfClass([headNoun], wordClass) ? headWeight : otherWeight;
+  };
   if (section === 'education') return weigh('degrees', 3, 2) - weigh('schools', 6, 4);
 
   const titleScore = Math.max(weigh('jobTitles', 5, 2.5), weigh('seniorities', 2, 2), weigh('jobFields', 1, 0.6));

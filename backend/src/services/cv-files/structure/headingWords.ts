@@ -44,7 +44,7 @@ export function restoreHeadingSpaces(text: string): string {
 
 /** Returns the section that `text` names when it consists of heading words only. Spacing does not matter. */
 export function findHeadingSection(text: string): CvSection | undefined {
-  if (text.length > MAX_HEADING_LENGTH || /[.,]$|^(?:and|ve) /i.test(text)) return undefined;
+  if (text.length > MAX_HEADING_LENGTH || /[.,]$|^(?:and|ve) |@|\d{3}/i.test(text)) return undefined;
   const key = toLookupKey(text.replace(TRAILING_COUNT_PATTERN, '')).replace(/^\d{1,2}/, '');
   if (EXCEPTIONS.has(key)) return EXCEPTIONS.get(key);
   const words = key.match(WORD_PATTERN) ?? [];

@@ -88,8 +88,12 @@ export function mentionsAny(text: string, ...wordClasses: WordClass[]): boolean 
 }
 
 export function startsWithKnownEmployer(text: string): boolean {
-  const words = foldText(text).split(/[^\p{L}\d]+/u, MAX_EMPLOYER_WORD_COUNT);
-  return words.some((_word, index) => EMPLOYER_KEYS.has(words.slice(0, index + 1).join('')));
+  let key = '';
+  for (const word of foldText(text).split(/[^a-z\d]+/, MAX_EMPLOYER_WORD_COUNT)) {
+    key += word;
+    if (EMPLOYER_KEYS.has(key)) return true;
+  }
+  return false;
 }
 
 export function mentionsEmployer(text: string): boolean {
@@ -106,8 +110,7 @@ export function isStateCode(text: string): boolean {
 }
 
 function isPlaceName(text: string): boolean {
-  const key = toLookupKey(text);
-  return LOCATION_KEYS.has(key) || LOCATION_KEYS.has(key.replace(LOCATION_AFFIX_PATTERN, ''));
+  return LOCATION_KEYS.has(toLookupKey(text).replace(LOCATION_AFFIX_PATTERN, ''));
 }
 
 /** Returns true when all of `text` names places, such as "Kadıköy/İstanbul" or "Springfield, IL". */

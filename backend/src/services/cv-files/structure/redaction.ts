@@ -11,7 +11,7 @@ const MAX_LABEL_WORD_COUNT = 4;
 // A field ends before a separator, or before a comma or full stop that a new label follows.
 const FIELD_START_PATTERN = /(?=[\t|•·]|(?:[,;]|(?<=\p{Ll}{2})\.| [-–/]) \p{L}[\p{L} .-]{1,30}:)/u;
 /** Most lines have no label, long number or blood group, and skip the slower checks. */
-const POSSIBLE_FIELD_PATTERN = /[:=\t+−–—-]|\d(?:[ .]?\d){10}|po[sz]iti|negati/i;
+const POSSIBLE_FIELD_PATTERN = /[:=\t]| [-–—] |\d(?:\D?\d){10}|kan grubu|blood |rh/i;
 const LEADING_SEPARATOR_PATTERN = /^[\s|•·,;./–-]+/;
 const BLOOD_GROUP_PATTERN =
   /(?:(?:kan grubum?|blood (?:group|type)) |\b(?=(?:AB|[AB0O]) ?\(?Rh))(?:AB|[AB0O]) ?\(?(?:Rh)? ?\(?(?:[+−-]|po[sz]iti(?:f|ve)|negati(?:f|ve))\)?/giu;
@@ -25,6 +25,7 @@ function findTrailingLabelIndex(text: string): number {
 
 /** Splits fields that only a space separates, as in "Kan grubu: A Rh+ Ehliyet: B". */
 function splitAtKnownLabels(text: string): string[] {
+  if (!text.includes(':')) return [text];
   const fields = [''];
   for (const piece of text.split(/(?<=:)/)) {
     const labelIndex = piece.endsWith(':') ? findTrailingLabelIndex(piece) : -1;

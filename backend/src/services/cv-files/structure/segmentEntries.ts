@@ -35,11 +35,12 @@ function getRowPattern(row: EntryRow, titleWords: WordClass): string | undefined
 function isParallelEntry(row: EntryRow, firstRow: EntryRow | undefined, titleWords: WordClass): boolean {
   if (row.type !== 'name' || !firstRow) return false;
   const rows = [row, firstRow];
+  if (rows.every(({ line }) => startsWithDegree(line.text))) return true;
+  if (row.fields.length < 2) return false;
   const pattern = getRowPattern(row, titleWords);
   return (
     (pattern !== undefined && pattern === getRowPattern(firstRow, titleWords)) ||
-    rows.every((each) => hasTitleAndEmployer([each], titleWords)) ||
-    rows.every(({ line }) => startsWithDegree(line.text))
+    rows.every((each) => hasTitleAndEmployer([each], titleWords))
   );
 }
 
