@@ -1,5 +1,6 @@
 import { globSync } from 'node:fs';
 import { foldText } from '@kerteriz/shared/text';
+import partition from 'lodash/partition.js';
 import { z } from 'zod';
 import { CONTENT_DIRECTORY, loadContent } from '../../loadContent.ts';
 import { termListSchema } from '../cv-studio/wording/lexicon.ts';
@@ -131,7 +132,9 @@ function loadLexicon(): { entries: LexiconEntry[]; dictionaryForms: Set<string> 
 }
 
 const LEXICON = loadLexicon();
-const ENTRIES_BY_FIRST_STEM = Map.groupBy(LEXICON.entries, (entry) => entry.stems[0]);
+const [WORD_ENTRIES, PHRASE_ENTRIES] = partition(LEXICON.entries, ({ stems }) => stems.length === 1);
+const WORDS_BY_STEM = new Map(WORD_ENTRIES.map((entry) => [entry.stems[0], entry]));
+const PHRASES_BY_SECOND_STEM = Map.groupBy(PHRASE_ENTRIES, ({ stems }) => stems[1]);
 
 export function isDictionaryForm(key: string): boolean {
   return LEXICON.dictionaryForms.has(key);
@@ -160,30 +163,21 @@ function inheritClasses(form: LexiconEntry, base: LexiconEntry): LexiconEntry {
   };
 }
 
-function isDerivedForm({ stems, providedClasses }: LexiconEntry, base: LexiconEntry): boolean {
-  const isVerbForm = base.stems.join().endsWith('-')
-    ? VERB_FORM_PATTERN.test(stems.join())
-    : isIrregularForm(stems.join());
-  return stems.length === 1 && (isVerbForm || providedClasses.length === 0 || DERIVED_FORM_PATTERN.test(stems.join()));
+function isDerivedForm({ stems: [stem = ''], providedClasses }: LexiconEntry, base: LexiconEntry): boolean {
+  const isVerbForm = base.stems[0]?.endsWith('-') ? VERB_FORM_PATTERN.test(stem) : isIrregularForm(stem);
+  return isVerbForm || providedClasses.length === 0 || DERIVED_FORM_PATTERN.test(stem);
 }
 
 /** Returns the entry that starts at word `index`: the one with most words, then the one with the longest stem. */
 export function findLexiconEntry(stemsByWord: string[][], index: number): LexiconEntry | undefined {
-  const matches: LexiconEntry[] = [];
-  for (const firstStem of stemsByWord[index] ?? []) {
-    for (const entry of ENTRIES_BY_FIRST_STEM.get(firstStem) ?? []) {
-      if (entry.stems[1] && !stemsByWord[index + 1]?.includes(entry.stems[1])) continue;
-      if (entry.stems.every((stem, offset) => offset < 2 || stemsByWord[index + offset]?.includes(stem)))
-        matches.push(entry);
+  let phrase: LexiconEntry | undefined;
+  for (const secondStem of stemsByWord[index + 1] ?? []) {
+    for (const entry of PHRASES_BY_SECOND_STEM.get(secondStem) ?? []) {
+      if (entry.stems.length <= (phrase?.stems.length ?? 0)) continue;
+      if (entry.stems.every((stem, offset) => stemsByWord[index + offset]?.includes(stem))) phrase = entry;
     }
   }
-  const [entry, base] =
-    matches.length > 1
-      ? matches.sort(
-          (first, second) =>
-            second.stems.length - first.stems.length ||
-            second.stems.slice(1).join().length - first.stems.slice(1).join().length,
-        )
-      : matches;
+  if (phrase) return phrase;
+  const [entry, base] = (stemsByWord[index] ?? []).map((stem) => WORDS_BY_STEM.get(stem)).filter(Boolean);
   return entry && base && isDerivedForm(entry, base) ? inheritClasses(entry, base) : entry;
 }
