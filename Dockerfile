@@ -20,5 +20,5 @@ COPY backend/src backend/src
 USER node
 EXPOSE 3000
 HEALTHCHECK CMD node --eval "fetch('http://localhost:' + process.env.PORT + '/health').then((response) => process.exit(response.ok ? 0 : 1))"
-# A smaller young generation keeps the process under 400 MB resident.
-CMD ["node", "--max-semi-space-size=8", "backend/src/main.ts"]
+# A smaller young generation and slower heap growth keep the process under 400 MB resident.
+CMD ["node", "--max-semi-space-size=8", "--heap-growing-percent=50", "backend/src/main.ts"]

@@ -50,6 +50,11 @@ function createUserRunner(dependencies: Dependencies, route: UserRoute, authenti
   };
 }
 
+/** Unlike `response.json`, does not copy the body into a buffer or parse its own header. */
+function sendJson(response: Response, body: unknown): void {
+  response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(body));
+}
+
 export function createRouter(dependencies: Dependencies, routes: Route[]): Router {
   const router = Router();
   const authenticateRequest = createAuthenticator(dependencies, 'userRequests');
@@ -63,7 +68,7 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
       const result = await runRoute(request, response);
       if (response.headersSent) return;
       // Parsing removes every column that the response schema does not name.
-      if (route.response) response.json(route.response.parse(result));
+      if (route.response) sendJson(response, route.response.parse(result));
       else response.status(204).end();
     });
   }

@@ -21,6 +21,8 @@ const encoderPool = new Piscina<ArrayBuffer, EncodedAudio>({
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 10_000,
+  // Requests take priority over encoding. Only Linux applies this to one thread.
+  niceIncrement: process.platform === 'linux' ? 10 : 0,
   resourceLimits: { maxYoungGenerationSizeMb: 4 },
 });
 let activeCount = 0;
