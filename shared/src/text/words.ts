@@ -6,7 +6,7 @@ const PLAIN_WORD_PATTERN = /[a-zA-Z\dçğıöşüâÇĞİÖŞÜ]+(?:['’][a-zA-
 const ENGLISH_WORD_PATTERN =
   /^(the|and|of|to|in|for|with|by|as|is|are|was|we|our|you|my|from|that|\w{3,}(ed|ing|tion|ment|ence|ity))$/;
 const TURKISH_WORD_PATTERN =
-  /^(ve|ile|bir|bu|olarak|olan|veya|en|az)$|[ığş]|(l[ae]r[iı]?n?|[dt][iuü][mk]|m[ae]k|m[ae]s[iı]|yor|[dt][ae]n)$/;
+  /^(ve|ile|bir|bu|olarak|olan|veya|en|az)$|[ığş]|(l[ae]r[iı]?n?|[dt][iuü][mk]|m[ae]k|m[ae]s[iı]|[iuü]yor|[dt][ae]n)$/;
 
 /** Returns true when `text` has only printable ASCII, Turkish letters and common punctuation, as most text does. */
 export function isPlainText(text: string): boolean {

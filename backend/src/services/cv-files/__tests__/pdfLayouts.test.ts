@@ -209,3 +209,13 @@ it('does not take an employer in the font of the headings for a heading', async 
 
   expect(listJobs(await parseCvFile(pdf))).toEqual([['Uzman', 'Lodos']]);
 });
+
+it.each([
+  ['under a monogram', ['E K', 40, 20, 36], ['Elif Kaya', 40, 70, 20]],
+  ['with a smaller surname under it', ['Elif', 40, 40, 24], ['Kaya', 40, 70, 16]],
+  ['that is drawn again later', ['Elif Kaya', 40, 40, 22], ['Finans Uzmanı', 40, 75], ['Elif Kaya', 40.3, 40, 22]],
+])('reads a name %s', async (_layout, ...texts) => {
+  const cv = await parseLayout([...texts, ['ek@example.com | 0532 000 00 00 | Kadıköy, İstanbul', 40, 110]]);
+
+  expect(listTexts(cv, 'name')).toEqual(['Elif Kaya']);
+});

@@ -121,12 +121,13 @@ function createSpan(items: [PdfItem, ...PdfItem[]], drawIndex: number): Span {
 
 export function createSpans(items: PdfItem[], fontDefects: FontDefects): Span[] {
   const groups: [PdfItem, ...PdfItem[]][] = [];
+  const lastItemsByText = new Map<string, PdfItem>();
   for (const item of items.map((rawItem) => cleanItem(rawItem, fontDefects))) {
     const group = groups.at(-1);
-    const previous = group?.at(-1);
-    // Some producers fake bold type by drawing the text twice.
-    if (previous?.text === item.text && Math.hypot(previous.left - item.left, previous.baseline - item.baseline) < 1)
-      continue;
+    const earlierItem = lastItemsByText.get(item.text);
+    // Some producers fake bold type or a shadow by drawing the text twice.
+    if (earlierItem && Math.hypot(earlierItem.left - item.left, earlierItem.baseline - item.baseline) < 1) continue;
+    lastItemsByText.set(item.text, item);
     if (group && continuesSpan(group, item)) group.push(item);
     else groups.push([item]);
   }

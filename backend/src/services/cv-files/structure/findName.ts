@@ -33,6 +33,7 @@ interface Candidate {
 }
 
 const NAME_PATTERN = /^\p{L}[\p{L}.'’-]{0,30}(?: [\p{L}("“][\p{L}.'’)"”-]{0,30}){0,4}$/u;
+const MONOGRAM_PATTERN = /^(?:\p{Lu}\.? ?){1,2}$/u;
 const NAME_BOUNDARY_PATTERN = new RegExp(
   [
     FIELD_SEPARATOR_PATTERN.source,
@@ -56,7 +57,8 @@ const MIN_DISPLAY_FONT_SIZE = 14;
 const MAX_NAME_LINE_LENGTH = 200;
 
 function isNameLike(text: string): boolean {
-  if (!NAME_PATTERN.test(text) || findHeadingSection(text) || isKnownLabel(text)) return false;
+  if (!NAME_PATTERN.test(text) || MONOGRAM_PATTERN.test(text) || findHeadingSection(text) || isKnownLabel(text))
+    return false;
   return (
     !mentionsAny(text, 'documentTitles', 'schools') &&
     !/\p{Ll}\.\p{Ll}|\p{Ll}{3}\.$/u.test(text) &&
@@ -66,7 +68,8 @@ function isNameLike(text: string): boolean {
 
 /** Matches a first name with the surname set under it. */
 function matchStackedName(line: SourceLine, followingLines: SourceLine[]): NameMatch | undefined {
-  const surnameLine = followingLines.find((next) => next.fontSize >= 0.8 * line.fontSize);
+  const minFontSize = Math.min(0.8 * line.fontSize, MIN_DISPLAY_FONT_SIZE);
+  const surnameLine = followingLines.find((next) => next.fontSize >= minFontSize);
   if (!surnameLine) return undefined;
   const [firstName = '', ...firstRemainder] = line.text.replace(NAME_PART_LABEL_PATTERN, '').split('\t');
   const [surname = '', ...secondRemainder] = surnameLine.text.replace(NAME_PART_LABEL_PATTERN, '').split('\t');
