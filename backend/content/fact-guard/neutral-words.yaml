@@ -36,7 +36,7 @@ neutralWords:
     work, serve, act, undertake, undertook, achieve, reach, attain, accomplish, ensure, enable, allow, result, lead to,
     led to, yield, cover, include, involve, comprise, consist, span, total, amount, focus, base, relate, regard,
     concern, deal with, dealt with, offer, finish, finalise, obtain, receive, go, went, see, saw, let, spent, rely, draw
-    on, drew on, come, came, actively, regularly, consistently, directly, currently, previously, overall, closely
+    on, drew on, come, came, actively, regularly, consistently, directly, previously, overall, closely
   - process, activity, task, duty, effort, operation, workflow, procedure, cycle, routine, practice, approach, method,
     time, duration, period, rate, level, number, count, volume, value, worth, size, figure, area, field, experience,
     background, knowledge, skill, tool, system, platform, software, solution, environment, role, project, initiative, as
@@ -49,7 +49,7 @@ neutralWords:
     tamamlamak, kullanmak, çalışmak, bulunmak, yararlanmak, faydalanmak, elde etmek, ulaşmak, yakalamak, kapsamak,
     içermek, oluşmak, dayanmak, hale getirmek, haline getirmek, yerine getirmek, ele almak, ilgilenmek, sürdürmek,
     bitirmek, tutmak, odaklanmak, edinmek, göstermek, gelen, süren, duymak, imza atmak, aktif, düzenli, doğrudan,
-    toplam, halen, şu an, yakından
+    toplam, yakından
   - süreç, faaliyet, işlem, iş, görev, operasyon, akış, yöntem, süre, zaman, dönem, oran, düzey, seviye, sayı, adet,
     hacim, hacmi, tutar, değer, büyüklük, miktar, alan, konu, kapsam, deneyim, tecrübe, bilgi, beceri, yetkinlik,
     sistem, platform, ortam, rol, proje, sonuç, aşama, adım, taban, baz, odak, çeşitli, farklı, ayrı, genelinde, olup

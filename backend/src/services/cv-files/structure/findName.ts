@@ -40,7 +40,7 @@ const NAME_BOUNDARY_PATTERN = new RegExp(
     EMAIL_PATTERN.source,
     PHONE_PATTERN.source,
     URL_PATTERN.source,
-    ':-?|[,_[\\]]| [-–—/] | (?=\\d|\\(\\p{L}+/)',
+    ':-?|[,_#[\\]]| [-–—/] | (?=\\d|\\(\\p{L}+/)',
     ' (?=(?:e-?mail|e-?posta|phone|mobile|tel|telefon|address|adres) ?:)',
     "(?:['’]s)? (?:CV|R[eé]sum[eé]|Curriculum Vitae|Özgeçm[iİ]ş)$",
     '^(?:CV|R[eé]sum[eé]|Curriculum Vitae)(?: of)? ',
