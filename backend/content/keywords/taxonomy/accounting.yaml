@@ -8,24 +8,29 @@ entries:
     Bookkeeping = Ön muhasebe | pre-accounting > accounting
     Cost accounting = Maliyet muhasebesi > accounting
     Management accounting = Yönetim muhasebesi | managerial accounting > accounting
-    Inflation accounting = Enflasyon muhasebesi | enflasyon düzeltmesi, TMS 29, IAS 29 > accounting
+    Inflation accounting = Enflasyon muhasebesi | enflasyon düzeltmesi > accounting
+    IAS 29 = TMS 29 > inflation-accounting
     Construction accounting = İnşaat muhasebesi > accounting
     Foreign trade accounting = Dış ticaret muhasebesi > accounting
     Journal entries = Muhasebe kayıtları | muhasebe kaydı, yevmiye kaydı, yevmiye kayıtları, muhasebe fişi, mahsup fişi, journal entry, accounting entries, accounting record > accounting
     Trial balance = Mizan
     Month-end close = Ay sonu kapanışı | dönem sonu işlemleri, aylık kapanış, dönem sonu kapanış, dönem kapanışı, *kapanış işlemleri, *kapanış süreçleri, mali kapanış, finansal kapanış, month-end closing, monthly closing, monthly close, financial close, financial closing, period-end close, *closing process, *ay kapama, *ay sonu işlemleri, *quarter close, *quarter-end close, *quarterly close
     Year-end close = Yıl sonu kapanış | yıllık kapanış, year-end closing
-    Reconciliation = Mutabakat | hesap mutabakatı, cari mutabakat, cari hesap mutabakatı, account reconciliation, *reconciled, *reconcile
+    Reconciliation = Mutabakat | hesap mutabakatı, account reconciliation, *reconciled, *reconcile
+    Current account reconciliation = Cari mutabakat | cari hesap mutabakatı > reconciliation
     Bank reconciliation = Banka mutabakatı > reconciliation
     Current accounts = Cari hesap | cari hesap takibi, cari takip, *cari işlemler, *cari kayıt
     Accounts payable = Borç hesapları | account payable, payables, satıcı hesapları
     Accounts receivable = Alacak takibi | alacak yönetimi, account receivable, receivables, *alacak takip, *vadesi geçen alacaklar
     Collections = Tahsilat | tahsilat takibi, tahsilat yönetimi, debt collection, cash collection, *tahsil edilmesi
-    Payment processing = Ödeme takibi | ödeme planı, ödeme planlaması, ödeme işlemleri
-    Invoicing = Fatura | faturalama, faturalandırma, fatura kesme, fatura takibi, fatura kontrolü, fatura işlemleri, *invoice, billing, *satış faturası
+    Payment processing = Ödeme takibi | ödeme işlemleri
+    Payment planning = Ödeme planlaması | ödeme planı > payment-processing
+    Invoicing = Fatura | faturalama, faturalandırma, fatura kesme, fatura takibi, fatura işlemleri, *invoice, billing, *satış faturası
+    Invoice verification = Fatura kontrolü > invoicing
     Waybill = İrsaliye | delivery note
     Bank transactions = Banka işlemleri | banka hareketleri, banka kayıtları, banka ekstresi, banka takibi, *bankacılık işlemleri
-    Cash handling = Kasa işlemleri | kasa takibi, kasa yönetimi, kasa hareketleri, petty cash
+    Cash handling = Kasa işlemleri | kasa takibi, kasa yönetimi, kasa hareketleri
+    Petty cash = Küçük kasa > cash-handling
     Cheques and notes = Çek senet | çek ve senet, çek takibi
     Fixed assets = Sabit kıymet | duran varlık, fixed asset
     Depreciation = Amortisman
@@ -35,7 +40,8 @@ entries:
     Tax returns = Beyanname | vergi beyannamesi, tax return, tax declaration, tax filing, *beyannamelerin hazırlanması, tax preparation
     VAT = KDV | katma değer vergisi
     VAT refund = KDV iadesi | KDV iade > vat
-    Withholding tax = Muhtasar | stopaj, MUHSGK, WHT
+    Withholding tax = Muhtasar | stopaj, WHT
+    MUHSGK > withholding-tax
     Corporate tax = Kurumlar vergisi | corporate income tax
     Provisional tax = Geçici vergi
     Income tax = Gelir vergisi
@@ -43,7 +49,8 @@ entries:
     Special consumption tax = ÖTV
     VAT withholding = Tevkifat > vat
     Tax planning = Vergi planlaması
-    Tax audit = Vergi denetimi | vergi incelemesi, tam tasdik > audit
+    Tax audit = Vergi denetimi | vergi incelemesi > audit
+    Full tax certification = Tam tasdik > tax-audit
     Transfer pricing = Transfer fiyatlandırması
     BA-BS forms = BA-BS | BA ve BS
     Statutory reporting = Yasal raporlama | regulatory reporting > reporting
@@ -70,7 +77,8 @@ entries:
     Credit control = Alacak risk kontrolü
     Control testing = Kontrol testi | controls testing > internal-control
     Audit planning = Denetim planı | audit plan
-    Tax accounting = Vergi muhasebesi | tax provision
+    Tax accounting = Vergi muhasebesi
+    Tax provision = Vergi karşılığı > tax-accounting
     Project accounting = Proje muhasebesi
     Revenue accounting = Gelir muhasebesi
     Hedge accounting = Riskten korunma muhasebesi
@@ -87,7 +95,8 @@ entries:
     e-Transformation = e-Dönüşüm
     Luca
     ~Zirve
-    ^ETA | ETA SQL
+    ^ETA
+    ETA SQL > eta
     ^Orka
     Datasoft
     ~Paraşüt
@@ -102,10 +111,11 @@ entries:
     Mikro Müşavir > mikro
     Sage Intacct | Intacct > sage
   standard: |
-    Tax legislation = Vergi mevzuatı | *vergi kanunları, mali mevzuat, *vergi uygulamaları, *tax regulation, tax law, tax compliance, taxation
+    Tax legislation = Vergi mevzuatı | *vergi kanunları, mali mevzuat, *vergi uygulamaları, *tax regulation, tax law, taxation
+    Tax compliance = Vergi uyumu > tax-legislation
     Tax Procedure Law = VUK | Vergi Usul Kanunu > tax-legislation
     Uniform chart of accounts = Tek düzen hesap planı | *tek düzen muhasebe, TDHP
-    Turkish Accounting Standards = TMS | Türkiye Muhasebe Standartları, Turkish GAAP, local GAAP
+    Turkish Accounting Standards = TMS | Türkiye Muhasebe Standartları, Turkish GAAP
   certificate: |
     SMMM | serbest muhasebeci mali müşavir, mali müşavirlik belgesi, mali müşavirlik ruhsatı
     CPA | certified public accountant

@@ -6,7 +6,8 @@ entries:
     Digital transformation = Dijital dönüşüm
   skill: |
     Strategic planning = Stratejik planlama | stratejik plan
-    Management consulting = Yönetim danışmanlığı | strategy consulting, strateji danışmanlığı
+    Management consulting = Yönetim danışmanlığı
+    Strategy consulting = Strateji danışmanlığı > management-consulting
     Business case = İş gerekçesi
     Business planning = İş planı hazırlama | business plan
     Business model design = İş modeli tasarımı | business model canvas
@@ -17,7 +18,8 @@ entries:
     PESTLE | PESTEL
     Five forces = Beş güç analizi
     Value chain analysis = Değer zinciri analizi
-    Gap analysis = Boşluk analizi | gap analizi, fit-gap
+    Gap analysis = Boşluk analizi | gap analizi
+    Fit-gap > gap-analysis
     Cost-benefit analysis = Fayda maliyet analizi | maliyet fayda analizi
     Operating model design = Operasyon modeli tasarımı | target operating model
     Change management = Değişim yönetimi | değişiklik yönetimi
@@ -31,9 +33,12 @@ entries:
     Sustainability reporting = Sürdürülebilirlik raporlaması | sürdürülebilirlik raporu > sustainability
     Carbon footprint = Karbon ayak izi | carbon accounting
     Life cycle assessment = Yaşam döngüsü analizi | LCA
-    TÜBİTAK projects = TÜBİTAK projeleri | TEYDEB
+    TÜBİTAK projects = TÜBİTAK projeleri
+    TEYDEB > tubitak-projects
     KOSGEB
-    EU projects = AB projeleri | Horizon Europe, Horizon 2020
+    EU projects = AB projeleri
+    Horizon Europe > eu-projects
+    Horizon 2020 > eu-projects
     R&D incentives = Ar-Ge teşvikleri | *5746
     Grant writing = Proje yazımı | project writing
     Literature review = Literatür taraması
@@ -55,5 +60,6 @@ entries:
     EcoVadis
     EFQM
     ISO 14064
+    ADKAR > change-management
   certificate: |
-    Prosci | ADKAR
+    Prosci

@@ -16,7 +16,8 @@ entries:
     Churn analysis = Müşteri kaybı analizi | churn
     Customer journey = Müşteri yolculuğu | journey mapping
     Voice of the customer = Müşterinin sesi
-    Satisfaction surveys = Memnuniyet anketi | CSAT
+    Satisfaction surveys = Memnuniyet anketi
+    CSAT > satisfaction-surveys
     NPS | net promoter score
     First contact resolution = İlk temasta çözüm | FCR
     Average handling time = Ortalama görüşme süresi | AHT

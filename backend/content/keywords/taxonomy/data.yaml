@@ -8,7 +8,8 @@ entries:
     Data modelling = Veri modelleme | data modeling, veri modeli, data model
     Data mining = Veri madenciliği
     Data warehouse = Veri ambarı | data warehousing, DWH
-    Data lake = Veri gölü | lakehouse
+    Data lake = Veri gölü
+    Lakehouse > data-lake
     Data mart
     Data pipelines = Veri hatları | data pipeline, veri pipeline
     Data integration = Veri entegrasyonu
@@ -25,7 +26,8 @@ entries:
     ETL
     ELT
     OLAP
-    Dimensional modelling = Boyutsal modelleme | star schema, dimensional modeling > data-modelling
+    Dimensional modelling = Boyutsal modelleme | dimensional modeling > data-modelling
+    Star schema = Yıldız şema > dimensional-modelling
     Stream processing = Akan veri işleme | data streaming
     Machine learning = Makine öğrenmesi | makine öğrenimi, ^ML > artificial-intelligence
     Deep learning = Derin öğrenme | ^DL > machine-learning
@@ -63,7 +65,10 @@ entries:
     Decision trees = Karar ağaçları
     Random forest
     Econometrics = Ekonometri
-    Operations research = Yöneylem araştırması | linear programming, mathematical optimization, matematiksel modelleme
+    Operations research = Yöneylem araştırması
+    Linear programming = Doğrusal programlama > operations-research
+    Mathematical optimization = Matematiksel optimizasyon > operations-research
+    Mathematical modelling = Matematiksel modelleme
     Monte Carlo
     Database design = Veri tabanı tasarımı
     Database administration = Veri tabanı yönetimi | database management, DBA
@@ -122,12 +127,13 @@ entries:
     MySQL > sql, relational-databases
     MariaDB > sql, relational-databases
     SQLite > sql
-    Oracle | Oracle Database, Oracle DB
+    Oracle
+    Oracle Database | Oracle DB > oracle
     DB2 > sql
     Sybase > sql
     Teradata > sql
     Vertica
-    Exadata | Oracle Exadata > oracle
+    Exadata | Oracle Exadata > oracle-database
     SAP HANA | ^HANA > sap
     NoSQL > database
     MongoDB | *Mongo > nosql
@@ -186,7 +192,10 @@ entries:
     SSAS | SQL Server Analysis Services
     ^Toad
     Power BI | Microsoft Power BI, MS Power BI > business-intelligence, data-visualization
-    Tableau | *Tableu, Tableau Cloud, Tableau Server, Tableau Desktop > business-intelligence, data-visualization
+    Tableau | *Tableu > business-intelligence, data-visualization
+    Tableau Cloud > tableau
+    Tableau Server > tableau
+    Tableau Desktop > tableau
     Qlik > business-intelligence
     Qlik Sense > qlik
     QlikView > qlik
@@ -196,7 +205,7 @@ entries:
     Superset
     MicroStrategy
     Cognos
-    OBIEE | Oracle BI
+    OBIEE
     SAP BW | SAP Business Warehouse, ~BW > sap
     SAP BusinessObjects | SAP BO, Business Objects > sap
     SAP Analytics Cloud | SAP SAC > sap
@@ -209,7 +218,8 @@ entries:
     KNIME
     RapidMiner
     Dataiku
-    ~R | RStudio
+    ~R
+    RStudio > r
     ^SAS
     SPSS
     Stata
@@ -240,7 +250,8 @@ entries:
     LangChain
     LangGraph
     LlamaIndex
-    OpenAI | OpenAI API
+    OpenAI
+    OpenAI API > openai
     Pinecone
     FAISS
     Qdrant
@@ -264,8 +275,8 @@ entries:
     erwin | Erwin Data Modeler
     Cloudera
     SHAP
-    Oracle RAC > oracle
-    Data Guard > oracle
+    Oracle RAC > oracle-database
+    Data Guard > oracle-database
     GoldenGate
     RMAN
     SAS Enterprise Guide > sas

@@ -24,20 +24,25 @@ entries:
     Typography = Tipografi
     Colour theory = Renk teorisi | color theory
     Illustration = İllüstrasyon
-    Brand identity = Kurumsal kimlik | corporate identity, visual identity, marka kimliği, brand guidelines
+    Brand identity = Kurumsal kimlik | corporate identity, visual identity, marka kimliği
+    Brand guidelines = Marka kılavuzu > brand-identity
     Logo design = Logo tasarımı
     Packaging design = Ambalaj tasarımı
     Catalogue design = Katalog tasarımı
-    Prepress = Baskı öncesi hazırlık | baskı öncesi, baskı teknikleri, *baskı süreçleri, baskıya hazırlık, matbaa
+    Prepress = Baskı öncesi hazırlık | baskı öncesi, baskıya hazırlık
+    Printing techniques = Baskı teknikleri | *baskı süreçleri, matbaa
     Motion graphics = Hareketli grafik | motion design, motion graphic
     Animation = Animasyon
     Video editing = Video kurgu | video düzenleme, video montaj, video edit, kurgu montaj, kurgu ve montaj
     Video production = Video prodüksiyon | video çekimi
-    Photography = Fotoğrafçılık | fotoğraf çekimi, ürün çekimi
-    Retouching = Rötuş | retouch, fotoğraf düzenleme, photo editing
+    Photography = Fotoğrafçılık | fotoğraf çekimi
+    Product photography = Ürün çekimi > photography
+    Retouching = Rötuş | retouch
+    Photo editing = Fotoğraf düzenleme
     Colour grading = Renk düzenleme | color grading
     Storyboard | storyboarding
-    3D modelling = 3D modelleme | 3D modeling, 3 boyutlu modelleme, 3D tasarım, 3 boyutlu tasarım, 3B modelleme, 3D çizim, katı modelleme, 3D design
+    3D modelling = 3D modelleme | 3D modeling, 3 boyutlu modelleme, 3D tasarım, 3 boyutlu tasarım, 3B modelleme, 3D çizim, 3D design
+    Solid modelling = Katı modelleme > 3d-modelling
     Rendering = Render
     VFX
     Sound design = Ses tasarımı
@@ -48,10 +53,12 @@ entries:
     Interior design = İç mekan tasarımı
     Architectural drawing = Mimari proje
     Landscape design = Peyzaj tasarımı
-    Fashion design = Moda tasarımı | koleksiyon hazırlama
+    Fashion design = Moda tasarımı
+    Collection development = Koleksiyon hazırlama > fashion-design
     Pattern making = Modelistlik | kalıp çıkarma
     Textile pattern design = Desen tasarımı
-    3D visualization = 3D görselleştirme | mimari görselleştirme
+    3D visualization = 3D görselleştirme
+    Architectural visualization = Mimari görselleştirme > 3d-visualization
     Vector graphics = Vektörel çizim | vektörel tasarım
     Banner design = Banner tasarımı | *banner çalışması
     Colour management = Renk yönetimi
@@ -67,6 +74,7 @@ entries:
     Page layout = Mizanpaj | layout design, sayfa tasarımı
     Print design = Basılı tasarım
     Infographics = İnfografik | infographic
+    Web accessibility = Web erişilebilirliği
   tool: |
     Adobe Creative Suite | Adobe Creative Cloud, Adobe CC, *Adobe programları, Adobe Suite
     Photoshop | Adobe Photoshop > adobe-creative-suite
@@ -122,6 +130,6 @@ entries:
     Sony Vegas
     Edius
   standard: |
-    WCAG | web accessibility
+    WCAG > web-accessibility
     Material Design
     Human Interface Guidelines

@@ -7,7 +7,8 @@ entries:
     Manufacturing methods = İmalat yöntemleri | üretim yöntemleri, üretim teknikleri
     Process engineering = Proses geliştirme | proses tasarımı, process development
     Lean manufacturing = Yalın üretim | ^Lean, lean production, yalın yönetim, yalın dönüşüm, lean principles, lean methodology
-    Six Sigma = Altı Sigma | 6 Sigma, Lean Six Sigma, Yalın Altı Sigma
+    Six Sigma = Altı Sigma | 6 Sigma
+    Lean Six Sigma = Yalın Altı Sigma > six-sigma
     DMAIC > six-sigma
     Kaizen
     5S
@@ -17,7 +18,9 @@ entries:
     OEE | genel ekipman etkinliği
     WCM
     Value stream mapping = Değer akış haritalama | VSM
-    Time study = Zaman etüdü | iş etüdü, metot etüdü, zaman etütleri, MTM, metod etüdü, *metod etüt, *metot etüt, time and motion study, method study
+    Time study = Zaman etüdü | iş etüdü, zaman etütleri, time and motion study
+    MTM > time-study
+    Method study = Metot etüdü | metod etüdü, *metod etüt, *metot etüt > time-study
     Line balancing = Hat dengeleme
     Bill of materials = Ürün ağacı | ^BOM, bills of materials, bills of material
     Industry 4.0 = Endüstri 4.0
@@ -25,29 +28,37 @@ entries:
     Mechanical design = Mekanik tasarım | makine tasarımı, machine design
     Mould design = Kalıp tasarımı | mold design
     Fixture design = Fikstür tasarımı | aparat tasarımı, fikstür
-    GD&T | geometrik tolerans, geometrik toleranslandırma, tolerans analizi
+    GD&T | geometrik tolerans, geometrik toleranslandırma
+    Tolerance analysis = Tolerans analizi
     Finite element analysis = Sonlu elemanlar analizi | *sonlu elemanlar, FEA, ^FEM
     CFD | hesaplamalı akışkanlar dinamiği
     Structural analysis = Yapısal analiz | statik analiz, statik proje, statik hesap
     Strength of materials = Mukavemet
-    Thermal analysis = Termal analiz | ısı transferi, heat transfer
+    Thermal analysis = Termal analiz
+    Heat transfer = Isı transferi
     Thermodynamics = Termodinamik
-    Vibration analysis = Titreşim analizi | NVH
+    Vibration analysis = Titreşim analizi
+    NVH > vibration-analysis
     Aerodynamics = Aerodinamik
     Reverse engineering = Tersine mühendislik
-    Systems engineering = Sistem mühendisliği | MBSE
+    Systems engineering = Sistem mühendisliği
+    MBSE > systems-engineering
     Machining = Talaşlı imalat | talaşlı üretim
-    CNC | CNC programlama
+    CNC
+    CNC programming = CNC programlama > cnc
     Lathe work = Torna
     Milling = Freze
     Sheet metal = Sac metal | sac şekillendirme, sac işleme
-    Welding = Kaynaklı imalat | kaynakçılık, gazaltı kaynak, argon kaynağı, kaynak yöntemleri, kaynak teknolojisi
+    Welding = Kaynaklı imalat | kaynakçılık, kaynak yöntemleri, kaynak teknolojisi
+    Gas metal arc welding = Gazaltı kaynak > welding
+    TIG welding = Argon kaynağı > welding
     Laser cutting = Lazer kesim
     Press brake = Abkant
     Casting = Döküm
     Forging = Sıcak dövme
     Heat treatment = Isıl işlem
-    Surface treatment = Yüzey işlem | yüzey kaplama
+    Surface treatment = Yüzey işlem
+    Surface coating = Yüzey kaplama > surface-treatment
     Injection moulding = Plastik enjeksiyon | injection molding, plastic injection
     Extrusion = Ekstrüzyon
     Composites = Kompozit
@@ -59,7 +70,8 @@ entries:
     Heating systems = Isıtma sistemleri > hvac
     Refrigeration = Soğutma sistemleri
     Chiller > refrigeration
-    VRF | VRV > refrigeration
+    VRF > refrigeration
+    VRV > vrf
     Industrial refrigeration = Endüstriyel soğutma > refrigeration
     Mechanical installation = Mekanik tesisat
     Plumbing = Sıhhi tesisat > mechanical-installation
@@ -68,7 +80,9 @@ entries:
     Pressure vessels = Basınçlı kaplar
     Fire protection systems = Yangın algılama
     Fire suppression = Yangın söndürme | yangın tesisatı
-    Maintenance and repair = Bakım onarım | bakım ve onarım, bakım yönetimi, bakım planlama, bakım planı, maintenance management, maintenance planning, *bakım ve tamir
+    Maintenance and repair = Bakım onarım | bakım ve onarım, *bakım ve tamir
+    Maintenance management = Bakım yönetimi > maintenance-and-repair
+    Maintenance planning = Bakım planlama | bakım planı > maintenance-and-repair
     Preventive maintenance = Önleyici bakım | periyodik bakım, koruyucu bakım, planlı bakım, preventative maintenance
     Predictive maintenance = Kestirimci bakım
     Fault diagnosis = Arıza tespiti | arıza analizi, arıza giderme, *arızaların giderilmesi, *arızaları tespit, *arıza tespit
@@ -78,13 +92,20 @@ entries:
     PID control = PID kontrol | PID
     P&ID
     Instrumentation = Enstrümantasyon
-    Robotics = Robotik | robot programlama, endüstriyel robot
-    Servo systems = Servo | motion control
-    Variable frequency drives = Frekans konvertörü | inverter, invertör, VFD
+    Robotics = Robotik
+    Robot programming = Robot programlama > robotics
+    Industrial robots = Endüstriyel robot > robotics
+    Servo systems = Servo
+    Motion control = Hareket kontrolü
+    Variable frequency drives = Frekans konvertörü | VFD > inverter
+    Inverter = İnvertör
     Electrical design = Elektrik projesi | elektrik proje, elektrik şeması
     Electrical installation = Elektrik tesisatı
-    Panel design = Pano tasarımı | elektrik panosu, pano montajı
-    Low voltage = Alçak gerilim | AG/OG, OG/AG
+    Panel design = Pano tasarımı > electrical-panels
+    Panel assembly = Pano montajı > electrical-panels
+    Electrical panels = Elektrik panosu
+    Low voltage = Alçak gerilim
+    LV/MV = AG/OG | OG/AG > low-voltage, medium-voltage
     Medium voltage = Orta gerilim
     High voltage = Yüksek gerilim
     Low-current systems = Zayıf akım
@@ -94,11 +115,15 @@ entries:
     Battery management systems = Batarya yönetim sistemi | BMS
     Solar power = Güneş enerjisi | ^GES, fotovoltaik, photovoltaic
     Wind power = Rüzgar enerjisi | ^RES
-    Energy efficiency = Enerji verimliliği | enerji yönetimi, energy management
-    Embedded systems = Gömülü sistemler | gömülü yazılım, embedded software, embedded system, firmware
+    Energy efficiency = Enerji verimliliği
+    Energy management = Enerji yönetimi > energy-efficiency
+    Embedded systems = Gömülü sistemler | embedded system
+    Embedded software = Gömülü yazılım | firmware > embedded-systems
     Embedded Linux = Gömülü Linux > linux, embedded-systems
-    Microcontrollers = Mikrodenetleyici | microcontroller, mikro denetleyici, mikroişlemci, mikro işlemci, MCU
-    Circuit design = Devre tasarımı | donanım tasarımı, hardware design, elektronik tasarım
+    Microcontrollers = Mikrodenetleyici | microcontroller, mikro denetleyici, MCU
+    Microprocessors = Mikroişlemci | mikro işlemci
+    Circuit design = Devre tasarımı | elektronik tasarım
+    Hardware design = Donanım tasarımı
     PCB design = PCB tasarımı | PCB, baskı devre, kart tasarımı
     Signal processing = Sinyal işleme | işaret işleme, DSP
     RF design = RF tasarım | ^RF
@@ -107,7 +132,8 @@ entries:
     Soldering = Lehim | lehimleme
     Avionics = Aviyonik
     IoT | nesnelerin interneti, internet of things
-    Sensor fusion = Sensör füzyonu | Kalman
+    Sensor fusion = Sensör füzyonu
+    Kalman filter = Kalman filtresi | Kalman > sensor-fusion
     ^SLAM
     ADAS
     Hardware-in-the-loop | ^HIL
@@ -118,9 +144,12 @@ entries:
     Steel structures = Çelik konstrüksiyon | çelik yapı
     Finishing works = İnce işler
     Structural works = Kaba inşaat
-    Geotechnics = Geoteknik | zemin etüdü
-    Land surveying = Topografya | total station
-    Shop drawings = Uygulama projesi | shop drawing, as-built
+    Geotechnics = Geoteknik
+    Soil investigation = Zemin etüdü > geotechnics
+    Land surveying = Topografya
+    Total station > land-surveying
+    Shop drawings = Uygulama projesi | shop drawing
+    As-built
     Technical service = Teknik servis
     Generators = Jeneratör
     Power factor correction = Kompanzasyon
@@ -136,7 +165,8 @@ entries:
     Verification and validation = Doğrulama ve geçerleme
     Test specification = Test şartnamesi
     Environmental testing = Çevresel testler | çevre koşulları testleri
-    Mechanical testing = Mekanik testler | çekme testi
+    Mechanical testing = Mekanik testler
+    Tensile testing = Çekme testi > mechanical-testing
     Fatigue analysis = Yorulma analizi
     Failure analysis = Hata analizi | hasar analizi
     Reliability engineering = Güvenilirlik analizi
@@ -202,16 +232,21 @@ entries:
     Value engineering = Değer mühendisliği
     Energy modelling = Enerji modelleme | energy modeling
     Energy audit = Enerji etüdü
-    Heat load calculation = Isı kaybı hesabı | *ısı kaybı, ısı yükü hesabı, soğutma yükü hesabı
+    Heat load calculation = Isı kaybı hesabı | *ısı kaybı, ısı yükü hesabı
+    Cooling load calculation = Soğutma yükü hesabı
     Smoke control = Duman tahliye
     Thermal insulation = Isı yalıtımı
     Waterproofing = Su yalıtımı
     Medical gas systems = Medikal gaz
     Semiconductors = Yarı iletken | semiconductor
     Thin films = İnce film | thin film
-    Chemical vapour deposition = Kimyasal buhar biriktirme | CVD, MOCVD, PECVD, chemical vapor deposition
-    Physical vapour deposition = Fiziksel buhar biriktirme | PVD, sputtering
-    Lithography = Litografi | photolithography, fotolitografi
+    Chemical vapour deposition = Kimyasal buhar biriktirme | CVD, chemical vapor deposition
+    MOCVD > chemical-vapour-deposition
+    PECVD > chemical-vapour-deposition
+    Physical vapour deposition = Fiziksel buhar biriktirme | PVD
+    Sputtering > physical-vapour-deposition
+    Lithography = Litografi
+    Photolithography = Fotolitografi > lithography
     Microfabrication = Mikrofabrikasyon
     MEMS
     Photonics = Fotonik
@@ -222,7 +257,8 @@ entries:
     Metallography = Metalografi
     Rheology = Reoloji
     Thermal management = Isıl yönetim
-    Urban planning = Şehir planlama | urban design, kentsel tasarım
+    Urban planning = Şehir planlama
+    Urban design = Kentsel tasarım > urban-planning
     New product introduction = Yeni ürün devreye alma | NPI
     Powertrain = Güç aktarma organları | drivetrain
     Vehicle dynamics = Araç dinamiği
@@ -257,7 +293,7 @@ entries:
     ANSYS
     Abaqus
     Nastran
-    HyperMesh | HyperWorks
+    HyperMesh
     LS-DYNA
     COMSOL
     Moldflow
@@ -292,8 +328,10 @@ entries:
     WinCC > scada
     ~Siemens
     ~Schneider | Schneider Electric
-    Allen-Bradley | Rockwell
-    Beckhoff | TwinCAT
+    Allen-Bradley > rockwell
+    Rockwell
+    Beckhoff
+    TwinCAT > beckhoff
     Omron
     ~Mitsubishi
     ~ABB
@@ -302,7 +340,8 @@ entries:
     Heidenhain
     CODESYS
     ^MES | manufacturing execution system
-    CMMS | Maximo
+    CMMS
+    Maximo > cmms
     SAP PM | *PM modülü > sap
     Altium | Altium Designer > pcb-design
     KiCad > pcb-design
@@ -314,9 +353,10 @@ entries:
     VHDL
     Verilog
     SystemVerilog > verilog
-    Vivado | Xilinx
+    Vivado
     STM32 > microcontrollers
-    ^ARM | ARM Cortex
+    ^ARM
+    ARM Cortex > arm
     ^PIC > microcontrollers
     ESP32 > microcontrollers
     Arduino
@@ -374,7 +414,7 @@ entries:
     Profinet
     Profibus
     EtherCAT
-    OPC UA | OPC
+    OPC UA
     MQTT
     UART
     SPI
@@ -384,7 +424,8 @@ entries:
     Ethernet
     Bluetooth
     BLE > bluetooth
-    LoRa | LoRaWAN
+    LoRa
+    LoRaWAN > lora
     Zigbee
     KNX
     BACnet
@@ -392,7 +433,8 @@ entries:
     ISO 26262
     ASPICE | Automotive SPICE
     MISRA
-    DO-178 | DO-178C
+    DO-178
+    DO-178C > do-178
     DO-254
     MIL-STD
     IEC 61850

@@ -2,14 +2,19 @@ functions: [finance, accounting]
 entries:
   skill: |
     Budgeting = Bütçe | budget, bütçeleme, bütçe yönetimi, bütçe planlama, bütçe kontrolü, bütçe takibi, bütçe hazırlama, bütçelendirme, budget management, budget control, budget planning
-    Financial analysis = Finansal analiz | mali analiz, mali tablo analizi, finansal tablo analizi, bilanço analizi, mali tahlil
+    Financial analysis = Finansal analiz | mali analiz, mali tahlil
+    Financial statement analysis = Mali tablo analizi | finansal tablo analizi > financial-analysis
+    Balance sheet analysis = Bilanço analizi > financial-analysis
     Financial reporting = Finansal raporlama | finansal rapor, mali raporlama, mali rapor, financial report > reporting
     Management reporting = Yönetim raporlaması | yönetim raporları, yönetim raporlama, management report, yönetimsel raporlama > reporting
     Financial modelling = Finansal modelleme | financial modeling, financial model, finansal model
     Financial planning = Finansal planlama | mali planlama
     FP&A | financial planning and analysis, finansal planlama ve analiz > financial-planning, financial-analysis
-    Forecasting = Tahminleme | forecast, rolling forecast, finansal tahmin, financial forecasting, tahmin modelleri
-    Cash flow = Nakit akışı | nakit akış, nakit akım, cash flow management, nakit akış yönetimi, nakit akış tablosu
+    Forecasting = Tahminleme | forecast, tahmin modelleri
+    Rolling forecast > forecasting
+    Financial forecasting = Finansal tahmin > forecasting
+    Cash flow = Nakit akışı | nakit akış, nakit akım, cash flow management, nakit akış yönetimi
+    Cash flow statement = Nakit akış tablosu > cash-flow
     Cash management = Nakit yönetimi
     Variance analysis = Sapma analizi | varyans analizi, fark analizi, variance analyses, *bütçe sapması > financial-analysis
     Consolidation = Konsolidasyon | konsolide mali tablo, konsolide finansal tablo, konsolide rapor, consolidated financial statement
@@ -27,7 +32,8 @@ entries:
     Project finance = Proje finansmanı
     Trade finance = Dış ticaret finansmanı
     Structured finance = Yapılandırılmış finansman
-    Valuation = Değerleme | şirket değerleme
+    Valuation = Değerleme
+    Company valuation = Şirket değerleme > valuation
     DCF | discounted cash flow, indirgenmiş nakit akışı > valuation
     M&A | mergers and acquisitions, birleşme ve satın alma, birleşme ve devralma
     Due diligence
@@ -45,7 +51,8 @@ entries:
     Private equity = Özel sermaye
     Venture capital = Girişim sermayesi
     Equity research = Hisse araştırması
-    Fixed income = Sabit getirili menkul kıymetler | tahvil
+    Fixed income = Sabit getirili menkul kıymetler
+    Bond instruments = Tahvil > fixed-income
     Derivatives = Türev ürünler | türev araçlar, türev işlemler
     Hedging | hedge
     Foreign exchange = Döviz işlemleri | forex, ^FX
@@ -88,7 +95,8 @@ entries:
     Participation banking = Katılım bankacılığı | Islamic finance > banking
     Open banking = Açık bankacılık
     Fraud detection = Suistimal önleme | fraud, fraud prevention, *dolandırıcılık tespiti
-    Investment incentives = Yatırım teşvik | teşvik mevzuatı, devlet teşvikleri, devlet destekleri, teşvik belgesi, hibe ve teşvik
+    Investment incentives = Yatırım teşvik | teşvik mevzuatı, devlet teşvikleri, devlet destekleri, hibe ve teşvik
+    Incentive certificate = Teşvik belgesi > investment-incentives
     Turquality
     ROI analysis = Yatırım getirisi analizi
     Stress testing = Stres testi
@@ -111,7 +119,7 @@ entries:
     EAD
     Probability of default = Temerrüt olasılığı | ^PD
     Model validation = Model validasyonu
-    Algorithmic trading = Algoritmik işlem | trading system
+    Algorithmic trading = Algoritmik işlem
     Quantitative finance = Kantitatif finans
     Revenue recognition = Hasılat muhasebesi
     Standard costing = Standart maliyet | standard cost
@@ -120,10 +128,13 @@ entries:
     Private pensions = Bireysel emeklilik satışı
     Finance business partnering = Finans iş ortaklığı
     SWIFT payments = SWIFT işlemleri | SWIFT mesajları, SWIFT transfer, SWIFT message, SWIFT ödemeleri
-    Reserving = Teknik karşılıklar | loss reserving, IBNR, rezerv hesaplama
+    Reserving = Teknik karşılıklar | loss reserving, rezerv hesaplama
+    IBNR > reserving
     Mortgage lending = Konut kredisi | mortgage, konut finansmanı
-    Debt financing = Borç finansmanı | debt capital markets
-    Equity financing = Özkaynak finansmanı | equity capital markets
+    Debt financing = Borç finansmanı
+    Debt capital markets > debt-financing
+    Equity financing = Özkaynak finansmanı
+    Equity capital markets > equity-financing
     Syndicated loans = Sendikasyon | syndicated loan
     Securitization = Menkul kıymetleştirme | seküritizasyon
     Bond issuance = Tahvil ihracı | bono ihracı
@@ -145,14 +156,17 @@ entries:
     SAP CO | *CO modülü, ~CO > sap
     SAP BPC | ^BPC > sap
     SAP TRM > sap
-    Hyperion | Oracle Hyperion, HFM
+    Hyperion | Oracle Hyperion
+    HFM > hyperion
     Anaplan
     OneStream
     Jedox
     Tagetik
     IBM TM1 | TM1
     Bloomberg
-    Reuters | Refinitiv, Eikon
+    Reuters
+    Refinitiv > reuters
+    Eikon > refinitiv
     ~Matriks
     Kyriba
     Murex
@@ -171,7 +185,8 @@ entries:
     US GAAP
     GAAP
     BOBİ FRS
-    Basel III | Basel II
+    Basel III
+    Basel II
     Solvency II
     SOX | Sarbanes-Oxley
     COSO

@@ -67,11 +67,13 @@ entries:
     XLOOKUP = Çaprazara > excel
     LaTeX
     ChatGPT
-    Copilot | GitHub Copilot
+    Copilot
+    GitHub Copilot > copilot
     DocuSign
     ERP | kurumsal kaynak planlama, enterprise resource planning
     SAP | SAP ERP > erp
-    SAP ECC | SAP R/3 > sap
+    SAP ECC > sap
+    SAP R/3 > sap
     SAP S/4HANA | S/4HANA > sap
     SAP Business One | SAP B1 > sap
     Oracle ERP > erp, oracle
@@ -88,8 +90,11 @@ entries:
     Logo Go > logo
     Logo j-Platform | j-Guar > logo
     Netsis | Logo Netsis > erp
-    ~Mikro | Mikro ERP, Mikro Fly, Mikro Jump > erp
-    Nebim | Nebim V3 > erp
+    ~Mikro | Mikro ERP > erp
+    Mikro Fly > mikro
+    Mikro Jump > mikro
+    Nebim > erp
+    Nebim V3 > nebim
     Canias > erp
     ^IFS > erp
     Uyumsoft > erp
@@ -99,11 +104,13 @@ entries:
     QAD > erp
     JD Edwards > erp
     ~Dia > erp
-    Akınsoft | Wolvox > erp
+    Akınsoft > erp
+    Wolvox > akinsoft
     Epicor > erp
     ^Abas > erp
     EBYS | elektronik belge yönetim sistemi
-    ^Claude | Claude Code
+    ^Claude
+    Claude Code > claude
     ^Cursor
     ~Gemini
     Google Drive

@@ -15,28 +15,35 @@ entries:
     Biochemistry = Biyokimya
     Molecular biology = Moleküler biyoloji
     Cell culture = Hücre kültürü
-    Radiology = Radyoloji | medical imaging, tıbbi görüntüleme
+    Radiology = Radyoloji > medical-imaging
+    Medical imaging = Tıbbi görüntüleme
     Oncology = Onkoloji
     Cardiology = Kardiyoloji
-    Dialysis = Diyaliz | hemodiyaliz
+    Dialysis = Diyaliz
+    Haemodialysis = Hemodiyaliz > dialysis
     Anaesthesia = Anestezi | anesthesia
     Physiotherapy = Fizyoterapi | physical therapy, fizik tedavi
     Psychotherapy = Psikoterapi
     Cognitive behavioural therapy = Bilişsel davranışçı terapi | cognitive behavioral therapy > psychotherapy
     Patient triage = Triyaj
     Phlebotomy = Kan alma
-    Wound care = Yara bakımı | pansuman
+    Wound care = Yara bakımı
+    Wound dressing = Pansuman > wound-care
     Infection control = Enfeksiyon kontrolü
     Medication administration = İlaç uygulama
     Patient safety = Hasta güvenliği
     Clinical monitoring = Klinik izlem
     Medical writing = Medikal yazarlık
-    Health economics = Sağlık ekonomisi | farmakoekonomi
+    Health economics = Sağlık ekonomisi
+    Pharmacoeconomics = Farmakoekonomi > health-economics
     Bioequivalence = Biyoeşdeğerlik
-    Public health = Halk sağlığı | population health, community health
+    Public health = Halk sağlığı
+    Population health > public-health
+    Community health = Toplum sağlığı > public-health
     Epidemiology = Epidemiyoloji
     Biostatistics = Biyoistatistik
-    Health informatics = Sağlık bilişimi | clinical informatics
+    Health informatics = Sağlık bilişimi
+    Clinical informatics = Klinik bilişim > health-informatics
     Managed care
     Utilization review | utilization management
     Case management = Vaka yönetimi
@@ -55,16 +62,19 @@ entries:
     Electronic health records = Elektronik sağlık kaydı | EHR, electronic health record, electronic medical record, EMR system
     ~Epic
     Cerner
-    athenahealth | Athena Practice
+    athenahealth
+    Athena Practice > athenahealth
   standard: |
-    ICD-10 | ICD-10-CM, ICD
+    ICD-10
+    ICD-10-CM > icd-10
     DRG
     SNOMED
     MedDRA
     DICOM
     HIPAA
     JCI
-    Good clinical practice = İyi klinik uygulamaları | ICH-GCP
+    Good clinical practice = İyi klinik uygulamaları
+    ICH-GCP > good-clinical-practice
     Health quality standards = Sağlıkta kalite standartları | ^SKS
     Health Implementation Communique = Sağlık Uygulama Tebliği
     CPT coding | CPT code
@@ -72,6 +82,7 @@ entries:
     HEDIS
     NCQA
   certificate: |
-    Basic life support = Temel yaşam desteği | BLS, CPR
+    Basic life support = Temel yaşam desteği | BLS > cpr
+    CPR
     ACLS
     CPHQ

@@ -13,7 +13,8 @@ entries:
     Interviewing = Mülakat | mülakat teknikleri, *interview technique, *conduct interviews, *conducting interviews
     Competency-based interviewing = Yetkinlik bazlı mülakat | competency-based interview > interviewing
     Assessment centre = Değerlendirme merkezi | assessment center
-    Personality inventories = Kişilik envanteri | psychometric test
+    Personality inventories = Kişilik envanteri > psychometric-tests
+    Psychometric tests = Psikometrik test | psychometric test
     Onboarding = Oryantasyon
     Payroll = Bordro | bordrolama, maaş hesaplama, ücret hesaplama
     Personnel administration = Özlük | özlük işleri, özlük işlemleri, *özlük dosyası, personnel affairs, *personnel file
@@ -24,17 +25,21 @@ entries:
     Leave management = İzin takibi | izin yönetimi
     Employment incentives = SGK teşvikleri | istihdam teşvikleri > sgk
     Performance management = Performans yönetimi | performans değerlendirme, performans yönetim sistemi, *performans sistemi, performance appraisal, performance evaluation, *performance review
-    Talent management = Yetenek yönetimi | talent development
+    Talent management = Yetenek yönetimi
+    Talent development = Yetenek gelişimi > talent-management
     Career management = Kariyer yönetimi | kariyer planlama, career planning
     Succession planning = Yedekleme planlaması
     Learning and development = Eğitim ve gelişim | eğitim gelişim, eğitim planlama, eğitim yönetimi, eğitim planı, eğitim organizasyonu, training and development, L&D, *training plan
     Training needs analysis = Eğitim ihtiyaç analizi | *training needs > learning-and-development
     Instructional design = Eğitim tasarımı | öğretim tasarımı
     E-learning = E-öğrenme
-    Compensation and benefits = Ücret ve yan haklar yönetimi | ücret yönetimi, yan haklar yönetimi, C&B, total rewards, compensation management
+    Compensation and benefits = Ücret ve yan haklar yönetimi | C&B, total rewards
+    Compensation management = Ücret yönetimi > compensation-and-benefits
     Job evaluation = İş değerleme | job grading, kademelendirme
-    Workforce planning = İş gücü planlama | norm kadro, headcount planning, manpower planning
-    Organizational development = Organizasyonel gelişim | organizational design, organizasyon tasarımı, organization design
+    Workforce planning = İş gücü planlama | headcount planning, manpower planning
+    Staffing norms = Norm kadro > workforce-planning
+    Organizational development = Organizasyonel gelişim
+    Organizational design = Organizasyon tasarımı | organization design > organizational-development
     Employee relations = Çalışan ilişkileri
     Employee engagement = Çalışan bağlılığı | *çalışan bağlılık
     Employee experience = Çalışan deneyimi
@@ -60,12 +65,13 @@ entries:
     Candidate experience = Aday deneyimi > recruitment
     Talent mapping = Yetenek haritalama
     HR policies = İK politikaları | HR policy
-    Benefits administration = Yan haklar uygulaması
+    Benefits administration = Yan haklar uygulaması | yan haklar yönetimi
     Employee development = Çalışan gelişimi
     Training delivery = Eğitim sunumu
     Adult learning = Yetişkin eğitimi
   tool: |
-    SAP HR | SAP HCM, SAP İK, SAP Payroll > sap, hris
+    SAP HR | SAP HCM, SAP İK > sap, hris
+    SAP Payroll > sap-hr, payroll
     SuccessFactors | SAP SuccessFactors > hris
     ^Workday > hris
     Oracle HCM > hris

@@ -4,7 +4,9 @@ entries:
     DevOps
     DevSecOps > devops
     Site reliability engineering | SRE
-    CI/CD | sürekli entegrasyon, continuous integration, continuous delivery, continuous deployment
+    CI/CD | continuous delivery > continuous-integration
+    Continuous deployment = Sürekli dağıtım > ci-cd
+    Continuous integration = Sürekli entegrasyon
     Infrastructure as Code | IaC
     GitOps
     Cloud computing = Bulut bilişim | cloud, bulut
@@ -13,11 +15,13 @@ entries:
     Observability = Gözlemlenebilirlik > system-monitoring
     System administration = Sistem yönetimi | systems administration
     Server administration = Sunucu yönetimi | server management, sunucu kurulumu, sunucu sistemleri > system-administration
-    Network administration = Ağ yönetimi | network yönetimi, network management, ağ altyapısı, network altyapısı, *network bilgisi, *ağ bilgisi, ağ sistemleri, ağ teknolojileri, ağ protokolleri, networking, network protocol
+    Network administration = Ağ yönetimi | network yönetimi, network management, ağ altyapısı, network altyapısı, *network bilgisi, *ağ bilgisi, ağ sistemleri, ağ teknolojileri, networking
+    Network protocols = Ağ protokolleri | network protocol
     Routing and switching = Yönlendirme ve anahtarlama | routing, switching
     Router > routing-and-switching
     ~Switch > routing-and-switching
-    Wireless networks = Kablosuz ağ | Wi-Fi, WLAN, access point
+    Wireless networks = Kablosuz ağ | Wi-Fi, WLAN
+    Access point > wireless-networks
     Load balancing = Yük dengeleme | load balancer
     Structured cabling = Yapısal kablolama
     Fibre optics = Fiber optik
@@ -28,7 +32,8 @@ entries:
     ^NAS > storage-systems
     ~SAN > storage-systems
     Data centre operations = Veri merkezi | data center
-    Technical support = Teknik destek | IT support, BT destek, IT destek, kullanıcı desteği, kullanıcı destek, end-user support, desktop support
+    Technical support = Teknik destek | IT support, BT destek, IT destek, kullanıcı desteği, kullanıcı destek, end-user support
+    Desktop support = Masaüstü desteği > technical-support
     Help desk = Yardım masası | service desk > technical-support
     Troubleshooting = Sorun giderme | *troubleshoot
     Computer hardware = Bilgisayar donanımı | *donanım bilgisi
@@ -43,21 +48,26 @@ entries:
     Cybersecurity = Siber güvenlik | cyber security
     Information security = Bilgi güvenliği | IT security, BT güvenliği, BT güvenlik
     Network security = Ağ güvenliği | network güvenliği > cybersecurity
-    Application security = Uygulama güvenliği | secure coding, güvenli kodlama, güvenli yazılım geliştirme > cybersecurity
+    Application security = Uygulama güvenliği > cybersecurity
+    Secure coding = Güvenli kodlama | güvenli yazılım geliştirme > application-security
     Cloud security = Bulut güvenliği > cybersecurity
     Endpoint security = Uç nokta güvenliği
     Antivirus = Antivirüs > endpoint-security
     Penetration testing = Sızma testi | pentest, penetrasyon testi, penetration test > cybersecurity
-    Vulnerability management = Zafiyet yönetimi | zafiyet tarama, zafiyet analizi, vulnerability assessment, vulnerability scanning
+    Vulnerability management = Zafiyet yönetimi
+    Vulnerability scanning = Zafiyet tarama > vulnerability-management
+    Vulnerability assessment = Zafiyet analizi > vulnerability-management
     Incident response = Olay müdahale
     Threat intelligence = Tehdit istihbaratı
     Threat hunting = Tehdit avcılığı
     Threat modelling = Tehdit modelleme | threat modeling
     Malware analysis = Zararlı yazılım analizi
     Digital forensics = Adli bilişim
-    Cryptography = Kriptografi | encryption
+    Cryptography = Kriptografi
+    Encryption = Şifreleme > cryptography
     Identity and access management = Kimlik ve erişim yönetimi | ^IAM
-    Log management = Log yönetimi | log analizi, log analysis
+    Log management = Log yönetimi
+    Log analysis = Log analizi > log-management
     ^SOC
     Zero trust
     Network monitoring = Ağ izleme > system-monitoring
@@ -69,7 +79,8 @@ entries:
     PaaS
     SDN
     NFV
-    System monitoring = Sistem izleme | *monitoring tool, *monitoring system, application monitoring
+    System monitoring = Sistem izleme | *monitoring tool, *monitoring system
+    Application monitoring = Uygulama izleme > system-monitoring
     IT risk management = BT risk yönetimi | IT risk, bilgi risk yönetimi, information risk management > risk-management
     IT general controls = BT genel kontrolleri | ITGC
     GRC
@@ -124,7 +135,7 @@ entries:
     CircleCI > ci-cd
     ~Bamboo
     ~Nexus
-    Artifactory | JFrog
+    Artifactory
     HashiCorp Vault | ~Vault
     ~Consul
     Prometheus > system-monitoring
@@ -151,11 +162,13 @@ entries:
     IIS
     WebLogic
     WebSphere
-    JBoss | WildFly
+    JBoss
+    WildFly > jboss
     Linux
     Unix
     Ubuntu > linux
-    Red Hat | RHEL > linux
+    Red Hat > linux
+    RHEL > red-hat
     CentOS > linux
     Debian > linux
     AIX > unix
@@ -164,7 +177,8 @@ entries:
     Windows Server | Windows sunucu > windows, system-administration
     macOS
     AS/400
-    Mainframe | z/OS
+    Mainframe
+    z/OS > mainframe
     Active Directory > system-administration
     Entra ID | Azure AD, Azure Active Directory
     Group Policy | GPO
@@ -196,7 +210,8 @@ entries:
     ~Huawei
     ^F5
     Firewall = Güvenlik duvarı
-    Fortinet | FortiGate > firewall
+    Fortinet > firewall
+    FortiGate > fortinet
     Palo Alto > firewall
     Check Point > firewall
     Sophos
@@ -214,7 +229,9 @@ entries:
     WAF
     NAC
     ^PAM | ayrıcalıklı hesap yönetimi
-    IDS/IPS | IPS/IDS, ^IPS, ^IDS, intrusion detection
+    IDS/IPS | IPS/IDS > ids, ips
+    ^IDS | intrusion detection
+    ^IPS
     CrowdStrike
     Microsoft Defender
     Trend Micro
@@ -237,8 +254,10 @@ entries:
     TeamViewer
     AnyDesk
     SAP Basis > sap
-    VoIP | IP santral, IP telefon
-    CCTV | kamera sistemleri, IP kamera
+    VoIP | IP telefon
+    IP PBX = IP santral > voip
+    CCTV | kamera sistemleri
+    IP cameras = IP kamera > cctv
     SonicWall > firewall
     Symantec
     Plesk
@@ -296,7 +315,8 @@ entries:
     ITIL
     COBIT
     TOGAF
-    ISO 27001 | ISO/IEC 27001, *27001, BGYS
+    ISO 27001 | ISO/IEC 27001, *27001 > isms
+    ISMS = BGYS
     ISO 20000
     ISO 22301 | *22301
     ISO 27701

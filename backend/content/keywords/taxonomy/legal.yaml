@@ -2,16 +2,18 @@ functions: [legal]
 entries:
   skill: |
     Contract management = Sözleşme yönetimi | kontrat yönetimi, *sözleşme süreçleri, sözleşme takibi, contract administration, *tedarikçi sözleşmesi, *sözleşmelerin takibi
-    Contract drafting = Sözleşme hazırlama | sözleşme inceleme, sözleşmelerin hazırlanması, *sözleşmelerin incelenmesi, sözleşmeleri hazırlama, contract review, *drafting contracts
+    Contract drafting = Sözleşme hazırlama | sözleşmelerin hazırlanması, sözleşmeleri hazırlama, *drafting contracts
+    Contract review = Sözleşme inceleme | *sözleşmelerin incelenmesi
     Contract negotiation = Sözleşme müzakeresi > negotiation
     Contract law = Sözleşmeler hukuku | sözleşme hukuku
-    Commercial law = Ticaret hukuku | Türk Ticaret Kanunu, TTK, business law
+    Commercial law = Ticaret hukuku | business law
     Corporate law = Şirketler hukuku
     Law of obligations = Borçlar hukuku | Borçlar Kanunu
     Enforcement and bankruptcy law = İcra ve iflas hukuku | icra iflas, icra hukuku
     Enforcement proceedings = İcra takibi | icra takipleri, *icra dosyası, icra işlemleri > enforcement-and-bankruptcy-law
     Competition law = Rekabet hukuku | antitrust
-    Consumer law = Tüketici hukuku | tüketici hakem heyeti
+    Consumer law = Tüketici hukuku
+    Consumer arbitration committee = Tüketici hakem heyeti > consumer-law
     Administrative law = İdare hukuku
     Criminal law = Ceza hukuku
     Civil law = Medeni hukuk
@@ -21,14 +23,15 @@ entries:
     Tenancy law = Kira hukuku
     Insurance law = Sigorta hukuku
     Banking law = Banka hukuku | bankacılık hukuku
-    Energy law = Enerji hukuku | EPDK
+    Energy law = Enerji hukuku
     Maritime law = Deniz hukuku | deniz ticaret hukuku
     IT law = Bilişim hukuku
     Health law = Sağlık hukuku
     Tax litigation = Vergi hukuku
     International law = Uluslararası hukuk
     Zoning law = İmar mevzuatı | imar hukuku, land use law
-    Intellectual property = Fikri mülkiyet | fikri ve sınai, sınai mülkiyet, fikri haklar
+    Intellectual property = Fikri mülkiyet | fikri ve sınai, fikri haklar
+    Industrial property rights = Sınai mülkiyet > intellectual-property
     Trademark registration = Marka tescili | trademark
     Patents = Patent
     Litigation = Dava takibi | *dava süreçleri, *dava dosyası, dava yönetimi, *dava
@@ -37,7 +40,8 @@ entries:
     Mediation = Arabuluculuk
     Dispute resolution = Uyuşmazlık çözümü
     Legal research = Hukuki araştırma | içtihat
-    Legal advice = Hukuki danışmanlık | hukuki görüş, legal opinion, hukuk danışmanlığı
+    Legal advice = Hukuki danışmanlık | hukuk danışmanlığı
+    Legal opinions = Hukuki görüş | legal opinion > legal-advice
     Pleadings = Dilekçe yazımı | dilekçe
     Legal notices = İhtarname
     Corporate governance = Kurumsal yönetim
@@ -45,11 +49,12 @@ entries:
     Compliance = Mevzuata uyum | regulatory compliance, yasal uyum, mevzuat uyumu, uyum yönetimi, uyum programı
     AML | anti-money laundering, *kara para
     KYC | know your customer, müşterini tanı
-    Sanctions compliance = Yaptırım uyumu | sanctions screening, economic sanctions, international sanctions
-    Anti-corruption = Yolsuzlukla mücadele | anti-bribery, FCPA
+    Sanctions compliance = Yaptırım uyumu | economic sanctions, international sanctions
+    Sanctions screening = Yaptırım taraması > sanctions-compliance
+    Anti-corruption = Yolsuzlukla mücadele | anti-bribery
     Regulatory affairs = Ruhsatlandırma
     Data privacy = Veri gizliliği | data protection, veri koruma
-    Export controls = İhracat kontrolü | ITAR, export control
+    Export controls = İhracat kontrolü | export control
     Legal notification = Tebligat
     Attachment proceedings = Haciz
     Trade registry procedures = Ticaret sicil işlemleri
@@ -59,7 +64,8 @@ entries:
     Capital markets law = Sermaye piyasası hukuku
     Immigration law = Yabancılar hukuku
     Transaction monitoring = İşlem izleme
-    Estate planning = Miras planlama | probate
+    Estate planning = Miras planlama
+    Probate = Veraset işlemleri > inheritance-law
     Environmental law = Çevre hukuku
     Construction law = İnşaat hukuku
     Legal writing = Hukuki yazım | legal drafting, legal memoranda
@@ -74,6 +80,10 @@ entries:
     PSD2
     Public procurement law = Kamu ihale mevzuatı | Kamu İhale Kanunu, *4734
     Healthcare regulations = Sağlık mevzuatı
+    EPDK
+    FCPA > anti-corruption
+    ITAR > export-controls
+    Turkish Commercial Code = Türk Ticaret Kanunu | TTK > commercial-law
   tool: |
     UYAP
     MERSİS
@@ -85,6 +95,7 @@ entries:
     İcraPro
     OneTrust
   certificate: |
-    Bar admission = Avukatlık ruhsatı | baro kaydı, *baroya kayıtlı
+    Bar admission = Avukatlık ruhsatı
+    Bar registration = Baro kaydı | *baroya kayıtlı > bar-admission
     CAMS | ACAMS
     CIPP

@@ -7,11 +7,13 @@ entries:
     Performance marketing = Performans pazarlaması | performans pazarlama > digital-marketing
     Growth marketing = Büyüme pazarlaması | growth hacking > digital-marketing
     Digital advertising = Dijital reklam | dijital reklamcılık, online reklam, paid media, online advertising, paid advertising
-    Social media management = Sosyal medya yönetimi | sosyal medya, social media, sosyal medya pazarlaması, social media marketing, *sosyal medya hesapları
+    Social media management = Sosyal medya yönetimi | sosyal medya, social media, *sosyal medya hesapları
+    Social media marketing = Sosyal medya pazarlaması > social-media-management
     Paid social = Sosyal medya reklamları | social media ads, social media advertising > digital-advertising
     Content creation = İçerik üretimi | içerik oluşturma, içerik üretme, *içerik hazırlama, içerik geliştirme, content production, content development, *içerik oluşturulması, *içerik üretebilen, *içerikler üretme, *içerikler oluşturma, *içeriklerin hazırlanması, *içeriklerin oluşturulması, *içerikleri hazırlama, *içerik üretilmesi, *içerikler hazırlama
     Content marketing = İçerik pazarlaması
-    Content strategy = İçerik stratejisi | içerik planı, içerik planlama, içerik takvimi, content calendar, content strategies
+    Content strategy = İçerik stratejisi | içerik planı, içerik planlama, content strategies
+    Content calendar = İçerik takvimi > content-strategy
     Content management = İçerik yönetimi
     Copywriting = Metin yazarlığı | metin yazımı, reklam yazarlığı, içerik yazarlığı, content writing, *writing content
     Email marketing = E-posta pazarlaması | e-mail marketing, e-mail pazarlama, e-posta pazarlama, *e-posta kampanyası, *email campaign, mailing
@@ -45,7 +47,8 @@ entries:
     Customer lifetime value = Müşteri yaşam boyu değeri | LTV, CLV, CLTV
     Campaign management = Kampanya yönetimi | kampanya planlama, *reklam kampanyaları, *pazarlama kampanyaları, reklam yönetimi, *kampanya kurgusu, *marketing campaign, campaign planning, *advertising campaign
     Brand management = Marka yönetimi | branding
-    Brand strategy = Marka stratejisi | marka konumlandırma, brand positioning
+    Brand strategy = Marka stratejisi
+    Brand positioning = Marka konumlandırma > brand-strategy
     Marketing strategy = Pazarlama stratejisi | marketing strategies, pazarlama planı, marketing plan
     Marketing communications = Pazarlama iletişimi | marka iletişimi, marketing communication, brand communication
     Corporate communications = Kurumsal iletişim | corporate communication
@@ -63,9 +66,11 @@ entries:
     BTL
     Market research = Pazar araştırması | pazar araştırma, piyasa araştırması, pazarlama araştırması, *pazar ve rakip araştırması
     Market analysis = Pazar analizi | piyasa analizi, market analyses, *analyze market trends, market analytics
-    Competitor analysis = Rakip analizi | rekabet analizi, competitive analysis, competitive intelligence, competitor research, *rakip firma analizi, *rakip takibi, *rakipleri analiz, market intelligence
+    Competitor analysis = Rakip analizi | rekabet analizi, competitive analysis, competitive intelligence, competitor research, *rakip firma analizi, *rakip takibi, *rakipleri analiz
+    Market intelligence = Pazar istihbaratı > competitor-analysis
     Consumer insights = Tüketici içgörüsü | consumer insight, consumer research, tüketici araştırması
-    Segmentation = Segmentasyon | müşteri segmentasyonu, customer segmentation
+    Segmentation = Segmentasyon
+    Customer segmentation = Müşteri segmentasyonu > segmentation
     Audience analysis = Hedef kitle analizi
     Loyalty programmes = Sadakat programı | loyalty program
     Product launch = Ürün lansmanı | lansman
@@ -95,10 +100,13 @@ entries:
     Technical SEO = Teknik SEO > seo
     App analytics = Uygulama analitiği
     Tag management = Etiket yönetimi
-    RFM | RFM analysis, RFM analizi > segmentation
+    RFM | RFM analysis, RFM analizi > customer-segmentation
     Off-page SEO = Site dışı SEO > seo
     Retail media = Perakende medyası
-    Editing = Editörlük | copy editing, line editing, developmental editing, redaksiyon
+    Editing = Editörlük
+    Copy editing = Redaksiyon > editing
+    Line editing > editing
+    Developmental editing > editing
     Fact-checking = Doğruluk kontrolü
     Journalism = Gazetecilik | habercilik
     News writing = Haber yazımı
@@ -112,7 +120,8 @@ entries:
     Proofreading = Son okuma
     Video marketing = Video pazarlama
     Integrated marketing = Bütünleşik pazarlama
-    Direct marketing = Doğrudan pazarlama | direct mail
+    Direct marketing = Doğrudan pazarlama
+    Direct mail = Doğrudan postalama > direct-marketing
     Field marketing = Saha pazarlama
     Event marketing = Etkinlik pazarlaması
     Partner marketing = İş ortağı pazarlaması | channel marketing
@@ -128,7 +137,8 @@ entries:
     Meta Ads | Meta reklamları, ~Meta > digital-advertising
     Facebook Ads | *Facebook reklamları > meta-ads
     Instagram Ads | *Instagram reklamları > meta-ads
-    Meta Business Suite | *Meta Business, Facebook Business Manager, Meta Business Manager > digital-advertising
+    Meta Business Suite | *Meta Business > digital-advertising
+    Meta Business Manager | Facebook Business Manager > meta-business-suite
     TikTok Ads > digital-advertising
     LinkedIn Ads > digital-advertising
     Apple Search Ads
@@ -137,7 +147,8 @@ entries:
     Bing Ads | Microsoft Ads
     Yandex Direct
     Yandex Metrica | Yandex Metrika
-    Google Analytics | GA4, Google Analytics 4 > web-analytics
+    Google Analytics > web-analytics
+    GA4 | Google Analytics 4 > google-analytics
     Google Tag Manager | GTM, Tag Manager
     Google Search Console | Search Console
     Google Merchant Center | Merchant Center
@@ -182,7 +193,8 @@ entries:
     Brandwatch
     Optimizely
     VWO
-    Nielsen | NielsenIQ
+    Nielsen
+    NielsenIQ > nielsen
     Ipsos
     WordPress > cms
     Drupal > cms
@@ -198,7 +210,9 @@ entries:
     ~Trendyol
     ~Hepsiburada
     N11
-    ~Amazon | Amazon Seller Central, Amazon FBA
+    ~Amazon
+    Amazon Seller Central > amazon
+    Amazon FBA > amazon
     Etsy
     eBay
     ~Alibaba

@@ -11,7 +11,8 @@ entries:
     Administrative affairs = İdari işler
     Office management = Ofis yönetimi | office administration
     Facility management = Tesis yönetimi | facilities management, bina yönetimi
-    Executive assistance = Yönetici asistanlığı | sekreterlik, sekreterya
+    Executive assistance = Yönetici asistanlığı > secretarial-work
+    Secretarial work = Sekreterlik | sekreterya
     Calendar management = Ajanda yönetimi | takvim yönetimi, ajanda takibi, randevu takibi, randevu planlama, diary management, appointment scheduling
     Travel arrangements = Seyahat organizasyonu | seyahat planlama, travel management
     Meeting organization = Toplantı organizasyonu
@@ -19,7 +20,8 @@ entries:
     Document management = Doküman yönetimi | evrak takibi, belge yönetimi, evrak yönetimi, document control
     Archiving = Arşivleme | dosyalama, arşiv yönetimi, arşiv, filing system
     Data entry = Veri girişi
-    Touch typing = On parmak klavye | 10 parmak, F klavye
+    Touch typing = On parmak klavye | 10 parmak
+    F keyboard = F klavye
     Switchboard = Telefon santrali
     Front office = Ön büro | resepsiyon
     Reservations = Rezervasyon
@@ -59,7 +61,8 @@ entries:
   tool: |
     Opera PMS | ~Opera
     Fidelio
-    ~Elektra | ElektraWeb
+    ~Elektra
+    ElektraWeb > elektra
     Sedna
     Amadeus
     ~Galileo

@@ -9,7 +9,8 @@ entries:
     Project planning = Proje planlama | proje planı, project plan, project scheduling, project schedule > project-management
     Programme management = Program yönetimi | program management > project-management
     PMO | proje yönetim ofisi > project-management
-    Product management = Ürün yönetimi | product ownership, ürün sahipliği
+    Product management = Ürün yönetimi
+    Product ownership = Ürün sahipliği > product-management
     Product development = Ürün geliştirme | Ür-Ge, NPD
     Product strategy = Ürün stratejisi
     Product vision = Ürün vizyonu
@@ -21,11 +22,14 @@ entries:
     User stories = Kullanıcı hikayeleri | user story
     Acceptance criteria = Kabul kriterleri
     Business analysis = İş analizi | *iş analistliği
-    Requirements analysis = Gereksinim analizi | ihtiyaç analizi, *iş gereksinimleri, gereksinim toplama, gereksinim yönetimi, requirement analysis, requirements gathering, requirement gathering, requirements management, requirements elicitation, *gather business requirements, *gathering requirements, *gather requirements
+    Requirements analysis = Gereksinim analizi | ihtiyaç analizi, *iş gereksinimleri, gereksinim toplama, requirement analysis, requirements gathering, requirement gathering, requirements elicitation, *gather business requirements, *gathering requirements, *gather requirements
+    Requirements management = Gereksinim yönetimi > requirements-analysis
     Process analysis = Süreç analizi | iş süreçleri analizi, business process analysis
     Process modelling = Süreç modelleme | süreç tasarımı, süreç haritalama, process mapping, process modeling, process design, iş akış şeması
     Systems analysis = Sistem analizi | system analysis
-    Functional specification = Analiz dokümanı | BRD, FRD, fonksiyonel analiz, functional analysis
+    Functional specification = Analiz dokümanı | fonksiyonel analiz, functional analysis
+    BRD > functional-specification
+    FRD > functional-specification
     PRD | product requirements document
     UAT | kullanıcı kabul testi, user acceptance testing, *user acceptance test, kabul testi, user acceptance, son kullanıcı testi
     Resource planning = Kaynak planlama | resource management, resource allocation
@@ -66,7 +70,7 @@ entries:
     Waterfall | şelale modeli
     BPMN
     UML
-    PMBOK | PMI
+    PMBOK
   tool: |
     Jira
     Confluence
@@ -79,7 +83,8 @@ entries:
     Basecamp
     Redmine
     MS Project | Microsoft Project, ~Project
-    Primavera | Primavera P6
+    Primavera
+    Primavera P6 > primavera
     ^Miro
     Lucidchart
     Draw.io

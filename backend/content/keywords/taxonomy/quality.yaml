@@ -1,19 +1,23 @@
 functions: [engineering, operations]
 entries:
   skill: |
-    Quality management system = Kalite yönetim sistemi | kalite yönetimi, *kalite sistemleri, quality management, *quality system, QMS, KYS, toplam kalite
+    Quality management system = Kalite yönetim sistemi | kalite yönetimi, *kalite sistemleri, quality management, *quality system, QMS, KYS
+    Total quality management = Toplam kalite > quality-management-system
     Integrated management system = Entegre yönetim sistemi
     Quality control = Kalite kontrol
     Quality assurance = Kalite güvence | ^QA
     Supplier quality = Tedarikçi kalitesi
-    Quality audit = İç tetkik | kalite denetimi, proses denetimi, process audit
+    Quality audit = İç tetkik | kalite denetimi
+    Process audit = Proses denetimi > quality-audit
     Root cause analysis = Kök neden analizi | *kök neden, *kök sebep, *root cause
     Corrective action = Düzeltici ve önleyici faaliyet | DÖF, ^CAPA, düzeltici faaliyet, düzeltici önleyici faaliyet, corrective and preventive action
     8D
     5 Whys = 5 neden analizi | 5 Why
     Fishbone diagram = Balık kılçığı | Ishikawa
     Pareto analysis = Pareto
-    FMEA | PFMEA, DFMEA
+    FMEA
+    PFMEA > fmea
+    DFMEA > fmea
     APQP
     PPAP
     SPC | istatistiksel proses kontrol, statistical process control
@@ -28,11 +32,15 @@ entries:
     Process validation = Validasyon
     Method validation = Metot validasyonu
     Risk assessment = Risk değerlendirme | risk analizi, risk analysis
-    Occupational health and safety = İş sağlığı ve güvenliği | İSG, iş güvenliği, HSE, EHS, OHS, health and safety, *işçi sağlığı ve iş güvenliği, *iş sağlığı güvenliği
+    Occupational health and safety = İş sağlığı ve güvenliği | İSG, iş güvenliği, OHS, health and safety, *işçi sağlığı ve iş güvenliği, *iş sağlığı güvenliği
+    HSE | EHS > occupational-health-and-safety
     Emergency planning = Acil durum planı
-    Environmental management = Çevre yönetimi | çevre mevzuatı, çevre yönetim sistemi
+    Environmental management = Çevre yönetimi
+    Environmental legislation = Çevre mevzuatı > environmental-management
+    Environmental management system = Çevre yönetim sistemi > environmental-management
     Waste management = Atık yönetimi
-    Wastewater treatment = Atık su arıtma | su arıtma
+    Wastewater treatment = Atık su arıtma
+    Water treatment = Su arıtma
     Food safety = Gıda güvenliği
     Microbiological analysis = Mikrobiyolojik analiz
     Chemical analysis = Kimyasal analiz
@@ -63,7 +71,8 @@ entries:
     Quality improvement = Kalite iyileştirme
     Hygiene rules = Hijyen kuralları | hijyen standartları, hygiene standards
     First article inspection = İlk ürün muayenesi
-    Process capability = Proses yeterliliği | Cpk
+    Process capability = Proses yeterliliği
+    Cpk > process-capability
     Quality planning = Kalite planlama
     Lockout-tagout = Etiketleme ve kilitleme | LOTO
     Safety audit = İSG denetimi
@@ -72,15 +81,18 @@ entries:
     CMM
     SAP QM | *QM modülü, ~QM > sap
     HPLC
-    GC-MS | gaz kromatografisi
+    GC-MS > gc
     FTIR
     PCR
     LIMS
     ÜTS
     Height gauge = Mihengir > metrology
-    Spectrophotometer = Spektrofotometre | UV-Vis
-    ^ICP | ICP-OES, ICP-MS
-    ~GC
+    Spectrophotometer = Spektrofotometre
+    UV-Vis > spectrophotometer
+    ^ICP
+    ICP-OES > icp
+    ICP-MS > icp
+    ~GC | gaz kromatografisi
     ^AAS
     LC-MS
     NGS
@@ -104,12 +116,14 @@ entries:
     ISO 22716
     ISO 31000
     IATF 16949 | *16949, IATF > quality-management-system
-    VDA | VDA 6.3
+    VDA
+    VDA 6.3 > vda
     AS9100
     FSSC 22000 | FSSC
     HACCP
     BRC | BRCGS
-    GMP | iyi üretim uygulamaları, cGMP
+    GMP | iyi üretim uygulamaları
+    cGMP > gmp
     GLP
     MDR
     FDA
@@ -117,9 +131,11 @@ entries:
     RoHS
     OEKO-TEX
     GOTS
-    Sedex | SMETA
+    Sedex
+    SMETA > sedex
     BSCI
-    Turkish Food Codex = Türk Gıda Kodeksi | gıda mevzuatı
+    Turkish Food Codex = Türk Gıda Kodeksi > food-legislation
+    Food legislation = Gıda mevzuatı
     Occupational safety legislation = İSG mevzuatı | *6331, iş sağlığı ve güvenliği mevzuatı, iş güvenliği mevzuatı > occupational-health-and-safety
     ISO 17020
     ISO 14971
@@ -130,7 +146,8 @@ entries:
     Medical Device Directive = Tıbbi Cihaz Direktifi | 93/42/EEC, MDD
   certificate: |
     Lead auditor = Baş denetçi sertifikası | baş tetkikçi
-    Safety specialist licence = İş güvenliği uzmanlığı | İSG uzmanlığı, iş güvenliği sertifikası, iş güvenliği uzmanlık belgesi, İSG sertifikası, İSG belgesi > occupational-health-and-safety
+    Safety specialist licence = İş güvenliği uzmanlığı | İSG uzmanlığı, iş güvenliği uzmanlık belgesi > occupational-safety-certificate
+    Occupational safety certificate = İSG sertifikası | iş güvenliği sertifikası, İSG belgesi > occupational-health-and-safety
     NEBOSH
     Environmental officer licence = Çevre görevlisi belgesi
     IOSH

@@ -19,7 +19,8 @@ entries:
     Technical sales = Teknik satış | sales engineering, satış mühendisliği > sales
     Project sales = Proje satışı > sales
     Direct sales = Doğrudan satış | direkt satış > sales
-    Solution selling = Çözüm satışı | solution sales, consultative selling, consultative sales > sales
+    Solution selling = Çözüm satışı | solution sales > sales
+    Consultative selling = Danışmanlık odaklı satış | consultative sales > solution-selling
     Pre-sales = Satış öncesi destek | ön satış, *satış öncesi çözüm
     Cross-selling = Çapraz satış | cross-sell
     Upselling = Ek satış | up-sell, up-selling
@@ -30,7 +31,8 @@ entries:
     Sales planning = Satış planlama | satış planı, sales plan
     Sales analysis = Satış analizi | sales analytics
     Sales reporting = Satış raporlama | satış raporu, sales report > reporting
-    Sales operations = Satış operasyonları | satış destek, sales support, *satış operasyon
+    Sales operations = Satış operasyonları | *satış operasyon
+    Sales support = Satış destek > sales-operations
     Sales pipeline = Satış hunisi | pipeline management, sales funnel, fırsat yönetimi
     Deal closing = Satış kapama | satış kapatma, closing deals
     Sales enablement
@@ -39,7 +41,8 @@ entries:
     Customer portfolio = Müşteri portföyü | müşteri portföy yönetimi, client portfolio, *portföy oluşturma, *portföy geliştirme
     Customer acquisition = Yeni müşteri kazanımı | müşteri kazanımı, *yeni müşteri bulma, yeni müşteri kazanma, *müşteri kazanma, yeni müşteriler kazanma, *yeni müşteriler bulma, yeni müşteri kazandırma, yeni müşteriler kazandırma, client acquisition, *yeni müşteri edinme, *yeni müşterilerin kazanılması, *yeni müşteriler edinme
     Customer visits = Müşteri ziyareti | customer visit, client visit
-    Lead generation = Potansiyel müşteri bulma | prospecting, lead qualification
+    Lead generation = Potansiyel müşteri bulma | prospecting
+    Lead qualification > lead-generation
     Business development = İş geliştirme
     Partnership management = İş ortaklığı yönetimi | partner management, *strategic partnership
     Dealer management = Bayi yönetimi | bayi ağı, bayi kanalı, bayi satış, bayi ilişkileri, dealer network
@@ -54,12 +57,16 @@ entries:
     Tender management = İhale | *ihale süreçleri, ihale yönetimi, tender, tendering, bid management
     RFP
     RFQ
-    Pricing = Fiyatlandırma | fiyatlama, pricing strategy
+    Pricing = Fiyatlandırma | fiyatlama
+    Pricing strategy = Fiyatlandırma stratejisi > pricing
     Negotiation = Müzakere | pazarlık, *negotiating
     Merchandising = Tanzim teşhir | tanzim ve teşhir, teşhir tanzim
-    Visual merchandising = Görsel düzenleme | vitrin düzenleme
+    Visual merchandising = Görsel düzenleme
+    Window dressing = Vitrin düzenleme > visual-merchandising
     Store management = Mağaza yönetimi | mağaza operasyonları, store operations
-    Medical sales = Medikal satış | tıbbi satış, tıbbi tanıtım, medical equipment sales, medical device sales, pharmaceutical sales > sales
+    Medical sales = Medikal satış | tıbbi satış > sales
+    Medical device sales = Tıbbi cihaz satışı | medical equipment sales > medical-sales
+    Pharmaceutical sales = İlaç satışı | tıbbi tanıtım > medical-sales
     Insurance sales = Sigorta satışı > sales
     Property sales = Gayrimenkul satışı | konut satışı > sales
     Vehicle sales = Araç satışı | otomotiv satış > sales
@@ -80,12 +87,14 @@ entries:
     Outbound sales = Dış arama ile satış > sales
     Market development = Pazar geliştirme
     RFI
-    Shelf management = Reyon düzenleme | reyon düzeni, raf düzeni, planogram
+    Shelf management = Reyon düzenleme | reyon düzeni, raf düzeni
+    Planogram > shelf-management
     Loss prevention = Kayıp önleme
     Account planning = Müşteri planı | account plan
     Contract renewals = Sözleşme yenileme | contract renewal
     Sales cycle management = Satış döngüsü yönetimi | full sales cycle
-    SaaS sales = SaaS satışı | software sales > sales
+    SaaS sales = SaaS satışı > software-sales
+    Software sales = Yazılım satışı > sales
     Value selling = Değer odaklı satış | value-based selling
     Sales training = Satış eğitmenliği
   tool: |
@@ -98,7 +107,8 @@ entries:
     Bitrix24 | Bitrix > crm
     Siebel > crm
     Veeva > crm
-    SAP CRM | SAP C4C > crm, sap
+    SAP CRM > crm, sap
+    SAP C4C > sap-crm
     SAP SD | *SD modülü, ~SD > sap
     Sales Navigator | LinkedIn Sales Navigator
     Salesloft

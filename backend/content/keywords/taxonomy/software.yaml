@@ -5,7 +5,8 @@ entries:
     Scripting
   tool: |
     Java
-    JavaScript | ^JS, ECMAScript, ES6
+    JavaScript | ^JS, ECMAScript
+    ES6 > javascript
     TypeScript > javascript
     Python | *Phyton, *Phython, *Pyhton
     C# | C Sharp
@@ -33,7 +34,9 @@ entries:
     COBOL
     Fortran
     ~Assembly
-    Visual Basic | VB.NET, VB6, ^VB
+    Visual Basic | ^VB
+    VB.NET > visual-basic
+    VB6 > visual-basic
     ^Solidity
     ABAP | SAP ABAP > sap
     ~Apex
@@ -42,8 +45,10 @@ entries:
     Bash > scripting
     Shell scripting | *shell script, ~Shell > scripting
     PowerShell > scripting
-    HTML | HTML5
-    CSS | CSS3
+    HTML
+    HTML5 > html
+    CSS
+    CSS3 > css
     Sass | SCSS > css
     ~LESS > css
     Tailwind CSS | Tailwind > css
@@ -92,12 +97,14 @@ entries:
     Prisma
     TypeORM
     Sequelize
-    .NET | dotnet, .NET Framework, ^NET
+    .NET | dotnet, ^NET
+    .NET Framework > .net
     .NET Core | *Net Core > .net
     ASP.NET > .net
     ASP.NET Core > asp.net, .net-core
     ASP.NET MVC | .NET MVC > asp.net, mvc
-    Entity Framework | EF Core, Entity Framework Core > orm
+    Entity Framework > orm
+    Entity Framework Core | EF Core > entity-framework
     ADO.NET
     Dapper > orm
     NHibernate > orm
@@ -120,7 +127,8 @@ entries:
     Hibernate > orm
     JPA
     JDBC
-    Java EE | J2EE, JEE, Jakarta EE > java
+    Java EE | J2EE, JEE > java
+    Jakarta EE > java-ee
     JSF
     PrimeFaces > jsf
     JSP
@@ -134,6 +142,7 @@ entries:
     FastAPI > python
     Celery
     SQLAlchemy
+    Scrapy > python, web-scraping
     Laravel > php
     Symfony > php
     CodeIgniter > php
@@ -149,7 +158,8 @@ entries:
     ~Unity | Unity3D
     Unreal Engine | ~Unreal
     Godot
-    Android | Android SDK
+    Android
+    Android SDK > android
     iOS
     React Native > react
     Flutter
@@ -165,7 +175,7 @@ entries:
     CocoaPods
     Xcode
     Android Studio > android
-    Jetpack Compose | Jetpack > android
+    Jetpack Compose > android
     Coroutines
     RxJava
     ^Retrofit
@@ -206,8 +216,11 @@ entries:
     UiPath > rpa
     Blue Prism > rpa
     Automation Anywhere > rpa
-    SAP Fiori | Fiori, SAPUI5 > sap
-    SAP PI/PO | SAP PO, SAP PI > sap
+    SAP Fiori | Fiori > sap
+    SAPUI5 > sap-fiori
+    SAP PI/PO > sap
+    SAP PI > sap-pi-po
+    SAP PO > sap-pi-po
     SAP CPI > sap
     SAP BTP > sap
     Selenium > test-automation
@@ -250,7 +263,8 @@ entries:
     HP ALM | Quality Center
     ZeroMQ
     GoogleTest
-    PyQt | PySide > qt
+    PyQt > qt
+    PySide > qt
     Heroku
     JCL
     CDS views
@@ -294,7 +308,10 @@ entries:
     Server-side rendering | SSR
     PWA
     Serverless
-    API | API geliştirme, API entegrasyonu, API development, API integration, API design
+    API
+    API development = API geliştirme > api
+    API integration = API entegrasyonu > api
+    API design = API tasarımı > api
     REST API | ^REST, RESTful, RESTful API, *Rest servis, *Rest service, ~Rest > api
     Web API > api
     Web services = Web servisleri | web service, web servis
@@ -307,23 +324,27 @@ entries:
     Blockchain = Blok zinciri
     Smart contracts = Akıllı sözleşmeler
     RPA | robotik süreç otomasyonu, robotic process automation
-    Low-code | no-code
+    Low-code
+    No-code
     Version control = Versiyon kontrol | sürüm kontrol, source control, *kaynak kontrol, *kod versiyonlama
     Code review = Kod inceleme | kod gözden geçirme
     Refactoring
     Debugging = Hata ayıklama
-    Performance tuning = Performans optimizasyonu | performance optimization, query optimization, sorgu optimizasyonu, query tuning
+    Performance tuning = Performans optimizasyonu | performance optimization
+    Query optimization = Sorgu optimizasyonu | query tuning > performance-tuning
     SDLC | yazılım geliştirme yaşam döngüsü, yazılım yaşam döngüsü, software development life cycle
     Socket programming = Soket programlama
     Web scraping
-    Augmented reality = Artırılmış gerçeklik | AR/VR
+    Augmented reality = Artırılmış gerçeklik
+    AR/VR > augmented-reality
     Software testing = Yazılım testi | yazılım test
     Unit testing = Birim testi | unit test, birim test > software-testing
     Integration testing = Entegrasyon testi | integration test > software-testing
     Test automation = Test otomasyonu | automated testing, automation testing, otomasyon testi, *automated test > software-testing
     Manual testing = Manuel test | manual test > software-testing
     Regression testing = Regresyon testi | regression test > software-testing
-    Performance testing = Performans testi | load testing, yük testi, performance test > software-testing
+    Performance testing = Performans testi | performance test > software-testing
+    Load testing = Yük testi > performance-testing
     Functional testing = Fonksiyonel test | functional test > software-testing
     End-to-end testing = Uçtan uca test | E2E test > software-testing
     API testing = API testi | API test > software-testing
@@ -364,7 +385,8 @@ entries:
     XSLT
     YAML
     OData
-    OAuth | OAuth2
+    OAuth
+    OAuth2 > oauth
     OpenID Connect | OIDC
     JWT
     Protobuf

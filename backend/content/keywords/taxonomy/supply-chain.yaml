@@ -7,7 +7,10 @@ entries:
     Procurement = Satın alma | purchasing, *satın alım
     Strategic sourcing = Stratejik satın alma | sourcing, stratejik tedarik > procurement
     Indirect procurement = Endirekt satın alma | indirect purchasing > procurement
-    Supplier management = Tedarikçi yönetimi | tedarikçi değerlendirme, tedarikçi ilişkileri, *tedarikçi performansı, tedarikçi seçimi, tedarikçi geliştirme, vendor management, supplier evaluation, *supplier relationship, *supplier performance, supplier selection, supplier development, *tedarikçi performans değerlendirme, *tedarikçilerin değerlendirilmesi, *tedarikçilerle ilişkiler, *vendor relationship, *tedarikçi firmalar ile ilişkiler, *tedarikçiler ile ilişkiler, vendor selection
+    Supplier management = Tedarikçi yönetimi | tedarikçi ilişkileri, *tedarikçi performansı, vendor management, *supplier relationship, *supplier performance, *tedarikçilerle ilişkiler, *vendor relationship, *tedarikçi firmalar ile ilişkiler, *tedarikçiler ile ilişkiler
+    Supplier evaluation = Tedarikçi değerlendirme | *tedarikçi performans değerlendirme, *tedarikçilerin değerlendirilmesi > supplier-management
+    Supplier selection = Tedarikçi seçimi | vendor selection > supplier-management
+    Supplier development = Tedarikçi geliştirme > supplier-management
     Supplier research = Tedarikçi araştırması | *alternatif tedarikçi, *yeni tedarikçi
     Supplier audit = Tedarikçi denetimi
     Bid evaluation = Teklif toplama | teklif alma, teklif değerlendirme, teklif karşılaştırma, *tekliflerin alınması, tekliflerin toplanması
@@ -16,28 +19,35 @@ entries:
     Total cost of ownership = Toplam sahip olma maliyeti | TCO
     Procure-to-pay | purchase-to-pay
     Order-to-cash | O2C
-    Inventory management = Stok yönetimi | stok takibi, stok takip, stok kontrolü, stok kontrol, envanter yönetimi, stok planlama, stok optimizasyonu, *stok hareketleri, *stok seviyeleri, stock management, inventory control, stock control, inventory planning, inventory optimization, *inventory levels, *envanter takibi, *stokların takibi
-    Stocktaking = Stok sayımı | sayım, cycle count, stock count, cycle counting, physical inventory
+    Inventory management = Stok yönetimi | stok takibi, stok takip, stok kontrolü, stok kontrol, envanter yönetimi, *stok hareketleri, *stok seviyeleri, stock management, inventory control, stock control, *inventory levels, *envanter takibi, *stokların takibi
+    Inventory planning = Stok planlama > inventory-management
+    Inventory optimization = Stok optimizasyonu > inventory-management
+    Stocktaking = Stok sayımı | sayım, stock count, physical inventory
+    Cycle counting = Döngüsel sayım | cycle count > stocktaking
     Warehouse management = Depo yönetimi | depo operasyonları, *depo süreçleri, depoculuk, warehousing, warehouse operations
     Goods receipt = Mal kabul | goods receiving, shipping and receiving
     Order management = Sipariş yönetimi | sipariş takibi, sipariş takip, *sipariş süreçleri, sipariş girişi, order processing, order fulfillment, *satış siparişleri, *müşteri siparişleri, *sipariş alma
-    Returns management = İade yönetimi | *iade süreçleri, reverse logistics
+    Returns management = İade yönetimi | *iade süreçleri
+    Reverse logistics = Tersine lojistik > returns-management
     Demand planning = Talep planlama | talep tahmini, demand forecasting, demand forecast
     Supply planning = Tedarik planlama
     Material planning = Malzeme planlama
-    Production planning = Üretim planlama | üretim planı, production plan, production scheduling
+    Production planning = Üretim planlama | üretim planı, production plan
+    Production scheduling = Üretim çizelgeleme > production-planning
     Capacity planning = Kapasite planlama | kapasite analizi, kapasite planı
     Replenishment = İkmal planlama
     Allocation planning = Alokasyon
     S&OP | sales and operations planning
-    MRP | malzeme ihtiyaç planlaması, material requirements planning, MRP II
+    MRP | malzeme ihtiyaç planlaması, material requirements planning
+    MRP II > mrp
     FIFO
     FEFO
     Just in time = Tam zamanında üretim | JIT
     ABC analysis = ABC analizi
     Shipment planning = Sevkiyat | sevkiyat planlama, sevkiyat takibi, shipment
     Transport management = Nakliye | taşımacılık, transportation management
-    Route planning = Rota planlama | rota optimizasyonu, route optimization, rut planı
+    Route planning = Rota planlama | rut planı
+    Route optimization = Rota optimizasyonu > route-planning
     Distribution planning = Dağıtım planlama | dağıtım yönetimi
     Fleet management = Filo yönetimi | *araç filosu, filo takibi
     Freight forwarding = Navlun | forwarder, freight
@@ -50,14 +60,20 @@ entries:
     Cold chain = Soğuk zincir
     Bonded warehouse = Antrepo
     Foreign trade = Dış ticaret | international trade, uluslararası ticaret
-    Export = İhracat | ihracat satış, yurt dışı satış, export sales, international sales, *ihracat operasyonu, uluslararası satış > foreign-trade
+    Export = İhracat | *ihracat operasyonu > foreign-trade
+    Export sales = İhracat satış | yurt dışı satış, international sales, uluslararası satış > export, sales
     Import = İthalat | *ithalat operasyonu > foreign-trade
-    Customs clearance = Gümrük | gümrükleme, gümrük işlemleri, *gümrük süreçleri, gümrük mevzuatı, gümrük beyannamesi, customs
-    Inward processing = Dahilde işleme | DİİB
+    Customs clearance = Gümrük | gümrükleme, gümrük işlemleri, *gümrük süreçleri, customs
+    Customs legislation = Gümrük mevzuatı > customs-clearance
+    Customs declaration = Gümrük beyannamesi > customs-clearance
+    Inward processing = Dahilde işleme
+    DİİB > inward-processing
     Tariff classification = GTİP | HS code
     Bill of lading = Konşimento | bills of lading
     Certificate of origin = Menşe şahadetnamesi
-    Movement certificate = Dolaşım belgesi | EUR.1, ^ATR
+    Movement certificate = Dolaşım belgesi
+    EUR.1 > movement-certificate
+    ^ATR > movement-certificate
     Export documentation = İhracat evrakları | ihracat belgeleri, *export document > export
     Free zone procedures = Serbest bölge mevzuatı
     Materials management = Malzeme yönetimi

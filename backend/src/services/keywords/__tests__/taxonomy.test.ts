@@ -32,3 +32,26 @@ it('implies the broader keywords of a specific one', () => {
   expect(getImpliedKeywordIds('sap-fi')).toEqual(['sap-fi', 'sap', 'erp']);
   expect(getImpliedKeywordIds('postgresql')).toContain('sql');
 });
+
+it.each([
+  ['Maximo', 'CMMS'],
+  ['Tableau Server', 'Tableau'],
+  ['VB.NET', 'Visual Basic'],
+  ['GC-MS', 'gaz kromatografisi'],
+  ['VDA 6.3', 'VDA'],
+  ['İSG uzmanlığı', 'İSG sertifikası'],
+  ['Lean Six Sigma', 'Six Sigma'],
+])('treats %s as narrower than %s, not as its alias', (specificTerm, generalTerm) => {
+  const [specificId, generalId] = [specificTerm, generalTerm].map((term) => findKeywords(term)[0].keyword.id);
+  expect(getImpliedKeywordIds(specificId)).toContain(generalId);
+  expect(getImpliedKeywordIds(generalId)).not.toContain(specificId);
+});
+
+it.each([
+  ['Basel II', 'Basel III'],
+  ['ICP-OES', 'ICP-MS'],
+  ['PFMEA', 'DFMEA'],
+])('does not let %s imply %s', (term, otherTerm) => {
+  const [id, otherId] = [term, otherTerm].map((text) => findKeywords(text)[0].keyword.id);
+  expect(getImpliedKeywordIds(id)).not.toContain(otherId);
+});
