@@ -26,7 +26,8 @@ function describeFix({ kind, operation, lineText, advice }: CvFix, language: Lan
   const messages = DAILY_ACTION_MESSAGES[language];
   const editsLine = kind !== 'keyword' && (operation.type === 'replace' || operation.type === 'remove');
   const lineQuote = truncateText(lineText.replace(/\.$/, ''), MAX_LINE_QUOTE_LENGTH);
-  if (editsLine && !advice.includes(lineQuote)) return messages.lineFix(lineQuote, advice);
+  const hasQuote = advice.startsWith('“') || advice.includes(lineQuote);
+  if (editsLine && !hasQuote) return messages.lineFix(lineQuote, advice);
   return advice.includes('CV') ? advice : messages.documentFix(advice);
 }
 
