@@ -31,7 +31,7 @@ tr:
         - Abonelik satın alırsanız, satın alımı hesabınıza bağlamak için rastgele üretilmiş hesap numaranız Apple’a veya Google’a iletilir. Uzman görüşmesi isterseniz e-posta adresiniz, konunuz ve uygun zamanlarınız görüşmeyi yapacak uzmana iletilir. Kanun zorunlu kıldığında yetkili makamlara bilgi verilir.
     - heading: Saklama süreleri
       paragraphs:
-        - Verileriniz hesabınız açık kaldıkça saklanır. Ses kayıtları yazıya döküldükten sonra silinir. Sildiğiniz bir kayıt, geri alınabilmesi ve cihazlarınızın eşitlenmesi için 28 gün tutulur.
+        - Verileriniz hesabınız açık kaldıkça saklanır. Ses kayıtları yazıya döküldükten sonra silinir. Sildiğiniz bir kayıt, geri alınabilmesi ve cihazlarınızın eşitlenmesi için 28 gün tutulur ve ardından bir gün içinde silinir.
         - Hesap silme talebinden 7 gün içinde vazgeçebilirsiniz. Bu sürenin sonunda bütün kayıtlarınız silinir; talepten en geç 30 gün sonra yedeklerde de kalmaz.
     - heading: Haklarınız
       paragraphs:
@@ -74,7 +74,7 @@ en:
         - If you subscribe, Apple or Google receives your randomly generated account identifier, which ties the purchase to your account. If you request an expert session, the expert receives your e-mail address, topic and preferred times. We disclose data to authorities where the law requires it.
     - heading: How long we keep it
       paragraphs:
-        - We keep your data while your account is open. A recording is deleted once it has been transcribed. A record that you delete is held for 28 days, so that it can be restored and your devices can sync.
+        - We keep your data while your account is open. A recording is deleted once it has been transcribed. A record that you delete is held for 28 days, so that it can be restored and your devices can sync, and is erased within a day after that.
         - You can cancel an account deletion within 7 days. After that all your records are deleted, and they leave the backups no later than 30 days after the request.
     - heading: Your rights
       paragraphs:
