@@ -1,6 +1,6 @@
 import type { User } from '@kerteriz/shared/auth';
-import DataLoader from 'dataloader';
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { createBatchLoader, unnestParameter } from '../../db/batching.ts';
 import { rateLimits, sessions, users } from '../../db/schema/auth.ts';
 import { selectRowAsJson } from '../../db/selectRowAsJson.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -27,8 +27,7 @@ type RequestCounter = (tokenHashes: readonly string[]) => Promise<(CountedReques
 
 function createRequestCounter({ db, getNow }: Dependencies, rateLimitName: RateLimitName): RequestCounter {
   const now = sql.placeholder('now');
-  // The subquery hides the array's length, which would make PostgreSQL plan each execution again.
-  const tokens = sql`unnest((select ${sql.placeholder('tokenHashes')}::text[])) with ordinality as token(hash, position)`;
+  const tokens = sql`${unnestParameter('tokenHashes', 'text')} as token(hash, position)`;
   const request = db.$with('request').as(
     db
       .select({
@@ -84,10 +83,7 @@ function createRequestCounter({ db, getNow }: Dependencies, rateLimitName: RateL
  * The requests of one event loop iteration share one statement.
  */
 export function createAuthenticator(dependencies: Dependencies, rateLimitName: RateLimitName): Authenticator {
-  const loader = new DataLoader(createRequestCounter(dependencies, rateLimitName), {
-    cache: false,
-    batchScheduleFn: setImmediate,
-  });
+  const loader = createBatchLoader(createRequestCounter(dependencies, rateLimitName));
   return async (token) => {
     const tokenHash = hashToken(token);
     const request = await loader.load(tokenHash);

@@ -1,8 +1,11 @@
-import { and, desc, eq, getTableColumns, getTableName, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type DataLoader from 'dataloader';
+import { and, eq, getTableColumns, getTableName, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import memoize from 'lodash/memoize.js';
+import { createBatchLoader, unnestParameter } from '../../db/batching.ts';
 import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import type { Database } from '../../db/connection.ts';
 import { selectRowAsJson } from '../../db/selectRowAsJson.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
@@ -17,43 +20,48 @@ export type SyncedRow<Table extends SyncedTable> = Table['$inferSelect'] & {
 };
 
 /** Returns the condition that selects the user's rows that are not deleted. */
-export function buildOwnerFilter({ user }: { user: { id: string | Placeholder } }, table: SyncedTable): SQL {
+export function buildOwnerFilter({ user }: { user: { id: string | Placeholder | SQL } }, table: SyncedTable): SQL {
   return sql`${eq(table.userId, user.id)} and not ${table.isDeleted}`;
 }
 
 /** The owner in a prepared statement, which takes `userId` as a parameter. */
 export const OWNER_PLACEHOLDER = { user: { id: sql.placeholder('userId') } };
 
-const getStatementCaches = memoize((table: SyncedTable) => {
-  const isOwned = buildOwnerFilter(OWNER_PLACEHOLDER, table);
-  const name = getTableName(table);
-  const selection = { row: selectRowAsJson(table) };
-  return {
-    getListStatement: cachePerDatabase((db) =>
-      db
-        .select(selection)
-        .from<PgTable>(table)
-        .where(isOwned)
-        .orderBy(desc(table.createdAt), table.id)
-        .prepare(`list_${name}`),
-    ),
-    getRowStatement: cachePerDatabase((db) =>
-      db
-        .select(selection)
-        .from<PgTable>(table)
-        .where(and(isOwned, eq(table.id, sql.placeholder('id'))))
-        .prepare(`get_${name}`),
-    ),
-  };
-});
+/** Bounds how long a short list can wait for the long lists of other users. */
+const MAX_LISTS_PER_STATEMENT = 10;
+
+/** Loads rows by user id. The requests of one event loop iteration share a statement, which has one result per id. */
+function createListLoader(db: Database, table: SyncedTable): DataLoader<string, unknown[]> {
+  const isOwned = buildOwnerFilter({ user: { id: sql`owner.id` } }, table);
+  const rows = sql`json_agg(${selectRowAsJson(table)} order by ${table.createdAt} desc, ${table.id})`;
+  const statement = db
+    .select({ list: sql<unknown[]>`(select coalesce(${rows}, '[]') from ${table} where ${isOwned})` })
+    .from(sql`${unnestParameter('userIds', 'uuid')} as owner(id, position)`)
+    .orderBy(sql`owner.position`)
+    .prepare(`list_${getTableName(table)}`);
+  return createBatchLoader(
+    async (userIds) => (await statement.execute({ userIds })).map(({ list }) => list),
+    MAX_LISTS_PER_STATEMENT,
+  );
+}
+
+const getStatementCaches = memoize((table: SyncedTable) => ({
+  getListLoader: cachePerDatabase((db) => createListLoader(db, table)),
+  getRowStatement: cachePerDatabase((db) =>
+    db
+      .select({ row: selectRowAsJson(table) })
+      .from<PgTable>(table)
+      .where(and(buildOwnerFilter(OWNER_PLACEHOLDER, table), eq(table.id, sql.placeholder('id'))))
+      .prepare(`get_${getTableName(table)}`),
+  ),
+}));
 
 /** Returns the user's rows, newest first. */
 export async function listRecords<Table extends SyncedTable>(
-  context: UserContext,
+  { db, user }: UserContext,
   table: Table,
 ): Promise<SyncedRow<Table>[]> {
-  const statement = getStatementCaches(table).getListStatement(context.db);
-  return (await statement.execute({ userId: context.user.id })).map(({ row }) => row as SyncedRow<Table>);
+  return (await getStatementCaches(table).getListLoader(db).load(user.id)) as SyncedRow<Table>[];
 }
 
 /** Returns the user's row, or throws `not_found`. */

@@ -121,7 +121,7 @@ function findTermCategory(
   if (hasSameWords(term, evidence)) return undefined;
 
   const match = getKeywords().find((candidate) => isInside(term, candidate));
-  // The taxonomy has `HTML5` as an alias of `HTML`, but a version is a fact of its own.
+  // A version number is a fact of its own, even inside a keyword that the evidence has.
   if (match && evidence.getKeywordIds().has(match.keyword.id) && !/^\p{L}*[\d.]+$/u.test(term.text)) return undefined;
   if (match && isAbbreviation(term, evidence)) return undefined;
   return (match && findKeywordCategory(term, match, sentence, evidence)) ?? findWordCategory(term, sentence, evidence);
