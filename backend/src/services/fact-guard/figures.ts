@@ -3,6 +3,7 @@ import { foldText } from '@kerteriz/shared/text';
 import { WORD_LISTS } from './lexicon.ts';
 import { NUMBER_LEXICON } from './numberLexicon.ts';
 import type { Quantity } from './quantities.ts';
+import { getSurroundings } from './surroundings.ts';
 import { hasStemIn, isFunctionWord, isPlural, type Term } from './terms.ts';
 
 /** A quantity with what its sentence says about it. */
@@ -37,11 +38,6 @@ const TURKISH_DATIVE_PATTERN =
 const TURKISH_CASE_ENDING_PATTERN = /(y[aeiu]|l[ae]|[dt][ae]n|d[ae]|[dt][ae]ki|n[iu]n?|[iu]n[ae])$/;
 /** `odalı` in `210 odalı otel` is what the number counts. */
 const TURKISH_MEASURE_PATTERN = /l[iu]k?$/;
-
-function getSurroundings(sentence: string, { start, end }: Quantity): string {
-  const before = sentence.slice(Math.max(0, start - CONTEXT_LENGTH), start);
-  return foldText(`${before}#${sentence.slice(end, end + CONTEXT_LENGTH)}`).replace(/\s+/g, ' ');
-}
 
 /** In `from 45% up to 80%`, `up to` is not a bound. */
 function isEndOfRise(surroundings: string): boolean {
@@ -150,7 +146,7 @@ export function describeFigures(sentence: string, quantities: Quantity[], terms:
   );
   return quantities
     .map((quantity) => {
-      const surroundings = getSurroundings(sentence, quantity);
+      const surroundings = getSurroundings(sentence, quantity, CONTEXT_LENGTH);
       const unit = quantity.unit === 'count' && ORDINAL_LABEL_PATTERN.test(surroundings) ? 'ordinal' : quantity.unit;
       return {
         ...quantity,

@@ -1,6 +1,6 @@
-import { foldText } from '@kerteriz/shared/text';
 import type { Sentence } from '../clauses.ts';
 import { WORD_LISTS } from '../lexicon.ts';
+import { getSurroundings } from '../surroundings.ts';
 import { isFunctionWord, type Term } from '../terms.ts';
 
 const CONTEXT_LENGTH = 12;
@@ -8,10 +8,6 @@ const CONTEXT_LENGTH = 12;
 // These patterns match the folded text around a term, with `#` in its position.
 const EMPLOYER_POSITION_PATTERN = /\bat #(\s*([.,;]|$)| (as|in|for|and|with|by)\b)/;
 const NAME_POSITION_PATTERN = /\b(for|using|via) #([.,;]|$)|^# icin\b|# (bunyesi|sirketi|firmasi|adina|holding)/;
-
-function getSurroundings({ text }: Sentence, { start, end }: Term): string {
-  return foldText(`${text.slice(Math.max(0, start - CONTEXT_LENGTH), start)}#${text.slice(end, end + CONTEXT_LENGTH)}`);
-}
 
 /** Returns true for a common word that is used as a name: `at target`, `hedef'te`. A plural or an acronym is not one. */
 export function isUsedAsName(sentence: Sentence, term: Term): boolean {
@@ -22,13 +18,17 @@ export function isUsedAsName(sentence: Sentence, term: Term): boolean {
     /^\p{Lu}{2,4}['’]\p{Ll}/u.test(term.text)
   )
     return false;
-  return /'[dt][ae]$/.test(term.key) || EMPLOYER_POSITION_PATTERN.test(getSurroundings(sentence, term));
+  return (
+    /'[dt][ae]$/.test(term.key) || EMPLOYER_POSITION_PATTERN.test(getSurroundings(sentence.text, term, CONTEXT_LENGTH))
+  );
 }
 
 function isInNamePosition(sentence: Sentence, term: Term): boolean {
   const isCapitalized = /\p{Ll} \p{Lu}\p{Ll}/u.test(sentence.text.slice(Math.max(0, term.start - 2), term.start + 2));
   const hasCaseSuffix = /'(?!s$)/.test(term.key);
-  return isCapitalized || hasCaseSuffix || NAME_POSITION_PATTERN.test(getSurroundings(sentence, term));
+  return (
+    isCapitalized || hasCaseSuffix || NAME_POSITION_PATTERN.test(getSurroundings(sentence.text, term, CONTEXT_LENGTH))
+  );
 }
 
 function isHomograph({ key }: Term): boolean {
