@@ -45,10 +45,11 @@ scaleAbbreviations:
 # Expressions that state a value and its unit together.
 percentages:
   10: onda bir, a tenth, one tenth
-  20: beşte bir, beşte birden, beşte bire, beşte birini, beşte birlik, beşte biri, a fifth, one fifth
-  25: dörtte bir, dörtte birden, dörtte bire, dörtte birini, dörtte birlik, dörtte biri, by a quarter, by one quarter, a
+  20: beşte bir, beşte birden, beşte bire, beşte birini, beşte birine, beşte birlik, beşte biri, a fifth, one fifth
+  25:
+    dörtte bir, dörtte birden, dörtte bire, dörtte birini, dörtte birine, dörtte birlik, dörtte biri, by a quarter, by one quarter, a
     quarter of
-  33: üçte bir, üçte birden, üçte bire, üçte birini, üçte birlik, üçte biri, by a third, a third of, one third
+  33: üçte bir, üçte birden, üçte bire, üçte birini, üçte birine, üçte birlik, üçte biri, by a third, a third of, one third
   40: beşte iki, two fifths
   50: yarıya, yarı oranında, yarısı, yarı yarıya, yarısını, yarısına, half, halved, halving, halve
   60: beşte üç, three fifths
@@ -101,7 +102,7 @@ replacements:
   yıllık: on iki ayda bir, 12 ayda bir
 # Expressions that resemble a numeral or a unit and state no quantity.
 idioms: 1 st line, 5 s, kat şefi, kat görevlisi, mba, nda, ppa, ppe, msa, lte, mini, yüz yüze, bu yüzden, o yüzden, bire
-  bir, one on one, one to one, third party, üçüncü taraf, üçüncü parti, six sigma, altı sigma, on call, on prem, on
+  bir, one on one, one to one, third party, üçüncü taraf, üçüncü parti, six sigma, altı sigma, 6 sigma, sıfır kilometre, on call, on prem, on
   premise, hands on, double entry, second hand, ikinci el, ön lisans, ön muhasebe, ön büro, ön eleme, ön görüşme, ön
   yüz, dokuz eylül, üç boyutlu, iki boyutlu, three dimensional, two dimensional, two factor, iki faktörlü, double check,
   double checked, one another, first half, second half
@@ -137,6 +138,7 @@ units:
   millisecond: milisaniye, ms, milliseconds
   tonne: ton, tons, tonne, tonnes
   kilogram: kg, kilo, kilogram, kilograms
+  gram: gr, gram, grams
   kilometre: km, kilometre, kilometres, kilometer, kilometers
   squareMetre: m2, metrekare, metre kare, sqm, sq m, square metre, square metres, square meter, square meters
   cubicMetre: m3, metreküp, cubic metre, cubic metres, cubic meter, cubic meters

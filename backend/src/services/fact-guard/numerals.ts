@@ -1,12 +1,13 @@
 import { NUMBER_LEXICON } from './numberLexicon.ts';
 import { matchPhrase, type PhraseMatch, type Token } from './tokens.ts';
 
-const { numerals, halves, scales, scaleAbbreviations } = NUMBER_LEXICON;
+const { numerals, halves, scales, scaleAbbreviations, idioms } = NUMBER_LEXICON;
 const GROUPED_DIGITS_PATTERN = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:[.,](\d+))?$/;
 const CASE_ENDING_PATTERNS = [
-  /(l[iu]k|[dt][iu]r|y?d[iu]|[dt][ae]n?|y?l[ae]|y?[aeiu])$/,
+  /(l[iu]k|[dt][iu]r|y?d[iu]|[dt][ae](n|ki)?|y?l[ae]|y?[aeiu])$/,
   /n([aeiu]|d[ae]n?)$/,
-  /[iu]n([aeiu]|d[ae]n?)?$/,
+  /[iu](n([aeiu]|[iu]n|d[ae]n?)?|yl[ae])$/,
+  /si(n([ei]|in|den?)|yle)?$/,
   /[aeiu]$/,
 ];
 
@@ -74,7 +75,7 @@ export function readNumber(
     } else if (half) {
       group += 0.5;
       index += half.tokenCount;
-    } else if (scale) {
+    } else if (scale && !matchPhrase(idioms, tokens, index)) {
       group = (group || 1) * scale.value;
       if (scale.value > 100) [total, group] = [total + group, 0];
       index += scale.tokenCount;

@@ -56,9 +56,9 @@ function readQuantity(tokens: Token[], index: number): QuantityMatch | undefined
 /** Returns true when no quantity can continue from `previous` to `token`. */
 function isRunBoundary(text: string, previous: Token, token: Token): boolean {
   const isPrefixOfNextNumber = /^(\s[%\p{Sc}]\d|\s(TRY|USD|EUR) \d)/u.test(text.slice(token.start - 1, token.end + 2));
-  return (
-    previous.suffix !== '' || isPrefixOfNextNumber || !/^(\p{Zs}*|-)$/u.test(text.slice(previous.end, token.start))
-  );
+  // The first letter of `M&A` or `B&B` is not a scale.
+  if (previous.suffix !== '' || isPrefixOfNextNumber || text[token.end] === '&') return true;
+  return !/^(\p{Zs}*|-)$/u.test(text.slice(previous.end, token.start));
 }
 
 /** `on` is ten in Turkish. */

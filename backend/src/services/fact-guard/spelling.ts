@@ -10,7 +10,10 @@ const LOWER_CASE_ACRONYM_PATTERN = /(?<=\b(?:the|an|our) )(?:us|it)\b|(?<=\band 
 const NUMERIC_MONTH_PATTERN = /(?<![\d./])(0[1-9]|1[0-2])[./](?=(?:19|20)\d\d(?!\d))/g;
 /** The article in `within a year`, which is a duration and not a frequency. */
 const SINGLE_PERIOD_PATTERN =
-  /\ban?(?<=\b(?:in|within|for|under|over|than|to|from|spent)\s+an?)(?: single)?(?=\s+(?:year|month|week|day|hour)\b)/gi;
+  /\ban?(?<!half an?)(?:(?<=\b(?:in|within|for|under|over|than|to|from|spent)\s+an?)|(?= \w+ (?:a|per|before|ahead|early)\b))(?: single)?(?=\s+(?:year|month|week|day|hour)\b)/gi;
+/** `m` is a million when it touches its number or the amount has a currency. */
+const METRE_PATTERN =
+  /(?<=(?<![\p{Sc}\d.,]|(?:TRY|TL|USD|EUR|GBP) )[\d.,]{1,9} )m(?![\p{L}\p{N}&]| (?:TL|tl|TRY|USD|EUR))/gu;
 /** The end of a date range, where these words state that a job continues. */
 const OPEN_END_PATTERN = /\b(?:present|now|current|h[aâ]len)\b(?<=\d{4}\s*(?:[-–—]|to|until)\s*(?:the\s+)?\S+)/gi;
 const FRACTION_PATTERN = /(?<![\d/.,])([1-4])\/([2-5])(?![\d/]|[.,]\d)(?:(?= oran| of |['’])|(?<=by ...))/g;
@@ -50,6 +53,7 @@ export function normalizeSpelling(text: string): string {
     .replace(/(?<=\b20\d\d[-–/])(?=(1[3-9]|[23]\d)\b)/g, '20')
     .replace(/\ben çok(?= %?\d)/giu, 'en fazla')
     .replace(SINGLE_PERIOD_PATTERN, 'one')
+    .replace(METRE_PATTERN, 'metre')
     .replace(OPEN_END_PATTERN, (word) => (/^h/i.test(word) ? 'günümüz' : 'today'))
     .replace(LOWER_CASE_ACRONYM_PATTERN, (acronym) => acronym.toUpperCase())
     .replace(NUMERIC_MONTH_PATTERN, (_, month: string) =>

@@ -29,6 +29,8 @@ const UNIT_CONVERSIONS: Record<string, [factor: number, baseUnit: string]> = {
   point: [1, 'count'],
   perMille: [0.1, 'percent'],
   tonne: [1000, 'kilogram'],
+  gram: [0.001, 'kilogram'],
+  kilometre: [1000, 'metre'],
 };
 
 /** A lone `one` or `bir` is not parsed as a quantity, and still supports the digit. */
@@ -43,7 +45,7 @@ function subtractAmounts(first: Figure, second: Figure): number {
   return firstUnit === secondUnit ? first.value * firstFactor - second.value * secondFactor : NaN;
 }
 
-function hasSameAmount(first: Figure, second: Figure): boolean {
+export function hasSameAmount(first: Figure, second: Figure): boolean {
   return Math.abs(subtractAmounts(first, second)) < AMOUNT_TOLERANCE;
 }
 
