@@ -4,9 +4,9 @@ numerals:
   0.5: yarım, half a, half an
   1: bir, bire, one
   2: iki, ikiye, ikiden, ikisi, ikisini, ikisinin, ikisinde, ikisinden, ikisine, ikilik, two
-  3: üç, üçe, üçten, üçünü, üçünün, üçünde, üçünden, üçüne, üçlük, three
+  3: üç, üçe, üçten, üçü, üçünü, üçünün, üçünde, üçünden, üçüne, üçlük, three
   4: dört, dörde, dörtten, dördü, dördünü, dördünün, dördünde, dörtlük, four
-  5: beş, beşe, beşten, beşini, beşlik, five
+  5: beş, beşe, beşten, beşi, beşini, beşlik, five
   6: altı, altıya, altıdan, altısı, altısını, altılık, six
   7: yedi, yediye, yediden, yedisi, yedisini, yedilik, seven
   8: sekiz, sekize, sekizden, sekizi, sekizini, sekizlik, eight
@@ -49,7 +49,7 @@ percentages:
   25:
     dörtte bir, dörtte birden, dörtte bire, dörtte birini, dörtte birine, dörtte birlik, dörtte biri, by a quarter, by one quarter, a
     quarter of
-  33: üçte bir, üçte birden, üçte bire, üçte birini, üçte birine, üçte birlik, üçte biri, by a third, a third of, one third
+  33: üçte bir, üçte birden, üçte bire, üçte birini, üçte birine, üçte birlik, üçte biri, a third of, one third
   40: beşte iki, two fifths
   50: yarıya, yarı oranında, yarısı, yarı yarıya, yarısını, yarısına, half, halved, halving, halve
   60: beşte üç, three fifths
@@ -107,7 +107,7 @@ idioms: 1 st line, 5 s, kat şefi, kat görevlisi, mba, nda, ppa, ppe, msa, lte,
   yüz, dokuz eylül, üç boyutlu, iki boyutlu, three dimensional, two dimensional, two factor, iki faktörlü, double check,
   double checked, one another, first half, second half
 # Words that become a numeral when their diacritics are removed.
-homographs: ön, uç, ucunu, bes
+homographs: ön, uç, ucu, ucunu, ucunun, ucunda, ucuna, bes, besi
 prefixUnits:
   percent: '%, yüzde'
   perMille: binde

@@ -52,6 +52,7 @@ export function normalizeSpelling(text: string): string {
     .replace(/(?<=[a-z\d])\/(?=(?:hour|day|week|month|year)\b)/gi, ' per ')
     .replace(/(?<=\b20\d\d[-–/])(?=(1[3-9]|[23]\d)\b)/g, '20')
     .replace(/\ben çok(?= %?\d)/giu, 'en fazla')
+    .replace(/\ba(?<=\b(?:by|to|about|around|roughly|nearly|almost|over|than) a)(?= third(?![- ]party))/gi, 'one')
     .replace(SINGLE_PERIOD_PATTERN, 'one')
     .replace(METRE_PATTERN, 'metre')
     .replace(OPEN_END_PATTERN, (word) => (/^h/i.test(word) ? 'günümüz' : 'today'))

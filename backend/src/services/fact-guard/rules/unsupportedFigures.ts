@@ -1,65 +1,59 @@
-import { foldText } from '@kerteriz/shared/text';
-import { secondsInDay, secondsInHour, secondsInMinute, secondsInWeek } from 'date-fns/constants';
+import { hasSameAmount } from '../amounts.ts';
 import type { Clause, Sentence } from '../clauses.ts';
 import {
   hasClassOf,
-  hasStemsOf,
   restatesAny,
   selectTopicTerms,
   type Evidence,
   type EvidenceClause,
   type InventedFact,
 } from '../evidence.ts';
-import type { Figure } from '../figures.ts';
+import { isChangeTerm, type Figure } from '../figures.ts';
+import { isDuration } from '../figureWording.ts';
 import { WORD_LISTS } from '../lexicon.ts';
 import { hasGroup, hasStemIn, isMainVerb, type Term } from '../terms.ts';
 import { countsSameThing } from './countedNouns.ts';
+import { claimsWhole, isTruncated, replacesDroppedFigure } from './droppedFigures.ts';
+import { isMovedFigure, type FigureMention } from './movedFigures.ts';
 import { hasCloserClause } from './movedClaims.ts';
 
-const AMOUNT_TOLERANCE = 1e-6;
-const UNIT_CONVERSIONS: Record<string, [factor: number, baseUnit: string]> = {
-  decade: [120, 'month'],
-  year: [12, 'month'],
-  quarter: [3, 'month'],
-  week: [secondsInWeek, 'second'],
-  day: [secondsInDay, 'second'],
-  hour: [secondsInHour, 'second'],
-  minute: [secondsInMinute, 'second'],
-  millisecond: [0.001, 'second'],
-  point: [1, 'count'],
-  perMille: [0.1, 'percent'],
-  tonne: [1000, 'kilogram'],
-  gram: [0.001, 'kilogram'],
-  kilometre: [1000, 'metre'],
-};
+export { hasSameAmount };
+
+function selectVerbs({ terms }: Clause): Term[] {
+  return terms.filter((term) => term.isVerb);
+}
 
 /** A lone `one` or `bir` is not parsed as a quantity, and still supports the digit. */
 function restatesOne({ value, unit }: Figure, { sentence }: EvidenceClause): boolean {
   return value === 1 && unit === 'count' && /\b(one|bir(i|ini)?)\b/i.test(sentence.text);
 }
 
-/** Returns `first` minus `second` in their base unit, or NaN when they have none in common. */
-function subtractAmounts(first: Figure, second: Figure): number {
-  const [firstFactor, firstUnit] = UNIT_CONVERSIONS[first.unit] ?? [1, first.unit];
-  const [secondFactor, secondUnit] = UNIT_CONVERSIONS[second.unit] ?? [1, second.unit];
-  return firstUnit === secondUnit ? first.value * firstFactor - second.value * secondFactor : NaN;
-}
-
-export function hasSameAmount(first: Figure, second: Figure): boolean {
-  return Math.abs(subtractAmounts(first, second)) < AMOUNT_TOLERANCE;
-}
-
-function statesSameFigure(figure: Figure, source: Figure, { terms }: Clause): boolean {
-  const verbs = terms.filter((term) => term.isVerb);
-  // A count with no noun of its own can be a rank or a repetition: `50 downloads` from `downloaded 50 times`.
-  const isUnitless = ({ unit, countedTerms }: Figure): boolean =>
+/** A count with no noun of its own can be a rank, a repetition, or a duration whose unit the sentence states once. */
+function hasImpliedUnit({ figure, sentence }: FigureMention, source: Figure, verbs: Term[]): boolean {
+  const isBare = ({ unit, countedTerms }: Figure): boolean =>
     /^(count|ordinal|multiple)$/.test(unit) && countedTerms.every((term) => restatesAny(verbs, [term]));
-  const isSameCount = figure.value === source.value && [figure.unit, source.unit].includes('count');
-  if (!hasSameAmount(figure, source) && !(isSameCount && [figure, source].every(isUnitless))) return false;
-  const hasSameRole = !figure.role || !source.role || figure.role === source.role;
-  const keepsUpperBound = (figure.bound === 'upper') === (source.bound === 'upper');
-  const addsLowerBound = figure.bound === 'lower' && source.bound === 'exact';
-  return hasSameRole && keepsUpperBound && !addsLowerBound && countsSameThing(figure, source, verbs);
+  if (figure.value !== source.value || ![figure.unit, source.unit].includes('count') || !isBare(figure)) return false;
+  const durationUnits = new Set(sentence.figures.map(({ unit }) => unit).filter(isDuration));
+  return isBare(source) || (durationUnits.size === 1 && durationUnits.has(source.unit));
+}
+
+function keepsBound(figure: Figure, source: Figure): boolean {
+  // `up to 28%` and `to 28%` state the same end of a rise.
+  if (figure.role === 'to' && source.role === 'to' && [figure.bound, source.bound].sort().join() === 'exact,upper')
+    return true;
+  if (figure.bound === 'lower') return (source.bound ?? 'lower') === 'lower';
+  if (figure.bound === 'approximate' && source.bound === 'near') return true;
+  const isCapped = ({ bound }: Figure): boolean => bound === 'upper' || bound === 'near';
+  return isCapped(figure) === isCapped(source);
+}
+
+function keepsRole(figure: Figure, source: Figure, { terms, figures }: Clause): boolean {
+  if (figure.role === source.role) return true;
+  if ((figure.role && source.role) || [figure.role, source.role].includes('before')) return false;
+  // Alone beside a verb of change, a figure is the size of the change: `cut turnover 48%`.
+  const statesChange = terms.some((term) => isChangeTerm(term) || hasStemIn(WORD_LISTS.resultVerbs, term));
+  const isAlone = figures.every((other) => other === figure || other.unit !== figure.unit);
+  return !(statesChange && isAlone && (source.role === 'from' || source.role === 'to'));
 }
 
 /** Returns true for `halved complaints` from `halved the response time to complaints`. */
@@ -70,40 +64,22 @@ function dropsDuration({ unit }: Figure, clause: Clause, source: Clause, sentenc
   return unit === 'percent' && statesDecrease && statesDuration(source) && !statesDuration(sentence);
 }
 
-/** Returns true when `figure` takes the place of a smaller one: `signed 30 clients` from `called 30 clients and signed 6`. */
-function replacesSmallerFigure(figure: Figure, sentence: Sentence, source: EvidenceClause): boolean {
-  const isDropped = (other: Figure): boolean =>
-    (other.unit === 'count' ? other.value < figure.value : subtractAmounts(other, figure) < 0) &&
-    other.unit !== 'calendarYear' &&
-    !/^(from|to|by)$/.test(other.role ?? '') &&
-    !sentence.figures.some((kept) => kept.value === other.value || hasSameAmount(kept, other));
-  return source.sentence.clauses.some((clause) =>
-    clause.figures.filter(isDropped).some((other) => {
-      const isSameClause = clause.terms === source.terms;
-      if (isSameClause && isPartOfWhole(other, source.sentence)) return true;
-      if (other.countedTerms[0] && (other.unit !== figure.unit || !countsSameThing(figure, other, []))) return false;
-      const end = clause.figures.find(({ start }) => start > other.start)?.start ?? Infinity;
-      const isSubject = (term: Term): boolean =>
-        isSameClause ? term.start > other.start && term.start < end : !hasStemsOf(source.concepts, term);
-      return restatesAny(selectTopicTerms(clause).filter(isSubject), sentence.terms);
-    }),
-  );
-}
-
-/** Returns true for `3` in `3 of 20 accounts` and `20 müşteriden 3'ü`. */
-function isPartOfWhole({ text, end }: Figure, sentence: Sentence): boolean {
-  return /^ (out )?of /i.test(sentence.text.slice(end, end + 8)) || /['’]s?[iu]|(si|u)n(de|[iu])/.test(foldText(text));
-}
-
 /** Returns true when `figure` of `source` also belongs to `other`, a clause of the same sentence. */
-function extendsToClause({ unit, countedTerms }: Figure, source: Clause, other: Clause): boolean {
+function extendsToClause({ unit, start, countedTerms }: Figure, source: Clause, other: Clause): boolean {
   if (other.figures.some((figure) => figure.unit === unit)) return false;
-  const [verb, otherVerb] = [source, other].map(({ terms }) => terms.findLast((term) => term.isVerb));
-  // The object stands before a verb of manner: `süreyi, önbellek ekleyerek %20 kısalttım`.
-  if (otherVerb && !isMainVerb(otherVerb) && selectTopicTerms(source).every((term) => term.isVerb)) return true;
+  // A year that opens a sentence dates all of it.
+  if (unit === 'calendarYear' && start <= 'In '.length) return true;
+  const [verb, otherVerb] = [source, other].map((clause) => selectVerbs(clause).at(-1));
+  // The object or the date stands before a verb of manner: `süreyi, önbellek ekleyerek %20 kısalttım`.
+  if (
+    otherVerb &&
+    !isMainVerb(otherVerb) &&
+    (unit === 'calendarYear' || selectTopicTerms(source).every((term) => term.isVerb))
+  )
+    return true;
   if (countedTerms.length > 0) return !verb || !otherVerb;
   // `İktisat (Lisans), 2021`, `4 years in sales and HR`
-  return /^(calendarYear|year|month)$/.test(unit) && !otherVerb;
+  return (unit === 'calendarYear' || isDuration(unit)) && !otherVerb;
 }
 
 function selectRivalClauses(figure: Figure, source: EvidenceClause, { clauses }: Evidence): EvidenceClause[] {
@@ -119,25 +95,40 @@ function isSupportedPhrase({ start, end }: Figure, { unitTerms }: Sentence, { co
 
 function isSupported(figure: Figure, clause: Clause, sentence: Sentence, evidence: Evidence): boolean {
   if (isSupportedPhrase(figure, sentence, evidence)) return true;
+  const mention = { figure, sentence };
   // `participation` in `82% participation` is a subject and not a role.
   const topicTerms = [
     ...selectTopicTerms(clause),
     ...clause.terms.filter((term) => !term.isVerb && hasGroup(term, 'support', 'limitation')),
   ];
+  const restatesFigure = (sourceFigure: Figure, source: EvidenceClause): boolean => {
+    const sourceMention = { figure: sourceFigure, sentence: source.sentence };
+    const sourceVerbs = selectVerbs(source);
+    return (
+      (hasSameAmount(figure, sourceFigure) ||
+        hasImpliedUnit(mention, sourceFigure, [...sourceVerbs, ...selectVerbs(clause)])) &&
+      keepsBound(figure, sourceFigure) &&
+      keepsRole(figure, sourceFigure, clause) &&
+      countsSameThing(figure, sourceFigure, sourceVerbs) &&
+      !isTruncated(sourceMention, sentence) &&
+      !isMovedFigure(mention, sourceMention)
+    );
+  };
   return evidence.clauses.some(
     (source) =>
-      (restatesOne(figure, source) || source.figures.some((other) => statesSameFigure(figure, other, source))) &&
+      (restatesOne(figure, source) || source.figures.some((other) => restatesFigure(other, source))) &&
       !dropsDuration(figure, clause, source, sentence) &&
-      !replacesSmallerFigure(figure, sentence, source) &&
+      !replacesDroppedFigure(mention, source) &&
       !hasCloserClause(topicTerms, source, selectRivalClauses(figure, source, evidence)),
   );
 }
 
-/** Finds each number that the evidence lacks, or states with another unit, bound, role or subject. */
+/** Finds each number that the evidence lacks or states with another unit, bound, role or subject, and each dropped part. */
 export function findUnsupportedFigures(sentence: Sentence, evidence: Evidence): InventedFact[] {
-  return sentence.clauses.flatMap((clause) =>
-    clause.figures
-      .filter((figure) => !isSupported(figure, clause, sentence, evidence))
-      .map(({ unit, text }) => ({ category: unit === 'calendarYear' ? 'date' : 'number', text })),
-  );
+  return sentence.clauses.flatMap((clause): InventedFact[] => {
+    const figures = clause.figures.filter((figure) => !isSupported(figure, clause, sentence, evidence));
+    if (figures.length === 0 && claimsWhole(clause, sentence, evidence))
+      return [{ category: 'number', text: sentence.text.slice(clause.terms[0]?.start, clause.terms.at(-1)?.end) }];
+    return figures.map(({ unit, text }) => ({ category: unit === 'calendarYear' ? 'date' : 'number', text }));
+  });
 }
