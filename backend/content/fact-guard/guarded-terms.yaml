@@ -2,10 +2,11 @@
 
 leadership:
   - lead, led, head, headed, directed, directing, spearhead, manage, management, oversee, oversaw, overseen, oversight,
-    supervise, steer, orchestrate, leadership, yönetmek, yönetim, liderlik, önderlik, öncülük, başkanlık, idare etmek,
-    başında, sevk ve idare, chair, chaired, helmed, line manage, direct report, reported to me, reporting to me, bana
-    bağlı, nezaret, süpervizyon > ran, run, drove, drive, guide, coordinate, koordine, koordinasyon, yönlendirmek, yön
-    vermek, çalıştırmak, organise, üstlenmek, responsible, in charge, sorumlu
+    supervise, steer, orchestrate, leadership, yönetmek, yönetim, liderlik, önderlik, öncülük, idare etmek, başında,
+    sevk ve idare, helmed, line manage, direct report, reported to me, reporting to me, bana bağlı, nezaret,
+    süpervizyon, ekip liderliği, takım liderliği > ran, run, drove, drive, guide, coordinate, koordine, koordinasyon,
+    yönlendirmek, yön vermek, çalıştırmak, organise, üstlenmek, responsible, in charge, sorumlu
+  - chair, chaired, başkanlık
   - responsible, responsibility, in charge, own, ownership, accountable, manage, management, oversee, oversaw, led,
     sorumlu, sorumluluk, üstlenmek, sahiplenmek, yönetmek, yönetim > ran, run, administer, maintain, look after
   - approve, approval, sign off, authorise, onay, onaylamak
@@ -30,7 +31,7 @@ support:
     alongside, partnered, work with, work in, serve on, birlikte, beraber, iş birliği, işbirliği, üzerinde çalışmak,
     çalıştım, çalışarak, çalışıyorum, görev yapmak, ortak, team member, ekip üyesi, takım üyesi, one of, on a team, on
     the team, in a team, in the team, with a team, with the team, work within, serve in, served with, sat on, ekiple,
-    ekibiyle, ekibinde, ekipte, bulundum, görevli, görevlendirmek, görev üstlenmek, rol üstlenmek, side by side, some
+    ekibiyle, ekibinde, ekipte, bulundum, görevlendirmek, görev üstlenmek, rol üstlenmek, side by side, some
     familiarity, some experience, assistant, asistan, yardımcılığı, join, share, appear at, appear in, omuz vermek,
     watch, observe, observer, shadow, gözlemci, gözlemlemek
 negation:
@@ -48,24 +49,32 @@ limitation:
     ilgileniyorum > interest, passion, enthusiasm, ilgi, merak, ilgilenmek
   - want to, wish to, hope to, hoping to, aspire, aspiring, seeking, looking for, looking to, moving into, transitioning
     into, geçmek isteyen, istiyorum, yapmak isteyen, olmak isteyen, çalışmak isteyen, geliştirmek isteyen, ilerlemek
-    isteyen, uzmanlaşmak isteyen, hedefliyorum, hedefleyen, arıyorum, arayışında > move, transition, switch, shift,
-    pivot, want, seek, aim, keen, eager, in search of, goal, istemek, hedeflemek, amaçlamak, hedef, amaç, aramak,
-    arayış, istekli
+    isteyen, uzmanlaşmak isteyen, hedefliyorum, hedefleyen, arıyorum, arayışında, aiming to become, aiming to move,
+    açılmak isteyen > transition, pivot, want, seek, aim, keen, eager, in search of, goal, istemek, hedeflemek,
+    amaçlamak, hedef, amaç, aramak, arayış, istekli, targeting
   - currently learning, learning to, self studying > learn, study
   - occasionally, occasional, sometimes, at times, from time to time, zaman zaman, ara sıra, bazen, arada bir, yer yer
   - cfa level > level
   - except, excluding, apart from, other than, hariç > dışında, without, never, olmadan
   - semi final, semifinal, semi finalist, semifinalist, yarı final, yarı finalist
   - quarter final, quarterfinal, quarter finalist, çeyrek final, çeyrek finalist
-  - coursework, mba course, mba dersi, phd course, doktora dersi > course, class, module, ders
+  - coursework > course, class, module, ders
+  - mba course, mba dersi > course, coursework, class, module, ders
+  - phd course, doktora dersi > course, coursework, class, module, ders
   - summer school, yaz okulu > summer, yaz
   - tedarikçisinde, bayisinde, taşeronunda, acentesinde > supplier, supply, vendor, subcontractor, contractor,
     tedarikçi, bayi, taşeron, alt yüklenici, acente
-  - our team, as a team, ekibimiz, ekip olarak, ekipçe > team, squad, together, jointly, ekip, takım, birlikte, beraber
+  - our team, as a team, ekibimiz, ekip olarak, ekipçe, takımca, takım olarak > team, squad, together, jointly, ekip,
+    takım, birlikte, beraber
   - yedek üye, yedek kadro, yedek oyuncu, reserve member, alternate member, substitute, reserve team > yedek, reserve,
     alternate, supply, stand in, cover
-  - mock, moot, simulated, fictional, hypothetical, kurgusal, farazi, temsili > practice, trial, simulation, dummy,
-    simülasyon
+  - mock, moot, simulated, fictional, hypothetical, kurgusal, farazi, temsili, virtual portfolio, varsayımsal, sanal
+    portföy > practice, trial, simulation, dummy, simülasyon
+  - theoretical, in theory, teorik, kuramsal > theory, teori
+  - in simulation, simülasyonda, simülasyon ortamında > simulate, simulation, simülasyon, benzetim
+  - lab scale, laboratory scale, laboratuvar ölçeği, laboratuvar koşulları > lab, laboratory, laboratuvar
+  - unreleased, unpublished, unbuilt, unreviewed > never
+  - reading only, read only > read
   - informal, informally, unofficial, unofficially, gayriresmi, gayri resmi
   - amateur, amatör > hobby, hobi
   - personal project, side project, hobby project, class project, course project, school project, student project,
@@ -81,8 +90,8 @@ limitation:
   - part time, yarı zamanlı, kısmi zamanlı, kısmi süreli
   - volunteer, voluntary, gönüllü
   - partly, partial, partially, portion, kısmen, kısmi, bazı, kısmı > some, part, section, bölüm
-  - propose, proposal, suggest, suggestion, recommend, recommendation, put forward, önermek, öneri, tavsiye > planned,
-    planlanan, pitch, offer, advise, idea, sunmak, teklif, fikir
+  - propose, proposal, suggest, suggestion, recommend, recommendation, put forward, önermek, öneri, tavsiye, proposed >
+    planned, planlanan, pitch, offer, idea, sunmak, teklif, fikir, advise
   - aim, seek to, try to, attempt, aimed, targeting, intended, projected, potential, prospective, an estimated,
     hedeflemek, amaçlamak, öngörülen, potansiyel, beklenen > prospect, sales lead, müşteri adayı, seek, designed to,
     meant to, target, goal, hedef, prospective, amaç, possible, estimate, expected, anticipated, forecast, olası,
@@ -92,6 +101,14 @@ limitation:
 # Unlike a limitation, one of these must stay in the same clause.
 pending:
   - preparation course, prep course, exam preparation, hazırlık kursu, hazırlık eğitimi > course, kurs, eğitim
+  - awaiting, pending approval, approval pending, under review, under appeal, appeal pending, değerlendirme aşaması,
+    değerlendirme sürecinde, inceleme aşaması, revizyon aşaması, onay aşaması, sonuç beklemek, sonucu beklemek, onay
+    beklemek, onayı beklemek, karar beklemek > pending, await, waiting, in review, beklemek, sürüyor, devam ediyor,
+    değerlendiriliyor, değerlendirmede, inceleniyor, incelemede, revizyonda, değerlendirmedeki, revizyondaki, karar
+    aşaması
+  - conditional offer, conditional admission, conditionally, şartlı kabul, koşullu kabul
+  - kaydı dondurmak, kayıt dondurmak > ara vermek, dondurmak
+  - planlanıyor, planlıyorum > planlamak, planlanan, plan
   - candidate for, pursuing, studying, student of, in progress, ongoing, preparing for, working toward, working towards,
     enrolled in, enrolled at, enrolled on, öğrenmekteyim, expected, adayıyım, hazırlanıyorum, devam ediyor, devam
     ediyorum, öğrencisiyim, öğrenciyim, ba student, bsc student, undergraduate student, okuyorum, sürüyor, sürdürüyor,
@@ -99,9 +116,10 @@ pending:
     okumaktayım, hazırlanmaktayım, underway, under way, anticipated, mba candidate, mba student, msc candidate, msc
     student, master student, phd candidate, phd student, doctoral candidate, doctoral student, cfa candidate, acca
     candidate, cpa candidate, year student, lisans öğrencisi, yüksek lisans öğrencisi, doktora öğrencisi, doktora adayı,
-    mba öğrencisi, sınıf öğrencisi, bölümü öğrencisi > since, today, beri, bu yana, günümüz, in preparation, sınıf, son
-    sınıf, final year, pupil, learner, currently, candidate, due, projected, student, halen, öğrenci, aday, hazırlık, şu
-    an, aşamasındayım, öğrenme aşaması, öğrenme süreci, öğreniliyor, expecting
+    mba öğrencisi, sınıf öğrencisi, bölümü öğrencisi, expecting to > since, today, beri, bu yana, günümüz, in
+    preparation, sınıf, son sınıf, final year, pupil, learner, currently, candidate, due, projected, student, halen,
+    öğrenci, aday, hazırlık, şu an, aşamasındayım, öğrenme aşaması, öğrenme süreci, öğreniliyor, expecting, exam
+    preparation
   - dropped out, dropout, unfinished, yarıda bırakmak, yarım bırakmak > left, incomplete, withdrew, ayrılmak, terk
   - nominated, nominee, nomination, shortlisted, made the shortlist, kısa listeye kalmak, finalist, aday gösterilmek,
     finale kalmak, finale yükselmek, finale çıkmak, reach the final, made the final > shortlist, shortlisting
@@ -110,7 +128,7 @@ pending:
 
 # A title keeps its rank.
 rank:
-  - junior, jr, assistant, asst, deputy, associate, co, asistan, yardımcısı, yardımcılığı, yrd
+  - junior, jr, assistant, asst, deputy, associate, co, asistan, yardımcısı, yardımcılığı, yrd, adjunct, muavin
 
 # A title, a total, and whatever the user led or changed keep these.
 restriction:
@@ -134,16 +152,15 @@ increase:
   - increase, raise, grow, grew, grown, growth, boost, lift, uplift, rise, rose, expand, expansion, scale, higher,
     elevate, double, triple, quadruple, katlamak, ramp up, enlarge, climb, drive up, drove up, push up, extend,
     lengthen, uzatmak, widen, broaden, artırmak, arttırmak, artmak, artış, yükseltmek, yükselmek, büyütmek, büyümek,
-    genişletmek, çoğaltmak > improve, improvement, enhance, strengthen, çıkarmak, çıkmak, çıktı, taşımak, ulaştırmak,
-    iyileştirmek, iyileşmek, yukarı çekmek, geliştirmek, drove, drive, push, build, take, move, bring, gain, jump, bump,
-    step up, build up, built up, greater, daha fazla, larger, bigger, add, yukarı, getirmek, kazandırmak, yüksek,
-    gelişmek
+    genişletmek, çoğaltmak, go up > improve, improvement, enhance, strengthen, çıkarmak, çıkmak, çıktı, taşımak,
+    ulaştırmak, iyileştirmek, iyileşmek, yukarı çekmek, drove, drive, push, take, move, bring, gain, jump, bump, step
+    up, build up, built up, greater, daha fazla, larger, bigger, add, yukarı, getirmek, kazandırmak, yüksek, gelişmek
 decrease:
   - decrease, reduce, reduction, cut, lower, shorten, trim, shrink, shrank, slash, drop, fall, fell, decline, fewer,
     down, bring down, minimise, minimize, lessen, pare, halve, shave, curb, azaltmak, azalmak, düşürmek, düşmek, düşüş,
-    indirmek, inmek, kısaltmak, kısalmak, geriletmek, gerilemek, kısmak, aşağı çekmek, save, saving, free up, tasarruf >
-    çekmek, freed, kazandırmak, kazanç, hızlandırmak, accelerate, speed up, sped up, sped, faster, drove, drive,
-    improve, improvement, iyileştirmek, iyileşmek, quicker, less, daha az, shorter, smaller, cheaper, compress, narrow,
+    indirmek, inmek, kısaltmak, kısalmak, geriletmek, gerilemek, kısmak, aşağı çekmek, save, saving, free up, tasarruf,
+    less > çekmek, freed, kazandırmak, kazanç, hızlandırmak, accelerate, speed up, sped up, sped, faster, drove, drive,
+    improve, improvement, iyileştirmek, iyileşmek, quicker, daha az, shorter, smaller, cheaper, compress, narrow,
     tighten, knock, lighten, consolidate, rationalise, sadeleştirmek, release, streamline, aşağı, daraltmak,
     hafifletmek, ucuzlatmak, getirmek, hızlı, kısa, düşük, hızlanmak
 
@@ -159,7 +176,7 @@ frequency:
     üç aylık dönem, üçer aylık, çeyrekte, a quarter, üç aylık, 3 aylık, çeyrek bazında > quarter, çeyrek
   - semiannual, semi annual, biannual, half yearly, yarıyıllık, altı aylık, 6 aylık
   - annual, yearly, per year, a year, per annum, each year, every year, year end, yıllık, yılda, senelik, senede, her
-    yıl, her sene, yıl sonu, yılsonu, sene sonu > year, yıl, sene
+    yıl, her sene, yıl sonu, yılsonu, sene sonu, end of year, end of the year > year, yıl, sene
 
 level:
   - basic, beginner, elementary, foundational, introductory, familiar, familiarity, fundamental, novice, rudimentary,
@@ -186,16 +203,18 @@ level:
 
 credential:
   - bachelor, bsc, b sc, ba, bs, beng, bba, llb, bachelor of science, bachelor of arts, bachelor of engineering,
-    bachelor of laws, undergraduate, undergrad, ba student, bsc student, undergraduate student, lisans, lisans öğrencisi >
-    degree, graduate, mezun, derece, diploma
+    bachelor of laws, lisans > degree, graduate, mezun, diploma, derece
+  - undergraduate, undergrad, ba student, bsc student, undergraduate student, lisans öğrencisi, bachelor, bsc, ba, bs,
+    lisans > degree
   - master, msc, msc candidate, msc student, master student, yüksek lisans öğrencisi, m sc, ma, meng, llm, master of
-    science, master of arts, master of laws, yüksek lisans, yl > postgraduate, lisansüstü, degree, graduate, mezun,
-    derece, diploma
+    science, master of arts, master of laws, yüksek lisans, yl, ll m > postgraduate, lisansüstü, degree, graduate,
+    mezun, derece, diploma
   - mba, mba course, mba dersi, mba candidate, mba student, mba öğrencisi, master of business administration, işletme
-    yüksek lisansı > degree, derece, graduate, mezun
+    yüksek lisansı > degree, derece, graduate, mezun, yüksek lisans, master
   - phd, phd course, doktora dersi, phd candidate, phd student, doctoral candidate, doctoral student, doktora öğrencisi,
     doktora adayı, ph d, doctor of philosophy, doctorate, doctoral, doktora > degree, derece
   - associate degree, ön lisans, önlisans > degree, graduate, mezun, derece, diploma
+  - dereceyle, derece ile, derece yapmak, dereceye girmek
   - certificate, certification, certified, credential, sertifika, sertifikasyon, belgelendirmek > belge
   - licence, license, licensed, driving licence, driving license, driver licence, driver license, ruhsat, ehliyet,
     sürücü belgesi > belge
@@ -205,7 +224,8 @@ title:
   - director, direktör
   - head of, department head, unit head, başkan
   - leader, team lead, tech lead, technical lead, project lead, engineering lead, design lead, qa lead, test lead,
-    product lead, shift lead, development lead, as lead, as the lead, as a lead, lider
+    product lead, shift lead, development lead, as lead, as the lead, as a lead, lider, as a team lead, as a team
+    leader, marketing lead, sales lead, finance lead, data lead, operations lead
   - supervisor, şef, amir, süpervizör
   - sorumlusu > sorumlu, sorumluluk
   - senior, sr, kıdemli, üst düzey
@@ -224,13 +244,38 @@ title:
   - designer, tasarımcı
   - trainer, instructor, eğitmen
   - teacher, öğretmen
-  - lawyer, attorney, avukat
+  - lawyer, attorney, avukat, outside counsel, external counsel, in house counsel, company counsel, defence counsel
   - doctor, physician, doktor, hekim
   - nurse, hemşire
   - technician, teknisyen
   - officer, yetkilisi
   - legal counsel, general counsel, hukuk müşaviri
   - chief
+  - staff engineer, staff developer
+  - managing partner, engagement partner, equity partner, audit partner, founding partner, ortağı, şirket ortağı,
+    yönetici ortak
+  - dean, dekan
+  - rector, rektör
+  - registrar
+  - governor, vali
+  - mayor, belediye başkanı
+  - kaymakam
+  - marka vekili, patent vekili
+  - spokesperson, spokesman, spokeswoman, sözcü
+  - lecturer, öğretim görevlisi, öğr gör, okutman
+  - doçent
+  - surgeon, cerrah
+  - başhekim
+  - başhemşire
+  - prosecutor, savcı
+  - underwriter
+  - loss adjuster, claims adjuster, adjuster, eksper
+  - antrenör
+  - hakem
+  - yönetmen
+  - yapımcı
+  - kameraman
+  - spiker
   - president
   - chairman, chairperson
   - captain, kaptan
@@ -251,6 +296,7 @@ title:
   - pharmacist, eczacı
   - inspector, müfettiş
   - administrator
+  - sysadmin, system administrator, systems administrator > administrator
   - cashier, till operator, kasiyer, kasa görevlisi
   - translator, interpreter, çevirmen, tercüman, mütercim
   - ceo, chief executive officer, chief executive, icra kurulu başkanı, genel müdür, general manager
@@ -275,9 +321,15 @@ scope:
     geneli, ülke çapı, türkiye geneli, türkiye çapı, yurt geneli
   - global, worldwide, küresel, dünya geneli, dünya çapı
   - international, intl, overseas, abroad, foreign, uluslararası, uluslararası çap, yurt dışı, yurtdışı, yabancı
+  - inter university, interuniversity, intercollegiate, üniversiteler arası, üniversitelerarası
+  - inter school, okullar arası, liseler arası
+  - fabrikalar arası, tesisler arası
+  - şubeler arası, mağazalar arası
+  - bankalar arası, interbank
+  - şehirler arası, şehirlerarası, iller arası, intercity
   - end to end, e2e, start to finish, uçtan uca, baştan sona
   - single handedly, singlehandedly, alone, solely, sole, independently, on my own, by myself, unaided, unassisted,
-    unsupervised, kendim, kendi başıma, kendi başına, yalnız başıma, tek başıma, tek başına, bizzat
+    unsupervised, kendim, kendi başıma, kendi başına, yalnız başıma, tek başıma, tek başına, bizzat > yalnız
   - per, başına, başına düşen > each, every, her
   - record time, record high, record low, record sales, record revenue, record growth, record level, record breaking,
     rekor
@@ -296,8 +348,20 @@ scope:
   - my staff, my employees, my reports, çalışanlarım
 
 # No synonym supports a guarded term; only these do. Most are its other, harmless meaning: "directed calls".
+# As in hypernyms.yaml, the terms on one side do not support each other.
 paraphrase:
   - handle, run, administer, look after, yürütmek > manage, management, yönetmek, üstlenmek, sorumlu, responsible
+  - chaired, başkanlık, leader, team lead, head of, lider > lead, led, head, headed, manage, yönetmek, liderlik
+  - ekip liderliği, takım liderliği > lider
+  - tour guide, guided tour > lead, led
+  - owner, sahibi olduğum > own, sorumluluk
+  - basit, biraz > temel
+  - week long > a week
+  - hour long > an hour
+  - yarıyıl > altı aylık
+  - kayıtlıyım > üye
+  - saniyede, dakikada > başına
+  - devralmak > üstlenmek
   - koordine, koordinasyon > üstlenmek
   - senior management, senior leadership, top management, upper management, executive, leadership team, management team,
     management report, üst yönetim, üst düzey yönetici, üst düzey yönetim, yönetim raporu > management, leadership,
@@ -323,13 +387,13 @@ paraphrase:
     belgesi, başarı belgesi, belgeli > sertifika
   - bazında, bazlı > her
   - early, erken > ahead of schedule, ahead of time, planlanandan önce, süresinden önce, zamanından önce
-  - each, every, apiece, per shift, each shift, every shift, her, başı, bazında, her vardiya, birim, unit, according,
-    accordance, line with > per, başına, başına düşen
+  - each, every, apiece, per shift, each shift, every shift, her, başı, bazında, her vardiya, according, accordance,
+    line with, as required by, under, uyarınca > per, başına, başına düşen
   - hariç, uygunsuz, plansız, gereksiz, hareketsiz, ücretsiz, reçetesiz, habersiz, usulsüz, eksik, atıl, non, unused,
     unpaid, unresolved, unplanned, unsold, unanswered, unauthorised, inactive, idle, missing, nonconforming > never, no,
     without, olmadan
   - import, export, ithal, ithalat, ihracat > overseas, abroad, yurt dışı, yurtdışı
   - conversation > conversational
   - önceki yıla göre, geçen yıla göre, year on year, year over year, yoy > yıllık, annual
-  - pazartesi günleri, salı günleri, çarşamba günleri, perşembe günleri, cuma günleri, cumartesi günleri, pazar günleri >
-    her
+  - pazartesi günleri, salı günleri, çarşamba günleri, perşembe günleri, cuma günleri, cumartesi günleri, pazar
+    günleri > her

@@ -42,7 +42,8 @@
   makine
 - truck, van, lorry, bus, fleet, kamyon, tır, otobüs, filo > vehicle, araç
 - instagram, facebook, tiktok, twitter, linkedin > social media, sosyal medya
-- sql, postgresql, mysql, mongodb > database, query, veritabanı, sorgu
+- sql > database, query, veritabanı, sorgu
+- postgresql, mysql, mongodb > database, veritabanı
 - ios, android > mobile, mobil
 - website, portal, web sitesi > online, page, sayfa
 - email, sms, chat, e posta > message, correspondence, mesaj, ileti, yazışma
@@ -58,14 +59,14 @@
 - summarise, summary, özetlemek, özet > write up, compile, report, derlemek, raporlamak
 - interview, call, mülakat, aramak > speak, talk, conversation, konuşmak, görüşmek
 - attend, visit, katılmak > draw, attract, ağırlamak, çekmek
-- test, audit, reconcile, denetlemek, mutabakat > check, verify, validate, kontrol, doğrulamak
+- test, audit, reconcile, denetlemek, mutabakat > check, verify, kontrol
 - translate, çevirmek > render, aktarmak
 - sell, sale, satış > offer
 - repair, maintain, maintenance, bakım, onarım > service, servis
 - train, teach, eğitim > show, instruction, lesson, aktarmak, anlatmak
 - yatak, oda, kişi, palet, bed, room, seat, pallet > kapasite, capacity
 - remove, delete, kaldırmak, silmek > decommission, retire, shut down, switch off, get rid of, kapatmak
-- photo, photograph, video, fotoğraf > shoot, çekim
+- photo, photograph, fotoğraf, photography > shoot, çekim
 - flight, uçuş, uçak > air, travel, seyahat
 - hotel, otel > accommodation, lodging, hospitality, konaklama
 - maintain, keep, tutmak > up to date, current, güncel
@@ -91,20 +92,22 @@
 - meeting, toplantı > convene
 - form, formu > doldurmak
 - data, veri > figure, statistics
-- plan, schedule, forecast, model, map, report, draft, design, planlamak > build, develop, kurmak, geliştirmek
+- forecast, model, map, report > build, develop, kurmak, geliştirmek, create, produce, draw up, oluşturmak
 - dönüşüm, dönüştürmek, değiştirmek, convert, replace > geçiş, switch, transition
-- segment, segmentasyon > ayırmak
+- segment, segmentasyon > ayırmak, oluşturmak, build, create
 - experience, knowledge, certificate, degree, award, revenue, deneyim, tecrübe, sertifika, ödül, burs > gain, earn,
   kazanmak
-- renew, save, saving, increase, grow, tasarruf, artırmak > gain, secure, kazanmak, kazandırmak
+- save, saving, increase, grow, tasarruf, artırmak > gain, secure, kazanmak, kazandırmak
 - book, schedule, arrange, organise > set up
 - undergraduate > student
-- perform, carry out, execute, deliver, process, test, analyse, interview, survey, train, audit, check > run, execute
-- run, present, train, teach, tutor, coach, save, build, prepare, write, increase, reduce, cut, grew > deliver
-- save, sell, increase, grew, report, forecast, estimate, record, calculate > produce, generate, prepare
-- record, note > write, draft
+- perform, carry out, execute, deliver, process, test, analyse, interview, survey, train, audit, check, simulate,
+  screen, scrape, benchmark, back up, count, query, pilot > run, execute
+- run, present, train, teach, tutor, coach, build, increase, reduce, cut, grew > deliver
+- save, sell, increase, grew, report, forecast, estimate, record, calculate, translate, transcribe, document, subtitle >
+  produce, generate, prepare
+- record, note, documented > write, draft
 - raise, issue, open, book, schedule > create, arrange
-- collect, gather, receive, toplamak, almak > obtain, edinmek
+- receive, almak > obtain, edinmek
 - teach, tutor, coach, train, eğitmek > prepare, hazırlamak
 - biçimlendirmek, güncellemek, derlemek, oluşturmak, kesmek, doldurmak, arşivlemek > düzenlemek
 - raporlamak, hesaplamak, doldurmak, kesmek, girmek, kaydetmek, açmak, belirlemek > hazırlamak, oluşturmak
@@ -191,7 +194,7 @@
 - housekeeper > housekeeping
 - before, prior > ahead of, in advance
 - spend > allocate
-- sertifika, belge, lisans, ehliyet, ödül, burs > hak kazanmak, kazanmak
+- sertifika, belge, lisans, ehliyet, ödül, burs > hak kazanmak
 - ileri, iyi, çok iyi, akıcı > hakim, hakimiyet
 - complete, finish, graduate, tamamlamak, bitirmek > successfully, başarıyla
 - toefl, ielts, yds, yökdil, toeic, gmat, gre, ales, kpss, pte, telc, testdaf, delf > exam, test, score, band, sınav,
@@ -207,9 +210,8 @@
 - agree, negotiate > arrange, set up, settle on
 - tamamlamak, bitirmek > sonuçlandırmak, kapatmak
 - add, bring in > introduce, implement
-- show, explain, demonstrate > teach, train
 - göstermek, anlatmak > öğretmek, eğitmek
-- book, obtain, get, receive, arrange, agree > secure
+- book, obtain, get, arrange, grant, funding, scholarship > secure
 - upsell, cross sell > sell, upgrade
 - post, publish > advertise
 - balance > reconcile, reconciliation
@@ -233,11 +235,11 @@
 - eklemek > kazandırmak, entegre, dahil etmek
 - kaydetmek, girmek, oluşturmak > açmak
 - gerçekleştirmek, ulaşmak > kapatmak
-- pazartesi, salı, çarşamba, perşembe, cuma, cumartesi > gün
+- pazartesi, salı, çarşamba, perşembe, cuma, cumartesi > günü, günleri
 - create, issue, place > raise
 - uygulamak > hayata geçirmek, uygulamaya koymak, uygulamaya almak
 - başlamak > işe girmek, işe başlamak
-- service, api, module, feature, endpoint, script, test > implement
+- programmed, write > implement
 - lesson, lecture > teach
 - guidance, advice > advise
 - obtain, receive > collect, gather
@@ -251,11 +253,28 @@
 - talep, kayıt, ticket > açılan
 - tour > guide
 - ayarlamak > oluşturmak
+- randevu > ayarlamak
+- order, call > place
+- prioritise > set
+- runner up, come > placed
+- medal, employee of the month > win
+- mansiyon, madalya > kazanmak, layık görülmek
+- incelemek, elemek, değerlendirmek, kontrol, test, taramak > geçirmek
+- test, simülasyon, benzetim > koşmak
+- eğitim, öğrenim, okumak > görmek
+- ders > anlatmak
+- ikincilik, üçüncülük, birincilik > sıra
+- son sınıf > öğrenci, öğrencisiyim
+- english test > score
+- takipçi > hesap
+- founder > founded
+- authorised > authority
 - join, hire > start, begin
 - schedule, calendar, rota, budget, takvim, çizelge, program, randevu > plan, planlamak
-- report, share, brief > present
-- score, promotion, rating, receive, obtain, pass > earn
-- university, üniversite, fakülte, lisans > department, programme, bölüm, program
+- report, brief > present
+- score, promotion, rating, receive, obtain, pass, promote, promoted, nominated, scholarship, diploma, medal,
+  acknowledge, an offer > earn
+- fakülte, lisans, mezun, mühendislik, bachelor, degree, graduate > department, programme, bölüm, program
 - operate, kullanmak > operator, operatör
 - upgrade, yükseltmek > migrate, move, geçiş, geçirmek
 - freight, cargo > shipment
@@ -268,7 +287,8 @@
 - deneyim, tecrübe, vardiya > çalışan
 - hourly, daily, weekly, monthly, annual, per day, per week, per month, a day, a week, a month, a year, typical, mean,
   günlük, günde, haftalık, haftada, aylık, ayda, yıllık, yılda > average, ortalama
-- experience, specialist, uzman, deneyim, tecrübe > professional, profesyonel
+- specialist, uzman > professional, profesyonel
+- experience > professional
 
 # A word that its context implies
 - write, author > writer
@@ -311,8 +331,8 @@
 - germany, france, italy, spain, russia, almanya, fransa, italya, ispanya, rusya > market, pazar
 - europe, avrupa, gulf, körfez, balkan, africa, afrika, asia, asya, middle east, orta doğu > country, market, ülke,
   pazar
-- ispanyolca, fransızca, rusça, arapça, italyanca, japonca, çince, korece, farsça, bulgarca, yunanca, portekizce, kürtçe >
-  konuşmak, dil
+- ispanyolca, fransızca, rusça, arapça, italyanca, japonca, çince, korece, farsça, bulgarca, yunanca, portekizce,
+  kürtçe > konuşmak, dil
 - japanese, chinese, mandarin, korean, persian, greek, portuguese, dutch, polish, bulgarian, kurdish > speak, speaker,
   command
 - digitise, automate, animate > convert
@@ -327,7 +347,7 @@
 - yaz, kış, summer, winter > ay, sezon, month, season
 - authority > authorised
 - transcribe > transcript
-- newsletter, bulletin, magazine, journal, blog, bülten, dergi > publish, yayımlamak
+- newsletter, bulletin, blog, bülten > publish, yayımlamak
 - turkey, türkiye > market, pazar, turkish market
 - end of > close
 - aged > age, old
@@ -339,10 +359,8 @@
 - focus group, interview, usability test, webinar, seminar, consultation, briefing > session
 - kaynaklı, kaynaklanmak > doğan
 - onboard > set up
-- apply > implement
 - on behalf, adına > represent, temsil
 - cfa, cfa level, acca, cpa, cima, frm, pmp, smmm, segem > exam, sınav
-- bootcamp > graduate, mezun
 - avro, euro, lira, tl, dolar > tutarlı
 - customer, client, account, dealer, product, loan, müşteri, mükellef, bayi, ürün, kredi, kobi > portfolio, portföy
 - walk through, talk through > guide
@@ -368,3 +386,154 @@
 - tester > testing
 - work, answer > staffed
 - yarı final, çeyrek final > yükselmek
+
+# Verbs of a CV bullet, after the words that state as much
+- gain, attract, reach, visit, view, read, play, download, impression, attendee, sign up, blood > draw
+- reveal, find, identify, flag, discover > surface, spot
+- show, indicate > reveal, find
+- lead to, led to, bring, attract, earn > generate
+- come up with, conceive, invent > create
+- manufacture, fabricate, prototype > build
+- cultivate > grow
+- accelerate, speed up > shorten, cut
+- find, source, obtain > locate
+- send, hand out, distribute > issue
+- process > administer
+- measure, sample, evaluate > test
+- compare, review, score > evaluate, assess
+- compare, model, segment, calculate > analyse
+- estimate, measure, calculate > quantify, gauge
+- count, calculate > compute
+- switch, replace, modify, revise, adjust, rearrange > change, alter
+- finish, complete, close, resolve > clear
+- delist, discontinue, remove, cancel > drop, retire
+- release, recover, save > free up, freed, unlock
+- provide, supply, give, install > equip
+- load, refill > top up
+- follow up, collect > pursue
+- serve, handle, answer > field
+- meet, interview, call, consult > speak, talk, engage
+- talk, speech, lecture > speak
+- invite, welcome > receive
+- tour, travel > visit
+- transform, convert, translate > turn
+- become, transfer, promote > move
+- keep, store, archive, save > retain, hold
+- holder, possess > hold, possess
+- hold, own > holder
+- comply, meet > compliant
+- keep, remain, stay, maintain > continue
+- organise, group, sort > structure, arrange
+- standardise, format, clean > tidy
+- adapt, tailor, match, adjust > align, fit
+- integrate, merge, join > combine
+- divide, distribute, split, allocate > spread
+- add, include, integrate > incorporate
+- add, adapt > extend
+- put, position, arrange > place
+- use, drive > operate
+- use, leverage, utilise > harness, tap
+- broadcast, show > air
+- backfill, recover > restore
+- consent, subscribe > opt in
+- decide, choose > opt
+- highest > peak
+- fill up, refuel > fuel
+- bartender > bartend
+- waiter, waitress > wait tables
+- deckhand, crew > crewed
+- cabin crew, flight attendant > fly
+- temporary > temp
+
+# Nouns and modifiers, after the words that imply them
+- spring boot, django, flask, react, angular, vue, laravel, rails, selenium > framework
+- pandas, numpy, matplotlib, react, jquery > library
+- project, audit, consulting > engagement, assignment
+- clinic, hospital, classroom, laboratory > setting
+- retail, energy, banking, textile, automotive, tourism, construction, logistics, telecom, pharma, fmcg, insurance,
+  healthcare, manufacturing > sector, industry
+- warehouse, cross dock, depot, laboratory > facility, premises
+- loyalty card, internship, erasmus, cfa, mba, master > programme, scheme
+- acca, cfa, cima, cips, diploma, certificate > qualification
+- product, goods, merchandise, shelf > stock
+- customer, subscriber, member > base
+- position, vacancy, cv, interview > candidate, applicant, application
+- internal, leaver, new hire > staff, employee
+- leaver, exit > departing
+- entry, new hire > starter
+- finding, result, conclusion > takeaway, output
+- chart, graph, diagram > visual
+- mealtime > meal
+- height > high
+- length, duration > long
+- immediately, quickly > promptly
+- weekly, monthly, daily, periodic, recurring > regular, regularly
+- normal, usual, routine, ordinary > regular, standard
+- another, additional, more > further
+- further, additional > more
+- unchanged, identical, equal > same
+- repeat, redo > again
+- first, initial > earliest
+- wrong, incorrect > error
+- access, provide, offer > available
+- skill > able, ability
+- confident, familiar > comfortable
+- study, research, investigation, assessment, evaluation > analysis
+- experience > exposure, background
+- class, capstone, classmate > student
+
+# Turkish words, after the words that state as much
+- tasarruf, avantaj, kazanım > kazandırmak
+- güncellemek, çevirmek, ince ayar > uyarlamak
+- revize > düzeltmek
+- göndermek, iletmek > dağıtım, dağıtmak
+- e posta, mesaj, format, imza > atmak
+- sipariş > geçmek
+- düzenlemek > düzene sokmak
+- haritalamak, raporlamak, listelemek, özetlemek, hesaplamak, maliyet, envanter > çıkarmak
+- kazımak, indirmek > çekmek
+- bulmak, saptamak, seçmek, tanımlamak > belirlemek
+- bulmak, görmek, fark etmek > tespit
+- gitmek, gezmek, uğramak > ziyaret
+- bakmak, incelemek, gözden geçirmek, doğrulamak, karşılaştırmak > kontrol
+- takip, kontrol, incelemek, ilgilenmek, sorumlu > bakmak
+- ölçmek, analiz, puanlamak, karşılaştırmak > değerlendirmek
+- ölçmek > hesaplamak
+- anket > ölçmek
+- işletmeci, işletmecilik > işletmek
+- uçuş > uçmak
+- devriye > gezmek
+- banyo > yıkamak
+- oryantasyon > eğitmek, eğitim
+- yönlendirmek > yön vermek
+- kategori > kategorize
+- dağılım, dağıtmak > paylaştırmak
+- önlemek > korumak
+- potansiyel > fırsat
+- beklemek > öngörmek
+- tahmin > projeksiyon
+- devralmak > devir
+- geçiş > dönüşüm
+- değişiklik > değişmek
+- artış > zam
+- döküm > dökümhane
+- uçak > uçuş
+- logo, netsis, luca, mikro, sap, excel, autocad, photoshop > program, yazılım
+- perakende, enerji, bankacılık, tekstil, otomotiv, turizm, inşaat, lojistik, sigorta, ilaç, gıda, sağlık, savunma >
+  sektör
+- haftalık, aylık, günlük > düzenli
+- eksilmek > eksik
+- çözmek > çözüme kavuşturmak
+- gerçekleştirmek, staj, bitirmek > tamamlamak
+- tamamlamak > bitirmek
+- ekip, takım > ekipçe, takımca
+- okumak > öğrencilik, öğrenim
+- eğitim > öğrenim
+- yaşlı, yetişkin, engelli > birey
+- örnek > örneklem
+- iç hat > yurt içi
+- dış hat > yurt dışı
+- ihtiyaç > gerektiğinde
+- birinci > ilk
+- gram > g, gr
+- q1, q2, q3, q4 > quarter, çeyrek

@@ -1,11 +1,14 @@
 # English forms that no suffix rule derives from their base.
 analysis: analyses
+appendix: appendices
 arise: arose, arisen
 become: became
 begin: began, begun
+bend: bent
 break: broke, broken
 bring: brought
 build: built
+burn: burnt
 buy: bought
 catch: caught
 child: children
@@ -18,10 +21,14 @@ diagnosis: diagnoses
 dig: dug
 draw: drew, drawn
 drive: drove, driven
+dry: dried, dries
 fall: fell, fallen
 feed: fed
+fight: fought
 fly: flew, flown
+forbid: forbade, forbidden
 freeze: froze, frozen
+fry: fried
 get: got, gotten
 give: gave, given
 go: went, gone
@@ -31,6 +38,7 @@ hide: hid, hidden
 hold: held
 hypothesis: hypotheses
 keep: kept
+knife: knives
 know: knew, known
 lay: laid
 learn: learnt
@@ -40,6 +48,7 @@ light: lit
 loaf: loaves
 lose: lost
 make: made
+man: men
 matrix: matrices
 meet: met
 pay: paid
@@ -62,6 +71,8 @@ spend: spent
 spin: spun
 stand: stood
 steal: stole, stolen
+stick: stuck
+strike: struck
 sweep: swept
 swim: swam, swum
 syllabus: syllabi
@@ -70,8 +81,11 @@ teach: taught
 tell: told
 thesis: theses
 think: thought
+throw: threw, thrown
+tie: tying
 tooth: teeth
 troubleshoot: troubleshot
+try: tried, tries
 undergo: underwent, undergone
 understand: understood
 underwrite: underwrote, underwritten

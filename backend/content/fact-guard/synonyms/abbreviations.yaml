@@ -23,7 +23,7 @@
 - nda, non disclosure agreement, confidentiality agreement, gizlilik sözleşmesi
 - sla, service level agreement, hizmet seviyesi anlaşması
 - roi, return on investment, yatırım getirisi
-- p l, profit and loss, kâr zarar
+- p l, profit and loss, kâr zarar, p ls
 - ap, accounts payable
 - ar, accounts receivable
 - gl, general ledger
@@ -178,8 +178,8 @@
 - fp a, financial planning and analysis, finansal planlama ve analiz
 - dso, days sales outstanding, alacak tahsil süresi
 - npl, non performing loan, takipteki kredi, takipteki alacak
-- lc, l c, letter of credit, akreditif
-- b l, bill of lading, konşimento
+- lc, l c, letter of credit, akreditif, l cs
+- b l, bill of lading, konşimento, b ls
 - tfrs, türkiye finansal raporlama standartları
 - tms, türkiye muhasebe standartları
 - vuk, vergi usul kanunu
@@ -305,3 +305,18 @@
 - soc, security operations centre, güvenlik operasyon merkezi
 - pentest, pen test, penetration test, sızma testi, penetrasyon testi
 - upt, units per transaction
+- aum, assets under management
+- ecl, expected credit loss, bkz, beklenen kredi zararı
+- qoe, quality of earnings
+- hrbp, hr business partner, ik iş ortağı
+- aeo, authorised economic operator, yys, yetkilendirilmiş yükümlü statüsü
+- rps, requests per second
+- sso, single sign on, tek oturum açma
+- sse, server sent events
+- dr, disaster recovery
+- ctf, capture the flag
+- mun, model united nations, model birleşmiş milletler
+- aym, anayasa mahkemesi
+- aöf, açıköğretim, açık öğretim, açıköğretim fakültesi
+- türkpatent, türk patent ve marka kurumu
+- wpm, words per minute

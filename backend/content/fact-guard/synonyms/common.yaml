@@ -2,31 +2,39 @@
 # Terms after ">" may replace those before it, but not the reverse.
 
 # Creating
-- build, create, creation, develop, set up, setup, establish, implement, construct, engineered, put in place, stood up,
-  introduce, devise, formed, kurmak, kurulum, oluşturmak, geliştirmek, inşa, hayata geçirmek, kurgulamak, yaratmak >
-  produce, prepare, generate, put together, write, code, craft, hazırlamak, yazmak, kodlamak, üretmek, kazandırmak
-- prepare, preparation, produce, compile, draft, draw up, put together, generate, write, author, assemble, compose,
-  craft, hazırlamak, hazırlık, derlemek, yazmak, kaleme almak, üretmek > create, build, develop, issue, oluşturmak,
-  geliştirmek, düzenlemek, çıkarmak, hazır
+- build, create, creation, develop, construct, engineered, devise, oluşturmak, geliştirmek, inşa, kurgulamak, yaratmak >
+  set up, setup, establish, put in place, stood up, introduce, kurmak, kurulum, produce, prepare, generate, put
+  together, write, code, craft, hazırlamak, yazmak, kodlamak, üretmek
+- set up, setup, establish, put in place, stood up, formed, kurmak > build, create, introduce, implement, put together,
+  prepare, ready, kurulum, oluşturmak, kurgulamak, hayata geçirmek, hazırlamak
+- prepare, preparation, produce, draft, draw up, put together, generate, write, author, compose, craft, hazırlamak,
+  yazmak, kaleme almak, üretmek > create, build, develop, compile, assemble, oluşturmak, geliştirmek, düzenlemek,
+  çıkarmak, hazır, hazırlık, derlemek
+- compile, assemble, derlemek > prepare, put together, draw up, produce, create, build, hazırlamak, oluşturmak, bir
+  araya getirmek
 - design, architected, devise, tasarlamak, tasarım, kurgulamak, dizayn > create, develop, produce, craft, build,
   oluşturmak, hazırlamak, geliştirmek
-- code, program, programmed, script, kod, kodlamak, programlamak, betik > write, develop, yazmak, geliştirmek
-- launch, roll out, rollout, introduce, deploy, release, ship, implement, go live, start, initiate, kick off, began,
-  commission, başlatmak, devreye almak, hayata geçirmek, yayına almak, canlıya almak, kullanıma sunmak, kullanıma açmak,
-  kullanıma almak, uygulamaya koymak, uygulamaya almak, lansman, piyasaya sürmek, pazara sunmak, açmak, open > uygulamak
-- redesign, revamp, rework, overhaul, rebuild, rebuilt, restructure, reorganise, refactor, rewrite, rewrote, rewritten,
-  reimplement, redevelop, recreate, reshape, rearchitect, modernise, renew, refresh, reengineer, yenilemek, yeniden,
-  baştan, yapılandırmak, modernize > tasarlamak, düzenlemek, kurgulamak
+- code, programmed, script, kod, kodlamak, programlamak, betik, programming > write, develop, yazmak, geliştirmek
+- launch, roll out, rollout, introduce, deploy, release, implement, go live, commission, devreye almak, hayata geçirmek,
+  yayına almak, canlıya almak, kullanıma sunmak, kullanıma açmak, kullanıma almak, uygulamaya koymak, uygulamaya almak,
+  lansman, piyasaya sürmek, pazara sunmak > start, initiate, kick off, began, open, başlatmak, açmak, uygulamak, hayata
+  geçmek, ship
+- start, initiate, kick off, began, başlatmak > launch, introduce, hayata geçirmek
+- redesign, revamp, rework, overhaul, rebuild, rebuilt, restructure, reorganise, rewrite, rewrote, rewritten,
+  reimplement, redevelop, recreate, reshape, rearchitect, modernise, reengineer, yenilemek, modernize > refactor, renew,
+  refresh, yeniden, baştan, yapılandırmak, düzenlemek
+- yeniden, baştan > yenilemek
 - update, revise, revision, refresh, amend, up to date, güncellemek, güncel, revize, revizyon, yenilemek > current
 - publish, post, release, issue, yayımlamak, yayınlamak, yayın, paylaşım > share, paylaşmak
-- install, configure, set up, setup, kurmak, kurulum, yapılandırmak, konfigüre
+- install, configure, set up, setup, kurmak, yapılandırmak, konfigüre, kurulum
 - draw, drawing, çizmek, çizim > prepare, produce, create, hazırlamak, oluşturmak
 - model, modellemek > build, create, kurmak, oluşturmak
 
 # Changing
-- improve, enhance, optimise, streamline, strengthen, bolster, reinforce, sharpen, refine, upgrade, tune, better,
+- improve, enhance, optimise, streamline, strengthen, bolster, reinforce, sharpen, refine, upgrade, better,
   iyileştirmek, iyileşmek, optimize, optimizasyon, güçlendirmek > geliştirmek, boost, raise, increase, lift, artırmak,
-  yükseltmek, artış
+  yükseltmek, artış, tune
+- tune > optimise, refine
 - çıkarmak, çıkmak, çıktı, taşımak, ulaştırmak > artırmak, artmak, yükseltmek, yükselmek, büyütmek, artış, uzatmak,
   genişletmek
 - simplify, streamline, ease, facilitate, easier, sadeleştirmek, basitleştirmek, kolaylaştırmak, yalınlaştırmak
@@ -36,9 +44,9 @@
   aktarmak, aktarım, migrasyon, göç
 - transform, convert, turn, change, replace, dönüştürmek, dönüşüm, çevirmek, değiştirmek, değişim, değişiklik
 - digitise, digitalise, digital, dijital, dijitalleştirmek, elektronik, electronic > taşımak, aktarmak
-- integrate, connect, link, entegre, entegrasyon, bağlamak, bütünleştirmek
+- integrate, connect, link, entegre, entegrasyon, bağlamak, bütünleştirmek > add, eklemek
 - consolidate, merge, combine, unify, centralise, birleştirmek, konsolide, konsolidasyon, bir araya getirmek > toplamak
-- eliminate, remove, clear, ortadan kaldırmak, kaldırmak, gidermek
+- eliminate, remove, clear, ortadan kaldırmak, kaldırmak, gidermek > kalkmak, son vermek
 - standardise, standard, standart, standartlaştırmak, standardize, standardizasyon
 - prevent, avoid, stop, önlemek, engellemek, önüne geçmek
 - clean, cleanse, temizlemek, temizlik
@@ -46,49 +54,55 @@
 - adapt, tailor, customise, localise, uyarlamak, özelleştirmek
 
 # Examining
-- analyse, analysis, analytics, analytical, examine, study, assess, evaluate, review, investigate, research, look into,
-  appraise, analiz, incelemek, değerlendirmek, araştırmak, gözden geçirmek, çözümlemek, irdelemek
-- check, verify, verification, validate, review, inspect, control, confirm, kontrol, doğrulamak, denetlemek, teyit,
-  gözden geçirmek, incelemek, muayene > denetim
+- analyse, analysis, analytics, analytical, examine, study, assess, evaluate, investigate, research, look into,
+  appraise, analiz, incelemek, değerlendirmek, araştırmak, çözümlemek, irdelemek > review, gözden geçirmek
+- review, gözden geçirmek > examine, assess, evaluate, study, look into, incelemek, değerlendirmek
+- check, verify, verification, validate, review, inspect, confirm, kontrol, doğrulamak, teyit, gözden geçirmek,
+  incelemek, muayene > control
 - audit, denetim, denetlemek, teftiş, tetkik > review, inspect, check, examine, incelemek, kontrol
 - test, sınamak, denemek
 - track, monitor, follow, follow up, watch, chase, keep track, takip, izlemek, gözlem
 - measure, quantify, gauge, ölçmek, ölçüm, ölçümlemek
-- identify, identification, find, found, detect, spot, uncover, discover, pinpoint, determine, flag, diagnose, catch,
-  surface, tespit, belirlemek, saptamak, bulmak, ortaya çıkarmak, ortaya koymak
+- identify, identification, find, found, detect, spot, uncover, discover, pinpoint, determine, flag, catch, surface,
+  tespit, belirlemek, saptamak, bulmak, ortaya çıkarmak, ortaya koymak
+- diagnose > identify, find, detect, pinpoint
 - define, set, specify, determine, tanımlamak, belirlemek
 - calculate, compute, work out, hesaplamak, hesap
 - forecast, project, projection, predict, estimate, tahmin, öngörü, öngörmek, projeksiyon > prepare, produce, hazırlamak
 - compare, comparison, benchmark, versus, vs, karşılaştırmak, kıyaslamak
 - reconcile, reconciliation, match, mutabakat, eşleştirmek
 - collect, gather, compile, capture, elicit, toplamak, derlemek
-- screen, filter, shortlist, vet, taramak, elemek, ön eleme > review, incelemek, değerlendirmek
+- screen, filter, vet, taramak, elemek, ön eleme > review, incelemek, değerlendirmek, shortlist
 - classify, categorise, segment, group, sort, sınıflandırmak, segmentasyon, segmente, gruplamak, ayırmak
 
 # Communicating and organising
 - report, rapor, raporlamak > create, oluşturmak, üretmek
-- document, record, log, register, enter, entry, write up, belgelemek, doküman, dokümante, dokümantasyon, belge, evrak,
-  kayıt, kaydı, kaydetmek, kayıt altına almak, girmek, giriş, işlemek, paperwork > hazırlamak, yazmak
+- document, record, log, register, enter, entry, write up, belgelemek, dokümante, kayıt, kaydı, kaydetmek, kayıt altına
+  almak, girmek, giriş, işlemek
+- document, paperwork, record, doküman, dokümantasyon, belge, evrak, vesaik > file, kayıt, kaydı, dosya
 - present, presentation, brief, pitch, showcase, demonstrate, demo, sunmak, sunum, tanıtmak > share, report, aktarmak,
   paylaşmak, anlatmak
 - send, mail, submit, file, forward, share, communicate, distribute, circulate, göndermek, iletmek, paylaşmak,
   bildirmek, sunmak, teslim, aktarmak, dağıtmak
 - provide, give > supply
-- conduct, hold, organise, facilitate, host > run, deliver, execute
-- organise, arrange, coordinate, host, schedule, plan, facilitate, düzenlemek, organize, organizasyon, koordine,
-  koordinasyon, planlamak, ayarlamak, eşgüdüm
+- conduct, hold, facilitate, host > run, deliver, execute
+- organise, arrange, coordinate, düzenlemek, organize, organizasyon, koordine, koordinasyon, eşgüdüm > schedule, plan,
+  hold, run, planlamak, ayarlamak
+- plan, planlamak > schedule, arrange, organise, ayarlamak, düzenlemek, organize, organizasyon
+- schedule > plan, arrange
+- ayarlamak > planlamak, düzenlemek, organize
 - plan, planlamak > prepare, hazırlamak, oluşturmak
 - train, teach, educate, instruct, coach, upskill, tutor, eğitmek, eğitim, öğretmek, yetiştirmek, ders > session
-- mentor, mentorship, coach, guide, guidance, mentorluk, mentörlük, koçluk, rehberlik, yol göstermek
+- mentor, mentorship, coach, mentorluk, mentörlük, koçluk, rehberlik, yol göstermek > guide, guidance
 - advise, advice, advisory, consult, counsel, danışmanlık, tavsiye > guide, guidance
 - inform, notify, explain, brief, bilgilendirmek, bilgi vermek, açıklamak, anlatmak
 - answer, respond, response, reply, address, yanıtlamak, yanıt, cevaplamak, cevap, karşılamak, dönüş
 - handle, run, administer, look after, yürütmek
 - handle, take > answer, respond, address
-- resolve, resolution, solve, fix, troubleshoot, address, settle, correct, repair, debug, remediate, close, çözmek,
-  çözüm, gidermek, düzeltmek, çözümlemek, çözüme kavuşturmak, çözüme ulaştırmak, onarmak, onarım, tamir, kapatmak,
-  sonuçlandırmak
-- negotiate, renegotiate, bargain, müzakere, pazarlık > görüşmek, talks
+- resolve, resolution, solve, fix, troubleshoot, settle, correct, repair, debug, remediate, close, çözmek, çözüm,
+  gidermek, düzeltmek, çözümlemek, çözüme kavuşturmak, çözüme ulaştırmak, onarmak, onarım, tamir, kapatmak,
+  sonuçlandırmak > address
+- negotiate, renegotiate, bargain, müzakere, pazarlık > görüşmek, talks, discussion
 - meet, meeting, session, toplantı, görüşmek, oturum, bir araya gelmek
 - interview, mülakat, görüşmek
 - collaborate, partner, cooperate, liaise, work with, together, alongside, team up, with, ile, birlikte, beraber, iş
@@ -96,19 +110,21 @@
 - communicate, communication, contact, liaise, correspondence, iletişim, temas, irtibat, yazışmak > kurmak
 - maintain, maintenance, sustain, keep, preserve, uphold, upkeep, retain, hold, bakım, korumak, sürdürmek, tutmak, idame
 - onboard, induction, orientation, oryantasyon, işe uyum, uyum
-- win, acquire, acquisition, secure, land, sign, bring in, gain, attract, earn, kazanmak, kazandırmak, kazanım, edinmek >
-  close, add, katmak, eklemek
+- win, acquire, acquisition, secure, land, bring in, gain, earn, kazanmak, kazandırmak, kazanım, edinmek, sign up,
+  sign > close, add, katmak, eklemek, attract
 - generate, bring in, produce, deliver, yield, achieve, yaratmak, sağlamak, elde etmek, üretmek
 - sign, conclude, imzalamak, imza, bağlamak
 - exceed, surpass, beat, outperform, overachieve, top, aşmak, geçmek, üzerine çıkmak, üzerinde, above
-- meet, hit, reach, achieve, attain, fulfil, fulfill, tutturmak, ulaşmak, karşılamak, gerçekleştirmek, erişmek
+- meet, hit, reach, achieve, attain, fulfil, fulfill, tutturmak, ulaşmak, karşılamak, gerçekleştirmek, erişmek, satisfy
 - sell, sale, satmak, satış
 - buy, purchase, procure, source, satın almak, satın alım, satınalma, tedarik, temin, alım
 - select, choose, pick, seçmek, seçim
 - translate, çeviri, çevirmek, tercüme
 - visit, ziyaret, call on
-- graduate, graduation, degree, mezun, mezuniyet, bitirmek, diploma > eğitim, öğrenim, study, bölüm
-- speak, speaker, know, command, konuşmak, bilmek, dil, language
+- graduate, graduation, degree, mezun, mezuniyet, diploma > eğitim, öğrenim, study, bölüm, bitirmek
+- bitirmek > mezun, mezuniyet
+- speak, speaker, konuşmak > know, command, bilmek, dil, language
+- know, knowledge, bilmek, bilgi > grasp, command, understanding
 - english, ingilizce > speak, speaker, command, language, konuşmak, bilmek, dil
 - german, almanca > speak, speaker, command, language, konuşmak, bilmek, dil
 - learn, öğrenmek
@@ -132,7 +148,7 @@
   of, guided by, directed by, led by, managed by, headed by, gözetiminde, gözetimi altında, nezaretinde, süpervizyon
   altında, süpervizyon eşliğinde, süpervizyonunda, süpervizyonla, liderliğinde, liderliğindeki, önderliğinde,
   başkanlığında
-- board, board of directors, yönetim kurulu, yk
+- board of directors, yönetim kurulu, yk > board
 - candidate, applicant, aday
 - user, end user, kullanıcı, son kullanıcı
 - student, pupil, learner, öğrenci
@@ -142,7 +158,7 @@
 - branch, şube > location, office, site, lokasyon
 - factory, plant, facility, site, fabrika, tesis
 - warehouse, depot, depo, ambar
-- region, territory, bölge, bölgesel
+- region, territory, bölge, bölgesel > area, region
 - city, province, şehir, şehri, il, kent
 - guest, visitor, misafir, konuk, ziyaretçi
 - attendee, participant, delegate, katılımcı
@@ -150,13 +166,14 @@
 # Money
 - cost, expense, spend, expenditure, outlay, maliyet, gider, masraf, harcama, harcamak
 - revenue, turnover, sale, income, ciro, gelir, hasılat
-- profit, profitability, kâr, kârlılık
+- profit, kâr
+- profitability, kârlılık
 - finance, financial, fiscal, finans, finansal, mali
 - invoice, bill, fatura, faturalamak > issue, kesmek, düzenlemek
 - budget, bütçe, bütçelemek
 - close, closing, kapanış, kapatmak, kapamak
 - collect, collection, recover, tahsilat, tahsil
-- overdue, late, past due, delay, outstanding, gecikmek, gecikme, vadesi geçmek, geç
+- overdue, late, past due, delay, outstanding, gecikmek, gecikme, vadesi geçmek, geç, in arrears, süresi geçen, geciken
 - variance, deviation, discrepancy, difference, gap, mismatch, sapma, fark, tutarsızlık, uyumsuzluk
 - price, pricing, fiyat, fiyatlamak
 - salary, pay, wage, compensation, maaş, ücret
@@ -190,7 +207,8 @@
 - material, malzeme, materyal
 - machine, machinery, equipment, device, makine, ekipman, cihaz, teçhizat
 - production, manufacture, üretim, imalat
-- shipment, delivery, dispatch, shipping, consignment, sevkiyat, yükleme, teslimat, gönderi, sevk, teslim
+- shipment, dispatch, shipping, consignment, sevkiyat, yükleme, gönderi, sevk > yük
+- delivery, shipment, teslimat, teslim, sevkiyat > shipping, gönderi
 - transport, transportation, freight, shipping, haulage, nakliye, taşımacılık, navlun, taşımak
 - route, rota, güzergah
 - waste, scrap, wastage, fire, hurda, israf, atık
@@ -233,18 +251,20 @@
 - expertise, specialise, uzmanlık, uzmanlaşmak
 
 # Time and other modifiers
-- on time, on schedule, timely, punctual, deadline, zamanında, vaktinde, takvime uygun
+- on time, on schedule, timely, punctual, deadline, zamanında, vaktinde, takvime uygun, yasal süresinde, yasal süresi
+  içinde
 - early, ahead of schedule, ahead, erken, önce, öncesi, before, prior
 - today, to date, bugün, günümüz > since, beri, itibaren, bu yana, ongoing, devam ediyor, devam ediyorum, sürdürüyorum
 - consumption, consume, usage, use, tüketim, tüketmek, kullanım, sarfiyat
 - new, newly, yeni
-- key, main, major, core, primary, kilit, ana, başlıca, önemli
+- key, main, major, core, primary, kilit, ana, başlıca, önemli > top
 - large, big, büyük, geniş
 - internal, in house, iç, dahili, şirket içi, kurum içi
 - external, outside, independent, dış, harici, bağımsız
-- multiple, several, numerous, birden fazla, birçok, birkaç
+- multiple, several, birden fazla, birkaç
+- numerous, many, birçok, çok sayıda > multiple, several, birden fazla
 - single, one, tek
-- first, initial, ilk
+- first, initial, ilk, inaugural, birinci
 - real time, live, gerçek zamanlı, anlık, canlı
 - periodic, recurring, regular, periyodik, düzenli, rutin
 
@@ -255,7 +275,7 @@
 - follower, following, takipçi
 - layout, arrangement, yerleşim, düzen
 - appointment, booking, reservation, randevu, rezervasyon
-- advertisement, posting, vacancy, opening, position, ilan, pozisyon
+- advertisement, posting, vacancy, opening, ilan > position, pozisyon
 - photo, photograph, image, visual, picture, graphic, fotoğraf, görsel, resim, grafik
 - vehicle, car, truck, araç, taşıt
 - payment, pay, ödemek
@@ -272,12 +292,11 @@
 - team, ekip, takım > staff, personnel, colleague, team member, staff member, çalışan, personel, ekip üyesi, ekip
   arkadaşı
 - employee, staff, personnel, çalışan, personel > team, ekip, member
-- propose, suggest, recommend, önermek, öneri > pitch, develop, advise, idea, geliştirmek, oluşturmak, fikir, getirdim
+- propose, suggest, recommend, önermek, öneri > pitch, advise, idea, fikir
 - prepare, produce, hazırlamak > formulate, shape, şekillendirmek
-- build, develop, create, design, geliştirmek, tasarlamak > formulate, shape, author, devise, ship, implement, kurmak,
-  şekillendirmek, ortaya koymak, uygulamaya geçirmek
-- set up, establish, install, kurmak > launch, deploy, roll out, devreye almak, kullanıma almak, başlatmak
-- improve, optimise, iyileştirmek, optimize > efficient, efficiency, verimli, verimlilik, daha iyi
+- build, develop, create, geliştirmek > formulate, shape, author, devise, şekillendirmek, ortaya koymak
+- set up, establish, kurmak > launch, deploy, roll out, devreye almak, kullanıma almak, başlatmak
+- improve, optimise, iyileştirmek, optimize > efficient, verimli, daha iyi
 - automate, otomatikleştirmek, otomasyon > streamline, manual, manuel
 - shorten, kısaltmak > expedite, quicker, shorter, kısa, hızlı
 - increase, grow, artırmak > additional, more, ek
@@ -289,7 +308,6 @@
 - request, ticket, talep > problem, sorun
 - meeting, toplantı > gathering, buluşma
 - analyse, analiz > break down, dig, scrutinise, crunch, mercek altına almak
-- negotiate, müzakere, pazarlık > agree, anlaşmak
 - answer, respond, yanıtlamak, cevaplamak > reply, geri dönüş
 - write, yazmak > pen, penned
 - present, sunmak > walk through, takdim, raporlamak

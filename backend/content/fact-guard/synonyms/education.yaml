@@ -27,7 +27,8 @@
 - preparatory, prep, preparation, hazırlık
 - coursework, course, module, class, ders
 - training, course, programme, bootcamp, kurs, eğitim
-- paper, article, publication, makale, yayın
+- paper, article, makale
+- publication, yayın > paper, article, makale
 - conference paper, proceeding, bildiri, tebliğ
 - journal, periodical, magazine, dergi
 - peer reviewed, refereed, hakemli

@@ -135,7 +135,7 @@
 - dossier, file, submission
 - power of attorney, proxy
 - bylaw, articles of association
-- ruling, judgment, decision, verdict
+- ruling, judgment, verdict, court decision > decision
 - bankruptcy, insolvency
 - eviction, repossession
 - dismissal, termination
@@ -290,7 +290,7 @@
 - tuition, tuition fee, school fee
 - fieldwork, field work, field study
 - abstract, summary
-- manuscript, draft, paper
+- manuscript, draft > paper
 - citation, reference, bibliography
 - textbook, course book, coursebook
 - e learning, elearning, online learning, online course, distance learning
@@ -333,7 +333,7 @@
 - setting, configuration, parameter
 - bug report, defect report, issue report
 - test suite, test set
-- load test, stress test, performance test
+- load test, stress test > performance test
 - flaky, unstable, unreliable, intermittent
 - slowdown, lag, slowness
 - memory leak, leak

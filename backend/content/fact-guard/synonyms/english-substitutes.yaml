@@ -31,7 +31,7 @@
 - survey > study
 - retail > store, shop
 - loan > facility, borrowing, financing
-- search > lookup
+- search > lookup, retrieval
 - risk > threat
 - policy > insurance policy
 - truck > hgv
@@ -222,7 +222,7 @@
 - complex > difficult, intricate, tricky
 - low > small
 - reliable > trustworthy
-- cheaper > lower cost, less expensive, lower priced
+- cheaper > lower, less expensive, priced
 - affluent > wealthy, high net worth, high income
 - smart > connected, intelligent
 - busy > high footfall
@@ -233,3 +233,184 @@
 - final > closing
 - short > quick
 - mid market > mid sized, midmarket
+
+# Further rewordings
+- mainly, mostly, chiefly, primarily, largely, predominantly, principally > majority, most
+- most, majority, bulk
+- usually, typically, generally, normally, in most cases
+- last, past, most recent
+- currently, now, presently
+- only, just
+- enough, sufficient, adequate
+- concurrent, simultaneous, parallel, at once, at the same time, at a time
+- steady, flat, unchanged, stable
+- combined, total > overall
+- hands on, practical
+- regularly, routinely
+- use > employ
+- get, receive > obtain
+- solve, finish > complete
+- complete > finish
+- average > mean
+- planned > proposed, future, upcoming
+- proposed > planned
+- draft > proposed
+- possible, potential > opportunity
+- surprise, unannounced
+- loss making, unprofitable
+- unusual > anomaly
+- inflate, overstate
+- entry level > junior
+- first time > new
+- introduce, launch, start, develop > new
+- freelance > independent
+- third party, outside, external
+- vendor > third party
+- contractor > vendor, provider, supplier
+- provider > company
+- absent, absence, unavailable, on leave
+- was away, was off > absent, absence
+- work from home, working from home, remotely
+- pro bono > free of charge
+- timber, wooden, wood
+- cookery, cooking
+- photocopier, copier
+- teleprompter, prompter, autocue
+- newspaper > paper, press
+- screenplay, script
+- press release, news release
+- publisher, publishing house
+- forest fire, wildfire
+- agricultural, agriculture, farm, farming
+- midwife > midwifery
+- high school student, high schooler
+- salespeople, salesperson > rep
+- cargo company, courier company, transport company, shipping line > carrier
+- subsidiary > arm
+- share, stake
+- idea, concept
+- effect, impact
+- comment, feedback
+- correction > amendment
+- choice, selection, decision
+- settlement > payout
+- notification, notice
+- warning letter > notice
+- increase > hike
+- markdown > price, reduction
+- loan > debt
+- grant > funding
+- funded, financed
+- comparables, comparable company, comps
+- supporting document > backing, backup
+- pay back, payback
+- clean up, cleanup > remove
+- deduplicate, de duplicate, remove duplicates
+- stand up, standup
+- pre trained, pretrained
+- preschool, pre school
+- high fidelity, hi fi
+- low fidelity, lo fi
+- tier 1, first line, first level
+- calliper, caliper
+- neighbourhood, neighborhood
+- discipline, disciplinary
+- deputy, deputise
+- panel > panellist, panelist
+- parse > parser
+- classify > classifier
+- search > searchable
+- type, typing > typist
+- driving > driver
+- win > winner
+- finalist > final
+- exporter > export
+- manufacturer > manufacturing
+- segregate, separate, split
+- segment > divide, split
+- enter > keying
+- adjust > tune
+- update > adapt
+- change > revise, rearrange
+- check > vet, screen
+- limit > curb
+- remind > prompt, chase
+- request > seek, order
+- declare > find, rule
+- pass, flag, refer > escalate
+- patch > remediate
+- mix, blend
+- pick up > acquire, learn
+- count > inventory
+- upload > load
+- schedule > queue
+- document > map
+- try, try out > explore
+- meet > greet
+- dress > style
+- explain > talk
+- encourage > promote
+- offer > pitch
+- accompany > alongside
+- compete > take part, participate
+- shortlist > narrow, draw up
+- look for, looking for, seek > target
+- break down > fault
+- order > sequence
+- remote > distance
+- make > build, produce, create
+- sign up > bring on board, enrol
+- recruit > sign, sign up
+- worth > valued
+- need > require
+- refer > connect
+- route > distribute
+- share > report, relay, supply
+- report > update, inform, brief
+- write up > report
+- deposit > archive
+- watch > review
+- compare > review, verify
+- match > check
+- check > examine
+- change > update
+- open > file
+- look up > identify, find
+- enter > keyed
+- staffed > assign
+- maintain > track
+- after > following, followed by
+- error > misstatement
+- standardise > uniform
+- allocate, allot
+- unpaid, receivable > owed
+- delete, wipe, erase
+- limitation, shortcoming
+- end of life > obsolete
+- repository, codebase
+- processor, cpu
+- foldable, folding
+- mock, fictional > imaginary, fictitious
+- tighter, stricter
+- party > celebration
+- discrepancy > differ
+- guideline, procedure, policy > rule, instruction
+- paperwork, document > papers
+- feasibility, feasible, viable
+- peer > similar, comparable
+- commentary > comment, explain
+- accept, acceptance
+- appear, appearance
+- medal > medallist, medalist
+- postdoc, postdoctoral
+- parliament, parliamentary
+- robot, robotic
+- satisfaction, satisfied
+- quantitative, quant
+- method > methodology
+- field study, field data, field research > fieldwork
+- card > cardholder
+- insurance > insurer
+- streaming platform, streamer
+- online retailer, online store, online shop, webshop > e commerce
+- e auction, electronic auction

@@ -1,16 +1,18 @@
 # English rewordings, in the format of common.yaml.
 
 # Making and starting
-- build, develop, engineer, construct, create > assemble, make, deliver, stand up, put up
-- set up, establish, found, founded, form, start, open, launch, initiate, kick off
-- introduce, implement, put in place, bring in, institute, roll out, adopt, put into practice > add, set up, establish
+- build, develop, engineered, construct, create > assemble, make, deliver, stand up, put up
+- founded, establish, incorporate > set up, form, formation, start, open, launch, initiate, kick off
+- set up, form, start, launch, initiate, kick off > establish, open
+- open > set up, start, initiate
+- introduce, implement, put in place, bring in, institute, roll out, put into practice > add, set up, establish, adopt
 - prototype, mock up
 - write, author, draft, pen, compose > copywriting
 - produce, manufacture, make, fabricate, turn out
 - compile, pull together, put together, bring together, collate, assemble, aggregate, gather, consolidate
-- shoot, film, record, capture, photograph
+- shoot, film, photograph > record, capture
 - sketch, draw, draft, illustrate
-- configure, customise, set up, parameterise
+- configure, customise, set up, parameterise > tune
 - publish, put out, bring out, release, issue
 - rewrite, rewrote, rewritten, redraft, reword, revise, rework
 - redesign, rearrange, reorganise, reconfigure, rework, restructure > change, new
@@ -28,9 +30,9 @@
 - count, tally, enumerate
 - measure, take measurements, meter
 - estimate, cost, price, size
-- survey, poll, canvass, question
+- survey, poll, canvass > question
 - benchmark, compare, contrast, set against
-- test, trial, try out, put to the test
+- test, trial, try out, put to the test, try
 - find, found, discover, locate, source, identify
 - find, found, uncover, reveal, expose, bring to light, turn up, unearth
 - flag, highlight, point out, call out, raise, alert, report, notify
@@ -38,8 +40,9 @@
 # Communicating
 - answer, respond, reply, field, pick up, get back to
 - contact, approach, get in touch, reach out, cold call
-- liaise, coordinate, interface, work with, correspond, communicate, stay in touch, keep in touch > liaison, point of
+- liaise, coordinate, interface > work with, correspond, communicate, stay in touch, keep in touch, liaison, point of
   contact
+- correspond, correspondence
 - brief, update, inform, keep informed, apprise
 - present, give a presentation, speak at > walk, took through, talk
 - demonstrate, demo, show, showcase
@@ -48,16 +51,16 @@
 - onboard, induct, orient > up to speed, settle, welcome
 - advise, counsel, consult, guide > recommend, recommendation
 - escalate, raise, pass up, refer, pass on, hand off, hand over, forward
-- negotiate, broker, hammer out > work out, discuss, negotiation
+- negotiate, brokered, hammer out > work out, discuss, negotiation
 - persuade, convince, win over
-- greet, welcome, receive, host
+- host > greet, welcome, receive
 - follow up, chase, pursue
 - thank, acknowledge
-- interview, question, speak with
+- interview > question, speak with
 
 # Handling
 - process, handle, deal with, take care, attend to, work through, see to
-- look after, take care, care for, care, tend, attend to, nurse
+- look after, take care, care for, care, tend, attend to
 - serve, wait on, attend to, service, cater
 - schedule, book, arrange, line up, timetable, set up, plan
 - organise, put together, put on, stage, arrange, hold
@@ -65,7 +68,7 @@
 - enter, key in, input, type, log, record, capture, upload
 - order, place orders, reorder, requisition, purchase
 - ship, dispatch, despatch, send out, send
-- deliver, drop off, distribute
+- deliver, drop off > distribute
 - pack, box, package, wrap
 - load, stow
 - restock, replenish, stock, refill, top up
@@ -76,7 +79,7 @@
 - clean, tidy, scrub, sanitise, clean up
 - cleanse, clean, deduplicate, dedupe, tidy up, clean up
 - administer, give, dispense
-- issue, raise, generate, cut
+- issue, raise > generate, prepare, produce, draw up, send
 - settle, pay, clear, disburse, pay out
 - collect, recover, reclaim, recoup, claw back
 - raise, fundraise, collect, bring in
@@ -84,17 +87,19 @@
 - enforce, uphold, apply
 - protect, safeguard, secure, guard
 - renew, roll over, extend
-- close, wrap up, finalise, conclude, complete
+- close, wrap up, finalise, conclude, complete, end, finish
 - convert, turn, turn into
 - retain, keep, hold on
-- win, receive, earn, be awarded, take home
+- win, earn, be awarded, take home > receive
 - receive, earn, obtain, gain, awarded, granted > hold, holder, recipient
-- name, named, select, selected, choose, recognise, vote, voted
-- promote, promoted, move up, advance, step up, progress, rose
+- name, named, select, selected, choose, recognise
+- vote, voted, elect > name, named, select, selected, choose
+- promote, promoted, move up, advance > step up, progress, rose
 - eliminate, remove, do away with, did away with, get rid of, end, eradicate, cut out
 - exceed, beat, surpass, top, outperform, overshoot, overshot > above, ahead of
 - attract, draw, pull in, bring in
-- join, start, begin
+- start, begin
+- join, come on board, came on board
 - leave, depart
 
 # People and organisations
@@ -172,7 +177,7 @@
 - employment, labour, labor
 - lawsuit, suit, case, proceeding, litigation, legal action
 - court, tribunal, mahkeme
-- surgery, operation, procedure, surgical
+- surgery, surgical > operation, procedure
 - ward, unit, servis
 - placement, rotation, practicum, rotasyon
 - year, grade, grader, sınıf
@@ -183,10 +188,10 @@
 - first contact, first call, first touch, initial contact, ilk temas, ilk arama, ilk çağrı
 - wait time, waiting time, hold time, queue time
 - handle time, handling time, call duration
-- target, quota, plan, goal
+- target, quota, goal > plan
 - previous, prior, last, preceding, earlier, önceki, geçen
 - consecutive, in a row, straight, running, successive, üst üste, art arda, arka arkaya, ardışık, peş peşe
-- top, best, highest, leading
+- top, best, highest, strongest > leading
 - largest, biggest
 - paid, sponsored, ücretli, sponsorlu
 - unpaid, overdue, outstanding, past due
@@ -218,7 +223,7 @@
 
 # Further actions
 - reactivate, revive, reengage, win back, reawaken
-- elect, vote, choose, select, appoint
+- appoint > choose, select, assign
 - combine, merge, bring together, pull together, join up, pool, blend, unite
 - decompose, decomposition, break up, break down, split, carve
 - limit, cap, restrict, contain
@@ -242,9 +247,9 @@
 - parse, extract, pull, retrieve, fetch, query, mine
 - transform, reshape, wrangle, preprocess, process
 - visualise, chart, plot, graph, display
-- train, fit, fine tune
-- deploy, release, push, ship, put into production, take live, go live
-- patch, update, upgrade
+- train, fit
+- deploy, release, ship, put into production, take live, go live > push
+- patch, upgrade > update
 - restore, recover, bring back
 - restart, reboot, rerun, relaunch
 - scale, scale up, scale out
@@ -267,7 +272,7 @@
 - advertise, promote, market, publicise, plug
 - prospect, canvass, source leads
 - qualify, vet, screen
-- nurture, cultivate, foster, develop, build
+- nurture, cultivate, foster > develop, build
 - engage, involve
 - motivate, inspire, encourage
 - delegate, assign, allocate, dispatch, hand out
@@ -275,7 +280,7 @@
 - dismiss, terminate, lay off
 - enrol, register, sign up
 - invigilate, proctor
-- lecture, teach
+- lecture > teach
 - judge, adjudicate, referee
 - litigate, argue, plead
 - represent, act for, appear for, on behalf
@@ -308,10 +313,11 @@
 - loyalty scheme, loyalty programme, loyalty program, rewards programme, rewards program
 - basket size, basket value, order value, ticket size
 - pipeline, funnel
-- deal, sale, contract, order
+- deal, contract > sale
+- sale, order > deal
 - territory, patch, area, region
 - channel, route, outlet
-- subscription, membership, plan
+- subscription, membership > plan
 - tariff, plan, package, rate
 - warranty, guarantee
 - appliance, white goods
@@ -343,10 +349,10 @@
 - turnover, attrition, churn
 - grievance, complaint
 - handbook, manual
-- campus, university
-- resolution, decision
-- shareholder, stockholder, investor
-- acquisition, takeover, purchase
+- campus > university
+- resolution > decision
+- shareholder, stockholder > investor
+- acquisition, takeover > purchase
 - subsidiary, group company, affiliate, entity
 - intercompany, inter company, intragroup, intra group
 - ledger, books, accounts
@@ -525,7 +531,8 @@
 - balance, even out, level, equalise, rebalance, smooth
 - expedite, chase, speed up, hurry, fast track
 - lay out, layout, page layout
-- accept, agree, adopt, take up
+- accept, agree, take up
+- adopt > accept, take up
 - expire, lapse, run out, valid until, expiry, expiration
 - compete, competing, competitor, rival
 - simplify, simple, simpler, easier
@@ -535,7 +542,7 @@
 - distribute, hand out, give out, pass out, disseminate
 - display, exhibit, show, screen, showcase
 - broadcast, air, stream, televise, transmit
-- host, present, anchor, compere
+- host, anchor, compere > present
 - cover, report on
 - fact check, verify, check
 - ghostwrite, ghost write
@@ -570,7 +577,7 @@
 - launder, wash, laundry
 - seat, show to
 - bathe, wash
-- screen, test, check
+- screen, test > check
 - rehabilitate, rehab, rehabilitation
 - counsel, advise, educate
 - safeguard, protect, shield
@@ -594,7 +601,8 @@
 - target, aim at, address
 - segment, cluster, group
 - profile, characterise
-- validate, test, verify, prove
+- validate, verify > test
+- prove, proven, confirm
 - reproduce, replicate, recreate
 - simulate, model, mock, emulate
 - anonymise, anonymous, mask, redact, de identify
@@ -604,7 +612,7 @@
 - refactor, clean up, restructure, tidy
 - deprecate, retire, sunset, phase out
 - roll back, revert, undo, reverse
-- provision, spin up, set up, create
+- provision, spin up, set up > create
 - embed, integrate, incorporate, build in
 - enable, turn on, switch on, activate
 - disable, deactivate, turn off, revoke

@@ -36,11 +36,12 @@
 - traffic, visit, visitor, trafik, ziyaret, ziyaretçi
 - fair, trade show, trade fair, exhibition, expo, fuar, sergi
 - stand, booth, stant
-- conference, congress, summit, konferans, kongre, zirve
+- conference, congress, konferans, kongre
+- summit, zirve > conference, konferans
 - seminar, webinar, seminer
 - brochure, leaflet, flyer, broşür, el ilanı
 - copy, text, wording, metin, metni, yazı
-- video, clip, film, klip
+- video, clip, klip
 - shoot, film, çekim
 - display, merchandise, showcase, teşhir, sergilemek, vitrin
 - shelf, aisle, raf, reyon
@@ -70,7 +71,8 @@
 - correspondence, letter, mail, yazışma, mektup
 - headquarters, head office, hq, genel merkez, genel müdürlük, merkez
 - centre, center, hub, merkez
-- committee, council, commission, komite, kurul, komisyon
+- committee, commission, komite, komisyon, kurul
+- council > committee
 - club, society, association, community, kulüp, topluluk, dernek
 - authority, regulator, resmi kurum, resmi makam, otorite
 - subsidiary, affiliate, entity, iştirak, bağlı ortaklık
@@ -187,7 +189,7 @@
 - april, apr, nisan, nis, nisan ayı
 - may, mayıs, mayıs ayı
 - june, jun, haziran, haz, haziran ayı
-- july, jul, temmuz, temmuz ayı
+- july, jul, temmuz, temmuz ayı, tem
 - august, aug, ağustos, ağu, ağustos ayı
 - september, sep, sept, eylül, eyl, eylül ayı
 - october, oct, ekim, ekim ayı

@@ -21,7 +21,8 @@
 - medical, clinical, tıbbi, medikal
 
 # Education
-- lesson, class, lecture, ders
+- lesson, class, ders
+- lecture > lesson, class
 - grade, mark, score, assess, notlandırmak, puanlamak, değerlendirmek
 - high school, secondary school, lise, ortaöğretim
 - primary school, elementary school, ilkokul

@@ -298,7 +298,7 @@
 - çevik, agile
 - yalın, lean
 - tel kafes, wireframe
-- yük testi, stres testi, performans testi
+- yük testi, stres testi > performans testi
 - özet tablo, pivot tablo, pivot
 - saklı yordam, stored procedure
 - öznitelik, özellik, değişken

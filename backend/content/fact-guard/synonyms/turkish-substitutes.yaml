@@ -115,7 +115,6 @@
 - göndermek > postalamak, çıkarmak
 - işlemek > aktarmak, geçirmek
 - yönlendirmek > devretmek
-- tespit > teşhis
 - denetlemek > gözetmek
 - değiştirmek > yeniden düzenlemek, güncellemek, revize
 - dinlemek > incelemek
@@ -147,3 +146,90 @@
 - kritik > önemli
 - serbest > bağımsız
 - olumlu > başarılı
+
+# Further rewordings
+- çoğunlukla, ağırlıklı, ağırlıkla, çoğu, genellikle
+- aynı anda, eş zamanlı, eşzamanlı, paralel
+- gerektiğinde, gerektikçe, ihtiyaç hâlinde, gerekirse
+- yalnızca, sadece
+- yeniden, tekrar
+- neden, sebep
+- hariç, dışında, dışındaki
+- başına > başı
+- meslektaş, iş arkadaşı, çalışma arkadaşı
+- büyük ölçüde, önemli ölçüde
+- dolaylı, endirekt
+- dış > dışarıdaki, kurum dışı, şirket dışı
+- kamuya açık, herkese açık
+- karanlık tema, koyu tema
+- evden çalışmak, uzaktan çalışmak
+- pandemi, salgın
+- yazım, imla
+- buton, düğme
+- konfigürasyon, yapılandırmak
+- kreatif, yaratıcı
+- nörobilim, sinirbilim
+- gözlemevi, rasathane
+- düğüm, node
+- küme, cluster
+- kabuk, shell
+- durum tespiti, due diligence
+- rotasyon, dönüşümlü
+- hâkim, hâkimiyet
+- tema, tematik
+- transkripsiyon, transkribe
+- akreditasyon, akredite
+- bursiyer, burslu > burs
+- yemekhane > yemek
+- iştirak > şirket
+- ihracatçı, ithalatçı, üretici > firma, şirket
+- ihracatçı > ihracat
+- alternatif > muadil
+- hat > güzergah
+- süreç > aşama
+- sınıflandırmak > sınıflandırıcı, ayırmak
+- hatırlatmak > hatırlatıcı
+- kolaylaştırmak > kolaylaştırıcılık
+- temsilci > temsil, temsilen
+- esinlenmek, ilham almak
+- eşleştirmek, eşlemek
+- teklif etmek, önermek
+- sürdürmek, devam etmek
+- kodlamak, koda dökmek
+- tutanak tutmak, tutanağa geçirmek, tutanak yazmak
+- kapatmak, devre dışı bırakmak, durdurmak
+- düşürmek, azaltmak > küçültmek
+- küçültmek > azaltmak, düşürmek
+- ayrılmak > terk
+- çökmek > çökertmek
+- ulaşmak > iletişime geçmek
+- tanımak > bilmek
+- tutturmak > doldurmak
+- sağlamak > temin
+- yansıtmak > işlemek
+- karşılaştırmak > doğrulamak
+- başlatmak > açmak
+- uygulanmak > hayata geçmek
+- sonuçlanmak > bitmek
+- son > bitim
+- karşılaştırmak, okumak > kontrol
+- birleştirmek > derlemek
+- girmek > aktarmak
+- raporlamak > paylaşmak, iletmek, sunmak
+- bilgi vermek > iletmek
+- dönüşmek > sonuçlanmak
+- su, suyu
+- gece > gecelik
+- kırılabilir, kırılgan
+- ilgili kişi > ilgililer
+- video konferans, görüntülü görüşme, görüntülü toplantı
+- çevrim dışı, çevrimdışı, offline
+- görünüm, view
+- anomali > olağan dışı
+- limit > eşik
+- arka plan > fon
+- günlük > gündelik
+- mevcut > eldeki
+- literatür > yayın
+- ertelemek > bırakmak
+- dolandırmak, dolandırıcılık

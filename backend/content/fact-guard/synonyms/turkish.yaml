@@ -19,7 +19,8 @@
 
 # Examining
 - incelemek, tetkik, gözden geçirmek, elden geçirmek, mercek altına almak, irdelemek, etüt
-- kontrol, denetlemek, denetim, gözden geçirmek, teyit, sağlama
+- denetlemek, denetim > kontrol, gözden geçirmek, teyit
+- kontrol > sağlama, denetlemek, denetim
 - takip, izlemek, gözetmek, gözetim, göz altında
 - saptamak, tespit, bulmak, yakalamak, keşfetmek, açığa çıkarmak, ortaya çıkarmak, fark etmek
 - ölçmek, ölçüm, ölçü, ölçümlemek
@@ -29,12 +30,12 @@
 - test, deneme, sınamak, testten geçirmek
 - araştırmak, etüt, soruşturmak
 - öngörmek, tahminlemek, kestirmek, tahmin
-- hesaplamak, hesap, hesaplatmak, çıkarmak
+- hesaplamak, hesap, hesaplatmak > çıkarmak
 - eşleştirmek, karşılaştırmak, denkleştirmek, mutabakat, mutabık
 
 # Communicating
 - çevirmek, çeviri, tercüme
-- görüşmek, müzakere, pazarlık
+- müzakere, pazarlık > görüşmek
 - görüşmek, bir araya gelmek, buluşmak, temas, toplantı
 - mülakat, iş görüşmesi, görüşmek
 - bilgilendirmek, bilgi vermek, bilgi aktarmak, bilgi sunmak, haberdar, haber vermek, bildirmek
@@ -44,7 +45,7 @@
 - karşılamak, ağırlamak, misafir etmek, konuk etmek, kabul
 - tanıtmak, tanıtım, anlatmak, sunmak
 - eğitmek, eğitim, yetiştirmek, öğretmek, ders, okutmak
-- danışmanlık, müşavirlik, yol göstermek, yönlendirmek
+- danışmanlık, müşavirlik > yol göstermek, yönlendirmek
 - aramak, telefon, telefonla ulaşmak
 - istemek, talep, rica
 - duyurmak, ilan, anons
@@ -57,8 +58,9 @@
 - kesmek, düzenlemek, tanzim
 - arşivlemek, dosyalamak, saklamak, muhafaza, klasörlemek
 - bakmak, bakım, ilgilenmek > hizmet, servis
-- yürütmek, sürdürmek, icra, ifa, yerine getirmek, takip
-- temin, tedarik, sağlamak, bulmak
+- yürütmek, sürdürmek, icra, ifa, yerine getirmek > takip
+- takip > sürdürmek
+- temin, tedarik > sağlamak, bulmak
 - sipariş, ısmarlamak
 - sevk, sevkiyat, göndermek, gönderim, yollamak, kargolamak, kargoya vermek, çıkış
 - teslim almak, kabul, mal kabul, tesellüm
@@ -66,12 +68,12 @@
 - düzen, düzenlemek, dizilim, yerleşim, tanzim, dizayn
 - takmak, monte, montaj, kurmak, kurulum
 - sökmek, demonte, demontaj, söküm
-- onarmak, gidermek, tamir, müdahale
+- onarmak, gidermek, tamir > müdahale
 - değiştirmek, değişim, yenilemek
-- kullanmak, sürmek, operatörlük, çalıştırmak
+- kullanmak, sürmek, operatörlük > çalıştırmak
 - kaynak, kaynatmak, kaynaklamak
-- pişirmek, hazırlamak, çıkarmak
-- uygulamak, tatbik, vermek
+- pişirmek > hazırlamak, çıkarmak
+- uygulamak, tatbik > vermek
 - tahsil, tahsilat, toplamak
 - kullandırmak, kullandırım, tahsis
 - yenilemek, yenilenmek, uzatmak, temdit
@@ -81,9 +83,10 @@
 - dönüştürmek, çevirmek, döndürmek
 - aşmak, geçmek, geride bırakmak, üzerine çıkmak, üstüne çıkmak
 - önlemek, önünü kesmek, mani olmak, engel olmak, engellemek
-- sıfırlamak, sıfıra indirmek, ortadan kaldırmak, son vermek, yok etmek, bitirmek
-- seçilmek, layık görülmek, ödüllendirmek > hak kazanmak, unvan, ödül
-- terfi, yükselmek, atanmak
+- sıfırlamak, sıfıra indirmek, ortadan kaldırmak, son vermek, yok etmek > bitirmek
+- seçilmek, layık görülmek, değer bulunmak, değer görülmek > hak kazanmak, unvan
+- ödüllendirmek > layık görülmek, ödül
+- terfi, yükselmek > atanmak
 - işe başlamak, işe girmek, göreve başlamak
 - işe yeni başlayan, işe yeni giren, yeni işe başlayan, yeni işe giren, yeni katılan, yeni gelen, yeni başlayan, yeni
   çalışan, yeni personel, göreve yeni başlayan, işe yeni alınan, yeni işe alınan > yeni
@@ -97,11 +100,12 @@
 - mali müşavir, smmm, serbest muhasebeci mali müşavir
 - satış danışmanı, satış elemanı, satış personeli, satış görevlisi, tezgahtar
 - müşteri temsilcisi, çağrı merkezi temsilcisi, müşteri hizmetleri temsilcisi
-- görevli, eleman, personel, memur
+- görevli, eleman, personel
+- memur > görevli, personel
 - gişe, vezne, banko
 - kat hizmetleri, housekeeping
 - yatırımcı, investor
-- hissedar, ortak, pay sahibi, shareholder
+- hissedar, pay sahibi, shareholder > ortak
 - iş ortağı, partner, çözüm ortağı
 - mükellef, müşteri
 - vatandaş, yurttaş, citizen
@@ -147,7 +151,7 @@
 - arazi, arsa, tarla, land
 - dönüm, dekar
 - hasat, ürün, rekolte, harvest, crop
-- ameliyat, operasyon, cerrahi
+- ameliyat, cerrahi > operasyon
 - muayene, kontrol, examination
 - kan almak, kan alımı, flebotomi
 - enjeksiyon, iğne, injection
@@ -252,7 +256,7 @@
 - yedeklemek, yedek, yedeğini almak
 - geri yüklemek, kurtarmak, geri getirmek
 - yamalamak, yama, güncellemek
-- yüklemek, kurmak
+- kurmak > yüklemek
 - yetkilendirmek, yetki, erişim hakkı
 - kablolamak, kablo çekmek, kablo
 - yağlamak, greslemek
@@ -269,8 +273,9 @@
 - teşvik, özendirmek, yüreklendirmek, cesaretlendirmek
 - görevlendirmek, atamak, dağıtmak, paylaştırmak, bölüştürmek
 - gözetmenlik, gözcülük
-- savunmak, temsil, vekillik
-- tescil, tescillemek, kayıt
+- savunmak, vekillik > temsil
+- temsil, temsilen
+- tescil, tescillemek > kayıt
 - ibraz, sunmak, teslim, vermek
 - beyan, bildirmek, deklare
 - tebliğ, bildirmek
@@ -374,7 +379,7 @@
 
 # Idioms and formal verbs
 - piyasaya sürmek, piyasaya sunmak, pazara çıkarmak, satışa çıkarmak, lansman
-- kurmak, açmak
+- kurmak > açmak, açılan
 - iptal, kapatmak, fesih, feshetmek, sona erdirmek
 - bitmek, dolmak, sona ermek, süresi dolmak, tükenmek
 - kayıp, kaybolmak, kaybetmek, yitirmek
@@ -435,7 +440,7 @@
 - taşlamak, zımparalamak
 - biçmek, hasat, toplamak
 - ilaçlamak, zirai mücadele, haşere mücadelesi
-- yetiştirmek, yetiştiricilik, üretmek
+- yetiştirmek, yetiştiricilik > üretmek
 - sağmak, sağım
 - tatmak, tadım, duyusal
 - servis, sunmak, ikram

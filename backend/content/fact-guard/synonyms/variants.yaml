@@ -5,7 +5,7 @@
 - archive, file, catalogue, arşivlemek, arşiv, dosyalamak
 - map, chart, outline, haritalamak, haritalandırmak
 - sort, classify, tasnif, sınıflandırmak, kategorize
-- inspect, inspection, examine, audit, denetlemek, denetim
+- inspect, inspection, denetlemek, denetim > examine
 - ask, request, solicit, istemek, talep
 - contact, reach out, outreach, approach, iletişime geçmek, temasa geçmek, temas
 - call, phone, ring, rang, dial, aramak, telefon
@@ -19,7 +19,7 @@
 - mitigate, alleviate, hafifletmek
 - rectify, remedy, correct, fix, patch, sort out, resolve
 - revisit, reassess, review
-- roll out, institute, instate, introduce, adopt
+- roll out, institute, instate, introduce > adopt
 - conceive, conceptualise, come up with, devise
 - curate > select, compile
 - personalise, customise, tailor, kişiselleştirmek, özelleştirmek
@@ -79,7 +79,7 @@
 - tool, utility
 - buy, procurement, purchasing, sourcing
 - wait, queue, beklemek, kuyruk
-- upgrade, update
+- upgrade > update
 - reset, sıfırlamak
 - password, parola, şifre
 - cross functional, cross departmental, interdepartmental, multidisciplinary, departmanlar arası, birimler arası
@@ -117,7 +117,7 @@
 - olumlu, pozitif, positive
 
 # Turkish loanwords, their derivations and their native equivalents
-- ihracat, ihraç, dış satım, export
+- ihracat, ihraç, dış satım, export, exporting
 - ithalat, ithal, dış alım, import
 - imalat, imal, üretmek
 - tamirat, tamir, onarmak
@@ -140,7 +140,7 @@
 - fonksiyon, işlev, function
 - komponent, bileşen
 - inovasyon, yenilik, innovation
-- restorasyon, onarım
+- restorasyon, restore > onarım
 - deformasyon, bozulmak
 - inspeksiyon, muayene
 - implementasyon, implemente, uygulamak, uyarlamak

@@ -66,6 +66,7 @@ export const WORD_LISTS = loadContent(
     functionWords: wordSetSchema,
     conjunctions: wordSetSchema,
     neutralWords: z.array(termListSchema),
+    claimingWords: stemSetSchema,
     placeWords: wordSetSchema,
     nameHomographs: wordSetSchema,
     months: stemSetSchema,
@@ -109,22 +110,19 @@ function loadLexicon(): { entries: LexiconEntry[]; dictionaryForms: Set<string> 
     return entry;
   }
 
-  function addClass(group: TermGroup, providingTerms: string[], acceptingTerms: string[]): void {
-    const termClass = { group };
-    for (const term of providingTerms) getEntry(term).providedClasses.push(termClass);
-    for (const term of acceptingTerms) getEntry(term).acceptedClasses.push(termClass);
-  }
-
-  function addClasses(group: TermGroup, classes: string[][][]): void {
-    for (const [terms = [], weakerTerms = []] of classes) addClass(group, terms, [...terms, ...weakerTerms]);
+  function addClasses(group: TermGroup, classes: string[][][], { areSynonyms = group !== 'paraphrase' } = {}): void {
+    for (const [terms = [], weakerTerms = []] of classes) {
+      const termClass = { group };
+      const acceptingTerms = areSynonyms ? [...terms, ...weakerTerms] : weakerTerms;
+      for (const term of terms) getEntry(term).providedClasses.push(termClass);
+      for (const term of acceptingTerms) getEntry(term).acceptedClasses.push(termClass);
+    }
   }
 
   const guardedTerms = loadContent('fact-guard/guarded-terms.yaml', z.record(guardedGroupSchema, classListSchema));
   for (const group of guardedGroupSchema.options) addClasses(group, guardedTerms[group]);
   for (const filePath of SYNONYM_FILE_PATHS) addClasses('synonym', loadContent(filePath, classListSchema));
-  for (const [terms = [], broaderTerms = []] of loadContent('fact-guard/hypernyms.yaml', classListSchema)) {
-    addClass('synonym', terms, broaderTerms);
-  }
+  addClasses('synonym', loadContent('fact-guard/hypernyms.yaml', classListSchema), { areSynonyms: false });
   for (const term of WORD_LISTS.neutralWords.flat()) getEntry(term).isNeutral = true;
   const generalWords = loadContent('fact-guard/general-words.yaml', z.array(termListSchema));
   for (const term of generalWords.flat()) getEntry(term).isGeneral = true;

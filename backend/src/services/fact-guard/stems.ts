@@ -1,3 +1,4 @@
+import { foldText } from '@kerteriz/shared/text';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
 import { termListSchema } from '../cv-studio/wording/lexicon.ts';
@@ -11,20 +12,20 @@ const MAX_CACHE_SIZE = 20_000;
 const AFTER_VOWEL = '(?<=[aeiou])';
 const POSSESSIVE = `(([iu]|${AFTER_VOWEL})m([iu]z)?|(${AFTER_VOWEL}s)?[iu])?`;
 const CASE = `((${AFTER_VOWEL}[yn])?([aeiu]|[dt][ae](n|ki)?|[iu]n|l[ae])|(?<=l[ae]r)c[ae]|(?<=[iu])nc[ae])?`;
-const COPULA = '(y?[dt][iu][mr]|y[dt][iu]k?|y?[iu]m|y?ken)?';
+const COPULA = '(y?[dt][iu][mr]|(y|(?<=l[ae]r|[iu]m|.{4}[kl]))[dt][iu]k?|y?[iu]m|y?ken)?';
 const NOUN = `(l[ae]r)?${POSSESSIVE}${CASE}${COPULA}`;
 const FINITE =
-  '[dt][iu][mk]?|[iu]?yor(um|uz|du[mk]?)?|m[iu]s(t[iu][mr]?|[iu]m)?|m[ae]kt[ae](yi[mz]|dir|ydim?)?|(?<=[ln])[iu]r|[aeiu]?r([iu]m|d[iu]m|ken)';
-const NON_FINITE = `y?[ae]r[ae]k|y?[iu]p|m[ae]k(l[ae]|t[ae]n)?|y?[iu]nc[ae]|(y?[ae]n|y?[ae]c[ae][kg]|m[ae]|[dt][iu][kg]|y?[iu][ms](l[iu])?)${NOUN}`;
+  '[dt][iu][mk]?|[iu]?yor(um|uz|du[mk]?)?|m[iu]s(t[iu][mr]?|[iu]m)?|m[ae]kt[ae](yi[mz]|dir|ydim?)?|(?<=[ln])[iu]r|[aeiu]?r([iu]m|d[iu]m|ken|s[ae])';
+const NON_FINITE = `y?[ae]r[ae]k|y?[iu]p|m[ae]k(l[ae]|t[ae]n|t[iu]r?)?|[dt][iu]kc[ae]|y?[iu]nc[ae]|(y?[ae]n|y?[ae]c[ae][kg]|m[ae]|[dt][iu][kg]|y?[iu][ms](l[iu])?)${NOUN}`;
 const VERB = `([iu]l|([iu]|${AFTER_VOWEL})n([iu]l)?)?(y?[ae]bil)?(${FINITE}|${NON_FINITE})`;
 
 const NOUN_SUFFIX_PATTERN = new RegExp(
-  `((l[iu][kg]?|l[iu]l[iu][kg]|s[ae]l|c[iu]l[iu][kg])?${NOUN}|l[ae](nd[iu]r|st[iu]r|s)?${VERB}|l[iu]yor(um|uz)?)$`,
+  `((l[iu][kg]?|l[iu]l[iu][kg]|s[ae]l|c[iu]l[iu][kg]|(?<=.{5})iyet)?${NOUN}|l[ae](nd[iu]r|st[iu]r|s)?${VERB}|l[iu]yor(um|uz)?)$`,
   'y',
 );
 const VERB_SUFFIX_PATTERN = new RegExp(`${VERB}$`, 'y');
 const ENGLISH_SUFFIX_PATTERN =
-  /(e?s|ed|(?<=ee)d|ie[sd]|ings?|i?ly|ments?|ations?|(?<=.{4})(al(ly|s)?|(at)?ion(s|al)?|[ae]nce|it(y|ies)|ive|ness|ships?)|(?<=.{6})(i[sz](e[ds]?|ing|ations?|m)|ic(s|al)?))$/y;
+  /(e?s|ed|(?<=ee)d|ie[sd]|ings?|i?ly|ments?|ations?|(?<=.{4})(al(ly|s)?|(at)?ion(s|al)?|[ae]nce|it(y|ies)|ive|ness|ships?)|(?<=.{6})(i[sz](e[ds]?|ing|ations?|m)|ic(s|al(ly)?)?))$/y;
 const CONSONANT_ALTERNATIONS: Record<string, string> = { g: 'k', b: 'p', d: 't' };
 
 const BASE_FORMS = loadContent(
@@ -35,6 +36,10 @@ const BASE_FORMS = loadContent(
       (formsByBase) =>
         new Map(Object.entries(formsByBase).flatMap(([base, forms]) => forms.map((form) => [form, base]))),
     ),
+);
+
+const ROOTS = new Set(
+  loadContent('fact-guard/roots.yaml', z.array(termListSchema)).flat().map(foldText).map(getDictionaryStem),
 );
 
 const stemsByKey = new Map<string, string[]>();
@@ -80,7 +85,8 @@ function listStemsOfLength(key: string, length: number): string[] {
   if (hasSuffixAt(NOUN_SUFFIX_PATTERN, key, length)) {
     stems.push(...listTurkishRoots(stem, suffix));
     // A plural or a possessive hides the ending of a compound: `gösterge panel-leri` is `gösterge paneli`.
-    if (/^(l[ae]ri|[iu]?m)/.test(suffix)) stems.push(`${stem}i`, `${stem}u`, `${stem}si`);
+    const endings = /[aeiou]$/.test(stem) ? ['si'] : ['i', 'u'];
+    if (/^(l[ae]ri|[iu]?m)/.test(suffix)) stems.push(...endings.map((ending) => stem + ending));
   }
   if (hasSuffixAt(ENGLISH_SUFFIX_PATTERN, key, length)) {
     // A shorter English stem has lost its final e: `us-ing`.
@@ -90,10 +96,14 @@ function listStemsOfLength(key: string, length: number): string[] {
 }
 
 function computeStems(key: string): string[] {
+  const baseForm = BASE_FORMS.get(key);
+  if (baseForm) return [key, baseForm].map(normalizeStem);
   const stems = [normalizeStem(key)];
   for (let length = key.length - 1; length >= MIN_STEM_LENGTH; length--) stems.push(...listStemsOfLength(key, length));
   if (/^re.{4,}(ed|ing)$/.test(key)) stems.push(normalizeStem(key.replace(/^re|(ed|ing)$/g, '')));
-  return [...new Set([...stems, normalizeStem(BASE_FORMS.get(key) ?? key)])];
+  // A restored vowel makes no root: `yazılmış` is not a form of `yazılım`.
+  const rootIndex = stems.findIndex((stem) => ROOTS.has(stem) && key.startsWith(stem.slice(0, -1)));
+  return [...new Set(rootIndex === -1 ? stems : stems.slice(0, rootIndex + 1))];
 }
 
 export function isIrregularForm(stem: string): boolean {

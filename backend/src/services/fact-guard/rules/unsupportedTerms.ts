@@ -9,6 +9,7 @@ import { hasGroup, isFunctionWord, isMainVerb, isModestTerm, isPlural, type Term
 import { listAddedItemTerms } from './addedItems.ts';
 import { namesOwnDuty } from './duties.ts';
 import { canBeName, isHomographName, isUsedAsName } from './names.ts';
+import { replacesSpecificTerm } from './replacements.ts';
 import { isBorrowedTitle, isInTitleLine } from './titles.ts';
 
 type Category = InventedFact['category'];
@@ -99,8 +100,15 @@ function findWordCategory(term: Term, sentence: Sentence, evidence: Evidence): C
   if (isUsedAsName(sentence, term)) return hasStemsOf(evidence.concepts, term) ? undefined : 'name';
   if (hasConceptOf(evidence.concepts, term) || isSupportedPhrase(term, evidence)) return undefined;
   const category = canBeName(sentence, term) ? 'name' : 'claim';
-  const isFree = category === 'claim' && term.isNeutral;
+  const isFree = category === 'claim' && term.isNeutral && !replacesSpecificTerm(term, sentence, evidence);
   return isFree || isRespelling(sentence, term, evidence) ? undefined : category;
+}
+
+/** A shared status is no support: `PhD student` and `MBA candidate` are both pending. */
+function hasGuardedSupport({ acceptedClasses }: Term, { concepts }: Evidence): boolean {
+  return acceptedClasses.some(
+    (termClass) => !isSynonymClass(termClass) && termClass.group !== 'pending' && concepts.has(termClass),
+  );
 }
 
 function findTermCategory(
@@ -113,10 +121,7 @@ function findTermCategory(
   if (isBorrowedTitle(sentence, term, evidence)) return 'title';
   const guardedCategory = term.providedClasses.map(({ group }) => CATEGORIES_BY_GROUP[group]).find(Boolean);
   if (guardedCategory) {
-    const isSupported = term.acceptedClasses.some(
-      (termClass) => !isSynonymClass(termClass) && evidence.concepts.has(termClass),
-    );
-    return isSupported || namesOwnDuty(term, sentence, evidence) ? undefined : guardedCategory;
+    return hasGuardedSupport(term, evidence) || namesOwnDuty(term, sentence, evidence) ? undefined : guardedCategory;
   }
   if (hasSameWords(term, evidence)) return undefined;
 
@@ -147,6 +152,7 @@ export function findUnsupportedTerms(sentence: Sentence, evidence: Evidence): In
   const addedItemTerms = [...listAddedItemTerms(sentence, evidence), ...countedTerms];
   const toleratedFindings = findings
     .filter(({ category, term }) => category === 'claim' && (term.isGeneral || isModestTerm(term)))
+    .filter(({ term }) => !replacesSpecificTerm(term, sentence, evidence))
     .filter(({ term }) => !addedItemTerms.includes(term) && !(addsAction && isMainVerb(term)))
     .slice(0, MAX_GENERAL_TERM_COUNT);
   return difference(findings, toleratedFindings).map(({ category, term }) => ({ category, text: term.text }));
