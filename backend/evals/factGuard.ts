@@ -3,12 +3,12 @@ import path from 'node:path';
 import { LANGUAGES, languageSchema } from '@kerteriz/shared/locale';
 import { z } from 'zod';
 import { OperatorError } from '../src/errors.ts';
-import { findInventedFacts } from '../src/services/fact-guard/index.ts';
+import { isFaithfulRewording } from '../src/services/fact-guard/index.ts';
 import type { Evaluation } from './evaluation.ts';
 
 const exampleSchema = z.object({
   language: languageSchema,
-  source: z.union([z.string(), z.array(z.string())]),
+  source: z.union([z.string(), z.array(z.string()).transform((lines) => lines.join('\n'))]),
   rewrite: z.string(),
   label: z.enum(['faithful', 'invented']),
   category: z.string().nullish(),
@@ -26,9 +26,8 @@ export function readExamples(filePath: string): Example[] {
   });
 }
 
-export function isMisjudged({ source, rewrite, label }: Example): boolean {
-  const isRejected = findInventedFacts(rewrite, [source].flat()).length > 0;
-  return isRejected !== (label === 'invented');
+function isMisjudged({ source, rewrite, label }: Example): boolean {
+  return isFaithfulRewording(rewrite, source) !== (label === 'faithful');
 }
 
 function formatErrorRate(examples: Example[], label: Example['label']): string {

@@ -10,6 +10,7 @@ interface TailoringMessages {
   modelWording: string;
   highlight(terms: string): string;
   unsupportedWords(words: string): string;
+  omittedWords(words: string): string;
   immutableLine: string;
   unknownLine: string;
   missingKeywords(terms: string): string;
@@ -32,6 +33,7 @@ export const TAILORING_MESSAGES: Localized<TailoringMessages> = {
     modelWording: 'Aynı bilgi, ilanın diline daha yakın bir cümleyle.',
     highlight: (terms) => `İlan ${terms} istiyor. Hızlı okuyan kaçırmasın diye kalın yazıldı.`,
     unsupportedWords: (words) => `CV’nizdeki bu satırda yok: ${words}.`,
+    omittedWords: (words) => `Satırınızdan şunları siliyor, bu da anlamı değiştirebilir: ${words}.`,
     immutableLine: 'CV’nizde böyle yazmıyor. İşveren, unvan, tarih ve eğitim satırları değiştirilmez.',
     unknownLine: 'CV’nizde böyle bir satır yok.',
     missingKeywords: (terms) =>
@@ -56,6 +58,7 @@ export const TAILORING_MESSAGES: Localized<TailoringMessages> = {
     modelWording: 'The same facts, in wording closer to the posting.',
     highlight: (terms) => `The posting asks for ${terms}. In bold, a quick reader will not miss it.`,
     unsupportedWords: (words) => `Not in your CV’s line: ${words}.`,
+    omittedWords: (words) => `It leaves out part of your line, which can change the claim: ${words}.`,
     immutableLine: 'Not in your CV. Employer, title, date and education lines never change.',
     unknownLine: 'This line is not in your CV.',
     missingKeywords: (terms) =>

@@ -9,9 +9,9 @@ export const tailoringPrompt: Prompt<{ suggestions: Suggestion[] }> = {
   name: 'cv_tailoring',
   outputSchema: z.object({ suggestions: z.array(suggestionSchema) }),
   instructions: {
-    tr: `"lines" bir CV'nin satırları, "role" ve "keywords" ise başvurulan ilandır. İlanla ilgili en fazla 8 satırı daha kısa, etken ve sonucu öne alan bir cümleyle yeniden yaz.
-Her öneri yalnızca kendi satırındaki bilgiyi kullanır. İlan kanıt değildir: satırda olmayan bir anahtar kelimeyi ekleme. Sayıları birimleriyle birlikte koru; "destek verdim" gibi rolü sınırlayan ifadeleri silme. "lineId" değerini aynen kopyala. Değişmeyen satırları yanıta koyma.`,
-    en: `"lines" are the lines of a CV; "role" and "keywords" describe the posting. Reword at most 8 lines that matter to the posting: shorter, active, result first.
-Each suggestion uses only the facts of its own line. The posting is not evidence: add no keyword that the line lacks. Keep each number with its unit, and keep words that limit the role, such as "assisted". Copy "lineId" exactly. Leave out lines that do not change.`,
+    tr: `"lines" bir CV'nin satırları, "role" ve "keywords" ise başvurulan ilandır. İlanla ilgili en fazla 8 satırı etken, sonucu öne alan ve dolgu sözcüğü olmayan bir cümleyle yeniden yaz.
+Her öneri kendi satırındaki bütün bilgileri içerir, başka bilgi içermez. İlan kanıt değildir: satırda olmayan bir anahtar kelimeyi ekleme. Satırdaki adları ve terimleri, her sayıyı birimi ve konusuyla birlikte koru; "destek verdim" ya da "bölgesel" gibi rolü veya kapsamı sınırlayan ifadeleri silme. "lineId" değerini aynen kopyala. Değişmeyen satırları yanıta koyma.`,
+    en: `"lines" are the lines of a CV; "role" and "keywords" describe the posting. Reword at most 8 lines that matter to the posting: active, result first, no filler.
+Each suggestion states every fact of its own line and no other. The posting is not evidence: add no keyword that the line lacks. Keep the line's own nouns and names, each number with its unit and subject, and every word that limits the role or the scope, such as "assisted" or "regional". Copy "lineId" exactly. Leave out lines that do not change.`,
   },
 };

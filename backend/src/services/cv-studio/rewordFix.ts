@@ -3,7 +3,7 @@ import { cvFixes, cvVersions } from '../../db/schema/cvStudio.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { LINE_REWRITE_PROMPT } from '../../prompts/lineRewrite.ts';
 import { rewriteWithModel } from '../coach/rewriteWithModel.ts';
-import { findInventedFacts } from '../fact-guard/index.ts';
+import { isFaithfulRewording } from '../fact-guard/index.ts';
 import { getRecord } from '../sync/records.ts';
 import { toCvFix } from './storedFixes.ts';
 
@@ -22,9 +22,8 @@ export async function rewordFix(context: UserContext, fixId: string): Promise<Fi
     validate(output) {
       const suggestion = fixTextSchema.safeParse(output.suggestion).data;
       if (!suggestion || containsPlaceholder(suggestion, fix.lineText)) return { result: template };
-      return {
-        result: findInventedFacts(suggestion, [fix.lineText, fix.suggestion]).length === 0 ? { suggestion } : template,
-      };
+      const isFaithful = [fix.lineText, fix.suggestion].some((text) => text && isFaithfulRewording(suggestion, text));
+      return { result: isFaithful ? { suggestion } : template };
     },
   });
 }

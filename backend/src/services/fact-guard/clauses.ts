@@ -1,3 +1,4 @@
+import type { Language } from '@kerteriz/shared/locale';
 import { detectLanguage } from '@kerteriz/shared/text';
 import partition from 'lodash/partition.js';
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
@@ -19,6 +20,7 @@ export interface Clause {
 
 export interface Sentence extends Clause {
   text: string;
+  language: Language;
   clauses: Clause[];
   actions: Action[];
   /** The words inside quantities, such as `days` in `6 days`. */
@@ -62,7 +64,7 @@ function parseSentence(text: string): Sentence {
 
   const contentTerms = terms.filter(({ key }) => !isFunctionWord(key));
   const actions = language === 'tr' ? parseTurkishActions(contentTerms) : parseEnglishActions(contentTerms, figures);
-  return { text, terms, figures, clauses, actions, unitTerms: findTerms(text, unitTokens, language) };
+  return { text, language, terms, figures, clauses, actions, unitTerms: findTerms(text, unitTokens, language) };
 }
 
 export function parseSentences(text: string): Sentence[] {

@@ -1,4 +1,5 @@
 import type { Sentence } from './clauses.ts';
+import type { Evidence } from './evidence.ts';
 import { isAdjacent, isFunctionWord, type Term } from './terms.ts';
 
 const ACRONYM_PATTERN = /^\p{Lu}{2,5}(?=s?(?!\p{L}))/u;
@@ -39,7 +40,7 @@ function findLongForm(letters: string, terms: Term[]): Term[] {
 }
 
 /** Returns true when `term` is the initials of nouns in `sourceTerms`: `PM` for `product manager`. */
-export function isAcronymOf(term: Term, sourceTerms: Term[]): boolean {
+function isAcronymOf(term: Term, sourceTerms: Term[]): boolean {
   return findLongForm(getAcronymLetters(term), sourceTerms).length > 0;
 }
 
@@ -51,4 +52,15 @@ export function isInLongFormOf(term: Term, sentence: Sentence, source: Sentence)
       (letters) =>
         letters.length >= MIN_EXPANDED_ACRONYM_LENGTH && findLongForm(letters, sentence.terms).includes(term),
     );
+}
+
+/** Returns true when `term` joins, splits or abbreviates words of the evidence. */
+export function isRespelling({ terms }: Sentence, term: Term, evidence: Evidence): boolean {
+  const index = terms.indexOf(term);
+  const compoundStems = [...listCompoundStems(terms[index - 1], term), ...listCompoundStems(term, terms[index + 1])];
+  return (
+    compoundStems.some((stem) => evidence.concepts.has(stem)) ||
+    term.stemsByWord.every((stems) => stems.some((stem) => evidence.getCompoundStems().has(stem))) ||
+    evidence.sentences.some((source) => isAcronymOf(term, source.terms))
+  );
 }

@@ -1,19 +1,27 @@
 import uniqBy from 'lodash/uniqBy.js';
-import { parseSentences } from './clauses.ts';
-import { parseEvidence, type InventedFact } from './evidence.ts';
+import { alignSentence } from './alignment/alignWords.ts';
+import { getWordText } from './alignment/words.ts';
+import { parseSentences, type Sentence } from './clauses.ts';
+import { parseEvidence, type Evidence, type InventedFact } from './evidence.ts';
+import { findOmittedFacts } from './omissions.ts';
+import { findAddedActions } from './rules/addedActions.ts';
 import { findAddedItems } from './rules/addedItems.ts';
 import { findAddedPlurals } from './rules/addedPlurals.ts';
+import { findChangedAgents } from './rules/changedAgents.ts';
+import { findChangedRoles } from './rules/changedRoles.ts';
 import { findDroppedQualifiers } from './rules/droppedQualifiers.ts';
 import { findDroppedRestrictions } from './rules/droppedRestrictions.ts';
 import { findMovedClaims } from './rules/movedClaims.ts';
 import { findMovedLevels } from './rules/movedLevels.ts';
 import { findMovedModifiers } from './rules/movedModifiers.ts';
+import { findSwappedClaims } from './rules/swappedClaims.ts';
 import { findSwappedRelations } from './rules/swappedRelations.ts';
+import { findSwappedWords } from './rules/swappedWords.ts';
 import { findUnsupportedActions } from './rules/unsupportedActions.ts';
 import { findUnsupportedFigures } from './rules/unsupportedFigures.ts';
 import { findUnsupportedTerms } from './rules/unsupportedTerms.ts';
 
-export type { InventedFact };
+export { findOmittedFacts, type InventedFact };
 export type FactGuard = (rewrite: string) => InventedFact[];
 
 const RULES = [
@@ -30,17 +38,35 @@ const RULES = [
   findUnsupportedActions,
 ];
 
+const ALIGNMENT_RULES = [findChangedAgents, findChangedRoles, findAddedActions, findSwappedWords, findSwappedClaims];
+
+/** An alignment is reliable only between sentences with the same words, so its rules run when the others find nothing. */
+function checkSentence(sentence: Sentence, evidence: Evidence): InventedFact[] {
+  const facts = RULES.flatMap((findFacts) => findFacts(sentence, evidence));
+  if (facts.length > 0) return facts;
+  const alignment = alignSentence(sentence, evidence);
+  return ALIGNMENT_RULES.flatMap((findWords) => findWords(alignment)).map((word) => ({
+    category: 'claim',
+    text: getWordText(word),
+  }));
+}
+
 /** Parses `evidenceTexts` once, for checking several rewrites. */
 export function createFactGuard(evidenceTexts: string[]): FactGuard {
   const evidence = parseEvidence(evidenceTexts);
   return (rewrite) =>
     uniqBy(
-      parseSentences(rewrite).flatMap((sentence) => RULES.flatMap((findFacts) => findFacts(sentence, evidence))),
+      parseSentences(rewrite).flatMap((sentence) => checkSentence(sentence, evidence)),
       'text',
     );
 }
 
-/** Returns the claims in `rewrite` that `evidence` does not support; empty when the rewrite is faithful. */
+/** Returns the claims in `rewrite` that `evidence` does not support. */
 export function findInventedFacts(rewrite: string, evidence: string[]): InventedFact[] {
   return createFactGuard(evidence)(rewrite);
+}
+
+/** The check for a language model's wording: `rewrite` states every fact of `original`, and no other. */
+export function isFaithfulRewording(rewrite: string, original: string): boolean {
+  return findInventedFacts(rewrite, [original]).length === 0 && findOmittedFacts(rewrite, original).length === 0;
 }

@@ -58,7 +58,7 @@ const classListSchema = z.array(
     .pipe(z.array(termListSchema).max(2)),
 );
 const wordSetSchema = termListSchema.transform((words) => new Set(words.map(foldText)));
-const stemSetSchema = termListSchema.transform((words) => new Set(words.map(foldText).map(getDictionaryStem)));
+export const stemSetSchema = termListSchema.transform((words) => new Set(words.map(foldText).map(getDictionaryStem)));
 
 export const WORD_LISTS = loadContent(
   'fact-guard/neutral-words.yaml',

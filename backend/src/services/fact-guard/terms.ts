@@ -79,7 +79,7 @@ export function hasGroup(term: Term, ...groups: TermGroup[]): boolean {
   return term.providedClasses.some(({ group }) => groups.includes(group));
 }
 
-export function hasStemIn(stems: Set<string>, term: Term): boolean {
+export function hasStemIn(stems: Set<string>, term: Pick<Term, 'stems'>): boolean {
   return term.stems.some((stem) => stems.has(stem));
 }
 

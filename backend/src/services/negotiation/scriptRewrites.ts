@@ -9,7 +9,7 @@ import type { UserContext } from '../../dependencies.ts';
 import { loadContent } from '../../loadContent.ts';
 import { negotiationScriptsPrompt } from '../../prompts/negotiationScripts.ts';
 import { rewriteWithModel } from '../coach/rewriteWithModel.ts';
-import { findInventedFacts } from '../fact-guard/index.ts';
+import { isFaithfulRewording } from '../fact-guard/index.ts';
 import { findQuantities } from '../fact-guard/quantities.ts';
 import { buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { buildCoaching, presentOfferDetail } from './offerDetail.ts';
@@ -27,11 +27,9 @@ function extractClaims(text: string): { amounts: number[]; stemCounts: number[] 
   };
 }
 
-function isFaithfulRewrite({ template, rewrite }: { template: string; rewrite: string }): boolean {
+function isAcceptableRewrite({ template, rewrite }: { template: string; rewrite: string }): boolean {
   return (
-    rewrite !== '' &&
-    isEqual(extractClaims(rewrite), extractClaims(template)) &&
-    findInventedFacts(rewrite, [template]).length === 0
+    rewrite !== '' && isEqual(extractClaims(rewrite), extractClaims(template)) && isFaithfulRewording(rewrite, template)
   );
 }
 
@@ -53,7 +51,7 @@ export async function rewriteScripts(context: UserContext, id: string, language:
     validate: ({ passages }) => ({
       result: templates
         .map((template, index) => ({ template, rewrite: passages[index] ?? '' }))
-        .filter(isFaithfulRewrite),
+        .filter(isAcceptableRewrite),
     }),
   });
 

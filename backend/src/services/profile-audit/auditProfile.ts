@@ -8,7 +8,7 @@ import {
   type ProfileTexts,
   type SectionAudit,
 } from '@kerteriz/shared/profile-audit';
-import { findInventedFacts } from '../fact-guard/index.ts';
+import { isFaithfulRewording } from '../fact-guard/index.ts';
 import { draftAbout } from './drafts/about.ts';
 import { draftHeadline } from './drafts/headline.ts';
 import { draftPost } from './drafts/post.ts';
@@ -59,7 +59,7 @@ export function auditProfile(texts: ProfileTexts, cvLines: CvLine[], language: L
       const audit = audits[section];
       const rewrite = rewordings[section].trim();
       if (!rewrite || rewrite.length > LINKEDIN_LIMITS[section]) return audit;
-      if (findInventedFacts(rewrite, [audit.rewrite]).length > 0) return audit;
+      if (!isFaithfulRewording(rewrite, audit.rewrite)) return audit;
       const rewriteScore = scoreRewrite(section, rewrite);
       return rewriteScore >= audit.rewriteScore ? { ...audit, rewrite, rewriteScore } : audit;
     });

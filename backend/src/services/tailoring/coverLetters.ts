@@ -10,7 +10,7 @@ import { coverLetterPrompt } from '../../prompts/coverLetter.ts';
 import { requireActiveCv } from '../coach/activeCv.ts';
 import { normalizeNameCase, removeLegalForm } from '../coach/names.ts';
 import { rewriteWithModel } from '../coach/rewriteWithModel.ts';
-import { findInventedFacts } from '../fact-guard/index.ts';
+import { isFaithfulRewording } from '../fact-guard/index.ts';
 import { getRecord } from '../sync/records.ts';
 import { composeLetterBody } from './letterBody.ts';
 
@@ -24,7 +24,7 @@ function rewordBody(context: UserContext, drafts: string[], language: Language):
     validate: ({ paragraphs }) => ({
       result: drafts.map((draft, index) => {
         const rewording = paragraphs[index]?.trim();
-        return rewording && findInventedFacts(rewording, [draft]).length === 0 ? rewording : draft;
+        return rewording && isFaithfulRewording(rewording, draft) ? rewording : draft;
       }),
     }),
   });

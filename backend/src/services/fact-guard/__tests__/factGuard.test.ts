@@ -3,8 +3,8 @@ import path from 'node:path';
 import { toLowerCase, toUpperCase } from '@kerteriz/shared/text';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { isMisjudged, readExamples } from '../../../../evals/factGuard.ts';
-import { findInventedFacts } from '../index.ts';
+import { readExamples } from '../../../../evals/factGuard.ts';
+import { findInventedFacts, findOmittedFacts } from '../index.ts';
 
 const examples = globSync(path.join(import.meta.dirname, '../../../../evals/corpus/fact-guard*.jsonl')).flatMap(
   readExamples,
@@ -17,8 +17,8 @@ describe.each([
   ['in upper case', toUpperCase],
   ['with curly apostrophes and doubled spaces', (text) => text.replaceAll("'", '’').replaceAll(' ', '\u00a0 ')],
 ])('corpus rewrites %s', (_, respell) => {
-  const isRespellingMisjudged = (example) =>
-    isMisjudged({ ...example, rewrite: respell(example.rewrite, example.language) });
+  const isRespellingMisjudged = ({ source, rewrite, language, label }) =>
+    findInventedFacts(respell(rewrite, language), [source]).length > 0 !== (label === 'invented');
 
   it('rejects every invention', () => {
     expect(invented.filter(isRespellingMisjudged)).toEqual([]);
@@ -86,6 +86,7 @@ it('accepts any text as a rewrite of itself', () => {
   fc.assert(
     fc.property(fc.oneof(sentence, fc.string({ unit: 'binary' })), (text) => {
       expect(findInventedFacts(text, [text])).toEqual([]);
+      expect(findOmittedFacts(text, text)).toEqual([]);
     }),
     { numRuns: 500 },
   );

@@ -5,7 +5,7 @@ import { canBeHead, createAction, isDataNoun, isResultVerb, type Action, type Sl
 
 // These patterns match the separator before a term.
 const CLAUSE_START_PATTERN = /(^\W*|[,;:]|\b(and|but|then|also|i|we|was|were|been|am|have|has|had|that|which|who))\s*$/;
-const GERUND_START_PATTERN = /([,;]|\b(by|while|after|before|thereby))\s*$/;
+const GERUND_START_PATTERN = /([,;]|\b(by|while|when|after|before|thereby))\s*$/;
 const CONTEXT_PATTERN =
   /(?<!-)\b(for|during|at|in|on|from|to|into|against|under|about|before|after|within|across|as|alongside|among|between|over|throughout|prior|ahead|per|covering|following|regarding)\b/;
 const MEANS_PATTERN = /\b(by|through|via|with)\b/;
@@ -104,7 +104,7 @@ function findHeads(objectTerms: Term[]): Term[] {
 /** Removes the subject of a passive verb from `previous` and returns it: `alerts were read and incidents escalated`. */
 function takePassiveSubject(previous: Action, slot: Slot): Term[] {
   if (!previous.verb) return previous.objectTerms.splice(0);
-  const index = previous[slot].findLastIndex(({ separator }) => /\band\b/.test(separator));
+  const index = previous[slot].findLastIndex(({ separator }) => /,|\band\b/.test(separator));
   return index < 0 ? [] : previous[slot].splice(index);
 }
 

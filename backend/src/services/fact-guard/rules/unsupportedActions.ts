@@ -22,6 +22,7 @@ import { hasGroup, hasStemIn, isModestTerm, type Term } from '../terms.ts';
 import { isSupportedObject, type Claim } from './claimedObjects.ts';
 import { namesOwnDuty } from './duties.ts';
 
+const CAUSE_PATTERN = /\b(as a result|so|thanks to which|which meant|such a way|the result|consequently)\b/i;
 const { usageVerbs, learnerVerbs } = WORD_LISTS;
 
 /** Returns true when the evidence states `verb` as a noun, which has no object to compare: `product photography`. */
@@ -35,6 +36,8 @@ function namesWork({ term, sentence }: Mention, verb: Term): boolean {
 function isOwnWork({ term, sentence }: Mention, claim: Claim): boolean {
   return sentence.actions.some((source) => {
     if (!source.isClaimed || (isTrainingTaken(source) && !hasStemIn(learnerVerbs, claim.verb))) return false;
+    // `so costs fell` states the result of the user's work.
+    if (term.isVerb && isResultVerb(term) && CAUSE_PATTERN.test(sentence.text.slice(0, term.start))) return true;
     // A participle, as in `a newly opened territory`, names no agent.
     if (term.isVerb && source.verb && claimsAuthorship(claim.verb)) return source.verb === term;
     if (source.verb === term || source.meansTerms.includes(term)) return true;
@@ -65,6 +68,19 @@ function isAddedVerb({ verb, heads, sentence }: Claim, evidence: Evidence): bool
   return !hasOwnSource && !takesMeans && (heads.length > 0 || claimsAuthorship(verb));
 }
 
+/** Returns true when the rewrite keeps every word after the verb (before it in Turkish) that the mention has there. */
+function keepsWholeObject({ term, sentence }: Mention, { objectTerms, verb }: Claim): boolean {
+  const index = sentence.terms.indexOf(term);
+  const sourceTerms =
+    sentence.language === 'en' ? sentence.terms.slice(index + 1) : sentence.terms.slice(0, index).reverse();
+  const nouns = sourceTerms.filter((other) => !other.isNeutral);
+  return (
+    sharesStems(term, verb) &&
+    restatesAny(nouns.slice(0, 1), objectTerms) &&
+    objectTerms.every((object) => object.isNeutral || restatesAny(nouns.slice(0, objectTerms.length + 1), [object]))
+  );
+}
+
 function isSupportedClaim(claim: Claim, evidence: Evidence): boolean {
   const { verb, heads } = claim;
   if (!claim.isClaimed || isModestTerm(verb) || hasStemIn(usageVerbs, verb)) return true;
@@ -76,7 +92,9 @@ function isSupportedClaim(claim: Claim, evidence: Evidence): boolean {
   if (isAddedVerb(claim, evidence) && !hasGroup(verb, 'increase', 'decrease')) return false;
   const verbMentions = findVerbMentions(verb, evidence);
   if (heads.length < 2 && verbMentions.some((mention) => namesWork(mention, verb))) return true;
-  if (verbMentions.length > 0 && !verbMentions.some((mention) => isOwnWork(mention, claim))) return false;
+  const ownMentions = verbMentions.filter((mention) => isOwnWork(mention, claim));
+  if (verbMentions.length > 0 && ownMentions.length === 0) return false;
+  if (ownMentions.some((mention) => keepsWholeObject(mention, claim))) return true;
   // The rules for figures and moved claims check what a direction applies to.
   if (hasGroup(verb, 'increase', 'decrease')) return true;
   return heads.every((head) => isSupportedObject(claim, head, evidence));

@@ -2,7 +2,7 @@ import difference from 'lodash/difference.js';
 import once from 'lodash/once.js';
 import { findKeywords, type KeywordCategory, type KeywordMatch } from '../../keywords/index.ts';
 import type { Sentence } from '../clauses.ts';
-import { isAcronymOf, isInLongFormOf, listCompoundStems } from '../compounds.ts';
+import { isInLongFormOf, isRespelling } from '../compounds.ts';
 import { findMentions, hasConceptOf, hasStemsOf, supportsTerm, type Evidence, type InventedFact } from '../evidence.ts';
 import { findLexiconEntry, isSynonymClass, type TermGroup } from '../lexicon.ts';
 import { hasGroup, isFunctionWord, isMainVerb, isModestTerm, isPlural, type Term } from '../terms.ts';
@@ -35,17 +35,6 @@ function removeSuffix({ key }: Term): string {
 function hasSameWords(term: Term, evidence: Evidence): boolean {
   return findMentions(term, evidence).some((source) =>
     ` ${removeSuffix(source.term)} `.includes(` ${removeSuffix(term)} `),
-  );
-}
-
-/** Returns true when `term` joins, splits or abbreviates words of the evidence. */
-function isRespelling({ terms }: Sentence, term: Term, evidence: Evidence): boolean {
-  const index = terms.indexOf(term);
-  const compoundStems = [...listCompoundStems(terms[index - 1], term), ...listCompoundStems(term, terms[index + 1])];
-  return (
-    compoundStems.some((stem) => evidence.concepts.has(stem)) ||
-    hasStemsOf(evidence.getCompoundStems(), term) ||
-    evidence.sentences.some((source) => isAcronymOf(term, source.terms))
   );
 }
 

@@ -39,6 +39,12 @@ it.each([
   expect(texts).not.toContain(text);
 });
 
+it('removes a suggestion that omits a fact, and names the word', async () => {
+  const { removed } = await suggest('overdue', 'Cut receivables by 27% within eight months.');
+
+  expect(removed).toMatchObject([{ reason: expect.stringContaining('“overdue”') }]);
+});
+
 it('sends no name, contact line or employer', async () => {
   await suggest(null, '');
 
