@@ -9,7 +9,7 @@ import { QuantifiedLines } from './score/QuantifiedLines';
 export function NumbersPane({ cv, report, onOpenFix }: PaneProps): ReactElement {
   const { t } = useTranslation('cvStudio');
   const { quantifiedCount, targetCount } = report.quantification;
-  const questions = cv.fixes.filter(({ kind }) => kind === 'quantify');
+  const numberFixes = cv.fixes.filter(({ kind }) => kind === 'quantify');
   return (
     <>
       <Meter
@@ -18,9 +18,9 @@ export function NumbersPane({ cv, report, onOpenFix }: PaneProps): ReactElement 
         fraction={quantifiedCount / targetCount}
         color={quantifiedCount < targetCount ? 'marker' : 'foreground'}
       />
-      {questions.length > 0 ? (
-        <Section title={t('numbers.questions')} detail={String(questions.length)}>
-          <FixList fixes={questions} onOpenFix={onOpenFix} />
+      {numberFixes.length > 0 ? (
+        <Section title={t('numbers.questions')} detail={String(numberFixes.length)}>
+          <FixList fixes={numberFixes} onOpenFix={onOpenFix} />
         </Section>
       ) : (
         <InlineAlert

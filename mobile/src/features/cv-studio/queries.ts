@@ -90,6 +90,12 @@ export function useCreateCvVersion(): (fields: CvVersionFields) => string | null
   };
 }
 
+/** Returns a function that queues a copy of `version` as the child of `parentId`, like `useCreateCvVersion`. */
+export function useRestoreCvVersion(): (version: CvVersion, parentId: string) => string | null {
+  const createVersion = useCreateCvVersion();
+  return ({ title, lines }, parentId) => createVersion({ parentId, title, origin: 'restore', lines });
+}
+
 export function useAcceptFix(
   fix: CvFix,
   onAccepted: (version: CvVersion) => void,

@@ -16,7 +16,7 @@ import { foldText } from '@kerteriz/shared/text';
 export interface FixInput extends Partial<Record<NumberField, string>> {
   /** The chosen placement of a keyword. */
   lineId?: string;
-  /** Set once the user takes over the wording. */
+  /** Set once the user edits the suggestion as free text. */
   editedText?: string;
 }
 

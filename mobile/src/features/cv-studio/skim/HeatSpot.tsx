@@ -26,7 +26,7 @@ interface HeatSpotProps {
   opacity: number;
 }
 
-const styles = StyleSheet.create({ band: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' } });
+const styles = StyleSheet.create({ container: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' } });
 
 function mergeFrames(frames: LayoutRectangle[]): LayoutRectangle {
   const x = Math.min(...frames.map((frame) => frame.x));
@@ -36,7 +36,7 @@ function mergeFrames(frames: LayoutRectangle[]): LayoutRectangle {
   return { x, y, width: right - x, height: bottom - y };
 }
 
-/** An elliptical glow that leans to the start of the line, where the eye lands. */
+/** An elliptical gradient over `frame`, with its centre offset towards the start of the line. */
 function Glow({ frame, gradientColors }: { frame: LayoutRectangle; gradientColors: string[] }): ReactElement {
   const transform = [
     { translateX: frame.x + frame.width * 0.42 },
@@ -61,7 +61,7 @@ export function HeatSpot({ order, readFrames, glancedFrames, opacity }: HeatSpot
   const bounds = mergeFrames([readFrame, ...glances]);
   const top = bounds.y - SPREAD;
   return (
-    <Animated.View aria-hidden style={[styles.band, { top }, fadeStyle]}>
+    <Animated.View aria-hidden style={[styles.container, { top }, fadeStyle]}>
       <Canvas style={{ height: bounds.height + 2 * SPREAD }}>
         <Group transform={[{ translateY: -top }]}>
           {glances.map((frame) => (

@@ -2,7 +2,7 @@ import type { SkimStop } from '@kerteriz/shared/cv-studio';
 import { useEffect, useState } from 'react';
 
 interface SkimReplay {
-  /** The stop that the eye is on, or null when no replay runs. */
+  /** The index of the highlighted stop, or null when no replay runs. */
   stopIndex: number | null;
   toggleReplay: () => void;
 }
@@ -13,8 +13,8 @@ export function useSkimReplay(stops: SkimStop[]): SkimReplay {
   useEffect(() => {
     if (stopIndex === null) return;
     const nextIndex = stopIndex + 1 < stops.length ? stopIndex + 1 : null;
-    const timer = setTimeout(() => setStopIndex(nextIndex), stops[stopIndex]?.durationMs ?? 0);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setStopIndex(nextIndex), stops[stopIndex]?.durationMs ?? 0);
+    return () => clearTimeout(timeoutId);
   }, [stopIndex, stops]);
   return { stopIndex, toggleReplay: () => setStopIndex(stopIndex === null ? 0 : null) };
 }

@@ -22,7 +22,7 @@ import {
 import { useLanguage } from '../../../locales';
 import { CvDocument } from '../CvDocument';
 import { ExportButton } from '../ExportButton';
-import { useActiveCv, useCreateCvVersion, useCvVersion } from '../queries';
+import { useActiveCv, useCvVersion, useRestoreCvVersion } from '../queries';
 import { RenameSheet } from './RenameSheet';
 import { VersionDiff } from './VersionDiff';
 
@@ -80,18 +80,17 @@ function VersionContent({ version, activeId }: { version: CvVersion; activeId: s
 function RestoreButton({ version, activeId }: { version: CvVersion; activeId: string }): ReactElement {
   const { t } = useTranslation('cvStudio');
   const showToast = useToast();
-  const createVersion = useCreateCvVersion();
+  const restoreVersion = useRestoreCvVersion();
   // The button stays pressable during the closing transition.
   const isRestored = useRef(false);
-  const restoreVersion = (): void => {
-    if (isRestored.current) return;
-    if (!createVersion({ parentId: activeId, title: version.title, origin: 'restore', lines: version.lines })) return;
+  const handlePress = (): void => {
+    if (isRestored.current || !restoreVersion(version, activeId)) return;
     isRestored.current = true;
     playHaptic('accept');
     showToast(t('versions.restored'));
     navigateBack();
   };
-  return <Button label={t('versions.restore')} icon={RotateCcw} onPress={restoreVersion} />;
+  return <Button label={t('versions.restore')} icon={RotateCcw} onPress={handlePress} />;
 }
 
 export function VersionScreen(): ReactElement {

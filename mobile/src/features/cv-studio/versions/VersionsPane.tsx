@@ -34,7 +34,7 @@ function VersionList({
       <PagedList items={versions} initialCount={INITIAL_ROW_COUNT}>
         {(version, index) => {
           const { id, jobId, origin, atsScore, createdAt } = version;
-          const gain = jobId ? 0 : atsScore - (versions[index + 1]?.atsScore ?? atsScore);
+          const scoreDelta = jobId ? 0 : atsScore - (versions[index + 1]?.atsScore ?? atsScore);
           const time = `${formatDate(createdAt, language, 'dayShortMonth')}, ${formatDate(createdAt, language, 'time')}`;
           return (
             <ListRow
@@ -43,7 +43,7 @@ function VersionList({
               }
               title={version.title}
               subtitle={`${t(id === activeId ? 'versions.active' : `versions.origins.${origin}`)} · ${time}`}
-              badge={gain !== 0 && <ScoreDelta points={gain} />}
+              badge={scoreDelta !== 0 && <ScoreDelta points={scoreDelta} />}
               onPress={() => router.push(`/cv-versions/${id}`)}
             />
           );
