@@ -38,3 +38,59 @@ test('a number fix writes the typed numbers into the line, and Undo takes them o
   await page.getByRole('button', { name: 'Undo' }).click();
   await expect(page.getByRole('button', { name: /Responsible for the month-end close/ })).toBeVisible();
 });
+
+test.describe('with the next fix preloaded', () => {
+  test.beforeEach(async ({ app, page, createUser }) => {
+    await app.open('/cv', await createUser({ seed: 'cv' }));
+    await expect(page.getByRole('dialog', { includeHidden: true })).toBeAttached();
+  });
+
+  test('no part of the sheet covers the screen', async ({ page }) => {
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+
+    await page.getByRole('tab', { name: 'Today' }).click();
+
+    await expect(page).toHaveURL('/');
+  });
+
+  test('the fix shows that the connection was lost before it opened', async ({ app, page }) => {
+    await app.setOffline(true);
+
+    await page.getByRole('button', { name: /Fix next/ }).click();
+
+    await expect(page.getByRole('button', { name: 'Needs connection' })).toBeDisabled();
+  });
+
+  test('a marked line opens its own fix', async ({ page }) => {
+    await page.getByRole('button', { name: /results-oriented team player/ }).click();
+
+    await expect(page.getByRole('dialog')).toContainText('results-oriented team player');
+    await expect(page.getByRole('button', { name: 'Accept' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a fix replaces the evidence sheet that opened it', async ({ page }) => {
+    await page.getByRole('button', { name: /^Numbers: \d/ }).click();
+
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /month-end close/ })
+      .click();
+
+    await expect(page.getByRole('dialog')).toHaveCount(1);
+    await expect(page.getByRole('button', { name: 'Accept' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a fix that was closed by dragging reopens with the typed number', async ({ page }) => {
+    await page.getByRole('button', { name: /Fix next/ }).click();
+    await page.getByRole('textbox', { name: 'Before' }).fill('9');
+    await page.getByRole('dialog').getByRole('heading').hover();
+    await page.mouse.down();
+    await page.mouse.move(200, 840, { steps: 10 });
+    await page.mouse.up();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+
+    await page.getByRole('button', { name: /Fix next/ }).click();
+
+    await expect(page.getByRole('textbox', { name: 'Before' })).toHaveValue('9');
+  });
+});

@@ -1,7 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { ScrollView, TextInput } from 'react-native';
+import { useEffect } from 'react';
+import { BackHandler, Keyboard, ScrollView, TextInput } from 'react-native';
 import { SheetProviders } from '../../../test/SheetProviders';
 import { IsScreenFocusedContext, Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 function NoteSheet({ isScreenFocused = true, onClose = jest.fn() }) {
@@ -38,4 +40,66 @@ it.each([
   await fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 300 } } });
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: expectedOffset, animated: false });
+});
+
+describe('a preloaded sheet', () => {
+  const runEffect = jest.fn();
+
+  function Advice() {
+    useEffect(() => void runEffect(), []);
+    return <Text>Add a number</Text>;
+  }
+
+  function AdviceSheet({ isOpen = false, isScreenFocused = true }) {
+    return (
+      <IsScreenFocusedContext value={isScreenFocused}>
+        <Sheet shouldPreload isOpen={isOpen} title="Advice" onClose={jest.fn()}>
+          <Advice />
+        </Sheet>
+      </IsScreenFocusedContext>
+    );
+  }
+
+  beforeEach(async () => {
+    runEffect.mockClear();
+    jest.spyOn(Keyboard, 'dismiss').mockClear();
+    jest.spyOn(BackHandler, 'addEventListener').mockClear();
+    jest.mocked(requestIdleCallback).mockImplementationOnce((callback) => setTimeout(callback));
+    await render(<AdviceSheet />, { wrapper: SheetProviders });
+    await screen.findByText('Add a number', { includeHiddenElements: true });
+  });
+
+  it('is hidden from screen readers', () => {
+    expect(screen.queryByText('Add a number')).toBeNull();
+    expect(screen.queryByRole('button')).toBeNull();
+  });
+
+  it('runs no effect of its content', () => {
+    expect(runEffect).not.toHaveBeenCalled();
+  });
+
+  it('does not dismiss the keyboard', () => {
+    expect(Keyboard.dismiss).not.toHaveBeenCalled();
+  });
+
+  it('handles Android back only once it opens', async () => {
+    expect(BackHandler.addEventListener).not.toHaveBeenCalled();
+
+    await screen.rerender(<AdviceSheet isOpen />);
+
+    expect(BackHandler.addEventListener).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows its content as soon as it opens', async () => {
+    await screen.rerender(<AdviceSheet isOpen />);
+
+    expect(screen.getByText('Add a number')).toBeOnTheScreen();
+    expect(runEffect).toHaveBeenCalledTimes(1);
+  });
+
+  it('unmounts when its screen loses focus', async () => {
+    await screen.rerender(<AdviceSheet isScreenFocused={false} />);
+
+    expect(screen.queryByText('Add a number', { includeHiddenElements: true })).toBeNull();
+  });
 });

@@ -1,18 +1,28 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION } from '../../theme';
 import { useBottomMargin } from './insets';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
+import { useIsPreloaded } from './useIsPreloaded';
 
 /** True inside a sheet, whose text inputs must report focus to it. */
 export const IsInSheetContext = createContext(false);
@@ -28,7 +38,14 @@ export interface SheetProps {
   /** The title then only names the sheet for screen readers. */
   isTitleHidden?: boolean;
   message?: string;
+  /** Renders the closed sheet while its screen is idle, hidden and with no effects, so that it opens sooner. */
+  shouldPreload?: boolean;
   children: ReactNode;
+}
+
+interface SheetModalProps extends SheetProps {
+  isPreloaded: boolean;
+  onDismiss: () => void;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -52,8 +69,8 @@ function Handle(): ReactElement {
   return <View className="mb-4 mt-2.5 h-[5px] w-9 self-center rounded-full bg-border-strong" />;
 }
 
-function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactElement {
-  const { isOpen, title, isTitleHidden, message, children, onDismiss } = props;
+function SheetModal(props: SheetModalProps): ReactElement {
+  const { isOpen, isPreloaded, title, isTitleHidden, message, children, onDismiss } = props;
   const modalRef = useRef<BottomSheetModal>(null);
   // The library reads a shared value during render when `topInset` changes, so it is fixed per presentation.
   const [topInset] = useState(useSafeAreaInsets().top + 8);
@@ -62,16 +79,26 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
   const paddingBottom = useBottomMargin() + 4;
   const { scrollRef, contentRef, storeContentHeight, scrollToFocusedInput } = useFocusedInputScroll();
 
+  // The library leaves a sheet that unmounts before its first animation in the portal, unless it was dismissed.
+  const dismissIfPreloaded = useEffectEvent((modal: BottomSheetModal | null) => {
+    if (isPreloaded) modal?.dismiss();
+  });
   useEffect(() => {
+    const modal = modalRef.current;
+    modal?.present();
+    return () => dismissIfPreloaded(modal);
+  }, []);
+
+  useEffect(() => {
+    if (isPreloaded) return;
     Keyboard.dismiss();
     if (!isOpen) return modalRef.current?.dismiss();
-    modalRef.current?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       modalRef.current?.dismiss();
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen]);
+  }, [isOpen, isPreloaded]);
 
   return (
     <BottomSheetModal
@@ -85,12 +112,18 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
       animationConfigs={MOTION.sheet}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      backdropComponent={Backdrop}
+      backdropComponent={isPreloaded ? undefined : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      onDismiss={onDismiss}
+      onDismiss={isPreloaded ? undefined : onDismiss}
     >
-      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" onLayout={scrollToFocusedInput}>
+      <SheetScrollView
+        ref={scrollRef}
+        contentRef={contentRef}
+        isPreloaded={isPreloaded}
+        keyboardShouldPersistTaps="handled"
+        onLayout={scrollToFocusedInput}
+      >
         <View
           ref={contentRef}
           onLayout={storeContentHeight}
@@ -111,7 +144,7 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
           )}
           <IsInSheetContext value>{children}</IsInSheetContext>
         </View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }
@@ -121,33 +154,42 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
  * closes. They render in a portal, so they see the account's providers but not the screen's.
  */
 export function Sheet(props: SheetProps): ReactElement | null {
-  const [presentation, setPresentation] = useState({ key: 0, isOpen: false, isMounted: false });
+  const [presentation, setPresentation] = useState({ key: 0, isOpen: false, isVisible: false });
   const lastOpenProps = useRef(props);
-  const current = useRef({ props, key: presentation.key });
+  const lastRender = useRef({ props, key: presentation.key });
   useEffect(() => {
-    current.current = { props, key: presentation.key };
+    lastRender.current = { props, key: presentation.key };
     if (props.isOpen) lastOpenProps.current = props;
   });
 
   // The portal is above the navigator, so the sheet would cover the screen that a link or a notification opens.
   const isScreenFocused = use(IsScreenFocusedContext);
   useEffect(() => {
-    if (!isScreenFocused && current.current.props.isOpen) current.current.props.onClose();
+    if (!isScreenFocused && lastRender.current.props.isOpen) lastRender.current.props.onClose();
   }, [isScreenFocused]);
 
   if (props.isOpen !== presentation.isOpen) {
-    setPresentation(
-      props.isOpen ? { key: presentation.key + 1, isOpen: true, isMounted: true } : { ...presentation, isOpen: false },
-    );
+    // An opening reuses the preloaded modal, but not one that is still closing.
+    const key = presentation.isVisible ? presentation.key + 1 : presentation.key;
+    setPresentation(props.isOpen ? { key, isOpen: true, isVisible: true } : { ...presentation, isOpen: false });
   }
-  if (!presentation.isMounted) return null;
+  const isPreloaded = useIsPreloaded(Boolean(props.shouldPreload) && isScreenFocused && !presentation.isVisible);
+  if (!presentation.isVisible && !isPreloaded) return null;
 
   const handleDismiss = (): void => {
     // A sheet that was reopened while it closed ignores the end of the earlier presentation.
-    if (current.current.key !== presentation.key) return;
-    setPresentation((state) => ({ ...state, isMounted: false }));
-    if (current.current.props.isOpen) current.current.props.onClose();
+    if (lastRender.current.key !== presentation.key) return;
+    setPresentation((state) => ({ ...state, key: state.key + 1, isVisible: false }));
+    if (lastRender.current.props.isOpen) lastRender.current.props.onClose();
   };
-  const visibleProps = props.isOpen ? props : lastOpenProps.current;
-  return <PresentedSheet key={presentation.key} {...visibleProps} isOpen={props.isOpen} onDismiss={handleDismiss} />;
+  const modalProps = props.isOpen || isPreloaded ? props : lastOpenProps.current;
+  return (
+    <SheetModal
+      key={presentation.key}
+      {...modalProps}
+      isOpen={props.isOpen}
+      isPreloaded={isPreloaded}
+      onDismiss={handleDismiss}
+    />
+  );
 }

@@ -1,5 +1,6 @@
+import type { CvFix } from '@kerteriz/shared/cv-studio';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QueryView } from '../../components/QueryView';
@@ -7,8 +8,7 @@ import { Screen } from '../../components/Screen';
 import { CoachNote, type ScreenScrollView } from '../../components/ui';
 import { ParallelVersionAlert } from '../cv-editor/ParallelVersionAlert';
 import { CvImportPanel } from '../cv-files/CvImportPanel';
-import { FixSheet } from './fix/FixSheet';
-import { useFixSelection } from './fix/useFixSelection';
+import { FixSheet, type FixSheetHandle } from './fix/FixSheet';
 import { useActiveCv } from './queries';
 import { HeaderActions, MainButton } from './StudioActions';
 import { STUDIO_TABS, StudioContent, type StudioTab } from './StudioContent';
@@ -37,7 +37,8 @@ export function CvStudioScreen(): ReactElement {
   const scrollRef = useRef<ScreenScrollView>(null);
   const cv = query.data;
   const tab = STUDIO_TABS.find((name) => name === params.tab) ?? 'ats';
-  const { selection, openFix, closeFix } = useFixSelection(cv);
+  const fixSheetRef = useRef<FixSheetHandle>(null);
+  const openFix = useCallback((fix: CvFix) => fixSheetRef.current?.openFix(fix), []);
 
   return (
     <Screen
@@ -58,7 +59,7 @@ export function CvStudioScreen(): ReactElement {
         }
       </QueryView>
       <FirstImportPanel isVisible={cv === null} />
-      <FixSheet selection={selection} onClose={closeFix} />
+      <FixSheet ref={fixSheetRef} cv={cv} />
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ const Pane = memo(function Pane({ cv, tab, scrollRef, onOpenFix }: StudioContent
   return tab === 'numbers' ? <NumbersPane {...paneProps} /> : <ScorePane {...paneProps} />;
 });
 
-/** Memoized, so that opening a fix does not render the document again. */
+/** Memoized, so that a refetch with the same result does not render the document again. */
 export const StudioContent = memo(function StudioContent(props: StudioContentProps): ReactElement {
   const { cv, tab, onSelectTab } = props;
   const { t } = useTranslation('cvStudio');

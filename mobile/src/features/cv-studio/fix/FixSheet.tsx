@@ -1,32 +1,37 @@
-import { cvFixEntity, selectQueuedFixes, type CvVersion } from '@kerteriz/shared/cv-studio';
-import { useState, type ReactElement } from 'react';
+import { cvFixEntity, selectQueuedFixes, type CvFix, type CvVersion } from '@kerteriz/shared/cv-studio';
+import { memo, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Button, playHaptic, Sheet, Text, useToast } from '../../../components/ui';
 import { useRecordWriter } from '../../../services/sync/useRecordWriter';
-import { useCreateCvVersion } from '../queries';
+import { useRestoreCvVersion } from '../queries';
 import { FixActions } from './FixActions';
 import { FixForm } from './FixForm';
 import { FIX_ICONS } from './fixIcons';
-import type { FixSelection } from './useFixSelection';
+import { useFixSelection, type FixSelection } from './useFixSelection';
 
 function FixHeader({ cv, fix }: FixSelection): ReactElement {
   const { t } = useTranslation('cvStudio');
   const queuedFixes = selectQueuedFixes(cv.fixes);
-  const position = queuedFixes.findIndex(({ id }) => id === fix.id) + 1;
+  const index = queuedFixes.findIndex(({ id }) => id === fix.id);
   return (
     <View className="flex-row items-center justify-between gap-2">
       <Badge tone="warning" icon={FIX_ICONS[fix.kind]} label={t(`kinds.${fix.kind}`)} />
-      {position > 0 && <Text variant="small" color="secondary">{`${position} / ${queuedFixes.length}`}</Text>}
+      {index >= 0 && <Text variant="small" color="secondary">{`${index + 1} / ${queuedFixes.length}`}</Text>}
     </View>
   );
 }
 
-function FixContent({ cv, fix, onClose }: FixSelection & { onClose: () => void }): ReactElement {
+/** Memoized, so that a preloaded fix does not render again when it opens. */
+const FixContent = memo(function FixContent({
+  cv,
+  fix,
+  onClose,
+}: FixSelection & { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['cvStudio', 'common']);
   const showToast = useToast();
   const { updateRecord } = useRecordWriter(cvFixEntity);
-  const createVersion = useCreateCvVersion();
+  const restoreVersion = useRestoreCvVersion();
   const [isSkillConfirmed, setIsSkillConfirmed] = useState(false);
   const undoLabel = t('common:actions.undo');
 
@@ -38,10 +43,9 @@ function FixContent({ cv, fix, onClose }: FixSelection & { onClose: () => void }
   const confirmAcceptance = (version: CvVersion): void => {
     playHaptic('accept');
     onClose();
-    const restoreLines = (): unknown =>
-      createVersion({ parentId: version.id, title: cv.title, origin: 'restore', lines: cv.lines });
     // Undo restores `cv`, which would also revert the edits that another device has made since.
-    const undoAction = version.parentId === cv.id ? { label: undoLabel, onPress: restoreLines } : undefined;
+    const undoAction =
+      version.parentId === cv.id ? { label: undoLabel, onPress: () => restoreVersion(cv, version.id) } : undefined;
     showToast(t('fix.accepted', { score: version.atsScore }), undoAction);
   };
 
@@ -73,25 +77,35 @@ function FixContent({ cv, fix, onClose }: FixSelection & { onClose: () => void }
       />
     </>
   );
+});
+
+export interface FixSheetHandle {
+  openFix: (fix: CvFix) => void;
 }
 
-export function FixSheet({
-  selection,
-  onClose,
-}: {
-  selection: FixSelection | null;
-  onClose: () => void;
-}): ReactElement {
+interface FixSheetProps {
+  cv: CvVersion | null | undefined;
+  ref: Ref<FixSheetHandle>;
+}
+
+/** Holds the open fix itself, so that opening one does not render the screen again. It preloads the next fix. */
+export function FixSheet({ cv, ref }: FixSheetProps): ReactElement {
   const { t } = useTranslation('cvStudio');
+  const { selection: openSelection, openFix, closeFix } = useFixSelection(cv);
+  useImperativeHandle(ref, () => ({ openFix }));
+
+  const [nextFix] = selectQueuedFixes(cv?.fixes ?? []);
+  const selection = openSelection ?? (cv && nextFix && { cv, fix: nextFix });
   return (
     <Sheet
-      isOpen={selection !== null}
-      onClose={onClose}
+      isOpen={openSelection !== null}
+      onClose={closeFix}
+      shouldPreload={nextFix !== undefined}
       isTitleHidden
       title={selection ? t(`kinds.${selection.fix.kind}`) : ''}
     >
       {selection && <FixHeader {...selection} />}
-      {selection && <FixContent key={selection.fix.id} {...selection} onClose={onClose} />}
+      {selection && <FixContent key={selection.fix.id} {...selection} onClose={closeFix} />}
     </Sheet>
   );
 }

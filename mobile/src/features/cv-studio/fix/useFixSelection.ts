@@ -19,7 +19,7 @@ export function useFixSelection(cv: CvVersion | null | undefined): FixSelectionS
   const { fixId } = useLocalSearchParams<{ fixId?: string }>();
   const [selection, setSelection] = useState<FixSelection | null>(null);
   const [handledFixId, setHandledFixId] = useState<string>();
-  const openFix = useCallback((fix: CvFix) => setSelection(cv ? { cv, fix } : null), [cv]);
+  const openFix = (fix: CvFix): void => setSelection(cv ? { cv, fix } : null);
 
   const linkedFix = cv?.fixes.find(({ id, status }) => id === fixId && status === 'open');
   if (linkedFix?.id !== handledFixId) {
@@ -27,10 +27,10 @@ export function useFixSelection(cv: CvVersion | null | undefined): FixSelectionS
     if (linkedFix) openFix(linkedFix);
   }
 
-  function closeFix(): void {
+  const closeFix = useCallback(() => {
     setSelection(null);
     if (fixId) router.setParams({ fixId: undefined });
-  }
+  }, [fixId]);
 
   return { selection, openFix, closeFix };
 }

@@ -1,0 +1,46 @@
+import {
+  createBottomSheetScrollableComponent,
+  SCROLLABLE_TYPE,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { Activity, useLayoutEffect, type ComponentRef, type ReactElement, type RefObject } from 'react';
+import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+interface SheetScrollViewProps extends ScrollViewProps {
+  /** Renders `children` hidden and with no effects, and reports no layout. */
+  isPreloaded: boolean;
+  /** The ref of the only child. */
+  contentRef: RefObject<ComponentRef<typeof View> | null>;
+}
+
+function PreloadableScrollView(props: SheetScrollViewProps): ReactElement {
+  const { isPreloaded, contentRef, onLayout, onContentSizeChange, children, ...scrollViewProps } = props;
+
+  // Measuring in the commit that shows the content starts the animation before the layout event arrives.
+  useLayoutEffect(() => {
+    if (isPreloaded) return;
+    const size = contentRef.current?.getBoundingClientRect?.();
+    if (size) onContentSizeChange?.(size.width, size.height);
+  }, [isPreloaded, contentRef, onContentSizeChange]);
+
+  return (
+    <ScrollView
+      {...scrollViewProps}
+      onLayout={(event) => {
+        if (!isPreloaded) onLayout?.(event);
+      }}
+      onContentSizeChange={(width, height) => {
+        if (!isPreloaded) onContentSizeChange?.(width, height);
+      }}
+    >
+      <Activity mode={isPreloaded ? 'hidden' : 'visible'}>{children}</Activity>
+    </ScrollView>
+  );
+}
+
+/** The scroll view of a sheet. The sheet stays below the screen until this reports the size of its content. */
+export const SheetScrollView = createBottomSheetScrollableComponent<BottomSheetScrollViewMethods, SheetScrollViewProps>(
+  SCROLLABLE_TYPE.SCROLLVIEW,
+  Animated.createAnimatedComponent(PreloadableScrollView),
+);
