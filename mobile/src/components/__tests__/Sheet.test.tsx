@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, ScrollView, TextInput } from 'react-native';
 import { SheetProviders } from '../../../test/SheetProviders';
@@ -64,7 +64,7 @@ describe('a preloaded sheet', () => {
     runEffect.mockClear();
     jest.spyOn(Keyboard, 'dismiss').mockClear();
     jest.spyOn(BackHandler, 'addEventListener').mockClear();
-    jest.mocked(requestIdleCallback).mockImplementationOnce((callback) => setTimeout(callback));
+    jest.mocked(requestIdleCallback).mockImplementation((callback) => setTimeout(callback));
     await render(<AdviceSheet />, { wrapper: SheetProviders });
     await screen.findByText('Add a number', { includeHiddenElements: true });
   });
@@ -100,6 +100,6 @@ describe('a preloaded sheet', () => {
   it('unmounts when its screen loses focus', async () => {
     await screen.rerender(<AdviceSheet isScreenFocused={false} />);
 
-    expect(screen.queryByText('Add a number', { includeHiddenElements: true })).toBeNull();
+    await waitFor(() => expect(screen.queryByText('Add a number', { includeHiddenElements: true })).toBeNull());
   });
 });

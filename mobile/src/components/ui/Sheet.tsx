@@ -150,8 +150,8 @@ function SheetModal(props: SheetModalProps): ReactElement {
 }
 
 /**
- * A bottom sheet that fits its content. Children mount on each opening, and keep their last props while the sheet
- * closes. They render in a portal, so they see the account's providers but not the screen's.
+ * A bottom sheet that fits its content. Children mount anew for each opening, and keep their last props while the
+ * sheet closes. They render in a portal, so they see the account's providers but not the screen's.
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   const [presentation, setPresentation] = useState({ key: 0, isOpen: false, isVisible: false });
@@ -173,8 +173,9 @@ export function Sheet(props: SheetProps): ReactElement | null {
     const key = presentation.isVisible ? presentation.key + 1 : presentation.key;
     setPresentation(props.isOpen ? { key, isOpen: true, isVisible: true } : { ...presentation, isOpen: false });
   }
-  const isPreloaded = useIsPreloaded(Boolean(props.shouldPreload) && isScreenFocused && !presentation.isVisible);
-  if (!presentation.isVisible && !isPreloaded) return null;
+  const isHidden = !presentation.isVisible;
+  const isPreloaded = useIsPreloaded(Boolean(props.shouldPreload) && isScreenFocused && isHidden) && isHidden;
+  if (isHidden && !isPreloaded) return null;
 
   const handleDismiss = (): void => {
     // A sheet that was reopened while it closed ignores the end of the earlier presentation.
