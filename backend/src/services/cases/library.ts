@@ -6,7 +6,7 @@ import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
 import { requireFound } from '../../errors.ts';
 import { CONTENT_DIRECTORY, loadContent } from '../../loadContent.ts';
-import { termListSchema } from '../interview/grading/terms.ts';
+import { termListSchema } from '../grading/terms.ts';
 
 const LIBRARY_DIRECTORY = 'cases/library';
 

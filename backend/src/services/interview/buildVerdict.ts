@@ -7,12 +7,12 @@ import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { ApiError } from '../../errors.ts';
 import { INTERVIEW_TEXTS } from '../../locales/interview.ts';
+import { getStem } from '../grading/terms.ts';
 import { listDeliveryNotes, measureDelivery, type AnalyzedTurn } from './delivery.ts';
 import { analyzeAnswer } from './grading/analyzeAnswer.ts';
 import type { FindingId } from './grading/findings.ts';
 import { FINDING_TEXTS } from './grading/findingTexts.ts';
 import { gradeAnswer } from './grading/gradeAnswer.ts';
-import { getStem } from './grading/terms.ts';
 
 type GradedTurn = AnalyzedTurn & { grade: AnswerGrade; mainFindingId: FindingId };
 
@@ -37,7 +37,7 @@ function averageCriteria(answers: GradedTurn[]): CriterionScore[] {
 }
 
 /** Returns the main finding whose answers lost the most points in total. */
-function findCostliestFinding(answers: GradedTurn[]): FindingId | undefined {
+function findHighestLossFinding(answers: GradedTurn[]): FindingId | undefined {
   const groups = Object.values(groupBy(answers, 'mainFindingId'));
   return maxBy(groups, (group) => sumBy(group, ({ grade }) => 100 - grade.score))?.[0]?.mainFindingId;
 }
@@ -79,7 +79,7 @@ export function buildVerdict(session: { turns: MockTurn[]; language: Language },
   const unansweredCount = session.turns.length - answers.length;
   const verdict = {
     language,
-    headline: FINDING_TEXTS[findCostliestFinding(answers) ?? weakest.mainFindingId][language].headline,
+    headline: FINDING_TEXTS[findHighestLossFinding(answers) ?? weakest.mainFindingId][language].headline,
     criteria: averageCriteria(answers),
     delivery,
     notes: [

@@ -38,7 +38,7 @@ export function measureDelivery(answers: AnalyzedTurn[]): Delivery {
   };
 }
 
-function findCommonestFiller(answers: AnalyzedTurn[]): [filler: string, count: number] {
+function findMostFrequentFiller(answers: AnalyzedTurn[]): [filler: string, count: number] {
   const fillers = answers.flatMap(({ analysis }) =>
     analysis.terms.fillers.map((span) => toLowerCase(getSpanText(analysis, span), analysis.language)),
   );
@@ -49,7 +49,7 @@ export function listDeliveryNotes(answers: AnalyzedTurn[], delivery: Delivery, l
   const { wordsPerMinute, longPauseCount, singularCount, pluralCount } = delivery;
   const texts = INTERVIEW_TEXTS[language];
   const paceRange = PACE_RANGES[answers[0]?.analysis.language ?? language];
-  const [filler, fillerCount] = findCommonestFiller(answers);
+  const [filler, fillerCount] = findMostFrequentFiller(answers);
 
   const notes: string[] = [];
   if (wordsPerMinute !== null && wordsPerMinute > paceRange.max) notes.push(texts.fastPace(wordsPerMinute));

@@ -2,7 +2,7 @@ import { questionKindSchema } from '@kerteriz/shared/interview';
 import { languageSchema, localizedTextSchema } from '@kerteriz/shared/locale';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
-import { termListSchema } from './grading/terms.ts';
+import { termListSchema } from '../grading/terms.ts';
 
 const termListsSchema = z.record(languageSchema, termListSchema).prefault({ tr: '', en: '' });
 const topicSchema = z.object({

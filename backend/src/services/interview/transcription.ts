@@ -26,10 +26,10 @@ const referenceColumns = {
   sessionId: mockRecordings.sessionId,
   turnIndex: mockRecordings.turnIndex,
 };
-let activeCount = 0;
+let activeTranscriptionCount = 0;
 
 /** Removes national IDs, characters that PostgreSQL refuses, and markers such as `[BLANK_AUDIO]`. */
-function cleanTranscript(text: string): string {
+function sanitizeTranscript(text: string): string {
   const plainText = text
     .toWellFormed()
     .normalize('NFC')
@@ -69,8 +69,15 @@ async function transcribeUnderLease(dependencies: Dependencies, id: string): Pro
     leaseExpiresAt: new Date(getNow().getTime() + LEASE_DURATION_MS).toISOString(),
   });
   const isRecording = eq(mockRecordings.id, id);
-  const isFree = or(isNull(mockRecordings.leaseExpiresAt), lte(mockRecordings.leaseExpiresAt, getNow().toISOString()));
-  const [recording] = await db.update(mockRecordings).set(createLease()).where(and(isRecording, isFree)).returning();
+  const isUnleased = or(
+    isNull(mockRecordings.leaseExpiresAt),
+    lte(mockRecordings.leaseExpiresAt, getNow().toISOString()),
+  );
+  const [recording] = await db
+    .update(mockRecordings)
+    .set(createLease())
+    .where(and(isRecording, isUnleased))
+    .returning();
   if (!recording) return 'busy';
 
   const renewalTimer = setInterval(() => {
@@ -80,7 +87,7 @@ async function transcribeUnderLease(dependencies: Dependencies, id: string): Pro
       .catch((error: unknown) => logger.warn({ error }, 'transcription lease renewal failed'));
   }, LEASE_RENEWAL_INTERVAL_MS);
   try {
-    await storeTranscript(dependencies, recording, cleanTranscript(await transcriber.transcribeAudio(recording)));
+    await storeTranscript(dependencies, recording, sanitizeTranscript(await transcriber.transcribeAudio(recording)));
     return 'stored';
   } finally {
     clearInterval(renewalTimer);
@@ -90,15 +97,15 @@ async function transcribeUnderLease(dependencies: Dependencies, id: string): Pro
 
 /** Makes one attempt and never throws. The lease of a killed process expires, and any process can then take over. */
 export async function transcribeRecording(dependencies: Dependencies, id: string): Promise<AttemptOutcome> {
-  if (activeCount >= MAX_CONCURRENT_TRANSCRIPTIONS) return 'busy';
-  activeCount += 1;
+  if (activeTranscriptionCount >= MAX_CONCURRENT_TRANSCRIPTIONS) return 'busy';
+  activeTranscriptionCount += 1;
   try {
     return await transcribeUnderLease(dependencies, id);
   } catch (error) {
     dependencies.logger.warn({ error }, 'transcription failed');
     return 'failed';
   } finally {
-    activeCount -= 1;
+    activeTranscriptionCount -= 1;
   }
 }
 

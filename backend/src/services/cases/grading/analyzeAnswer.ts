@@ -1,7 +1,7 @@
 import type { CaseFix, CaseStrength } from '@kerteriz/shared/cases';
 import type { Language } from '@kerteriz/shared/locale';
 import partition from 'lodash/partition.js';
-import type { Word } from '../../interview/grading/terms.ts';
+import type { Word } from '../../grading/terms.ts';
 import { listResults, type CaseDefinition, type CaseStep, type CaseValue } from '../library.ts';
 import { isCopiedFromPrompt } from './copiedText.ts';
 import { readDecisions, type Decision } from './decisions.ts';
@@ -64,14 +64,14 @@ export function isKnownResult(figure: Figure, definition: CaseDefinition): boole
 /** A rounded figure does not count when it rounds a more exact, wrong result. */
 function findAnswerMention(ownMentions: Mention[], { answer }: CaseDefinition): Mention | undefined {
   const [matches, others] = partition(ownMentions, ({ figure }) => matchesValue(figure, answer));
-  const nearMisses = others.filter(
+  const closeMentions = others.filter(
     ({ figure }) => hasCompatibleUnit(figure, answer) && isClose(figure.value, answer.value, 0.1),
   );
   return matches.find(
     ({ figure: { value } }) =>
       isClose(value, answer.value) ||
       countSignificantDigits(value) > 2 ||
-      !nearMisses.some((nearMiss) => isRoundingOf(value, nearMiss.figure.value)),
+      !closeMentions.some((closeMention) => isRoundingOf(value, closeMention.figure.value)),
   );
 }
 
@@ -97,9 +97,4 @@ export function analyzeAnswer(definition: CaseDefinition, answer: string): Answe
     answerMention: findAnswerMention(ownMentions, definition),
     decisions: readDecisions(sentences, definition),
   };
-}
-
-/** Returns `points` in proportion to `count`, in full from `targetCount`. */
-export function awardPoints(points: number, count: number, targetCount: number): number {
-  return points * Math.min(1, count / targetCount);
 }

@@ -1,8 +1,9 @@
 import type { Language } from '@kerteriz/shared/locale';
 import { CASE_TEXTS } from '../../../locales/cases.ts';
+import { awardPoints } from '../../grading/points.ts';
 import type { CaseStep } from '../library.ts';
 import { formatCalculation, formatValue } from '../presentCase.ts';
-import { awardPoints, type AnswerAnalysis, type Assessment, type Assessor, type Mention } from './analyzeAnswer.ts';
+import type { AnswerAnalysis, Assessment, Assessor, Mention } from './analyzeAnswer.ts';
 import { isClose, isRoundingOf } from './figures.ts';
 import { quoteSentence } from './sentences.ts';
 import { findClaimedAnswer, findWrongEquation, findWrongStep } from './wrongFigures.ts';

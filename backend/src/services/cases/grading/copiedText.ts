@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@kerteriz/shared/locale';
 import memoize from 'lodash/memoize.js';
-import { listTrigrams, locateWords, type Word } from '../../interview/grading/terms.ts';
+import { listTrigrams, locateWords, type Word } from '../../grading/terms.ts';
 import type { CaseDefinition } from '../library.ts';
 
 const MIN_COPIED_SHARE = 0.8;

@@ -2,7 +2,8 @@ import difference from 'lodash/difference.js';
 import maxBy from 'lodash/maxBy.js';
 import { CASE_TEXTS } from '../../../locales/cases.ts';
 import { formatQuotes } from '../../coach/quotes.ts';
-import { awardPoints, type Assessor } from './analyzeAnswer.ts';
+import { awardPoints } from '../../grading/points.ts';
+import type { Assessor } from './analyzeAnswer.ts';
 import { quoteSentence } from './sentences.ts';
 import { listOperands } from './wrongFigures.ts';
 

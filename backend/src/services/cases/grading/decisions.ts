@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
-import { collectIndexes, isNear, type Span } from '../../interview/grading/terms.ts';
+import { collectIndexes, isNear, type Span } from '../../grading/terms.ts';
 import type { CaseDefinition } from '../library.ts';
 import { matchesValue } from './figures.ts';
 import {

@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
-import { countDistinct, listTrigrams } from '../../interview/grading/terms.ts';
+import { countDistinct, listTrigrams } from '../../grading/terms.ts';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
 import { getCaseVocabulary } from './copiedText.ts';
 

@@ -103,9 +103,9 @@ export function isRoundingOf(value: number, expected: number): boolean {
   if (!isClose(value, expected, 0.05)) return false;
   const digitCount = Math.max(MIN_SIGNIFICANT_DIGITS, countSignificantDigits(value));
   // Rounded intermediate results move the last digit of a long result.
-  const drift = digitCount <= 3 ? 0.01 : 0.001;
-  const hasDrifted = countSignificantDigits(expected) > 3 && isClose(value, expected, drift);
-  return hasDrifted || isClose(value, Number(expected.toPrecision(digitCount)));
+  const tolerance = digitCount <= 3 ? 0.01 : 0.001;
+  const isWithinTolerance = countSignificantDigits(expected) > 3 && isClose(value, expected, tolerance);
+  return isWithinTolerance || isClose(value, Number(expected.toPrecision(digitCount)));
 }
 
 export function matchesValue(figure: Figure, expected: ExpectedValue): boolean {

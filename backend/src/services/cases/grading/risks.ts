@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy.js';
 import { CASE_TEXTS } from '../../../locales/cases.ts';
-import { awardPoints, isKnownResult, type AnswerAnalysis, type Assessor } from './analyzeAnswer.ts';
+import { awardPoints } from '../../grading/points.ts';
+import { isKnownResult, type AnswerAnalysis, type Assessor } from './analyzeAnswer.ts';
 import { hasCue, hasWord, isCalculation, isHypothetical, quoteSentence, type Sentence } from './sentences.ts';
 
 /** Folded Turkish endings of intention and advice, as in `sabitlerdim` and `sabitlenmeli`. */

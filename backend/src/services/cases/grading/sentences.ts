@@ -2,7 +2,7 @@ import { truncateText } from '@kerteriz/shared/text';
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { loadContent } from '../../../loadContent.ts';
-import { locateWords, termListSchema, type Span, type Word } from '../../interview/grading/terms.ts';
+import { locateWords, termListSchema, type Span, type Word } from '../../grading/terms.ts';
 import { findEquations, type Equation } from './equations.ts';
 import { findFigures, normalizeNotation, type Figure } from './figures.ts';
 

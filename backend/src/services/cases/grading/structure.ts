@@ -1,6 +1,7 @@
 import { CASE_TEXTS } from '../../../locales/cases.ts';
-import { countDistinct } from '../../interview/grading/terms.ts';
-import { awardPoints, type Assessor } from './analyzeAnswer.ts';
+import { awardPoints } from '../../grading/points.ts';
+import { countDistinct } from '../../grading/terms.ts';
+import type { Assessor } from './analyzeAnswer.ts';
 import { findRiskSentences } from './risks.ts';
 
 const COMPLETE_SCORE = 70;

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 import memoize from 'lodash/memoize.js';
-import { getStem, locateWords } from '../../interview/grading/terms.ts';
+import { collectStems, getStem } from '../../grading/terms.ts';
 import { listResults, type CaseDefinition, type CaseStep, type CaseValue } from '../library.ts';
 import { COMMON_CONSTANTS, isKnownResult, type AnswerAnalysis, type Mention } from './analyzeAnswer.ts';
 import type { Equation } from './equations.ts';
@@ -26,12 +26,7 @@ function isDerivable({ value }: Figure, definition: CaseDefinition): boolean {
 }
 
 const getLabelStems = memoize(
-  ({ tr, en }: CaseStep) =>
-    new Set(
-      locateWords(`${tr} ${en}`)
-        .map(getStem)
-        .filter((stem) => stem.length > 3),
-    ),
+  ({ tr, en }: CaseStep) => new Set([...collectStems(`${tr} ${en}`)].filter((stem) => stem.length > 3)),
 );
 
 function countLabelWords({ words }: Sentence, step: CaseStep): number {

@@ -3,10 +3,10 @@ import { detectLanguage } from '@kerteriz/shared/text';
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { findQuantities } from '../../fact-guard/quantities.ts';
+import { collectIndexes, getStem, isNear, locateWords, type Span, type Word } from '../../grading/terms.ts';
 import { findFirstPersonVerbs, type FirstPersonVerbs } from './firstPersonVerbs.ts';
 import { findTerms, type TermSpans } from './lexicon.ts';
 import { findEnding, findMeasurements, findOutcomes, type QuantitySpan } from './outcomes.ts';
-import { collectIndexes, getStem, isNear, locateWords, type Span, type Word } from './terms.ts';
 
 /** What an answer contains. Positions are word indexes, so punctuation and letter case change nothing. */
 export interface AnswerAnalysis {

@@ -1,7 +1,7 @@
+import { collectStems, countDistinct, getStem, listTrigrams } from '../../grading/terms.ts';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
-import { findSalaryAmounts } from './criteria.ts';
+import { findSalaryAmounts } from './evidence.ts';
 import type { GradedQuestion, Relevance } from './relevance.ts';
-import { countDistinct, getStem, listTrigrams, locateWords } from './terms.ts';
 
 /** A defect of the whole answer multiplies every criterion by its factor. */
 export const DEFECT_FACTORS = {
@@ -48,7 +48,7 @@ export function findDefect(
   { question, kind }: GradedQuestion,
   relevance: Relevance,
 ): Defect | undefined {
-  const questionStems = new Set(locateWords(question).map(getStem));
+  const questionStems = collectStems(question);
   const hasSalaryAmount = kind === 'salary' && findSalaryAmounts(analysis).length > 0;
   if (!hasSalaryAmount && isEcho(analysis, questionStems)) return 'echo';
   if (isRepetition(analysis)) return 'repetition';

@@ -1,10 +1,10 @@
 import type { CriterionId, QuestionKind } from '@kerteriz/shared/interview';
 import maxBy from 'lodash/maxBy.js';
+import { isNear, type Span } from '../../grading/terms.ts';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
-import { findAchievements, findSalaryAmounts, findVagueResults, selectClosing, statesTenure } from './criteria.ts';
 import { DEFECT_FACTORS, type Defect } from './defects.ts';
+import { findAchievements, findSalaryAmounts, findVagueResults, selectClosing, statesTenure } from './evidence.ts';
 import type { Relevance } from './relevance.ts';
-import { isNear, type Span } from './terms.ts';
 
 type Scores = Partial<Record<CriterionId, number>>;
 /** Returns the words that show the problem, or nothing when the answer does not have it. */

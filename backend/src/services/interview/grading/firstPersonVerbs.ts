@@ -1,6 +1,6 @@
 import type { Language } from '@kerteriz/shared/locale';
+import { collectIndexes, type Span, type Word } from '../../grading/terms.ts';
 import type { TermSpans } from './lexicon.ts';
-import { collectIndexes, type Span, type Word } from './terms.ts';
 
 /** Verbs that narrate an event and whose subject is "I" or "we". */
 export type FirstPersonVerbs = Record<Person, Span[]>;

@@ -2,7 +2,7 @@ import type { Language, Localized } from '@kerteriz/shared/locale';
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { loadContent } from '../../../loadContent.ts';
-import { termListSchema, type Span, type Word } from './terms.ts';
+import { termListSchema, type Span, type Word } from '../../grading/terms.ts';
 
 const categorySchema = z.enum([
   'stopWords',

@@ -1,7 +1,7 @@
 import type { Language } from '@kerteriz/shared/locale';
 import type { Quantity } from '../../fact-guard/quantities.ts';
+import { getStem, isNear, type Span, type Word } from '../../grading/terms.ts';
 import type { TermSpans } from './lexicon.ts';
-import { getStem, isNear, type Span, type Word } from './terms.ts';
 
 export type QuantitySpan = Span & Pick<Quantity, 'value' | 'unit'>;
 

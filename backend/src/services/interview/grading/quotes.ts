@@ -1,6 +1,6 @@
 import { truncateText } from '@kerteriz/shared/text';
+import type { Span } from '../../grading/terms.ts';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
-import type { Span } from './terms.ts';
 
 const MAX_QUOTE_WORD_COUNT = 18;
 const MAX_QUOTE_LENGTH = 200;

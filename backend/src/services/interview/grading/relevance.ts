@@ -1,8 +1,8 @@
 import type { MockTurn } from '@kerteriz/shared/interview';
+import { collectStems, countDistinct, getStem } from '../../grading/terms.ts';
 import { findKeywords } from '../../keywords/index.ts';
 import { getTopic, type Topic } from '../topics.ts';
 import type { AnswerAnalysis } from './analyzeAnswer.ts';
-import { countDistinct, getStem, locateWords } from './terms.ts';
 
 export type GradedQuestion = Pick<MockTurn, 'question' | 'kind' | 'topicId'>;
 
@@ -23,10 +23,6 @@ const SETTING_POINTS = 4;
 
 function findKeywordIds(text: string): Set<string> {
   return new Set(findKeywords(text).map(({ keyword }) => keyword.id));
-}
-
-function collectStems(text: string): Set<string> {
-  return new Set(locateWords(text).map(getStem));
 }
 
 /** A subject is a skill that the question names, in any of its spellings, or a posting's term that it quotes. */

@@ -39,6 +39,10 @@ export function getStem({ key }: { key: string }): string {
   return key.slice(0, STEM_LENGTH);
 }
 
+export function collectStems(text: string): Set<string> {
+  return new Set(locateWords(text).map(getStem));
+}
+
 export function listTrigrams(words: Word[]): string[] {
   return words.slice(2).map((word, index) => `${words[index]?.key} ${words[index + 1]?.key} ${word.key}`);
 }
