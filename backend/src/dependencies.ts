@@ -34,7 +34,7 @@ export interface UserContext extends Dependencies {
 }
 
 /** The dependencies of a process, which also owns the connection pool. */
-export type ProcessDependencies = Omit<Dependencies, 'db'> & { db: PooledDatabase };
+type ProcessDependencies = Omit<Dependencies, 'db'> & { db: PooledDatabase };
 
 export function createDependencies(config: Config): ProcessDependencies {
   const logger = createLogger(config.LOG_LEVEL);

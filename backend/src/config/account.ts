@@ -3,6 +3,7 @@ import { emailSchema } from '@kerteriz/shared/api';
 import { SOCIAL_REDIRECT_PATH } from '@kerteriz/shared/social-sign-in';
 import { z } from 'zod';
 import type { Config } from './loadConfig.ts';
+import { valueListSchema } from './variables.ts';
 
 /** PEM text. Its line breaks may be written as `\n`, as they are in a service account file. */
 function createPemSchema<Value>(parsePem: (pem: string) => Value): z.ZodType<Value, string> {
@@ -27,12 +28,8 @@ export const accountVariables = {
   /** Receives privacy and expert session requests. Defaults to the address in MAIL_FROM. */
   OPERATOR_EMAIL: emailSchema.optional(),
 
-  /** The only URIs that receive an authorization code, separated by commas or white space. */
-  APP_REDIRECT_URIS: z
-    .string()
-    .transform((uris) => uris.split(/[\s,]+/).filter(Boolean))
-    .pipe(z.array(z.url()))
-    .default([`kerteriz://${SOCIAL_REDIRECT_PATH}`]),
+  /** The only URIs that receive an authorization code. */
+  APP_REDIRECT_URIS: valueListSchema.pipe(z.array(z.url())).default([`kerteriz://${SOCIAL_REDIRECT_PATH}`]),
   GOOGLE_CLIENT_ID: optionalTextSchema,
   GOOGLE_CLIENT_SECRET: optionalTextSchema,
   APPLE_CLIENT_ID: optionalTextSchema,

@@ -10,6 +10,9 @@ export const serviceUrlSchema = z
   .refine((url) => url.startsWith('https:') || isLoopbackUrl(url), 'must use https unless its host is loopback')
   .overwrite((url) => url.replace(/\/$/, ''));
 
+/** Values separated by commas or white space. */
+export const valueListSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
 export const coreVariables = {
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),

@@ -1,7 +1,7 @@
 import type { Localized } from '@kerteriz/shared/locale';
 
 /** In Turkish, `role` starts a sentence, and no value takes a suffix. */
-export interface NoteValues {
+interface NoteValues {
   company: string;
   role: string;
   match: string;

@@ -67,7 +67,7 @@ function listAchievements(
   language: Language,
 ): Achievement[] {
   const workLines = lines.filter((line) => isWorkLine(line) && isBodyLine(line) && !line.text.endsWith(':'));
-  return uniqBy(workLines, 'text')
+  return workLines
     .flatMap((line) => {
       const statements = convertToStatements(line.text, language);
       const isSentence = statements.length > 0;

@@ -7,7 +7,8 @@ import { jobs } from '../../db/schema/jobs.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { INTERVIEW_TEXTS } from '../../locales/interview.ts';
-import { getKeyword, type KeywordCategory } from '../keywords/index.ts';
+import { getCategory } from '../jobs/keywordMatch.ts';
+import type { KeywordCategory } from '../keywords/index.ts';
 import { buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { createTurn, getQuestionSet, selectTurns } from './questionSets.ts';
 
@@ -24,7 +25,7 @@ async function listRequirementTerms(context: UserContext, jobId: string): Promis
     .map(({ id, term, importance }) => ({
       term,
       importanceRank: IMPORTANCE_ORDER.indexOf(importance),
-      categoryRank: STORY_CATEGORIES.indexOf((id && getKeyword(id)?.category) || 'tool'),
+      categoryRank: STORY_CATEGORIES.indexOf(getCategory({ id }) ?? 'tool'),
     }))
     .filter(({ categoryRank }) => categoryRank >= 0);
   return sortBy(requirements, 'importanceRank', 'categoryRank').map(({ term }) => term);

@@ -4,7 +4,12 @@ import { foldText } from '@kerteriz/shared/text';
 import once from 'lodash/once.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { findKeywordsAndParaphrases, getImpliedKeywordIds, getKeyword } from '../keywords/index.ts';
+import {
+  findKeywordsAndParaphrases,
+  getImpliedKeywordIds,
+  getKeyword,
+  type KeywordCategory,
+} from '../keywords/index.ts';
 import { listRoleActivities } from './roles.ts';
 
 const WEIGHTS: Record<KeywordImportance, number> = { required: 3, preferred: 1, duty: 1, alternative: 0 };
@@ -51,9 +56,14 @@ export function createEvidenceFinder(cvLines: CvLine[]): EvidenceFinder {
   return (keywords) => sortBy(keywords.map(findEvidence), ({ importance }) => KEYWORD_IMPORTANCES.indexOf(importance));
 }
 
+/** Returns undefined for a keyword that the taxonomy lacks. */
+export function getCategory({ id }: Pick<PostingKeyword, 'id'>): KeywordCategory | undefined {
+  return getKeyword(id ?? '')?.category;
+}
+
 /** Returns true for a language or an Office program, which nearly every posting names. */
 export function isGeneralSkill({ id }: Pick<PostingKeyword, 'id'>): boolean {
-  return id !== null && (getKeyword(id)?.category === 'language' || getImpliedKeywordIds(id).includes('ms-office'));
+  return id !== null && (getCategory({ id }) === 'language' || getImpliedKeywordIds(id).includes('ms-office'));
 }
 
 /** Returns what the CV lacks, most important first. A gap is one keyword, or a list of which one is sufficient. */

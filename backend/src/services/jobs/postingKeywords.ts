@@ -6,6 +6,7 @@ import { findKeywordsAndParaphrases, getKeyword, type KeywordMatch } from '../ke
 import { findAlternativeLists } from './alternatives.ts';
 import { getSurroundingText, isPreferredAt, isWaivedAt, type Clause } from './clauses.ts';
 import { CUES } from './cues.ts';
+import { getCategory } from './keywordMatch.ts';
 import { findUnlistedTools } from './unlistedTools.ts';
 
 const MAX_KEYWORD_COUNT = 80;
@@ -31,7 +32,7 @@ function isOtherTeam(clause: Clause, { end }: KeywordMatch): boolean {
   );
 }
 
-function isAskedFor(clause: Clause, match: KeywordMatch): boolean {
+function isRequested(clause: Clause, match: KeywordMatch): boolean {
   const { category } = match.keyword;
   // A sector or discipline is named in passing everywhere. It counts only as the subject of experience.
   if (category === 'field' && !(clause.isRequirement && CUES.conditions.experience.test(clause.foldedText)))
@@ -42,7 +43,7 @@ function isAskedFor(clause: Clause, match: KeywordMatch): boolean {
 
 function getImportance(clause: Clause, { id, start }: Mention): KeywordImportance {
   if (isPreferredAt(clause, start)) return 'preferred';
-  return clause.isRequirement || getKeyword(id ?? '')?.category === 'language' ? 'required' : 'duty';
+  return clause.isRequirement || getCategory({ id }) === 'language' ? 'required' : 'duty';
 }
 
 function getPostingTerm(clause: Clause, { keyword, name, start, end }: KeywordMatch, language: Language): string {
@@ -64,7 +65,7 @@ function isInCompanyName({ foldedText }: Clause, { start, end }: Mention, folded
 function findMentions(clause: Clause, language: Language): Mention[] {
   const matches = findKeywordsAndParaphrases(clause.text);
   const listedMentions = matches
-    .filter((match) => isAskedFor(clause, match))
+    .filter((match) => isRequested(clause, match))
     .map((match) => ({
       start: match.start,
       end: match.end,
@@ -106,11 +107,11 @@ export function extractPostingKeywords(clauses: Clause[], company: string): Post
   return [...groups.values()].slice(0, MAX_KEYWORD_COUNT).flatMap(([first, ...others]) => {
     if (!first) return [];
     const label = [first, ...others].find(isLabel)?.term;
-    const isAlsoAskedAlone = others.some((other) => other.importance === first.importance && !other.alternativeIds);
+    const isAlsoRequestedAlone = others.some((other) => other.importance === first.importance && !other.alternativeIds);
     return {
       ...first,
       term: label ?? capitalizeFirstLetter(first.term, detectLanguage(first.term, language)),
-      alternativeIds: isAlsoAskedAlone ? undefined : first.alternativeIds,
+      alternativeIds: isAlsoRequestedAlone ? undefined : first.alternativeIds,
     };
   });
 }

@@ -2,10 +2,9 @@ import type { JobCondition } from '@kerteriz/shared/jobs';
 import type { Language } from '@kerteriz/shared/locale';
 import compact from 'lodash/compact.js';
 import { JOB_QUESTION_MESSAGES, type JobQuestionMessages } from '../../locales/jobQuestions.ts';
-import { getKeyword, type KeywordCategory } from '../keywords/index.ts';
 import { listUnmetConditions } from './checkConditions.ts';
 import { formatInlineTerm, formatTermGroups } from './inlineTerms.ts';
-import { isGeneralSkill, listGaps, type KeywordEvidence } from './keywordMatch.ts';
+import { getCategory, isGeneralSkill, listGaps, type KeywordEvidence } from './keywordMatch.ts';
 import type { PostingFacts } from './postingAnalysis.ts';
 import { isInternRole, isManagerRole } from './roles.ts';
 
@@ -34,15 +33,11 @@ function listContractQuestions(
   ]);
 }
 
-function hasCategory({ id }: KeywordEvidence, category: KeywordCategory): boolean {
-  return getKeyword(id ?? '')?.category === category;
-}
-
 function listFitQuestions({ keywords, conditions }: QuestionInput, language: Language): string[] {
   const messages = JOB_QUESTION_MESSAGES[language];
   const [unmet] = listUnmetConditions(conditions);
   const toolGap = listGaps(keywords).find(
-    ([keyword]) => keyword.importance === 'required' && hasCategory(keyword, 'tool') && !isGeneralSkill(keyword),
+    ([keyword]) => keyword.importance === 'required' && getCategory(keyword) === 'tool' && !isGeneralSkill(keyword),
   );
   return compact([
     unmet && messages.unmetCondition(unmet.label),
@@ -54,10 +49,10 @@ function listWorkQuestions({ role, facts, keywords, conditions }: QuestionInput,
   const messages = JOB_QUESTION_MESSAGES[language];
   const { topics, workModel } = facts;
   const [firstArea, secondArea] = keywords
-    .filter((keyword) => hasCategory(keyword, 'skill') && ['required', 'duty'].includes(keyword.importance))
+    .filter((keyword) => getCategory(keyword) === 'skill' && ['required', 'duty'].includes(keyword.importance))
     .map((keyword) => formatInlineTerm(keyword, language));
   const hasLanguageQuestion = listUnmetConditions(conditions)[0]?.kind === 'language';
-  const foreignLanguage = !hasLanguageQuestion && keywords.find((keyword) => hasCategory(keyword, 'language'));
+  const foreignLanguage = !hasLanguageQuestion && keywords.find((keyword) => getCategory(keyword) === 'language');
   return compact([
     isManagerRole(role) ? messages.managerTitle(role) : topics.teamLead && messages.teamSize,
     workModel === 'hybrid' && !topics.officeDays && messages.officeDays,

@@ -1,3 +1,4 @@
+import type { CvEntry } from '@kerteriz/shared/cv';
 import { foldText } from '@kerteriz/shared/text';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
@@ -9,6 +10,10 @@ const ACTIVITIES_BY_NOUN = new Map(
 
 export function isInternRole(role: string): boolean {
   return CUES.names.internRole.test(foldText(role));
+}
+
+export function isInternship({ title }: CvEntry): boolean {
+  return isInternRole(title?.text ?? '');
 }
 
 export function isManagerRole(role: string): boolean {

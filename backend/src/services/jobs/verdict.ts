@@ -5,10 +5,9 @@ import { truncateText } from '@kerteriz/shared/text';
 import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
 import { JOB_VERDICT_MESSAGES } from '../../locales/jobVerdicts.ts';
-import { getKeyword } from '../keywords/index.ts';
 import { listUnmetConditions } from './checkConditions.ts';
 import { formatTermGroups, MAX_NAMED_TERM_COUNT } from './inlineTerms.ts';
-import { calculateMatchScore, isGeneralSkill, listGaps, type KeywordEvidence } from './keywordMatch.ts';
+import { calculateMatchScore, getCategory, isGeneralSkill, listGaps, type KeywordEvidence } from './keywordMatch.ts';
 
 const MIN_APPLY_SCORE = 80;
 const MIN_TAILOR_SCORE = 35;
@@ -40,8 +39,7 @@ export function isPoorMatch(keywords: KeywordEvidence[]): boolean {
 }
 
 function isOnlyListed(keyword: KeywordEvidence): boolean {
-  const isCertificate = getKeyword(keyword.id ?? '')?.category === 'certificate';
-  return keyword.line?.section === 'skills' && !isGeneralSkill(keyword) && !isCertificate;
+  return keyword.line?.section === 'skills' && !isGeneralSkill(keyword) && getCategory(keyword) !== 'certificate';
 }
 
 /** Returns the most useful change to a CV that lacks no required keyword. */

@@ -12,7 +12,7 @@ import { getHeadlinePosition } from './profileFacts.ts';
 import type { TextFeatures } from './textFeatures.ts';
 
 function collectCritiqueValues(features: TextFeatures, facts: CareerFacts, language: Language): CritiqueValues {
-  const quote = (...texts: (string | undefined)[]): string =>
+  const quoteTexts = (...texts: (string | undefined)[]): string =>
     formatQuotes(
       texts.flatMap((text) => text ?? []),
       language,
@@ -22,10 +22,10 @@ function collectCritiqueValues(features: TextFeatures, facts: CareerFacts, langu
     ({ text, resultRank }) => resultRank > 0 && !features.text.includes(text),
   );
   return {
-    opening: quote(features.sentences[0]?.text ?? features.text),
-    cliches: quote(...features.sentences.flatMap(({ cliches }) => cliches)),
-    title: quote(getHeadlinePosition(facts)?.title),
-    unusedSkills: quote(...unusedSkills.map(({ label }) => label[facts.language])),
+    opening: quoteTexts(features.sentences[0]?.text ?? features.text),
+    cliches: quoteTexts(...features.sentences.flatMap(({ cliches }) => cliches)),
+    title: quoteTexts(getHeadlinePosition(facts)?.title),
+    unusedSkills: quoteTexts(...unusedSkills.map(({ label }) => label[facts.language])),
     // Truncation could remove the figure.
     unusedResult: unusedResult ? `“${unusedResult.text}”` : '',
     skillCount: features.skills.length,

@@ -8,7 +8,7 @@ import { calculateStrength, quoteCvTerms, quotePostingTerms, type PostingMatch }
 import { isEditableLine, type TailoringInput } from './tailoringInput.ts';
 
 /** A recruiter reads the first lines of each job, so only these positions change. */
-const LEADING_POSITION_COUNT = 2;
+const TOP_LINE_COUNT = 2;
 
 function isMovableLine(line: CvLine): boolean {
   return isEditableLine(line) && line.kind === 'bullet' && !line.text.endsWith(':');
@@ -40,13 +40,13 @@ function explainMove(matches: PostingMatch[], language: Language): string {
 export function proposeMoves({ lines, findMatches, language }: TailoringInput): TailoringChange[] {
   const isRelevant = ({ text }: CvLine): boolean => findMatches(text).length > 0;
   return groupMovableLines(lines).flatMap((run) => {
-    const candidates = run.filter((line, index) => index < LEADING_POSITION_COUNT || isRelevant(line));
-    const leaders = orderBy(candidates, ({ text }) => calculateStrength(text, findMatches), 'desc').slice(
+    const candidates = run.filter((line, index) => index < TOP_LINE_COUNT || isRelevant(line));
+    const topLines = orderBy(candidates, ({ text }) => calculateStrength(text, findMatches), 'desc').slice(
       0,
-      LEADING_POSITION_COUNT,
+      TOP_LINE_COUNT,
     );
-    return leaders.flatMap((line, position) => {
-      const displacedLine = run.find((other) => !leaders.slice(0, position).includes(other));
+    return topLines.flatMap((line, topIndex) => {
+      const displacedLine = run.find((other) => !topLines.slice(0, topIndex).includes(other));
       if (!displacedLine || displacedLine === line || !isRelevant(line)) return [];
       const reason = explainMove(findMatches(line.text), language);
       return createChange('move', line, { beforeLineId: displacedLine.id, reason });

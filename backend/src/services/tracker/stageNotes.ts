@@ -4,9 +4,14 @@ import { getLastBoardStage, getStageIndex, type Application } from '@kerteriz/sh
 import sortBy from 'lodash/sortBy.js';
 import { STAGE_NOTE_MESSAGES, type NoteKey } from '../../locales/tracker.ts';
 import { removeLegalForm } from '../coach/names.ts';
-import { calculateMatchScore, isGeneralSkill, listGaps, type KeywordEvidence } from '../jobs/keywordMatch.ts';
+import {
+  calculateMatchScore,
+  getCategory,
+  isGeneralSkill,
+  listGaps,
+  type KeywordEvidence,
+} from '../jobs/keywordMatch.ts';
 import { isPoorMatch } from '../jobs/verdict.ts';
-import { getKeyword } from '../keywords/index.ts';
 import type { JobMatch } from './linkedJobs.ts';
 
 const MAX_NAME_LENGTH = 60;
@@ -23,8 +28,8 @@ interface NoteFacts {
 }
 
 /** A note asks for examples of work, so it names no language and no sector. */
-function isWorkKeyword({ id }: KeywordEvidence): boolean {
-  const category = getKeyword(id ?? '')?.category;
+function isWorkKeyword(keyword: KeywordEvidence): boolean {
+  const category = getCategory(keyword);
   return category !== 'language' && category !== 'field';
 }
 

@@ -77,10 +77,6 @@ export function isRepeatedBullet({ facts }: ScoredCv, bullet: LineFacts): boolea
   return facts.some((other) => other !== bullet && other.contentKey === bullet.contentKey);
 }
 
-export function isInternship({ title }: CvEntry): boolean {
-  return /staj|intern\b/i.test(title?.text ?? '');
-}
-
 export function formatRoleName({ organization, title, lines }: CvEntry): string {
   return `“${truncateText((organization ?? title ?? lines[0])?.text ?? '', MAX_QUOTE_LENGTH)}”`;
 }

@@ -23,7 +23,7 @@ import { findNumberSubjects } from './numberSubjects.ts';
 
 const MAX_KEYWORD_FIX_COUNT = 3;
 /** Tools so common that naming them in a bullet only pads it. */
-const COMMONPLACE_KEYWORD_IDS = ['git', 'github', 'html', 'css'];
+const COMMON_TOOL_IDS = ['git', 'github', 'html', 'css'];
 const MAX_BULLET_PLACEMENT_COUNT = 10;
 const SPECIALIST_RATIO = 4;
 const STEM_LENGTH = 5;
@@ -54,7 +54,7 @@ function addKeywordToBullet(text: string, keyword: Keyword, language: Language):
 }
 
 /** A plain list gets one more item. A list with categories or levels gets a new line, which claims neither. */
-function placeInSkills({ lines, language }: ScoredCv, { label }: Keyword): Placement[] {
+function listSkillPlacements({ lines, language }: ScoredCv, { label }: Keyword): Placement[] {
   const skillLines = lines.filter((line) => line.section === 'skills' && isBodyLine(line));
   const line = skillLines.at(-1);
   if (!line) return [];
@@ -65,7 +65,7 @@ function placeInSkills({ lines, language }: ScoredCv, { label }: Keyword): Place
   return [{ line, suggestion }];
 }
 
-/** Returns true when the bullet's subject usually involves the keyword, or the two share a telling word stem. */
+/** Returns true when the bullet's subject usually involves the keyword, or the two share a distinctive word stem. */
 function isRelated({ line, contentKey }: LineFacts, keyword: Keyword, language: Language): boolean {
   const impliedIds = getImpliedKeywordIds(keyword.id);
   const [subject] = findNumberSubjects(line.text, language);
@@ -82,7 +82,7 @@ function listPlacements(
   keyword: Keyword,
   isMissing: boolean,
 ): { candidates: Placement[]; proposal: Placement | undefined } {
-  const skillPlacements = isMissing ? placeInSkills(cv, keyword) : [];
+  const skillPlacements = isMissing ? listSkillPlacements(cv, keyword) : [];
   // A bullet that only the user can reword is left out, since a note at its end would hide its issue.
   const bullets = listDistinctBullets(cv.facts)
     .filter(
@@ -147,8 +147,10 @@ export function draftKeywordFixes(cv: ScoredCv): FixDraft[] {
     const keyword = getKeyword(id);
     const namingLine = claims.findLast(({ keywordIds }) => keywordIds.includes(id))?.line;
     const isAddable = keyword && keyword.category !== 'language' && keyword.category !== 'field';
-    const isPadding = namingLine && COMMONPLACE_KEYWORD_IDS.includes(id);
-    return isAddable && !isPadding && status === (namingLine ? 'listed' : 'missing') ? [{ keyword, namingLine }] : [];
+    const isListedCommonTool = namingLine && COMMON_TOOL_IDS.includes(id);
+    return isAddable && !isListedCommonTool && status === (namingLine ? 'listed' : 'missing')
+      ? [{ keyword, namingLine }]
+      : [];
   });
   const isSpecialist = isSpecialistCv(cv);
   const fixes = candidates

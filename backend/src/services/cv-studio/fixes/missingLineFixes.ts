@@ -2,16 +2,10 @@ import type { CvEntry, CvLine } from '@kerteriz/shared/cv';
 import type { StructureCheck } from '@kerteriz/shared/cv-studio';
 import { toUpperCase } from '@kerteriz/shared/text';
 import { CV_ADVICE, CV_WORDING } from '../../../locales/cvStudio.ts';
+import { isInternship } from '../../jobs/roles.ts';
 import { isBodyLine, isWorkLine } from '../scoring/lineFacts.ts';
 import { findHeadline } from '../skimStops.ts';
-import {
-  createFixDraft,
-  formatRoleName,
-  isInternship,
-  MAX_FIXES_PER_KIND,
-  type FixDraft,
-  type ScoredCv,
-} from './fixDraft.ts';
+import { createFixDraft, formatRoleName, MAX_FIXES_PER_KIND, type FixDraft, type ScoredCv } from './fixDraft.ts';
 import { SKIMMED_ROLE_COUNT } from './orderFixes.ts';
 import { composeSummary, listBulletKeywords } from './summary.ts';
 

@@ -1,6 +1,7 @@
 import type { CvEntry, CvLine } from '@kerteriz/shared/cv';
 import { CV_ADVICE } from '../../../locales/cvStudio.ts';
-import { createFixDraft, formatQuote, formatRoleName, isInternship, type FixDraft, type ScoredCv } from './fixDraft.ts';
+import { isInternship } from '../../jobs/roles.ts';
+import { createFixDraft, formatQuote, formatRoleName, type FixDraft, type ScoredCv } from './fixDraft.ts';
 import { findBestResult, rankResult } from './summary.ts';
 
 /** A skim reaches the first bullet of this many roles. */
