@@ -9,7 +9,7 @@ import { OperatorError } from '../src/errors.ts';
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/kerteriz_dev';
 const ENV_FILE = path.join(import.meta.dirname, '../../.env');
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -1,6 +1,6 @@
-import { drainServer, startServer } from '../src/httpServer.ts';
+import { startLoopbackServer } from './loopbackServer.ts';
 
-export interface FeedServer {
+interface FeedServer {
   url: string;
   /** Response bodies by path. Any other path answers 500. */
   documents: Map<string, string | Buffer>;
@@ -17,9 +17,9 @@ export function buildRssFeed(titles: string[]): string {
 
 export async function startFeedServer(): Promise<FeedServer> {
   const documents = new Map<string, string | Buffer>();
-  const { server, port } = await startServer({ port: 0, host: '127.0.0.1' }, (request, response) => {
+  const { url, close } = await startLoopbackServer((request, response) => {
     const document = documents.get(request.url ?? '');
     response.writeHead(document === undefined ? 500 : 200).end(document);
   });
-  return { url: `http://127.0.0.1:${port}`, documents, close: () => drainServer(server) };
+  return { url, documents, close };
 }

@@ -5,7 +5,7 @@ import { OAuth2Server, type MutableToken } from 'oauth2-mock-server';
 import type { IdentityProvider } from '../src/providers/identity/openIdProvider.ts';
 import { createAppleProvider, createGoogleProvider } from '../src/providers/identityProviders.ts';
 
-export interface LocalIdentityServer {
+interface LocalIdentityServer {
   server: OAuth2Server;
   /** The production adapter, pointed at `server`. */
   provider: IdentityProvider;

@@ -1,8 +1,8 @@
 import type { ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { drainServer, startServer } from '../src/httpServer.ts';
+import { startLoopbackServer } from './loopbackServer.ts';
 
-export type ModelReply =
+type ModelReply =
   { json: unknown } | { content: string; finishReason?: string } | { status: number } | { isHanging: true };
 
 export interface LanguageModelServer {
@@ -32,22 +32,19 @@ function sendReply(response: ServerResponse, reply: ModelReply): void {
 export async function startLanguageModelServer(): Promise<LanguageModelServer> {
   const requestBodies: string[] = [];
   let replies: ModelReply[] = [];
-  const { server, port } = await startServer({ port: 0, host: '127.0.0.1' }, async (request, response) => {
+  const { url, close } = await startLoopbackServer(async (request, response) => {
     if (request.url !== '/v1/chat/completions') return sendReply(response, { status: 404 });
     const requestCount = requestBodies.push(await text(request));
     sendReply(response, replies[requestCount - 1] ?? replies.at(-1) ?? { status: 503 });
   });
 
   return {
-    environment: { LLM_URL: `http://127.0.0.1:${port}/v1`, LLM_MODEL: 'stand-in' },
+    environment: { LLM_URL: `${url}/v1`, LLM_MODEL: 'stand-in' },
     requestBodies,
     setReplies(...nextReplies) {
       replies = nextReplies;
       requestBodies.length = 0;
     },
-    close() {
-      server.closeAllConnections();
-      return drainServer(server);
-    },
+    close,
   };
 }

@@ -2,8 +2,8 @@ import type { Language } from '@kerteriz/shared/locale';
 import express from 'express';
 import multer from 'multer';
 import type { Environment } from '../src/config/loadConfig.ts';
-import { drainServer, startServer } from '../src/httpServer.ts';
 import { buildWav } from './factories/speech.ts';
+import { startLoopbackServer } from './loopbackServer.ts';
 
 interface TranscriptionRequest {
   model: string;
@@ -15,7 +15,7 @@ interface TranscriptionRequest {
 type TranscriptionReply = { text: string } | { status: number };
 type TranscriptionHandler = (request: TranscriptionRequest) => TranscriptionReply | Promise<TranscriptionReply>;
 
-export interface SpeechServer {
+interface SpeechServer {
   /** Ends in `/v1`. */
   url: string;
   /** Configures transcription only; set `TTS_URL` to `url` for synthesis. */
@@ -39,8 +39,8 @@ export async function startSpeechServer(): Promise<SpeechServer> {
       if (synthesisStatus === 200) response.type('audio/wav').send(buildWav(2));
       else response.sendStatus(synthesisStatus);
     });
-  const { server, port } = await startServer({ port: 0, host: '127.0.0.1' }, app);
-  const url = `http://127.0.0.1:${port}/v1`;
+  const { url: origin, close } = await startLoopbackServer(app);
+  const url = `${origin}/v1`;
 
   return {
     url,
@@ -51,9 +51,6 @@ export async function startSpeechServer(): Promise<SpeechServer> {
     setSynthesisStatus(status) {
       synthesisStatus = status;
     },
-    close() {
-      server.closeAllConnections();
-      return drainServer(server);
-    },
+    close,
   };
 }

@@ -10,10 +10,10 @@ import { getOnlyRow } from '../src/db/connection.ts';
 import { users } from '../src/db/schema/auth.ts';
 import { usageRecords } from '../src/db/schema/usage.ts';
 import { createDependencies, type Dependencies, type UserContext } from '../src/dependencies.ts';
-import { drainServer, startServer } from '../src/httpServer.ts';
 import { createSession } from '../src/services/auth/sessions.ts';
 import { buildRequiredEnvironment } from './backendProcess.ts';
 import { createTestDatabase } from './databases.ts';
+import { startLoopbackServer } from './loopbackServer.ts';
 import { startSmtpServer, type LocalSmtpServer } from './smtpServer.ts';
 
 type UsageCounts = Partial<Record<Meter, number>>;
@@ -69,8 +69,7 @@ async function createUser(
 export async function startTestBackend(options: TestBackendOptions = {}): Promise<TestBackend> {
   const database = await createTestDatabase();
   const smtpServer = await startSmtpServer();
-  const { server, port } = await startServer({ port: 0, host: '127.0.0.1' });
-  const url = `http://127.0.0.1:${port}`;
+  const { server, url, close: closeServer } = await startLoopbackServer();
   const environment = {
     ...buildRequiredEnvironment(database.url, smtpServer.url, url),
     LOG_LEVEL: 'error',
@@ -93,8 +92,7 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
       frozenTime = timestamp;
     },
     async close() {
-      server.closeAllConnections();
-      await Promise.all([drainServer(server), smtpServer.close()]);
+      await Promise.all([closeServer(), smtpServer.close()]);
       await dependencies.db.$client.end();
       await database.drop();
     },

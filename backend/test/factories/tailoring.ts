@@ -7,7 +7,7 @@ import type { TestUser } from '../testBackend.ts';
 import { CV_TEXTS } from './cvText.ts';
 import { POSTING_TEXTS } from './postingText.ts';
 
-export interface Applicant extends TestUser {
+interface Applicant extends TestUser {
   jobId: string;
   lines: CvLine[];
   /** Returns the id of the first CV line that contains `text`. */

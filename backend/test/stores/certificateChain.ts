@@ -5,12 +5,12 @@ import { INTERMEDIATE_EXTENSION_OID, LEAF_EXTENSION_OID } from '../../src/provid
 
 const DER_NULL = new Uint8Array([5, 0]);
 
-interface Holder {
+interface CertifiedKey {
   certificate: X509Certificate;
   privateKey: CryptoKey;
 }
 
-export interface CertificateOptions {
+interface CertificateOptions {
   isAuthority: boolean;
   extensionOids: string[];
   notAfter?: Date;
@@ -23,7 +23,11 @@ export interface CertificateChain {
   signPayload(payload: object, x5c?: string[]): Promise<string>;
 }
 
-async function createHolder(subject: string, options: CertificateOptions, issuer?: Holder): Promise<Holder> {
+async function createCertifiedKey(
+  subject: string,
+  options: CertificateOptions,
+  issuer?: CertifiedKey,
+): Promise<CertifiedKey> {
   const { publicKey, privateKey } = await generateKeyPair('ES256');
   const certificate = await X509CertificateGenerator.create({
     subject,
@@ -45,15 +49,15 @@ async function createHolder(subject: string, options: CertificateOptions, issuer
 export async function generateCertificateChain(
   overrides: Partial<Record<'intermediate' | 'leaf', Partial<CertificateOptions>>> = {},
 ): Promise<CertificateChain> {
-  const root = await createHolder('CN=Test Root', { isAuthority: true, extensionOids: [] });
+  const root = await createCertifiedKey('CN=Test Root', { isAuthority: true, extensionOids: [] });
   const intermediateOptions = {
     isAuthority: true,
     extensionOids: [INTERMEDIATE_EXTENSION_OID],
     ...overrides.intermediate,
   };
-  const intermediate = await createHolder('CN=Test Intermediate', intermediateOptions, root);
+  const intermediate = await createCertifiedKey('CN=Test Intermediate', intermediateOptions, root);
   const leafOptions = { isAuthority: false, extensionOids: [LEAF_EXTENSION_OID], ...overrides.leaf };
-  const leaf = await createHolder('CN=Test Leaf', leafOptions, intermediate);
+  const leaf = await createCertifiedKey('CN=Test Leaf', leafOptions, intermediate);
   const ownX5c = [leaf, intermediate, root].map(({ certificate }) => certificate.toString('base64'));
   return {
     rootPem: root.certificate.toString('pem'),

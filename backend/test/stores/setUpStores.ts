@@ -11,7 +11,7 @@ import { generateCertificateChain, type CertificateChain } from './certificateCh
 import { startPlayStoreServer } from './playStoreServer.ts';
 import type { StandInPurchase, StoreServer } from './storeServer.ts';
 
-export interface StoreDriver extends StoreServer {
+interface StoreDriver extends StoreServer {
   /** Records a Pro subscription of `user` in the store only. */
   sellPlan(user: TestUser, overrides?: Partial<StandInPurchase>): StandInPurchase;
   submitPurchase(user: TestUser, purchase: StandInPurchase): Promise<Response>;

@@ -2,8 +2,8 @@ import type { KeyObject } from 'node:crypto';
 import type { PaidPlan } from '@kerteriz/shared/billing';
 import express, { type Router } from 'express';
 import type { Config, Environment } from '../../src/config/loadConfig.ts';
-import { drainServer, startServer } from '../../src/httpServer.ts';
 import type { Store } from '../../src/providers/stores/store.ts';
+import { startLoopbackServer } from '../loopbackServer.ts';
 
 /** A subscription inside a stand-in store. A test changes its fields to act as the store. */
 export interface StandInPurchase {
@@ -18,7 +18,7 @@ export interface StandInPurchase {
   replacedId?: string;
 }
 
-export interface StoreListener {
+interface StoreListener {
   url: string;
   /** While false, every request is answered with 503. */
   isAvailable: boolean;
@@ -42,8 +42,8 @@ export function exportPrivateKey(privateKey: KeyObject): string {
 }
 
 export async function startStoreListener(router: Router): Promise<StoreListener> {
-  const { server, port } = await startServer({ port: 0, host: '127.0.0.1' });
-  const listener = { url: `http://127.0.0.1:${port}`, isAvailable: true, close: () => drainServer(server) };
+  const { server, url, close } = await startLoopbackServer();
+  const listener = { url, isAvailable: true, close };
   const app = express().use((_request, response, next) => (listener.isAvailable ? next() : response.sendStatus(503)));
   server.on('request', app.use(router));
   return listener;

@@ -26,7 +26,3 @@ export async function interruptAtWrite(backend, table, startWork, interruptWork)
     await interruptWork(work);
   });
 }
-
-export function buildLogEntryFields(title) {
-  return { entity: 'logEntry', fields: { type: 'course', title, date: '2026-12-01' } };
-}

@@ -9,7 +9,7 @@ const model = await startLanguageModelServer();
 const backend = await setUpBackend({ environment: model.environment });
 afterAll(() => model.close());
 
-async function rewordWith(rewording) {
+async function rewordWithReply(rewording) {
   model.setReplies({ json: { fixes: [rewording] } });
   const { context } = await backend.createUser({ language: 'en' });
   return rewordFixes(context, [FIX]);
@@ -18,7 +18,7 @@ async function rewordWith(rewording) {
 it("uses the model's wording when it keeps the numbers", async () => {
   const rewording = { text: '299 does not hold.', fix: 'Write 279 instead.' };
 
-  expect(await rewordWith(rewording)).toEqual([{ ...FIX, ...rewording }]);
+  expect(await rewordWithReply(rewording)).toEqual([{ ...FIX, ...rewording }]);
 });
 
 it.each([
@@ -26,5 +26,5 @@ it.each([
   ['drops the wrong figure', { text: 'That does not hold.', fix: 'Write 279 instead.' }],
   ['gives no fix', { text: '299 is not 279.', fix: '' }],
 ])('keeps the template when the model %s', async (_, rewording) => {
-  expect(await rewordWith(rewording)).toEqual([FIX]);
+  expect(await rewordWithReply(rewording)).toEqual([FIX]);
 });

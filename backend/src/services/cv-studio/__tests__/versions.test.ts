@@ -110,9 +110,9 @@ describe('accepting a fix', () => {
   });
 
   it("does not find another user's fix", async () => {
-    const [owner, stranger] = await Promise.all([createUserWithCv(), createUserWithCv()]);
+    const [owner, otherUser] = await Promise.all([createUserWithCv(), createUserWithCv()]);
 
-    expect((await stranger.acceptFix(findFix(owner.cv, 'clarity', REPORTS))).status).toBe(404);
+    expect((await otherUser.acceptFix(findFix(owner.cv, 'clarity', REPORTS))).status).toBe(404);
   });
 });
 

@@ -1,9 +1,6 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 import { DAY_MS } from '@kerteriz/shared/locale';
 import { afterAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import { startBackendProcess } from '../../../../test/backendProcess.ts';
 import { createMockSession, STRONG_ANSWER } from '../../../../test/factories/interview.ts';
 import { buildWav } from '../../../../test/factories/speech.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
@@ -167,17 +164,12 @@ it('deletes a recording that stays untranscribed for a day', async () => {
 
 it('takes over a recording only after the process that held it is killed', { timeout: 120_000 }, async () => {
   const { user, path, completeSession } = await startVoiceSession();
-  const child = spawn(process.execPath, [fileURLToPath(new URL('../../../main.ts', import.meta.url))], {
-    env: { ...backend.environment, PORT: '0', LOG_LEVEL: 'info' },
-  });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  const port = await new Promise((resolve) =>
-    createInterface(child.stdout).on('line', (line) => line.includes('"listening"') && resolve(JSON.parse(line).port)),
-  );
+  const backendProcess = await startBackendProcess(backend.environment);
+  onTestFinished(() => backendProcess.stop());
   holdNextTranscription();
   const body = new FormData();
   body.set('file', new Blob([buildWav(1)]));
-  await fetch(`http://127.0.0.1:${port}${path}/turns/0`, {
+  await fetch(`${backendProcess.url}${path}/turns/0`, {
     method: 'PUT',
     body,
     headers: { Authorization: `Bearer ${user.token}` },
@@ -187,8 +179,7 @@ it('takes over a recording only after the process that held it is killed', { tim
   await processRecordingBacklog(backend.dependencies);
   expect(transcribe).toHaveBeenCalledTimes(1);
 
-  child.kill('SIGKILL');
-  await once(child, 'exit');
+  await backendProcess.stop();
   backend.setNow(new Date(Date.now() + LEASE_DURATION_MS));
   expect((await completeSession()).turns[0].transcript).toBe(STRONG_ANSWER);
 });

@@ -19,20 +19,20 @@ describe.each(LANGUAGES)('in %s', (language) => {
   const { weak, medium, strong } = mapValues(PROFILE_TEXTS, language);
 
   describe.each(PROFILE_SECTIONS)('%s', (section) => {
-    const audit = (texts, cvLines = lines) => auditProfile(texts, cvLines, language).audits[section];
+    const auditSection = (texts, cvLines = lines) => auditProfile(texts, cvLines, language).audits[section];
 
     it('ranks strong, medium and weak text in that order', () => {
-      expect(audit(strong).score).toBeGreaterThan(audit(medium).score + 20);
-      expect(audit(medium).score).toBeGreaterThan(audit(weak).score + 20);
+      expect(auditSection(strong).score).toBeGreaterThan(auditSection(medium).score + 20);
+      expect(auditSection(medium).score).toBeGreaterThan(auditSection(weak).score + 20);
     });
 
     it.each([
       ['a CV', lines],
       ['no CV', []],
     ])('outscores a weak original with %s', (_, cvLines) => {
-      const { score, rewrite } = audit(weak, cvLines);
+      const { score, rewrite } = auditSection(weak, cvLines);
 
-      expect(audit({ ...weak, [section]: rewrite }, cvLines).score).toBeGreaterThan(score);
+      expect(auditSection({ ...weak, [section]: rewrite }, cvLines).score).toBeGreaterThan(score);
     });
 
     it('passes the fact guard', () => {
@@ -41,16 +41,16 @@ describe.each(LANGUAGES)('in %s', (language) => {
       );
       const evidence = [...Object.values(medium), ...lines.map(({ text }) => text), ...fixedPhrases];
 
-      expect(findInventedFacts(audit(medium).rewrite, evidence)).toEqual([]);
+      expect(findInventedFacts(auditSection(medium).rewrite, evidence)).toEqual([]);
     });
 
     it('drafts an empty section from the CV', () => {
-      expect(audit(EMPTY_TEXTS).score).toBe(0);
-      expect(audit(EMPTY_TEXTS).rewriteScore).toBeGreaterThan(80);
+      expect(auditSection(EMPTY_TEXTS).score).toBe(0);
+      expect(auditSection(EMPTY_TEXTS).rewriteScore).toBeGreaterThan(80);
     });
 
     it("fits LinkedIn's limit when the original does not", () => {
-      const { rewrite } = audit(mapValues(strong, (text) => `${text} `.repeat(15)));
+      const { rewrite } = auditSection(mapValues(strong, (text) => `${text} `.repeat(15)));
 
       expect(rewrite.length).toBeLessThanOrEqual(LINKEDIN_LIMITS[section]);
     });
@@ -58,14 +58,16 @@ describe.each(LANGUAGES)('in %s', (language) => {
     it('scores a keyword list below 50', () => {
       const list = 'Excel, SAP, SQL, Python, Power BI, IFRS, Tableau, Oracle, Jira, Scrum';
 
-      expect(audit({ ...weak, [section]: list }).score).toBeLessThan(50);
+      expect(auditSection({ ...weak, [section]: list }).score).toBeLessThan(50);
     });
 
     it.each([
       ['lower case', toLowerCase],
       ['ASCII', foldText],
-    ])('gives text in %s the same score', (_, respell) => {
-      expect(audit(mapValues(medium, (text) => respell(text, language))).score).toBe(audit(medium).score);
+    ])('gives text in %s the same score', (_, transformText) => {
+      expect(auditSection(mapValues(medium, (text) => transformText(text, language))).score).toBe(
+        auditSection(medium).score,
+      );
     });
   });
 });

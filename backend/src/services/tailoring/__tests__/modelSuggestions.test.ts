@@ -11,7 +11,7 @@ async function createEnglishApplicant() {
   return createApplicant(await backend.createUser({ language: 'en' }));
 }
 
-async function suggest(sourceText, text) {
+async function tailorWithSuggestion(sourceText, text) {
   const user = await createEnglishApplicant();
   const lineId = sourceText ? user.getLineId(sourceText) : 'unknown';
   model.setReplies({ json: { suggestions: [{ lineId, text }] } });
@@ -22,7 +22,7 @@ async function suggest(sourceText, text) {
 it('applies a faithful rewording', async () => {
   const text = 'Cut overdue receivables by 27% within eight months.';
 
-  expect((await suggest('overdue', text)).texts).toContain(text);
+  expect((await tailorWithSuggestion('overdue', text)).texts).toContain(text);
 });
 
 it.each([
@@ -33,7 +33,7 @@ it.each([
   ['an edited date', 'Jan 2023', '2023 – Present'],
   ['an unknown line', null, 'Prepared reports.'],
 ])('removes a suggestion with %s', async (_, sourceText, text) => {
-  const { lineId, removed, texts } = await suggest(sourceText, text);
+  const { lineId, removed, texts } = await tailorWithSuggestion(sourceText, text);
 
   expect(removed).toEqual([{ lineId, text, reason: expect.stringMatching(/not in your CV/i) }]);
   expect(texts).not.toContain(text);
@@ -46,7 +46,7 @@ it('removes a suggestion that omits a fact, and names the word', async () => {
 });
 
 it('sends no name, contact line or employer', async () => {
-  await suggest(null, '');
+  await tailorWithSuggestion(null, '');
 
   expect(model.requestBodies[0]).toContain('overdue receivables');
   expect(model.requestBodies[0]).not.toMatch(/elif|kaya|532|Marmara/i);

@@ -7,7 +7,7 @@ import { setUpBackend } from '../../../../test/setUpBackend.ts';
 
 const backend = await setUpBackend();
 
-async function tailor({ cvText, postingText, ...userOptions } = {}) {
+async function createTailoring({ cvText, postingText, ...userOptions } = {}) {
   const account = await backend.createUser({ language: 'tr', plan: 'standard', ...userOptions });
   const user = await createApplicant(account, { cvText, postingText });
   const { body } = await user.client
@@ -20,27 +20,27 @@ async function tailor({ cvText, postingText, ...userOptions } = {}) {
 
 describe('with no model', () => {
   it('stores a variant for the job and counts it', async () => {
-    const { user, body, getUsedCount } = await tailor();
+    const { user, body, getUsedCount } = await createTailoring();
 
     expect((await user.client.get(`/cv-versions/${body.cvVersion.id}`)).body.jobId).toBe(user.jobId);
     expect(await getUsedCount()).toBe(1);
   });
 
   it('moves the strongest matching bullet to the top of its job', async () => {
-    const { user, body } = await tailor();
+    const { user, body } = await createTailoring();
 
     expect(groupCvEntries(body.cvVersion.lines)[0].bullets[0].id).toBe(user.getLineId('tahmin modelini'));
   });
 
   it('keeps every line in its job, and every employer, title and date unchanged', async () => {
-    const { user, body } = await tailor();
+    const { user, body } = await createTailoring();
     const getOutline = (lines) => lines.map((line) => (['bullet', 'text'].includes(line.kind) ? line.entryId : line));
 
     expect(getOutline(body.cvVersion.lines)).toEqual(getOutline(user.lines));
   });
 
   it('stores the highlights on the lines of the variant', async () => {
-    const { user, body } = await tailor();
+    const { user, body } = await createTailoring();
 
     expect(body.cvVersion.lines.find(({ id }) => id === user.getLineId('SAP FI')).highlights).toEqual(['SAP FI']);
   });
@@ -49,7 +49,7 @@ describe('with no model', () => {
     ['Aylık IFRS raporlarını hazırladım.', 'Aylık UFRS raporlarını hazırladım.'],
     ["Raporları IFRS'e göre hazırladım.", "Raporları UFRS'ye göre hazırladım."],
   ])("uses the posting's term in %s", async (before, after) => {
-    const { body } = await tailor({
+    const { body } = await createTailoring({
       cvText: CV_TEXTS.tr.replace('Yönetim raporlarının hazırlanması', before),
       postingText: POSTING_TEXTS.financialController.tr,
     });
@@ -61,7 +61,7 @@ describe('with no model', () => {
     ['SGK bildirgelerini hazırladım.', 'SGK mevzuatına hakim'],
     ['Power BI raporlarını hazırladım.', 'PowerBI kullanabilen'],
   ])('keeps the term in "%s" for "%s"', async (text, requirement) => {
-    const { body } = await tailor({
+    const { body } = await createTailoring({
       cvText: CV_TEXTS.tr.replace('Yönetim raporlarının hazırlanması', text),
       postingText: requirement,
     });
@@ -70,7 +70,7 @@ describe('with no model', () => {
   });
 
   it("names the CV's own term when it only implies the posting's", async () => {
-    const { body } = await tailor({
+    const { body } = await createTailoring({
       cvText: CV_TEXTS.tr.replace('Yönetim raporlarının hazırlanması', 'PostgreSQL ile 12 rapor hazırladım.'),
       postingText: 'SQL bilen',
     });
@@ -79,14 +79,16 @@ describe('with no model', () => {
   });
 
   it('does not move a beginner skill to the start of a list', async () => {
-    const { body } = await tailor({ cvText: CV_TEXTS.tr.replace(/Excel, SAP FI.*/, 'Figma, Power BI (temel), Excel') });
+    const { body } = await createTailoring({
+      cvText: CV_TEXTS.tr.replace(/Excel, SAP FI.*/, 'Figma, Power BI (temel), Excel'),
+    });
 
     expect(body.changes.find(({ kind }) => kind === 'reorder').after).toBe('Excel, Figma, Power BI (temel)');
   });
 
   it('sorts a skill list without splitting a parenthesis', async () => {
     const cvText = CV_TEXTS.tr.replace(/Excel, SAP FI.*/, 'Araçlar: Photoshop, Excel (pivot, makro), Figma');
-    const { body } = await tailor({ cvText });
+    const { body } = await createTailoring({ cvText });
 
     expect(body.changes.find(({ kind }) => kind === 'reorder').after).toBe(
       'Araçlar: Excel (pivot, makro), Photoshop, Figma',
@@ -94,7 +96,7 @@ describe('with no model', () => {
   });
 
   it('names a missing keyword in the advice and does not add it', async () => {
-    const { body } = await tailor();
+    const { body } = await createTailoring();
 
     expect(body.advice).toContain('Power BI');
     expect(JSON.stringify(body.cvVersion.lines)).not.toContain('Power BI');
@@ -106,21 +108,21 @@ describe('quota', () => {
     ['nothing', 'Python, Kubernetes ve Docker konularında deneyimli'],
     ['only Office', 'Python ve MS Office konularında deneyimli'],
   ])('counts nothing when %s matches', async (_description, postingText) => {
-    const { body, getUsedCount } = await tailor({ postingText, cvText: CV_TEXTS.tr.replace("Excel'de ", '') });
+    const { body, getUsedCount } = await createTailoring({ postingText, cvText: CV_TEXTS.tr.replace("Excel'de ", '') });
 
     expect(body).toMatchObject({ id: null, changes: [] });
     expect(await getUsedCount()).toBe(0);
   });
 
   it('refuses a run at the limit', async () => {
-    const { body, getUsedCount } = await tailor({ usage: { tailoredCvs: 30 } });
+    const { body, getUsedCount } = await createTailoring({ usage: { tailoredCvs: 30 } });
 
     expect(body.error.code).toBe('quota_exceeded');
     expect(await getUsedCount()).toBe(30);
   });
 
   it('answers a retry with the first result', async () => {
-    const { user, body } = await tailor({ plan: 'free' });
+    const { user, body } = await createTailoring({ plan: 'free' });
 
     const retry = await user.client.post(`/jobs/${user.jobId}/tailor`).set('Idempotency-Key', 'first-attempt').send({});
 
@@ -130,7 +132,7 @@ describe('quota', () => {
 
 describe('a stored tailoring', () => {
   it('saves a selection at the limit, without more quota', async () => {
-    const { user, path, getUsedCount } = await tailor({ plan: 'free' });
+    const { user, path, getUsedCount } = await createTailoring({ plan: 'free' });
 
     await user.client.put(path).send({ selectedChangeIds: [] });
 
@@ -141,7 +143,7 @@ describe('a stored tailoring', () => {
   });
 
   it('creates no version for an unchanged selection', async () => {
-    const { user, body, path } = await tailor();
+    const { user, body, path } = await createTailoring();
 
     const response = await user.client.put(path).send({ selectedChangeIds: body.changes.map(({ id }) => id) });
 
@@ -149,13 +151,13 @@ describe('a stored tailoring', () => {
   });
 
   it('refuses an unknown change id', async () => {
-    const { user, path } = await tailor();
+    const { user, path } = await createTailoring();
 
     expect((await user.client.put(path).send({ selectedChangeIds: ['unknown'] })).body.error.code).toBe('conflict');
   });
 
   it('is outdated once the active CV changes', async () => {
-    const { user, path } = await tailor();
+    const { user, path } = await createTailoring();
     expect((await user.client.get(path)).body.isOutdated).toBe(false);
 
     await createApplicant(user, { cvText: CV_TEXTS.en });
@@ -170,7 +172,7 @@ describe('a stored tailoring', () => {
     ['get', 'cover-letter'],
     ['post', 'cover-letter'],
   ])("answers %s %s of another user's job with not_found", async (method, resource) => {
-    const { user } = await tailor();
+    const { user } = await createTailoring();
     await user.client.post(`/jobs/${user.jobId}/cover-letter`).send({});
     const { client } = await backend.createUser();
 
@@ -186,7 +188,7 @@ it.each(['tailor', 'cover-letter'])('requires a CV for %s', async (resource) => 
 });
 
 it.each(['tailoring', 'cover-letter'])('has no %s for a deleted job', async (resource) => {
-  const { client, jobId } = (await tailor()).user;
+  const { client, jobId } = (await createTailoring()).user;
   await client.post(`/jobs/${jobId}/cover-letter`).expect(200);
 
   await client.delete(`/jobs/${jobId}`).expect(204);
