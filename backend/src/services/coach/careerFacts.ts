@@ -2,12 +2,14 @@ import { groupCvEntries, type CvEntry, type CvLine } from '@kerteriz/shared/cv';
 import type { Language } from '@kerteriz/shared/locale';
 import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { rankResult } from '../cv-studio/fixes/resultRank.ts';
 import { detectCvLanguage, isBodyLine, isWorkLine } from '../cv-studio/scoring/lineFacts.ts';
-import { isQuantified } from '../cv-studio/scoring/quantification.ts';
 import { isInternRole } from '../jobs/roles.ts';
 import { convertToStatements } from './firstPerson.ts';
 import { normalizeNameCase, removeLegalForm } from './names.ts';
 import { findStatedSkills, rankSkills, type StatedSkill } from './statedSkills.ts';
+
+export { rankResult };
 
 export interface Position {
   title: string;
@@ -37,11 +39,6 @@ export interface CareerFacts {
 
 const MAX_ACHIEVEMENT_LENGTH = 300;
 const MAX_NAME_LENGTH = 120;
-
-/** Returns 2 for a measured change, 1 for any other figure and 0 for `text` with none. */
-export function rankResult(text: string): number {
-  return isQuantified(text) ? 1 + Number(/%|yüzde |from \d|[dt][ae]n \d/.test(text)) : 0;
-}
 
 function readPosition({ title, organization, period }: CvEntry, language: Language): Position | undefined {
   const [titleText, organizationText] = [title, organization].map((line) =>

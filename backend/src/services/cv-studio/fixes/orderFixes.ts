@@ -2,7 +2,8 @@ import type { CvEntry, CvLine } from '@kerteriz/shared/cv';
 import { CV_ADVICE } from '../../../locales/cvStudio.ts';
 import { isInternship } from '../../jobs/roles.ts';
 import { createFixDraft, formatQuote, formatRoleName, type FixDraft, type ScoredCv } from './fixDraft.ts';
-import { findBestResult, rankResult } from './summary.ts';
+import { COUNT_RANK, rankResult } from './resultRank.ts';
+import { findBestResult } from './summary.ts';
 
 /** A skim reaches the first bullet of this many roles. */
 export const SKIMMED_ROLE_COUNT = 2;
@@ -31,7 +32,7 @@ function draftResultMove(cv: ScoredCv, role: CvEntry): FixDraft[] {
   if (result?.kind !== 'bullet' || firstBullet?.quantifiedSentenceCount !== 0) return [];
   const { buriedResult, buriedNumber } = CV_ADVICE[cv.adviceLanguage];
   const advice =
-    role === cv.roles[0] && rankResult({ line: result }) > 0
+    role === cv.roles[0] && rankResult(result.text) > COUNT_RANK
       ? buriedResult(formatQuote(result.text, cv.language))
       : buriedNumber(formatRoleName(role));
   return draftMove(cv, { rule: 'buriedResult', advice, lines: [result], beforeLine: firstBullet.line });

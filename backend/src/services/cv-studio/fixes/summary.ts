@@ -8,6 +8,7 @@ import { listNamedKeywords } from '../scoring/keywordCoverage.ts';
 import type { LineFacts } from '../scoring/lineFacts.ts';
 import { removeFinalPunctuation } from '../wording/sentences.ts';
 import { getCorrectedText, type ScoredCv } from './fixDraft.ts';
+import { COUNT_RANK, rankResult } from './resultRank.ts';
 
 const SUMMARY_KEYWORD_COUNT = 3;
 
@@ -21,17 +22,12 @@ export function listBulletKeywords({ facts, language }: ScoredCv): Keyword[] {
   );
 }
 
-/** A change outranks an amount, which outranks a count. A count has rank 0. */
-export function rankResult({ line }: Pick<LineFacts, 'line'>): number {
-  return 2 * Number(/%|from \d|[dt][ae]n \d/.test(line.text)) + Number(/[₺$€]|\b(TL|TRY)\b/.test(line.text));
-}
-
 /** Returns the quantified bullet of an entry that says most. */
 export function findBestResult({ facts }: ScoredCv, entryId: string): LineFacts | undefined {
   const results = facts.filter(
     ({ line, quantifiedSentenceCount }) => line.entryId === entryId && quantifiedSentenceCount > 0,
   );
-  return maxBy(results, rankResult);
+  return maxBy(results, ({ line }) => rankResult(line.text));
 }
 
 /** Builds a summary from the CV's own title, skills and best result. Returns null when it has too few of them. */
@@ -54,6 +50,7 @@ export function composeSummary(cv: ScoredCv): string | null {
   );
   const opening = capitalizeFirstLetter(CV_WORDING[cv.language].summary(role.title.text, skills), cv.language);
   const result = findBestResult(cv, role.id);
-  const isWorthRepeating = result?.sentenceCount === 1 && rankResult(result) > 0 && result.diagnosis?.rewrite !== null;
+  const isWorthRepeating =
+    result?.sentenceCount === 1 && rankResult(result.line.text) > COUNT_RANK && result.diagnosis?.rewrite !== null;
   return isWorthRepeating ? `${opening} ${removeFinalPunctuation(getCorrectedText(cv, result))}.` : opening;
 }
