@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { buildCvLines } from '../../../../test/factories/cvStudio.ts';
 import { auditProfile } from '../auditProfile.ts';
 import { removePageChrome } from '../removePageChrome.ts';
 
@@ -37,6 +38,25 @@ it('takes the job from the headline when there is no CV', () => {
   expect(auditTexts({ headline: 'Toros şirketinde Satış Uzmanı' }).about.rewrite).toMatch(
     /^Toros bünyesinde Satış Uzmanı olarak/,
   );
+});
+
+it('does not present a former job in the headline as the current one', () => {
+  expect(auditTexts({ headline: 'Eski Satış Müdürü @ Toros' }).about.rewrite).toMatch(
+    /^Toros bünyesinde Satış Müdürü olarak çalıştım/,
+  );
+});
+
+it.each([
+  ['I grew the sales of the region by 25%.', true],
+  ['I cut the costs of the region by 5%.', false],
+])("adds the CV's result of 5 percent after %j: %s", (about, isExpected) => {
+  const { audits } = auditProfile(
+    { headline: '', about, activity: '' },
+    buildCvLines(['Reduced the costs by 5%.']),
+    'en',
+  );
+
+  expect(audits.about.rewrite.includes('reduced the costs')).toBe(isExpected);
 });
 
 it('builds a post on a result, not on the length of a career', () => {

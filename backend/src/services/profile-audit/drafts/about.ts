@@ -16,6 +16,8 @@ const SKILL_COUNT = 6;
 const ACHIEVEMENT_COUNT = 3;
 const MAX_KEPT_TEXT_LENGTH = 1200;
 const THIRD_PERSON_PATTERN = /^(?:s?he|his) /i;
+/** `Eski Eser Uzmanı` is a current title. */
+const FORMER_TITLE_PATTERN = /^(?:former|eski(?! eser)) /i;
 
 /** Joins `sentences` into the paragraphs that they had in `about`. */
 function restoreParagraphs(about: string, sentences: Sentence[]): string {
@@ -32,10 +34,8 @@ function restoreParagraphs(about: string, sentences: Sentence[]): string {
 
 function isAlreadyStated({ text }: Achievement, keptText: string): boolean {
   const quantities = findQuantities(text);
-  return (
-    keptText.includes(text) ||
-    (quantities.length > 0 && quantities.every((quantity) => keptText.includes(quantity.text)))
-  );
+  const omittedQuantities = differenceBy(quantities, findQuantities(keptText), ({ value, unit }) => `${value} ${unit}`);
+  return keptText.includes(text) || (quantities.length > 0 && omittedQuantities.length === 0);
 }
 
 function describeOmittedSkills({ skills, language }: CareerFacts, keptSentences: Sentence[]): string {
@@ -55,7 +55,11 @@ function describeOmittedSkills({ skills, language }: CareerFacts, keptSentences:
 function describePastedPosition(headline: string, { language }: CareerFacts): string {
   const { titleBlank, companyBlank } = PROFILE_WORDING[language];
   const { title = titleBlank, organization = companyBlank } = parseHeadline(headline);
-  return CAREER_WORDING[language].position({ title, organization, isCurrent: true });
+  return CAREER_WORDING[language].position({
+    title: title.replace(FORMER_TITLE_PATTERN, ''),
+    organization,
+    isCurrent: !FORMER_TITLE_PATTERN.test(title),
+  });
 }
 
 export function draftAbout({ headline, about }: ProfileFeatures, facts: CareerFacts): string {
