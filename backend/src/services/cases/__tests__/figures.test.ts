@@ -50,6 +50,7 @@ it.each([
   '(120 − 54) × 60 × 30 = 118,800',
   '9.7m − 8.6m = 1.08m',
   '99,000 / 66 / 30 = 50',
+  'Kâr: 2024-2025 = 5 milyon',
 ])('finds no error in %s', (text) => {
   expect(parseSentences(text)[0].equations.filter(({ isCorrect }) => !isCorrect)).toEqual([]);
 });
@@ -58,4 +59,8 @@ it('recomputes a wrong equation', () => {
   const [{ equations }] = parseSentences('Katkı: 60 bardak × 66 TL × 30 gün = 138.800 TL');
 
   expect(equations).toMatchObject([{ isCorrect: false, computedValue: 118_800 }]);
+});
+
+it('finds the error in an equation whose left side is zero', () => {
+  expect(parseSentences('120 − 120 = 60')[0].equations).toMatchObject([{ isCorrect: false, computedValue: 0 }]);
 });

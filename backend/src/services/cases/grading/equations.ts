@@ -48,17 +48,18 @@ function checkEquation(operands: Operand[], result: Figure): Equation {
   );
   const isCorrect = computedValues.some((value) => {
     const thousandsCount = Math.round(Math.log10(value / result.value) / 3);
-    return isClose(result.value * 1000 ** thousandsCount, value, ROUNDING_TOLERANCE);
+    return value > 0 && isClose(result.value * 1000 ** thousandsCount, value, ROUNDING_TOLERANCE);
   });
   return { result, isCorrect, computedValue: evaluateOperands(operands, ({ value }) => value) };
 }
 
-/** `500 + 20% = 600` and results in percent follow no single convention. */
+/** `500 + 20% = 600` and results in percent follow no single convention, and `2024-2025 = 5m` labels a period. */
 function isCheckable(operands: Operand[], result: Figure): boolean {
   const addsPercent = operands
     .slice(1)
     .some(({ operator, figure }) => /[+-]/.test(operator) && figure.unit === 'percent');
-  return operands.length > 1 && !addsPercent && result.unit !== 'percent';
+  const isPeriod = operands.every(({ figure }) => figure.unit === 'calendarYear');
+  return operands.length > 1 && !addsPercent && !isPeriod && result.unit !== 'percent';
 }
 
 /** Finds calculations such as `60 cups * ₺66 = ₺3,960`. One with brackets or a compound right side is skipped. */
