@@ -29,6 +29,10 @@ interface Check {
 type RequirementOf<Kind> = Extract<Requirement, { kind: Kind }>;
 
 const MAX_FINDING_LENGTH = 40;
+const BIRTHPLACE_PATTERN =
+  /(?:do[gğ]um (?:tarihi ?(?:ve|\/) ?)?yer|place of birth|birth ?place)[^:|·•]{0,20}:[^:|·•]*/gi;
+/** Separates the statements of one line. "Ehliyetim ve aracım yok" is one, so "ve" must follow a predicate. */
+const STATEMENT_SEPARATOR_PATTERN = /[|;·•]|[.,] (?=\p{L}{3}|[Nn]o )| (?:ama|but) |(?<=var|yok) ve /u;
 const FIELD_LABEL_PATTERN = /^ ?(?:asker|military)[^:]{0,15}:(?=.*\S)/i;
 
 function checkExperience(
@@ -86,9 +90,10 @@ function checkResidence(
   { lines, messages }: CheckInput,
 ): Check {
   const label = messages.residence(provinces.join(' / '));
-  const [province] = lines
+  const cvProvinces = lines
     .filter(({ section, kind }) => kind === 'contact' || (section === 'header' && kind === 'text'))
-    .flatMap(({ text }) => findProvinces(text));
+    .flatMap(({ text }) => findProvinces(text.replace(BIRTHPLACE_PATTERN, ' ')));
+  const province = cvProvinces.find((candidate) => provinces.includes(candidate)) ?? cvProvinces[0];
   if (!province || provinces.length === 0) return { label, finding: province };
 
   const isResident = provinces.includes(province);
@@ -108,7 +113,7 @@ function checkStatement(
   const statement = lines
     .filter(({ section }) => !['experience', 'projects', 'education'].includes(section))
     .map((line, index, all) => (line.kind === 'heading' ? `${line.text}: ${all[index + 1]?.text ?? ''}` : line.text))
-    .flatMap((text) => text.split(/[|;·•]|[.,] (?=\p{L}{3})/u))
+    .flatMap((text) => text.split(STATEMENT_SEPARATOR_PATTERN))
     .findLast((text) => CUES.conditions[kind].test(foldTextPreservingOffsets(text)));
   if (!statement) return {};
   return {
@@ -132,7 +137,9 @@ function meetsMilitaryCondition(
 }
 
 function holdsLicence(foldedText: string, licenceClass: string | null): boolean | undefined {
-  if (CUES.cv.negation.test(foldedText)) return false;
+  // A parenthesis after the class is a remark: "Ehliyet: B (ceza puanı yok)".
+  const [mainText = ''] = foldedText.split('(');
+  if (CUES.cv.negation.test(findLicenceClass(mainText) ? mainText : foldedText)) return false;
   if (!licenceClass || foldedText.toUpperCase().split(/\W/).includes(licenceClass)) return true;
   const cvClass = findLicenceClass(foldedText);
   // Lorry and bus licences include class B.

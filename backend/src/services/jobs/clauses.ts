@@ -14,7 +14,7 @@ const SEPARATOR_PATTERN =
   /[\n•·▪●◦*\uf0a7\uf0b7]|\p{Emoji_Presentation}|(?:(?<=[^\d] )-|(?<=[,.:] ?)[-–]) ?(?=[\p{Lu}\d])|(?<=[\p{Ll})]{2}|\p{Lu}{3})(?<!\bvb|\bvs|örn|\bSan|\bTic|\bLtd)[.!?](?!N[Ee][Tt]|COM\b) ?(?=[\p{Lu}"“])/u;
 const CAPITALIZED_WORD_PATTERN =
   /[A-ZÇĞİÖŞÜ](?<=[\p{Ll})][,;]? {0,2}.)|\d(?<=[\p{Ll})], .)|\d(?<=[\p{Ll})][,;]? {1,2}.)\d?\+/gu;
-const URL_PATTERN = /https?:\/\/\S+|www\.\S+|(?<![\w.-])[\w.-]{1,64}@\S+/g;
+export const URL_PATTERN = /https?:\/\/\S+|www\.\S+|(?<![\w.-])[\w.-]{1,64}@\S+/g;
 /** Kariyer.net prints a criterion's label and its value on separate lines. */
 const FIELD_LABEL_PATTERN = /^(Tecr.be|E..t.m Sev.yes.|Askerl.k Durumu|Ehl.yet):?\n/gim;
 const ITEM_END_PATTERN = new RegExp(`${CUES.clauses.itemEnd.source}[,;]? {0,2}$`);

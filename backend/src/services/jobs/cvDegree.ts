@@ -3,11 +3,15 @@ import { foldTextPreservingOffsets } from '@kerteriz/shared/text';
 import { CUES } from './cues.ts';
 import { DEGREE_LEVELS, type DegreeLevel } from './postingAnalysis.ts';
 
+/** A `yüksekokul` also awards bachelor's degrees, so the degree's own name decides. */
+const HIGHER_DEGREE_PATTERN = /(?<!\bon[ -])\blisans\b|bachelor/;
+const GRADUATE_LEVELS: (DegreeLevel | undefined)[] = ['master', 'doctorate'];
+
 function findLevel(lines: CvLine[]): DegreeLevel | undefined {
   const foldedText = foldTextPreservingOffsets(lines.map(({ text }) => text).join('\n'));
   const levels = DEGREE_LEVELS.filter((level) => CUES.degrees[level].test(foldedText));
   // A university's name implies a bachelor's degree unless the entry names an associate programme.
-  return levels.includes('associate') ? 'associate' : levels.at(-1);
+  return levels.includes('associate') && !HIGHER_DEGREE_PATTERN.test(foldedText) ? 'associate' : levels.at(-1);
 }
 
 function isUnfinished({ period, lines }: CvEntry, now: Date): boolean {
@@ -22,7 +26,12 @@ export function findCvDegree(lines: CvLine[], now: Date): { level: DegreeLevel |
   const educationLines = lines.filter(({ section }) => section === 'education');
   const entries = groupCvEntries(educationLines);
   const finishedEntries = entries.filter((entry) => !isUnfinished(entry, now));
+  const hasGraduateEntry = entries.some((entry) =>
+    GRADUATE_LEVELS.includes(findLevel(entry.lines.filter(({ kind }) => kind === 'title'))),
+  );
   const levels = [
+    // Admission to a graduate programme requires a bachelor's degree.
+    hasGraduateEntry ? 'bachelor' : undefined,
     ...finishedEntries.map((entry) => findLevel(entry.lines)),
     ...educationLines.filter(({ entryId }) => !entryId).map((line) => findLevel([line])),
   ];

@@ -6,6 +6,9 @@ import { CUES } from './cues.ts';
 import { LANGUAGE_LEVELS, type LanguageLevel } from './postingAnalysis.ts';
 
 const MAX_LEVEL_DISTANCE = 50;
+/** The taxonomy has only foreign languages. */
+const TURKISH_PATTERN = /turk(?:ce|ish)/g;
+const NEXT_ITEM_PATTERN = /^ (?:\/|or|veya) /;
 const EXAM_SCORE_PATTERN = /\b(ielts|toefl|yds|yokdil)\D{1,12}(\d+(?:[.,]\d)?)/;
 /** `minScores` holds the lowest score of each level above `basic`. */
 const EXAM_SCALES: Record<string, { minScores: number[]; maxScore: number }> = {
@@ -32,11 +35,29 @@ function findFirstLevel(foldedText = ''): LanguageLevel | undefined {
   );
 }
 
+/** Returns the offset after the last language name in `foldedText`, or 0 when it has none. */
+function findLastLanguageEnd(foldedText: string): number {
+  const foreignLanguages = findKeywords(foldedText).filter(({ keyword }) => keyword.category === 'language');
+  const turkishEnds = foldedText.matchAll(TURKISH_PATTERN).map(({ 0: name, index }) => index + name.length);
+  return Math.max(0, ...foreignLanguages.map(({ end }) => end), ...turkishEnds);
+}
+
+function namesLanguage(foldedText: string): boolean {
+  return findLastLanguageEnd(foldedText) > 0;
+}
+
 /** Returns the level written right after a language ("İngilizce: C1") or before it ("iyi derecede İngilizce"). */
 export function findLanguageLevel(foldedText: string, { start, end }: KeywordMatch): LanguageLevel | undefined {
-  const before = foldedText.slice(Math.max(0, start - MAX_LEVEL_DISTANCE), start).split(/[,;|·•)]/);
+  const before =
+    foldedText
+      .slice(Math.max(0, start - MAX_LEVEL_DISTANCE), start)
+      .split(/[,;|·•)]/)
+      .at(-1) ?? '';
   const [after = ''] = foldedText.slice(end, end + MAX_LEVEL_DISTANCE).split(/,(?!\d)|[;|·•)]| (?:ve|and|bilen) /);
-  return findFirstLevel(after) ?? findExamLevel(after) ?? findFirstLevel(before.at(-1));
+  const precedingLevel = findFirstLevel(before.slice(findLastLanguageEnd(before)));
+  // In "fluent English / basic German" the level after "English" belongs to the next language.
+  if (precedingLevel && NEXT_ITEM_PATTERN.test(after) && namesLanguage(after)) return precedingLevel;
+  return findFirstLevel(after) ?? findExamLevel(after) ?? precedingLevel ?? findFirstLevel(before);
 }
 
 /** Returns the level of each mention of a language in a CV. Europass and tables put it on the next line. */
@@ -44,14 +65,12 @@ export function findCvLanguageLevels(lines: CvLine[], keywordId: string): (Langu
   return lines.flatMap(({ text }, index) => {
     const nextLine = lines[index + 1];
     const nextText = nextLine?.section === 'languages' ? foldTextPreservingOffsets(nextLine.text) : '';
-    const namesOtherLanguage =
-      /turk(?:ce|ish)/.test(nextText) || findKeywords(nextText).some(({ keyword }) => keyword.category === 'language');
     return findKeywords(text)
       .filter(({ keyword }) => keyword.id === keywordId)
       .map(
         (match) =>
           findLanguageLevel(foldTextPreservingOffsets(text), match) ??
-          (namesOtherLanguage ? undefined : findFirstLevel(nextText)),
+          (namesLanguage(nextText) ? undefined : findFirstLevel(nextText)),
       );
   });
 }

@@ -28,10 +28,19 @@ const MAX_FIELD_DISTANCE = 90;
 const DEGREE_CONTEXT_PATTERN = /mezun|derecesi|egitim seviyesi|diploma|degree|graduate|bachelor|\bb\.?sc\b/;
 const OPTIONAL_BACHELOR_PATTERN = /bachelor.{0,2} degree (?:is )?(?:preferred|a plus)/;
 const ISTANBUL_SIDE_PATTERN = /(?:anadolu|avrupa|asya) yakasi|(?:anatolian|asian|european) side/;
+/** A marker after one of these applies to the next list item, or to the subject of a degree. */
+const STATEMENT_END_PATTERN = /[,;(]| (?:ve|ama|ancak|tercihen|ozellikle|bolum|and|but|preferably|ideally) /;
+/** Where line breaks were lost, a more distant marker belongs to another item. */
+const MAX_STATEMENT_LENGTH = 60;
 const PERSONAL_KINDS = ['military', 'licence', 'travel', 'residence'] as const;
 
 function createConditions(clause: Clause, offset: number, requirement: Requirement): PostingCondition[] {
   return isWaivedAt(clause, offset) ? [] : [{ ...requirement, isPreferred: isPreferredAt(clause, offset) }];
+}
+
+/** Returns the text from `offset` in which "is a plus" or "not required" applies to the condition at `offset`. */
+function getOwnStatement({ foldedText }: Clause, offset: number): string {
+  return foldedText.slice(offset, offset + MAX_STATEMENT_LENGTH).split(STATEMENT_END_PATTERN, 1)[0] ?? '';
 }
 
 function parseYears([, number = '']: RegExpExecArray): number {
@@ -58,10 +67,12 @@ function findExperience(clause: Clause, postingKeywords: PostingKeyword[]): Post
     .find(({ 0: years, index }) => !OTHER_DURATION_PATTERN.test(foldedText.slice(index + years.length)));
   if (!match || UPPER_LIMIT_PATTERN.test(foldedText.slice(0, match.index))) return [];
   const minYears = parseYears(match);
-  if (minYears < 1 || minYears > MAX_REQUIRED_YEARS) return [];
+  const statement = getOwnStatement(clause, match.index);
+  if (minYears < 1 || minYears > MAX_REQUIRED_YEARS || CUES.clauses.waived.test(statement)) return [];
   // In "tercihen üretim sektöründe en az 3 yıl" the sector is preferred and the years are required.
   const isPreferred =
     clause.section === 'preferred' ||
+    CUES.clauses.preferredAfter.test(statement) ||
     /(?:tercihen|preferably|ideally),? (?:en az |at least |minimum )?$/.test(foldedText.slice(0, match.index));
   const keywordIds = findFieldKeywordIds(clause, match.index, postingKeywords);
   return [{ kind: 'experience', minYears, keywordIds, isPreferred }];
@@ -72,7 +83,9 @@ function findDegree(clause: Clause): PostingCondition[] {
   if (!DEGREE_CONTEXT_PATTERN.test(foldedText)) return [];
   const level = DEGREE_LEVELS.find((candidate) => CUES.degrees[candidate].test(foldedText));
   if (!level) return [];
-  const precedingText = foldedText.slice(0, foldedText.search(CUES.degrees[level]));
+  const offset = foldedText.search(CUES.degrees[level]);
+  if (CUES.clauses.waived.test(getOwnStatement(clause, offset))) return [];
+  const precedingText = foldedText.slice(0, offset);
   const isPreferred = clause.section === 'preferred' || CUES.clauses.preferredBefore.test(precedingText);
   // After a bachelor's degree, a later "preferred" usually applies to its subject or to a higher degree.
   const optionalPattern = level === 'bachelor' ? OPTIONAL_BACHELOR_PATTERN : CUES.clauses.preferredAfter;

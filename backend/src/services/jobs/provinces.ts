@@ -1,8 +1,11 @@
 import { findProvince, PROVINCES, type Province } from '@kerteriz/shared/career';
 import { foldText, foldTextPreservingOffsets } from '@kerteriz/shared/text';
 import uniq from 'lodash/uniq.js';
+import { URL_PATTERN } from './clauses.ts';
 
-const PROVINCE_PATTERN = new RegExp(`(${PROVINCES.map(foldText).join('|')})(?:[dt][ae])?`, 'g');
+/** A street or a university that is named after a province gives no location. */
+const OTHER_NAME_END = String.raw` (?:(?:cad|cd|sok|sk|blv|mah)\b|cadde|soka[kg]|bulvar|mahalle|yolu|universit)`;
+const PROVINCE_PATTERN = new RegExp(`(${PROVINCES.map(foldText).join('|')})(?!${OTHER_NAME_END})(?:[dt][ae])?`, 'g');
 /** These names are also common words, so they count only with a capital or before an apostrophe. */
 const AMBIGUOUS_NAMES = new Set(['agri', 'aydin', 'batman', 'bolu', 'kars', 'mus', 'ordu', 'tokat', 'usak', 'van']);
 
@@ -11,7 +14,9 @@ function isWordBoundary(text: string, offset: number): boolean {
   return !/\p{L}\p{Ll}|\p{Lu}\p{Lu}/u.test(text.charAt(offset - 1) + text.charAt(offset));
 }
 
-export function findProvinces(text: string): Province[] {
+/** Returns the provinces that `sourceText` names outside its links and e-mail addresses. */
+export function findProvinces(sourceText: string): Province[] {
+  const text = sourceText.replace(URL_PATTERN, ' ');
   const provinces = [...foldTextPreservingOffsets(text).matchAll(PROVINCE_PATTERN)].flatMap(
     ({ 0: word, 1: name = '', index: start }) => {
       const end = start + word.length;

@@ -128,6 +128,11 @@ describe('conditions', () => {
     ['5+ years of experience', { kind: 'experience', minYears: 5 }],
     ['Minimum 1-year of experience', { kind: 'experience', minYears: 1 }],
     ['Preferably at least 2 years of experience', { kind: 'experience', isPreferred: true }],
+    ['2 years of experience is a plus', { kind: 'experience', isPreferred: true }],
+    ['En az 2 yıl deneyim tercih sebebidir', { kind: 'experience', isPreferred: true }],
+    ['3 years of experience, SAP is a plus', { kind: 'experience', isPreferred: false }],
+    ['5 years of experience running clusters in a production environment Ansible is a plus', { isPreferred: false }],
+    ['Üniversite mezunu (bölüm fark etmez)', { kind: 'degree', isPreferred: false }],
     ['En az 5 yıl ekip yönetmiş', { kind: 'experience', minYears: 5 }],
     ['Two or more years of experience', { kind: 'experience', minYears: 2 }],
     ['Kimya Mühendisliği mezunu', { kind: 'degree', level: 'bachelor' }],
@@ -158,6 +163,8 @@ describe('conditions', () => {
     'Our customers are living in a digital world',
     'Give advice to travellers',
     'Askerlik şartı aranmamaktadır',
+    'En az 2 yıl deneyim şartı aranmamaktadır',
+    'A bachelor’s degree is not required',
   ])('finds none in "%s"', (text) => {
     expect(analyzePosting(text).facts.conditions).toEqual([]);
   });

@@ -22,6 +22,10 @@ it.each([
   ['Akıcı İngilizce', 'İngilizce (IELTS 7,5)', 'met'],
   ['Akıcı İngilizce', 'İngilizce: YDS 62', 'unmet'],
   ['Akıcı İngilizce', 'İngilizce: TOEFL 2024', 'not_stated'],
+  ['Fluent English', 'Native Turkish and basic English', 'unmet'],
+  ['Fluent English', 'Fluent English / Basic German', 'met'],
+  ['Akıcı Almanca', 'İleri İngilizce ve temel Almanca', 'unmet'],
+  ['Akıcı Almanca', 'İleri İngilizce ve Almanca', 'met'],
   ['Askerliğini yapmış veya tecilli', 'Askerlik: Tecilli', 'met'],
   ['Askerliğini yapmış veya en az 2 yıl tecilli', 'Askerlik: 2030’a kadar tecilli', 'met'],
   ['Askerliğini yapmış veya en az 2 yıl tecilli', 'Askerlik: 2028’e kadar tecilli', 'unmet'],
@@ -31,6 +35,11 @@ it.each([
   ['Askerliğini yapmış', 'Satranç', 'not_stated'],
   ['B sınıfı ehliyeti olan', 'Ehliyet: A2, B', 'met'],
   ['B sınıfı ehliyeti olan', 'Ehliyet: Yok', 'unmet'],
+  ['B sınıfı ehliyeti olan', 'B sınıfı ehliyetim var ve seyahat engelim yok', 'met'],
+  ['B sınıfı ehliyeti olan', 'Ehliyetim ve aracım yok', 'unmet'],
+  ['B sınıfı ehliyeti olan', 'Ehliyet: B (ceza puanı yok)', 'met'],
+  ['B sınıfı ehliyeti olan', 'Driving licence: B, no travel restrictions', 'met'],
+  ['Seyahat engeli olmayan', 'Ehliyetim yok ama seyahat edebilirim', 'met'],
   ['Seyahat engeli olmayan', 'Seyahat engelim yok', 'met'],
   ['Seyahat engeli olmayan', 'Seyahat edemem', 'unmet'],
 ])('compares "%s" with "%s"', (postingText, text, expectedStatus) => {
@@ -68,6 +77,26 @@ it('does not read a university’s associate programme as a bachelor’s degree'
   const lines = buildEntry('education', 'Ege Üniversitesi, Muhasebe, Ön Lisans', '2020 – 2022');
 
   expect(checkCondition('Lisans mezunu', lines).status).toBe('unmet');
+});
+
+it.each([
+  ['Turizm Yüksekokulu, Lisans', '2012 – 2016'],
+  ['Yüksek Lisans', '2025 – Devam ediyor'],
+])('finds a bachelor’s degree in "%s", %s', (title, dateRange) => {
+  expect(checkCondition('Lisans mezunu', buildEntry('education', title, dateRange)).status).toBe('met');
+});
+
+it.each([
+  'elif@ankara.edu.tr | İzmir',
+  'Ankara Cad. No: 5, Bornova / İzmir',
+  'Doğum yeri: Ankara | Adres: İzmir',
+  'Ankara Üniversitesi mezunu | İzmir',
+])('reads İzmir as the residence in "%s"', (text) => {
+  expect(checkCondition("Ankara'da ikamet eden", [{ kind: 'contact', text }]).finding).toBe('İzmir');
+});
+
+it('accepts either of two provinces of residence', () => {
+  expect(checkCondition("İzmir'de ikamet eden", [{ kind: 'contact', text: 'Ankara / İzmir' }]).status).toBe('met');
 });
 
 it('compares residence with the contact line', () => {
