@@ -28,7 +28,10 @@ const END_OF_RISE_PATTERN =
 const CHANGE_ROLE_PATTERNS: [Role, RegExp][] = [
   ['from', /\bfrom #|# \w+[dt][ae]n \d\S* (bin )?\w+[ae]\b/],
   ['to', END_OF_RISE_PATTERN],
-  ['to', /(?<!up )\bto #|# (seviye|duzey)\w*[ae]\b|\d (bin )?\w+[dt][ae]n # \w+[ae]\b/],
+  [
+    'to',
+    /(?<!\b(up|led|leads|leading|contribut\w+|due) )\bto #|# (seviye|duzey)\w*[ae]\b|\d (bin )?\w+[dt][ae]n # \w+[ae]\b/,
+  ],
   ['by', /\bby #|\b(cut|shaved|trimmed|took) # (off|from)/],
 ];
 const DURATION_ROLE_PATTERNS: [Role, RegExp][] = [
@@ -37,7 +40,8 @@ const DURATION_ROLE_PATTERNS: [Role, RegExp][] = [
   ['within', /\b(with)?in #|# icinde/],
 ];
 const HEDGE_PATTERN = /\b(about|around|roughly|approx\w*|nearly|almost|over|more than) (?=#)|~(?=#)/;
-const CHANGE_NOUN_PATTERN = /# (oraninda )?(art|azal|dus|kisal|yuksel|buyu|increase|reduction|decrease|growth)/;
+const CHANGE_NOUN_PATTERN =
+  /# (oraninda )?(art|azal|dus|kisal|yuksel|buyu|increase|reduction|decrease|growth|less|fewer|more|higher|lower)/;
 const TURKISH_ABLATIVE_PATTERN = /\S[dt][ae]n$/;
 const TURKISH_DATIVE_PATTERN =
   /(['’]y?|(?<!sani)y|[iu]n|saat|yil|milyon|milyar|bir|uc|dord|bes|sekiz|dokuz|otuz|kirk|mis|s[ae]n)[ae]$/;

@@ -18,7 +18,7 @@ const CONTEXT_LENGTH = 60;
 const MILLION = 1_000_000;
 /** A start that is this many times its end has no scale to inherit: `from 500 to 2 million`. */
 const MAX_RANGE_RATIO = 3;
-const RANGE_CONNECTOR_PATTERN = /^,? ?([-–]|to|and|(down |up )?from|instead of|ile|ila|yerine) ?$/;
+const RANGE_CONNECTOR_PATTERN = /^,? ?([-–]|to|and|(down |up )?from|instead of|rather than|ile|ila|yerine) ?$/;
 const RATIO_CONNECTOR_PATTERN = /^ (out )?of (the (\w+'s )?)?$/;
 const ORDINAL_LABEL_PATTERN = /\b(year|grade|level|tier|phase|camera|terminal|faz|duzey|seviye) #/;
 

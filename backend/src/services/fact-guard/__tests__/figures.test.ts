@@ -63,6 +63,10 @@ const REWORDINGS: Record<string, Example[]> = {
     ['Raised the open rate to 28%', 'Took the open rate up to 28%'],
     ["30'a yakın bileşen tasarladım", 'Yaklaşık 30 bileşen tasarladım'],
   ],
+  'an equivalent role': [
+    ['Built a termbase, which led to 20% less revision time', 'Cut revision time by 20% by building a termbase'],
+    ['Approval now takes 2 days rather than 6', 'Cut approval from 6 days to 2'],
+  ],
   'the same noun in another phrase': [
     ['Trained 120 employees in procurement and sales', 'Trained 120 procurement and sales employees'],
     ['Moderated comments, around 1,000 per day', 'Moderated about 1,000 comments a day'],
