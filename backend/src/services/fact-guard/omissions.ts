@@ -51,12 +51,10 @@ function isImplied({ term, sentence, start }: Word, rewrite: Evidence): boolean 
 export function findOmittedFacts(rewrite: string, original: string): string[] {
   const parsedRewrite = parseEvidence([rewrite]);
   const words = parsedRewrite.sentences.flatMap(listWords);
-  const sourceWords = parseSentences(original)
-    .flatMap(listWords)
-    .filter((word) => !isFiller(word));
+  const sourceWords = parseSentences(original).flatMap(listWords);
   const counterparts = alignWords(sourceWords, words);
   return sourceWords
     .filter((source) => !counterparts.has(source) && !words.some((word) => sharesStem(source, word)))
-    .filter((source) => !isImplied(source, parsedRewrite))
+    .filter((source) => !isFiller(source) && !isImplied(source, parsedRewrite))
     .map(getWordText);
 }

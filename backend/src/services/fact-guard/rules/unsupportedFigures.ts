@@ -17,8 +17,6 @@ import { claimsWhole, isTruncated, replacesDroppedFigure } from './droppedFigure
 import { isMovedFigure, type FigureMention } from './movedFigures.ts';
 import { hasCloserClause } from './movedClaims.ts';
 
-export { hasSameAmount };
-
 function selectVerbs({ terms }: Clause): Term[] {
   return terms.filter((term) => term.isVerb);
 }
