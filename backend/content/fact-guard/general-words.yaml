@@ -32,7 +32,7 @@
   piece, individual, workload, handling, finding, metric, entry, step, basis, list, flow, batch, dataset, table,
   version, text, wording, date, interval, term, amount, sum, quantity, reason, note, query, inquiry, enquiry, question,
   response, message, sheet, log, section, goods, condition, situation, preparation, presence, part, ones, function,
-  audience, effect, pair, records, engagement, forms, issues, sources, changes, causes, positions, actions, segments
+  effect, pair, records, forms, issues, sources, changes, causes, positions, actions, segments
 - kayıt, kaydı, dosya, belge, doküman, evrak, materyal, içerik, kalem, ayrıntı, detay, çıktı, durum, ilerleme, özet,
   husus, başlık, talep, talebi, ihtiyaç, tür, çeşit, kategori, küme, havuz, kitle, kanal, mecra, kaynak, çerçeve,
   teknoloji, dil, yaklaşım, düzen, biçim, format, oturum, tur, nokta, takvim, sıklık, değişiklik, iletişim, ilişki,

@@ -158,11 +158,11 @@ increase:
 decrease:
   - decrease, reduce, reduction, cut, lower, shorten, trim, shrink, shrank, slash, drop, fall, fell, decline, fewer,
     down, bring down, minimise, minimize, lessen, pare, halve, shave, curb, azaltmak, azalmak, düşürmek, düşmek, düşüş,
-    indirmek, inmek, kısaltmak, kısalmak, geriletmek, gerilemek, kısmak, aşağı çekmek, save, saving, free up, tasarruf,
-    less > çekmek, freed, kazandırmak, kazanç, hızlandırmak, accelerate, speed up, sped up, sped, faster, drove, drive,
+    indirmek, inmek, kısaltmak, kısalmak, geriletmek, gerilemek, kısmak, aşağı çekmek, save, saving, free up, tasarruf >
+    çekmek, freed, kazandırmak, kazanç, hızlandırmak, accelerate, speed up, sped up, sped, faster, drove, drive,
     improve, improvement, iyileştirmek, iyileşmek, quicker, daha az, shorter, smaller, cheaper, compress, narrow,
     tighten, knock, lighten, consolidate, rationalise, sadeleştirmek, release, streamline, aşağı, daraltmak,
-    hafifletmek, ucuzlatmak, getirmek, hızlı, kısa, düşük, hızlanmak
+    hafifletmek, ucuzlatmak, getirmek, hızlı, kısa, düşük, hızlanmak, less
 
 frequency:
   - hourly, per hour, an hour, each hour, every hour, saatlik, her saat, saat başı > hour, saat
@@ -351,10 +351,8 @@ scope:
 # As in hypernyms.yaml, the terms on one side do not support each other.
 paraphrase:
   - handle, run, administer, look after, yürütmek > manage, management, yönetmek, üstlenmek, sorumlu, responsible
-  - chaired, başkanlık, leader, team lead, head of, lider > lead, led, head, headed, manage, yönetmek, liderlik
+  - chaired, başkanlık > lead, led, yönetmek, liderlik
   - ekip liderliği, takım liderliği > lider
-  - tour guide, guided tour > lead, led
-  - owner, sahibi olduğum > own, sorumluluk
   - basit, biraz > temel
   - week long > a week
   - hour long > an hour
@@ -388,7 +386,7 @@ paraphrase:
   - bazında, bazlı > her
   - early, erken > ahead of schedule, ahead of time, planlanandan önce, süresinden önce, zamanından önce
   - each, every, apiece, per shift, each shift, every shift, her, başı, bazında, her vardiya, according, accordance,
-    line with, as required by, under, uyarınca > per, başına, başına düşen
+    line with, as required by, uyarınca > per, başına, başına düşen
   - hariç, uygunsuz, plansız, gereksiz, hareketsiz, ücretsiz, reçetesiz, habersiz, usulsüz, eksik, atıl, non, unused,
     unpaid, unresolved, unplanned, unsold, unanswered, unauthorised, inactive, idle, missing, nonconforming > never, no,
     without, olmadan

@@ -239,7 +239,7 @@
 - create, issue, place > raise
 - uygulamak > hayata geçirmek, uygulamaya koymak, uygulamaya almak
 - başlamak > işe girmek, işe başlamak
-- programmed, write > implement
+- programmed > implement
 - lesson, lecture > teach
 - guidance, advice > advise
 - obtain, receive > collect, gather
@@ -395,13 +395,11 @@
 - come up with, conceive, invent > create
 - manufacture, fabricate, prototype > build
 - cultivate > grow
-- accelerate, speed up > shorten, cut
+- accelerate, speed up > shorten
 - find, source, obtain > locate
-- send, hand out, distribute > issue
 - process > administer
-- measure, sample, evaluate > test
-- compare, review, score > evaluate, assess
-- compare, model, segment, calculate > analyse
+- compare, score > evaluate, assess
+- compare > analyse
 - estimate, measure, calculate > quantify, gauge
 - count, calculate > compute
 - switch, replace, modify, revise, adjust, rearrange > change, alter
@@ -429,11 +427,9 @@
 - integrate, merge, join > combine
 - divide, distribute, split, allocate > spread
 - add, include, integrate > incorporate
-- add, adapt > extend
 - put, position, arrange > place
 - use, drive > operate
 - use, leverage, utilise > harness, tap
-- broadcast, show > air
 - backfill, recover > restore
 - consent, subscribe > opt in
 - decide, choose > opt
@@ -448,7 +444,7 @@
 # Nouns and modifiers, after the words that imply them
 - spring boot, django, flask, react, angular, vue, laravel, rails, selenium > framework
 - pandas, numpy, matplotlib, react, jquery > library
-- project, audit, consulting > engagement, assignment
+- consulting > engagement, assignment
 - clinic, hospital, classroom, laboratory > setting
 - retail, energy, banking, textile, automotive, tourism, construction, logistics, telecom, pharma, fmcg, insurance,
   healthcare, manufacturing > sector, industry
@@ -497,18 +493,15 @@
 - gitmek, gezmek, uğramak > ziyaret
 - bakmak, incelemek, gözden geçirmek, doğrulamak, karşılaştırmak > kontrol
 - takip, kontrol, incelemek, ilgilenmek, sorumlu > bakmak
-- ölçmek, analiz, puanlamak, karşılaştırmak > değerlendirmek
+- analiz, puanlamak, karşılaştırmak > değerlendirmek
 - ölçmek > hesaplamak
-- anket > ölçmek
 - işletmeci, işletmecilik > işletmek
 - uçuş > uçmak
 - devriye > gezmek
 - banyo > yıkamak
-- oryantasyon > eğitmek, eğitim
 - yönlendirmek > yön vermek
 - kategori > kategorize
 - dağılım, dağıtmak > paylaştırmak
-- önlemek > korumak
 - potansiyel > fırsat
 - beklemek > öngörmek
 - tahmin > projeksiyon
@@ -524,7 +517,7 @@
 - haftalık, aylık, günlük > düzenli
 - eksilmek > eksik
 - çözmek > çözüme kavuşturmak
-- gerçekleştirmek, staj, bitirmek > tamamlamak
+- gerçekleştirmek, bitirmek > tamamlamak
 - tamamlamak > bitirmek
 - ekip, takım > ekipçe, takımca
 - okumak > öğrencilik, öğrenim

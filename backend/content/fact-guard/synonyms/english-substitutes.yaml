@@ -253,7 +253,6 @@
 - complete > finish
 - average > mean
 - planned > proposed, future, upcoming
-- proposed > planned
 - draft > proposed
 - possible, potential > opportunity
 - surprise, unannounced
@@ -262,7 +261,6 @@
 - inflate, overstate
 - entry level > junior
 - first time > new
-- introduce, launch, start, develop > new
 - freelance > independent
 - third party, outside, external
 - vendor > third party
@@ -304,7 +302,7 @@
 - comparables, comparable company, comps
 - supporting document > backing, backup
 - pay back, payback
-- clean up, cleanup > remove
+- clean up, cleanup
 - deduplicate, de duplicate, remove duplicates
 - stand up, standup
 - pre trained, pretrained
@@ -321,7 +319,6 @@
 - classify > classifier
 - search > searchable
 - type, typing > typist
-- driving > driver
 - win > winner
 - finalist > final
 - exporter > export
@@ -335,8 +332,8 @@
 - check > vet, screen
 - limit > curb
 - remind > prompt, chase
-- request > seek, order
-- declare > find, rule
+- request > seek
+- declare > find
 - pass, flag, refer > escalate
 - patch > remediate
 - mix, blend
@@ -409,8 +406,6 @@
 - quantitative, quant
 - method > methodology
 - field study, field data, field research > fieldwork
-- card > cardholder
-- insurance > insurer
 - streaming platform, streamer
 - online retailer, online store, online shop, webshop > e commerce
 - e auction, electronic auction

@@ -207,7 +207,6 @@
 - tutturmak > doldurmak
 - sağlamak > temin
 - yansıtmak > işlemek
-- karşılaştırmak > doğrulamak
 - başlatmak > açmak
 - uygulanmak > hayata geçmek
 - sonuçlanmak > bitmek

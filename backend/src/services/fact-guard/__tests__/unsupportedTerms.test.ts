@@ -71,6 +71,10 @@ it.each([
   expect(listUnsupportedWords(source, rewrite)).toEqual([]);
 });
 
+it("rejects a leading role that only someone else's title suggests", () => {
+  expect(listUnsupportedWords('Sprint planning with the team leader', 'Led sprint planning.')).toEqual(['Led']);
+});
+
 it('accepts a Turkish noun with a past copula', () => {
   expect(listUnsupportedWords('Eczanelerden sorumluydum.', 'Sorumluluk alanım eczanelerdi.')).toEqual([]);
 });
