@@ -1,29 +1,16 @@
-import { execFile, spawnSync } from 'node:child_process';
-import { promisify } from 'node:util';
-import type { Language, Localized } from '@kerteriz/shared/locale';
+import { spawnSync } from 'node:child_process';
+import type { Language } from '@kerteriz/shared/locale';
 import type { Config } from '../config/loadConfig.ts';
 import { HttpStatusError } from '../errors.ts';
+import { runSpeechTask } from './speech/speechProcess.ts';
+import { SYNTHESIS_TIMEOUT_MS, type EncodedAudio } from './speech/speechTask.ts';
 
 export interface SpeechSynthesizer {
-  /** Returns a 16-bit PCM WAV file. */
-  synthesizeWav(text: string, language: Language): Promise<Buffer>;
+  synthesizeMp3(text: string, language: Language): Promise<EncodedAudio>;
 }
 
-const SYNTHESIS_TIMEOUT_MS = 60_000;
-const MAX_ESPEAK_OUTPUT_BYTES = 32 * 1024 * 1024;
-const ESPEAK_VOICES: Localized = { tr: 'tr', en: 'en-us' };
-
 const espeakSynthesizer: SpeechSynthesizer = {
-  async synthesizeWav(text, language) {
-    const execution = promisify(execFile)(
-      'espeak-ng',
-      ['-v', ESPEAK_VOICES[language], '-s', '160', '-b', '1', '--stdin', '--stdout'],
-      { encoding: 'buffer', maxBuffer: MAX_ESPEAK_OUTPUT_BYTES, timeout: SYNTHESIS_TIMEOUT_MS },
-    );
-    // A process that exits before reading its input also rejects `execution`.
-    execution.child.stdin?.on('error', () => undefined).end(`${text}\n`);
-    return (await execution).stdout;
-  },
+  synthesizeMp3: (text, language) => runSpeechTask({ text, language }),
 };
 
 function createHttpSynthesizer(url: string, config: Config): SpeechSynthesizer {
@@ -32,7 +19,7 @@ function createHttpSynthesizer(url: string, config: Config): SpeechSynthesizer {
     en: { model: config.TTS_MODEL_EN, voice: config.TTS_VOICE_EN },
   };
   return {
-    async synthesizeWav(text, language) {
+    async synthesizeMp3(text, language) {
       const response = await fetch(`${url}/audio/speech`, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },
@@ -40,9 +27,9 @@ function createHttpSynthesizer(url: string, config: Config): SpeechSynthesizer {
         redirect: 'error',
         signal: AbortSignal.timeout(SYNTHESIS_TIMEOUT_MS),
       });
-      const body = Buffer.from(await response.arrayBuffer());
+      const wav = await response.arrayBuffer();
       if (!response.ok) throw new HttpStatusError(response.status);
-      return body;
+      return runSpeechTask({ wav });
     },
   };
 }

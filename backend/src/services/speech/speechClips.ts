@@ -39,7 +39,7 @@ export async function ensureSpeechClip(
   const { mp3, durationMs } = await synthesizeMp3(dependencies, speech);
   const rows = await db
     .insert(speechClips)
-    .values({ userId, textHash, audio: Buffer.from(mp3), durationMs, expiresAt })
+    .values({ userId, textHash, audio: mp3, durationMs, expiresAt })
     .onConflictDoUpdate({ target: [speechClips.userId, speechClips.textHash], set: { expiresAt } })
     .returning(clipColumns);
   await evictLeastRecentClips(dependencies, userId);

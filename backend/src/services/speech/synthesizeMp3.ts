@@ -1,9 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Language } from '@kerteriz/shared/locale';
-import { Piscina } from 'piscina';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
-import type { EncodedAudio } from './encodeMp3.worker.ts';
+import type { EncodedAudio } from '../../providers/speech/speechTask.ts';
 import { prepareSpokenText } from './prepareSpokenText.ts';
 
 export interface SpeechText {
@@ -16,18 +15,9 @@ const MAX_CONCURRENT_SYNTHESES = 2;
 const MAX_QUEUE_WAIT_MS = 15_000;
 const POLL_INTERVAL_MS = 50;
 
-const encoderPool = new Piscina<ArrayBuffer, EncodedAudio>({
-  filename: new URL('./encodeMp3.worker.ts', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 10_000,
-  // Requests take priority over encoding. Only Linux applies this to one thread.
-  niceIncrement: process.platform === 'linux' ? 10 : 0,
-  resourceLimits: { maxYoungGenerationSizeMb: 4 },
-});
 let activeCount = 0;
 
-/** Synthesizes `text` and encodes it on a worker thread, or throws `coach_unavailable`. */
+/** Synthesizes `text` within the concurrency limit, or throws `coach_unavailable`. */
 export async function synthesizeMp3(
   { speechSynthesizer, logger }: Dependencies,
   { text, language }: SpeechText,
@@ -39,10 +29,7 @@ export async function synthesizeMp3(
   }
   activeCount += 1;
   try {
-    const { buffer } = new Uint8Array(
-      await speechSynthesizer.synthesizeWav(prepareSpokenText(text, language), language),
-    );
-    return await encoderPool.run(buffer, { transferList: [buffer] });
+    return await speechSynthesizer.synthesizeMp3(prepareSpokenText(text, language), language);
   } catch (error) {
     logger.warn({ error }, 'speech synthesis failed');
     throw new ApiError('coach_unavailable', 'Speech synthesis failed');
