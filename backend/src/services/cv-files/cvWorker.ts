@@ -20,7 +20,7 @@ const TASKS = {
 export type CvTaskName = keyof typeof TASKS;
 export type CvTaskInput<Name extends CvTaskName> = Parameters<(typeof TASKS)[Name]>[0];
 export type CvTaskResult<Name extends CvTaskName> = Awaited<ReturnType<(typeof TASKS)[Name]>>;
-/** An ApiError loses its fields between threads, so a refusal travels as a value. */
+/** An ApiError loses its fields between threads, so a refusal is returned as a value. */
 export type CvTaskOutcome<Result> = { result: Result } | { refusal: ErrorBody };
 
 export async function loadParser(): Promise<void> {

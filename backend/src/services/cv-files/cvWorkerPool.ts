@@ -1,8 +1,9 @@
+import type { Worker } from 'node:worker_threads';
 import { Piscina } from 'piscina';
 import { ApiError } from '../../errors.ts';
 import type { CvTaskInput, CvTaskName, CvTaskOutcome, CvTaskResult } from './cvWorker.ts';
 import { createRefusal } from './refusal.ts';
-import { waitUntilOverLimit } from './workerLimits.ts';
+import { watchWorkerLimits } from './workerLimits.ts';
 
 const MAX_CPU_MS: Record<CvTaskName, number> = {
   parseFile: 700,
@@ -11,27 +12,31 @@ const MAX_CPU_MS: Record<CvTaskName, number> = {
   renderPdf: 10_000,
   renderDocx: 10_000,
 };
-/** Stops a task that hangs without using the CPU. */
-const TASK_TIMEOUT_MS = 20_000;
 const MAX_QUEUED_BYTES = 64 * 1024 * 1024;
 const MIN_TASK_BYTES = 256 * 1024;
 
 // One thread runs one task at a time, so that its CPU and memory use belong to that task. An idle thread does not
 // keep the process alive.
 let pool: Piscina | undefined;
+let threadWithParser: Worker | undefined;
 let lastTask: Promise<unknown> = Promise.resolve();
 let queuedBytes = 0;
 
-/** Starts the thread if needed and loads the parser, which takes longer than parsing a CV. */
+/** Starts the thread if needed. A new thread loads the parser first, so that no task's limits count that work. */
 async function getReadyPool(): Promise<Piscina> {
   pool ??= new Piscina({
     filename: new URL('cvWorker.ts', import.meta.url).href,
     minThreads: 1,
     maxThreads: 1,
     atomics: 'disabled',
+    // Requests take priority over this thread. Only Linux applies a nice value to one thread.
+    niceIncrement: process.platform === 'linux' ? 10 : 0,
     resourceLimits: { maxOldGenerationSizeMb: 112, maxYoungGenerationSizeMb: 12 },
   });
-  await pool.run(null, { name: 'loadParser' });
+  if (!threadWithParser || !pool.threads.includes(threadWithParser)) {
+    await pool.run(null, { name: 'loadParser' });
+    [threadWithParser] = pool.threads;
+  }
   return pool;
 }
 
@@ -48,11 +53,9 @@ async function runWithLimits<Name extends CvTaskName>(
 ): Promise<CvTaskResult<Name>> {
   const readyPool = await getReadyPool();
   const controller = new AbortController();
-  const stopTask = (): void => controller.abort();
-  const timer = setTimeout(stopTask, TASK_TIMEOUT_MS);
-  // The watch rejects when the task has ended or the thread has died; `run` reports both.
-  for (const worker of readyPool.threads)
-    waitUntilOverLimit(worker, MAX_CPU_MS[name], controller.signal).then(stopTask, () => undefined);
+  const endWatches = readyPool.threads.map((thread) =>
+    watchWorkerLimits(thread, MAX_CPU_MS[name], () => controller.abort()),
+  );
 
   try {
     const outcome: CvTaskOutcome<CvTaskResult<Name>> = await readyPool.run(
@@ -66,8 +69,7 @@ async function runWithLimits<Name extends CvTaskName>(
       ? createRefusal('too_complex', 'The document needs more time or memory than the limit allows')
       : error;
   } finally {
-    clearTimeout(timer);
-    stopTask();
+    for (const endWatch of endWatches) endWatch();
   }
 }
 

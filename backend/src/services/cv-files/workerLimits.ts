@@ -1,23 +1,44 @@
-import { setInterval } from 'node:timers/promises';
 import type { Worker } from 'node:worker_threads';
 
 const POLL_INTERVAL_MS = 15;
+/** Stops a task that hangs without using the CPU. */
+const TASK_TIMEOUT_MS = 20_000;
 /** `resourceLimits` does not cover ArrayBuffers, where pdf.js inflates its streams. */
 const MAX_BUFFER_GROWTH_BYTES = 48 * 1024 * 1024;
 
-async function measureUsage(worker: Worker): Promise<{ cpuMs: number; bufferBytes: number }> {
-  const [cpu, heap] = await Promise.all([worker.cpuUsage(), worker.getHeapStatistics()]);
-  return { cpuMs: (cpu.user + cpu.system) / 1000, bufferBytes: heap.external_memory };
+interface WorkerUsage {
+  cpuMs: number;
+  bufferBytes: number;
+}
+
+/** Returns undefined when `worker` has exited, which its task reports. */
+async function measureUsage(worker: Worker): Promise<WorkerUsage | undefined> {
+  try {
+    const [cpu, heap] = await Promise.all([worker.cpuUsage(), worker.getHeapStatistics()]);
+    return { cpuMs: (cpu.user + cpu.system) / 1000, bufferBytes: heap.external_memory };
+  } catch {
+    return undefined;
+  }
 }
 
 /**
- * Resolves once `worker` has used more than `maxCpuMs` or too much buffer memory, and rejects when `signal` aborts.
- * CPU time is measured instead of elapsed time, so that a busy server does not refuse an ordinary CV.
+ * Calls `stopTask` when `worker` exceeds `maxCpuMs`, the buffer limit or the timeout, and returns the function that
+ * ends the watch. CPU time is limited instead of elapsed time, so that a busy server does not refuse an ordinary CV.
  */
-export async function waitUntilOverLimit(worker: Worker, maxCpuMs: number, signal: AbortSignal): Promise<void> {
-  const start = await measureUsage(worker);
-  for await (const polledWorker of setInterval(POLL_INTERVAL_MS, worker, { signal })) {
-    const { cpuMs, bufferBytes } = await measureUsage(polledWorker);
-    if (cpuMs - start.cpuMs > maxCpuMs || bufferBytes - start.bufferBytes > MAX_BUFFER_GROWTH_BYTES) return;
+export function watchWorkerLimits(worker: Worker, maxCpuMs: number, stopTask: () => void): () => void {
+  const initialUsage = measureUsage(worker);
+
+  async function checkUsage(): Promise<void> {
+    const [initial, current] = await Promise.all([initialUsage, measureUsage(worker)]);
+    if (!initial || !current) return;
+    const bufferGrowthBytes = current.bufferBytes - initial.bufferBytes;
+    if (current.cpuMs - initial.cpuMs > maxCpuMs || bufferGrowthBytes > MAX_BUFFER_GROWTH_BYTES) stopTask();
   }
+
+  const pollTimer = setInterval(checkUsage, POLL_INTERVAL_MS);
+  const timeoutTimer = setTimeout(stopTask, TASK_TIMEOUT_MS);
+  return () => {
+    clearInterval(pollTimer);
+    clearTimeout(timeoutTimer);
+  };
 }
