@@ -84,7 +84,7 @@ export async function saveFixes(
     const { rule, fingerprint, lineId, kind, suggestion, status } = fix;
     return { rule, fingerprint, lineId, kind, suggestion, status, rank, details: fixDetailsSchema.parse(fix) };
   });
-  // The rows travel as one JSON parameter, because building a multi-row insert in Drizzle blocks the event loop.
+  // The rows are sent as one JSON parameter, because building a multi-row insert in Drizzle blocks the event loop.
   const { rows } = await db.execute<Pick<FixRow, 'id' | 'rank'>>(sql`
     insert into cv_fixes (user_id, cv_version_id, rule, fingerprint, line_id, kind, suggestion, status, rank, details)
     select ${user.id}::uuid, ${cvVersionId}::uuid, fix.*

@@ -167,16 +167,23 @@ export async function listCvVersions(context: UserContext): Promise<CvVersionSum
 /** Scores and stores a version. Without `jobId` it becomes the active CV. */
 export function createCvVersion(
   userContext: UserContext,
-  version: NewCvVersion,
+  { parentId = null, jobId = null, ...version }: NewCvVersion,
   precomputedAnalysis?: CvAnalysis,
 ): Promise<CvVersion> {
   return runWithSyncLock(userContext, async (context) => {
     await assertCanCreateRecord(context, cvVersions, MAX_CV_VERSION_COUNT);
     // An import numbers its lines anew, so its ids say nothing about the lines of its parent.
-    const previousVersionId = version.origin === 'import' ? null : (version.parentId ?? null);
+    const previousVersionId = version.origin === 'import' ? null : parentId;
     const { columns, fixes } = await reviewLines(context, version.lines, previousVersionId, precomputedAnalysis);
-    const values = { ...version, ...columns, userId: context.user.id, createdAt: context.getNow().toISOString() };
-    const row = getOnlyRow(await context.db.insert(cvVersions).values(values).returning(SUMMARY_COLUMNS));
-    return toCvVersion({ ...values, ...row }, await saveFixes(context, row.id, fixes));
+    const values = {
+      ...version,
+      ...columns,
+      parentId,
+      jobId,
+      userId: context.user.id,
+      createdAt: context.getNow().toISOString(),
+    };
+    const { id } = getOnlyRow(await context.db.insert(cvVersions).values(values).returning({ id: cvVersions.id }));
+    return toCvVersion({ ...values, id }, await saveFixes(context, id, fixes));
   });
 }
