@@ -233,3 +233,7 @@ describe('fuzzing', () => {
 it('notices benefits that are listed in one phrase', () => {
   expect(analyzePosting('Health, dental, and vision insurance.').facts.topics).toHaveProperty('benefits');
 });
+
+it('takes no city from the stops of a shuttle route', () => {
+  expect(analyzePosting('Servis: İzmir Yolu - Karaman Metro').facts.city).toBeNull();
+});
