@@ -1,5 +1,5 @@
 import type { ChangeSelection, CoverLetter, Tailoring } from '@kerteriz/shared/tailoring';
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useIsReadOnly } from '../../services/api/accountQueries';
 import { useOptionalApiQuery } from '../../services/api/useApiQuery';
@@ -25,12 +25,16 @@ function useJobResult<Result>(
   const queryClient = useQueryClient();
   const query = useOptionalApiQuery<Result>(queryPath, { refetchOnMount: 'always' });
   const action = useOnlineAction<Result>(
-    async (api, _input, config) => (await api.post<Result>(actionPath, {}, config)).data,
-    (result) => {
+    async (api, _input, config) => {
+      const { data: result } = await api.post<Result>(actionPath, {}, config);
       queryClient.setQueryData([queryPath], result);
-      onCreated(result);
+      return result;
     },
+    onCreated,
+    [actionPath],
   );
+  // A request outlives its screen, so a reopened screen waits for it instead of spending quota again.
+  const isPending = useIsMutating({ mutationKey: [actionPath] }) > 0;
 
   const isReadOnly = useIsReadOnly();
   const hasStarted = useRef(false);
@@ -38,9 +42,9 @@ function useJobResult<Result>(
   useEffect(() => {
     if (!isFetched || hasStarted.current) return;
     hasStarted.current = true;
-    if (query.data === null && !isReadOnly) action.run();
+    if (query.data === null && !isReadOnly && !isPending) action.run();
   });
-  return { query, action };
+  return { query, action: { ...action, isPending } };
 }
 
 export function useTailoring(jobId: string, onCreated: (tailoring: Tailoring) => void): JobResult<Tailoring> {

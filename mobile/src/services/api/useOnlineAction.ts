@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type MutationKey } from '@tanstack/react-query';
 import type { AxiosRequestConfig } from 'axios';
 import { use, useRef } from 'react';
 import { openUpgradePrompt } from '../../stores/upgradePrompt';
@@ -37,6 +37,7 @@ function getVisibleError(error: Error | null): RequestError | null {
 export function useOnlineAction<Result, Input = void>(
   sendRequest: SendRequest<Input, Result>,
   onSuccess?: (result: Result, input: Input) => void,
+  mutationKey?: MutationKey,
 ): OnlineAction<Input, Result> {
   const publicApi = useSession((session) => session.publicApi);
   const api = use(AccountContext)?.api ?? publicApi;
@@ -44,6 +45,7 @@ export function useOnlineAction<Result, Input = void>(
   const attempt = useRef<{ inputJson: string | undefined; key: string }>(null);
 
   const mutation = useMutation({
+    mutationKey,
     mutationFn(input: Input) {
       const inputJson = JSON.stringify(input);
       if (!attempt.current || attempt.current.inputJson !== inputJson)

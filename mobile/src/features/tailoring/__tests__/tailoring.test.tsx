@@ -1,13 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { buildTailoring } from '../../../../test/fixtures/tailoring';
 import { createTestApp } from '../../../../test/testApp';
 
 const TAILOR_URL = '/postings/job-1/tailor';
 const TAILOR_ROUTE = 'POST /jobs/job-1/tailor';
+const STORED_ROUTE = 'GET /jobs/job-1/tailoring';
 
 async function openStoredTailoring() {
   const app = await createTestApp();
-  app.api.setResponse('GET /jobs/job-1/tailoring', buildTailoring());
+  app.api.setResponse(STORED_ROUTE, buildTailoring());
   await app.launch(TAILOR_URL);
   await screen.findByRole('switch');
   return app;
@@ -26,6 +28,24 @@ it('runs once when nothing is stored, and says when nothing changed', async () =
   await launch(TAILOR_URL);
 
   expect(await screen.findByText('Your CV is unchanged and nothing was counted.')).toBeOnTheScreen();
+  expect(api.getRequests(TAILOR_ROUTE)).toHaveLength(1);
+});
+
+it('waits for the run of a closed screen instead of spending quota again', async () => {
+  const { api, launch } = await createTestApp();
+  const response = Promise.withResolvers();
+  api.setResponse(TAILOR_ROUTE, response.promise);
+  await launch(TAILOR_URL);
+  await waitFor(() => expect(api.getRequests(TAILOR_ROUTE)).toHaveLength(1));
+
+  await act(() => router.replace('/settings'));
+  await act(() => router.replace(TAILOR_URL));
+  await waitFor(() => expect(api.getRequests(STORED_ROUTE)).toHaveLength(2));
+  await screen.findByText('Comparing your CV with the posting, line by line.');
+  api.setResponse(STORED_ROUTE, buildTailoring());
+  response.resolve(buildTailoring());
+
+  expect(await screen.findByRole('switch')).toBeOnTheScreen();
   expect(api.getRequests(TAILOR_ROUTE)).toHaveLength(1);
 });
 
