@@ -34,6 +34,8 @@ interface SkillFormProps {
 export function SkillForm({ skill, onClose }: SkillFormProps): ReactElement {
   const { t } = useTranslation(['skills', 'common']);
   const [id] = useState(() => skill?.id ?? generateId());
+  // A field that another device changes while the form is open must not count as changed here.
+  const [originalSkill] = useState(skill);
   const otherSkills = (useSkills().data ?? []).filter((item) => item.id !== id);
   const saveSkill = useSaveSkill();
   const { deleteRecord } = useRecordWriter(skillEntity);
@@ -55,8 +57,8 @@ export function SkillForm({ skill, onClose }: SkillFormProps): ReactElement {
 
   const submitForm = handleSubmit((fields) => {
     const isDuplicate = otherSkills.some(({ name }) => foldText(name) === foldText(fields.name));
-    if (isDuplicate && fields.name !== skill?.name) return setError('name', { message: t('form.duplicate') });
-    if (!saveSkill({ id, skill, fields, prefill })) return;
+    if (isDuplicate && fields.name !== originalSkill?.name) return setError('name', { message: t('form.duplicate') });
+    if (!saveSkill({ id, skill: originalSkill, fields, prefill })) return;
     playHaptic('accept');
     finishEditing();
   });

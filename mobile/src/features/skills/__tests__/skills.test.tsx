@@ -35,6 +35,23 @@ it('opens a linked skill and sends only the edited factor', async () => {
   expect(app.api.getRequests('POST /sync')[0].body.mutations[0].fields).toEqual({ weeksToBridge: 3 });
 });
 
+it('does not send back a field that another device changed while the form was open', async () => {
+  const skill = buildSkill();
+  const app = await launchSkills(skill);
+  await screen.findByText(skill.name);
+  app.api.setRecords(skillEntity, [{ ...skill, name: 'Tableau' }]);
+  await app.setOnline(false);
+  await app.launch(`/skills?skillId=${skill.id}`);
+  await fireEvent.changeText(await screen.findByLabelText('Weeks'), '3');
+  await app.setOnline(true);
+  await screen.findByRole('heading', { name: 'Tableau' });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(() => expect(app.api.getRequests('POST /sync')).toHaveLength(1));
+  expect(app.api.getRecords(skillEntity)).toMatchObject([{ name: 'Tableau', weeksToBridge: 3 }]);
+});
+
 it('refuses a duplicate name', async () => {
   await launchSkills(buildSkill());
 
