@@ -40,8 +40,9 @@ function planDatedReminders({ applications, offers }: ReminderSources): DatedRem
   const applicationReminders = applications.flatMap(({ id, nextEventAt, nextEventType }): DatedReminder[] => {
     if (!nextEventAt || closedIds.has(id)) return [];
     const path = `/applications/${id}`;
-    if (nextEventType === 'deadline') return planDeadline(new Date(nextEventAt), path);
-    return [{ kind: 'interview', path, time: new Date(Date.parse(nextEventAt) - HOUR_MS) }];
+    const eventTime = new Date(nextEventAt);
+    if (nextEventType === 'deadline') return planDeadline(eventTime, path).filter(({ time }) => time <= eventTime);
+    return [{ kind: 'interview', path, time: new Date(eventTime.getTime() - HOUR_MS) }];
   });
   const offerReminders = offers.flatMap(({ id, deadline, applicationId }) =>
     deadline && !closedIds.has(applicationId) ? planDeadline(parseISO(deadline), `/negotiation/${id}`) : [],

@@ -22,6 +22,14 @@ it('omits a deadline reminder whose time has passed', () => {
   ]);
 });
 
+it('omits a deadline reminder that would follow the deadline', () => {
+  const application = { ...INTERVIEW, nextEventType: 'deadline', nextEventAt: new Date(2027, 0, 12, 8).toISOString() };
+
+  expect(planReminders(SETTINGS, { applications: [application], offers: [] }, NOW)).toEqual([
+    { kind: 'deadline', path: '/applications/a1', schedule: { at: new Date(2027, 0, 11, 9).toISOString() } },
+  ]);
+});
+
 it('plans nothing for a closed application or its offer', () => {
   expect(planReminders(SETTINGS, { applications: [{ ...INTERVIEW, stage: 'closed' }], offers: [OFFER] }, NOW)).toEqual(
     [],
