@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 /** In UTF-16 code units. Android cannot read a value above 2 MB, so a longer entry is stored in several parts. */
 export const MAX_PART_LENGTH = 500_000;
 const PART_SEPARATOR = '#part';
+/** Anchored, because a draft's name can hold text that the user typed. */
+const PART_SUFFIX_PATTERN = new RegExp(`${PART_SEPARATOR}\\d+$`);
 
 /** Returns undefined when `text` is not JSON. */
 export function parseJson(text: string | null): unknown {
@@ -29,7 +31,7 @@ export function getPartKeys(entryKey: string, partCount: number): string[] {
 export async function countEntryParts(prefix: string): Promise<Map<string, number>> {
   const partCounts = new Map<string, number>();
   for (const key of await listKeys(prefix)) {
-    const [entryKey = key] = key.split(PART_SEPARATOR);
+    const entryKey = key.replace(PART_SUFFIX_PATTERN, '');
     partCounts.set(entryKey, (partCounts.get(entryKey) ?? 0) + 1);
   }
   return partCounts;

@@ -47,6 +47,14 @@ describe('a long entry', () => {
   });
 });
 
+it('restores an entry whose name contains the part separator', async () => {
+  const name = 'cvLine:l1:Ran the #partner campaign';
+
+  await storage.writeEntry('draft', name, 'typed text');
+
+  expect(await readAfterRestart('draft')).toEqual({ [name]: 'typed text' });
+});
+
 it('loads the other mutations when one is corrupt', async () => {
   const account = { queue: await loadMutationQueue(storage) };
   queueLogEntry(account, 'First');
