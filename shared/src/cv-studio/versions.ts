@@ -36,6 +36,11 @@ export const cvVersionSummarySchema = z.object({
 });
 export type CvVersionSummary = z.infer<typeof cvVersionSummarySchema>;
 
+/** Returns false while a version that was made on the phone waits to be synced. Its `atsScore` is then a placeholder. */
+export function isScoredVersion({ verdict }: CvVersionSummary): boolean {
+  return verdict !== '';
+}
+
 export const cvVersionSchema = cvVersionSummarySchema.extend({
   lines: z.array(cvLineSchema.extend({ text: z.string() })),
   /** Null on the phone while a version that was made there waits to be synced and scored. */

@@ -1,8 +1,10 @@
+import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
 import { jobEntity } from '@kerteriz/shared/jobs';
 import { DAY_MS } from '@kerteriz/shared/locale';
 import { applicationEntity } from '@kerteriz/shared/tracker';
 import '@shopify/flash-list/jestSetup';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { buildCvVersion } from '../../../../test/fixtures/cvStudio';
 import { buildJobDetail } from '../../../../test/fixtures/jobs';
 import { buildSignal } from '../../../../test/fixtures/signals';
 import { buildApplication } from '../../../../test/fixtures/tracker';
@@ -171,6 +173,18 @@ describe('detail', () => {
     await pressControl('button', 'Edit notes');
 
     expect(await screen.findByDisplayValue('Team of four')).toBeOnTheScreen();
+  });
+
+  it('gives no ATS score for a CV version that the server has not scored', async () => {
+    const application = buildApplication();
+    const { api, launch } = await createTestApp();
+    api.setRecords(applicationEntity, [application]);
+    api.setRecords(cvVersionEntity, [buildCvVersion({ title: 'Built offline', atsScore: 0, verdict: '' })]);
+    await launch(`/applications/${application.id}`);
+
+    await pressControl('button', /CV/);
+
+    expect(await screen.findByRole('radio', { name: /Built offline/ })).not.toHaveTextContent(/ATS/);
   });
 
   it('saves the next interview', async () => {

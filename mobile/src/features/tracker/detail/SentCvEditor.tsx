@@ -1,4 +1,5 @@
-import { formatDate } from '@kerteriz/shared/locale';
+import { isScoredVersion, type CvVersionSummary } from '@kerteriz/shared/cv-studio';
+import { formatDate, type Language } from '@kerteriz/shared/locale';
 import { router } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -14,6 +15,11 @@ import { useApplicationWriter } from '../queries';
 import type { EditorProps } from './useEditForm';
 
 const INITIAL_ROW_COUNT = 10;
+
+function describeVersion(version: CvVersionSummary, language: Language): string {
+  const date = formatDate(version.createdAt, language, 'dayMonthYear');
+  return isScoredVersion(version) ? `${date} · ATS ${version.atsScore}` : date;
+}
 
 /** Lists the CV versions, with those tailored to this job first. */
 export function SentCvEditor({ application, onClose }: EditorProps): ReactElement {
@@ -71,9 +77,7 @@ export function SentCvEditor({ application, onClose }: EditorProps): ReactElemen
               items={sortBy(versions, ({ jobId }) => jobId === null || jobId !== application.jobId)}
               initialCount={INITIAL_ROW_COUNT}
             >
-              {({ id, title, createdAt, atsScore }) =>
-                renderOption(id, title, `${formatDate(createdAt, language, 'dayMonthYear')} · ATS ${atsScore}`)
-              }
+              {(version) => renderOption(version.id, version.title, describeVersion(version, language))}
             </PagedList>
             <ListGroup>{renderOption(null, t('cv.none'))}</ListGroup>
           </View>
