@@ -14,7 +14,7 @@ declare module 'i18next' {
 }
 
 /** Returns the first supported language among the device's preferences, or English. */
-export function getDeviceLanguage(): Language {
+function getDeviceLanguage(): Language {
   return getLocales().flatMap((locale) => languageSchema.safeParse(locale.languageCode).data ?? [])[0] ?? 'en';
 }
 

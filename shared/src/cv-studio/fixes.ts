@@ -3,9 +3,9 @@ import { createFreeTextSchema, idSchema } from '../api/index.ts';
 import { cvLineSchema, MAX_CV_LINE_LENGTH } from '../cv/index.ts';
 import type { Entity } from '../sync/index.ts';
 
-export const CV_FIX_KINDS = ['quantify', 'keyword', 'clarity', 'skim'] as const;
+const CV_FIX_KINDS = ['quantify', 'keyword', 'clarity', 'skim'] as const;
 export type CvFixKind = (typeof CV_FIX_KINDS)[number];
-export const CV_FIX_STATUSES = ['open', 'accepted', 'dismissed'] as const;
+const CV_FIX_STATUSES = ['open', 'accepted', 'dismissed'] as const;
 
 /** What accepting a fix does to the lines. A null `beforeLineId` is the end of the CV. */
 const fixOperationSchema = z.discriminatedUnion('type', [

@@ -24,15 +24,7 @@ export const STRUCTURE_CHECKS = [
 ] as const;
 export type StructureCheck = (typeof STRUCTURE_CHECKS)[number];
 
-export const READABILITY_ISSUES = [
-  'duplicate',
-  'unneeded',
-  'cliche',
-  'tooLong',
-  'dutyWording',
-  'wordy',
-  'vagueRole',
-] as const;
+const READABILITY_ISSUES = ['duplicate', 'unneeded', 'cliche', 'tooLong', 'dutyWording', 'wordy', 'vagueRole'] as const;
 export type ReadabilityIssue = (typeof READABILITY_ISSUES)[number];
 
 const keywordEvidenceSchema = z.object({

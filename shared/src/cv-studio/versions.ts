@@ -16,7 +16,7 @@ export const versionLinesSchema = cvLinesSchema.refine(
   `must have at most ${MAX_CV_TEXT_LENGTH} characters in total`,
 );
 
-export const CV_ORIGINS = ['import', 'builder', 'edit', 'restore', 'fix', 'tailoring'] as const;
+const CV_ORIGINS = ['import', 'builder', 'edit', 'restore', 'fix', 'tailoring'] as const;
 const cvOriginSchema = z.enum(CV_ORIGINS);
 export type CvOrigin = z.infer<typeof cvOriginSchema>;
 

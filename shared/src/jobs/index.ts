@@ -74,7 +74,7 @@ const jobVerdictSchema = z.object({
 export type JobVerdict = z.infer<typeof jobVerdictSchema>;
 
 /** A list item. The match is against the active CV; `company` and `role` are empty when the posting omits them. */
-export const jobSchema = z.object({
+const jobSchema = z.object({
   id: idSchema,
   userId: idSchema,
   company: z.string(),

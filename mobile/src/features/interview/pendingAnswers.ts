@@ -22,7 +22,7 @@ export interface PendingAnswer {
 const DRAFT_NAME = 'interview.pendingAnswers';
 const NO_ANSWERS: PendingAnswer[] = [];
 
-export function readPendingAnswers(draftStore: DraftStore): PendingAnswer[] {
+function readPendingAnswers(draftStore: DraftStore): PendingAnswer[] {
   return (draftStore.getState().drafts[DRAFT_NAME] as PendingAnswer[] | undefined) ?? NO_ANSWERS;
 }
 

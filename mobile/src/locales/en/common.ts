@@ -44,7 +44,6 @@ export const common: typeof tr.common = {
   states: {
     loading: 'Loading',
     pending: 'Pending',
-    estimate: 'Estimate',
     today: 'Today',
     copied: 'Copied',
     copyFailed: 'Could not copy. Try again.',

@@ -23,7 +23,6 @@ export const profileAudit: typeof tr.profileAudit = {
     blanks: 'Fill in the square brackets; I do not write what I do not know.',
     copy: 'Copy the {{section}} text',
     reasons: 'Reasons',
-    showReasons: 'Reasons for the {{section}} score',
     confidentiality: 'Your profile is public. Check that company figures are not confidential before you post them.',
     auditAgain: 'Audit again',
   },

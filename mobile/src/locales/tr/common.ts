@@ -42,7 +42,6 @@ export const common = {
   states: {
     loading: 'Yükleniyor',
     pending: 'Bekliyor',
-    estimate: 'Tahmin',
     today: 'Bugün',
     copied: 'Kopyalandı',
     copyFailed: 'Kopyalanamadı. Tekrar deneyin.',

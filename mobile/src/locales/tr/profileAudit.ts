@@ -21,7 +21,6 @@ export const profileAudit = {
     blanks: 'Köşeli parantezleri siz doldurun; bilmediğimi yazmam.',
     copy: '{{section}} metnini kopyala',
     reasons: 'Gerekçeler',
-    showReasons: '{{section}} puanı için gerekçeler',
     confidentiality: 'Profiliniz herkese açık. Şirket rakamlarını paylaşmadan önce gizli olmadıklarından emin olun.',
     auditAgain: 'Yeniden denetle',
   },
