@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { storeNameSchema } from '../billing/index.ts';
+import { identityProviderNameSchema } from '../social-sign-in/index.ts';
 
 /** What the backend has configured. The app offers nothing else. */
 export const capabilitiesSchema = z.object({
-  identityProviders: z.array(z.enum(['apple', 'google'])),
-  stores: z.array(z.enum(['apple', 'google'])),
+  identityProviders: z.array(identityProviderNameSchema),
+  stores: z.array(storeNameSchema),
   hasLanguageModel: z.boolean(),
   hasTranscription: z.boolean(),
   hasSpeechSynthesis: z.boolean(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema } from '../api/index.ts';
+import { timestampSchema } from '../api/fields.ts';
 import { planSchema } from '../plans/index.ts';
 
 export const storeNameSchema = z.enum(['apple', 'google']);

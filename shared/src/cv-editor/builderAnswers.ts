@@ -1,5 +1,6 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
+import { INVALID_PHONE_ISSUE } from '../account/phoneNumber.ts';
 import { createFreeTextSchema, emailSchema } from '../api/index.ts';
 import { MAX_CV_LINE_LENGTH } from '../cv/index.ts';
 import type { Language, Localized } from '../locale/index.ts';
@@ -7,8 +8,6 @@ import { foldText } from '../text/index.ts';
 import type { EntryAnswers } from './entryAnswers.ts';
 import { capitalizeSentence } from './formatting.ts';
 import { getLevelLabel, SPOKEN_LANGUAGE_LABELS, type LanguageLevel, type SpokenLanguage } from './wording.ts';
-
-export const INVALID_PHONE_ISSUE = 'invalid_phone';
 
 export const contactSchema = z.object({
   name: createFreeTextSchema(100, 1),

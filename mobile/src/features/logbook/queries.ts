@@ -4,12 +4,12 @@ import type { PriceIndex } from '@kerteriz/shared/pay';
 import orderBy from 'lodash/orderBy';
 import { useMemo } from 'react';
 import { useApiQuery } from '../../services/api/useApiQuery';
-import { useRecords, type QueryState } from '../../services/sync/useRecords';
+import { useRecords, type RecordsState } from '../../services/sync/useRecords';
 
 export const PRICE_INDEX_PATH = '/price-index';
 
 /** Returns the entries with the latest `date` first. */
-export function useLogEntries(): QueryState<LogEntry[]> & { pendingIds: Set<string> } {
+export function useLogEntries(): RecordsState<LogEntry> {
   const query = useRecords(logEntryEntity);
   const data = useMemo(() => query.data && orderBy(query.data, ['date', 'createdAt'], ['desc', 'desc']), [query.data]);
   return { ...query, data };

@@ -3,13 +3,13 @@ import { offerEntity, type Offer, type OfferDetail, type OfferFields } from '@ke
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery } from '../../services/api/useApiQuery';
 import { useOnlineAction, type OnlineAction } from '../../services/api/useOnlineAction';
-import { useRecords, type QueryState } from '../../services/sync/useRecords';
+import { useRecords, type RecordsState } from '../../services/sync/useRecords';
 
 export function getOfferPath(id: string): string {
   return `${offerEntity.path}/${encodeURIComponent(id)}`;
 }
 
-export function useOffers(): QueryState<Offer[]> & { pendingIds: Set<string> } {
+export function useOffers(): RecordsState<Offer> {
   return useRecords(offerEntity);
 }
 

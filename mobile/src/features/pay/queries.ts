@@ -1,6 +1,7 @@
 import type { List } from '@kerteriz/shared/api';
 import type { BandQuery, SalaryLookup } from '@kerteriz/shared/pay';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { prependCachedItem } from '../../services/api/queryClient';
 import { useApiQuery } from '../../services/api/useApiQuery';
 import { useOnlineAction, type OnlineAction } from '../../services/api/useOnlineAction';
 
@@ -14,8 +15,6 @@ export function useLookUpSalary(): OnlineAction<BandQuery, void> {
   const queryClient = useQueryClient();
   return useOnlineAction(async (api, query: BandQuery, config) => {
     const { data: lookup } = await api.post<SalaryLookup>(LOOKUPS_PATH, query, config);
-    queryClient.setQueryData<List<SalaryLookup>>([LOOKUPS_PATH], (list) => ({
-      items: [lookup, ...(list?.items ?? []).filter(({ id }) => id !== lookup.id)],
-    }));
+    prependCachedItem(queryClient, LOOKUPS_PATH, lookup);
   });
 }

@@ -1,6 +1,7 @@
 import type { List } from '@kerteriz/shared/api';
 import type { ProfileAudit, ProfileTexts } from '@kerteriz/shared/profile-audit';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { prependCachedItem } from '../../services/api/queryClient';
 import { useApiQuery } from '../../services/api/useApiQuery';
 import { useOnlineAction, type OnlineAction } from '../../services/api/useOnlineAction';
 
@@ -16,9 +17,7 @@ export function useAuditProfile(onAudited: () => void): OnlineAction<ProfileText
   return useOnlineAction(
     async (api, texts: ProfileTexts) => (await api.post<ProfileAudit>(AUDITS_PATH, texts)).data,
     (audit) => {
-      queryClient.setQueryData<List<ProfileAudit>>([AUDITS_PATH], (list) => ({
-        items: [audit, ...(list?.items ?? []).filter(({ id }) => id !== audit.id)],
-      }));
+      prependCachedItem(queryClient, AUDITS_PATH, audit);
       onAudited();
     },
   );

@@ -13,9 +13,9 @@ import {
 import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../services/api/useApiQuery';
-import { useRecords, type QueryState } from '../../services/sync/useRecords';
+import { useRecords, type QueryState, type RecordsState } from '../../services/sync/useRecords';
 
-export function useSkills(): QueryState<Skill[]> & { pendingIds: Set<string> } {
+export function useSkills(): RecordsState<Skill> {
   return useRecords(skillEntity);
 }
 

@@ -11,7 +11,7 @@ import {
 } from '@kerteriz/shared/tracker';
 import { useMemo } from 'react';
 import { RequestError } from '../../services/api/apiClient';
-import { useRecords, type QueryState } from '../../services/sync/useRecords';
+import { useRecords, type QueryState, type RecordsState } from '../../services/sync/useRecords';
 import { useRecordWriter, type RecordWriter } from '../../services/sync/useRecordWriter';
 import { useJobs } from '../jobs/queries';
 
@@ -20,7 +20,7 @@ interface ApplicationWriter extends RecordWriter<Application, ApplicationFields>
   moveApplication(application: Application, stage: Stage, outcome?: Outcome | null): boolean;
 }
 
-export function useApplications(): QueryState<Application[]> & { pendingIds: Set<string> } {
+export function useApplications(): RecordsState<Application> {
   return useRecords(applicationEntity);
 }
 

@@ -1,3 +1,4 @@
+import type { List } from '@kerteriz/shared/api';
 import { QueryClient } from '@tanstack/react-query';
 import { getErrorCode, type ApiClient, type RequestErrorCode } from './apiClient';
 
@@ -31,4 +32,11 @@ export function createQueryClient(api: ApiClient): QueryClient {
 export async function refreshQueries(queryClient: QueryClient): Promise<void> {
   await queryClient.cancelQueries({ predicate: (query) => query.isActive() && !query.isStatic() });
   await queryClient.invalidateQueries();
+}
+
+/** Makes `item` the first of the cached list at `path`, so that it shows before the refetch arrives. */
+export function prependCachedItem(queryClient: QueryClient, path: string, item: { id: string }): void {
+  queryClient.setQueryData<List<{ id: string }>>([path], (list) => ({
+    items: [item, ...(list?.items ?? []).filter(({ id }) => id !== item.id)],
+  }));
 }

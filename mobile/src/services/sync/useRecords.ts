@@ -16,6 +16,11 @@ export interface QueryState<Data> {
   refetch: () => unknown;
 }
 
+export interface RecordsState<Item> extends QueryState<Item[]> {
+  /** The records that have a queued edit. */
+  pendingIds: Set<string>;
+}
+
 /** Returns the entity's mutations that have not reached the server, oldest first. */
 export function usePendingMutations({ name }: Entity): QueuedMutation[] {
   return useStore(
@@ -24,10 +29,8 @@ export function usePendingMutations({ name }: Entity): QueuedMutation[] {
   );
 }
 
-/** Returns the entity's cached list with the pending mutations applied, and the ids that they touch. */
-export function useRecords<Item extends { id: string }>(
-  entity: Entity<Item>,
-): QueryState<Item[]> & { pendingIds: Set<string> } {
+/** Returns the entity's cached list with the pending mutations applied. */
+export function useRecords<Item extends { id: string }>(entity: Entity<Item>): RecordsState<Item> {
   const { data: list, error, fetchStatus, refetch } = useApiQuery<List<Item>>(entity.path);
   const mutations = usePendingMutations(entity);
   const data = useMemo(

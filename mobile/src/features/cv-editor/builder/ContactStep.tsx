@@ -1,4 +1,5 @@
-import { contactSchema, INVALID_PHONE_ISSUE, type ContactAnswers } from '@kerteriz/shared/cv-editor';
+import { INVALID_PHONE_ISSUE } from '@kerteriz/shared/account';
+import { contactSchema, type ContactAnswers } from '@kerteriz/shared/cv-editor';
 import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
