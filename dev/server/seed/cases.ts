@@ -1,8 +1,8 @@
 import type { UserContext } from '@kerteriz/backend/src/dependencies.ts';
 import { createCaseAttempt } from '@kerteriz/backend/src/services/cases/attempts.ts';
 import { CASE_ANSWERS, SAMPLE_CASE_ID } from '@kerteriz/backend/test/factories/cases.ts';
-import { DAY_MS } from '@kerteriz/shared/locale';
 import { hasFeature } from '@kerteriz/shared/plans';
+import { backdateContext } from './relativeTime.ts';
 
 const HOTEL_ANSWER = {
   tr: 'İndirimsiz 5.280 gece × 2.500 TL = 13,2 milyon TL kalıyor. %25 indirim ve %80 dolulukla 7.680 gece × 1.500 TL = 11,52 milyon TL. Kâr 1,68 milyon TL düştüğü için indirim yapılmamalı.',
@@ -18,8 +18,7 @@ const ATTEMPTS = [
 export async function seedCases(context: UserContext): Promise<void> {
   if (!hasFeature(context.user.plan, 'casePractice')) return;
   for (const { ageInDays, caseId, answer } of ATTEMPTS) {
-    const createdAt = new Date(context.getNow().getTime() - ageInDays * DAY_MS);
-    const pastContext = { ...context, languageModel: null, getNow: () => createdAt };
+    const pastContext = { ...backdateContext(context, ageInDays), languageModel: null };
     await createCaseAttempt(pastContext, { caseId, answer: answer[context.user.language] });
   }
 }

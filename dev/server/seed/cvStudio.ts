@@ -2,30 +2,31 @@ import type { UserContext } from '@kerteriz/backend/src/dependencies.ts';
 import { parseCvText } from '@kerteriz/backend/src/services/cv-files/parseCvText.ts';
 import { createCvVersion } from '@kerteriz/backend/src/services/cv-studio/versions.ts';
 import { CV_TEXTS } from '@kerteriz/backend/test/factories/cvText.ts';
-import { DAY_MS } from '@kerteriz/shared/locale';
+import { backdateContext } from './relativeTime.ts';
 
 /** Each earlier version lacks the bullets that match its pattern, so the history shows results being added. */
 const VERSIONS = [
-  { dayCount: 24, origin: 'import', title: { tr: 'İlk yükleme', en: 'First upload' }, omittedPattern: /%/ },
+  { ageInDays: 24, origin: 'import', title: { tr: 'İlk yükleme', en: 'First upload' }, omittedPattern: /%/ },
   {
-    dayCount: 12,
+    ageInDays: 12,
     origin: 'edit',
     title: { tr: 'Tahsilat sonucu eklendi', en: 'Collections result added' },
     omittedPattern: /Excel/,
   },
-  { dayCount: 3, origin: 'edit', title: { tr: 'Elif Kaya CV', en: 'Elif Kaya CV' }, omittedPattern: null },
+  { ageInDays: 3, origin: 'edit', title: { tr: 'Elif Kaya CV', en: 'Elif Kaya CV' }, omittedPattern: null },
 ] as const;
 
 export async function seedCvStudio(context: UserContext): Promise<void> {
   const { language } = context.user;
   const { lines } = parseCvText(CV_TEXTS[language]);
   let parentId: string | null = null;
-  for (const { dayCount, origin, title, omittedPattern } of VERSIONS) {
-    const createdAt = new Date(context.getNow().getTime() - dayCount * DAY_MS);
+  for (const { ageInDays, origin, title, omittedPattern } of VERSIONS) {
     const versionLines = lines.filter(({ kind, text }) => kind !== 'bullet' || !omittedPattern?.test(text));
-    ({ id: parentId } = await createCvVersion(
-      { ...context, getNow: () => createdAt },
-      { lines: versionLines, title: title[language], origin, parentId },
-    ));
+    ({ id: parentId } = await createCvVersion(backdateContext(context, ageInDays), {
+      lines: versionLines,
+      title: title[language],
+      origin,
+      parentId,
+    }));
   }
 }

@@ -2,8 +2,8 @@ import type { UserContext } from '@kerteriz/backend/src/dependencies.ts';
 import { saveTypedAnswer } from '@kerteriz/backend/src/services/interview/answers.ts';
 import { completeSession } from '@kerteriz/backend/src/services/interview/completeSession.ts';
 import { startRetry, startSession } from '@kerteriz/backend/src/services/interview/startSession.ts';
-import { DAY_MS } from '@kerteriz/shared/locale';
 import { SAMPLE_ANSWERS } from './interviewAnswers.ts';
+import { backdateContext } from './relativeTime.ts';
 
 const TEXTS = {
   tr: {
@@ -37,15 +37,15 @@ async function answerSession(context: UserContext, id: string, answers: string[]
 export async function seedInterview(context: UserContext): Promise<void> {
   const { language } = context.user;
   const { role, screenAnswers, retryAnswer } = TEXTS[language];
-  const backdateContext = (dayCount: number): UserContext => ({
-    ...context,
-    getNow: () => new Date(context.getNow().getTime() - dayCount * DAY_MS),
-  });
 
-  const screen = await startSession(backdateContext(12), { role, questionSetId: 'recruiter', mode: 'text' });
+  const screen = await startSession(backdateContext(context, 12), { role, questionSetId: 'recruiter', mode: 'text' });
   await answerSession(context, screen.id, screenAnswers);
-  const competency = await startSession(backdateContext(2), { role, questionSetId: 'competency', mode: 'text' });
+  const competency = await startSession(backdateContext(context, 2), {
+    role,
+    questionSetId: 'competency',
+    mode: 'text',
+  });
   await answerSession(context, competency.id, SAMPLE_ANSWERS[language]);
-  const retry = await startRetry(backdateContext(1), competency.id, 'text');
+  const retry = await startRetry(backdateContext(context, 1), competency.id, 'text');
   await answerSession(context, retry.id, [retryAnswer]);
 }

@@ -1,7 +1,7 @@
 import type { UserContext } from '@kerteriz/backend/src/dependencies.ts';
 import { createJob } from '@kerteriz/backend/src/services/jobs/jobs.ts';
 import { POSTING_TEXTS } from '@kerteriz/backend/test/factories/postingText.ts';
-import { DAY_MS } from '@kerteriz/shared/locale';
+import { backdateContext } from './relativeTime.ts';
 
 const POSTINGS = [
   { texts: POSTING_TEXTS.dataEngineer, ageInDays: 24 },
@@ -12,7 +12,6 @@ const POSTINGS = [
 
 export async function seedJobs(context: UserContext): Promise<void> {
   for (const { texts, ageInDays } of POSTINGS) {
-    const createdAt = new Date(context.getNow().getTime() - ageInDays * DAY_MS);
-    await createJob({ ...context, getNow: () => createdAt }, { postingText: texts[context.user.language] });
+    await createJob(backdateContext(context, ageInDays), { postingText: texts[context.user.language] });
   }
 }

@@ -1,7 +1,7 @@
 import { companyFollows } from '@kerteriz/backend/src/db/schema/signals.ts';
 import type { UserContext } from '@kerteriz/backend/src/dependencies.ts';
 import { storeSignals } from '@kerteriz/backend/src/services/signals/storeSignals.ts';
-import { DAY_MS, getIstanbulDate } from '@kerteriz/shared/locale';
+import { getRelativeDate } from './relativeTime.ts';
 
 const COMPANIES = ['Kuzey Sigorta', 'Lodos Makine', 'Boğaziçi Enerji'];
 
@@ -21,7 +21,7 @@ export async function seedSignals(context: UserContext): Promise<void> {
     company,
     title,
     tickerCode: '',
-    date: getIstanbulDate(new Date(context.getNow().getTime() - ageInDays * DAY_MS)),
+    date: getRelativeDate(context, -ageInDays),
     sourceUrl: `https://bildirim.example/${index + 1}`,
   }));
   await storeSignals(context, items, 'import');

@@ -4,9 +4,10 @@ import { findActiveCv } from '@kerteriz/backend/src/services/cv-studio/versions.
 import { listJobs } from '@kerteriz/backend/src/services/jobs/jobs.ts';
 import { applySyncRequest } from '@kerteriz/backend/src/services/sync/applyMutations.ts';
 import { trackerSyncHandlers } from '@kerteriz/backend/src/services/tracker/syncHandlers.ts';
-import { DAY_MS, getIstanbulDate, type Localized } from '@kerteriz/shared/locale';
+import { DAY_MS, type Localized } from '@kerteriz/shared/locale';
 import type { Mutation } from '@kerteriz/shared/sync';
 import type { ApplicationFields, Outcome, Stage } from '@kerteriz/shared/tracker';
+import { getRelativeDate } from './relativeTime.ts';
 
 interface SeedApplication {
   company: string;
@@ -59,7 +60,7 @@ const APPLICATIONS: SeedApplication[] = [
 ];
 
 async function buildDetails(context: UserContext): Promise<ApplicationFields> {
-  const interviewDate = getIstanbulDate(new Date(context.getNow().getTime() + 4 * DAY_MS));
+  const interviewDate = getRelativeDate(context, 4);
   return {
     notes: NOTES[context.user.language],
     contactName: 'Selin Aydın',
