@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AdaptiveRow, Badge, Card, ScoreRing, Text } from '../../components/ui';
 import { useCvVersions } from '../cv-studio/queries';
-import { calculateWeeklyScoreChange } from './homeSummary';
+import { calculateWeeklyScoreChange } from './weeklyScoreChange';
 
 export const AtsScoreCard = memo(function AtsScoreCard({ cv }: { cv: CvVersion }): ReactElement {
   const { t } = useTranslation('home');

@@ -1,5 +1,6 @@
-import { dailyActionEntity, type PersonaMap } from '@kerteriz/shared/home';
+import { dailyActionEntity, type DailyAction, type PersonaMap } from '@kerteriz/shared/home';
 import { formatDate } from '@kerteriz/shared/locale';
+import type { Signal } from '@kerteriz/shared/signals';
 import { router } from 'expo-router';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactElement } from 'react';
@@ -16,10 +17,14 @@ import { useSignalAlerts, useUnseenSignalCount } from '../signals/queries';
 import { SignalCard } from '../signals/SignalCard';
 import { AtsScoreCard } from './AtsScoreCard';
 import { DailyActionSection } from './DailyActionSection';
-import { findFirstName, getDayPeriod, isActionForAlert } from './homeSummary';
+import { findFirstName, getDayPeriod } from './greeting';
 import { MissingCvCard } from './MissingCvCard';
 import { PersonaMapCard } from './PersonaMapCard';
 import { PipelineChart } from './PipelineChart';
+
+function isActionForAlert(action: DailyAction | undefined, { applicationIds }: Signal): boolean {
+  return action?.kind === 'companyRisk' && applicationIds.some((id) => action.target === `/applications/${id}`);
+}
 
 function SignalsButton(): ReactElement {
   const { t } = useTranslation('home');

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Text } from '../../components/ui';
 import { useLanguage } from '../../locales';
-import { formatPastDate } from '../tracker/labels';
+import { formatPastDate } from '../../locales/formatPastDate';
 import { JobHeading } from './JobHeading';
 
 export const JobCard = memo(function JobCard({ job, isTracked }: { job: Job; isTracked: boolean }): ReactElement {

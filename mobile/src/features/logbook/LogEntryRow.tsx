@@ -8,10 +8,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TimelineItem, type IconGlyph } from '../../components/ui';
 import { useLanguage } from '../../locales';
+import { formatPastDate } from '../../locales/formatPastDate';
 import type { Tone } from '../../theme';
 import { PendingBadge } from '../sync/PendingBadge';
 import { PendingTransition } from '../sync/PendingTransition';
-import { formatPastDate } from '../tracker/labels';
 import { RaiseBadges } from './RaiseBadges';
 
 const APPEARANCES: Record<LogEntryType, { icon: IconGlyph; iconTone: Tone }> = {

@@ -10,9 +10,10 @@ import { CoachNote, playHaptic, useToast, type ScreenScrollView } from '../../co
 import { AmountField } from '../pay/AmountField';
 import { AlternativeFields } from './AlternativeFields';
 import { AmountTypeField } from './AmountTypeField';
+import { BandFields } from './BandFields';
 import { BenefitFields } from './BenefitFields';
-import { BandFields, StartFields } from './CalculationFields';
 import type { OfferFormControl, OfferFormValues } from './offerForm';
+import { StartFields } from './StartFields';
 
 function DeadlineField({ control }: { control: OfferFormControl }): ReactElement {
   const { t } = useTranslation('negotiation');

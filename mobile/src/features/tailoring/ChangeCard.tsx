@@ -1,7 +1,6 @@
-import type { RemovedSuggestion, TailoringChange } from '@kerteriz/shared/tailoring';
+import type { TailoringChange } from '@kerteriz/shared/tailoring';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Ban from 'lucide-react-native/icons/ban';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
@@ -51,20 +50,5 @@ export function ChangeCard({ change, onToggle }: { change: TailoringChange; onTo
         {reason}
       </Text>
     </ScalePressable>
-  );
-}
-
-export function RemovedSuggestionCard({ suggestion }: { suggestion: RemovedSuggestion }): ReactElement {
-  const { t } = useTranslation('tailoring');
-  return (
-    <View className="gap-2 rounded-card border border-dashed border-border-strong p-4">
-      <Badge icon={Ban} tone="danger" label={t('removed')} className="self-start" />
-      <Text variant="small" color="secondary" className="line-through">
-        {suggestion.text}
-      </Text>
-      <Text variant="caption" color="secondary">
-        {suggestion.reason}
-      </Text>
-    </View>
   );
 }

@@ -9,7 +9,8 @@ import { View } from 'react-native';
 import { CoachButton } from '../../components/OnlineButton';
 import { CoachNote, EmptyState, InlineAlert, ListGroup, ListRow, SegmentedControl } from '../../components/ui';
 import { CvDocument } from '../cv-studio/CvDocument';
-import { ChangeCard, RemovedSuggestionCard } from './ChangeCard';
+import { ChangeCard } from './ChangeCard';
+import { RemovedSuggestionCard } from './RemovedSuggestionCard';
 import { ScoreChangeCard } from './ScoreChangeCard';
 import type { ChangeSelectionState } from './useChangeSelection';
 

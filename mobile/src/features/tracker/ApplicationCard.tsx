@@ -19,9 +19,10 @@ import {
   type ScalePressableProps,
 } from '../../components/ui';
 import { useLanguage } from '../../locales';
+import { formatPastDate } from '../../locales/formatPastDate';
 import { PendingBadge } from '../sync/PendingBadge';
 import { CompanyTile } from './CompanyTile';
-import { formatPastDate, formatStatus } from './labels';
+import { formatStatus } from './labels';
 import { STAGE_ICONS } from './stageIcons';
 
 interface CardContentProps {

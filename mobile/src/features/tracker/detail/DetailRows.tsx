@@ -8,8 +8,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListGroup, ListRow, Section, Text } from '../../../components/ui';
 import { useLanguage } from '../../../locales';
+import { formatPastDate } from '../../../locales/formatPastDate';
 import { useCvVersions } from '../../cv-studio/queries';
-import { formatPastDate } from '../labels';
 import type { DetailSectionProps } from './DetailSheets';
 
 /** What the user records about an application. Each row opens its editor. */

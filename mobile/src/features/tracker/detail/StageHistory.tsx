@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AnimatedItem, Section, TimelineItem } from '../../../components/ui';
 import { useLanguage } from '../../../locales';
-import { formatPastDate } from '../labels';
+import { formatPastDate } from '../../../locales/formatPastDate';
 import { STAGE_ICONS } from '../stageIcons';
 
 export function StageHistory({ application: { stageHistory } }: { application: Application }): ReactElement {
