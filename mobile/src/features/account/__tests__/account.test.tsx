@@ -1,8 +1,8 @@
 import { settingsEntity, settingsSchema } from '@kerteriz/shared/account';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestApp } from '../../../../test/testApp';
+import { pressButton } from '../../../../test/userActions';
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const toggleCrashReports = async () => fireEvent.press(await screen.findByRole('switch', { name: /Crash reports/ }));
 
 async function openSettings(userFields) {

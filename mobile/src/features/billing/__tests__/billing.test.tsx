@@ -2,10 +2,10 @@ import { PRODUCTS } from '@kerteriz/shared/billing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeStoreModule } from '../../../../test/fakeStoreModule';
 import { createTestApp } from '../../../../test/testApp';
+import { pressButton } from '../../../../test/userActions';
 import { createStoreBilling } from '../../../services/billing/createStoreBilling';
 import { openUpgradePrompt } from '../../../stores/upgradePrompt';
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 const buildPurchase = (plan, isFinished = false) => ({
   id: '1',
   productId: PRODUCTS[plan].id,

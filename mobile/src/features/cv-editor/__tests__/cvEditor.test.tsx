@@ -1,14 +1,12 @@
 import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildCvVersion } from '../../../../test/fixtures/cvStudio';
 import { createTestApp } from '../../../../test/testApp';
+import { fillField, pressButton } from '../../../../test/userActions';
 import { isEditedFrom } from '../versionHistory';
 
 const BULLET = 'Responsible for the month-end close.';
 const NATIONAL_ID = '10000000146';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const fillField = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function launchApp(path, versions = [buildCvVersion()], userFields = {}) {
   const app = await createTestApp(userFields);

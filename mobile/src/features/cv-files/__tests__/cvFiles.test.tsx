@@ -3,6 +3,7 @@ import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCvVersion } from '../../../../test/fixtures/cvStudio';
 import { createTestApp } from '../../../../test/testApp';
+import { pressButton } from '../../../../test/userActions';
 
 const IMPORT_ROUTE = 'POST /cv-versions/import';
 const FILE = { uri: 'file:///cache/cv.pdf', name: 'Elif_Kaya_CV.pdf', mimeType: 'application/pdf', byteCount: 188_000 };
@@ -15,10 +16,6 @@ async function openImportScreen() {
   jest.mocked(app.services.files.pickDocument).mockResolvedValue(FILE);
   await app.launch('/cv-import');
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function pasteText(text: string) {

@@ -1,9 +1,10 @@
 import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
 import { dailyActionEntity } from '@kerteriz/shared/home';
 import { getIstanbulDate } from '@kerteriz/shared/locale';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildSignal } from '../../../../test/fixtures/signals';
 import { createTestApp } from '../../../../test/testApp';
+import { pressButton } from '../../../../test/userActions';
 import { generateId } from '../../../services/generateId';
 
 const ACTION_TEXT = 'Paste one posting for the job you want.';
@@ -18,8 +19,6 @@ async function launchHome(actionFields = {}, alerts = []) {
   await screen.findByText(ACTION_TEXT);
   return { ...app, router };
 }
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 afterEach(() => jest.mocked(requestIdleCallback).mockReset());
 

@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 import { FakeApiError } from '../../../../test/fakeApi';
 import { buildCompletedSession, buildMockSession } from '../../../../test/fixtures/interview';
 import { createTestApp } from '../../../../test/testApp';
+import { pressButton } from '../../../../test/userActions';
 
 const audio = jest.requireMock('expo-audio');
 const PATH = '/mock-sessions/session-1';
@@ -22,10 +23,6 @@ async function createInterviewApp(session = buildMockSession(), plan = 'pro') {
     });
   }
   return app;
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function recordAnswer() {

@@ -6,6 +6,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { buildCvVersion } from '../../../../test/fixtures/cvStudio';
 import { buildJobDetail } from '../../../../test/fixtures/jobs';
 import { createTestApp } from '../../../../test/testApp';
+import { pressButton } from '../../../../test/userActions';
 import { redirectSystemPath } from '../redirectSystemPath';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
@@ -27,7 +28,6 @@ async function launchApp(path, jobs?) {
   return app;
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const typePosting = async (text) => fireEvent.changeText(await screen.findByLabelText('Posting text'), text);
 
 describe('new posting', () => {

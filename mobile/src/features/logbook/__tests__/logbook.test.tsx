@@ -5,6 +5,7 @@ import '@shopify/flash-list/jestSetup';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildLogEntry } from '../../../../test/fixtures/logbook';
 import { createTestApp } from '../../../../test/testApp';
+import { pressButton } from '../../../../test/userActions';
 import { logEntryFormSchema } from '../formSchema';
 
 const PRICE_INDEX = {
@@ -21,10 +22,6 @@ async function launchLogbook(entries = [buildLogEntry()], url = '/logbook') {
   app.api.setResponse('GET /price-index', PRICE_INDEX);
   await app.launch(url);
   return app;
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function renameEntry(title) {

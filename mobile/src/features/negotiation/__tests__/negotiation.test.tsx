@@ -1,10 +1,11 @@
 import { offerEntity } from '@kerteriz/shared/negotiation';
 import { applicationEntity } from '@kerteriz/shared/tracker';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { buildOffer } from '../../../../test/fixtures/negotiation';
 import { buildApplication } from '../../../../test/fixtures/tracker';
 import { createTestApp } from '../../../../test/testApp';
+import { fillField, pressButton, pressControl } from '../../../../test/userActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -20,9 +21,6 @@ async function openRoute(url, offers = [OFFER], plan = 'pro') {
   return app;
 }
 
-const pressControl = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-
 it('is locked below the Pro plan', async () => {
   await openRoute('/negotiation', [], 'standard');
 
@@ -32,8 +30,8 @@ it('is locked below the Pro plan', async () => {
 it('creates an offer from a tracker card with the amount as typed', async () => {
   const { api } = await openRoute(`/negotiation/new?applicationId=${APPLICATION.id}`);
 
-  await typeText('Monthly gross salary', '150.000,50 TL');
-  await pressControl('Assess the offer');
+  await fillField('Monthly gross salary', '150.000,50 TL');
+  await pressButton('Assess the offer');
 
   await screen.findByText(OFFER.batna.verdict);
   expect(api.getRequests('POST /offers')[0].body).toMatchObject({
@@ -53,9 +51,9 @@ it('opens the offer that a tracker card already has', async () => {
 it('shows the error of an unparsable current salary', async () => {
   await openRoute('/negotiation/new');
 
-  await pressControl('I stay in my current job', 'switch');
-  await typeText('Your current net salary', '80-90');
-  await pressControl('Assess the offer');
+  await pressControl('switch', 'I stay in my current job');
+  await fillField('Your current net salary', '80-90');
+  await pressButton('Assess the offer');
 
   expect(await screen.findByText('Write the amount like 85,000 or 85,000.50.')).toBeOnTheScreen();
 });
@@ -75,9 +73,9 @@ it('explains an offer that leads only early in the year', async () => {
 it('copies the selected script in the selected language', async () => {
   await openRoute(`/negotiation/${OFFER.id}`);
 
-  await pressControl('Call', 'tab');
-  await pressControl('Türkçe', 'radio');
-  await pressControl('Copy the call script');
+  await pressControl('tab', 'Call');
+  await pressControl('radio', 'Türkçe');
+  await pressButton('Copy the call script');
 
   expect(setStringAsync).toHaveBeenCalledWith('Açılış\nTeşekkürler');
 });
@@ -85,8 +83,8 @@ it('copies the selected script in the selected language', async () => {
 it('syncs only the edited field', async () => {
   const { api } = await openRoute(`/negotiation/${OFFER.id}/edit`);
 
-  await typeText('Monthly net salary', '112k');
-  await pressControl('Save');
+  await fillField('Monthly net salary', '112k');
+  await pressButton('Save');
 
   await waitFor(() =>
     expect(api.getRequests('POST /sync')[0].body.mutations[0].fields).toEqual({ monthlyAmount: 112_000 }),
@@ -95,13 +93,13 @@ it('syncs only the edited field', async () => {
 
 it('deletes an offer and restores it with Undo while offline', async () => {
   const app = await openRoute('/negotiation');
-  await pressControl(/Poyraz Ambalaj/);
+  await pressButton(/Poyraz Ambalaj/);
   await screen.findByText(OFFER.batna.verdict);
   await app.setOnline(false);
 
-  await pressControl('Delete the offer');
+  await pressButton('Delete the offer');
   await screen.findByText('Do not accept the first figure');
-  await pressControl('Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByRole('button', { name: /Poyraz Ambalaj/ })).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { buildJobDetail } from '../../../../test/fixtures/jobs';
 import { buildSignal } from '../../../../test/fixtures/signals';
 import { buildApplication } from '../../../../test/fixtures/tracker';
 import { createTestApp } from '../../../../test/testApp';
+import { pressButton, pressControl } from '../../../../test/userActions';
 import { findDropStage } from '../board/dropTarget';
 import { buildMailtoUrl } from '../detail/emailDrafts';
 
@@ -22,10 +23,6 @@ async function launchTracker(applications, url = '/jobs', userFields = {}) {
 function launchDetail(overrides = {}, { query = '', userFields } = {}) {
   const application = buildApplication(overrides);
   return launchTracker([application], `/applications/${application.id}${query}`, userFields);
-}
-
-async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function expectOnServer({ api }, expectedFields) {
@@ -60,13 +57,13 @@ describe('board', () => {
 
   it('adds a job with no posting while offline', async () => {
     const app = await launchTracker([]);
-    await pressControl('button', 'Add an application');
+    await pressButton('Add an application');
     await app.setOnline(false);
-    await pressControl('button', /Add without a posting/);
+    await pressButton(/Add without a posting/);
 
     await fireEvent.changeText(await screen.findByLabelText('Company'), 'Sedir Yazılım');
     await fireEvent.changeText(screen.getByLabelText('Role'), 'Analyst');
-    await pressControl('button', 'Save to tracker');
+    await pressButton('Save to tracker');
 
     expect(await screen.findByRole('button', { name: /Sedir Yazılım/ })).toHaveTextContent(/Pending/);
   });
@@ -91,7 +88,7 @@ describe('board', () => {
 
   it('searches closed applications too, ignoring case and diacritics', async () => {
     await launchTracker([buildApplication({ company: 'Kuzey Sigorta' }), buildApplication({ stage: 'closed' })]);
-    await pressControl('button', 'Search applications');
+    await pressButton('Search applications');
 
     await fireEvent.changeText(screen.getByLabelText('Search applications'), 'BOGAZICI');
 
@@ -116,8 +113,8 @@ describe('deleting a tracked job', () => {
     app.api.setRecords(jobEntity, [job]);
     app.api.setRecords(applicationEntity, [buildApplication({ jobId: job.id })]);
     await app.launch(`/postings/${job.id}`);
-    await pressControl('button', /^More/);
-    await pressControl('button', /^Delete/);
+    await pressButton(/^More/);
+    await pressButton(/^Delete/);
     await screen.findByRole('switch');
     return app;
   }
@@ -149,7 +146,7 @@ describe('detail', () => {
   it('closes with an outcome', async () => {
     const app = await launchDetail();
 
-    await pressControl('button', /Change stage/);
+    await pressButton(/Change stage/);
     await pressControl('radio', 'No response');
 
     await expectOnServer(app, { stage: 'closed', outcome: 'no_response' });
@@ -159,18 +156,18 @@ describe('detail', () => {
     const stageHistory = ['hm', 'closed'].map((stage) => ({ stage, changedAt: '2026-12-01T09:00:00.000Z' }));
     const app = await launchDetail({ stage: 'closed', outcome: 'rejected', stageHistory });
 
-    await pressControl('button', 'Reopen');
+    await pressButton('Reopen');
 
     await expectOnServer(app, { stage: 'hm', outcome: null });
   });
 
   it('keeps unsaved notes across an app kill', async () => {
     const app = await launchDetail();
-    await pressControl('button', 'Edit notes');
+    await pressButton('Edit notes');
     await fireEvent.changeText(await screen.findByPlaceholderText(/What was asked/), 'Team of four');
 
     await app.launch(`/applications/${app.api.getRecords(applicationEntity)[0].id}`);
-    await pressControl('button', 'Edit notes');
+    await pressButton('Edit notes');
 
     expect(await screen.findByDisplayValue('Team of four')).toBeOnTheScreen();
   });
@@ -182,18 +179,18 @@ describe('detail', () => {
     api.setRecords(cvVersionEntity, [buildCvVersion({ title: 'Built offline', atsScore: 0, verdict: '' })]);
     await launch(`/applications/${application.id}`);
 
-    await pressControl('button', /CV/);
+    await pressButton(/CV/);
 
     expect(await screen.findByRole('radio', { name: /Built offline/ })).not.toHaveTextContent(/ATS/);
   });
 
   it('saves the next interview', async () => {
     const app = await launchDetail();
-    await pressControl('button', /Next date/);
-    await pressControl('button', /^Date/);
+    await pressButton(/Next date/);
+    await pressButton(/^Date/);
 
     await fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date('2030-01-12T11:00:00.000Z'));
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     await expectOnServer(app, { nextEventAt: '2030-01-12T11:00:00.000Z', nextEventType: 'interview' });
   });
@@ -203,7 +200,7 @@ describe('detail', () => {
     await launchDetail({ contactName: 'Selin Aydın', stageChangedAt }, { query: '?draft=followUp' });
     await screen.findByDisplayValue(/Dear Selin Aydın,\s+I applied for the Financial Controller position/);
 
-    await pressControl('button', 'I sent it');
+    await pressButton('I sent it');
 
     expect(await screen.findByText('Last sent: Today')).toBeOnTheScreen();
     expect(screen.queryByText(/Nothing has moved for 9 days/)).toBeNull();
@@ -228,7 +225,7 @@ describe('detail', () => {
       { userFields: { deletionRequestedAt: new Date().toISOString() } },
     );
 
-    await pressControl('button', 'I have applied');
+    await pressButton('I have applied');
 
     expect(screen.getByRole('button', { name: /^Saved Change stage/ })).toBeOnTheScreen();
     expect(api.getRequests('POST /sync')).toEqual([]);
