@@ -9,6 +9,7 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 export type PooledDatabase = NodePgDatabase & { $client: pg.Pool };
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
+export const COLUMN_CASING = 'snake_case';
 
 /** Drizzle does not release a client whose BEGIN fails, so each cut connection could occupy a pool slot permanently. */
 function releaseClientsOnEnd(pool: pg.Pool): void {
@@ -32,7 +33,7 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
   releaseClientsOnEnd(pool);
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, { casing: COLUMN_CASING });
 }
 
 /** Blocks until no other transaction, in any process, holds `lockName`. The lock ends with `transaction`. */

@@ -8,8 +8,9 @@ import { consumeRateLimit } from '../services/auth/rateLimits.ts';
 import { assertPlanFeature } from '../services/usage/usage.ts';
 import { runWithCoachDeadline } from './coachDeadline.ts';
 import { createInputReader } from './readInput.ts';
+import { createBodyRenderer, createSerializer, type ResponseBody } from './renderBody.ts';
 
-type RouteRunner = (request: Request, response: Response) => Promise<unknown>;
+type RouteRunner = (request: Request, response: Response) => Promise<ResponseBody>;
 
 export function getBearerToken(request: Request): string {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -25,15 +26,17 @@ function getIdempotencyKey(request: Request, body: unknown): string | undefined 
 
 function createPublicRunner(dependencies: Dependencies, route: PublicRoute): RouteRunner {
   const readInput = createInputReader(route);
+  const serializeResult = createSerializer(route);
   return async (request, response) => {
     if (route.rateLimit) await consumeRateLimit(dependencies, route.rateLimit, request.ip ?? '');
-    return route.handle(dependencies, await readInput(request, response));
+    return serializeResult(await route.handle(dependencies, await readInput(request, response)));
   };
 }
 
 /** The order is: authenticate and limit, check the lock and the plan, validate, act. */
 function createUserRunner(dependencies: Dependencies, route: UserRoute, authenticate: Authenticator): RouteRunner {
   const readInput = createInputReader(route);
+  const renderBody = createBodyRenderer(route);
   return async (request, response) => {
     const user = await authenticate(getBearerToken(request));
     const context: UserContext = { ...dependencies, user };
@@ -44,15 +47,16 @@ function createUserRunner(dependencies: Dependencies, route: UserRoute, authenti
 
     const input = await readInput(request, response);
     context.idempotencyKey = getIdempotencyKey(request, input.body);
-    if (!route.isCoachAction) return route.handle(context, input);
+    if (!route.isCoachAction) return renderBody(context, input);
     const timeoutMs = dependencies.config.COACH_TIMEOUT_MS;
-    return runWithCoachDeadline(timeoutMs, response, (signal) => route.handle({ ...context, signal }, input));
+    return runWithCoachDeadline(timeoutMs, response, (signal) => renderBody({ ...context, signal }, input));
   };
 }
 
 /** Unlike `response.json`, does not copy the body into a buffer or parse its own header. */
-function sendJson(response: Response, body: unknown): void {
-  response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(body));
+function sendBody(response: Response, body: ResponseBody): void {
+  if (body.length === 0) response.status(204).end();
+  else response.setHeader('Content-Type', 'application/json; charset=utf-8').end(body);
 }
 
 export function createRouter(dependencies: Dependencies, routes: Route[]): Router {
@@ -65,11 +69,8 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
         ? createPublicRunner(dependencies, route)
         : createUserRunner(dependencies, route, route.isCoachAction ? authenticateCoachAction : authenticateRequest);
     router[route.method](route.path, async (request, response) => {
-      const result = await runRoute(request, response);
-      if (response.headersSent) return;
-      // Parsing removes every column that the response schema does not name.
-      if (route.response) sendJson(response, route.response.parse(result));
-      else response.status(204).end();
+      const body = await runRoute(request, response);
+      if (!response.headersSent) sendBody(response, body);
     });
   }
   return router;

@@ -5,11 +5,14 @@ import {
   academyWeekSchema,
 } from '@kerteriz/shared/academy';
 import { createListSchema } from '@kerteriz/shared/api';
+import mapValues from 'lodash/mapValues.js';
 import { assertOwnProgressId, getAcademyProgress } from '../services/academy/progress.ts';
 import { academyProgressSyncHandler } from '../services/academy/syncHandlers.ts';
 import { ACADEMY_WEEKS } from '../services/academy/weeks.ts';
 import { defineRoute, type Route } from './defineRoute.ts';
 import { createEntityRoutes } from './entityRoutes.ts';
+
+const WEEK_LISTS = mapValues(ACADEMY_WEEKS, (items) => ({ items }));
 
 export const academyRoutes: Route[] = [
   ...createEntityRoutes({
@@ -27,6 +30,7 @@ export const academyRoutes: Route[] = [
     path: ACADEMY_WEEKS_PATH,
     summary: "Lists the twelve weeks with their lessons and tasks in the user's language.",
     response: createListSchema(academyWeekSchema),
-    handle: ({ user }) => ({ items: ACADEMY_WEEKS[user.language] }),
+    isResultShared: true,
+    handle: ({ user }) => WEEK_LISTS[user.language],
   }),
 ];

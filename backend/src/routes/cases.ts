@@ -1,15 +1,21 @@
-import { createListSchema, idSchema } from '@kerteriz/shared/api';
+import { createListSchema } from '@kerteriz/shared/api';
 import {
   caseAttemptInputSchema,
   caseAttemptSchema,
   caseAttemptSummarySchema,
   practiceCaseSchema,
 } from '@kerteriz/shared/cases';
-import { z } from 'zod';
+import type { Language } from '@kerteriz/shared/locale';
+import memoize from 'lodash/memoize.js';
 import { createCaseAttempt, deleteCaseAttempt, getCaseAttempt, listCaseAttempts } from '../services/cases/attempts.ts';
 import { CASES } from '../services/cases/library.ts';
 import { presentCase } from '../services/cases/presentCase.ts';
 import { defineRoute, type Route } from './defineRoute.ts';
+import { idParamsSchema } from './entityRoutes.ts';
+
+const getCaseList = memoize((language: Language) => ({
+  items: CASES.map((definition) => presentCase(definition, language)),
+}));
 
 export const casesRoutes: Route[] = [
   defineRoute({
@@ -17,7 +23,8 @@ export const casesRoutes: Route[] = [
     path: '/cases',
     summary: "Lists the practice cases with their prompts and exhibits, in the user's language.",
     response: createListSchema(practiceCaseSchema),
-    handle: ({ user }) => ({ items: CASES.map((definition) => presentCase(definition, user.language)) }),
+    isResultShared: true,
+    handle: ({ user }) => getCaseList(user.language),
   }),
   defineRoute({
     method: 'post',
@@ -40,7 +47,7 @@ export const casesRoutes: Route[] = [
     method: 'get',
     path: '/case-attempts/:id',
     summary: 'Returns a case attempt with its feedback and the model answer.',
-    params: z.object({ id: idSchema }),
+    params: idParamsSchema,
     response: caseAttemptSchema,
     handle: (context, { params }) => getCaseAttempt(context, params.id),
   }),
@@ -48,7 +55,7 @@ export const casesRoutes: Route[] = [
     method: 'delete',
     path: '/case-attempts/:id',
     summary: 'Deletes a case attempt with its feedback.',
-    params: z.object({ id: idSchema }),
+    params: idParamsSchema,
     handle: (context, { params }) => deleteCaseAttempt(context, params.id),
   }),
 ];

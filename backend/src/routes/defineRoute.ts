@@ -46,6 +46,8 @@ interface UserAccess {
   isCoachAction?: boolean;
   /** A write that stays available while the account is read-only. */
   isAllowedWhenLocked?: boolean;
+  /** The handler returns the same immutable object to many requests, so each such object is serialized once. */
+  isResultShared?: boolean;
 }
 
 export type PublicRoute = { access: 'public' } & PublicAccess &

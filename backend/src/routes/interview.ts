@@ -1,4 +1,4 @@
-import { createListSchema, idSchema } from '@kerteriz/shared/api';
+import { createListSchema } from '@kerteriz/shared/api';
 import {
   answerInputSchema,
   completionOptionsSchema,
@@ -19,10 +19,10 @@ import { deleteSession, getSessionRow, listSessions, presentSession } from '../s
 import { startRetry, startSession } from '../services/interview/startSession.ts';
 import { createVerdictAudio, readVerdictAudio } from '../services/interview/verdictAudio.ts';
 import { defineRoute } from './defineRoute.ts';
+import { idParamsSchema } from './entityRoutes.ts';
 import { defineSignedAudioRoute } from './speech.ts';
 
-const sessionParamsSchema = z.object({ id: idSchema });
-const sessionAction = { feature: 'mockInterview', params: sessionParamsSchema, response: mockSessionSchema } as const;
+const sessionAction = { feature: 'mockInterview', params: idParamsSchema, response: mockSessionSchema } as const;
 
 export const interviewRoutes = [
   defineRoute({
@@ -53,7 +53,7 @@ export const interviewRoutes = [
     method: 'get',
     path: '/mock-sessions/:id',
     summary: 'Returns a mock interview.',
-    params: sessionParamsSchema,
+    params: idParamsSchema,
     response: mockSessionSchema,
     handle: async (context, { params }) => presentSession(context, await getSessionRow(context, params.id)),
   }),
@@ -69,7 +69,7 @@ export const interviewRoutes = [
     method: 'delete',
     path: '/mock-sessions/:id',
     summary: 'Deletes a mock interview with its transcripts and recordings.',
-    params: sessionParamsSchema,
+    params: idParamsSchema,
     handle: (context, { params }) => deleteSession(context, params.id),
   }),
   defineRoute({
@@ -77,7 +77,7 @@ export const interviewRoutes = [
     method: 'put',
     path: '/mock-sessions/:id/turns/:index',
     summary: 'Stores a typed answer, or queues a recording for transcription.',
-    params: sessionParamsSchema.extend({ index: z.coerce.number().int().min(0) }),
+    params: idParamsSchema.extend({ index: z.coerce.number().int().min(0) }),
     body: answerInputSchema,
     maxUploadBytes: MAX_RECORDING_BYTES,
     handle(context, { params, body, file }) {
@@ -110,7 +110,7 @@ export const interviewRoutes = [
     summary: 'Synthesizes the verdict and returns a fresh signed URL.',
     isCoachAction: true,
     isAllowedWhenLocked: true,
-    params: sessionParamsSchema,
+    params: idParamsSchema,
     response: speechAudioSchema,
     handle: (context, { params }) => createVerdictAudio(context, params.id),
   }),

@@ -10,6 +10,7 @@ export const payRoutes: Route[] = [
     path: '/price-index',
     summary: 'Lists the monthly consumer price index.',
     response: priceIndexSchema,
+    isResultShared: true,
     handle: async (context) => (await loadPayData(context)).priceIndex,
   }),
   defineRoute({

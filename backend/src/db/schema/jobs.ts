@@ -3,7 +3,7 @@ import { index, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import type { PostingFacts } from '../../services/jobs/postingAnalysis.ts';
 import { syncedColumns } from '../ownedColumns.ts';
 
-/** The match is not stored: each read computes it against the active CV. */
+/** The match has no column: it is computed on read against the active CV. */
 export const jobs = pgTable(
   'jobs',
   {

@@ -1,6 +1,7 @@
 import { ACADEMY_WEEK_COUNT, findCurrentWeek, type AcademyProgress } from '@kerteriz/shared/academy';
 import { getIstanbulDate } from '@kerteriz/shared/locale';
 import { eq } from 'drizzle-orm';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { academyProgress } from '../../db/schema/academy.ts';
 import { users } from '../../db/schema/auth.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -9,8 +10,12 @@ import { ACADEMY_LOG_ENTRY_TITLE } from '../../locales/academy.ts';
 import { addLogEntry } from '../logbook/logEntries.ts';
 import { ACADEMY_WEEKS } from './weeks.ts';
 
-async function findProgressRow({ db, user }: UserContext): Promise<typeof academyProgress.$inferSelect | undefined> {
-  const [row] = await db.select().from(academyProgress).where(eq(academyProgress.userId, user.id));
+const selectProgress = defineUserQuery('get_academy_progress', {}, ({ user }) =>
+  selectJson(academyProgress).from(academyProgress).where(eq(academyProgress.userId, user.id)),
+);
+
+async function findProgressRow(context: UserContext): Promise<typeof academyProgress.$inferSelect | undefined> {
+  const [row] = await selectProgress(context);
   return row;
 }
 

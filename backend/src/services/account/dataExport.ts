@@ -6,6 +6,7 @@ import camelCase from 'lodash/camelCase.js';
 import partition from 'lodash/partition.js';
 import { z } from 'zod';
 import type { Database } from '../../db/connection.ts';
+import { cachedResults } from '../../db/schema/resultCache.ts';
 import { usageRecords } from '../../db/schema/usage.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { addComputedFields, type Collections, type ExportedRow } from './computedFields.ts';
@@ -21,9 +22,11 @@ export const dataExportSchema = z.looseObject({
 
 const CREDENTIAL_COLUMN_PATTERN = /(hash|token|secret|idempotencyKey)$/i;
 
-/** `usageRecords.result` is a cached response, whose records are exported from their own tables. */
+/** These hold cached responses, whose records are exported from their own tables. */
+const CACHE_COLUMNS: PgColumn[] = [usageRecords.result, cachedResults.json];
+
 function isExportedColumn(key: string, column: PgColumn): boolean {
-  return !CREDENTIAL_COLUMN_PATTERN.test(key) && column !== usageRecords.result;
+  return !CREDENTIAL_COLUMN_PATTERN.test(key) && !CACHE_COLUMNS.includes(column);
 }
 
 /** Audio is held only briefly and its text is exported, so it is given as a byte count. */

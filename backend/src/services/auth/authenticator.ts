@@ -1,6 +1,6 @@
 import type { User } from '@kerteriz/shared/auth';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { createBatchLoader, unnestParameter } from '../../db/batching.ts';
+import { createBatchLoader } from '../../db/batching.ts';
 import { rateLimits, sessions, users } from '../../db/schema/auth.ts';
 import { selectRowAsJson } from '../../db/selectRowAsJson.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -27,7 +27,8 @@ type RequestCounter = (tokenHashes: readonly string[]) => Promise<(CountedReques
 
 function createRequestCounter({ db, getNow }: Dependencies, rateLimitName: RateLimitName): RequestCounter {
   const now = sql.placeholder('now');
-  const tokens = sql`${unnestParameter('tokenHashes', 'text')} as token(hash, position)`;
+  // The subquery hides the array's length, which would make PostgreSQL plan each execution again.
+  const tokens = sql`unnest((select ${sql.placeholder('tokenHashes')}::text[])) with ordinality as token(hash, position)`;
   const request = db.$with('request').as(
     db
       .select({

@@ -2,6 +2,7 @@ import type { BillingStatus } from '@kerteriz/shared/billing';
 import { PLANS, type Plan } from '@kerteriz/shared/plans';
 import { and, desc, eq, ne } from 'drizzle-orm';
 import maxBy from 'lodash/maxBy.js';
+import { defineBatchedQuery, selectJson } from '../../db/batchedQuery.ts';
 import type { Database } from '../../db/connection.ts';
 import { users } from '../../db/schema/auth.ts';
 import { planGrants, subscriptions } from '../../db/schema/billing.ts';
@@ -13,18 +14,24 @@ function findHighest<Item extends { plan: Plan }>(items: Item[]): Item | undefin
   return maxBy(items, ({ plan }) => PLANS.indexOf(plan));
 }
 
-function listActiveSubscriptions(db: Database, userId: string): Promise<SubscriptionRow[]> {
-  const isActive = and(eq(subscriptions.userId, userId), eq(subscriptions.isActive, true));
-  return db.select().from(subscriptions).where(isActive).orderBy(desc(subscriptions.expiresAt));
-}
+const selectActiveSubscriptions = defineBatchedQuery('list_active_subscriptions', { userId: 'uuid' }, ({ userId }) =>
+  selectJson(subscriptions)
+    .from(subscriptions)
+    .where(and(eq(subscriptions.userId, userId), eq(subscriptions.isActive, true)))
+    .orderBy(desc(subscriptions.expiresAt)),
+);
+
+const selectGrants = defineBatchedQuery('list_plan_grants', { userId: 'uuid' }, ({ userId }) =>
+  selectJson(planGrants).from(planGrants).where(eq(planGrants.userId, userId)),
+);
 
 /** Returns the active subscription or grant with the highest plan, or undefined when the user has neither. */
 export async function findEntitlement(
   db: Database,
   userId: string,
 ): Promise<{ plan: Plan; startedAt: string } | undefined> {
-  const grants = await db.select().from(planGrants).where(eq(planGrants.userId, userId));
-  return findHighest([...(await listActiveSubscriptions(db, userId)), ...grants]);
+  const grants = await selectGrants(db, { userId });
+  return findHighest([...(await selectActiveSubscriptions(db, { userId })), ...grants]);
 }
 
 /** Stores the plan that the user is entitled to. The row lock orders concurrent recalculations. */
@@ -50,5 +57,6 @@ export function grantPlan({ db, user, getNow }: UserContext, plan: Plan): Promis
 }
 
 export async function getBillingStatus({ db, user }: UserContext): Promise<BillingStatus> {
-  return { plan: user.plan, subscription: findHighest(await listActiveSubscriptions(db, user.id)) ?? null };
+  const activeSubscriptions = await selectActiveSubscriptions(db, { userId: user.id });
+  return { plan: user.plan, subscription: findHighest(activeSubscriptions) ?? null };
 }

@@ -1,6 +1,8 @@
 import type { CaseAttempt, CaseAttemptInput, CaseAttemptSummary, CaseReview } from '@kerteriz/shared/cases';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
+import { defineUserQuery, selectJson, type Owner } from '../../db/batchedQuery.ts';
 import { getOnlyRow } from '../../db/connection.ts';
 import { caseAttempts } from '../../db/schema/cases.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -47,12 +49,24 @@ export async function createCaseAttempt(context: UserContext, input: CaseAttempt
   return presentAttempt(context, getOnlyRow(rows));
 }
 
-function buildAttemptFilter({ user }: UserContext, id: string): SQL | undefined {
+function buildAttemptFilter({ user }: Owner, id: string | SQL): SQL | undefined {
   return and(eq(caseAttempts.userId, user.id), eq(caseAttempts.id, id));
 }
 
+const selectAttempt = defineUserQuery('get_case_attempt', { id: 'uuid' }, (parameters) =>
+  selectJson(caseAttempts).from(caseAttempts).where(buildAttemptFilter(parameters, parameters.id)),
+);
+
+const selectSummaries = defineUserQuery('list_case_attempts', {}, ({ user }) =>
+  selectJson(pick(caseAttempts, 'id', 'caseId', 'grade', 'createdAt'))
+    .from(caseAttempts)
+    .where(eq(caseAttempts.userId, user.id))
+    .orderBy(desc(caseAttempts.createdAt))
+    .limit(MAX_LISTED_ATTEMPT_COUNT),
+);
+
 export async function getCaseAttempt(context: UserContext, id: string): Promise<CaseAttempt> {
-  const [row] = await context.db.select().from(caseAttempts).where(buildAttemptFilter(context, id));
+  const [row] = await selectAttempt(context, { id });
   return presentAttempt(context, requireFound(row, `case attempt ${id}`));
 }
 
@@ -65,13 +79,7 @@ export async function deleteCaseAttempt(context: UserContext, id: string): Promi
 }
 
 /** Returns the user's attempts, newest first. */
-export async function listCaseAttempts({ db, user }: UserContext): Promise<CaseAttemptSummary[]> {
-  const { id, caseId, grade, createdAt } = caseAttempts;
-  const rows = await db
-    .select({ id, caseId, grade, createdAt })
-    .from(caseAttempts)
-    .where(eq(caseAttempts.userId, user.id))
-    .orderBy(desc(createdAt))
-    .limit(MAX_LISTED_ATTEMPT_COUNT);
-  return rows.map((row) => ({ ...row, title: getCase(row.caseId).title[user.language] }));
+export async function listCaseAttempts(context: UserContext): Promise<CaseAttemptSummary[]> {
+  const rows = await selectSummaries(context);
+  return rows.map((row) => ({ ...row, title: getCase(row.caseId).title[context.user.language] }));
 }

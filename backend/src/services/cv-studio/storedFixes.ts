@@ -2,7 +2,9 @@ import { hash } from 'node:crypto';
 import { fixDetailsSchema, type CvFix } from '@kerteriz/shared/cv-studio';
 import { foldText } from '@kerteriz/shared/text';
 import { and, eq, or, sql } from 'drizzle-orm';
+import pick from 'lodash/pick.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { cvFixes } from '../../db/schema/cvStudio.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { buildOwnerFilter } from '../sync/records.ts';
@@ -23,9 +25,15 @@ export function toCvFix({
   return { id, cvVersionId, lineId, kind, suggestion, status, ...details };
 }
 
+const selectFixes = defineUserQuery('list_version_fixes', { cvVersionId: 'uuid' }, (parameters) =>
+  selectJson(pick(cvFixes, 'id', 'cvVersionId', 'lineId', 'kind', 'suggestion', 'status', 'details'))
+    .from(cvFixes)
+    .where(and(buildOwnerFilter(parameters, cvFixes), eq(cvFixes.cvVersionId, parameters.cvVersionId)))
+    .orderBy(cvFixes.rank),
+);
+
 export async function listFixes(context: UserContext, cvVersionId: string): Promise<CvFix[]> {
-  const isOfVersion = and(buildOwnerFilter(context, cvFixes), eq(cvFixes.cvVersionId, cvVersionId));
-  return (await context.db.select().from(cvFixes).where(isOfVersion).orderBy(cvFixes.rank)).map(toCvFix);
+  return (await selectFixes(context, { cvVersionId })).map(toCvFix);
 }
 
 function calculateFingerprint({ rule, isAboutLine, lineText }: FixDraft): string {

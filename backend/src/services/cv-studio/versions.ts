@@ -8,16 +8,16 @@ import {
   type CvVersion,
   type CvVersionSummary,
 } from '@kerteriz/shared/cv-studio';
-import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
-import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import { defineUserQuery, selectJson, type Owner } from '../../db/batchedQuery.ts';
 import { getOnlyRow } from '../../db/connection.ts';
 import { cvVersions } from '../../db/schema/cvStudio.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { findOnboardingAnswers } from '../onboarding/profiles.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
 import { assertCanCreateRecord } from '../sync/recordLimit.ts';
-import { OWNER_PLACEHOLDER, buildOwnerFilter, getRecord } from '../sync/records.ts';
+import { buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { analyzeCv, type AnalysisOptions, type CvAnalysis } from './analyzeCv.ts';
 import { deleteObsoleteFixes, listFixes, resolveDismissals, saveFixes, type ResolvedFix } from './storedFixes.ts';
 import { composeVerdict } from './verdict.ts';
@@ -112,28 +112,50 @@ export async function findLatestVersionRow(
   return row;
 }
 
-const getActiveContentStatement = cachePerDatabase((db) =>
-  db
-    .select({ lines: cvVersions.lines, language: cvVersions.language })
+/** Returns the subquery for the id of the active CV, which is the newest version that is not a variant. */
+export function selectActiveCvId(owner: Owner): SQL {
+  const isCandidate = and(buildOwnerFilter(owner, cvVersions), isNull(cvVersions.jobId));
+  return sql`${selectJson({ id: cvVersions.id })
     .from(cvVersions)
-    .where(and(buildOwnerFilter(OWNER_PLACEHOLDER, cvVersions), isNull(cvVersions.jobId)))
+    .where(isCandidate)
     .orderBy(...NEWEST_FIRST)
-    .limit(1)
-    .prepare('get_active_cv_content'),
+    .limit(1)}`;
+}
+
+const selectActiveRow = defineUserQuery('get_active_cv', {}, (owner) =>
+  selectJson(cvVersions)
+    .from(cvVersions)
+    .where(eq(cvVersions.id, selectActiveCvId(owner))),
+);
+
+const selectActiveContent = defineUserQuery('get_active_cv_content', {}, (owner) =>
+  selectJson(pick(cvVersions, 'lines', 'language'))
+    .from(cvVersions)
+    .where(eq(cvVersions.id, selectActiveCvId(owner))),
+);
+
+const selectSummaries = defineUserQuery('list_cv_version_summaries', {}, (parameters) =>
+  selectJson({
+    ...SUMMARY_COLUMNS,
+    adviceLanguage: cvVersions.adviceLanguage,
+    report: sql<ReviewSettings['report']>`json_build_object('jobFunction', ${cvVersions.report} -> 'jobFunction')`,
+  })
+    .from(cvVersions)
+    .where(buildOwnerFilter(parameters, cvVersions))
+    .orderBy(...NEWEST_FIRST),
 );
 
 /** Returns the text of the active CV without its review, for features that only read it. */
-export async function findActiveCvContent({
-  db,
-  user,
-}: UserContext): Promise<Pick<VersionRow, 'lines' | 'language'> | undefined> {
-  const [row] = await getActiveContentStatement(db).execute({ userId: user.id });
+export async function findActiveCvContent(
+  context: UserContext,
+): Promise<Pick<VersionRow, 'lines' | 'language'> | undefined> {
+  const [row] = await selectActiveContent(context);
   return row;
 }
 
-/** Returns the newest version that is not a variant. It is reviewed again after the user changes language or function. */
+/** Returns the active CV. It is reviewed again after the user changes language or function. */
 export async function findActiveCv(context: UserContext): Promise<CvVersion | undefined> {
-  const row = await findLatestVersionRow(context, null);
+  const [row] = await selectActiveRow(context);
   if (!row) return undefined;
   return (await isReviewCurrent(context, row))
     ? toCvVersion(row, await listFixes(context, row.id))
@@ -143,22 +165,14 @@ export async function findActiveCv(context: UserContext): Promise<CvVersion | un
 /** Returns the version with its fixes, or throws `not_found`. */
 export async function getCvVersion(context: UserContext, id: string): Promise<CvVersion> {
   const row = await getRecord(context, cvVersions, id);
-  const activeCv = (await isReviewCurrent(context, row)) ? undefined : await findActiveCv(context);
+  const isStoredReviewValid = row.jobId !== null || (await isReviewCurrent(context, row));
+  const activeCv = isStoredReviewValid ? undefined : await findActiveCv(context);
   return activeCv?.id === id ? activeCv : toCvVersion(row, await listFixes(context, id));
 }
 
 /** Returns every version and variant, newest first. */
 export async function listCvVersions(context: UserContext): Promise<CvVersionSummary[]> {
-  const { adviceLanguage, report } = cvVersions;
-  const rows = await context.db
-    .select({
-      ...SUMMARY_COLUMNS,
-      adviceLanguage,
-      report: { jobFunction: sql<JobFunction>`${report}->>'jobFunction'` },
-    })
-    .from(cvVersions)
-    .where(buildOwnerFilter(context, cvVersions))
-    .orderBy(...NEWEST_FIRST);
+  const rows = await selectSummaries(context);
   const activeRow = rows.find(({ jobId }) => !jobId);
   const activeCv = activeRow && !(await isReviewCurrent(context, activeRow)) ? await findActiveCv(context) : undefined;
   return rows.map((row) => pick(row.id === activeCv?.id ? activeCv : row, SUMMARY_FIELDS));

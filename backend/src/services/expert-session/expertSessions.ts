@@ -2,6 +2,7 @@ import type { User } from '@kerteriz/shared/auth';
 import type { ExpertSession, ExpertSessionList, ExpertSessionRequest } from '@kerteriz/shared/expert-session';
 import { DAY_MS } from '@kerteriz/shared/locale';
 import { and, desc, eq } from 'drizzle-orm';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { acquireTransactionLock, getOnlyRow } from '../../db/connection.ts';
 import { expertSessions } from '../../db/schema/expertSession.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -14,6 +15,13 @@ export type ExpertSessionRow = typeof expertSessions.$inferSelect;
 
 /** Each request and cancellation mails the operator. */
 const MAX_REQUESTS_PER_DAY = 5;
+
+const selectSessions = defineUserQuery('list_expert_sessions', {}, ({ user }) =>
+  selectJson(expertSessions)
+    .from(expertSessions)
+    .where(eq(expertSessions.userId, user.id))
+    .orderBy(desc(expertSessions.createdAt)),
+);
 
 function getStatus({ cancelledAt, scheduledAt }: ExpertSessionRow, now: Date): ExpertSession['status'] {
   if (cancelledAt) return 'cancelled';
@@ -37,18 +45,15 @@ function mailOperator({ config, mailer }: UserContext, subject: string, text: st
 }
 
 /** A session counts in the subscription year of its request, unless it was cancelled. */
-export async function listExpertSessions({ db, user, getNow }: UserContext): Promise<ExpertSessionList> {
+export async function listExpertSessions(context: UserContext): Promise<ExpertSessionList> {
+  const { db, user, getNow } = context;
   const now = getNow();
-  const rows = await db
-    .select()
-    .from(expertSessions)
-    .where(eq(expertSessions.userId, user.id))
-    .orderBy(desc(expertSessions.createdAt));
+  const rows = await selectSessions(context);
   const { start, end } = getSubscriptionYear((await findEntitlement(db, user.id))?.startedAt ?? user.createdAt, now);
-  const isTaken = rows.some((row) => !row.cancelledAt && new Date(row.createdAt) >= start);
+  const isAllowanceUsed = rows.some((row) => !row.cancelledAt && new Date(row.createdAt) >= start);
   return {
     items: rows.map((row) => ({ ...row, status: getStatus(row, now) })),
-    nextAvailableAt: isTaken ? end.toISOString() : null,
+    nextAvailableAt: isAllowanceUsed ? end.toISOString() : null,
   };
 }
 
@@ -57,7 +62,7 @@ async function assertRequestAllowed(context: UserContext): Promise<void> {
   if (nextAvailableAt) {
     throw new ApiError(
       'quota_exceeded',
-      `This subscription year's expert session is taken; the next starts at ${nextAvailableAt}`,
+      `This subscription year's expert session is already used; the next starts at ${nextAvailableAt}`,
     );
   }
   const recentItems = items.filter(({ createdAt }) => context.getNow().getTime() - Date.parse(createdAt) < DAY_MS);

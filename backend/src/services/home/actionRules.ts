@@ -1,6 +1,7 @@
 import type { CareerTarget } from '@kerteriz/shared/career';
 import type { DailyActionKind } from '@kerteriz/shared/home';
-import type { CandidateContext, CandidateFinder } from './candidate.ts';
+import { ACTIVE_FIX_SOURCES, SKILL_SOURCES } from '../result-cache/sources.ts';
+import { cacheCandidates, type CandidateContext, type CandidateFinder } from './candidate.ts';
 import { findCvFixes, findLogbookUpdate, findMissingCv, findPostingToAnalyze } from './growthCandidates.ts';
 import { findNextAcademyTask, findTopGap, isAcademyTaskDone, isGapClosed } from './learningCandidates.ts';
 import {
@@ -32,7 +33,12 @@ export const ACTION_RULES: Record<DailyActionKind, ActionRule> = {
   companyRisk: { findCandidates: findCompanyRisks, priority: 110, repeatAfterDays: 31 },
   uploadCv: { findCandidates: findMissingCv, priority: 100, repeatAfterDays: 2 },
   followUp: { findCandidates: findFollowUps, priority: 80, repeatAfterDays: 5, isDoneWhenGone: true },
-  cvFix: { findCandidates: findCvFixes, priority: 60, repeatAfterDays: 14, isDoneWhenGone: true },
+  cvFix: {
+    findCandidates: cacheCandidates('cvFixCandidates', ACTIVE_FIX_SOURCES, findCvFixes),
+    priority: 60,
+    repeatAfterDays: 14,
+    isDoneWhenGone: true,
+  },
   sendApplication: {
     findCandidates: findUnsentApplications,
     priority: 50,
@@ -48,7 +54,7 @@ export const ACTION_RULES: Record<DailyActionKind, ActionRule> = {
     isDoneWhenGone: true,
   },
   skillGap: {
-    findCandidates: findTopGap,
+    findCandidates: cacheCandidates('skillGapCandidates', SKILL_SOURCES, findTopGap),
     priority: 42,
     priorityByTarget: { switch: 75, promotion: 75 },
     repeatAfterDays: 4,

@@ -1,18 +1,21 @@
 import type { DailyActionKind } from '@kerteriz/shared/home';
 import { countDaysBetween } from '@kerteriz/shared/locale';
+import type { OnboardingAnswers } from '@kerteriz/shared/onboarding';
 import orderBy from 'lodash/orderBy.js';
 import { getOnlyRow } from '../../db/connection.ts';
+import { findOnboardingAnswers } from '../onboarding/profiles.ts';
 import { ACTION_RULES } from './actionRules.ts';
 import type { Candidate, CandidateContext } from './candidate.ts';
 
 /** Subtracted from a kind's priority when it was yesterday's action; half as much a day later, and so on. */
 const REPEATED_KIND_PENALTY = 45;
 
-type ChosenAction = Candidate & { kind: DailyActionKind };
+export type ChosenAction = Candidate & { kind: DailyActionKind };
 type PastAction = Pick<ChosenAction, 'kind' | 'subjectKey'> & { date: string };
 
 function rankCandidate(
-  { today, profile }: CandidateContext,
+  today: string,
+  profile: OnboardingAnswers | undefined,
   history: PastAction[],
   action: ChosenAction,
 ): { readiness: number; priority: number } {
@@ -32,11 +35,12 @@ function rankCandidate(
 
 /** Returns the best candidate across the app. `history` holds the earlier days' actions, newest first. */
 export async function chooseAction(context: CandidateContext, history: PastAction[]): Promise<ChosenAction> {
+  const profile = await findOnboardingAnswers(context);
   const rankedActions = [];
   for (const kind of Object.keys(ACTION_RULES) as DailyActionKind[]) {
     for (const candidate of await ACTION_RULES[kind].findCandidates(context)) {
       const action = { ...candidate, kind };
-      rankedActions.push({ action, ...rankCandidate(context, history, action) });
+      rankedActions.push({ action, ...rankCandidate(context.today, profile, history, action) });
     }
   }
   return getOnlyRow(orderBy(rankedActions, ['readiness', 'priority'], ['desc', 'desc']).slice(0, 1)).action;

@@ -2,73 +2,78 @@ import type { DailyAction } from '@kerteriz/shared/home';
 import { getIstanbulDate } from '@kerteriz/shared/locale';
 import { desc, eq } from 'drizzle-orm';
 import isMatch from 'lodash/isMatch.js';
-import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import pick from 'lodash/pick.js';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { dailyActions } from '../../db/schema/home.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
-import { findOnboardingAnswers } from '../onboarding/profiles.ts';
-import { OWNER_PLACEHOLDER, buildOwnerFilter } from '../sync/records.ts';
+import { buildOwnerFilter } from '../sync/records.ts';
 import { ACTION_RULES } from './actionRules.ts';
 import type { CandidateContext } from './candidate.ts';
-import { chooseAction } from './chooseAction.ts';
+import { chooseAction, type ChosenAction } from './chooseAction.ts';
 
 const HISTORY_LENGTH = 31;
 
-type ActionRow = typeof dailyActions.$inferSelect;
+type ActionRow = Omit<DailyAction, 'userId'> & { subjectKey: string };
+type ActionQuery = (context: UserContext) => Promise<ActionRow[]>;
 
-const getHistoryStatement = cachePerDatabase((db) =>
-  db
-    .select()
-    .from(dailyActions)
-    .where(buildOwnerFilter(OWNER_PLACEHOLDER, dailyActions))
-    .orderBy(desc(dailyActions.date))
-    .limit(HISTORY_LENGTH)
-    .prepare('list_recent_daily_actions'),
-);
+function defineActionQuery(name: string, rowCount: number): ActionQuery {
+  return defineUserQuery(name, {}, (parameters) =>
+    selectJson(pick(dailyActions, 'id', 'date', 'kind', 'subjectKey', 'text', 'target', 'status'))
+      .from(dailyActions)
+      .where(buildOwnerFilter(parameters, dailyActions))
+      .orderBy(desc(dailyActions.date))
+      .limit(rowCount),
+  );
+}
 
-function selectHistory({ db, user }: UserContext): Promise<ActionRow[]> {
-  return getHistoryStatement(db).execute({ userId: user.id });
+const selectRecentActions = defineActionQuery('list_recent_daily_actions', HISTORY_LENGTH);
+const selectLatestAction = defineActionQuery('get_latest_daily_action', 1);
+
+async function chooseTodaysAction(context: CandidateContext): Promise<ChosenAction> {
+  const history = (await selectRecentActions(context)).filter(({ date }) => date < context.today);
+  return chooseAction(context, history);
 }
 
 /** Returns the columns that update today's action: its current wording and link, its completion, or a replacement. */
-async function reviseAction(
-  context: CandidateContext,
-  action: ActionRow,
-  history: ActionRow[],
-): Promise<Partial<ActionRow>> {
+async function reviseAction(context: CandidateContext, action: ActionRow): Promise<Partial<ActionRow>> {
   const rule = ACTION_RULES[action.kind];
   const candidate = (await rule.findCandidates(context)).find(({ subjectKey }) => subjectKey === action.subjectKey);
   if (candidate || action.status !== 'open') return candidate ?? {};
   const isDone = rule.isDoneWhenGone ?? (await rule.isSubjectDone?.(context, action.subjectKey));
-  return isDone ? { status: 'done' } : chooseAction(context, history);
+  return isDone ? { status: 'done' } : chooseTodaysAction(context);
 }
 
-/** Returns the last 31 actions, newest first, after choosing or revising today's. */
-export async function listDailyActions(userContext: UserContext): Promise<DailyAction[]> {
-  const { db, user, getNow } = userContext;
-  const context = {
-    ...userContext,
-    today: getIstanbulDate(getNow()),
-    profile: await findOnboardingAnswers(userContext),
-  };
-  const actions = await selectHistory(context);
-  const history = actions.filter(({ date }) => date < context.today);
-  const action = actions.find(({ date }) => date === context.today);
-
-  if (action) {
-    const revision = await reviseAction(context, action, history);
-    if (isMatch(action, revision)) return actions;
-    await db.update(dailyActions).set(revision).where(eq(dailyActions.id, action.id));
+/** Chooses or revises today's action. Returns false when `storedAction` is already current. */
+async function saveTodaysAction(context: CandidateContext, storedAction: ActionRow | undefined): Promise<boolean> {
+  const { db, user, today } = context;
+  if (storedAction) {
+    const revision = await reviseAction(context, storedAction);
+    if (isMatch(storedAction, revision)) return false;
+    await db.update(dailyActions).set(revision).where(eq(dailyActions.id, storedAction.id));
   } else {
-    const chosenAction = await chooseAction(context, history);
+    const chosenAction = await chooseTodaysAction(context);
     await db
       .insert(dailyActions)
-      .values({ ...chosenAction, userId: user.id, date: context.today, status: 'open' })
+      .values({ ...chosenAction, userId: user.id, date: today, status: 'open' })
       .onConflictDoNothing();
   }
-  return selectHistory(context);
+  return true;
+}
+
+async function loadCurrentActions(userContext: UserContext, selectActions: ActionQuery): Promise<DailyAction[]> {
+  const context = { ...userContext, today: getIstanbulDate(userContext.getNow()) };
+  const storedRows = await selectActions(context);
+  const todaysRow = storedRows.find(({ date }) => date === context.today);
+  const rows = (await saveTodaysAction(context, todaysRow)) ? await selectActions(context) : storedRows;
+  return rows.map((row) => ({ userId: context.user.id, ...row }));
+}
+
+/** Returns the last 31 actions, newest first. */
+export function listDailyActions(context: UserContext): Promise<DailyAction[]> {
+  return loadCurrentActions(context, selectRecentActions);
 }
 
 export async function getDailyAction(context: UserContext): Promise<DailyAction> {
-  return requireFound((await listDailyActions(context))[0], 'The daily action');
+  return requireFound((await loadCurrentActions(context, selectLatestAction))[0], 'The daily action');
 }

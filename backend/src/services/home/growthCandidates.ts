@@ -1,13 +1,15 @@
 import { selectQueuedFixes, type CvFix } from '@kerteriz/shared/cv-studio';
 import { getIstanbulDate, type Language } from '@kerteriz/shared/locale';
 import { truncateText } from '@kerteriz/shared/text';
-import { max } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import { DAILY_ACTION_MESSAGES } from '../../locales/home.ts';
 import { loadCvLines } from '../coach/activeCv.ts';
 import { findActiveCv } from '../cv-studio/versions.ts';
 import { listSalaryEntries } from '../logbook/logEntries.ts';
 import { getPersonas } from '../onboarding/persona.ts';
+import { findOnboardingAnswers, isSeekingFirstJob } from '../onboarding/profiles.ts';
 import { buildOwnerFilter } from '../sync/records.ts';
 import type { Candidate, CandidateContext } from './candidate.ts';
 
@@ -16,7 +18,7 @@ const MAX_LINE_QUOTE_LENGTH = 48;
 export async function findMissingCv(context: CandidateContext): Promise<Candidate[]> {
   if ((await loadCvLines(context)).length > 0) return [];
   const messages = DAILY_ACTION_MESSAGES[context.user.language];
-  return context.profile?.target === 'first_job'
+  return (await isSeekingFirstJob(context))
     ? [{ subjectKey: '', text: messages.buildCv, target: '/cv-builder' }]
     : [{ subjectKey: '', text: messages.uploadCv, target: '/cv-import' }];
 }
@@ -40,17 +42,23 @@ export async function findCvFixes(context: CandidateContext): Promise<Candidate[
   }));
 }
 
-async function hasAnalyzedPostingToday(context: CandidateContext): Promise<boolean> {
-  const [row] = await context.db
-    .select({ createdAt: max(jobs.createdAt) })
+const selectLatestJob = defineUserQuery('get_latest_job', {}, (parameters) =>
+  selectJson({ createdAt: jobs.createdAt })
     .from(jobs)
-    .where(buildOwnerFilter(context, jobs));
+    .where(buildOwnerFilter(parameters, jobs))
+    .orderBy(desc(jobs.createdAt))
+    .limit(1),
+);
+
+async function hasAnalyzedPostingToday(context: CandidateContext): Promise<boolean> {
+  const [row] = await selectLatestJob(context);
   return getIstanbulDate(new Date(row?.createdAt ?? 0)) === context.today;
 }
 
 export async function findPostingToAnalyze(context: CandidateContext): Promise<Candidate[]> {
   if (await hasAnalyzedPostingToday(context)) return [];
-  const { profile, user } = context;
+  const { user } = context;
+  const profile = await findOnboardingAnswers(context);
   const messages = DAILY_ACTION_MESSAGES[user.language];
   const text = profile
     ? messages.analysePosting(getPersonas(profile, user.language).target.title)
@@ -60,7 +68,7 @@ export async function findPostingToAnalyze(context: CandidateContext): Promise<C
 
 export async function findLogbookUpdate(context: CandidateContext): Promise<Candidate[]> {
   const messages = DAILY_ACTION_MESSAGES[context.user.language];
-  const needsSalary = context.profile?.target !== 'first_job' && (await listSalaryEntries(context)).length === 0;
+  const needsSalary = !(await isSeekingFirstJob(context)) && (await listSalaryEntries(context)).length === 0;
   return [
     {
       subjectKey: needsSalary ? 'salary' : 'progress',

@@ -3,6 +3,7 @@ import { rankGaps } from '@kerteriz/shared/skills';
 import { DAILY_ACTION_MESSAGES } from '../../locales/home.ts';
 import { getAcademyProgress } from '../academy/progress.ts';
 import { ACADEMY_WEEKS } from '../academy/weeks.ts';
+import { isSeekingFirstJob } from '../onboarding/profiles.ts';
 import { listSkills } from '../skills/skills.ts';
 import type { Candidate, CandidateContext } from './candidate.ts';
 
@@ -11,7 +12,7 @@ export async function findNextAcademyTask(context: CandidateContext): Promise<Ca
   const { language } = context.user;
   const { tasksDone } = await getAcademyProgress(context);
   const currentWeek = findCurrentWeek(ACADEMY_WEEKS[language], tasksDone);
-  if (!currentWeek || (tasksDone.length === 0 && context.profile?.target !== 'first_job')) return [];
+  if (!currentWeek || (tasksDone.length === 0 && !(await isSeekingFirstJob(context)))) return [];
   return selectOpenTasks(currentWeek, tasksDone)
     .slice(0, 1)
     .map(({ id, title, route }) => ({

@@ -2,15 +2,15 @@ import { countDaysBetween, getIstanbulDate } from '@kerteriz/shared/locale';
 import { hasFeature } from '@kerteriz/shared/plans';
 import { truncateText } from '@kerteriz/shared/text';
 import { countOverdueDays, type Application, type EventType } from '@kerteriz/shared/tracker';
-import { and, eq, getTableColumns, gte, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, gte, isNull, ne, or } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
-import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { offers } from '../../db/schema/negotiation.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import { DAILY_ACTION_MESSAGES } from '../../locales/home.ts';
 import { removeLegalForm } from '../coach/names.ts';
 import { listSignalAlerts } from '../signals/listSignals.ts';
-import { OWNER_PLACEHOLDER, buildOwnerFilter } from '../sync/records.ts';
+import { buildOwnerFilter } from '../sync/records.ts';
 import type { Candidate, CandidateContext } from './candidate.ts';
 
 const LOOK_AHEAD_DAYS = 2;
@@ -29,18 +29,25 @@ const APPLICATION_FIELDS = [
 
 type OpenApplication = Pick<Application, (typeof APPLICATION_FIELDS)[number]>;
 
-const getApplicationsStatement = cachePerDatabase((db) =>
-  db
-    .select(pick(getTableColumns(applications), APPLICATION_FIELDS))
+const selectOpenApplications = defineUserQuery('list_open_applications', {}, (parameters) =>
+  selectJson(pick(applications, APPLICATION_FIELDS))
     .from(applications)
-    .where(and(buildOwnerFilter(OWNER_PLACEHOLDER, applications), ne(applications.stage, 'closed')))
-    .orderBy(applications.nextEventAt, applications.stageChangedAt)
-    .prepare('list_open_applications'),
+    .where(and(buildOwnerFilter(parameters, applications), ne(applications.stage, 'closed')))
+    .orderBy(applications.nextEventAt, applications.stageChangedAt),
 );
+
+const selectUndecidedOffers = defineUserQuery('list_undecided_offers', { today: 'date' }, (parameters) => {
+  const isUndecided = or(isNull(applications.stage), ne(applications.stage, 'closed'));
+  return selectJson(pick(offers, 'id', 'company', 'deadline'))
+    .from(offers)
+    .leftJoin(applications, eq(applications.id, offers.applicationId))
+    .where(and(buildOwnerFilter(parameters, offers), gte(offers.deadline, parameters.today), isUndecided))
+    .orderBy(offers.deadline);
+});
 
 /** `company` is the name to show, and is never empty. */
 async function listOpenApplications(context: CandidateContext): Promise<OpenApplication[]> {
-  const rows = await getApplicationsStatement(context.db).execute({ userId: context.user.id });
+  const rows = await selectOpenApplications(context);
   const { unnamedApplication } = DAILY_ACTION_MESSAGES[context.user.language];
   return rows.map((row) => ({
     ...row,
@@ -62,13 +69,7 @@ async function listUpcomingEvents(
 
 export async function findOfferDeadlines(context: CandidateContext): Promise<Candidate[]> {
   const messages = DAILY_ACTION_MESSAGES[context.user.language];
-  const isUndecided = or(isNull(applications.stage), ne(applications.stage, 'closed'));
-  const rows = await context.db
-    .select({ id: offers.id, company: offers.company, deadline: offers.deadline })
-    .from(offers)
-    .leftJoin(applications, eq(applications.id, offers.applicationId))
-    .where(and(buildOwnerFilter(context, offers), gte(offers.deadline, context.today), isUndecided))
-    .orderBy(offers.deadline);
+  const rows = await selectUndecidedOffers(context, { today: context.today });
   return rows.flatMap(({ id, company, deadline }) => {
     const daysAhead = countDaysBetween(context.today, deadline ?? context.today);
     const text = messages.offerDeadline(removeLegalForm(company), messages.describeDay(daysAhead));

@@ -1,6 +1,7 @@
-import type { MockSession, MockSessionSummary, MockTurn } from '@kerteriz/shared/interview';
+import type { MockSession, MockTurn } from '@kerteriz/shared/interview';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import omit from 'lodash/omit.js';
+import { defineUserQuery, selectJson, type Owner } from '../../db/batchedQuery.ts';
 import type { Database } from '../../db/connection.ts';
 import { mockSessions } from '../../db/schema/interview.ts';
 import type { Dependencies, UserContext } from '../../dependencies.ts';
@@ -11,7 +12,7 @@ export type SessionRow = typeof mockSessions.$inferSelect;
 
 const MAX_LISTED_SESSION_COUNT = 100;
 
-function buildSessionFilter({ user }: UserContext, id: string): SQL | undefined {
+function buildSessionFilter({ user }: Owner, id: string | SQL): SQL | undefined {
   return and(eq(mockSessions.userId, user.id), eq(mockSessions.id, id));
 }
 
@@ -23,20 +24,23 @@ export function presentSession(dependencies: Dependencies, row: SessionRow): Moc
   return { ...row, questionCount: row.turns.length, verdictAudioUrl };
 }
 
-export function listSessions({ db, user }: UserContext): Promise<MockSessionSummary[]> {
-  return db
-    .select({
-      ...omit(getTableColumns(mockSessions), 'turns', 'verdict', 'verdictText'),
-      questionCount: sql<number>`jsonb_array_length(${mockSessions.turns})`,
-    })
+export const listSessions = defineUserQuery('list_mock_sessions', {}, ({ user }) =>
+  selectJson({
+    ...omit(getTableColumns(mockSessions), 'turns', 'verdict', 'verdictText'),
+    questionCount: sql<number>`jsonb_array_length(${mockSessions.turns})`,
+  })
     .from(mockSessions)
     .where(eq(mockSessions.userId, user.id))
     .orderBy(desc(mockSessions.createdAt))
-    .limit(MAX_LISTED_SESSION_COUNT);
-}
+    .limit(MAX_LISTED_SESSION_COUNT),
+);
+
+const selectSession = defineUserQuery('get_mock_session', { id: 'uuid' }, (parameters) =>
+  selectJson(mockSessions).from(mockSessions).where(buildSessionFilter(parameters, parameters.id)),
+);
 
 export async function getSessionRow(context: UserContext, id: string): Promise<SessionRow> {
-  const [row] = await context.db.select().from(mockSessions).where(buildSessionFilter(context, id));
+  const [row] = await selectSession(context, { id });
   return requireFound(row, `mock session ${id}`);
 }
 

@@ -1,14 +1,14 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { CreateJobRequest, Job, JobDetail, JobKeyword } from '@kerteriz/shared/jobs';
-import { desc, getTableColumns } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
-import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { getOnlyRow } from '../../db/connection.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { loadCvLines } from '../coach/activeCv.ts';
 import { assertCanCreateRecord } from '../sync/recordLimit.ts';
-import { OWNER_PLACEHOLDER, buildOwnerFilter, getRecord } from '../sync/records.ts';
+import { buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { analyzePosting } from './analyzePosting.ts';
 import { checkConditions } from './checkConditions.ts';
 import { calculateMatchScore, createEvidenceFinder, type KeywordEvidence } from './keywordMatch.ts';
@@ -21,13 +21,11 @@ const SUMMARY_FIELDS = ['id', 'userId', 'company', 'role', 'sourceUrl', 'created
 export type JobRow = typeof jobs.$inferSelect;
 type MatchedJob = Job & { keywords: JobKeyword[] };
 
-const getListStatement = cachePerDatabase((db) =>
-  db
-    .select(pick(getTableColumns(jobs), [...SUMMARY_FIELDS, 'facts', 'keywords']))
+const selectSummaries = defineUserQuery('list_job_summaries', {}, (parameters) =>
+  selectJson(pick(jobs, [...SUMMARY_FIELDS, 'facts', 'keywords']))
     .from(jobs)
-    .where(buildOwnerFilter(OWNER_PLACEHOLDER, jobs))
-    .orderBy(desc(jobs.createdAt), jobs.id)
-    .prepare('list_job_summaries'),
+    .where(buildOwnerFilter(parameters, jobs))
+    .orderBy(desc(jobs.createdAt), jobs.id),
 );
 
 function buildMatchedJob(
@@ -69,7 +67,7 @@ function buildJobDetail({ user: { language }, getNow }: UserContext, row: JobRow
 
 /** Returns the user's jobs, newest first, matched against the active CV. */
 export async function listJobs(context: UserContext): Promise<MatchedJob[]> {
-  const rows = await getListStatement(context.db).execute({ userId: context.user.id });
+  const rows = await selectSummaries(context);
   if (rows.length === 0) return [];
   const cvLines = await loadCvLines(context);
   const findEvidence = createEvidenceFinder(cvLines);

@@ -7,9 +7,9 @@ import {
   type OnboardingProfile,
 } from '@kerteriz/shared/onboarding';
 import { isSameBandQuery } from '@kerteriz/shared/pay';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
-import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { onboardingProfiles } from '../../db/schema/onboarding.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { addLogEntry } from '../logbook/logEntries.ts';
@@ -21,16 +21,12 @@ import { getPersonas } from './persona.ts';
 type ProfileRow = typeof onboardingProfiles.$inferSelect;
 type BandState = Pick<ProfileRow, 'bandQuery' | 'recalculationMonth' | 'recalculationCount'>;
 
-const getProfileStatement = cachePerDatabase((db) =>
-  db
-    .select()
-    .from(onboardingProfiles)
-    .where(eq(onboardingProfiles.userId, sql.placeholder('userId')))
-    .prepare('get_onboarding_profile'),
+const selectProfile = defineUserQuery('get_onboarding_profile', {}, ({ user }) =>
+  selectJson(onboardingProfiles).from(onboardingProfiles).where(eq(onboardingProfiles.userId, user.id)),
 );
 
-async function findProfileRow({ db, user }: UserContext): Promise<ProfileRow | undefined> {
-  const [row] = await getProfileStatement(db).execute({ userId: user.id });
+async function findProfileRow(context: UserContext): Promise<ProfileRow | undefined> {
+  const [row] = await selectProfile(context);
   return row;
 }
 
@@ -78,6 +74,10 @@ async function logPersonaChange(
 /** Returns the answers without calculating the pay band. */
 export function findOnboardingAnswers(context: UserContext): Promise<OnboardingAnswers | undefined> {
   return findProfileRow(context);
+}
+
+export async function isSeekingFirstJob(context: UserContext): Promise<boolean> {
+  return (await findProfileRow(context))?.target === 'first_job';
 }
 
 export async function findOnboardingProfile(context: UserContext): Promise<OnboardingProfile | undefined> {

@@ -7,11 +7,11 @@ import {
   type PriceIndex,
   type PriceIndexEntry,
 } from '@kerteriz/shared/pay';
-import isEqual from 'lodash/isEqual.js';
+import { sql } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { z } from 'zod';
-import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import { defineBatchedQuery, selectJson } from '../../db/batchedQuery.ts';
 import type { Database } from '../../db/connection.ts';
 import { payDatasets } from '../../db/schema/pay.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -44,12 +44,17 @@ const BUNDLED_PAYROLL_YEARS = loadContent('pay/payroll.yaml', payrollYearsSchema
 const BUNDLED_INDEX_VALUES = loadContent('pay/price-index.yaml', z.record(monthSchema, z.number().positive()));
 const BUNDLED_INDEX_ENTRIES = Object.entries(BUNDLED_INDEX_VALUES).map(([month, value]) => ({ month, value }));
 
-const getDatasetsStatement = cachePerDatabase((db) => db.select().from(payDatasets).prepare('list_pay_datasets'));
+/** `xmin` is the transaction that wrote a row, so every import changes it. */
+const selectDatasetVersions = defineBatchedQuery('list_pay_dataset_versions', {}, () =>
+  selectJson({ name: payDatasets.name, version: sql<string>`xmin` })
+    .from(payDatasets)
+    .orderBy(payDatasets.name),
+);
 
-let latestMerge: { imported: ImportedDatasets; currentYear: number; payData: PayData } | undefined;
+let latestMerge: { key: string; payData: PayData } | undefined;
 
 export async function loadImportedDatasets(db: Database): Promise<ImportedDatasets> {
-  const rows = await getDatasetsStatement(db).execute();
+  const rows = await db.select().from(payDatasets);
   return { priceIndex: [], payroll: [], bands: [], ...Object.fromEntries(rows.map((row) => [row.name, row.entries])) };
 }
 
@@ -64,12 +69,12 @@ function mergeWithBundledData(imported: ImportedDatasets, currentYear: number): 
   };
 }
 
-/** Reads the imports on every call, and returns the same object until they or the year change. Do not mutate it. */
+/** Checks for an import on every call, and returns the same object until one is made or the year changes. Do not mutate it. */
 export async function loadPayData({ db, getNow }: Dependencies): Promise<PayData> {
-  const imported = await loadImportedDatasets(db);
   const currentYear = Number(getIstanbulDate(getNow()).slice(0, 4));
-  if (latestMerge?.currentYear !== currentYear || !isEqual(latestMerge.imported, imported)) {
-    latestMerge = { imported, currentYear, payData: mergeWithBundledData(imported, currentYear) };
+  const key = JSON.stringify([currentYear, await selectDatasetVersions(db, {})]);
+  if (latestMerge?.key !== key) {
+    latestMerge = { key, payData: mergeWithBundledData(await loadImportedDatasets(db), currentYear) };
   }
   return latestMerge.payData;
 }

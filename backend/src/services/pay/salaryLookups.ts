@@ -1,5 +1,6 @@
 import type { BandQuery, SalaryLookup } from '@kerteriz/shared/pay';
 import { desc, eq } from 'drizzle-orm';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { getOnlyRow } from '../../db/connection.ts';
 import { salaryLookups } from '../../db/schema/pay.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -19,11 +20,10 @@ export function createSalaryLookup(context: UserContext, query: BandQuery): Prom
 }
 
 /** Returns the user's latest lookups, newest first. */
-export function listSalaryLookups({ db, user }: UserContext): Promise<SalaryLookup[]> {
-  return db
-    .select()
+export const listSalaryLookups = defineUserQuery('list_salary_lookups', {}, ({ user }) =>
+  selectJson(salaryLookups)
     .from(salaryLookups)
     .where(eq(salaryLookups.userId, user.id))
     .orderBy(desc(salaryLookups.createdAt))
-    .limit(MAX_LISTED_LOOKUP_COUNT);
-}
+    .limit(MAX_LISTED_LOOKUP_COUNT),
+);

@@ -2,6 +2,7 @@ import type { ProfileAudit, ProfileTexts } from '@kerteriz/shared/profile-audit'
 import { desc, eq, getTableColumns, inArray } from 'drizzle-orm';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { getOnlyRow } from '../../db/connection.ts';
 import { profileAudits } from '../../db/schema/profileAudit.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -14,14 +15,13 @@ const KEPT_AUDIT_COUNT = 5;
 const AUDIT_COLUMNS = omit(getTableColumns(profileAudits), 'userId');
 
 /** Returns the user's audits, newest first. */
-export function listProfileAudits({ db, user }: UserContext): Promise<ProfileAudit[]> {
-  return db
-    .select(AUDIT_COLUMNS)
+export const listProfileAudits = defineUserQuery('list_profile_audits', {}, ({ user }) =>
+  selectJson(AUDIT_COLUMNS)
     .from(profileAudits)
     .where(eq(profileAudits.userId, user.id))
     .orderBy(desc(profileAudits.createdAt))
-    .limit(KEPT_AUDIT_COUNT);
-}
+    .limit(KEPT_AUDIT_COUNT),
+);
 
 async function deleteOldAudits({ db, user }: UserContext): Promise<void> {
   const oldIds = db

@@ -1,46 +1,76 @@
 import { DAY_MS, getIstanbulDate, type Language } from '@kerteriz/shared/locale';
 import { hasFeature } from '@kerteriz/shared/plans';
 import type { Signal } from '@kerteriz/shared/signals';
-import { and, arrayOverlaps, desc, eq, gte, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, arrayOverlaps, desc, eq, getTableColumns, gte, inArray, ne, not, or, sql } from 'drizzle-orm';
+import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
+import { defineBatchedQuery, defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { companyFollows, signals } from '../../db/schema/signals.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { SIGNAL_MESSAGES } from '../../locales/signals.ts';
-import { buildOwnerFilter, listRecords } from '../sync/records.ts';
+import { buildOwnerFilter } from '../sync/records.ts';
 import { getSignalType, RISK_TOPICS } from './classifyTitle.ts';
 import { findSectorLabel, getSectorKey } from './sectors.ts';
-import { resolveCompanyKeys, type CompanyKeys } from './subjectKeys.ts';
+import { findCompanySectorId, listCompanyKeys } from './subjectKeys.ts';
 
 const MAX_SIGNAL_COUNT = 200;
 const ALERT_WINDOW_MS = 30 * DAY_MS;
 
 /** A follow or an open application. */
-interface WatchedCompany extends CompanyKeys {
+interface WatchedCompany {
   id: string;
   company: string;
+  companyKeys: string[];
+  /** Set only for a follow. */
+  sectorId?: string;
 }
 
 type WatchList = Record<'follows' | 'openApplications', WatchedCompany[]>;
+type SignalRow = Omit<typeof signals.$inferSelect, 'contentHash' | 'linkHash'>;
 
-async function loadWatchList(context: UserContext): Promise<WatchList> {
-  const follows = await listRecords(context, companyFollows);
-  const openApplications = await context.db
-    .select({ id: applications.id, company: applications.company })
+const selectFollows = defineUserQuery('list_followed_companies', {}, (parameters) =>
+  selectJson(pick(companyFollows, 'id', 'company', 'tickerCode'))
+    .from(companyFollows)
+    .where(buildOwnerFilter(parameters, companyFollows))
+    .orderBy(desc(companyFollows.createdAt), companyFollows.id),
+);
+
+const selectTrackedCompanies = defineUserQuery('list_tracked_companies', {}, (parameters) =>
+  selectJson({ id: applications.id, company: applications.company })
     .from(applications)
     .where(
-      and(buildOwnerFilter(context, applications), ne(applications.stage, 'closed'), ne(applications.company, '')),
-    );
+      and(buildOwnerFilter(parameters, applications), ne(applications.stage, 'closed'), ne(applications.company, '')),
+    ),
+);
+
+const selectSignals = defineBatchedQuery(
+  'list_signals',
+  { subjectKeys: 'text[]', earliestAlertDate: 'date', isAlertRequired: 'boolean' },
+  ({ subjectKeys, earliestAlertDate, isAlertRequired }) => {
+    const isAlert = sql`(${inArray(signals.topic, RISK_TOPICS)} and ${gte(signals.date, earliestAlertDate)})`;
+    return selectJson(omit(getTableColumns(signals), 'contentHash', 'linkHash'))
+      .from(signals)
+      .where(and(arrayOverlaps(signals.subjectKeys, subjectKeys), or(isAlert, not(isAlertRequired))))
+      .orderBy(desc(isAlert), eq(signals.topic, 'routine'), desc(signals.date), signals.id)
+      .limit(MAX_SIGNAL_COUNT);
+  },
+);
+
+async function loadWatchList(context: UserContext): Promise<WatchList> {
+  const [follows, openApplications] = await Promise.all([selectFollows(context), selectTrackedCompanies(context)]);
   return {
     follows: follows.map(({ id, company, tickerCode }) => ({
       id,
       company,
-      ...resolveCompanyKeys(company, tickerCode),
+      companyKeys: listCompanyKeys(company, tickerCode),
+      sectorId: findCompanySectorId(company, tickerCode),
     })),
-    openApplications: openApplications.map((row) => ({ ...row, ...resolveCompanyKeys(row.company) })),
+    openApplications: openApplications.map((row) => ({ ...row, companyKeys: listCompanyKeys(row.company) })),
   };
 }
 
-function buildSignal(row: typeof signals.$inferSelect, watchList: WatchList, language: Language): Signal {
+function buildSignal(row: SignalRow, watchList: WatchList, language: Language): Signal {
   const isSubject = ({ companyKeys }: WatchedCompany): boolean =>
     companyKeys.some((key) => row.subjectKeys.includes(key));
   const isInSector = ({ sectorId }: WatchedCompany): boolean => row.subjectKeys.includes(getSectorKey(sectorId ?? ''));
@@ -63,24 +93,14 @@ function buildSignal(row: typeof signals.$inferSelect, watchList: WatchList, lan
   };
 }
 
-function buildAlertFilter({ getNow }: UserContext): SQL {
-  const earliestDate = getIstanbulDate(new Date(getNow().getTime() - ALERT_WINDOW_MS));
-  return sql`(${inArray(signals.topic, RISK_TOPICS)} and ${gte(signals.date, earliestDate)})`;
-}
-
-async function selectSignals(
+async function loadSignals(
   context: UserContext,
   watchList: WatchList,
-  subjectKeys: string[],
-  filter?: SQL,
+  filter: { subjectKeys: string[]; isAlertRequired: boolean },
 ): Promise<Signal[]> {
-  if (subjectKeys.length === 0) return [];
-  const rows = await context.db
-    .select()
-    .from(signals)
-    .where(and(arrayOverlaps(signals.subjectKeys, [...new Set(subjectKeys)]), filter))
-    .orderBy(desc(buildAlertFilter(context)), eq(signals.topic, 'routine'), desc(signals.date), signals.id)
-    .limit(MAX_SIGNAL_COUNT);
+  if (filter.subjectKeys.length === 0) return [];
+  const earliestAlertDate = getIstanbulDate(new Date(context.getNow().getTime() - ALERT_WINDOW_MS));
+  const rows = await selectSignals(context.db, { ...filter, earliestAlertDate });
   return rows.map((row) => buildSignal(row, watchList, context.user.language));
 }
 
@@ -90,7 +110,7 @@ export async function listSignals(context: UserContext): Promise<Signal[]> {
   const subjectKeys = watchList.follows.flatMap(({ companyKeys, sectorId }) =>
     sectorId ? [...companyKeys, getSectorKey(sectorId)] : companyKeys,
   );
-  return selectSignals(context, watchList, subjectKeys);
+  return loadSignals(context, watchList, { subjectKeys, isAlertRequired: false });
 }
 
 /** Returns the last 30 days' employment risks at followed companies and at companies with an open application. */
@@ -98,5 +118,5 @@ export async function listSignalAlerts(context: UserContext): Promise<Signal[]> 
   if (!hasFeature(context.user.plan, 'signals')) return [];
   const watchList = await loadWatchList(context);
   const subjectKeys = [...watchList.follows, ...watchList.openApplications].flatMap(({ companyKeys }) => companyKeys);
-  return selectSignals(context, watchList, subjectKeys, buildAlertFilter(context));
+  return loadSignals(context, watchList, { subjectKeys, isAlertRequired: true });
 }

@@ -19,6 +19,8 @@ interface ListedCompany {
   hasBrand: boolean;
   /** The legal name and the brands, normalized. */
   names: string[];
+  /** Every word of the names and tickers, each after a space. */
+  searchText: string;
 }
 
 function formatNameWord(word: string): string {
@@ -36,13 +38,15 @@ const companyRowSchema = z.object({ name: z.string(), tickers: z.string(), secto
 
 const COMPANIES = readCsvRows(COMPANIES_PATH, companyRowSchema).map((row): ListedCompany => {
   const brands = row.brands.split('|').filter(Boolean);
+  const names = [row.name, ...brands].map(normalizeCompanyName);
   return {
     key: `listed:${normalizeCompanyName(row.name)}`,
     displayName: brands[0] ?? formatLegalName(row.name),
     tickers: row.tickers.split(' '),
     sectorId: row.sector || undefined,
     hasBrand: brands.length > 0,
-    names: [row.name, ...brands].map(normalizeCompanyName),
+    names,
+    searchText: ` ${names.join(' ')} ${row.tickers.toLowerCase()}`,
   };
 });
 
@@ -84,10 +88,8 @@ export function searchListedCompanies(query: string): ListedCompany[] {
   const normalizedQuery = normalizeCompanyName(query);
   if (!normalizedQuery) return [];
   const exactMatch = findListedCompany(query);
-  const matches = COMPANIES.filter(({ names, tickers }) => {
-    const searchText = ` ${names.join(' ')} ${tickers.join(' ').toLowerCase()}`;
-    return normalizedQuery.split(' ').every((word) => searchText.includes(` ${word}`));
-  });
+  const wordPrefixes = normalizedQuery.split(' ').map((word) => ` ${word}`);
+  const matches = COMPANIES.filter(({ searchText }) => wordPrefixes.every((prefix) => searchText.includes(prefix)));
   return sortBy(matches, [
     (company) => company !== exactMatch,
     (company) => !company.names.some((name) => name.startsWith(normalizedQuery)),

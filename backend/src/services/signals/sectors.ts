@@ -11,10 +11,12 @@ const { trendMarker, sectors } = loadContent(
   }),
 );
 
+const SECTOR_PATTERNS = Object.entries(sectors).map(([id, { pattern }]) => ({ id, pattern }));
+
 /** Returns the ids of the sectors that a headline or a company name mentions. */
 export function findSectorIds(text: string): string[] {
   const foldedText = foldWords(text);
-  return Object.entries(sectors).flatMap(([id, { pattern }]) => (pattern.test(foldedText) ? [id] : []));
+  return SECTOR_PATTERNS.filter(({ pattern }) => pattern.test(foldedText)).map(({ id }) => id);
 }
 
 export function hasTrendMarker(title: string): boolean {

@@ -12,11 +12,6 @@ const TICKER_PATTERN = /(?<=\()[A-Z0-9]{3,6}(?=\))|^[A-Z0-9]{4,6}(?=:| \p{Ll})/g
 /** A word that makes a name another company's: "Yapı Kredi Yayınları" is not the bank. */
 const AFFILIATE_WORD_PATTERN = /^(yatirim|portfoy|faktoring|sigorta|emeklilik|yayinlari|vakfi|universitesi|spor)\b/;
 
-export interface CompanyKeys {
-  companyKeys: string[];
-  sectorId: string | undefined;
-}
-
 interface ClassifiedItem {
   topic: SignalTopic;
   subjectKeys: string[];
@@ -29,12 +24,12 @@ function listTickerKeys(tickerCode?: string | null): string[] {
 }
 
 /** Returns the keys under which signals about a followed or tracked company are stored. */
-export function resolveCompanyKeys(name: string, tickerCode?: string | null): CompanyKeys {
-  const listedCompany = findListedCompany(name, tickerCode);
-  return {
-    companyKeys: [listedCompany?.key ?? normalizeCompanyName(name), ...listTickerKeys(tickerCode)],
-    sectorId: listedCompany?.sectorId ?? findSectorIds(name)[0],
-  };
+export function listCompanyKeys(name: string, tickerCode?: string | null): string[] {
+  return [findListedCompany(name, tickerCode)?.key ?? normalizeCompanyName(name), ...listTickerKeys(tickerCode)];
+}
+
+export function findCompanySectorId(name: string, tickerCode: string | null): string | undefined {
+  return findListedCompany(name, tickerCode)?.sectorId ?? findSectorIds(name)[0];
 }
 
 export function classifyFiling(title: string, company: string, tickerCode: string): ClassifiedItem {

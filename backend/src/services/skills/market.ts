@@ -3,6 +3,7 @@ import type { Language, Localized } from '@kerteriz/shared/locale';
 import type { MarketSkill, SkillMarket } from '@kerteriz/shared/skills';
 import { desc, eq } from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy.js';
+import { defineBatchedQuery, selectJson } from '../../db/batchedQuery.ts';
 import { skillTrends } from '../../db/schema/skills.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
@@ -14,6 +15,13 @@ import { findTargetPersona } from './targetPersona.ts';
 
 const MAX_TREND_COUNT = 5;
 
+const selectTrends = defineBatchedQuery('list_skill_trends', { jobFunction: 'text' }, ({ jobFunction }) =>
+  selectJson({ keywordId: skillTrends.keywordId, date: skillTrends.date })
+    .from(skillTrends)
+    .where(eq(skillTrends.jobFunction, jobFunction))
+    .orderBy(desc(skillTrends.shareIncrease), skillTrends.keywordId),
+);
+
 function toMarketSkill(
   keyword: Keyword,
   { name, note, date }: { name: Localized; note: Localized; date: string },
@@ -24,11 +32,7 @@ function toMarketSkill(
 }
 
 async function listTrendingSkills({ db, user }: UserContext, jobFunction: JobFunction): Promise<MarketSkill[]> {
-  const trends = await db
-    .select()
-    .from(skillTrends)
-    .where(eq(skillTrends.jobFunction, jobFunction))
-    .orderBy(desc(skillTrends.shareIncrease), skillTrends.keywordId);
+  const trends = await selectTrends(db, { jobFunction });
   const items = trends.flatMap(({ keywordId, date }) => {
     const keyword = getKeyword(keywordId);
     if (!keyword || !isLearnable(keyword)) return [];

@@ -18,7 +18,7 @@ type IdentifiedProposal = Proposal & { id: string };
 type ProposedColumns = Pick<SkillRow, 'name' | 'keywordId' | 'isGap' | 'lastUsed' | 'level' | 'isDeleted'>;
 
 /** The id is stable, so the field clocks of a deleted proposal keep it deleted after its row is purged. */
-function deriveProposalId(userId: string, proposal: Proposal): string {
+export function deriveProposalId(userId: string, proposal: Pick<Proposal, 'keywordId' | 'name'>): string {
   const digest = hash('sha256', `${userId}:${getSkillKey(proposal)}`);
   return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }

@@ -1,9 +1,8 @@
 import { skillEntity } from '@kerteriz/shared/skills';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import { and, desc, eq } from 'drizzle-orm';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { skills, type SkillRow } from '../../db/schema/skills.ts';
 import { recordClocks } from '../../db/schema/sync.ts';
-import { selectRowAsJson } from '../../db/selectRowAsJson.ts';
 import type { UserContext } from '../../dependencies.ts';
 import type { ClocksByRecordId } from '../sync/fieldClocks.ts';
 
@@ -14,28 +13,18 @@ export interface StoredSkills {
   clocksById: ClocksByRecordId;
 }
 
-const getRowsStatement = cachePerDatabase((db) =>
-  db
-    .select({ row: selectRowAsJson(skills) })
-    .from(skills)
-    .where(eq(skills.userId, sql.placeholder('userId')))
-    .orderBy(desc(skills.createdAt), skills.id)
-    .prepare('list_stored_skills'),
+const selectRows = defineUserQuery('list_stored_skills', {}, ({ user }) =>
+  selectJson(skills).from(skills).where(eq(skills.userId, user.id)).orderBy(desc(skills.createdAt), skills.id),
 );
 
-const getClocksStatement = cachePerDatabase((db) =>
-  db
-    .select({ recordId: recordClocks.recordId, clocks: recordClocks.clocks })
+const selectClocks = defineUserQuery('list_skill_clocks', {}, ({ user }) =>
+  selectJson({ recordId: recordClocks.recordId, clocks: recordClocks.clocks })
     .from(recordClocks)
-    .where(and(eq(recordClocks.userId, sql.placeholder('userId')), eq(recordClocks.entity, skillEntity.name)))
-    .prepare('list_skill_clocks'),
+    .where(and(eq(recordClocks.userId, user.id), eq(recordClocks.entity, skillEntity.name))),
 );
 
-export async function loadStoredSkills({ db, user }: UserContext): Promise<StoredSkills> {
-  const results = await getRowsStatement(db).execute({ userId: user.id });
-  const clockRows = await getClocksStatement(db).execute({ userId: user.id });
-  return {
-    rows: results.map(({ row }) => row),
-    clocksById: new Map(clockRows.map(({ recordId, clocks }) => [recordId, clocks])),
-  };
+export async function loadStoredSkills(context: UserContext): Promise<StoredSkills> {
+  const rows = await selectRows(context);
+  const clockRows = await selectClocks(context);
+  return { rows, clocksById: new Map(clockRows.map(({ recordId, clocks }) => [recordId, clocks])) };
 }

@@ -1,12 +1,8 @@
-import type DataLoader from 'dataloader';
-import { and, eq, getTableColumns, getTableName, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, getTableName, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import memoize from 'lodash/memoize.js';
-import { createBatchLoader, unnestParameter } from '../../db/batching.ts';
-import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
-import type { Database } from '../../db/connection.ts';
-import { selectRowAsJson } from '../../db/selectRowAsJson.ts';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
 
@@ -27,41 +23,26 @@ export function buildOwnerFilter({ user }: { user: { id: string | Placeholder | 
 /** The owner in a prepared statement, which takes `userId` as a parameter. */
 export const OWNER_PLACEHOLDER = { user: { id: sql.placeholder('userId') } };
 
-/** Bounds how long a short list can wait for the long lists of other users. */
-const MAX_LISTS_PER_STATEMENT = 10;
-
-/** Loads rows by user id. The requests of one event loop iteration share a statement, which has one result per id. */
-function createListLoader(db: Database, table: SyncedTable): DataLoader<string, unknown[]> {
-  const isOwned = buildOwnerFilter({ user: { id: sql`owner.id` } }, table);
-  const rows = sql`json_agg(${selectRowAsJson(table)} order by ${table.createdAt} desc, ${table.id})`;
-  const statement = db
-    .select({ list: sql<unknown[]>`(select coalesce(${rows}, '[]') from ${table} where ${isOwned})` })
-    .from(sql`${unnestParameter('userIds', 'uuid')} as owner(id, position)`)
-    .orderBy(sql`owner.position`)
-    .prepare(`list_${getTableName(table)}`);
-  return createBatchLoader(
-    async (userIds) => (await statement.execute({ userIds })).map(({ list }) => list),
-    MAX_LISTS_PER_STATEMENT,
-  );
-}
-
-const getStatementCaches = memoize((table: SyncedTable) => ({
-  getListLoader: cachePerDatabase((db) => createListLoader(db, table)),
-  getRowStatement: cachePerDatabase((db) =>
-    db
-      .select({ row: selectRowAsJson(table) })
+const getQueries = memoize((table: SyncedTable) => ({
+  selectRows: defineUserQuery(`list_${getTableName(table)}`, {}, (parameters) =>
+    selectJson(table)
       .from<PgTable>(table)
-      .where(and(buildOwnerFilter(OWNER_PLACEHOLDER, table), eq(table.id, sql.placeholder('id'))))
-      .prepare(`get_${getTableName(table)}`),
+      .where(buildOwnerFilter(parameters, table))
+      .orderBy(desc(table.createdAt), table.id),
+  ),
+  selectRow: defineUserQuery(`get_${getTableName(table)}`, { id: 'uuid' }, (parameters) =>
+    selectJson(table)
+      .from<PgTable>(table)
+      .where(and(buildOwnerFilter(parameters, table), eq(table.id, parameters.id))),
   ),
 }));
 
 /** Returns the user's rows, newest first. */
-export async function listRecords<Table extends SyncedTable>(
-  { db, user }: UserContext,
+export function listRecords<Table extends SyncedTable>(
+  context: UserContext,
   table: Table,
 ): Promise<SyncedRow<Table>[]> {
-  return (await getStatementCaches(table).getListLoader(db).load(user.id)) as SyncedRow<Table>[];
+  return getQueries(table).selectRows(context) as Promise<SyncedRow<Table>[]>;
 }
 
 /** Returns the user's row, or throws `not_found`. */
@@ -70,9 +51,8 @@ export async function getRecord<Table extends SyncedTable>(
   table: Table,
   id: string,
 ): Promise<SyncedRow<Table>> {
-  const statement = getStatementCaches(table).getRowStatement(context.db);
-  const [result] = await statement.execute({ userId: context.user.id, id });
-  return requireFound(result?.row, `${getTableName(table)} ${id}`) as SyncedRow<Table>;
+  const [row] = await getQueries(table).selectRow(context, { id });
+  return requireFound(row, `${getTableName(table)} ${id}`) as SyncedRow<Table>;
 }
 
 /** Locks and returns the rows with the given ids, including deleted rows and those of other users. */

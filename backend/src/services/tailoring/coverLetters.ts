@@ -1,6 +1,8 @@
 import type { Language } from '@kerteriz/shared/locale';
 import type { CoverLetter } from '@kerteriz/shared/tailoring';
 import { and, eq } from 'drizzle-orm';
+import pick from 'lodash/pick.js';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import { coverLetters } from '../../db/schema/tailoring.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -11,7 +13,7 @@ import { requireActiveCv } from '../coach/activeCv.ts';
 import { normalizeNameCase, removeLegalForm } from '../coach/names.ts';
 import { rewriteWithModel } from '../coach/rewriteWithModel.ts';
 import { isFaithfulRewording } from '../fact-guard/index.ts';
-import { getRecord } from '../sync/records.ts';
+import { buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { composeLetterBody } from './letterBody.ts';
 
 /** Each rewording is checked against the paragraph that it replaces, so a result cannot move to another employer. */
@@ -58,12 +60,14 @@ export async function writeCoverLetter(context: UserContext, jobId: string): Pro
   return letter;
 }
 
-export async function getCoverLetter(context: UserContext, jobId: string): Promise<CoverLetter> {
-  const { db, user } = context;
-  await getRecord(context, jobs, jobId);
-  const [letter] = await db
-    .select({ jobId: coverLetters.jobId, text: coverLetters.text, createdAt: coverLetters.createdAt })
+const selectLetter = defineUserQuery('get_cover_letter', { jobId: 'uuid' }, (parameters) =>
+  selectJson(pick(coverLetters, 'jobId', 'text', 'createdAt'))
     .from(coverLetters)
-    .where(and(eq(coverLetters.userId, user.id), eq(coverLetters.jobId, jobId)));
+    .innerJoin(jobs, eq(jobs.id, coverLetters.jobId))
+    .where(and(buildOwnerFilter(parameters, jobs), eq(jobs.id, parameters.jobId))),
+);
+
+export async function getCoverLetter(context: UserContext, jobId: string): Promise<CoverLetter> {
+  const [letter] = await selectLetter(context, { jobId });
   return requireFound(letter, 'cover letter');
 }

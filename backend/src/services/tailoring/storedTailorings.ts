@@ -1,9 +1,9 @@
 import type { CvVersion } from '@kerteriz/shared/cv-studio';
 import { applyChanges, selectChanges, type Tailoring } from '@kerteriz/shared/tailoring';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
-import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { cvVersions } from '../../db/schema/cvStudio.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import { tailorings } from '../../db/schema/tailoring.ts';
@@ -12,21 +12,20 @@ import { ApiError, requireFound } from '../../errors.ts';
 import { loadCvLines } from '../coach/activeCv.ts';
 import { createCvVersion, getCvVersion } from '../cv-studio/versions.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
-import { getRecord } from '../sync/records.ts';
+import { buildOwnerFilter, getRecord } from '../sync/records.ts';
 import { createPostingScorer } from './postingScore.ts';
 
 type TailoringRow = typeof tailorings.$inferSelect;
 
-const getTailoringStatement = cachePerDatabase((db) =>
-  db
-    .select()
+const selectTailoring = defineUserQuery('get_tailoring', { jobId: 'uuid' }, (parameters) =>
+  selectJson(tailorings)
     .from(tailorings)
-    .where(and(eq(tailorings.userId, sql.placeholder('userId')), eq(tailorings.jobId, sql.placeholder('jobId'))))
-    .prepare('get_tailoring'),
+    .innerJoin(jobs, eq(jobs.id, tailorings.jobId))
+    .where(and(buildOwnerFilter(parameters, jobs), eq(jobs.id, parameters.jobId))),
 );
 
-async function getTailoringRow({ db, user }: UserContext, jobId: string): Promise<TailoringRow> {
-  const [row] = await getTailoringStatement(db).execute({ userId: user.id, jobId });
+async function getTailoringRow(context: UserContext, jobId: string): Promise<TailoringRow> {
+  const [row] = await selectTailoring(context, { jobId });
   return requireFound(row, 'tailoring');
 }
 
@@ -38,7 +37,6 @@ async function buildTailoring(context: UserContext, row: TailoringRow, cvVersion
 
 /** Returns the job's latest tailoring. Throws `not_found` when there is none, or its job or variant was deleted. */
 export async function getTailoring(context: UserContext, jobId: string): Promise<Tailoring> {
-  await getRecord(context, jobs, jobId);
   const row = await getTailoringRow(context, jobId);
   return buildTailoring(context, row, await getCvVersion(context, row.cvVersionId));
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { classifyTitle, getSignalType } from '../classifyTitle.ts';
 import { searchListedCompanies } from '../listedCompanies.ts';
-import { classifyHeadline, resolveCompanyKeys } from '../subjectKeys.ts';
+import { classifyHeadline, listCompanyKeys } from '../subjectKeys.ts';
 
 describe('classifyTitle', () => {
   it.each([
@@ -42,8 +42,7 @@ describe('classifyTitle', () => {
 });
 
 describe('classifyHeadline', () => {
-  const isAbout = (title, company) =>
-    classifyHeadline(title).subjectKeys.includes(resolveCompanyKeys(company).companyKeys[0]);
+  const isAbout = (title, company) => classifyHeadline(title).subjectKeys.includes(listCompanyKeys(company)[0]);
 
   it.each([
     ['THY’den yeni hat duyurusu', 'türk hava yolları a.o.'],

@@ -1,0 +1,89 @@
+import { getTableName, sql } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { createNegotiator, postOffer } from '../../../../test/factories/negotiation.ts';
+import { createApplicant } from '../../../../test/factories/tailoring.ts';
+import { createApplication, putApplication } from '../../../../test/factories/tracker.ts';
+import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { cachedResults } from '../../../db/schema/resultCache.ts';
+import { SOURCES_BY_CACHED_PATH } from '../../../routes/cachedReads.ts';
+import { routes } from '../../../routes/index.ts';
+
+const backend = await setUpBackend();
+const { db } = backend.dependencies;
+
+const user = await createApplicant(await createNegotiator(backend));
+const getBody = async (path) => (await user.client.get(path).expect(200)).body;
+const application = await createApplication(user);
+await postOffer(user, { company: 'Lodos Makine', monthlyAmount: 150_000, applicationId: application.id });
+await user.client.post(`/jobs/${user.jobId}/tailor`).expect(200);
+const recordIdsByCollection = {
+  'cv-versions': (await getBody('/cv-versions')).items.find(({ jobId }) => !jobId).id,
+  jobs: user.jobId,
+  offers: (await postOffer(user, { kind: 'raise', includesOtherOffers: true })).id,
+  skills: (await getBody('/skills')).items[0].id,
+};
+const getRecordId = (routePath) => recordIdsByCollection[routePath.split('/')[1]];
+const buildPath = (routePath) => routePath.replace(':id', getRecordId(routePath));
+
+/** A transaction keeps a lock on every table that it has read. */
+function listTablesReadBy(route) {
+  return db.transaction(async (transaction) => {
+    await route.handle({ ...user.context, db: transaction }, { params: { id: getRecordId(route.path) } });
+    const { rows } = await transaction.execute(sql`
+      select relname from pg_locks join pg_class on pg_class.oid = relation
+      where pid = pg_backend_pid() and relkind = 'r' and relnamespace = 'public'::regnamespace`);
+    return rows.map(({ relname }) => relname);
+  });
+}
+
+describe.each(Object.entries(SOURCES_BY_CACHED_PATH))('GET %s', (routePath, sources) => {
+  const route = routes.find(({ method, path }) => method === 'get' && path === routePath);
+
+  it('reads only the tables of its sources', async () => {
+    const sourceTableNames = sources.map((selectSource) =>
+      getTableName(selectSource({ user, recordId: sql`null` }).table),
+    );
+
+    expect(sourceTableNames).toEqual(expect.arrayContaining(await listTablesReadBy(route)));
+  });
+
+  it('takes no query, which the cache key would omit', () => {
+    expect(route.query).toBeUndefined();
+  });
+
+  it('sends the computed body from the cache', async () => {
+    await db.delete(cachedResults);
+    const computedBody = await getBody(buildPath(routePath));
+
+    expect(await db.$count(cachedResults)).toBe(1);
+    expect(await getBody(buildPath(routePath))).toEqual(computedBody);
+  });
+
+  it('does not send the cached body to another user', async () => {
+    const cachedBody = await getBody(buildPath(routePath));
+    const { client } = await createNegotiator(backend);
+
+    expect((await client.get(buildPath(routePath))).body).not.toEqual(cachedBody);
+  });
+});
+
+it.each([
+  ['/cv-fixes', (body) => body.items],
+  ['/cv-versions/:id', (body) => body.fixes],
+  ['/jobs/:id/tailoring', (body) => body.cvVersion.fixes],
+])('GET %s follows a change to a fix alone', async (routePath, getFixes) => {
+  const [fix] = getFixes(await getBody(buildPath(routePath)));
+
+  await db.execute(sql`update cv_fixes set suggestion = ${routePath} where id = ${fix.id}`);
+
+  expect(getFixes(await getBody(buildPath(routePath)))[0].suggestion).toBe(routePath);
+});
+
+it('GET /offers/:id drops a competing offer whose application was closed', async () => {
+  const getAlternative = async () => (await getBody(buildPath('/offers/:id'))).batna.bestAlternative;
+  expect(await getAlternative()).toBe('other_offer');
+
+  await putApplication(user, application.id, { stage: 'closed', outcome: 'rejected' });
+
+  expect(await getAlternative()).toBe('current_job');
+});
