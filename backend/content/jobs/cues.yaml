@@ -250,6 +250,7 @@ cv:
   unfinishedDegree: [terk\b, 'ogrenci(si)?\b(?! (kulu|top|kon|tem|deg))', devam, expected, dropped out, student]
   militaryDone: [yapildi, yapti, tamamla, muaf, terhis, bedelli, ilisigi (yok|bulunm), completed, exempt, done]
   militaryPending: [tecil, yapilmadi, yapmadi, tamamla(n)?madi, postponed, deferred, not completed]
-  negation: ['yok', 'bulunm[au]', 'no\b', 'none\b', 'not\b', cannot, unable, 'edem(em|iyor)']
+  negation:
+    ['yok', 'bulunm[au]', olmayan, 'hayir\b', without, 'no\b', 'none\b', 'not\b', cannot, unable, 'edem(em|iyor)']
   restriction: [engel, kisit, restriction]
   relocation: ['tasin(abilir|maya (acik|hazir))', 'sehir degistirebilir', '(?<!not )(willing|open|able) to relocat']

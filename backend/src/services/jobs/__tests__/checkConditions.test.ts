@@ -41,6 +41,9 @@ it.each([
   ['B sınıfı ehliyeti olan', 'Driving licence: B, no travel restrictions', 'met'],
   ['Seyahat engeli olmayan', 'Ehliyetim yok ama seyahat edebilirim', 'met'],
   ['Seyahat engeli olmayan', 'Seyahat engelim yok', 'met'],
+  ['Seyahat engeli olmayan', 'Seyahat engeli olmayan satış temsilcisi', 'met'],
+  ['Seyahat engeli olmayan', 'Seyahat engeli: Hayır', 'met'],
+  ['Seyahat engeli olmayan', 'Able to travel without restrictions', 'met'],
   ['Seyahat engeli olmayan', 'Seyahat edemem', 'unmet'],
 ])('compares "%s" with "%s"', (postingText, text, expectedStatus) => {
   expect(checkCondition(postingText, [{ text }]).status).toBe(expectedStatus);
