@@ -105,7 +105,7 @@ idioms: 1 st line, 5 s, kat şefi, kat görevlisi, mba, nda, ppa, ppe, msa, lte,
   bir, one on one, one to one, third party, üçüncü taraf, üçüncü parti, six sigma, altı sigma, 6 sigma, sıfır kilometre, on call, on prem, on
   premise, hands on, double entry, second hand, ikinci el, ön lisans, ön muhasebe, ön büro, ön eleme, ön görüşme, ön
   yüz, dokuz eylül, üç boyutlu, iki boyutlu, three dimensional, two dimensional, two factor, iki faktörlü, double check,
-  double checked, one another, first half, second half
+  double checked, one another, first half, second half, bir keresinde, bir defasında
 # Words that become a numeral when their diacritics are removed.
 homographs: ön, uç, ucu, ucunu, ucunun, ucunda, ucuna, bes, besi
 prefixUnits:
