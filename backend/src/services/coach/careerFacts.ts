@@ -9,8 +9,6 @@ import { convertToStatements } from './firstPerson.ts';
 import { normalizeNameCase, removeLegalForm } from './names.ts';
 import { findStatedSkills, rankSkills, type StatedSkill } from './statedSkills.ts';
 
-export { rankResult };
-
 export interface Position {
   title: string;
   organization: string | undefined;

@@ -1,7 +1,7 @@
 import { groupCvEntries, type CvLine } from '@kerteriz/shared/cv';
 import type { Offer } from '@kerteriz/shared/negotiation';
 import sortBy from 'lodash/sortBy.js';
-import { rankResult } from '../coach/careerFacts.ts';
+import { rankResult } from '../cv-studio/fixes/resultRank.ts';
 
 const ACHIEVEMENT_COUNT = 2;
 const MAX_ACHIEVEMENT_LENGTH = 240;
