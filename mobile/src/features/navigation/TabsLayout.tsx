@@ -8,8 +8,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '../../components/ui';
 import { OnboardingGate } from '../onboarding/OnboardingGate';
-import { HomeIdleListener } from './HomeIdleListener';
 import { renderScreenScope } from './renderScreenScope';
+import { TabIdleListener } from './TabIdleListener';
 
 const TABS = [
   { name: 'index', icon: House },
@@ -49,7 +49,7 @@ export function TabsLayout(): ReactElement {
         ))}
       </Tabs>
       {preloadedTabCount < TABS.length && (
-        <HomeIdleListener onIdle={() => setPreloadedTabCount(preloadedTabCount + 1)} />
+        <TabIdleListener onIdle={() => setPreloadedTabCount(preloadedTabCount + 1)} />
       )}
     </OnboardingGate>
   );
