@@ -1,4 +1,3 @@
-import type { List } from '@kerteriz/shared/api';
 import {
   cvFixEntity,
   cvVersionEntity,
@@ -14,6 +13,7 @@ import { detectLanguage } from '@kerteriz/shared/text';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useUser } from '../../services/api/accountQueries';
+import { prependCachedItem } from '../../services/api/queryClient';
 import { useApiQuery } from '../../services/api/useApiQuery';
 import { useOnlineAction, type OnlineAction } from '../../services/api/useOnlineAction';
 import { generateId } from '../../services/generateId';
@@ -105,9 +105,7 @@ export function useAcceptFix(
     const { data: version } = await api.post<CvVersion>(`${cvFixEntity.path}/${fix.id}/accept`, request, config);
     onAccepted(version);
     queryClient.setQueryData([getVersionPath(version.id)], version);
-    queryClient.setQueryData<List<CvVersionSummary>>([cvVersionEntity.path], (list) => ({
-      items: [cvVersionSummarySchema.parse(version), ...(list?.items.filter(({ id }) => id !== version.id) ?? [])],
-    }));
+    prependCachedItem(queryClient, cvVersionEntity.path, cvVersionSummarySchema.parse(version));
     return version;
   });
 }

@@ -1,4 +1,4 @@
-import type { CvVersionSummary } from '@kerteriz/shared/cv-studio';
+import { isScoredVersion, type CvVersionSummary } from '@kerteriz/shared/cv-studio';
 import { formatDate } from '@kerteriz/shared/locale';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -12,11 +12,6 @@ import { selectMainVersions } from '../versionSelectors';
 
 const INITIAL_ROW_COUNT = 20;
 const TREND_POINT_COUNT = 12;
-
-/** A version that is waiting to sync has no verdict and no score of its own. */
-function isScored({ verdict }: CvVersionSummary): boolean {
-  return verdict !== '';
-}
 
 function VersionList({
   title,
@@ -39,7 +34,7 @@ function VersionList({
           return (
             <ListRow
               leading={
-                <IconTile text={isScored(version) ? String(atsScore) : '…'} tone={id === activeId ? 'dark' : 'plain'} />
+                <IconTile text={isScoredVersion(version) ? String(atsScore) : '…'} tone={id === activeId ? 'dark' : 'plain'} />
               }
               title={version.title}
               subtitle={`${t(id === activeId ? 'versions.active' : `versions.origins.${origin}`)} · ${time}`}
@@ -59,7 +54,7 @@ export function VersionsPane({ activeId }: { activeId: string }): ReactElement {
   const history = selectMainVersions(versions);
   const variants = versions.filter(({ jobId }) => jobId);
   const scores = history
-    .filter(isScored)
+    .filter(isScoredVersion)
     .slice(0, TREND_POINT_COUNT)
     .map(({ atsScore }) => atsScore)
     .reverse();
