@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CvLine } from '../cv/index.ts';
+import { findPersonName, type CvLine } from '../cv/index.ts';
 import { truncateText } from '../text/index.ts';
 
 export const MAX_CV_FILE_MEGABYTES = 5;
@@ -56,7 +56,7 @@ const MAX_FILE_STEM_LENGTH = 60;
 
 /** Returns a name such as `Çağrı_Işık_CV.pdf`. */
 export function getCvFileName(lines: readonly CvLine[], format: CvFileFormat): string {
-  const personName = lines.find((line) => line.kind === 'name')?.text ?? '';
+  const personName = findPersonName(lines) ?? '';
   const words = truncateText(personName, MAX_FILE_STEM_LENGTH).match(/[\p{L}\p{N}]+/gu) ?? [];
   return `${[...words, 'CV'].join('_')}.${format}`;
 }

@@ -46,3 +46,7 @@ export const cvLinesSchema = z
   .min(1)
   .max(MAX_CV_LINE_COUNT)
   .refine((lines) => new Set(lines.map((line) => line.id)).size === lines.length, 'line ids must be unique');
+
+export function findPersonName(lines: CvLine[]): string | undefined {
+  return lines.find(({ kind }) => kind === 'name')?.text;
+}

@@ -1,3 +1,4 @@
+import { findPersonName } from '@kerteriz/shared/cv';
 import { getIstanbulDate, type Language, type Localized } from '@kerteriz/shared/locale';
 import {
   formatCallScript,
@@ -52,7 +53,7 @@ async function loadNegotiationInput(
 async function findCvFacts(context: UserContext, { kind }: OfferRow): Promise<CvFacts | undefined> {
   const cv = await findActiveCvContent(context);
   if (!cv) return undefined;
-  const name = cv.lines.find((line) => line.kind === 'name')?.text;
+  const name = findPersonName(cv.lines);
   return { name, language: cv.language, achievements: selectAchievements(cv.lines, kind) };
 }
 

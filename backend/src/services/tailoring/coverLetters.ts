@@ -1,3 +1,4 @@
+import { findPersonName } from '@kerteriz/shared/cv';
 import type { Language } from '@kerteriz/shared/locale';
 import type { CoverLetter } from '@kerteriz/shared/tailoring';
 import { and, eq } from 'drizzle-orm';
@@ -45,7 +46,7 @@ export async function writeCoverLetter(context: UserContext, jobId: string): Pro
 
   const [firstParagraph, ...otherParagraphs] = await rewordBody(context, drafts, language);
   const { greeting, application, closing, signOff } = LETTER_WORDING[language];
-  const signature = `${signOff}\n${lines.find(({ kind }) => kind === 'name')?.text ?? ''}`.trim();
+  const signature = `${signOff}\n${findPersonName(lines) ?? ''}`.trim();
   const opening = application({
     company: normalizeNameCase(removeLegalForm(job.company), language),
     role: normalizeNameCase(job.role, language),

@@ -1,4 +1,4 @@
-import type { CvLine } from '@kerteriz/shared/cv';
+import { findPersonName, type CvLine } from '@kerteriz/shared/cv';
 import type { Language } from '@kerteriz/shared/locale';
 import { toLowerCase } from '@kerteriz/shared/text';
 
@@ -10,9 +10,8 @@ export function getDayPeriod(now: Date): 'morning' | 'afternoon' | 'evening' {
 
 /** Returns the first word of the CV's name that is not a title or an initial, without all-capitals styling. */
 export function findFirstName(lines: CvLine[], cvLanguage: Language): string | undefined {
-  const firstName = lines
-    .find(({ kind }) => kind === 'name')
-    ?.text.split(' ')
+  const firstName = findPersonName(lines)
+    ?.split(' ')
     .find((word) => !word.endsWith('.'));
   return firstName && firstName.charAt(0) + toLowerCase(firstName.slice(1), cvLanguage);
 }

@@ -1,3 +1,4 @@
+import { findPersonName } from '@kerteriz/shared/cv';
 import { countOverdueDays, isInterviewStage, type Application } from '@kerteriz/shared/tracker';
 import Check from 'lucide-react-native/icons/check';
 import Mail from 'lucide-react-native/icons/mail';
@@ -32,7 +33,7 @@ export function EmailDraftEditor({
   const writer = useApplicationWriter();
   const [kind, setKind] = useState(initialKind ?? suggestDraftKind(application));
   const [language, setLanguage] = useState(useLanguage());
-  const senderName = useActiveCv().data?.lines.find((line) => line.kind === 'name')?.text;
+  const senderName = findPersonName(useActiveCv().data?.lines ?? []);
   const keyword = useLinkedJob(application)?.matchedKeywords[0];
   const { subject, body: defaultBody } = renderEmailDraft(kind, { application, senderName, keyword }, language);
   const [body, setBody, clearBody] = useDraft(`application:${application.id}:${kind}:${language}`, defaultBody);
