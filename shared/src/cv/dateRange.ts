@@ -103,20 +103,19 @@ function convertMatch(match: RegExpExecArray): DateRangeMatch | null {
   };
 }
 
-/** `matchAll` copies its pattern on every call, which costs more than the search itself for one this long. */
-function listMatches(foldedText: string): RegExpExecArray[] {
-  const matches: RegExpExecArray[] = [];
-  for (let match = RANGE_PATTERN.exec(foldedText); match; match = RANGE_PATTERN.exec(foldedText)) matches.push(match);
-  return matches;
-}
-
 /** Finds the first date range in `text`, or else its last single date. `text` must have single spaces. */
 export function findDateRange(text: string): DateRangeMatch | null {
   if (!/\d\d/.test(text)) return null;
-  const matches = listMatches(foldTextPreservingOffsets(text))
-    .map(convertMatch)
-    .filter((match) => match !== null);
-  return matches.find((match) => !match.isSingleDate) ?? matches.pop() ?? null;
+  const foldedText = foldTextPreservingOffsets(text);
+  let singleDate: DateRangeMatch | null = null;
+  // `matchAll` copies its pattern on every call, which costs more than the search itself for one this long.
+  RANGE_PATTERN.lastIndex = 0;
+  for (let match = RANGE_PATTERN.exec(foldedText); match; match = RANGE_PATTERN.exec(foldedText)) {
+    const date = convertMatch(match);
+    if (date && !date.isSingleDate) return date;
+    singleDate = date ?? singleDate;
+  }
+  return singleDate;
 }
 
 /** Parses a period such as "Oca 2021 – Halen", "03/2019 - 12/2020" or "2018-devam ediyor". */

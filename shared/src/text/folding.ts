@@ -21,21 +21,18 @@ function addToFoldingTable(code: number): number {
   return foldingTable[code] ?? 0;
 }
 
-function isFolded(text: string): boolean {
-  for (let index = 0; index < text.length; index += 1) {
-    const code = text.charCodeAt(index);
-    if (foldingTable[code] !== code) return false;
-  }
-  return true;
+/** For loops over characters: V8 has so many string representations that `text.charCodeAt` is a megamorphic lookup. */
+export function getCharCode(text: string, index: number): number {
+  return String.prototype.charCodeAt.call(text, index);
 }
 
 /** The fast path of folding. Returns undefined unless every character folds to exactly one character. */
 function foldByTable(text: string): string | undefined {
-  if (text.length > MAX_TABLE_FOLDED_LENGTH) return undefined;
-  if (isFolded(text)) return text;
-  const codes = new Array<number>(text.length);
-  for (let index = 0; index < text.length; index += 1) {
-    const code = text.charCodeAt(index);
+  const { length } = text;
+  if (length > MAX_TABLE_FOLDED_LENGTH) return undefined;
+  const codes = new Array<number>(length);
+  for (let index = 0; index < length; index += 1) {
+    const code = getCharCode(text, index);
     const foldedCode = foldingTable[code] || addToFoldingTable(code);
     if (!foldedCode) return undefined;
     codes[index] = foldedCode;
@@ -74,6 +71,7 @@ export function toUpperCase(text: string, language: Language): string {
 }
 
 export function toLowerCase(text: string, language: Language): string {
+  if (!/[Iİ]/.test(text)) return text.toLowerCase();
   return (language === 'tr' ? text.replace(/I/g, 'ı') : text).replace(/İ/g, 'i').toLowerCase();
 }
 

@@ -14,6 +14,7 @@ const HIGH_VOWELS: Record<string, string> = {
   ü: 'ü',
 };
 
+const LAST_VOWEL_PATTERN = new RegExp(`^[^]*([${Object.keys(HIGH_VOWELS).join('')}])`);
 /** Loanwords that take front vowels after a back vowel: `saati`, `kontrolü`. */
 const FRONT_HARMONY_PATTERN =
   /(saat|kontrol|protokol|petrol|sembol|alkol|dikkat|seyahat|ihlal|ihtimal|terminal|sinyal|materyal|kabul|usul|harf|kemal|hilal|^rol|^hal)$/;
@@ -29,7 +30,7 @@ export function endsWithVoicelessConsonant(word: string): boolean {
 /** Returns the vowel of a four-way suffix after `word`: `ı`, `i`, `u` or `ü`. */
 export function getHighVowel(word: string): string {
   const lowerCaseWord = toLowerCase(word, 'tr');
-  const vowel = HIGH_VOWELS[[...lowerCaseWord].reverse().find((letter) => letter in HIGH_VOWELS) ?? ''] ?? 'i';
+  const vowel = HIGH_VOWELS[LAST_VOWEL_PATTERN.exec(lowerCaseWord)?.[1] ?? ''] ?? 'i';
   if (!FRONT_HARMONY_PATTERN.test(lowerCaseWord)) return vowel;
   return vowel === 'u' ? 'ü' : 'i';
 }

@@ -5,6 +5,8 @@ import {
   type CvImportNotices,
   type RemovedDataKind,
 } from '@kerteriz/shared/cv-files';
+import flatMap from 'lodash/flatMap.js';
+import flatten from 'lodash/flatten.js';
 import sumBy from 'lodash/sumBy.js';
 import { readTaggedLines, type DraftLine } from './lineTags.ts';
 import { createRefusal } from './refusal.ts';
@@ -51,13 +53,13 @@ function assignIds(drafts: DraftLine[]): CvLine[] {
 
 /** Turns extracted text into CV lines that hold no national ID or special-category field. */
 export function parseDocument(document: SourceDocument): ParsedCv {
-  const sourceLines = [...document.flows.flat(), ...document.footer];
+  const sourceLines = flatten([...document.flows, document.footer]);
   assertAtMost(sourceLines.length, MAX_SOURCE_LINE_COUNT, 'rows');
   assertTextLength(sumBy(sourceLines, (line) => line.text.length));
 
   const removedKinds = new Set<RemovedDataKind>();
   const labelledLines = readTaggedLines(document.taggedTexts) ?? labelDocument(document, removedKinds);
-  const drafts = labelledLines.flatMap((line) => cleanLine(line, removedKinds));
+  const drafts = flatMap(labelledLines, (line) => cleanLine(line, removedKinds));
   if (drafts.length === 0) throw createRefusal('empty', 'The CV holds no text');
   assertAtMost(drafts.length, MAX_CV_LINE_COUNT, 'lines');
   return { lines: assignIds(drafts), removedData: REMOVED_DATA_KINDS.filter((kind) => removedKinds.has(kind)) };

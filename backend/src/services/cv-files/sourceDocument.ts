@@ -1,5 +1,4 @@
 import maxBy from 'lodash/maxBy.js';
-import sumBy from 'lodash/sumBy.js';
 
 /** One visual row or paragraph of a CV in any format, before it has a section or kind. */
 export interface SourceLine {
@@ -34,19 +33,26 @@ export interface SourceDocument {
 const BULLET_PATTERN =
   /^(?:[•·∙⋅‣⁃→⇒»›]\s?|(?:[-–—−*+>§?]|o(?=\t| \p{Lu})|\d{1,2}[.)](?=\s\p{Lu}))\s|[-–*](?=\p{L}))+/u;
 
+function normalizeSpaces(text: string): string {
+  if (!/ {2}|[^\S ]/.test(text)) return text;
+  return text.replace(/\s{2,}|[^\S ]/g, (space) => (space.length > 2 || space.includes('\t') ? '\t' : ' '));
+}
+
+function removeTrailingSeparators(text: string): string {
+  return /[ \t•|]$/.test(text) ? text.replace(/(?<![ \t•|])[ \t•|]+$/, '') : text;
+}
+
 /** Builds a line from repaired text, normalizing its white space and taking off its bullet glyph. */
 export function createSourceLine(rawText: string, layout: Partial<SourceLine> = {}): SourceLine {
-  const spacedText = rawText
-    .replace(/\s{2,}|[^\S ]/g, (space) => (space.length > 2 || space.includes('\t') ? '\t' : ' '))
-    .trim();
+  const spacedText = normalizeSpaces(rawText).trim();
   const bullet = BULLET_PATTERN.exec(spacedText)?.[0] ?? '';
-  const text = spacedText.slice(bullet.length).replace(/(?<![ \t•|])[ \t•|]+$/, '');
+  const text = removeTrailingSeparators(spacedText.slice(bullet.length));
   const { style = '', fontSize = 0, gapBefore = 0, styleRuns = [], continuation = 'unknown', isBullet } = layout;
   return { text, isBullet: isBullet || bullet !== '', style, fontSize, gapBefore, styleRuns, continuation };
 }
 
 export function hasContent({ text }: { text: string }): boolean {
-  return /[\p{L}\p{N}]/u.test(text);
+  return /[a-z\d]/i.test(text) || /[\p{L}\p{N}]/u.test(text);
 }
 
 /** Merges each line into the one before it when `mergeTexts` returns their joined text. */
@@ -58,14 +64,15 @@ export function mergeLines(
   for (const line of lines) {
     const previous = mergedLines.at(-1);
     const text = previous && mergeTexts(previous, line);
-    if (previous && text) previous.text = text;
-    else mergedLines.push({ ...line });
+    if (previous && text) mergedLines[mergedLines.length - 1] = { ...previous, text };
+    else mergedLines.push(line);
   }
   return mergedLines;
 }
 
 /** Returns the style that most of the text has. */
 export function findBodyStyle(lines: SourceLine[]): string | undefined {
-  const groups = [...Map.groupBy(lines, (line) => line.style)];
-  return maxBy(groups, ([, group]) => sumBy(group, (line) => line.text.length))?.[0];
+  const lengthsByStyle = new Map<string, number>();
+  for (const { style, text } of lines) lengthsByStyle.set(style, (lengthsByStyle.get(style) ?? 0) + text.length);
+  return maxBy([...lengthsByStyle.keys()], (style) => lengthsByStyle.get(style));
 }

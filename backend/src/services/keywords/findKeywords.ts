@@ -1,6 +1,6 @@
 import compact from 'lodash/compact.js';
 import { isMeantAsKeyword, type Candidate } from './ambiguity.ts';
-import { findIndexEntry, findSkill, IGNORED_PHRASE, isKeyPrefix, type IndexEntry } from './spellingIndex.ts';
+import { findSkill, IGNORED_PHRASE, lookUpKey, type IndexEntry } from './spellingIndex.ts';
 import type { Keyword } from './taxonomy.ts';
 import { CONJUNCTION_KEY, tokenizeText, type Token } from './tokens.ts';
 
@@ -36,12 +36,12 @@ function findLongestTerm(
   let key = '';
   for (let index = firstIndex, token = tokens[index]; token; token = tokens[++index]) {
     key += token.key;
-    const entry = findIndexEntry(key, token.key.length);
+    const { entry, isPrefix } = lookUpKey(key, token.key.length);
     if (entry && isValidSpelling(text, start, token.end, entry)) longestTerm = { entry, end: token.end };
 
     const nextStart = tokens[index + 1]?.start;
     const isSplitByCase = nextStart === token.end && index === firstIndex;
-    if (!isSplitByCase && !(isKeyPrefix(key) && SEPARATOR_PATTERN.test(text.slice(token.end, nextStart)))) break;
+    if (!isSplitByCase && !(isPrefix && SEPARATOR_PATTERN.test(text.slice(token.end, nextStart)))) break;
   }
   return longestTerm;
 }
@@ -62,9 +62,13 @@ function findCandidates(text: string, tokens: Token[]): Candidate[] {
     const found = findLongestTerm(text, tokens, index) ?? findCoordinatedTerm(tokens, index);
     if (!found) return;
     consumedOffset = found.end;
-    if (found.entry !== IGNORED_PHRASE) candidates.push({ start, end: found.end, ...found.entry });
+    if (found.entry !== IGNORED_PHRASE) candidates.push({ spelling: found.entry, start, end: found.end });
   });
   return candidates;
+}
+
+export function createKeywordMatch({ spelling: { keyword, term, name }, start, end }: Candidate): KeywordMatch {
+  return { keyword, term, name, start, end };
 }
 
 /** Like `findKeywords`, for a caller that already has the `tokens` of `text`. */
@@ -72,10 +76,10 @@ export function findKeywordsInTokens(text: string, tokens: Token[]): KeywordMatc
   return findCandidates(text, tokens)
     .filter(
       (candidate, index, candidates) =>
-        !candidate.needsCapitals ||
+        !candidate.spelling.needsCapitals ||
         isMeantAsKeyword(text, candidate, compact([candidates[index - 1], candidates[index + 1]])),
     )
-    .map(({ keyword, term, name, start, end }) => ({ keyword, term, name, start, end }));
+    .map(createKeywordMatch);
 }
 
 /** Returns every occurrence of a taxonomy keyword in `text`, in order. The longest term wins and none overlap. */

@@ -1,7 +1,6 @@
-import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
 import { loadContent } from '../../loadContent.ts';
-import { findKeywordsInTokens, type KeywordMatch } from './findKeywords.ts';
+import { createKeywordMatch, findKeywordsInTokens, type KeywordMatch } from './findKeywords.ts';
 import { findSkill, findSkillOfVerb, listFirstWordStems } from './spellingIndex.ts';
 import { CONJUNCTION_KEY, tokenizeText, type Token } from './tokens.ts';
 
@@ -17,12 +16,13 @@ const AGENT_NOUN_PATTERN =
   /^yonet(?:ici|men|meli[kg])|^gelistirici|^kontrolor|^tasarimci|^taraf|^managers?$|^management$/;
 
 function createNounFinder(verbsByNoun: Record<string, string[]>): (token: Token) => string | undefined {
-  const groups = Object.entries(verbsByNoun).map(([noun, verbs]) => `(?<${noun}>${verbs.join('|')})`);
-  const pattern = new RegExp(`^(?:${groups.join('|')})`);
+  const nounsByVerb = new Map(
+    Object.entries(verbsByNoun).flatMap(([noun, verbs]) => verbs.map((verb) => [verb, noun])),
+  );
+  const pattern = new RegExp(`^(?:${[...nounsByVerb.keys()].join('|')})`);
   return ({ key }) => {
-    const matchedGroups = pattern.exec(key)?.groups;
-    if (!matchedGroups || AGENT_NOUN_PATTERN.test(key)) return undefined;
-    return Object.keys(matchedGroups).find((noun) => matchedGroups[noun]);
+    const verb = pattern.exec(key)?.[0];
+    return verb && !AGENT_NOUN_PATTERN.test(key) ? nounsByVerb.get(verb) : undefined;
   };
 }
 
@@ -32,18 +32,19 @@ const findEnglishNoun = createNounFinder(VERBS.en);
 function matchPhrase(text: string, verb: Token, noun: string, object: Token | undefined): KeywordMatch | undefined {
   if (!object) return undefined;
   const [start, end] = [Math.min(verb.start, object.start), Math.max(verb.end, object.end)];
-  const [spelling] = listFirstWordStems(object.key)
+  const spelling = listFirstWordStems(object.key)
     .filter((stem) => !VERBS.vagueObjects.includes(stem))
-    .flatMap((stem) => findSkill(stem, noun) ?? []);
+    .map((stem) => findSkill(stem, noun))
+    .find(Boolean);
   if (!spelling || /[^\p{L} ]/u.test(text.slice(start, end))) return undefined;
-  return { keyword: spelling.keyword, term: spelling.term, name: spelling.name, start, end };
+  return createKeywordMatch({ spelling, start, end });
 }
 
 /** A Turkish verb follows its object ("siparişleri takip etmek"), and an English one precedes it. */
 function findVerbPhrase(text: string, tokens: Token[], verb: Token, index: number): KeywordMatch | undefined {
   // Only the word that opens a bullet is surely a verb; a later "integrated" is often an adjective.
   const skill = index === 0 && findSkillOfVerb(verb.key);
-  if (skill) return { keyword: skill.keyword, term: skill.term, name: skill.name, start: verb.start, end: verb.end };
+  if (skill) return createKeywordMatch({ spelling: skill, start: verb.start, end: verb.end });
   const turkishNoun = findTurkishNoun(verb);
   if (turkishNoun) {
     const distance = FILLER_PATTERN.test(tokens[index - 1]?.key ?? '') ? 2 : 1;
@@ -71,5 +72,5 @@ export function findKeywordsAndParaphrases(text: string): KeywordMatch[] {
   const matchedKeywords = new Set(matches.map(({ keyword }) => keyword));
   const matchEnds = new Set(matches.map(({ end }) => end));
   const paraphrases = verbPhrases.filter(({ keyword, end }) => !matchedKeywords.has(keyword) && !matchEnds.has(end));
-  return sortBy([...matches, ...paraphrases], 'start');
+  return [...matches, ...paraphrases].sort((first, second) => first.start - second.start);
 }

@@ -113,6 +113,12 @@ const keywordIdSchema = z.string().refine((id) => KEYWORDS_BY_ID.has(id), 'must 
 const CORE_KEYWORD_IDS = loadContent('keywords/core.yaml', z.record(jobFunctionSchema, z.array(keywordIdSchema)));
 const CORE_KEYWORDS = mapValues(CORE_KEYWORD_IDS, (ids) => ids.flatMap((id) => getKeyword(id) ?? []));
 
+function listImpliedIds(id: string): string[] {
+  return [id, ...(getKeyword(id)?.parentIds ?? []).flatMap(listImpliedIds)];
+}
+
+const IMPLIED_IDS_BY_ID = new Map([...KEYWORDS_BY_ID.keys()].map((id) => [id, listImpliedIds(id)]));
+
 export function listKeywords(): Keyword[] {
   return [...KEYWORDS_BY_ID.values()];
 }
@@ -127,6 +133,6 @@ export function getCoreKeywords(jobFunction: JobFunction): Keyword[] {
 }
 
 /** Returns `id` and every broader keyword that it proves: `sap-fi` gives `sap` and `erp`. */
-export function getImpliedKeywordIds(id: string): string[] {
-  return [id, ...(getKeyword(id)?.parentIds ?? []).flatMap(getImpliedKeywordIds)];
+export function getImpliedKeywordIds(id: string): readonly string[] {
+  return IMPLIED_IDS_BY_ID.get(id) ?? [id];
 }

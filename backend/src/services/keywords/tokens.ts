@@ -21,11 +21,12 @@ const PLAIN_TOKEN_PATTERN = buildTokenPattern('A-ZÇĞİÖŞÜ', 'a-zçğıöş�
 
 /** Splits `text` into runs of letters, runs of digits and the symbols of names such as C++, C# and .NET. */
 export function tokenizeText(text: string): Token[] {
-  const pattern = isPlainText(text) ? PLAIN_TOKEN_PATTERN : UNICODE_TOKEN_PATTERN;
+  const foldedText = isPlainText(text) ? foldText(text) : undefined;
+  const pattern = foldedText ? PLAIN_TOKEN_PATTERN : UNICODE_TOKEN_PATTERN;
   const tokens: Token[] = [];
   for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
     const { 0: word, index } = match;
-    const key = foldText(word);
+    const key = foldedText?.slice(index, index + word.length) ?? foldText(word);
     tokens.push({ key: key === 've' || key === 'and' ? CONJUNCTION_KEY : key, start: index, end: index + word.length });
   }
   return tokens;

@@ -1,3 +1,4 @@
+import flatMap from 'lodash/flatMap.js';
 import { createRefusal } from '../refusal.ts';
 import type { SourceDocument, TaggedText } from '../sourceDocument.ts';
 import { splitColumns } from './columns.ts';
@@ -9,17 +10,17 @@ import { joinStackedSpans } from './wrappedCells.ts';
 
 /** A scanner app's watermark is shorter than this. */
 const MIN_CHARACTERS_PER_PAGE = 40;
-const MIN_LETTER_SHARE = 0.5;
+const MAX_SYMBOL_SHARE = 0.5;
+/** The first class rejects Latin letters several times faster than the Unicode property does. */
+const SYMBOL_PATTERN = /[^\w .À-ÖØ-öø-ɏ-](?<![\p{L}\s])/gu;
 
 function assertTextLayer(items: PdfItem[], pageCount: number): void {
   if (items.some((item) => item.tag)) return;
-  const text = items
-    .map((item) => item.text)
-    .join('')
-    .replace(/[\s._-]/g, '');
-  if (text.length < MIN_CHARACTERS_PER_PAGE * pageCount) throw createRefusal('scanned', 'The PDF has no text layer');
-  const symbolCount = text.replace(/[\p{L}\d]+/gu, '').length;
-  if (text.length - symbolCount < MIN_LETTER_SHARE * text.length) {
+  const text = items.map((item) => item.text).join('');
+  const characterCount = text.replace(/[\s._-]/g, '').length;
+  if (characterCount < MIN_CHARACTERS_PER_PAGE * pageCount) throw createRefusal('scanned', 'The PDF has no text layer');
+  const symbolCount = text.match(SYMBOL_PATTERN)?.join('').length ?? 0;
+  if (symbolCount > MAX_SYMBOL_SHARE * characterCount) {
     throw createRefusal('garbled_text', 'The fonts of the PDF do not map to Unicode text');
   }
 }
@@ -35,7 +36,7 @@ function listTaggedTexts(items: PdfItem[]): TaggedText[] {
 
 export async function extractPdf(bytes: Uint8Array): Promise<SourceDocument> {
   const itemPages = await readPdfPages(bytes);
-  const items = itemPages.flatMap((page) => page.items);
+  const items = flatMap(itemPages, (page) => page.items);
   assertTextLayer(items, itemPages.length);
 
   const fontDefects = findFontDefects(items);
@@ -45,8 +46,8 @@ export async function extractPdf(bytes: Uint8Array): Promise<SourceDocument> {
   const columnPages = pages.map((page) => splitColumns(page.spans, page.width));
   return {
     flows: [
-      columnPages.flatMap((page) => createColumnLines(page.main)),
-      columnPages.flatMap((page) => page.sidebars.flatMap(createColumnLines)),
+      flatMap(columnPages, (page) => createColumnLines(page.main)),
+      flatMap(columnPages, (page) => flatMap(page.sidebars, createColumnLines)),
     ],
     footer: createColumnLines(footer),
     taggedTexts: listTaggedTexts(items),

@@ -1,4 +1,6 @@
 import { MAX_CV_PAGE_COUNT } from '@kerteriz/shared/cv-files';
+import chunk from 'lodash/chunk.js';
+import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import { getResolvedPDFJS, type getDocumentProxy } from 'unpdf';
 import { ApiError } from '../../../errors.ts';
@@ -26,6 +28,12 @@ export interface PdfPage {
 
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 type PdfPageProxy = Awaited<ReturnType<PdfDocument['getPage']>>;
+type PdfViewport = ReturnType<PdfPageProxy['getViewport']>;
+type PdfTextContent = Awaited<ReturnType<PdfPageProxy['getTextContent']>>;
+type PdfTextItem = Extract<PdfTextContent['items'][number], { str: string }>;
+
+/** zlib inflates one page on another thread while pdf.js parses the others. The limit bounds their memory. */
+const MAX_CONCURRENT_PAGE_COUNT = 4;
 
 /** Returns the characters of the page's glyphs in drawing order. It takes about as long as text extraction. */
 async function readGlyphText(page: PdfPageProxy): Promise<string> {
@@ -37,22 +45,35 @@ async function readGlyphText(page: PdfPageProxy): Promise<string> {
   return glyphs.map((glyph) => (typeof glyph === 'number' ? '' : glyph.unicode)).join('');
 }
 
-async function readPage(document: PdfDocument, pageNumber: number): Promise<PdfPage> {
-  const page = await document.getPage(pageNumber);
-  const viewport = page.getViewport({ scale: 1 });
+function createItem(
+  { str, transform, width, fontName }: PdfTextItem,
+  tag: string | undefined,
+  viewport: PdfViewport,
+): PdfItem {
+  const [, , skew, scale, x, y] = transform;
+  const [left, baseline] = viewport.convertToViewportPoint(x, y);
+  const fontSize = Math.round(10 * Math.hypot(skew, scale)) / 10 || 1;
+  return { text: str, tag, left, right: left + width, baseline, fontName, fontSize };
+}
+
+function listItems(content: PdfTextContent, viewport: PdfViewport): PdfItem[] {
   const items: PdfItem[] = [];
   let tag: string | undefined;
-  for (const item of (await page.getTextContent({ includeMarkedContent: true })).items) {
+  for (const item of content.items) {
     if (!('str' in item)) {
       // pdf.js reports the `tag` of marked content, but its types leave it out.
       tag = 'tag' in item && isLineTag(String(item.tag)) ? String(item.tag) : undefined;
     } else if (item.str.trim()) {
-      const [, , skew, scale, x, y] = item.transform;
-      const [left, baseline] = viewport.convertToViewportPoint(x, y);
-      const fontSize = Math.round(10 * Math.hypot(skew, scale)) / 10 || 1;
-      items.push({ text: item.str, tag, left, right: left + item.width, baseline, fontName: item.fontName, fontSize });
+      items.push(createItem(item, tag, viewport));
     }
   }
+  return items;
+}
+
+async function readPage(document: PdfDocument, pageNumber: number): Promise<PdfPage> {
+  const page = await document.getPage(pageNumber);
+  const viewport = page.getViewport({ scale: 1 });
+  const items = listItems(await page.getTextContent({ includeMarkedContent: true }), viewport);
   // Only the first page, with the name and the headline, is worth a second pass.
   const glyphText = pageNumber === 1 && items.some(lacksWordGaps) ? await readGlyphText(page) : '';
   const spacedItems = glyphText ? items.map((item) => restoreWordGaps(item, glyphText)) : items;
@@ -65,11 +86,11 @@ async function readPages(document: PdfDocument): Promise<PdfPage[]> {
   }
   const pages: PdfPage[] = [];
   let characterCount = 0;
-  for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
-    const page = await readPage(document, pageNumber);
-    characterCount += sumBy(page.items, (item) => item.text.length);
+  for (const pageNumbers of chunk(range(1, document.numPages + 1), MAX_CONCURRENT_PAGE_COUNT)) {
+    const batch = await Promise.all(pageNumbers.map((pageNumber) => readPage(document, pageNumber)));
+    for (const { items } of batch) characterCount += sumBy(items, (item) => item.text.length);
     assertTextLength(characterCount);
-    pages.push(page);
+    pages.push(...batch);
   }
   return pages;
 }

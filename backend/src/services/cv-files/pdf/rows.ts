@@ -1,8 +1,8 @@
+import flatMap from 'lodash/flatMap.js';
 import max from 'lodash/max.js';
-import sortBy from 'lodash/sortBy.js';
 import { createSourceLine, hasContent, type SourceLine } from '../sourceDocument.ts';
 import { hasContactDetail } from '../structure/textShape.ts';
-import { BASELINE_TOLERANCE, type Span } from './spans.ts';
+import { BASELINE_TOLERANCE, findMaxFontSize, type Span } from './spans.ts';
 import { isRowFull, joinWrappedCells, separateSideCells } from './wrappedCells.ts';
 
 interface Row {
@@ -50,18 +50,18 @@ function getSeparator(previous: Span | undefined, span: Span): string {
   return gap > MIN_CELL_GAP || previous.isDate || (gap > 0.6 && !isJustified) ? '\t' : ' ';
 }
 
-function createRow(spans: Span[]): Row[] {
+function createRow(spans: Span[]): Row | undefined {
   const textSpans = spans.filter(hasContent);
-  const [first, last] = [textSpans[0], textSpans.at(-1)];
-  if (!first || !last) return [];
-  const text = spans.map((span, index) => getSeparator(spans[index - 1], span) + span.text).join('');
-  const fontSize = Math.max(...textSpans.map((span) => span.fontSize));
+  const first = textSpans[0];
+  const last = textSpans.at(-1);
+  if (!first || !last) return undefined;
+  const text = spans.reduce((start, span, index) => start + getSeparator(spans[index - 1], span) + span.text, '');
   const line = createSourceLine(text, {
     style: first.style,
-    fontSize,
-    styleRuns: spans.flatMap((span) => span.styleRuns),
+    fontSize: findMaxFontSize(textSpans),
+    styleRuns: flatMap(spans, (span) => span.styleRuns),
   });
-  return [{ line, first, last: line.text.includes('\t') ? last : { ...first, right: last.right } }];
+  return { line, first, last: line.text.includes('\t') ? last : { ...first, right: last.right } };
 }
 
 function getPitch(upper: Row, lower: Row): number {
@@ -85,13 +85,15 @@ function findRightEdge(rows: Row[]): number {
 /** A full row followed by a small letter has wrapped. The median pitch of such rows is the line pitch of their font size. */
 function measureColumn(rows: Row[]): ColumnMetrics {
   const rightEdge = findRightEdge(rows);
-  const wraps = rows.flatMap((row, index) => {
+  const wraps: { fontSize: number; pitch: number }[] = [];
+  rows.forEach((row, index) => {
     const upper = rows[index - 1];
     const hasWrapped = upper && /^\p{Ll}/u.test(row.first.text) && isRowFull(upper.last, row.first, rightEdge);
-    return hasWrapped ? { fontSize: row.first.fontSize, pitch: Math.max(1, getPitch(upper, row)) } : [];
+    if (hasWrapped) wraps.push({ fontSize: row.first.fontSize, pitch: Math.max(1, getPitch(upper, row)) });
   });
+  wraps.sort((first, second) => first.pitch - second.pitch);
   const wrapPitchBySize = new Map<number, number>();
-  for (const [fontSize, group] of Map.groupBy(sortBy(wraps, 'pitch'), (wrap) => wrap.fontSize))
+  for (const [fontSize, group] of Map.groupBy(wraps, (wrap) => wrap.fontSize))
     wrapPitchBySize.set(fontSize, group[Math.floor((group.length - 1) / 2)]?.pitch ?? DEFAULT_LINE_PITCH);
   return { rightEdge, wrapPitchBySize };
 }
@@ -116,7 +118,9 @@ function getContinuation(
 
 /** Converts the spans of one column of one page into lines, and marks the rows that wrapped. */
 export function createColumnLines(sortedSpans: Span[]): SourceLine[] {
-  const rows = separateSideCells(joinWrappedCells(groupByBaseline(sortedSpans))).flatMap(createRow);
+  const rows = separateSideCells(joinWrappedCells(groupByBaseline(sortedSpans)))
+    .map(createRow)
+    .filter((row) => row !== undefined);
   const column = measureColumn(rows);
   let bulletRow: Row | undefined;
   return rows.map((row, index) => {

@@ -1,4 +1,3 @@
-import maxBy from 'lodash/maxBy.js';
 import { collapseLetterSpacing, repairText } from '../repairText.ts';
 import { hasContent } from '../sourceDocument.ts';
 import { findHeadingSection } from '../structure/headingWords.ts';
@@ -64,7 +63,8 @@ function cleanItem(item: PdfItem, { iconFonts, tiSubstitutes }: FontDefects): Pd
   if (isIcon) return { ...item, text: '•' };
   const tiSubstitute = tiSubstitutes.get(item.fontName);
   const text = tiSubstitute ? item.text.replace(tiSubstitute, 'ti') : item.text;
-  return { ...item, text: collapseLetterSpacing(text.replace(SOFT_HYPHEN_PATTERN, '-')) };
+  const cleanText = collapseLetterSpacing(text.replace(SOFT_HYPHEN_PATTERN, '-'));
+  return cleanText === item.text ? item : { ...item, text: cleanText };
 }
 
 function continuesSpan(group: PdfItem[], item: PdfItem): boolean {
@@ -84,6 +84,7 @@ export function classifyText(text: string): Pick<Span, 'text' | 'isHeading' | 'i
 
 /** Joins items into runs of one font. A single letter such as İ can come from a fallback font, so it starts no run. */
 function listStyleRuns(items: PdfItem[]): string[] {
+  if (items.length === 1) return items.map(({ text }) => text);
   const runs = [''];
   let fontName: string | undefined;
   for (const [index, item] of items.entries()) {
@@ -97,11 +98,16 @@ function listStyleRuns(items: PdfItem[]): string[] {
   return runs;
 }
 
+/** Returns 0 when `texts` is empty. */
+export function findMaxFontSize(texts: { fontSize: number }[]): number {
+  return texts.reduce((maxFontSize, { fontSize }) => Math.max(maxFontSize, fontSize), 0);
+}
+
 function createSpan(items: [PdfItem, ...PdfItem[]], drawIndex: number): Span {
   const runs = listStyleRuns(items);
   const textItems = items.filter(hasContent);
-  const [firstItem = items[0]] = textItems;
-  const { fontSize } = maxBy(textItems, 'fontSize') ?? firstItem;
+  const firstItem = textItems[0] ?? items[0];
+  const fontSize = findMaxFontSize(textItems) || firstItem.fontSize;
   const { fontName } = textItems.find((item) => item.text.length > 1) ?? firstItem;
   const { text, isDate, isHeading } = classifyText(repairText(runs.join('')));
   return {

@@ -1,16 +1,15 @@
-import { containsDatePart } from '@kerteriz/shared/cv';
+import flatMap from 'lodash/flatMap.js';
+import flatten from 'lodash/flatten.js';
 import { hasContent } from '../sourceDocument.ts';
 import { findHeadingSection, MAX_HEADING_LENGTH } from '../structure/headingWords.ts';
 import { isSplitAddress, joinRowTexts } from '../structure/joinWrappedLines.ts';
-import { isDateOnly, isDuration, isProse } from '../structure/textShape.ts';
+import { canBeDateRow, isDateOnly, isProse } from '../structure/textShape.ts';
 import { classifyText, type Span } from './spans.ts';
 
 /** The space that a table keeps between two cells, in font sizes. */
 const CELL_PADDING = 1.5;
 /** The limits of a table's left cell, such as an employer above its city and dates: rows, and width in points. */
 const SIDE_CELL = { maxRowCount: 4, maxWidth: 200 };
-/** The longest row of a wrapped date that has no date part, such as "until" or "months)". */
-const MAX_DATE_CONNECTOR_LENGTH = 8;
 const MAX_STACKED_ROW_LENGTH = 45;
 
 function isDirectlyBelow(upper: Span | undefined, lower: Span, maxDistance = 2): boolean {
@@ -26,10 +25,6 @@ export function isRowFull(upper: Span, lower: Span, rightEdge: number): boolean 
   return upper.right + 1.15 * wordWidth + fontSize > rightEdge;
 }
 
-function canBeDateRow({ text, isDate }: Span): boolean {
-  return isDate || text.length <= MAX_DATE_CONNECTOR_LENGTH || containsDatePart(text) || isDuration(text);
-}
-
 /** Returns the text of `stack` when its spans can be the rows of one short cell. */
 function joinCellRows(stack: Span[]): string | undefined {
   if (stack.length < 2 || !stack.slice(1).every((span, index) => isDirectlyBelow(stack[index], span))) return undefined;
@@ -38,7 +33,7 @@ function joinCellRows(stack: Span[]): string | undefined {
 }
 
 function joinDateStack(stack: Span[]): string | undefined {
-  if (!stack.every(canBeDateRow)) return undefined;
+  if (!stack.every(({ isDate, text }) => isDate || canBeDateRow(text))) return undefined;
   const [start, end, third] = stack;
   // A timeline draws its dash as a shape, which leaves an empty row between the two dates.
   const timelineRange =
@@ -64,7 +59,7 @@ function joinHeadingStack(stack: Span[]): string | undefined {
 /** Joins a date or a heading that a narrow cell has wrapped onto two or three rows. `spans` are in drawing order. */
 export function joinStackedSpans(spans: Span[]): Span[] {
   let nextIndex = 0;
-  return spans.flatMap((span, index) => {
+  return flatMap(spans, (span, index) => {
     if (index < nextIndex) return [];
     if (span.text.length > MAX_STACKED_ROW_LENGTH) return [span];
     for (const rowCount of [3, 2]) {
@@ -88,7 +83,8 @@ function continuesCell(upper: Span, lower: Span, neighbor: Span | undefined): bo
 
 /** Moves text that wrapped inside a cell, such as a long title beside its date, up into the cell's first row. */
 export function joinWrappedCells(rows: Span[][]): Span[][] {
-  const spansByDrawIndex = new Map(rows.flat().map((span) => [span.drawIndex, span]));
+  if (rows.every((row) => row.length === 1)) return rows;
+  const spansByDrawIndex = new Map(flatten(rows).map((span) => [span.drawIndex, span]));
   const joinedSpans = new Set<Span>();
   const readCell = (upper: Span, neighbor: Span | undefined): string => {
     const lower = spansByDrawIndex.get(upper.drawIndex + 1);
@@ -110,7 +106,7 @@ function isListMarker(span: Span): boolean {
 /** Reads all rows of a table's left cell before the text beside it, instead of interleaving the two. */
 export function separateSideCells(rows: Span[][]): Span[][] {
   const movedSpans = new Set<Span>();
-  return rows.flatMap((wholeRow, rowIndex) => {
+  return flatMap(rows, (wholeRow, rowIndex) => {
     const row = wholeRow.filter((span) => !movedSpans.has(span));
     const [top, neighbor] = row;
     if (!top || !neighbor || isListMarker(top) || neighbor.isDate || neighbor.left - top.left > SIDE_CELL.maxWidth)

@@ -1,4 +1,5 @@
 import { containsDatePart } from '@kerteriz/shared/cv';
+import flatMap from 'lodash/flatMap.js';
 import partition from 'lodash/partition.js';
 import { createSourceLine, mergeLines, type SourceLine } from '../sourceDocument.ts';
 import { parseLabelledField } from './fieldLabels.ts';
@@ -59,7 +60,6 @@ function removeClientLabels(lines: SourceLine[]): SourceLine[] {
 export function normalizeEntryCells(lines: SourceLine[], heads: HeadFormat): SourceLine[] {
   const joinEndDate = (previous: SourceLine, { text }: SourceLine): string | undefined =>
     text.startsWith(RANGE_DASH) ? previous.text + text : undefined;
-  return mergeLines(removeClientLabels(lines).map(joinDateCells), joinEndDate).flatMap((line) =>
-    separateDuties(line, heads),
-  );
+  const joinedLines = mergeLines(removeClientLabels(lines).map(joinDateCells), joinEndDate);
+  return flatMap(joinedLines, (line) => separateDuties(line, heads));
 }

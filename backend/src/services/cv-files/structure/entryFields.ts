@@ -1,9 +1,10 @@
 import type { DateRangeMatch } from '@kerteriz/shared/cv';
+import flatMap from 'lodash/flatMap.js';
 import { findKeywords } from '../../keywords/index.ts';
 import { hasContent, type SourceLine } from '../sourceDocument.ts';
 import { findFieldName, parseLabelledField } from './fieldLabels.ts';
 import {
-  hasWordOfClass,
+  getWordClasses,
   isLocation,
   isStateCode,
   isWorkArrangement,
@@ -29,8 +30,9 @@ export interface EntryField {
 
 const INNER_SEPARATOR_PATTERN =
   /( (?:[-–—]{1,2}|\/{1,2}|[~»›>\\]|at|AT|l) |(?:[-–] | [-–]|–)(?=\p{Lu})| ?@ ?|—|[,;:] | (?=\()|(?<=\)) (?=\p{Lu}))(?![^()]{0,80}\))/u;
+/** The opening lookahead spares most positions the slow lookbehind. */
 const WEAK_SEPARATOR_PATTERN =
-  /(?<=[\p{L}.]{4})(?:[-/]|(?<=\p{L}{5})\. |['’]n?[dt][ae] | (?:for|with) )(?=\p{Lu}[^-]{3})/u;
+  /(?=[-/.'’]| [fw])(?<=[\p{L}.]{4})(?:[-/]|(?<=\p{L}{5})\. |['’]n?[dt][ae] | (?:for|with) )(?=\p{Lu}[^-]{3})/u;
 const GRADE_PATTERN =
   /^(?:(?:cumulative|overall|genel|mezuniyet) )?(?:c?gpa|a?gno|(?:not )?ortalama(?:sı)?|grade)(?!\p{L})/iu;
 
@@ -103,18 +105,16 @@ function splitCell(cell: string, styleRuns: string[]): EntryField[] {
   }
 
   const value = labelled && labelledRole ? labelled.value : cell;
-  const pieces = value
-    .split(INNER_SEPARATOR_PATTERN)
-    .flatMap((piece, index) =>
-      index % 2 ? [piece] : (splitAtWeakSeparator(piece) ?? splitAtStyleChange(piece, styleRuns)),
-    );
+  const pieces = flatMap(value.split(INNER_SEPARATOR_PATTERN), (piece, index) =>
+    index % 2 ? [piece] : (splitAtWeakSeparator(piece) ?? splitAtStyleChange(piece, styleRuns)),
+  );
   const fields: EntryField[] = [];
   for (let index = 0; index < pieces.length; index += 2) {
     const [separator = '', text = '', nextText = ''] = [pieces[index - 1], pieces[index], pieces[index + 2]];
     const previous = fields.at(-1);
     const words = previous ? splitLookupWords(text) : [];
     const isPlace = index > 0 && (isStateCode(text) || (isStateCode(nextText) && isLocation(`${text}, ${nextText}`)));
-    if (previous && !isPlace && words.length > 0 && words.every((word) => hasWordOfClass([word], 'legalForms')))
+    if (previous && !isPlace && words.length > 0 && words.every((word) => getWordClasses(word).includes('legalForms')))
       previous.text += separator + text;
     else if (text) {
       const role = isPlace || (text !== cell && isDetail(text)) || hasContactDetail(text) ? 'detail' : 'name';
@@ -155,12 +155,12 @@ export function splitEntryFields(
   if (match && match.endIndex - match.startIndex === text.length)
     return { date: text.replaceAll('\t', ' '), fields: [] };
   const undatedText = match ? `${text.slice(0, match.startIndex)}\t${text.slice(match.endIndex)}` : text;
-  const fields = undatedText
-    .split(FIELD_SEPARATOR_PATTERN)
-    .map(trimSeparators)
-    .flatMap(splitOffPlace)
-    .filter((cell) => hasContent({ text: cell }) && !(match && findFieldName(cell) === 'date'))
-    .flatMap((cell, index) => (index > 0 && isToolList(cell) ? createDetailField(cell) : splitCell(cell, styleRuns)));
+  const cells = flatMap(undatedText.split(FIELD_SEPARATOR_PATTERN).map(trimSeparators), splitOffPlace).filter(
+    (cell) => hasContent({ text: cell }) && !(match && findFieldName(cell) === 'date'),
+  );
+  const fields = flatMap(cells, (cell, index) =>
+    index > 0 && isToolList(cell) ? createDetailField(cell) : splitCell(cell, styleRuns),
+  );
   const firstName = fields.find((field) => field.role !== 'detail');
   if (firstName && firstName.boundary !== 'at') firstName.boundary = 'line';
   return { date: match ? text.slice(match.startIndex, match.endIndex).replaceAll('\t', ' ') : undefined, fields };

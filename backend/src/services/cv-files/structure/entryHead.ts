@@ -1,5 +1,5 @@
 import type { EntryField } from './entryFields.ts';
-import type { EntryRow } from './entryRows.ts';
+import { getFields, type EntryRow } from './entryRows.ts';
 import type { Roles } from './fieldRoles.ts';
 import { precedesLocation } from './fieldScores.ts';
 import { isContractType, mentionsAny, mentionsEmployer } from './lexicon.ts';
@@ -61,7 +61,7 @@ function mergeFields(fields: EntryField[], { title, organization }: Roles): Map<
 
 /** Reads the title, employer and date from the head of an entry. */
 export function readEntryHead(rows: EntryRow[], roles: Roles = {}): EntryHead {
-  const fields = rows.flatMap((row) => row.fields);
+  const fields = getFields(rows);
   const { title, organization } = roles;
   const texts = mergeFields(fields, roles);
   const findRowIndex = (field: EntryField | undefined): number =>

@@ -1,9 +1,10 @@
 import type { CvLineKind, CvSection } from '@kerteriz/shared/cv';
+import flatMap from 'lodash/flatMap.js';
 import type { DraftLine } from '../lineTags.ts';
 import type { SourceLine } from '../sourceDocument.ts';
 import { attachDatedNotes, normalizeDegreeLine, separateSubject } from './degrees.ts';
 import { readEntryHead } from './entryHead.ts';
-import { createEntryRows, type EntryRow } from './entryRows.ts';
+import { createEntryRows, getFields, type EntryRow } from './entryRows.ts';
 import { chooseRoles } from './fieldRoles.ts';
 import { expandJobSentence } from './jobSentences.ts';
 import { splitMergedNames } from './mergedNames.ts';
@@ -13,14 +14,14 @@ import { isDutyHeading, startsWithLabel } from './textShape.ts';
 
 function createSegments(lines: SourceLine[], section: CvSection): EntrySegment[] {
   return section === 'education'
-    ? attachDatedNotes(segmentEntries(createEntryRows(lines.flatMap(normalizeDegreeLine), 'degrees'), 'degrees'))
-    : markFurtherRoles(segmentEntries(createEntryRows(lines.flatMap(expandJobSentence), 'jobTitles'), 'jobTitles'));
+    ? attachDatedNotes(segmentEntries(createEntryRows(flatMap(lines, normalizeDegreeLine), 'degrees'), 'degrees'))
+    : markFurtherRoles(segmentEntries(createEntryRows(flatMap(lines, expandJobSentence), 'jobTitles'), 'jobTitles'));
 }
 
 function readEntries(lines: SourceLine[], section: CvSection): Entry[] {
   const segments = createSegments(lines, section);
   const roles = chooseRoles(
-    segments.map(({ head }) => head.flatMap((row) => row.fields)),
+    segments.map(({ head }) => getFields(head)),
     section,
   );
   const entries = segments.map(({ head, body }, index) => ({ ...readEntryHead(head, roles[index]), body }));
@@ -40,17 +41,18 @@ function getBodyKind({ line, type }: EntryRow, section: CvSection): CvLineKind {
 /** Labels the lines of an experience, education or project section. Entry ids start with `entryIdPrefix`. */
 export function labelEntryLines(lines: SourceLine[], section: CvSection, entryIdPrefix: string): DraftLine[] {
   const entries = readEntries(lines, section);
-  return (section === 'projects' ? entries : shareEmployers(entries)).flatMap((entry, index) => {
+  const drafts: DraftLine[] = [];
+  (section === 'projects' ? entries : shareEmployers(entries)).forEach((entry, index) => {
     const { title, organization, date, details, body } = entry;
     const entryId = title || organization || date ? `${entryIdPrefix}${index}` : undefined;
-    const createLine = (kind: CvLineKind, text: string | undefined): DraftLine[] =>
-      text ? [{ text, section, kind, entryId }] : [];
-    return [
-      ...createLine('title', title),
-      ...createLine('organization', organization),
-      ...createLine('dateRange', date),
-      ...createLine('text', details.join('\t')),
-      ...body.flatMap((row) => createLine(getBodyKind(row, section), row.line.text)),
-    ];
+    const addLine = (kind: CvLineKind, text: string | undefined): void => {
+      if (text) drafts.push({ text, section, kind, entryId });
+    };
+    addLine('title', title);
+    addLine('organization', organization);
+    addLine('dateRange', date);
+    addLine('text', details.join('\t'));
+    for (const row of body) addLine(getBodyKind(row, section), row.line.text);
   });
+  return drafts;
 }

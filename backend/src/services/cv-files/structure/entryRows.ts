@@ -20,8 +20,14 @@ const MAX_HEAD_LINE_LENGTH = 220;
 const HONOUR_PATTERN = /(?:dean['’]s list|honou?r (?:roll|list)|scholarship|bursu|onur (?:listesi|belgesi)),? \(?$/i;
 const MAX_STYLED_NAME_LENGTH = 70;
 
+export function getFields(rows: EntryRow[]): EntryField[] {
+  const fields: EntryField[] = [];
+  for (const row of rows) fields.push(...row.fields);
+  return fields;
+}
+
 export function getNameFields(rows: EntryRow[]): EntryField[] {
-  return rows.flatMap((row) => row.fields).filter((field) => field.role !== 'detail');
+  return getFields(rows).filter((field) => field.role !== 'detail');
 }
 
 export function namesRoleOrEmployer(text: string): boolean {

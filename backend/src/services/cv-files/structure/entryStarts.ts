@@ -15,11 +15,17 @@ const GAP_TOLERANCE = 0.12;
 
 /** Returns the indexes at which the entry dated at `dateIndex` can start, nearest first. */
 function listPossibleStarts(rows: EntryRow[], dateIndex: number): number[] {
-  const isHeadRow = (row: EntryRow | undefined): boolean =>
-    row !== undefined && row.type !== 'description' && !row.date;
-  let first = dateIndex;
-  while (dateIndex - first < MAX_ROWS_ABOVE_DATE && isHeadRow(rows[first - 1])) first -= 1;
-  return range(dateIndex, first - 1, -1).filter((index) => index === dateIndex || rows[index]?.type === 'name');
+  const starts = [dateIndex];
+  for (let index = dateIndex - 1; index >= Math.max(0, dateIndex - MAX_ROWS_ABOVE_DATE); index -= 1) {
+    const row = rows[index];
+    if (!row || row.type === 'description' || row.date) break;
+    if (row.type === 'name') starts.push(index);
+  }
+  return starts;
+}
+
+function scoreHeadWording(text: string): number {
+  return namesRoleOrEmployer(text) ? 0.75 : -3 * Number(endsInLowerCaseWord(text));
 }
 
 function findStart(rows: EntryRow[], dateIndex: number, pattern: EntryPattern): number {
@@ -28,14 +34,13 @@ function findStart(rows: EntryRow[], dateIndex: number, pattern: EntryPattern): 
   const largestGap = Math.max(...starts.map((index) => rows[index]?.line.gapBefore ?? 0));
   const scoreStart = (index: number): number => {
     const { gapBefore = 0, style, text = '' } = rows[index]?.line ?? {};
-    const wordingScore = namesRoleOrEmployer(text) ? 0.75 : -3 * Number(endsInLowerCaseWord(text));
     return (
       2.5 * Number(gapBefore > largestGap - GAP_TOLERANCE) +
       2 * Number(style === pattern.style) +
       1.5 * Number(dateIndex - index === pattern.rowCountAboveDate) +
       Number(rows[index - 1]?.type !== 'name') +
       Number(getNameFields(rows.slice(index, dateIndex + 3)).length >= 2) +
-      (index < dateIndex ? wordingScore : 0)
+      (index < dateIndex ? scoreHeadWording(text) : 0)
     );
   };
   return maxBy(starts, scoreStart) ?? dateIndex;
@@ -43,7 +48,7 @@ function findStart(rows: EntryRow[], dateIndex: number, pattern: EntryPattern): 
 
 /** Each date belongs to one entry, which starts where the spacing, the font and the first entry's pattern agree. */
 export function findDatedStarts(rows: EntryRow[]): number[] {
-  const [firstDateIndex, ...otherDateIndexes] = rows.flatMap((row, index) => (row.date ? [index] : []));
+  const [firstDateIndex, ...otherDateIndexes] = range(rows.length).filter((index) => rows[index]?.date);
   if (firstDateIndex === undefined) return [];
   const firstStart = listPossibleStarts(rows, firstDateIndex).at(-1) ?? firstDateIndex;
   const pattern = { style: rows[firstStart]?.line.style, rowCountAboveDate: firstDateIndex - firstStart };

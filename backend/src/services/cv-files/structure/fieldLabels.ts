@@ -9,14 +9,15 @@ export type FieldName = (typeof FIELD_NAMES)[number];
 const MAX_LABEL_LENGTH = 40;
 const MIN_TABLE_COLUMN_COUNT = 3;
 
-const sensitiveLabelsSchema = z.partialRecord(z.enum(REMOVED_DATA_KINDS), z.array(z.string().min(1)));
+const dataKindSchema = z.enum(REMOVED_DATA_KINDS);
+const sensitiveLabelsSchema = z.partialRecord(dataKindSchema, z.array(z.string().regex(/^\D+$/)));
 export const LABELS = loadContent(
   'cv-files/labels.yaml',
   z.object({
     fields: z.record(z.enum(FIELD_NAMES), wordListSchema),
     sensitiveFields: sensitiveLabelsSchema,
     ambiguousSensitiveFields: sensitiveLabelsSchema,
-    sensitiveStatements: sensitiveLabelsSchema,
+    sensitiveStatements: z.partialRecord(dataKindSchema, z.array(z.string().min(1))),
   }),
 );
 
@@ -44,9 +45,13 @@ export function parseLabelledField(text: string): { fieldName: FieldName; value:
   return fieldName && { fieldName, value: text.slice(colonIndex + 1).trim() };
 }
 
+function splitCells(text: string): string[] {
+  return text.includes('\t') ? text.split('\t') : [text];
+}
+
 /** Rewrites "label, tab, value" as "label: value". */
 function attachLabelCells(text: string): string {
-  const cells = text.replace(/\s:/g, ':').replaceAll(':\t', ': ').split('\t');
+  const cells = splitCells(text.replace(/\s:/g, ':').replaceAll(':\t', ': '));
   const getSeparator = (cell: string, next: string | undefined): string => {
     if (next === undefined) return '';
     return isKnownLabel(cell) && !isKnownLabel(next) && !isUnfilledName(cell, next) ? ': ' : '\t';
@@ -64,6 +69,7 @@ function isUnfilledName(cell: string, next: string): boolean {
 
 /** Rewrites "Position - Cashier" as "Position: Cashier". */
 function replaceLabelDash(line: SourceLine): SourceLine {
+  if (!/[-–] /.test(line.text)) return line;
   const [prefix = '', label = ''] = /^(\p{L}{4,12}) ?[-–] /u.exec(line.text) ?? [];
   if (!label || !['title', 'organization'].includes(findFieldName(label) ?? '')) return line;
   const value = line.text.slice(prefix.length);
@@ -72,9 +78,9 @@ function replaceLabelDash(line: SourceLine): SourceLine {
 
 /** Returns the text of a row of labels merged with the row of values under it. */
 function mergeLabelRow(labelRow: string, valueRow: string): string | undefined {
-  const labels = labelRow.split('\t');
+  const labels = splitCells(labelRow);
   if (!labels.every(isKnownLabel)) return undefined;
-  const values = valueRow.split('\t');
+  const values = splitCells(valueRow);
   if (
     labels.length !== values.length ||
     values.some((value) => isKnownLabel(value.split(':', 1)[0] ?? '')) ||
@@ -93,11 +99,12 @@ function mergeSensitiveItem(labelLine: SourceLine, item: SourceLine): string | u
 
 /** Repeats a table's row of column labels above each further row that has as many cells. */
 function repeatColumnLabels(lines: SourceLine[]): SourceLine[] {
+  if (!lines.some(({ text }) => text.includes('\t'))) return lines;
   let labelRow: SourceLine | undefined;
   return lines.flatMap((line, index) => {
-    const cells = line.text.split('\t');
+    const cells = splitCells(line.text);
     if (cells.length >= MIN_TABLE_COLUMN_COUNT && cells.every(isKnownLabel)) labelRow = line;
-    else if (cells.length !== labelRow?.text.split('\t').length) labelRow = undefined;
+    else if (!labelRow || cells.length !== splitCells(labelRow.text).length) labelRow = undefined;
     else if (lines[index - 1] !== labelRow) return [{ ...line, text: labelRow.text }, line];
     return [line];
   });

@@ -1,5 +1,6 @@
 import type { CvSection } from '@kerteriz/shared/cv';
 import clamp from 'lodash/clamp.js';
+import flatMap from 'lodash/flatMap.js';
 import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -37,14 +38,15 @@ function listCandidates(names: ScoredField[], section: CvSection): Candidate[] {
     organization: employer.field,
     score: title.titleLikeness - employer.titleLikeness + title.prominence + employer.prominence,
     isOrganizationFirst: employer.index < title.index,
-    layout: [title.position, employer.position].sort().join(),
+    layout:
+      title.position < employer.position
+        ? `${title.position},${employer.position}`
+        : `${employer.position},${title.position}`,
   });
-  return names
-    .filter(({ canBeTitle }) => canBeTitle)
-    .flatMap((title) =>
-      employers.filter((employer) => employer !== title).map((employer) => createCandidate(title, employer)),
-    )
-    .sort((first, second) => second.score - first.score);
+  const titles = names.filter(({ canBeTitle }) => canBeTitle);
+  return flatMap(titles, (title) =>
+    employers.filter((employer) => employer !== title).map((employer) => createCandidate(title, employer)),
+  ).sort((first, second) => second.score - first.score);
 }
 
 /** Returns a positive weight when the heads put the employer first, and a negative one when they put the title first. */

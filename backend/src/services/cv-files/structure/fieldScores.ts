@@ -1,7 +1,8 @@
 import type { CvSection } from '@kerteriz/shared/cv';
+import flatMap from 'lodash/flatMap.js';
 import type { Boundary, EntryField } from './entryFields.ts';
 import {
-  hasWordOfClass,
+  getWordClasses,
   isContractType,
   isLocation,
   splitLookupWords,
@@ -50,9 +51,10 @@ function findHeadNoun(words: string[]): string {
 function scoreTitleLikeness({ text, role, boundary }: EntryField, words: string[], section: CvSection): number {
   if (role !== 'name') return role === 'title' ? 20 : -20;
   const headNoun = findHeadNoun(words);
+  const wordClasses = flatMap(words, getWordClasses);
   const weigh = (wordClass: WordClass, headWeight: number, otherWeight: number): number => {
-    if (!hasWordOfClass(words, wordClass)) return 0;
-    return hasWordOfClass([headNoun], wordClass) ? headWeight : otherWeight;
+    if (!wordClasses.includes(wordClass)) return 0;
+    return getWordClasses(headNoun).includes(wordClass) ? headWeight : otherWeight;
   };
   if (section === 'education') return weigh('degrees', 3, 2) - weigh('schools', 6, 4);
 
@@ -98,7 +100,7 @@ export function scoreNames(fields: EntryField[], section: CvSection): ScoredFiel
       const words = splitLookupWords(field.text);
       const titleLikeness = scoreTitleLikeness(field, words, section);
       const isTown = field.boundary === 'comma' && titleLikeness < 1 && precedesLocation(field, fields);
-      const isDepartment = field.separator !== '' && words.every((word) => hasWordOfClass([word], 'jobFields'));
+      const isDepartment = field.separator !== '' && words.every((word) => getWordClasses(word).includes('jobFields'));
       return {
         field,
         index,

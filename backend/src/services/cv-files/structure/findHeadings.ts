@@ -23,18 +23,18 @@ interface Candidate extends Heading {
 const ENTRY_SECTIONS: CvSection[] = ['experience', 'education'];
 
 function getAppearance(line: SourceLine, text: string): string {
-  return [line.style, text === text.toUpperCase(), text.endsWith(':'), line.isBullet].join();
+  return `${line.style},${text === text.toUpperCase()},${text.endsWith(':')},${line.isBullet}`;
 }
 
 function findCandidate(line: SourceLine): Candidate | undefined {
-  const firstField = /^[^\t:]*:?/.exec(line.text)?.[0] ?? '';
-  const text = (firstField === line.text ? [firstField] : [line.text, firstField]).find(
-    (option) => !/:./.test(option) && findHeadingSection(option),
-  );
-  const section = text && findHeadingSection(text);
-  return section
-    ? { section, text, line, appearance: getAppearance(line, text), isAlone: text === line.text }
-    : undefined;
+  const createCandidate = (text: string): Candidate | undefined => {
+    const section = findHeadingSection(text);
+    if (!section || /:./.test(text)) return undefined;
+    return { section, text, line, appearance: getAppearance(line, text), isAlone: text === line.text };
+  };
+  const wholeLineCandidate = createCandidate(line.text);
+  if (wholeLineCandidate || !/[\t:]/.test(line.text)) return wholeLineCandidate;
+  return createCandidate(/^[^\t:]*:?/.exec(line.text)?.[0] ?? '');
 }
 
 function scoreGroup(group: Candidate[]): number {
@@ -107,13 +107,14 @@ function startsEntry(line: SourceLine, lines: SourceLine[]): boolean {
 export function findHeadings(lines: SourceLine[]): Map<SourceLine, Heading> {
   const bodyStyle = findBodyStyle(lines);
   const candidates = selectCandidates(
-    lines.flatMap((line) => findCandidate(line) ?? []),
+    lines.map(findCandidate).filter((candidate) => candidate !== undefined),
     bodyStyle,
   );
   const headings = new Map<SourceLine, Heading>(candidates.map((candidate) => [candidate.line, candidate]));
 
   const headingStyles = findHeadingStyles(lines, headings);
   const appearances = new Set(candidates.map((candidate) => candidate.appearance));
+  const hasBulletedHeading = candidates.some(({ line }) => line.isBullet);
   const isUnlistedHeading = (line: SourceLine): boolean => {
     const { text, style, gapBefore } = line;
     if (gapBefore >= 1 && findSensitiveKind(text)) return true;
@@ -134,8 +135,9 @@ export function findHeadings(lines: SourceLine[]): Map<SourceLine, Heading> {
   );
   for (const line of lines.slice(headerLines.findLastIndex(({ text }) => hasContactDetail(text)) + 1)) {
     const { text } = line;
-    if (headings.has(line) || text.length > MAX_HEADING_LENGTH || !appearances.has(getAppearance(line, text))) continue;
-    if (isUnlistedHeading(line)) headings.set(line, { section: guessSection(text), text });
+    if (text.length > MAX_HEADING_LENGTH || (line.isBullet && !hasBulletedHeading) || headings.has(line)) continue;
+    if (appearances.has(getAppearance(line, text)) && isUnlistedHeading(line))
+      headings.set(line, { section: guessSection(text), text });
   }
   return headings;
 }

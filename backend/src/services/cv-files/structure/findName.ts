@@ -1,5 +1,6 @@
+import flatMap from 'lodash/flatMap.js';
+import flatten from 'lodash/flatten.js';
 import maxBy from 'lodash/maxBy.js';
-import sortBy from 'lodash/sortBy.js';
 import type { SourceLine } from '../sourceDocument.ts';
 import { findFieldName, isKnownLabel } from './fieldLabels.ts';
 import { findHeadingSection } from './headingWords.ts';
@@ -111,7 +112,7 @@ function listCandidates(flow: SourceLine[], bodyFontSize: number): Candidate[] {
   const lines = flow.slice(0, MAX_SEARCHED_LINE_COUNT);
   const titleLineCount = Number(mentionsAny(lines[0]?.text ?? '', 'documentTitles'));
   const headingIndex = lines.findIndex((line) => (findHeadingSection(line.text) ?? 'header') !== 'header');
-  return lines.flatMap((line, index) => {
+  return flatMap(lines, (line, index) => {
     const isUnderHeading = headingIndex >= 0 && index > headingIndex;
     const isSmall = line.fontSize <= bodyFontSize || line.fontSize < (lines[headingIndex]?.fontSize ?? 0);
     if (isUnderHeading && bodyFontSize && isSmall) return [];
@@ -144,11 +145,16 @@ function scoreCandidate({ match, index, isUnderHeading, sizeRatio }: Candidate, 
 
 /** Finds the person's name: the name-like text that is largest, earliest and most like the e-mail address. */
 export function findName(flows: SourceLine[][]): NameMatch | undefined {
-  const lines = flows.flat();
+  const lines = flatten(flows);
   const addressLines = lines.filter(({ text }) => text.includes('@') || text.includes('/in/')).slice(0, 2);
   const userNames = toLookupKey(addressLines.flatMap(({ text }) => text.match(USER_NAME_PATTERN) ?? []).join(''));
-  const medianFontSize = sortBy(lines, 'fontSize')[Math.floor(lines.length / 2)]?.fontSize ?? 0;
+  const fontSizes = lines.map((line) => line.fontSize).sort((first, second) => first - second);
+  const medianFontSize = fontSizes[Math.floor(lines.length / 2)] ?? 0;
   const candidates = flows.flatMap((flow) => listCandidates(flow, medianFontSize));
-  const best = maxBy(candidates, (candidate) => scoreCandidate(candidate, userNames));
-  return best && scoreCandidate(best, userNames) > 0 ? best.match : undefined;
+  const scoredMatches = candidates.map((candidate) => ({
+    match: candidate.match,
+    score: scoreCandidate(candidate, userNames),
+  }));
+  const best = maxBy(scoredMatches, ({ score }) => score);
+  return best && best.score > 0 ? best.match : undefined;
 }

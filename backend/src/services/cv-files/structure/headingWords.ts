@@ -45,9 +45,10 @@ export function restoreHeadingSpaces(text: string): string {
 /** Returns the section that `text` names when it consists of heading words only. Spacing does not matter. */
 export function findHeadingSection(text: string): CvSection | undefined {
   if (text.length > MAX_HEADING_LENGTH || /[.,]$|^(?:and|ve) |@|\d{3}/i.test(text)) return undefined;
-  const key = toLookupKey(text.replace(TRAILING_COUNT_PATTERN, '')).replace(/^\d{1,2}/, '');
+  const numberedKey = toLookupKey(text.endsWith(')') ? text.replace(TRAILING_COUNT_PATTERN, '') : text);
+  const key = numberedKey.replace(/^\d{1,2}/, '');
   if (EXCEPTIONS.has(key)) return EXCEPTIONS.get(key);
-  const words = key.match(WORD_PATTERN) ?? [];
-  if (words.join('') !== key || !FINAL_WORDS.has(words.at(-1) ?? '')) return undefined;
+  const words = key.match(WORD_PATTERN);
+  if (words?.join('') !== key || !FINAL_WORDS.has(words.at(-1) ?? '')) return undefined;
   return words.map((word) => SECTIONS_BY_WORD.get(word)).find(Boolean);
 }

@@ -1,7 +1,16 @@
 import { findDateRange, MAX_CV_LINE_LENGTH } from '@kerteriz/shared/cv';
 import { mergeLines, type SourceLine } from '../sourceDocument.ts';
 import { findHeadingSection } from './headingWords.ts';
-import { endsSentence, findDateField, hasContactDetail, isDateOnly, isProse, startsWithLabel } from './textShape.ts';
+import {
+  canBeDateRow,
+  canContainYear,
+  endsSentence,
+  findDateField,
+  hasContactDetail,
+  isDateOnly,
+  isProse,
+  startsWithLabel,
+} from './textShape.ts';
 
 const OPEN_ENDING_PATTERN = /(?:[,&]|\p{L}-| (?:and|or|of|the|to|for|with|in|by|a|an|ve|veya|ile|için))$/u;
 /** A shorter line ended before the margin, so it did not wrap. */
@@ -20,6 +29,13 @@ export function isSplitAddress(previous: string, text: string, isLikelyWrap = fa
   if (/@[\w.-]+\.co$/.test(ending)) return /^m(?:\.tr)?$/.test(text);
   if (isLikelyWrap && hasContactDetail(ending) && /^[a-z\d]{1,8}$/.test(text)) return true;
   return /^@[\w-]+\.\w/.test(text) || (hasContactDetail(ending) && /-$|\/in\/$/.test(ending) && /^[a-z\d]/.test(text));
+}
+
+/** Returns true when the two rows together hold only a date. */
+function isWrappedDate(previous: string, text: string): boolean {
+  if (previous.length + text.length >= MIN_WRAPPED_LENGTH) return false;
+  const joinedText = `${previous} ${text}`;
+  return canContainYear(joinedText) && (canContainYear(previous) || canBeDateRow(previous)) && isDateOnly(joinedText);
 }
 
 /** Returns true when one date range starts at the end of `previous` and ends in `text`. */
@@ -54,8 +70,7 @@ function hasContactOrDateField({ text }: SourceLine): boolean {
 function continuesLine(previous: SourceLine, line: SourceLine): boolean {
   if (line.isBullet || line.continuation === 'no' || previous.text.length > MAX_CV_LINE_LENGTH) return false;
   if (line.continuation === 'yes') return true;
-  if (previous.text.length + line.text.length < MIN_WRAPPED_LENGTH && isDateOnly(`${previous.text} ${line.text}`))
-    return true;
+  if (isWrappedDate(previous.text, line.text)) return true;
   if (isSplitDateRange(previous.text.slice(-MAX_DATE_LENGTH), line.text)) return true;
 
   const isWrapped =

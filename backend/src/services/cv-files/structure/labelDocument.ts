@@ -1,7 +1,7 @@
 import type { CvSection } from '@kerteriz/shared/cv';
 import type { RemovedDataKind } from '@kerteriz/shared/cv-files';
+import flatMap from 'lodash/flatMap.js';
 import partition from 'lodash/partition.js';
-import sortBy from 'lodash/sortBy.js';
 import takeWhile from 'lodash/takeWhile.js';
 import uniqBy from 'lodash/uniqBy.js';
 import type { DraftLine } from '../lineTags.ts';
@@ -45,6 +45,11 @@ function labelContent({ section, lines }: SectionBlock, blockIndex: number): Dra
   return paragraphs.map(({ text, isBullet }) => ({ text, section, kind: isBullet ? 'bullet' : 'text' }));
 }
 
+function labelBlock(block: SectionBlock, blockIndex: number): DraftLine[] {
+  const content = labelContent(block, blockIndex);
+  return block.heading ? [{ text: block.heading, section: block.section, kind: 'heading' }, ...content] : content;
+}
+
 function redactBlock(block: SectionBlock, removedKinds: Set<RemovedDataKind>): SectionBlock[] {
   const headingKind = findSensitiveKind(block.heading ?? '');
   if (headingKind) {
@@ -53,10 +58,7 @@ function redactBlock(block: SectionBlock, removedKinds: Set<RemovedDataKind>): S
     const endIndex = block.lines.findIndex((line, index) => index > 0 && line.gapBefore >= 1);
     return endIndex < 0 ? [] : redactBlock({ section: 'other', lines: block.lines.slice(endIndex) }, removedKinds);
   }
-  const lines = block.lines.map((line) => ({
-    ...line,
-    text: redactText(line.text, block.section, removedKinds),
-  }));
+  const lines = block.lines.map((line) => ({ ...line, text: redactText(line.text, block.section, removedKinds) }));
   return [{ ...block, lines: lines.filter(hasContent) }];
 }
 
@@ -72,22 +74,20 @@ export function labelDocument(document: SourceDocument, removedKinds: Set<Remove
     })),
   ];
   const labelledBlocks = blocks.map((block) => ({ ...block, lines: attachLabels(block.lines) }));
-  const lines = sortBy(
+  const [headerBlocks, otherBlocks] = partition(
     hoistContactLines(labelledBlocks),
-    (block) => block.section !== 'header' || block.heading !== undefined,
-  )
-    .flatMap((block) => redactBlock(block, removedKinds))
-    .flatMap((block, index): DraftLine[] => {
-      const content = labelContent(block, index);
-      return block.heading ? [{ text: block.heading, section: block.section, kind: 'heading' }, ...content] : content;
-    });
+    ({ section, heading }) => section === 'header' && heading === undefined,
+  );
+  const redactedBlocks = flatMap([...headerBlocks, ...otherBlocks], (block) => redactBlock(block, removedKinds));
+  const lines = flatMap(redactedBlocks, labelBlock);
   const nameLines: DraftLine[] = nameMatch ? [{ text: nameMatch.name, section: 'header', kind: 'name' }] : [];
   const [headerLines, bodyLines] = partition(lines, (line) => line.section === 'header');
   // "Curriculum Vitae" goes just above the first heading, so that the first text under the name is the headline.
   const leadingLines = takeWhile(headerLines, ({ kind }) => kind !== 'heading');
-  const detailLines = [
-    ...sortBy(leadingLines, ({ kind, text }) => kind === 'text' && mentionsAny(text, 'documentTitles')),
-    ...headerLines.slice(leadingLines.length),
-  ];
-  return [...uniqBy([...nameLines, ...detailLines], 'text'), ...bodyLines];
+  const [titleLines, otherLeadingLines] = partition(
+    leadingLines,
+    ({ kind, text }) => kind === 'text' && mentionsAny(text, 'documentTitles'),
+  );
+  const detailLines = [...otherLeadingLines, ...titleLines, ...headerLines.slice(leadingLines.length)];
+  return [...uniqBy([...nameLines, ...detailLines], ({ text }) => text), ...bodyLines];
 }

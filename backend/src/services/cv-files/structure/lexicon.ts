@@ -57,34 +57,39 @@ function listInflections(word: string): string[] {
 }
 
 // A title has no plural: "Lodos Builders" is an employer.
-const WORD_SETS: Record<WordClass, Set<string>> = {
-  ...mapValues(titleWords, (words) => new Set(words.flatMap(listPossessiveForms))),
-  ...mapValues(otherWords, (words) => new Set(words.flatMap(listInflections))),
+const FORMS_BY_CLASS: Record<WordClass, string[]> = {
+  ...mapValues(titleWords, (words) => words.flatMap(listPossessiveForms)),
+  ...mapValues(otherWords, (words) => words.flatMap(listInflections)),
 };
+const CLASSES_BY_WORD = new Map<string, WordClass[]>();
+for (const [wordClass, forms] of Object.entries(FORMS_BY_CLASS) as [WordClass, string[]][]) {
+  for (const form of forms) CLASSES_BY_WORD.set(form, [...getWordClasses(form), wordClass]);
+}
 const EMPLOYER_KEYS = new Set(employers.map(toLookupKey));
 const GIVEN_NAME_KEYS = new Set(givenNames.map(toLookupKey));
 const CONTRACT_TYPE_KEYS = new Set(contractTypes.map(toLookupKey));
 const LOCATION_KEYS = new Set([...locations, ...PROVINCES, ...listCountryNames()].map(toLookupKey));
 const LOCATION_AFFIX_PATTERN = /^greater|(?<=.)(?:(?:bay|metropolitan)?area|turkiye|turkey|united(?:states|kingdom))$/g;
+const LOCATION_SEPARATOR_PATTERN = /[,/(]| [-–] /;
 const WORK_ARRANGEMENT_KEYS = new Set(workArrangements.map(toLookupKey));
 
 /** Splits `text` into folded words. Dots vanish, so "A.Ş." is one word. */
 export function splitLookupWords(text: string): string[] {
-  return (
-    foldText(text.replace(/ as /g, ' '))
-      .replace(/\.(?<!\p{L}{3}\.)/gu, '')
-      .match(/\p{L}+/gu) ?? []
-  );
+  const foldedText = foldText(text.includes(' as ') ? text.replaceAll(' as ', ' ') : text);
+  const undottedText = foldedText.includes('.') ? foldedText.replace(/\.(?<!\p{L}{3}\.)/gu, '') : foldedText;
+  return undottedText.match(/\p{L}+/gu) ?? [];
 }
 
-export function hasWordOfClass(words: readonly string[], wordClass: WordClass): boolean {
-  const wordSet = WORD_SETS[wordClass];
-  return words.some((word) => wordSet.has(word));
+/** `word` is one of those that `splitLookupWords` returns. */
+export function getWordClasses(word: string): readonly WordClass[] {
+  return CLASSES_BY_WORD.get(word) ?? [];
 }
 
 export function mentionsAny(text: string, ...wordClasses: WordClass[]): boolean {
-  const words = splitLookupWords(text);
-  return wordClasses.some((wordClass) => hasWordOfClass(words, wordClass));
+  for (const word of splitLookupWords(text)) {
+    if (getWordClasses(word).some((wordClass) => wordClasses.includes(wordClass))) return true;
+  }
+  return false;
 }
 
 export function startsWithKnownEmployer(text: string): boolean {
@@ -115,7 +120,8 @@ function isPlaceName(text: string): boolean {
 
 /** Returns true when all of `text` names places, such as "Kadıköy/İstanbul" or "Springfield, IL". */
 export function isLocation(text: string): boolean {
-  const parts = text.split(/[,/(]| [-–] /).map((part) => part.trim());
+  if (!LOCATION_SEPARATOR_PATTERN.test(text)) return isPlaceName(text);
+  const parts = text.split(LOCATION_SEPARATOR_PATTERN).map((part) => part.trim());
   if (parts.length === 2 && isStateCode(parts[1] ?? ''))
     return text.split(' ').length <= 4 && !mentionsAny(text, 'organizations', 'schools', 'jobTitles');
   return parts.every((part, index) => isPlaceName(part) || (index > 0 && isStateCode(part)));

@@ -10,8 +10,8 @@ const PROFESSIONAL_SECTIONS: CvSection[] = ['experience', 'projects', 'skills', 
 const MAX_LABEL_WORD_COUNT = 4;
 // A field ends before a separator, or before a comma or full stop that a new label follows.
 const FIELD_START_PATTERN = /(?=[\t|•·]|(?:[,;]|(?<=\p{Ll}{2})\.| [-–/]) \p{L}[\p{L} .-]{1,30}:)/u;
-/** Most lines have no label, long number or blood group, and skip the slower checks. */
-const POSSIBLE_FIELD_PATTERN = /[:=\t]| [-–—] |\d(?:\D?\d){10}|kan grubu|blood |rh/i;
+/** Most lines have no label, long number or blood group, and skip the slower checks. A label has no digit. */
+const POSSIBLE_FIELD_PATTERN = /[:=\t]| (?<!\d )[-–—] |\d(?:\D?\d){10}|kan grubu|blood |rh/i;
 const LEADING_SEPARATOR_PATTERN = /^[\s|•·,;./–-]+/;
 const BLOOD_GROUP_PATTERN =
   /(?:(?:kan grubum?|blood (?:group|type)) |\b(?=(?:AB|[AB0O]) ?\(?Rh))(?:AB|[AB0O]) ?\(?(?:Rh)? ?\(?(?:[+−-]|po[sz]iti(?:f|ve)|negati(?:f|ve))\)?/giu;

@@ -1,4 +1,4 @@
-import { findDateRange, type DateRangeMatch } from '@kerteriz/shared/cv';
+import { containsDatePart, findDateRange, type DateRangeMatch } from '@kerteriz/shared/cv';
 import { foldText, foldTextPreservingOffsets } from '@kerteriz/shared/text';
 import { mentionsAny } from './lexicon.ts';
 
@@ -17,6 +17,8 @@ const TURKISH_PREDICATE_PATTERN =
   /(?:^| )[a-zçğıöşüâîû]{2,30}(?:[dt][ıiuü][mk]|[ln]d[ıiuü]|m[ae]s[ıi]|m[ae]k|yorum|[ıiuü]yor)$/;
 const MINOR_WORD_PATTERN = /^(?:and|of|the|for|in|at|to|on|de|ve|ile)$/;
 const MAX_NAME_WORD_COUNT = 14;
+/** The longest row of a wrapped date that has no date part, such as "until" or "months)". */
+const MAX_DATE_CONNECTOR_LENGTH = 8;
 
 export function getLastWord(text: string): string {
   return text.slice(text.lastIndexOf(' ') + 1);
@@ -24,16 +26,27 @@ export function getLastWord(text: string): string {
 
 export function hasContactDetail(text: string): boolean {
   if (text.includes('@') && EMAIL_PATTERN.test(text)) return true;
-  return URL_PATTERN.test(text) || (PHONE_PATTERN.test(text) && findDateRange(text)?.isSingleDate !== false);
+  if (/\/|www/i.test(text) && URL_PATTERN.test(text)) return true;
+  return PHONE_PATTERN.test(text) && findDateRange(text)?.isSingleDate !== false;
 }
 
 export function isDuration(text: string): boolean {
   return DURATION_PATTERN.test(foldText(text));
 }
 
+/** Returns false for a text that certainly has no year and no placeholder for one. */
+export function canContainYear(text: string): boolean {
+  return /\d\d|yyyy|year/i.test(text);
+}
+
+/** Returns false for a text that is certainly no row of a wrapped date. */
+export function canBeDateRow(text: string): boolean {
+  return text.length <= MAX_DATE_CONNECTOR_LENGTH || containsDatePart(text) || isDuration(text);
+}
+
 /** Finds a date that stands as a field of its own, with any duration after it. A template's "20XX" counts. */
 export function findDateField(text: string): DateRangeMatch | null {
-  if (!/\d\d|yyyy|year/i.test(text)) return null;
+  if (!canContainYear(text)) return null;
   const match = findDateRange(text.replace(UNFILLED_YEAR_PATTERN, '2000').replaceAll('\t', ' '));
   if (!match || match.endIndex - match.startIndex === text.length) return match;
   const duration = TRAILING_DURATION_PATTERN.exec(foldTextPreservingOffsets(text.slice(match.endIndex)))?.[0] ?? '';
@@ -85,7 +98,7 @@ export function isProse(text: string): boolean {
 
 /** Returns true for a line such as "Şehir: Ankara" or "Achievements:". */
 export function startsWithLabel(text: string): boolean {
-  return /^\p{L}[\p{L} ./&-]{0,35}:(?!\/\/)/u.test(text);
+  return text.includes(':') && /^\p{L}[\p{L} ./&-]{0,35}:(?!\/\/)/u.test(text);
 }
 
 /** Names of roles and employers are capitalized; a short duty such as "Stok takibi" is not. */

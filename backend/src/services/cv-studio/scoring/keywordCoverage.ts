@@ -1,11 +1,12 @@
 import { JOB_FUNCTIONS, type JobFunction } from '@kerteriz/shared/career';
 import type { AtsBreakdown, KeywordEvidence } from '@kerteriz/shared/cv-studio';
 import type { Language } from '@kerteriz/shared/locale';
+import flatMap from 'lodash/flatMap.js';
 import intersection from 'lodash/intersection.js';
 import maxBy from 'lodash/maxBy.js';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
-import { getCoreKeywords, getKeyword, type Keyword } from '../../keywords/index.ts';
+import { getCoreKeywords, getImpliedKeywordIds, getKeyword, type Keyword } from '../../keywords/index.ts';
 import type { ComponentScore } from './componentScore.ts';
 import { isWorkLine, type LineFacts } from './lineFacts.ts';
 
@@ -21,19 +22,21 @@ const CREDITS: Record<KeywordEvidence['status'], number> = { backed: 1, listed: 
 type KeywordGrader = (keyword: Keyword) => KeywordEvidence;
 
 function getKeywords(ids: string[]): Keyword[] {
-  return [...new Set(ids)].flatMap((id) => getKeyword(id) ?? []);
+  return [...new Set(ids)].map(getKeyword).filter((keyword) => keyword !== undefined);
 }
 
 export function listNamedKeywords(facts: LineFacts[]): Keyword[] {
-  return getKeywords(facts.flatMap(({ keywordIds }) => keywordIds));
+  return getKeywords(flatMap(facts, ({ keywordIds }) => keywordIds));
 }
 
 function createKeywordGrader(facts: LineFacts[], language: Language): KeywordGrader {
   const statusesById = new Map<string, KeywordEvidence['status']>();
-  for (const { line, isKeywordList, provenKeywordIds } of facts) {
+  for (const { line, isKeywordList, keywordIds } of facts) {
     const status = isWorkLine(line) && !isKeywordList ? 'backed' : 'listed';
-    for (const id of provenKeywordIds) {
-      if (statusesById.get(id) !== 'backed') statusesById.set(id, status);
+    for (const keywordId of keywordIds) {
+      for (const id of getImpliedKeywordIds(keywordId)) {
+        if (statusesById.get(id) !== 'backed') statusesById.set(id, status);
+      }
     }
   }
   return ({ id, label, category }) => {

@@ -1,9 +1,8 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { Language } from '@kerteriz/shared/locale';
 import { detectLanguage, foldText, splitWords } from '@kerteriz/shared/text';
-import memoize from 'lodash/memoize.js';
 import sumBy from 'lodash/sumBy.js';
-import { findKeywords, findKeywordsAndParaphrases, getImpliedKeywordIds } from '../../keywords/index.ts';
+import { findKeywords, findKeywordsAndParaphrases } from '../../keywords/index.ts';
 import { diagnoseBullet, diagnoseDetail, diagnoseSummary, type Diagnosis } from '../wording/diagnoseLine.ts';
 import { splitSentences } from '../wording/sentences.ts';
 import { isQuantified } from './quantification.ts';
@@ -15,8 +14,6 @@ export interface LineFacts {
   isBullet: boolean;
   /** The keywords that the line names. */
   keywordIds: string[];
-  /** `keywordIds` and the broader keywords that they prove. */
-  provenKeywordIds: string[];
   /** The line is little more than keywords, so it backs none of them wherever it stands. */
   isKeywordList: boolean;
   sentenceCount: number;
@@ -44,10 +41,10 @@ export function isBodyLine({ kind }: CvLine): boolean {
 }
 
 function isBulletLine(line: CvLine): boolean {
+  const { text, kind } = line;
   // A link, a lead-in, a row of details or a labelled detail such as "Şehir: Bursa" describes no work.
-  const isDetail = /^\S+$|:$/.test(line.text) || (line.kind === 'text' && /^[^:]{1,25}:| · /.test(line.text));
-  if (!isWorkLine(line) || !isBodyLine(line) || isDetail) return false;
-  return line.kind === 'bullet' || splitWords(line.text).length >= MIN_PARAGRAPH_WORD_COUNT;
+  if (!isWorkLine(line) || !isBodyLine(line) || /^\S+$/.test(text) || text.endsWith(':')) return false;
+  return kind === 'bullet' || (!/^[^:]{1,25}:| · /.test(text) && splitWords(text).length >= MIN_PARAGRAPH_WORD_COUNT);
 }
 
 function diagnoseLine(line: CvLine, isBullet: boolean, language: Language): Diagnosis | null {
@@ -68,7 +65,6 @@ function analyzeLine(line: CvLine, language: Language): LineFacts {
     line,
     isBullet,
     keywordIds: matches.map(({ keyword }) => keyword.id),
-    provenKeywordIds: matches.flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id)),
     isKeywordList:
       matches.length >= MIN_KEYWORD_LIST_LENGTH &&
       sumBy(matches, ({ start, end }) => end - start) > line.text.length * 0.6,
@@ -82,5 +78,10 @@ function analyzeLine(line: CvLine, language: Language): LineFacts {
 
 /** The analyzer caches by line identity, so scoring a CV with one fix applied analyzes only the changed lines. */
 export function createLineAnalyzer(language: Language): LineAnalyzer {
-  return memoize((line: CvLine) => analyzeLine(line, language));
+  const factsByLine = new Map<CvLine, LineFacts>();
+  return (line) => {
+    const facts = factsByLine.get(line) ?? analyzeLine(line, language);
+    factsByLine.set(line, facts);
+    return facts;
+  };
 }

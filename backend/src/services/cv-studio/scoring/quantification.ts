@@ -33,7 +33,9 @@ function isMeasurement(sentence: string, { unit, start, end }: Quantity): boolea
 
 /** Returns true when `sentence` measures something. Dates, phone numbers, versions and standards do not. */
 export function isQuantified(sentence: string): boolean {
-  if (PLAIN_QUANTITY_PATTERN.test(sentence)) return true;
-  const text = sentence.replace(NUMERIC_TERM_PATTERN, '').replace(DATE_PATTERN, '').replace(ALL_PHONES_PATTERN, '');
+  const hasDigit = /\d/.test(sentence);
+  if (hasDigit && PLAIN_QUANTITY_PATTERN.test(sentence)) return true;
+  let text = sentence.replace(NUMERIC_TERM_PATTERN, '');
+  if (hasDigit) text = text.replace(DATE_PATTERN, '').replace(ALL_PHONES_PATTERN, '');
   return findQuantities(text).some((quantity) => isMeasurement(text, quantity));
 }

@@ -9,7 +9,6 @@ import { removeFillers, removePraise } from './fillers.ts';
 import { PHRASES } from './lexicon.ts';
 import {
   createTermFinder,
-  createTermMatcher,
   foldTerm,
   hasNumberOrName,
   removeFinalPunctuation,
@@ -22,6 +21,8 @@ export const MAX_BULLET_WORD_COUNT = 32;
 const MAX_BULLET_SENTENCE_COUNT = 2;
 /** A longer line says more than its catch-all phrase or personal detail. */
 const MAX_UNNEEDED_WORD_COUNT = 8;
+/** The main verb is in the first three words of an English bullet, and in the last three of a Turkish one. */
+const VERB_PHRASE_PATTERNS: Localized<RegExp> = { en: /^(\S+ \S+ \S+)/, tr: /$(?<=(\S+ \S+ \S+))/ };
 
 /** Each function takes one sentence without its closing punctuation. */
 interface Grammar {
@@ -35,9 +36,10 @@ interface Grammar {
 
 export const GRAMMARS: Localized<Grammar> = { tr: turkishGrammar, en: englishGrammar };
 
-const TERM_FINDERS = mapValues(PHRASES, ({ vagueRoles, catchAllDuties }) => ({
-  vagueRole: createTermFinder(vagueRoles),
-  catchAllDuty: createTermFinder(catchAllDuties),
+const TERM_FINDERS = mapValues(PHRASES, ({ vagueRoles, catchAllDuties, cliches }) => ({
+  listVagueRoles: createTermFinder(vagueRoles),
+  listCatchAllDuties: createTermFinder(catchAllDuties),
+  listCliches: createTermFinder(cliches),
 }));
 
 export interface Diagnosis {
@@ -72,16 +74,13 @@ function hasTooManyWords(text: string): boolean {
 }
 
 function findVagueRole(text: string, language: Language): string | undefined {
-  const findRole = TERM_FINDERS[language].vagueRole;
-  if (!findRole(text)) return undefined;
-  const words = text.split(' ');
-  // The main verb opens an English bullet and closes a Turkish one. "Lider olarak görev aldım" names the role.
-  const verbPhrase = (language === 'en' ? words.slice(0, 3) : words.slice(-3)).join(' ');
-  return verbPhrase.startsWith('olarak') ? undefined : findRole(verbPhrase);
+  const verbPhrase = VERB_PHRASE_PATTERNS[language].exec(text)?.[1] ?? text;
+  // "Lider olarak görev aldım" names the role.
+  return verbPhrase.startsWith('olarak') ? undefined : TERM_FINDERS[language].listVagueRoles(verbPhrase)[0];
 }
 
 function findCatchAllDuty(text: string, language: Language): string | undefined {
-  const phrase = TERM_FINDERS[language].catchAllDuty(text);
+  const [phrase] = TERM_FINDERS[language].listCatchAllDuties(text);
   if (!phrase) return undefined;
   const isSingleDuty = text.split(' ').length <= MAX_UNNEEDED_WORD_COUNT && !/,| (ve|and) /.test(text);
   return isSingleDuty ? phrase : undefined;
@@ -131,7 +130,7 @@ export function diagnoseBullet(bulletText: string, language: Language, tense: Te
 }
 
 function listCliches(text: string, language: Language): string[] {
-  return PHRASES[language].cliches.filter(createTermMatcher(text));
+  return TERM_FINDERS[language].listCliches(text);
 }
 
 /** Returns true when every sentence of `text` has a cliché and no number, name or skill. */

@@ -12,7 +12,14 @@ function buildPattern(language: Language): RegExp {
   return new RegExp(`(?<=^| )(?:${filler}|${replaceable})`, 'giu');
 }
 
+function buildAnyPhrasePattern(language: Language): RegExp {
+  const { fillers, replacements } = PHRASES[language];
+  return new RegExp([...fillers, ...replacements.keys()].join('|'), 'i');
+}
+
 const PATTERNS: Localized<RegExp> = { tr: buildPattern('tr'), en: buildPattern('en') };
+/** Most sentences have none of the phrases, and skip the slower `PATTERNS`. */
+const ANY_PHRASE_PATTERNS: Localized<RegExp> = { tr: buildAnyPhrasePattern('tr'), en: buildAnyPhrasePattern('en') };
 
 /** Returns null when the spelling of `word` does not show its first sound: `user`, `hour`, `SQL`. */
 function chooseArticle(word: string): string | null {
@@ -22,6 +29,7 @@ function chooseArticle(word: string): string | null {
 
 /** Removes the words of `sentence` that carry no fact and shortens its long-winded phrases. */
 export function removeFillers(sentence: string, language: Language): string {
+  if (!ANY_PHRASE_PATTERNS[language].test(sentence)) return sentence;
   return sentence.replace(PATTERNS[language], (match, article?: string, filler?: string, nextWord?: string) => {
     if (!filler) return PHRASES[language].replacements.get(toLowerCase(match, language)) ?? match;
     return article ? (chooseArticle(nextWord ?? '') ?? match) : '';

@@ -33,8 +33,9 @@ function combineRules(rules: Rule[]): Rule {
 
 /** Returns what `sentence` says the user was responsible for, in the given case. */
 function readResponsibility(sentence: string, form: 'nominative' | 'accusative'): string | null {
-  if (!sentence.includes(' sorumlu') || !RESPONSIBILITY_PATTERN.test(sentence)) return null;
-  const words = sentence.replace(RESPONSIBILITY_PATTERN, '').split(' ');
+  const match = RESPONSIBILITY_PATTERN.exec(sentence);
+  if (!match) return null;
+  const words = sentence.slice(0, match.index).split(' ');
   if (!parseAblative(words.at(-1) ?? '')) return null;
   const convertedWords = words.map((word, index) => {
     const isObject = index === words.length - 1 || isBeforeConjunction(words, index);
@@ -131,22 +132,23 @@ const splitDutyList: Rule = (sentence, tense) => {
 };
 
 const rewriteResponsibility: Rule = (sentence, defaultTense) => {
-  const duty = readResponsibility(sentence, 'nominative');
   const object = readResponsibility(sentence, 'accusative');
-  if (!duty || !object) return null;
+  if (!object) return null;
   const tense = sentence.endsWith('sorumluyum') ? 'present' : defaultTense;
   const head = object.split(' ').at(-1);
   if (isManagedObject(head)) return `${object} ${conjugateFirstPerson('yönet', tense)}`;
   if (isProcessObject(head)) return `${object} ${conjugateFirstPerson('yürüt', tense)}`;
-  return rewriteNounPhrase(duty, tense);
+  const duty = readResponsibility(sentence, 'nominative');
+  return duty && rewriteNounPhrase(duty, tense);
 };
 
 /** `Süreçlerin takibini yaptım` becomes `Süreçleri takip ettim`. */
 const removeLightVerb: Rule = (sentence) => {
   const match = LIGHT_VERB_PATTERN.exec(sentence);
-  const phrase = sentence.slice(0, match?.index);
+  if (!match) return null;
+  const phrase = sentence.slice(0, match.index);
   // "Hazırlanmasını sağladım" says that someone else did the work, so only an action noun qualifies.
-  if (!match || /[ln]m[ae]s[ıi]/.test(phrase)) return null;
+  if (/[ln]m[ae]s[ıi]/.test(phrase)) return null;
   return conjugateClauses(phrase, match[1] ? 'past' : 'present');
 };
 
@@ -195,6 +197,7 @@ const rewriteDuty: Rule = (sentence, tense) =>
 export const turkishGrammar = {
   rewriteDuty,
   findDutyPhrase(sentence: string): string | undefined {
+    if (isFirstPersonVerb(sentence) && !/sorumlu/i.test(sentence)) return undefined;
     const lowerCaseSentence = toLowerCase(sentence, 'tr');
     const match = RESPONSIBILITY_PATTERN.exec(lowerCaseSentence) ?? VERBAL_NOUN_PATTERN.exec(lowerCaseSentence);
     return match?.[1] ?? findPassiveVerb(lowerCaseSentence);

@@ -24,7 +24,7 @@ const ADVERBIAL_PATTERN = /(^%\d+|[yr]l[ae]|[dt][ae]n?|[ae]r[ae]k|[ıiuü]n[ae]|
 
 /** Returns `word` in lower case, without the comma after it. */
 export function normalizeWord(word = ''): string {
-  return toLowerCase(word, 'tr').replace(/,$/, '');
+  return toLowerCase(word.endsWith(',') ? word.slice(0, -1) : word, 'tr');
 }
 
 /** Returns the third-person possessive: `fatura` gives `faturası`. */
@@ -49,7 +49,8 @@ export function isBeforeConjunction(words: string[], index: number): boolean {
   return !TURKISH.coordinatedTerms.includes(normalizeWord(words.slice(index, index + 3).join(' ')));
 }
 
-export function isGenitive(word: string | undefined): boolean {
+export function isGenitive(word = ''): boolean {
+  if (!/n,?$/i.test(word)) return false;
   const normalizedWord = normalizeWord(word);
   return /[ıiuü]n$/.test(normalizedWord) && !TURKISH.genitiveLookalikes.includes(normalizedWord);
 }
