@@ -78,8 +78,8 @@ function compareWithLabel(fileName: string, label: CvLabel, lines: CvLine[]): Fi
 }
 
 function formatReport(results: FileResult[], refusals: string[]): string {
-  const sum = (key: Exclude<keyof FileResult, 'fileName'>): number => sumBy(results, (result) => Number(result[key]));
-  const entryF1 = (2 * sum('matchedCount')) / (sum('expectedCount') + sum('parsedCount'));
+  const getTotal = (key: Exclude<keyof FileResult, 'fileName'>): number => sumBy(results, (result) => Number(result[key]));
+  const entryF1 = (2 * getTotal('matchedCount')) / (getTotal('expectedCount') + getTotal('parsedCount'));
   const failures = results.filter(
     (result) =>
       2 * result.matchedCount < result.expectedCount + result.parsedCount ||
@@ -88,9 +88,9 @@ function formatReport(results: FileResult[], refusals: string[]): string {
   );
   return [
     `CV parser: ${results.length} files scored; a scan is refused and not scored`,
-    `  Experience entry F1 ${entryF1.toFixed(3)} (${sum('matchedCount')} matched, ${sum('parsedCount')} parsed, ${sum('expectedCount')} labelled)`,
-    `  Start year ${sum('correctYearCount')}/${sum('matchedCount')} of the matched entries`,
-    `  Name ${sum('isNameCorrect')}/${results.length}, e-mail ${sum('isEmailCorrect')}/${results.length}`,
+    `  Experience entry F1 ${entryF1.toFixed(3)} (${getTotal('matchedCount')} matched, ${getTotal('parsedCount')} parsed, ${getTotal('expectedCount')} labelled)`,
+    `  Start year ${getTotal('correctYearCount')}/${getTotal('matchedCount')} of the matched entries`,
+    `  Name ${getTotal('isNameCorrect')}/${results.length}, e-mail ${getTotal('isEmailCorrect')}/${results.length}`,
     ...failures.map(
       (result) =>
         `  ${result.fileName}: ${result.matchedCount} matched, ${result.parsedCount} parsed, ${result.expectedCount} labelled${result.isNameCorrect ? '' : ', wrong name'}${result.isEmailCorrect ? '' : ', wrong e-mail'}`,

@@ -27,12 +27,12 @@ function guessLigature(text: string, index: number): string {
 
 /** TeX draws an accent as a separate glyph: before its letter, or on either side for a cedilla. */
 function attachDiacritics(text: string): string {
-  const combine = (letter: string, accent: string): string => letter + accent.normalize('NFKD').trim();
+  const addAccent = (letter: string, accent: string): string => letter + accent.normalize('NFKD').trim();
   return text
     .replace(/([cs]) ?¸(?: (?=\p{Ll}))?|¸ ?([cs])/giu, (_match, before?: string, after?: string) =>
-      combine(before ?? after ?? '', '¸'),
+      addAccent(before ?? after ?? '', '¸'),
     )
-    .replace(/([¨˘˙]) ?([aegiou])|(´)([aeo])/gi, (match) => combine(match.slice(-1), match.charAt(0)))
+    .replace(/([¨˘˙]) ?([aegiou])|(´)([aeo])/gi, (match) => addAccent(match.slice(-1), match.charAt(0)))
     .replace(/ˆ([aiu])/gi, '$1\u0302');
 }
 

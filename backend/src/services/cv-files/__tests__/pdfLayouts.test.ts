@@ -4,14 +4,14 @@ import { buildPdf } from '../../../../test/factories/cvFiles.ts';
 import { parseCvFile } from '../parseCvFile.ts';
 import { listJobs, listTexts } from './lineQueries.ts';
 
-type PlacedText = [text: string, left: number, top: number, fontSize?: number];
+type PositionedText = [text: string, left: number, top: number, fontSize?: number];
 
-const HEADER: PlacedText[] = [
+const HEADER: PositionedText[] = [
   ['Elif Kaya', 40, 40, 22],
   ['elif.kaya@example.com | 0532 000 00 00 | www.example.com/elif-kaya | Kadıköy, İstanbul, Türkiye', 40, 70],
 ];
 
-async function parseLayout(texts: PlacedText[]) {
+async function parseLayout(texts: PositionedText[]) {
   const pdf = await buildPdf((document) => {
     for (const [text, left, top, fontSize = 10] of texts)
       document.fontSize(fontSize).text(text, left, top, { lineBreak: false });
@@ -147,13 +147,13 @@ it('reads a heading that wraps beside its first job', async () => {
 });
 
 it('reads jobs that stand side by side', async () => {
-  const placeColumn = (left: number, texts: string[]) =>
-    texts.map((text, index): PlacedText => [text, left, 130 + 15 * index]);
+  const buildColumn = (left: number, texts: string[]) =>
+    texts.map((text, index): PositionedText => [text, left, 130 + 15 * index]);
   const cv = await parseLayout([
     ...HEADER,
     ['DENEYİM', 40, 105, 14],
-    ...placeColumn(40, ['Uzman', 'Lodos', '2021 - 2023', '• Bütçe hazırladım.', '• Rapor yazdım.']),
-    ...placeColumn(320, ['Kasiyer', 'Poyraz', '2019 - 2021', '• Kasa saydım.', '• Fatura kestim.']),
+    ...buildColumn(40, ['Uzman', 'Lodos', '2021 - 2023', '• Bütçe hazırladım.', '• Rapor yazdım.']),
+    ...buildColumn(320, ['Kasiyer', 'Poyraz', '2019 - 2021', '• Kasa saydım.', '• Fatura kestim.']),
   ]);
 
   expect(listJobs(cv)).toEqual([
@@ -163,17 +163,17 @@ it('reads jobs that stand side by side', async () => {
 });
 
 it('does not take the first cells of job rows for a sidebar', async () => {
-  const placeJob = (top: number, title: string, employer: string): PlacedText[] => [
+  const buildJob = (top: number, title: string, employer: string): PositionedText[] => [
     [title, 40, top],
     [employer, 220, top],
     ['2019 - 2021', 420, top],
-    ...range(1, 7).map((row): PlacedText => ['• Bütçe takibi', 40, top + 15 * row]),
+    ...range(1, 7).map((row): PositionedText => ['• Bütçe takibi', 40, top + 15 * row]),
   ];
   const cv = await parseLayout([
     ...HEADER,
     ['DENEYİM', 40, 105, 14],
-    ...placeJob(130, 'Uzman', 'Lodos'),
-    ...placeJob(250, 'Kasiyer', 'Poyraz'),
+    ...buildJob(130, 'Uzman', 'Lodos'),
+    ...buildJob(250, 'Kasiyer', 'Poyraz'),
   ]);
 
   expect(listJobs(cv)).toEqual([

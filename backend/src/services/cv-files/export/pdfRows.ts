@@ -6,7 +6,7 @@ import { BULLET_INDENT, CONTACT_SEPARATOR, PARAGRAPH_STYLES, TEXT_WIDTH, type Ex
 
 type StyledText = TaggedText & { isBold: boolean };
 /** `offset` is the distance from the left margin, in points. */
-export type PlacedText = StyledText & { offset: number };
+export type PositionedText = StyledText & { offset: number };
 export type MeasureText = (text: string, isBold: boolean) => number;
 
 const MIN_DATE_GAP = 16;
@@ -38,13 +38,13 @@ function breakLongWord(word: StyledText, maxWidth: number, measureText: MeasureT
 }
 
 /** Wraps at spaces only. PDFKit also wraps after a hyphen, which splits a keyword such as "e-Fatura" for an ATS. */
-function wrapLine(line: TaggedLine, indent: number, measureText: MeasureText): PlacedText[][] {
+function wrapLine(line: TaggedLine, indent: number, measureText: MeasureText): PositionedText[][] {
   const { isBold } = PARAGRAPH_STYLES[line.kind];
   // Each measurement has a fixed cost, so a line that fits is measured once instead of word by word.
   if (!line.highlights && line.text.length <= MAX_ROW_LENGTH && indent + measureText(line.text, isBold) <= TEXT_WIDTH)
     return [[{ text: line.text, tag: line.tag, isBold, offset: indent }]];
 
-  const rows: PlacedText[][] = [];
+  const rows: PositionedText[][] = [];
   let offset = Infinity;
   for (const word of splitStyledWords(line).flatMap((wholeWord) =>
     breakLongWord(wholeWord, TEXT_WIDTH - indent, measureText),
@@ -62,9 +62,9 @@ function wrapLine(line: TaggedLine, indent: number, measureText: MeasureText): P
 }
 
 /** Breaks a paragraph into rows of positioned text. */
-export function layOutRows({ kind, lines, date }: ExportParagraph, measureText: MeasureText): PlacedText[][] {
-  const rows: PlacedText[][] = [];
-  const placeText = (text: string, offset: number, tag?: string): PlacedText => ({ text, offset, tag, isBold: false });
+export function layOutRows({ kind, lines, date }: ExportParagraph, measureText: MeasureText): PositionedText[][] {
+  const rows: PositionedText[][] = [];
+  const positionText = (text: string, offset: number, tag?: string): PositionedText => ({ text, offset, tag, isBold: false });
   for (const line of date ? [...lines, date] : lines) {
     const row = rows.at(-1) ?? [];
     const lastRun = row.at(-1);
@@ -74,9 +74,9 @@ export function layOutRows({ kind, lines, date }: ExportParagraph, measureText: 
 
     if (rowEnd + gap + width > TEXT_WIDTH)
       rows.push(...wrapLine(line, kind === 'bullet' ? BULLET_INDENT : 0, measureText));
-    else if (line === date) row.push(placeText(line.text, TEXT_WIDTH - width, line.tag));
-    else row.push(placeText(CONTACT_SEPARATOR, rowEnd), placeText(line.text, rowEnd + gap, line.tag));
+    else if (line === date) row.push(positionText(line.text, TEXT_WIDTH - width, line.tag));
+    else row.push(positionText(CONTACT_SEPARATOR, rowEnd), positionText(line.text, rowEnd + gap, line.tag));
   }
-  if (kind === 'bullet') rows[0]?.unshift(placeText('•', 1));
+  if (kind === 'bullet') rows[0]?.unshift(positionText('•', 1));
   return rows;
 }

@@ -10,7 +10,7 @@ import {
   type ExportedCv,
   type ExportParagraph,
 } from './paragraphs.ts';
-import { layOutRows, type MeasureText, type PlacedText } from './pdfRows.ts';
+import { layOutRows, type MeasureText, type PositionedText } from './pdfRows.ts';
 
 function readFont(variant: string): Buffer {
   return readFileSync(new URL(import.meta.resolve(`@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`)));
@@ -43,7 +43,7 @@ function measureKeptHeight([paragraph, ...following]: ExportParagraph[]): number
   return spaceBefore + LINE_HEIGHT * fontSize + (keepsWithNext ? measureKeptHeight(following) : 0);
 }
 
-function drawRow(document: PDFKit.PDFDocument, row: PlacedText[], height: number): void {
+function drawRow(document: PDFKit.PDFDocument, row: PositionedText[], height: number): void {
   if (document.y + height > PAGE_BOTTOM) document.addPage();
   const top = document.y;
   for (const { text, tag, offset, isBold } of row) {

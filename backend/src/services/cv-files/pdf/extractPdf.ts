@@ -29,8 +29,8 @@ function listTaggedTexts(items: PdfItem[]): TaggedText[] {
   if (!items.some((item) => item.tag)) return [];
   return items.map(({ text, tag, left, baseline }, index) => {
     const previous = items[index - 1];
-    const touchesPrevious = baseline === previous?.baseline && left - previous.right < 1;
-    return { tag, text: touchesPrevious ? text : ` ${text}` };
+    const isAdjacent = baseline === previous?.baseline && left - previous.right < 1;
+    return { tag, text: isAdjacent ? text : ` ${text}` };
   });
 }
 

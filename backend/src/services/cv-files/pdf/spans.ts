@@ -39,11 +39,11 @@ const SOFT_HYPHEN_PATTERN = /-\u00ad\u2010|\u00ad/g;
 /** An icon font maps its pictures to arbitrary letters. It shows itself by never drawing two in a row. */
 function findIconFonts(items: PdfItem[]): Set<string> {
   const iconFonts = new Set(items.map((item) => item.fontName));
-  const touches = (first?: PdfItem, second?: PdfItem): boolean =>
+  const areAdjacent = (first?: PdfItem, second?: PdfItem): boolean =>
     Boolean(first && second && Math.abs(second.left - first.right) < MIN_SPACE_WIDTH * first.fontSize);
   for (const [index, item] of items.entries()) {
     if (!iconFonts.has(item.fontName)) continue;
-    const isInWord = /\p{L}/u.test(item.text) && (touches(items[index - 1], item) || touches(item, items[index + 1]));
+    const isInWord = /\p{L}/u.test(item.text) && (areAdjacent(items[index - 1], item) || areAdjacent(item, items[index + 1]));
     if (isInWord || /\S.*\S|[\d|/&,:()–—-]/u.test(item.text.slice(0, 8))) iconFonts.delete(item.fontName);
   }
   return iconFonts;

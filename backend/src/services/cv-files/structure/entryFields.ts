@@ -113,11 +113,11 @@ function splitCell(cell: string, styleRuns: string[]): EntryField[] {
     const [separator = '', text = '', nextText = ''] = [pieces[index - 1], pieces[index], pieces[index + 2]];
     const previous = fields.at(-1);
     const words = previous ? splitLookupWords(text) : [];
-    const isPlace = index > 0 && (isStateCode(text) || (isStateCode(nextText) && isLocation(`${text}, ${nextText}`)));
-    if (previous && !isPlace && words.length > 0 && words.every((word) => getWordClasses(word).includes('legalForms')))
+    const isCityOrState = index > 0 && (isStateCode(text) || (isStateCode(nextText) && isLocation(`${text}, ${nextText}`)));
+    if (previous && !isCityOrState && words.length > 0 && words.every((word) => getWordClasses(word).includes('legalForms')))
       previous.text += separator + text;
     else if (text) {
-      const role = isPlace || (text !== cell && isDetail(text)) || hasContactDetail(text) ? 'detail' : 'name';
+      const role = isCityOrState || (text !== cell && isDetail(text)) || hasContactDetail(text) ? 'detail' : 'name';
       fields.push({
         text,
         separator,
@@ -129,8 +129,8 @@ function splitCell(cell: string, styleRuns: string[]): EntryField[] {
   return fields;
 }
 
-/** Text copied from a PDF loses the gap before a right-aligned place, as in "Acme San Francisco, CA". */
-function splitOffPlace(cell: string): string[] {
+/** Text copied from a PDF loses the gap before a right-aligned location, as in "Acme San Francisco, CA". */
+function splitTrailingLocation(cell: string): string[] {
   const commaIndex = cell.lastIndexOf(', ');
   const region = cell.slice(commaIndex + 2);
   if (commaIndex < 0 || !(isStateCode(region) || isLocation(region))) return [cell];
@@ -155,7 +155,7 @@ export function splitEntryFields(
   if (match && match.endIndex - match.startIndex === text.length)
     return { date: text.replaceAll('\t', ' '), fields: [] };
   const undatedText = match ? `${text.slice(0, match.startIndex)}\t${text.slice(match.endIndex)}` : text;
-  const cells = flatMap(undatedText.split(FIELD_SEPARATOR_PATTERN).map(trimSeparators), splitOffPlace).filter(
+  const cells = flatMap(undatedText.split(FIELD_SEPARATOR_PATTERN).map(trimSeparators), splitTrailingLocation).filter(
     (cell) => hasContent({ text: cell }) && !(match && findFieldName(cell) === 'date'),
   );
   const fields = flatMap(cells, (cell, index) =>

@@ -43,7 +43,7 @@ function mergeFields(fields: EntryField[], { title, organization }: Roles): Map<
   let owner: EntryField | undefined;
   for (const field of fields) {
     const isOwnerChosen = owner === title || owner === organization;
-    const isAside =
+    const isDetail =
       field.role === 'detail' ||
       isProse(field.text) ||
       (owner && owner === organization && (isTown(field, owner, fields) || describesEmployer(field, owner)));
@@ -51,7 +51,7 @@ function mergeFields(fields: EntryField[], { title, organization }: Roles): Map<
     if (isChosen && owner && !isOwnerChosen && continuesName(field, owner, field === title)) {
       texts.set(field, texts.get(owner) + field.separator + field.text).delete(owner);
       owner = field;
-    } else if (!owner || isChosen || !field.separator || (isOwnerChosen && isAside)) {
+    } else if (!owner || isChosen || !field.separator || (isOwnerChosen && isDetail)) {
       owner = field;
       texts.set(field, field.text);
     } else texts.set(owner, texts.get(owner) + field.separator + field.text);

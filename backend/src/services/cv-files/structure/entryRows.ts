@@ -10,7 +10,7 @@ import { endsSentence, findDateField, getLastWord, isDutyHeading, isProse } from
 /** A line of a section that has entries. */
 export interface EntryRow {
   line: SourceLine;
-  /** A `name` row can hold a title or an employer. A `detail` row holds only a date, a place, a link or the like. */
+  /** A `name` row can hold a title or an employer. A `detail` row holds only a date, a location, a link or the like. */
   type: 'name' | 'detail' | 'description';
   date: string | undefined;
   fields: EntryField[];

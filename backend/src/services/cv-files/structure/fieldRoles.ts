@@ -50,7 +50,7 @@ function listCandidates(names: ScoredField[], section: CvSection): Candidate[] {
 }
 
 /** Returns a positive weight when the heads put the employer first, and a negative one when they put the title first. */
-function weighOrder(candidateLists: Candidate[][]): number {
+function calculateOrderWeight(candidateLists: Candidate[][]): number {
   const evidence = sumBy(candidateLists, (candidates) => {
     const [employerFirstScore = 0, titleFirstScore = 0] = [true, false].map(
       (order) => candidates.find(({ isOrganizationFirst }) => isOrganizationFirst === order)?.score,
@@ -61,7 +61,7 @@ function weighOrder(candidateLists: Candidate[][]): number {
 }
 
 /** Each head votes for the layouts that score best, or nearly so, in it. */
-function weighLayouts(candidateLists: Candidate[][]): Map<string, number> {
+function calculateLayoutWeights(candidateLists: Candidate[][]): Map<string, number> {
   const weights = new Map<string, number>();
   for (const candidates of candidateLists) {
     const bestScore = candidates[0]?.score ?? 0;
@@ -84,8 +84,8 @@ export function chooseRoles(heads: EntryField[][], section: CvSection): Roles[] 
   if (section === 'projects') return heads.map((fields) => ({ title: fields.find(({ role }) => role !== 'detail') }));
   const nameLists = heads.map((fields) => scoreNames(fields, section));
   const candidateLists = nameLists.map((names) => listCandidates(names, section));
-  const orderWeight = weighOrder(candidateLists);
-  const layoutWeights = weighLayouts(candidateLists);
+  const orderWeight = calculateOrderWeight(candidateLists);
+  const layoutWeights = calculateLayoutWeights(candidateLists);
   const scoreInSection = ({ score, isOrganizationFirst, layout }: Candidate): number =>
     score + orderWeight * Number(isOrganizationFirst) + (layoutWeights.get(layout) ?? 0);
   return candidateLists.map(

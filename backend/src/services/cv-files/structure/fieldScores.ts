@@ -52,19 +52,19 @@ function scoreTitleLikeness({ text, role, boundary }: EntryField, words: string[
   if (role !== 'name') return role === 'title' ? 20 : -20;
   const headNoun = findHeadNoun(words);
   const wordClasses = flatMap(words, getWordClasses);
-  const weigh = (wordClass: WordClass, headWeight: number, otherWeight: number): number => {
+  const getWeight = (wordClass: WordClass, headWeight: number, otherWeight: number): number => {
     if (!wordClasses.includes(wordClass)) return 0;
     return getWordClasses(headNoun).includes(wordClass) ? headWeight : otherWeight;
   };
-  if (section === 'education') return weigh('degrees', 3, 2) - weigh('schools', 6, 4);
+  if (section === 'education') return getWeight('degrees', 3, 2) - getWeight('schools', 6, 4);
 
-  const titleScore = Math.max(weigh('jobTitles', 5, 2.5), weigh('seniorities', 2, 2), weigh('jobFields', 1, 0.6));
+  const titleScore = Math.max(getWeight('jobTitles', 5, 2.5), getWeight('seniorities', 2, 2), getWeight('jobFields', 1, 0.6));
   const employerScore =
     Math.max(
-      weigh('legalForms', 5, 3),
-      weigh('schools', 4, 1.5),
-      weigh('organizations', 2.7, 0.8),
-      weigh('sectors', 1.5, 0.3),
+      getWeight('legalForms', 5, 3),
+      getWeight('schools', 4, 1.5),
+      getWeight('organizations', 2.7, 0.8),
+      getWeight('sectors', 1.5, 0.3),
     ) +
     1.5 * Number(DOMAIN_PATTERN.test(text) || startsWithKnownEmployer(text));
   const suffixScore = 0.5 * Number(titleScore + employerScore < 1 && TRADE_SUFFIX_PATTERN.test(headNoun));
@@ -93,7 +93,7 @@ export function scoreNames(fields: EntryField[], section: CvSection): ScoredFiel
     names.slice(0, fieldCount).filter(({ boundary }) => boundary === 'line').length;
   // Under an employer's own row, "Intern at Data Lab" names a unit of that employer.
   const isUnit = ({ field, index }: ScoredField): boolean => field.boundary === 'at' && countRows(index) > 1;
-  const isAside = ({ field, titleLikeness }: ScoredField): boolean =>
+  const isParenthetical = ({ field, titleLikeness }: ScoredField): boolean =>
     field.boundary === 'parenthesis' && Math.abs(titleLikeness) < 1;
   return names
     .map((field, index) => {
@@ -111,5 +111,5 @@ export function scoreNames(fields: EntryField[], section: CvSection): ScoredFiel
         canBeEmployer: !isDepartment || field.boundary === 'at',
       };
     })
-    .filter((name) => !isUnit(name) && !isAside(name));
+    .filter((name) => !isUnit(name) && !isParenthetical(name));
 }

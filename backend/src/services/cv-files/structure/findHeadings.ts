@@ -20,7 +20,7 @@ interface Candidate extends Heading {
   isAlone: boolean;
 }
 
-const ENTRY_SECTIONS: CvSection[] = ['experience', 'education'];
+const PRIMARY_SECTIONS: CvSection[] = ['experience', 'education'];
 
 function getAppearance(line: SourceLine, text: string): string {
   return `${line.style},${text === text.toUpperCase()},${text.endsWith(':')},${line.isBullet}`;
@@ -39,7 +39,7 @@ function findCandidate(line: SourceLine): Candidate | undefined {
 
 function scoreGroup(group: Candidate[]): number {
   const sections = [...new Set(group.map((candidate) => candidate.section))];
-  return sumBy(sections, (section) => (ENTRY_SECTIONS.includes(section) ? 3 : 1));
+  return sumBy(sections, (section) => (PRIMARY_SECTIONS.includes(section) ? 3 : 1));
 }
 
 /** Decides on a heading word that looks unlike the main headings: a sidebar's heading, or only a label in a list. */
@@ -50,7 +50,7 @@ function isSecondaryHeading(candidate: Candidate, mainGroup: Candidate[], bodySt
   if (!isAlone && !text.endsWith(':') && line.style === bodyStyle) return false;
   if (!isAlone || text.endsWith(':')) return isNewSection && section !== 'other' && line.gapBefore >= 1;
   if (line.style === bodyStyle)
-    return isNewSection && (line.gapBefore >= 1 || text === text.toUpperCase() || ENTRY_SECTIONS.includes(section));
+    return isNewSection && (line.gapBefore >= 1 || text === text.toUpperCase() || PRIMARY_SECTIONS.includes(section));
   const isAsLarge = mainGroup.every((heading) => line.fontSize >= heading.line.fontSize);
   return (isNewSection && section !== 'other') || (isAsLarge && line.gapBefore >= 0.5);
 }
@@ -60,7 +60,7 @@ function selectCandidates(candidates: Candidate[], bodyStyle: string | undefined
   const mainGroup = maxBy(groups, scoreGroup) ?? [];
   const mainSamples = [...new Map(mainGroup.map((heading) => [heading.section, heading])).values()];
   // Where the main headings stand alone, a look-alike with text beside it is a label, as in "Tools: Excel".
-  const allowsInline = mainGroup.some((heading) => !heading.isAlone && ENTRY_SECTIONS.includes(heading.section));
+  const allowsInline = mainGroup.some((heading) => !heading.isAlone && PRIMARY_SECTIONS.includes(heading.section));
   // With no font or gap to set it apart, "Askerlik Durumu" is a label of a form.
   const isFormLabel = ({ line, text }: Candidate): boolean =>
     line.style === bodyStyle && line.gapBefore < 1 && text !== text.toUpperCase() && isKnownLabel(text);
@@ -118,14 +118,14 @@ export function findHeadings(lines: SourceLine[]): Map<SourceLine, Heading> {
   const isUnlistedHeading = (line: SourceLine): boolean => {
     const { text, style, gapBefore } = line;
     if (gapBefore >= 1 && findSensitiveKind(text)) return true;
-    const standsOut = style !== bodyStyle || text === text.toUpperCase();
-    if (/[\d\t@|]/.test(text) || !(standsOut || gapBefore >= 1 || headingStyles.has(style))) return false;
+    const isEmphasized = style !== bodyStyle || text === text.toUpperCase();
+    if (/[\d\t@|]/.test(text) || !(isEmphasized || gapBefore >= 1 || headingStyles.has(style))) return false;
     const hasPartialSection = findPartialSection(text) !== undefined;
     const endsInSectionWord = findHeadingSection(getLastWord(text)) !== undefined;
     if (hasPartialSection && endsInSectionWord) return true;
     const looksLikeHeading =
       (headingStyles.has(style) && (endsInSectionWord || text === text.toUpperCase() || !startsEntry(line, lines))) ||
-      (standsOut && (hasPartialSection || (endsInSectionWord && gapBefore >= 0.5 && !mentionsEmployer(text))));
+      (isEmphasized && (hasPartialSection || (endsInSectionWord && gapBefore >= 0.5 && !mentionsEmployer(text))));
     return looksLikeHeading && !mentionsAny(text, 'jobTitles', 'legalForms', 'schools', 'documentTitles');
   };
   // A headline can look like a heading, so the search starts under the contact details.

@@ -114,17 +114,17 @@ export function isStateCode(text: string): boolean {
   return stateCodes.includes(text.replace(/( \d{5})?\.?$/, ''));
 }
 
-function isPlaceName(text: string): boolean {
+function isLocationName(text: string): boolean {
   return LOCATION_KEYS.has(toLookupKey(text).replace(LOCATION_AFFIX_PATTERN, ''));
 }
 
-/** Returns true when all of `text` names places, such as "Kadıköy/İstanbul" or "Springfield, IL". */
+/** Returns true when all of `text` names locations, such as "Kadıköy/İstanbul" or "Springfield, IL". */
 export function isLocation(text: string): boolean {
-  if (!LOCATION_SEPARATOR_PATTERN.test(text)) return isPlaceName(text);
+  if (!LOCATION_SEPARATOR_PATTERN.test(text)) return isLocationName(text);
   const parts = text.split(LOCATION_SEPARATOR_PATTERN).map((part) => part.trim());
   if (parts.length === 2 && isStateCode(parts[1] ?? ''))
     return text.split(' ').length <= 4 && !mentionsAny(text, 'organizations', 'schools', 'jobTitles');
-  return parts.every((part, index) => isPlaceName(part) || (index > 0 && isStateCode(part)));
+  return parts.every((part, index) => isLocationName(part) || (index > 0 && isStateCode(part)));
 }
 
 export function isWorkArrangement(text: string): boolean {

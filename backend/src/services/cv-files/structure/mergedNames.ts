@@ -39,9 +39,9 @@ function splitAfterEmployer(words: string[]): NameSplit | undefined {
 
 function findSplit({ title, organization }: EntryHead): NameSplit | undefined {
   if (title && organization) return undefined;
-  const [, role, aside] = /^(.+) \((\p{Lu}[^()]+)\)$/u.exec(title ?? '') ?? [];
-  if (role && aside && !mentionsAny(aside, 'jobTitles', 'jobFields'))
-    return { title: role, organization: aside, isCertain: false };
+  const [, role, parenthetical] = /^(.+) \((\p{Lu}[^()]+)\)$/u.exec(title ?? '') ?? [];
+  if (role && parenthetical && !mentionsAny(parenthetical, 'jobTitles', 'jobFields'))
+    return { title: role, organization: parenthetical, isCertain: false };
   const words = (title ?? organization ?? '').split(' ');
   return hasTitleWord(words.at(-1) ?? '') ? splitAfterEmployer(words) : splitAfterTitle(words);
 }

@@ -88,14 +88,14 @@ function startsUndatedEntry(rows: EntryRow[], index: number, headStyle: string |
   const [row, ...nextRows] = rows.slice(index, index + 4);
   if (row?.type !== 'name' || row.line.text.endsWith(':') || nextRows.length === 0) return false;
   if (headStyle) return row.line.style === headStyle;
-  const isSetApart = row.line.gapBefore > (nextRows[0]?.line.gapBefore ?? 0) + MIN_ENTRY_GAP;
+  const hasEntryGap = row.line.gapBefore > (nextRows[0]?.line.gapBefore ?? 0) + MIN_ENTRY_GAP;
   const previous = rows[index - 1];
   const followsBullet = previous?.type === 'description' && previous.line.isBullet;
   const isBetweenLists = followsBullet && nextRows[0]?.line.isBullet;
   const namesJob = [row, nextRows[0]].some((each) => each?.type === 'name' && namesRoleOrEmployer(each.line.text));
   if (previous?.type === 'description' && !rows.some((other) => other.date))
-    return isSetApart || isBetweenLists || namesJob;
-  return (isSetApart || followsBullet) && namesJob;
+    return hasEntryGap || isBetweenLists || namesJob;
+  return (hasEntryGap || followsBullet) && namesJob;
 }
 
 /** A form can name the employer after the duties. */

@@ -76,7 +76,7 @@ function getFirstField(text: string): string {
   if (!field.includes(', ')) return field;
   const [firstPart = '', ...otherParts] = field.split(', ');
   const isNameList =
-    otherParts.length > 0 && otherParts.every((part) => /^\p{Lu}/u.test(part) && !/ \p{Ll}{4}/u.test(part));
+    otherParts.every((part) => /^\p{Lu}/u.test(part) && !/ \p{Ll}{4}/u.test(part));
   return isNameList && mentionsAny(getLastWord(firstPart), 'jobTitles', 'degrees') ? firstPart : field;
 }
 

@@ -5,14 +5,14 @@ import { mentionsAny } from './lexicon.ts';
 import type { SectionBlock } from './splitSections.ts';
 import { findDateField, hasContactDetail, isProse } from './textShape.ts';
 
-const HEAD_REACH = 2;
+const MAX_ROW_DISTANCE_FROM_DATE = 2;
 
 /** Returns the index of the first job in `lines`: a date range with a job title near it. */
 function findFirstJobIndex(lines: SourceLine[]): number {
   const dateIndex = lines.findIndex(({ text }) => findDateField(text)?.isSingleDate === false && !isProse(text));
   if (dateIndex < 0) return -1;
-  const firstIndex = Math.max(0, dateIndex - HEAD_REACH);
-  const nearbyLines = lines.slice(firstIndex, dateIndex + HEAD_REACH + 1);
+  const firstIndex = Math.max(0, dateIndex - MAX_ROW_DISTANCE_FROM_DATE);
+  const nearbyLines = lines.slice(firstIndex, dateIndex + MAX_ROW_DISTANCE_FROM_DATE + 1);
   if (!nearbyLines.some(({ text }) => mentionsAny(text, 'jobTitles'))) return -1;
 
   const continuesHead = (index: number): boolean => {
