@@ -19,7 +19,7 @@ async function parseLayout(texts: PositionedText[]) {
   return parseCvFile(pdf);
 }
 
-it.each([4, 16])('keeps the word gap of a name with %i points of letter spacing', async (characterSpacing) => {
+it.each([2.5, 4, 16])('keeps the word gap of a name with %d points of letter spacing', async (characterSpacing) => {
   const pdf = await buildPdf((document) => {
     document.font('bold').fontSize(20).text('ELİF KAYA', { characterSpacing });
     document.font('regular').fontSize(10).text('elif.kaya@example.com | 0532 000 00 00 | İstanbul');

@@ -1,4 +1,5 @@
 import escapeRegExp from 'lodash/escapeRegExp.js';
+import { collapseLetterSpacing } from '../repairText.ts';
 import { findHeadingSection } from '../structure/headingWords.ts';
 import type { PdfItem } from './readPdfPages.ts';
 
@@ -6,10 +7,14 @@ import type { PdfItem } from './readPdfPages.ts';
 const LETTER_GAP = { min: 0.5, max: 2.5 };
 const MIN_WORD_GAP_EXCESS = 0.2;
 const MIN_DISTINCT_LETTER_COUNT = 4;
+const SPACED_CAPITALS_PATTERN = /^(?:[\p{Lu}&./-] ?){6,60}\p{Lu}$/u;
 
-/** pdf.js reports the letter gaps and word gaps of "E L İ F K A Y A" alike. A heading's words are known. */
+/**
+ * pdf.js reports the letter gaps and word gaps of "E L İ F K A Y A" alike, and no gap in a kerned pair such as "AY".
+ * A heading's words are known.
+ */
 export function lacksWordGaps({ text }: PdfItem): boolean {
-  return /^(?:[\p{Lu}&./-] ){6,60}\p{Lu}$/u.test(text) && !findHeadingSection(text);
+  return SPACED_CAPITALS_PATTERN.test(text) && collapseLetterSpacing(text) !== text && !findHeadingSection(text);
 }
 
 /** Returns `item` with its text as it stands in `glyphText`, which has only the spaces that the page draws. */
