@@ -78,7 +78,8 @@ function compareWithLabel(fileName: string, label: CvLabel, lines: CvLine[]): Fi
 }
 
 function formatReport(results: FileResult[], refusals: string[]): string {
-  const getTotal = (key: Exclude<keyof FileResult, 'fileName'>): number => sumBy(results, (result) => Number(result[key]));
+  const getTotal = (key: Exclude<keyof FileResult, 'fileName'>): number =>
+    sumBy(results, (result) => Number(result[key]));
   const entryF1 = (2 * getTotal('matchedCount')) / (getTotal('expectedCount') + getTotal('parsedCount'));
   const failures = results.filter(
     (result) =>

@@ -1,3 +1,4 @@
+import range from 'lodash/range.js';
 import { describe, expect, it } from 'vitest';
 import { buildDocx, buildParagraphsXml, buildPdf, buildTableXml } from '../../../../test/factories/cvFiles.ts';
 import {
@@ -36,6 +37,18 @@ it('keeps a running head once and drops the page numbers', async () => {
 
   expect(listTexts(cv).filter((text) => /Özgeçmiş|Sayfa/.test(text))).toEqual(['Özgeçmiş 2027']);
   expect(listJobs(cv)).toHaveLength(8);
+});
+
+it('keeps the order of pages that are read concurrently', async () => {
+  const bullets = range(1, 10).map(
+    (pageNumber) => `Bölgedeki ${pageNumber} şubenin aylık bütçe raporlarını hazırladım.`,
+  );
+  const pdf = await buildPdf((document) => {
+    document.text('Elif Kaya\n\nDENEYİM\nUzman\nLodos\n2021 - 2023');
+    for (const bullet of bullets) document.addPage().text(`• ${bullet}`, 40, 300);
+  });
+
+  expect(listTexts(await parseCvFile(pdf), 'bullet')).toEqual(bullets);
 });
 
 describe('a DOCX', () => {

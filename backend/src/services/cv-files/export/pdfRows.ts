@@ -64,7 +64,12 @@ function wrapLine(line: TaggedLine, indent: number, measureText: MeasureText): P
 /** Breaks a paragraph into rows of positioned text. */
 export function layOutRows({ kind, lines, date }: ExportParagraph, measureText: MeasureText): PositionedText[][] {
   const rows: PositionedText[][] = [];
-  const positionText = (text: string, offset: number, tag?: string): PositionedText => ({ text, offset, tag, isBold: false });
+  const positionText = (text: string, offset: number, tag?: string): PositionedText => ({
+    text,
+    offset,
+    tag,
+    isBold: false,
+  });
   for (const line of date ? [...lines, date] : lines) {
     const row = rows.at(-1) ?? [];
     const lastRun = row.at(-1);

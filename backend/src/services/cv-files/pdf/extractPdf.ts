@@ -1,3 +1,4 @@
+import { getCharCode } from '@kerteriz/shared/text';
 import flatMap from 'lodash/flatMap.js';
 import { createRefusal } from '../refusal.ts';
 import type { SourceDocument, TaggedText } from '../sourceDocument.ts';
@@ -10,17 +11,29 @@ import { joinStackedSpans } from './wrappedCells.ts';
 
 /** A scanner app's watermark is shorter than this. */
 const MIN_CHARACTERS_PER_PAGE = 40;
-const MAX_SYMBOL_SHARE = 0.5;
-/** The first class rejects Latin letters several times faster than the Unicode property does. */
-const SYMBOL_PATTERN = /[^\w .À-ÖØ-öø-ɏ-](?<![\p{L}\s])/gu;
+const MIN_LETTER_SHARE = 0.5;
+
+function countAsciiLowerCaseLetters(text: string): number {
+  const { length } = text;
+  let count = 0;
+  for (let index = 0; index < length; index += 1) {
+    const code = getCharCode(text, index);
+    if (code >= 0x61 && code <= 0x7a) count += 1;
+  }
+  return count;
+}
 
 function assertTextLayer(items: PdfItem[], pageCount: number): void {
   if (items.some((item) => item.tag)) return;
-  const text = items.map((item) => item.text).join('');
-  const characterCount = text.replace(/[\s._-]/g, '').length;
-  if (characterCount < MIN_CHARACTERS_PER_PAGE * pageCount) throw createRefusal('scanned', 'The PDF has no text layer');
-  const symbolCount = text.match(SYMBOL_PATTERN)?.join('').length ?? 0;
-  if (symbolCount > MAX_SYMBOL_SHARE * characterCount) {
+  const spacedText = items.map((item) => item.text).join('');
+  const minLength = MIN_CHARACTERS_PER_PAGE * pageCount;
+  // Most files pass on a to z alone, which are much faster to count than all of Unicode's letters.
+  if (countAsciiLowerCaseLetters(spacedText) >= Math.max(minLength, MIN_LETTER_SHARE * spacedText.length)) return;
+
+  const text = spacedText.replace(/[\s._-]/g, '');
+  if (text.length < minLength) throw createRefusal('scanned', 'The PDF has no text layer');
+  const symbolCount = text.replace(/[\p{L}\d]+/gu, '').length;
+  if (text.length - symbolCount < MIN_LETTER_SHARE * text.length) {
     throw createRefusal('garbled_text', 'The fonts of the PDF do not map to Unicode text');
   }
 }

@@ -43,7 +43,8 @@ function findIconFonts(items: PdfItem[]): Set<string> {
     Boolean(first && second && Math.abs(second.left - first.right) < MIN_SPACE_WIDTH * first.fontSize);
   for (const [index, item] of items.entries()) {
     if (!iconFonts.has(item.fontName)) continue;
-    const isInWord = /\p{L}/u.test(item.text) && (areAdjacent(items[index - 1], item) || areAdjacent(item, items[index + 1]));
+    const isInWord =
+      /\p{L}/u.test(item.text) && (areAdjacent(items[index - 1], item) || areAdjacent(item, items[index + 1]));
     if (isInWord || /\S.*\S|[\d|/&,:()–—-]/u.test(item.text.slice(0, 8))) iconFonts.delete(item.fontName);
   }
   return iconFonts;

@@ -28,8 +28,8 @@ export function isRowFull(upper: Span, lower: Span, rightEdge: number): boolean 
 /** Returns the text of `stack` when its spans can be the rows of one short cell. */
 function joinCellRows(stack: Span[]): string | undefined {
   if (stack.length < 2 || !stack.slice(1).every((span, index) => isDirectlyBelow(stack[index], span))) return undefined;
-  const text = stack.map((span) => span.text).join(' ');
-  return text.length > MAX_HEADING_LENGTH ? undefined : text;
+  const joinedLength = stack.reduce((length, { text }) => length + text.length, stack.length - 1);
+  return joinedLength > MAX_HEADING_LENGTH ? undefined : stack.map((span) => span.text).join(' ');
 }
 
 function joinDateStack(stack: Span[]): string | undefined {

@@ -113,8 +113,14 @@ function splitCell(cell: string, styleRuns: string[]): EntryField[] {
     const [separator = '', text = '', nextText = ''] = [pieces[index - 1], pieces[index], pieces[index + 2]];
     const previous = fields.at(-1);
     const words = previous ? splitLookupWords(text) : [];
-    const isCityOrState = index > 0 && (isStateCode(text) || (isStateCode(nextText) && isLocation(`${text}, ${nextText}`)));
-    if (previous && !isCityOrState && words.length > 0 && words.every((word) => getWordClasses(word).includes('legalForms')))
+    const isCityOrState =
+      index > 0 && (isStateCode(text) || (isStateCode(nextText) && isLocation(`${text}, ${nextText}`)));
+    if (
+      previous &&
+      !isCityOrState &&
+      words.length > 0 &&
+      words.every((word) => getWordClasses(word).includes('legalForms'))
+    )
       previous.text += separator + text;
     else if (text) {
       const role = isCityOrState || (text !== cell && isDetail(text)) || hasContactDetail(text) ? 'detail' : 'name';

@@ -58,7 +58,11 @@ function scoreTitleLikeness({ text, role, boundary }: EntryField, words: string[
   };
   if (section === 'education') return getWeight('degrees', 3, 2) - getWeight('schools', 6, 4);
 
-  const titleScore = Math.max(getWeight('jobTitles', 5, 2.5), getWeight('seniorities', 2, 2), getWeight('jobFields', 1, 0.6));
+  const titleScore = Math.max(
+    getWeight('jobTitles', 5, 2.5),
+    getWeight('seniorities', 2, 2),
+    getWeight('jobFields', 1, 0.6),
+  );
   const employerScore =
     Math.max(
       getWeight('legalForms', 5, 3),

@@ -72,12 +72,13 @@ function matchStackedName(line: SourceLine, followingLines: SourceLine[]): NameM
   const minFontSize = Math.min(0.8 * line.fontSize, MIN_DISPLAY_FONT_SIZE);
   const surnameLine = followingLines.find((next) => next.fontSize >= minFontSize);
   if (!surnameLine) return undefined;
-  const [firstName = '', ...firstRemainder] = line.text.replace(NAME_PART_LABEL_PATTERN, '').split('\t');
   const [surname = '', ...secondRemainder] = surnameLine.text.replace(NAME_PART_LABEL_PATTERN, '').split('\t');
+  if (surname.includes(' ')) return undefined;
+  const [firstName = '', ...firstRemainder] = line.text.replace(NAME_PART_LABEL_PATTERN, '').split('\t');
   const name = `${firstName} ${surname}`;
   const isLabelled = [line, surnameLine].every(({ text }) => NAME_PART_LABEL_PATTERN.test(text));
   const isCertainPair = isLabelled || (line.fontSize >= MIN_DISPLAY_FONT_SIZE && surnameLine.style === line.style);
-  if (surname.includes(' ') || (firstName.includes(' ') && !isCertainPair)) return undefined;
+  if (firstName.includes(' ') && !isCertainPair) return undefined;
   if (![name, firstName, surname].every(isNameLike)) return undefined;
   if (!isCertainPair && (isLocation(surname) || mentionsAny(surname, 'jobTitles'))) return undefined;
   return {

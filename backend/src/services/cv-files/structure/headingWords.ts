@@ -1,4 +1,5 @@
 import { CV_SECTIONS, type CvSection } from '@kerteriz/shared/cv';
+import { foldText } from '@kerteriz/shared/text';
 import { z } from 'zod';
 import { loadContent } from '../../../loadContent.ts';
 import { toLookupKey, wordListSchema } from './lexicon.ts';
@@ -36,9 +37,10 @@ const PHRASES_BY_KEY = new Map(
 export function restoreHeadingSpaces(text: string): string {
   if (text.includes('&') && findHeadingSection(text)) return text.split(/ ?& ?/).map(restoreHeadingSpaces).join(' & ');
   const keys = toLookupKey(text).match(WORD_PATTERN) ?? [];
+  const spacedPhrase = keys.map((key) => PHRASES_BY_KEY.get(key) ?? key).join(' ');
+  if (foldText(spacedPhrase) === foldText(text)) return text;
   const letters = [...text.replaceAll(' ', '')];
   if (keys.join('').length !== letters.length) return text;
-  const spacedPhrase = keys.map((key) => PHRASES_BY_KEY.get(key) ?? key).join(' ');
   return spacedPhrase.replace(/\S/g, () => letters.shift() ?? '');
 }
 

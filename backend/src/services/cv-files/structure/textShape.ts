@@ -75,8 +75,7 @@ function getFirstField(text: string): string {
   const field = endIndex < 0 ? text : text.slice(0, endIndex);
   if (!field.includes(', ')) return field;
   const [firstPart = '', ...otherParts] = field.split(', ');
-  const isNameList =
-    otherParts.every((part) => /^\p{Lu}/u.test(part) && !/ \p{Ll}{4}/u.test(part));
+  const isNameList = otherParts.every((part) => /^\p{Lu}/u.test(part) && !/ \p{Ll}{4}/u.test(part));
   return isNameList && mentionsAny(getLastWord(firstPart), 'jobTitles', 'degrees') ? firstPart : field;
 }
 

@@ -1,3 +1,5 @@
+import { foldText, isPlainText } from '@kerteriz/shared/text';
+import { canStartQuantity } from '../../fact-guard/numberLexicon.ts';
 import { findQuantities, type Quantity } from '../../fact-guard/quantities.ts';
 
 const MONTH_NAMES =
@@ -31,11 +33,21 @@ function isMeasurement(sentence: string, { unit, start, end }: Quantity): boolea
   return !isLabel && !isCode && !NAME_PREFIX_PATTERN.test(textBefore);
 }
 
+/** Returns true only when no word or symbol of `sentence` can start a quantity, which spares it the parsing. */
+function lacksNumberWord(sentence: string): boolean {
+  return (
+    isPlainText(sentence) &&
+    !foldText(sentence)
+      .match(/[a-z]+|[%$+]/g)
+      ?.some(canStartQuantity)
+  );
+}
+
 /** Returns true when `sentence` measures something. Dates, phone numbers, versions and standards do not. */
 export function isQuantified(sentence: string): boolean {
   const hasDigit = /\d/.test(sentence);
   if (hasDigit && PLAIN_QUANTITY_PATTERN.test(sentence)) return true;
-  let text = sentence.replace(NUMERIC_TERM_PATTERN, '');
-  if (hasDigit) text = text.replace(DATE_PATTERN, '').replace(ALL_PHONES_PATTERN, '');
+  if (!hasDigit && lacksNumberWord(sentence)) return false;
+  const text = sentence.replace(NUMERIC_TERM_PATTERN, '').replace(DATE_PATTERN, '').replace(ALL_PHONES_PATTERN, '');
   return findQuantities(text).some((quantity) => isMeasurement(text, quantity));
 }

@@ -9,7 +9,6 @@ import { removeFillers, removePraise } from './fillers.ts';
 import { PHRASES } from './lexicon.ts';
 import {
   createTermFinder,
-  foldTerm,
   hasNumberOrName,
   removeFinalPunctuation,
   splitSentences,
@@ -40,6 +39,11 @@ const TERM_FINDERS = mapValues(PHRASES, ({ vagueRoles, catchAllDuties, cliches }
   listVagueRoles: createTermFinder(vagueRoles),
   listCatchAllDuties: createTermFinder(catchAllDuties),
   listCliches: createTermFinder(cliches),
+}));
+
+const DETAIL_TERMS = mapValues(PHRASES, ({ documentTitles, unneededLabels }) => ({
+  foldedTitles: new Set(documentTitles.map(foldText)),
+  labels: unneededLabels.map((label) => ({ label, foldedLabel: foldText(label) })),
 }));
 
 export interface Diagnosis {
@@ -159,10 +163,10 @@ export function diagnoseSummary(text: string, language: Language): Diagnosis | n
 
 /** Finds a line that holds only a document title, a personal detail or "references on request". */
 export function diagnoseDetail(text: string, language: Language): Diagnosis | null {
-  const foldedText = ` ${foldText(text).replace(/:$/, '')}`;
-  if (PHRASES[language].documentTitles.some((title) => foldTerm(title) === foldedText))
-    return { issue: 'unneeded', quote: text, rewrite: null };
-  const quote = PHRASES[language].unneededLabels.find((label) => foldedText.startsWith(foldTerm(label)));
+  const { foldedTitles, labels } = DETAIL_TERMS[language];
+  const foldedText = foldText(text).replace(/:$/, '');
+  if (foldedTitles.has(foldedText)) return { issue: 'unneeded', quote: text, rewrite: null };
+  const quote = labels.find(({ foldedLabel }) => foldedText.startsWith(foldedLabel))?.label;
   if (!quote) return null;
   const isSingleDetail =
     text.split(':').length <= 2 && !/[|@·•]/.test(text) && splitWords(text).length <= MAX_UNNEEDED_WORD_COUNT;

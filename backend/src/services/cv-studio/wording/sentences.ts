@@ -9,7 +9,7 @@ const POSSIBLE_BREAK_PATTERN = /[ .!?] |[^\S ]/;
 const FINAL_PUNCTUATION_PATTERN = /$(?<=(?<!\.\p{L}| (?:Ltd|Şti|Inc|etc|vb))[.;,!])/u;
 
 /** Returns `term` folded, after a space. The terms come from content files, so the cache is bounded. */
-export const foldTerm = memoize((term: string) => ` ${foldText(term)}`);
+const foldTerm = memoize((term: string) => ` ${foldText(term)}`);
 
 export function splitSentences(text: string): string[] {
   if (!POSSIBLE_BREAK_PATTERN.test(text)) return [text.trim()];
