@@ -13,8 +13,7 @@
   listelemek, özetlemek, sunmak, iletmek, göndermek, paylaşmak, bildirmek, bilgilendirmek, aktarmak, takip, izlemek,
   incelemek, gözden geçirmek, karşılaştırmak, saptamak, toplamak, işlemek, girmek, yanıtlamak, cevaplamak, iletişim
   kurmak, yansıtmak, yüklemek, arşivlemek, dosyalamak, sınıflandırmak, gruplamak, sıralamak, güncellemek, belirtmek,
-  açıklamak, sormak, istemek, bir araya getirmek, ele almak, hizmet, dikkate almak, esas almak, baz almak, fırsat
-  bulmak, fırsatı bulmak
+  açıklamak, sormak, istemek, bir araya getirmek, ele almak, hizmet, dikkate almak, esas almak, baz almak
 
 # Verbs that attach one fact to another
 - affect, arise, occur, happen, exist, belong, contain, require, need, remain, stay, last, span, stem, derive, link,
@@ -46,6 +45,6 @@
   typical, typically, usual, usually, generally, mainly, primarily, mostly, previous, prior, past, former, formerly, ex,
   later, subsequent, now, ready, written, limited, slight, a little, possible, under supervision, in progress, candidate
   for, as a team, course of, degree of, in writing, still
-- mevcut, gerekli, gereken, uygun, söz konusu, belirli, önceki, öncesi, sonraki, sonrası, bağlı, yazılı, hazır,
+- mevcut, gerekli, gereken, uygun, belirli, önceki, öncesi, sonraki, sonrası, bağlı, yazılı, hazır,
   yalnızca, sadece, genellikle, çoğunlukla, ağırlıklı, ağırlıkla, henüz, sınırlı, kısıtlı, biraz, payı, ekip olarak,
   hazırlık eğitimi, ertesi, dönük, bedelli, kaynaklı

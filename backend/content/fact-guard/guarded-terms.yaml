@@ -51,7 +51,7 @@ limitation:
     into, geçmek isteyen, istiyorum, yapmak isteyen, olmak isteyen, çalışmak isteyen, geliştirmek isteyen, ilerlemek
     isteyen, uzmanlaşmak isteyen, hedefliyorum, hedefleyen, arıyorum, arayışında, aiming to become, aiming to move,
     açılmak isteyen > transition, pivot, want, seek, aim, keen, eager, in search of, goal, istemek, hedeflemek,
-    amaçlamak, hedef, amaç, aramak, arayış, istekli, targeting
+    amaçlamak, hedef, amaç, aramak, arayış, istekli, targeting, talep ediyorum, rica ediyorum, would like
   - currently learning, learning to, self studying > learn, study
   - occasionally, occasional, sometimes, at times, from time to time, zaman zaman, ara sıra, bazen, arada bir, yer yer
   - cfa level > level
@@ -360,6 +360,8 @@ paraphrase:
   - kayıtlıyım > üye
   - saniyede, dakikada > başına
   - devralmak > üstlenmek
+  - idaresi > yönetmek, yönetim
+  - koordinatörlüğü > koordine
   - koordine, koordinasyon > üstlenmek
   - senior management, senior leadership, top management, upper management, executive, leadership team, management team,
     management report, üst yönetim, üst düzey yönetici, üst düzey yönetim, yönetim raporu > management, leadership,

@@ -391,7 +391,7 @@
 - gain, attract, reach, visit, view, read, play, download, impression, attendee, sign up, blood > draw
 - reveal, find, identify, flag, discover > surface, spot
 - show, indicate > reveal, find
-- lead to, led to, bring, attract, earn > generate
+- lead to, led to, resulted in, resulting in, bring, attract, earn > generate
 - come up with, conceive, invent > create
 - manufacture, fabricate, prototype > build
 - cultivate > grow

@@ -23,7 +23,7 @@ functionWords: a, an, the, of, in, on, at, to, for, from, by, with, within, into
   bununla, orada, birinde, biri, hususunda, suretle, she, his, altındaki, üstündeki, civarındaki, yanındaki,
   dahilindeki, nezdindeki, tarafındaki, esnasındaki, aradaki, sub, pre, inter, finally, maximum, minimum, arada,
   whereby, wherein, beside, besides, alike, ourselves, mine, though, although, ila, kadarki, aralığında, anki,
-  according, yerine, instead, rather, versus, vs, him, despite, aboard, yet, might, rağmen, karşın, takdirde, yüzünden,
+  according, yerine, instead, rather, versus, vs, him, despite, however, moreover, furthermore, nevertheless, meanwhile, too, owing, onunla, onlarla, ondan, kendisiyle, kendisi, aslında, mi, mu, miyim, misiniz, aboard, yet, might, rağmen, karşın, takdirde, yüzünden,
   dolayı, hakkında, hakkındaki, açısından, yönünden, konulu, dayalı, tabanlı, bazlı, amaçlı, adlı, isimli, başlıklı,
   niteliğinde, niteliğindeki, uzunluğunda, uzunluğundaki, boyunda, boyundaki, gücünde, gücündeki, çıkışlı, menşeli
 
@@ -37,7 +37,7 @@ neutralWords:
     serve, act, undertake, undertook, achieve, reach, attain, accomplish, ensure, enable, allow, result, lead to, led
     to, yield, cover, include, involve, comprise, consist, span, total, amount, focus, base, relate, regard, concern,
     deal with, dealt with, offer, finish, finalise, obtain, receive, go, went, see, saw, let, spent, rely, draw on, drew
-    on, come, came, previously, so far, resulting, related, concerning, worth of, built with, built on, built using,
+    on, come, came, previously, so far, resulting, resulted in, resulting in, related, concerning, worth of, built with, built on, built using,
     developed with, titled, go ahead
   - process, activity, task, duty, effort, operation, workflow, procedure, cycle, routine, practice, approach, method,
     time, duration, period, rate, level, number, count, volume, value, worth, size, figure, area, experience,
@@ -51,7 +51,7 @@ neutralWords:
     tamamlamak, kullanmak, çalışmak, bulunmak, yararlanmak, faydalanmak, elde etmek, ulaşmak, yakalamak, kapsamak,
     içermek, oluşmak, dayanmak, hale getirmek, haline getirmek, yerine getirmek, ele almak, ilgilenmek, sürdürmek,
     bitirmek, tutmak, odaklanmak, edinmek, göstermek, gelen, süren, duymak, imza atmak, toplam, ek olarak, hâle gelmek,
-    hâlinde, hâlde, bendeydi, bendim, aralıklarla
+    hâlinde, hâlde, işlerine bakmak, işlemlerine bakmak, ortaya çıkan, meydana gelen, söz konusu, göz önünde bulundurmak, göz önüne almak, bendeydi, bendim, aralıklarla
   - süreç, faaliyet, işlem, iş, görev, operasyon, akış, yöntem, süre, zaman, dönem, oran, düzey, seviye, sayı, adet,
     hacim, hacmi, tutar, değer, büyüklük, miktar, alan, konu, kapsam, deneyim, tecrübe, bilgi, beceri, yetkinlik,
     sistem, platform, ortam, rol, proje, sonuç, aşama, adım, taban, baz, odak, çeşitli, farklı, ayrı, genelinde, olup
@@ -100,6 +100,19 @@ authorshipVerbs: create, craft, author, compose, write, wrote, draft, prepare, p
   geliştirmek, tasarlamak, değerlendirmek, yorumlamak, yönlendirmek, oluşturmak, yazmak, hazırlamak, üretmek,
   kurgulamak, şekillendirmek, belirlemek, tanımlamak, planlamak, programlamak, düzenlemek, organize, işletmek,
   çalıştırmak, uygulamak, açmak, edinmek
+
+# These claim that their object did not exist before.
+creationVerbs: build, create, develop, design, write, geliştirmek, oluşturmak, tasarlamak, yazmak, yaratmak
+
+# What the object of one of these achieved is not the user's result: "analysed a campaign that raised sales".
+inspectionVerbs: analyse, research, assess, evaluate, test, inspect, investigate, audit, measure, report, sell, join, visit, interview, present
+
+# One of these never replaces one of the other kind.
+givingVerbs: give, deliver, provide, offer, conduct, hold, vermek, sağlamak, sunmak
+takingVerbs: take, receive, get, obtain, almak, görmek
+
+# After a noun that names the work, these add nothing: "rehberlik hizmeti".
+lightNouns: hizmet, uygulaması, çalışması
 
 # These may introduce work that the evidence says the user did.
 dutyWords: responsible, responsibility, sorumlu, üstlenmek

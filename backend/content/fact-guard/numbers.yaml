@@ -77,29 +77,6 @@ ordinals:
   10: onuncu, tenth
   11: on birinci, eleventh
   12: on ikinci, twelfth
-# Phrases that are read as the words before the colon.
-replacements:
-  at most: no more than, no later than, no longer than, not exceeding, not more than
-  altında: geçmeyen, aşmayan
-  at least: no fewer than, no less than
-  nonstop: 24 7, 7 24, 7 gün 24 saat, 24 hours a day
-  q1: first quarter, 1st quarter, ilk çeyrek, ilk çeyrekte, ilk çeyreği, ilk çeyreğinde, birinci çeyrek, birinci
-    çeyreğinde, 1 çeyreğinde
-  q2: second quarter, 2nd quarter, ikinci çeyrek, ikinci çeyrekte, ikinci çeyreği, ikinci çeyreğinde, 2 çeyreğinde
-  q3: third quarter, 3rd quarter, üçüncü çeyrek, üçüncü çeyrekte, üçüncü çeyreği, üçüncü çeyreğinde, 3 çeyreğinde
-  q4: fourth quarter, 4th quarter, final quarter, last quarter, dördüncü çeyrek, dördüncü çeyrekte, dördüncü çeyreği,
-    dördüncü çeyreğinde, son çeyrek, son çeyrekte, son çeyreği, son çeyreğinde, 4 çeyreğinde
-  biweekly: every two weeks, every 2 weeks, every other week, every second week
-  bimonthly: every two months, every 2 months, every other month
-  quarterly: every three months, every 3 months, four times a year, 4 times a year, four times per year
-  semiannually: every six months, every 6 months, twice a year, twice per year, twice yearly, two times a year, 2 times
-    a year
-  annually: every twelve months, every 12 months
-  çeyreklik: üç ayda bir, 3 ayda bir, yılda dört kez, yılda 4 kez, yılda dört defa, yılda 4 defa
-  yarıyıllık:
-    altı ayda bir, 6 ayda bir, yılda iki kez, yılda 2 kez, yılda iki defa, yılda 2 defa, yılda iki kere, senede iki kez,
-    senede 2 kez, senede iki defa, senede 2 defa
-  yıllık: on iki ayda bir, 12 ayda bir
 # Expressions that resemble a numeral or a unit and state no quantity.
 idioms: 1 st line, 5 s, kat şefi, kat görevlisi, mba, nda, ppa, ppe, msa, lte, mini, yüz yüze, bu yüzden, o yüzden, bire
   bir, one on one, one to one, third party, üçüncü taraf, üçüncü parti, six sigma, altı sigma, 6 sigma, sıfır kilometre, on call, on prem, on

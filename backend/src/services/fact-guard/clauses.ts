@@ -23,6 +23,8 @@ export interface Sentence extends Clause {
   language: Language;
   clauses: Clause[];
   actions: Action[];
+  /** `terms` and `figures` in the order of the text. */
+  spans: (Term | Figure)[];
   /** The words inside quantities, such as `days` in `6 days`. */
   unitTerms: Term[];
 }
@@ -64,7 +66,8 @@ function parseSentence(text: string): Sentence {
 
   const contentTerms = terms.filter(({ key }) => !isFunctionWord(key));
   const actions = language === 'tr' ? parseTurkishActions(contentTerms) : parseEnglishActions(contentTerms, figures);
-  return { text, language, terms, figures, clauses, actions, unitTerms: findTerms(text, unitTokens, language) };
+  const spans = [...terms, ...figures].sort((first, second) => first.start - second.start);
+  return { text, language, terms, figures, spans, clauses, actions, unitTerms: findTerms(text, unitTokens, language) };
 }
 
 export function parseSentences(text: string): Sentence[] {

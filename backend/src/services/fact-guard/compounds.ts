@@ -28,7 +28,8 @@ function getInitials({ key }: Term): string {
 
 /** Returns the first run of nouns in `terms` whose initials are `letters`. */
 function findLongForm(letters: string, terms: Term[]): Term[] {
-  for (const startIndex of terms.keys()) {
+  for (const [startIndex, { key }] of terms.entries()) {
+    if (key[0] !== letters[0]) continue;
     let initials = '';
     for (const [offset, term] of terms.slice(startIndex, startIndex + letters.length).entries()) {
       if (term.isVerb || (offset > 0 && !NAME_SEPARATOR_PATTERN.test(term.separator))) break;

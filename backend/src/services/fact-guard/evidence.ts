@@ -1,5 +1,6 @@
 import once from 'lodash/once.js';
 import { findKeywords, getImpliedKeywordIds } from '../keywords/index.ts';
+import { subtractAmounts } from './amounts.ts';
 import { parseSentences, type Clause, type Sentence } from './clauses.ts';
 import { listCompoundStems } from './compounds.ts';
 import type { TermClass } from './lexicon.ts';
@@ -76,15 +77,19 @@ export function restatesAny(sourceTerms: Term[], terms: Term[]): boolean {
   return sourceTerms.some((source) => terms.some((term) => supportsTerm(source, term) || supportsTerm(term, source)));
 }
 
-/** Returns the terms of `evidence` that have the stems of `term` or, when there are none, support it as a synonym. */
-export function findMentions(term: Term, { clauses }: Evidence): Mention[] {
-  const mentions = clauses
+export function findSupportingMentions(term: Term, { clauses }: Evidence): Mention[] {
+  return clauses
     .filter(({ concepts }) => hasConceptOf(concepts, term))
     .flatMap((clause) =>
       clause.terms
         .filter((source) => supportsTerm(source, term))
         .map((source) => ({ term: source, clause, sentence: clause.sentence })),
     );
+}
+
+/** Returns the terms of `evidence` that have the stems of `term` or, when there are none, support it as a synonym. */
+export function findMentions(term: Term, evidence: Evidence): Mention[] {
+  const mentions = findSupportingMentions(term, evidence);
   const stemMentions = mentions.filter((mention) => sharesStems(mention.term, term));
   return stemMentions.length > 0 ? stemMentions : mentions;
 }
@@ -105,11 +110,15 @@ function removeFrequency(unitTerm: Term): Term {
   return { ...unitTerm, providedClasses: unitTerm.providedClasses.filter(({ group }) => group !== 'frequency') };
 }
 
-/** Returns the direction that the figures show, whatever the verb: a decrease for `took it from 12 days to 7`. */
+/** Returns the direction that the figures show, whatever the verb: a decrease for `from 12 days to 7` and `20% less`. */
 function listImpliedDirections({ figures }: Clause): Term[] {
   const end = figures.find(({ role }) => role === 'to');
-  const start = figures.find((figure) => figure !== end && figure.unit === end?.unit && figure.role !== 'by');
-  return start && end ? DIRECTION_TERMS[end.value > start.value ? 'increase' : 'decrease'] : [];
+  const change = figures
+    .filter((figure) => figure !== end && figure.role !== 'by')
+    .map((start) => end && subtractAmounts(end, start))
+    .find(Boolean);
+  if (change) return DIRECTION_TERMS[change > 0 ? 'increase' : 'decrease'];
+  return figures.flatMap(({ direction }) => (direction ? DIRECTION_TERMS[direction] : []));
 }
 
 export function parseEvidence(texts: string[]): Evidence {

@@ -6,6 +6,8 @@ export type Bound = 'exact' | 'approximate' | 'near' | 'lower' | 'upper' | undef
 /** A figure's part in a change (`from 12% to 4%`, `by 8%`), or the kind of a duration. */
 export type Role = 'from' | 'to' | 'by' | 'for' | 'within' | 'before' | undefined;
 
+export type Direction = 'increase' | 'decrease' | undefined;
+
 // These patterns match the folded words around a quantity, with `#` in its position. The first match applies.
 const BOUND_PATTERNS: [Bound, RegExp][] = [
   ['near', /\b(nearly|almost|close to|neredeyse) #|# (\w+[ae] )?yakin\b/],
@@ -27,6 +29,8 @@ const END_OF_RISE_PATTERN =
   /\b(from|bring\w*|brought|tak\w+|took|push\w+|drove) .+(?<!\b(by|of|for|with)) up to #|up to # from\b|\d'[dt][ae]n # kadar/;
 const CHANGE_ROLE_PATTERNS: [Role, RegExp][] = [
   ['from', /\bfrom #|# \w+[dt][ae]n \d\S* (bin )?\w+[ae]\b/],
+  ['from', /\b(instead of|rather than) #|# yerine \S?\d/],
+  ['to', /# (instead of|rather than) \S?\d|\d\S* (\w+ )?yerine #/],
   ['to', END_OF_RISE_PATTERN],
   [
     'to',
@@ -39,6 +43,12 @@ const DURATION_ROLE_PATTERNS: [Role, RegExp][] = [
   ['for', /\bfor #|# (of an? |(\w+ )?okudu)/],
   ['within', /\b(with)?in #|# icinde/],
 ];
+const DIRECTION_PATTERNS: [Direction, RegExp][] = [
+  ['decrease', /# less\b(?!.* than\b)/],
+  ['increase', /# more\b(?!.* than\b)/],
+];
+const CAUSE_PATTERN =
+  /\b(as a result|so|(thanks to|owing to|because of|due to) (which|this)|after which|(which|this) (meant|led)|(leading|led) to|result(ed|ing) in|such a way|the result|consequently|thereby|allowed us)\b/i;
 const HEDGE_PATTERN = /\b(about|around|roughly|approx\w*|nearly|almost|over|more than) (?=#)|~(?=#)/;
 const CHANGE_NOUN_PATTERN =
   /# (oraninda )?(art|azal|dus|kisal|yuksel|buyu|increase|reduction|decrease|growth|less|fewer|more|higher|lower)/;
@@ -48,6 +58,11 @@ const TURKISH_DATIVE_PATTERN =
 
 function findMatch<Value>(patterns: [Value, RegExp][], surroundings: string): Value | undefined {
   return patterns.find(([, pattern]) => pattern.test(surroundings))?.[0];
+}
+
+/** Returns true when `text` presents one fact as the consequence of another. */
+export function statesCause(text: string): boolean {
+  return CAUSE_PATTERN.test(text);
 }
 
 export function isDuration(unit: string): boolean {
@@ -79,4 +94,12 @@ export function getChangeRole(quantity: Quantity, surroundings: string): Role {
 export function getDurationRole({ unit, text }: Quantity, surroundings: string): Role {
   if (!isDuration(unit)) return undefined;
   return /(ay|l)da$/i.test(text) ? 'within' : findMatch(DURATION_ROLE_PATTERNS, surroundings);
+}
+
+/** A count shows no direction: `3 more stores` are further stores. */
+export function getDirection({ unit }: Quantity, surroundings: string): Direction {
+  if (/\b(which|that) (took|knocked) # off /.test(surroundings)) return 'decrease';
+  if (END_OF_RISE_PATTERN.test(surroundings) && unit === 'percent' && surroundings.includes('up to #'))
+    return 'increase';
+  return unit !== 'count' && statesCause(surroundings) ? findMatch(DIRECTION_PATTERNS, surroundings) : undefined;
 }

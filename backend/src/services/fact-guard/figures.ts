@@ -1,6 +1,15 @@
 import type { Language } from '@kerteriz/shared/locale';
 import { findCountedTerms } from './countedTerms.ts';
-import { getBound, getChangeRole, getDurationRole, isDuration, type Bound, type Role } from './figureWording.ts';
+import {
+  getBound,
+  getChangeRole,
+  getDirection,
+  getDurationRole,
+  isDuration,
+  type Bound,
+  type Direction,
+  type Role,
+} from './figureWording.ts';
 import { NUMBER_LEXICON } from './numberLexicon.ts';
 import type { Quantity } from './quantities.ts';
 import { getConnector, getSurroundings } from './surroundings.ts';
@@ -10,6 +19,8 @@ import { isPlural, type Term } from './terms.ts';
 export interface Figure extends Quantity {
   bound: Bound;
   role: Role;
+  /** The direction that the wording of the figure shows: `20% less`. */
+  direction: Direction;
   /** What a plain number counts (`users` in `14 users`), or the month of a year. */
   countedTerms: Term[];
 }
@@ -20,6 +31,9 @@ const MILLION = 1_000_000;
 const MAX_RANGE_RATIO = 3;
 const RANGE_CONNECTOR_PATTERN = /^,? ?([-–]|to|and|(down |up )?from|instead of|rather than|ile|ila|yerine) ?$/;
 const RATIO_CONNECTOR_PATTERN = /^ (out )?of (the (\w+'s )?)?$/;
+/** A change whose direction only its figures show: `went from 10 weeks to 3`. */
+const UNDIRECTED_CHANGE_PATTERN =
+  /\b(went|going|gone|changed) from |\b(instead of|rather than|yerine) \S?\d|[dt][ae]n %?\d.{1,20} ula[şs]/i;
 const ORDINAL_LABEL_PATTERN = /\b(year|grade|level|tier|phase|camera|terminal|faz|duzey|seviye) #/;
 
 /** Returns 18 million for `18` in `from 18 to 27 million`. Thousands are not inherited: `from 5 to 10K` is ambiguous. */
@@ -61,7 +75,7 @@ export function isChangeTerm({ acceptedClasses }: Term): boolean {
 }
 
 export function describeFigures(sentence: string, quantities: Quantity[], terms: Term[], language: Language): Figure[] {
-  const statesChange = terms.some(isChangeTerm);
+  const statesChange = terms.some(isChangeTerm) || UNDIRECTED_CHANGE_PATTERN.test(sentence);
   return quantities
     .map((quantity) => {
       const surroundings = getSurroundings(sentence, quantity, CONTEXT_LENGTH);
@@ -70,6 +84,7 @@ export function describeFigures(sentence: string, quantities: Quantity[], terms:
         ...quantity,
         unit,
         bound: getBound(quantity, surroundings),
+        direction: getDirection(quantity, surroundings),
         role:
           statesChange || unit === 'percent'
             ? getChangeRole(quantity, surroundings)

@@ -7,8 +7,11 @@ import { findOmittedFacts } from './omissions.ts';
 import { findAddedActions } from './rules/addedActions.ts';
 import { findAddedItems } from './rules/addedItems.ts';
 import { findAddedPlurals } from './rules/addedPlurals.ts';
+import { findBorrowedResults } from './rules/borrowedResults.ts';
 import { findChangedAgents } from './rules/changedAgents.ts';
+import { findChangedQuantifiers } from './rules/changedQuantifiers.ts';
 import { findChangedRoles } from './rules/changedRoles.ts';
+import { findChangedVerbs } from './rules/changedVerbs.ts';
 import { findDroppedQualifiers } from './rules/droppedQualifiers.ts';
 import { findDroppedRestrictions } from './rules/droppedRestrictions.ts';
 import { findMovedClaims } from './rules/movedClaims.ts';
@@ -38,7 +41,16 @@ const RULES = [
   findUnsupportedActions,
 ];
 
-const ALIGNMENT_RULES = [findChangedAgents, findChangedRoles, findAddedActions, findSwappedWords, findSwappedClaims];
+const ALIGNMENT_RULES = [
+  findChangedAgents,
+  findChangedRoles,
+  findChangedVerbs,
+  findChangedQuantifiers,
+  findBorrowedResults,
+  findAddedActions,
+  findSwappedWords,
+  findSwappedClaims,
+];
 
 /** An alignment is reliable only between sentences with the same words, so its rules run when the others find nothing. */
 function checkSentence(sentence: Sentence, evidence: Evidence): InventedFact[] {

@@ -21,7 +21,7 @@ export const NUMBER_LEXICON = loadContent(
     percentages: valueTableSchema,
     multiples: valueTableSchema,
     ordinals: valueTableSchema,
-    replacements: unitTableSchema,
+
     idioms: phraseSetSchema,
     homographs: termListSchema,
     prefixUnits: unitTableSchema,
@@ -30,8 +30,8 @@ export const NUMBER_LEXICON = loadContent(
 );
 
 const FIRST_KEYS = new Set(
-  Object.values(omit(NUMBER_LEXICON, 'homographs', 'replacements', 'units', 'halves', 'scaleAbbreviations')).flatMap(
-    (table) => Array.from(table.keys(), (phrase) => phrase.split(' ')[0]),
+  Object.values(omit(NUMBER_LEXICON, 'homographs', 'units', 'halves', 'scaleAbbreviations')).flatMap((table) =>
+    Array.from(table.keys(), (phrase) => phrase.split(' ')[0]),
   ),
 );
 

@@ -1,7 +1,6 @@
 import { foldText } from '@kerteriz/shared/text';
 import { format } from 'date-fns/format';
-import { NUMBER_LEXICON } from './numberLexicon.ts';
-import { matchPhrase, splitTokens } from './tokens.ts';
+import { replacePhrases } from './phrases.ts';
 
 const ABBREVIATION_PERIOD_PATTERN =
   /\.(?<=\b(?:sr|jr|asst|mgr|dept|avg|approx|incl|ort|yrd|uzm|arş|öğr|gör|müh|üniv)\.)(?=\s)/gi;
@@ -19,27 +18,15 @@ const OPEN_END_PATTERN = /\b(?:present|now|current|h[aâ]len)\b(?<=\d{4}\s*(?:[-
 const FRACTION_PATTERN = /(?<![\d/.,])([1-4])\/([2-5])(?![\d/]|[.,]\d)(?:(?= oran| of |['’])|(?<=by ...))/g;
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv'];
 const ROMAN_NUMERAL_PATTERN = /(?:[iıİ]{1,3}|[iıİ]v)(?!\p{L})(?<=\b(?:level|phase|tier|faz|düzey|seviye)\s+[iıİv]+)/giu;
-/** A quick test that spares most lines the phrase lookups. */
-const PHRASE_CUE_PATTERN =
-  /\b(every|twice|times|kez|defa|kere|quarter|not?|24|ge[cç]meyen|a[sş]mayan)\b|[cç]eyre|[dt][ae]\s+b[iİ]r\b/iu;
 
-/** Replaces a phrase that would be misread word by word: `üç ayda bir` with `çeyreklik`. */
-function replacePhrases(text: string): string {
-  const tokens = PHRASE_CUE_PATTERN.test(text) ? splitTokens(text) : [];
-  let result = '';
-  let offset = 0;
-  for (const [index, { start }] of tokens.entries()) {
-    const match = start >= offset && matchPhrase(NUMBER_LEXICON.replacements, tokens, index);
-    if (!match) continue;
-    result += text.slice(offset, start) + match.value;
-    offset = tokens[index + match.tokenCount - 1]?.end ?? start;
-  }
-  return result + text.slice(offset);
-}
+/** `had the chance to` after a verbal noun. After any other noun it is a fact: `satış fırsatı buldum`. */
+const TURKISH_OPPORTUNITY_PATTERN =
+  /(?<=m[ae] )(?:f[ıi]rsat[ıi]|imk[aâ]n[ıi]|[şs]ans[ıi]|olana[ğg][ıi])(?:m oldu|(?:n[ıi])? (?:buldum|yakalad[ıi]m|elde ettim))/giu;
 
 /** Spells `Sr.`, `re-built`, `06/2022` and `twice a year` as `Sr`, `rebuilt`, `june 2022` and `semiannually`. */
 export function normalizeSpelling(text: string): string {
   return replacePhrases(text)
+    .replace(TURKISH_OPPORTUNITY_PATTERN, 'yaptım')
     .replace(ABBREVIATION_PERIOD_PATTERN, '')
     .replace(/\b(re)-/gi, '$1')
     .replace(/\ban? (year|month|hour) and a half/gi, '1.5 $1s')

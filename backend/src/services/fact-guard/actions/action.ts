@@ -47,6 +47,12 @@ export function isResultVerb(verb: Term): boolean {
   return hasGroup(verb, 'increase', 'decrease') || hasStemIn(WORD_LISTS.resultVerbs, verb);
 }
 
+/** Returns true for a change or an attainment that took place: `fell`, `lower`, `reached`. */
+export function isOutcome(term: Term): boolean {
+  const isPossibility = /\b(would|could|will|can|might)\b/.test(term.separator);
+  return !isPossibility && (isResultVerb(term) || (term.isVerb && hasStemIn(WORD_LISTS.attainmentVerbs, term)));
+}
+
 export function listTerms({ verb, objectTerms, contextTerms, meansTerms }: Action): Term[] {
   return [verb ?? [], objectTerms, contextTerms, meansTerms].flat();
 }

@@ -1,15 +1,19 @@
 import { WORD_LISTS } from '../lexicon.ts';
 import type { Quantity } from '../quantities.ts';
+import { isIrregularForm } from '../stems.ts';
 import { hasGroup, hasStemIn, type Term } from '../terms.ts';
 import { canBeHead, createAction, isDataNoun, isResultVerb, type Action, type Slot } from './action.ts';
 
 // These patterns match the separator before a term.
-const CLAUSE_START_PATTERN = /(^\W*|[,;:]|\b(and|but|then|also|i|we|was|were|been|am|have|has|had|that|which|who))\s*$/;
-const GERUND_START_PATTERN = /([,;]|\b(by|while|when|after|before|thereby))\s*$/;
+const CLAUSE_START_PATTERN =
+  /(^\W*|[,;:]|\b(and|but|then|also|so|thus|thereby|therefore|subsequently|i|we|was|were|been|am|have|has|had|that|which|who))\s*$/;
+const GERUND_START_PATTERN = /([,;]|\b(by|while|when|after|before|thereby|subsequently))\s*$/;
 const CONTEXT_PATTERN =
   /(?<!-)\b(for|during|at|in|on|from|to|into|against|under|about|before|after|within|across|as|alongside|among|between|over|throughout|prior|ahead|per|covering|following|regarding)\b/;
 const MEANS_PATTERN = /\b(by|through|via|with)\b/;
 const PASSIVE_PATTERN = /\b(was|were|been|is|are)\b/;
+/** Matches the previous key too. */
+const CAUSE_PATTERN = /(^result of|(^thanks|owing|due) to|because of|\d\S* with) (my )?$/;
 const COMPOUND_PATTERN = /^(['’]?\s|[-&.])$/;
 
 const ACTION_NOUN_PATTERN = /(ing|ion|ment|[ae]nce|sis|review)$/;
@@ -19,7 +23,7 @@ function isGerund(term: Term, next: Term | undefined): boolean {
   return /^\w{2,}ing\b/.test(term.key) && !WORD_LISTS.nonVerbs.has(term.key) && !next?.separator.startsWith(',');
 }
 
-function isInfinitive({ key, separator }: Term): boolean {
+export function isInfinitive({ key, separator }: Term): boolean {
   return separator.endsWith(' to ') && !INFLECTED_WORD_PATTERN.test(key);
 }
 
@@ -32,12 +36,23 @@ function hasOtherAgent(term: Term, next: Term | undefined): boolean {
   );
 }
 
+/** Returns true for the words before `were` in `Training records and signed forms were kept`. */
+function isInPassiveSubject(terms: Term[], index: number): boolean {
+  const verb = terms.slice(index + 1).find(({ separator }) => !/^([ -]|,? and |, )$/.test(separator));
+  return verb?.isVerb === true && /^ (was|were) $/.test(verb.separator);
+}
+
 function startsAction(terms: Term[], index: number, { verb }: Action): boolean {
   const [previous, term, next] = [terms[index - 1], terms[index], terms[index + 1]];
   if (!term) return false;
   const followsWord = previous !== undefined && term.separator === ' ';
   const startsClause = followsWord ? /ly$/.test(previous.key) : CLAUSE_START_PATTERN.test(term.separator);
   if (hasOtherAgent(term, next) || isInfinitive(term)) return true;
+  if (/^by $/.test(term.separator) && isGerund(term, next)) return true;
+  if (!verb && !term.isNeutral && isInPassiveSubject(terms, index)) return false;
+  // `reported` is an adjective in `reproduced customer-reported bugs`.
+  if (verb && previous !== verb && term.separator === '-' && /^ ((an?|the) )?$/.test(previous?.separator ?? ''))
+    return false;
   if (followsWord && previous === verb && verb.stems.includes('help')) return !INFLECTED_WORD_PATTERN.test(term.key);
   if (term.isVerb) return startsClause || previous?.key === 'co' || (!verb && followsWord);
   if (WORD_LISTS.presentVerbs.has(term.key) || term.key === 'responsible') return startsClause;
@@ -63,6 +78,12 @@ function describesNoun(terms: Term[], index: number): boolean {
 /** The first noun phrase is the object even after a preposition, as in `responded to tickets`. */
 function getSlot(term: Term, action: Action, previousSlot: Slot): Slot {
   if (action.verb && /\b(by|through|via)\b\D*$/.test(term.separator) && action.isClaimed) return 'meansTerms';
+  if (
+    action.verb &&
+    isResultVerb(action.verb) &&
+    CAUSE_PATTERN.test(`${action[previousSlot].at(-1)?.key}${term.separator}`)
+  )
+    return 'meansTerms';
   if (term.separator.startsWith(' for ') && action.objectTerms.some(isDataNoun)) return 'contextTerms';
   const lacksObject = !action.objectTerms.some((other) => canBeHead(other) && !hasGroup(other, 'title'));
   if (
@@ -108,21 +129,41 @@ function takePassiveSubject(previous: Action, slot: Slot): Term[] {
   return index < 0 ? [] : previous[slot].splice(index);
 }
 
+function isPassiveVerb(term: Term, { verb }: Action): boolean {
+  const separator = term.separator === ' ' && term.isVerb ? (verb?.separator ?? '') : term.separator;
+  return (term.isVerb || isIrregularForm(term.key)) && PASSIVE_PATTERN.test(separator);
+}
+
+/** Returns true for `peeled` in `vegetables were washed and peeled for the cooks`, which has no object of its own. */
+function continuesPassive(term: Term, next: Term | undefined): boolean {
+  return (
+    term.isVerb &&
+    /(,| and) $/.test(term.separator) &&
+    !/^ ((an?|the|my|our|their|its) |[^a-z]|$)/.test(next?.separator ?? '')
+  );
+}
+
 /** A purpose with a figure, as in `to cut costs by 9%`, counts as a result. */
 export function parseEnglishActions(terms: Term[], figures: Quantity[]): Action[] {
   let action = createAction();
   const actions = [action];
   let slot: Slot = 'objectTerms';
+  let passiveSubject: Term[] = [];
   for (const [index, term] of terms.entries()) {
-    const isPassive: boolean =
-      term.isVerb && PASSIVE_PATTERN.test(term.separator === ' ' ? (action.verb?.separator ?? '') : term.separator);
+    const isPassive = isPassiveVerb(term, action);
     if (!isPassive && !startsAction(terms, index, action)) {
       slot = getSlot(term, action, slot);
       action[slot].push(term);
       continue;
     }
-    const isPurpose = isInfinitive(term) && isResultVerb(term) && !figures.some(({ start }) => start > term.start);
-    const objectTerms = isPassive ? takePassiveSubject(action, slot) : [];
+    const isPurpose =
+      isInfinitive(term) &&
+      terms[index - 1]?.key !== 'got' &&
+      isResultVerb(term) &&
+      !figures.some(({ start }) => start > term.start);
+    if (isPassive) passiveSubject = takePassiveSubject(action, slot);
+    else if (!continuesPassive(term, terms[index + 1])) passiveSubject = [];
+    const objectTerms = [...passiveSubject];
     action = {
       ...createAction(term),
       objectTerms,
@@ -130,7 +171,8 @@ export function parseEnglishActions(terms: Term[], figures: Quantity[]): Action[
       // A fronted phrase, such as `For the report,`, belongs to the first verb.
       contextTerms: action.verb || action.objectTerms.length > 0 ? [] : action.contextTerms.splice(0),
       isCertain: term.isVerb || WORD_LISTS.presentVerbs.has(term.key),
-      isClaimed: !isPurpose && !hasOtherAgent(term, terms[index + 1]),
+      isClaimed:
+        !isPurpose && !(isPassive && action.verb?.stems.includes('ensur')) && !hasOtherAgent(term, terms[index + 1]),
     };
     actions.push(action);
     slot = 'objectTerms';

@@ -1,5 +1,5 @@
 import { isDictionaryForm, WORD_LISTS } from '../lexicon.ts';
-import { hasGroup, hasStemIn, type Term } from '../terms.ts';
+import { hasGroup, hasStemIn, isMainVerb, type Term } from '../terms.ts';
 import { canBeHead, createAction, isDataNoun, isResultVerb, type Action, type Slot } from './action.ts';
 
 // These patterns match the folded word.
@@ -7,11 +7,12 @@ const VERBAL_NOUN_PATTERN = /([iu]l|[aeiu]n)m[ae]si(n[aeiu]|nd[ae]n?|yl[ae])?$|m
 const SUBORDINATE_PATTERN = /(m[ae]sini|m[ae]k|[ln][iu]rken)$/;
 const USAGE_CONVERB_PATTERN = /^(kullan|yararlan|faydalan)(il)?arak$/;
 const AUXILIARY_PATTERN = /^e(tti|tme|tmis|der|di[lpy])/;
-const OWN_PARTICIPLE_PATTERN = /[dt][iu]g[iu]m([iu]z)?$|rken$|[dt][iu]kt[ae]n$|...m[ae]m(l[ae])?$/;
+const OWN_PARTICIPLE_PATTERN = /[dt][iu]g[iu]m([iu]z)?$|..rken$|[dt][iu]kt[ae]n$|...m[ae]m(l[ae])?$/;
 const OTHER_PARTICIPLE_PATTERN = /..(d|[cfhkpst]t)[iu]g[iu]$/;
 const ACCUSATIVE_PATTERN = /([iu]n|[aeiou']y|')[iu]$/;
 const PLURAL_OBJECT_PATTERN = /l[ae]ri$/;
 const OBLIQUE_PATTERN = /((d|[cfhkpst']t)[ae](n|ki)?(?<!\beden)|([iu]n|l[ae]r|[aeiou']y|')[ae])$/;
+const POSSESSIVE_PATTERN = /[iu]('?n\w{1,4})?$/;
 const INSTRUMENTAL_PATTERN = /l[ae]$/;
 
 // These patterns match the separator after a term.
@@ -64,7 +65,13 @@ function parseAction(nouns: Term[], verb: Term | undefined, nextSeparator: strin
   for (const term of nouns.toReversed()) {
     const markedSlot: Slot | undefined =
       !hasHead && isObliqueObject(term, verb, separator) ? 'objectTerms' : getMarkedSlot(term, separator);
-    slot = markedSlot ?? slot;
+    // In `görsellerin Canva'da tasarımı`, the context has no possessive for the genitive to belong to.
+    const skipsContext: boolean =
+      slot === 'contextTerms' &&
+      !term.isDictionaryForm &&
+      isGenitive(term) &&
+      !action.contextTerms.some(({ key }) => POSSESSIVE_PATTERN.test(key));
+    slot = markedSlot ?? (skipsContext ? 'objectTerms' : slot);
     // A participle and a genitive have nouns of their own: `bakımı yapan ekip`, `temizlik ve bakım ihalesinin`.
     if (markedSlot === 'objectTerms' && !action.objectTerms.some(isParticiple)) hasHead = false;
     if (LIST_PATTERN.test(separator) && !(term.isDictionaryForm && action.objectTerms.some(isGenitive)))
@@ -98,14 +105,25 @@ function splitVerb(terms: Term[]): [nouns: Term[], verb: Term | undefined] {
   return isPredicate(last) || isActionNoun ? [terms.slice(0, -1), last] : [terms, undefined];
 }
 
+/** Removes the object of the main verb from `terms` and returns it: `ciroyu` in `ciroyu, paket servisi başlatarak artırdım`. */
+function takeFrontedObject(terms: Term[]): Term[] {
+  const index = terms.findIndex(({ separator }) => separator.startsWith(','));
+  const isList = terms.slice(index + 1).some(({ separator }) => LIST_PATTERN.test(separator));
+  return !isList && ACCUSATIVE_PATTERN.test(terms[index - 1]?.key ?? '') ? terms.splice(0, index) : [];
+}
+
 export function parseTurkishActions(terms: Term[]): Action[] {
   const isNominal = !terms.some((term) => term.isVerb);
   const actions: Action[] = [];
   let startIndex = 0;
+  let frontedTerms: Term[] = [];
   for (const [index, term] of terms.entries()) {
     const next = terms[index + 1];
-    if (next && !isPredicate(term) && !(isNominal && endsListItem(term, next))) continue;
-    const action = parseAction(...splitVerb(terms.slice(startIndex, index + 1)), next?.separator ?? '');
+    const endsClause = /m[iu]s$/.test(term.key) && next?.separator.startsWith(',');
+    if (next && !isPredicate(term) && !endsClause && !(isNominal && endsListItem(term, next))) continue;
+    const actionTerms = [...frontedTerms, ...terms.slice(startIndex, index + 1)];
+    frontedTerms = next && !isMainVerb(term) && term.isVerb ? takeFrontedObject(actionTerms) : [];
+    const action = parseAction(...splitVerb(actionTerms), next?.separator ?? '');
     // In `raporu hazırlayıp sundum`, the second verb shares the object of the first; in `yazılmasını sağladım` it does not.
     const previous = actions.at(-1);
     const lacksObject = action.objectTerms.length === 0 && /^ (ve )?$/.test(terms[startIndex]?.separator ?? '');

@@ -3,7 +3,7 @@ import { getPhraseSeparator, isHead, type Word } from './words.ts';
 /** Who did what a word names. A participle before its noun, as in `translated novels`, names nobody. */
 type Agent = 'user' | 'other' | 'nobody';
 
-const CLAUSE_START_PATTERN = /(^| )([,;:]|and|i|then|by|while)$/;
+const CLAUSE_START_PATTERN = /(^| )([,;:]|and|i|then|by|while|so|thereby)$/;
 const FIRST_PERSON_PATTERN = /([dt][iu]m|[iu]y[iu]m)$/;
 const PASSIVE_PARTICIPLE_PATTERN = /[ln]([ae]n|m[iu]s)$|^hazir$/;
 
@@ -14,6 +14,7 @@ function getTurkishAgent({ key, term, next, separator, inflection, sentence }: W
   // A line with no first person can describe the user in the third.
   if (!sentence.terms.some((other) => FIRST_PERSON_PATTERN.test(other.key))) return undefined;
   if (PASSIVE_PARTICIPLE_PATTERN.test(key)) return 'nobody';
+
   return term?.isVerb && inflection !== 'passive' && /[dt][iu]$/.test(key) ? 'other' : undefined;
 }
 
@@ -26,11 +27,12 @@ function precedesAgent({ next, sentence, end }: Word): boolean {
   );
 }
 
-/** Returns true after `the officer, who`, `which the IT team` and `for the owner to`. */
+/** Returns true after `my manager`, `the officer, who`, `which the IT team` and `for the owner to`. */
 function followsAgent({ previous, next, separator, term, start, end, sentence }: Word): boolean {
   if (!previous || previous.isVerb) return false;
   if (separator === 'to') return getPhraseSeparator(previous) === 'for' && next?.separator !== '';
   if (!term?.isVerb || previous.inflection === 'adverb') return false;
+  if (separator === '' && /^my \w+ $/i.test(sentence.text.slice(0, start))) return true;
   if (separator.endsWith('who')) return sentence.actions.some(({ verb }) => verb?.isVerb && verb.start < start);
   const isAdjective =
     next !== undefined && !/^(,|\s+(the|an?|to|it|them)\b)/i.test(sentence.text.slice(end, next.start));

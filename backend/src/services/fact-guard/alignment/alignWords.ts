@@ -7,7 +7,7 @@ import { findMentions, hasConceptOf, supportsTerm, type Evidence } from '../evid
 import { listWords, type Word } from './words.ts';
 
 /** Maps a word of either text to the one word that restates it in the other. */
-type Counterparts = Map<Word | undefined, Word>;
+export type Counterparts = Map<Word | undefined, Word>;
 
 export interface WordPair {
   source: Word;
@@ -46,14 +46,16 @@ function rateMatch(source: Word, word: Word): number {
 /** Pairs the closest matches first. Matching neighbours decide between similar ones. */
 export function alignWords(sourceWords: Word[], words: Word[]): Counterparts {
   const ratings = words.map((word) => sourceWords.map((source) => rateMatch(source, word)));
-  const candidates = words.flatMap((word, index) =>
-    sourceWords.flatMap((source, sourceIndex) => {
-      const getRating = (offset: number): number => ratings[index + offset]?.[sourceIndex + offset] ?? 0;
-      if (getRating(0) === 0) return [];
-      const neighbourRating = sumBy(NEIGHBOUR_OFFSETS, (offset) => getRating(offset) / offset ** 2);
-      return { source, word, rating: getRating(0) + NEIGHBOUR_WEIGHT * neighbourRating };
-    }),
-  );
+  const rateNeighbours = (index: number, sourceIndex: number): number =>
+    sumBy(NEIGHBOUR_OFFSETS, (offset) => (ratings[index + offset]?.[sourceIndex + offset] ?? 0) / offset ** 2);
+  const candidates: (WordPair & { rating: number })[] = [];
+  words.forEach((word, index) => {
+    sourceWords.forEach((source, sourceIndex) => {
+      const rating = ratings[index]?.[sourceIndex];
+      if (rating)
+        candidates.push({ source, word, rating: rating + NEIGHBOUR_WEIGHT * rateNeighbours(index, sourceIndex) });
+    });
+  });
   const counterparts: Counterparts = new Map();
   for (const { source, word } of orderBy(candidates, 'rating', 'desc')) {
     if (!counterparts.has(source) && !counterparts.has(word)) counterparts.set(source, word).set(word, source);

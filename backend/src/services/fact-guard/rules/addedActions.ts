@@ -17,8 +17,11 @@ function isOwnAction(word: Word | undefined): boolean {
 
 /** Returns true for `verified the report` from `prepared the report for verification`. */
 function claimsOccasion({ source, word }: WordPair): boolean {
-  const { term, sentence, inflection, phrase, key } = source;
+  const { term, sentence, inflection, phrase, key, next } = source;
   if (!term || !word.term || word.term.isNeutral || isResultVerb(word.term) || !isOwnAction(word)) return false;
+  // In `imzaya sundum`, someone else signs.
+  if (inflection === 'dative' && next?.term === term && /^(sun|gonder|ilet)/.test(next.key))
+    return word.term.stemsByWord.length === 1;
   const isVerbForm =
     term.isVerb || /gerund|participle|converb/i.test(inflection) || /m[ae](s[iu]|y[aei]|k|d[ae]|$)/.test(key);
   const isRole = /\bas$/.test(getPhraseSeparator(source)) || phrase.at(-1)?.next?.separator.startsWith('olarak');
@@ -42,7 +45,8 @@ function isPossibility({ separator, key, sentence }: Word): boolean {
 
 /** Returns true for `added` from `will add`, and `getiren` from `getirecek`. */
 function claimsPossibility({ source, word }: WordPair, words: Word[]): boolean {
-  const isVerbForm = word.term?.isVerb === true || /participle/i.test(word.inflection);
+  const isVerbForm =
+    word.term?.isVerb === true || /participle/i.test(word.inflection) || /[dt][iu]g[iu](m|n[iu])$/.test(word.key);
   return isVerbForm && isPossibility(source) && source.inflection !== 'firstPerson' && !words.some(isPossibility);
 }
 

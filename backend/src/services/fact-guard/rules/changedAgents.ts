@@ -1,16 +1,37 @@
-import { isResultVerb } from '../actions/action.ts';
+import { isOutcome, isResultVerb } from '../actions/action.ts';
 import { getAgent } from '../alignment/agents.ts';
 import type { Alignment, WordPair } from '../alignment/alignWords.ts';
 import type { Word } from '../alignment/words.ts';
+import { hasGroup } from '../terms.ts';
 
-/** `çalıştırdım` is to make others work. */
+/** `çalıştırdım` is to make others work, and `sınava hazırlıyorum` to prepare others. */
 function addsCausative({ source, word }: WordPair): boolean {
-  return word.key.startsWith('calistir') && /^calis(?!tir)/.test(source.key);
+  return /^calis(?!tir)\S* calistir|^hazirlaniyorum hazirliyor/.test(`${source.key} ${word.key}`);
+}
+
+/** Returns true for `assisted by the manager` and `müdürün desteğiyle`. */
+function namesReceivedHelp(word: Word): boolean {
+  const { sentence, inflection, previous, next } = word;
+  if (sentence.language === 'tr') return inflection === 'instrumental' && previous?.inflection === 'genitive';
+  return (
+    /^(by|from|of)$/.test(next?.separator ?? '') && (getAgent(word) === 'other' || word.separator.endsWith('with'))
+  );
+}
+
+function reversesHelp({ source, word }: WordPair): boolean {
+  return (
+    word.term !== undefined &&
+    hasGroup(word.term, 'support') &&
+    namesReceivedHelp(word) &&
+    !namesReceivedHelp(source) &&
+    !/^al(?!t)/.test(source.next?.key ?? '') &&
+    source.inflection !== 'adjective'
+  );
 }
 
 function changesAgent({ source, word }: WordPair): boolean {
   // `sales grew` may become `grew sales`.
-  if (!source.term || !word.term || isResultVerb(source.term) || isResultVerb(word.term)) return false;
+  if (!source.term || !word.term || isOutcome(source.term) || isResultVerb(word.term)) return false;
   const [sourceAgent, agent] = [getAgent(source), getAgent(word)];
   if (agent !== 'user') return agent === 'other' && sourceAgent === 'user';
   if (sourceAgent !== 'nobody') return sourceAgent === 'other';
@@ -21,5 +42,7 @@ function changesAgent({ source, word }: WordPair): boolean {
 
 /** Finds work that passed between the user and someone else: `reviewed returns` from `returns reviewed by the CFO`. */
 export function findChangedAgents({ pairs }: Alignment): Word[] {
-  return pairs.filter((pair) => changesAgent(pair) || addsCausative(pair)).map(({ word }) => word);
+  return pairs
+    .filter((pair) => changesAgent(pair) || reversesHelp(pair) || addsCausative(pair))
+    .map(({ word }) => word);
 }

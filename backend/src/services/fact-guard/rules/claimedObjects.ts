@@ -18,7 +18,7 @@ export interface Claim extends Action {
   sentence: Sentence;
 }
 
-const { usageVerbs, learnerVerbs } = WORD_LISTS;
+const { usageVerbs, learnerVerbs, creationVerbs, lightNouns } = WORD_LISTS;
 
 /** Returns true when both name the same work, as a verb or as a noun: `tested X` and `ran tests on X`. */
 function isSameWork(claim: Claim, source: Action, object: Term): boolean {
@@ -84,7 +84,12 @@ function canTakeObject(claim: Claim, source: Action, term: Term): boolean {
       other.verb && other.verb !== verb && other.isCertain && restatesAny(source.heads, [other.verb, ...other.heads]),
   );
   const keptTerms = isHeadTaken && !isRoutineVerb(verb) ? listTerms(claim) : sentence.terms;
-  if (source.heads.length === 0 || restatesAny(source.heads, keptTerms)) return canTakeHead(claim, source, term);
+  // `rehberlik hizmeti` is `rehberlik`.
+  const hasLightHead =
+    !hasStemIn(creationVerbs, verb) &&
+    source.heads.some((head) => hasStemIn(lightNouns, head) && isAdjacent(term, head));
+  if (source.heads.length === 0 || hasLightHead || restatesAny(source.heads, keptTerms))
+    return canTakeHead(claim, source, term);
   // The head is dropped: `labs` can stand for `lab sessions`, and `a project` cannot for `a project's invoices`.
   const hasGeneralHead = source.heads.some((head) => head.isGeneral && isAdjacent(term, head));
   return !verb.isNeutral && isSameWork(claim, source, term) && (hasGeneralHead || !claimsAuthorship(verb));

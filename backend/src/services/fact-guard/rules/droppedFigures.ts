@@ -40,21 +40,28 @@ function isPart(figure: Figure, { text, figures }: Sentence): boolean {
   });
 }
 
-function dropsPart(source: EvidenceClause, sentence: Sentence): boolean {
-  return (
-    source.figures.some((figure) => isDropped(figure, sentence) && isPart(figure, source.sentence)) ||
-    (ONE_OF_PATTERN.test(foldText(source.sentence.text)) && !SINGLE_MEMBER_PATTERN.test(foldText(sentence.text)))
+/** Returns the clauses of `evidence` whose limiting part `sentence` lacks. */
+function listLimitedClauses(sentence: Sentence, evidence: Evidence): EvidenceClause[] {
+  const limitedSentences = evidence.sentences.filter(
+    ({ text }) => ONE_OF_PATTERN.test(foldText(text)) && !SINGLE_MEMBER_PATTERN.test(foldText(sentence.text)),
+  );
+  return evidence.clauses.filter(
+    (source) =>
+      limitedSentences.includes(source.sentence) ||
+      source.figures.some((figure) => isDropped(figure, sentence) && isPart(figure, source.sentence)),
   );
 }
 
-/** Returns true when `clause` restates a clause of the evidence without the part that limits it. */
-export function claimsWhole(clause: Clause, sentence: Sentence, evidence: Evidence): boolean {
-  const limitedClauses = evidence.clauses.filter((source) => dropsPart(source, sentence));
-  if (limitedClauses.length === 0) return false;
-  return selectTopicTerms(clause).some((term) => {
-    const mentions = findMentions(term, evidence);
-    return mentions.length > 0 && mentions.every((mention) => limitedClauses.includes(mention.clause));
-  });
+/** Returns the clauses of `sentence` that restate a clause of the evidence without the part that limits it. */
+export function listWidenedClauses(sentence: Sentence, evidence: Evidence): Clause[] {
+  const limitedClauses = listLimitedClauses(sentence, evidence);
+  if (limitedClauses.length === 0) return [];
+  return sentence.clauses.filter((clause) =>
+    selectTopicTerms(clause).some((term) => {
+      const mentions = findMentions(term, evidence);
+      return mentions.length > 0 && mentions.every((mention) => limitedClauses.includes(mention.clause));
+    }),
+  );
 }
 
 /** Returns true when `sentence` keeps only one half of `Q4 2021`, `90-120` or `5 minutes 20 seconds`. */

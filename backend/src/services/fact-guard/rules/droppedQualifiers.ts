@@ -1,4 +1,6 @@
+import difference from 'lodash/difference.js';
 import { isTrainingTaken } from '../actions/action.ts';
+import { isInfinitive } from '../actions/englishActions.ts';
 import type { Clause, Sentence } from '../clauses.ts';
 import {
   findMentions,
@@ -75,6 +77,15 @@ function isClaimedWork(term: Term, { actions }: Sentence): boolean {
   });
 }
 
+/** Returns true for `to develop skills` from `with the aim of developing skills`. With a figure, it would read as a result. */
+export function restatesAim(verb: Term, { figures }: Sentence, { terms }: Clause): boolean {
+  return (
+    isInfinitive(verb) &&
+    figures.every(({ start }) => start < verb.start) &&
+    terms.some((term, index) => terms[index - 1]?.stems.includes('aim') && supportsTerm(term, verb))
+  );
+}
+
 function keepsQualifier(qualifier: TermClass, clause: Clause, sentence: Sentence): boolean {
   const needsOwnQualifier = qualifier.group !== 'limitation' && clause.terms.some(isMainVerb);
   return sentence.clauses
@@ -90,10 +101,15 @@ function dropsFigureQualifier({ value }: Figure, sentence: Sentence, evidence: E
   return sources.length > 0 && sources.every((source) => listOwnQualifiers(source).some(isDropped));
 }
 
+function listKeptAims(source: Clause, sentence: Sentence): TermClass[] {
+  const aim = source.terms.find(({ stems }) => stems.includes('aim'));
+  return aim && sentence.terms.some((term) => restatesAim(term, sentence, source)) ? aim.providedClasses : [];
+}
+
 function dropsQualifier(term: Term, clause: Clause, sentence: Sentence, evidence: Evidence): boolean {
   const sources = findMentions(term, evidence).map((mention) => mention.clause);
   const hasDroppedQualifier = (source: EvidenceClause): boolean =>
-    [...listQualifiers(source), ...listAbsences(term, source)].some(
+    difference([...listQualifiers(source), ...listAbsences(term, source)], listKeptAims(source, sentence)).some(
       (qualifier) =>
         !keepsQualifier(qualifier, clause, sentence) &&
         (qualifier.group !== 'support' || isClaimedWork(term, sentence)),

@@ -23,8 +23,7 @@ export function listEqualFigures(figure: Figure, { figures }: Sentence): Figure[
 }
 
 function getNeighbour({ figure, sentence }: FigureMention, side: 'before' | 'after'): Neighbour {
-  const spans = [...sentence.terms, ...sentence.figures].sort((first, second) => first.start - second.start);
-  const span = spans[spans.indexOf(figure) + (side === 'before' ? -1 : 1)];
+  const span = sentence.spans[sentence.spans.indexOf(figure) + (side === 'before' ? -1 : 1)];
   if (!span) return { term: undefined, connector: '.' };
   return { term: 'key' in span ? span : undefined, connector: getConnector(sentence.text, span, figure).trim() };
 }

@@ -9,7 +9,9 @@ function listOmittedTerms({ terms }: Sentence, { sentences }: Evidence): Term[] 
   const concepts = collectConcepts(terms);
   const isKept = (source: Term): boolean => hasStemsOf(concepts, source) || restatesAny([source], terms);
   const sourceTerms = maxBy(sentences, (source) => source.terms.filter(isKept).length)?.terms ?? [];
-  return sourceTerms.filter((term) => !term.isNeutral && !hasStemIn(WORD_LISTS.dutyWords, term) && !isKept(term));
+  return sourceTerms.filter(
+    (term) => !term.isNeutral && !hasStemIn(WORD_LISTS.dutyWords, term) && !term.stems.includes('aim') && !isKept(term),
+  );
 }
 
 /** Returns true when a free word states a new fact by replacing another: `submitted` for `drafted`, `total` for `organic`. */

@@ -1,6 +1,9 @@
+import dropWhile from 'lodash/dropWhile.js';
+import takeWhile from 'lodash/takeWhile.js';
 import {
   claimsAuthorship,
   isIndirect,
+  isOutcome,
   isResultVerb,
   isRoutineVerb,
   isTrainingTaken,
@@ -10,19 +13,22 @@ import {
 import type { Sentence } from '../clauses.ts';
 import {
   findMentions,
+  findSupportingMentions,
   hasStemsOf,
   restatesAny,
   sharesStems,
+  supportsTerm,
   type Evidence,
   type InventedFact,
   type Mention,
 } from '../evidence.ts';
+import { statesCause } from '../figureWording.ts';
 import { WORD_LISTS } from '../lexicon.ts';
 import { hasGroup, hasStemIn, isModestTerm, type Term } from '../terms.ts';
 import { isSupportedObject, type Claim } from './claimedObjects.ts';
+import { restatesAim } from './droppedQualifiers.ts';
 import { namesOwnDuty } from './duties.ts';
 
-const CAUSE_PATTERN = /\b(as a result|so|thanks to which|which meant|such a way|the result|consequently)\b/i;
 const { usageVerbs, learnerVerbs } = WORD_LISTS;
 
 /** Returns true when the evidence states `verb` as a noun, which has no object to compare: `product photography`. */
@@ -37,7 +43,7 @@ function isOwnWork({ term, sentence }: Mention, claim: Claim): boolean {
   return sentence.actions.some((source) => {
     if (!source.isClaimed || (isTrainingTaken(source) && !hasStemIn(learnerVerbs, claim.verb))) return false;
     // `so costs fell` states the result of the user's work.
-    if (term.isVerb && isResultVerb(term) && CAUSE_PATTERN.test(sentence.text.slice(0, term.start))) return true;
+    if (isOutcome(term) && listTerms(source).includes(term) && statesCause(sentence.text)) return true;
     // A participle, as in `a newly opened territory`, names no agent.
     if (term.isVerb && source.verb && claimsAuthorship(claim.verb)) return source.verb === term;
     if (source.verb === term || source.meansTerms.includes(term)) return true;
@@ -51,7 +57,12 @@ function isOwnWork({ term, sentence }: Mention, claim: Claim): boolean {
 /** A general verb needs no evidence, so only its own stem there shows whose work it is. */
 function findVerbMentions(verb: Term, evidence: Evidence): Mention[] {
   if (verb.isNeutral || isRoutineVerb(verb)) return [];
-  return verb.isGeneral && !hasStemsOf(evidence.concepts, verb) ? [] : findMentions(verb, evidence);
+  if (verb.isGeneral && !hasStemsOf(evidence.concepts, verb)) return [];
+  // A noun with the same stem must not hide a synonymous verb: `mounted panels in an installation crew`.
+  const synonyms = findSupportingMentions(verb, evidence).filter(
+    ({ term, sentence }) => sentence.actions.some((action) => action.verb === term) && supportsTerm(verb, term),
+  );
+  return [...findMentions(verb, evidence), ...synonyms];
 }
 
 /** Returns true when other verbs of the rewrite repeat every verb of the evidence, and leave no object for this one. */
@@ -81,14 +92,41 @@ function keepsWholeObject({ term, sentence }: Mention, { objectTerms, verb }: Cl
   );
 }
 
+function isLeadIn(term: Term): boolean {
+  if (hasStemIn(learnerVerbs, term) || hasStemIn(usageVerbs, term)) return false;
+  return term.isNeutral || hasStemIn(WORD_LISTS.dutyWords, term) || /^(job|tasked|in charge)/.test(term.key);
+}
+
+/** Returns true for `Recruited volunteers` from `Was responsible for recruiting and scheduling volunteers`. */
+function restatesOpening({ term, sentence: { terms, language } }: Mention, { verb, heads }: Claim): boolean {
+  if (language !== 'en' || term.isVerb || !(sharesStems(term, verb) || supportsTerm(verb, term))) return false;
+  const [first, ...rest] = dropWhile(terms, (other) => other !== term && isLeadIn(other));
+  const objectIndex = rest.findIndex(({ separator }) => !/^(,|,? and) $/.test(separator));
+  const works = [first, ...rest.slice(0, objectIndex)];
+  const objectTerms = takeWhile(rest.slice(objectIndex), ({ separator }, index) =>
+    index === 0
+      ? works.at(-1)?.key.endsWith('ing') || separator.startsWith(' of ')
+      : /^([ -]|,? and |, )$/.test(separator),
+  );
+  return (
+    works.includes(term) &&
+    heads.length > 0 &&
+    restatesAny(objectTerms.slice(-1), heads) &&
+    heads.every((head) => restatesAny(objectTerms, [head]))
+  );
+}
+
 function isSupportedClaim(claim: Claim, evidence: Evidence): boolean {
   const { verb, heads } = claim;
   if (!claim.isClaimed || isModestTerm(verb) || hasStemIn(usageVerbs, verb)) return true;
+  if (evidence.clauses.some((source) => restatesAim(verb, claim.sentence, source))) return true;
   if (hasGroup(verb, 'limitation', 'pending') || namesOwnDuty(verb, claim.sentence, evidence)) return true;
   // In `bütçenin hazırlanmasına destek verdim`, the user claims only the support.
   if (!verb.isVerb && claim.sentence.terms.some((term) => hasGroup(term, 'support'))) return true;
   if (!claim.isCertain && !claimsAuthorship(verb) && !isResultVerb(verb)) return true;
   if (claim.isSubordinate && !isResultVerb(verb) && !hasGroup(verb, 'leadership')) return true;
+  const mentions = findMentions(verb, evidence);
+  if (mentions.some((mention) => restatesOpening(mention, claim))) return true;
   if (isAddedVerb(claim, evidence) && !hasGroup(verb, 'increase', 'decrease')) return false;
   const verbMentions = findVerbMentions(verb, evidence);
   if (heads.length < 2 && verbMentions.some((mention) => namesWork(mention, verb))) return true;

@@ -13,7 +13,7 @@ import { isDuration } from '../figureWording.ts';
 import { WORD_LISTS } from '../lexicon.ts';
 import { hasGroup, hasStemIn, isMainVerb, type Term } from '../terms.ts';
 import { countsSameThing } from './countedNouns.ts';
-import { claimsWhole, isTruncated, replacesDroppedFigure } from './droppedFigures.ts';
+import { isTruncated, listWidenedClauses, replacesDroppedFigure } from './droppedFigures.ts';
 import { isMovedFigure, type FigureMention } from './movedFigures.ts';
 import { hasCloserClause } from './movedClaims.ts';
 
@@ -123,9 +123,10 @@ function isSupported(figure: Figure, clause: Clause, sentence: Sentence, evidenc
 
 /** Finds each number that the evidence lacks or states with another unit, bound, role or subject, and each dropped part. */
 export function findUnsupportedFigures(sentence: Sentence, evidence: Evidence): InventedFact[] {
+  const widenedClauses = listWidenedClauses(sentence, evidence);
   return sentence.clauses.flatMap((clause): InventedFact[] => {
     const figures = clause.figures.filter((figure) => !isSupported(figure, clause, sentence, evidence));
-    if (figures.length === 0 && claimsWhole(clause, sentence, evidence))
+    if (figures.length === 0 && widenedClauses.includes(clause))
       return [{ category: 'number', text: sentence.text.slice(clause.terms[0]?.start, clause.terms.at(-1)?.end) }];
     return figures.map(({ unit, text }) => ({ category: unit === 'calendarYear' ? 'date' : 'number', text }));
   });

@@ -1,0 +1,57 @@
+# The formal words that may replace an everyday one, in the format of common.yaml.
+
+# English
+- tell, communicate, pass on, flag up > report, inform, notify, relay
+- talk about, talk over, talk through, go over > discuss
+- talk to, speak to, speak with > communicate, liaise, discuss
+- look at, look over, look through, go through, go over, read through > review, examine, check
+- look into, dig into > investigate, examine, research
+- look after, keep up, keep in order, keep running > maintain
+- keep up with, keep track, keep abreast, stay on top > track, monitor, follow
+- notice, spot, find out, point to, point out,  come across > identify, detect, find
+- work out, figure out > determine, calculate
+- sort out, put right, iron out > resolve, fix, correct
+- fill out > complete
+- get back, claw back > recover, retrieve
+- give out, hand out, pass out > issue, distribute
+- hand in, turn in, send in, send off > submit
+- send on, pass on, hand on > refer, forward
+- put together, pull together > compile, assemble, curate
+- put away > store, shelve
+- put off, push back > postpone, defer
+- hold up, slow down > delay
+- get ready, make ready > prepare
+- get rid of, do away with > remove, eliminate
+- take apart, take down > dismantle, disassemble
+- write down, jot down, note down, take down > record, document
+- come up with, think up > devise
+- ask for > request
+- buy > acquire, procure
+- change > switch
+- provision of > provide, deliver
+- be present at > attend
+- go abroad, go on trips > travel
+- a bit of, a little > some, basic
+- would rather > prefer
+
+# Turkish
+- şimdi, hâlihazırda, bugün, hâlâ > halen, artık, şimdi, hâlihazırda
+- en çok, genelde, çoğunlukla, daha çok > ağırlıklı, çoğunlukla, genellikle
+- konuşmak > görüşmek
+- lazım > gerekmek
+- uğraşmak > ilgilenmek
+- uygulamaya konmak, uygulamaya konulmak, uygulamaya koymak > devreye almak, hayata geçirmek, uygulamak
+- sona ermek, son bulmak > sona erdirmek
+- ortadan kalkmak > ortadan kaldırmak
+- hazır hale getirmek, hazırlamak
+- ağırlık vermek > odaklanmak
+- ulaştırmak > teslim
+- götürmek > servis, taşımak, ulaştırmak
+- döşemek > kurmak
+- tutanak tutmak > tutanak düzenlemek
+- iade almak, iadesi almak > geri almak
+- dokümantasyon > belgelemek, dokümante
+- konu almak > anlatmak
+- yapımı > üretmek
+- yoğurmak, yoğrulmak
+- emekliye ayrılmak, emekli olmak
