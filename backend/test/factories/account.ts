@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../src/db/connection.ts';
 
-interface CatalogColumn {
+export interface CatalogColumn {
   name: string;
   type: string;
   isRequired: boolean;
   referencedTable: string | null;
 }
 
-type Catalog = Map<string, CatalogColumn[]>;
+export type Catalog = Map<string, CatalogColumn[]>;
 
 /** Returns the columns of each table as PostgreSQL reports them, independently of the Drizzle definitions. */
 export async function readCatalog(db: Database): Promise<Catalog> {

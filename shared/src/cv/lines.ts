@@ -47,6 +47,6 @@ export const cvLinesSchema = z
   .max(MAX_CV_LINE_COUNT)
   .refine((lines) => new Set(lines.map((line) => line.id)).size === lines.length, 'line ids must be unique');
 
-export function findPersonName(lines: CvLine[]): string | undefined {
+export function findPersonName(lines: readonly CvLine[]): string | undefined {
   return lines.find(({ kind }) => kind === 'name')?.text;
 }

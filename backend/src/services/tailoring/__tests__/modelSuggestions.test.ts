@@ -40,7 +40,7 @@ it.each([
 });
 
 it('removes a suggestion that omits a fact, and names the word', async () => {
-  const { removed } = await suggest('overdue', 'Cut receivables by 27% within eight months.');
+  const { removed } = await tailorWithSuggestion('overdue', 'Cut receivables by 27% within eight months.');
 
   expect(removed).toMatchObject([{ reason: expect.stringContaining('“overdue”') }]);
 });
