@@ -9,6 +9,8 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 export type PooledDatabase = NodePgDatabase & { $client: pg.Pool };
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection must prepare and plan every statement again, so it outlasts the gaps between bursts. */
+const IDLE_TIMEOUT_MS = 120_000;
 export const COLUMN_CASING = 'snake_case';
 
 /** Drizzle does not release a client whose BEGIN fails, so each cut connection could occupy a pool slot permanently. */
@@ -27,6 +29,7 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
   });
   // Without a listener, a connection that the server closes would end the process.
   const logConnectionError = (error: Error): void => logger.warn({ error }, 'database connection lost');
