@@ -88,3 +88,4 @@ led: was leader of, was the leader of, acted as the leader of, acted as leader o
 böylece: bu yüzden, o yüzden, bu nedenle, bu sebeple, buna bağlı olarak, bunun sonucunda, bunun sonucu olarak, bunun neticesinde, bu değişiklikle, bu değişiklik sayesinde, bu çalışmayla, bu çalışma sayesinde, bu yolla, bu şekilde, bunun etkisiyle
 olarak: olmak kaydıyla, olmak şartıyla, olmak koşuluyla, olmak suretiyle, olmak üzere
 sorumluydum: sorumlu oldum, sorumlu idim, sorumlu olarak görev aldım, sorumlu olarak görev yaptım, sorumlu olarak çalıştım
+yok: bulunmamaktadır, bulunmamakta, mevcut değil, mevcut değildir

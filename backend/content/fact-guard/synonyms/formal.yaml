@@ -3,7 +3,7 @@
 # English
 - tell, communicate, pass on, flag up > report, inform, notify, relay
 - talk about, talk over, talk through, go over > discuss
-- talk to, speak to, speak with > communicate, liaise, discuss
+- speak to, speak with > communicate, liaise, discuss
 - look at, look over, look through, go through, go over, read through > review, examine, check
 - look into, dig into > investigate, examine, research
 - look after, keep up, keep in order, keep running > maintain
@@ -55,3 +55,4 @@
 - yapımı > üretmek
 - yoğurmak, yoğrulmak
 - emekliye ayrılmak, emekli olmak
+- alınmasını sağlamak, almasını sağlamak, alması sağlamak, alınması sağlamak > kazandırmak

@@ -3,7 +3,7 @@ import { alignSentence } from './alignment/alignWords.ts';
 import { getWordText } from './alignment/words.ts';
 import { parseSentences, type Sentence } from './clauses.ts';
 import { parseEvidence, type Evidence, type InventedFact } from './evidence.ts';
-import { findOmittedFacts } from './omissions.ts';
+import { findOmissions } from './omissions.ts';
 import { findAddedActions } from './rules/addedActions.ts';
 import { findAddedItems } from './rules/addedItems.ts';
 import { findAddedPlurals } from './rules/addedPlurals.ts';
@@ -24,7 +24,7 @@ import { findUnsupportedActions } from './rules/unsupportedActions.ts';
 import { findUnsupportedFigures } from './rules/unsupportedFigures.ts';
 import { findUnsupportedTerms } from './rules/unsupportedTerms.ts';
 
-export { findOmittedFacts, type InventedFact };
+export type { InventedFact };
 export type FactGuard = (rewrite: string) => InventedFact[];
 
 const RULES = [
@@ -78,7 +78,16 @@ export function findInventedFacts(rewrite: string, evidence: string[]): Invented
   return createFactGuard(evidence)(rewrite);
 }
 
+/** Returns the words of `original` that `rewrite` leaves out. */
+export function findOmittedFacts(rewrite: string, original: string): string[] {
+  return findOmissions(parseEvidence([rewrite]), parseEvidence([original]));
+}
+
 /** The check for a language model's wording: `rewrite` states every fact of `original`, and no other. */
 export function isFaithfulRewording(rewrite: string, original: string): boolean {
-  return findInventedFacts(rewrite, [original]).length === 0 && findOmittedFacts(rewrite, original).length === 0;
+  const [parsedRewrite, evidence] = [parseEvidence([rewrite]), parseEvidence([original])];
+  return (
+    parsedRewrite.sentences.every((sentence) => checkSentence(sentence, evidence).length === 0) &&
+    findOmissions(parsedRewrite, evidence).length === 0
+  );
 }

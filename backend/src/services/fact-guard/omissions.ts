@@ -5,9 +5,8 @@ import { findKeywords } from '../keywords/index.ts';
 import { getAgent } from './alignment/agents.ts';
 import { alignWords, sharesStem, type Counterparts } from './alignment/alignWords.ts';
 import { getWordText, listWords, type Word } from './alignment/words.ts';
-import { parseSentences } from './clauses.ts';
 import { isInLongFormOf, isRespelling } from './compounds.ts';
-import { parseEvidence, restatesAny, sharesStems, type Evidence } from './evidence.ts';
+import { restatesAny, sharesStems, type Evidence } from './evidence.ts';
 import { stemSetSchema } from './lexicon.ts';
 import { hasGroup, hasStemIn, isModestTerm } from './terms.ts';
 
@@ -55,11 +54,11 @@ function isFiller(word: Word, counterparts: Counterparts): boolean {
 }
 
 /** Returns each `one` and `biri` that `rewrite` leaves out. They are function words, so they have no counterpart. */
-function findOmittedOnes(rewrite: string, original: string): string[] {
-  const countSingulars = (text: string): number => foldText(text).match(SINGULAR_PATTERN)?.length ?? 0;
-  return countSingulars(rewrite) < countSingulars(original)
-    ? (foldText(original).match(ONE_OF_MANY_PATTERN) ?? [])
-    : [];
+function findOmittedOnes(rewrite: Evidence, original: Evidence): string[] {
+  const listMatches = ({ sentences }: Evidence, pattern: RegExp): string[] =>
+    sentences.flatMap(({ text }) => foldText(text).match(pattern) ?? []);
+  const hasFewer = listMatches(rewrite, SINGULAR_PATTERN).length < listMatches(original, SINGULAR_PATTERN).length;
+  return hasFewer ? listMatches(original, ONE_OF_MANY_PATTERN) : [];
 }
 
 /** Returns true for a word with no counterpart that the rewrite states through a phrase, a figure or another spelling. */
@@ -88,14 +87,13 @@ function isImplied({ term, sentence, start }: Word, rewrite: Evidence): boolean 
  * Returns the words of `original` that `rewrite` leaves out. No rule tells a harmless omission from one that widens
  * the claim, as `the platform` does for `the refund service of the platform`, so only fillers may go.
  */
-export function findOmittedFacts(rewrite: string, original: string): string[] {
-  const parsedRewrite = parseEvidence([rewrite]);
-  const words = parsedRewrite.sentences.flatMap(listWords);
-  const sourceWords = parseSentences(original).flatMap(listWords);
+export function findOmissions(rewrite: Evidence, original: Evidence): string[] {
+  const words = rewrite.sentences.flatMap(listWords);
+  const sourceWords = original.sentences.flatMap(listWords);
   const counterparts = alignWords(sourceWords, words);
   return sourceWords
     .filter((source) => !counterparts.has(source) && !words.some((word) => sharesStem(source, word)))
-    .filter((source) => !isFiller(source, counterparts) && !isImplied(source, parsedRewrite))
+    .filter((source) => !isFiller(source, counterparts) && !isImplied(source, rewrite))
     .map(getWordText)
     .concat(findOmittedOnes(rewrite, original));
 }

@@ -10,7 +10,7 @@ const MAX_CACHE_SIZE = 20_000;
 
 // Turkish suffix chains in folded spelling. They omit negation (-me, -siz) and agents (-ci), which change the fact.
 const AFTER_VOWEL = '(?<=[aeiou])';
-const POSSESSIVE = `(([iu]|${AFTER_VOWEL})m([iu]z)?|(${AFTER_VOWEL}s)?[iu])?`;
+const POSSESSIVE = `(([iu]|${AFTER_VOWEL})(m|[mn][iu]z)|(${AFTER_VOWEL}s)?[iu])?`;
 const CASE = `((${AFTER_VOWEL}[yn])?([aeiu]|[dt][ae](n|ki)?|[iu]n|l[ae])|(?<=l[ae]r)c[ae]|(?<=[iu])nc[ae])?`;
 const COPULA = '(y?[dt][iu][mr]|(y|(?<=l[ae]r|[iu]m|.{4}[kl]))[dt][iu]k?|y?[iu]m|y?ken)?';
 const NOUN = `(l[ae]r)?${POSSESSIVE}${CASE}${COPULA}`;

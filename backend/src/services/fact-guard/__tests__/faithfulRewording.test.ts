@@ -105,6 +105,12 @@ describe.each([
     rewording: 'For a weekly column, interviewed 40 founders.',
   },
   {
+    name: 'a Turkish reflexive verb',
+    original: 'Sertifika sınavına hazırlanıyorum.',
+    invention: 'Sertifika sınavına öğrenci hazırlıyorum.',
+    rewording: 'Şu sıralar sertifika sınavına hazırlanıyorum.',
+  },
+  {
     name: 'a tool',
     original: 'Set up Jira for the team.',
     invention: 'Built Jira for the team.',

@@ -1,9 +1,12 @@
 import maxBy from 'lodash/maxBy.js';
 import orderBy from 'lodash/orderBy.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { hasSameAmount } from '../amounts.ts';
 import type { Sentence } from '../clauses.ts';
 import { findMentions, hasConceptOf, supportsTerm, type Evidence } from '../evidence.ts';
+import type { TermClass } from '../lexicon.ts';
 import { listWords, type Word } from './words.ts';
 
 /** Maps a word of either text to the one word that restates it in the other. */
@@ -26,6 +29,7 @@ export interface Alignment {
 
 const RATINGS = { sameWord: 10, sameStem: 9, synonym: 6, samePrefix: 4, related: 3 };
 const PREFIX_LENGTH = 5;
+const FIGURE_KEY = '#';
 const NEIGHBOUR_OFFSETS = [-2, -1, 1, 2];
 const NEIGHBOUR_WEIGHT = 0.25;
 
@@ -34,7 +38,8 @@ export function sharesStem(source: Word, word: Word): boolean {
   return source.stems.some((stem) => word.stems.includes(stem));
 }
 
-function rateMatch(source: Word, word: Word): number {
+function rateMatch(source: Word | undefined, word: Word | undefined): number {
+  if (!source || !word) return 0;
   if (source.key === word.key) return RATINGS.sameWord;
   if (sharesStem(source, word)) return RATINGS.sameStem;
   if (!source.term || !word.term) return source.figure?.value === word.figure?.value ? RATINGS.related : 0;
@@ -43,17 +48,28 @@ function rateMatch(source: Word, word: Word): number {
   return supportsTerm(word.term, source.term) ? RATINGS.related : 0;
 }
 
+/** `rateMatch` is zero for two words that share none of these keys. */
+function listMatchKeys({ key, term }: Word): (string | TermClass)[] {
+  const keys = term ? [...term.stems, ...term.providedClasses, ...term.acceptedClasses] : [FIGURE_KEY];
+  return [key.slice(0, PREFIX_LENGTH), ...keys];
+}
+
 /** Pairs the closest matches first. Matching neighbours decide between similar ones. */
 export function alignWords(sourceWords: Word[], words: Word[]): Counterparts {
-  const ratings = words.map((word) => sourceWords.map((source) => rateMatch(source, word)));
-  const rateNeighbours = (index: number, sourceIndex: number): number =>
-    sumBy(NEIGHBOUR_OFFSETS, (offset) => (ratings[index + offset]?.[sourceIndex + offset] ?? 0) / offset ** 2);
-  const candidates: (WordPair & { rating: number })[] = [];
-  words.forEach((word, index) => {
-    sourceWords.forEach((source, sourceIndex) => {
-      const rating = ratings[index]?.[sourceIndex];
-      if (rating)
-        candidates.push({ source, word, rating: rating + NEIGHBOUR_WEIGHT * rateNeighbours(index, sourceIndex) });
+  const sourcesByKey = Map.groupBy(
+    sourceWords.flatMap((source, sourceIndex) => listMatchKeys(source).map((key) => ({ key, source, sourceIndex }))),
+    ({ key }) => key,
+  );
+  const candidates = words.flatMap((word, index) => {
+    const sources = listMatchKeys(word).flatMap((key) => sourcesByKey.get(key) ?? []);
+    return sortBy(uniqBy(sources, 'source'), 'sourceIndex').flatMap(({ source, sourceIndex }) => {
+      const rating = rateMatch(source, word);
+      if (rating === 0) return [];
+      const neighbourRating = sumBy(
+        NEIGHBOUR_OFFSETS,
+        (offset) => rateMatch(sourceWords[sourceIndex + offset], words[index + offset]) / offset ** 2,
+      );
+      return { source, word, rating: rating + NEIGHBOUR_WEIGHT * neighbourRating };
     });
   });
   const counterparts: Counterparts = new Map();

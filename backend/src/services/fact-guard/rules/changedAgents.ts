@@ -5,8 +5,16 @@ import type { Word } from '../alignment/words.ts';
 import { hasGroup } from '../terms.ts';
 
 /** `çalıştırdım` is to make others work, and `sınava hazırlıyorum` to prepare others. */
-function addsCausative({ source, word }: WordPair): boolean {
-  return /^calis(?!tir)\S* calistir|^hazirlaniyorum hazirliyor/.test(`${source.key} ${word.key}`);
+const CAUSATIVE_PATTERNS = [
+  { base: /^calis(?!tir)/, causative: /^calistir/ },
+  { base: /^hazirlaniyorum/, causative: /^hazirliyor/ },
+];
+
+function listAddedCausatives({ sourceWords, words }: Alignment): Word[] {
+  const isInSource = (pattern: RegExp): boolean => sourceWords.some(({ key }) => pattern.test(key));
+  return CAUSATIVE_PATTERNS.filter(({ base, causative }) => isInSource(base) && !isInSource(causative)).flatMap(
+    ({ causative }) => words.filter(({ key }) => causative.test(key)),
+  );
 }
 
 /** Returns true for `assisted by the manager` and `müdürün desteğiyle`. */
@@ -41,8 +49,9 @@ function changesAgent({ source, word }: WordPair): boolean {
 }
 
 /** Finds work that passed between the user and someone else: `reviewed returns` from `returns reviewed by the CFO`. */
-export function findChangedAgents({ pairs }: Alignment): Word[] {
-  return pairs
-    .filter((pair) => changesAgent(pair) || reversesHelp(pair) || addsCausative(pair))
-    .map(({ word }) => word);
+export function findChangedAgents(alignment: Alignment): Word[] {
+  return alignment.pairs
+    .filter((pair) => changesAgent(pair) || reversesHelp(pair))
+    .map(({ word }) => word)
+    .concat(listAddedCausatives(alignment));
 }
