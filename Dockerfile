@@ -21,4 +21,5 @@ USER node
 EXPOSE 3000
 HEALTHCHECK CMD node --eval "fetch('http://localhost:' + process.env.PORT + '/health').then((response) => process.exit(response.ok ? 0 : 1))"
 # A smaller young generation and slower heap growth keep the process under 400 MB resident.
-CMD ["node", "--max-semi-space-size=8", "--heap-growing-percent=50", "backend/src/main.ts"]
+# Without helper threads for garbage collection, requests do not wait for a core while CVs and audio are processed.
+CMD ["node", "--max-semi-space-size=8", "--heap-growing-percent=50", "--v8-pool-size=1", "--no-parallel-scavenge", "backend/src/main.ts"]

@@ -8,7 +8,12 @@ import type { Environment } from '../src/config/loadConfig.ts';
 const MAIN_PATH = path.join(import.meta.dirname, '../src/main.ts');
 
 /** As in `npm start`. */
-const NODE_OPTIONS = ['--max-semi-space-size=8', '--heap-growing-percent=50'];
+const NODE_OPTIONS = [
+  '--max-semi-space-size=8',
+  '--heap-growing-percent=50',
+  '--v8-pool-size=1',
+  '--no-parallel-scavenge',
+];
 
 export interface BackendProcess {
   url: string;
