@@ -16,7 +16,7 @@ import { COLUMN_CASING, type Database } from './connection.ts';
 import { formatField } from './selectRowAsJson.ts';
 
 /** Columns and expressions by name. No column may be a `bytea`. */
-export type JsonFields = Record<string, PgColumn | SQL>;
+type JsonFields = Record<string, PgColumn | SQL>;
 
 /** A request's context, or the parameters of a user query. */
 export interface Owner {
@@ -30,7 +30,7 @@ type UserQuery<Types extends ParameterTypes, Row> = (
 
 const dialect = new PgDialect({ casing: COLUMN_CASING });
 
-/** Starts a batched query. Its rows travel as JSON, which Node decodes several times faster than separate columns. */
+/** Starts a batched query. Its rows are sent as JSON, which Node decodes several times faster than columns. */
 export function selectJson<Table extends PgTable>(table: Table): PgSelectBuilder<Table['_']['columns'], 'qb'>;
 export function selectJson<Fields extends JsonFields>(fields: Fields): PgSelectBuilder<Fields, 'qb'>;
 export function selectJson(source: PgTable | JsonFields): unknown {

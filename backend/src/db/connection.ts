@@ -9,7 +9,7 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 export type PooledDatabase = NodePgDatabase & { $client: pg.Pool };
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
-/** A new connection must prepare and plan every statement again, so it outlasts the gaps between bursts. */
+/** A new connection must prepare and plan every statement again, so idle connections stay open between bursts. */
 const IDLE_TIMEOUT_MS = 120_000;
 export const COLUMN_CASING = 'snake_case';
 

@@ -1,10 +1,9 @@
-import { idSchema } from '@kerteriz/shared/api';
-import { z } from 'zod';
 import type { Dependencies } from '../dependencies.ts';
 import { sendAudio } from '../services/speech/sendAudio.ts';
 import { assertValidSignature, signatureQuerySchema } from '../services/speech/signedPaths.ts';
 import { readClipAudio } from '../services/speech/speechClips.ts';
 import { definePublicRoute, type Route } from './defineRoute.ts';
+import { idParamsSchema } from './entityRoutes.ts';
 
 export function defineSignedAudioRoute(
   path: string,
@@ -14,7 +13,7 @@ export function defineSignedAudioRoute(
     method: 'get',
     path,
     summary: 'Sends synthesized speech to the holder of a signed URL, with range support.',
-    params: z.object({ id: idSchema }),
+    params: idParamsSchema,
     query: signatureQuerySchema,
     async handle(dependencies, { params, query, request, response }) {
       assertValidSignature(dependencies, request.path, query);

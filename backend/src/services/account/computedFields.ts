@@ -11,7 +11,7 @@ function mergeById(rows: ExportedRow[], records: { id: string }[]): ExportedRow[
   return rows.map((row) => ({ ...row, ...recordsById.get(row.id) }));
 }
 
-/** Adds the figures that are computed on each read and have no column: grade, pay bands, match scores and net pay. */
+/** Adds the computed figures that have no column: grade, pay bands, match scores and net pay. */
 export async function addComputedFields(context: UserContext, collections: Collections): Promise<Collections> {
   const { onboardingProfiles = [], jobs = [], offers = [] } = collections;
   const profile = await findOnboardingProfile(context);

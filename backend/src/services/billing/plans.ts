@@ -10,7 +10,7 @@ import type { UserContext } from '../../dependencies.ts';
 
 export type SubscriptionRow = typeof subscriptions.$inferSelect;
 
-function findHighest<Item extends { plan: Plan }>(items: Item[]): Item | undefined {
+function findHighestEntitlement<Item extends { plan: Plan }>(items: Item[]): Item | undefined {
   return maxBy(items, ({ plan }) => PLANS.indexOf(plan));
 }
 
@@ -31,7 +31,7 @@ export async function findEntitlement(
   userId: string,
 ): Promise<{ plan: Plan; startedAt: string } | undefined> {
   const grants = await selectGrants(db, { userId });
-  return findHighest([...(await selectActiveSubscriptions(db, { userId })), ...grants]);
+  return findHighestEntitlement([...(await selectActiveSubscriptions(db, { userId })), ...grants]);
 }
 
 /** Stores the plan that the user is entitled to. The row lock orders concurrent recalculations. */
@@ -58,5 +58,5 @@ export function grantPlan({ db, user, getNow }: UserContext, plan: Plan): Promis
 
 export async function getBillingStatus({ db, user }: UserContext): Promise<BillingStatus> {
   const activeSubscriptions = await selectActiveSubscriptions(db, { userId: user.id });
-  return { plan: user.plan, subscription: findHighest(activeSubscriptions) ?? null };
+  return { plan: user.plan, subscription: findHighestEntitlement(activeSubscriptions) ?? null };
 }

@@ -11,7 +11,7 @@ import { getOperator } from '../account/legalDocuments.ts';
 import { findEntitlement } from '../billing/plans.ts';
 import { getSubscriptionYear } from './subscriptionYear.ts';
 
-export type ExpertSessionRow = typeof expertSessions.$inferSelect;
+type ExpertSessionRow = typeof expertSessions.$inferSelect;
 
 /** Each request and cancellation mails the operator. */
 const MAX_REQUESTS_PER_DAY = 5;

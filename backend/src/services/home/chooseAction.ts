@@ -18,7 +18,7 @@ function rankCandidate(
   profile: OnboardingAnswers | undefined,
   history: PastAction[],
   action: ChosenAction,
-): { readiness: number; priority: number } {
+): { subjectAgeDays: number; priority: number } {
   const countDaysSince = (pastAction?: PastAction): number =>
     pastAction ? countDaysBetween(pastAction.date, today) : Infinity;
   const kindHistory = history.filter(({ kind }) => kind === action.kind);
@@ -28,7 +28,7 @@ function rankCandidate(
   const priority = (target && rule.priorityByTarget?.[target]) ?? rule.priority;
   return {
     // When every subject was shown recently, the one shown longest ago wins.
-    readiness: daysSinceSubject >= rule.repeatAfterDays ? Infinity : daysSinceSubject,
+    subjectAgeDays: daysSinceSubject >= rule.repeatAfterDays ? Infinity : daysSinceSubject,
     priority: priority - REPEATED_KIND_PENALTY / countDaysSince(kindHistory[0]),
   };
 }
@@ -43,5 +43,5 @@ export async function chooseAction(context: CandidateContext, history: PastActio
       rankedActions.push({ action, ...rankCandidate(context.today, profile, history, action) });
     }
   }
-  return getOnlyRow(orderBy(rankedActions, ['readiness', 'priority'], ['desc', 'desc']).slice(0, 1)).action;
+  return getOnlyRow(orderBy(rankedActions, ['subjectAgeDays', 'priority'], ['desc', 'desc']).slice(0, 1)).action;
 }

@@ -57,7 +57,7 @@ async function findCvFacts(context: UserContext, { kind }: OfferRow): Promise<Cv
   return { name, language: cv.language, achievements: selectAchievements(cv.lines, kind) };
 }
 
-/** The coaching is computed on each read, so it follows the user's other offers, CV and logbook. */
+/** The coaching has no column: it is computed from the user's other offers, CV and logbook. */
 export async function buildCoaching(context: UserContext, row: OfferRow): Promise<Coaching> {
   const profile = await findOnboardingAnswers(context);
   const input = await loadNegotiationInput(context, row, getOfferBandQuery(row, profile));

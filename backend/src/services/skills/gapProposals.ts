@@ -77,13 +77,13 @@ function proposePersonaGaps({ targetPersona, language }: GapSources, findEvidenc
   if (!targetPersona) return [];
   const { grade, function: jobFunction } = targetPersona;
   const messages = SKILL_MESSAGES[language];
-  const proposeMissing = (source: Proposal['source'], keywords: Keyword[], reason: string): Proposal[] =>
+  const proposeMissingSkills = (source: Proposal['source'], keywords: Keyword[], reason: string): Proposal[] =>
     keywords
       .filter(({ id }) => !findEvidence([{ id, term: id, importance: 'required' }])[0]?.line)
       .map(({ id, label }) => ({ source, keywordId: id, name: label[language], reason, lastUsed: null }));
   return [
-    ...proposeMissing('grade', GRADE_KEYWORDS[grade], messages.neededForGrade(GRADE_LABELS[grade][language])),
-    ...proposeMissing(
+    ...proposeMissingSkills('grade', GRADE_KEYWORDS[grade], messages.neededForGrade(GRADE_LABELS[grade][language])),
+    ...proposeMissingSkills(
       'function',
       getCoreKeywords(jobFunction),
       messages.expectedInFunction(JOB_FUNCTION_LABELS[jobFunction][language]),
