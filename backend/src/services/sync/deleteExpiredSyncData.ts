@@ -3,17 +3,12 @@ import { and, eq, lt, notExists, sql } from 'drizzle-orm';
 import { appliedMutations, recordClocks } from '../../db/schema/sync.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { SESSION_LIFETIME_MS } from '../auth/sessions.ts';
-import { deleteExpiredCachedResults } from '../result-cache/resultCache.ts';
 import { syncHandlers } from './handlers.ts';
 
 const DELETED_RECORD_RETENTION_MS = 28 * DAY_MS;
 
 /** Purges deleted records. Their clocks and the mutation ids stay for as long as an offline device keeps its session. */
-export async function deleteExpiredSyncData(dependencies: Dependencies): Promise<void> {
-  const { db, getNow } = dependencies;
-  // A cached result can quote a deleted record.
-  await deleteExpiredCachedResults(dependencies);
-
+export async function deleteExpiredSyncData({ db, getNow }: Dependencies): Promise<void> {
   const recordCutoff = new Date(getNow().getTime() - DELETED_RECORD_RETENTION_MS);
   const sessionCutoff = new Date(getNow().getTime() - SESSION_LIFETIME_MS);
   await db.delete(appliedMutations).where(lt(appliedMutations.appliedAt, sessionCutoff.toISOString()));

@@ -3,8 +3,7 @@ import { expect, it, vi } from 'vitest';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { logEntries } from '../../../db/schema/logbook.ts';
 import { cachedResults } from '../../../db/schema/resultCache.ts';
-import { deleteExpiredSyncData } from '../../sync/deleteExpiredSyncData.ts';
-import { defineResultCache } from '../resultCache.ts';
+import { defineResultCache, deleteExpiredCachedResults } from '../resultCache.ts';
 
 const backend = await setUpBackend();
 const { db } = backend.dependencies;
@@ -99,7 +98,7 @@ it.each([
   const user = await createUserWithResult();
   backend.setNow(cleanUpTime);
 
-  await deleteExpiredSyncData(backend.dependencies);
+  await deleteExpiredCachedResults(backend.dependencies);
 
   expect(await db.$count(cachedResults, eq(cachedResults.userId, user.id))).toBe(expectedRowCount);
 });
