@@ -4,6 +4,8 @@ import mapValues from 'lodash/mapValues.js';
 
 /** Bounds how long a short result can wait for the long results of other users. */
 const MAX_BATCH_SIZE = 10;
+/** Event loop iterations in which a batch collects calls. On an idle loop, each takes microseconds. */
+const BATCH_ITERATION_COUNT = 3;
 
 interface ValuesBySqlType {
   uuid: string;
@@ -16,12 +18,16 @@ interface ValuesBySqlType {
 export type ParameterTypes = Record<string, keyof ValuesBySqlType>;
 export type ParameterValues<Types extends ParameterTypes> = { [Name in keyof Types]: ValuesBySqlType[Types[Name]] };
 
-/** Passes the keys of one event loop iteration to `loadBatch` together. Nothing is cached. */
+function scheduleBatch(dispatch: () => void, iterationCount = BATCH_ITERATION_COUNT): void {
+  setImmediate(iterationCount > 1 ? () => scheduleBatch(dispatch, iterationCount - 1) : dispatch);
+}
+
+/** Passes the keys of concurrent calls to `loadBatch` together. Nothing is cached. */
 export function createBatchLoader<Key, Value>(
   loadBatch: (keys: readonly Key[]) => Promise<Value[]>,
   maxBatchSize?: number,
 ): DataLoader<Key, Value> {
-  return new DataLoader(loadBatch, { cache: false, batchScheduleFn: setImmediate, maxBatchSize });
+  return new DataLoader(loadBatch, { cache: false, batchScheduleFn: scheduleBatch, maxBatchSize });
 }
 
 /** Returns the table `batch`, which has one row of parameters per call. */

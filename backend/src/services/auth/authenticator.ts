@@ -81,7 +81,7 @@ function createRequestCounter({ db, getNow }: Dependencies, rateLimitName: RateL
 
 /**
  * Returns a function that resolves a bearer token to its user and counts the request against `rateLimitName`.
- * The requests of one event loop iteration share one statement.
+ * Concurrent requests share one statement.
  */
 export function createAuthenticator(dependencies: Dependencies, rateLimitName: RateLimitName): Authenticator {
   const loader = createBatchLoader(createRequestCounter(dependencies, rateLimitName));

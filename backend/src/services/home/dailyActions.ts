@@ -13,6 +13,7 @@ import type { CandidateContext } from './candidate.ts';
 import { chooseAction, type ChosenAction } from './chooseAction.ts';
 
 const HISTORY_LENGTH = 31;
+const LIST_LENGTH = 7;
 
 type ActionRow = Omit<DailyAction, 'userId'> & { subjectKey: string };
 type ActionQuery = (context: UserContext) => Promise<ActionRow[]>;
@@ -27,11 +28,12 @@ function defineActionQuery(name: string, rowCount: number): ActionQuery {
   );
 }
 
-const selectRecentActions = defineActionQuery('list_recent_daily_actions', HISTORY_LENGTH);
+const selectActionHistory = defineActionQuery('list_daily_action_history', HISTORY_LENGTH);
+const selectRecentActions = defineActionQuery('list_recent_daily_actions', LIST_LENGTH);
 const selectLatestAction = defineActionQuery('get_latest_daily_action', 1);
 
 async function chooseTodaysAction(context: CandidateContext): Promise<ChosenAction> {
-  const history = (await selectRecentActions(context)).filter(({ date }) => date < context.today);
+  const history = (await selectActionHistory(context)).filter(({ date }) => date < context.today);
   return chooseAction(context, history);
 }
 
@@ -69,7 +71,7 @@ async function loadCurrentActions(userContext: UserContext, selectActions: Actio
   return rows.map((row) => ({ userId: context.user.id, ...row }));
 }
 
-/** Returns the last 31 actions, newest first. */
+/** Returns the last seven actions, newest first. */
 export function listDailyActions(context: UserContext): Promise<DailyAction[]> {
   return loadCurrentActions(context, selectRecentActions);
 }
