@@ -7,6 +7,7 @@ import { hasGroup } from '../terms.ts';
 /** `çalıştırdım` is to make others work, and `sınava hazırlıyorum` to prepare others. */
 const CAUSATIVE_PATTERNS = [
   { base: /^calis(?!tir)/, causative: /^calistir/ },
+  { base: /^yap(?!tir)/, causative: /^yaptir/ },
   { base: /^hazirlaniyorum/, causative: /^hazirliyor/ },
 ];
 
