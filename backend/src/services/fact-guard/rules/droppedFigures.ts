@@ -22,7 +22,8 @@ const RANK_PATTERN = /#[ -](\w+est|most)\b|\ben (\w+ ){1,2}#|# (author|yazar)/;
 /** A lone `one` or `biri` is not parsed as a figure. */
 const ONE_OF_PATTERN =
   /\b(one|first(?! half)) (\w+ )?of (which|whom|([\w'’]+ ){0,2}(\d|two|three|four|five|six|seven|eight|nine|ten))|([dt][ae]n|[,;]) biri(n[ei]|nde|y\w+)?\b/;
-const SINGLE_MEMBER_PATTERN = /\b(one|1|first|single|among|part|team|group|co|ortak|bir(i\w*)?|arasi\w+|eki[pb]\w*)\b/;
+const SINGLE_MEMBER_PATTERN =
+  /\b(one|1|first|single|among|part|(team|group)(?!['’]s)|co|ortak|bir(i\w*)?|arasi\w+|eki[pb]\w*)\b/;
 
 function isDropped(figure: Figure, sentence: Sentence): boolean {
   return listEqualFigures(figure, sentence).length === 0;

@@ -34,7 +34,10 @@ function VersionList({
           return (
             <ListRow
               leading={
-                <IconTile text={isScoredVersion(version) ? String(atsScore) : '…'} tone={id === activeId ? 'dark' : 'plain'} />
+                <IconTile
+                  text={isScoredVersion(version) ? String(atsScore) : '…'}
+                  tone={id === activeId ? 'dark' : 'plain'}
+                />
               }
               title={version.title}
               subtitle={`${t(id === activeId ? 'versions.active' : `versions.origins.${origin}`)} · ${time}`}
