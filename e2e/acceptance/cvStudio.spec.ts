@@ -16,7 +16,8 @@ test('acceptance check 2: accepting the fix on a marked line changes it, adds a 
   await expect(page.getByText(/cash flow management\.$/)).toBeVisible();
   const { body: after } = await user.client.get('/cv-versions');
   expect(after.items[0].atsScore).toBeGreaterThan(before.items[0].atsScore);
-  await expect(page.getByRole('img', { name: new RegExp(`ATS score.*${after.items[0].atsScore}`) })).toBeVisible();
+  const score = page.getByRole('img', { name: new RegExp(`ATS score.*${after.items[0].atsScore}`) });
+  await expect(score.and(page.locator(':not([inert] *)'))).toBeVisible();
   await page.getByRole('tab', { name: 'Versions' }).click();
   await expect(page.getByRole('button', { name: /Elif Kaya CV/ })).toHaveCount(2);
 });
@@ -35,7 +36,7 @@ test('a number fix writes the typed numbers into the line, and Undo takes them o
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText('Cut the month-end close from 9 to 5 days.')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await page.getByRole('status').getByRole('button', { name: 'Undo' }).click();
   await expect(page.getByRole('button', { name: /Responsible for the month-end close/ })).toBeVisible();
 });
 
