@@ -4,8 +4,8 @@ import mapValues from 'lodash/mapValues.js';
 
 /** Bounds how long a short result can wait for the long results of other users. */
 const MAX_BATCH_SIZE = 10;
-/** Event loop iterations in which a batch collects calls. On an idle loop, each takes microseconds. */
-const BATCH_ITERATION_COUNT = 3;
+/** How long a batch collects calls while an earlier one is running. Otherwise it starts at once. */
+const BUSY_BATCH_DELAY_MS = 1;
 
 interface ValuesBySqlType {
   uuid: string;
@@ -18,16 +18,28 @@ interface ValuesBySqlType {
 export type ParameterTypes = Record<string, keyof ValuesBySqlType>;
 export type ParameterValues<Types extends ParameterTypes> = { [Name in keyof Types]: ValuesBySqlType[Types[Name]] };
 
-function scheduleBatch(dispatch: () => void, iterationCount = BATCH_ITERATION_COUNT): void {
-  setImmediate(iterationCount > 1 ? () => scheduleBatch(dispatch, iterationCount - 1) : dispatch);
-}
-
 /** Passes the keys of concurrent calls to `loadBatch` together. Nothing is cached. */
 export function createBatchLoader<Key, Value>(
   loadBatch: (keys: readonly Key[]) => Promise<Value[]>,
   maxBatchSize?: number,
 ): DataLoader<Key, Value> {
-  return new DataLoader(loadBatch, { cache: false, batchScheduleFn: scheduleBatch, maxBatchSize });
+  let runningBatchCount = 0;
+
+  async function runBatch(keys: readonly Key[]): Promise<Value[]> {
+    runningBatchCount += 1;
+    try {
+      return await loadBatch(keys);
+    } finally {
+      runningBatchCount -= 1;
+    }
+  }
+
+  function scheduleBatch(dispatch: () => void): void {
+    if (runningBatchCount > 0) setTimeout(dispatch, BUSY_BATCH_DELAY_MS);
+    else setImmediate(dispatch);
+  }
+
+  return new DataLoader(runBatch, { cache: false, batchScheduleFn: scheduleBatch, maxBatchSize });
 }
 
 /** Returns the table `batch`, which has one row of parameters per call. */
