@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures.ts';
+import { excludeInert } from '../support/locators.ts';
 
 test('acceptance check 2: accepting the fix on a marked line changes it, adds a version and rescores', async ({
   app,
@@ -17,7 +18,7 @@ test('acceptance check 2: accepting the fix on a marked line changes it, adds a 
   const { body: after } = await user.client.get('/cv-versions');
   expect(after.items[0].atsScore).toBeGreaterThan(before.items[0].atsScore);
   const score = page.getByRole('img', { name: new RegExp(`ATS score.*${after.items[0].atsScore}`) });
-  await expect(score.and(page.locator(':not([inert] *)'))).toBeVisible();
+  await expect(excludeInert(score)).toBeVisible();
   await page.getByRole('tab', { name: 'Versions' }).click();
   await expect(page.getByRole('button', { name: /Elif Kaya CV/ })).toHaveCount(2);
 });

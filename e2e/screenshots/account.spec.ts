@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures.ts';
+import { excludeInert } from '../support/locators.ts';
 import { loadMessages } from '../support/messages.ts';
 import { captureLoadingStates, closeSheet } from '../support/screenStates.ts';
 
@@ -47,7 +48,7 @@ test('deletion', async ({ app, page, language, capture, createUser }) => {
   await page.getByRole('button', { name: account.deletion.confirm }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('button', { name: common.actions.back, exact: true }).click();
-  await expect(page.getByRole('button', { name: account.deletion.cancel })).toBeVisible();
+  await expect(excludeInert(page.getByRole('button', { name: account.deletion.cancel }))).toBeVisible();
   await capture('account/me-read-only');
 });
 

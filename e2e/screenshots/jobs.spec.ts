@@ -2,6 +2,7 @@ import { createJob } from '../../backend/src/services/jobs/jobs.ts';
 import { POSTING_TEXTS } from '../../backend/test/factories/postingText.ts';
 import { seedJobs } from '../../dev/server/seed/jobs.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { excludeInert } from '../support/locators.ts';
 import { loadMessages } from '../support/messages.ts';
 import { captureLoadingStates, closeSheet } from '../support/screenStates.ts';
 
@@ -42,7 +43,7 @@ test('new posting', async ({ app, page, backend, language, capture, createUser }
   await page.unroute(`${backend.url}/jobs`);
   await page.getByRole('button', { name: common.actions.cancel }).click();
   await app.setOffline(true);
-  await expect(page.getByText(common.states.needsConnection)).toBeVisible();
+  await expect(excludeInert(page.getByText(common.states.needsConnection))).toBeVisible();
   await capture('jobs/new-offline');
 
   await app.setOffline(false);

@@ -26,7 +26,7 @@ export class FakeApi {
   readonly requests: FakeRequest[] = [];
   isReachable = true;
   private readonly handlers = new Map<string, RequestHandler>();
-  private readonly collections = new Map<string, { entity: Entity; items: { id: string }[] }>();
+  private readonly collections = new Map<string, { entity: Entity; items: { id: string }[]; serverFields: object }>();
 
   setHandler(route: string, handler: RequestHandler): void {
     this.handlers.set(route, handler);
@@ -40,8 +40,9 @@ export class FakeApi {
     this.setHandler(route, () => Promise.reject(new FakeApiError(code, details)));
   }
 
-  setRecords<Item extends { id: string }>(entity: Entity<Item>, items: Item[]): void {
-    this.collections.set(entity.name, { entity, items });
+  /** A record that `POST /sync` creates also gets `serverFields`. */
+  setRecords<Item extends { id: string }>(entity: Entity<Item>, items: Item[], serverFields: Partial<Item> = {}): void {
+    this.collections.set(entity.name, { entity, items, serverFields });
   }
 
   getRecords<Item extends { id: string }>(entity: Entity<Item>): Item[] {
@@ -91,7 +92,14 @@ export class FakeApi {
     if (!collection) return { id, status: 'applied' };
 
     const index = collection.items.findIndex((item) => item.id === recordId);
-    const record = { createdAt: editedAt, ...collection.items[index], ...fields, id: recordId, updatedAt: editedAt };
+    const record = {
+      createdAt: editedAt,
+      ...collection.serverFields,
+      ...collection.items[index],
+      ...fields,
+      id: recordId,
+      updatedAt: editedAt,
+    };
     collection.items = collection.items.filter((item) => item.id !== recordId);
     if (operation === 'upsert') collection.items.splice(Math.max(index, 0), 0, record);
     return { id, status: 'applied' };

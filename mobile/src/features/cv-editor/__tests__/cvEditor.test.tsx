@@ -10,7 +10,7 @@ const NATIONAL_ID = '10000000146';
 
 async function launchApp(path, versions = [buildCvVersion()], userFields = {}) {
   const app = await createTestApp(userFields);
-  app.api.setRecords(cvVersionEntity, versions);
+  app.api.setRecords(cvVersionEntity, versions, { fixes: [] });
   await app.launch(path);
   return app;
 }
