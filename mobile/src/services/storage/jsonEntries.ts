@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 /** In UTF-16 code units. Android cannot read a value above 2 MB, so a longer entry is stored in several parts. */
 export const MAX_PART_LENGTH = 500_000;
 const PART_SEPARATOR = '#part';
-/** Anchored, because a draft's name can hold text that the user typed. */
 const PART_SUFFIX_PATTERN = new RegExp(`${PART_SEPARATOR}\\d+$`);
 
 /** Returns undefined when `text` is not JSON. */
@@ -30,8 +29,11 @@ export function getPartKeys(entryKey: string, partCount: number): string[] {
 /** Returns the number of stored parts of each entry whose key starts with `prefix`. */
 export async function countEntryParts(prefix: string): Promise<Map<string, number>> {
   const partCounts = new Map<string, number>();
-  for (const key of await listKeys(prefix)) {
-    const entryKey = key.replace(PART_SUFFIX_PATTERN, '');
+  const keys = new Set(await listKeys(prefix));
+  for (const key of keys) {
+    const firstPartKey = key.replace(PART_SUFFIX_PATTERN, '');
+    // A draft's name holds text that the user typed, so it can end like the key of a part.
+    const entryKey = keys.has(firstPartKey) ? firstPartKey : key;
     partCounts.set(entryKey, (partCounts.get(entryKey) ?? 0) + 1);
   }
   return partCounts;

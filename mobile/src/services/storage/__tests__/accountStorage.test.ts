@@ -47,8 +47,8 @@ describe('a long entry', () => {
   });
 });
 
-it('restores an entry whose name contains the part separator', async () => {
-  const name = 'cvLine:l1:Ran the #partner campaign';
+it.each(['#partner campaign', 'series #part2'])('restores an entry whose name ends in "%s"', async (text) => {
+  const name = `cvLine:l1:Ran the ${text}`;
 
   await storage.writeEntry('draft', name, 'typed text');
 
