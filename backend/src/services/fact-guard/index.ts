@@ -25,7 +25,6 @@ import { findUnsupportedFigures } from './rules/unsupportedFigures.ts';
 import { findUnsupportedTerms } from './rules/unsupportedTerms.ts';
 
 export type { InventedFact };
-export type FactGuard = (rewrite: string) => InventedFact[];
 
 const RULES = [
   findUnsupportedTerms,
@@ -63,19 +62,11 @@ function checkSentence(sentence: Sentence, evidence: Evidence): InventedFact[] {
   }));
 }
 
-/** Parses `evidenceTexts` once, for checking several rewrites. */
-export function createFactGuard(evidenceTexts: string[]): FactGuard {
-  const evidence = parseEvidence(evidenceTexts);
-  return (rewrite) =>
-    uniqBy(
-      parseSentences(rewrite).flatMap((sentence) => checkSentence(sentence, evidence)),
-      'text',
-    );
-}
-
 /** Returns the claims in `rewrite` that `evidence` does not support. */
 export function findInventedFacts(rewrite: string, evidence: string[]): InventedFact[] {
-  return createFactGuard(evidence)(rewrite);
+  const parsedEvidence = parseEvidence(evidence);
+  const facts = parseSentences(rewrite).flatMap((sentence) => checkSentence(sentence, parsedEvidence));
+  return uniqBy(facts, 'text');
 }
 
 /** Returns the words of `original` that `rewrite` leaves out. */
