@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, getIstanbulDate } from '@kerteriz/shared/locale';
 import { expect, it } from 'vitest';
 import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
+import { createNegotiator } from '../../../../test/factories/negotiation.ts';
 import { POSTING_TEXTS } from '../../../../test/factories/postingText.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { findCvFixes } from '../growthCandidates.ts';
@@ -10,15 +11,7 @@ const backend = await setUpBackend();
 const addDays = (dayCount) => new Date(Date.now() + dayCount * DAY_MS);
 const getAction = async (user) => (await user.client.get('/daily-action').expect(200)).body;
 const importCv = (user) => user.client.post('/cv-versions/import').send({ text: CV_TEXTS.en }).expect(200);
-
-async function createUser(target = 'new_job') {
-  const user = await backend.createUser({ plan: 'pro', language: 'en' });
-  await user.client
-    .put('/onboarding-profile')
-    .send({ function: 'finance', yearsExp: 6, city: 'İstanbul', target })
-    .expect(200);
-  return user;
-}
+const createUser = (target) => createNegotiator(backend, target);
 
 async function createUserWithCv(target) {
   const user = await createUser(target);
