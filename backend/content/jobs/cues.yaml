@@ -60,7 +60,7 @@ clauses:
     - tercihen|tercihan|mumkunse|preferabl[ye]|ideally
   preferredAfter:
     - tercih (sebeb|neden|edil)|avantaj|arti(dir| olarak| deger| puan)|(veya|ya da) (deneyimsiz|tecrubesiz|ogrenmeye (istekli|acik))
-    - (a|big|strong|huge|as) plus|an? (added |strong |distinct |significant |big |great )?(asset|advantage)\b|prefer(red|able)|desirable|(is|are|highly) desired|nice.to.have|a bonus|(is|are|be) (advantageous|beneficial)
+    - (a|big|strong|huge|as) plus|an? (added |strong |distinct |significant |big |great )?(asset(?! manag)|advantage)\b|prefer(red|able)(?! (supplier|vendor))|desirable|(is|are|highly) desired|nice.to.have|a bonus|(is|are|be) (advantageous|beneficial)
   waived:
     - fark ?etmez|aranmamakta|aranmaz|aranmiyor|(sart|zorunlu|gerekli) degil|gerekmez|gerekmiyor|gerekmemekte|not (required|necessary|needed|a requirement|a must|mandatory)
   boilerplate:
@@ -129,9 +129,9 @@ conditions:
 
 degrees:
   highSchool: ['lise(si|lerin|den)?\b', high school]
-  associate: ['on ?lisans', 'meslek yuksek ?okul', 'yuksek ?okul', 'myo\b', 'associate.{0,2} degree']
+  associate: ['on[ -]?lisans', 'meslek yuksek ?okul', 'yuksek ?okul', 'myo\b', 'associate.{0,2} degree']
   bachelor:
-    - (?<!on |yuksek )lisans\b|universite|fakulte|bolum(ler)?([iu]n)?den mezun|muhendisli(k|gi) (mezun|bolum)
+    - (?<!on[ -]|yuksek )lisans\b|universite|fakulte|bolum(ler)?([iu]n)?den mezun|muhendisli(k|gi) (mezun|bolum)
     - (?<!(master|associate|doctoral|school).{0,3} )degree in|bachelor|universit(y|ies)|undergraduate|b\.?(sc?|a|ba|eng)\b
   master: [yuksek lisans, 'master.{0,2} (degree|of|in)', 'm\.?(sc|ba|a)\b']
   doctorate: [doktora, 'ph\.?d', doctorate]

@@ -30,7 +30,7 @@ type RequirementOf<Kind> = Extract<Requirement, { kind: Kind }>;
 
 const MAX_FINDING_LENGTH = 40;
 const BIRTHPLACE_PATTERN =
-  /(?:do[gğ]um (?:tarihi ?(?:ve|\/) ?)?yer|place of birth|birth ?place)[^:|·•]{0,20}:[^:|·•]*/gi;
+  /(?:do[gğ]um (?:tar[iİ]h[iİ] ?(?:ve|\/) ?)?yer|place of birth|birth ?place)[^:|·•]{0,20}:[^:|·•]*/gi;
 /** Separates the statements of one line. "Ehliyetim ve aracım yok" is one, so "ve" must follow a predicate. */
 const STATEMENT_SEPARATOR_PATTERN = /[|;·•]|[.,] (?=\p{L}{3}|[Nn]o )| (?:ama|but) |(?<=var|yok) ve /u;
 const FIELD_LABEL_PATTERN = /^ ?(?:asker|military)[^:]{0,15}:(?=.*\S)/i;

@@ -28,8 +28,9 @@ const MAX_FIELD_DISTANCE = 90;
 const DEGREE_CONTEXT_PATTERN = /mezun|derecesi|egitim seviyesi|diploma|degree|graduate|bachelor|\bb\.?sc\b/;
 const OPTIONAL_BACHELOR_PATTERN = /bachelor.{0,2} degree (?:is )?(?:preferred|a plus)/;
 const ISTANBUL_SIDE_PATTERN = /(?:anadolu|avrupa|asya) yakasi|(?:anatolian|asian|european) side/;
-/** A marker after one of these applies to the next list item, or to the subject of a degree. */
-const STATEMENT_END_PATTERN = /[,;(]| (?:ve|ama|ancak|tercihen|ozellikle|bolum|and|but|preferably|ideally) /;
+/** A marker after one of these applies to the next list item, or to a subject or sector. */
+const STATEMENT_END_PATTERN =
+  /[,;(]|(?<!\d) [-–/] | (?:sektor|cinsiyet) fark| (?:ve|ama|ancak|tercihen|ozellikle|bolum|and|but|preferably|ideally) /;
 /** Where line breaks were lost, a more distant marker belongs to another item. */
 const MAX_STATEMENT_LENGTH = 60;
 const PERSONAL_KINDS = ['military', 'licence', 'travel', 'residence'] as const;

@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq.js';
 import { URL_PATTERN } from './clauses.ts';
 
 /** A street, a station or a university that is named after a province gives no location. */
-const OTHER_NAME_END = String.raw` (?:(?:cad|cd|sok|sk|blv|mah|metro)\b|cadde|soka[kg]|bulvar|mahalle|yolu|duragi|universit)`;
+const OTHER_NAME_END = String.raw` (?:(?:cad|cadde|cd|sok|sk|blv|mah|metro)\b|caddesi|soka[kg]|bulvar|mahalle|yolu|duragi|universitesi|university)`;
 const PROVINCE_PATTERN = new RegExp(`(${PROVINCES.map(foldText).join('|')})(?!${OTHER_NAME_END})(?:[dt][ae])?`, 'g');
 /** These names are also common words, so they count only with a capital or before an apostrophe. */
 const AMBIGUOUS_NAMES = new Set(['agri', 'aydin', 'batman', 'bolu', 'kars', 'mus', 'ordu', 'tokat', 'usak', 'van']);

@@ -131,6 +131,12 @@ describe('conditions', () => {
     ['2 years of experience is a plus', { kind: 'experience', isPreferred: true }],
     ['En az 2 yıl deneyim tercih sebebidir', { kind: 'experience', isPreferred: true }],
     ['3 years of experience, SAP is a plus', { kind: 'experience', isPreferred: false }],
+    ['3 - 5 years of experience is a plus', { kind: 'experience', isPreferred: true }],
+    ['5 years of experience in an asset management firm', { kind: 'experience', isPreferred: false }],
+    ['3 years of experience managing preferred suppliers', { kind: 'experience', isPreferred: false }],
+    ['En az 3 yıl deneyim - ehliyet şart değil', { kind: 'experience', minYears: 3 }],
+    ['En az 3 yıl deneyimli sektör fark etmez', { kind: 'experience', minYears: 3 }],
+    ['Lisans mezunu / tecrübe şart değil', { kind: 'degree', level: 'bachelor' }],
     ['5 years of experience running clusters in a production environment Ansible is a plus', { isPreferred: false }],
     ['Üniversite mezunu (bölüm fark etmez)', { kind: 'degree', isPreferred: false }],
     ['En az 5 yıl ekip yönetmiş', { kind: 'experience', minYears: 5 }],
@@ -236,4 +242,11 @@ it('notices benefits that are listed in one phrase', () => {
 
 it('takes no city from the stops of a shuttle route', () => {
   expect(analyzePosting('Servis: İzmir Yolu - Karaman Metro').facts.city).toBeNull();
+});
+
+it.each([
+  ['İstanbul Caddebostan mağazamız için', 'İstanbul'],
+  ['Lokasyon: Bursa Üniversite mezunu, Excel bilen', 'Bursa'],
+])('reads the city in "%s"', (text, expectedCity) => {
+  expect(analyzePosting(text).facts.city).toBe(expectedCity);
 });

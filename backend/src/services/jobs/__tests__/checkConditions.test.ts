@@ -76,8 +76,8 @@ it('does not count an unfinished degree', () => {
   expect(checkCondition('Lisans mezunu', buildEntry('education', 'Lisans', '2025 – 2029')).status).toBe('unmet');
 });
 
-it('does not read a university’s associate programme as a bachelor’s degree', () => {
-  const lines = buildEntry('education', 'Ege Üniversitesi, Muhasebe, Ön Lisans', '2020 – 2022');
+it.each(['Ön Lisans', 'Ön-Lisans'])('does not read a university’s %s as a bachelor’s degree', (degree) => {
+  const lines = buildEntry('education', `Ege Üniversitesi, Muhasebe, ${degree}`, '2020 – 2022');
 
   expect(checkCondition('Lisans mezunu', lines).status).toBe('unmet');
 });
@@ -93,6 +93,8 @@ it.each([
   'elif@ankara.edu.tr | İzmir',
   'Ankara Cad. No: 5, Bornova / İzmir',
   'Doğum yeri: Ankara | Adres: İzmir',
+  'DOĞUM TARİHİ VE YERİ: 1990, ANKARA | İZMİR',
+  'Ankara Caddesi 5, İzmir',
   'Ankara Üniversitesi mezunu | İzmir',
 ])('reads İzmir as the residence in "%s"', (text) => {
   expect(checkCondition("Ankara'da ikamet eden", [{ kind: 'contact', text }]).finding).toBe('İzmir');
