@@ -40,10 +40,11 @@ it('takes the job from the headline when there is no CV', () => {
   );
 });
 
-it('does not present a former job in the headline as the current one', () => {
-  expect(auditTexts({ headline: 'Eski Satış Müdürü @ Toros' }).about.rewrite).toMatch(
-    /^Toros bünyesinde Satış Müdürü olarak çalıştım/,
-  );
+it.each([
+  ['Eski Satış Müdürü @ Toros', /^Toros bünyesinde Satış Müdürü olarak çalıştım/],
+  ['ESKİ SATIŞ MÜDÜRÜ @ TOROS', /^TOROS bünyesinde SATIŞ MÜDÜRÜ olarak çalıştım/],
+])('does not present the former job in "%s" as the current one', (headline, expectedPattern) => {
+  expect(auditTexts({ headline }).about.rewrite).toMatch(expectedPattern);
 });
 
 it.each([

@@ -17,7 +17,7 @@ const ACHIEVEMENT_COUNT = 3;
 const MAX_KEPT_TEXT_LENGTH = 1200;
 const THIRD_PERSON_PATTERN = /^(?:s?he|his) /i;
 /** `Eski Eser Uzmanı` is a current title. */
-const FORMER_TITLE_PATTERN = /^(?:former|eski(?! eser)) /i;
+const FORMER_TITLE_PATTERN = /^(?:former|esk[iİ](?! eser)) /i;
 
 /** Joins `sentences` into the paragraphs that they had in `about`. */
 function restoreParagraphs(about: string, sentences: Sentence[]): string {
