@@ -11,6 +11,7 @@ it.each([
   ['Dini\tİslam', 'religion'],
   ['Din: İslam', 'religion'],
   ['• Sağlık Durumu: Astım, alerji', 'health'],
+  ['Sağlık Durumu: Engelli, Açıklama - işitme kaybı', 'health'],
   ['Sağlık Durumu:\n• Astım\n• Diyabet', 'health'],
   ['Adli Sicil Kaydı - Yok', 'criminal_record'],
   ['Criminal record: none', 'criminal_record'],
@@ -25,6 +26,14 @@ it.each([' | ', ', ', ' '])('keeps the other fields of a line separated by %j', 
   const cv = parseCvText(`Elif Kaya\n${['Ehliyet: B', 'Kan Grubu: A Rh+', 'Medeni Durum: Bekar'].join(separator)}`);
 
   expect(listTexts(cv)).toEqual(['Elif Kaya', `Ehliyet: B${separator}Medeni Durum: Bekar`]);
+});
+
+it.each([', ', ' - '])('removes a field with a dash after its label from a line separated by %j', (separator) => {
+  const fields = ['Ehliyet - B', 'Sağlık Durumu - Astım', 'Medeni Durum - Bekar'];
+
+  const cv = parseCvText(`Elif Kaya\n\nEk Bilgiler\n${fields.join(separator)}`);
+
+  expect(listTexts(cv, 'text')).toEqual([`Ehliyet - B${separator}Medeni Durum - Bekar`]);
 });
 
 it('removes a section whose heading names a special category', () => {

@@ -12,6 +12,7 @@ const MAX_LABEL_WORD_COUNT = 4;
 const FIELD_START_PATTERN = /(?=[\t|•·]|(?:[,;]|(?<=\p{Ll}{2})\.| [-–/]) \p{L}[\p{L} .-]{1,30}:)/u;
 /** Most lines have no label, long number or blood group, and skip the slower checks. A label has no digit. */
 const POSSIBLE_FIELD_PATTERN = /[:=\t]| (?<!\d )[-–—] |\d(?:\D?\d){10}|kan grubu|blood |rh/i;
+const DASH_LABEL_PATTERN = /(?:[,;]| [-–—/]) (\p{L}[\p{L} .]{1,30})(?= [-–—] )/gu;
 const LEADING_SEPARATOR_PATTERN = /^[\s|•·,;./–-]+/;
 const BLOOD_GROUP_PATTERN =
   /(?:(?:kan grubum?|blood (?:group|type)) |\b(?=(?:AB|[AB0O]) ?\(?Rh))(?:AB|[AB0O]) ?\(?(?:Rh)? ?\(?(?:[+−-]|po[sz]iti(?:f|ve)|negati(?:f|ve))\)?/giu;
@@ -34,6 +35,20 @@ function splitAtKnownLabels(text: string): string[] {
     if (splitIndex < piece.length) fields.push(piece.slice(splitIndex));
   }
   return fields;
+}
+
+/** Splits fields that have a dash after their label, as in "Ehliyet - B, Sağlık Durumu - Astım". */
+function splitAtDashLabels(text: string): string[] {
+  const matches = text.matchAll(DASH_LABEL_PATTERN).filter(([, label = '']) => isKnownLabel(label));
+  const offsets = [0, ...matches.map(({ index }) => index)];
+  return offsets.map((offset, index) => text.slice(offset, offsets[index + 1]));
+}
+
+function splitFields(text: string, section: CvSection): string[] {
+  const fields = text.split(FIELD_START_PATTERN).flatMap(splitAtKnownLabels);
+  // In an entry's head, dashes separate the title, the employer and the date.
+  if (PROFESSIONAL_SECTIONS.includes(section)) return fields;
+  return fields.flatMap((field) => (findFieldKind(field, section) ? field : splitAtDashLabels(field)));
 }
 
 function findFieldKind(field: string, section: CvSection): RemovedDataKind | undefined {
@@ -63,7 +78,7 @@ export function redactText(text: string, section: CvSection, removedKinds: Set<R
   if (!POSSIBLE_FIELD_PATTERN.test(text)) return text;
   const [firstCell = '', ...otherCells] = text.split('\t');
   const labelledText = otherCells.length === 1 && findAmbiguousKind(firstCell) ? text.replace('\t', ': ') : text;
-  const fields = labelledText.split(FIELD_START_PATTERN).flatMap(splitAtKnownLabels);
+  const fields = splitFields(labelledText, section);
   const keptFields = fields.map((field) => redactField(field, section, removedKinds));
   if (keptFields.every((field, index) => field === fields[index])) return text;
   return keptFields
