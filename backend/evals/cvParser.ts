@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { groupCvEntries, type CvEntry, type CvLine } from '@kerteriz/shared/cv';
+import { findPersonName, groupCvEntries, type CvEntry, type CvLine } from '@kerteriz/shared/cv';
 import sumBy from 'lodash/sumBy.js';
 import { z } from 'zod';
 import { ApiError } from '../src/errors.ts';
@@ -69,8 +69,7 @@ function compareWithLabel(fileName: string, label: CvLabel, lines: CvLine[]): Fi
     correctYearCount: matches.filter(
       ({ label, entry }) => entry.period?.start.slice(0, 4) === label.start_year?.toString(),
     ).length,
-    isNameCorrect:
-      toLookupKey(lines.find((line) => line.kind === 'name')?.text ?? '') === toLookupKey(label.name ?? ''),
+    isNameCorrect: toLookupKey(findPersonName(lines) ?? '') === toLookupKey(label.name ?? ''),
     isEmailCorrect: label.email
       ? contactText.split(/[^\w.@+-]+/).includes(label.email.toLowerCase())
       : !/\w@\w/.test(contactText),

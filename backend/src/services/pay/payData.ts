@@ -69,7 +69,7 @@ function mergeWithBundledData(imported: ImportedDatasets, currentYear: number): 
   };
 }
 
-/** Checks for an import on every call, and returns the same object until one is made or the year changes. Do not mutate it. */
+/** Returns the same object until a dataset is imported, in any process, or the year changes. Do not mutate it. */
 export async function loadPayData({ db, getNow }: Dependencies): Promise<PayData> {
   const currentYear = Number(getIstanbulDate(getNow()).slice(0, 4));
   const key = JSON.stringify([currentYear, await selectDatasetVersions(db, {})]);
