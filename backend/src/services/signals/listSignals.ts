@@ -11,8 +11,9 @@ import type { UserContext } from '../../dependencies.ts';
 import { SIGNAL_MESSAGES } from '../../locales/signals.ts';
 import { buildOwnerFilter } from '../sync/records.ts';
 import { getSignalType, RISK_TOPICS } from './classifyTitle.ts';
-import { findSectorLabel, getSectorKey } from './sectors.ts';
-import { findCompanySectorId, listCompanyKeys } from './subjectKeys.ts';
+import { identifyCompany } from './listedCompanies.ts';
+import { findSectorIds, findSectorLabel, getSectorKey } from './sectors.ts';
+import { listCompanyKeys } from './subjectKeys.ts';
 
 const MAX_SIGNAL_COUNT = 200;
 const ALERT_WINDOW_MS = 30 * DAY_MS;
@@ -60,13 +61,16 @@ const selectSignals = defineBatchedQuery(
 async function loadWatchList(context: UserContext): Promise<WatchList> {
   const [follows, openApplications] = await Promise.all([selectFollows(context), selectTrackedCompanies(context)]);
   return {
-    follows: follows.map(({ id, company, tickerCode }) => ({
+    follows: follows.map(({ id, company, tickerCode }) => {
+      const identity = identifyCompany(company, tickerCode);
+      const sectorId = identity.listedCompany?.sectorId ?? findSectorIds(company)[0];
+      return { id, company, companyKeys: listCompanyKeys(identity), sectorId };
+    }),
+    openApplications: openApplications.map(({ id, company }) => ({
       id,
       company,
-      companyKeys: listCompanyKeys(company, tickerCode),
-      sectorId: findCompanySectorId(company, tickerCode),
+      companyKeys: listCompanyKeys(identifyCompany(company)),
     })),
-    openApplications: openApplications.map((row) => ({ ...row, companyKeys: listCompanyKeys(row.company) })),
   };
 }
 

@@ -23,6 +23,13 @@ interface ListedCompany {
   searchText: string;
 }
 
+export interface CompanyIdentity {
+  normalizedName: string;
+  /** The given ticker, folded, or an empty string. */
+  ticker: string;
+  listedCompany: ListedCompany | undefined;
+}
+
 function formatNameWord(word: string): string {
   if (word === 'VE') return 've';
   return ACRONYM_PATTERN.test(word) ? word : capitalizeFirstLetter(toLowerCase(word, 'tr'), 'tr');
@@ -77,17 +84,19 @@ export function findCompanyByName(normalizedName: string): ListedCompany | undef
   return COMPANIES_BY_NAME.get(normalizedName) ?? COMPANIES_BY_PREFIX.get(normalizedName);
 }
 
-export function findListedCompany(name: string, tickerCode?: string | null): ListedCompany | undefined {
-  return (
-    findCompanyByTicker(tickerCode ?? '') ?? findCompanyByName(normalizeCompanyName(name)) ?? findCompanyByTicker(name)
-  );
+/** `name` may also be a ticker. */
+export function identifyCompany(name: string, tickerCode?: string | null): CompanyIdentity {
+  const normalizedName = normalizeCompanyName(name);
+  const ticker = tickerCode ? foldWords(tickerCode) : '';
+  const listedCompany =
+    COMPANIES_BY_TICKER.get(ticker) ?? findCompanyByName(normalizedName) ?? findCompanyByTicker(name);
+  return { normalizedName, ticker, listedCompany };
 }
 
 /** Returns the companies in which every word of `query` starts a word of a name, brand or ticker; best match first. */
 export function searchListedCompanies(query: string): ListedCompany[] {
-  const normalizedQuery = normalizeCompanyName(query);
+  const { normalizedName: normalizedQuery, listedCompany: exactMatch } = identifyCompany(query);
   if (!normalizedQuery) return [];
-  const exactMatch = findListedCompany(query);
   const wordPrefixes = normalizedQuery.split(' ').map((word) => ` ${word}`);
   const matches = COMPANIES.filter(({ searchText }) => wordPrefixes.every((prefix) => searchText.includes(prefix)));
   return sortBy(matches, [

@@ -1,8 +1,13 @@
 import { classifyTitle, getSignalType, type SignalTopic } from './classifyTitle.ts';
 import { listNamePrefixes, normalizeCompanyName } from './companyNames.ts';
-import { findCompanyByFullName, findCompanyByName, findCompanyByTicker, findListedCompany } from './listedCompanies.ts';
+import {
+  findCompanyByFullName,
+  findCompanyByName,
+  findCompanyByTicker,
+  identifyCompany,
+  type CompanyIdentity,
+} from './listedCompanies.ts';
 import { findSectorIds, getSectorKey, hasTrendMarker } from './sectors.ts';
-import { foldWords } from './wordPatterns.ts';
 
 const MAX_NAME_WORD_COUNT = 4;
 /** Consecutive capitalized words. Punctuation, including the apostrophe before a suffix, ends a run. */
@@ -18,25 +23,19 @@ interface ClassifiedItem {
 }
 
 /** Links a follow and a filing by a ticker that the bundled list lacks, such as that of a new listing. */
-function listTickerKeys(tickerCode?: string | null): string[] {
-  const ticker = foldWords(tickerCode ?? '');
+function listTickerKeys(ticker: string): string[] {
   return /^\w{3,6}$/.test(ticker) ? [`ticker:${ticker}`] : [];
 }
 
 /** Returns the keys under which signals about a followed or tracked company are stored. */
-export function listCompanyKeys(name: string, tickerCode?: string | null): string[] {
-  return [findListedCompany(name, tickerCode)?.key ?? normalizeCompanyName(name), ...listTickerKeys(tickerCode)];
-}
-
-export function findCompanySectorId(name: string, tickerCode: string | null): string | undefined {
-  return findListedCompany(name, tickerCode)?.sectorId ?? findSectorIds(name)[0];
+export function listCompanyKeys({ normalizedName, ticker, listedCompany }: CompanyIdentity): string[] {
+  return [listedCompany?.key ?? normalizedName, ...listTickerKeys(ticker)];
 }
 
 export function classifyFiling(title: string, company: string, tickerCode: string): ClassifiedItem {
-  const name = normalizeCompanyName(company);
-  const listedCompany = findListedCompany(company, tickerCode);
+  const { normalizedName: name, ticker, listedCompany } = identifyCompany(company, tickerCode);
   const nameKeys = listedCompany ? [listedCompany.key, name] : [name, ...listNamePrefixes(name)];
-  return { topic: classifyTitle(title), subjectKeys: [...nameKeys.filter(Boolean), ...listTickerKeys(tickerCode)] };
+  return { topic: classifyTitle(title), subjectKeys: [...nameKeys.filter(Boolean), ...listTickerKeys(ticker)] };
 }
 
 /** Returns the names that may start at each word of `run`, longest first. */

@@ -3,7 +3,7 @@ import { companyFollows } from '../../db/schema/signals.ts';
 import { createRecordSyncHandler } from '../sync/recordSyncHandler.ts';
 import type { SyncHandler } from '../sync/syncHandler.ts';
 import { assertPlanFeature } from '../usage/usage.ts';
-import { findListedCompany } from './listedCompanies.ts';
+import { identifyCompany } from './listedCompanies.ts';
 
 export const companyFollowSyncHandler = createRecordSyncHandler({
   entity: companyFollowEntity,
@@ -15,7 +15,7 @@ export const companyFollowSyncHandler = createRecordSyncHandler({
     if (!next.isDeleted) assertPlanFeature(context, 'signals');
     const hasStaleTicker = previous && previous.company !== next.company && previous.tickerCode === next.tickerCode;
     const givenTicker = hasStaleTicker ? null : next.tickerCode;
-    return { tickerCode: givenTicker || (findListedCompany(next.company)?.tickers[0] ?? null) };
+    return { tickerCode: givenTicker || (identifyCompany(next.company).listedCompany?.tickers[0] ?? null) };
   },
 });
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { classifyTitle, getSignalType } from '../classifyTitle.ts';
-import { searchListedCompanies } from '../listedCompanies.ts';
+import { identifyCompany, searchListedCompanies } from '../listedCompanies.ts';
 import { classifyHeadline, listCompanyKeys } from '../subjectKeys.ts';
 
 describe('classifyTitle', () => {
@@ -42,7 +42,8 @@ describe('classifyTitle', () => {
 });
 
 describe('classifyHeadline', () => {
-  const isAbout = (title, company) => classifyHeadline(title).subjectKeys.includes(listCompanyKeys(company)[0]);
+  const isAbout = (title, company) =>
+    classifyHeadline(title).subjectKeys.includes(listCompanyKeys(identifyCompany(company))[0]);
 
   it.each([
     ['THY’den yeni hat duyurusu', 'türk hava yolları a.o.'],
