@@ -1,4 +1,5 @@
 import { Router, type Request, type Response } from 'express';
+import sortBy from 'lodash/sortBy.js';
 import type { Dependencies, UserContext } from '../dependencies.ts';
 import { ApiError } from '../errors.ts';
 import type { PublicRoute, Route, UserRoute } from '../routes/defineRoute.ts';
@@ -63,7 +64,8 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
   const router = Router();
   const authenticateRequest = createAuthenticator(dependencies, 'userRequests');
   const authenticateCoachAction = createAuthenticator(dependencies, 'coachActions');
-  for (const route of routes) {
+  // Express matches paths in order before it compares methods, and most requests are reads.
+  for (const route of sortBy(routes, ({ method }) => method !== 'get')) {
     const runRoute =
       route.access === 'public'
         ? createPublicRunner(dependencies, route)

@@ -33,12 +33,13 @@ function toMarketSkill(
 
 async function listTrendingSkills({ db, user }: UserContext, jobFunction: JobFunction): Promise<MarketSkill[]> {
   const trends = await selectTrends(db, { jobFunction });
-  const items = trends.flatMap(({ keywordId, date }) => {
-    const keyword = getKeyword(keywordId);
-    if (!keyword || !isLearnable(keyword)) return [];
-    return [toMarketSkill(keyword, { ...MARKET.trendSource, date }, user.language)];
-  });
-  return items.slice(0, MAX_TREND_COUNT);
+  return trends
+    .flatMap(({ keywordId, date }) => {
+      const keyword = getKeyword(keywordId);
+      return keyword && isLearnable(keyword) ? [{ keyword, date }] : [];
+    })
+    .slice(0, MAX_TREND_COUNT)
+    .map(({ keyword, date }) => toMarketSkill(keyword, { ...MARKET.trendSource, date }, user.language));
 }
 
 /** Returns the rising skills of `requestedFunction`, by default the function of the user's target persona. */
