@@ -43,6 +43,8 @@ export interface TestBackend {
   createUser(options?: TestUserOptions): Promise<TestUser>;
   /** Freezes the backend's clock; null restores the system clock. */
   setNow(timestamp: Date | string | null): void;
+  /** Freezes the backend's clock `durationMs` after its current time. */
+  advanceClock(durationMs: number): void;
   close(): Promise<void>;
 }
 
@@ -90,6 +92,9 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
     createUser: (userOptions = {}) => createUser(dependencies, url, userOptions),
     setNow(timestamp) {
       frozenTime = timestamp;
+    },
+    advanceClock(durationMs) {
+      frozenTime = new Date(getNow().getTime() + durationMs);
     },
     async close() {
       await Promise.all([closeServer(), smtpServer.close()]);

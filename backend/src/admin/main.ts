@@ -3,12 +3,8 @@ import { migrateDatabase } from '../db/setup.ts';
 import { createDependencies } from '../dependencies.ts';
 import { OperatorError } from '../errors.ts';
 import { runCommand } from '../runCommand.ts';
-import { accountCommands } from './account.ts';
 import type { AdminCommand } from './adminCommand.ts';
-import { payCommands } from './pay.ts';
-import { signalsCommands } from './signals.ts';
-
-const COMMANDS = [...accountCommands, ...payCommands, ...signalsCommands];
+import { ADMIN_COMMANDS, findAdminCommand } from './commands.ts';
 
 function formatUsage(commands: AdminCommand[]): string {
   const lines = commands.map(
@@ -19,8 +15,8 @@ function formatUsage(commands: AdminCommand[]): string {
 
 await runCommand(async () => {
   const [name, ...values] = process.argv.slice(2);
-  const command = COMMANDS.find((candidate) => candidate.name === name);
-  if (!command) throw new OperatorError(formatUsage(COMMANDS));
+  const command = findAdminCommand(name);
+  if (!command) throw new OperatorError(formatUsage(ADMIN_COMMANDS));
   if (values.length !== command.parameters.length) throw new OperatorError(formatUsage([command]));
 
   const config = loadConfig();

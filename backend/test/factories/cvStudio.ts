@@ -1,4 +1,7 @@
 import type { CvLine } from '@kerteriz/shared/cv';
+import type { CvVersion } from '@kerteriz/shared/cv-studio';
+import type { TestUser } from '../testBackend.ts';
+import { CV_TEXTS } from './cvText.ts';
 
 /** Returns a CV that has a name and one current job with `bullets`, followed by `otherLines`. */
 export function buildCvLines(bullets: string[], otherLines: Omit<CvLine, 'id'>[] = []): CvLine[] {
@@ -12,4 +15,8 @@ export function buildCvLines(bullets: string[], otherLines: Omit<CvLine, 'id'>[]
     ...otherLines,
   ];
   return lines.map((line, index) => ({ ...line, id: `l${index + 1}` }));
+}
+
+export async function importCv({ client, language }: TestUser, text = CV_TEXTS[language]): Promise<CvVersion> {
+  return (await client.post('/cv-versions/import').send({ text }).expect(200)).body as CvVersion;
 }

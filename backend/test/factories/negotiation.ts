@@ -1,16 +1,18 @@
 import type { OfferDetail, OfferFields } from '@kerteriz/shared/negotiation';
+import type { OnboardingAnswers } from '@kerteriz/shared/onboarding';
 import type { TestBackend, TestUser } from '../testBackend.ts';
+import { putOnboardingProfile } from './onboarding.ts';
 
 export const GROSS_OFFER: OfferFields = { company: 'Kuzey Sigorta', amountType: 'gross', monthlyAmount: 150_000 };
 export const NET_OFFER: OfferFields = { company: 'Poyraz Ambalaj', amountType: 'net', monthlyAmount: 105_000 };
 
 /** Creates an English-speaking Pro user in finance, G4, İstanbul. */
-export async function createNegotiator(backend: TestBackend, target = 'new_job'): Promise<TestUser> {
+export async function createNegotiator(
+  backend: TestBackend,
+  target: OnboardingAnswers['target'] = 'new_job',
+): Promise<TestUser> {
   const user = await backend.createUser({ plan: 'pro', language: 'en' });
-  await user.client
-    .put('/onboarding-profile')
-    .send({ function: 'finance', yearsExp: 6, city: 'İstanbul', target })
-    .expect(200);
+  await putOnboardingProfile(user, { target });
   return user;
 }
 

@@ -1,25 +1,37 @@
 import { DAY_MS } from '@kerteriz/shared/locale';
 import { eq, sql } from 'drizzle-orm';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { CV_TEXTS } from '../../../test/factories/cvText.ts';
 import { buildLogMutation } from '../../../test/factories/logbook.ts';
-import { POSTING_TEXTS } from '../../../test/factories/postingText.ts';
 import { sendMutations } from '../../../test/factories/sync.ts';
+import { createApplicant } from '../../../test/factories/tailoring.ts';
 import { startLanguageModelServer } from '../../../test/languageModelServer.ts';
 import { setUpBackend } from '../../../test/setUpBackend.ts';
+import { createProcessClient, startTestProcess } from '../../../test/testProcess.ts';
 import { signInCodes, users } from '../../db/schema/auth.ts';
 import { logEntries } from '../../db/schema/logbook.ts';
 import { appliedMutations } from '../../db/schema/sync.ts';
-import { createClient, interruptAtWrite, POLL_OPTIONS, startProcess } from './faultSupport.ts';
+
+const POLL_OPTIONS = { timeout: 45_000, interval: 100 };
 
 vi.setConfig({ testTimeout: 120_000 });
 const backend = await setUpBackend();
 const { db } = backend.dependencies;
 
+/** Blocks writes to `table`, calls `startWork`, and calls `interruptWork` once a transaction waits for the table. */
+async function interruptWrite(table, startWork, interruptWork) {
+  await db.transaction(async (transaction) => {
+    await transaction.execute(sql`lock table ${table} in share mode`);
+    const work = await startWork();
+    const waitingQuery = sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+    await expect.poll(async () => (await transaction.execute(waitingQuery)).rowCount, POLL_OPTIONS).toBeGreaterThan(0);
+    await interruptWork(work);
+  });
+}
+
 /** Resolves to the status, or to undefined when the connection breaks. */
 function postMutation(backendProcess, user, mutation) {
   const body = { sentAt: new Date().toISOString(), mutations: [mutation] };
-  return createClient(backendProcess, user)
+  return createProcessClient(backendProcess, user)
     .post('/sync')
     .send(body)
     .then(
@@ -31,10 +43,9 @@ function postMutation(backendProcess, user, mutation) {
 const countLogEntries = (user) => db.$count(logEntries, eq(logEntries.userId, user.id));
 
 it('applies a retried mutation once after a kill during sync', async () => {
-  const [backendProcess, user] = await Promise.all([startProcess(backend), backend.createUser()]);
+  const [backendProcess, user] = await Promise.all([startTestProcess(backend), backend.createUser()]);
   const mutation = buildLogMutation();
-  await interruptAtWrite(
-    backend,
+  await interruptWrite(
     appliedMutations,
     () => void postMutation(backendProcess, user, mutation),
     () => backendProcess.stop(),
@@ -51,22 +62,21 @@ it('frees the reserved quota after a kill during tailoring', async () => {
   onTestFinished(() => modelServer.close());
   modelServer.setReplies({ isHanging: true });
   const [backendProcess, user] = await Promise.all([
-    startProcess(backend, modelServer.environment),
+    startTestProcess(backend, modelServer.environment),
     backend.createUser(),
   ]);
-  await user.client.post('/cv-versions/import').send({ text: CV_TEXTS.tr }).expect(200);
-  const { body: job } = await user.client.post('/jobs').send({ postingText: POSTING_TEXTS.budgetManager.tr });
-  createClient(backendProcess, user)
-    .post(`/jobs/${job.id}/tailor`)
+  const { jobId } = await createApplicant(user);
+  createProcessClient(backendProcess, user)
+    .post(`/jobs/${jobId}/tailor`)
     .send({})
     .catch(() => undefined);
   await expect.poll(() => modelServer.requestBodies, POLL_OPTIONS).toHaveLength(1);
 
   await backendProcess.stop();
-  backend.setNow(new Date(Date.now() + backend.dependencies.config.COACH_TIMEOUT_MS));
+  backend.advanceClock(backend.dependencies.config.COACH_TIMEOUT_MS);
 
   expect((await user.client.get('/usage')).body.tailoredCvs).toBe(0);
-  expect((await user.client.post(`/jobs/${job.id}/tailor`).send({})).status).toBe(200);
+  expect((await user.client.post(`/jobs/${jobId}/tailor`).send({})).status).toBe(200);
 });
 
 it('finishes a purge on the next start after a kill during it', async () => {
@@ -76,15 +86,14 @@ it('finishes a purge on the next start after a kill during it', async () => {
     .update(users)
     .set({ deletionRequestedAt: new Date(Date.now() - 10 * DAY_MS).toISOString() })
     .where(eq(users.id, user.id));
-  await interruptAtWrite(
-    backend,
+  await interruptWrite(
     signInCodes,
-    () => startProcess(backend),
+    () => startTestProcess(backend),
     (backendProcess) => backendProcess.stop(),
   );
   expect(await countLogEntries(user)).toBe(1);
 
-  await startProcess(backend);
+  await startTestProcess(backend);
 
   await expect.poll(() => db.$count(users, eq(users.id, user.id)), POLL_OPTIONS).toBe(0);
   expect(await countLogEntries(user)).toBe(0);
@@ -92,7 +101,7 @@ it('finishes a purge on the next start after a kill during it', async () => {
 
 it('loses no acknowledged edit and recovers when database connections are cut under load', async () => {
   const environment = { PGAPPNAME: 'interrupted' };
-  const [backendProcess, user] = await Promise.all([startProcess(backend, environment), backend.createUser()]);
+  const [backendProcess, user] = await Promise.all([startTestProcess(backend, environment), backend.createUser()]);
   const buildBatch = () => Array.from({ length: 30 }, () => buildLogMutation());
   const postBatch = (mutations) =>
     Promise.all(mutations.map((mutation) => postMutation(backendProcess, user, mutation)));
@@ -100,8 +109,7 @@ it('loses no acknowledged edit and recovers when database connections are cut un
   await postBatch(buildBatch());
 
   let interruptedStatuses;
-  await interruptAtWrite(
-    backend,
+  await interruptWrite(
     appliedMutations,
     () => void (interruptedStatuses = postBatch(interruptedBatch)),
     () =>
@@ -118,8 +126,8 @@ it('loses no acknowledged edit and recovers when database connections are cut un
 });
 
 it('answers a running request before it exits on SIGTERM', async () => {
-  const [backendProcess, user] = await Promise.all([startProcess(backend), backend.createUser()]);
-  const isRefusing = () =>
+  const [backendProcess, user] = await Promise.all([startTestProcess(backend), backend.createUser()]);
+  const isPortClosed = () =>
     fetch(`${backendProcess.url}/health`).then(
       () => false,
       () => true,
@@ -127,13 +135,12 @@ it('answers a running request before it exits on SIGTERM', async () => {
   let status;
   let exitCode;
 
-  await interruptAtWrite(
-    backend,
+  await interruptWrite(
     appliedMutations,
     () => void (status = postMutation(backendProcess, user, buildLogMutation())),
     async () => {
       exitCode = backendProcess.stop('SIGTERM');
-      await expect.poll(isRefusing, POLL_OPTIONS).toBe(true);
+      await expect.poll(isPortClosed, POLL_OPTIONS).toBe(true);
     },
   );
 

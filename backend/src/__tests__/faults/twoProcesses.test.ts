@@ -3,10 +3,10 @@ import supertest from 'supertest';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { startBackendProcess } from '../../../test/backendProcess.ts';
 import { setUpBackend } from '../../../test/setUpBackend.ts';
+import { createProcessClient } from '../../../test/testProcess.ts';
 import { rateLimits } from '../../db/schema/auth.ts';
 import { RATE_LIMITS } from '../../services/auth/rateLimits.ts';
 import { startWorkers } from '../../workers/startWorkers.ts';
-import { createClient } from './faultSupport.ts';
 
 const backend = await setUpBackend();
 const processes = await Promise.all([1, 2].map(() => startBackendProcess(backend.environment)));
@@ -24,7 +24,7 @@ it('grants the last use of a quota once', async () => {
   const user = await backend.createUser({ plan: 'standard', usage: { salaryLookups: 49 } });
 
   const successCount = await countSuccesses(8, (backendProcess, index) =>
-    createClient(backendProcess, user)
+    createProcessClient(backendProcess, user)
       .post('/salary-lookups')
       .send({ function: 'finance', grade: `G${index + 1}`, city: 'Ankara' }),
   );
@@ -41,7 +41,7 @@ it('admits exactly the remaining requests of a rate limit', async () => {
     .set({ requestCount })
     .where(eq(rateLimits.key, `userRequests:${user.id}`));
 
-  expect(await countSuccesses(30, (backendProcess) => createClient(backendProcess, user).get('/me'))).toBe(5);
+  expect(await countSuccesses(30, (backendProcess) => createProcessClient(backendProcess, user).get('/me'))).toBe(5);
 });
 
 it('accepts a sign-in code once', async () => {

@@ -1,13 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
-import { accountCommands } from '../../../admin/account.ts';
+import { findAdminCommand } from '../../../admin/commands.ts';
 import { routes } from '../../../routes/index.ts';
 import { getUser } from '../../account/users.ts';
 
 const backend = await setUpBackend();
 
-const setPlan = (email, plan) =>
-  accountCommands.find(({ name }) => name === 'set-plan').run(backend.dependencies, email, plan);
+const setPlan = (email, plan) => findAdminCommand('set-plan').run(backend.dependencies, email, plan);
 const getPlan = async (user) => (await getUser(backend.dependencies.db, user.id)).plan;
 
 describe('set-plan', () => {

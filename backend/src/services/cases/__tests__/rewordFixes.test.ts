@@ -1,13 +1,10 @@
-import { afterAll, expect, it } from 'vitest';
-import { startLanguageModelServer } from '../../../../test/languageModelServer.ts';
-import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { expect, it } from 'vitest';
+import { setUpModelBackend } from '../../../../test/setUpModelBackend.ts';
 import { rewordFixes } from '../rewordFixes.ts';
 
 const FIX = { criterion: 'arithmetic' as const, quote: null, text: '“299” is wrong.', fix: 'The result is 279.' };
 
-const model = await startLanguageModelServer();
-const backend = await setUpBackend({ environment: model.environment });
-afterAll(() => model.close());
+const { backend, model } = await setUpModelBackend();
 
 async function rewordWithReply(rewording) {
   model.setReplies({ json: { fixes: [rewording] } });

@@ -1,15 +1,12 @@
-import { afterAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import { z } from 'zod';
 import { createApplicant } from '../../../../test/factories/tailoring.ts';
-import { startLanguageModelServer } from '../../../../test/languageModelServer.ts';
-import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { setUpModelBackend } from '../../../../test/setUpModelBackend.ts';
 import { loadConfig } from '../../../config/loadConfig.ts';
 import { validateCritiques } from '../critiques.ts';
 import { rewriteWithModel } from '../rewriteWithModel.ts';
 
-const model = await startLanguageModelServer();
-const backend = await setUpBackend({ environment: model.environment });
-afterAll(() => model.close());
+const { backend, model } = await setUpModelBackend();
 const user = await createApplicant(await backend.createUser({ language: 'en' }));
 
 const TEMPLATE = [{ critique: 'From the template.', fix: 'Add a number.' }];

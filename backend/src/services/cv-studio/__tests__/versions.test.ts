@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import omit from 'lodash/omit.js';
 import { describe, expect, it, vi } from 'vitest';
 import { buildCvLines } from '../../../../test/factories/cvStudio.ts';
+import { putOnboardingProfile } from '../../../../test/factories/onboarding.ts';
 import { buildMutation, sendMutations } from '../../../../test/factories/sync.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { cvVersions } from '../../../db/schema/cvStudio.ts';
@@ -213,9 +214,7 @@ describe('versions', () => {
   it("measures a switcher's CV against the target function", async () => {
     const { user, cv } = await createUserWithCv();
 
-    await user.client
-      .put('/onboarding-profile')
-      .send({ function: 'finance', yearsExp: 6, city: 'İzmir', target: 'switch', targetFunction: 'data' });
+    await putOnboardingProfile(user, { target: 'switch', targetFunction: 'data' });
 
     expect((await user.client.get(`/cv-versions/${cv.id}`)).body.report.jobFunction).toBe('data');
   });

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
-import { accountCommands } from '../../../admin/account.ts';
+import { findAdminCommand } from '../../../admin/commands.ts';
 import { grantPlan } from '../../billing/plans.ts';
 import { requestExpertSession } from '../expertSessions.ts';
 
@@ -11,8 +11,7 @@ const backend = await setUpBackend({ environment: { OPERATOR_EMAIL: 'uzman@kerte
 
 beforeEach(() => backend.setNow('2027-02-01T09:00:00Z'));
 
-const runCommand = (name, ...values) =>
-  accountCommands.find((command) => command.name === name).run(backend.dependencies, ...values);
+const runCommand = (name, ...values) => findAdminCommand(name).run(backend.dependencies, ...values);
 const sendRequest = (user) => user.client.post('/expert-sessions').send(REQUEST);
 const listSessions = async (user) => (await user.client.get('/expert-sessions')).body;
 const scheduleSession = (session, time = '2027-02-09 19:30') =>

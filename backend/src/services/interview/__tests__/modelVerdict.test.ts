@@ -1,11 +1,8 @@
-import { afterAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import { createCompletedSession } from '../../../../test/factories/interview.ts';
-import { startLanguageModelServer } from '../../../../test/languageModelServer.ts';
-import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { setUpModelBackend } from '../../../../test/setUpModelBackend.ts';
 
-const model = await startLanguageModelServer();
-const backend = await setUpBackend({ environment: model.environment });
-afterAll(() => model.close());
+const { backend, model } = await setUpModelBackend();
 
 async function completeWithRemark(remark) {
   model.setReplies({ json: { remarks: [remark] } });

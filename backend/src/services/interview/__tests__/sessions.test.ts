@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import {
   createCompletedSession,
@@ -6,6 +5,7 @@ import {
   SESSION_INPUT,
   STRONG_ANSWER,
 } from '../../../../test/factories/interview.ts';
+import { postJob } from '../../../../test/factories/jobs.ts';
 import { createApplication } from '../../../../test/factories/tracker.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { mockSessions } from '../../../db/schema/interview.ts';
@@ -61,13 +61,10 @@ it("builds questions from a tracker card's posting", async () => {
   const user = await createProUser();
   const postingText =
     'Financial Analyst\nRequirements:\n- Experience in budgeting and IFRS is required\n- Fluent English';
-  const job = (await user.client.post('/jobs').send({ postingText })).body;
-  const applicationId = randomUUID();
-  await user.client
-    .put(`/applications/${applicationId}`)
-    .send({ jobId: job.id, company: 'Boğaziçi Enerji', role: 'Analyst', stage: 'recruiter' });
+  const job = await postJob(user, postingText);
+  const application = await createApplication(user, { jobId: job.id, company: 'Boğaziçi Enerji', stage: 'recruiter' });
 
-  const { turns } = await createMockSession(user, { questionSetId: 'posting', applicationId });
+  const { turns } = await createMockSession(user, { questionSetId: 'posting', applicationId: application.id });
 
   expect(turns.map(({ question }) => question).join(' ')).toMatch(
     /Boğaziçi Enerji.*“budgeting”.*“IFRS”.*salary expectation/i,

@@ -1,10 +1,10 @@
 import { DAY_MS } from '@kerteriz/shared/locale';
-import { afterAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import { startBackendProcess } from '../../../../test/backendProcess.ts';
+import { afterAll, beforeEach, expect, it, vi } from 'vitest';
 import { createMockSession, STRONG_ANSWER } from '../../../../test/factories/interview.ts';
 import { buildWav } from '../../../../test/factories/speech.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { startSpeechServer } from '../../../../test/speechServer.ts';
+import { createProcessClient, startTestProcess } from '../../../../test/testProcess.ts';
 import { mockRecordings } from '../../../db/schema/interview.ts';
 import { consumeRateLimit, RATE_LIMITS } from '../../auth/rateLimits.ts';
 import { LEASE_DURATION_MS, processRecordingBacklog } from '../transcription.ts';
@@ -155,7 +155,7 @@ it('deletes a recording that stays untranscribed for a day', async () => {
   transcribe.mockReturnValue({ status: 503 });
   await uploadAnswer();
 
-  backend.setNow(new Date(Date.now() + DAY_MS + 1000));
+  backend.advanceClock(DAY_MS + 1000);
   await processRecordingBacklog(backend.dependencies);
 
   expect(await countRecordings()).toBe(0);
@@ -164,23 +164,16 @@ it('deletes a recording that stays untranscribed for a day', async () => {
 
 it('takes over a recording only after the process that held it is killed', { timeout: 120_000 }, async () => {
   const { user, path, completeSession } = await startVoiceSession();
-  const backendProcess = await startBackendProcess(backend.environment);
-  onTestFinished(() => backendProcess.stop());
+  const backendProcess = await startTestProcess(backend);
   holdNextTranscription();
-  const body = new FormData();
-  body.set('file', new Blob([buildWav(1)]));
-  await fetch(`${backendProcess.url}${path}/turns/0`, {
-    method: 'PUT',
-    body,
-    headers: { Authorization: `Bearer ${user.token}` },
-  });
+  await createProcessClient(backendProcess, user).put(`${path}/turns/0`).attach('file', buildWav(1), 'recording');
   await waitForRequest();
 
   await processRecordingBacklog(backend.dependencies);
   expect(transcribe).toHaveBeenCalledTimes(1);
 
   await backendProcess.stop();
-  backend.setNow(new Date(Date.now() + LEASE_DURATION_MS));
+  backend.advanceClock(LEASE_DURATION_MS);
   expect((await completeSession()).turns[0].transcript).toBe(STRONG_ANSWER);
 });
 

@@ -1,22 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import { afterAll, expect, it } from 'vitest';
-import { buildCvLines } from '../../../../test/factories/cvStudio.ts';
-import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
+import { expect, it } from 'vitest';
+import { buildCvLines, importCv } from '../../../../test/factories/cvStudio.ts';
 import { createNegotiator, GROSS_OFFER, postOffer } from '../../../../test/factories/negotiation.ts';
-import { startLanguageModelServer } from '../../../../test/languageModelServer.ts';
-import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { createApplication } from '../../../../test/factories/tracker.ts';
+import { setUpModelBackend } from '../../../../test/setUpModelBackend.ts';
 import { selectAchievements } from '../achievements.ts';
 
-const model = await startLanguageModelServer();
-const backend = await setUpBackend({
-  environment: model.environment,
-  overrides: { getNow: () => new Date('2027-01-08') },
-});
-afterAll(() => model.close());
+const { backend, model } = await setUpModelBackend({ overrides: { getNow: () => new Date('2027-01-08') } });
 
 async function postOfferWithCv(fields) {
   const user = await createNegotiator(backend);
-  await user.client.post('/cv-versions/import').send({ text: CV_TEXTS.en });
+  await importCv(user);
   return postOffer(user, fields);
 }
 
@@ -80,11 +73,8 @@ it.each([
   [
     'has a closed application',
     async (user) => {
-      const applicationId = randomUUID();
-      await user.client
-        .put(`/applications/${applicationId}`)
-        .send({ company: 'Poyraz', role: 'Analyst', stage: 'closed', outcome: 'withdrawn' });
-      await postOffer(user, { applicationId });
+      const application = await createApplication(user, { stage: 'closed', outcome: 'withdrawn' });
+      await postOffer(user, { applicationId: application.id });
     },
   ],
 ])('claims no other offer when it %s', async (_, prepareOtherOffer) => {

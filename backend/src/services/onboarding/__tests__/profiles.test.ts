@@ -1,15 +1,15 @@
 import { expect, it } from 'vitest';
+import { ONBOARDING_ANSWERS } from '../../../../test/factories/onboarding.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { getPersonas } from '../persona.ts';
 
 const backend = await setUpBackend();
-const ANSWERS = { function: 'finance', yearsExp: 6, city: 'İstanbul', target: 'new_job' };
 const CITY_EDITS = ['İstanbul', 'Ankara', 'İzmir', 'Bursa', 'Van'].map((city) => ({ city }));
 
 async function saveAnswers(...edits) {
   const { client } = await backend.createUser({ language: 'en' });
   let response;
-  for (const edit of edits) response = await client.put('/onboarding-profile').send({ ...ANSWERS, ...edit });
+  for (const edit of edits) response = await client.put('/onboarding-profile').send({ ...ONBOARDING_ANSWERS, ...edit });
   return { client, body: response.body };
 }
 
@@ -74,7 +74,7 @@ it('logs only the edit that changes the persona', async () => {
 });
 
 it('puts a switcher’s target persona one grade lower in the target function', () => {
-  const { target } = getPersonas({ ...ANSWERS, target: 'switch', targetFunction: 'data' }, 'tr');
+  const { target } = getPersonas({ ...ONBOARDING_ANSWERS, target: 'switch', targetFunction: 'data' }, 'tr');
 
   expect(target).toEqual({ title: 'Uzman, Veri ve analitik', grade: 'G3', gradeLabel: 'Uzman', function: 'data' });
 });
@@ -84,7 +84,7 @@ it('counts the first edit of a later month as a recalculation', async () => {
   const { client } = await saveAnswers({});
   backend.setNow('2027-01-31T21:00:00Z');
 
-  const { body } = await client.put('/onboarding-profile').send({ ...ANSWERS, city: 'Van' });
+  const { body } = await client.put('/onboarding-profile').send({ ...ONBOARDING_ANSWERS, city: 'Van' });
 
   expect(body.remainingBandRecalculations).toBe(2);
 });

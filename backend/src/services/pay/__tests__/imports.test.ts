@@ -4,7 +4,7 @@ import path from 'node:path';
 import { GRADES } from '@kerteriz/shared/career';
 import { afterAll, afterEach, expect, it } from 'vitest';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
-import { payCommands } from '../../../admin/pay.ts';
+import { findAdminCommand } from '../../../admin/commands.ts';
 import { payDatasets } from '../../../db/schema/pay.ts';
 import { calculatePayBand } from '../bands.ts';
 import { loadPayData } from '../payData.ts';
@@ -23,7 +23,7 @@ afterAll(() => rm(directory, { recursive: true }));
 async function runImport(commandName, text) {
   const filePath = path.join(directory, 'input');
   await writeFile(filePath, text);
-  await payCommands.find(({ name }) => name === commandName).run(dependencies, filePath);
+  await findAdminCommand(commandName).run(dependencies, filePath);
   return loadPayData(dependencies);
 }
 

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { buildCvLines } from '../../../../test/factories/cvStudio.ts';
+import { buildCvLines, importCv } from '../../../../test/factories/cvStudio.ts';
+import { postJob } from '../../../../test/factories/jobs.ts';
+import { putOnboardingProfile } from '../../../../test/factories/onboarding.ts';
 import { buildMutation, sendMutations } from '../../../../test/factories/sync.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { skills } from '../../../db/schema/skills.ts';
@@ -13,19 +15,17 @@ const findSkill = async (user, name) => (await listSkills(user)).find((skill) =>
 const saveSkill = async (user, fields, id = randomUUID()) =>
   (await user.client.put(`/skills/${id}`).send(fields).expect(200)).body;
 
-async function importCv(user, currentBullet = 'Prepared the annual budget in Excel') {
-  const text = `Deniz Arslan\ndeniz@example.com\n\nEXPERIENCE
+function buildCvText(currentBullet = 'Prepared the annual budget in Excel') {
+  return `Deniz Arslan\ndeniz@example.com\n\nEXPERIENCE
 Finance Specialist, Anka Enerji\nMarch 2023 - Present\n- ${currentBullet}\n
 Analyst, Pera Tekstil\nJune 2019 - February 2023\n- Automated 12 reports with VBA and Excel\n
 EDUCATION\nBA Economics, Ege University\n2015 - 2019\n\nSKILLS\nTableau`;
-  await user.client.post('/cv-versions/import').send({ text }).expect(200);
 }
 
 async function createUserWithCv(currentBullet) {
   const user = await backend.createUser({ language: 'en' });
-  const answers = { function: 'finance', yearsExp: 6, city: 'İzmir', target: 'promotion' };
-  await user.client.put('/onboarding-profile').send(answers).expect(200);
-  await importCv(user, currentBullet);
+  await putOnboardingProfile(user, { target: 'promotion' });
+  await importCv(user, buildCvText(currentBullet));
   return user;
 }
 
@@ -95,7 +95,7 @@ async function createUserWithPostings(tools) {
   const user = await createUserWithCv();
   for (const tool of tools) {
     const postingText = `Financial Analyst\nWe are hiring an analyst for our reporting team in İzmir.\nRequirements\n- Good command of Excel and ${tool}`;
-    await user.client.post('/jobs').send({ postingText }).expect(200);
+    await postJob(user, postingText);
   }
   return user;
 }
@@ -135,7 +135,7 @@ it('closes a gap when the CV shows it and keeps the edited fields', async () => 
   const user = await createUserWithCv();
   await saveSkill(user, { level: 2 }, (await findSkill(user, 'IFRS')).id);
 
-  await importCv(user, 'Prepared 3 statements under IFRS');
+  await importCv(user, buildCvText('Prepared 3 statements under IFRS'));
 
   expect(await findSkill(user, 'IFRS')).toMatchObject({ isGap: false, level: 2 });
 });
@@ -144,7 +144,7 @@ it('removes an unedited proposal whose evidence is gone', async () => {
   const user = await createUserWithCv('Wrote 5 scripts in Python');
   expect(await findSkill(user, 'Python')).toBeDefined();
 
-  await importCv(user);
+  await importCv(user, buildCvText());
 
   expect(await findSkill(user, 'Python')).toBeUndefined();
 });

@@ -142,7 +142,7 @@ describe('the authorization code', () => {
 
   it('expires', async () => {
     const { code } = await getAppRedirect();
-    backend.setNow(new Date(Date.now() + HOUR_MS));
+    backend.advanceClock(HOUR_MS);
 
     expect((await redeemCode(code)).status).toBe(401);
   });
@@ -157,7 +157,7 @@ describe('Apple', () => {
   }
 
   function purgeAfterDays(dayCount) {
-    backend.setNow(new Date(Date.now() + dayCount * DAY_MS));
+    backend.advanceClock(dayCount * DAY_MS);
     return purgeDueAccounts(backend.dependencies);
   }
 

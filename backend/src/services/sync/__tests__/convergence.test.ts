@@ -71,7 +71,7 @@ it('converges on three devices with no edit lost', { timeout: 240_000 }, async (
     for (const device of devices) await device.flush();
 
     for (const [index, step] of scenario.entries()) {
-      backend.setNow(new Date(backend.dependencies.getNow().getTime() + MINUTE_MS));
+      backend.advanceClock(MINUTE_MS);
       const device = devices[step.deviceIndex];
       if (['flush', 'loseResponse', 'repeatRequest'].includes(step.action)) {
         await device[step.action]();

@@ -19,7 +19,7 @@ it.each([
   const creation = buildLogMutation();
   const deletion = buildLogMutation({ recordId: creation.recordId, operation: 'delete' });
   await sendMutations(user, [buildLogMutation(), creation, deletion]);
-  backend.setNow(new Date(Date.now() + dayCount * DAY_MS));
+  backend.advanceClock(dayCount * DAY_MS);
 
   await deleteExpiredSyncData(backend.dependencies);
 

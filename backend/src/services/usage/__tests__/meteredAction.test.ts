@@ -96,7 +96,7 @@ describe('a reservation', () => {
   it('expires when its process hangs, and cannot be committed afterwards', async () => {
     const user = await createUserAt(29);
     const hungAction = await startSlowAction(user.context);
-    backend.setNow(new Date(Date.now() + backend.dependencies.config.COACH_TIMEOUT_MS));
+    backend.advanceClock(backend.dependencies.config.COACH_TIMEOUT_MS);
 
     await tailorCv(user.context);
     hungAction.resume();
