@@ -24,3 +24,9 @@ it('refuses plain HTTP on a public host', () => {
     /PUBLIC_URL: must use https/,
   );
 });
+
+it('refuses LLM_URL without LLM_MODEL', () => {
+  expect(() => loadConfig({ ...REQUIRED_VARIABLES, LLM_URL: 'https://llm.kerteriz.example/v1' })).toThrow(
+    'LLM_URL and LLM_MODEL',
+  );
+});

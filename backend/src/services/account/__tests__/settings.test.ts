@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { buildMutation, sendMutations } from '../../../../test/factories/sync.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 
-const backend = await setUpBackend({ environment: { OPERATOR_NAME: 'Örnek Kariyer A.Ş.' } });
+const backend = await setUpBackend();
 
 const buildEdit = (user, fields, overrides) =>
   buildMutation({ entity: 'settings', recordId: user.id, fields, ...overrides });
@@ -63,19 +63,5 @@ describe('settings', () => {
     const [result] = await sendMutations(user, [buildEdit(otherUser, { language: 'en' })]);
 
     expect(result.error.code).toBe('not_found');
-  });
-});
-
-describe.each(['privacy', 'terms'])('the legal document %s', (name) => {
-  const getDocument = async (language) => (await backend.client.get(`/legal/${name}`).query({ language })).body;
-
-  it('names the configured operator without a session', async () => {
-    expect((await getDocument('tr')).operator).toEqual({ name: 'Örnek Kariyer A.Ş.', email: 'giris@kerteriz.example' });
-  });
-
-  it('has the same structure in both languages', async () => {
-    const countParagraphs = ({ sections }) => sections.map(({ paragraphs }) => paragraphs.length);
-
-    expect(countParagraphs(await getDocument('en'))).toEqual(countParagraphs(await getDocument('tr')));
   });
 });

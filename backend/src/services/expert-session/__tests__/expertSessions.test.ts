@@ -120,12 +120,19 @@ describe('scheduling', () => {
 });
 
 describe('cancellation', () => {
-  it('tells the operator and frees the allowance', async () => {
+  it('tells the operator', async () => {
     const { user, session } = await createRequest();
 
     await user.client.delete(`/expert-sessions/${session.id}`).expect(204);
 
     expect(backend.smtpServer.messages.at(-1).subject).toBe('Expert session cancelled');
+  });
+
+  it('frees the allowance', async () => {
+    const { user, session } = await createRequest();
+
+    await user.client.delete(`/expert-sessions/${session.id}`).expect(204);
+
     expect((await sendRequest(user)).status).toBe(200);
   });
 

@@ -171,11 +171,16 @@ describe('Apple', () => {
     expect(payload).toMatchObject({ iss: 'TEAM', sub: 'apple-client', aud: apple.server.issuer.url });
   });
 
-  it('has its refresh token stored encrypted and revoked at the purge', async () => {
+  it('has its refresh token stored encrypted', async () => {
     await signInAndRequestDeletion();
+
     expect(JSON.stringify(await backend.dependencies.db.select().from(identities))).not.toContain(
       'apple-refresh-token',
     );
+  });
+
+  it('has its refresh token revoked at the purge', async () => {
+    await signInAndRequestDeletion();
 
     await purgeAfterDays(7);
 
