@@ -93,8 +93,8 @@ describe('the purge', () => {
   it('removes the sign-in code and the counters keyed by address or id', async () => {
     await db.delete(rateLimits);
     const { email } = await createLockedUser();
-    await backend.client.post('/auth/verify').send({ email, code: '000000' });
-    await backend.client.post('/auth/code').send({ email });
+    await backend.client.post('/auth/verify').send({ email, code: '000000' }).expect(401);
+    await backend.client.post('/auth/code').send({ email }).expect(204);
 
     await purgeAt(PURGE_TIME);
 

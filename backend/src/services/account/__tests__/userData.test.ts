@@ -82,7 +82,7 @@ describe('the export', () => {
     const json = JSON.stringify(await readCollections(user));
 
     expect(json).not.toContain(hashToken(user.token));
-    expect(json.match(/(Hash|Token|Secret)\w*":/g)).toBeNull();
+    expect(json.match(/([Hh]ash|[Tt]oken|[Ss]ecret)\w*":/g)).toBeNull();
   });
 
   it('gives audio as a byte count', async () => {
@@ -90,6 +90,12 @@ describe('the export', () => {
 
     expect(recording.audioByteCount).toBe(1);
     expect(recording).not.toHaveProperty('audio');
+  });
+
+  it('omits the body of a cached response', async () => {
+    const [cachedResult] = (await readCollections(await createUserInEveryTable())).cachedResults;
+
+    expect(cachedResult).not.toHaveProperty('json');
   });
 
   it('has the computed fields beside the stored ones', async () => {

@@ -18,7 +18,7 @@ it('lists cases without their solutions', async () => {
   const { body } = await client.get('/cases');
 
   expect(Object.keys(body.items[0])).toEqual(['id', 'category', 'difficulty', 'title', 'prompt', 'exhibit']);
-  expect(JSON.stringify(body)).not.toContain('5,702,400');
+  expect(JSON.stringify(body)).not.toMatch(/5,?702,?400/);
 });
 
 it('returns the feedback and the model answer with an attempt', async () => {
@@ -34,7 +34,9 @@ it('stores a retried request once', async () => {
   const { client } = await createProUser();
   const key = randomUUID();
 
-  await Promise.all([1, 2].map(() => client.post('/case-attempts').set('Idempotency-Key', key).send(INPUT)));
+  await Promise.all(
+    [1, 2].map(() => client.post('/case-attempts').set('Idempotency-Key', key).send(INPUT).expect(200)),
+  );
 
   expect((await client.get('/case-attempts')).body.items).toHaveLength(1);
 });

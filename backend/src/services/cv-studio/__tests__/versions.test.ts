@@ -221,13 +221,14 @@ describe('versions', () => {
 });
 
 it.each([
-  ['Prepared the management reports.', 'Prepared the management reports.'],
-  ['Prepared 40 management reports.', 'Prepared management reports.'],
-])('answers the model wording "%s" with "%s"', async (suggestion, expected) => {
+  ['Prepared the management reports.', 'Prepared the management reports.', REPORTS],
+  ['Prepared 40 management reports.', 'Prepared management reports.', REPORTS],
+  ['Handled the close.', 'Handled the month-end close.', CLOSE],
+])('answers the model wording "%s" with "%s"', async (suggestion, expected, lineText) => {
   const { user, cv } = await createUserWithCv();
   generateJson.mockResolvedValue({ suggestion });
 
-  const { body } = await user.client.post(`/cv-fixes/${findFix(cv, 'clarity', REPORTS).id}/reword`).send({});
+  const { body } = await user.client.post(`/cv-fixes/${findFix(cv, 'clarity', lineText).id}/reword`).send({});
 
   expect(body.suggestion).toBe(expected);
 });

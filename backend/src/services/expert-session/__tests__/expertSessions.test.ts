@@ -31,7 +31,7 @@ describe('a request', () => {
 
   it('is stored and answered once for a retry', async () => {
     const user = await backend.createUser({ plan: 'premium' });
-    const { body } = await sendRequest(user).set('Idempotency-Key', 'request');
+    const { body } = await sendRequest(user).set('Idempotency-Key', 'request').expect(200);
 
     expect((await sendRequest(user).set('Idempotency-Key', 'request')).body).toEqual(body);
   });

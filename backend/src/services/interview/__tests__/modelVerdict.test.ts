@@ -19,4 +19,5 @@ it('keeps the template when the model invents a number', async () => {
   const { verdict, verdictText } = await completeWithRemark({ critique: 'You saved 7500 lira.', fix: 'Say so first.' });
 
   expect(verdictText).toContain(verdict.headline);
+  expect(verdictText).not.toContain('7500');
 });

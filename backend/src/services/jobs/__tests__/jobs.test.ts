@@ -142,13 +142,17 @@ describe('advice', () => {
     expect(questions.join()).toContain('both payroll and recruitment');
   });
 
-  it.each(['Product Manager', 'Genel Müdür Asistanı'])('assumes no direct reports for a %s', async (role) => {
+  it.each([
+    ['Finance Manager', true],
+    ['Product Manager', false],
+    ['Genel Müdür Asistanı', false],
+  ])('assumes direct reports for a %s: %s', async (role, isExpected) => {
     const { questions } = await postJob(
       await createUserWithCv(),
       `${role}\nToros Yazılım\nRequirements\nExcel and Jira`,
     );
 
-    expect(questions.join()).not.toContain('report to me');
+    expect(questions.join().includes('report to me')).toBe(isExpected);
   });
 
   it('asks about what the posting says and omits', async () => {

@@ -109,7 +109,10 @@ it('keeps an offer readable and deletable after a downgrade', async () => {
 it('keeps the list readable after a name that normalization lengthens past the limit', async () => {
   const { client } = await createNegotiator(backend);
 
-  await client.post('/offers').send({ ...GROSS_OFFER, company: '\u0958'.repeat(200) });
+  await client
+    .post('/offers')
+    .send({ ...GROSS_OFFER, company: '\u0958'.repeat(200) })
+    .expect(400);
 
   expect((await client.get('/offers')).body).toEqual({ items: [] });
 });

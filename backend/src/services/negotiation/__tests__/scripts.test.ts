@@ -97,5 +97,6 @@ it.each([
 ])('keeps the template when the model %s', async (_, editEmail) => {
   const { email, template } = await rewriteEmail(editEmail);
 
+  expect(editEmail(template)).not.toBe(template);
   expect(email).toBe(template);
 });

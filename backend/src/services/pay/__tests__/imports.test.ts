@@ -45,6 +45,14 @@ it.each([
   expect((await runImport('import-cpi', text)).priceIndex.items.at(-1)).toEqual({ month: '2026-12', value: 143.5 });
 });
 
+it('uses a second import of the same dataset', async () => {
+  await runImport('import-cpi', 'month,index_2025_100\n2026-12,143.5');
+
+  const { priceIndex } = await runImport('import-cpi', 'month,index_2025_100\n2026-12,144');
+
+  expect(priceIndex.items.at(-1).value).toBe(144);
+});
+
 it('replaces an estimate with imported bands, adjusted for the province', async () => {
   const payData = await runImport('import-pay-bands', BANDS_CSV);
 

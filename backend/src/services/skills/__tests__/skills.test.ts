@@ -116,7 +116,10 @@ it('proposes one gap for a skill and the broader one that it implies', async () 
 });
 
 it('proposes no English gap for a CV written in English', async () => {
-  expect(await findSkill(await createUserWithPostings(['English']), 'English')).toBeUndefined();
+  const names = (await listSkills(await createUserWithPostings(['English', 'German']))).map(({ name }) => name);
+
+  expect(names).toContain('German');
+  expect(names).not.toContain('English');
 });
 
 it.each([

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@kerteriz/shared/locale';
 import { jwtVerify } from 'jose';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { APP_REQUEST, CODE_VERIFIER, readQuery, visitProvider } from '../../../../test/factories/socialSignIn.ts';
 import { startIdentityServer } from '../../../../test/identityServer.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
@@ -109,7 +109,7 @@ describe('the redirects', () => {
 
   it('accept a callback once', async () => {
     const callback = await visitProvider(backend, 'google');
-    await sendCallback('google', callback);
+    await sendCallback('google', callback).expect('Location', /[?&]code=/);
 
     expect((await sendCallback('google', callback)).status).toBe(400);
   });
@@ -189,7 +189,9 @@ describe('Apple', () => {
 
   it('delays a purge by at most a day when it refuses the revocation', async () => {
     const user = await signInAndRequestDeletion();
-    apple.server.service.on('beforeRevoke', (response) => (response.statusCode = 503));
+    const refuseRevocation = (response) => (response.statusCode = 503);
+    apple.server.service.on('beforeRevoke', refuseRevocation);
+    onTestFinished(() => apple.server.service.off('beforeRevoke', refuseRevocation));
 
     await purgeAfterDays(7);
     expect(await findUser(backend.dependencies.db, 'id', user.id)).toBeDefined();

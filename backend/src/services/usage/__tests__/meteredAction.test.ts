@@ -130,5 +130,7 @@ describe('a retry with the same idempotency key', () => {
 it('refuses a gated feature with plan_required', async () => {
   const user = await backend.createUser({ plan: 'standard' });
 
-  expect(() => assertPlanFeature(user.context, 'negotiation')).toThrow('negotiation requires plan pro');
+  expect(() => assertPlanFeature(user.context, 'negotiation')).toThrow(
+    expect.objectContaining({ code: 'plan_required', message: 'negotiation requires plan pro or above' }),
+  );
 });
