@@ -4,27 +4,27 @@ import { calculateAtsScore } from '../src/services/cv-studio/atsScore.ts';
 
 const ROUND_COUNT = 10;
 
-async function measureDuration(run: () => Promise<unknown>): Promise<number> {
+async function measureDuration(runTask: () => Promise<unknown>): Promise<number> {
   const startTime = performance.now();
-  await run();
+  await runTask();
   return performance.now() - startTime;
 }
 
 /** Returns the time to parse and score `pdfs` as a multiple of bare text extraction, from each file's best round. */
 export async function measureSpeedRatio(pdfs: Buffer[]): Promise<number> {
-  let bareTotal = 0;
-  let parserTotal = 0;
+  let extractionMs = 0;
+  let parserMs = 0;
   for (const pdf of pdfs) {
     const parseAndScore = async (): Promise<unknown> =>
       calculateAtsScore((await parseCvFile(pdf)).lines, { jobFunction: 'finance' });
-    const bareDurations: number[] = [];
+    const extractionDurations: number[] = [];
     const parserDurations: number[] = [];
     for (let round = 0; round < ROUND_COUNT; round += 1) {
-      bareDurations.push(await measureDuration(() => extractText(new Uint8Array(pdf))));
+      extractionDurations.push(await measureDuration(() => extractText(new Uint8Array(pdf))));
       parserDurations.push(await measureDuration(parseAndScore));
     }
-    bareTotal += Math.min(...bareDurations);
-    parserTotal += Math.min(...parserDurations);
+    extractionMs += Math.min(...extractionDurations);
+    parserMs += Math.min(...parserDurations);
   }
-  return parserTotal / bareTotal;
+  return parserMs / extractionMs;
 }

@@ -32,7 +32,7 @@ function drawText(document: Document, text: string, { left, width }: Column, fon
   document.font(font).fontSize(10).text(text, left, document.y, { width });
 }
 
-function drawBeside(document: Document, text: string, { left, width }: Column, align: 'left' | 'right'): void {
+function drawInlineText(document: Document, text: string, { left, width }: Column, align: 'left' | 'right'): void {
   const top = document.y;
   document.font('regular').fontSize(10).text(text, left, top, { width, align });
   document.y = top;
@@ -40,7 +40,7 @@ function drawBeside(document: Document, text: string, { left, width }: Column, a
 
 function drawBullets(document: Document, job: Job, column: Column): void {
   for (const bullet of job.bullets) {
-    drawBeside(document, '•', column, 'left');
+    drawInlineText(document, '•', column, 'left');
     drawText(document, bullet, { left: column.left + 12, width: column.width - 12 });
   }
 }
@@ -51,9 +51,9 @@ export const JOB_LAYOUTS: Record<string, DrawJob> = {
     for (const text of [job.title, job.dates, 'İzmir, Türkiye', ...job.bullets]) drawText(document, text, column);
   },
   'right-aligned dates'(document, job, column) {
-    drawBeside(document, job.dates, column, 'right');
+    drawInlineText(document, job.dates, column, 'right');
     drawText(document, job.title, column, 'bold');
-    drawBeside(document, 'İzmir', column, 'right');
+    drawInlineText(document, 'İzmir', column, 'right');
     drawText(document, job.employer, column);
     drawBullets(document, job, column);
   },
@@ -64,7 +64,7 @@ export const JOB_LAYOUTS: Record<string, DrawJob> = {
   },
   'wrapped dates in a table column'(document, job, { left, width }) {
     const textColumn = { left: left + 110, width: width - 110 };
-    drawBeside(document, job.dates, { left, width: 95 }, 'left');
+    drawInlineText(document, job.dates, { left, width: 95 }, 'left');
     drawText(document, job.title, textColumn, 'bold');
     drawText(document, job.employer, textColumn);
     drawBullets(document, job, textColumn);

@@ -19,7 +19,7 @@ async function createLockedUser() {
   return user;
 }
 
-function purgeAt(time) {
+function purgeAccountsAt(time) {
   backend.setNow(time);
   return purgeDueAccounts(backend.dependencies);
 }
@@ -56,15 +56,15 @@ describe('a deletion request', () => {
 
   it('can be cancelled until the end of day 7', async () => {
     const { client } = await createLockedUser();
-    await purgeAt(LAST_CANCELLATION_TIME);
+    await purgeAccountsAt(LAST_CANCELLATION_TIME);
 
     await client.delete('/account/deletion').expect(200);
-    await purgeAt(PURGE_TIME);
+    await purgeAccountsAt(PURGE_TIME);
 
     expect((await client.put('/me').send({ language: 'en' })).body.deletionRequestedAt).toBeNull();
   });
 
-  it('is reported as cancelled to a request that another one overtook', async () => {
+  it('is reported as cancelled when a concurrent request cancelled it first', async () => {
     const { client, context } = await createLockedUser();
     const lockedUser = (await client.get('/me')).body;
     await client.delete('/account/deletion').expect(200);
@@ -84,7 +84,7 @@ describe('the purge', () => {
   it('ends only the accounts that are due', async () => {
     const [lockedUser, otherUser] = [await createLockedUser(), await backend.createUser()];
 
-    await purgeAt(PURGE_TIME);
+    await purgeAccountsAt(PURGE_TIME);
 
     expect((await lockedUser.client.get('/me')).status).toBe(401);
     expect((await otherUser.client.get('/me')).status).toBe(200);
@@ -96,7 +96,7 @@ describe('the purge', () => {
     await backend.client.post('/auth/verify').send({ email, code: '000000' }).expect(401);
     await backend.client.post('/auth/code').send({ email }).expect(204);
 
-    await purgeAt(PURGE_TIME);
+    await purgeAccountsAt(PURGE_TIME);
 
     expect(await db.select().from(signInCodes)).toEqual([]);
     expect((await db.select().from(rateLimits)).map(({ key }) => key.split(':')[0])).toEqual(['signInRequestsPerIp']);

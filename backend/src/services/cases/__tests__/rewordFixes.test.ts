@@ -6,7 +6,7 @@ const FIX = { criterion: 'arithmetic' as const, quote: null, text: '“299” is
 
 const { backend, model } = await setUpModelBackend();
 
-async function rewordWithReply(rewording) {
+async function rewordFixWithReply(rewording) {
   model.setReplies({ json: { fixes: [rewording] } });
   const { context } = await backend.createUser({ language: 'en' });
   return rewordFixes(context, [FIX]);
@@ -15,7 +15,7 @@ async function rewordWithReply(rewording) {
 it("uses the model's wording when it keeps the numbers", async () => {
   const rewording = { text: '299 does not hold.', fix: 'Write 279 instead.' };
 
-  expect(await rewordWithReply(rewording)).toEqual([{ ...FIX, ...rewording }]);
+  expect(await rewordFixWithReply(rewording)).toEqual([{ ...FIX, ...rewording }]);
 });
 
 it.each([
@@ -23,5 +23,5 @@ it.each([
   ['drops the wrong figure', { text: 'That does not hold.', fix: 'Write 279 instead.' }],
   ['gives no fix', { text: '299 is not 279.', fix: '' }],
 ])('keeps the template when the model %s', async (_, rewording) => {
-  expect(await rewordWithReply(rewording)).toEqual([FIX]);
+  expect(await rewordFixWithReply(rewording)).toEqual([FIX]);
 });

@@ -134,7 +134,7 @@ it('gives each of several roles their shared employer', () => {
   ]);
 });
 
-it('does not lend an employer to a job that names none', () => {
+it('does not copy an employer to a job that names none', () => {
   const cv = parseExperience('Finans Müdürü', 'Lodos', '2022 - 2024', '', 'Danışman', '2020 - 2021');
 
   expect(listJobs(cv)[1]).toEqual(['Danışman', undefined]);

@@ -4,19 +4,25 @@ import { setUpModelBackend } from '../../../../test/setUpModelBackend.ts';
 
 const { backend, model } = await setUpModelBackend();
 
-async function completeWithRemark(remark) {
+async function completeSessionWithRemark(remark) {
   model.setReplies({ json: { remarks: [remark] } });
   return createCompletedSession(await backend.createUser({ plan: 'pro', language: 'en' }));
 }
 
 it("puts the computed score before the model's wording", async () => {
-  const { score, verdictText } = await completeWithRemark({ critique: 'You stop early.', fix: 'Say what lasted.' });
+  const { score, verdictText } = await completeSessionWithRemark({
+    critique: 'You stop early.',
+    fix: 'Say what lasted.',
+  });
 
   expect(verdictText).toBe(`You scored ${score} out of 100. You stop early. Say what lasted.`);
 });
 
 it('keeps the template when the model invents a number', async () => {
-  const { verdict, verdictText } = await completeWithRemark({ critique: 'You saved 7500 lira.', fix: 'Say so first.' });
+  const { verdict, verdictText } = await completeSessionWithRemark({
+    critique: 'You saved 7500 lira.',
+    fix: 'Say so first.',
+  });
 
   expect(verdictText).toContain(verdict.headline);
   expect(verdictText).not.toContain('7500');

@@ -141,13 +141,13 @@ it("hides another user's session on every route", async () => {
 
 it('removes a deleted session from the history', async () => {
   const user = await createProUser();
-  const kept = await createCompletedSession(user);
-  const deleted = await createMockSession(user);
+  const keptSession = await createCompletedSession(user);
+  const deletedSession = await createMockSession(user);
 
-  await user.client.delete(`/mock-sessions/${deleted.id}`);
+  await user.client.delete(`/mock-sessions/${deletedSession.id}`);
 
   expect((await user.client.get('/mock-sessions')).body.items).toMatchObject([
-    { id: kept.id, score: kept.score, questionCount: 5 },
+    { id: keptSession.id, score: keptSession.score, questionCount: 5 },
   ]);
 });
 

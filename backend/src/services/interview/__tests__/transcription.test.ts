@@ -36,7 +36,7 @@ async function startVoiceSession() {
   };
 }
 
-function holdNextTranscription() {
+function deferNextTranscription() {
   const { promise, resolve } = Promise.withResolvers();
   transcribe.mockReturnValueOnce(promise);
   return resolve;
@@ -44,11 +44,11 @@ function holdNextTranscription() {
 
 it('answers an upload before transcription ends, and waits for it on completion', async () => {
   const { uploadAnswer, completeSession } = await startVoiceSession();
-  const releaseTranscription = holdNextTranscription();
+  const resolveTranscription = deferNextTranscription();
 
   expect((await uploadAnswer()).body.turns[0].status).toBe('transcribing');
   const completion = completeSession();
-  releaseTranscription({ text: STRONG_ANSWER });
+  resolveTranscription({ text: STRONG_ANSWER });
 
   expect((await completion).turns[0].transcript).toBe(STRONG_ANSWER);
   expect(await countRecordings()).toBe(0);
@@ -125,12 +125,12 @@ it.each([{ text: '[BLANK_AUDIO]' }, { status: 415 }])('reports the reply %o as a
 
 it('discards the transcript of a recording that was replaced', async () => {
   const { uploadAnswer, completeSession } = await startVoiceSession();
-  const releaseTranscription = holdNextTranscription();
+  const resolveTranscription = deferNextTranscription();
   await uploadAnswer();
   await waitForRequest();
 
   await uploadAnswer();
-  releaseTranscription({ text: 'The first recording' });
+  resolveTranscription({ text: 'The first recording' });
 
   expect((await completeSession()).turns[0].transcript).toBe(STRONG_ANSWER);
 });
@@ -165,7 +165,7 @@ it('deletes a recording that stays untranscribed for a day', async () => {
 it('takes over a recording only after the process that held it is killed', { timeout: 120_000 }, async () => {
   const { user, path, completeSession } = await startVoiceSession();
   const backendProcess = await startTestProcess(backend);
-  holdNextTranscription();
+  deferNextTranscription();
   await createProcessClient(backendProcess, user).put(`${path}/turns/0`).attach('file', buildWav(1), 'recording');
   await waitForRequest();
 

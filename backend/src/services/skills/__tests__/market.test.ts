@@ -10,18 +10,18 @@ import { saveOnboardingProfile } from '../../onboarding/profiles.ts';
 import { refreshSkillTrends } from '../trends.ts';
 
 const backend = await setUpBackend();
-const reader = await backend.createUser({ language: 'en' });
-const listMarket = async (jobFunction) =>
-  (await reader.client.get(`/market-skills?function=${jobFunction}`).expect(200)).body.items;
+const { client } = await backend.createUser({ language: 'en' });
+const listMarketSkills = async (jobFunction) =>
+  (await client.get(`/market-skills?function=${jobFunction}`).expect(200)).body.items;
 
 async function listTrendNames(jobFunction) {
   await refreshSkillTrends(backend.dependencies);
-  return (await listMarket(jobFunction))
+  return (await listMarketSkills(jobFunction))
     .filter(({ source }) => source.name.includes('Kerteriz'))
     .map(({ name }) => name);
 }
 
-async function analysePostings({ jobFunction, tools, userCount = 20, postingCount = 1, ageDays = 0 }) {
+async function createUsersWithPostings({ jobFunction, tools, userCount = 20, postingCount = 1, ageDays = 0 }) {
   const postingText = `Specialist\nRequirements\n- Daily use of ${tools}`;
   const createdAt = new Date(Date.now() - ageDays * DAY_MS).toISOString();
   for (let userIndex = 0; userIndex < userCount; userIndex += 1) {
@@ -33,7 +33,7 @@ async function analysePostings({ jobFunction, tools, userCount = 20, postingCoun
 }
 
 it('lists at least eight skills per function and shares at most half with any other', async () => {
-  const idLists = (await Promise.all(JOB_FUNCTIONS.map(listMarket))).map((items) =>
+  const idLists = (await Promise.all(JOB_FUNCTIONS.map(listMarketSkills))).map((items) =>
     items.map(({ keywordId }) => keywordId),
   );
 
@@ -45,17 +45,17 @@ it('lists at least eight skills per function and shares at most half with any ot
 });
 
 it('publishes a trend only from 20 distinct users', async () => {
-  await analysePostings({ jobFunction: 'finance', tools: 'Anaplan', userCount: 19, postingCount: 2 });
+  await createUsersWithPostings({ jobFunction: 'finance', tools: 'Anaplan', userCount: 19, postingCount: 2 });
   expect(await listTrendNames('finance')).toEqual([]);
 
-  await analysePostings({ jobFunction: 'finance', tools: 'Anaplan', userCount: 1 });
+  await createUsersWithPostings({ jobFunction: 'finance', tools: 'Anaplan', userCount: 1 });
 
   expect([await listTrendNames('finance'), await listTrendNames('sales')]).toEqual([['Anaplan'], []]);
 });
 
 it('omits a skill whose share did not rise', async () => {
-  await analysePostings({ jobFunction: 'hr', tools: 'Excel', ageDays: 120 });
-  await analysePostings({ jobFunction: 'hr', tools: 'Excel and Tableau' });
+  await createUsersWithPostings({ jobFunction: 'hr', tools: 'Excel', ageDays: 120 });
+  await createUsersWithPostings({ jobFunction: 'hr', tools: 'Excel and Tableau' });
 
   expect(await listTrendNames('hr')).toEqual(['Tableau']);
 });

@@ -156,7 +156,7 @@ describe('Apple', () => {
     return user;
   }
 
-  function purgeAfterDays(dayCount) {
+  function purgeAccountsAfterDays(dayCount) {
     backend.advanceClock(dayCount * DAY_MS);
     return purgeDueAccounts(backend.dependencies);
   }
@@ -182,7 +182,7 @@ describe('Apple', () => {
   it('has its refresh token revoked at the purge', async () => {
     await signInAndRequestDeletion();
 
-    await purgeAfterDays(7);
+    await purgeAccountsAfterDays(7);
 
     expect((await apple.revocations.at(-1)).get('token')).toBe('apple-refresh-token');
   });
@@ -193,10 +193,10 @@ describe('Apple', () => {
     apple.server.service.on('beforeRevoke', refuseRevocation);
     onTestFinished(() => apple.server.service.off('beforeRevoke', refuseRevocation));
 
-    await purgeAfterDays(7);
+    await purgeAccountsAfterDays(7);
     expect(await findUser(backend.dependencies.db, 'id', user.id)).toBeDefined();
 
-    await purgeAfterDays(8);
+    await purgeAccountsAfterDays(1);
     expect(await findUser(backend.dependencies.db, 'id', user.id)).toBeUndefined();
   });
 });

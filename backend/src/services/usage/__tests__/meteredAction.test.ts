@@ -6,7 +6,7 @@ import { assertPlanFeature } from '../usage.ts';
 
 const backend = await setUpBackend();
 
-const createUserAt = (tailoredCvs) => backend.createUser({ plan: 'standard', usage: { tailoredCvs } });
+const createUserWithUsage = (tailoredCvs) => backend.createUser({ plan: 'standard', usage: { tailoredCvs } });
 const getUsage = async (user) => (await user.client.get('/usage')).body;
 
 function tailorCv(context, storeResult = async () => 'variant') {
@@ -27,7 +27,7 @@ async function startSlowAction(context) {
 
 describe('the monthly limit', () => {
   it('admits exactly one of ten concurrent actions at 29 of 30', async () => {
-    const user = await createUserAt(29);
+    const user = await createUserWithUsage(29);
 
     const results = await Promise.allSettled(Array.from({ length: 10 }, () => tailorCv(user.context)));
 
@@ -52,7 +52,7 @@ describe('the monthly limit', () => {
 
   it('resets at midnight on the 1st in Istanbul', async () => {
     backend.setNow('2026-12-31T20:59:59Z');
-    const user = await createUserAt(30);
+    const user = await createUserWithUsage(30);
     await expect(tailorCv(user.context)).rejects.toMatchObject({ code: 'quota_exceeded' });
 
     backend.setNow('2026-12-31T21:00:00Z');
@@ -64,7 +64,7 @@ describe('the monthly limit', () => {
 
 describe('a reservation', () => {
   it('is released after a failure', async () => {
-    const user = await createUserAt(29);
+    const user = await createUserWithUsage(29);
 
     await expect(tailorCv(user.context, () => Promise.reject(new Error('failure')))).rejects.toThrow('failure');
 
@@ -72,7 +72,7 @@ describe('a reservation', () => {
   });
 
   it('is released when the action returns without committing', async () => {
-    const user = await createUserAt(29);
+    const user = await createUserWithUsage(29);
 
     await runMeteredAction(user.context, 'tailoredCvs', async () => 'nothing to change');
 
@@ -80,7 +80,7 @@ describe('a reservation', () => {
   });
 
   it('counts and stores nothing after a timeout', async () => {
-    const user = await createUserAt(29);
+    const user = await createUserWithUsage(29);
     const controller = new AbortController();
 
     const result = tailorCv({ ...user.context, signal: controller.signal }, async (context) => {
@@ -94,7 +94,7 @@ describe('a reservation', () => {
   });
 
   it('expires when its process hangs, and cannot be committed afterwards', async () => {
-    const user = await createUserAt(29);
+    const user = await createUserWithUsage(29);
     const hungAction = await startSlowAction(user.context);
     backend.advanceClock(backend.dependencies.config.COACH_TIMEOUT_MS);
 
@@ -108,7 +108,7 @@ describe('a reservation', () => {
 
 describe('a retry with the same idempotency key', () => {
   it('receives the first result and counts once, even at the limit', async () => {
-    const user = await createUserAt(29);
+    const user = await createUserWithUsage(29);
     const context = { ...user.context, idempotencyKey: 'key' };
     await tailorCv(context, async () => ({ attempt: 1 }));
 
@@ -117,7 +117,7 @@ describe('a retry with the same idempotency key', () => {
   });
 
   it('waits for a first attempt that still runs', async () => {
-    const context = { ...(await createUserAt(0)).context, idempotencyKey: 'key' };
+    const context = { ...(await createUserWithUsage(0)).context, idempotencyKey: 'key' };
     const firstAttempt = await startSlowAction(context);
 
     const retry = tailorCv(context);
