@@ -53,6 +53,13 @@ export class FakeApi {
     return this.requests.filter((request) => request.route === route);
   }
 
+  /** Returns the `fields` of each mutation that `POST /sync` has received, in order. */
+  getSyncedFields(): Mutation['fields'][] {
+    return this.getRequests('POST /sync').flatMap(({ body }) =>
+      (body as SyncRequest).mutations.map(({ fields }) => fields),
+    );
+  }
+
   readonly adapter: AxiosAdapter = async (config) => {
     if (!this.isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     const body: unknown = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;

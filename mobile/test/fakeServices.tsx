@@ -6,7 +6,7 @@ import type { FakeApi } from './fakeApi';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeStoreModule } from './fakeStoreModule';
 
-function createMemorySecureStore(): SecureStore {
+export function createMemorySecureStore(): SecureStore {
   const values = new Map<string, string>();
   return {
     getItem: async (key) => values.get(key) ?? null,

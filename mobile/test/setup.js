@@ -6,10 +6,15 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('expo-crypto'),
-  getRandomBytes: (byteCount) => new Uint8Array(require('node:crypto').randomBytes(byteCount)),
-}));
+jest.mock('expo-crypto', () => {
+  const { hash, randomBytes, randomFillSync } = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
+    getRandomValues: randomFillSync,
+    digestStringAsync: async (_algorithm, text) => hash('sha256', text, 'base64'),
+  };
+});
 require('./audioMocks');
 // React Native defines these globals, and its Jest preset does not.
 Object.assign(globalThis, { requestIdleCallback: jest.fn(), cancelIdleCallback: jest.fn() });

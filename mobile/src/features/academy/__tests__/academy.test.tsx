@@ -1,6 +1,7 @@
 import { academyProgressEntity } from '@kerteriz/shared/academy';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestApp } from '../../../../test/testApp';
+import { pressButton, pressControl } from '../../../../test/userActions';
 import { generateId } from '../../../services/generateId';
 
 const WEEKS = [1, 2].map((week) => ({
@@ -25,18 +26,18 @@ async function launchAcademy(url = '/academy') {
 it.each([
   ['Task 1a', { tasksUndone: ['1a'] }],
   ['Task 1b', { tasksDone: ['1b'] }],
-])('sends only the toggled task for %s', async (name, fields) => {
+])('sends only the toggled task for %s', async (name, expectedFields) => {
   const { api } = await launchAcademy();
 
-  await fireEvent.press(await screen.findByRole('checkbox', { name }));
+  await pressControl('checkbox', name);
 
-  await waitFor(() => expect(api.getRequests('POST /sync')).toMatchObject([{ body: { mutations: [{ fields }] } }]));
+  await waitFor(() => expect(api.getSyncedFields()).toEqual([expectedFields]));
 });
 
 it('opens the route of a task', async () => {
   await launchAcademy();
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Task 1b' }));
+  await pressButton('Task 1b');
 
   expect(await screen.findByText('Exercise 1')).toBeOnTheScreen();
 });

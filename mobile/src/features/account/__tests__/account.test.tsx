@@ -1,9 +1,9 @@
 import { settingsEntity, settingsSchema } from '@kerteriz/shared/account';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestApp } from '../../../../test/testApp';
-import { pressButton } from '../../../../test/userActions';
+import { pressButton, pressControl } from '../../../../test/userActions';
 
-const toggleCrashReports = async () => fireEvent.press(await screen.findByRole('switch', { name: /Crash reports/ }));
+const toggleCrashReports = () => pressControl('switch', /Crash reports/);
 
 async function openSettings(userFields) {
   const app = await createTestApp(userFields);
@@ -25,7 +25,7 @@ describe('settings', () => {
     await app.setOnline(false);
 
     await pressButton(/Language/);
-    await fireEvent.press(await screen.findByRole('radio', { name: 'Türkçe' }));
+    await pressControl('radio', 'Türkçe');
 
     expect(await screen.findByText('Ayarlar')).toBeOnTheScreen();
   });

@@ -1,13 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestApp } from '../../../../test/testApp';
+import { fillField, pressButton } from '../../../../test/userActions';
 
 async function openCodeScreen() {
   const app = await createTestApp({ isSignedOut: true });
   app.api.setResponse('POST /auth/code', undefined);
   await app.launch();
-  await fireEvent.press(await screen.findByRole('button', { name: 'Continue with e-mail' }));
-  await fireEvent.changeText(await screen.findByLabelText('E-mail'), ' Elif@Example.com');
-  await fireEvent.press(screen.getByRole('button', { name: 'Send the code' }));
+  await pressButton('Continue with e-mail');
+  await fillField('E-mail', ' Elif@Example.com');
+  await pressButton('Send the code');
   await screen.findByLabelText('Sign-in code');
   return app;
 }
@@ -16,7 +17,7 @@ it('signs in as soon as a code is pasted', async () => {
   const { api, user } = await openCodeScreen();
   api.setResponse('POST /auth/verify', { token: 'new-token', user });
 
-  await fireEvent.changeText(screen.getByLabelText('Sign-in code'), 'Code: 123 456');
+  await fillField('Sign-in code', 'Code: 123 456');
 
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
   expect(api.getRequests('POST /auth/verify')[0].body).toEqual({
@@ -30,7 +31,7 @@ it('explains a wrong code and clears the field', async () => {
   const { api } = await openCodeScreen();
   api.setError('POST /auth/verify', 'unauthenticated');
 
-  await fireEvent.changeText(screen.getByLabelText('Sign-in code'), '000000');
+  await fillField('Sign-in code', '000000');
 
   expect(await screen.findByText(/wrong or has expired/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
@@ -40,7 +41,7 @@ it('says how long to wait after too many attempts', async () => {
   const { api } = await openCodeScreen();
   api.setError('POST /auth/verify', 'rate_limited', { retryAfterSeconds: 1500 });
 
-  await fireEvent.changeText(screen.getByLabelText('Sign-in code'), '000000');
+  await fillField('Sign-in code', '000000');
 
   expect(await screen.findByText('Try again in 25 min.')).toBeOnTheScreen();
 });
@@ -49,8 +50,8 @@ it('sends no code to a malformed address', async () => {
   const app = await createTestApp({ isSignedOut: true });
   await app.launch('/sign-in');
 
-  await fireEvent.changeText(await screen.findByLabelText('E-mail'), 'elif@');
-  await fireEvent.press(screen.getByRole('button', { name: 'Send the code' }));
+  await fillField('E-mail', 'elif@');
+  await pressButton('Send the code');
 
   expect(await screen.findByText(/like name@example.com/)).toBeOnTheScreen();
   expect(app.api.getRequests('POST /auth/code')).toEqual([]);

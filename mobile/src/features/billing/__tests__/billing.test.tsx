@@ -1,8 +1,8 @@
 import { PRODUCTS } from '@kerteriz/shared/billing';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeStoreModule } from '../../../../test/fakeStoreModule';
 import { createTestApp } from '../../../../test/testApp';
-import { pressButton } from '../../../../test/userActions';
+import { pressButton, pressControl } from '../../../../test/userActions';
 import { createStoreBilling } from '../../../services/billing/createStoreBilling';
 import { openUpgradePrompt } from '../../../stores/upgradePrompt';
 
@@ -70,7 +70,7 @@ describe('a purchase', () => {
     storeModule.getPurchases.mockResolvedValue([buildPurchase('pro', true)]);
     await launch('/plan');
 
-    await fireEvent.press(await screen.findByRole('radio', { name: /^Standard/ }));
+    await pressControl('radio', /^Standard/);
     await pressButton('Switch to Standard');
 
     expect(await screen.findByText('Standard starts at the next renewal')).toBeOnTheScreen();

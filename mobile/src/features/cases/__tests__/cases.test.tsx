@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCaseAttempt, buildPracticeCase } from '../../../../test/fixtures/cases';
 import { createTestApp } from '../../../../test/testApp';
+import { fillField, pressButton, pressControl } from '../../../../test/userActions';
 
 const attempt = buildCaseAttempt();
 
@@ -15,8 +16,8 @@ async function openScreen(path, plan) {
 }
 
 async function submitAnswer(answer) {
-  await fireEvent.changeText(await screen.findByLabelText('Your answer'), answer);
-  await fireEvent.press(screen.getByRole('button', { name: 'Grade my answer' }));
+  await fillField('Your answer', answer);
+  await pressButton('Grade my answer');
 }
 
 it('shows a Standard user the plan needed', async () => {
@@ -55,7 +56,7 @@ it('does not send an answer over 6,000 characters', async () => {
 it('starts a revision from the graded answer', async () => {
   await openScreen('/case-attempts/attempt-1', 'pro');
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Revise my answer' }));
+  await pressButton('Revise my answer');
 
   expect(await screen.findByLabelText('Your answer')).toHaveDisplayValue(attempt.answer);
 });
@@ -63,7 +64,7 @@ it('starts a revision from the graded answer', async () => {
 it('keeps the model answer readable after a downgrade', async () => {
   await openScreen('/case-attempts/attempt-1', 'free');
 
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Solution' }));
+  await pressControl('tab', 'Solution');
 
   expect(screen.getByText('Raise the price.')).toBeOnTheScreen();
 });
@@ -80,7 +81,7 @@ it('retries with the answer as it was edited after the timeout', async () => {
   await submitAnswer('Raise the price.');
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
 
-  await fireEvent.changeText(screen.getByLabelText('Your answer'), 'Raise the price by 5%.');
+  await fillField('Your answer', 'Raise the price by 5%.');
   await fireEvent.press(retryButton);
 
   await waitFor(() => expect(api.getRequests('POST /case-attempts')[1].body.answer).toBe('Raise the price by 5%.'));
@@ -89,11 +90,11 @@ it('retries with the answer as it was edited after the timeout', async () => {
 it('deletes an attempt and returns to the history', async () => {
   const { api } = await openScreen('/cases', 'pro');
   api.setHandler('DELETE /case-attempts/attempt-1', () => api.setResponse('GET /case-attempts', { items: [] }));
-  await fireEvent.press(await screen.findByRole('tab', { name: 'History' }));
+  await pressControl('tab', 'History');
   await fireEvent.press(await screen.findByText(attempt.title));
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Delete answer' }));
-  await fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('Delete answer');
+  await pressButton('Delete');
 
   expect(await screen.findByText('No answers yet')).toBeOnTheScreen();
 });

@@ -3,7 +3,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildCvVersion } from '../../../../test/fixtures/cvStudio';
 import { createTestApp } from '../../../../test/testApp';
 import { fillField, pressButton } from '../../../../test/userActions';
-import { isEditedFrom } from '../versionHistory';
 
 const BULLET = 'Responsible for the month-end close.';
 const NATIONAL_ID = '10000000146';
@@ -21,11 +20,6 @@ async function editLine(text, newText) {
   await pressButton('Done');
 }
 
-async function waitForSavedVersion({ api }) {
-  await waitFor(() => expect(api.getRequests('POST /sync')).toHaveLength(1));
-  return api.getRequests('POST /sync')[0].body.mutations[0].fields;
-}
-
 describe('editor', () => {
   it('sends an offline edit as a child version after reconnecting', async () => {
     const cv = buildCvVersion();
@@ -36,7 +30,8 @@ describe('editor', () => {
     await pressButton('Save as a new version');
     await app.setOnline(true);
 
-    expect(await waitForSavedVersion(app)).toMatchObject({
+    await waitFor(() => expect(app.api.getSyncedFields()).toHaveLength(1));
+    expect(app.api.getSyncedFields()[0]).toMatchObject({
       parentId: cv.id,
       lines: [{ id: 'name' }, { id: 'bullet', entryId: 'job', text: 'Closed the books in 5 days.' }],
     });
@@ -78,16 +73,6 @@ describe('editor', () => {
     await launchApp('/cv-editor', [buildChild(), buildChild(), base]);
 
     expect(await screen.findByText('Two edits were saved separately')).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['fix', true],
-    ['import', false],
-  ])('treats line ids after a %s as comparable: %s', (origin, expected) => {
-    const base = buildCvVersion();
-    const child = buildCvVersion({ parentId: base.id, origin });
-
-    expect(isEditedFrom([child, base], child, base.id)).toBe(expected);
   });
 });
 

@@ -1,9 +1,9 @@
 import { MAX_CV_FILE_BYTES } from '@kerteriz/shared/cv-files';
 import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildCvVersion } from '../../../../test/fixtures/cvStudio';
 import { createTestApp } from '../../../../test/testApp';
-import { pressButton } from '../../../../test/userActions';
+import { fillField, pressButton, pressControl } from '../../../../test/userActions';
 
 const IMPORT_ROUTE = 'POST /cv-versions/import';
 const FILE = { uri: 'file:///cache/cv.pdf', name: 'Elif_Kaya_CV.pdf', mimeType: 'application/pdf', byteCount: 188_000 };
@@ -20,7 +20,7 @@ async function openImportScreen() {
 
 async function pasteText(text: string) {
   await pressButton('Paste it as text');
-  await fireEvent.changeText(await screen.findByLabelText('CV text'), text);
+  await fillField('CV text', text);
   await pressButton('Read my CV');
 }
 
@@ -82,7 +82,7 @@ it('shares the export in the chosen format', async () => {
   await launch(`/cv-versions/${version.id}`);
 
   await pressButton(/export/i);
-  await fireEvent.press(await screen.findByRole('radio', { name: /Word/ }));
+  await pressControl('radio', /Word/);
   await pressButton('Share the DOCX');
 
   await waitFor(() =>

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestApp } from '../../../../test/testApp';
+import { fillField, pressButton } from '../../../../test/userActions';
 
 const REQUEST = { topic: 'Choosing between two offers', preferredTimes: 'Tuesday evening' };
 const SESSION = {
@@ -10,7 +11,7 @@ const SESSION = {
   meetingUrl: null,
   createdAt: '2027-01-08T12:00:00Z',
 };
-const TAKEN_LIST = { items: [SESSION], nextAvailableAt: '2027-09-01T12:00:00Z' };
+const LIST_WITH_SESSION = { items: [SESSION], nextAvailableAt: '2027-09-01T12:00:00Z' };
 
 async function openScreen(plan, list = { items: [], nextAvailableAt: null }) {
   const app = await createTestApp({ plan });
@@ -20,9 +21,9 @@ async function openScreen(plan, list = { items: [], nextAvailableAt: null }) {
 }
 
 async function submitRequest() {
-  await fireEvent.changeText(await screen.findByLabelText('Topic'), REQUEST.topic);
-  await fireEvent.changeText(screen.getByLabelText('Preferred times'), REQUEST.preferredTimes);
-  await fireEvent.press(screen.getByRole('button', { name: 'Request the session' }));
+  await fillField('Topic', REQUEST.topic);
+  await fillField('Preferred times', REQUEST.preferredTimes);
+  await pressButton('Request the session');
 }
 
 it('is locked below Premium', async () => {
@@ -34,7 +35,7 @@ it('is locked below Premium', async () => {
 
 it('shows the status after a request', async () => {
   const { api } = await openScreen('premium');
-  api.setHandler('POST /expert-sessions', () => api.setResponse('GET /expert-sessions', TAKEN_LIST));
+  api.setHandler('POST /expert-sessions', () => api.setResponse('GET /expert-sessions', LIST_WITH_SESSION));
 
   await submitRequest();
 
@@ -53,7 +54,7 @@ it('keeps the typed text after a failure', async () => {
 });
 
 it('keeps a session readable after a downgrade', async () => {
-  await openScreen('free', TAKEN_LIST);
+  await openScreen('free', LIST_WITH_SESSION);
 
   expect(await screen.findByText(REQUEST.topic)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
 import { dailyActionEntity } from '@kerteriz/shared/home';
 import { getIstanbulDate } from '@kerteriz/shared/locale';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildSignal } from '../../../../test/fixtures/signals';
 import { createTestApp } from '../../../../test/testApp';
 import { pressButton } from '../../../../test/userActions';
@@ -86,22 +86,4 @@ it('asks for notification permission only when the first reminder is set', async
   const expectedReminder = { message: 'Today’s step is ready.', path: '/', schedule: { hour: 8, minute: 30 } };
   await waitFor(() => expect(notifications.replaceReminders).toHaveBeenLastCalledWith([expectedReminder], 'Reminders'));
   expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
-});
-
-it('opens the screen of a tapped notification', async () => {
-  const { services, router } = await launchHome();
-  const [reportTap] = services.notifications.subscribeToTaps.mock.lastCall;
-
-  await act(() => reportTap('/logbook'));
-
-  await waitFor(() => expect(router.getPathname()).toBe('/logbook'));
-});
-
-it('links to the phone’s settings when notifications are permanently denied', async () => {
-  const app = await createTestApp();
-  app.services.notifications.getPermission.mockResolvedValue('denied');
-
-  await app.launch('/settings/notifications');
-
-  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });

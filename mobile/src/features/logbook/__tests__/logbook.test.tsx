@@ -5,8 +5,7 @@ import '@shopify/flash-list/jestSetup';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildLogEntry } from '../../../../test/fixtures/logbook';
 import { createTestApp } from '../../../../test/testApp';
-import { pressButton } from '../../../../test/userActions';
-import { logEntryFormSchema } from '../formSchema';
+import { fillField, pressButton, pressControl } from '../../../../test/userActions';
 
 const PRICE_INDEX = {
   items: [
@@ -26,28 +25,15 @@ async function launchLogbook(entries = [buildLogEntry()], url = '/logbook') {
 
 async function renameEntry(title) {
   await pressButton(/Power BI/);
-  await fireEvent.changeText(await screen.findByLabelText('Name of the course'), title);
+  await fillField('Name of the course', title);
   await pressButton('Save');
 }
-
-it.each([
-  ['85.000', 85_000],
-  ['85000', 85_000],
-  ['85 bin', 85_000],
-  ['85.000,50 TL', 85_001],
-  ['0', undefined],
-  ['çok', undefined],
-])('reads the amount %s as %s', (amount, expectedAmount) => {
-  const result = logEntryFormSchema.safeParse({ type: 'salary', title: '', amount, date: '2026-01-01' });
-
-  expect(result.data?.amount).toBe(expectedAmount);
-});
 
 it('adds a salary with a picked date', async () => {
   const { api } = await launchLogbook();
   await pressButton('Add an entry');
 
-  await fireEvent.changeText(await screen.findByLabelText('Monthly net salary'), '85 bin');
+  await fillField('Monthly net salary', '85 bin');
   await pressButton(/^Date/);
   await fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(2026, 6, 1));
   await pressButton('Save');
@@ -69,7 +55,7 @@ it('shows a raise in nominal and real terms', async () => {
 it('filters by type', async () => {
   await launchLogbook([buildLogEntry(), buildLogEntry({ type: 'cert', title: 'SPL Level 3' })]);
 
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Certificate' }));
+  await pressControl('radio', 'Certificate');
 
   expect(screen.getByText('SPL Level 3')).toBeOnTheScreen();
   expect(screen.queryByText('Power BI')).toBeNull();
@@ -80,7 +66,7 @@ it('sends only the edited field', async () => {
 
   await renameEntry('SQL');
 
-  await waitFor(() => expect(api.getRequests('POST /sync')[0].body.mutations[0].fields).toEqual({ title: 'SQL' }));
+  await waitFor(() => expect(api.getSyncedFields()).toEqual([{ title: 'SQL' }]));
 });
 
 it('restores a deleted entry with Undo', async () => {

@@ -86,9 +86,7 @@ it('syncs only the edited field', async () => {
   await fillField('Monthly net salary', '112k');
   await pressButton('Save');
 
-  await waitFor(() =>
-    expect(api.getRequests('POST /sync')[0].body.mutations[0].fields).toEqual({ monthlyAmount: 112_000 }),
-  );
+  await waitFor(() => expect(api.getSyncedFields()).toEqual([{ monthlyAmount: 112_000 }]));
 });
 
 it('deletes an offer and restores it with Undo while offline', async () => {

@@ -1,10 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildOnboardingProfile } from '../../../../test/fixtures/onboarding';
 import { createTestApp } from '../../../../test/testApp';
-
-async function pressAll(role, ...names) {
-  for (const name of names) await fireEvent.press(await screen.findByRole(role, { name }));
-}
+import { pressButton, pressControl } from '../../../../test/userActions';
 
 async function startOnboarding(...answers) {
   const app = await createTestApp();
@@ -14,16 +11,17 @@ async function startOnboarding(...answers) {
     return buildOnboardingProfile(body);
   });
   await app.launch();
-  await pressAll('radio', 'Finance', '6 years', ...answers);
+  for (const name of ['Finance', '6 years', ...answers]) await pressControl('radio', name);
   return app;
 }
 
 it('leads a new user through the questions and the result to Home', async () => {
   const { api } = await startOnboarding('İstanbul', /New job/);
 
-  await pressAll('button', 'Continue', 'Skip for now');
+  await pressButton('Continue');
+  await pressButton('Skip for now');
   expect(await screen.findByText('₺98,000 – ₺140,000')).toBeOnTheScreen();
-  await pressAll('button', 'Go to today’s step');
+  await pressButton('Go to today’s step');
 
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
   expect(api.getRequests('PUT /onboarding-profile')[0].body).toEqual({
@@ -38,14 +36,14 @@ it('keeps the step and the answers after a restart', async () => {
   const app = await startOnboarding();
 
   await app.launch();
-  await pressAll('button', 'Back');
+  await pressButton('Back');
 
   expect(screen.getByRole('radio', { name: '6 years' })).toBeChecked();
 });
 
 it('returns to the CV step after a restart', async () => {
   const app = await startOnboarding('Ankara', /Promotion/);
-  await pressAll('button', 'Continue');
+  await pressButton('Continue');
   await screen.findByText('Let’s see your CV');
 
   await app.launch();
@@ -76,9 +74,9 @@ it('saves an edited answer with the unchanged ones', async () => {
   app.api.setResponse('PUT /onboarding-profile', buildOnboardingProfile({ target: 'promotion' }));
   await app.launch('/settings/profile');
 
-  await pressAll('button', 'Target: New job');
-  await pressAll('radio', 'Promotion');
-  await pressAll('button', 'Save');
+  await pressButton('Target: New job');
+  await pressControl('radio', 'Promotion');
+  await pressButton('Save');
 
   await screen.findByText('Your profile is updated');
   expect(app.api.getRequests('PUT /onboarding-profile')[0].body).toMatchObject({ yearsExp: 6, target: 'promotion' });

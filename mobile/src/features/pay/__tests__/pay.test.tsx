@@ -2,6 +2,7 @@ import { logEntryEntity } from '@kerteriz/shared/logbook';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPayBand } from '../../../../test/fixtures/pay';
 import { createTestApp } from '../../../../test/testApp';
+import { pressButton } from '../../../../test/userActions';
 
 async function openSalaryScreen({ plan = 'standard', bands = [], salaries = [] }) {
   const app = await createTestApp({ plan });
@@ -45,7 +46,7 @@ it('compares the band with the last salary that is not in the future', async () 
 it('shows the source after one press', async () => {
   await openSalaryScreen({ bands: [buildPayBand()] });
 
-  await fireEvent.press(await screen.findByRole('button', { name: /^Estimate/ }));
+  await pressButton(/^Estimate/);
 
   expect(await screen.findByText('TÜİK Structure of Earnings Statistics')).toBeOnTheScreen();
 });
@@ -59,10 +60,10 @@ it('says when the payroll year is not the current one', async () => {
 it('drops a failed lookup when another band is opened', async () => {
   const { api } = await openSalaryScreen({ bands: [buildPayBand({ grade: 'G5' })] });
   api.setError('POST /salary-lookups', 'coach_timeout');
-  await fireEvent.press(await screen.findByRole('button', { name: 'Show the band' }));
+  await pressButton('Show the band');
   await screen.findByRole('button', { name: 'Try again' });
 
-  await fireEvent.press(screen.getByRole('button', { name: /^City/ }));
+  await pressButton(/^City/);
   await fireEvent.press(await screen.findByText('Ankara'));
 
   expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();

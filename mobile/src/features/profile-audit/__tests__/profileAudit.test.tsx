@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildProfileAudit } from '../../../../test/fixtures/profileAudit';
 import { createTestApp } from '../../../../test/testApp';
+import { fillField, pressButton, pressControl } from '../../../../test/userActions';
 
 async function openAudit(plan, items) {
   const app = await createTestApp({ plan });
@@ -24,7 +25,7 @@ it('keeps an audit readable after a downgrade', async () => {
 it('shows the rewrite of the selected section', async () => {
   await openAudit('standard', [buildProfileAudit()]);
 
-  await fireEvent.press(await screen.findByRole('tab', { name: /About/ }));
+  await pressControl('tab', /About/);
 
   expect(screen.getByText('I prepare budgets.')).toBeOnTheScreen();
 });
@@ -33,8 +34,8 @@ it('keeps the typed text after a timeout', async () => {
   const { api } = await openAudit('standard', []);
   api.setError('POST /profile-audits', 'coach_timeout');
 
-  await fireEvent.changeText(await screen.findByLabelText('Headline'), 'Open to work');
-  await fireEvent.press(screen.getByRole('button', { name: 'Audit my profile' }));
+  await fillField('Headline', 'Open to work');
+  await pressButton('Audit my profile');
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Headline')).toHaveDisplayValue('Open to work');
@@ -43,7 +44,7 @@ it('keeps the typed text after a timeout', async () => {
 it('starts a new audit from the texts of the last one', async () => {
   await openAudit('standard', [buildProfileAudit()]);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Audit again' }));
+  await pressButton('Audit again');
 
   expect(await screen.findByLabelText('Headline')).toHaveDisplayValue('Open to work');
 });

@@ -1,10 +1,18 @@
 import { companyFollowEntity } from '@kerteriz/shared/signals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestApp } from '../../../../test/testApp';
 import { buildSignal } from '../../../../test/fixtures/signals';
+import { fillField, pressButton, pressControl } from '../../../../test/userActions';
 import { generateId } from '../../../services/generateId';
 
 const buildFollow = (company) => ({ id: generateId(), company, tickerCode: null });
+
+async function createFollowerApp(follows) {
+  const app = await createTestApp({ plan: 'pro' });
+  app.api.setRecords(companyFollowEntity, follows);
+  app.api.setResponse('GET /signals', { items: [] });
+  return app;
+}
 
 it('shows a Free user the plan that signals need', async () => {
   const app = await createTestApp();
@@ -16,22 +24,19 @@ it('shows a Free user the plan that signals need', async () => {
 });
 
 it('filters the feed by company', async () => {
-  const app = await createTestApp({ plan: 'pro' });
   const follows = [buildFollow('Marmara Gıda'), buildFollow('Kuzey Sigorta')];
-  app.api.setRecords(companyFollowEntity, follows);
+  const app = await createFollowerApp(follows);
   app.api.setResponse('GET /signals', { items: [buildSignal({ followIds: [follows[0].id] })] });
   await app.launch('/signals');
   await screen.findByText('Employment risk');
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Kuzey Sigorta' }));
+  await pressControl('radio', 'Kuzey Sigorta');
 
   expect(screen.getByText('No signals yet')).toBeOnTheScreen();
 });
 
 it('selects the company that a link names', async () => {
-  const app = await createTestApp({ plan: 'pro' });
-  app.api.setRecords(companyFollowEntity, [buildFollow('Marmara Gıda'), buildFollow('Kuzey Sigorta')]);
-  app.api.setResponse('GET /signals', { items: [] });
+  const app = await createFollowerApp([buildFollow('Marmara Gıda'), buildFollow('Kuzey Sigorta')]);
 
   await app.launch('/signals?company=kuzey%20sigorta');
 
@@ -39,36 +44,32 @@ it('selects the company that a link names', async () => {
 });
 
 it('offers to follow the company that a link names', async () => {
-  const app = await createTestApp({ plan: 'pro' });
-  app.api.setRecords(companyFollowEntity, []);
-  app.api.setResponse('GET /signals', { items: [] });
+  const app = await createFollowerApp([]);
   await app.launch('/signals?company=Kuzey%20Sigorta');
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Follow this company' }));
+  await pressButton('Follow this company');
 
   expect(await screen.findByRole('radio', { name: 'Kuzey Sigorta' })).toBeChecked();
 });
 
 it('follows a listed company found by its brand', async () => {
-  const app = await createTestApp({ plan: 'pro' });
-  app.api.setRecords(companyFollowEntity, []);
+  const app = await createFollowerApp([]);
   app.api.setResponse('GET /companies?query=thy', {
     items: [{ company: 'Türk Hava Yolları', tickerCode: 'THYAO', sector: null }],
   });
   await app.launch('/signals/companies');
 
-  await fireEvent.changeText(await screen.findByLabelText('Company, brand or ticker'), 'thy');
-  await fireEvent.press(await screen.findByRole('button', { name: /Türk Hava Yolları/ }));
+  await fillField('Company, brand or ticker', 'thy');
+  await pressButton(/Türk Hava Yolları/);
 
   await waitFor(() => expect(app.api.getRecords(companyFollowEntity)).toMatchObject([{ tickerCode: 'THYAO' }]));
 });
 
 it('unfollows a company', async () => {
-  const app = await createTestApp({ plan: 'pro' });
-  app.api.setRecords(companyFollowEntity, [buildFollow('Marmara Gıda')]);
+  const app = await createFollowerApp([buildFollow('Marmara Gıda')]);
   await app.launch('/signals/companies');
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Unfollow Marmara Gıda' }));
+  await pressButton('Unfollow Marmara Gıda');
 
   await waitFor(() => expect(app.api.getRecords(companyFollowEntity)).toEqual([]));
 });

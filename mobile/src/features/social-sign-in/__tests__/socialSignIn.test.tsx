@@ -1,21 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createTestApp } from '../../../../test/testApp';
+import { pressButton } from '../../../../test/userActions';
 
-// Both need native modules: the app's scheme comes from its manifest, and the PKCE challenge from expo-crypto.
+// The app's scheme comes from its native manifest, which Jest lacks.
 jest.mock('expo-auth-session', () => ({
   ...jest.requireActual('expo-auth-session'),
   makeRedirectUri: ({ path }) => `kerteriz://${path}`,
 }));
-jest.mock('expo-crypto', () => {
-  const { hash, randomBytes, randomFillSync } = jest.requireActual('node:crypto');
-  return {
-    ...jest.requireActual('expo-crypto'),
-    getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
-    getRandomValues: randomFillSync,
-    digestStringAsync: async (_algorithm, text) => hash('sha256', text, 'base64'),
-  };
-});
 
 const findHomeTab = () => screen.findByRole('tab', { name: 'Today' });
 
@@ -25,7 +17,7 @@ async function pressGoogleButton(promptAuthRequest) {
   app.api.setResponse('POST /auth/social', { token: 'new-token', user: app.user });
   app.services.promptAuthRequest.mockImplementation(promptAuthRequest);
   await app.launch();
-  await fireEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+  await pressButton('Continue with Google');
   await waitFor(() => expect(app.services.promptAuthRequest).toHaveBeenCalled());
   return { ...app, request: app.services.promptAuthRequest.mock.calls[0][0] };
 }

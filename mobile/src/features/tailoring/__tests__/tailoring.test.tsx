@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { buildTailoring } from '../../../../test/fixtures/tailoring';
 import { createTestApp } from '../../../../test/testApp';
+import { fillField, pressButton } from '../../../../test/userActions';
 
 const TAILOR_URL = '/postings/job-1/tailor';
 const TAILOR_ROUTE = 'POST /jobs/job-1/tailor';
@@ -21,7 +22,20 @@ it('opens a stored tailoring without spending quota', async () => {
   expect(api.getRequests(TAILOR_ROUTE)).toEqual([]);
 });
 
-it('runs once when nothing is stored, and says when nothing changed', async () => {
+it('runs once when nothing is stored', async () => {
+  const { api, launch } = await createTestApp();
+  api.setHandler(TAILOR_ROUTE, () => {
+    api.setResponse(STORED_ROUTE, buildTailoring());
+    return buildTailoring();
+  });
+
+  await launch(TAILOR_URL);
+
+  expect(await screen.findByRole('switch')).toBeOnTheScreen();
+  expect(api.getRequests(TAILOR_ROUTE)).toHaveLength(1);
+});
+
+it('shows a run that changed nothing instead of repeating it', async () => {
   const { api, launch } = await createTestApp();
   api.setResponse(TAILOR_ROUTE, buildTailoring({ id: null, changes: [] }));
 
@@ -63,7 +77,7 @@ it('saves the selection', async () => {
   api.setResponse('PUT /jobs/job-1/tailoring', buildTailoring());
 
   await fireEvent.press(screen.getByRole('switch'));
-  await fireEvent.press(screen.getByRole('button', { name: 'Save version' }));
+  await pressButton('Save version');
 
   expect(await screen.findByText('Version saved to this posting')).toBeOnTheScreen();
   expect(api.getRequests('PUT /jobs/job-1/tailoring')[0].body).toEqual({ selectedChangeIds: [] });
@@ -91,7 +105,7 @@ it('keeps an edited cover letter after a cold start', async () => {
   const { api, launch } = await createTestApp();
   api.setResponse('GET /jobs/job-1/cover-letter', { text: 'Dear Hiring Manager,' });
   await launch('/postings/job-1/cover-letter');
-  await fireEvent.changeText(await screen.findByLabelText('Cover letter text'), 'Dear Ms Demir,');
+  await fillField('Cover letter text', 'Dear Ms Demir,');
 
   await launch('/postings/job-1/cover-letter');
 

@@ -1,6 +1,5 @@
 import { addBreadcrumb, close, flush, setExtra, setUser } from '@sentry/react-native';
-import { FakeApi } from '../../../../test/fakeApi';
-import { createFakeServices } from '../../../../test/fakeServices';
+import { createMemorySecureStore } from '../../../../test/fakeServices';
 import { startSentryReporter } from '../startSentryReporter';
 
 const DSN = 'https://key@o0.ingest.de.sentry.io/1';
@@ -22,13 +21,11 @@ jest.mock('@sentry/react-native', () => {
   };
 });
 
-const createSecureStore = () => createFakeServices(new FakeApi()).secureStore;
-
 beforeEach(() => void mockEnvelopes.splice(0));
 afterEach(() => close());
 
 it('sends the type and position of an error, and no CV text or address', async () => {
-  const reporter = startSentryReporter(DSN, createSecureStore());
+  const reporter = startSentryReporter(DSN, createMemorySecureStore());
   addBreadcrumb({ message: CV_LINE });
   setExtra('line', CV_LINE);
   setUser({ email: 'marmara@example.com' });
@@ -44,7 +41,7 @@ it('sends the type and position of an error, and no CV text or address', async (
 });
 
 it('sends nothing after an opt-out', async () => {
-  const reporter = startSentryReporter(DSN, createSecureStore());
+  const reporter = startSentryReporter(DSN, createMemorySecureStore());
 
   reporter.setEnabled(false);
   reporter.reportError(new Error('failure'));
@@ -54,7 +51,7 @@ it('sends nothing after an opt-out', async () => {
 });
 
 it('keeps an opt-out at the next start', async () => {
-  const secureStore = createSecureStore();
+  const secureStore = createMemorySecureStore();
   startSentryReporter(DSN, secureStore).setEnabled(false);
 
   startSentryReporter(DSN, secureStore).reportError(new Error('failure'));
@@ -64,5 +61,5 @@ it('keeps an opt-out at the next start', async () => {
 });
 
 it('refuses a DSN outside the EU region', () => {
-  expect(() => startSentryReporter(DSN.replace('.de.', '.us.'), createSecureStore())).toThrow('EU region');
+  expect(() => startSentryReporter(DSN.replace('.de.', '.us.'), createMemorySecureStore())).toThrow('EU region');
 });
