@@ -66,7 +66,8 @@ it.each(syncHandlers)("rejects mutations of another user's $entityName", async (
   const recordId = table ? getOwnerRecordId(getTableName(table)) : owner.id;
   const mutations = ['upsert', 'delete'].map((operation) => buildMutation({ entity: entityName, recordId, operation }));
 
-  expect(await sendMutations(otherUser, mutations)).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
+  const rejection = { status: 'rejected', error: { code: 'not_found' } };
+  expect(await sendMutations(otherUser, mutations)).toMatchObject([rejection, rejection]);
 });
 
 const APPLICATION = { company: 'Toros Ambalaj', role: 'Analist' };

@@ -1,6 +1,6 @@
 import type { UserContext } from '@kerteriz/backend/src/dependencies.ts';
 import { seedAcademy } from './academy.ts';
-import { seedAccount } from './account.ts';
+import { seedBilling } from './billing.ts';
 import { seedCases } from './cases.ts';
 import { seedCvStudio } from './cvStudio.ts';
 import { seedInterview } from './interview.ts';
@@ -31,7 +31,7 @@ const SEEDERS = [
   seedCases,
   seedProfileAudit,
   seedSignals,
-  seedAccount,
+  seedBilling,
 ];
 
 /** Gives the user months of fictional data in every feature, in the user's language. */

@@ -11,6 +11,7 @@ import { createListSchema } from '@kerteriz/shared/api';
 import { paidPlanSchema, PRODUCTS, storeNameSchema, type PaidPlan } from '@kerteriz/shared/billing';
 import { addMonths } from 'date-fns/addMonths';
 import { z } from 'zod';
+import type { StandIn } from './standIn.ts';
 
 const purchaseSchema = z.object({ id: z.string(), productId: z.string(), token: z.string(), isFinished: z.boolean() });
 
@@ -103,7 +104,8 @@ function createRoutes(subscriptionsByToken: Map<string, StoreSubscription>): Rou
 }
 
 /** An in-memory store, and the routes through which the fake Billing buys from it. */
-export function createDevStore(): { store: Store; routes: Route[] } {
+export function createStoreStandIn(): StandIn {
   const subscriptionsByToken = new Map<string, StoreSubscription>();
-  return { store: createStore(subscriptionsByToken), routes: createRoutes(subscriptionsByToken) };
+  const store = createStore(subscriptionsByToken);
+  return { overrides: { stores: { apple: store, google: store } }, routes: createRoutes(subscriptionsByToken) };
 }

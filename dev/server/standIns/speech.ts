@@ -4,7 +4,7 @@ import type { Localized } from '@kerteriz/shared/locale';
 import { SAMPLE_ANSWERS } from '../seed/interviewAnswers.ts';
 import type { StandIn } from './standIn.ts';
 
-const SAMPLE_MARKS: Localized = {
+const SAMPLE_PREFIXES: Localized = {
   tr: 'Örnek döküm:',
   en: 'Sample transcript:',
 };
@@ -17,7 +17,7 @@ export async function startSpeechStandIn(environment: Environment): Promise<Stan
   server.setTranscriber(({ language }) => {
     const answers = SAMPLE_ANSWERS[language];
     const sentences = answers[requestCount++ % answers.length]?.split('. ') ?? [];
-    return { text: sentences.map((sentence) => `${SAMPLE_MARKS[language]} ${sentence}`).join('. ') };
+    return { text: sentences.map((sentence) => `${SAMPLE_PREFIXES[language]} ${sentence}`).join('. ') };
   });
   return { environment: server.environment, close: server.close };
 }

@@ -6,7 +6,7 @@ import { buildDevSubscription } from '../standIns/devStore.ts';
 const PERIOD_AGE_MS = 12 * DAY_MS;
 
 /** Backs a paid plan with a subscription in the dev store, so that it has a renewal date and can be cancelled. */
-export async function seedAccount(context: UserContext): Promise<void> {
+export async function seedBilling(context: UserContext): Promise<void> {
   const { plan } = context.user;
   if (plan === 'free') return;
   const now = context.getNow();

@@ -1,7 +1,6 @@
 import type { Environment } from '@kerteriz/backend/src/config/loadConfig.ts';
 import { startIdentityServer } from '@kerteriz/backend/test/identityServer.ts';
 import { SOCIAL_REDIRECT_PATH } from '@kerteriz/shared/social-sign-in';
-import { createDevStore } from './devStore.ts';
 import type { StandIn } from './standIn.ts';
 
 function listRedirectUris(environment: Environment): string {
@@ -10,17 +9,15 @@ function listRedirectUris(environment: Environment): string {
   return prefixes.map((prefix) => prefix + SOCIAL_REDIRECT_PATH).join();
 }
 
-/** The dev store and, unless real sign-in credentials are set, a local OpenID Connect server per provider. */
-export async function startAccountStandIn(environment: Environment): Promise<StandIn> {
-  const { store, routes } = createDevStore();
-  const stores = { apple: store, google: store };
-  const standIn = { environment: { APP_REDIRECT_URIS: listRedirectUris(environment) }, overrides: { stores }, routes };
+/** Starts a local OpenID Connect server per provider, unless real sign-in credentials are set. */
+export async function startSocialSignInStandIn(environment: Environment): Promise<StandIn> {
+  const standIn = { environment: { APP_REDIRECT_URIS: listRedirectUris(environment) } };
   if (environment.APPLE_CLIENT_ID || environment.GOOGLE_CLIENT_ID) return standIn;
 
   const [apple, google] = await Promise.all([startIdentityServer('apple'), startIdentityServer('google')]);
   return {
     ...standIn,
-    overrides: { stores, identityProviders: { apple: apple.provider, google: google.provider } },
+    overrides: { identityProviders: { apple: apple.provider, google: google.provider } },
     async close() {
       await Promise.all([apple.server.stop(), google.server.stop()]);
     },
