@@ -24,7 +24,7 @@ test('a case draft survives an offline restart', async ({ app, page, createUser 
   const answerField = page.getByRole('textbox', { name: 'Your answer' });
   await app.open('/cases/kefir-launch', await createUser({ plan: 'pro' }));
   await answerField.fill('Volume is 1.44 million litres.');
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Shelf price per litre'));
+  await expect.poll(app.readStorage).toContain('Shelf price per litre');
 
   await app.setOffline(true);
   await page.reload();

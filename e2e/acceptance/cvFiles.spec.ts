@@ -3,7 +3,7 @@ import { parseCvFile } from '../../backend/src/services/cv-files/parseCvFile.ts'
 import { findActiveCv } from '../../backend/src/services/cv-studio/versions.ts';
 import { buildPdf } from '../../backend/test/factories/cvFiles.ts';
 import { CV_TEXTS } from '../../backend/test/factories/cvText.ts';
-import { choosePdf } from '../support/chooseFile.ts';
+import { chooseFile } from '../support/chooseFile.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 const CV_TEXT = CV_TEXTS.en.replace('Elif Kaya', 'Çağrı Işık\nNational ID: 10000000146');
@@ -12,7 +12,7 @@ test('an uploaded CV loses its national ID and exports with the same lines', asy
   const user = await createUser();
   await app.open('/cv', user);
 
-  await choosePdf(page, 'Choose a file', await buildPdf((document) => document.text(CV_TEXT)));
+  await chooseFile(page, 'Choose a file', await buildPdf((document) => document.text(CV_TEXT)));
   await expect(page.getByText('National ID number')).toBeVisible();
   await page.getByRole('button', { name: 'Got it' }).click();
   await page.getByRole('button', { name: /export/i }).click();
@@ -29,7 +29,7 @@ test('an uploaded CV loses its national ID and exports with the same lines', asy
 test('cancelling an upload aborts the request', async ({ app, page, createUser }) => {
   await app.open('/cv-import', await createUser());
   await page.route('**/cv-versions/import', () => undefined);
-  await choosePdf(page, 'Choose a file', Buffer.alloc(1000));
+  await chooseFile(page, 'Choose a file', Buffer.alloc(1000));
 
   await Promise.all([
     page.waitForEvent('requestfailed'),

@@ -1,6 +1,8 @@
 import { Document, Packer, Paragraph } from 'docx';
 import { CV_TEXTS } from '../../backend/test/factories/cvText.ts';
+import { chooseFile } from '../support/chooseFile.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { signInWithCode } from '../support/signIn.ts';
 
 async function selectOptions(page, ...names) {
   for (const name of names) await page.getByRole('radio', { name, exact: true }).click();
@@ -9,9 +11,7 @@ async function selectOptions(page, ...names) {
 async function uploadCv(page) {
   const children = CV_TEXTS.en.split('\n').map((line) => new Paragraph(line));
   const buffer = await Packer.toBuffer(new Document({ sections: [{ children }] }));
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (await fileChooser).setFiles({ name: 'Elif_Kaya_CV.docx', mimeType: 'application/octet-stream', buffer });
+  await chooseFile(page, 'Choose a file', buffer, 'Elif_Kaya_CV.docx');
 }
 
 test('acceptance check 1: a new account gets a grade, a pay band and a daily action', async ({
@@ -19,12 +19,8 @@ test('acceptance check 1: a new account gets a grade, a pay band and a daily act
   page,
   backend,
 }) => {
-  const email = 'new.account@example.com';
   await app.open('/sign-in');
-  await page.getByRole('textbox').fill(email);
-  await page.getByRole('button', { name: 'Send the code' }).click();
-  await expect(page.getByLabel('Sign-in code')).toBeVisible();
-  await page.getByLabel('Sign-in code').fill(backend.smtpServer.findSignInCode(email) ?? '');
+  await signInWithCode(page, backend, 'new.account@example.com');
 
   await selectOptions(page, 'Finance', '6 years', 'İstanbul', /New job/);
   await page.getByRole('button', { name: 'Continue' }).click();

@@ -36,16 +36,23 @@ test('acceptance check 7: skill B ranks above skill A, offline and after the syn
   await expect(rows).toHaveText(expectedRows);
 });
 
-test('a typed name prefills its estimates, and a market skill joins the ranking', async ({ app, page, createUser }) => {
-  await app.open('/skills', await createUser());
-  await page.getByRole('button', { name: 'Add a skill' }).click();
-  await page.getByRole('textbox', { name: 'Skill name' }).fill('sql');
-  await expect(page.getByRole('textbox', { name: 'Premium' })).toHaveValue('0.7');
-  await page.getByRole('button', { name: 'Save' }).click();
+test.describe('with a known skill name typed', () => {
+  test.beforeEach(async ({ app, page, createUser }) => {
+    await app.open('/skills', await createUser());
+    await page.getByRole('button', { name: 'Add a skill' }).click();
+    await page.getByRole('textbox', { name: 'Skill name' }).fill('sql');
+  });
 
-  await page.getByRole('tab', { name: 'Market' }).click();
-  await page.getByRole('button', { name: /Power BI.*Add/ }).click();
-  await page.getByRole('tab', { name: 'Gaps' }).click();
+  test('the form prefills its estimates', async ({ page }) => {
+    await expect(page.getByRole('textbox', { name: 'Premium' })).toHaveValue('0.7');
+  });
 
-  await expect(page.getByRole('button', { name: /Premium/ })).toHaveText([/Power BI/, /sql/]);
+  test('the saved skill is ranked with an added market skill', async ({ page }) => {
+    await page.getByRole('button', { name: 'Save' }).click();
+    await page.getByRole('tab', { name: 'Market' }).click();
+    await page.getByRole('button', { name: /Power BI.*Add/ }).click();
+    await page.getByRole('tab', { name: 'Gaps' }).click();
+
+    await expect(page.getByRole('button', { name: /Premium/ })).toHaveText([/Power BI/, /sql/]);
+  });
 });

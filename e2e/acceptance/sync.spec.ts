@@ -2,6 +2,7 @@ import { addLogEntry } from '../../backend/src/services/logbook/logEntries.ts';
 import { COURSE_FIELDS } from '../../backend/test/factories/logbook.ts';
 import { createApplication } from '../../backend/test/factories/tracker.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { signInWithCode } from '../support/signIn.ts';
 
 test('acceptance check 11: the next user sees none of the previous records', async ({
   app,
@@ -12,21 +13,17 @@ test('acceptance check 11: the next user sees none of the previous records', asy
   const [firstUser, secondUser] = [await createUser(), await createUser()];
   await createApplication(firstUser);
   await addLogEntry(firstUser.context, COURSE_FIELDS);
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await app.open('/settings', firstUser);
-  await expect.poll(readStorage).toContain('Boğaziçi Enerji');
+  await expect.poll(app.readStorage).toContain('Boğaziçi Enerji');
 
   await page.getByRole('button', { name: /^Sign out/ }).click();
   await page.getByRole('button', { name: 'Yes, sign out' }).click();
   await page.getByRole('button', { name: 'Continue with e-mail' }).click();
-  await page.getByRole('textbox').fill(secondUser.email);
-  await page.getByRole('button', { name: 'Send the code' }).click();
-  await page.getByLabel('Sign-in code').waitFor();
-  await page.getByLabel('Sign-in code').fill(backend.smtpServer.findSignInCode(secondUser.email) ?? '');
+  await signInWithCode(page, backend, secondUser.email);
   await page.getByRole('tab', { name: 'Jobs' }).click();
 
   await expect(page.getByRole('heading', { name: 'No applications yet' })).toBeVisible();
-  expect(await readStorage()).not.toMatch(new RegExp(`Boğaziçi Enerji|${firstUser.id}|${firstUser.email}`));
+  expect(await app.readStorage()).not.toMatch(new RegExp(`Boğaziçi Enerji|${firstUser.id}|${firstUser.email}`));
 });
 
 test('acceptance check 12: an offline logbook entry survives a restart and reaches a second device', async ({

@@ -1,7 +1,7 @@
 import { applicationEntity, BOARD_STAGES } from '@kerteriz/shared/tracker';
 import { listApplications } from '../../backend/src/services/tracker/applications.ts';
+import { buildMutation, sendMutations } from '../../backend/test/factories/sync.ts';
 import { createApplication } from '../../backend/test/factories/tracker.ts';
-import { storeRecords } from '../../bench/entityBenchmarks.ts';
 import { dragCardOver } from '../support/board.ts';
 import { expect, test } from '../support/fixtures.ts';
 
@@ -59,11 +59,11 @@ test('Undo restores a deleted application with its notes', async ({ app, page, c
 
 test('a move among 1,000 applications mounts only a window of cards', async ({ app, page, createUser }) => {
   const user = await createUser();
-  await storeRecords(user, applicationEntity, 10, (index) => ({
-    company: `Company ${index}`,
-    role: 'Analyst',
-    stage: BOARD_STAGES[index % 2],
-  }));
+  const mutations = Array.from({ length: 1000 }, (_, index) => {
+    const fields = { company: `Company ${index}`, role: 'Analyst', stage: BOARD_STAGES[index % 2] };
+    return buildMutation({ entity: applicationEntity.name, fields });
+  });
+  await sendMutations(user, mutations);
   await app.open('/jobs', user);
   const cards = page.getByRole('button', { name: /Company \d/ });
 

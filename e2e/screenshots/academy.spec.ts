@@ -6,12 +6,12 @@ import { loadMessages } from '../support/messages.ts';
 import { captureLoadingStates } from '../support/screenStates.ts';
 
 test('academy', async ({ app, page, language, capture, createUser }) => {
-  const { academy, common } = loadMessages(language);
+  const { academy } = loadMessages(language);
   const weeks = ACADEMY_WEEKS[language];
   const user = await createUser();
   await seedAcademy(user.context);
   const state = { path: '/academy', apiPath: '/academy-weeks', name: 'academy/state' };
-  await captureLoadingStates({ app, capture }, { ...state, user, retryLabel: common.actions.retry });
+  await captureLoadingStates({ app, language, capture }, { ...state, user });
   const lessonButton = page.getByRole('button', { name: weeks[3].lesson.title });
   await expect(lessonButton).toBeVisible();
   await capture('academy/overview');

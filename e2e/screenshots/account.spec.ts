@@ -63,11 +63,8 @@ test('legal documents', async ({ app, page, language, capture }) => {
   }
 });
 
-test('legal document states', async ({ app, language, capture, createUser }) => {
-  const retryLabel = loadMessages(language).common.actions.retry;
-  const [path, apiPath] = ['/legal/privacy', '/legal/privacy?*'];
-  await captureLoadingStates(
-    { app, capture },
-    { user: await createUser(), path, apiPath, name: 'account/legal', retryLabel },
-  );
+test('legal document states', async ({ app, page, language, capture, createUser }) => {
+  const screen = { path: '/legal/privacy', apiPath: '/legal/privacy?*', name: 'account/legal' };
+  await captureLoadingStates({ app, language, capture }, { ...screen, user: await createUser() });
+  await expect(page.getByText(loadMessages(language).account.legal.operator)).toBeVisible();
 });

@@ -28,10 +28,10 @@ test('Plan screen', async ({ app, page, language, capture, createUser }) => {
 });
 
 test('Plan screen states', async ({ app, page, language, capture, createUser }) => {
-  const { billing, common } = loadMessages(language);
+  const { billing } = loadMessages(language);
   const user = await createUser({ plan: 'standard' });
-  const screen = { user, path: '/plan', apiPath: '/billing', name: 'billing/plan', retryLabel: common.actions.retry };
-  await captureLoadingStates({ app, capture }, screen);
+  const screen = { user, path: '/plan', apiPath: '/billing', name: 'billing/plan' };
+  await captureLoadingStates({ app, language, capture }, screen);
   await expect(page.getByRole('button', { name: billing.purchase.pro })).toBeEnabled();
 
   await app.setOffline(true);

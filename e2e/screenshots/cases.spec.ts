@@ -5,12 +5,12 @@ import { test } from '../support/modelFixtures.ts';
 import { captureLoadingStates, closeSheet } from '../support/screenStates.ts';
 
 test('case list and history', async ({ app, page, language, capture, createUser }) => {
-  const { cases, common } = loadMessages(language);
+  const { cases } = loadMessages(language);
   const user = await createUser({ plan: 'pro' });
   await seedCases(user.context);
   await captureLoadingStates(
-    { app, capture },
-    { user, path: '/cases/', apiPath: '/cases', name: 'cases/list', retryLabel: common.actions.retry },
+    { app, language, capture },
+    { user, path: '/cases', apiPath: '/cases', name: 'cases/list' },
   );
   await page.getByText(cases.list.next).waitFor();
   await capture('cases/list');

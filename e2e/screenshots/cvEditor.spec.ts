@@ -13,11 +13,11 @@ const INTERNSHIP = {
 };
 
 test('editor without a CV', async ({ app, page, language, capture, createUser }) => {
-  const { cvEditor, common } = loadMessages(language);
+  const { cvEditor } = loadMessages(language);
   const user = await createUser();
   await captureLoadingStates(
-    { app, capture },
-    { user, path: '/cv-editor', apiPath: '/cv-versions', name: 'cv-editor/editor', retryLabel: common.actions.retry },
+    { app, language, capture },
+    { user, path: '/cv-editor', apiPath: '/cv-versions', name: 'cv-editor/editor' },
   );
   await expect(page.getByText(cvEditor.empty.title)).toBeVisible();
   await capture('cv-editor/editor-empty');

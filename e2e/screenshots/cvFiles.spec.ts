@@ -1,6 +1,6 @@
 import { buildScannedPdf } from '../../backend/test/factories/cvFiles.ts';
 import { CV_TEXTS } from '../../backend/test/factories/cvText.ts';
-import { choosePdf } from '../support/chooseFile.ts';
+import { chooseFile } from '../support/chooseFile.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { loadMessages } from '../support/messages.ts';
 
@@ -10,7 +10,7 @@ test('import', async ({ app, page, language, capture, createUser }) => {
   await expect(page.getByText(cvFiles.screen.firstTitle)).toBeVisible();
   await capture('cv-files/import');
 
-  await choosePdf(page, cvFiles.panel.chooseFile, await buildScannedPdf());
+  await chooseFile(page, cvFiles.panel.chooseFile, await buildScannedPdf());
   await expect(page.getByText(cvFiles.refusals.scanned.title)).toBeVisible();
   await capture('cv-files/refused');
 
@@ -38,7 +38,7 @@ test('replace', async ({ app, page, language, capture, createUser }) => {
     uploadThroughput: 40_000,
   });
 
-  await choosePdf(
+  await chooseFile(
     page,
     cvFiles.panel.chooseFile,
     Buffer.alloc(2_000_000),

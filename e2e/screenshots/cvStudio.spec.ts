@@ -4,11 +4,11 @@ import { loadMessages } from '../support/messages.ts';
 import { captureLoadingStates, closeSheet } from '../support/screenStates.ts';
 
 test('loading, error and read-only', async ({ app, page, language, capture, createUser }) => {
-  const { cvStudio, common } = loadMessages(language);
+  const { cvStudio } = loadMessages(language);
   const user = await createUser({ seed: 'cv', deletionRequestedAt: new Date().toISOString() });
   await captureLoadingStates(
-    { app, capture },
-    { user, path: '/cv', apiPath: '/cv-versions', name: 'cv-studio/tab', retryLabel: common.actions.retry },
+    { app, language, capture },
+    { user, path: '/cv', apiPath: '/cv-versions', name: 'cv-studio/tab' },
   );
   await expect(page.getByRole('button', { name: cvStudio.fixNext })).toBeVisible();
   await capture('cv-studio/read-only');

@@ -43,11 +43,11 @@ test('expert session', async ({ app, page, backend, language, capture, createUse
 });
 
 test('expert session states', async ({ app, page, language, capture, createUser }) => {
-  const { expertSession, common } = loadMessages(language);
+  const { expertSession } = loadMessages(language);
   const { form } = expertSession;
   const screen = { path: '/expert-session', apiPath: '/expert-sessions', name: 'expert-session/state' };
   const user = await createUser({ plan: 'premium' });
-  await captureLoadingStates({ app, capture }, { ...screen, user, retryLabel: common.actions.retry });
+  await captureLoadingStates({ app, language, capture }, { ...screen, user });
 
   await page.getByLabel(form.topic).fill(`${form.topicPlaceholder} `.repeat(8));
   await page.getByLabel(form.preferredTimes).fill(form.preferredTimesPlaceholder);

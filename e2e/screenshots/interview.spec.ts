@@ -14,11 +14,11 @@ test.use({
 });
 
 test('setup', async ({ app, page, language, capture, createUser }) => {
-  const { interview, common } = loadMessages(language);
+  const { interview } = loadMessages(language);
   const user = await createUser({ plan: 'pro', seed: 'history', usage: { voiceMocks: 3 } });
   await captureLoadingStates(
-    { app, capture },
-    { user, path: '/interview', apiPath: '/question-sets', name: 'interview/setup', retryLabel: common.actions.retry },
+    { app, language, capture },
+    { user, path: '/interview', apiPath: '/question-sets', name: 'interview/setup' },
   );
   await expect(page.getByText(interview.history.trend)).toBeVisible();
   await capture('interview/setup');

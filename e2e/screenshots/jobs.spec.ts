@@ -4,6 +4,7 @@ import { seedJobs } from '../../dev/server/seed/jobs.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { excludeInert } from '../support/locators.ts';
 import { loadMessages } from '../support/messages.ts';
+import { mockTimeout } from '../support/mockTimeout.ts';
 import { captureLoadingStates, closeSheet } from '../support/screenStates.ts';
 
 const LONG_POSTING_TEXT = `Kıdemli Uluslararası Finansal Raporlama ve Konsolidasyon Müdür Yardımcısı
@@ -17,7 +18,7 @@ Kahramanmaraş, Şanlıurfa veya Gaziantep'te ikamet eden
 Tercihen B sınıfı ehliyeti olan
 Erkek adaylar için askerliğini tamamlamış`;
 
-test('new posting', async ({ app, page, backend, language, capture, createUser }) => {
+test('new posting', async ({ app, page, language, capture, createUser }) => {
   const { jobs, common } = loadMessages(language);
   const analyzeButton = page.getByRole('button', { name: jobs.new.analyze, exact: true });
   await app.open('/jobs?pane=postings', await createUser());
@@ -28,11 +29,7 @@ test('new posting', async ({ app, page, backend, language, capture, createUser }
   await expect(analyzeButton).toBeVisible();
   await capture('jobs/new-empty');
 
-  await page.route(`${backend.url}/jobs`, (route) =>
-    route.request().method() === 'POST'
-      ? route.fulfill({ status: 504, json: { error: { code: 'coach_timeout', message: 'deadline exceeded' } } })
-      : route.continue(),
-  );
+  await mockTimeout(page, '/jobs');
   await page
     .getByLabel(jobs.new.postingText)
     .fill(POSTING_TEXTS.budgetManager[language].split('\n').slice(2).join('\n'));
@@ -40,7 +37,6 @@ test('new posting', async ({ app, page, backend, language, capture, createUser }
   await expect(page.getByText(common.errors.coach_timeout.title)).toBeVisible();
   await capture('jobs/new-timed-out');
 
-  await page.unroute(`${backend.url}/jobs`);
   await page.getByRole('button', { name: common.actions.cancel }).click();
   await app.setOffline(true);
   await expect(excludeInert(page.getByText(common.states.needsConnection))).toBeVisible();
@@ -115,13 +111,12 @@ test('read-only account and deleted posting', async ({ app, page, language, capt
 
   const id = crypto.randomUUID();
   await captureLoadingStates(
-    { app, capture },
+    { app, language, capture },
     {
       user: await createUser(),
       path: `/postings/${id}`,
       apiPath: `/jobs/${id}`,
       name: 'jobs/result',
-      retryLabel: common.actions.retry,
     },
   );
   await expect(page.getByText(common.errors.not_found.title)).toBeVisible();

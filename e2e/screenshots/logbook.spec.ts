@@ -34,12 +34,11 @@ test('logbook', async ({ app, page, language, capture, createUser }) => {
 });
 
 test('states', async ({ app, page, language, capture, createUser }) => {
-  const { logbook, common } = loadMessages(language);
+  const { logbook } = loadMessages(language);
   const user = await createUser();
-  const retryLabel = common.actions.retry;
   await captureLoadingStates(
-    { app, capture },
-    { user, retryLabel, path: '/logbook', apiPath: '/log-entries', name: 'logbook/state' },
+    { app, language, capture },
+    { user, path: '/logbook', apiPath: '/log-entries', name: 'logbook/state' },
   );
   await expect(page.getByText(logbook.empty.title)).toBeVisible();
   await capture('logbook/state-empty');

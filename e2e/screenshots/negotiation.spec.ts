@@ -53,10 +53,9 @@ test('new offer and raise request', async ({ app, page, language, capture, creat
   const { list, form, batna } = loadMessages(language).negotiation;
   const user = await createUser({ plan: 'pro' });
   await seedLogbook(user.context);
-  const retryLabel = loadMessages(language).common.actions.retry;
   await captureLoadingStates(
-    { app, capture },
-    { user, path: '/negotiation', apiPath: '/offers', name: 'negotiation/list', retryLabel },
+    { app, language, capture },
+    { user, path: '/negotiation', apiPath: '/offers', name: 'negotiation/list' },
   );
   await expect(page.getByText(list.emptyTitle)).toBeVisible();
   await capture('negotiation/empty');

@@ -8,14 +8,14 @@ import { captureLoadingStates } from '../support/screenStates.ts';
 
 test('salary lookup', async ({ app, page, language, capture, createUser }) => {
   test.slow();
-  const { pay, common } = loadMessages(language);
+  const { pay } = loadMessages(language);
   const submitButton = page.getByRole('button', { name: pay.lookup.submit });
   const user = await createUser({ plan: 'standard' });
   await seedLogbook(user.context);
   await seedPay(user.context);
   await captureLoadingStates(
-    { app, capture },
-    { user, path: '/salary', apiPath: '/salary-lookups', name: 'pay/lookup', retryLabel: common.actions.retry },
+    { app, language, capture },
+    { user, path: '/salary', apiPath: '/salary-lookups', name: 'pay/lookup' },
   );
   await expect(submitButton).toBeVisible();
   await capture('pay/lookup');
@@ -47,6 +47,7 @@ test('salary lookup refusals', async ({ app, page, language, capture, createUser
   await expect(page.getByText(pay.lookup.intro)).toBeVisible();
   await mockTimeout(page, '/salary-lookups');
   await page.getByRole('button', { name: pay.lookup.submit }).click();
+  await expect(page.getByText(common.errors.coach_timeout.title)).toBeVisible();
   await capture('pay/timed-out');
   await page.getByRole('button', { name: common.actions.retry }).click();
   await expect(page.getByRole('dialog')).toBeVisible();

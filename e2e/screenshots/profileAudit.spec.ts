@@ -44,10 +44,10 @@ test('locked profile audit', async ({ app, page, language, capture, createUser }
 });
 
 test('loading, error and read-only', async ({ app, page, language, capture, createUser }) => {
-  const { profileAudit, common } = loadMessages(language);
+  const { profileAudit } = loadMessages(language);
   const user = await createUser({ plan: 'standard', deletionRequestedAt: new Date().toISOString() });
   const screen = { user, path: '/profile-audit', apiPath: '/profile-audits', name: 'profile-audit/state' };
-  await captureLoadingStates({ app, capture }, { ...screen, retryLabel: common.actions.retry });
+  await captureLoadingStates({ app, language, capture }, { ...screen });
   await expect(page.getByRole('button', { name: profileAudit.form.submit })).toBeDisabled();
   await capture('profile-audit/read-only-no-cv');
 });

@@ -24,14 +24,14 @@ test('signal feed and followed companies', async ({ app, page, language, capture
 });
 
 test('signal states', async ({ app, page, language, capture, createUser }) => {
-  const { signals, common } = loadMessages(language);
+  const { signals } = loadMessages(language);
   await app.open('/signals', await createUser());
   await expect(page.getByText(signals.locked.title)).toBeVisible();
   await capture('signals/locked');
 
   const user = await createUser({ plan: 'pro' });
-  const screen = { user, path: '/signals?state', apiPath: '/signals', name: 'signals/state' };
-  await captureLoadingStates({ app, capture }, { ...screen, retryLabel: common.actions.retry });
+  const screen = { user, path: '/signals', apiPath: '/signals', name: 'signals/state' };
+  await captureLoadingStates({ app, language, capture }, { ...screen });
   await expect(page.getByText(signals.noFollows.title)).toBeVisible();
   await capture('signals/empty');
   await app.open('/signals?company=Toros%20Kimya');

@@ -27,8 +27,8 @@ test('skills', async ({ app, page, language, capture, createUser }) => {
 
 test('states', async ({ app, page, language, capture, createUser }) => {
   const { skills, common } = loadMessages(language);
-  const state = { path: '/skills?state', apiPath: '/skills', name: 'skills/state', retryLabel: common.actions.retry };
-  await captureLoadingStates({ app, capture }, { ...state, user: await createUser() });
+  const state = { path: '/skills', apiPath: '/skills', name: 'skills/state' };
+  await captureLoadingStates({ app, language, capture }, { ...state, user: await createUser() });
   await expect(page.getByText(skills.empty.noCv.title)).toBeVisible();
   await capture('skills/state-empty');
   await page.getByRole('tab', { name: skills.tabs.decay }).click();

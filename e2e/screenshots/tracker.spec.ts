@@ -79,8 +79,8 @@ test('states', async ({ app, page, language, capture, createUser }) => {
   const { tracker, common } = loadMessages(language);
   const user = await createUser();
   await captureLoadingStates(
-    { app, capture },
-    { user, retryLabel: common.actions.retry, path: '/jobs', apiPath: '/applications', name: 'tracker/state' },
+    { app, language, capture },
+    { user, path: '/jobs', apiPath: '/applications', name: 'tracker/state' },
   );
   await expect(page.getByText(tracker.empty.title)).toBeVisible();
   await capture('tracker/state-empty');

@@ -21,10 +21,13 @@ const BROWSER_ONLY_MESSAGES = [
 
 export interface AppDriver {
   page: Page;
+  apiUrl: string;
   /** Console errors, warnings and uncaught exceptions. A test fails when it ends with any. */
   loggedProblems: string[];
   /** Loads the app at `path`. With `user`, the phone is wiped and signed in first. */
   open(path?: string, user?: TestUser): Promise<void>;
+  /** Returns everything that the phone has stored, as JSON text. */
+  readStorage(): Promise<string>;
   setPhone(phone: typeof PHONES.regular): Promise<void>;
   /** Cuts the API and reports no network. The app's own files still load, so `page.reload()` is a cold start. */
   setOffline(isOffline: boolean): Promise<void>;
@@ -52,6 +55,7 @@ export async function createAppDriver(page: Page, apiUrl: string): Promise<AppDr
 
   const driver: AppDriver = {
     page,
+    apiUrl,
     loggedProblems,
     async open(path = '/', user) {
       if (user) {
@@ -67,6 +71,7 @@ export async function createAppDriver(page: Page, apiUrl: string): Promise<AppDr
       }
       await page.goto(path);
     },
+    readStorage: () => page.evaluate(() => JSON.stringify(localStorage)),
     async setPhone({ viewport, insets }) {
       await page.setViewportSize(viewport);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });

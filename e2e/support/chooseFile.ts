@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-/** Presses the button named `buttonName` and answers its file picker with a PDF. */
-export async function choosePdf(
+/** Presses the button named `buttonName` and answers its file picker with `content`. */
+export async function chooseFile(
   page: Page,
   buttonName: string,
   content: Buffer,
@@ -11,5 +11,5 @@ export async function choosePdf(
     page.waitForEvent('filechooser'),
     page.getByRole('button', { name: buttonName }).click(),
   ]);
-  await fileChooser.setFiles({ name: fileName, mimeType: 'application/pdf', buffer: content });
+  await fileChooser.setFiles({ name: fileName, mimeType: 'application/octet-stream', buffer: content });
 }

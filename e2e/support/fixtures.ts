@@ -67,8 +67,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
   async secondApp({ browser, backend }, use) {
     const context = await browser.newContext();
-    await use(await createAppDriver(await context.newPage(), backend.url));
+    const app = await createAppDriver(await context.newPage(), backend.url);
+    await use(app);
     await context.close();
+    expect(app.loggedProblems).toEqual([]);
   },
   async createUser({ backend, language }, use) {
     await use(async ({ seed = 'profile', ...options } = {}) => {

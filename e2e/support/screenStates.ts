@@ -1,10 +1,21 @@
+import type { Language } from '@kerteriz/shared/locale';
 import { expect, type Page } from '@playwright/test';
 import type { TestUser } from '../../backend/test/testBackend.ts';
 import type { AppDriver } from './appDriver.ts';
+import { loadMessages } from './messages.ts';
 
 interface CaptureFixtures {
   app: AppDriver;
+  language: Language;
   capture: (name: string) => Promise<void>;
+}
+
+interface LoadingScreen {
+  user: TestUser;
+  path: string;
+  apiPath: string;
+  /** The prefix of both screenshot names. */
+  name: string;
 }
 
 /** Closes the open sheet by its backdrop. */
@@ -15,25 +26,19 @@ export async function closeSheet(page: Page): Promise<void> {
 
 /** Opens `path`, captures it while `apiPath` loads and after it fails, then retries against the real backend. */
 export async function captureLoadingStates(
-  { app, capture }: CaptureFixtures,
-  {
-    user,
-    path,
-    apiPath,
-    name,
-    retryLabel,
-  }: { user: TestUser } & Record<'path' | 'apiPath' | 'name' | 'retryLabel', string>,
+  { app, language, capture }: CaptureFixtures,
+  { user, path, apiPath, name }: LoadingScreen,
 ): Promise<void> {
   const failure = Promise.withResolvers<undefined>();
-  await app.page.route(`**${apiPath}`, (route) => failure.promise.then(() => route.abort()));
+  await app.page.route(app.apiUrl + apiPath, (route) => failure.promise.then(() => route.abort()));
   await app.open(path, user);
   await expect(app.page.getByRole('heading').first()).toBeVisible();
   await capture(`${name}-loading`);
 
   failure.resolve(undefined);
-  const retryButton = app.page.getByRole('button', { name: retryLabel });
+  const retryButton = app.page.getByRole('button', { name: loadMessages(language).common?.actions?.retry });
   await expect(retryButton).toBeVisible();
   await capture(`${name}-error`);
-  await app.page.unroute(`**${apiPath}`);
+  await app.page.unroute(app.apiUrl + apiPath);
   await retryButton.click();
 }
