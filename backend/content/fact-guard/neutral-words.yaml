@@ -65,7 +65,7 @@ claimingWords: complete, finish, finalise, achieve, attain, accomplish, obtain, 
   platform, tamamlamak, bitirmek, edinmek, toplam, genelinde, genelindeki, hold
 
 # These follow "at" and name no employer.
-placeWords: present, home, university, college, school, reception, checkout, launch, night, head office, hq, court,
+locationWords: present, home, university, college, school, reception, checkout, launch, night, head office, hq, court,
   month end, year end
 
 # Tools, employers, places and ranks that look like a neutral or a general word, and are never free.

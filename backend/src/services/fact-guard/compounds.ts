@@ -1,5 +1,5 @@
-import type { Sentence } from './clauses.ts';
 import type { Evidence } from './evidence.ts';
+import type { Sentence } from './sentences.ts';
 import { isAdjacent, isFunctionWord, type Term } from './terms.ts';
 
 const ACRONYM_PATTERN = /^\p{Lu}{2,5}(?=s?(?!\p{L}))/u;

@@ -2,7 +2,7 @@ import type { Language } from '@kerteriz/shared/locale';
 import { foldText } from '@kerteriz/shared/text';
 import { WORD_LISTS } from './lexicon.ts';
 import type { Quantity } from './quantities.ts';
-import { getConnector } from './surroundings.ts';
+import { getConnector } from './spans.ts';
 import { hasCaseEnding, hasGroup, hasStemIn, isFunctionWord, type Term } from './terms.ts';
 
 const MAX_COUNTED_TERM_COUNT = 6;
@@ -21,12 +21,12 @@ const TURKISH_PARTITIVE_PATTERN =
   /(['’]s?[iu]|\b(bir|uc|dord|bes|sekiz|dokuz|otuz|kirk)[iu]|(iki|alti|yedi|yirmi|elli|yari)si)(n\w*|yl[ae])?$/;
 
 /** Returns true for a Turkish number with a possessive suffix, which is a part of a whole: `20 müşteriden 3'ü`. */
-export function isTurkishPartitive({ text, unit }: Quantity, surroundings: string): boolean {
+export function isTurkishPartitive({ text, unit }: Quantity, contextWindow: string): boolean {
   // The suffix in `20'yi aşkın` belongs to the bound.
   return (
     unit !== 'calendarYear' &&
     TURKISH_PARTITIVE_PATTERN.test(foldText(text)) &&
-    !/# (askin|asan|asti|gec[et])/.test(surroundings)
+    !/# (askin|asan|asti|gec[et])/.test(contextWindow)
   );
 }
 
@@ -77,23 +77,23 @@ export function findCountedTerms(
   sentence: string,
   quantity: Quantity,
   terms: Term[],
-  surroundings: string,
+  contextWindow: string,
   language: Language,
 ): Term[] {
   const previousTerms = terms.filter((term) => term.end <= quantity.start).slice(-1);
   if (quantity.unit === 'calendarYear')
     return previousTerms.filter((term) => quantity.start - term.end <= 2 && hasStemIn(WORD_LISTS.months, term));
   // Any other unit has a noun only as a measure: `a $40 million contract`, `5 yıllık deneyim`.
-  const isMeasure = /\ban? # /.test(surroundings) || /l[ıiuü]k$/iu.test(quantity.text);
-  if ((quantity.unit !== 'count' && !isMeasure) || LABEL_PATTERN.test(surroundings)) return [];
-  if (isTurkishPartitive(quantity, surroundings))
+  const isMeasure = /\ban? # /.test(contextWindow) || /l[ıiuü]k$/iu.test(quantity.text);
+  if ((quantity.unit !== 'count' && !isMeasure) || LABEL_PATTERN.test(contextWindow)) return [];
+  if (isTurkishPartitive(quantity, contextWindow))
     return previousTerms.filter(({ key, end }) => end === quantity.start - 1 && /([iu]n|[dt][ae]n)$/.test(key));
 
   // A number with a case ending has a noun only after a bound: `200'e çıktı`, `200'e yakın dava`.
   const isInflected = TURKISH_NUMBER_CASE_PATTERN.test(foldText(quantity.text));
   if (isInflected && terms.some(({ start }) => start === quantity.end + 1)) return [];
 
-  const followsNoun = /\b((?<!(instead|out|one) )of( up to)?|sayisi\w*) #/.test(surroundings);
+  const followsNoun = /\b((?<!(instead|out|one) )of( up to)?|sayisi\w*) #/.test(contextWindow);
   return [
     ...previousTerms.filter((term) => followsNoun && !term.isNeutral),
     ...readNounPhrase(sentence, quantity, terms, language),

@@ -1,19 +1,10 @@
 import once from 'lodash/once.js';
 import { findKeywords, getImpliedKeywordIds } from '../keywords/index.ts';
 import { subtractAmounts } from './amounts.ts';
-import { parseSentences, type Clause, type Sentence } from './clauses.ts';
 import { listCompoundStems } from './compounds.ts';
-import type { TermClass } from './lexicon.ts';
-import { hasGroup, isModestTerm, type Term } from './terms.ts';
-
-export interface InventedFact {
-  category: 'number' | 'date' | 'name' | 'title' | 'credential' | 'ownership' | 'scope' | 'claim';
-  /** The words of the rewrite that the evidence does not support. */
-  text: string;
-}
-
-/** The stems and classes that some terms support. */
-export type Concepts = Set<string | TermClass>;
+import { collectConcepts, hasConceptOf, sharesStems, supportsTerm, type Concepts } from './concepts.ts';
+import { parseSentences, type Clause, type Sentence } from './sentences.ts';
+import type { Term } from './terms.ts';
 
 export interface EvidenceClause extends Clause {
   concepts: Concepts;
@@ -42,41 +33,6 @@ const DIRECTION_TERMS = {
   decrease: parseSentences('fewer').flatMap(({ terms }) => terms),
 };
 
-export function collectConcepts(terms: Term[]): Concepts {
-  const concepts: Concepts = new Set();
-  for (const { stems, providedClasses } of terms) {
-    for (const stem of stems) concepts.add(stem);
-    for (const termClass of providedClasses) concepts.add(termClass);
-  }
-  return concepts;
-}
-
-export function hasStemsOf(concepts: Concepts, term: Term): boolean {
-  return term.stemsByWord.every((stems) => stems.some((stem) => concepts.has(stem)));
-}
-
-export function hasClassOf(concepts: Concepts, term: Term): boolean {
-  return term.acceptedClasses.some((termClass) => concepts.has(termClass));
-}
-
-export function hasConceptOf(concepts: Concepts, term: Term): boolean {
-  return hasClassOf(concepts, term) || hasStemsOf(concepts, term);
-}
-
-export function sharesStems(source: Term, term: Term): boolean {
-  return term.stemsByWord.every((stems) => stems.some((stem) => source.stems.includes(stem)));
-}
-
-export function supportsTerm(source: Term, term: Term): boolean {
-  return (
-    term.acceptedClasses.some((termClass) => source.providedClasses.includes(termClass)) || sharesStems(source, term)
-  );
-}
-
-export function restatesAny(sourceTerms: Term[], terms: Term[]): boolean {
-  return sourceTerms.some((source) => terms.some((term) => supportsTerm(source, term) || supportsTerm(term, source)));
-}
-
 export function findSupportingMentions(term: Term, { clauses }: Evidence): Mention[] {
   return clauses
     .filter(({ concepts }) => hasConceptOf(concepts, term))
@@ -92,16 +48,6 @@ export function findMentions(term: Term, evidence: Evidence): Mention[] {
   const mentions = findSupportingMentions(term, evidence);
   const stemMentions = mentions.filter((mention) => sharesStems(mention.term, term));
   return stemMentions.length > 0 ? stemMentions : mentions;
-}
-
-/** Returns the terms that say what a clause is about, without those that say how much of it the user did. */
-export function selectTopicTerms({ terms }: Clause): Term[] {
-  return terms.filter(
-    (term) =>
-      !term.isNeutral &&
-      !isModestTerm(term) &&
-      !hasGroup(term, 'negation', 'absence', 'limitation', 'pending', 'level'),
-  );
 }
 
 /** `6 ayda` is a duration, so its unit supports `ay` and not the frequency `ayda`. */

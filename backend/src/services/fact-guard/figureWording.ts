@@ -56,8 +56,8 @@ const TURKISH_ABLATIVE_PATTERN = /\S[dt][ae]n$/;
 const TURKISH_DATIVE_PATTERN =
   /(['’]y?|(?<!sani)y|[iu]n|saat|yil|milyon|milyar|bir|uc|dord|bes|sekiz|dokuz|otuz|kirk|mis|s[ae]n)[ae]$/;
 
-function findMatch<Value>(patterns: [Value, RegExp][], surroundings: string): Value | undefined {
-  return patterns.find(([, pattern]) => pattern.test(surroundings))?.[0];
+function findMatch<Value>(patterns: [Value, RegExp][], contextWindow: string): Value | undefined {
+  return patterns.find(([, pattern]) => pattern.test(contextWindow))?.[0];
 }
 
 /** Returns true when `text` presents one fact as the consequence of another. */
@@ -69,37 +69,37 @@ export function isDuration(unit: string): boolean {
   return /^(year|quarter|month|week|day|hour)$/.test(unit);
 }
 
-export function getBound({ unit, text }: Quantity, surroundings: string): Bound {
+export function getBound({ unit, text }: Quantity, contextWindow: string): Bound {
   if (unit === 'calendarYear') return 'exact';
-  if (isDuration(unit) && unit !== 'hour' && surroundings.includes('over #')) return undefined;
+  if (isDuration(unit) && unit !== 'hour' && contextWindow.includes('over #')) return undefined;
   // `200 kadar` is an estimate, and `200'e kadar` a bound.
-  if (surroundings.includes('# kadar') && !TURKISH_DATIVE_PATTERN.test(foldText(text))) return 'approximate';
-  return findMatch(BOUND_PATTERNS, surroundings) ?? 'exact';
+  if (contextWindow.includes('# kadar') && !TURKISH_DATIVE_PATTERN.test(foldText(text))) return 'approximate';
+  return findMatch(BOUND_PATTERNS, contextWindow) ?? 'exact';
 }
 
-export function getChangeRole(quantity: Quantity, surroundings: string): Role {
+export function getChangeRole(quantity: Quantity, contextWindow: string): Role {
   const words = foldText(quantity.text);
   // `iki katına` and `yarıya` state the size of a change in the dative.
   if (/^(calendarYear|multiple)$/.test(quantity.unit) || /^(yari|hal[fv])/.test(words)) return undefined;
   const role = words.startsWith('by ')
     ? 'by'
-    : findMatch(CHANGE_ROLE_PATTERNS, surroundings.replace(HEDGE_PATTERN, ''));
+    : findMatch(CHANGE_ROLE_PATTERNS, contextWindow.replace(HEDGE_PATTERN, ''));
   // The case ending in `20'den fazla` and `20'ye yakın` belongs to the bound.
-  if (role || !/^(exact|approximate)$/.test(getBound(quantity, surroundings) ?? '')) return role;
+  if (role || !/^(exact|approximate)$/.test(getBound(quantity, contextWindow) ?? '')) return role;
   if (TURKISH_ABLATIVE_PATTERN.test(words)) return 'from';
   if (TURKISH_DATIVE_PATTERN.test(words)) return 'to';
-  return CHANGE_NOUN_PATTERN.test(surroundings) ? 'by' : undefined;
+  return CHANGE_NOUN_PATTERN.test(contextWindow) ? 'by' : undefined;
 }
 
-export function getDurationRole({ unit, text }: Quantity, surroundings: string): Role {
+export function getDurationRole({ unit, text }: Quantity, contextWindow: string): Role {
   if (!isDuration(unit)) return undefined;
-  return /(ay|l)da$/i.test(text) ? 'within' : findMatch(DURATION_ROLE_PATTERNS, surroundings);
+  return /(ay|l)da$/i.test(text) ? 'within' : findMatch(DURATION_ROLE_PATTERNS, contextWindow);
 }
 
 /** A count shows no direction: `3 more stores` are further stores. */
-export function getDirection({ unit }: Quantity, surroundings: string): Direction {
-  if (/\b(which|that) (took|knocked) # off /.test(surroundings)) return 'decrease';
-  if (END_OF_RISE_PATTERN.test(surroundings) && unit === 'percent' && surroundings.includes('up to #'))
+export function getDirection({ unit }: Quantity, contextWindow: string): Direction {
+  if (/\b(which|that) (took|knocked) # off /.test(contextWindow)) return 'decrease';
+  if (END_OF_RISE_PATTERN.test(contextWindow) && unit === 'percent' && contextWindow.includes('up to #'))
     return 'increase';
-  return unit !== 'count' && statesCause(surroundings) ? findMatch(DIRECTION_PATTERNS, surroundings) : undefined;
+  return unit !== 'count' && statesCause(contextWindow) ? findMatch(DIRECTION_PATTERNS, contextWindow) : undefined;
 }

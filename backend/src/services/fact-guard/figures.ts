@@ -12,8 +12,8 @@ import {
 } from './figureWording.ts';
 import { NUMBER_LEXICON } from './numberLexicon.ts';
 import type { Quantity } from './quantities.ts';
-import { getConnector, getSurroundings } from './surroundings.ts';
-import { isPlural, type Term } from './terms.ts';
+import { getConnector, getContextWindow } from './spans.ts';
+import { isChangeTerm, isPlural, type Term } from './terms.ts';
 
 /** A quantity with what its sentence says about it. */
 export interface Figure extends Quantity {
@@ -70,26 +70,22 @@ function readDelayedUnit(figure: Figure): Figure {
   return isDelayed ? { ...figure, unit, countedTerms: [] } : figure;
 }
 
-export function isChangeTerm({ acceptedClasses }: Term): boolean {
-  return acceptedClasses.some(({ group }) => group === 'increase' || group === 'decrease');
-}
-
 export function describeFigures(sentence: string, quantities: Quantity[], terms: Term[], language: Language): Figure[] {
   const statesChange = terms.some(isChangeTerm) || UNDIRECTED_CHANGE_PATTERN.test(sentence);
   return quantities
     .map((quantity) => {
-      const surroundings = getSurroundings(sentence, quantity, CONTEXT_LENGTH);
-      const unit = quantity.unit === 'count' && ORDINAL_LABEL_PATTERN.test(surroundings) ? 'ordinal' : quantity.unit;
+      const contextWindow = getContextWindow(sentence, quantity, CONTEXT_LENGTH);
+      const unit = quantity.unit === 'count' && ORDINAL_LABEL_PATTERN.test(contextWindow) ? 'ordinal' : quantity.unit;
       return {
         ...quantity,
         unit,
-        bound: getBound(quantity, surroundings),
-        direction: getDirection(quantity, surroundings),
+        bound: getBound(quantity, contextWindow),
+        direction: getDirection(quantity, contextWindow),
         role:
           statesChange || unit === 'percent'
-            ? getChangeRole(quantity, surroundings)
-            : getDurationRole(quantity, surroundings),
-        countedTerms: findCountedTerms(sentence, { ...quantity, unit }, terms, surroundings, language),
+            ? getChangeRole(quantity, contextWindow)
+            : getDurationRole(quantity, contextWindow),
+        countedTerms: findCountedTerms(sentence, { ...quantity, unit }, terms, contextWindow, language),
       };
     })
     .map(readDelayedUnit)

@@ -1,19 +1,20 @@
 import uniqBy from 'lodash/uniqBy.js';
-import { alignSentence } from './alignment/alignWords.ts';
+import { alignSentence } from './alignment/alignSentence.ts';
 import { getWordText } from './alignment/words.ts';
-import { parseSentences, type Sentence } from './clauses.ts';
-import { parseEvidence, type Evidence, type InventedFact } from './evidence.ts';
+import { parseEvidence, type Evidence } from './evidence.ts';
+import type { InventedFact } from './inventedFact.ts';
 import { findOmissions } from './omissions.ts';
 import { findAddedActions } from './rules/addedActions.ts';
+import { findAddedClaims } from './rules/addedClaims.ts';
 import { findAddedItems } from './rules/addedItems.ts';
 import { findAddedPlurals } from './rules/addedPlurals.ts';
-import { findBorrowedResults } from './rules/borrowedResults.ts';
 import { findChangedAgents } from './rules/changedAgents.ts';
 import { findChangedQuantifiers } from './rules/changedQuantifiers.ts';
 import { findChangedRoles } from './rules/changedRoles.ts';
 import { findChangedVerbs } from './rules/changedVerbs.ts';
 import { findDroppedQualifiers } from './rules/droppedQualifiers.ts';
 import { findDroppedRestrictions } from './rules/droppedRestrictions.ts';
+import { findMisattributedResults } from './rules/misattributedResults.ts';
 import { findMovedClaims } from './rules/movedClaims.ts';
 import { findMovedLevels } from './rules/movedLevels.ts';
 import { findMovedModifiers } from './rules/movedModifiers.ts';
@@ -23,14 +24,14 @@ import { findSwappedWords } from './rules/swappedWords.ts';
 import { findUnsupportedActions } from './rules/unsupportedActions.ts';
 import { findUnsupportedFigures } from './rules/unsupportedFigures.ts';
 import { findUnsupportedTerms } from './rules/unsupportedTerms.ts';
-
-export type { InventedFact };
+import { parseSentences, type Sentence } from './sentences.ts';
 
 const RULES = [
   findUnsupportedTerms,
   findUnsupportedFigures,
   findAddedItems,
   findAddedPlurals,
+  findAddedClaims,
   findMovedClaims,
   findMovedLevels,
   findMovedModifiers,
@@ -45,7 +46,7 @@ const ALIGNMENT_RULES = [
   findChangedRoles,
   findChangedVerbs,
   findChangedQuantifiers,
-  findBorrowedResults,
+  findMisattributedResults,
   findAddedActions,
   findSwappedWords,
   findSwappedClaims,

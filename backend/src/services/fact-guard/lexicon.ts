@@ -34,10 +34,6 @@ export interface TermClass {
   group: TermGroup;
 }
 
-export function isSynonymClass({ group }: TermClass): boolean {
-  return group === 'synonym';
-}
-
 export interface LexiconEntry {
   /** One stem for each word of the term. */
   stems: string[];
@@ -67,7 +63,7 @@ export const WORD_LISTS = loadContent(
     conjunctions: wordSetSchema,
     neutralWords: z.array(termListSchema),
     claimingWords: stemSetSchema,
-    placeWords: wordSetSchema,
+    locationWords: wordSetSchema,
     nameHomographs: wordSetSchema,
     months: stemSetSchema,
     dataNouns: stemSetSchema,

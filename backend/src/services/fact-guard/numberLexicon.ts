@@ -21,7 +21,6 @@ export const NUMBER_LEXICON = loadContent(
     percentages: valueTableSchema,
     multiples: valueTableSchema,
     ordinals: valueTableSchema,
-
     idioms: phraseSetSchema,
     homographs: termListSchema,
     prefixUnits: unitTableSchema,
@@ -35,7 +34,7 @@ const FIRST_KEYS = new Set(
   ),
 );
 
-/** A quick test that spares most words the phrase lookups. */
+/** Returns false when no quantity starts with `key`, so that callers can skip the phrase lookups. */
 export function canStartQuantity(key: string): boolean {
   return FIRST_KEYS.has(key) || /^\d/.test(key);
 }

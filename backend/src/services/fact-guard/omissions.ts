@@ -6,9 +6,10 @@ import { getAgent } from './alignment/agents.ts';
 import { alignWords, sharesStem, type Counterparts } from './alignment/alignWords.ts';
 import { getWordText, listWords, type Word } from './alignment/words.ts';
 import { isInLongFormOf, isRespelling } from './compounds.ts';
-import { restatesAny, sharesStems, type Evidence } from './evidence.ts';
+import { restatesAny, sharesStems } from './concepts.ts';
+import type { Evidence } from './evidence.ts';
 import { stemSetSchema } from './lexicon.ts';
-import { hasGroup, hasStemIn, isModestTerm } from './terms.ts';
+import { hasGroup, hasStemIn, isSupportingRoleTerm } from './terms.ts';
 
 const { fillers, classifiers, settingNouns, measureNouns, strongVerbs, linkingVerbs } = loadContent(
   'fact-guard/omissions.yaml',
@@ -73,7 +74,7 @@ function isImplied({ term, sentence, start }: Word, rewrite: Evidence): boolean 
   const hasDirection = hasGroup(term, 'increase', 'decrease');
   return (
     restatesAny([term], isPhrase ? newTerms : newTerms.filter(({ stemsByWord }) => stemsByWord.length > 1)) ||
-    (hasGroup(term, 'support') && (namesMembership ? terms : newTerms).some(isModestTerm)) ||
+    (hasGroup(term, 'support') && (namesMembership ? terms : newTerms).some(isSupportingRoleTerm)) ||
     (hasDirection && term.providedClasses.some((termClass) => rewrite.concepts.has(termClass))) ||
     isRespelling(sentence, term, rewrite) ||
     rewrite.sentences.some((other) => isInLongFormOf(term, sentence, other)) ||

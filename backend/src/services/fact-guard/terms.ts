@@ -79,8 +79,18 @@ export function hasGroup(term: Term, ...groups: TermGroup[]): boolean {
   return term.providedClasses.some(({ group }) => groups.includes(group));
 }
 
+/** Returns true when a term of one of `groups` can support `term`. */
+export function acceptsGroup(term: Term, ...groups: TermGroup[]): boolean {
+  return term.acceptedClasses.some(({ group }) => groups.includes(group));
+}
+
 export function hasStemIn(stems: Set<string>, term: Pick<Term, 'stems'>): boolean {
   return term.stems.some((stem) => stems.has(stem));
+}
+
+/** Returns the key without its apostrophe suffix. */
+export function getBaseKey({ key }: Term): string {
+  return key.replace(/'.*/, '');
 }
 
 export function isAdjacent(first: Term, second: Term): boolean {
@@ -88,8 +98,12 @@ export function isAdjacent(first: Term, second: Term): boolean {
 }
 
 /** Returns true for a term that shares the credit, such as `helped` or `together`. */
-export function isModestTerm(term: Term): boolean {
-  return term.acceptedClasses.some(({ group }) => group === 'support');
+export function isSupportingRoleTerm(term: Term): boolean {
+  return acceptsGroup(term, 'support');
+}
+
+export function isChangeTerm(term: Term): boolean {
+  return acceptsGroup(term, 'increase', 'decrease');
 }
 
 /** A short stem that the lexicon did not choose is usually a coincidence: `hat` in `hata`, `tea` in `team`. */

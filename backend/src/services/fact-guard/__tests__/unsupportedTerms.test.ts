@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { parseSentences } from '../clauses.ts';
 import { parseEvidence } from '../evidence.ts';
 import { findUnsupportedTerms } from '../rules/unsupportedTerms.ts';
+import { parseSentences } from '../sentences.ts';
 
 function listUnsupportedWords(source, rewrite) {
   const evidence = parseEvidence([source]);

@@ -1,5 +1,5 @@
 import { WORD_LISTS } from '../lexicon.ts';
-import { hasGroup, hasStemIn, isModestTerm, type Term } from '../terms.ts';
+import { hasGroup, hasStemIn, isSupportingRoleTerm, type Term } from '../terms.ts';
 
 export type Slot = 'objectTerms' | 'contextTerms' | 'meansTerms';
 
@@ -30,7 +30,7 @@ export function createAction(verb?: Term): Action {
 /** Returns true for a term that can say what an action was done to. */
 export function canBeHead(term: Term): boolean {
   const isQualifier = hasGroup(term, 'leadership', 'frequency', 'scope', 'negation', 'absence', 'level');
-  return !term.isNeutral && !isQualifier && !isModestTerm(term) && !/(al|ous|ent|ive)ly$/.test(term.key);
+  return !term.isNeutral && !isQualifier && !isSupportingRoleTerm(term) && !/(al|ous|ent|ive)ly$/.test(term.key);
 }
 
 /** Returns true when the user took a training and did not give it: `completed a course`. */
@@ -53,7 +53,7 @@ export function isOutcome(term: Term): boolean {
   return !isPossibility && (isResultVerb(term) || (term.isVerb && hasStemIn(WORD_LISTS.attainmentVerbs, term)));
 }
 
-export function listTerms({ verb, objectTerms, contextTerms, meansTerms }: Action): Term[] {
+export function listActionTerms({ verb, objectTerms, contextTerms, meansTerms }: Action): Term[] {
   return [verb ?? [], objectTerms, contextTerms, meansTerms].flat();
 }
 
@@ -67,12 +67,12 @@ export function isRoutineVerb(verb: Term): boolean {
 }
 
 /** Returns true when the verb leaves the kind of work open: `handled`, `helped with`, `responsible for`. */
-export function isVague({ verb }: Action): boolean {
-  return !verb || verb.isNeutral || isModestTerm(verb) || hasGroup(verb, 'leadership');
+export function isUnspecificAction({ verb }: Action): boolean {
+  return !verb || verb.isNeutral || isSupportingRoleTerm(verb) || hasGroup(verb, 'leadership');
 }
 
 /** Returns true when the user did not carry out the object: `scheduled interviews`, `completed a course`. */
-export function isIndirect(action: Action): boolean {
+export function isIndirectAction(action: Action): boolean {
   return isTrainingTaken(action) || (action.verb !== undefined && hasStemIn(WORD_LISTS.indirectVerbs, action.verb));
 }
 

@@ -106,7 +106,7 @@ function splitVerb(terms: Term[]): [nouns: Term[], verb: Term | undefined] {
 }
 
 /** Removes the object of the main verb from `terms` and returns it: `ciroyu` in `ciroyu, paket servisi başlatarak artırdım`. */
-function takeFrontedObject(terms: Term[]): Term[] {
+function extractFrontedObject(terms: Term[]): Term[] {
   const index = terms.findIndex(({ separator }) => separator.startsWith(','));
   const isList = terms.slice(index + 1).some(({ separator }) => LIST_PATTERN.test(separator));
   return !isList && ACCUSATIVE_PATTERN.test(terms[index - 1]?.key ?? '') ? terms.splice(0, index) : [];
@@ -122,7 +122,7 @@ export function parseTurkishActions(terms: Term[]): Action[] {
     const endsClause = /m[iu]s$/.test(term.key) && next?.separator.startsWith(',');
     if (next && !isPredicate(term) && !endsClause && !(isNominal && endsListItem(term, next))) continue;
     const actionTerms = [...frontedTerms, ...terms.slice(startIndex, index + 1)];
-    frontedTerms = next && !isMainVerb(term) && term.isVerb ? takeFrontedObject(actionTerms) : [];
+    frontedTerms = next && !isMainVerb(term) && term.isVerb ? extractFrontedObject(actionTerms) : [];
     const action = parseAction(...splitVerb(actionTerms), next?.separator ?? '');
     // In `raporu hazırlayıp sundum`, the second verb shares the object of the first; in `yazılmasını sağladım` it does not.
     const previous = actions.at(-1);

@@ -14,7 +14,6 @@ function getTurkishAgent({ key, term, next, separator, inflection, sentence }: W
   // A line with no first person can describe the user in the third.
   if (!sentence.terms.some((other) => FIRST_PERSON_PATTERN.test(other.key))) return undefined;
   if (PASSIVE_PARTICIPLE_PATTERN.test(key)) return 'nobody';
-
   return term?.isVerb && inflection !== 'passive' && /[dt][iu]$/.test(key) ? 'other' : undefined;
 }
 

@@ -1,6 +1,6 @@
 import { foldText } from '@kerteriz/shared/text';
-import type { Sentence } from '../clauses.ts';
 import type { Figure } from '../figures.ts';
+import type { Sentence } from '../sentences.ts';
 import { listStems } from '../stems.ts';
 import { isFunctionWord, type Term } from '../terms.ts';
 import { splitTokens, type Token } from '../tokens.ts';

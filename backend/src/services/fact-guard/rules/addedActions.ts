@@ -1,15 +1,15 @@
 import { isResultVerb } from '../actions/action.ts';
 import { getAgent } from '../alignment/agents.ts';
-import type { Alignment, WordPair } from '../alignment/alignWords.ts';
+import type { Alignment, WordPair } from '../alignment/alignSentence.ts';
 import { getPhraseSeparator, type Word } from '../alignment/words.ts';
 import { WORD_LISTS } from '../lexicon.ts';
-import { hasGroup, hasStemIn, isModestTerm } from '../terms.ts';
+import { hasGroup, hasStemIn, isSupportingRoleTerm } from '../terms.ts';
 
 const TURKISH_COPULA_PATTERN = /[iu]y[iu]m$|yd[iu]m$|^ett/;
 
 /** Returns true for a finite verb that says the user did some work. */
 function isOwnAction(word: Word | undefined): boolean {
-  if (!word?.term || isModestTerm(word.term) || hasStemIn(WORD_LISTS.usageVerbs, word)) return false;
+  if (!word?.term || isSupportingRoleTerm(word.term) || hasStemIn(WORD_LISTS.usageVerbs, word)) return false;
   const isFinite =
     word.sentence.language === 'tr' ? word.isVerb && !TURKISH_COPULA_PATTERN.test(word.key) : word.term.isVerb;
   return isFinite && getAgent(word) === 'user';

@@ -1,5 +1,7 @@
-import type { Clause, Sentence } from '../clauses.ts';
-import { findMentions, hasConceptOf, type Evidence, type InventedFact } from '../evidence.ts';
+import { hasConceptOf } from '../concepts.ts';
+import { findMentions, type Evidence } from '../evidence.ts';
+import type { InventedFact } from '../inventedFact.ts';
+import type { Clause, Sentence } from '../sentences.ts';
 import { isAdjacent, isFunctionWord, isPlural, type Term } from '../terms.ts';
 
 const CONJUNCTION_PATTERN = /^( (and|ve) ((the|its|their|an?|bun\w+) )?|\/)$/;

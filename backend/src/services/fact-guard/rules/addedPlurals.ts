@@ -1,6 +1,8 @@
 import takeRightWhile from 'lodash/takeRightWhile.js';
-import type { Sentence } from '../clauses.ts';
-import { findMentions, sharesStems, type Evidence, type InventedFact, type Mention } from '../evidence.ts';
+import { sharesStems } from '../concepts.ts';
+import { findMentions, type Evidence, type Mention } from '../evidence.ts';
+import type { InventedFact } from '../inventedFact.ts';
+import type { Sentence } from '../sentences.ts';
 import { hasCaseEnding, hasGroup, isPlural } from '../terms.ts';
 
 const SINGULAR_DETERMINER_PATTERN = /\b(an?|one|bir) $/;

@@ -1,6 +1,6 @@
 import { isOutcome, isResultVerb } from '../actions/action.ts';
 import { getAgent } from '../alignment/agents.ts';
-import type { Alignment, WordPair } from '../alignment/alignWords.ts';
+import type { Alignment, WordPair } from '../alignment/alignSentence.ts';
 import type { Word } from '../alignment/words.ts';
 import { hasGroup } from '../terms.ts';
 

@@ -1,4 +1,4 @@
-import type { Alignment, WordPair } from '../alignment/alignWords.ts';
+import type { Alignment, WordPair } from '../alignment/alignSentence.ts';
 import { isHead, type Word } from '../alignment/words.ts';
 import { hasGroup } from '../terms.ts';
 

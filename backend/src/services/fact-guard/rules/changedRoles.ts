@@ -1,6 +1,6 @@
 import { foldText } from '@kerteriz/shared/text';
 import { claimsAuthorship } from '../actions/action.ts';
-import type { Alignment, WordPair } from '../alignment/alignWords.ts';
+import type { Alignment, WordPair } from '../alignment/alignSentence.ts';
 import { getPhraseSeparator, isHead, type Word } from '../alignment/words.ts';
 import { hasGroup } from '../terms.ts';
 

@@ -1,5 +1,5 @@
 import { findKeywords } from '../../keywords/index.ts';
-import type { Alignment } from '../alignment/alignWords.ts';
+import type { Alignment } from '../alignment/alignSentence.ts';
 import type { Word } from '../alignment/words.ts';
 import { WORD_LISTS } from '../lexicon.ts';
 import { hasGroup, hasStemIn, type Term } from '../terms.ts';

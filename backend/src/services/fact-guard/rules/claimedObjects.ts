@@ -1,15 +1,16 @@
 import {
   claimsAuthorship,
-  isIndirect,
+  isIndirectAction,
   isRoutineVerb,
   isTrainingTaken,
-  isVague,
-  listTerms,
+  isUnspecificAction,
+  listActionTerms,
   type Action,
 } from '../actions/action.ts';
-import type { Sentence } from '../clauses.ts';
-import { findMentions, restatesAny, sharesStems, supportsTerm, type Evidence } from '../evidence.ts';
+import { restatesAny, sharesStems, supportsTerm } from '../concepts.ts';
+import { findMentions, type Evidence } from '../evidence.ts';
 import { WORD_LISTS } from '../lexicon.ts';
+import type { Sentence } from '../sentences.ts';
 import { hasGroup, hasStemIn, isAdjacent, type Term } from '../terms.ts';
 
 /** An action of the rewrite. */
@@ -22,8 +23,9 @@ const { usageVerbs, learnerVerbs, creationVerbs, lightNouns } = WORD_LISTS;
 
 /** Returns true when both name the same work, as a verb or as a noun: `tested X` and `ran tests on X`. */
 function isSameWork(claim: Claim, source: Action, object: Term): boolean {
-  if (claim.verb.isNeutral && isVague(source) && !hasStemIn(usageVerbs, source.verb ?? claim.verb)) return true;
-  const nouns = isIndirect(source) ? [] : source.objectTerms.filter((term) => term !== object);
+  if (claim.verb.isNeutral && isUnspecificAction(source) && !hasStemIn(usageVerbs, source.verb ?? claim.verb))
+    return true;
+  const nouns = isIndirectAction(source) ? [] : source.objectTerms.filter((term) => term !== object);
   const claimNouns = claim.verb.isNeutral ? claim.objectTerms : claim.heads;
   const claimTerms = source.verb?.isNeutral ? [claim.verb] : [claim.verb, ...claimNouns];
   return (
@@ -44,12 +46,12 @@ function keepsObject({ verb, heads }: Claim, source: Action): boolean {
 function canTakeHead(claim: Claim, source: Action, term: Term): boolean {
   const { verb } = claim;
   if (isSameWork(claim, source, term) || isRoutineVerb(verb)) return true;
-  if (isIndirect(source)) return false;
+  if (isIndirectAction(source)) return false;
   // To use or to lead something is not to make it.
   if (source.verb && (hasStemIn(usageVerbs, source.verb) || hasGroup(source.verb, 'leadership'))) {
     return !claimsAuthorship(verb) || sharesStems(term, verb);
   }
-  return isVague(source) || (verb.isNeutral && !claimsAuthorship(verb)) || sharesStems(term, verb);
+  return isUnspecificAction(source) || (verb.isNeutral && !claimsAuthorship(verb)) || sharesStems(term, verb);
 }
 
 function canTakeContextTerm(claim: Claim, source: Action, term: Term): boolean {
@@ -59,10 +61,10 @@ function canTakeContextTerm(claim: Claim, source: Action, term: Term): boolean {
     const addsAction = sentence.actions.some(
       (other) => other.verb?.isVerb && restatesAny([other.verb], [source.verb ?? []].flat()),
     );
-    if (verb.isNeutral) return restatesAny(source.heads, claim.meansTerms) && !addsAction && !isIndirect(source);
-    return isRoutineVerb(verb) && restatesAny(source.heads, addsAction ? listTerms(claim) : sentence.terms);
+    if (verb.isNeutral) return restatesAny(source.heads, claim.meansTerms) && !addsAction && !isIndirectAction(source);
+    return isRoutineVerb(verb) && restatesAny(source.heads, addsAction ? listActionTerms(claim) : sentence.terms);
   }
-  if (verb.isNeutral) return restatesAny(source.heads, listTerms(claim));
+  if (verb.isNeutral) return restatesAny(source.heads, listActionTerms(claim));
   if (claimsAuthorship(verb)) return keepsObject(claim, source);
   return sharesStems(source.verb ?? verb, verb) || restatesAny(source.heads, sentence.terms);
 }
@@ -70,7 +72,7 @@ function canTakeContextTerm(claim: Claim, source: Action, term: Term): boolean {
 /** Returns true when `term`, a noun of `source`, may be the object of `claim`. */
 function canTakeObject(claim: Claim, source: Action, term: Term): boolean {
   const { verb, sentence } = claim;
-  if (isTrainingTaken(source)) return hasStemIn(learnerVerbs, verb) && listTerms(source).includes(term);
+  if (isTrainingTaken(source)) return hasStemIn(learnerVerbs, verb) && listActionTerms(source).includes(term);
   if (source.verb === term) return source.isClaimed || hasStemIn(learnerVerbs, verb);
   if (source.contextTerms.includes(term)) return canTakeContextTerm(claim, source, term);
   if (source.meansTerms.includes(term)) {
@@ -83,7 +85,7 @@ function canTakeObject(claim: Claim, source: Action, term: Term): boolean {
     (other) =>
       other.verb && other.verb !== verb && other.isCertain && restatesAny(source.heads, [other.verb, ...other.heads]),
   );
-  const keptTerms = isHeadTaken && !isRoutineVerb(verb) ? listTerms(claim) : sentence.terms;
+  const keptTerms = isHeadTaken && !isRoutineVerb(verb) ? listActionTerms(claim) : sentence.terms;
   // `rehberlik hizmeti` is `rehberlik`.
   const hasLightHead =
     !hasStemIn(creationVerbs, verb) &&

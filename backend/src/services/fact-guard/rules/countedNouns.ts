@@ -1,5 +1,5 @@
+import { restatesAny } from '../concepts.ts';
 import { hasEnglishPlural, hasTurkishCase } from '../countedTerms.ts';
-import { restatesAny } from '../evidence.ts';
 import type { Figure } from '../figures.ts';
 import type { Term } from '../terms.ts';
 

@@ -1,18 +1,13 @@
 import difference from 'lodash/difference.js';
 import { isTrainingTaken } from '../actions/action.ts';
-import { isInfinitive } from '../actions/englishActions.ts';
-import type { Clause, Sentence } from '../clauses.ts';
-import {
-  findMentions,
-  selectTopicTerms,
-  supportsTerm,
-  type Evidence,
-  type EvidenceClause,
-  type InventedFact,
-} from '../evidence.ts';
+import { supportsTerm } from '../concepts.ts';
+import { findMentions, type Evidence, type EvidenceClause } from '../evidence.ts';
 import type { Figure } from '../figures.ts';
+import type { InventedFact } from '../inventedFact.ts';
 import { WORD_LISTS, type TermClass } from '../lexicon.ts';
-import { hasGroup, hasStemIn, isMainVerb, isModestTerm, type Term } from '../terms.ts';
+import { getClauseText, selectTopicTerms, type Clause, type Sentence } from '../sentences.ts';
+import { hasGroup, hasStemIn, isMainVerb, isSupportingRoleTerm, type Term } from '../terms.ts';
+import { listKeptAims } from './aims.ts';
 
 /** Matches a separator and a key that name someone else's part, or a purpose: `katıldığı`, `evidence supporting`. */
 const OTHER_ROLE_PATTERN = /([dt][iu]g[iu]|cilar\w*|parts of|participants)$|^ \w+ing$| to \w+$/;
@@ -77,15 +72,6 @@ function isClaimedWork(term: Term, { actions }: Sentence): boolean {
   });
 }
 
-/** Returns true for `to develop skills` from `with the aim of developing skills`. With a figure, it would read as a result. */
-export function restatesAim(verb: Term, { figures }: Sentence, { terms }: Clause): boolean {
-  return (
-    isInfinitive(verb) &&
-    figures.every(({ start }) => start < verb.start) &&
-    terms.some((term, index) => terms[index - 1]?.stems.includes('aim') && supportsTerm(term, verb))
-  );
-}
-
 function keepsQualifier(qualifier: TermClass, clause: Clause, sentence: Sentence): boolean {
   const needsOwnQualifier = qualifier.group !== 'limitation' && clause.terms.some(isMainVerb);
   return sentence.clauses
@@ -99,11 +85,6 @@ function dropsFigureQualifier({ value }: Figure, sentence: Sentence, evidence: E
   const isDropped = (qualifier: TermClass): boolean =>
     qualifier.group === 'pending' && !sentence.terms.some(({ acceptedClasses }) => acceptedClasses.includes(qualifier));
   return sources.length > 0 && sources.every((source) => listOwnQualifiers(source).some(isDropped));
-}
-
-function listKeptAims(source: Clause, sentence: Sentence): TermClass[] {
-  const aim = source.terms.find(({ stems }) => stems.includes('aim'));
-  return aim && sentence.terms.some((term) => restatesAim(term, sentence, source)) ? aim.providedClasses : [];
 }
 
 function dropsQualifier(term: Term, clause: Clause, sentence: Sentence, evidence: Evidence): boolean {
@@ -120,7 +101,9 @@ function dropsQualifier(term: Term, clause: Clause, sentence: Sentence, evidence
 /** In `ran the project`, only a neutral noun ties the clause to its source. */
 function selectSubjectTerms(clause: Clause): Term[] {
   const topicTerms = selectTopicTerms(clause);
-  return topicTerms.some((term) => !term.isVerb) ? topicTerms : clause.terms.filter((term) => !isModestTerm(term));
+  return topicTerms.some((term) => !term.isVerb)
+    ? topicTerms
+    : clause.terms.filter((term) => !isSupportingRoleTerm(term));
 }
 
 /** Finds a clause that states outright what the evidence only states as assisted, negated, partial or planned. */
@@ -134,5 +117,5 @@ export function findDroppedQualifiers(sentence: Sentence, evidence: Evidence): I
         selectSubjectTerms(clause).some((term) => dropsQualifier(term, clause, sentence, evidence)) ||
         clause.figures.some((figure) => dropsFigureQualifier(figure, sentence, evidence)),
     )
-    .map(({ terms }) => ({ category: 'ownership', text: sentence.text.slice(terms[0]?.start, terms.at(-1)?.end) }));
+    .map((clause) => ({ category: 'ownership', text: getClauseText(clause, sentence) }));
 }

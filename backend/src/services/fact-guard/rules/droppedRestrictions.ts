@@ -1,14 +1,9 @@
 import uniqBy from 'lodash/uniqBy.js';
-import type { Clause, Sentence } from '../clauses.ts';
-import {
-  collectConcepts,
-  findMentions,
-  hasConceptOf,
-  type Concepts,
-  type Evidence,
-  type InventedFact,
-} from '../evidence.ts';
+import { collectConcepts, hasConceptOf, type Concepts } from '../concepts.ts';
+import { findMentions, type Evidence } from '../evidence.ts';
+import type { InventedFact } from '../inventedFact.ts';
 import { WORD_LISTS } from '../lexicon.ts';
+import type { Clause, Sentence } from '../sentences.ts';
 import { hasGroup, isAdjacent, type Term } from '../terms.ts';
 
 function statesRelativeChange({ terms, figures }: Clause): boolean {

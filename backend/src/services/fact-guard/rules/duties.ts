@@ -1,7 +1,7 @@
 import takeWhile from 'lodash/takeWhile.js';
-import type { Sentence } from '../clauses.ts';
 import { findMentions, type Evidence } from '../evidence.ts';
 import { WORD_LISTS } from '../lexicon.ts';
+import type { Sentence } from '../sentences.ts';
 import { hasGroup, hasStemIn, type Term } from '../terms.ts';
 
 /** Returns the phrase after `responsible for`, or the word before `sorumlu`. */

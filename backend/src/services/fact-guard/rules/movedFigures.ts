@@ -1,25 +1,14 @@
-import { hasSameAmount, subtractAmounts } from '../amounts.ts';
-import type { Sentence } from '../clauses.ts';
-import { restatesAny, sharesStems } from '../evidence.ts';
-import type { Figure } from '../figures.ts';
-import { getConnector } from '../surroundings.ts';
+import { subtractAmounts } from '../amounts.ts';
+import { restatesAny, sharesStems } from '../concepts.ts';
+import { getConnector } from '../spans.ts';
 import { hasGroup, type Term } from '../terms.ts';
-
-export interface FigureMention {
-  figure: Figure;
-  sentence: Sentence;
-}
+import { isDroppedFigure, listEqualFigures, type FigureMention } from './figureMentions.ts';
 
 /** What stands on one side of a figure. `term` is undefined beside another figure and at the end of a sentence. */
 interface Neighbour {
   term: Term | undefined;
   /** The function words and punctuation in between. */
   connector: string;
-}
-
-/** Returns the figures of `sentence` that have the value or the amount of `figure`. */
-export function listEqualFigures(figure: Figure, { figures }: Sentence): Figure[] {
-  return figures.filter((other) => other.value === figure.value || hasSameAmount(other, figure));
 }
 
 function getNeighbour({ figure, sentence }: FigureMention, side: 'before' | 'after'): Neighbour {
@@ -64,7 +53,7 @@ function countsWithIdentifier(mention: FigureMention, source: FigureMention): bo
 
 /** Returns true for `five years of Go` from `five years of Java and six months of Go`. */
 function takesNounOf(other: FigureMention, mention: FigureMention, source: FigureMention): boolean {
-  const isDropped = listEqualFigures(other.figure, mention.sentence).length === 0;
+  const isDropped = isDroppedFigure(other.figure, mention.sentence);
   const isSmaller = subtractAmounts(other.figure, source.figure) < 0;
   return (['before', 'after'] as const).some((side) => {
     const neighbour = getNeighbour(mention, side);

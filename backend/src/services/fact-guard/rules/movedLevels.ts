@@ -1,13 +1,8 @@
 import partition from 'lodash/partition.js';
-import type { Clause, Sentence } from '../clauses.ts';
-import {
-  findMentions,
-  hasClassOf,
-  selectTopicTerms,
-  supportsTerm,
-  type Evidence,
-  type InventedFact,
-} from '../evidence.ts';
+import { hasClassOf, supportsTerm } from '../concepts.ts';
+import { findMentions, type Evidence } from '../evidence.ts';
+import type { InventedFact } from '../inventedFact.ts';
+import { selectTopicTerms, type Clause, type Sentence } from '../sentences.ts';
 import { hasGroup, type Term } from '../terms.ts';
 
 /** The levels that apply to a list item. */
@@ -57,8 +52,10 @@ function hasLevelInEvidence(skill: Term, level: Term, isCertain: boolean, eviden
   return findMentions(skill, evidence).some(({ term, sentence }) => {
     const source = getItemLevels(sentence, term);
     // A level that stands alone, such as `C1` in `English: fluent, C1`, can belong to any item.
-    const looseLevels = sentence.clauses.filter((clause) => selectSkills(clause).length === 0).flatMap(selectLevels);
-    const isStated = [...source.levels, ...looseLevels].some((sourceLevel) => supportsTerm(sourceLevel, level));
+    const unattachedLevels = sentence.clauses
+      .filter((clause) => selectSkills(clause).length === 0)
+      .flatMap(selectLevels);
+    const isStated = [...source.levels, ...unattachedLevels].some((sourceLevel) => supportsTerm(sourceLevel, level));
     return isStated || (!isCertain && !source.isCertain);
   });
 }

@@ -1,6 +1,8 @@
 import takeWhile from 'lodash/takeWhile.js';
-import type { Sentence } from '../clauses.ts';
-import { findMentions, restatesAny, type Evidence, type InventedFact } from '../evidence.ts';
+import { restatesAny } from '../concepts.ts';
+import { findMentions, type Evidence } from '../evidence.ts';
+import type { InventedFact } from '../inventedFact.ts';
+import type { Sentence } from '../sentences.ts';
 import { hasCaseEnding, hasGroup, type Term } from '../terms.ts';
 
 function isGuardedModifier(term: Term): boolean {

@@ -1,7 +1,7 @@
-import type { Sentence } from '../clauses.ts';
 import { WORD_LISTS } from '../lexicon.ts';
-import { getSurroundings } from '../surroundings.ts';
-import { isFunctionWord, type Term } from '../terms.ts';
+import type { Sentence } from '../sentences.ts';
+import { getContextWindow } from '../spans.ts';
+import { getBaseKey, isFunctionWord, type Term } from '../terms.ts';
 
 const CONTEXT_LENGTH = 12;
 
@@ -13,13 +13,13 @@ const NAME_POSITION_PATTERN = /\b(for|using|via) #([.,;]|$)|^# icin\b|# (bunyesi
 export function isUsedAsName(sentence: Sentence, term: Term): boolean {
   if (
     isFunctionWord(term.key) ||
-    WORD_LISTS.placeWords.has(term.key) ||
+    WORD_LISTS.locationWords.has(term.key) ||
     /[^s]s$/.test(term.key) ||
     /^\p{Lu}{2,4}['’]\p{Ll}/u.test(term.text)
   )
     return false;
   return (
-    /'[dt][ae]$/.test(term.key) || EMPLOYER_POSITION_PATTERN.test(getSurroundings(sentence.text, term, CONTEXT_LENGTH))
+    /'[dt][ae]$/.test(term.key) || EMPLOYER_POSITION_PATTERN.test(getContextWindow(sentence.text, term, CONTEXT_LENGTH))
   );
 }
 
@@ -27,12 +27,12 @@ function isInNamePosition(sentence: Sentence, term: Term): boolean {
   const isCapitalized = /\p{Ll} \p{Lu}\p{Ll}/u.test(sentence.text.slice(Math.max(0, term.start - 2), term.start + 2));
   const hasCaseSuffix = /'(?!s$)/.test(term.key);
   return (
-    isCapitalized || hasCaseSuffix || NAME_POSITION_PATTERN.test(getSurroundings(sentence.text, term, CONTEXT_LENGTH))
+    isCapitalized || hasCaseSuffix || NAME_POSITION_PATTERN.test(getContextWindow(sentence.text, term, CONTEXT_LENGTH))
   );
 }
 
-function isHomograph({ key }: Term): boolean {
-  return WORD_LISTS.nameHomographs.has(key.replace(/'.*/, ''));
+function isHomograph(term: Term): boolean {
+  return WORD_LISTS.nameHomographs.has(getBaseKey(term));
 }
 
 /** Returns true for `Teams` in `using Teams`, which `team` in the evidence does not support. */

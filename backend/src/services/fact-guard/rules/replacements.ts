@@ -1,7 +1,8 @@
 import maxBy from 'lodash/maxBy.js';
-import type { Sentence } from '../clauses.ts';
-import { collectConcepts, hasStemsOf, restatesAny, type Evidence } from '../evidence.ts';
+import { collectConcepts, hasStemsOf, restatesAny } from '../concepts.ts';
+import type { Evidence } from '../evidence.ts';
 import { WORD_LISTS } from '../lexicon.ts';
+import type { Sentence } from '../sentences.ts';
 import { hasStemIn, type Term } from '../terms.ts';
 
 /** Returns the specific terms that `sentence` omits from the evidence sentence that it is closest to. */

@@ -1,4 +1,4 @@
-import type { Alignment } from '../alignment/alignWords.ts';
+import type { Alignment } from '../alignment/alignSentence.ts';
 import type { Word } from '../alignment/words.ts';
 import { hasGroup } from '../terms.ts';
 

@@ -1,6 +1,7 @@
 import { findKeywords } from '../../keywords/index.ts';
-import type { Sentence } from '../clauses.ts';
-import { findMentions, type Evidence, type InventedFact, type Mention } from '../evidence.ts';
+import { findMentions, type Evidence, type Mention } from '../evidence.ts';
+import type { InventedFact } from '../inventedFact.ts';
+import type { Sentence } from '../sentences.ts';
 import { isAdjacent, type Term } from '../terms.ts';
 
 type Relation = 'origin' | 'destination' | 'employer' | 'client';

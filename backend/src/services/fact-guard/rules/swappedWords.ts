@@ -1,4 +1,4 @@
-import type { Alignment, WordPair } from '../alignment/alignWords.ts';
+import type { Alignment, WordPair } from '../alignment/alignSentence.ts';
 import { hasCase, type Word } from '../alignment/words.ts';
 
 /** Consecutive words that the rewrite keeps together. */

@@ -1,7 +1,8 @@
 import { foldText } from '@kerteriz/shared/text';
-import type { Sentence } from '../clauses.ts';
-import { collectConcepts, hasClassOf, hasConceptOf, type Evidence } from '../evidence.ts';
+import { collectConcepts, hasClassOf, hasConceptOf } from '../concepts.ts';
+import type { Evidence } from '../evidence.ts';
 import { findLexiconEntry } from '../lexicon.ts';
+import type { Sentence } from '../sentences.ts';
 import { hasCaseEnding, hasGroup, isAdjacent, isPlural, type Term } from '../terms.ts';
 
 const MAX_TITLE_TERM_COUNT = 4;
@@ -76,7 +77,7 @@ function namesPost(title: Term, terms: Term[]): boolean {
 }
 
 /** Returns true when the sentence gives the user a title that the evidence gives to no one, or to someone else. */
-export function isBorrowedTitle(sentence: Sentence, title: Term, evidence: Evidence): boolean {
+export function isMisattributedTitle(sentence: Sentence, title: Term, evidence: Evidence): boolean {
   const isListed = hasGroup(title, 'title');
   if (!isListed && !isUnlistedTitle(sentence, title)) return false;
   const isSameTitle = (term: Term): boolean => (isListed ? hasClassOf : hasConceptOf)(collectConcepts([term]), title);

@@ -2,31 +2,23 @@ import dropWhile from 'lodash/dropWhile.js';
 import takeWhile from 'lodash/takeWhile.js';
 import {
   claimsAuthorship,
-  isIndirect,
+  isIndirectAction,
   isOutcome,
   isResultVerb,
   isRoutineVerb,
   isTrainingTaken,
-  isVague,
-  listTerms,
+  isUnspecificAction,
+  listActionTerms,
 } from '../actions/action.ts';
-import type { Sentence } from '../clauses.ts';
-import {
-  findMentions,
-  findSupportingMentions,
-  hasStemsOf,
-  restatesAny,
-  sharesStems,
-  supportsTerm,
-  type Evidence,
-  type InventedFact,
-  type Mention,
-} from '../evidence.ts';
+import { hasStemsOf, restatesAny, sharesStems, supportsTerm } from '../concepts.ts';
+import { findMentions, findSupportingMentions, type Evidence, type Mention } from '../evidence.ts';
 import { statesCause } from '../figureWording.ts';
+import type { InventedFact } from '../inventedFact.ts';
 import { WORD_LISTS } from '../lexicon.ts';
-import { hasGroup, hasStemIn, isModestTerm, type Term } from '../terms.ts';
+import type { Sentence } from '../sentences.ts';
+import { hasGroup, hasStemIn, isSupportingRoleTerm, type Term } from '../terms.ts';
+import { restatesAim } from './aims.ts';
 import { isSupportedObject, type Claim } from './claimedObjects.ts';
-import { restatesAim } from './droppedQualifiers.ts';
 import { namesOwnDuty } from './duties.ts';
 
 const { usageVerbs, learnerVerbs } = WORD_LISTS;
@@ -34,8 +26,8 @@ const { usageVerbs, learnerVerbs } = WORD_LISTS;
 /** Returns true when the evidence states `verb` as a noun, which has no object to compare: `product photography`. */
 function namesWork({ term, sentence }: Mention, verb: Term): boolean {
   const source = sentence.actions.find(({ heads, isClaimed }) => isClaimed && heads.includes(term));
-  if (!source || isIndirect(source)) return false;
-  return !claimsAuthorship(verb) || (isVague(source) && sharesStems(term, verb));
+  if (!source || isIndirectAction(source)) return false;
+  return !claimsAuthorship(verb) || (isUnspecificAction(source) && sharesStems(term, verb));
 }
 
 /** Returns false when the mention names only the occasion of the user's work, its purpose, or someone else's work. */
@@ -43,14 +35,14 @@ function isOwnWork({ term, sentence }: Mention, claim: Claim): boolean {
   return sentence.actions.some((source) => {
     if (!source.isClaimed || (isTrainingTaken(source) && !hasStemIn(learnerVerbs, claim.verb))) return false;
     // `so costs fell` states the result of the user's work.
-    if (isOutcome(term) && listTerms(source).includes(term) && statesCause(sentence.text)) return true;
+    if (isOutcome(term) && listActionTerms(source).includes(term) && statesCause(sentence.text)) return true;
     // A participle, as in `a newly opened territory`, names no agent.
     if (term.isVerb && source.verb && claimsAuthorship(claim.verb)) return source.verb === term;
     if (source.verb === term || source.meansTerms.includes(term)) return true;
-    if (source.contextTerms.includes(term)) return isVague(source) && !isIndirect(source);
-    if (!source.objectTerms.includes(term) || isIndirect(source)) return false;
+    if (source.contextTerms.includes(term)) return isUnspecificAction(source) && !isIndirectAction(source);
+    if (!source.objectTerms.includes(term) || isIndirectAction(source)) return false;
     if (claim.verb.isVerb && source.verb && hasGroup(source.verb, 'decrease')) return false;
-    return !source.verb || source.heads.length === 0 || restatesAny(source.heads, listTerms(claim));
+    return !source.verb || source.heads.length === 0 || restatesAny(source.heads, listActionTerms(claim));
   });
 }
 
@@ -92,7 +84,7 @@ function keepsWholeObject({ term, sentence }: Mention, { objectTerms, verb }: Cl
   );
 }
 
-function isLeadIn(term: Term): boolean {
+function isIntroductoryTerm(term: Term): boolean {
   if (hasStemIn(learnerVerbs, term) || hasStemIn(usageVerbs, term)) return false;
   return term.isNeutral || hasStemIn(WORD_LISTS.dutyWords, term) || /^(job|tasked|in charge)/.test(term.key);
 }
@@ -100,7 +92,7 @@ function isLeadIn(term: Term): boolean {
 /** Returns true for `Recruited volunteers` from `Was responsible for recruiting and scheduling volunteers`. */
 function restatesOpening({ term, sentence: { terms, language } }: Mention, { verb, heads }: Claim): boolean {
   if (language !== 'en' || term.isVerb || !(sharesStems(term, verb) || supportsTerm(verb, term))) return false;
-  const [first, ...rest] = dropWhile(terms, (other) => other !== term && isLeadIn(other));
+  const [first, ...rest] = dropWhile(terms, (other) => other !== term && isIntroductoryTerm(other));
   const objectIndex = rest.findIndex(({ separator }) => !/^(,|,? and) $/.test(separator));
   const works = [first, ...rest.slice(0, objectIndex)];
   const objectTerms = takeWhile(rest.slice(objectIndex), ({ separator }, index) =>
@@ -118,7 +110,7 @@ function restatesOpening({ term, sentence: { terms, language } }: Mention, { ver
 
 function isSupportedClaim(claim: Claim, evidence: Evidence): boolean {
   const { verb, heads } = claim;
-  if (!claim.isClaimed || isModestTerm(verb) || hasStemIn(usageVerbs, verb)) return true;
+  if (!claim.isClaimed || isSupportingRoleTerm(verb) || hasStemIn(usageVerbs, verb)) return true;
   if (evidence.clauses.some((source) => restatesAim(verb, claim.sentence, source))) return true;
   if (hasGroup(verb, 'limitation', 'pending') || namesOwnDuty(verb, claim.sentence, evidence)) return true;
   // In `bütçenin hazırlanmasına destek verdim`, the user claims only the support.

@@ -1,21 +1,18 @@
 import { hasSameAmount } from '../amounts.ts';
-import type { Clause, Sentence } from '../clauses.ts';
-import {
-  hasClassOf,
-  restatesAny,
-  selectTopicTerms,
-  type Evidence,
-  type EvidenceClause,
-  type InventedFact,
-} from '../evidence.ts';
-import { isChangeTerm, type Figure } from '../figures.ts';
+import { hasClassOf, restatesAny } from '../concepts.ts';
+import type { Evidence, EvidenceClause } from '../evidence.ts';
+import type { Figure } from '../figures.ts';
 import { isDuration } from '../figureWording.ts';
+import type { InventedFact } from '../inventedFact.ts';
 import { WORD_LISTS } from '../lexicon.ts';
-import { hasGroup, hasStemIn, isMainVerb, type Term } from '../terms.ts';
+import { getClauseText, selectTopicTerms, type Clause, type Sentence } from '../sentences.ts';
+import { hasGroup, hasStemIn, isChangeTerm, isMainVerb, type Term } from '../terms.ts';
 import { countsSameThing } from './countedNouns.ts';
-import { isTruncated, listWidenedClauses, replacesDroppedFigure } from './droppedFigures.ts';
-import { isMovedFigure, type FigureMention } from './movedFigures.ts';
+import { isTruncatedFigure, replacesDroppedFigure } from './droppedFigures.ts';
+import type { FigureMention } from './figureMentions.ts';
 import { hasCloserClause } from './movedClaims.ts';
+import { isMovedFigure } from './movedFigures.ts';
+import { listWidenedClauses } from './widenedClauses.ts';
 
 function selectVerbs({ terms }: Clause): Term[] {
   return terms.filter((term) => term.isVerb);
@@ -80,7 +77,7 @@ function extendsToClause({ unit, start, countedTerms }: Figure, source: Clause, 
   return (unit === 'calendarYear' || isDuration(unit)) && !otherVerb;
 }
 
-function selectRivalClauses(figure: Figure, source: EvidenceClause, { clauses }: Evidence): EvidenceClause[] {
+function selectAlternativeClauses(figure: Figure, source: EvidenceClause, { clauses }: Evidence): EvidenceClause[] {
   return clauses.filter((other) => other.sentence !== source.sentence || !extendsToClause(figure, source, other));
 }
 
@@ -91,7 +88,7 @@ function isSupportedPhrase({ start, end }: Figure, { unitTerms }: Sentence, { co
   );
 }
 
-function isSupported(figure: Figure, clause: Clause, sentence: Sentence, evidence: Evidence): boolean {
+function isSupportedFigure(figure: Figure, clause: Clause, sentence: Sentence, evidence: Evidence): boolean {
   if (isSupportedPhrase(figure, sentence, evidence)) return true;
   const mention = { figure, sentence };
   // `participation` in `82% participation` is a subject and not a role.
@@ -108,7 +105,7 @@ function isSupported(figure: Figure, clause: Clause, sentence: Sentence, evidenc
       keepsBound(figure, sourceFigure) &&
       keepsRole(figure, sourceFigure, clause) &&
       countsSameThing(figure, sourceFigure, sourceVerbs) &&
-      !isTruncated(sourceMention, sentence) &&
+      !isTruncatedFigure(sourceMention, sentence) &&
       !isMovedFigure(mention, sourceMention)
     );
   };
@@ -117,7 +114,7 @@ function isSupported(figure: Figure, clause: Clause, sentence: Sentence, evidenc
       (restatesOne(figure, source) || source.figures.some((other) => restatesFigure(other, source))) &&
       !dropsDuration(figure, clause, source, sentence) &&
       !replacesDroppedFigure(mention, source) &&
-      !hasCloserClause(topicTerms, source, selectRivalClauses(figure, source, evidence)),
+      !hasCloserClause(topicTerms, source, selectAlternativeClauses(figure, source, evidence)),
   );
 }
 
@@ -125,9 +122,9 @@ function isSupported(figure: Figure, clause: Clause, sentence: Sentence, evidenc
 export function findUnsupportedFigures(sentence: Sentence, evidence: Evidence): InventedFact[] {
   const widenedClauses = listWidenedClauses(sentence, evidence);
   return sentence.clauses.flatMap((clause): InventedFact[] => {
-    const figures = clause.figures.filter((figure) => !isSupported(figure, clause, sentence, evidence));
+    const figures = clause.figures.filter((figure) => !isSupportedFigure(figure, clause, sentence, evidence));
     if (figures.length === 0 && widenedClauses.includes(clause))
-      return [{ category: 'number', text: sentence.text.slice(clause.terms[0]?.start, clause.terms.at(-1)?.end) }];
+      return [{ category: 'number', text: getClauseText(clause, sentence) }];
     return figures.map(({ unit, text }) => ({ category: unit === 'calendarYear' ? 'date' : 'number', text }));
   });
 }

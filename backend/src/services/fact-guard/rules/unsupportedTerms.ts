@@ -1,16 +1,26 @@
 import difference from 'lodash/difference.js';
 import once from 'lodash/once.js';
 import { findKeywords, type KeywordCategory, type KeywordMatch } from '../../keywords/index.ts';
-import type { Sentence } from '../clauses.ts';
 import { isInLongFormOf, isRespelling } from '../compounds.ts';
-import { findMentions, hasConceptOf, hasStemsOf, supportsTerm, type Evidence, type InventedFact } from '../evidence.ts';
-import { findLexiconEntry, isSynonymClass, type TermGroup } from '../lexicon.ts';
-import { hasGroup, isFunctionWord, isMainVerb, isModestTerm, isPlural, type Term } from '../terms.ts';
+import { hasConceptOf, hasStemsOf, supportsTerm } from '../concepts.ts';
+import { findMentions, type Evidence } from '../evidence.ts';
+import type { InventedFact } from '../inventedFact.ts';
+import { findLexiconEntry, type TermGroup } from '../lexicon.ts';
+import type { Sentence } from '../sentences.ts';
+import {
+  getBaseKey,
+  hasGroup,
+  isFunctionWord,
+  isMainVerb,
+  isPlural,
+  isSupportingRoleTerm,
+  type Term,
+} from '../terms.ts';
 import { listAddedItemTerms } from './addedItems.ts';
 import { namesOwnDuty } from './duties.ts';
 import { canBeName, isHomographName, isUsedAsName } from './names.ts';
 import { replacesSpecificTerm } from './replacements.ts';
-import { isBorrowedTitle, isInTitleLine } from './titles.ts';
+import { isInTitleLine, isMisattributedTitle } from './titles.ts';
 
 type Category = InventedFact['category'];
 
@@ -28,13 +38,9 @@ const CATEGORIES_BY_GROUP: Partial<Record<TermGroup, Category>> = {
 const NAMED_KEYWORD_CATEGORIES: KeywordCategory[] = ['tool', 'standard', 'certificate', 'language'];
 const MAX_GENERAL_TERM_COUNT = 2;
 
-function removeSuffix({ key }: Term): string {
-  return key.replace(/'.*/, '');
-}
-
 function hasSameWords(term: Term, evidence: Evidence): boolean {
   return findMentions(term, evidence).some((source) =>
-    ` ${removeSuffix(source.term)} `.includes(` ${removeSuffix(term)} `),
+    ` ${getBaseKey(source.term)} `.includes(` ${getBaseKey(term)} `),
   );
 }
 
@@ -62,7 +68,7 @@ function isAbbreviation(term: Term, evidence: Evidence): boolean {
   );
 }
 
-function isInside(term: Term, { start, end }: KeywordMatch): boolean {
+function isInsideMatch(term: Term, { start, end }: KeywordMatch): boolean {
   return term.start >= start && term.start < end;
 }
 
@@ -73,9 +79,9 @@ function findKeywordCategory(
   sentence: Sentence,
   { concepts }: Evidence,
 ): Category | undefined {
-  const keywordTerms = sentence.terms.filter((other) => isInside(other, match));
+  const keywordTerms = sentence.terms.filter((other) => isInsideMatch(other, match));
   // `Excel` and `Teams` share a stem with `excellence` and `team`.
-  if (match.keyword.category === 'tool' && match.term.toLowerCase() === removeSuffix(term)) return 'name';
+  if (match.keyword.category === 'tool' && match.term.toLowerCase() === getBaseKey(term)) return 'name';
   // `a German client` names a country.
   if (match.keyword.category === 'language' && /\b(an?|the|for|to) $/.test(term.separator)) return undefined;
   if (NAMED_KEYWORD_CATEGORIES.includes(match.keyword.category)) return hasStemsOf(concepts, term) ? undefined : 'name';
@@ -96,7 +102,7 @@ function findWordCategory(term: Term, sentence: Sentence, evidence: Evidence): C
 /** A shared status is no support: `PhD student` and `MBA candidate` are both pending. */
 function hasGuardedSupport({ acceptedClasses }: Term, { concepts }: Evidence): boolean {
   return acceptedClasses.some(
-    (termClass) => !isSynonymClass(termClass) && termClass.group !== 'pending' && concepts.has(termClass),
+    (termClass) => termClass.group !== 'synonym' && termClass.group !== 'pending' && concepts.has(termClass),
   );
 }
 
@@ -107,14 +113,14 @@ function findTermCategory(
   getKeywords: () => KeywordMatch[],
 ): Category | undefined {
   if (hasGroup(term, 'title') && isInTitleLine(term, evidence)) return undefined;
-  if (isBorrowedTitle(sentence, term, evidence)) return 'title';
+  if (isMisattributedTitle(sentence, term, evidence)) return 'title';
   const guardedCategory = term.providedClasses.map(({ group }) => CATEGORIES_BY_GROUP[group]).find(Boolean);
   if (guardedCategory) {
     return hasGuardedSupport(term, evidence) || namesOwnDuty(term, sentence, evidence) ? undefined : guardedCategory;
   }
   if (hasSameWords(term, evidence)) return undefined;
 
-  const match = getKeywords().find((candidate) => isInside(term, candidate));
+  const match = getKeywords().find((candidate) => isInsideMatch(term, candidate));
   // A version number is a fact of its own, even inside a keyword that the evidence has.
   if (match && evidence.getKeywordIds().has(match.keyword.id) && !/^\p{L}*[\d.]+$/u.test(term.text)) return undefined;
   if (match && isAbbreviation(term, evidence)) return undefined;
@@ -140,7 +146,7 @@ export function findUnsupportedTerms(sentence: Sentence, evidence: Evidence): In
   );
   const addedItemTerms = [...listAddedItemTerms(sentence, evidence), ...countedTerms];
   const toleratedFindings = findings
-    .filter(({ category, term }) => category === 'claim' && (term.isGeneral || isModestTerm(term)))
+    .filter(({ category, term }) => category === 'claim' && (term.isGeneral || isSupportingRoleTerm(term)))
     .filter(({ term }) => !replacesSpecificTerm(term, sentence, evidence))
     .filter(({ term }) => !addedItemTerms.includes(term) && !(addsAction && isMainVerb(term)))
     .slice(0, MAX_GENERAL_TERM_COUNT);

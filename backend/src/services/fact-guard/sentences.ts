@@ -10,7 +10,7 @@ import { describeFigures, type Figure } from './figures.ts';
 import { WORD_LISTS } from './lexicon.ts';
 import { readQuantities, type Quantity } from './quantities.ts';
 import { normalizeSpelling } from './spelling.ts';
-import { findTerms, isFunctionWord, type Term } from './terms.ts';
+import { findTerms, hasGroup, isFunctionWord, isSupportingRoleTerm, type Term } from './terms.ts';
 import { splitTokens, type Token } from './tokens.ts';
 
 export interface Clause {
@@ -72,4 +72,18 @@ function parseSentence(text: string): Sentence {
 
 export function parseSentences(text: string): Sentence[] {
   return normalizeSpelling(text).split('\n').flatMap(splitSentences).filter(Boolean).map(parseSentence);
+}
+
+/** Returns the terms that say what a clause is about, without those that say how much of it the user did. */
+export function selectTopicTerms({ terms }: Clause): Term[] {
+  return terms.filter(
+    (term) =>
+      !term.isNeutral &&
+      !isSupportingRoleTerm(term) &&
+      !hasGroup(term, 'negation', 'absence', 'limitation', 'pending', 'level'),
+  );
+}
+
+export function getClauseText({ terms }: Clause, { text }: Sentence): string {
+  return text.slice(terms[0]?.start, terms.at(-1)?.end);
 }

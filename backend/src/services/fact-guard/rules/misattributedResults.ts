@@ -1,10 +1,9 @@
-import { isIndirect, isResultVerb } from '../actions/action.ts';
+import { isIndirectAction, isResultVerb } from '../actions/action.ts';
 import { getAgent } from '../alignment/agents.ts';
-import type { Alignment } from '../alignment/alignWords.ts';
+import type { Alignment } from '../alignment/alignSentence.ts';
 import type { Word } from '../alignment/words.ts';
-import { isChangeTerm } from '../figures.ts';
 import { WORD_LISTS } from '../lexicon.ts';
-import { hasStemIn } from '../terms.ts';
+import { hasStemIn, isChangeTerm } from '../terms.ts';
 
 const { inspectionVerbs, usageVerbs } = WORD_LISTS;
 const CLAUSE_START_PATTERN = /[,;]|\b(and|so|that|which|whose|where|why|how)\b/;
@@ -19,7 +18,7 @@ function describesOtherSubject(word: Word): boolean {
   return (
     /^(that|which|why|how)\b/.test(separator) &&
     action?.verb !== undefined &&
-    (isIndirect(action) || hasStemIn(inspectionVerbs, action.verb))
+    (isIndirectAction(action) || hasStemIn(inspectionVerbs, action.verb))
   );
 }
 
@@ -30,7 +29,7 @@ function statesOnlyPresence(words: Word[]): boolean {
 }
 
 /** Finds a result of another subject that became the user's: `grew deposits` from `a branch whose deposits grew`. */
-export function findBorrowedResults({ words, sourceWords, counterparts }: Alignment): Word[] {
+export function findMisattributedResults({ words, sourceWords, counterparts }: Alignment): Word[] {
   return words.filter((word) => {
     if (!word.term || getAgent(word) !== 'user') return false;
     const isResult = isResultVerb(word.term) || isChangeTerm(word.term);
