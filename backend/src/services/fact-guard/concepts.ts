@@ -1,8 +1,11 @@
 import type { TermClass } from './lexicon.ts';
 import type { Term } from './terms.ts';
 
-/** The stems and classes that some terms support. */
-export type Concepts = Set<string | TermClass>;
+/** A stem or a class of terms. */
+export type Concept = string | TermClass;
+
+/** The concepts that some terms support. */
+export type Concepts = Set<Concept>;
 
 export function collectConcepts(terms: Term[]): Concepts {
   const concepts: Concepts = new Set();
@@ -29,10 +32,17 @@ export function sharesStems(source: Term, term: Term): boolean {
   return term.stemsByWord.every((stems) => stems.some((stem) => source.stems.includes(stem)));
 }
 
+export function providesClassOf(source: Term, term: Term): boolean {
+  return term.acceptedClasses.some((termClass) => source.providedClasses.includes(termClass));
+}
+
 export function supportsTerm(source: Term, term: Term): boolean {
-  return (
-    term.acceptedClasses.some((termClass) => source.providedClasses.includes(termClass)) || sharesStems(source, term)
-  );
+  return providesClassOf(source, term) || sharesStems(source, term);
+}
+
+/** Two terms share one of these index keys when either supports the other. */
+export function listTermKeys({ stems, providedClasses, acceptedClasses }: Term): Concept[] {
+  return [...stems, ...providedClasses, ...acceptedClasses];
 }
 
 export function restatesAny(sourceTerms: Term[], terms: Term[]): boolean {

@@ -1,10 +1,22 @@
+import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 import { findKeywords, getImpliedKeywordIds } from '../keywords/index.ts';
-import { subtractAmounts } from './amounts.ts';
+import { getAcronymLetters, indexLongForms } from './acronyms.ts';
+import type { Action } from './actions/action.ts';
+import { listAmountKeys, subtractAmounts } from './amounts.ts';
 import { listCompoundStems } from './compounds.ts';
-import { collectConcepts, hasConceptOf, sharesStems, supportsTerm, type Concepts } from './concepts.ts';
+import {
+  collectConcepts,
+  hasConceptOf,
+  providesClassOf,
+  sharesStems,
+  supportsTerm,
+  type Concepts,
+} from './concepts.ts';
+import type { Figure } from './figures.ts';
+import { createInvertedIndex } from './invertedIndex.ts';
 import { parseSentences, type Clause, type Sentence } from './sentences.ts';
-import type { Term } from './terms.ts';
+import { isPhrase, type Term } from './terms.ts';
 
 export interface EvidenceClause extends Clause {
   concepts: Concepts;
@@ -18,13 +30,23 @@ export interface Mention {
   sentence: Sentence;
 }
 
+/** A parsed text. Its sets and indexes are built on first use, so that no rule scans every clause for each word. */
 export interface Evidence {
   sentences: Sentence[];
   clauses: EvidenceClause[];
+  actions: Action[];
   concepts: Concepts;
-  // Most rewrites need neither set, so each is built on first use.
+  /** Returns the clauses that have a concept of `term`. */
+  findClauses: (term: Term) => EvidenceClause[];
+  /** Returns every clause that has the value or the amount of `figure`, and possibly others. */
+  findFigureClauses: (figure: Figure) => EvidenceClause[];
+  /** Returns the terms that have the stems of `term` or, when there are none, support it as a synonym. */
+  findMentions: (term: Term) => Mention[];
   /** Returns the stems of adjacent words written as one. */
   getCompoundStems: () => Set<string>;
+  getAcronyms: () => Set<string>;
+  /** Returns the initials of each run of nouns. */
+  getInitials: () => Set<string>;
   getKeywordIds: () => Set<string>;
 }
 
@@ -33,26 +55,28 @@ const DIRECTION_TERMS = {
   decrease: parseSentences('fewer').flatMap(({ terms }) => terms),
 };
 
-export function findSupportingMentions(term: Term, { clauses }: Evidence): Mention[] {
-  return clauses
-    .filter(({ concepts }) => hasConceptOf(concepts, term))
-    .flatMap((clause) =>
-      clause.terms
-        .filter((source) => supportsTerm(source, term))
-        .map((source) => ({ term: source, clause, sentence: clause.sentence })),
-    );
+function listMentions(clauses: EvidenceClause[], isMatch: (source: Term) => boolean): Mention[] {
+  const mentions: Mention[] = [];
+  for (const clause of clauses) {
+    for (const term of clause.terms) if (isMatch(term)) mentions.push({ term, clause, sentence: clause.sentence });
+  }
+  return mentions;
 }
 
-/** Returns the terms of `evidence` that have the stems of `term` or, when there are none, support it as a synonym. */
-export function findMentions(term: Term, evidence: Evidence): Mention[] {
-  const mentions = findSupportingMentions(term, evidence);
-  const stemMentions = mentions.filter((mention) => sharesStems(mention.term, term));
-  return stemMentions.length > 0 ? stemMentions : mentions;
+/** Unlike `findMentions`, this includes the synonyms of a term whose stems are in the evidence. */
+export function findSupportingMentions(term: Term, evidence: Evidence): Mention[] {
+  return listMentions(evidence.findClauses(term), (source) => supportsTerm(source, term));
+}
+
+/** Returns true when `evidence` mentions `term`, and each mention satisfies `predicate`. */
+export function matchesEveryMention(term: Term, evidence: Evidence, predicate: (mention: Mention) => boolean): boolean {
+  const mentions = evidence.findMentions(term);
+  return mentions.length > 0 && mentions.every(predicate);
 }
 
 /** `6 ayda` is a duration, so its unit supports `ay` and not the frequency `ayda`. */
 function removeFrequency(unitTerm: Term): Term {
-  if (unitTerm.stemsByWord.length > 1) return unitTerm;
+  if (isPhrase(unitTerm)) return unitTerm;
   return { ...unitTerm, providedClasses: unitTerm.providedClasses.filter(({ group }) => group !== 'frequency') };
 }
 
@@ -67,28 +91,54 @@ function listImpliedDirections({ figures }: Clause): Term[] {
   return figures.flatMap(({ direction }) => (direction ? DIRECTION_TERMS[direction] : []));
 }
 
+function listEvidenceClauses(sentence: Sentence): EvidenceClause[] {
+  return sentence.clauses.map(({ terms, figures }) => ({
+    terms,
+    figures,
+    sentence,
+    concepts: collectConcepts([...terms, ...listImpliedDirections({ terms, figures })]),
+  }));
+}
+
+function listSentenceCompounds({ terms }: Sentence): string[] {
+  return terms.flatMap((term, index) => listCompoundStems(term, terms[index + 1]));
+}
+
+function createLookups(
+  clauses: EvidenceClause[],
+): Pick<Evidence, 'findClauses' | 'findFigureClauses' | 'findMentions'> {
+  const getConceptIndex = once(() => createInvertedIndex(clauses, ({ concepts }) => concepts));
+  const getAmountIndex = once(() => createInvertedIndex(clauses, ({ figures }) => figures.flatMap(listAmountKeys)));
+  const findClauses = memoize((term: Term) =>
+    getConceptIndex()([...term.stems, ...term.acceptedClasses]).filter(({ concepts }) => hasConceptOf(concepts, term)),
+  );
+  return {
+    findClauses,
+    findFigureClauses: (figure) => getAmountIndex()(listAmountKeys(figure)),
+    findMentions: memoize((term: Term) => {
+      const stemMentions = listMentions(getConceptIndex()(term.stems), (source) => sharesStems(source, term));
+      return stemMentions.length > 0
+        ? stemMentions
+        : listMentions(findClauses(term), (source) => providesClassOf(source, term));
+    }),
+  };
+}
+
 export function parseEvidence(texts: string[]): Evidence {
   const sentences = texts.flatMap(parseSentences);
-  const listSentenceCompounds = ({ terms }: Sentence): string[] =>
-    terms.flatMap((term, index) => listCompoundStems(term, terms[index + 1]));
+  const clauses = sentences.flatMap(listEvidenceClauses);
   return {
     sentences,
-    clauses: sentences.flatMap((sentence) =>
-      sentence.clauses.map(({ terms, figures }) => ({
-        terms,
-        figures,
-        sentence,
-        concepts: collectConcepts([...terms, ...listImpliedDirections({ terms, figures })]),
-      })),
-    ),
-    concepts: collectConcepts(
-      sentences.flatMap(({ terms, unitTerms, clauses }) => [
-        ...terms,
-        ...unitTerms.map(removeFrequency),
-        ...clauses.flatMap(listImpliedDirections),
-      ]),
-    ),
+    clauses,
+    actions: sentences.flatMap(({ actions }) => actions),
+    concepts: collectConcepts([
+      ...sentences.flatMap(({ terms, unitTerms }) => [...terms, ...unitTerms.map(removeFrequency)]),
+      ...clauses.flatMap(listImpliedDirections),
+    ]),
+    ...createLookups(clauses),
     getCompoundStems: once(() => new Set(sentences.flatMap(listSentenceCompounds))),
+    getAcronyms: once(() => new Set(sentences.flatMap(({ terms }) => terms.map(getAcronymLetters)))),
+    getInitials: once(() => new Set(sentences.flatMap((sentence) => [...indexLongForms(sentence).keys()]))),
     getKeywordIds: once(
       () => new Set(texts.flatMap(findKeywords).flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id))),
     ),

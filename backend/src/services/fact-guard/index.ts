@@ -3,7 +3,7 @@ import { alignSentence } from './alignment/alignSentence.ts';
 import { getWordText } from './alignment/words.ts';
 import { parseEvidence, type Evidence } from './evidence.ts';
 import type { InventedFact } from './inventedFact.ts';
-import { findOmissions } from './omissions.ts';
+import { findOmissions } from './omissions/findOmissions.ts';
 import { findAddedActions } from './rules/addedActions.ts';
 import { findAddedClaims } from './rules/addedClaims.ts';
 import { findAddedItems } from './rules/addedItems.ts';

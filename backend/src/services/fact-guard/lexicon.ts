@@ -167,8 +167,8 @@ function isDerivedForm({ stems: [stem = ''], providedClasses }: LexiconEntry, ba
   return isVerbForm || providedClasses.length === 0 || DERIVED_FORM_PATTERN.test(stem);
 }
 
-/** Returns the entry that starts at word `index`: the one with most words, then the one with the longest stem. */
-export function findLexiconEntry(stemsByWord: string[][], index: number): LexiconEntry | undefined {
+/** Returns the longest phrase that starts at word `index`. */
+export function findPhraseEntry(stemsByWord: string[][], index: number): LexiconEntry | undefined {
   let phrase: LexiconEntry | undefined;
   for (const secondStem of stemsByWord[index + 1] ?? []) {
     for (const entry of PHRASES_BY_SECOND_STEM.get(secondStem) ?? []) {
@@ -176,7 +176,11 @@ export function findLexiconEntry(stemsByWord: string[][], index: number): Lexico
       if (entry.stems.every((stem, offset) => stemsByWord[index + offset]?.includes(stem))) phrase = entry;
     }
   }
-  if (phrase) return phrase;
-  const [entry, base] = (stemsByWord[index] ?? []).map((stem) => WORDS_BY_STEM.get(stem)).filter(Boolean);
+  return phrase;
+}
+
+/** Returns the entry of the word that has the longest of `stems`. */
+export function findWordEntry(stems: string[] = []): LexiconEntry | undefined {
+  const [entry, base] = stems.map((stem) => WORDS_BY_STEM.get(stem)).filter(Boolean);
   return entry && base && isDerivedForm(entry, base) ? inheritClasses(entry, base) : entry;
 }

@@ -18,13 +18,16 @@ const PHRASE_PATTERN = new RegExp(String.raw`\b(?:${PHRASE_ALTERNATIVES.join('|'
 
 /** Replaces each phrase that would be misread word by word: `with the help of` with `with`. */
 export function replacePhrases(text: string): string {
+  const foldedText = foldTextPreservingOffsets(text);
   let result = '';
   let offset = 0;
-  for (const { 0: phrase, index } of foldTextPreservingOffsets(text).matchAll(PHRASE_PATTERN)) {
+  // `matchAll` copies the pattern on every call.
+  for (let match = PHRASE_PATTERN.exec(foldedText); match; match = PHRASE_PATTERN.exec(foldedText)) {
+    const { 0: phrase, index } = match;
     const replacement = REPLACEMENTS_BY_PHRASE.get(phrase.replace(WORD_SEPARATOR_PATTERN, ' ')) ?? phrase;
-    result += text.slice(offset, index);
+    const precedingText = text.slice(offset, index);
     // Sentence splitting needs the capital letter.
-    result += /[.!?]$/.test(result.trimEnd()) ? upperFirst(replacement) : replacement;
+    result += precedingText + (/[.!?]$/.test(precedingText.trimEnd()) ? upperFirst(replacement) : replacement);
     offset = index + phrase.length;
   }
   return result + text.slice(offset);

@@ -1,11 +1,13 @@
 import type { Language } from '@kerteriz/shared/locale';
 import { detectLanguage } from '@kerteriz/shared/text';
+import once from 'lodash/once.js';
 import partition from 'lodash/partition.js';
 import sortedLastIndex from 'lodash/sortedLastIndex.js';
 import { splitSentences } from '../cv-studio/wording/sentences.ts';
 import type { Action } from './actions/action.ts';
 import { parseEnglishActions } from './actions/englishActions.ts';
 import { parseTurkishActions } from './actions/turkishActions.ts';
+import { listWords, type Word } from './alignment/words.ts';
 import { describeFigures, type Figure } from './figures.ts';
 import { WORD_LISTS } from './lexicon.ts';
 import { readQuantities, type Quantity } from './quantities.ts';
@@ -27,6 +29,8 @@ export interface Sentence extends Clause {
   spans: (Term | Figure)[];
   /** The words inside quantities, such as `days` in `6 days`. */
   unitTerms: Term[];
+  /** Returns the units of word alignment, which are built on first use. */
+  getWords: () => Word[];
 }
 
 const CLAUSE_PUNCTUATION_PATTERN = /[;|·•]|,(?!\d)|\s(?=by \p{L}{2,20}ing\b)/giu;
@@ -67,7 +71,10 @@ function parseSentence(text: string): Sentence {
   const contentTerms = terms.filter(({ key }) => !isFunctionWord(key));
   const actions = language === 'tr' ? parseTurkishActions(contentTerms) : parseEnglishActions(contentTerms, figures);
   const spans = [...terms, ...figures].sort((first, second) => first.start - second.start);
-  return { text, language, terms, figures, spans, clauses, actions, unitTerms: findTerms(text, unitTokens, language) };
+  const unitTerms = findTerms(text, unitTokens, language);
+  const getWords = once(() => listWords(sentence));
+  const sentence: Sentence = { text, language, terms, figures, spans, clauses, actions, unitTerms, getWords };
+  return sentence;
 }
 
 export function parseSentences(text: string): Sentence[] {
@@ -86,4 +93,8 @@ export function selectTopicTerms({ terms }: Clause): Term[] {
 
 export function getClauseText({ terms }: Clause, { text }: Sentence): string {
   return text.slice(terms[0]?.start, terms.at(-1)?.end);
+}
+
+export function hasOwnClaim({ terms }: Clause): boolean {
+  return terms.some((term) => term.isVerb || hasGroup(term, 'increase', 'decrease'));
 }

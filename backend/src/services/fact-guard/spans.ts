@@ -15,3 +15,7 @@ export function getContextWindow(text: string, { start, end }: Span, contextLeng
 export function getConnector(text: string, first: Span, second: Span): string {
   return foldText(text.slice(Math.min(first.end, second.end), Math.max(first.start, second.start)));
 }
+
+export function containsOffset({ start, end }: Span, offset: number): boolean {
+  return offset >= start && offset < end;
+}

@@ -1,7 +1,8 @@
 import type { Language } from '@kerteriz/shared/locale';
 import { foldText } from '@kerteriz/shared/text';
 import {
-  findLexiconEntry,
+  findPhraseEntry,
+  findWordEntry,
   isDictionaryForm,
   WORD_LISTS,
   type LexiconEntry,
@@ -10,7 +11,7 @@ import {
 } from './lexicon.ts';
 import { listStems } from './stems.ts';
 import { normalizeTokens } from './tokenNormalization.ts';
-import type { Token } from './tokens.ts';
+import { getFullKey, joinKeys, type Token } from './tokens.ts';
 
 /** A content word, or a phrase that the lexicon lists. `stems` holds the possible stems of all its words. */
 export interface Term extends Omit<LexiconEntry, 'baseStem'> {
@@ -64,6 +65,10 @@ function isFiniteVerb({ key }: Token, entry: LexiconEntry | undefined, language:
 /** Returns false for a Turkish verb of manner, such as `yazarak`, which adds no action of its own. */
 export function isMainVerb({ isVerb, key }: Term): boolean {
   return isVerb && !/[ae]r[ae]k$/.test(key);
+}
+
+export function isPhrase({ stemsByWord }: Term): boolean {
+  return stemsByWord.length > 1;
 }
 
 export function isPlural({ key, isDictionaryForm, isVerb }: Term): boolean {
@@ -123,7 +128,7 @@ function listTokenStems({ key, suffix }: Token): string[] {
 function listProvidedClasses(entry: LexiconEntry | undefined, stemsByWord: string[][]): TermClass[] {
   const classes = entry?.providedClasses ?? [];
   if (stemsByWord.length === 1) return classes;
-  const wordClasses = stemsByWord.flatMap((stems) => findLexiconEntry([stems], 0)?.providedClasses ?? []);
+  const wordClasses = stemsByWord.flatMap((stems) => findWordEntry(stems)?.providedClasses ?? []);
   return [...classes, ...wordClasses.filter(({ group }) => group === 'synonym' || group === 'staff')];
 }
 
@@ -138,17 +143,18 @@ export function findTerms(text: string, textTokens: Token[], language: Language)
     // A phrase does not span a number: `a 3.05 grade`.
     const nextStart = tokens[index + 1]?.start ?? 0;
     const precedesNumber = nextStart - token.end > 1 && /\w/.test(text.slice(token.end, nextStart));
-    const entry = findLexiconEntry(precedesNumber ? stemsByToken.slice(0, index + 1) : stemsByToken, index);
+    const entry =
+      (precedesNumber ? undefined : findPhraseEntry(stemsByToken, index)) ?? findWordEntry(stemsByToken[index]);
     if (!entry && isFunctionWord(token.key)) continue;
 
     nextIndex = index + (entry?.stems.length ?? 1);
     const words = tokens.slice(index, nextIndex);
     const stemsByWord = stemsByToken.slice(index, nextIndex).map((stems) => removeShortStems(stems, entry));
     const lastWord = words.at(-1) ?? token;
-    const key = words.map((word) => word.key).join(' ');
+    const key = joinKeys(words);
     terms.push({
       text: text.slice(token.start, lastWord.end),
-      key: lastWord.suffix ? `${key}'${lastWord.suffix}` : key,
+      key: getFullKey({ key, suffix: lastWord.suffix }),
       separator: foldText(text.slice(terms.findLast((term) => !isFunctionWord(term.key))?.end, token.start)),
       start: token.start,
       end: lastWord.end,

@@ -41,7 +41,12 @@ export function splitTokens(text: string): Token[] {
   return tokens;
 }
 
-function joinKeys(tokens: Token[]): string {
+/** Returns the key with its apostrophe suffix. */
+export function getFullKey({ key, suffix }: Pick<Token, 'key' | 'suffix'>): string {
+  return suffix ? `${key}'${suffix}` : key;
+}
+
+export function joinKeys(tokens: Token[]): string {
   return tokens.map(({ key }) => key).join(' ');
 }
 

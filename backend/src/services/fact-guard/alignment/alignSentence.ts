@@ -1,9 +1,8 @@
 import maxBy from 'lodash/maxBy.js';
-import { hasConceptOf } from '../concepts.ts';
-import { findMentions, type Evidence } from '../evidence.ts';
+import type { Evidence } from '../evidence.ts';
 import type { Sentence } from '../sentences.ts';
 import { alignWords, type Counterparts } from './alignWords.ts';
-import { listWords, type Word } from './words.ts';
+import type { Word } from './words.ts';
 
 export interface WordPair {
   source: Word;
@@ -20,28 +19,32 @@ export interface Alignment {
   newWords: Word[];
 }
 
-function findSourceSentence(sentence: Sentence, { sentences, clauses }: Evidence): Sentence | undefined {
-  const clausesBySentence = Map.groupBy(clauses, (clause) => clause.sentence);
-  const countSupportedTerms = (source: Sentence): number =>
-    sentence.terms.filter((term) => clausesBySentence.get(source)?.some(({ concepts }) => hasConceptOf(concepts, term)))
-      .length;
-  return sentences.find(({ text }) => text === sentence.text) ?? maxBy(sentences, countSupportedTerms);
+function findSourceSentence({ text, terms }: Sentence, { sentences, findClauses }: Evidence): Sentence | undefined {
+  if (sentences.length === 1) return sentences[0];
+  const termCounts = new Map<Sentence, number>();
+  for (const term of terms) {
+    for (const source of new Set(findClauses(term).map(({ sentence }) => sentence))) {
+      termCounts.set(source, (termCounts.get(source) ?? 0) + 1);
+    }
+  }
+  return sentences.find((source) => source.text === text) ?? maxBy(sentences, (source) => termCounts.get(source) ?? 0);
 }
 
 /** Aligns `sentence` with the sentence of `evidence` that supports most of it. */
 export function alignSentence(sentence: Sentence, evidence: Evidence): Alignment {
   const sourceSentence = findSourceSentence(sentence, evidence);
-  const [sourceWords, words] = [sourceSentence ? listWords(sourceSentence) : [], listWords(sentence)];
+  const [sourceWords, words] = [sourceSentence?.getWords() ?? [], sentence.getWords()];
   const counterparts = alignWords(sourceWords, words);
   const pairs = words.flatMap((word) => {
     const source = counterparts.get(word);
     return source ? { source, word } : [];
   });
+  const alignedTerms = new Set(pairs.map(({ word }) => word.term));
   const newWords = words.filter(
     ({ term }) =>
       term &&
-      !pairs.some(({ word }) => word.term === term) &&
-      findMentions(term, evidence).every((mention) => mention.sentence === sourceSentence),
+      !alignedTerms.has(term) &&
+      evidence.findMentions(term).every((mention) => mention.sentence === sourceSentence),
   );
   return { sourceWords, words, counterparts, pairs, newWords };
 }

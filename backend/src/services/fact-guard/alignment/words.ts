@@ -3,7 +3,7 @@ import type { Figure } from '../figures.ts';
 import type { Sentence } from '../sentences.ts';
 import { listStems } from '../stems.ts';
 import { isFunctionWord, type Term } from '../terms.ts';
-import { splitTokens, type Token } from '../tokens.ts';
+import { getFullKey, splitTokens } from '../tokens.ts';
 import { getInflection, type Inflection } from './inflections.ts';
 
 /** One content word of a term, or a whole figure. */
@@ -31,10 +31,6 @@ type WordForm = Omit<Word, 'sentence' | 'separator' | 'phrase'>;
 const SEPARATOR_TOKEN_PATTERN = /\b(?!(an?|the|bir|my|our|its|their)\b)[a-z]+|[,;:(/+&]/g;
 const MODIFIER_INFLECTIONS: Inflection[] = ['none', 'possessive', 'adjective'];
 
-function getKey({ key, suffix }: Token): string {
-  return suffix ? `${key}'${suffix}` : key;
-}
-
 function listTermForms(term: Term, { language, actions }: Sentence): WordForm[] {
   const tokens = splitTokens(term.text);
   return tokens
@@ -42,16 +38,16 @@ function listTermForms(term: Term, { language, actions }: Sentence): WordForm[] 
     .map((token) => ({
       start: term.start + token.start,
       end: term.start + token.end,
-      key: getKey(token),
+      key: getFullKey(token),
       stems: tokens.length === 1 ? term.stems : listStems(token.key).filter((stem) => term.stems.includes(stem)),
-      inflection: getInflection(getKey(token), language),
+      inflection: getInflection(getFullKey(token), language),
       term,
       isVerb: actions.some(({ verb }) => verb === term) || (language === 'tr' && term.isVerb),
     }));
 }
 
 function getFigureForm(figure: Figure, { language }: Sentence): WordForm {
-  const key = splitTokens(figure.text).map(getKey).join(' ');
+  const key = splitTokens(figure.text).map(getFullKey).join(' ');
   const inflection = language === 'tr' ? getInflection(key.replace(/.* /, ''), language) : 'none';
   return { start: figure.start, end: figure.end, key, stems: [], inflection, figure, isVerb: false };
 }
@@ -72,10 +68,26 @@ export function listWords(sentence: Sentence): Word[] {
   ].sort((first, second) => first.start - second.start);
 
   const words: Word[] = [];
-  for (const form of forms) {
+  for (const { start, end, key, stems, inflection, term, figure, isVerb } of forms) {
     const previous = words.at(-1);
-    const separatorTokens = foldText(sentence.text.slice(previous?.end, form.start)).match(SEPARATOR_TOKEN_PATTERN);
-    const word: Word = { ...form, sentence, separator: separatorTokens?.join(' ') ?? '', previous, phrase: [] };
+    const separatorTokens = foldText(sentence.text.slice(previous?.end, start)).match(SEPARATOR_TOKEN_PATTERN);
+    const separator = separatorTokens?.join(' ') ?? '';
+    // Listing every field gives all words one object shape, which a spread does not.
+    const word: Word = {
+      start,
+      end,
+      key,
+      stems,
+      inflection,
+      term,
+      figure,
+      isVerb,
+      sentence,
+      separator,
+      previous,
+      next: undefined,
+      phrase: [],
+    };
     if (previous) previous.next = word;
     if (previous && continuesPhrase(word, previous)) word.phrase = previous.phrase;
     word.phrase.push(word);

@@ -2,7 +2,7 @@ import { hasStemsOf } from '../concepts.ts';
 import type { Evidence, EvidenceClause } from '../evidence.ts';
 import { createClaimFact, type InventedFact } from '../inventedFact.ts';
 import { WORD_LISTS } from '../lexicon.ts';
-import type { Clause, Sentence } from '../sentences.ts';
+import { hasOwnClaim, type Clause, type Sentence } from '../sentences.ts';
 import { acceptsGroup, hasGroup, hasStemIn, type Term } from '../terms.ts';
 
 /** Returns false when `term` modifies the next noun, as in `employee survey`. */
@@ -32,25 +32,22 @@ function statesAttainment({ concepts, figures }: EvidenceClause): boolean {
 /** Returns true for `achieved the targets` when the evidence only tracked them, or reached 90% of them. */
 function claimsGoal(claim: Term, { terms, figures }: Clause, evidence: Evidence): boolean {
   if (!claim.isVerb || figures.length > 0 || !hasStemIn(WORD_LISTS.attainmentVerbs, claim)) return false;
-  if (evidence.clauses.some(statesAttainment)) return false;
   const index = terms.indexOf(claim);
-  return terms
+  const hasGoalObject = terms
     .slice(Math.max(0, index - 1), index + 4)
     .some((term) => hasStemIn(WORD_LISTS.goals, term) && isDirectObject(term, terms));
+  return hasGoalObject && !evidence.clauses.some(statesAttainment);
 }
 
 /** Returns true when one claim became two: `cut delays` as `cut delays, saving time`. */
-function isExtraClaim(claim: Term, { clauses }: Sentence, evidence: Evidence): boolean {
+function isExtraClaim(claim: Term, clause: Clause, { clauses }: Sentence, evidence: Evidence): boolean {
   const group = (['leadership', 'increase', 'decrease'] as const).find((name) => hasGroup(claim, name));
-  if (!group) return false;
+  if (!group || (group !== 'leadership' && clause.figures.length > 0)) return false;
   const statesClaim = ({ terms }: Clause): boolean => terms.some((term) => hasGroup(term, group));
-  const sources = evidence.clauses.filter(
-    (source) => statesClaim(source) || hasOwnClaim(source) || source.figures.length > 0,
-  );
-  return clauses
-    .filter(statesClaim)
-    .slice(Math.max(1, sources.length))
-    .some(({ terms, figures }) => terms.includes(claim) && (group === 'leadership' || figures.length === 0));
+  const canBeSource = (source: Clause): boolean =>
+    source.figures.length > 0 || hasOwnClaim(source) || statesClaim(source);
+  const claimIndex = clauses.filter(statesClaim).indexOf(clause);
+  return claimIndex > 0 && claimIndex >= evidence.clauses.filter(canBeSource).length;
 }
 
 /** Finds a leading role, an attained goal or a further change that is made of supported words and has no source. */
@@ -61,7 +58,7 @@ export function findAddedClaims(sentence: Sentence, evidence: Evidence): Invente
         (term) =>
           claimsStaff(term, clause, evidence) ||
           claimsGoal(term, clause, evidence) ||
-          isExtraClaim(term, sentence, evidence),
+          isExtraClaim(term, clause, sentence, evidence),
       )
       .map(createClaimFact),
   );

@@ -1,5 +1,5 @@
 import { hasConceptOf } from '../concepts.ts';
-import { findMentions, type Evidence } from '../evidence.ts';
+import type { Evidence } from '../evidence.ts';
 import type { InventedFact } from '../inventedFact.ts';
 import type { Clause, Sentence } from '../sentences.ts';
 import { isAdjacent, isFunctionWord, isPlural, type Term } from '../terms.ts';
@@ -54,7 +54,7 @@ function splitsPhrase(first: Term | undefined, second: Term, sentence: Sentence,
   if (!first || (first.isVerb || (/[iu]m$/.test(first.key) && !first.isDictionaryForm)) !== second.isVerb) return false;
   if (!CONJUNCTION_PATTERN.test(second.separator) && !(first.isVerb && /[iu]p$/.test(first.key))) return false;
   const [firstSource, secondSource] = [first, second].map((term) => {
-    const mentions = findMentions(term, evidence);
+    const mentions = evidence.findMentions(term);
     return mentions.length === 1 ? mentions[0] : undefined;
   });
   if (!firstSource || firstSource.clause !== secondSource?.clause) return false;

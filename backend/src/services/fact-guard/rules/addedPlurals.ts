@@ -1,6 +1,6 @@
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import { sharesStems } from '../concepts.ts';
-import { findMentions, type Evidence, type Mention } from '../evidence.ts';
+import { matchesEveryMention, type Evidence, type Mention } from '../evidence.ts';
 import type { InventedFact } from '../inventedFact.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasCaseEnding, hasGroup, isPlural } from '../terms.ts';
@@ -26,11 +26,9 @@ function isCountedAsOne({ term, sentence: { terms, figures } }: Mention): boolea
 /** Finds a plural of something that the evidence has exactly one of: `banks` from `a bank`. */
 export function findAddedPlurals({ terms }: Sentence, evidence: Evidence): InventedFact[] {
   return terms
-    .filter((term) => {
-      const mentions = isPlural(term) && !term.isNeutral ? findMentions(term, evidence) : [];
-      return (
-        mentions.length > 0 && mentions.every((mention) => sharesStems(mention.term, term) && isCountedAsOne(mention))
-      );
-    })
+    .filter((term) => isPlural(term) && !term.isNeutral)
+    .filter((term) =>
+      matchesEveryMention(term, evidence, (mention) => sharesStems(mention.term, term) && isCountedAsOne(mention)),
+    )
     .map(({ text }) => ({ category: 'scope', text }));
 }

@@ -8,7 +8,7 @@ import {
   type Action,
 } from '../actions/action.ts';
 import { restatesAny, sharesStems, supportsTerm } from '../concepts.ts';
-import { findMentions, type Evidence } from '../evidence.ts';
+import type { Evidence } from '../evidence.ts';
 import { WORD_LISTS } from '../lexicon.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasGroup, hasStemIn, isAdjacent, type Term } from '../terms.ts';
@@ -110,13 +110,13 @@ function restatesWholeSentence(claim: Claim, { actions }: Sentence): boolean {
 
 /** Returns true when the evidence allows `head` as the object of `claim`. */
 export function isSupportedObject(claim: Claim, head: Term, evidence: Evidence): boolean {
-  const mentions = findMentions(head, evidence);
+  const mentions = evidence.findMentions(head);
   // A broader word, such as `candidates` for `hiring`, is not the noun of that mention's action.
   const isSameNoun = mentions.some(({ term }) => sharesStems(term, head) || supportsTerm(head, term));
   const leadsStaff = hasGroup(claim.verb, 'leadership') && hasGroup(head, 'staff');
   if (!isSameNoun && !leadsStaff) return true;
   return mentions.some(
     ({ term, sentence }) =>
-      restatesWholeSentence(claim, sentence) || sentence.actions.some((source) => canTakeObject(claim, source, term)),
+      sentence.actions.some((source) => canTakeObject(claim, source, term)) || restatesWholeSentence(claim, sentence),
   );
 }

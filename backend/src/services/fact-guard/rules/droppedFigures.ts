@@ -12,8 +12,10 @@ import { isDroppedFigure, type FigureMention } from './figureMentions.ts';
 export function isTruncatedFigure({ figure, sentence: { text, figures } }: FigureMention, sentence: Sentence): boolean {
   if (figure.unit === 'calendarYear')
     return figure.countedTerms.length > 0 && !restatesAny(figure.countedTerms, sentence.terms);
-  return figures.some(
+  const index = figures.indexOf(figure);
+  return [figures[index - 1], figures[index + 1]].some(
     (other) =>
+      other !== undefined &&
       isDroppedFigure(other, sentence) &&
       !Number.isNaN(subtractAmounts(other, figure)) &&
       /^[-– ]$/.test(getConnector(text, figure, other)),
@@ -30,7 +32,7 @@ function isOverstatedBy(other: Figure, figure: Figure): boolean {
 /** Returns true when a figure takes the subject of a dropped one: `signed 30 clients` from `called 30 clients and signed 6`. */
 export function replacesDroppedFigure({ figure, sentence }: FigureMention, source: EvidenceClause): boolean {
   const isReplaced = (other: Figure, clause: Clause): boolean => {
-    if (!isDroppedFigure(other, sentence) || !isOverstatedBy(other, figure)) return false;
+    if (!isOverstatedBy(other, figure) || !isDroppedFigure(other, sentence)) return false;
     const isSameClause = clause.terms === source.terms;
     const nouns = other.unit === 'calendarYear' ? [] : other.countedTerms;
     // A count of something else is replaced only when its noun is dropped too: `3 patients in a 24-bed unit`.

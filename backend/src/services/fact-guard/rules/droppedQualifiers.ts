@@ -1,7 +1,8 @@
 import difference from 'lodash/difference.js';
+import memoize from 'lodash/memoize.js';
 import { isTrainingTaken } from '../actions/action.ts';
 import { supportsTerm } from '../concepts.ts';
-import { findMentions, type Evidence, type EvidenceClause } from '../evidence.ts';
+import { matchesEveryMention, type Evidence, type EvidenceClause } from '../evidence.ts';
 import type { Figure } from '../figures.ts';
 import type { InventedFact } from '../inventedFact.ts';
 import { WORD_LISTS, type TermClass } from '../lexicon.ts';
@@ -28,8 +29,13 @@ function statesSupportingRole({ terms, figures }: Clause): boolean {
   return firstClaim !== undefined && hasGroup(firstClaim, 'support') && !isOccasion;
 }
 
+function isQualifier(term: Term): boolean {
+  return hasGroup(term, 'support', 'negation', 'absence', 'limitation', 'pending');
+}
+
 function listOwnQualifiers(clause: Clause): TermClass[] {
   return clause.terms
+    .filter(isQualifier)
     .flatMap((term) => term.providedClasses)
     .filter(
       ({ group }) =>
@@ -45,21 +51,20 @@ function isBareQualifier(clause: Clause): boolean {
 }
 
 /** A clause that is only a qualifier, such as `As an intern,`, applies to its whole sentence. */
-function listQualifiers(clause: EvidenceClause): TermClass[] {
-  return clause.sentence.clauses
-    .filter((other) => other.terms === clause.terms || isBareQualifier(other))
-    .flatMap(listOwnQualifiers);
+function listSentenceQualifiers({ clauses }: Sentence): TermClass[] {
+  return clauses.filter(isBareQualifier).flatMap(listOwnQualifiers);
 }
 
 /** An absence applies only to its noun, which follows `no` and precedes `free` or `olmadan`. */
 function listAbsences(term: Term, { terms }: Clause): TermClass[] {
-  return terms.flatMap((absence, index) => {
-    const classes = absence.providedClasses.filter(({ group }) => group === 'absence');
-    if (classes.length === 0) return [];
-    const precedesNoun = /^(no|without|zero|sifir)$/.test(absence.key);
-    const nouns = precedesNoun ? terms.slice(index + 1, index + 3) : terms.slice(Math.max(0, index - 1), index);
-    return nouns.some((noun) => supportsTerm(noun, term)) ? classes : [];
-  });
+  return terms
+    .filter((absence, index) => {
+      if (!hasGroup(absence, 'absence')) return false;
+      const precedesNoun = /^(no|without|zero|sifir)$/.test(absence.key);
+      const nouns = precedesNoun ? terms.slice(index + 1, index + 3) : terms.slice(Math.max(0, index - 1), index);
+      return nouns.some((noun) => supportsTerm(noun, term));
+    })
+    .flatMap(({ providedClasses }) => providedClasses.filter(({ group }) => group === 'absence'));
 }
 
 /** Returns false for a term that only says where or how the user worked, and for a skill in a list. */
@@ -73,29 +78,23 @@ function isClaimedWork(term: Term, { actions }: Sentence): boolean {
 }
 
 function keepsQualifier(qualifier: TermClass, clause: Clause, sentence: Sentence): boolean {
+  const hasQualifier = ({ terms }: Clause): boolean =>
+    terms.some(({ acceptedClasses }) => acceptedClasses.includes(qualifier));
   const needsOwnQualifier = qualifier.group !== 'limitation' && clause.terms.some(isMainVerb);
-  return sentence.clauses
-    .filter((other) => !needsOwnQualifier || other === clause || isBareQualifier(other))
-    .some(({ terms }) => terms.some(({ acceptedClasses }) => acceptedClasses.includes(qualifier)));
+  return (
+    hasQualifier(clause) ||
+    sentence.clauses.some((other) => hasQualifier(other) && (!needsOwnQualifier || isBareQualifier(other)))
+  );
 }
 
 /** Returns true for `Level 2` in `passed Level 1 and Level 2` when the evidence says `preparing for Level 2`. */
-function dropsFigureQualifier({ value }: Figure, sentence: Sentence, evidence: Evidence): boolean {
-  const sources = evidence.clauses.filter(({ figures }) => figures.some((figure) => figure.value === value));
+function dropsFigureQualifier(figure: Figure, sentence: Sentence, evidence: Evidence): boolean {
+  const sources = evidence
+    .findFigureClauses(figure)
+    .filter(({ figures }) => figures.some(({ value }) => value === figure.value));
   const isDropped = (qualifier: TermClass): boolean =>
     qualifier.group === 'pending' && !sentence.terms.some(({ acceptedClasses }) => acceptedClasses.includes(qualifier));
   return sources.length > 0 && sources.every((source) => listOwnQualifiers(source).some(isDropped));
-}
-
-function dropsQualifier(term: Term, clause: Clause, sentence: Sentence, evidence: Evidence): boolean {
-  const sources = findMentions(term, evidence).map((mention) => mention.clause);
-  const hasDroppedQualifier = (source: EvidenceClause): boolean =>
-    difference([...listQualifiers(source), ...listAbsences(term, source)], listKeptAims(source, sentence)).some(
-      (qualifier) =>
-        !keepsQualifier(qualifier, clause, sentence) &&
-        (qualifier.group !== 'support' || isClaimedWork(term, sentence)),
-    );
-  return sources.length > 0 && sources.every(hasDroppedQualifier);
 }
 
 /** In `ran the project`, only a neutral noun ties the clause to its source. */
@@ -108,13 +107,25 @@ function selectSubjectTerms(clause: Clause): Term[] {
 
 /** Finds a clause that states outright what the evidence only states as assisted, negated, partial or planned. */
 export function findDroppedQualifiers(sentence: Sentence, evidence: Evidence): InventedFact[] {
-  const isQualifier = (term: Term): boolean =>
-    hasGroup(term, 'support', 'negation', 'absence', 'limitation', 'pending');
-  if (!evidence.sentences.some(({ terms }) => terms.some(isQualifier))) return [];
+  const getSentenceQualifiers = memoize(listSentenceQualifiers);
+  const getQualifiers = memoize((source: EvidenceClause) =>
+    difference(
+      [...listOwnQualifiers(source), ...getSentenceQualifiers(source.sentence)],
+      listKeptAims(source, sentence),
+    ),
+  );
+  const dropsQualifier = (term: Term, clause: Clause): boolean =>
+    matchesEveryMention(term, evidence, ({ clause: source }) =>
+      [...getQualifiers(source), ...listAbsences(term, source)].some(
+        (qualifier) =>
+          !keepsQualifier(qualifier, clause, sentence) &&
+          (qualifier.group !== 'support' || isClaimedWork(term, sentence)),
+      ),
+    );
   return sentence.clauses
     .filter(
       (clause) =>
-        selectSubjectTerms(clause).some((term) => dropsQualifier(term, clause, sentence, evidence)) ||
+        selectSubjectTerms(clause).some((term) => dropsQualifier(term, clause)) ||
         clause.figures.some((figure) => dropsFigureQualifier(figure, sentence, evidence)),
     )
     .map((clause) => ({ category: 'ownership', text: getClauseText(clause, sentence) }));

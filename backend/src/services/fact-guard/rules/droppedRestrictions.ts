@@ -1,10 +1,10 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { collectConcepts, hasConceptOf, type Concepts } from '../concepts.ts';
-import { findMentions, type Evidence } from '../evidence.ts';
+import { matchesEveryMention, type Evidence } from '../evidence.ts';
 import type { InventedFact } from '../inventedFact.ts';
 import { WORD_LISTS } from '../lexicon.ts';
 import type { Clause, Sentence } from '../sentences.ts';
-import { hasGroup, isAdjacent, type Term } from '../terms.ts';
+import { hasGroup, isAdjacent, isPhrase, type Term } from '../terms.ts';
 
 function statesRelativeChange({ terms, figures }: Clause): boolean {
   return figures.some(({ unit }) => unit === 'percent') && terms.some((term) => hasGroup(term, 'increase', 'decrease'));
@@ -28,7 +28,7 @@ function listRestrictions(head: Term, source: Clause, clause: Clause, isTotal: b
   }
   const isChangedTotal = isTotal && statesRelativeChange(clause);
   // A listed phrase, such as `operating costs`, contains its own modifier.
-  if (isChangedTotal && head.stemsByWord.length > 1 && !hasGroup(head, 'total')) return [head];
+  if (isChangedTotal && isPhrase(head) && !hasGroup(head, 'total')) return [head];
   const modifier = source.terms[index - 1];
   if (!modifier || !isAdjacent(modifier, head)) return [];
   const statesClaim = clause.terms.some((term) => hasGroup(term, 'leadership', 'increase', 'decrease'));
@@ -39,11 +39,11 @@ function listRestrictions(head: Term, source: Clause, clause: Clause, isTotal: b
 }
 
 function dropsRestriction(term: Term, clause: Clause, keptConcepts: Concepts, evidence: Evidence): boolean {
-  const restrictionsByMention = findMentions(term, evidence).map((mention) =>
-    listRestrictions(mention.term, mention.clause, clause, hasGroup(term, 'total')),
+  return matchesEveryMention(term, evidence, (mention) =>
+    listRestrictions(mention.term, mention.clause, clause, hasGroup(term, 'total')).some(
+      (restriction) => !hasConceptOf(keptConcepts, restriction),
+    ),
   );
-  const isDropped = (restriction: Term): boolean => !hasConceptOf(keptConcepts, restriction);
-  return restrictionsByMention.length > 0 && restrictionsByMention.every((terms) => terms.some(isDropped));
 }
 
 /** Finds a noun that lost the word that narrowed it: `regional sales` as `sales`, `assistant manager` as `manager`. */

@@ -1,5 +1,5 @@
 import takeWhile from 'lodash/takeWhile.js';
-import { findMentions, type Evidence } from '../evidence.ts';
+import type { Evidence } from '../evidence.ts';
 import { WORD_LISTS } from '../lexicon.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasGroup, hasStemIn, type Term } from '../terms.ts';
@@ -20,7 +20,7 @@ function listDutyTerms(claim: Term, terms: Term[]): Term[] {
 export function namesOwnDuty(claim: Term, { terms }: Sentence, evidence: Evidence): boolean {
   if (!hasStemIn(WORD_LISTS.dutyWords, claim) || hasGroup(claim, 'title')) return false;
   return listDutyTerms(claim, terms)
-    .flatMap((duty) => findMentions(duty, evidence))
+    .flatMap((duty) => evidence.findMentions(duty))
     .some(
       ({ term, sentence }) =>
         !sentence.terms.some((other) => hasGroup(other, 'support')) &&

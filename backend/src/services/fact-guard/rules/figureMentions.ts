@@ -7,11 +7,15 @@ export interface FigureMention {
   sentence: Sentence;
 }
 
-/** Returns the figures of `sentence` that have the value or the amount of `figure`. */
-export function listEqualFigures(figure: Figure, { figures }: Sentence): Figure[] {
-  return figures.filter((other) => other.value === figure.value || hasSameAmount(other, figure));
+function isEqualFigure(first: Figure, second: Figure): boolean {
+  return first.value === second.value || (first.unit !== second.unit && hasSameAmount(first, second));
 }
 
-export function isDroppedFigure(figure: Figure, sentence: Sentence): boolean {
-  return listEqualFigures(figure, sentence).length === 0;
+/** Returns the figures of `sentence` that have the value or the amount of `figure`. */
+export function listEqualFigures(figure: Figure, { figures }: Sentence): Figure[] {
+  return figures.filter((other) => isEqualFigure(other, figure));
+}
+
+export function isDroppedFigure(figure: Figure, { figures }: Sentence): boolean {
+  return !figures.some((other) => isEqualFigure(other, figure));
 }

@@ -1,24 +1,9 @@
-import { hasClassOf, hasConceptOf } from '../concepts.ts';
+import { hasClassOf } from '../concepts.ts';
 import type { Evidence, EvidenceClause } from '../evidence.ts';
 import { createClaimFact, type InventedFact } from '../inventedFact.ts';
-import { selectTopicTerms, type Clause, type Sentence } from '../sentences.ts';
+import { hasOwnClaim, selectTopicTerms, type Clause, type Sentence } from '../sentences.ts';
 import { hasGroup, type Term } from '../terms.ts';
-
-/** Returns true when one of `otherClauses` has every topic term that `source` has, and more. */
-export function hasCloserClause(topicTerms: Term[], source: EvidenceClause, otherClauses: EvidenceClause[]): boolean {
-  if (selectTopicTerms(source).length === 0) return false;
-  const sharedTerms = topicTerms.filter((term) => hasConceptOf(source.concepts, term));
-  const otherTerms = topicTerms.filter((term) => !hasConceptOf(source.concepts, term));
-  return otherClauses.some(
-    ({ concepts }) =>
-      otherTerms.some((term) => hasConceptOf(concepts, term)) &&
-      sharedTerms.every((term) => hasConceptOf(concepts, term)),
-  );
-}
-
-function hasOwnClaim({ terms }: Clause): boolean {
-  return terms.some((term) => term.isVerb || hasGroup(term, 'increase', 'decrease'));
-}
+import { hasCloserClause } from './closerClauses.ts';
 
 /** A frequency or a degree can cover several clauses, so it is compared only with another of its group. */
 function hasComparableClaim(claim: Term, clause: Clause): boolean {
@@ -34,14 +19,13 @@ function sharesFigure(source: Clause, { figures }: Clause): boolean {
 
 function isMovedClaim(claim: Term, clause: Clause, evidence: Evidence): boolean {
   if (!hasGroup(claim, 'leadership', 'increase', 'decrease', 'frequency', 'absence', 'credential')) return false;
-  const topicTerms = selectTopicTerms(clause).filter((term) => term !== claim);
-  const sources = evidence.clauses.filter(({ concepts }) => hasClassOf(concepts, claim));
-  const otherClauses = evidence.clauses.filter(
-    (other) => !hasClassOf(other.concepts, claim) && hasComparableClaim(claim, other),
-  );
+  const sources = evidence.findClauses(claim).filter(({ concepts }) => hasClassOf(concepts, claim));
   // A figure ties the claim to its source more closely than any noun does.
-  if (sources.some((source) => sharesFigure(source, clause))) return false;
-  return sources.length > 0 && sources.every((source) => hasCloserClause(topicTerms, source, otherClauses));
+  if (sources.length === 0 || sources.some((source) => sharesFigure(source, clause))) return false;
+  const topicTerms = selectTopicTerms(clause).filter((term) => term !== claim);
+  const isAlternative = (other: EvidenceClause): boolean =>
+    !hasClassOf(other.concepts, claim) && hasComparableClaim(claim, other);
+  return sources.every((source) => hasCloserClause(topicTerms, source, evidence, isAlternative));
 }
 
 /** Finds a leading role, a direction, a frequency or a credential that the evidence states about something else. */

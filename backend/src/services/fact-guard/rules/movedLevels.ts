@@ -1,6 +1,8 @@
+import find from 'lodash/find.js';
+import findLast from 'lodash/findLast.js';
 import partition from 'lodash/partition.js';
 import { hasClassOf, supportsTerm } from '../concepts.ts';
-import { findMentions, type Evidence } from '../evidence.ts';
+import type { Evidence } from '../evidence.ts';
 import type { InventedFact } from '../inventedFact.ts';
 import { selectTopicTerms, type Clause, type Sentence } from '../sentences.ts';
 import { hasGroup, type Term } from '../terms.ts';
@@ -14,8 +16,16 @@ interface ItemLevels {
 
 const MAX_ITEM_TERM_COUNT = 3;
 
+function isLevel(term: Term): boolean {
+  return hasGroup(term, 'level');
+}
+
+function hasLevel({ terms }: Clause): boolean {
+  return terms.some(isLevel);
+}
+
 function selectLevels({ terms }: Clause): Term[] {
-  return terms.filter((term) => hasGroup(term, 'level'));
+  return terms.filter(isLevel);
 }
 
 /** A verb or a general word, such as `writing`, is a skill only where the item has no other. */
@@ -31,9 +41,8 @@ function startsWithLevel(clause: Clause): boolean {
 
 function getItemLevels({ text, clauses }: Sentence, skill: Term): ItemLevels {
   const index = clauses.findIndex(({ terms }) => terms.includes(skill));
-  const hasLevel = (clause: Clause): boolean => selectLevels(clause).length > 0;
-  const previous = clauses.slice(0, index + 1).findLast(hasLevel);
-  const next = clauses.slice(index).find(hasLevel);
+  const previous = findLast(clauses, hasLevel, index);
+  const next = find(clauses, hasLevel, index);
   const isListItem = previous === next || (clauses[index]?.terms.length ?? 0) <= MAX_ITEM_TERM_COUNT;
   const sources = [
     previous && (previous === next || startsWithLevel(previous)) ? previous : [],
@@ -48,21 +57,22 @@ function getItemLevels({ text, clauses }: Sentence, skill: Term): ItemLevels {
     : { levels, isCertain: false };
 }
 
+/** A level that stands alone, such as `C1` in `English: fluent, C1`, can belong to any item. */
+function listUnattachedLevels({ clauses }: Sentence): Term[] {
+  return clauses.filter((clause) => hasLevel(clause) && selectSkills(clause).length === 0).flatMap(selectLevels);
+}
+
 function hasLevelInEvidence(skill: Term, level: Term, isCertain: boolean, evidence: Evidence): boolean {
-  return findMentions(skill, evidence).some(({ term, sentence }) => {
+  return evidence.findMentions(skill).some(({ term, sentence }) => {
     const source = getItemLevels(sentence, term);
-    // A level that stands alone, such as `C1` in `English: fluent, C1`, can belong to any item.
-    const unattachedLevels = sentence.clauses
-      .filter((clause) => selectSkills(clause).length === 0)
-      .flatMap(selectLevels);
-    const isStated = [...source.levels, ...unattachedLevels].some((sourceLevel) => supportsTerm(sourceLevel, level));
+    const isStated = [...source.levels, ...listUnattachedLevels(sentence)].some((other) => supportsTerm(other, level));
     return isStated || (!isCertain && !source.isCertain);
   });
 }
 
 /** Returns true when the evidence gives `skill` a level that `rewrite` omits. */
 function losesOwnLevel(skill: Term, rewrite: Sentence, evidence: Evidence): boolean {
-  return findMentions(skill, evidence).every(({ term, sentence }) => {
+  return evidence.findMentions(skill).every(({ term, sentence }) => {
     const { levels, isCertain } = getItemLevels(sentence, term);
     return isCertain && !levels.some((level) => rewrite.terms.some((kept) => supportsTerm(level, kept)));
   });
@@ -70,9 +80,9 @@ function losesOwnLevel(skill: Term, rewrite: Sentence, evidence: Evidence): bool
 
 /** Finds a level that moves or extends to another item: `B2 English and German` from `English (B2), German (A2)`. */
 export function findMovedLevels(sentence: Sentence, evidence: Evidence): InventedFact[] {
-  if (selectLevels(sentence).length === 0) return [];
+  if (!hasLevel(sentence)) return [];
   return sentence.clauses.flatMap((clause) => {
-    const skills = selectSkills(clause).filter((skill) => findMentions(skill, evidence).length > 0);
+    const skills = selectSkills(clause).filter((skill) => evidence.findMentions(skill).length > 0);
     if (!skills[0]) return [];
     const { levels, isCertain } = getItemLevels(sentence, skills[0]);
     const losesLevel = skills.some((skill) => losesOwnLevel(skill, sentence, evidence));

@@ -1,12 +1,12 @@
 import takeWhile from 'lodash/takeWhile.js';
 import { restatesAny } from '../concepts.ts';
-import { findMentions, type Evidence } from '../evidence.ts';
+import { matchesEveryMention, type Evidence, type Mention } from '../evidence.ts';
 import type { InventedFact } from '../inventedFact.ts';
 import type { Sentence } from '../sentences.ts';
-import { hasCaseEnding, hasGroup, type Term } from '../terms.ts';
+import { hasCaseEnding, hasGroup, isPhrase, type Term } from '../terms.ts';
 
 function isGuardedModifier(term: Term): boolean {
-  if (term.stemsByWord.length > 1 || term.isNeutral) return false;
+  if (isPhrase(term) || term.isNeutral) return false;
   return hasGroup(term, 'scope') ? term.isDictionaryForm : hasGroup(term, 'credential') && /(ed|li)$/.test(term.key);
 }
 
@@ -18,17 +18,18 @@ function listModifiedNouns(modifier: Term, { terms }: Sentence): Term[] {
   return phrase.filter((term) => !term.isNeutral);
 }
 
+function modifiesOtherNoun({ term, sentence }: Mention, nouns: Term[]): boolean {
+  const sourceNouns = isGuardedModifier(term) ? listModifiedNouns(term, sentence) : [];
+  return sourceNouns.length > 0 && !restatesAny(sourceNouns, nouns);
+}
+
 /** Finds a scope or a credential on another noun: `international shipments` from `an international company`. */
 export function findMovedModifiers(sentence: Sentence, evidence: Evidence): InventedFact[] {
-  return sentence.terms.filter(isGuardedModifier).flatMap((modifier) => {
-    const nouns = listModifiedNouns(modifier, sentence);
-    const mentions = nouns.length > 0 ? findMentions(modifier, evidence) : [];
-    const isMoved =
-      mentions.length > 0 &&
-      mentions.every((source) => {
-        const sourceNouns = isGuardedModifier(source.term) ? listModifiedNouns(source.term, source.sentence) : [];
-        return sourceNouns.length > 0 && !restatesAny(sourceNouns, nouns);
-      });
-    return isMoved ? { category: 'scope', text: modifier.text } : [];
-  });
+  return sentence.terms
+    .filter(isGuardedModifier)
+    .filter((modifier) => {
+      const nouns = listModifiedNouns(modifier, sentence);
+      return nouns.length > 0 && matchesEveryMention(modifier, evidence, (source) => modifiesOtherNoun(source, nouns));
+    })
+    .map(({ text }) => ({ category: 'scope', text }));
 }

@@ -1,5 +1,5 @@
 import { findKeywords } from '../../keywords/index.ts';
-import { findMentions, type Evidence, type Mention } from '../evidence.ts';
+import { matchesEveryMention, type Evidence, type Mention } from '../evidence.ts';
 import type { InventedFact } from '../inventedFact.ts';
 import type { Sentence } from '../sentences.ts';
 import { isAdjacent, type Term } from '../terms.ts';
@@ -36,10 +36,7 @@ function isThirdParty(source: Mention): boolean {
 export function findSwappedRelations(sentence: Sentence, evidence: Evidence): InventedFact[] {
   const termsByRelation = Map.groupBy(sentence.terms, (term) => getRelation({ term, sentence }));
   const selectChangedTerms = (relation: Relation, isChanged: (source: Mention) => boolean): Term[] =>
-    (termsByRelation.get(relation) ?? []).filter((term) => {
-      const mentions = findMentions(term, evidence);
-      return mentions.length > 0 && mentions.every(isChanged);
-    });
+    (termsByRelation.get(relation) ?? []).filter((term) => matchesEveryMention(term, evidence, isChanged));
   const origins = selectChangedTerms('origin', (source) => getRelation(source) === 'destination');
   const destinations = selectChangedTerms('destination', (source) => getRelation(source) === 'origin');
   // A common noun has several classes, and `Jira'da` names a tool.

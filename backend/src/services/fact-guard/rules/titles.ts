@@ -1,7 +1,7 @@
 import { foldText } from '@kerteriz/shared/text';
-import { collectConcepts, hasClassOf, hasConceptOf } from '../concepts.ts';
-import type { Evidence } from '../evidence.ts';
-import { findLexiconEntry } from '../lexicon.ts';
+import { providesClassOf } from '../concepts.ts';
+import { findSupportingMentions, type Evidence, type Mention } from '../evidence.ts';
+import { findWordEntry } from '../lexicon.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasCaseEnding, hasGroup, isAdjacent, isPlural, type Term } from '../terms.ts';
 
@@ -50,15 +50,15 @@ export function isInTitleLine(title: Term, evidence: Evidence): boolean {
   const lastWord = foldText(title.text).split(' ').at(-1);
   return evidence.clauses.some(
     ({ terms, sentence }) =>
-      foldText(terms[0]?.text ?? '') === lastWord &&
       sentence.terms.length <= MAX_TITLE_TERM_COUNT &&
+      foldText(terms[0]?.text ?? '') === lastWord &&
       !sentence.terms.some((term) => term.isVerb),
   );
 }
 
 /** Returns true for a noun outside the list of titles that the sentence uses as one: `as a customs broker`. */
 function isUnlistedTitle({ text, terms }: Sentence, term: Term): boolean {
-  const isFree = term.isNeutral || term.isGeneral || findLexiconEntry(term.stemsByWord.slice(-1), 0)?.isNeutral;
+  const isFree = term.isNeutral || term.isGeneral || findWordEntry(term.stemsByWord.at(-1))?.isNeutral;
   if (isFree || term.isVerb || hasGroup(term, 'limitation', 'frequency', 'scope', 'level', 'support', 'staff'))
     return false;
   const before = text.slice(Math.max(0, term.start - MAX_TITLE_LENGTH), term.end);
@@ -80,12 +80,8 @@ function namesPost(title: Term, terms: Term[]): boolean {
 export function isMisattributedTitle(sentence: Sentence, title: Term, evidence: Evidence): boolean {
   const isListed = hasGroup(title, 'title');
   if (!isListed && !isUnlistedTitle(sentence, title)) return false;
-  const isSameTitle = (term: Term): boolean => (isListed ? hasClassOf : hasConceptOf)(collectConcepts([term]), title);
-  const isHeld = evidence.clauses.some((clause) =>
-    clause.terms.some(
-      (term) =>
-        isSameTitle(term) && (term.isVerb || namesPost(term, clause.terms) || isOwnTitle(clause.sentence, term)),
-    ),
-  );
-  return !isHeld && isOwnTitle(sentence, title);
+  const isHeld = ({ term, clause }: Mention): boolean =>
+    (!isListed || providesClassOf(term, title)) &&
+    (term.isVerb || namesPost(term, clause.terms) || isOwnTitle(clause.sentence, term));
+  return isOwnTitle(sentence, title) && !findSupportingMentions(title, evidence).some(isHeld);
 }

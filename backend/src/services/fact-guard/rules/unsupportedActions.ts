@@ -11,7 +11,7 @@ import {
   listActionTerms,
 } from '../actions/action.ts';
 import { hasStemsOf, restatesAny, sharesStems, supportsTerm } from '../concepts.ts';
-import { findMentions, findSupportingMentions, type Evidence, type Mention } from '../evidence.ts';
+import { findSupportingMentions, type Evidence, type Mention } from '../evidence.ts';
 import { statesCause } from '../figureWording.ts';
 import type { InventedFact } from '../inventedFact.ts';
 import { WORD_LISTS } from '../lexicon.ts';
@@ -54,19 +54,21 @@ function findVerbMentions(verb: Term, evidence: Evidence): Mention[] {
   const synonyms = findSupportingMentions(verb, evidence).filter(
     ({ term, sentence }) => sentence.actions.some((action) => action.verb === term) && supportsTerm(verb, term),
   );
-  return [...findMentions(verb, evidence), ...synonyms];
+  return [...evidence.findMentions(verb), ...synonyms];
 }
 
 /** Returns true when other verbs of the rewrite repeat every verb of the evidence, and leave no object for this one. */
 function isAddedVerb({ verb, heads, sentence }: Claim, evidence: Evidence): boolean {
-  const sources = evidence.sentences.flatMap(({ actions }) => actions);
+  const sources = evidence.actions;
   const isRepeated = (sourceVerb: Term): boolean =>
     sentence.actions.some((other) => other.verb && other.verb !== verb && sharesStems(sourceVerb, other.verb));
   if (sources.some((source) => (source.verb ? source.heads.length > 1 || !isRepeated(source.verb) : source.heads[0])))
     return false;
-  const hasOwnSource = findMentions(verb, evidence).some(
-    ({ term }) => !term.isNeutral && (sharesStems(term, verb) || !sources.some((source) => source.verb === term)),
-  );
+  const hasOwnSource = evidence
+    .findMentions(verb)
+    .some(
+      ({ term }) => !term.isNeutral && (sharesStems(term, verb) || !sources.some((source) => source.verb === term)),
+    );
   const takesMeans = sources.some(({ meansTerms }) => restatesAny(meansTerms, heads));
   return !hasOwnSource && !takesMeans && (heads.length > 0 || claimsAuthorship(verb));
 }
@@ -111,13 +113,13 @@ function restatesOpening({ term, sentence: { terms, language } }: Mention, { ver
 function isSupportedClaim(claim: Claim, evidence: Evidence): boolean {
   const { verb, heads } = claim;
   if (!claim.isClaimed || isSupportingRoleTerm(verb) || hasStemIn(usageVerbs, verb)) return true;
-  if (evidence.clauses.some((source) => restatesAim(verb, claim.sentence, source))) return true;
+  if (evidence.findClauses(verb).some((source) => restatesAim(verb, claim.sentence, source))) return true;
   if (hasGroup(verb, 'limitation', 'pending') || namesOwnDuty(verb, claim.sentence, evidence)) return true;
   // In `bütçenin hazırlanmasına destek verdim`, the user claims only the support.
   if (!verb.isVerb && claim.sentence.terms.some((term) => hasGroup(term, 'support'))) return true;
   if (!claim.isCertain && !claimsAuthorship(verb) && !isResultVerb(verb)) return true;
   if (claim.isSubordinate && !isResultVerb(verb) && !hasGroup(verb, 'leadership')) return true;
-  const mentions = findMentions(verb, evidence);
+  const mentions = evidence.findMentions(verb);
   if (mentions.some((mention) => restatesOpening(mention, claim))) return true;
   if (isAddedVerb(claim, evidence) && !hasGroup(verb, 'increase', 'decrease')) return false;
   const verbMentions = findVerbMentions(verb, evidence);

@@ -6,11 +6,11 @@ import { isDuration } from '../figureWording.ts';
 import type { InventedFact } from '../inventedFact.ts';
 import { WORD_LISTS } from '../lexicon.ts';
 import { getClauseText, selectTopicTerms, type Clause, type Sentence } from '../sentences.ts';
-import { hasGroup, hasStemIn, isChangeTerm, isMainVerb, type Term } from '../terms.ts';
+import { hasGroup, hasStemIn, isChangeTerm, isMainVerb, isPhrase, type Term } from '../terms.ts';
+import { hasCloserClause } from './closerClauses.ts';
 import { countsSameThing } from './countedNouns.ts';
 import { isTruncatedFigure, replacesDroppedFigure } from './droppedFigures.ts';
 import type { FigureMention } from './figureMentions.ts';
-import { hasCloserClause } from './movedClaims.ts';
 import { isMovedFigure } from './movedFigures.ts';
 import { listWidenedClauses } from './widenedClauses.ts';
 
@@ -77,14 +77,10 @@ function extendsToClause({ unit, start, countedTerms }: Figure, source: Clause, 
   return (unit === 'calendarYear' || isDuration(unit)) && !otherVerb;
 }
 
-function selectAlternativeClauses(figure: Figure, source: EvidenceClause, { clauses }: Evidence): EvidenceClause[] {
-  return clauses.filter((other) => other.sentence !== source.sentence || !extendsToClause(figure, source, other));
-}
-
 /** Returns true for a figure that the lexicon lists as a phrase: `üç aylık` for `çeyreklik`. */
 function isSupportedPhrase({ start, end }: Figure, { unitTerms }: Sentence, { concepts }: Evidence): boolean {
   return unitTerms.some(
-    (term) => term.start === start && term.end === end && term.stemsByWord.length > 1 && hasClassOf(concepts, term),
+    (term) => term.start === start && term.end === end && isPhrase(term) && hasClassOf(concepts, term),
   );
 }
 
@@ -109,12 +105,18 @@ function isSupportedFigure(figure: Figure, clause: Clause, sentence: Sentence, e
       !isMovedFigure(mention, sourceMention)
     );
   };
-  return evidence.clauses.some(
+  const sources = figure.value === 1 ? evidence.clauses : evidence.findFigureClauses(figure);
+  return sources.some(
     (source) =>
       (restatesOne(figure, source) || source.figures.some((other) => restatesFigure(other, source))) &&
       !dropsDuration(figure, clause, source, sentence) &&
       !replacesDroppedFigure(mention, source) &&
-      !hasCloserClause(topicTerms, source, selectAlternativeClauses(figure, source, evidence)),
+      !hasCloserClause(
+        topicTerms,
+        source,
+        evidence,
+        (other) => other.sentence !== source.sentence || !extendsToClause(figure, source, other),
+      ),
   );
 }
 

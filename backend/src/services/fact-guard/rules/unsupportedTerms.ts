@@ -1,12 +1,14 @@
 import difference from 'lodash/difference.js';
 import once from 'lodash/once.js';
 import { findKeywords, type KeywordCategory, type KeywordMatch } from '../../keywords/index.ts';
-import { isInLongFormOf, isRespelling } from '../compounds.ts';
+import { listLongFormTerms } from '../acronyms.ts';
+import { isRespelling } from '../compounds.ts';
 import { hasConceptOf, hasStemsOf, supportsTerm } from '../concepts.ts';
-import { findMentions, type Evidence } from '../evidence.ts';
+import type { Evidence } from '../evidence.ts';
 import type { InventedFact } from '../inventedFact.ts';
-import { findLexiconEntry, type TermGroup } from '../lexicon.ts';
+import { findWordEntry, type TermGroup } from '../lexicon.ts';
 import type { Sentence } from '../sentences.ts';
+import { containsOffset } from '../spans.ts';
 import {
   getBaseKey,
   hasGroup,
@@ -39,9 +41,7 @@ const NAMED_KEYWORD_CATEGORIES: KeywordCategory[] = ['tool', 'standard', 'certif
 const MAX_GENERAL_TERM_COUNT = 2;
 
 function hasSameWords(term: Term, evidence: Evidence): boolean {
-  return findMentions(term, evidence).some((source) =>
-    ` ${getBaseKey(source.term)} `.includes(` ${getBaseKey(term)} `),
-  );
+  return evidence.findMentions(term).some((source) => ` ${getBaseKey(source.term)} `.includes(` ${getBaseKey(term)} `));
 }
 
 /** Returns true for a phrase whose words are each neutral or supported: `response time` by `reply`. */
@@ -50,7 +50,7 @@ function isSupportedPhrase(term: Term, { concepts }: Evidence): boolean {
   if (stemsByWord.length === 1 || hasGroup(term, 'increase', 'decrease')) return false;
   const words = key.split(' ');
   const conceptsByWord = stemsByWord.flatMap((stems, index) => {
-    const entry = findLexiconEntry([stems], 0);
+    const entry = findWordEntry(stems);
     return entry?.isNeutral || isFunctionWord(words[index] ?? '')
       ? []
       : [[...stems, ...(entry?.acceptedClasses ?? [])]];
@@ -63,13 +63,9 @@ function isSupportedPhrase(term: Term, { concepts }: Evidence): boolean {
 
 /** Returns true when the lexicon lists `term` as the short or long form of a name in the evidence: `SPK`. */
 function isAbbreviation(term: Term, evidence: Evidence): boolean {
-  return findMentions(term, evidence).some(
-    (source) => source.term.stemsByWord.length !== term.stemsByWord.length && supportsTerm(term, source.term),
-  );
-}
-
-function isInsideMatch(term: Term, { start, end }: KeywordMatch): boolean {
-  return term.start >= start && term.start < end;
+  return evidence
+    .findMentions(term)
+    .some((source) => source.term.stemsByWord.length !== term.stemsByWord.length && supportsTerm(term, source.term));
 }
 
 /** Judges a term of a taxonomy keyword that the evidence lacks. */
@@ -79,7 +75,7 @@ function findKeywordCategory(
   sentence: Sentence,
   { concepts }: Evidence,
 ): Category | undefined {
-  const keywordTerms = sentence.terms.filter((other) => isInsideMatch(other, match));
+  const keywordTerms = sentence.terms.filter((other) => containsOffset(match, other.start));
   // `Excel` and `Teams` share a stem with `excellence` and `team`.
   if (match.keyword.category === 'tool' && match.term.toLowerCase() === getBaseKey(term)) return 'name';
   // `a German client` names a country.
@@ -120,7 +116,7 @@ function findTermCategory(
   }
   if (hasSameWords(term, evidence)) return undefined;
 
-  const match = getKeywords().find((candidate) => isInsideMatch(term, candidate));
+  const match = getKeywords().find((candidate) => containsOffset(candidate, term.start));
   // A version number is a fact of its own, even inside a keyword that the evidence has.
   if (match && evidence.getKeywordIds().has(match.keyword.id) && !/^\p{L}*[\d.]+$/u.test(term.text)) return undefined;
   if (match && isAbbreviation(term, evidence)) return undefined;
@@ -130,12 +126,14 @@ function findTermCategory(
 /** The closed-world rule: each content word needs a stem, synonym or taxonomy alias in the evidence, or is neutral. */
 export function findUnsupportedTerms(sentence: Sentence, evidence: Evidence): InventedFact[] {
   const getKeywords = once(() => findKeywords(sentence.text));
+  const getLongFormTerms = once(() => listLongFormTerms(sentence, evidence));
   const findings = sentence.terms
     .flatMap((term) => {
       const category = findTermCategory(term, sentence, evidence, getKeywords);
       return category ? { category, term } : [];
     })
-    .filter(({ term }) => !evidence.sentences.some((source) => isInLongFormOf(term, sentence, source)));
+    .filter(({ term }) => !getLongFormTerms().includes(term));
+  if (findings.length === 0) return [];
 
   const actionClauses = sentence.clauses.filter(({ terms }) =>
     terms.some((term) => isMainVerb(term) || (term.isVerb && !term.isNeutral)),

@@ -1,7 +1,8 @@
 import { foldText } from '@kerteriz/shared/text';
+import memoize from 'lodash/memoize.js';
 import { subtractAmounts } from '../amounts.ts';
 import { isTurkishPartitive } from '../countedTerms.ts';
-import { findMentions, type Evidence, type EvidenceClause } from '../evidence.ts';
+import { matchesEveryMention, type Evidence, type Mention } from '../evidence.ts';
 import type { Figure } from '../figures.ts';
 import { selectTopicTerms, type Clause, type Sentence } from '../sentences.ts';
 import { getConnector, getContextWindow } from '../spans.ts';
@@ -28,26 +29,17 @@ function isShareOrRank(figure: Figure, { text, figures }: Sentence): boolean {
   });
 }
 
-/** Returns the clauses of `evidence` whose limiting part `sentence` lacks. */
-function listLimitedClauses(sentence: Sentence, evidence: Evidence): EvidenceClause[] {
-  const limitedSentences = evidence.sentences.filter(
-    ({ text }) => ONE_OF_PATTERN.test(foldText(text)) && !SINGLE_MEMBER_PATTERN.test(foldText(sentence.text)),
-  );
-  return evidence.clauses.filter(
-    (source) =>
-      limitedSentences.includes(source.sentence) ||
-      source.figures.some((figure) => isDroppedFigure(figure, sentence) && isShareOrRank(figure, source.sentence)),
-  );
+function dropsSingleMember(source: Sentence, sentence: Sentence): boolean {
+  return ONE_OF_PATTERN.test(foldText(source.text)) && !SINGLE_MEMBER_PATTERN.test(foldText(sentence.text));
 }
 
-/** Returns the clauses of `sentence` that restate a clause of the evidence without the part that limits it. */
+/** Returns the clauses of `sentence` that restate a clause of the evidence without the share or the rank that limits it. */
 export function listWidenedClauses(sentence: Sentence, evidence: Evidence): Clause[] {
-  const limitedClauses = listLimitedClauses(sentence, evidence);
-  if (limitedClauses.length === 0) return [];
+  const isWidenedSentence = memoize((source: Sentence) => dropsSingleMember(source, sentence));
+  const isWidened = ({ clause, sentence: source }: Mention): boolean =>
+    isWidenedSentence(source) ||
+    clause.figures.some((figure) => isDroppedFigure(figure, sentence) && isShareOrRank(figure, source));
   return sentence.clauses.filter((clause) =>
-    selectTopicTerms(clause).some((term) => {
-      const mentions = findMentions(term, evidence);
-      return mentions.length > 0 && mentions.every((mention) => limitedClauses.includes(mention.clause));
-    }),
+    selectTopicTerms(clause).some((term) => matchesEveryMention(term, evidence, isWidened)),
   );
 }
