@@ -9,13 +9,13 @@ import { findAddedClaims } from './rules/addedClaims.ts';
 import { findAddedItems } from './rules/addedItems.ts';
 import { findAddedPlurals } from './rules/addedPlurals.ts';
 import { findChangedAgents } from './rules/changedAgents.ts';
-import { findChangedQuantifiers } from './rules/changedQuantifiers.ts';
 import { findChangedRoles } from './rules/changedRoles.ts';
 import { findChangedVerbs } from './rules/changedVerbs.ts';
 import { findDroppedQualifiers } from './rules/droppedQualifiers.ts';
 import { findDroppedRestrictions } from './rules/droppedRestrictions.ts';
 import { findMisattributedResults } from './rules/misattributedResults.ts';
 import { findMovedClaims } from './rules/movedClaims.ts';
+import { findMovedFrequencies } from './rules/movedFrequencies.ts';
 import { findMovedLevels } from './rules/movedLevels.ts';
 import { findMovedModifiers } from './rules/movedModifiers.ts';
 import { findSwappedClaims } from './rules/swappedClaims.ts';
@@ -30,7 +30,6 @@ const RULES = [
   findUnsupportedTerms,
   findUnsupportedFigures,
   findAddedItems,
-  findAddedPlurals,
   findAddedClaims,
   findMovedClaims,
   findMovedLevels,
@@ -45,7 +44,8 @@ const ALIGNMENT_RULES = [
   findChangedAgents,
   findChangedRoles,
   findChangedVerbs,
-  findChangedQuantifiers,
+  findAddedPlurals,
+  findMovedFrequencies,
   findMisattributedResults,
   findAddedActions,
   findSwappedWords,

@@ -68,3 +68,13 @@ export function alignWords(sourceWords: Word[], words: Word[]): Counterparts {
   }
   return counterparts;
 }
+
+/** Returns the `sourceWords` that have no counterpart, and whose stem or amount no word of `words` repeats. */
+export function listMissingWords(sourceWords: Word[], words: Word[], counterparts: Counterparts): Word[] {
+  const listKeys = ({ stems, figure }: Word): (string | number)[] => (figure ? listAmountKeys(figure) : stems);
+  const findWords = createInvertedIndex(words, listKeys);
+  return sourceWords.filter(
+    (source) =>
+      !counterparts.has(source) && !findWords(listKeys(source)).some((word) => hasSameStemOrAmount(source, word)),
+  );
+}

@@ -1,18 +1,21 @@
-import maxBy from 'lodash/maxBy.js';
-import { collectConcepts, hasStemsOf, restatesAny } from '../concepts.ts';
+import { alignSentence } from '../alignment/alignSentence.ts';
+import { listMissingWords } from '../alignment/alignWords.ts';
+import { restatesAny } from '../concepts.ts';
 import type { Evidence } from '../evidence.ts';
 import { WORD_LISTS } from '../lexicon.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasStemIn, type Term } from '../terms.ts';
 
-/** Returns the specific terms that `sentence` omits from the evidence sentence that it is closest to. */
-function listOmittedTerms({ terms }: Sentence, { sentences }: Evidence): Term[] {
-  const concepts = collectConcepts(terms);
-  const isKept = (source: Term): boolean => hasStemsOf(concepts, source) || restatesAny([source], terms);
-  const sourceTerms = maxBy(sentences, (source) => source.terms.filter(isKept).length)?.terms ?? [];
-  return sourceTerms.filter(
-    (term) => !term.isNeutral && !hasStemIn(WORD_LISTS.dutyWords, term) && !term.stems.includes('aim') && !isKept(term),
-  );
+function isSpecificTerm(term: Term): boolean {
+  return !term.isNeutral && !hasStemIn(WORD_LISTS.dutyWords, term) && !term.stems.includes('aim');
+}
+
+/** Returns the specific terms that `sentence` omits from its source sentence. */
+function listOmittedTerms(sentence: Sentence, evidence: Evidence): Term[] {
+  const { sourceWords, words, counterparts } = alignSentence(sentence, evidence);
+  return listMissingWords(sourceWords, words, counterparts)
+    .flatMap(({ term }) => term ?? [])
+    .filter((term) => isSpecificTerm(term) && !restatesAny([term], sentence.terms));
 }
 
 /** Returns true when a free word states a new fact by replacing another: `submitted` for `drafted`, `total` for `organic`. */

@@ -1,4 +1,3 @@
-import { foldText } from '@kerteriz/shared/text';
 import memoize from 'lodash/memoize.js';
 import { subtractAmounts } from '../amounts.ts';
 import { isTurkishPartitive } from '../countedTerms.ts';
@@ -7,15 +6,11 @@ import type { Figure } from '../figures.ts';
 import { selectTopicTerms, type Clause, type Sentence } from '../sentences.ts';
 import { getConnector, getContextWindow } from '../spans.ts';
 import { isDroppedFigure } from './figureMentions.ts';
+import { dropsSingleMember } from './singleMembers.ts';
 
 const CONTEXT_LENGTH = 40;
 const SHARE_PATTERN = /# (out )?of |\bof (which|whom) (\w+ )?#|\d uzerinden (\w+ )?#|#\/\d/;
 const RANK_PATTERN = /#[ -](\w+est|most)\b|\ben (\w+ ){1,2}#|# (author|yazar)/;
-/** A lone `one` or `biri` is not parsed as a figure. */
-const ONE_OF_PATTERN =
-  /\b(one|first(?! half)) (\w+ )?of (which|whom|([\w'’]+ ){0,2}(\d|two|three|four|five|six|seven|eight|nine|ten))|([dt][ae]n|[,;]) biri(n[ei]|nde|y\w+)?\b/;
-const SINGLE_MEMBER_PATTERN =
-  /\b(one|1|first|single|among|part|(team|group)(?!['’]s)|co|ortak|bir(i\w*)?|arasi\w+|eki[pb]\w*)\b/;
 
 /** Returns true for a share or a rank: `3 of 20`, `ürünün %60'ı`, `a 7 km section of the 330 km road`, `second-highest`. */
 function isShareOrRank(figure: Figure, { text, figures }: Sentence): boolean {
@@ -27,10 +22,6 @@ function isShareOrRank(figure: Figure, { text, figures }: Sentence): boolean {
     const pattern = whole.start > figure.start ? /^ (\w+ )?of (\w+ )?$/ : /^ (\S+ ){0,2}\S+[iu]n $/;
     return subtractAmounts(figure, whole) < 0 && pattern.test(getConnector(text, figure, whole));
   });
-}
-
-function dropsSingleMember(source: Sentence, sentence: Sentence): boolean {
-  return ONE_OF_PATTERN.test(foldText(source.text)) && !SINGLE_MEMBER_PATTERN.test(foldText(sentence.text));
 }
 
 /** Returns the clauses of `sentence` that restate a clause of the evidence without the share or the rank that limits it. */
