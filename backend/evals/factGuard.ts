@@ -30,21 +30,22 @@ function isMisjudged({ source, rewrite, label }: Example): boolean {
   return isFaithfulRewording(rewrite, source) !== (label === 'faithful');
 }
 
-function formatErrorRate(examples: Example[], label: Example['label']): string {
+function formatErrorRate(examples: Example[], label: Example['label'], errors: Set<Example>): string {
   const labelledExamples = examples.filter((example) => example.label === label);
-  const errorCount = labelledExamples.filter(isMisjudged).length;
+  const errorCount = labelledExamples.filter((example) => errors.has(example)).length;
   const percent = (100 * errorCount) / Math.max(1, labelledExamples.length);
   return `${errorCount}/${labelledExamples.length} (${percent.toFixed(1)}%)`;
 }
 
 function formatReport(fileName: string, examples: Example[]): string {
+  const errors = new Set(examples.filter(isMisjudged));
   const rateLines = LANGUAGES.map((language) => {
     const subset = examples.filter((example) => example.language === language);
-    return `  ${language}: inventions passed ${formatErrorRate(subset, 'invented')}, faithful rejected ${formatErrorRate(subset, 'faithful')}`;
+    return `  ${language}: inventions passed ${formatErrorRate(subset, 'invented', errors)}, faithful rejected ${formatErrorRate(subset, 'faithful', errors)}`;
   });
-  const errorLines = examples
-    .filter(isMisjudged)
-    .map(({ label, category, source, rewrite }) => `  misjudged ${label} (${category}): ${source} => ${rewrite}`);
+  const errorLines = [...errors].map(
+    ({ label, category, source, rewrite }) => `  misjudged ${label} (${category}): ${source} => ${rewrite}`,
+  );
   return [`Fact guard, ${fileName}`, ...rateLines, ...errorLines].join('\n');
 }
 

@@ -26,6 +26,12 @@ import { findUnsupportedFigures } from './rules/unsupportedFigures.ts';
 import { findUnsupportedTerms } from './rules/unsupportedTerms.ts';
 import { parseSentences, type Sentence } from './sentences.ts';
 
+interface RewordingError {
+  kind: 'invention' | 'omission';
+  /** The unsupported words of the rewrite, or the omitted words of the original. */
+  texts: string[];
+}
+
 const RULES = [
   findUnsupportedTerms,
   findUnsupportedFigures,
@@ -63,23 +69,25 @@ function checkSentence(sentence: Sentence, evidence: Evidence): InventedFact[] {
   }));
 }
 
-/** Returns the claims in `rewrite` that `evidence` does not support. */
-export function findInventedFacts(rewrite: string, evidence: string[]): InventedFact[] {
-  const parsedEvidence = parseEvidence(evidence);
-  const facts = parseSentences(rewrite).flatMap((sentence) => checkSentence(sentence, parsedEvidence));
+function checkSentences(sentences: Sentence[], evidence: Evidence): InventedFact[] {
+  const facts = sentences.flatMap((sentence) => checkSentence(sentence, evidence));
   return uniqBy(facts, 'text');
 }
 
-/** Returns the words of `original` that `rewrite` leaves out. */
-export function findOmittedFacts(rewrite: string, original: string): string[] {
-  return findOmissions(parseEvidence([rewrite]), parseEvidence([original]));
+/** Returns the claims in `rewrite` that `evidence` does not support. */
+export function findInventedFacts(rewrite: string, evidence: string[]): InventedFact[] {
+  return checkSentences(parseSentences(rewrite), parseEvidence(evidence));
 }
 
-/** The check for a language model's wording: `rewrite` states every fact of `original`, and no other. */
-export function isFaithfulRewording(rewrite: string, original: string): boolean {
+/** Checks a language model's wording. Returns undefined when `rewrite` states every fact of `original`, and no other. */
+export function findRewordingError(rewrite: string, original: string): RewordingError | undefined {
   const [parsedRewrite, evidence] = [parseEvidence([rewrite]), parseEvidence([original])];
-  return (
-    parsedRewrite.sentences.every((sentence) => checkSentence(sentence, evidence).length === 0) &&
-    findOmissions(parsedRewrite, evidence).length === 0
-  );
+  const inventedTexts = checkSentences(parsedRewrite.sentences, evidence).map(({ text }) => text);
+  if (inventedTexts.length > 0) return { kind: 'invention', texts: inventedTexts };
+  const omittedTexts = findOmissions(parsedRewrite, evidence);
+  return omittedTexts.length > 0 ? { kind: 'omission', texts: omittedTexts } : undefined;
+}
+
+export function isFaithfulRewording(rewrite: string, original: string): boolean {
+  return findRewordingError(rewrite, original) === undefined;
 }

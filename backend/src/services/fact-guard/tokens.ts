@@ -15,7 +15,7 @@ export interface PhraseMatch<Value> {
 }
 
 /** Maps the space-separated keys of a phrase to its value. */
-export type PhraseTable<Value> = Map<string, Value>;
+type PhraseTable<Value> = Map<string, Value>;
 
 const MAX_PHRASE_TOKEN_COUNT = 4;
 /** Abbreviations that would otherwise fold into a pronoun or the level `orta`. */

@@ -7,17 +7,17 @@ import { readCareerFacts, type Achievement, type CareerFacts } from '../coach/ca
 import { describeCareer, formatSkillList } from '../coach/careerParagraphs.ts';
 import { hasFaithfulLabel, type StatedSkill } from '../coach/statedSkills.ts';
 import { isGeneralSkill } from '../jobs/keywordMatch.ts';
-import { calculateStrength, createPostingMatcher } from './relevance.ts';
+import { calculateRankingScore, createPostingMatcher } from './relevance.ts';
 
 const MAX_ACHIEVEMENT_COUNT = 3;
 const MAX_SKILL_COUNT = 5;
 
 function selectAchievements(achievements: Achievement[], keywords: PostingKeyword[]): Achievement[] {
   const findMatches = createPostingMatcher(keywords);
-  const getStrength = ({ text }: Achievement): number => calculateStrength(text, findMatches);
-  const ranking = orderBy(achievements, [getStrength, 'isSentence', 'resultRank'], ['desc', 'desc', 'desc']);
-  const strongest = ranking.slice(0, MAX_ACHIEVEMENT_COUNT);
-  return achievements.filter((achievement) => strongest.includes(achievement));
+  const getScore = ({ text }: Achievement): number => calculateRankingScore(text, findMatches);
+  const ranking = orderBy(achievements, [getScore, 'isSentence', 'resultRank'], ['desc', 'desc', 'desc']);
+  const topAchievements = ranking.slice(0, MAX_ACHIEVEMENT_COUNT);
+  return achievements.filter((achievement) => topAchievements.includes(achievement));
 }
 
 /** Returns the posting's skills that the CV names, in the posting's order with Office last. */

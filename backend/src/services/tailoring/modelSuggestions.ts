@@ -8,7 +8,7 @@ import { TAILORING_MESSAGES } from '../../locales/tailoring.ts';
 import { tailoringPrompt, type Suggestion } from '../../prompts/tailoring.ts';
 import { formatQuotes } from '../coach/quotes.ts';
 import { rewriteWithModel } from '../coach/rewriteWithModel.ts';
-import { findInventedFacts, findOmittedFacts } from '../fact-guard/index.ts';
+import { findRewordingError } from '../fact-guard/index.ts';
 import { createChange } from './createChange.ts';
 import { calculateRelevance } from './relevance.ts';
 import { isEditableLine, type TailoringInput } from './tailoringInput.ts';
@@ -41,10 +41,10 @@ function findRejectionReason(text: string, line: CvLine | undefined, language: L
   const messages = TAILORING_MESSAGES[language];
   if (!line) return messages.unknownLine;
   if (!isEditableLine(line)) return messages.immutableLine;
-  const inventedTexts = findInventedFacts(text, [line.text]).map((fact) => fact.text);
-  if (inventedTexts.length > 0) return messages.unsupportedWords(formatQuotes(inventedTexts, language));
-  const omittedTexts = findOmittedFacts(text, line.text);
-  return omittedTexts.length > 0 ? messages.omittedWords(formatQuotes(omittedTexts, language)) : undefined;
+  const error = findRewordingError(text, line.text);
+  if (!error) return undefined;
+  const quotes = formatQuotes(error.texts, language);
+  return error.kind === 'invention' ? messages.unsupportedWords(quotes) : messages.omittedWords(quotes);
 }
 
 function reviewSuggestions(suggestions: Suggestion[], { lines, language }: TailoringInput): ReviewedSuggestions {

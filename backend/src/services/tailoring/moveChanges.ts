@@ -4,7 +4,7 @@ import type { TailoringChange } from '@kerteriz/shared/tailoring';
 import orderBy from 'lodash/orderBy.js';
 import { TAILORING_MESSAGES } from '../../locales/tailoring.ts';
 import { createChange } from './createChange.ts';
-import { calculateStrength, quoteCvTerms, quotePostingTerms, type PostingMatch } from './relevance.ts';
+import { calculateRankingScore, quoteCvTerms, quotePostingTerms, type PostingMatch } from './relevance.ts';
 import { isEditableLine, type TailoringInput } from './tailoringInput.ts';
 
 /** A recruiter reads the first lines of each job, so only these positions change. */
@@ -36,12 +36,12 @@ function explainMove(matches: PostingMatch[], language: Language): string {
     : messages.moveByImplication(quotePostingTerms(matches, language), quoteCvTerms(matches, language));
 }
 
-/** Moves the strongest bullets that match the posting to the top of their job. */
+/** Moves the highest-scoring bullets that match the posting to the top of their job. */
 export function proposeMoves({ lines, findMatches, language }: TailoringInput): TailoringChange[] {
   const isRelevant = ({ text }: CvLine): boolean => findMatches(text).length > 0;
   return groupMovableLines(lines).flatMap((run) => {
     const candidates = run.filter((line, index) => index < TOP_LINE_COUNT || isRelevant(line));
-    const topLines = orderBy(candidates, ({ text }) => calculateStrength(text, findMatches), 'desc').slice(
+    const topLines = orderBy(candidates, ({ text }) => calculateRankingScore(text, findMatches), 'desc').slice(
       0,
       TOP_LINE_COUNT,
     );

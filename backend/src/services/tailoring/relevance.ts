@@ -58,6 +58,6 @@ export function calculateRelevance(matches: PostingMatch[]): number {
 }
 
 /** Returns the relevance of `text`, plus a fixed weight when it has a figure. */
-export function calculateStrength(text: string, findMatches: PostingMatcher): number {
+export function calculateRankingScore(text: string, findMatches: PostingMatcher): number {
   return calculateRelevance(findMatches(text)) + (isQuantified(text) ? QUANTIFIED_WEIGHT : 0);
 }

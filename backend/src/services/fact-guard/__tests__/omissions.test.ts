@@ -1,5 +1,10 @@
 import { expect, it } from 'vitest';
-import { findOmittedFacts } from '../index.ts';
+import { parseEvidence } from '../evidence.ts';
+import { findOmissions } from '../omissions/findOmissions.ts';
+
+function listOmittedWords(rewrite, original) {
+  return findOmissions(parseEvidence([rewrite]), parseEvidence([original]));
+}
 
 it.each([
   ['Sold packaging to Unilever.', 'Sold packaging to suppliers of Unilever.', ['suppliers']],
@@ -11,7 +16,7 @@ it.each([
   ['Modelim yakıtı %7 azalttı.', 'Modelim simülasyonda yakıtı %7 azalttı.', ['simülasyonda']],
   ['Tasarruf hedefini gerçekleştirdim.', "Tasarruf hedefinin %92'sini gerçekleştirdim.", ["%92'sini"]],
 ])('finds what "%s" omits from "%s"', (rewrite, original, expected) => {
-  expect(findOmittedFacts(rewrite, original)).toEqual(expected);
+  expect(listOmittedWords(rewrite, original)).toEqual(expected);
 });
 
 it.each([
@@ -23,5 +28,5 @@ it.each([
   ['a classifier', "Faturaları Logo'ya işledim.", 'Faturaları Logo programına işledim.'],
   ['a split sentence', 'Audited 12 stores. Trained 4 cashiers.', 'Audited 12 stores and trained 4 cashiers.'],
 ])('finds no omission in %s', (_, rewrite, original) => {
-  expect(findOmittedFacts(rewrite, original)).toEqual([]);
+  expect(listOmittedWords(rewrite, original)).toEqual([]);
 });

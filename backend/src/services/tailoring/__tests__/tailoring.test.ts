@@ -26,7 +26,7 @@ describe('with no model', () => {
     expect(await getUsedCount()).toBe(1);
   });
 
-  it('moves the strongest matching bullet to the top of its job', async () => {
+  it('moves the highest-scoring matching bullet to the top of its job', async () => {
     const { user, body } = await createTailoring();
 
     expect(groupCvEntries(body.cvVersion.lines)[0].bullets[0].id).toBe(user.getLineId('tahmin modelini'));
@@ -114,7 +114,7 @@ describe('quota', () => {
     expect(await getUsedCount()).toBe(0);
   });
 
-  it('refuses a run at the limit', async () => {
+  it('rejects a run at the limit', async () => {
     const { body, getUsedCount } = await createTailoring({ usage: { tailoredCvs: 30 } });
 
     expect(body.error.code).toBe('quota_exceeded');
@@ -150,7 +150,7 @@ describe('a stored tailoring', () => {
     expect(response.body.cvVersion.id).toBe(body.cvVersion.id);
   });
 
-  it('refuses an unknown change id', async () => {
+  it('rejects an unknown change id', async () => {
     const { user, path } = await createTailoring();
 
     expect((await user.client.put(path).send({ selectedChangeIds: ['unknown'] })).body.error.code).toBe('conflict');
