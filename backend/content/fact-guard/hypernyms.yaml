@@ -115,13 +115,11 @@
 - show, tour > viewing
 - lesson, class, course > teaching, learning, educational, instructional
 - home, house, apartment, flat > property
-- drive > operate
 - iletişim, temas, irtibat > iletişime geçmek, temasa geçmek
 - vehicle, truck, van, araç, kamyon > fleet, filo
 - export, ihracat > market, pazar
 - prescription, pharmacy, reçete, eczane > medicine, medication, ilaç
 - manufacture, production, üretim, imalat > manufacturer, üretici
-- building > block
 - onboard, train, explain, show > guide, yönlendirmek
 
 # Rates
@@ -181,7 +179,6 @@
 - case, lawsuit, hearing, dava, duruşma > court, mahkeme
 - donation, sponsorship, bağış, sponsorluk > fund, funding, money, fon, gelir
 - revenue, cost, budget, saving, ciro, maliyet, bütçe > money, para
-- ticket, talep > support ticket, destek talebi
 - call centre, call center, çağrı merkezi > phone, telefon
 - square metre, m2, metrekare > floor space
 
@@ -368,7 +365,6 @@
 - kırtasiye, kitapçı, fırın, eczane > dükkan, mağaza
 - bakery, pharmacy, bookshop, supermarket, boutique > shop, store
 - tasarruf > tüketim
-- hayata geçirmek > hayata geçmek
 - share, hand > pass
 - win, finish > come
 - improve, optimise, accelerate, simplify, automate > more
@@ -504,7 +500,6 @@
 - dağılım, dağıtmak > paylaştırmak
 - potansiyel > fırsat
 - beklemek > öngörmek
-- tahmin > projeksiyon
 - devralmak > devir
 - geçiş > dönüşüm
 - değişiklik > değişmek
@@ -516,7 +511,6 @@
   sektör
 - haftalık, aylık, günlük > düzenli
 - eksilmek > eksik
-- çözmek > çözüme kavuşturmak
 - gerçekleştirmek, bitirmek > tamamlamak
 - tamamlamak > bitirmek
 - ekip, takım > ekipçe, takımca
@@ -527,6 +521,5 @@
 - iç hat > yurt içi
 - dış hat > yurt dışı
 - ihtiyaç > gerektiğinde
-- birinci > ilk
 - gram > g, gr
 - q1, q2, q3, q4 > quarter, çeyrek

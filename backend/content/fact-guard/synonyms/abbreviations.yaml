@@ -138,7 +138,6 @@
 - exec, executive
 - dev, development
 - prod, production
-- app, application
 - exp, experience
 - postgres, postgresql
 - ppt, powerpoint

@@ -89,7 +89,6 @@
 - organise, arrange, coordinate, düzenlemek, organize, organizasyon, koordine, koordinasyon, eşgüdüm > schedule, plan,
   hold, run, planlamak, ayarlamak
 - plan, planlamak > schedule, arrange, organise, ayarlamak, düzenlemek, organize, organizasyon
-- schedule > plan, arrange
 - ayarlamak > planlamak, düzenlemek, organize
 - plan, planlamak > prepare, hazırlamak, oluşturmak
 - train, teach, educate, instruct, coach, upskill, tutor, eğitmek, eğitim, öğretmek, yetiştirmek, ders > session
@@ -213,7 +212,6 @@
 - route, rota, güzergah
 - waste, scrap, wastage, fire, hurda, israf, atık
 - downtime, outage, stoppage, interruption, duruş, kesinti
-- campaign, kampanya
 - ad, advert, advertise, reklam
 - event, etkinlik, organizasyon
 - workshop, atölye, çalıştay > session
@@ -256,7 +254,6 @@
 - early, ahead of schedule, ahead, erken, önce, öncesi, before, prior
 - today, to date, bugün, günümüz > since, beri, itibaren, bu yana, ongoing, devam ediyor, devam ediyorum, sürdürüyorum
 - consumption, consume, usage, use, tüketim, tüketmek, kullanım, sarfiyat
-- new, newly, yeni
 - key, main, major, core, primary, kilit, ana, başlıca, önemli > top
 - large, big, büyük, geniş
 - internal, in house, iç, dahili, şirket içi, kurum içi

@@ -321,7 +321,6 @@
 - style guide, brand guidelines, brand book, brand manual
 
 # Software
-- laptop, notebook
 - handset, phone, device, smartphone
 - broadband, internet
 - base station, cell site, cell tower, mast

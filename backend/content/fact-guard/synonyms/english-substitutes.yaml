@@ -49,7 +49,6 @@
 - workshop > seminar, class
 - score > points
 - refund > money back
-- external > third party
 - station > point, stop
 - component > element, module
 - alert > notice
@@ -139,7 +138,6 @@
 - storefront > shop, store
 - rug > carpet
 - prototype > model, sample
-- concept > idea
 - evidence > proof
 - plastic > polymer
 - damage > defect, breakage
@@ -250,7 +248,6 @@
 - use > employ
 - get, receive > obtain
 - solve, finish > complete
-- complete > finish
 - average > mean
 - planned > proposed, future, upcoming
 - draft > proposed

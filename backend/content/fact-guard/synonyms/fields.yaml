@@ -155,7 +155,6 @@
 - split, divide, break, decompose, separate, bölmek, ayırmak, ayrıştırmak
 - assign, allocate, distribute, atamak, tahsis, dağıtmak
 - recover, regain, win back, restore, geri kazanmak, kurtarmak
-- pass, clear, geçmek
 - rent, lease, kira, kiralamak
 - missing, incomplete, eksik
 - complex, complicated, karmaşık

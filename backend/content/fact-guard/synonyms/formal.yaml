@@ -21,7 +21,6 @@
 - put off, push back > postpone, defer
 - hold up, slow down > delay
 - get ready, make ready > prepare
-- get rid of, do away with > remove, eliminate
 - take apart, take down > dismantle, disassemble
 - write down, jot down, note down, take down > record, document
 - come up with, think up > devise

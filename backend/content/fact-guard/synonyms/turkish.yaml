@@ -14,7 +14,6 @@
 - dijitalleştirmek, dijitale taşımak, dijital ortama aktarmak, dijital ortama taşımak, elektronik ortama aktarmak,
   sayısallaştırmak
 - çizmek, çizim, resim, resmi, projelendirmek
-- modellemek, model
 - birleştirmek, tek çatı, bütünleştirmek, tekilleştirmek
 
 # Examining
@@ -34,8 +33,6 @@
 - eşleştirmek, karşılaştırmak, denkleştirmek, mutabakat, mutabık
 
 # Communicating
-- çevirmek, çeviri, tercüme
-- müzakere, pazarlık > görüşmek
 - görüşmek, bir araya gelmek, buluşmak, temas, toplantı
 - mülakat, iş görüşmesi, görüşmek
 - bilgilendirmek, bilgi vermek, bilgi aktarmak, bilgi sunmak, haberdar, haber vermek, bildirmek
@@ -201,7 +198,6 @@
 - oda, room
 - konaklama, geceleme
 - uçak bileti, uçuş, flight
-- seyahat, gezi, yolculuk
 - çevre, çevresel, environmental
 - geri dönüşüm, recycling
 - sürdürülebilirlik, sustainability
@@ -264,7 +260,6 @@
 - dengelemek, denge, balans
 - ayırmak, tecrit, izole, ayrıştırmak
 - örneklemek, numune, örnek
-- aşılamak, aşı
 - yatıştırmak, sakinleştirmek
 - eşlik, refakat
 - gezdirmek, yer göstermek, dolaştırmak, göstermek

@@ -33,7 +33,6 @@
 - neticelendirmek, sonuçlandırmak, sonuca bağlamak, sonuca ulaştırmak, halletmek, çözmek
 - valide, validasyon, doğrulamak
 - adapte, adaptasyon, uyarlamak, uyum
-- lanse, lansman
 - muhafaza, saklamak, korumak
 - arz, sunmak
 - izah, açıklamak
@@ -79,7 +78,6 @@
 - tool, utility
 - buy, procurement, purchasing, sourcing
 - wait, queue, beklemek, kuyruk
-- upgrade > update
 - reset, sıfırlamak
 - password, parola, şifre
 - cross functional, cross departmental, interdepartmental, multidisciplinary, departmanlar arası, birimler arası
@@ -109,7 +107,6 @@
 - ziyaret, uğramak
 - mesaj, ileti, message
 - bildirge, bildirim, beyan
-- özlük dosyası, personel dosyası
 - çizelge, tablo, cetvel
 - talimat, yönerge, instruction, directive
 - koçluk, yönlendirmek, rehberlik
@@ -205,7 +202,6 @@
 - debtor, borrower, borçlu
 - tariff, duty, tarife
 - upsell, up sell, ek satış
-- repeat, returning, recurring
 - cancellation, cancel
 - link, url, bağlantı
 - screen, page, view, ekran, sayfa
