@@ -5,16 +5,10 @@ import { getAcronymLetters, indexLongForms } from './acronyms.ts';
 import type { Action } from './actions/action.ts';
 import { listAmountKeys, subtractAmounts } from './amounts.ts';
 import { listCompoundStems } from './compounds.ts';
-import {
-  collectConcepts,
-  hasConceptOf,
-  providesClassOf,
-  sharesStems,
-  supportsTerm,
-  type Concepts,
-} from './concepts.ts';
+import { collectConcepts, hasConceptOf, providesClassOf, sharesStems, type Concepts } from './concepts.ts';
 import type { Figure } from './figures.ts';
 import { createInvertedIndex } from './invertedIndex.ts';
+import { listMentions, type Mention } from './mentions.ts';
 import { parseSentences, type Clause, type Sentence } from './sentences.ts';
 import { isPhrase, type Term } from './terms.ts';
 
@@ -23,14 +17,7 @@ export interface EvidenceClause extends Clause {
   sentence: Sentence;
 }
 
-/** A term of the evidence. */
-export interface Mention {
-  term: Term;
-  clause: EvidenceClause;
-  sentence: Sentence;
-}
-
-/** A parsed text. Its sets and indexes are built on first use, so that no rule scans every clause for each word. */
+/** A parsed text. Each function builds its index or set on first use. */
 export interface Evidence {
   sentences: Sentence[];
   clauses: EvidenceClause[];
@@ -54,25 +41,6 @@ const DIRECTION_TERMS = {
   increase: parseSentences('higher').flatMap(({ terms }) => terms),
   decrease: parseSentences('fewer').flatMap(({ terms }) => terms),
 };
-
-function listMentions(clauses: EvidenceClause[], isMatch: (source: Term) => boolean): Mention[] {
-  const mentions: Mention[] = [];
-  for (const clause of clauses) {
-    for (const term of clause.terms) if (isMatch(term)) mentions.push({ term, clause, sentence: clause.sentence });
-  }
-  return mentions;
-}
-
-/** Unlike `findMentions`, this includes the synonyms of a term whose stems are in the evidence. */
-export function findSupportingMentions(term: Term, evidence: Evidence): Mention[] {
-  return listMentions(evidence.findClauses(term), (source) => supportsTerm(source, term));
-}
-
-/** Returns true when `evidence` mentions `term`, and each mention satisfies `predicate`. */
-export function matchesEveryMention(term: Term, evidence: Evidence, predicate: (mention: Mention) => boolean): boolean {
-  const mentions = evidence.findMentions(term);
-  return mentions.length > 0 && mentions.every(predicate);
-}
 
 /** `6 ayda` is a duration, so its unit supports `ay` and not the frequency `ayda`. */
 function removeFrequency(unitTerm: Term): Term {

@@ -21,13 +21,16 @@ export interface Alignment {
 
 function findSourceSentence({ text, terms }: Sentence, { sentences, findClauses }: Evidence): Sentence | undefined {
   if (sentences.length === 1) return sentences[0];
+  const identicalSentence = sentences.find((source) => source.text === text);
+  if (identicalSentence) return identicalSentence;
+
   const termCounts = new Map<Sentence, number>();
   for (const term of terms) {
     for (const source of new Set(findClauses(term).map(({ sentence }) => sentence))) {
       termCounts.set(source, (termCounts.get(source) ?? 0) + 1);
     }
   }
-  return sentences.find((source) => source.text === text) ?? maxBy(sentences, (source) => termCounts.get(source) ?? 0);
+  return maxBy(sentences, (source) => termCounts.get(source) ?? 0);
 }
 
 /** Aligns `sentence` with the sentence of `evidence` that supports most of it. */

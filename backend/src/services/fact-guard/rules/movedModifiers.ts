@@ -1,7 +1,8 @@
 import takeWhile from 'lodash/takeWhile.js';
 import { restatesAny } from '../concepts.ts';
-import { matchesEveryMention, type Evidence, type Mention } from '../evidence.ts';
+import type { Evidence } from '../evidence.ts';
 import type { InventedFact } from '../inventedFact.ts';
+import { matchesEveryMention, type Mention } from '../mentions.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasCaseEnding, hasGroup, isPhrase, type Term } from '../terms.ts';
 

@@ -1,6 +1,7 @@
 import { findKeywords } from '../../keywords/index.ts';
-import { matchesEveryMention, type Evidence, type Mention } from '../evidence.ts';
+import type { Evidence } from '../evidence.ts';
 import type { InventedFact } from '../inventedFact.ts';
+import { matchesEveryMention, type Mention } from '../mentions.ts';
 import type { Sentence } from '../sentences.ts';
 import { isAdjacent, type Term } from '../terms.ts';
 

@@ -1,7 +1,8 @@
 import { foldText } from '@kerteriz/shared/text';
 import { providesClassOf } from '../concepts.ts';
-import { findSupportingMentions, type Evidence, type Mention } from '../evidence.ts';
+import type { Evidence } from '../evidence.ts';
 import { findWordEntry } from '../lexicon.ts';
+import { findSupportingMentions, type Mention } from '../mentions.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasCaseEnding, hasGroup, isAdjacent, isPlural, type Term } from '../terms.ts';
 

@@ -11,10 +11,11 @@ import {
   listActionTerms,
 } from '../actions/action.ts';
 import { hasStemsOf, restatesAny, sharesStems, supportsTerm } from '../concepts.ts';
-import { findSupportingMentions, type Evidence, type Mention } from '../evidence.ts';
+import type { Evidence } from '../evidence.ts';
 import { statesCause } from '../figureWording.ts';
 import type { InventedFact } from '../inventedFact.ts';
 import { WORD_LISTS } from '../lexicon.ts';
+import { findSupportingMentions, type Mention } from '../mentions.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasGroup, hasStemIn, isSupportingRoleTerm, type Term } from '../terms.ts';
 import { restatesAim } from './aims.ts';

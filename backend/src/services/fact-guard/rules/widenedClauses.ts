@@ -1,8 +1,9 @@
 import memoize from 'lodash/memoize.js';
 import { subtractAmounts } from '../amounts.ts';
 import { isTurkishPartitive } from '../countedTerms.ts';
-import { matchesEveryMention, type Evidence, type Mention } from '../evidence.ts';
+import type { Evidence } from '../evidence.ts';
 import type { Figure } from '../figures.ts';
+import { matchesEveryMention, type Mention } from '../mentions.ts';
 import { selectTopicTerms, type Clause, type Sentence } from '../sentences.ts';
 import { getConnector, getContextWindow } from '../spans.ts';
 import { isDroppedFigure } from './figureMentions.ts';
