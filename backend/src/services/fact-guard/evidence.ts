@@ -3,6 +3,7 @@ import once from 'lodash/once.js';
 import { findKeywords, getImpliedKeywordIds } from '../keywords/index.ts';
 import { getAcronymLetters, indexLongForms } from './acronyms.ts';
 import type { Action } from './actions/action.ts';
+import { alignSentence, type Alignment } from './alignment/alignSentence.ts';
 import { listAmountKeys, subtractAmounts } from './amounts.ts';
 import { listCompoundStems } from './compounds.ts';
 import { collectConcepts, hasConceptOf, providesClassOf, sharesStems, type Concepts } from './concepts.ts';
@@ -35,6 +36,8 @@ export interface Evidence {
   /** Returns the initials of each run of nouns. */
   getInitials: () => Set<string>;
   getKeywordIds: () => Set<string>;
+  /** Returns the alignment of a rewritten `sentence` with its source sentence. */
+  getAlignment: (sentence: Sentence) => Alignment;
 }
 
 const DIRECTION_TERMS = {
@@ -95,7 +98,7 @@ function createLookups(
 export function parseEvidence(texts: string[]): Evidence {
   const sentences = texts.flatMap(parseSentences);
   const clauses = sentences.flatMap(listEvidenceClauses);
-  return {
+  const evidence: Evidence = {
     sentences,
     clauses,
     actions: sentences.flatMap(({ actions }) => actions),
@@ -110,5 +113,7 @@ export function parseEvidence(texts: string[]): Evidence {
     getKeywordIds: once(
       () => new Set(texts.flatMap(findKeywords).flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id))),
     ),
+    getAlignment: memoize((sentence: Sentence) => alignSentence(sentence, evidence)),
   };
+  return evidence;
 }

@@ -1,5 +1,4 @@
 import uniqBy from 'lodash/uniqBy.js';
-import { alignSentence } from './alignment/alignSentence.ts';
 import { getWordText } from './alignment/words.ts';
 import { parseEvidence, type Evidence } from './evidence.ts';
 import type { InventedFact } from './inventedFact.ts';
@@ -13,6 +12,7 @@ import { findChangedRoles } from './rules/changedRoles.ts';
 import { findChangedVerbs } from './rules/changedVerbs.ts';
 import { findDroppedQualifiers } from './rules/droppedQualifiers.ts';
 import { findDroppedRestrictions } from './rules/droppedRestrictions.ts';
+import { findDroppedSingulars } from './rules/droppedSingulars.ts';
 import { findMisattributedResults } from './rules/misattributedResults.ts';
 import { findMovedClaims } from './rules/movedClaims.ts';
 import { findMovedFrequencies } from './rules/movedFrequencies.ts';
@@ -43,6 +43,7 @@ const RULES = [
   findSwappedRelations,
   findDroppedQualifiers,
   findDroppedRestrictions,
+  findDroppedSingulars,
   findUnsupportedActions,
 ];
 
@@ -62,8 +63,8 @@ const ALIGNMENT_RULES = [
 function checkSentence(sentence: Sentence, evidence: Evidence): InventedFact[] {
   const facts = RULES.flatMap((findFacts) => findFacts(sentence, evidence));
   if (facts.length > 0) return facts;
-  const alignment = alignSentence(sentence, evidence);
-  return ALIGNMENT_RULES.flatMap((findWords) => findWords(alignment)).map((word) => ({
+  const alignment = evidence.getAlignment(sentence);
+  return ALIGNMENT_RULES.flatMap((findWords) => findWords(alignment, evidence)).map((word) => ({
     category: 'claim',
     text: getWordText(word),
   }));

@@ -34,6 +34,21 @@ it.each([
   expect(findInventedFacts(rewrite, [source])).toContainEqual(expect.objectContaining({ category: 'number' }));
 });
 
+it.each([
+  [
+    'a plural',
+    'As Finance Specialist at Ege Lojistik, I audited banks.',
+    'I worked at Ege Lojistik as a Finance Specialist. I audited a bank.',
+  ],
+  [
+    'a dropped "biri"',
+    'Bir reklam ajansında yazdığım sloganlar ödül aldı.',
+    'Bir reklam ajansında çalıştım. Sloganlar yazdım; biri ödül aldı.',
+  ],
+])('rejects %s in a sentence that merges two', (_, rewrite, source) => {
+  expect(findInventedFacts(rewrite, [source])).toHaveLength(1);
+});
+
 it('accepts "one of" restated as membership', () => {
   expect(
     findInventedFacts('Worked in a team of five engineers.', ['Worked as one of five engineers in the team.']),

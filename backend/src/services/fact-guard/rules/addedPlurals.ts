@@ -1,9 +1,18 @@
 import takeRightWhile from 'lodash/takeRightWhile.js';
-import type { Alignment, WordPair } from '../alignment/alignSentence.ts';
+import type { Alignment } from '../alignment/alignSentence.ts';
 import type { Word } from '../alignment/words.ts';
 import { sharesStems } from '../concepts.ts';
+import type { Evidence } from '../evidence.ts';
+import { matchesEveryMention } from '../mentions.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasCaseEnding, hasGroup, isPlural, type Term } from '../terms.ts';
+
+interface SourceNoun {
+  term: Term;
+  /** The key of `term`, or of its aligned word when it is a phrase. */
+  key: string;
+  sentence: Sentence;
+}
 
 const SINGULAR_DETERMINER_PATTERN = /\b(an?|one|bir) $/;
 const GENITIVE_PATTERN = /n[iu]n$/;
@@ -30,7 +39,7 @@ function isSingularHead(noun: Term, sentence: Sentence): boolean {
 }
 
 /** Returns true for `bir projede` and `Bornova şubesini`. Any modifier counts, since a name can be in lower case. */
-function isTurkishSingular(noun: Term, { key, sentence }: Word): boolean {
+function isTurkishSingular({ term: noun, key, sentence }: SourceNoun): boolean {
   if (/\bbir $/.test(noun.separator)) return true;
   const modifier = listModifiers(noun, sentence).at(-1);
   return (
@@ -41,16 +50,24 @@ function isTurkishSingular(noun: Term, { key, sentence }: Word): boolean {
   );
 }
 
-function becomesPlural({ source, word: { term } }: WordPair): boolean {
+function isCountedAsOne(source: SourceNoun, plural: Term): boolean {
   const { term: noun, sentence } = source;
-  if (!noun || !term || isPlural(noun) || !isPlural(term)) return false;
   // `a weekly report` is many reports.
-  if (sentence.terms.some((other) => hasGroup(other, 'frequency'))) return false;
-  const isSameNoun = sharesStems(noun, term) && !term.isNeutral;
-  return isTurkishSingular(noun, source) || (isSameNoun && isSingularHead(noun, sentence));
+  if (isPlural(noun) || sentence.terms.some((other) => hasGroup(other, 'frequency'))) return false;
+  const isSameNoun = sharesStems(noun, plural) && !plural.isNeutral;
+  return isTurkishSingular(source) || (isSameNoun && isSingularHead(noun, sentence));
 }
 
-/** Finds a plural of something that the source has exactly one of: `banks` from `a bank`. */
-export function findAddedPlurals({ pairs }: Alignment): Word[] {
-  return pairs.filter(becomesPlural).map(({ word }) => word);
+/** Finds a plural of something that the evidence has exactly one of: `banks` from `a bank`. */
+export function findAddedPlurals({ words, counterparts }: Alignment, evidence: Evidence): Word[] {
+  return words.filter((word) => {
+    const { term: plural } = word;
+    if (!plural || !isPlural(plural)) return false;
+    const source = counterparts.get(word);
+    if (source?.term) return isCountedAsOne({ term: source.term, key: source.key, sentence: source.sentence }, plural);
+    // A word with no counterpart can come from another sentence of the evidence.
+    return matchesEveryMention(plural, evidence, ({ term, sentence }) =>
+      isCountedAsOne({ term, key: term.key, sentence }, plural),
+    );
+  });
 }

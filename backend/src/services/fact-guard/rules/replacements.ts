@@ -1,4 +1,3 @@
-import { alignSentence } from '../alignment/alignSentence.ts';
 import { listMissingWords } from '../alignment/alignWords.ts';
 import { restatesAny } from '../concepts.ts';
 import type { Evidence } from '../evidence.ts';
@@ -12,7 +11,7 @@ function isSpecificTerm(term: Term): boolean {
 
 /** Returns the specific terms that `sentence` omits from its source sentence. */
 function listOmittedTerms(sentence: Sentence, evidence: Evidence): Term[] {
-  const { sourceWords, words, counterparts } = alignSentence(sentence, evidence);
+  const { sourceWords, words, counterparts } = evidence.getAlignment(sentence);
   return listMissingWords(sourceWords, words, counterparts)
     .flatMap(({ term }) => term ?? [])
     .filter((term) => isSpecificTerm(term) && !restatesAny([term], sentence.terms));

@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize.js';
 import { subtractAmounts } from '../amounts.ts';
 import { isTurkishPartitive } from '../countedTerms.ts';
 import type { Evidence } from '../evidence.ts';
@@ -7,7 +6,6 @@ import { matchesEveryMention, type Mention } from '../mentions.ts';
 import { selectTopicTerms, type Clause, type Sentence } from '../sentences.ts';
 import { getConnector, getContextWindow } from '../spans.ts';
 import { isDroppedFigure } from './figureMentions.ts';
-import { dropsSingleMember } from './singleMembers.ts';
 
 const CONTEXT_LENGTH = 40;
 const SHARE_PATTERN = /# (out )?of |\bof (which|whom) (\w+ )?#|\d uzerinden (\w+ )?#|#\/\d/;
@@ -27,9 +25,7 @@ function isShareOrRank(figure: Figure, { text, figures }: Sentence): boolean {
 
 /** Returns the clauses of `sentence` that restate a clause of the evidence without the share or the rank that limits it. */
 export function listWidenedClauses(sentence: Sentence, evidence: Evidence): Clause[] {
-  const isWidenedSentence = memoize((source: Sentence) => dropsSingleMember(source, sentence));
   const isWidened = ({ clause, sentence: source }: Mention): boolean =>
-    isWidenedSentence(source) ||
     clause.figures.some((figure) => isDroppedFigure(figure, sentence) && isShareOrRank(figure, source));
   return sentence.clauses.filter((clause) =>
     selectTopicTerms(clause).some((term) => matchesEveryMention(term, evidence, isWidened)),
