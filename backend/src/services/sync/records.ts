@@ -1,8 +1,8 @@
-import { and, desc, eq, getTableColumns, getTableName, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, getTableName, inArray, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import memoize from 'lodash/memoize.js';
-import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
+import { defineUserQuery, selectJson, type Owner } from '../../db/batchedQuery.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
 
@@ -16,12 +16,9 @@ export type SyncedRow<Table extends SyncedTable> = Table['$inferSelect'] & {
 };
 
 /** Returns the condition that selects the user's rows that are not deleted. */
-export function buildOwnerFilter({ user }: { user: { id: string | Placeholder | SQL } }, table: SyncedTable): SQL {
+export function buildOwnerFilter({ user }: Owner, table: SyncedTable): SQL {
   return sql`${eq(table.userId, user.id)} and not ${table.isDeleted}`;
 }
-
-/** The owner in a prepared statement, which takes `userId` as a parameter. */
-export const OWNER_PLACEHOLDER = { user: { id: sql.placeholder('userId') } };
 
 const getQueries = memoize((table: SyncedTable) => ({
   selectRows: defineUserQuery(`list_${getTableName(table)}`, {}, (parameters) =>

@@ -1,19 +1,40 @@
 import type { Application } from '@kerteriz/shared/tracker';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { TypedQueryBuilder } from 'drizzle-orm/query-builders/query-builder';
+import omit from 'lodash/omit.js';
+import { defineUserQuery, selectJson, type Owner } from '../../db/batchedQuery.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { getRecord, listRecords } from '../sync/records.ts';
-import type { ApplicationRow } from './deriveColumns.ts';
+import { requireFound } from '../../errors.ts';
+import { buildOwnerFilter } from '../sync/records.ts';
 
-function localizeNote({ user }: UserContext, row: ApplicationRow): Application {
-  return { ...row, directorNote: row.directorNoteTranslations?.[user.language] ?? row.directorNote };
+function buildApplicationQuery(
+  parameters: Owner & { language: SQL; id?: SQL },
+): TypedQueryBuilder<unknown, Application[]> {
+  const { language, id } = parameters;
+  return selectJson({
+    ...omit(getTableColumns(applications), 'directorNoteTranslations', 'isDeleted'),
+    directorNote: sql<string>`coalesce(${applications.directorNoteTranslations} ->> ${language}, ${applications.directorNote})`,
+  })
+    .from(applications)
+    .where(and(buildOwnerFilter(parameters, applications), id && eq(applications.id, id)))
+    .orderBy(desc(applications.createdAt), applications.id);
 }
 
+const selectApplications = defineUserQuery('list_localized_applications', { language: 'text' }, buildApplicationQuery);
+const selectApplication = defineUserQuery(
+  'get_localized_application',
+  { language: 'text', id: 'uuid' },
+  buildApplicationQuery,
+);
+
 /** Returns the user's applications, newest first. */
-export async function listApplications(context: UserContext): Promise<Application[]> {
-  return (await listRecords(context, applications)).map((row) => localizeNote(context, row));
+export function listApplications(context: UserContext): Promise<Application[]> {
+  return selectApplications(context, { language: context.user.language });
 }
 
 /** Returns the user's application, or throws `not_found`. */
 export async function getApplication(context: UserContext, id: string): Promise<Application> {
-  return localizeNote(context, await getRecord(context, applications, id));
+  const [application] = await selectApplication(context, { language: context.user.language, id });
+  return requireFound(application, `application ${id}`);
 }

@@ -1,8 +1,8 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { JobCondition } from '@kerteriz/shared/jobs';
 import type { Language } from '@kerteriz/shared/locale';
-import { and, eq, sql } from 'drizzle-orm';
-import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import { and, eq } from 'drizzle-orm';
+import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { loadCvLines } from '../coach/activeCv.ts';
@@ -23,17 +23,15 @@ interface ScannedCv {
 /** A sync request has one `context`, so the CV is loaded once however many cards the request moves. */
 const cvsByContext = new WeakMap<UserContext, ScannedCv>();
 
-const getJobStatement = cachePerDatabase((db) =>
-  db
-    .select()
+const selectJob = defineUserQuery('get_linked_job', { jobId: 'uuid' }, ({ user, jobId }) =>
+  selectJson(jobs)
     .from(jobs)
-    .where(and(eq(jobs.userId, sql.placeholder('userId')), eq(jobs.id, sql.placeholder('jobId'))))
-    .prepare('get_linked_job'),
+    .where(and(eq(jobs.userId, user.id), eq(jobs.id, jobId))),
 );
 
 /** Also finds a deleted job, because one offline queue can save a job to the tracker and then delete the job. */
-export async function findLinkedJob({ db, user }: UserContext, jobId: string): Promise<JobRow | undefined> {
-  const [job] = await getJobStatement(db).execute({ userId: user.id, jobId });
+export async function findLinkedJob(context: UserContext, jobId: string): Promise<JobRow | undefined> {
+  const [job] = await selectJob(context, { jobId });
   return job;
 }
 

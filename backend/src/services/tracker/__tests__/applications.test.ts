@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
+import { importCv } from '../../../../test/factories/cvStudio.ts';
+import { postJob } from '../../../../test/factories/jobs.ts';
 import { buildMutation, sendMutations } from '../../../../test/factories/sync.ts';
 import { createApplication, putApplication } from '../../../../test/factories/tracker.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
@@ -13,7 +14,7 @@ const IDENTITY = { company: 'Marmara Gıda', role: 'Budget Manager', sourceUrl: 
 async function createUserWithJob() {
   const user = await backend.createUser({ language: 'en' });
   const postingText = 'Requirements:\n- Advanced Excel skills\n- Hands-on experience with Tableau is required';
-  const { id: jobId } = (await user.client.post('/jobs').send({ postingText })).body;
+  const { id: jobId } = await postJob(user, postingText);
   await user.client.put(`/jobs/${jobId}`).send(IDENTITY).expect(200);
   return { user, jobId };
 }
@@ -41,7 +42,7 @@ it('keeps the company and role when one queue saves a job and then deletes it', 
 
 it('names a keyword of the posting that the CV lacks', async () => {
   const { user, jobId } = await createUserWithJob();
-  await user.client.post('/cv-versions/import').send({ text: CV_TEXTS.en }).expect(200);
+  await importCv(user);
   const { id } = await createApplication(user, { jobId, stage: 'applied' });
 
   expect((await putApplication(user, id, { stage: 'recruiter' })).directorNote).toContain('Tableau');
