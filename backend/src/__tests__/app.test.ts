@@ -12,6 +12,25 @@ async function postRawJson(body, headers = {}) {
   return { status: response.status, ...(await response.json()).error };
 }
 
+it('forbids storing a response or rendering it as a page', async () => {
+  const { headers } = await fetch(`${backend.url}/health`);
+
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'cache-control': 'no-store',
+    'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+    'x-content-type-options': 'nosniff',
+  });
+});
+
+it.each([
+  ['/Health', 200],
+  ['/health/', 200],
+  ['/health/unknown', 404],
+  ['/', 404],
+])('answers GET %s with status %i', async (path, expectedStatus) => {
+  expect((await fetch(backend.url + path)).status).toBe(expectedStatus);
+});
+
 describe('request bodies', () => {
   it.each([
     ['malformed JSON', '{"email":', /malformed/],

@@ -1,5 +1,4 @@
-import { Router, type Request, type Response } from 'express';
-import sortBy from 'lodash/sortBy.js';
+import { Router, type Request, type RequestHandler, type Response } from 'express';
 import type { Dependencies, UserContext } from '../dependencies.ts';
 import { ApiError } from '../errors.ts';
 import type { PublicRoute, Route, UserRoute } from '../routes/defineRoute.ts';
@@ -60,20 +59,32 @@ function sendBody(response: Response, body: ResponseBody): void {
   else response.setHeader('Content-Type', 'application/json; charset=utf-8').end(body);
 }
 
-export function createRouter(dependencies: Dependencies, routes: Route[]): Router {
-  const router = Router();
+/** Lower case, because Express ignores the case of a path. */
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/', 2)[1]?.toLowerCase();
+}
+
+/** An Express router tries its routes one by one, so each first path segment has a router of its own. */
+export function createRouter(dependencies: Dependencies, routes: Route[]): RequestHandler {
+  const routersBySegment = new Map<string | undefined, Router>();
   const authenticateRequest = createAuthenticator(dependencies, 'userRequests');
   const authenticateCoachAction = createAuthenticator(dependencies, 'coachActions');
-  // Express matches paths in order before it compares methods, and most requests are reads.
-  for (const route of sortBy(routes, ({ method }) => method !== 'get')) {
+  for (const route of routes) {
     const runRoute =
       route.access === 'public'
         ? createPublicRunner(dependencies, route)
         : createUserRunner(dependencies, route, route.isCoachAction ? authenticateCoachAction : authenticateRequest);
+    const segment = getFirstSegment(route.path);
+    const router = routersBySegment.get(segment) ?? Router();
+    routersBySegment.set(segment, router);
     router[route.method](route.path, async (request, response) => {
       const body = await runRoute(request, response);
       if (!response.headersSent) sendBody(response, body);
     });
   }
-  return router;
+  return (request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
 }
