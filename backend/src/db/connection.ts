@@ -12,6 +12,8 @@ export const CONNECTION_TIMEOUT_MS = 10_000;
 /** A new connection must prepare and plan every statement again, so idle connections stay open between bursts. */
 const IDLE_TIMEOUT_MS = 120_000;
 export const COLUMN_CASING = 'snake_case';
+/** The transaction that selects this commits without waiting for the disk, so it must write no user data. */
+export const ASYNCHRONOUS_COMMIT = sql`set_config('synchronous_commit', 'off', true)`;
 
 /** Drizzle does not release a client whose BEGIN fails, so each cut connection could occupy a pool slot permanently. */
 function releaseClientsOnEnd(pool: pg.Pool): void {

@@ -1,6 +1,7 @@
 import type { User } from '@kerteriz/shared/auth';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { createBatchLoader } from '../../db/batching.ts';
+import { ASYNCHRONOUS_COMMIT } from '../../db/connection.ts';
 import { rateLimits, sessions, users } from '../../db/schema/auth.ts';
 import { selectRowAsJson } from '../../db/selectRowAsJson.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -18,6 +19,8 @@ import { extendSession } from './sessions.ts';
 export type Authenticator = (token: string) => Promise<User>;
 
 interface CountedRequest extends Counter {
+  /** The request's index in its batch. */
+  index: number;
   user: User;
   sessionExpiresAt: string;
 }
@@ -54,13 +57,13 @@ function createRequestCounter({ db, getNow }: Dependencies, rateLimitName: RateL
   const statement = db
     .with(request, counter)
     .select({
-      index: request.index,
-      user: selectRowAsJson(users),
-      sessionExpiresAt: request.expiresAt,
-      requestCount: sql<number>`${counter.requestCount} - (${laterRequestCount})::int`,
-      expiresAt: counter.expiresAt,
-      // A request counter need not survive a database crash, so its commit does not wait for the disk.
-      commitMode: sql`set_config('synchronous_commit', 'off', true)`,
+      countedRequest: sql<CountedRequest>`json_build_object(
+        'index', ${request.index},
+        'user', ${selectRowAsJson(users)},
+        'sessionExpiresAt', ${request.expiresAt},
+        'requestCount', ${counter.requestCount} - (${laterRequestCount}),
+        'expiresAt', ${counter.expiresAt})`,
+      commitMode: ASYNCHRONOUS_COMMIT,
     })
     .from(request)
     .innerJoin(users, eq(users.id, request.userId))
@@ -74,8 +77,8 @@ function createRequestCounter({ db, getNow }: Dependencies, rateLimitName: RateL
       now: time.toISOString(),
       windowEnd: getWindowEnd(rateLimitName, time),
     });
-    const rowsByIndex = new Map(rows.map((row) => [row.index, row]));
-    return tokenHashes.map((_tokenHash, index) => rowsByIndex.get(index));
+    const requestsByIndex = new Map(rows.map(({ countedRequest }) => [countedRequest.index, countedRequest]));
+    return tokenHashes.map((_tokenHash, index) => requestsByIndex.get(index));
   };
 }
 

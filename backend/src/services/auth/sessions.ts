@@ -36,7 +36,10 @@ export async function extendSession(
   tokenHash: string,
   storedExpiry: string,
 ): Promise<void> {
-  const expiresAt = getSessionExpiry(getNow());
-  if (Date.parse(expiresAt) - Date.parse(storedExpiry) <= DAY_MS) return;
-  await db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
+  const now = getNow();
+  if (Date.parse(storedExpiry) - now.getTime() >= SESSION_LIFETIME_MS - DAY_MS) return;
+  await db
+    .update(sessions)
+    .set({ expiresAt: getSessionExpiry(now) })
+    .where(eq(sessions.tokenHash, tokenHash));
 }

@@ -6,6 +6,7 @@ import mapValues from 'lodash/mapValues.js';
 import type { Owner } from '../../db/batchedQuery.ts';
 import { BATCH_ORDER, buildBatchTable, createStatementLoader, getBatchColumns } from '../../db/batching.ts';
 import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
+import { ASYNCHRONOUS_COMMIT } from '../../db/connection.ts';
 import { cachedResults } from '../../db/schema/resultCache.ts';
 import type { Dependencies, UserContext } from '../../dependencies.ts';
 import { RELEASE_HASH } from './releaseHash.ts';
@@ -19,7 +20,7 @@ export interface SourceParameters extends Owner {
 /** Selects the rows of one table that a result may depend on. */
 export type Source = (parameters: SourceParameters) => { table: PgTable; filter?: SQL };
 
-/** Returns the stored JSON while it is current, and otherwise that of `computeJson`. */
+/** Returns the stored JSON while it is current, and otherwise that of `computeJson`. `context.db` must be the pool. */
 export type ResultCache = (
   context: UserContext,
   recordId: string | null,
@@ -87,6 +88,7 @@ export function defineResultCache(name: string, sources: Source[]): ResultCache 
         target: [cachedResults.userId, cachedResults.key],
         set: { inputHash: sql`excluded.input_hash`, date: sql`excluded.date`, json: sql`excluded.json` },
       })
+      .returning({ commitMode: ASYNCHRONOUS_COMMIT })
       .prepare(`store_result ${name}`),
   );
 

@@ -1,5 +1,5 @@
 import { getTableName, sql } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createNegotiator, postOffer } from '../../../../test/factories/negotiation.ts';
 import { createApplicant } from '../../../../test/factories/tailoring.ts';
 import { createApplication, putApplication } from '../../../../test/factories/tracker.ts';
@@ -36,6 +36,8 @@ function listTablesReadBy(route) {
   });
 }
 
+beforeEach(() => db.delete(cachedResults));
+
 describe.each(Object.entries(SOURCES_BY_CACHED_PATH))('GET %s', (routePath, sources) => {
   const route = routes.find(({ method, path }) => method === 'get' && path === routePath);
 
@@ -51,12 +53,18 @@ describe.each(Object.entries(SOURCES_BY_CACHED_PATH))('GET %s', (routePath, sour
     expect(route.query).toBeUndefined();
   });
 
-  it('sends the computed body from the cache', async () => {
-    await db.delete(cachedResults);
+  it('stores the computed body', async () => {
     const computedBody = await getBody(buildPath(routePath));
 
-    expect(await db.$count(cachedResults)).toBe(1);
-    expect(await getBody(buildPath(routePath))).toEqual(computedBody);
+    expect(await db.select().from(cachedResults)).toMatchObject([{ json: JSON.stringify(computedBody) }]);
+  });
+
+  it('sends the stored body', async () => {
+    await getBody(buildPath(routePath));
+
+    await db.update(cachedResults).set({ json: '{"isStored":true}' });
+
+    expect(await getBody(buildPath(routePath))).toEqual({ isStored: true });
   });
 
   it('does not send the cached body to another user', async () => {
