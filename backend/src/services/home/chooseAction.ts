@@ -33,15 +33,20 @@ function rankCandidate(
   };
 }
 
+/** The kinds load concurrently, so that those which read the same table share a statement. */
+async function listCandidateActions(context: CandidateContext): Promise<ChosenAction[]> {
+  const actionsByKind = (Object.keys(ACTION_RULES) as DailyActionKind[]).map(async (kind) =>
+    (await ACTION_RULES[kind].findCandidates(context)).map((candidate) => ({ ...candidate, kind })),
+  );
+  return (await Promise.all(actionsByKind)).flat();
+}
+
 /** Returns the best candidate across the app. `history` holds the earlier days' actions, newest first. */
 export async function chooseAction(context: CandidateContext, history: PastAction[]): Promise<ChosenAction> {
-  const profile = await findOnboardingAnswers(context);
-  const rankedActions = [];
-  for (const kind of Object.keys(ACTION_RULES) as DailyActionKind[]) {
-    for (const candidate of await ACTION_RULES[kind].findCandidates(context)) {
-      const action = { ...candidate, kind };
-      rankedActions.push({ action, ...rankCandidate(context.today, profile, history, action) });
-    }
-  }
+  const [profile, actions] = await Promise.all([findOnboardingAnswers(context), listCandidateActions(context)]);
+  const rankedActions = actions.map((action) => ({
+    action,
+    ...rankCandidate(context.today, profile, history, action),
+  }));
   return getOnlyRow(orderBy(rankedActions, ['subjectAgeDays', 'priority'], ['desc', 'desc']).slice(0, 1)).action;
 }

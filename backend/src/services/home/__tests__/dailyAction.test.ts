@@ -1,16 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { DAY_MS, getIstanbulDate } from '@kerteriz/shared/locale';
 import { expect, it } from 'vitest';
+import { importCv } from '../../../../test/factories/cvStudio.ts';
 import { CV_TEXTS } from '../../../../test/factories/cvText.ts';
-import { createNegotiator } from '../../../../test/factories/negotiation.ts';
+import { postJob } from '../../../../test/factories/jobs.ts';
+import { createNegotiator, postOffer } from '../../../../test/factories/negotiation.ts';
 import { POSTING_TEXTS } from '../../../../test/factories/postingText.ts';
+import { createApplication } from '../../../../test/factories/tracker.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { findCvFixes } from '../growthCandidates.ts';
 
 const backend = await setUpBackend();
 const addDays = (dayCount) => new Date(Date.now() + dayCount * DAY_MS);
 const getAction = async (user) => (await user.client.get('/daily-action').expect(200)).body;
-const importCv = (user) => user.client.post('/cv-versions/import').send({ text: CV_TEXTS.en }).expect(200);
 const createUser = (target) => createNegotiator(backend, target);
 
 async function createUserWithCv(target) {
@@ -26,11 +27,6 @@ async function createReturningUser(target) {
   backend.setNow(null);
   await importCv(user);
   return user;
-}
-
-async function addApplication(user, fields) {
-  const body = { company: 'Marmara Gıda', role: 'Analist', ...fields };
-  return (await user.client.put(`/applications/${randomUUID()}`).send(body).expect(200)).body;
 }
 
 it('returns one action per day, also to concurrent requests', async () => {
@@ -54,42 +50,36 @@ it('replaces the request for a CV with its best fix once one is uploaded', async
   const user = await createUser();
   expect((await getAction(user)).kind).toBe('uploadCv');
 
-  const { body: cv } = await importCv(user);
+  const cv = await importCv(user);
 
   expect((await getAction(user)).target).toBe(`/cv?fixId=${cv.fixes[0].id}`);
 });
 
 it('puts an offer deadline before an interview', async () => {
   const user = await createUserWithCv();
-  await addApplication(user, { stage: 'hm', nextEventType: 'interview', nextEventAt: addDays(1).toISOString() });
-  const offer = {
-    company: 'Kuzey Sigorta',
-    amountType: 'net',
-    monthlyAmount: 105_000,
-    deadline: getIstanbulDate(addDays(1)),
-  };
-  const { body } = await user.client.post('/offers').send(offer).expect(200);
+  await createApplication(user, { stage: 'hm', nextEventType: 'interview', nextEventAt: addDays(1).toISOString() });
+  const offer = await postOffer(user, { company: 'Kuzey Sigorta', deadline: getIstanbulDate(addDays(1)) });
 
   expect(await getAction(user)).toMatchObject({
     text: expect.stringContaining('Kuzey Sigorta offer expires tomorrow'),
-    target: `/negotiation/${body.id}`,
+    target: `/negotiation/${offer.id}`,
   });
 });
 
 it('names an overdue application and opens its draft', async () => {
   const user = await createUserWithCv();
-  const { id } = await addApplication(user, { stage: 'applied' });
+  const { id } = await createApplication(user, { stage: 'applied' });
   backend.setNow(addDays(9));
 
   expect(await getAction(user)).toMatchObject({
-    text: expect.stringContaining('Marmara Gıda has been silent for 9 days'),
+    text: expect.stringContaining('Boğaziçi Enerji has been silent for 9 days'),
     target: `/applications/${id}?draft=followUp`,
   });
 });
 
 it('marks the action done when the user has followed up', async () => {
   const user = await createUserWithCv();
-  const { id } = await addApplication(user, { stage: 'applied' });
+  const { id } = await createApplication(user, { stage: 'applied' });
   backend.setNow(addDays(9));
   await getAction(user);
 
@@ -107,17 +97,14 @@ it('marks the action done when the user has analysed a posting', async () => {
   backend.setNow(addDays(1));
   await getAction(user);
 
-  await user.client.post('/jobs').send({ postingText: POSTING_TEXTS.dataEngineer.en }).expect(200);
+  await postJob(user, POSTING_TEXTS.dataEngineer.en);
 
   expect(await getAction(user)).toMatchObject({ kind: 'analysePosting', status: 'done' });
 });
 
 it('quotes no line for a fix that inserts one', async () => {
   const user = await createUser();
-  await user.client
-    .post('/cv-versions/import')
-    .send({ text: CV_TEXTS.en.replace(/SUMMARY\n.*\n/, '') })
-    .expect(200);
+  await importCv(user, CV_TEXTS.en.replace(/SUMMARY\n.*\n/, ''));
 
   const texts = (await findCvFixes(user.context)).map(({ text }) => text);
 

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { buildRssFeed, startFeedServer } from '../../../../test/feedServer.ts';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
-import { signalsCommands } from '../../../admin/signals.ts';
+import { findAdminCommand } from '../../../admin/commands.ts';
 import { signals } from '../../../db/schema/signals.ts';
 import { pollFeeds } from '../pollFeeds.ts';
 
@@ -25,7 +25,7 @@ afterAll(async () => {
 function importLines(...lines) {
   const filePath = path.join(inputDirectory, 'filings.csv');
   writeFileSync(filePath, lines.join('\r\n'));
-  return signalsCommands[0].run(backend.dependencies, filePath);
+  return findAdminCommand('import-signals').run(backend.dependencies, filePath);
 }
 
 async function publishFeed(document) {
