@@ -16,7 +16,10 @@ function getJobPath(jobId: string, resource: string): string {
   return `/jobs/${encodeURIComponent(jobId)}/${resource}`;
 }
 
-/** Runs the action once when the server confirms that nothing is stored, so reopening a result costs nothing. */
+/**
+ * Runs the action once when the server confirms that nothing is stored, so reopening a result costs nothing.
+ * `onCreated` is also called after the screen has closed.
+ */
 function useJobResult<Result>(
   queryPath: string,
   actionPath: string,
@@ -28,9 +31,10 @@ function useJobResult<Result>(
     async (api, _input, config) => {
       const { data: result } = await api.post<Result>(actionPath, {}, config);
       queryClient.setQueryData([queryPath], result);
+      onCreated(result);
       return result;
     },
-    onCreated,
+    undefined,
     [actionPath],
   );
   // A request outlives its screen, so a reopened screen waits for it instead of spending quota again.
@@ -40,9 +44,9 @@ function useJobResult<Result>(
   const hasStarted = useRef(false);
   const isFetched = query.isSuccess && query.isFetchedAfterMount;
   useEffect(() => {
-    if (!isFetched || hasStarted.current) return;
+    if (!isFetched || isPending || hasStarted.current) return;
     hasStarted.current = true;
-    if (query.data === null && !isReadOnly && !isPending) action.run();
+    if (query.data === null && !isReadOnly) action.run();
   });
   return { query, action: { ...action, isPending } };
 }
