@@ -1,5 +1,5 @@
 import { cvTitleSchema, cvVersionEntity, MAX_CV_TITLE_LENGTH, type CvVersion } from '@kerteriz/shared/cv-studio';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormTextField, useSchemaForm } from '../../../components/forms';
@@ -16,9 +16,10 @@ interface RenameFormProps {
 function RenameForm({ version, onClose }: RenameFormProps): ReactElement {
   const { t } = useTranslation(['cvStudio', 'common']);
   const { updateRecord } = useRecordWriter(cvVersionEntity);
+  const [originalVersion] = useState(version);
   const form = useSchemaForm(renameSchema, { title: version.title }, `cvTitle:${version.id}`);
   const saveTitle = form.handleSubmit((fields) => {
-    if (!updateRecord(version.id, pickChangedFields(version, fields))) return;
+    if (!updateRecord(version.id, pickChangedFields(originalVersion, fields))) return;
     form.clearDraft();
     onClose();
   });
