@@ -1,23 +1,18 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import rootPackage from '../../package.json' with { type: 'json' };
 import type { Environment } from '../src/config/loadConfig.ts';
 
 const MAIN_PATH = path.join(import.meta.dirname, '../src/main.ts');
-
-/** As in `npm start`. */
-const NODE_OPTIONS = [
-  '--max-semi-space-size=8',
-  '--heap-growing-percent=50',
-  '--v8-pool-size=1',
-  '--no-parallel-scavenge',
-];
+/** The words of `npm start` before its script path: environment variables, `node` and its options. */
+const START_ARGUMENTS = rootPackage.scripts.start.split(' ').slice(0, -1);
 
 export interface BackendProcess {
   url: string;
-  child: ChildProcess;
+  pid: number;
   /** Sends `signal` and resolves to the exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -35,7 +30,7 @@ export function buildRequiredEnvironment(databaseUrl: string, smtpUrl: string, p
 /** Runs the production entry, or another script that logs its `port` as JSON, and waits until it listens. */
 export async function startBackendProcess(environment: Environment, scriptPath = MAIN_PATH): Promise<BackendProcess> {
   const env = { PATH: process.env.PATH, ...environment, PORT: '0', LOG_LEVEL: 'info' };
-  const child = spawn(process.execPath, [...NODE_OPTIONS, scriptPath], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn('env', [...START_ARGUMENTS, scriptPath], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exit = once(child, 'exit').then(() => child.exitCode);
 
   let port: number | undefined;
@@ -43,12 +38,12 @@ export async function startBackendProcess(environment: Environment, scriptPath =
     port = (JSON.parse(line) as { port?: number }).port;
     if (port) break;
   }
-  if (!port) throw new Error(`${scriptPath} exited with code ${await exit} before it listened`);
+  if (!port || !child.pid) throw new Error(`${scriptPath} exited with code ${await exit} before it listened`);
   child.stdout.removeAllListeners('data').resume();
 
   return {
     url: `http://127.0.0.1:${port}`,
-    child,
+    pid: child.pid,
     stop(signal = 'SIGKILL') {
       child.kill(signal);
       return exit;
