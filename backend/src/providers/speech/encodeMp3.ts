@@ -1,8 +1,11 @@
-import { createMp3Encoder } from 'wasm-media-encoders';
+import { readFileSync } from 'node:fs';
+import { createEncoder } from 'wasm-media-encoders';
 import { decodeWav } from './decodeWav.ts';
 import type { EncodedAudio } from './speechTask.ts';
 
-const encoder = await createMp3Encoder();
+// `createMp3Encoder` would fetch a data URL, which loads Node's HTTP client into this process.
+const encoderBinary = readFileSync(new URL(import.meta.resolve('wasm-media-encoders/wasm/mp3')));
+const encoder = await createEncoder('audio/mpeg', encoderBinary);
 
 export function encodeMp3(wav: Buffer): EncodedAudio {
   const { sampleRate, sampleCount, blocks } = decodeWav(wav);
