@@ -31,6 +31,7 @@ async function getReadyPool(): Promise<Piscina> {
     atomics: 'disabled',
     // Requests take priority over this thread. Only Linux applies a nice value to one thread.
     niceIncrement: process.platform === 'linux' ? 10 : 0,
+    // Node's `--max-semi-space-size` option, which `npm start` passes, overrides `maxYoungGenerationSizeMb`.
     resourceLimits: { maxOldGenerationSizeMb: 112, maxYoungGenerationSizeMb: 12 },
   });
   if (!threadWithParser || !pool.threads.includes(threadWithParser)) {
