@@ -8,7 +8,7 @@ import {
 import type { List } from '@kerteriz/shared/api';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../services/api/useApiQuery';
-import { useRecords, type QueryState } from '../../services/sync/useRecords';
+import { replaceQueryData, useRecords, type QueryState } from '../../services/sync/useRecords';
 
 export interface Academy {
   weeks: AcademyWeek[];
@@ -23,13 +23,10 @@ export function useAcademy(): QueryState<Academy> {
   const progressQuery = useRecords(academyProgressEntity);
   const weeks = weeksQuery.data?.items;
   const progress = progressQuery.data?.[0];
-  const { error, fetchStatus } = weeks ? progressQuery : weeksQuery;
-  return {
-    data: weeks && progress && { weeks, progress, currentWeek: findCurrentWeek(weeks, progress.tasksDone) },
-    error,
-    fetchStatus,
+  const academy = weeks && progress && { weeks, progress, currentWeek: findCurrentWeek(weeks, progress.tasksDone) };
+  return Object.assign(replaceQueryData(weeks ? progressQuery : weeksQuery, academy), {
     refetch: () => Promise.all([weeksQuery.refetch(), progressQuery.refetch()]),
-  };
+  });
 }
 
 /** Returns the current week's number and title, or undefined before the first task is done. */

@@ -18,7 +18,7 @@ import { useApiQuery } from '../../services/api/useApiQuery';
 import { useOnlineAction, type OnlineAction } from '../../services/api/useOnlineAction';
 import { generateId } from '../../services/generateId';
 import { applyQueuedMutations } from '../../services/sync/queuedMutation';
-import { usePendingMutations, useRecords, type QueryState } from '../../services/sync/useRecords';
+import { replaceQueryData, usePendingMutations, useRecords, type QueryState } from '../../services/sync/useRecords';
 import { useRecordWriter } from '../../services/sync/useRecordWriter';
 import { findActiveVersionId } from './versionSelectors';
 
@@ -36,18 +36,14 @@ export function useCvVersion(id: string | null | undefined): QueryState<CvVersio
   const versionMutations = usePendingMutations(cvVersionEntity);
   const fixMutations = usePendingMutations(cvFixEntity);
   const isUnsynced = versionMutations.some(({ recordId, baseRecord }) => recordId === id && baseRecord);
-  const {
-    data: storedVersion,
-    error,
-    fetchStatus,
-    refetch,
-  } = useApiQuery<CvVersion>(getVersionPath(id ?? ''), { enabled: Boolean(id) && !isUnsynced });
+  const query = useApiQuery<CvVersion>(getVersionPath(id ?? ''), { enabled: Boolean(id) && !isUnsynced });
+  const storedVersion = query.data;
   const data = useMemo(() => {
     const ownMutations = versionMutations.filter(({ recordId }) => recordId === id);
     const [version] = applyQueuedMutations(storedVersion ? [storedVersion] : [], ownMutations);
     return version && { ...version, fixes: applyQueuedMutations(version.fixes, fixMutations) };
   }, [id, storedVersion, versionMutations, fixMutations]);
-  return { data, error, fetchStatus, refetch };
+  return replaceQueryData(query, data);
 }
 
 /** Returns the newest version that is not a variant. Its data is null when the user has no CV. */
@@ -55,7 +51,7 @@ export function useActiveCv(): QueryState<CvVersion | null> {
   const versions = useCvVersions();
   const activeId = findActiveVersionId(versions.data);
   const activeCv = useCvVersion(activeId);
-  return activeId ? activeCv : { ...versions, data: versions.data && null };
+  return activeId ? activeCv : replaceQueryData(versions, versions.data && null);
 }
 
 /**

@@ -4,7 +4,7 @@ import type { PriceIndex } from '@kerteriz/shared/pay';
 import orderBy from 'lodash/orderBy';
 import { useMemo } from 'react';
 import { useApiQuery } from '../../services/api/useApiQuery';
-import { useRecords, type RecordsState } from '../../services/sync/useRecords';
+import { replaceQueryData, useRecords, type RecordsState } from '../../services/sync/useRecords';
 
 export const PRICE_INDEX_PATH = '/price-index';
 
@@ -12,7 +12,7 @@ export const PRICE_INDEX_PATH = '/price-index';
 export function useLogEntries(): RecordsState<LogEntry> {
   const query = useRecords(logEntryEntity);
   const data = useMemo(() => query.data && orderBy(query.data, ['date', 'createdAt'], ['desc', 'desc']), [query.data]);
-  return { ...query, data };
+  return Object.assign(replaceQueryData(query, data), { pendingIds: query.pendingIds });
 }
 
 export function usePriceIndex(): PriceIndex | undefined {

@@ -21,6 +21,21 @@ export interface RecordsState<Item> extends QueryState<Item[]> {
   pendingIds: Set<string>;
 }
 
+/**
+ * Returns the state of `query` with other `data`. Unlike a spread, it reads `fetchStatus` on demand: a component that
+ * has read it renders again at the start and at the end of every refetch.
+ */
+export function replaceQueryData<Data>(query: QueryState<unknown>, data: Data | undefined): QueryState<Data> {
+  return {
+    data,
+    error: query.error,
+    refetch: query.refetch,
+    get fetchStatus() {
+      return query.fetchStatus;
+    },
+  };
+}
+
 /** Returns the entity's mutations that have not reached the server, oldest first. */
 export function usePendingMutations({ name }: Entity): QueuedMutation[] {
   return useStore(
@@ -31,14 +46,15 @@ export function usePendingMutations({ name }: Entity): QueuedMutation[] {
 
 /** Returns the entity's cached list with the pending mutations applied. */
 export function useRecords<Item extends { id: string }>(entity: Entity<Item>): RecordsState<Item> {
-  const { data: list, error, fetchStatus, refetch } = useApiQuery<List<Item>>(entity.path);
+  const query = useApiQuery<List<Item>>(entity.path);
+  const list = query.data;
   const mutations = usePendingMutations(entity);
   const data = useMemo(
     () => (list || mutations.length > 0 ? applyQueuedMutations(list?.items ?? [], mutations) : undefined),
     [list, mutations],
   );
   const pendingIds = useMemo(() => new Set(mutations.map((mutation) => mutation.recordId)), [mutations]);
-  return { data, error, fetchStatus, refetch, pendingIds };
+  return Object.assign(replaceQueryData(query, data), { pendingIds });
 }
 
 /** Returns `GET path/:id` with the pending mutations applied. For entities whose list omits large fields. */
@@ -49,12 +65,8 @@ export function useRecordDetail<Detail extends { id: string }>(entity: Entity, i
     [entityMutations, id],
   );
   const isOnServer = !mutations.some((mutation) => mutation.baseRecord);
-  const {
-    data: detail,
-    error,
-    fetchStatus,
-    refetch,
-  } = useApiQuery<Detail>(`${entity.path}/${encodeURIComponent(id)}`, { enabled: isOnServer });
+  const query = useApiQuery<Detail>(`${entity.path}/${encodeURIComponent(id)}`, { enabled: isOnServer });
+  const detail = query.data;
   const data = useMemo(() => applyQueuedMutations(detail ? [detail] : [], mutations)[0], [detail, mutations]);
-  return { data, error, fetchStatus, refetch };
+  return replaceQueryData(query, data);
 }
