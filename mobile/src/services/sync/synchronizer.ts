@@ -6,6 +6,8 @@ import { selectBatch, sendBatch } from './batches';
 import type { MutationQueue } from './mutationQueue';
 import { applyQueuedMutations, type QueuedMutation } from './queuedMutation';
 
+/** An edit is stored at once but sent after this delay, so that the request and its response do not delay its frame. */
+export const SEND_DELAY_MS = 100;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
@@ -41,9 +43,10 @@ function updateCachedRecords(queryClient: QueryClient, mutations: QueuedMutation
   }
 }
 
-/** Flushes the queue now, after each edit, on reconnect and on foreground, and backs off after a failure. */
+/** Flushes the queue now, after each edit, on reconnect and on an app state change, and backs off after a failure. */
 export function startSynchronizer({ api, queue, queryClient, deviceId }: SynchronizerOptions): Synchronizer {
   let lastFlush = Promise.resolve();
+  let sendTimer: ReturnType<typeof setTimeout> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isStopped = false;
@@ -74,6 +77,7 @@ export function startSynchronizer({ api, queue, queryClient, deviceId }: Synchro
   }
 
   function flushQueue(): Promise<void> {
+    clearTimeout(sendTimer);
     const failureCountAtCall = failureCount;
     // A call that waited behind a failed attempt leaves the next attempt to the retry timer.
     lastFlush = lastFlush.then(() =>
@@ -82,8 +86,13 @@ export function startSynchronizer({ api, queue, queryClient, deviceId }: Synchro
     return lastFlush;
   }
 
+  function scheduleFlush(): void {
+    clearTimeout(sendTimer);
+    sendTimer = setTimeout(flushQueue, SEND_DELAY_MS);
+  }
+
   const unsubscribers = [
-    queue.subscribe((state, previousState) => state.mutations !== previousState.mutations && flushQueue()),
+    queue.subscribe((state, previousState) => state.mutations !== previousState.mutations && scheduleFlush()),
     onlineManager.subscribe(flushQueue),
     focusManager.subscribe(flushQueue),
   ];
@@ -93,6 +102,7 @@ export function startSynchronizer({ api, queue, queryClient, deviceId }: Synchro
     flushQueue,
     stop() {
       isStopped = true;
+      clearTimeout(sendTimer);
       clearTimeout(retryTimer);
       for (const unsubscribe of unsubscribers) unsubscribe();
     },

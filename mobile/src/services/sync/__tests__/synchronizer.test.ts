@@ -2,6 +2,7 @@ import { logEntryEntity } from '@kerteriz/shared/logbook';
 import { focusManager } from '@tanstack/react-query';
 import { createTestApp } from '../../../../test/testApp';
 import { flushPromises, queueLogEntry, startSession } from '../../../../test/testSession';
+import { SEND_DELAY_MS } from '../synchronizer';
 
 jest.useFakeTimers();
 
@@ -29,6 +30,7 @@ async function restartApp() {
 
 beforeEach(async () => {
   await account?.close();
+  focusManager.setFocused(true);
   app = await createTestApp();
   app.api.setRecords(logEntryEntity, []);
   await app.setOnline(false);
@@ -59,6 +61,36 @@ it('does not restore an acknowledged edit after an app kill', async () => {
   await restartApp();
 
   expect(getQueuedTitles()).toEqual([]);
+});
+
+describe('an edit that is made online', () => {
+  beforeEach(async () => {
+    await reconnect();
+    queueLogEntry(account, 'Entry');
+    await flushPromises();
+  });
+
+  it('is sent only after the send delay', async () => {
+    expect(getServerTitles()).toEqual([]);
+
+    await jest.advanceTimersByTimeAsync(SEND_DELAY_MS);
+
+    expect(getServerTitles()).toEqual(['Entry']);
+  });
+
+  it('survives an app kill during the send delay', async () => {
+    await restartApp();
+    await flushPromises();
+
+    expect(getServerTitles()).toEqual(['Entry']);
+  });
+
+  it('is sent at once when the app leaves the foreground', async () => {
+    focusManager.setFocused(false);
+    await flushPromises();
+
+    expect(getServerTitles()).toEqual(['Entry']);
+  });
 });
 
 it('splits a long queue into requests of 500', async () => {
@@ -126,7 +158,7 @@ it('retries a rejected edit without deviceId, so that it cannot overwrite later 
 
   account.queue.getState().retryRejectedMutations();
   queueLogEntry(account, 'Later');
-  await flushPromises();
+  await jest.advanceTimersByTimeAsync(SEND_DELAY_MS);
 
   expect(getSyncBodies().map((body) => body.deviceId !== undefined)).toEqual([true, false, true]);
 });
@@ -148,7 +180,7 @@ it('discards a list response that was requested before the edit was applied', as
   void account.queryClient.refetchQueries({ queryKey: ['/log-entries'] });
 
   queueLogEntry(account, 'Entry');
-  await flushPromises();
+  await jest.advanceTimersByTimeAsync(SEND_DELAY_MS);
   staleResponse.resolve({ items: [] });
   await flushPromises();
 
