@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Button, Text } from '../../components/ui';
 import { PlanBadge } from '../billing/PlanBadge';
 import { GlowCard } from '../interview/GlowCard';
 import { useVoiceAllowance } from '../interview/useVoiceAllowance';
-import { useInterviewPrompt } from './useInterviewPrompt';
+import { useInterviewPrompt, type InterviewPrompt } from './useInterviewPrompt';
 
-export function InterviewCard(): ReactElement {
+/** Memoized, because the prompt is computed again on every edit of an application. */
+const PromptCard = memo(function PromptCard({ message, actionLabel, href }: InterviewPrompt): ReactElement {
   const { t } = useTranslation('coach');
   const { isOffered, usage, limit, remainingCount } = useVoiceAllowance();
-  const { message, actionLabel, href } = useInterviewPrompt();
   return (
     <GlowCard glowHeight={132}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -38,4 +38,8 @@ export function InterviewCard(): ReactElement {
       />
     </GlowCard>
   );
+});
+
+export function InterviewCard(): ReactElement {
+  return <PromptCard {...useInterviewPrompt()} />;
 }

@@ -11,8 +11,14 @@ import { findNextInterview } from './nextInterview';
 
 const DAYS_PER_WEEK = 7;
 
+export interface InterviewPrompt {
+  message: string;
+  actionLabel: string;
+  href: Href;
+}
+
 /** Returns what the interview card says and where its button leads. */
-export function useInterviewPrompt(): { message: string; actionLabel: string; href: Href } {
+export function useInterviewPrompt(): InterviewPrompt {
   const { t } = useTranslation('coach', { keyPrefix: 'interview' });
   const language = useLanguage();
   const isUnlocked = useHasFeature('mockInterview');

@@ -1,6 +1,6 @@
-import { BOARD_STAGES, groupByStage, type BoardStage } from '@kerteriz/shared/tracker';
+import { BOARD_STAGES, groupByStage, type Application, type BoardStage } from '@kerteriz/shared/tracker';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -65,10 +65,8 @@ const StageColumn = memo(function StageColumn({ stage, count, fraction }: StageC
   );
 });
 
-export function PipelineChart(): ReactElement | null {
+const Pipeline = memo(function Pipeline({ applications }: { applications: Application[] }): ReactElement {
   const { t } = useTranslation('home');
-  const applications = useApplications().data;
-  if (!applications) return null;
   const groups = groupByStage(applications);
   const highestCount = Math.max(1, ...BOARD_STAGES.map((stage) => groups[stage].length));
 
@@ -85,4 +83,10 @@ export function PipelineChart(): ReactElement | null {
       </View>
     </Section>
   );
+});
+
+/** Updates in a later render, because applications are edited on other screens, which it must not delay. */
+export function PipelineChart(): ReactElement | undefined {
+  const applications = useDeferredValue(useApplications().data);
+  return applications && <Pipeline applications={applications} />;
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '../../components/Screen';
@@ -14,9 +14,24 @@ import { JobsTabActions } from './JobsTabActions';
 import { NewApplicationSheet } from './NewApplicationSheet';
 import { useApplications } from './queries';
 import { TrackerPane } from './TrackerPane';
-import { useJobsTabSelection } from './useJobsTabSelection';
+import { useJobsTabSelection, type JobsPane } from './useJobsTabSelection';
 
 const PANES = ['tracker', 'postings'] as const;
+
+interface PaneControlProps {
+  pane: JobsPane;
+  onChange: (pane: JobsPane) => void;
+}
+
+const PaneControl = memo(function PaneControl({ pane, onChange }: PaneControlProps): ReactElement {
+  const { t } = useTranslation('tracker');
+  const options = PANES.map((value) => ({ value, label: t(`panes.${value}`) }));
+  return (
+    <View className="px-5 pt-3">
+      <SegmentedControl label={t('panes.label')} options={options} value={pane} onChange={onChange} />
+    </View>
+  );
+});
 
 export function JobsTabScreen(): ReactElement {
   const { t } = useTranslation(['tracker', 'common']);
@@ -36,14 +51,7 @@ export function JobsTabScreen(): ReactElement {
       {pane === 'search' ? (
         <ApplicationSearch onClose={() => setPane('tracker')} />
       ) : (
-        <View className="px-5 pt-3">
-          <SegmentedControl
-            label={t('panes.label')}
-            options={PANES.map((value) => ({ value, label: t(`panes.${value}`) }))}
-            value={pane}
-            onChange={setPane}
-          />
-        </View>
+        <PaneControl pane={pane} onChange={setPane} />
       )}
       {pane === 'tracker' && <TrackerPane stage={stage} onStageChange={showStage} />}
       {pane === 'postings' && <JobList />}

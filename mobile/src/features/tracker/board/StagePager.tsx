@@ -1,5 +1,5 @@
 import { BOARD_STAGES, getStageIndex, type BoardStage } from '@kerteriz/shared/tracker';
-import { useDeferredValue, useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
 
 interface StagePagerProps {
@@ -9,14 +9,16 @@ interface StagePagerProps {
   renderPage: (stage: BoardStage) => ReactElement;
 }
 
+/** A page out of view mounts and updates in a later render, so that it does not delay the selected page. */
+function DeferredPage({ isSelected, children }: { isSelected: boolean; children: ReactNode }): ReactNode {
+  const deferredChildren = useDeferredValue(children, null);
+  return isSelected ? children : deferredChildren;
+}
+
 /** Pages sideways through the stages. Only the selected page and its neighbours are mounted. */
 export function StagePager({ selectedStage, isScrollEnabled, onSelect, renderPage }: StagePagerProps): ReactElement {
   const { width } = useWindowDimensions();
   const selectedIndex = getStageIndex(selectedStage);
-  // The neighbours mount in a later render, so that they do not delay the selected page.
-  const deferredIndex = useDeferredValue<number | null>(selectedIndex, null);
-  const isMounted = (index: number): boolean =>
-    index === selectedIndex || (deferredIndex !== null && Math.abs(index - deferredIndex) <= 1);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const visibleIndex = useRef(selectedIndex);
 
@@ -54,7 +56,9 @@ export function StagePager({ selectedStage, isScrollEnabled, onSelect, renderPag
     >
       {BOARD_STAGES.map((stage, index) => (
         <View key={stage} className="h-full" style={{ width }}>
-          {isMounted(index) && renderPage(stage)}
+          <DeferredPage isSelected={index === selectedIndex}>
+            {Math.abs(index - selectedIndex) <= 1 && renderPage(stage)}
+          </DeferredPage>
         </View>
       ))}
     </ScrollView>
