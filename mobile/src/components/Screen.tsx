@@ -13,12 +13,17 @@ interface ScreenProps extends ScreenLayoutProps {
   onHardwareBack?: () => void;
 }
 
+/** A separate component, so that a change of focus does not render the screen again. */
+function HardwareBackListener({ onBack }: { onBack: () => void }): null {
+  useHardwareBack(onBack);
+  return null;
+}
+
 /** A signed-in screen: ScreenLayout with a back button, pull to refresh, and the read-only and sync banners. */
 export function Screen(props: ScreenProps): ReactElement {
   const { children, isScrollable = true, onBack = navigateBack, onHardwareBack = onBack, ...layoutProps } = props;
   const refreshProps = usePullToRefresh();
   const isReadOnly = useIsReadOnly();
-  useHardwareBack(props.isTab ? undefined : onHardwareBack);
   const bannerClassName = isScrollable ? '' : 'px-5 pt-3';
   return (
     <ScreenLayout
@@ -27,6 +32,7 @@ export function Screen(props: ScreenProps): ReactElement {
       refreshControl={<RefreshControl {...refreshProps} />}
       {...layoutProps}
     >
+      {!props.isTab && <HardwareBackListener onBack={onHardwareBack} />}
       {isReadOnly && (
         <View className={bannerClassName}>
           <ReadOnlyBanner isCompact={!isScrollable} />

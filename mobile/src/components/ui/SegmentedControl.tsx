@@ -1,13 +1,12 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors, SHADOWS } from '../../theme';
 import type { ChoiceGroupProps } from './choice';
 import { playHaptic } from './haptics';
 import { ScalePressable } from './ScalePressable';
-import { SlidingIndicator } from './SlidingIndicator';
+import { TabList, type TabRef } from './TabList';
 import { Text } from './Text';
 import { useIsLargeText } from './useIsLargeText';
-import { useSelectedFrame } from './useSelectedFrame';
 
 const TRACK_PADDING = 4;
 
@@ -17,9 +16,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: ChoiceGroupProps<Value>): ReactElement {
-  const { containerRef, selectedRef, frame, measureFrame } = useSelectedFrame(
-    [value, ...options.map((option) => option.label)].join(),
-  );
+  const selectedRef: TabRef = useRef(null);
   // Four segments wrap into two rows of two, instead of leaving one alone.
   const segmentClasses = useIsLargeText() && options.length > 3 ? 'grow basis-2/5' : 'grow';
   const selectValue = (selectedValue: Value): void => {
@@ -27,19 +24,14 @@ export function SegmentedControl<Value extends string | number>({
     onChange(selectedValue);
   };
   return (
-    <View
-      ref={containerRef}
-      onLayout={measureFrame}
-      role="tablist"
+    <TabList
+      selectedRef={selectedRef}
+      selectionKey={[value, ...options.map((option) => option.label)].join()}
+      indicatorStyle={{ backgroundColor: colors.background, boxShadow: SHADOWS.control }}
+      indicatorInset={TRACK_PADDING}
       aria-label={label}
       className="flex-row flex-wrap rounded-hero bg-surface px-1"
     >
-      {frame && (
-        <SlidingIndicator
-          frame={{ ...frame, y: frame.y + TRACK_PADDING, height: frame.height - 2 * TRACK_PADDING }}
-          style={{ backgroundColor: colors.background, boxShadow: SHADOWS.control }}
-        />
-      )}
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -62,6 +54,6 @@ export function SegmentedControl<Value extends string | number>({
           </View>
         );
       })}
-    </View>
+    </TabList>
   );
 }

@@ -49,3 +49,4 @@ export * from './TrendChart';
 export * from './useAnimatedNumber';
 export * from './useIsLargeText';
 export * from './useIsNarrowScreen';
+export * from './useLatestCallback';

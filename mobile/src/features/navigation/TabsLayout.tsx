@@ -4,10 +4,11 @@ import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabBar } from '../../components/ui';
+import { TabBar, useLatestCallback } from '../../components/ui';
 import { OnboardingGate } from '../onboarding/OnboardingGate';
+import { DeferredTab } from './DeferredTab';
 import { renderScreenScope } from './renderScreenScope';
 import { TabIdleListener } from './TabIdleListener';
 
@@ -21,36 +22,54 @@ const TABS = [
 
 function AppTabBar({ state, navigateToTab }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
-  function selectTab(name: string): void {
+  const tabs = useMemo(() => TABS.map((tab) => ({ ...tab, label: t(`tabs.${tab.name}`) })), [t]);
+  const selectTab = useLatestCallback((name: string) => {
     const route = state.routes.find((candidate) => candidate.name === name);
     if (route) navigateToTab(route.key);
-  }
-  return (
-    <TabBar
-      tabs={TABS.map((tab) => ({ ...tab, label: t(`tabs.${tab.name}`) }))}
-      selectedName={state.routes[state.index]?.name}
-      onSelect={selectTab}
-    />
-  );
+  });
+  return <TabBar tabs={tabs} selectedName={state.routes[state.index]?.name} onSelect={selectTab} />;
 }
 
-export function TabsLayout(): ReactElement {
+function AppTabs(): ReactElement {
+  const { t } = useTranslation(['common', 'cvStudio']);
   // One more tab mounts in each idle period, so that the first switch to it has nothing to mount.
   const [preloadedTabCount, setPreloadedTabCount] = useState(0);
+  // The first tab mounts with the navigator, so that a launch does not start with a skeleton.
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+  }, []);
+
   return (
-    <OnboardingGate>
+    <>
       <Tabs
         screenOptions={{ headerShown: false }}
-        screenLayout={renderScreenScope}
+        screenLayout={({ options, children }) => (
+          <DeferredTab title={options.title} shouldDefer={() => isMounted.current}>
+            {renderScreenScope({ children })}
+          </DeferredTab>
+        )}
         tabBar={(props) => <AppTabBar {...props} />}
       >
         {TABS.map(({ name }, index) => (
-          <Tabs.Screen key={name} name={name} options={{ lazy: index >= preloadedTabCount }} />
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{ title: t(name === 'cv' ? 'cvStudio:title' : `tabs.${name}`), lazy: index >= preloadedTabCount }}
+          />
         ))}
       </Tabs>
       {preloadedTabCount < TABS.length && (
         <TabIdleListener onIdle={() => setPreloadedTabCount(preloadedTabCount + 1)} />
       )}
+    </>
+  );
+}
+
+export function TabsLayout(): ReactElement {
+  return (
+    <OnboardingGate>
+      <AppTabs />
     </OnboardingGate>
   );
 }

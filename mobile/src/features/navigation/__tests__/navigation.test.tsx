@@ -25,6 +25,15 @@ it('goes back to Home from the screen of a notification that started the app', a
   expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
 });
 
+it('mounts a tab that is selected before it was preloaded', async () => {
+  const app = await createTestApp();
+  await app.launch();
+
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Me' }));
+
+  expect(await screen.findByText('Logbook')).toBeOnTheScreen();
+});
+
 if (Platform.OS === 'android') {
   describe('Android back', () => {
     it('opens Home from a deep link on a cold start', async () => {
