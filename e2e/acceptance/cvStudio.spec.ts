@@ -60,7 +60,7 @@ test.describe('with the next fix preloaded', () => {
 
     await page.getByRole('button', { name: /Fix next/ }).click();
 
-    await expect(page.getByRole('button', { name: 'Needs connection' })).toBeDisabled();
+    await expect(page.getByRole('dialog').getByRole('button', { name: 'Needs connection' })).toBeDisabled();
   });
 
   test('a marked line opens its own fix', async ({ page }) => {

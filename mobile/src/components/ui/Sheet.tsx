@@ -1,28 +1,22 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import {
   createContext,
   use,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MOTION } from '../../theme';
-import { useBottomMargin } from './insets';
-import { SheetScrollView } from './SheetScrollView';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { createStore } from 'zustand';
+import { SheetFrame } from './SheetFrame';
+import type { SheetState } from './sheetState';
 import { Text } from './Text';
-import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { useIsPreloaded } from './useIsPreloaded';
+import { useLatestCallback } from './useLatestCallback';
 
 /** True inside a sheet, whose text inputs must report focus to it. */
 export const IsInSheetContext = createContext(false);
@@ -38,7 +32,7 @@ export interface SheetProps {
   /** The title then only names the sheet for screen readers. */
   isTitleHidden?: boolean;
   message?: string;
-  /** Renders the closed sheet while its screen is idle, hidden and with no effects, so that it opens sooner. */
+  /** Mounts the closed sheet, hidden, while its screen is focused. The effects of `children` then run early. */
   shouldPreload?: boolean;
   children: ReactNode;
 }
@@ -48,36 +42,31 @@ interface SheetModalProps extends SheetProps {
   onDismiss: () => void;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
+function SheetContent({ title, isTitleHidden, message, children }: SheetProps): ReactElement {
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('actions.close')}
-      accessibilityHint=""
-    />
+    <>
+      {!isTitleHidden && (
+        <View className="gap-1">
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {message ? <Text color="secondary">{message}</Text> : null}
+        </View>
+      )}
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </>
   );
 }
 
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View className="rounded-t-sheet bg-background" style={style} />;
-}
-
-function Handle(): ReactElement {
-  return <View className="mb-4 mt-2.5 h-[5px] w-9 self-center rounded-full bg-border-strong" />;
-}
-
-function SheetModal(props: SheetModalProps): ReactElement {
-  const { isOpen, isPreloaded, title, isTitleHidden, message, children, onDismiss } = props;
+function SheetModal({ isPreloaded, onDismiss, ...props }: SheetModalProps): ReactElement {
+  const { isOpen, title } = props;
   const modalRef = useRef<BottomSheetModal>(null);
-  // The library reads a shared value during render when `topInset` changes, so it is fixed per presentation.
-  const [topInset] = useState(useSafeAreaInsets().top + 8);
-  // The library ignores a move to position 0 after a window resize, so a full sheet stays 1 point short of it.
-  const maxHeight = useWindowDimensions().height - topInset - 1;
-  const paddingBottom = useBottomMargin() + 4;
-  const { scrollRef, contentRef, storeContentHeight, scrollToFocusedInput } = useFocusedInputScroll();
+  const state: SheetState = { isPreloaded, title, content: <SheetContent {...props} /> };
+  const [store] = useState(() => createStore(() => state));
+  useLayoutEffect(() => store.setState(state));
+  const handleDismiss = useLatestCallback(() => {
+    if (!isPreloaded) onDismiss();
+  });
 
   // The library leaves a sheet that unmounts before its first animation in the portal, unless it was dismissed.
   const dismissIfPreloaded = useEffectEvent((modal: BottomSheetModal | null) => {
@@ -100,53 +89,7 @@ function SheetModal(props: SheetModalProps): ReactElement {
     return () => subscription.remove();
   }, [isOpen, isPreloaded]);
 
-  return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      stackBehavior="push"
-      topInset={topInset}
-      maxDynamicContentSize={maxHeight}
-      animationConfigs={MOTION.sheet}
-      keyboardBlurBehavior="restore"
-      enableBlurKeyboardOnGesture
-      backdropComponent={isPreloaded ? undefined : Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      onDismiss={isPreloaded ? undefined : onDismiss}
-    >
-      <SheetScrollView
-        ref={scrollRef}
-        contentRef={contentRef}
-        isPreloaded={isPreloaded}
-        keyboardShouldPersistTaps="handled"
-        onLayout={scrollToFocusedInput}
-      >
-        <View
-          ref={contentRef}
-          onLayout={storeContentHeight}
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={() => modalRef.current?.dismiss()}
-          className="gap-4 px-5"
-          style={{ paddingBottom }}
-        >
-          {!isTitleHidden && (
-            <View className="gap-1">
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              {message ? <Text color="secondary">{message}</Text> : null}
-            </View>
-          )}
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
-      </SheetScrollView>
-    </BottomSheetModal>
-  );
+  return <SheetFrame store={store} modalRef={modalRef} onDismiss={handleDismiss} />;
 }
 
 /**

@@ -3,19 +3,19 @@ import {
   SCROLLABLE_TYPE,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { Activity, useLayoutEffect, type ComponentRef, type ReactElement, type RefObject } from 'react';
+import { use, useLayoutEffect, type ComponentRef, type ReactElement, type RefObject } from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { SheetStateContext } from './sheetState';
 
 interface SheetScrollViewProps extends ScrollViewProps {
-  /** Renders `children` hidden and with no effects, and reports no layout. */
-  isPreloaded: boolean;
   /** The ref of the only child. */
   contentRef: RefObject<ComponentRef<typeof View> | null>;
 }
 
 function PreloadableScrollView(props: SheetScrollViewProps): ReactElement {
-  const { isPreloaded, contentRef, onLayout, onContentSizeChange, children, ...scrollViewProps } = props;
+  const { contentRef, onLayout, onContentSizeChange, children, ...scrollViewProps } = props;
+  const { isPreloaded } = use(SheetStateContext);
 
   // Measuring in the commit that shows the content starts the animation before the layout event arrives.
   useLayoutEffect(() => {
@@ -34,7 +34,7 @@ function PreloadableScrollView(props: SheetScrollViewProps): ReactElement {
         if (!isPreloaded) onContentSizeChange?.(width, height);
       }}
     >
-      <Activity mode={isPreloaded ? 'hidden' : 'visible'}>{children}</Activity>
+      {children}
     </ScrollView>
   );
 }
