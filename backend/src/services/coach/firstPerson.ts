@@ -3,7 +3,7 @@ import { foldText } from '@kerteriz/shared/text';
 import { diagnoseBullet } from '../cv-studio/wording/diagnoseLine.ts';
 import { removeFinalPunctuation, splitSentences } from '../cv-studio/wording/sentences.ts';
 import { findInventedFacts } from '../fact-guard/index.ts';
-import { WORD_LISTS } from '../fact-guard/lexicon.ts';
+import { WORD_LISTS } from '../fact-guard/wordLists.ts';
 
 /** Patterns over folded text. */
 const FIRST_PERSON_PATTERNS: Localized<RegExp> = {

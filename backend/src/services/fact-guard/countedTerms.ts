@@ -1,6 +1,6 @@
 import type { Language } from '@kerteriz/shared/locale';
 import { foldText } from '@kerteriz/shared/text';
-import { WORD_LISTS } from './lexicon.ts';
+import { WORD_LISTS } from './wordLists.ts';
 import type { Quantity } from './quantities.ts';
 import { getConnector } from './spans.ts';
 import { hasCaseEnding, hasGroup, hasStemIn, isFunctionWord, type Term } from './terms.ts';

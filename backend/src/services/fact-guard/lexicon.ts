@@ -1,11 +1,11 @@
 import { globSync } from 'node:fs';
-import { foldText } from '@kerteriz/shared/text';
 import partition from 'lodash/partition.js';
 import { z } from 'zod';
 import { CONTENT_DIRECTORY, loadContent } from '../../loadContent.ts';
 import { termListSchema } from '../cv-studio/wording/lexicon.ts';
 import { getDictionaryStem, isIrregularForm } from './stems.ts';
 import { splitTokens } from './tokens.ts';
+import { WORD_LISTS } from './wordLists.ts';
 
 const guardedGroupSchema = z.enum([
   'leadership',
@@ -52,42 +52,6 @@ const classListSchema = z.array(
     .string()
     .transform((terms) => terms.split('>'))
     .pipe(z.array(termListSchema).max(2)),
-);
-const wordSetSchema = termListSchema.transform((words) => new Set(words.map(foldText)));
-export const stemSetSchema = termListSchema.transform((words) => new Set(words.map(foldText).map(getDictionaryStem)));
-
-export const WORD_LISTS = loadContent(
-  'fact-guard/neutral-words.yaml',
-  z.object({
-    functionWords: wordSetSchema,
-    conjunctions: wordSetSchema,
-    neutralWords: z.array(termListSchema),
-    claimingWords: stemSetSchema,
-    locationWords: wordSetSchema,
-    nameHomographs: wordSetSchema,
-    months: stemSetSchema,
-    dataNouns: stemSetSchema,
-    countableWords: stemSetSchema,
-    usageVerbs: stemSetSchema,
-    authorshipVerbs: stemSetSchema,
-    creationVerbs: stemSetSchema,
-    inspectionVerbs: stemSetSchema,
-    givingVerbs: stemSetSchema,
-    takingVerbs: stemSetSchema,
-    lightNouns: stemSetSchema,
-    dutyWords: stemSetSchema,
-    resultVerbs: stemSetSchema,
-    indirectVerbs: stemSetSchema,
-    learnerVerbs: stemSetSchema,
-    trainingNouns: stemSetSchema,
-    attainmentVerbs: stemSetSchema,
-    durationWords: stemSetSchema,
-    goals: stemSetSchema,
-    nonRestrictingModifiers: wordSetSchema,
-    irregularVerbs: wordSetSchema,
-    presentVerbs: wordSetSchema,
-    nonVerbs: wordSetSchema,
-  }),
 );
 
 const SYNONYM_FILE_PATHS = globSync('fact-guard/synonyms/*.yaml', { cwd: CONTENT_DIRECTORY });

@@ -9,7 +9,7 @@ import { parseEnglishActions } from './actions/englishActions.ts';
 import { parseTurkishActions } from './actions/turkishActions.ts';
 import { listWords, type Word } from './alignment/words.ts';
 import { describeFigures, type Figure } from './figures.ts';
-import { WORD_LISTS } from './lexicon.ts';
+import { WORD_LISTS } from './wordLists.ts';
 import { readQuantities, type Quantity } from './quantities.ts';
 import { normalizeSpelling } from './spelling.ts';
 import { findTerms, hasGroup, isFunctionWord, isSupportingRoleTerm, type Term } from './terms.ts';

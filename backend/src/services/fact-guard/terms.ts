@@ -4,11 +4,11 @@ import {
   findPhraseEntry,
   findWordEntry,
   isDictionaryForm,
-  WORD_LISTS,
   type LexiconEntry,
   type TermClass,
   type TermGroup,
 } from './lexicon.ts';
+import { WORD_LISTS } from './wordLists.ts';
 import { listStems } from './stems.ts';
 import { normalizeTokens } from './tokenNormalization.ts';
 import { getFullKey, joinKeys, type Token } from './tokens.ts';

@@ -1,4 +1,4 @@
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import { hasGroup, hasStemIn, isSupportingRoleTerm, type Term } from '../terms.ts';
 
 export type Slot = 'objectTerms' | 'contextTerms' | 'meansTerms';

@@ -1,4 +1,4 @@
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import type { Quantity } from '../quantities.ts';
 import { hasGroup, hasStemIn, type Term } from '../terms.ts';
 import { canBeHead, createAction, isDataNoun, isResultVerb, type Action, type Slot } from './action.ts';

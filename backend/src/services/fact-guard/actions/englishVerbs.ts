@@ -1,4 +1,4 @@
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import { isIrregularForm } from '../stems.ts';
 import type { Term } from '../terms.ts';
 import type { Action } from './action.ts';

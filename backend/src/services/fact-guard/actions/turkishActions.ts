@@ -1,4 +1,5 @@
-import { isDictionaryForm, WORD_LISTS } from '../lexicon.ts';
+import { isDictionaryForm } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import { hasGroup, hasStemIn, isMainVerb, type Term } from '../terms.ts';
 import { canBeHead, createAction, isDataNoun, isResultVerb, type Action, type Slot } from './action.ts';
 

@@ -3,7 +3,7 @@ import { loadContent } from '../../../loadContent.ts';
 import { getAgent } from '../alignment/agents.ts';
 import type { Counterparts } from '../alignment/alignWords.ts';
 import type { Word } from '../alignment/words.ts';
-import { stemSetSchema } from '../lexicon.ts';
+import { stemSetSchema } from '../wordLists.ts';
 import { hasStemIn } from '../terms.ts';
 
 const { fillers, classifiers, settingNouns, measureNouns, strongVerbs, linkingVerbs } = loadContent(

@@ -2,7 +2,7 @@ import { isResultVerb } from '../actions/action.ts';
 import { getAgent } from '../alignment/agents.ts';
 import type { Alignment, WordPair } from '../alignment/alignSentence.ts';
 import { getPhraseSeparator, type Word } from '../alignment/words.ts';
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import { hasGroup, hasStemIn, isSupportingRoleTerm } from '../terms.ts';
 
 const TURKISH_COPULA_PATTERN = /[iu]y[iu]m$|yd[iu]m$|^ett/;

@@ -1,7 +1,7 @@
 import { hasStemsOf } from '../concepts.ts';
 import type { Evidence, EvidenceClause } from '../evidence.ts';
 import { createClaimFact, type InventedFact } from '../inventedFact.ts';
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import { hasOwnClaim, type Clause, type Sentence } from '../sentences.ts';
 import { acceptsGroup, hasGroup, hasStemIn, type Term } from '../terms.ts';
 

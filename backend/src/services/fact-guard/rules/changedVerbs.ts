@@ -1,7 +1,7 @@
 import { findKeywords } from '../../keywords/index.ts';
 import type { Alignment } from '../alignment/alignSentence.ts';
 import type { Word } from '../alignment/words.ts';
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import { hasGroup, hasStemIn, type Term } from '../terms.ts';
 
 const { creationVerbs, givingVerbs, takingVerbs, learnerVerbs, trainingNouns } = WORD_LISTS;

@@ -9,7 +9,7 @@ import {
 } from '../actions/action.ts';
 import { restatesAny, sharesStems, supportsTerm } from '../concepts.ts';
 import type { Evidence } from '../evidence.ts';
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasGroup, hasStemIn, isAdjacent, type Term } from '../terms.ts';
 

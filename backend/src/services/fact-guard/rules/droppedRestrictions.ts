@@ -2,7 +2,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { collectConcepts, hasConceptOf, type Concepts } from '../concepts.ts';
 import type { Evidence } from '../evidence.ts';
 import type { InventedFact } from '../inventedFact.ts';
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import { matchesEveryMention } from '../mentions.ts';
 import type { Clause, Sentence } from '../sentences.ts';
 import { hasGroup, isAdjacent, isPhrase, type Term } from '../terms.ts';

@@ -1,6 +1,6 @@
 import takeWhile from 'lodash/takeWhile.js';
 import type { Evidence } from '../evidence.ts';
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasGroup, hasStemIn, type Term } from '../terms.ts';
 

@@ -2,7 +2,7 @@ import { isIndirectAction, isResultVerb } from '../actions/action.ts';
 import { getAgent } from '../alignment/agents.ts';
 import type { Alignment } from '../alignment/alignSentence.ts';
 import type { Word } from '../alignment/words.ts';
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import { hasStemIn, isChangeTerm } from '../terms.ts';
 
 const { inspectionVerbs, usageVerbs } = WORD_LISTS;

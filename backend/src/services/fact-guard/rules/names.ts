@@ -1,4 +1,4 @@
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import type { Sentence } from '../sentences.ts';
 import { getContextWindow } from '../spans.ts';
 import { getBaseKey, isFunctionWord, type Term } from '../terms.ts';

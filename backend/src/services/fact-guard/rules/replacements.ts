@@ -1,7 +1,7 @@
 import { listMissingWords } from '../alignment/alignWords.ts';
 import { restatesAny } from '../concepts.ts';
 import type { Evidence } from '../evidence.ts';
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasStemIn, type Term } from '../terms.ts';
 

@@ -14,7 +14,7 @@ import { hasStemsOf, restatesAny, sharesStems, supportsTerm } from '../concepts.
 import type { Evidence } from '../evidence.ts';
 import { statesCause } from '../figureWording.ts';
 import type { InventedFact } from '../inventedFact.ts';
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import { findSupportingMentions, type Mention } from '../mentions.ts';
 import type { Sentence } from '../sentences.ts';
 import { hasGroup, hasStemIn, isSupportingRoleTerm, type Term } from '../terms.ts';

@@ -4,7 +4,7 @@ import type { Evidence, EvidenceClause } from '../evidence.ts';
 import type { Figure } from '../figures.ts';
 import { isDuration } from '../figureWording.ts';
 import type { InventedFact } from '../inventedFact.ts';
-import { WORD_LISTS } from '../lexicon.ts';
+import { WORD_LISTS } from '../wordLists.ts';
 import { getClauseText, selectTopicTerms, type Clause, type Sentence } from '../sentences.ts';
 import { hasGroup, hasStemIn, isChangeTerm, isMainVerb, isPhrase, type Term } from '../terms.ts';
 import { hasCloserClause } from './closerClauses.ts';
