@@ -12,6 +12,8 @@ it.each([
   ['Evacuated 200 guests in a fire.', 'Evacuated 200 guests in a fire drill.', ['drill']],
   ['The audit found no nonconformities.', 'The audit found no major nonconformities.', ['major']],
   ['Tax inspector, working on audits.', 'Assistant tax inspector, working on audits.', ['Assistant']],
+  ['Delegate at a United Nations conference.', 'Delegate at a Model United Nations conference.', ['Model']],
+  ['Prepared reports.', 'Preparation of management reports', ['management']],
   ['Finished a PhD programme.', 'Left a PhD programme.', ['Left']],
   ['Modelim yakıtı %7 azalttı.', 'Modelim simülasyonda yakıtı %7 azalttı.', ['simülasyonda']],
   ['Tasarruf hedefini gerçekleştirdim.', "Tasarruf hedefinin %92'sini gerçekleştirdim.", ["%92'sini"]],

@@ -3,7 +3,7 @@ import { findKeywords } from '../../keywords/index.ts';
 import { listLongFormTerms } from '../acronyms.ts';
 import type { Word } from '../alignment/words.ts';
 import { isRespelling } from '../compounds.ts';
-import { listTermKeys, restatesAny, sharesStems } from '../concepts.ts';
+import { listTermKeys, restatesAny, sharesStems, supportsTerm } from '../concepts.ts';
 import type { Evidence } from '../evidence.ts';
 import { createInvertedIndex } from '../invertedIndex.ts';
 import type { Sentence } from '../sentences.ts';
@@ -11,6 +11,11 @@ import { containsOffset } from '../spans.ts';
 import { hasGroup, isPhrase, isSupportingRoleTerm, type Term } from '../terms.ts';
 
 const MEMBERSHIP_PATTERN = /\b(part|member|yer|parcasi)\b/;
+
+/** Returns true when `term` is a part of `phrase` that says less: `tests` of `unit tests`. */
+function isTruncation(term: Term, phrase: Term): boolean {
+  return sharesStems(phrase, term) && !supportsTerm(term, phrase);
+}
 
 /** Returns the `sourceWords` that `rewrite` states through a phrase, a figure or another spelling. */
 export function selectImpliedWords(sourceWords: Word[], rewrite: Evidence): Word[] {
@@ -26,7 +31,7 @@ export function selectImpliedWords(sourceWords: Word[], rewrite: Evidence): Word
     const isNew = (other: Term): boolean =>
       !sentence.terms.some((source) => sharesStems(source, other) && sharesStems(other, source));
     const isParaphrase = (other: Term): boolean =>
-      (isPhrase(term) || isPhrase(other)) && restatesAny([term], [other]) && isNew(other);
+      (isPhrase(term) || isPhrase(other)) && restatesAny([term], [other]) && !isTruncation(other, term) && isNew(other);
     const hasDirection = hasGroup(term, 'increase', 'decrease');
     return (
       findRelatedTerms(listTermKeys(term)).some(isParaphrase) ||
