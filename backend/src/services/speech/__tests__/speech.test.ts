@@ -92,14 +92,17 @@ it('respells the lira sign and foreign terms for the Turkish voice', () => {
 it("evicts a user's least recently used clip past the limit", async () => {
   const { db } = backend.dependencies;
   const { id: userId } = await backend.createUser();
-  const clip = { userId, audio: Buffer.alloc(1), durationMs: 1, expiresAt: new Date().toISOString() };
-  await db
-    .insert(speechClips)
-    .values(Array.from({ length: MAX_CLIP_COUNT }, (_, index) => ({ ...clip, textHash: String(index) })));
+  const clips = Array.from({ length: MAX_CLIP_COUNT }, (_, ageInSeconds) => ({
+    userId,
+    textHash: String(ageInSeconds),
+    audio: Buffer.alloc(1),
+    durationMs: 1,
+    expiresAt: new Date(Date.now() - ageInSeconds * 1000).toISOString(),
+  }));
+  const storedRows = await db.insert(speechClips).values(clips).returning({ id: speechClips.id });
 
   const { id } = await ensureSpeechClip(backend.dependencies, userId, { text: 'Merhaba', language: 'tr' });
 
-  const clips = await db.select({ id: speechClips.id }).from(speechClips).where(eq(speechClips.userId, userId));
-  expect(clips).toHaveLength(MAX_CLIP_COUNT);
-  expect(clips).toContainEqual({ id });
+  const keptRows = await db.select({ id: speechClips.id }).from(speechClips).where(eq(speechClips.userId, userId));
+  expect(new Set(keptRows)).toEqual(new Set([{ id }, ...storedRows.slice(0, -1)]));
 });
