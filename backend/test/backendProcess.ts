@@ -7,8 +7,8 @@ import rootPackage from '../../package.json' with { type: 'json' };
 import type { Environment } from '../src/config/loadConfig.ts';
 
 const MAIN_PATH = path.join(import.meta.dirname, '../src/main.ts');
-/** The words of `npm start` before its script path: environment variables, `node` and its options. */
-const START_ARGUMENTS = rootPackage.scripts.start.split(' ').slice(0, -1);
+/** The shell command of `npm start`, with its script path as the parameter `$0`. */
+const START_COMMAND = rootPackage.scripts.start.replace(/\S+$/, () => '"$0"');
 
 export interface BackendProcess {
   url: string;
@@ -30,7 +30,7 @@ export function buildRequiredEnvironment(databaseUrl: string, smtpUrl: string, p
 /** Runs the production entry, or another script that logs its `port` as JSON, and waits until it listens. */
 export async function startBackendProcess(environment: Environment, scriptPath = MAIN_PATH): Promise<BackendProcess> {
   const env = { PATH: process.env.PATH, ...environment, PORT: '0', LOG_LEVEL: 'info' };
-  const child = spawn('env', [...START_ARGUMENTS, scriptPath], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn('sh', ['-c', START_COMMAND, scriptPath], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exit = once(child, 'exit').then(() => child.exitCode);
 
   let port: number | undefined;
