@@ -20,6 +20,8 @@ test('acceptance check 6: a dragged card gets a new note and changes the count o
   await page.mouse.up();
 
   await expect(page.getByRole('tab', { name: '1 Screen', selected: true })).toBeVisible();
+  // The previous page, now out of view, removes the card in a later render.
+  await expect(card).toHaveCount(1);
   await expect(card).toContainText('Set your net range');
   await expect(card).toBeInViewport();
   await page.getByRole('tab', { name: 'Today' }).click();
