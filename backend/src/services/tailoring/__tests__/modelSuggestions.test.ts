@@ -1,11 +1,8 @@
-import { afterAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import { createApplicant } from '../../../../test/factories/tailoring.ts';
-import { startLanguageModelServer } from '../../../../test/languageModelServer.ts';
-import { setUpBackend } from '../../../../test/setUpBackend.ts';
+import { setUpModelBackend } from '../../../../test/setUpModelBackend.ts';
 
-const model = await startLanguageModelServer();
-const backend = await setUpBackend({ environment: { ...model.environment, COACH_TIMEOUT_MS: '3000' } });
-afterAll(() => model.close());
+const { backend, model } = await setUpModelBackend({ environment: { COACH_TIMEOUT_MS: '3000' } });
 
 async function createEnglishApplicant() {
   return createApplicant(await backend.createUser({ language: 'en' }));
