@@ -13,7 +13,6 @@ import { useUser } from '../../services/api/accountQueries';
 import { useApiQuery } from '../../services/api/useApiQuery';
 import { useOnlineAction, type OnlineAction } from '../../services/api/useOnlineAction';
 import { useServices } from '../../services/services';
-import { useAccount } from '../../services/session/useAccount';
 import { applyQueuedMutations } from '../../services/sync/queuedMutation';
 import { usePendingMutations } from '../../services/sync/useRecords';
 import { useRecordWriter } from '../../services/sync/useRecordWriter';
@@ -38,22 +37,15 @@ export function useLegalDocument(name: LegalDocumentName): UseQueryResult<LegalD
 
 export function useExportData(): OnlineAction<void, void> {
   const { files } = useServices();
-  const { flushQueue } = useAccount();
   return useOnlineAction(async (api) => {
-    await flushQueue();
     const { data } = await api.post<unknown>('/export');
     const name = `kerteriz-${getIstanbulDate(new Date())}.json`;
     await files.shareFile({ name, mimeType: 'application/json', content: JSON.stringify(data, null, 2) });
   });
 }
 
-export function useRequestDeletion(onRequested: () => void): OnlineAction<void, void> {
-  const { flushQueue } = useAccount();
-  return useOnlineAction(async (api) => {
-    // A locked account refuses queued edits, which a user who later cancels the deletion would miss.
-    await flushQueue();
-    await api.post('/account/deletion');
-  }, onRequested);
+export function useRequestDeletion(onRequested: () => void): OnlineAction<void, unknown> {
+  return useOnlineAction((api) => api.post('/account/deletion'), onRequested);
 }
 
 export function useCancelDeletion(onCancelled: () => void): OnlineAction<void, unknown> {

@@ -28,13 +28,12 @@ export function useCvUpload(onImported: (cv: ImportedCv) => void): CvUpload {
 
   const sendFile = async (api: ApiClient, pickedFile: LocalFile, config: AxiosRequestConfig): Promise<ImportedCv> => {
     if ((pickedFile.byteCount ?? 0) > MAX_CV_FILE_BYTES) throw new RequestError('payload_too_large');
-    abortController.current = new AbortController();
     setSentFraction(0);
     return importCv(api, await files.createUploadBody(pickedFile), {
       ...config,
       headers: { ...config.headers, 'Content-Type': 'multipart/form-data' },
       timeout: UPLOAD_TIMEOUT_MS,
-      signal: abortController.current.signal,
+      signal: abortController.current?.signal,
       onUploadProgress: (event) => setSentFraction(event.progress ?? 0),
     });
   };
@@ -51,6 +50,7 @@ export function useCvUpload(onImported: (cv: ImportedCv) => void): CvUpload {
     const pickedFile = await files.pickDocument(PICKER_MIME_TYPES);
     if (!pickedFile) return;
     setFile(pickedFile);
+    abortController.current = new AbortController();
     action.run(pickedFile);
   };
   return { ...action, file, sentFraction, pickAndUpload, cancelUpload: () => abortController.current?.abort() };

@@ -31,7 +31,7 @@ function getVisibleError(error: Error | null): RequestError | null {
 }
 
 /**
- * Runs a request that needs the server, such as a coach action. Success refreshes every query, and a plan or quota
+ * Flushes the queue, then runs a request that needs the server. Success refreshes every query, and a plan or quota
  * refusal opens the upgrade sheet. Attempts with the same input share an idempotency key until one succeeds.
  */
 export function useOnlineAction<Result, Input = void>(
@@ -40,17 +40,20 @@ export function useOnlineAction<Result, Input = void>(
   mutationKey?: MutationKey,
 ): OnlineAction<Input, Result> {
   const publicApi = useSession((session) => session.publicApi);
-  const api = use(AccountContext)?.api ?? publicApi;
+  const account = use(AccountContext);
   const queryClient = useQueryClient();
   const attempt = useRef<{ inputJson: string | undefined; key: string }>(null);
 
   const mutation = useMutation({
     mutationKey,
-    mutationFn(input: Input) {
+    async mutationFn(input: Input) {
       const inputJson = JSON.stringify(input);
       if (!attempt.current || attempt.current.inputJson !== inputJson)
         attempt.current = { inputJson, key: generateId() };
-      return sendRequest(api, input, { headers: { 'Idempotency-Key': attempt.current.key } });
+      const config = { headers: { 'Idempotency-Key': attempt.current.key } };
+      // The request may depend on a queued edit, such as a new CV version.
+      await account?.flushQueue();
+      return sendRequest(account?.api ?? publicApi, input, config);
     },
     onSuccess() {
       attempt.current = null;

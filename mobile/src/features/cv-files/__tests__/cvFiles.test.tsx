@@ -1,19 +1,25 @@
 import { MAX_CV_FILE_BYTES } from '@kerteriz/shared/cv-files';
 import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildCvVersion } from '../../../../test/fixtures/cvStudio';
 import { createTestApp } from '../../../../test/testApp';
+import { flushPromises, queueLogEntry, startSession } from '../../../../test/testSession';
 import { fillField, pressButton, pressControl } from '../../../../test/userActions';
 
 const IMPORT_ROUTE = 'POST /cv-versions/import';
 const FILE = { uri: 'file:///cache/cv.pdf', name: 'Elif_Kaya_CV.pdf', mimeType: 'application/pdf', byteCount: 188_000 };
 const CV_TEXT = 'Elif Kaya\nNational ID: 10000000146\nFinance Specialist';
 
-async function openImportScreen() {
+async function createImportApp() {
   const app = await createTestApp();
   app.api.setRecords(cvVersionEntity, []);
   app.api.setResponse(IMPORT_ROUTE, { ...buildCvVersion({ atsScore: 61 }), removedData: [] });
   jest.mocked(app.services.files.pickDocument).mockResolvedValue(FILE);
+  return app;
+}
+
+async function openImportScreen() {
+  const app = await createImportApp();
   await app.launch('/cv-import');
   return app;
 }
@@ -32,6 +38,43 @@ it('uploads the picked file and deletes its copy afterwards', async () => {
   expect(await screen.findByText('Your CV is in. ATS score: 61')).toBeOnTheScreen();
   expect(services.files.createUploadBody).toHaveBeenCalledWith(FILE);
   await waitFor(() => expect(services.files.deleteFile).toHaveBeenCalledWith(FILE));
+});
+
+describe('an upload behind a queued edit', () => {
+  async function startUpload() {
+    const app = await createImportApp();
+    const { account } = (await startSession(app)).getState();
+    queueLogEntry(account, 'Entry');
+    await account.close();
+    const syncResponse = Promise.withResolvers();
+    app.api.setHandler('POST /sync', async ({ body }) => {
+      await syncResponse.promise;
+      return { results: body.mutations.map(({ id }) => ({ id, status: 'applied' })) };
+    });
+    await app.launch('/cv-import');
+    await pressButton('Choose a file');
+    await screen.findByRole('button', { name: /Cancel/ });
+    return { api: app.api, finishSync: syncResponse.resolve };
+  }
+
+  it('starts once the edit has been sent', async () => {
+    const { api, finishSync } = await startUpload();
+    expect(api.getRequests(IMPORT_ROUTE)).toEqual([]);
+
+    finishSync();
+
+    expect(await screen.findByText('Your CV is in. ATS score: 61')).toBeOnTheScreen();
+  });
+
+  it('can be cancelled while it waits', async () => {
+    const { api, finishSync } = await startUpload();
+
+    await pressButton(/Cancel/);
+    finishSync();
+    await act(flushPromises);
+
+    expect(api.getRequests(IMPORT_ROUTE)).toEqual([]);
+  });
 });
 
 it('refuses an oversized file without sending it', async () => {
