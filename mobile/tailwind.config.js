@@ -4,6 +4,20 @@ module.exports = {
   content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
   darkMode: 'class',
   presets: [require('nativewind/preset')],
+  // These unused plugins each set CSS variables on every element, which slows style recalculation in the browser.
+  corePlugins: {
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+    transform: false,
+  },
   theme: {
     colors: require('./src/theme/colors.json'),
     fontFamily: {
