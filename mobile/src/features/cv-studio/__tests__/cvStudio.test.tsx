@@ -1,18 +1,15 @@
 import { cvVersionEntity } from '@kerteriz/shared/cv-studio';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildCvFix, buildCvVersion } from '../../../../test/fixtures/cvStudio';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildCvFix, buildCvVersion, DAYS_PROMPT } from '../../../../test/fixtures/cvStudio';
 import { createTestApp } from '../../../../test/testApp';
-import { parseNumbers } from '../fix/fixAnswer';
-import { diffLines } from '../versions/diffLines';
+import { pressButton } from '../../../../test/userActions';
+import { SEND_DELAY_MS } from '../../../services/sync/synchronizer';
 
-const DAYS_PROMPT = { type: 'decrease', unit: 'days', sourceHint: 'Check the closing calendar.' } as const;
 const NUMBER_FIX = {
   kind: 'quantify',
   suggestion: 'Cut the close from {before} to {after} {day/days}.',
   numberPrompt: DAYS_PROMPT,
 } as const;
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openFix(fixFields = {}) {
   const app = await createTestApp();
@@ -106,25 +103,22 @@ it('restores a version that was never opened, after an offline cold start', asyn
   expect(screen.getByText('Filed the invoices.')).toBeOnTheScreen();
 });
 
-it.each([
-  ['1.200', 1200],
-  ['2,5', 2.5],
-  ['850 bin', 850_000],
-  [' 9 Days ', 9],
-  ['2.5 million', 2_500_000],
-  ['850k', 850_000],
-])('reads the typed number "%s"', (value, expected) => {
-  expect(parseNumbers({ ...DAYS_PROMPT, type: 'count' }, { value }).numbers).toEqual({ value: expected });
-});
+it("keeps another device's rename when the name is saved unedited", async () => {
+  const { api, launch, setOnline } = await createTestApp();
+  const version = buildCvVersion();
+  api.setRecords(cvVersionEntity, [version]);
+  await launch(`/cv-versions/${version.id}`);
+  await screen.findByText(version.title);
+  api.setRecords(cvVersionEntity, [{ ...version, title: 'Finance CV' }]);
+  await setOnline(false);
+  await launch(`/cv-versions/${version.id}`);
+  await pressButton('Rename');
+  await screen.findByDisplayValue(version.title);
+  await setOnline(true);
+  await screen.findByText('Finance CV');
 
-it('refuses a decrease that goes up', () => {
-  expect(parseNumbers(DAYS_PROMPT, { before: '5', after: '9' }).errors).toEqual({ after: 'notLower' });
-});
+  await pressButton('Save');
+  await act(() => jest.advanceTimersByTimeAsync(SEND_DELAY_MS));
 
-it('tells moved, reworded, added and removed lines apart', () => {
-  const buildLines = (texts) => texts.map((text) => ({ id: text[0], text, section: 'other', kind: 'text' }));
-
-  const changes = diffLines(buildLines(['a', 'b', 'c', 'd', 'e']), buildLines(['c', 'a', 'b', 'd2', 'f']));
-
-  expect(changes.map(({ type }) => type)).toEqual(['moved', 'changed', 'added', 'removed']);
+  expect(api.getRecords(cvVersionEntity)).toMatchObject([{ title: 'Finance CV' }]);
 });

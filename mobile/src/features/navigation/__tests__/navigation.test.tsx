@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildMockSession } from '../../../../test/fixtures/interview';
 import { pressHardwareBack } from '../../../../test/pressHardwareBack';
+import { sendSheetLayout } from '../../../../test/sheetLayout';
 import { createTestApp } from '../../../../test/testApp';
 
 async function openPhoneSheet() {
@@ -9,6 +10,7 @@ async function openPhoneSheet() {
   await app.launch('/settings');
   await fireEvent.press(await screen.findByText('Phone number'));
   await screen.findByText('Save');
+  await sendSheetLayout();
 }
 
 it('goes back to Home from the screen of a notification that started the app', async () => {
@@ -46,11 +48,12 @@ if (Platform.OS === 'android') {
       expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
     });
 
-    it('stays on the screen while a sheet is open', async () => {
+    it('closes an open sheet and stays on the screen', async () => {
       await openPhoneSheet();
 
       await pressHardwareBack();
 
+      await waitFor(() => expect(screen.queryByText('Save')).toBeNull());
       expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
     });
 

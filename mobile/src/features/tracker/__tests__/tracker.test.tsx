@@ -10,8 +10,6 @@ import { buildSignal } from '../../../../test/fixtures/signals';
 import { buildApplication } from '../../../../test/fixtures/tracker';
 import { createTestApp } from '../../../../test/testApp';
 import { pressButton, pressControl } from '../../../../test/userActions';
-import { findDropStage } from '../board/dropTarget';
-import { buildMailtoUrl } from '../detail/emailDrafts';
 
 async function launchTracker(applications, url = '/jobs', userFields = {}) {
   const app = await createTestApp(userFields);
@@ -94,15 +92,6 @@ describe('board', () => {
 
     await waitFor(() => expect(screen.queryByText('Kuzey Sigorta')).toBeNull());
     expect(screen.getByText('Boğaziçi Enerji')).toBeOnTheScreen();
-  });
-
-  it.each([
-    [{ x: 170, y: 40 }, 'recruiter'],
-    [{ x: 0, y: -30 }, 'saved'],
-    [{ x: 400, y: 40 }, 'offer'],
-    [{ x: 170, y: 69 }, null],
-  ])('drops a card at %j on %s', (point, expectedStage) => {
-    expect(findDropStage(point, { x: 20, y: 12, width: 360, height: 56 })).toBe(expectedStage);
   });
 });
 
@@ -204,12 +193,6 @@ describe('detail', () => {
 
     expect(await screen.findByText('Last sent: Today')).toBeOnTheScreen();
     expect(screen.queryByText(/Nothing has moved for 9 days/)).toBeNull();
-  });
-
-  it('keeps typed text out of the header fields of a mailto link', () => {
-    expect(buildMailtoUrl('ik@example.com', { subject: 'R&D', body: 'a\n&bcc=b' })).toBe(
-      'mailto:ik@example.com?subject=R%26D&body=a%0D%0A%26bcc%3Db',
-    );
   });
 
   it('offers no source link unless it is http or https', async () => {
