@@ -40,6 +40,8 @@ test('board', async ({ app, page, language, capture, createUser }) => {
   await page.getByRole('button', { name: tracker.add.title, exact: true }).click();
   await capture('tracker/add');
   await page.getByRole('button', { name: tracker.add.manual }).click();
+  // Focusing an input that is still below the screen would make the browser scroll the sheet's container.
+  await expect(page.getByRole('button', { name: tracker.add.submit })).toBeInViewport({ ratio: 1 });
   await page.getByRole('textbox', { name: tracker.fields.company }).fill('Toros Kimya');
   await page.getByRole('button', { name: tracker.add.submit }).click();
   await capture('tracker/add-form');
