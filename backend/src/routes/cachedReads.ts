@@ -5,6 +5,7 @@ import {
   JOB_SOURCES,
   OFFER_DETAIL_SOURCES,
   OFFER_SOURCES,
+  PROFILE_AUDIT_SOURCES,
   SKILL_SOURCES,
   TAILORING_SOURCES,
 } from '../services/result-cache/sources.ts';
@@ -19,6 +20,7 @@ export const SOURCES_BY_CACHED_PATH: Record<string, Source[]> = {
   '/offers': OFFER_SOURCES,
   '/offers/:id': OFFER_DETAIL_SOURCES,
   '/persona-map': SKILL_SOURCES,
+  '/profile-audits': PROFILE_AUDIT_SOURCES,
   '/skills': SKILL_SOURCES,
   '/skills/:id': SKILL_SOURCES,
 };

@@ -6,6 +6,7 @@ import { logEntries } from '../../db/schema/logbook.ts';
 import { offers } from '../../db/schema/negotiation.ts';
 import { onboardingProfiles } from '../../db/schema/onboarding.ts';
 import { payDatasets } from '../../db/schema/pay.ts';
+import { profileAudits } from '../../db/schema/profileAudit.ts';
 import { skills } from '../../db/schema/skills.ts';
 import { recordClocks } from '../../db/schema/sync.ts';
 import { tailorings } from '../../db/schema/tailoring.ts';
@@ -53,6 +54,7 @@ export const ACTIVE_FIX_SOURCES = [...CV_SOURCES, selectActiveFixes];
 export const CV_VERSION_SOURCES = [...CV_SOURCES, selectVersionFixes];
 export const JOB_SOURCES = selectOwnedRows(jobs, cvVersions);
 export const TAILORING_SOURCES = [...JOB_SOURCES, ...selectOwnedRows(tailorings), selectVariantFixes];
+export const PROFILE_AUDIT_SOURCES = selectOwnedRows(profileAudits);
 export const SKILL_SOURCES = [...CV_SOURCES, ...selectOwnedRows(jobs, skills), selectSkillClocks];
 export const OFFER_SOURCES = [...selectOwnedRows(offers, onboardingProfiles), selectPayDatasets];
 export const OFFER_DETAIL_SOURCES = [

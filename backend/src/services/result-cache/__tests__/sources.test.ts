@@ -16,6 +16,7 @@ const getBody = async (path) => (await user.client.get(path).expect(200)).body;
 const application = await createApplication(user);
 await postOffer(user, { company: 'Lodos Makine', monthlyAmount: 150_000, applicationId: application.id });
 await user.client.post(`/jobs/${user.jobId}/tailor`).expect(200);
+await user.client.post('/profile-audits').send({ headline: 'Budget Manager', about: '', activity: '' }).expect(200);
 const recordIdsByCollection = {
   'cv-versions': (await getBody('/cv-versions')).items.find(({ jobId }) => !jobId).id,
   jobs: user.jobId,
