@@ -8,13 +8,28 @@ import { pressButton } from '../../../../test/userActions';
 import { generateId } from '../../../services/generateId';
 
 const ACTION_TEXT = 'Paste one posting for the job you want.';
+/** Every launch requests these, and a failed request stops the preloading of tabs. */
+const LAUNCH_LIST_PATHS = [
+  '/applications',
+  '/jobs',
+  '/log-entries',
+  '/skills',
+  '/academy-progress',
+  '/academy-weeks',
+  '/offers',
+];
 
-async function launchHome(actionFields = {}, alerts = []) {
+async function createHomeApp(actionFields = {}, alerts = []) {
   const app = await createTestApp({ plan: 'pro' });
   const action = { id: generateId(), date: getIstanbulDate(new Date()), kind: 'analysePosting', status: 'open' };
   app.api.setRecords(dailyActionEntity, [{ ...action, text: ACTION_TEXT, target: '/postings/new', ...actionFields }]);
   app.api.setResponse('GET /signal-alerts', { items: alerts });
   app.api.setRecords(cvVersionEntity, []);
+  return app;
+}
+
+async function launchHome(actionFields, alerts) {
+  const app = await createHomeApp(actionFields, alerts);
   const router = await app.launch();
   await screen.findByText(ACTION_TEXT);
   return { ...app, router };
@@ -59,12 +74,17 @@ it('does not repeat the alert that the daily action is about', async () => {
   expect(screen.queryByText('Plant closes')).toBeNull();
 });
 
-it('mounts the next tab, hidden, when idle', async () => {
+it('mounts hidden when another tab has loaded and is idle', async () => {
   jest.mocked(requestIdleCallback).mockImplementation((callback) => setTimeout(callback));
+  const { api, launch } = await createHomeApp();
+  for (const path of LAUNCH_LIST_PATHS) api.setResponse(`GET ${path}`, { items: [] });
+  api.setResponse('GET /billing', { plan: 'pro', subscription: null });
+  api.setResponse('GET /settings', {});
+  api.setResponse('GET /price-index', {});
 
-  await launchHome();
+  await launch('/cv');
 
-  expect(await screen.findByText('CV Studio', { includeHiddenElements: true })).not.toBeVisible();
+  expect(await screen.findByText(ACTION_TEXT, { includeHiddenElements: true })).not.toBeVisible();
 });
 
 it('draws from the cache after a cold start while every request hangs', async () => {
