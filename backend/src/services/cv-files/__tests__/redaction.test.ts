@@ -36,6 +36,13 @@ it.each([', ', ' - '])('removes a field with a dash after its label from a line 
   expect(listTexts(cv, 'text')).toEqual([`Ehliyet - B${separator}Medeni Durum - Bekar`]);
 });
 
+it.each([
+  ['Ehliyet - B, Sağlık Durumu - Astım', 'Ehliyet - B'],
+  ['Bordro - Sendika - İş hukuku', 'Bordro - Sendika - İş hukuku'],
+])('stores the skills line "%s" as "%s"', (text, expectedText) => {
+  expect(listTexts(parseCvText(`Elif Kaya\n\nYETENEKLER\n${text}`), 'text')).toEqual([expectedText]);
+});
+
 it('removes a section whose heading names a special category', () => {
   const cv = parseCvText('Elif Kaya\n\nSAĞLIK DURUMU\nAstım\nDiyabet\n\nYETENEKLER\nExcel');
 

@@ -44,15 +44,24 @@ function splitAtDashLabels(text: string): string[] {
   return offsets.map((offset, index) => text.slice(offset, offsets[index + 1]));
 }
 
+/** Returns the label of `field`, followed by its value when it has one. */
+function splitLabel(field: string): string[] {
+  return field.replace(LEADING_SEPARATOR_PATTERN, '').split(/[:=]| [-–—] /, 2);
+}
+
+/** In a professional section, dashes also separate skills, or a title, an employer and a date. */
+function canHoldDashLabels(field: string, section: CvSection): boolean {
+  if (findFieldKind(field, section)) return false;
+  return !PROFESSIONAL_SECTIONS.includes(section) || isKnownLabel(splitLabel(field)[0] ?? '');
+}
+
 function splitFields(text: string, section: CvSection): string[] {
   const fields = text.split(FIELD_START_PATTERN).flatMap(splitAtKnownLabels);
-  // In an entry's head, dashes separate the title, the employer and the date.
-  if (PROFESSIONAL_SECTIONS.includes(section)) return fields;
-  return fields.flatMap((field) => (findFieldKind(field, section) ? field : splitAtDashLabels(field)));
+  return fields.flatMap((field) => (canHoldDashLabels(field, section) ? splitAtDashLabels(field) : field));
 }
 
 function findFieldKind(field: string, section: CvSection): RemovedDataKind | undefined {
-  const [label = '', value] = field.replace(LEADING_SEPARATOR_PATTERN, '').split(/[:=]| [-–—] /, 2);
+  const [label = '', value] = splitLabel(field);
   if (value === undefined) return undefined;
   const isPersonalField = field.includes(`${label}:`) && !PROFESSIONAL_SECTIONS.includes(section);
   return findSensitiveKind(label) ?? (isPersonalField ? findAmbiguousKind(label) : undefined);
