@@ -1,14 +1,9 @@
 import { extractText } from 'unpdf';
 import { parseCvFile } from '../src/services/cv-files/parseCvFile.ts';
 import { calculateAtsScore } from '../src/services/cv-studio/atsScore.ts';
+import { measureDuration } from './measureDuration.ts';
 
 const ROUND_COUNT = 10;
-
-async function measureDuration(runTask: () => Promise<unknown>): Promise<number> {
-  const startTime = performance.now();
-  await runTask();
-  return performance.now() - startTime;
-}
 
 /** Returns the time to parse and score `pdfs` as a multiple of bare text extraction, from each file's best round. */
 export async function measureSpeedRatio(pdfs: Buffer[]): Promise<number> {
