@@ -18,7 +18,7 @@ test('coach tab at the limit', async ({ app, page, language, capture, createUser
 test('locked coach tab', async ({ app, page, language, capture, createUser }) => {
   const { coach } = loadMessages(language);
   const screen = { user: await createUser(), path: '/coach', apiPath: '/case-attempts', name: 'coach/tab' };
-  await captureLoadingStates({ app, language, capture }, { ...screen });
+  await captureLoadingStates({ app, language, capture }, screen);
   await expect(page.getByText(coach.recent.empty)).toBeVisible();
   await capture('coach/locked');
 

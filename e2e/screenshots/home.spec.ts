@@ -28,7 +28,7 @@ test('Home with data', async ({ app, page, language, capture, createUser }) => {
 test('Home of a new user', async ({ app, page, language, capture, createUser }) => {
   const { home } = loadMessages(language);
   const screen = { user: await createUser(), path: '/', apiPath: '/daily-actions', name: 'home/action' };
-  await captureLoadingStates({ app, language, capture }, { ...screen });
+  await captureLoadingStates({ app, language, capture }, screen);
   await expect(page.getByText(home.action.open)).toBeVisible();
   await capture('home/no-cv');
 

@@ -47,7 +47,7 @@ test('loading, error and read-only', async ({ app, page, language, capture, crea
   const { profileAudit } = loadMessages(language);
   const user = await createUser({ plan: 'standard', deletionRequestedAt: new Date().toISOString() });
   const screen = { user, path: '/profile-audit', apiPath: '/profile-audits', name: 'profile-audit/state' };
-  await captureLoadingStates({ app, language, capture }, { ...screen });
+  await captureLoadingStates({ app, language, capture }, screen);
   await expect(page.getByRole('button', { name: profileAudit.form.submit })).toBeDisabled();
   await capture('profile-audit/read-only-no-cv');
 });
