@@ -63,14 +63,14 @@ export function findLanguageLevel(foldedText: string, { start, end }: KeywordMat
 /** Returns the level of each mention of a language in a CV. Europass and tables put it on the next line. */
 export function findCvLanguageLevels(lines: CvLine[], keywordId: string): (LanguageLevel | undefined)[] {
   return lines.flatMap(({ text }, index) => {
+    const matches = findKeywords(text).filter(({ keyword }) => keyword.id === keywordId);
+    if (matches.length === 0) return [];
+    const foldedText = foldTextPreservingOffsets(text);
     const nextLine = lines[index + 1];
     const nextText = nextLine?.section === 'languages' ? foldTextPreservingOffsets(nextLine.text) : '';
-    return findKeywords(text)
-      .filter(({ keyword }) => keyword.id === keywordId)
-      .map(
-        (match) =>
-          findLanguageLevel(foldTextPreservingOffsets(text), match) ??
-          (namesLanguage(nextText) ? undefined : findFirstLevel(nextText)),
-      );
+    return matches.map(
+      (match) =>
+        findLanguageLevel(foldedText, match) ?? (namesLanguage(nextText) ? undefined : findFirstLevel(nextText)),
+    );
   });
 }

@@ -32,11 +32,10 @@ function isOtherTeam(clause: Clause, { end }: KeywordMatch): boolean {
   );
 }
 
-function isRequested(clause: Clause, match: KeywordMatch): boolean {
+function isRequested(clause: Clause, match: KeywordMatch, requiresExperience: boolean): boolean {
   const { category } = match.keyword;
   // A sector or discipline is named in passing everywhere. It counts only as the subject of experience.
-  if (category === 'field' && !(clause.isRequirement && CUES.conditions.experience.test(clause.foldedText)))
-    return false;
+  if (category === 'field' && !requiresExperience) return false;
   if (category !== 'field' && category !== 'skill') return true;
   return !isStudyField(clause, match) && !isOtherTeam(clause, match);
 }
@@ -58,14 +57,15 @@ function getPostingTerm(clause: Clause, { keyword, name, start, end }: KeywordMa
 
 /** Returns true for "Lojistik" in the company name "Ege Lojistik". */
 function isInCompanyName({ foldedText }: Clause, { start, end }: Mention, foldedCompany: string): boolean {
-  const index = foldedText.lastIndexOf(foldedCompany, start);
-  return index >= 0 && index + foldedCompany.length >= end;
+  const { length } = foldedCompany;
+  return length > 0 && foldedText.slice(Math.max(0, end - length), start + length).includes(foldedCompany);
 }
 
 function findMentions(clause: Clause, language: Language): Mention[] {
   const matches = findKeywordsAndParaphrases(clause.text);
+  const requiresExperience = clause.isRequirement && CUES.conditions.experience.test(clause.foldedText);
   const listedMentions = matches
-    .filter((match) => isRequested(clause, match))
+    .filter((match) => isRequested(clause, match, requiresExperience))
     .map((match) => ({
       start: match.start,
       end: match.end,

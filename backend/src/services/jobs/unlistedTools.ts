@@ -27,9 +27,11 @@ function isKnownTool(item: ListItem): boolean {
 
 /** Returns the capitalized names that overlap none of `knownMatches`. */
 function findUnknownNames(text: string, knownMatches: KeywordMatch[]): NameMatch[] {
+  const knownCharacterMask = new Uint8Array(text.length);
+  for (const { start, end } of knownMatches) knownCharacterMask.fill(1, start, end);
   return [...text.matchAll(NAME_PATTERN)]
     .map(({ 0: term, index }) => ({ term, start: index, end: index + term.length }))
-    .filter(({ start, end }) => !knownMatches.some((match) => match.start < end && start < match.end));
+    .filter(({ start, end }) => !knownCharacterMask.subarray(start, end).includes(1));
 }
 
 function groupIntoLists(text: string, items: ListItem[]): ListItem[][] {
