@@ -3,8 +3,8 @@ import { foldText } from '../text/index.ts';
 
 export const MAX_AMOUNT = 100_000_000;
 export const INVALID_AMOUNT_ISSUE = 'invalid_amount';
+export const MAX_AMOUNT_TEXT_LENGTH = 40;
 
-const MAX_AMOUNT_TEXT_LENGTH = 40;
 const UNIT_MULTIPLIERS: Record<string, number> = {
   k: 1e3,
   bin: 1e3,

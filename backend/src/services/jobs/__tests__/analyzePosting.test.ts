@@ -1,8 +1,9 @@
-import { jobFieldsSchema } from '@kerteriz/shared/jobs';
+import { jobFieldsSchema, MAX_POSTING_LENGTH } from '@kerteriz/shared/jobs';
 import { foldText, toUpperCase } from '@kerteriz/shared/text';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { POSTING_TEXTS } from '../../../../test/factories/postingText.ts';
+import { buildRepeatedText, repeatedPostingText } from '../../../../test/factories/repeatedText.ts';
 import { analyzePosting } from '../analyzePosting.ts';
 
 const getImportances = (text) =>
@@ -217,8 +218,8 @@ describe('fuzzing', () => {
     })
     .map((fragments) => fragments.join(''));
 
-  it('returns distinct keywords', () => {
-    fc.assert(
+  it('returns distinct keywords', async () => {
+    await fc.assert(
       fc.property(postingText, (text) => {
         const terms = analyzePosting(text).keywords.map(({ term }) => term);
 
@@ -227,8 +228,18 @@ describe('fuzzing', () => {
     );
   });
 
-  it('returns a company and a role that the edit form accepts', () => {
-    fc.assert(
+  it('returns valid fields for a fragment that is repeated up to the length limit', async () => {
+    await fc.assert(
+      fc.property(repeatedPostingText, (input) => {
+        const analysis = analyzePosting(buildRepeatedText(input, MAX_POSTING_LENGTH));
+
+        expect(jobFieldsSchema.safeParse(analysis).error).toBeUndefined();
+      }),
+    );
+  });
+
+  it('returns a company and a role that the edit form accepts', async () => {
+    await fc.assert(
       fc.property(postingText, (text) => {
         expect(jobFieldsSchema.safeParse(analyzePosting(text)).success).toBe(true);
       }),
