@@ -42,18 +42,18 @@ it.each(['', '  ', null])('reads %j as no number', (text) => {
   expect(optionalPhoneNumberSchema.parse(text)).toBeNull();
 });
 
-it('reads back each number that it formats', () => {
+it('reads back each number that it formats', async () => {
   const phoneNumbers = fc.stringMatching(/^\+90[2-5]\d{9}$/);
 
-  fc.assert(
+  await fc.assert(
     fc.property(phoneNumbers, (phoneNumber) => {
       expect(normalizePhoneNumber(formatPhoneNumber(phoneNumber))).toBe(phoneNumber);
     }),
   );
 });
 
-it('never reads a national ID as a phone number', () => {
-  fc.assert(
+it('never reads a national ID as a phone number', async () => {
+  await fc.assert(
     fc.property(fc.stringMatching(/^[1-9]\d{10}$/), (nationalId) => {
       expect(normalizePhoneNumber(nationalId)).toBeUndefined();
     }),

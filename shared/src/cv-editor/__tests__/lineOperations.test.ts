@@ -55,8 +55,8 @@ describe('moveLineGroup', () => {
 });
 
 describe('restoreLines', () => {
-  it('reverts the removal of any subset', () => {
-    fc.assert(
+  it('reverts the removal of any subset', async () => {
+    await fc.assert(
       fc.property(fc.subarray(LINES), (removedLines) => {
         expect(restoreLines(removeLines(LINES, removedLines), LINES, removedLines)).toEqual(LINES);
       }),

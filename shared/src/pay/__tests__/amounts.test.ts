@@ -53,18 +53,18 @@ it.each([
   expect(parseAmount(text)).toBeUndefined();
 });
 
-it('parses every amount that the app formats', () => {
-  fc.assert(
+it('parses every amount that the app formats', async () => {
+  await fc.assert(
     fc.property(fc.nat(), fc.constantFrom('tr', 'en'), (kurus, language) => {
       expect(parseAmount(formatLira(kurus / 100, language, 2))).toBe(kurus / 100);
     }),
   );
 });
 
-it('parses any amount in any mix of separators, spacing and currency', () => {
+it('parses any amount in any mix of separators, spacing and currency', async () => {
   const separators = fc.constantFrom(['.', ','], [',', '.'], [' ', ','], ['\u00a0', '.'], ['', ','], ['', '.']);
   const layouts = fc.constantFrom('#', ' # ', '₺#', '#₺', '# TL', '#tl', 'TRY #', '# lira');
-  fc.assert(
+  await fc.assert(
     fc.property(fc.nat(), separators, layouts, (kurus, [groupSeparator, decimalSeparator], layout) => {
       const [integer, fraction] = (kurus / 100).toFixed(2).split('.');
       const digits = integer.replace(/\B(?=(\d{3})+$)/g, groupSeparator) + decimalSeparator + fraction;
@@ -75,8 +75,8 @@ it('parses any amount in any mix of separators, spacing and currency', () => {
   );
 });
 
-it('returns a non-negative number or undefined for arbitrary text', () => {
-  fc.assert(
+it('returns a non-negative number or undefined for arbitrary text', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(...'019.,- ₺k\ud800', 'TL', 'bin'), maxLength: 60 }), (text) => {
       expect(parseAmount(text) ?? 0).toBeGreaterThanOrEqual(0);
     }),

@@ -9,8 +9,8 @@ it('prefers the longer of two overlapping highlights', () => {
   ]);
 });
 
-it('never changes the text', () => {
-  fc.assert(
+it('never changes the text', async () => {
+  await fc.assert(
     fc.property(fc.string(), fc.array(fc.string({ maxLength: 2 })), (text, highlights) => {
       expect(
         splitHighlightedText(text, highlights)

@@ -134,9 +134,9 @@ describe.each(LANGUAGES)('in %s', (language) => {
   });
 });
 
-it('grades any mix of figures and operators from 0 to 100', () => {
+it('grades any mix of figures and operators from 0 to 100', async () => {
   const token = fc.constantFrom('0', '66', '5,7', 'milyon', '%', '×', '/', '-', '=', '(', '.', '\n', 'risk', 'TL');
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(token, { maxLength: 60, size: 'max' }), (tokens) => {
       const result = gradeAnswer(getCase(SAMPLE_CASE_ID), tokens.join(' '), 'tr');
 

@@ -207,12 +207,12 @@ it.each([
   expect(parseCvText(text)).toEqual(parseCvText(CV_TEXTS.tr));
 });
 
-it('returns valid lines for any mixture of CV fragments and noise', () => {
+it('returns valid lines for any mixture of CV fragments and noise', async () => {
   const fragment = fc.oneof(
     fc.constantFrom(...CV_TEXTS.tr.split('\n'), '\n', '\n', '\t', ' | ', ':', '10000000146', 'Kan grubu'),
     fc.string({ unit: 'binary', maxLength: 8 }),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(fragment, { maxLength: 60, size: 'max' }), (fragments) => {
       expect(cvLinesSchema.safeParse(parseCvText(`Elif Kaya\n\n${fragments.join('')}`).lines).error).toBeUndefined();
     }),

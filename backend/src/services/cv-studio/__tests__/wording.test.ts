@@ -122,7 +122,7 @@ it.each([
   expect(diagnoseSummary(text, 'tr')?.rewrite).toBe(expected);
 });
 
-it('keeps the numbers of any bullet that it rewrites', () => {
+it('keeps the numbers of any bullet that it rewrites', async () => {
   const words = fc.constantFrom(
     '12',
     '%40',
@@ -137,7 +137,7 @@ it('keeps the numbers of any bullet that it rewrites', () => {
     'işlerinden',
     'sorumluydum',
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(words, { minLength: 1, maxLength: 7 }), (bulletWords) => {
       const text = bulletWords.join(' ');
       expect((diagnoseBullet(text, 'tr')?.rewrite ?? text).match(/\d+/g)).toEqual(text.match(/\d+/g));

@@ -87,10 +87,10 @@ it.each([
   expect(findRewordingError(rewrite, 'Reduced overdue receivables.')).toEqual(expected);
 });
 
-it('accepts any text as a rewrite of itself', () => {
+it('accepts any text as a rewrite of itself', async () => {
   const words = examples.flatMap(({ rewrite }) => rewrite.split(' '));
   const sentence = fc.array(fc.constantFrom(...words), { maxLength: 20, size: 'max' }).map((parts) => parts.join(' '));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.oneof(sentence, fc.string({ unit: 'binary' })), (text) => {
       expect(findRewordingError(text, text)).toBeUndefined();
     }),

@@ -40,8 +40,8 @@ it.each([
   expect(findQuantities(text)).toEqual([]);
 });
 
-it('reads any formatted amount back', () => {
-  fc.assert(
+it('reads any formatted amount back', async () => {
+  await fc.assert(
     fc.property(fc.nat(), fc.constantFrom(...LANGUAGES), (value, language) => {
       expect(findQuantities(formatLira(value, language))).toMatchObject([{ value, unit: 'TRY' }]);
     }),

@@ -220,13 +220,13 @@ it('notes a story that answers two questions', () => {
   expect(verdict.notes).toEqual([expect.stringContaining('questions 1 and 2')]);
 });
 
-it('gives any text a valid grade whose quotes are its own words', () => {
+it('gives any text a valid grade whose quotes are its own words', async () => {
   const words = EXAMPLES.flatMap(({ strong, weak }) => `${strong} ${weak}`.split(' '));
   const transcripts = fc.array(fc.oneof(fc.constantFrom(...words), fc.string({ minLength: 1 })), {
     minLength: 1,
     size: 'medium',
   });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.constantFrom(...EXAMPLES), transcripts, (question, parts) => {
       const transcript = parts.join(' ').replace(/\s+/g, ' ');
       const { critiques } = answerGradeSchema.parse(gradeTranscript(question, transcript));

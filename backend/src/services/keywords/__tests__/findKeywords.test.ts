@@ -75,12 +75,12 @@ it.each([
   expect(findKeywordsAndParaphrases(text).map(({ keyword }) => keyword.id)).toEqual([expectedId]);
 });
 
-it('returns ordered matches that do not overlap, for any text', () => {
+it('returns ordered matches that do not overlap, for any text', async () => {
   const fragment = fc.oneof(
     fc.constantFrom('SAP', ' FI', 'C', '#', ' ve ', 'bütçe', '.NET'),
     fc.string({ unit: 'binary' }),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(fragment), (fragments) => {
       const offsets = findKeywords(fragments.join('')).flatMap(({ start, end }) => [start, end]);
 

@@ -169,7 +169,7 @@ it('orders the asks and always targets more than the offer', async () => {
     currentSalary: fc.option(fc.record(salaryFields)),
     canKeepSearching: fc.boolean(),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(termsArbitrary, (terms) => {
       const offer = buildOffer({ ...DEFAULT_OFFER_TERMS, ...terms }, band, payData.payroll);
 

@@ -21,9 +21,9 @@ it.each(vectors)('matches the %d reference payslips of %d gross within 1 kuruş'
   expect(Math.max(...kurusErrors)).toBeLessThanOrEqual(1);
 });
 
-it('returns the input from net to gross to net, in any month and at any tax base', () => {
+it('returns the input from net to gross to net, in any month and at any tax base', async () => {
   const startArbitrary = fc.record({ startMonth: fc.integer({ min: 1, max: 12 }), carriedTaxBase: fc.nat(8_000_000) });
-  fc.assert(
+  await fc.assert(
     fc.property(amountArbitrary, parametersArbitrary, startArbitrary, (monthlyAmount, parameters, start) => {
       const [{ gross }] = calculatePayslips({ amountType: 'net', monthlyAmount }, parameters, start);
 
@@ -33,8 +33,8 @@ it('returns the input from net to gross to net, in any month and at any tax base
   );
 });
 
-it('finds the constant gross salary of an average net salary', () => {
-  fc.assert(
+it('finds the constant gross salary of an average net salary', async () => {
+  await fc.assert(
     fc.property(amountArbitrary, parametersArbitrary, (net, parameters) => {
       expect(calculateAverageNet(buildGrossSalary(calculateEquivalentGross(net, parameters)), parameters)).toBe(net);
     }),
