@@ -23,10 +23,24 @@ export interface Owner {
   user: { id: string | SQL };
 }
 
-type UserQuery<Types extends ParameterTypes, Row> = (
+type BatchedRead<Types extends ParameterTypes, Result> = (
+  db: Database,
+  values: ParameterValues<Types>,
+) => Promise<Result>;
+
+type UserRead<Types extends ParameterTypes, Result> = (
   context: { db: Database; user: { id: string } },
   ...values: keyof Types extends never ? [] : [ParameterValues<Types>]
-) => Promise<Row[]>;
+) => Promise<Result>;
+
+interface Combinable<Row> {
+  /** Returns the expression that selects the query's rows as one JSON array. */
+  getRowsField(): SQL<Row[]>;
+}
+
+export type UserQuery<Types extends ParameterTypes, Row> = UserRead<Types, Row[]> & Combinable<Row>;
+
+type RowsByName<Queries> = { [Name in keyof Queries]: Queries[Name] extends Combinable<infer Row> ? Row[] : never };
 
 const dialect = new PgDialect({ casing: COLUMN_CASING });
 
@@ -38,6 +52,20 @@ export function selectJson(source: PgTable | JsonFields): unknown {
   return new QueryBuilder(dialect).select(mapValues(fields, (field, name) => sql`${formatField(field)}`.as(name)));
 }
 
+function defineStatement<Types extends ParameterTypes, Queries extends Record<string, Combinable<unknown>>>(
+  name: string,
+  parameterTypes: Types,
+  queries: Queries,
+): BatchedRead<Types, RowsByName<Queries>> {
+  const getLoader = cachePerDatabase((db) => {
+    const fields: Record<string, SQL> = mapValues(queries, (query) => query.getRowsField());
+    return createStatementLoader(
+      db.select(fields).from(buildBatchTable(parameterTypes)).orderBy(BATCH_ORDER).prepare(name),
+    );
+  });
+  return (db, values) => getLoader(db).load(values) as Promise<RowsByName<Queries>>;
+}
+
 /**
  * Declares a read whose concurrent calls share one execution of the prepared statement `name`. Nothing is cached:
  * each call receives rows of its own, read after the call was made.
@@ -46,18 +74,21 @@ export function defineBatchedQuery<const Types extends ParameterTypes, Row>(
   name: string,
   parameterTypes: Types,
   buildQuery: (parameters: Record<keyof Types, SQL>) => TypedQueryBuilder<unknown, Row[]>,
-): (db: Database, values: ParameterValues<Types>) => Promise<Row[]> {
+): BatchedRead<Types, Row[]> & Combinable<Row> {
   // The text is built once, because every transaction prepares a statement of its own.
-  const getQueryText = once(
-    () => dialect.sqlToQuery(buildQuery(getBatchColumns(parameterTypes)).getSQL().inlineParams()).sql,
-  );
-  const getLoader = cachePerDatabase((db) => {
-    const rows = sql<Row[]>`array_to_json(array(select query_row from (${sql.raw(getQueryText())}) as query_row))`;
-    return createStatementLoader(
-      db.select({ rows }).from(buildBatchTable(parameterTypes)).orderBy(BATCH_ORDER).prepare(name),
-    );
+  const getRowsField = once(() => {
+    const queryText = dialect.sqlToQuery(buildQuery(getBatchColumns(parameterTypes)).getSQL().inlineParams()).sql;
+    return sql<Row[]>`array_to_json(array(select query_row from (${sql.raw(queryText)}) as query_row))`;
   });
-  return async (db, values) => (await getLoader(db).load(values)).rows;
+  const runStatement = defineStatement(name, parameterTypes, { rows: { getRowsField } });
+  const runQuery: BatchedRead<Types, Row[]> = async (db, values) => (await runStatement(db, values)).rows;
+  return Object.assign(runQuery, { getRowsField });
+}
+
+function bindUserId<Types extends ParameterTypes, Result>(
+  runRead: BatchedRead<Types & { userId: 'uuid' }, Result>,
+): UserRead<Types, Result> {
+  return ({ db, user }, ...[values]) => runRead(db, { ...values, userId: user.id } as Parameters<typeof runRead>[1]);
 }
 
 /** Like `defineBatchedQuery`, with the caller's id as the further parameter `user.id`. */
@@ -69,5 +100,13 @@ export function defineUserQuery<const Types extends ParameterTypes, Row>(
   const runQuery = defineBatchedQuery(name, { ...parameterTypes, userId: 'uuid' }, (parameters) =>
     buildQuery({ ...parameters, user: { id: parameters.userId } }),
   );
-  return ({ db, user }, ...[values]) => runQuery(db, { ...values, userId: user.id } as Parameters<typeof runQuery>[1]);
+  return Object.assign(bindUserId<Types, Row[]>(runQuery), { getRowsField: runQuery.getRowsField });
+}
+
+/** Declares one statement that runs all `queries` on one snapshot. `parameterTypes` must hold the parameters of each. */
+export function combineUserQueries<
+  const Types extends ParameterTypes,
+  Queries extends Record<string, UserQuery<NoInfer<Types>, unknown>>,
+>(name: string, parameterTypes: Types, queries: Queries): UserRead<Types, RowsByName<Queries>> {
+  return bindUserId<Types, RowsByName<Queries>>(defineStatement(name, { ...parameterTypes, userId: 'uuid' }, queries));
 }

@@ -4,7 +4,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { insertSampleRow, readCatalog } from '../../../test/factories/account.ts';
 import { setUpBackend } from '../../../test/setUpBackend.ts';
 import { loadOwnedTables } from '../../services/account/ownedTables.ts';
-import { defineUserQuery, selectJson } from '../batchedQuery.ts';
+import { combineUserQueries, defineUserQuery, selectJson } from '../batchedQuery.ts';
 import { logEntries } from '../schema/logbook.ts';
 
 const backend = await setUpBackend();
@@ -15,6 +15,15 @@ const selectEntries = defineUserQuery('list_entries_by_title', { title: 'text' }
   selectJson({ userId: logEntries.userId, title: logEntries.title })
     .from(logEntries)
     .where(and(eq(logEntries.userId, user.id), eq(logEntries.title, title))),
+);
+
+const selectTitles = defineUserQuery('list_entry_titles', {}, ({ user }) =>
+  selectJson({ title: logEntries.title }).from(logEntries).where(eq(logEntries.userId, user.id)),
+);
+const selectEntriesAndTitles = combineUserQueries(
+  'load_entries',
+  { title: 'text' },
+  { entries: selectEntries, titles: selectTitles },
 );
 
 const insertEntry = ({ db, user }, title) =>
@@ -36,12 +45,15 @@ it.each((await loadOwnedTables()).map((table) => [getTableName(table), table]))(
   },
 );
 
-it('answers concurrent calls with one statement', async () => {
+it.each([
+  ['a query', selectEntries],
+  ['combined queries', selectEntriesAndTitles],
+])('answers concurrent calls of %s with one statement', async (_name, selectRows) => {
   const { context } = await backend.createUser();
   const querySpy = vi.spyOn(db.$client, 'query');
   onTestFinished(() => querySpy.mockRestore());
 
-  await Promise.all(['SQL', 'Python', 'Excel'].map((title) => selectEntries(context, { title })));
+  await Promise.all(['SQL', 'Python', 'Excel'].map((title) => selectRows(context, { title })));
 
   expect(querySpy).toHaveBeenCalledTimes(1);
 });
@@ -53,6 +65,19 @@ it('gives each caller their own rows when the calls exceed one batch', async () 
   const results = await Promise.all(users.map(({ context }) => selectEntries(context, { title: 'SQL' })));
 
   expect(results).toEqual(users.map(({ id }) => [{ userId: id, title: 'SQL' }]));
+});
+
+it('gives each caller their own rows of each combined query', async () => {
+  const users = [await backend.createUser(), await backend.createUser()];
+  await insertEntry(users[0].context, 'SQL');
+  await insertEntry(users[1].context, 'Excel');
+
+  const results = await Promise.all(users.map(({ context }) => selectEntriesAndTitles(context, { title: 'SQL' })));
+
+  expect(results).toEqual([
+    { entries: [{ userId: users[0].id, title: 'SQL' }], titles: [{ title: 'SQL' }] },
+    { entries: [], titles: [{ title: 'Excel' }] },
+  ]);
 });
 
 it('passes quotes and backslashes in a parameter unchanged', async () => {

@@ -1,10 +1,11 @@
 import { hash } from 'node:crypto';
 import { fixDetailsSchema, type CvFix } from '@kerteriz/shared/cv-studio';
 import { foldText } from '@kerteriz/shared/text';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import type { TypedQueryBuilder } from 'drizzle-orm/query-builders/query-builder';
 import pick from 'lodash/pick.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
+import { selectJson, type Owner } from '../../db/batchedQuery.ts';
 import { cvFixes } from '../../db/schema/cvStudio.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { buildOwnerFilter } from '../sync/records.ts';
@@ -12,28 +13,17 @@ import type { FixDraft } from './fixes/fixDraft.ts';
 
 export type FixRow = typeof cvFixes.$inferSelect;
 export type ResolvedFix = FixDraft & Pick<FixRow, 'fingerprint' | 'status'>;
+type ListedFixRow = Pick<FixRow, (keyof FixRow & keyof CvFix) | 'details'>;
 
-export function toCvFix({
-  id,
-  cvVersionId,
-  lineId,
-  kind,
-  suggestion,
-  status,
-  details,
-}: Pick<FixRow, (keyof FixRow & keyof CvFix) | 'details'>): CvFix {
+export function toCvFix({ id, cvVersionId, lineId, kind, suggestion, status, details }: ListedFixRow): CvFix {
   return { id, cvVersionId, lineId, kind, suggestion, status, ...details };
 }
 
-const selectFixes = defineUserQuery('list_version_fixes', { cvVersionId: 'uuid' }, (parameters) =>
-  selectJson(pick(cvFixes, 'id', 'cvVersionId', 'lineId', 'kind', 'suggestion', 'status', 'details'))
+export function buildFixQuery(owner: Owner, cvVersionId: SQL): TypedQueryBuilder<unknown, ListedFixRow[]> {
+  return selectJson(pick(cvFixes, 'id', 'cvVersionId', 'lineId', 'kind', 'suggestion', 'status', 'details'))
     .from(cvFixes)
-    .where(and(buildOwnerFilter(parameters, cvFixes), eq(cvFixes.cvVersionId, parameters.cvVersionId)))
-    .orderBy(cvFixes.rank),
-);
-
-export async function listFixes(context: UserContext, cvVersionId: string): Promise<CvFix[]> {
-  return (await selectFixes(context, { cvVersionId })).map(toCvFix);
+    .where(and(buildOwnerFilter(owner, cvFixes), eq(cvFixes.cvVersionId, cvVersionId)))
+    .orderBy(cvFixes.rank);
 }
 
 function calculateFingerprint({ rule, isAboutLine, lineText }: FixDraft): string {

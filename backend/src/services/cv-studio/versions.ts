@@ -1,26 +1,34 @@
 import type { JobFunction } from '@kerteriz/shared/career';
 import type { CvLine } from '@kerteriz/shared/cv';
 import {
-  cvVersionSummarySchema,
   selectQueuedFixes,
   type CvFix,
   type CvOrigin,
   type CvVersion,
   type CvVersionSummary,
 } from '@kerteriz/shared/cv-studio';
-import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
+import type { OnboardingAnswers } from '@kerteriz/shared/onboarding';
+import { and, eq, isNull } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
-import { defineUserQuery, selectJson, type Owner } from '../../db/batchedQuery.ts';
 import { getOnlyRow } from '../../db/connection.ts';
 import { cvVersions } from '../../db/schema/cvStudio.ts';
 import type { UserContext } from '../../dependencies.ts';
+import { requireFound } from '../../errors.ts';
 import { findOnboardingAnswers } from '../onboarding/profiles.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
 import { assertCanCreateRecord } from '../sync/recordLimit.ts';
-import { buildOwnerFilter, getRecord } from '../sync/records.ts';
+import { buildOwnerFilter } from '../sync/records.ts';
 import { analyzeCv, type AnalysisOptions, type CvAnalysis } from './analyzeCv.ts';
-import { deleteObsoleteFixes, listFixes, resolveDismissals, saveFixes, type ResolvedFix } from './storedFixes.ts';
+import { deleteObsoleteFixes, resolveDismissals, saveFixes, toCvFix, type ResolvedFix } from './storedFixes.ts';
 import { composeVerdict } from './verdict.ts';
+import {
+  NEWEST_FIRST,
+  selectActiveContent,
+  selectActiveCvRows,
+  selectSummaryRows,
+  selectVersionRows,
+  SUMMARY_FIELDS,
+} from './versionQueries.ts';
 
 export const MAX_CV_VERSION_COUNT = 2000;
 
@@ -42,27 +50,28 @@ interface Review {
 
 type ReviewSettings = Pick<VersionRow, 'adviceLanguage'> & { report: { jobFunction: JobFunction } };
 
-const SUMMARY_FIELDS = cvVersionSummarySchema.keyof().options;
-const SUMMARY_COLUMNS = pick(getTableColumns(cvVersions), SUMMARY_FIELDS);
-const NEWEST_FIRST = [desc(cvVersions.createdAt), desc(cvVersions.sequence)];
-
 function toCvVersion(row: Omit<CvVersion, 'fixes'>, fixes: CvFix[]): CvVersion {
   return { ...pick(row, SUMMARY_FIELDS), lines: row.lines, report: row.report, fixes };
 }
 
 /** A switcher's CV is measured against the function that they are moving to. */
-async function findTargetFunction(context: UserContext): Promise<JobFunction | undefined> {
-  const answers = await findOnboardingAnswers(context);
-  return answers?.targetFunction ?? answers?.function;
+function getTargetFunction(profile: OnboardingAnswers | undefined): JobFunction | undefined {
+  return profile?.targetFunction ?? profile?.function;
 }
 
-async function isReviewCurrent(context: UserContext, { adviceLanguage, report }: ReviewSettings): Promise<boolean> {
-  const jobFunction = (await findTargetFunction(context)) ?? report.jobFunction;
-  return adviceLanguage === context.user.language && report.jobFunction === jobFunction;
+function isReviewCurrent(
+  { user }: UserContext,
+  { adviceLanguage, report }: ReviewSettings,
+  profile: OnboardingAnswers | undefined,
+): boolean {
+  return adviceLanguage === user.language && report.jobFunction === (getTargetFunction(profile) ?? report.jobFunction);
 }
 
 export async function getAnalysisOptions(context: UserContext): Promise<AnalysisOptions> {
-  return { jobFunction: await findTargetFunction(context), adviceLanguage: context.user.language };
+  return {
+    jobFunction: getTargetFunction(await findOnboardingAnswers(context)),
+    adviceLanguage: context.user.language,
+  };
 }
 
 /** Analyzes `lines` for this user: against their function, in their language, and with their dismissals. */
@@ -112,39 +121,6 @@ export async function findLatestVersionRow(
   return row;
 }
 
-/** Returns the subquery for the id of the active CV, which is the newest version that is not a variant. */
-export function selectActiveCvId(owner: Owner): SQL {
-  const isCandidate = and(buildOwnerFilter(owner, cvVersions), isNull(cvVersions.jobId));
-  return sql`${selectJson({ id: cvVersions.id })
-    .from(cvVersions)
-    .where(isCandidate)
-    .orderBy(...NEWEST_FIRST)
-    .limit(1)}`;
-}
-
-const selectActiveRow = defineUserQuery('get_active_cv', {}, (owner) =>
-  selectJson(cvVersions)
-    .from(cvVersions)
-    .where(eq(cvVersions.id, selectActiveCvId(owner))),
-);
-
-const selectActiveContent = defineUserQuery('get_active_cv_content', {}, (owner) =>
-  selectJson(pick(cvVersions, 'lines', 'language'))
-    .from(cvVersions)
-    .where(eq(cvVersions.id, selectActiveCvId(owner))),
-);
-
-const selectSummaries = defineUserQuery('list_cv_version_summaries', {}, (parameters) =>
-  selectJson({
-    ...SUMMARY_COLUMNS,
-    adviceLanguage: cvVersions.adviceLanguage,
-    report: sql<ReviewSettings['report']>`json_build_object('jobFunction', ${cvVersions.report} -> 'jobFunction')`,
-  })
-    .from(cvVersions)
-    .where(buildOwnerFilter(parameters, cvVersions))
-    .orderBy(...NEWEST_FIRST),
-);
-
 /** Returns the text of the active CV without its review, for features that only read it. */
 export async function findActiveCvContent(
   context: UserContext,
@@ -155,27 +131,30 @@ export async function findActiveCvContent(
 
 /** Returns the active CV. It is reviewed again after the user changes language or function. */
 export async function findActiveCv(context: UserContext): Promise<CvVersion | undefined> {
-  const [row] = await selectActiveRow(context);
+  const { versions, fixes, profiles } = await selectActiveCvRows(context);
+  const [row] = versions;
   if (!row) return undefined;
-  return (await isReviewCurrent(context, row))
-    ? toCvVersion(row, await listFixes(context, row.id))
+  return isReviewCurrent(context, row, profiles[0])
+    ? toCvVersion(row, fixes.map(toCvFix))
     : refreshReview(context, row);
 }
 
 /** Returns the version with its fixes, or throws `not_found`. */
 export async function getCvVersion(context: UserContext, id: string): Promise<CvVersion> {
-  const row = await getRecord(context, cvVersions, id);
-  const isStoredReviewValid = row.jobId !== null || (await isReviewCurrent(context, row));
+  const { versions, fixes, profiles } = await selectVersionRows(context, { id });
+  const row = requireFound(versions[0], `cv_versions ${id}`);
+  const isStoredReviewValid = row.jobId !== null || isReviewCurrent(context, row, profiles[0]);
   const activeCv = isStoredReviewValid ? undefined : await findActiveCv(context);
-  return activeCv?.id === id ? activeCv : toCvVersion(row, await listFixes(context, id));
+  return activeCv?.id === id ? activeCv : toCvVersion(row, fixes.map(toCvFix));
 }
 
 /** Returns every version and variant, newest first. */
 export async function listCvVersions(context: UserContext): Promise<CvVersionSummary[]> {
-  const rows = await selectSummaries(context);
-  const activeRow = rows.find(({ jobId }) => !jobId);
-  const activeCv = activeRow && !(await isReviewCurrent(context, activeRow)) ? await findActiveCv(context) : undefined;
-  return rows.map((row) => pick(row.id === activeCv?.id ? activeCv : row, SUMMARY_FIELDS));
+  const { versions, profiles } = await selectSummaryRows(context);
+  const activeRow = versions.find(({ jobId }) => !jobId);
+  const needsReview = activeRow && !isReviewCurrent(context, activeRow, profiles[0]);
+  const activeCv = needsReview ? await findActiveCv(context) : undefined;
+  return versions.map((row) => pick(row.id === activeCv?.id ? activeCv : row, SUMMARY_FIELDS));
 }
 
 /** Scores and stores a version. Without `jobId` it becomes the active CV. */

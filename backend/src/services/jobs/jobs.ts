@@ -2,13 +2,15 @@ import type { CvLine } from '@kerteriz/shared/cv';
 import type { CreateJobRequest, Job, JobDetail, JobKeyword } from '@kerteriz/shared/jobs';
 import { desc } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
-import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
+import { combineUserQueries, defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { getOnlyRow } from '../../db/connection.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import type { UserContext } from '../../dependencies.ts';
+import { requireFound } from '../../errors.ts';
 import { loadCvLines } from '../coach/activeCv.ts';
+import { selectActiveContent } from '../cv-studio/versionQueries.ts';
 import { assertCanCreateRecord } from '../sync/recordLimit.ts';
-import { buildOwnerFilter, getRecord } from '../sync/records.ts';
+import { buildOwnerFilter, getRecordQueries } from '../sync/records.ts';
 import { analyzePosting } from './analyzePosting.ts';
 import { checkConditions } from './checkConditions.ts';
 import { calculateMatchScore, createEvidenceFinder, type KeywordEvidence } from './keywordMatch.ts';
@@ -26,6 +28,14 @@ const selectSummaries = defineUserQuery('list_job_summaries', {}, (parameters) =
     .from(jobs)
     .where(buildOwnerFilter(parameters, jobs))
     .orderBy(desc(jobs.createdAt), jobs.id),
+);
+
+const selectListRows = combineUserQueries('load_job_list', {}, { rows: selectSummaries, cvs: selectActiveContent });
+
+const selectDetailRows = combineUserQueries(
+  'load_job',
+  { id: 'uuid' },
+  { rows: getRecordQueries(jobs).selectRow, cvs: selectActiveContent },
 );
 
 function buildMatchedJob(
@@ -67,16 +77,17 @@ function buildJobDetail({ user: { language }, getNow }: UserContext, row: JobRow
 
 /** Returns the user's jobs, newest first, matched against the active CV. */
 export async function listJobs(context: UserContext): Promise<MatchedJob[]> {
-  const rows = await selectSummaries(context);
+  const { rows, cvs } = await selectListRows(context);
   if (rows.length === 0) return [];
-  const cvLines = await loadCvLines(context);
+  const cvLines = cvs[0]?.lines ?? [];
   const findEvidence = createEvidenceFinder(cvLines);
   return rows.map((row) => buildMatchedJob(row, findEvidence(row.keywords), cvLines.length > 0));
 }
 
 /** Returns one job matched against the active CV, or throws `not_found`. */
 export async function getJob(context: UserContext, id: string): Promise<JobDetail> {
-  return buildJobDetail(context, await getRecord(context, jobs, id), await loadCvLines(context));
+  const { rows, cvs } = await selectDetailRows(context, { id });
+  return buildJobDetail(context, requireFound(rows[0], `jobs ${id}`), cvs[0]?.lines ?? []);
 }
 
 /** Analyses and stores a posting. A retry with the same `Idempotency-Key` returns the first job. */

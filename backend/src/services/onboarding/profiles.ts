@@ -7,9 +7,7 @@ import {
   type OnboardingProfile,
 } from '@kerteriz/shared/onboarding';
 import { isSameBandQuery } from '@kerteriz/shared/pay';
-import { eq } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
-import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { onboardingProfiles } from '../../db/schema/onboarding.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { addLogEntry } from '../logbook/logEntries.ts';
@@ -17,13 +15,10 @@ import { calculatePayBand } from '../pay/bands.ts';
 import { loadPayData } from '../pay/payData.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
 import { getPersonas } from './persona.ts';
+import { selectProfile } from './profileQuery.ts';
 
 type ProfileRow = typeof onboardingProfiles.$inferSelect;
 type BandState = Pick<ProfileRow, 'bandQuery' | 'recalculationMonth' | 'recalculationCount'>;
-
-const selectProfile = defineUserQuery('get_onboarding_profile', {}, ({ user }) =>
-  selectJson(onboardingProfiles).from(onboardingProfiles).where(eq(onboardingProfiles.userId, user.id)),
-);
 
 async function findProfileRow(context: UserContext): Promise<ProfileRow | undefined> {
   const [row] = await selectProfile(context);

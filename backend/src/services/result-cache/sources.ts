@@ -12,7 +12,7 @@ import { recordClocks } from '../../db/schema/sync.ts';
 import { tailorings } from '../../db/schema/tailoring.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import type { OwnedTable } from '../account/ownedTables.ts';
-import { selectActiveCvId } from '../cv-studio/versions.ts';
+import { selectActiveCvId } from '../cv-studio/versionQueries.ts';
 import type { Source } from './resultCache.ts';
 
 function selectOwnedRows(...tables: OwnedTable[]): Source[] {
@@ -53,7 +53,11 @@ const CV_SOURCES = selectOwnedRows(cvVersions, onboardingProfiles);
 export const ACTIVE_FIX_SOURCES = [...CV_SOURCES, selectActiveFixes];
 export const CV_VERSION_SOURCES = [...CV_SOURCES, selectVersionFixes];
 export const JOB_SOURCES = selectOwnedRows(jobs, cvVersions);
-export const TAILORING_SOURCES = [...JOB_SOURCES, ...selectOwnedRows(tailorings), selectVariantFixes];
+export const TAILORING_SOURCES = [
+  ...JOB_SOURCES,
+  ...selectOwnedRows(tailorings, onboardingProfiles),
+  selectVariantFixes,
+];
 export const PROFILE_AUDIT_SOURCES = selectOwnedRows(profileAudits);
 export const SKILL_SOURCES = [...CV_SOURCES, ...selectOwnedRows(jobs, skills), selectSkillClocks];
 export const OFFER_SOURCES = [...selectOwnedRows(offers, onboardingProfiles), selectPayDatasets];

@@ -4,7 +4,7 @@ import type { Signal } from '@kerteriz/shared/signals';
 import { and, arrayOverlaps, desc, eq, getTableColumns, gte, inArray, ne, not, or, sql } from 'drizzle-orm';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
-import { defineBatchedQuery, defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
+import { combineUserQueries, defineBatchedQuery, defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { companyFollows, signals } from '../../db/schema/signals.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -45,6 +45,12 @@ const selectTrackedCompanies = defineUserQuery('list_tracked_companies', {}, (pa
     ),
 );
 
+const selectWatchedCompanies = combineUserQueries(
+  'load_watch_list',
+  {},
+  { follows: selectFollows, openApplications: selectTrackedCompanies },
+);
+
 const selectSignals = defineBatchedQuery(
   'list_signals',
   { subjectKeys: 'text[]', earliestAlertDate: 'date', isAlertRequired: 'boolean' },
@@ -59,7 +65,7 @@ const selectSignals = defineBatchedQuery(
 );
 
 async function loadWatchList(context: UserContext): Promise<WatchList> {
-  const [follows, openApplications] = await Promise.all([selectFollows(context), selectTrackedCompanies(context)]);
+  const { follows, openApplications } = await selectWatchedCompanies(context);
   return {
     follows: follows.map(({ id, company, tickerCode }) => {
       const identity = identifyCompany(company, tickerCode);

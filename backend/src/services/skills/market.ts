@@ -8,10 +8,11 @@ import { skillTrends } from '../../db/schema/skills.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
 import { getKeyword, type Keyword } from '../keywords/index.ts';
+import { getPersonas } from '../onboarding/persona.ts';
+import { findOnboardingAnswers } from '../onboarding/profiles.ts';
 import { MARKET, MARKET_SOURCE_IDS } from './content.ts';
 import { estimateGapFactors } from './estimates.ts';
 import { isLearnable } from './proposal.ts';
-import { findTargetPersona } from './targetPersona.ts';
 
 const MAX_TREND_COUNT = 5;
 
@@ -42,10 +43,14 @@ async function listTrendingSkills({ db, user }: UserContext, jobFunction: JobFun
     .map(({ keyword, date }) => toMarketSkill(keyword, { ...MARKET.trendSource, date }, user.language));
 }
 
+async function getPersonaFunction(context: UserContext): Promise<JobFunction> {
+  const profile = requireFound(await findOnboardingAnswers(context), 'The onboarding profile');
+  return getPersonas(profile, context.user.language).target.function;
+}
+
 /** Returns the rising skills of `requestedFunction`, by default the function of the user's target persona. */
 export async function getSkillMarket(context: UserContext, requestedFunction?: JobFunction): Promise<SkillMarket> {
-  const jobFunction =
-    requestedFunction ?? requireFound(await findTargetPersona(context), 'The onboarding profile').function;
+  const jobFunction = requestedFunction ?? (await getPersonaFunction(context));
   const curatedSkills = MARKET_SOURCE_IDS.flatMap((sourceId) =>
     (MARKET.functions[jobFunction][sourceId] ?? []).map((keyword) =>
       toMarketSkill(keyword, MARKET.sources[sourceId], context.user.language),

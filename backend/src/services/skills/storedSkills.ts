@@ -1,6 +1,6 @@
 import { skillEntity } from '@kerteriz/shared/skills';
 import { and, desc, eq } from 'drizzle-orm';
-import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
+import { combineUserQueries, defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
 import { skills, type SkillRow } from '../../db/schema/skills.ts';
 import { recordClocks } from '../../db/schema/sync.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -23,8 +23,9 @@ const selectClocks = defineUserQuery('list_skill_clocks', {}, ({ user }) =>
     .where(and(eq(recordClocks.userId, user.id), eq(recordClocks.entity, skillEntity.name))),
 );
 
+const selectRowsAndClocks = combineUserQueries('load_stored_skills', {}, { rows: selectRows, clockRows: selectClocks });
+
 export async function loadStoredSkills(context: UserContext): Promise<StoredSkills> {
-  const rows = await selectRows(context);
-  const clockRows = await selectClocks(context);
+  const { rows, clockRows } = await selectRowsAndClocks(context);
   return { rows, clocksById: new Map(clockRows.map(({ recordId, clocks }) => [recordId, clocks])) };
 }

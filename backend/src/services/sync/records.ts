@@ -2,7 +2,7 @@ import { and, desc, eq, getTableColumns, getTableName, inArray, sql, type SQL } 
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import memoize from 'lodash/memoize.js';
-import { defineUserQuery, selectJson, type Owner } from '../../db/batchedQuery.ts';
+import { defineUserQuery, selectJson, type Owner, type UserQuery } from '../../db/batchedQuery.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
 
@@ -15,12 +15,17 @@ export type SyncedRow<Table extends SyncedTable> = Table['$inferSelect'] & {
   isDeleted: boolean;
 };
 
+interface RecordQueries<Table extends SyncedTable> {
+  selectRows: UserQuery<Record<never, never>, SyncedRow<Table>>;
+  selectRow: UserQuery<{ id: 'uuid' }, SyncedRow<Table>>;
+}
+
 /** Returns the condition that selects the user's rows that are not deleted. */
 export function buildOwnerFilter({ user }: Owner, table: SyncedTable): SQL {
   return sql`${eq(table.userId, user.id)} and not ${table.isDeleted}`;
 }
 
-const getQueries = memoize((table: SyncedTable) => ({
+export const getRecordQueries = memoize((table: SyncedTable) => ({
   selectRows: defineUserQuery(`list_${getTableName(table)}`, {}, (parameters) =>
     selectJson(table)
       .from<PgTable>(table)
@@ -32,14 +37,14 @@ const getQueries = memoize((table: SyncedTable) => ({
       .from<PgTable>(table)
       .where(and(buildOwnerFilter(parameters, table), eq(table.id, parameters.id))),
   ),
-}));
+})) as <Table extends SyncedTable>(table: Table) => RecordQueries<Table>;
 
 /** Returns the user's rows, newest first. */
 export function listRecords<Table extends SyncedTable>(
   context: UserContext,
   table: Table,
 ): Promise<SyncedRow<Table>[]> {
-  return getQueries(table).selectRows(context) as Promise<SyncedRow<Table>[]>;
+  return getRecordQueries(table).selectRows(context);
 }
 
 /** Returns the user's row, or throws `not_found`. */
@@ -48,8 +53,8 @@ export async function getRecord<Table extends SyncedTable>(
   table: Table,
   id: string,
 ): Promise<SyncedRow<Table>> {
-  const [row] = await getQueries(table).selectRow(context, { id });
-  return requireFound(row, `${getTableName(table)} ${id}`) as SyncedRow<Table>;
+  const [row] = await getRecordQueries(table).selectRow(context, { id });
+  return requireFound(row, `${getTableName(table)} ${id}`);
 }
 
 /** Locks and returns the rows with the given ids, including deleted rows and those of other users. */
