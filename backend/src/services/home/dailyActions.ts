@@ -1,5 +1,4 @@
 import type { DailyAction } from '@kerteriz/shared/home';
-import { getIstanbulDate } from '@kerteriz/shared/locale';
 import { desc, eq } from 'drizzle-orm';
 import isMatch from 'lodash/isMatch.js';
 import pick from 'lodash/pick.js';
@@ -9,10 +8,9 @@ import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
 import { buildOwnerFilter } from '../sync/records.ts';
 import { ACTION_RULES } from './actionRules.ts';
-import type { CandidateContext } from './candidate.ts';
-import { chooseAction, type ChosenAction } from './chooseAction.ts';
+import { createCandidateContext, type CandidateContext } from './candidate.ts';
+import { chooseAction } from './chooseAction.ts';
 
-const HISTORY_LENGTH = 31;
 const LIST_LENGTH = 7;
 
 type ActionRow = Omit<DailyAction, 'userId'> & { subjectKey: string };
@@ -28,14 +26,8 @@ function defineActionQuery(name: string, rowCount: number): ActionQuery {
   );
 }
 
-const selectActionHistory = defineActionQuery('list_daily_action_history', HISTORY_LENGTH);
 const selectRecentActions = defineActionQuery('list_recent_daily_actions', LIST_LENGTH);
 const selectLatestAction = defineActionQuery('get_latest_daily_action', 1);
-
-async function chooseTodaysAction(context: CandidateContext): Promise<ChosenAction> {
-  const history = (await selectActionHistory(context)).filter(({ date }) => date < context.today);
-  return chooseAction(context, history);
-}
 
 /** Returns the columns that update today's action: its current wording and link, its completion, or a replacement. */
 async function reviseAction(context: CandidateContext, action: ActionRow): Promise<Partial<ActionRow>> {
@@ -43,7 +35,7 @@ async function reviseAction(context: CandidateContext, action: ActionRow): Promi
   const candidate = (await rule.findCandidates(context)).find(({ subjectKey }) => subjectKey === action.subjectKey);
   if (candidate || action.status !== 'open') return candidate ?? {};
   const isDone = rule.isDoneWhenGone ?? (await rule.isSubjectDone?.(context, action.subjectKey));
-  return isDone ? { status: 'done' } : chooseTodaysAction(context);
+  return isDone ? { status: 'done' } : chooseAction(context);
 }
 
 /** Chooses or revises today's action. Returns false when `storedAction` is already current. */
@@ -54,7 +46,7 @@ async function saveTodaysAction(context: CandidateContext, storedAction: ActionR
     if (isMatch(storedAction, revision)) return false;
     await db.update(dailyActions).set(revision).where(eq(dailyActions.id, storedAction.id));
   } else {
-    const chosenAction = await chooseTodaysAction(context);
+    const chosenAction = await chooseAction(context);
     await db
       .insert(dailyActions)
       .values({ ...chosenAction, userId: user.id, date: today, status: 'open' })
@@ -64,7 +56,7 @@ async function saveTodaysAction(context: CandidateContext, storedAction: ActionR
 }
 
 async function loadCurrentActions(userContext: UserContext, selectActions: ActionQuery): Promise<DailyAction[]> {
-  const context = { ...userContext, today: getIstanbulDate(userContext.getNow()) };
+  const context = createCandidateContext(userContext);
   const storedRows = await selectActions(context);
   const todaysRow = storedRows.find(({ date }) => date === context.today);
   const rows = (await saveTodaysAction(context, todaysRow)) ? await selectActions(context) : storedRows;

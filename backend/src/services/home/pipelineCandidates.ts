@@ -1,7 +1,7 @@
 import { countDaysBetween, getIstanbulDate } from '@kerteriz/shared/locale';
 import { hasFeature } from '@kerteriz/shared/plans';
 import { truncateText } from '@kerteriz/shared/text';
-import { countOverdueDays, type Application, type EventType } from '@kerteriz/shared/tracker';
+import { countOverdueDays, type EventType } from '@kerteriz/shared/tracker';
 import { and, eq, gte, isNull, ne, or } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
 import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
@@ -12,29 +12,11 @@ import { removeLegalForm } from '../coach/names.ts';
 import { listSignalAlerts } from '../signals/listSignals.ts';
 import { buildOwnerFilter } from '../sync/records.ts';
 import type { Candidate, CandidateContext } from './candidate.ts';
+import type { OpenApplication } from './openApplications.ts';
 
 const LOOK_AHEAD_DAYS = 2;
 const MIN_SAVED_DAYS = 2;
 const MAX_QUOTE_LENGTH = 70;
-const APPLICATION_FIELDS = [
-  'id',
-  'company',
-  'role',
-  'stage',
-  'stageChangedAt',
-  'nextEventAt',
-  'nextEventType',
-  'followedUpAt',
-] as const;
-
-type OpenApplication = Pick<Application, (typeof APPLICATION_FIELDS)[number]>;
-
-const selectOpenApplications = defineUserQuery('list_open_applications', {}, (parameters) =>
-  selectJson(pick(applications, APPLICATION_FIELDS))
-    .from(applications)
-    .where(and(buildOwnerFilter(parameters, applications), ne(applications.stage, 'closed')))
-    .orderBy(applications.nextEventAt, applications.stageChangedAt),
-);
 
 const selectUndecidedOffers = defineUserQuery('list_undecided_offers', { today: 'date' }, (parameters) => {
   const isUndecided = or(isNull(applications.stage), ne(applications.stage, 'closed'));
@@ -45,21 +27,11 @@ const selectUndecidedOffers = defineUserQuery('list_undecided_offers', { today: 
     .orderBy(offers.deadline);
 });
 
-/** `company` is the name to show, and is never empty. */
-async function listOpenApplications(context: CandidateContext): Promise<OpenApplication[]> {
-  const rows = await selectOpenApplications(context);
-  const { unnamedApplication } = DAILY_ACTION_MESSAGES[context.user.language];
-  return rows.map((row) => ({
-    ...row,
-    company: truncateText(removeLegalForm(row.company) || row.role || unnamedApplication, MAX_QUOTE_LENGTH),
-  }));
-}
-
 async function listUpcomingEvents(
   context: CandidateContext,
   eventType: EventType,
 ): Promise<(OpenApplication & { daysAhead: number })[]> {
-  return (await listOpenApplications(context)).flatMap((application) => {
+  return (await context.getOpenApplications()).flatMap((application) => {
     const eventTime = new Date(application.nextEventAt ?? 0);
     if (application.nextEventType !== eventType || eventTime < context.getNow()) return [];
     const daysAhead = countDaysBetween(context.today, getIstanbulDate(eventTime));
@@ -107,7 +79,7 @@ export async function findCompanyRisks(context: CandidateContext): Promise<Candi
 }
 
 export async function findFollowUps(context: CandidateContext): Promise<Candidate[]> {
-  return (await listOpenApplications(context)).flatMap((application) => {
+  return (await context.getOpenApplications()).flatMap((application) => {
     const dayCount = countOverdueDays(application, context.getNow());
     if (dayCount === null) return [];
     const text = DAILY_ACTION_MESSAGES[context.user.language].followUp(application.company, dayCount);
@@ -116,7 +88,7 @@ export async function findFollowUps(context: CandidateContext): Promise<Candidat
 }
 
 export async function findUnsentApplications(context: CandidateContext): Promise<Candidate[]> {
-  return (await listOpenApplications(context))
+  return (await context.getOpenApplications())
     .filter(({ stage }) => stage === 'saved')
     .flatMap(({ id, company, stageChangedAt }) => {
       const dayCount = countDaysBetween(getIstanbulDate(new Date(stageChangedAt)), context.today);
