@@ -10,7 +10,7 @@ import {
   TAILORING_SOURCES,
 } from '../services/result-cache/sources.ts';
 
-/** The GET routes whose responses are cached, with the rows that each reads. Their only input is `:id`. */
+/** The GET routes whose responses are cached, with the sources of each. Their only other input is `:id`. */
 export const SOURCES_BY_CACHED_PATH: Record<string, Source[]> = {
   '/cv-fixes': ACTIVE_FIX_SOURCES,
   '/cv-versions/:id': CV_VERSION_SOURCES,

@@ -9,7 +9,7 @@ export const cachedResults = pgTable(
     key: text().notNull(),
     /** A hash of everything that `json` was computed from. */
     inputHash: text().notNull(),
-    /** The only day, in Europe/Istanbul, on which `inputHash` can match. */
+    /** The day, in Europe/Istanbul, on which `json` was computed. */
     date: date().notNull(),
     json: text().notNull(),
   },

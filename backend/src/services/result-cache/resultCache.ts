@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { getIstanbulDate } from '@kerteriz/shared/locale';
+import { DAY_MS, getIstanbulDate, getIstanbulMonth } from '@kerteriz/shared/locale';
 import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import mapValues from 'lodash/mapValues.js';
@@ -11,6 +11,8 @@ import { cachedResults } from '../../db/schema/resultCache.ts';
 import type { Dependencies, UserContext } from '../../dependencies.ts';
 import { RELEASE_HASH } from './releaseHash.ts';
 
+/** Shorter than the retention of a deleted record, whose text an outdated result can still hold. */
+const RESULT_RETENTION_MS = 7 * DAY_MS;
 const LOOKUP_PARAMETER_TYPES = { userId: 'uuid', recordId: 'uuid', key: 'text', contextHash: 'text' } as const;
 
 export interface SourceParameters extends Owner {
@@ -18,7 +20,11 @@ export interface SourceParameters extends Owner {
 }
 
 /** Selects the rows of one table that a result may depend on. */
-export type Source = (parameters: SourceParameters) => { table: PgTable; filter?: SQL };
+export type RowSource = (parameters: SourceParameters) => { table: PgTable; filter?: SQL };
+
+/** The source of a result that depends on the date in Europe/Istanbul. */
+export const CURRENT_DATE = 'currentDate';
+export type Source = RowSource | typeof CURRENT_DATE;
 
 /** Returns the stored JSON while it is current, and otherwise that of `computeJson`. `context.db` must be the pool. */
 export type ResultCache = (
@@ -28,8 +34,9 @@ export type ResultCache = (
 ) => Promise<string>;
 
 /** Hashes the inputs that are not rows. The conditions of a job count months in UTC. */
-function hashContext({ user }: UserContext, now: Date): string {
-  return hash('sha256', JSON.stringify([RELEASE_HASH, user, getIstanbulDate(now), now.getUTCMonth()]));
+function hashContext({ user }: UserContext, now: Date, sources: Source[]): string {
+  const period = sources.includes(CURRENT_DATE) ? getIstanbulDate(now) : getIstanbulMonth(now);
+  return hash('sha256', JSON.stringify([RELEASE_HASH, user, period, now.getUTCMonth()]));
 }
 
 /** `xmin` is the transaction that wrote a row, so any insert, update or delete in any process changes the hash. */
@@ -38,6 +45,7 @@ function buildInputHash(
   parameters: Record<'userId' | 'recordId' | 'contextHash', SQL>,
 ): SQL<string> {
   const rowVersions = sources
+    .filter((source) => source !== CURRENT_DATE)
     .map((selectSource) => selectSource({ user: { id: parameters.userId }, recordId: parameters.recordId }))
     .map(({ table, filter }) => sql`array(select xmin from ${table} where ${filter ?? sql`true`})::text`);
   return sql`md5(${sql.join([parameters.contextHash, ...rowVersions], sql` || `)})`;
@@ -54,7 +62,7 @@ function buildResultRow(sources: Source[]): SQL {
 }
 
 /**
- * Declares the cache of a result that depends only on the user, the day and the rows of `sources`.
+ * Declares the cache of a result that depends only on the user, the month and `sources`.
  * It is in PostgreSQL, so all processes share it and no write has to invalidate it.
  */
 export function defineResultCache(name: string, sources: Source[]): ResultCache {
@@ -96,7 +104,7 @@ export function defineResultCache(name: string, sources: Source[]): ResultCache 
     const { db, user, getNow } = context;
     const now = getNow();
     const key = recordId ? `${name} ${recordId}` : name;
-    const parameters = { userId: user.id, recordId, key, contextHash: hashContext(context, now) };
+    const parameters = { userId: user.id, recordId, key, contextHash: hashContext(context, now, sources) };
     const { inputHash, storedJson } = await getLoader(db).load(parameters);
     if (storedJson !== null) return storedJson;
 
@@ -107,5 +115,6 @@ export function defineResultCache(name: string, sources: Source[]): ResultCache 
 }
 
 export async function deleteExpiredCachedResults({ db, getNow }: Dependencies): Promise<void> {
-  await db.delete(cachedResults).where(lt(cachedResults.date, getIstanbulDate(getNow())));
+  const cutoffDate = getIstanbulDate(new Date(getNow().getTime() - RESULT_RETENTION_MS));
+  await db.delete(cachedResults).where(lt(cachedResults.date, cutoffDate));
 }

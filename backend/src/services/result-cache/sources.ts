@@ -13,24 +13,24 @@ import { tailorings } from '../../db/schema/tailoring.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import type { OwnedTable } from '../account/ownedTables.ts';
 import { selectActiveCvId } from '../cv-studio/versionQueries.ts';
-import type { Source } from './resultCache.ts';
+import { CURRENT_DATE, type RowSource, type Source } from './resultCache.ts';
 
-function selectOwnedRows(...tables: OwnedTable[]): Source[] {
+function selectOwnedRows(...tables: OwnedTable[]): RowSource[] {
   return tables.map((table) => ({ user }) => ({ table, filter: eq(table.userId, user.id) }));
 }
 
-const selectPayDatasets: Source = () => ({ table: payDatasets });
+const selectPayDatasets: RowSource = () => ({ table: payDatasets });
 
 // A user can have tens of thousands of fixes, clocks and applications, so these sources select only the relevant ones.
 
-const selectVersionFixes: Source = ({ recordId }) => ({ table: cvFixes, filter: eq(cvFixes.cvVersionId, recordId) });
+const selectVersionFixes: RowSource = ({ recordId }) => ({ table: cvFixes, filter: eq(cvFixes.cvVersionId, recordId) });
 
-const selectActiveFixes: Source = (owner) => ({
+const selectActiveFixes: RowSource = (owner) => ({
   table: cvFixes,
   filter: eq(cvFixes.cvVersionId, selectActiveCvId(owner)),
 });
 
-const selectVariantFixes: Source = ({ recordId }) => ({
+const selectVariantFixes: RowSource = ({ recordId }) => ({
   table: cvFixes,
   filter: eq(
     cvFixes.cvVersionId,
@@ -38,12 +38,12 @@ const selectVariantFixes: Source = ({ recordId }) => ({
   ),
 });
 
-const selectSkillClocks: Source = ({ user }) => ({
+const selectSkillClocks: RowSource = ({ user }) => ({
   table: recordClocks,
   filter: and(eq(recordClocks.userId, user.id), eq(recordClocks.entity, skillEntity.name)),
 });
 
-const selectOfferApplications: Source = ({ user }) => ({
+const selectOfferApplications: RowSource = ({ user }) => ({
   table: applications,
   filter: sql`${applications.id} = any(array(select ${offers.applicationId} from ${offers} where ${offers.userId} = ${user.id}))`,
 });
@@ -61,7 +61,8 @@ export const TAILORING_SOURCES = [
 export const PROFILE_AUDIT_SOURCES = selectOwnedRows(profileAudits);
 export const SKILL_SOURCES = [...CV_SOURCES, ...selectOwnedRows(jobs, skills), selectSkillClocks];
 export const OFFER_SOURCES = [...selectOwnedRows(offers, onboardingProfiles), selectPayDatasets];
-export const OFFER_DETAIL_SOURCES = [
+export const OFFER_DETAIL_SOURCES: Source[] = [
+  CURRENT_DATE,
   ...OFFER_SOURCES,
   ...selectOwnedRows(cvVersions, logEntries),
   selectOfferApplications,

@@ -3,7 +3,7 @@ import { expect, it, vi } from 'vitest';
 import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { logEntries } from '../../../db/schema/logbook.ts';
 import { cachedResults } from '../../../db/schema/resultCache.ts';
-import { defineResultCache, deleteExpiredCachedResults } from '../resultCache.ts';
+import { CURRENT_DATE, defineResultCache, deleteExpiredCachedResults } from '../resultCache.ts';
 
 const backend = await setUpBackend();
 const { db } = backend.dependencies;
@@ -61,7 +61,7 @@ it.each([{ language: 'en' }, { plan: 'pro' }])('computes the result again for th
 });
 
 it.each([
-  ['a day in Istanbul', '2027-03-10T20:59:00Z', '2027-03-10T21:00:00Z'],
+  ['a month in Istanbul', '2027-03-31T20:59:00Z', '2027-03-31T21:00:00Z'],
   ['a month in UTC', '2027-03-31T23:59:00Z', '2027-04-01T00:00:00Z'],
 ])('computes the result again at the start of %s', async (_period, storageTime, readTime) => {
   backend.setNow(storageTime);
@@ -70,6 +70,20 @@ it.each([
   backend.setNow(readTime);
 
   expect(await readResult(user.context, 'computed')).toBe('computed');
+});
+
+it.each([
+  [[], 'stored'],
+  [[CURRENT_DATE], 'computed'],
+])('after midnight in Istanbul, the sources %j give the %s result', async (sources, expectedJson) => {
+  const readThroughDatedCache = defineResultCache(`dated ${sources}`, sources);
+  const { context } = await backend.createUser();
+  backend.setNow('2027-03-10T20:59:00Z');
+  await readThroughDatedCache(context, null, async () => 'stored');
+
+  backend.setNow('2027-03-10T21:00:00Z');
+
+  expect(await readThroughDatedCache(context, null, async () => 'computed')).toBe(expectedJson);
 });
 
 it('does not store a result whose sources changed while it was computed', async () => {
@@ -91,8 +105,8 @@ it('gives each of several concurrent users their own result', async () => {
 });
 
 it.each([
-  ['2027-03-10T20:59:00Z', 1],
-  ['2027-03-10T21:00:00Z', 0],
+  ['2027-03-17T20:59:00Z', 1],
+  ['2027-03-17T21:00:00Z', 0],
 ])('after the clean-up at %s, keeps %i results of 10 March', async (cleanUpTime, expectedRowCount) => {
   backend.setNow('2027-03-10T09:00:00Z');
   const user = await createUserWithResult();

@@ -7,6 +7,7 @@ import { setUpBackend } from '../../../../test/setUpBackend.ts';
 import { cachedResults } from '../../../db/schema/resultCache.ts';
 import { SOURCES_BY_CACHED_PATH } from '../../../routes/cachedReads.ts';
 import { routes } from '../../../routes/index.ts';
+import { CURRENT_DATE } from '../resultCache.ts';
 
 const backend = await setUpBackend();
 const { db } = backend.dependencies;
@@ -15,6 +16,7 @@ const user = await createApplicant(await createNegotiator(backend));
 const getBody = async (path) => (await user.client.get(path).expect(200)).body;
 const application = await createApplication(user);
 await postOffer(user, { company: 'Lodos Makine', monthlyAmount: 150_000, applicationId: application.id });
+await postOffer(user, { company: 'Poyraz Gıda', deadline: '2027-01-05' });
 await user.client.post(`/jobs/${user.jobId}/tailor`).expect(200);
 await user.client.post('/profile-audits').send({ headline: 'Budget Manager', about: '', activity: '' }).expect(200);
 const recordIdsByCollection = {
@@ -25,11 +27,14 @@ const recordIdsByCollection = {
 };
 const getRecordId = (routePath) => recordIdsByCollection[routePath.split('/')[1]];
 const buildPath = (routePath) => routePath.replace(':id', getRecordId(routePath));
+const findRoute = (routePath) => routes.find(({ method, path }) => method === 'get' && path === routePath);
+const runHandler = (route, overrides) =>
+  route.handle({ ...user.context, ...overrides }, { params: { id: getRecordId(route.path) } });
 
 /** A transaction keeps a lock on every table that it has read. */
 function listTablesReadBy(route) {
   return db.transaction(async (transaction) => {
-    await route.handle({ ...user.context, db: transaction }, { params: { id: getRecordId(route.path) } });
+    await runHandler(route, { db: transaction });
     const { rows } = await transaction.execute(sql`
       select relname from pg_locks join pg_class on pg_class.oid = relation
       where pid = pg_backend_pid() and relkind = 'r' and relnamespace = 'public'::regnamespace`);
@@ -40,12 +45,12 @@ function listTablesReadBy(route) {
 beforeEach(() => db.delete(cachedResults));
 
 describe.each(Object.entries(SOURCES_BY_CACHED_PATH))('GET %s', (routePath, sources) => {
-  const route = routes.find(({ method, path }) => method === 'get' && path === routePath);
+  const route = findRoute(routePath);
 
   it('reads only the tables of its sources', async () => {
-    const sourceTableNames = sources.map((selectSource) =>
-      getTableName(selectSource({ user, recordId: sql`null` }).table),
-    );
+    const sourceTableNames = sources
+      .filter((source) => source !== CURRENT_DATE)
+      .map((selectSource) => getTableName(selectSource({ user, recordId: sql`null` }).table));
 
     expect(sourceTableNames).toEqual(expect.arrayContaining(await listTablesReadBy(route)));
   });
@@ -74,6 +79,32 @@ describe.each(Object.entries(SOURCES_BY_CACHED_PATH))('GET %s', (routePath, sour
 
     expect((await client.get(buildPath(routePath))).body).not.toEqual(cachedBody);
   });
+});
+
+const UNDATED_PATHS = Object.keys(SOURCES_BY_CACHED_PATH).filter(
+  (path) => !SOURCES_BY_CACHED_PATH[path].includes(CURRENT_DATE),
+);
+
+it.each(UNDATED_PATHS)(
+  'GET %s computes the same result on the first and the last day of a month',
+  async (routePath) => {
+    const computeResult = (time) => runHandler(findRoute(routePath), { getNow: () => new Date(time) });
+
+    expect(await computeResult('2027-01-01T09:00:00Z')).toEqual(await computeResult('2027-01-31T09:00:00Z'));
+  },
+);
+
+it('GET /offers/:id drops a competing offer on the day after its deadline', async () => {
+  backend.setNow('2027-01-15T20:59:00Z');
+  const negotiator = await createNegotiator(backend);
+  await postOffer(negotiator, { company: 'Lodos Makine', monthlyAmount: 150_000, deadline: '2027-01-15' });
+  const { id } = await postOffer(negotiator, { kind: 'raise', includesOtherOffers: true });
+  const getAlternative = async () => (await negotiator.client.get(`/offers/${id}`)).body.batna.bestAlternative;
+  expect(await getAlternative()).toBe('other_offer');
+
+  backend.setNow('2027-01-15T21:00:00Z');
+
+  expect(await getAlternative()).toBe('current_job');
 });
 
 it.each([
