@@ -1,4 +1,5 @@
 import { findPersonName } from '@kerteriz/shared/cv';
+import type { CvVersion } from '@kerteriz/shared/cv-studio';
 import { getIstanbulDate, type Language, type Localized } from '@kerteriz/shared/locale';
 import {
   formatCallScript,
@@ -10,11 +11,12 @@ import {
 } from '@kerteriz/shared/negotiation';
 import type { BandQuery } from '@kerteriz/shared/pay';
 import mapValues from 'lodash/mapValues.js';
+import { combineUserQueries } from '../../db/batchedQuery.ts';
 import { offers } from '../../db/schema/negotiation.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { findActiveCvContent } from '../cv-studio/versions.ts';
+import { selectActiveContent } from '../cv-studio/versionQueries.ts';
 import { listSalaryEntries } from '../logbook/logEntries.ts';
-import { findOnboardingAnswers } from '../onboarding/profiles.ts';
+import { selectProfile } from '../onboarding/profileQuery.ts';
 import { calculatePayBand } from '../pay/bands.ts';
 import { loadPayData } from '../pay/payData.ts';
 import { getRecord } from '../sync/records.ts';
@@ -33,6 +35,12 @@ interface Coaching {
   scriptTemplates: Localized<Scripts>;
 }
 
+const selectProfileAndCv = combineUserQueries(
+  'load_profile_and_cv',
+  {},
+  { profiles: selectProfile, cvs: selectActiveContent },
+);
+
 async function loadNegotiationInput(
   context: UserContext,
   row: OfferRow,
@@ -50,18 +58,16 @@ async function loadNegotiationInput(
   };
 }
 
-async function findCvFacts(context: UserContext, { kind }: OfferRow): Promise<CvFacts | undefined> {
-  const cv = await findActiveCvContent(context);
-  if (!cv) return undefined;
-  const name = findPersonName(cv.lines);
-  return { name, language: cv.language, achievements: selectAchievements(cv.lines, kind) };
+function extractCvFacts({ lines, language }: Pick<CvVersion, 'lines' | 'language'>, { kind }: OfferRow): CvFacts {
+  return { name: findPersonName(lines), language, achievements: selectAchievements(lines, kind) };
 }
 
 /** The coaching has no column: it is computed from the user's other offers, CV and logbook. */
 export async function buildCoaching(context: UserContext, row: OfferRow): Promise<Coaching> {
-  const profile = await findOnboardingAnswers(context);
+  const { profiles, cvs } = await selectProfileAndCv(context);
+  const [profile] = profiles;
   const input = await loadNegotiationInput(context, row, getOfferBandQuery(row, profile));
-  const cvFacts = await findCvFacts(context, row);
+  const cvFacts = cvs[0] && extractCvFacts(cvs[0], row);
   const strategy = calculateStrategy(input);
   const getTemplates = (language: Language): Scripts =>
     buildScripts({ ...input, strategy, profile, language }, cvFacts);

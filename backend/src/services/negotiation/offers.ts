@@ -1,21 +1,28 @@
 import { DEFAULT_OFFER_TERMS, getOfferBandQuery, type Offer, type OfferFields } from '@kerteriz/shared/negotiation';
 import { calculateEquivalentGross, getBandPosition, type PayBand, type PayrollParameters } from '@kerteriz/shared/pay';
 import { and, eq } from 'drizzle-orm';
+import { combineUserQueries } from '../../db/batchedQuery.ts';
 import { getOnlyRow } from '../../db/connection.ts';
 import { offers } from '../../db/schema/negotiation.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import type { UserContext } from '../../dependencies.ts';
-import { findOnboardingAnswers } from '../onboarding/profiles.ts';
+import { selectProfile } from '../onboarding/profileQuery.ts';
 import { calculatePayBand } from '../pay/bands.ts';
 import { loadPayData } from '../pay/payData.ts';
 import { runWithSyncLock } from '../sync/applyMutations.ts';
 import { assertCanCreateRecord } from '../sync/recordLimit.ts';
-import { getRecord, listRecords } from '../sync/records.ts';
+import { getRecord, getRecordQueries } from '../sync/records.ts';
 import { calculateOfferPay } from './offerPay.ts';
 
 export const MAX_OFFER_COUNT = 500;
 
 export type OfferRow = typeof offers.$inferSelect;
+
+const selectListRows = combineUserQueries(
+  'load_offer_list',
+  {},
+  { rows: getRecordQueries(offers).selectRows, profiles: selectProfile },
+);
 
 export function buildOffer(row: OfferRow, band: PayBand, payroll: PayrollParameters): Offer {
   const pay = calculateOfferPay(row, payroll);
@@ -33,12 +40,11 @@ export function buildOffer(row: OfferRow, band: PayBand, payroll: PayrollParamet
 }
 
 export async function listOffers(context: UserContext): Promise<Offer[]> {
-  const rows = await listRecords(context, offers);
+  const { rows, profiles } = await selectListRows(context);
   if (rows.length === 0) return [];
   const payData = await loadPayData(context);
-  const profile = await findOnboardingAnswers(context);
   return rows.map((row) =>
-    buildOffer(row, calculatePayBand(getOfferBandQuery(row, profile), payData), payData.payroll),
+    buildOffer(row, calculatePayBand(getOfferBandQuery(row, profiles[0]), payData), payData.payroll),
   );
 }
 
