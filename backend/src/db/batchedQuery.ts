@@ -16,7 +16,7 @@ import { COLUMN_CASING, type Database } from './connection.ts';
 import { formatField } from './selectRowAsJson.ts';
 
 /** Columns and expressions by name. No column may be a `bytea`. */
-type JsonFields = Record<string, PgColumn | SQL>;
+export type JsonFields = Record<string, PgColumn | SQL>;
 
 /** A request's context, or the parameters of a user query. */
 export interface Owner {

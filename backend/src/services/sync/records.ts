@@ -1,8 +1,10 @@
 import { and, desc, eq, getTableColumns, getTableName, inArray, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { TypedQueryBuilder } from 'drizzle-orm/query-builders/query-builder';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import memoize from 'lodash/memoize.js';
-import { defineUserQuery, selectJson, type Owner, type UserQuery } from '../../db/batchedQuery.ts';
+import { defineUserQuery, selectJson, type JsonFields, type Owner, type UserQuery } from '../../db/batchedQuery.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
 
@@ -25,17 +27,24 @@ export function buildOwnerFilter({ user }: Owner, table: SyncedTable): SQL {
   return sql`${eq(table.userId, user.id)} and not ${table.isDeleted}`;
 }
 
+/** Selects `fields` of the user's rows, newest first, or of only the row `id`. */
+export function buildRecordQuery<Fields extends JsonFields>(
+  table: SyncedTable,
+  fields: Fields,
+  parameters: Owner & { id?: SQL },
+): TypedQueryBuilder<unknown, SelectResultFields<Fields>[]> {
+  return selectJson<JsonFields>(fields)
+    .from<PgTable>(table)
+    .where(and(buildOwnerFilter(parameters, table), parameters.id && eq(table.id, parameters.id)))
+    .orderBy(desc(table.createdAt), table.id) as TypedQueryBuilder<unknown, SelectResultFields<Fields>[]>;
+}
+
 export const getRecordQueries = memoize((table: SyncedTable) => ({
   selectRows: defineUserQuery(`list_${getTableName(table)}`, {}, (parameters) =>
-    selectJson(table)
-      .from<PgTable>(table)
-      .where(buildOwnerFilter(parameters, table))
-      .orderBy(desc(table.createdAt), table.id),
+    buildRecordQuery(table, getTableColumns(table), parameters),
   ),
   selectRow: defineUserQuery(`get_${getTableName(table)}`, { id: 'uuid' }, (parameters) =>
-    selectJson(table)
-      .from<PgTable>(table)
-      .where(and(buildOwnerFilter(parameters, table), eq(table.id, parameters.id))),
+    buildRecordQuery(table, getTableColumns(table), parameters),
   ),
 })) as <Table extends SyncedTable>(table: Table) => RecordQueries<Table>;
 

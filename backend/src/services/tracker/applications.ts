@@ -1,24 +1,21 @@
 import type { Application } from '@kerteriz/shared/tracker';
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { TypedQueryBuilder } from 'drizzle-orm/query-builders/query-builder';
 import omit from 'lodash/omit.js';
-import { defineUserQuery, selectJson, type Owner } from '../../db/batchedQuery.ts';
+import { defineUserQuery, type Owner } from '../../db/batchedQuery.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
-import { buildOwnerFilter } from '../sync/records.ts';
+import { buildRecordQuery } from '../sync/records.ts';
 
 function buildApplicationQuery(
   parameters: Owner & { language: SQL; id?: SQL },
 ): TypedQueryBuilder<unknown, Application[]> {
-  const { language, id } = parameters;
-  return selectJson({
+  const fields = {
     ...omit(getTableColumns(applications), 'directorNoteTranslations', 'isDeleted'),
-    directorNote: sql<string>`coalesce(${applications.directorNoteTranslations} ->> ${language}, ${applications.directorNote})`,
-  })
-    .from(applications)
-    .where(and(buildOwnerFilter(parameters, applications), id && eq(applications.id, id)))
-    .orderBy(desc(applications.createdAt), applications.id);
+    directorNote: sql<string>`coalesce(${applications.directorNoteTranslations} ->> ${parameters.language}, ${applications.directorNote})`,
+  };
+  return buildRecordQuery(applications, fields, parameters);
 }
 
 const selectApplications = defineUserQuery('list_localized_applications', { language: 'text' }, buildApplicationQuery);
