@@ -1,8 +1,10 @@
 import type { DailyAction } from '@kerteriz/shared/home';
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import isMatch from 'lodash/isMatch.js';
+import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 import { defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
+import { cachePerDatabase } from '../../db/cachePerDatabase.ts';
 import { dailyActions } from '../../db/schema/home.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
@@ -29,6 +31,15 @@ function defineActionQuery(name: string, rowCount: number): ActionQuery {
 const selectRecentActions = defineActionQuery('list_recent_daily_actions', LIST_LENGTH);
 const selectLatestAction = defineActionQuery('get_latest_daily_action', 1);
 
+const getInsertStatement = cachePerDatabase((db) => {
+  const columns = pick(dailyActions, 'userId', 'date', 'kind', 'subjectKey', 'text', 'target');
+  return db
+    .insert(dailyActions)
+    .values({ ...mapValues(columns, (_column, name) => sql.placeholder(name)), status: 'open' })
+    .onConflictDoNothing()
+    .prepare('insert_daily_action');
+});
+
 /** Returns the columns that update today's action: its current wording and link, its completion, or a replacement. */
 async function reviseAction(context: CandidateContext, action: ActionRow): Promise<Partial<ActionRow>> {
   const rule = ACTION_RULES[action.kind];
@@ -46,11 +57,7 @@ async function saveTodaysAction(context: CandidateContext, storedAction: ActionR
     if (isMatch(storedAction, revision)) return false;
     await db.update(dailyActions).set(revision).where(eq(dailyActions.id, storedAction.id));
   } else {
-    const chosenAction = await chooseAction(context);
-    await db
-      .insert(dailyActions)
-      .values({ ...chosenAction, userId: user.id, date: today, status: 'open' })
-      .onConflictDoNothing();
+    await getInsertStatement(db).execute({ ...(await chooseAction(context)), userId: user.id, date: today });
   }
   return true;
 }
