@@ -6,6 +6,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {
   findKeywordsAndParaphrases,
+  findLineKeywords,
   getImpliedKeywordIds,
   getKeyword,
   type KeywordCategory,
@@ -26,9 +27,10 @@ function joinWords(text: string): string {
   return ` ${foldText(text).replace(/[^a-z\d]+/g, ' ')} `;
 }
 
-export function listShownKeywordIds({ text, kind, section }: CvLine): string[] {
-  const texts = kind === 'title' && section === 'experience' ? [text, ...listRoleActivities(text)] : [text];
-  return texts.flatMap(findKeywordsAndParaphrases).flatMap(({ keyword }) => getImpliedKeywordIds(keyword.id));
+export function listShownKeywordIds(line: CvLine): string[] {
+  const activities = line.kind === 'title' && line.section === 'experience' ? listRoleActivities(line.text) : [];
+  const activityKeywords = activities.flatMap(findKeywordsAndParaphrases).map(({ keyword }) => keyword);
+  return [...findLineKeywords(line), ...activityKeywords].flatMap(({ id }) => getImpliedKeywordIds(id));
 }
 
 /** Scans a CV once and returns the function that finds keywords in it. A bullet is better evidence than a list. */

@@ -8,3 +8,4 @@ export {
   type KeywordCategory,
 } from './taxonomy.ts';
 export { findKeywordsAndParaphrases } from './findParaphrases.ts';
+export { findLineKeywords } from './findLineKeywords.ts';

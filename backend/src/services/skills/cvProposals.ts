@@ -7,7 +7,7 @@ import { parseISO } from 'date-fns/parseISO';
 import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { SKILL_MESSAGES } from '../../locales/skills.ts';
-import { findKeywordsAndParaphrases, getImpliedKeywordIds, type Keyword } from '../keywords/index.ts';
+import { findLineKeywords, getImpliedKeywordIds, type Keyword } from '../keywords/index.ts';
 import { CV_PHRASES } from './content.ts';
 import { isLearnable, type Proposal } from './proposal.ts';
 
@@ -27,10 +27,10 @@ function getLastUsedDate(entry: CvEntry | undefined, currentMonth: string): stri
   return end && end < currentMonth ? lightFormat(lastDayOfMonth(parseISO(end)), 'yyyy-MM-dd') : `${currentMonth}-01`;
 }
 
-function findShownKeywords(text: string): Keyword[] {
-  const foldedText = foldText(text);
+function findShownKeywords(line: CvLine): Keyword[] {
+  const foldedText = foldText(line.text);
   const phrases = CV_PHRASES.filter(({ patterns }) => patterns.some((pattern) => pattern.test(foldedText)));
-  return [...findKeywordsAndParaphrases(text), ...phrases].map(({ keyword }) => keyword);
+  return [...findLineKeywords(line), ...phrases.map(({ keyword }) => keyword)];
 }
 
 function canShowSkill({ kind, section }: CvLine): boolean {
@@ -42,10 +42,10 @@ function canShowSkill({ kind, section }: CvLine): boolean {
 function listMentions(lines: CvLine[], currentMonth: string): Mention[] {
   const entries = groupCvEntries(lines).filter(({ section }) => section === 'experience' || section === 'projects');
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-  const mentions = lines.filter(canShowSkill).flatMap(({ text, entryId }) => {
-    const entry = entriesById.get(entryId ?? '');
+  const mentions = lines.filter(canShowSkill).flatMap((line) => {
+    const entry = entriesById.get(line.entryId ?? '');
     const lastUsed = getLastUsedDate(entry, currentMonth);
-    return findShownKeywords(text).map((keyword) => ({ keyword, entry, lastUsed }));
+    return findShownKeywords(line).map((keyword) => ({ keyword, entry, lastUsed }));
   });
   return orderBy(mentions, ({ lastUsed }) => lastUsed ?? '', 'desc');
 }
