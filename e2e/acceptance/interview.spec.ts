@@ -1,33 +1,25 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { STRONG_ANSWER } from '../../backend/test/factories/interview.ts';
 import { startSpeechServer } from '../../backend/test/speechServer.ts';
 import { test as baseTest, expect } from '../support/fixtures.ts';
 import { startRecording } from '../support/interviewDriver.ts';
 
-const TRANSCRIPTION_DELAY_MS = 5000;
-const NEXT_QUESTION_LIMIT_MS = 2000;
+/** The speech server answers no request until this resolves. */
+let transcriptionGate = Promise.resolve();
 
 const test = baseTest.extend({
   backendOptions: [
     async ({ browserName: _browserName }, use) => {
       const server = await startSpeechServer();
-      server.setTranscriber(({ fileName }) =>
-        sleep(TRANSCRIPTION_DELAY_MS, fileName === 'answer.webm' ? { text: STRONG_ANSWER } : { status: 415 }),
-      );
+      server.setTranscriber(async ({ fileName }) => {
+        await transcriptionGate;
+        return fileName === 'answer.webm' ? { text: STRONG_ANSWER } : { status: 415 };
+      });
       await use({ environment: server.environment });
       await server.close();
     },
     { scope: 'worker' },
   ],
 });
-
-/** Runs in the page, so that the time holds none of Playwright's own delays. */
-async function measureClickToText(button: HTMLElement, text: string): Promise<number> {
-  const startTime = performance.now();
-  button.click();
-  while (!document.body.textContent?.includes(text)) await new Promise(requestAnimationFrame);
-  return Math.round(performance.now() - startTime);
-}
 
 test.beforeEach(async ({ app, page, createUser }) => {
   await app.open('/interview', await createUser({ plan: 'pro', usage: { voiceMocks: 3 } }));
@@ -55,17 +47,18 @@ test('acceptance check 9: a denied microphone offers text mode and leaves the co
   await expect(page.getByText('3 / 8 voice mocks this month')).toBeVisible();
 });
 
-test('a voice interview with slow transcription ends in a verdict that plays', async ({ page, context }) => {
+test('a voice interview advances before transcription and ends in a verdict that plays', async ({ page, context }) => {
+  const { promise, resolve: allowTranscription } = Promise.withResolvers();
+  transcriptionGate = promise;
   await context.grantPermissions(['microphone']);
   await page.getByRole('button', { name: 'Start voice mock' }).click();
 
   for (const nextTitle of ['Question 2', 'Question 3', 'Question 4', 'Question 5', 'Verdict']) {
     await startRecording(page, 'en');
-    const delayMs = await page.getByRole('button', { name: 'Finish' }).evaluate(measureClickToText, nextTitle);
-    test.info().annotations.push({ type: nextTitle, description: `${delayMs} ms` });
-
-    expect(delayMs).toBeLessThan(NEXT_QUESTION_LIMIT_MS);
+    await page.getByRole('button', { name: 'Finish' }).click();
+    await expect(page.getByText(nextTitle).first()).toBeVisible();
   }
+  allowTranscription();
   await expect(page.getByText('long pauses')).toBeVisible();
   await expect(page.getByRole('img', { name: /^Answer score/ })).toHaveCount(5);
 
