@@ -1,6 +1,6 @@
 import { offerEntity, type Offer, type OfferTerms } from '@kerteriz/shared/negotiation';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../components/forms';
 import { navigateBack } from '../../components/navigateBack';
@@ -9,19 +9,17 @@ import { Button } from '../../components/ui';
 import { useLanguage } from '../../locales';
 import { useHasFeature } from '../../services/api/accountQueries';
 import { useRecordDetail } from '../../services/sync/useRecords';
-import { pickChangedFields, useRecordWriter } from '../../services/sync/useRecordWriter';
+import { useSaveChanges } from '../../services/sync/useSaveChanges';
 import { LockedNegotiationScreen } from './LockedNegotiationScreen';
 import { buildOfferFormValues, offerFormSchema } from './offerForm';
 import { OfferFormLayout } from './OfferFormLayout';
 
 function EditOfferForm({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation();
-  // Changes are measured against the offer as it was opened, so that another device's edits are not overwritten.
-  const [openedOffer] = useState(offer);
-  const form = useSchemaForm(offerFormSchema, buildOfferFormValues(openedOffer, useLanguage()), `offer.${offer.id}`);
-  const writer = useRecordWriter(offerEntity);
+  const form = useSchemaForm(offerFormSchema, buildOfferFormValues(offer, useLanguage()), `offer.${offer.id}`);
+  const saveChanges = useSaveChanges(offerEntity, offer);
   const saveTerms = (terms: OfferTerms): void => {
-    if (!writer.updateRecord(offer.id, pickChangedFields(openedOffer, terms))) return;
+    if (!saveChanges(terms)) return;
     form.clearDraft();
     navigateBack();
   };

@@ -9,6 +9,7 @@ import { FormTextField, useSchemaForm } from '../../components/forms';
 import { Button, CoachNote, playHaptic, SegmentedControl } from '../../components/ui';
 import { generateId } from '../../services/generateId';
 import { useRecordWriter } from '../../services/sync/useRecordWriter';
+import { useOriginalRecord } from '../../services/sync/useSaveChanges';
 import { FactorFields } from './FactorFields';
 import { skillFormSchema, type SkillFormInput } from './formSchema';
 import { useGapEstimate, useSkills } from './queries';
@@ -34,8 +35,7 @@ interface SkillFormProps {
 export function SkillForm({ skill, onClose }: SkillFormProps): ReactElement {
   const { t } = useTranslation(['skills', 'common']);
   const [id] = useState(() => skill?.id ?? generateId());
-  // A field that another device changes while the form is open must not count as changed here.
-  const [originalSkill] = useState(skill);
+  const originalSkill = useOriginalRecord(skill);
   const otherSkills = (useSkills().data ?? []).filter((item) => item.id !== id);
   const saveSkill = useSaveSkill();
   const { deleteRecord } = useRecordWriter(skillEntity);

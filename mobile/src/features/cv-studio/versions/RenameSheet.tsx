@@ -1,10 +1,10 @@
 import { cvTitleSchema, cvVersionEntity, MAX_CV_TITLE_LENGTH, type CvVersion } from '@kerteriz/shared/cv-studio';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormTextField, useSchemaForm } from '../../../components/forms';
 import { Button, Sheet } from '../../../components/ui';
-import { pickChangedFields, useRecordWriter } from '../../../services/sync/useRecordWriter';
+import { useSaveChanges } from '../../../services/sync/useSaveChanges';
 
 const renameSchema = z.object({ title: cvTitleSchema });
 
@@ -15,11 +15,10 @@ interface RenameFormProps {
 
 function RenameForm({ version, onClose }: RenameFormProps): ReactElement {
   const { t } = useTranslation(['cvStudio', 'common']);
-  const { updateRecord } = useRecordWriter(cvVersionEntity);
-  const [originalVersion] = useState(version);
+  const saveChanges = useSaveChanges(cvVersionEntity, version);
   const form = useSchemaForm(renameSchema, { title: version.title }, `cvTitle:${version.id}`);
   const saveTitle = form.handleSubmit((fields) => {
-    if (!updateRecord(version.id, pickChangedFields(originalVersion, fields))) return;
+    if (!saveChanges(fields)) return;
     form.clearDraft();
     onClose();
   });

@@ -1,10 +1,8 @@
-import type { Application, ApplicationFields } from '@kerteriz/shared/tracker';
-import { useState } from 'react';
+import { applicationEntity, type Application, type ApplicationFields } from '@kerteriz/shared/tracker';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useSchemaForm, type SchemaForm } from '../../../components/forms';
-import { pickChangedFields } from '../../../services/sync/useRecordWriter';
-import { useApplicationWriter } from '../queries';
+import { useSaveChanges } from '../../../services/sync/useSaveChanges';
 
 export interface EditorProps {
   application: Application;
@@ -17,16 +15,14 @@ export function useEditForm<Input extends FieldValues, Output extends Applicatio
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<Input>,
 ): { form: SchemaForm<Input, Output>; saveChanges: () => void } {
-  const writer = useApplicationWriter();
-  // A field that another device changes while the form is open must not count as changed here.
-  const [original] = useState(application);
+  const saveFields = useSaveChanges(applicationEntity, application);
   const form = useSchemaForm(
     schema,
     defaultValues,
     `application:${application.id}:${Object.keys(defaultValues).join()}`,
   );
   const saveChanges = form.handleSubmit((fields) => {
-    if (!writer.updateRecord(application.id, pickChangedFields(original, fields))) return;
+    if (!saveFields(fields)) return;
     form.clearDraft();
     onClose();
   });
