@@ -28,12 +28,16 @@ const Pane = memo(function Pane({ cv, tab, scrollRef, onOpenFix }: StudioContent
   return tab === 'numbers' ? <NumbersPane {...paneProps} /> : <ScorePane {...paneProps} />;
 });
 
+/** Mounts the pane in a later render, so that a long CV does not delay a tab switch. */
+function DeferredPane(props: StudioContentProps): ReactElement | null {
+  const deferredTab = useDeferredValue<StudioTab | null>(props.tab, null);
+  return deferredTab && <Pane {...props} tab={deferredTab} />;
+}
+
 /** Memoized, so that a refetch with the same result does not render the document again. */
 export const StudioContent = memo(function StudioContent(props: StudioContentProps): ReactElement {
   const { cv, tab, onSelectTab } = props;
   const { t } = useTranslation('cvStudio');
-  // The pane mounts in a later render, so that a long CV does not delay a tab switch.
-  const deferredTab = useDeferredValue<StudioTab | null>(tab, null);
   return (
     <>
       <AdaptiveRow
@@ -53,7 +57,7 @@ export const StudioContent = memo(function StudioContent(props: StudioContentPro
         value={tab}
         onChange={onSelectTab}
       />
-      {deferredTab && <Pane {...props} tab={deferredTab} />}
+      <DeferredPane {...props} />
     </>
   );
 });

@@ -35,7 +35,6 @@ export function Board({ applications, pendingIds, stage, onStageChange }: BoardP
   const [initialStage] = useState(() => BOARD_STAGES.find((candidate) => applicationsByStage[candidate].length > 0));
   const selectedStage = stage ?? initialStage ?? 'saved';
   const [pickerApplication, setPickerApplication] = useState<Application | null>(null);
-  const [stripFrame, setStripFrame] = useState({ x: 0, y: 0, width: 0, height: 0 });
   const boardRef = useRef<ComponentRef<typeof View>>(null);
 
   const dropCard = useCallback(
@@ -46,7 +45,7 @@ export function Board({ applications, pendingIds, stage, onStageChange }: BoardP
     },
     [writer, onStageChange],
   );
-  const drag = useCardDrag({ boardRef, stripFrame, onDrop: dropCard, onRelease: setPickerApplication });
+  const drag = useCardDrag({ boardRef, onDrop: dropCard, onRelease: setPickerApplication });
 
   function showMovedCard(newStage: Stage): void {
     if (newStage !== 'closed') onStageChange(newStage);
@@ -74,7 +73,7 @@ export function Board({ applications, pendingIds, stage, onStageChange }: BoardP
         selectedStage={selectedStage}
         targetStage={drag.targetStage}
         onSelect={onStageChange}
-        onFrameChange={setStripFrame}
+        onFrameChange={drag.storeStripFrame}
       />
       <StagePager
         selectedStage={selectedStage}

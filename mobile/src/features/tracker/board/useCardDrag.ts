@@ -19,8 +19,6 @@ export interface DragHandlers {
 
 interface CardDragOptions {
   boardRef: RefObject<ComponentRef<typeof View> | null>;
-  /** Relative to the board. */
-  stripFrame: LayoutRectangle;
   onDrop: (application: Application, stage: BoardStage) => void;
   /** Called when the card is released where it was picked up. */
   onRelease: (application: Application) => void;
@@ -32,13 +30,16 @@ interface CardDrag {
   /** The translation of the dragged card from the top of the board. */
   cardOffset: SharedValue<Point>;
   handlers: DragHandlers;
+  /** `frame` is relative to the board. */
+  storeStripFrame: (frame: LayoutRectangle) => void;
 }
 
-export function useCardDrag({ boardRef, stripFrame, onDrop, onRelease }: CardDragOptions): CardDrag {
+export function useCardDrag({ boardRef, onDrop, onRelease }: CardDragOptions): CardDrag {
   const [draggedApplication, setDraggedApplication] = useState<Application | null>(null);
   const [targetStage, setTargetStage] = useState<BoardStage | null>(null);
   const cardOffset = useSharedValue({ x: 0, y: 0 });
   const origin = useRef<{ cardTop: number; touch: Point } | null>(null);
+  const stripFrame = useRef({ x: 0, y: 0, width: 0, height: 0 });
 
   useEffect(() => {
     if (targetStage) playHaptic('select');
@@ -47,13 +48,13 @@ export function useCardDrag({ boardRef, stripFrame, onDrop, onRelease }: CardDra
   const handlers = useMemo((): DragHandlers => {
     function findTargetStage({ x, y }: Point): BoardStage | null {
       const touch = origin.current?.touch;
-      return touch ? findDropStage({ x: touch.x + x, y: touch.y + y }, stripFrame) : null;
+      return touch ? findDropStage({ x: touch.x + x, y: touch.y + y }, stripFrame.current) : null;
     }
 
     function updateDrag(translation: Point): void {
       if (!origin.current) return;
       // The card stops under the strip, so that it never hides the drop targets.
-      const y = Math.max(origin.current.cardTop + translation.y, stripFrame.y + stripFrame.height);
+      const y = Math.max(origin.current.cardTop + translation.y, stripFrame.current.y + stripFrame.current.height);
       cardOffset.set({ x: translation.x * HORIZONTAL_DAMPING, y });
       setTargetStage(findTargetStage(translation));
     }
@@ -78,7 +79,11 @@ export function useCardDrag({ boardRef, stripFrame, onDrop, onRelease }: CardDra
           onRelease(application);
       },
     };
-  }, [boardRef, stripFrame, cardOffset, onDrop, onRelease]);
+  }, [boardRef, cardOffset, onDrop, onRelease]);
 
-  return { draggedApplication, targetStage, cardOffset, handlers };
+  function storeStripFrame(frame: LayoutRectangle): void {
+    stripFrame.current = frame;
+  }
+
+  return { draggedApplication, targetStage, cardOffset, handlers, storeStripFrame };
 }
