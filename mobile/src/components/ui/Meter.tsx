@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { colors, MOTION, type ColorToken } from '../../theme';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { colors, type ColorToken } from '../../theme';
 import { Text } from './Text';
+import { useAnimatedFraction } from './useAnimatedFraction';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -12,12 +13,8 @@ interface ProgressBarProps {
 
 /** Decorative: the text beside it states the value. */
 export function ProgressBar({ fraction, color = 'foreground' }: ProgressBarProps): ReactElement {
-  const percent = useSharedValue(0);
-  useEffect(
-    () => percent.set(withTiming(100 * Math.min(1, Math.max(0, fraction || 0)), MOTION.figure)),
-    [percent, fraction],
-  );
-  const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
+  const filledFraction = useAnimatedFraction(Math.min(1, Math.max(0, fraction || 0)));
+  const fillStyle = useAnimatedStyle(() => ({ width: `${100 * filledFraction.get()}%` }));
   return (
     <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-border">
       <Animated.View style={[{ height: '100%', borderRadius: 3, backgroundColor: colors[color] }, fillStyle]} />

@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-import { colors, MOTION } from '../../theme';
+import { colors } from '../../theme';
 import { Text } from './Text';
+import { useAnimatedFraction } from './useAnimatedFraction';
 import { useAnimatedNumber } from './useAnimatedNumber';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -30,8 +31,7 @@ export function ScoreRing({ score, label, size = 'medium', formatScore = String 
   const circle = { cx: diameter / 2, cy: diameter / 2, r: (diameter - strokeWidth) / 2, strokeWidth, fill: 'none' };
   const circumference = 2 * Math.PI * circle.r;
   const displayedScore = useAnimatedNumber(score);
-  const fraction = useSharedValue(0);
-  useEffect(() => fraction.set(withTiming(score / 100, MOTION.figure)), [fraction, score]);
+  const fraction = useAnimatedFraction(score / 100);
   const arcProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - fraction.get()) }));
 
   return (

@@ -46,6 +46,7 @@ export * from './TextField';
 export * from './TimelineItem';
 export * from './Toast';
 export * from './TrendChart';
+export * from './useAnimatedFraction';
 export * from './useAnimatedNumber';
 export * from './useIsLargeText';
 export * from './useIsNarrowScreen';

@@ -1,4 +1,5 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { CommonActions } from 'expo-router/react-navigation';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
@@ -6,7 +7,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabBar, useLatestCallback } from '../../components/ui';
+import { ShouldAnimateOnMountContext, TabBar, useLatestCallback } from '../../components/ui';
 import { OnboardingGate } from '../onboarding/OnboardingGate';
 import { DeferredTab } from './DeferredTab';
 import { renderScreenScope } from './renderScreenScope';
@@ -20,20 +21,25 @@ const TABS = [
   { name: 'me', icon: CircleUserRound },
 ] as const;
 
-function AppTabBar({ state, navigateToTab }: BottomTabBarProps): ReactElement {
+function AppTabBar({ state, descriptors }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const tabs = useMemo(() => TABS.map((tab) => ({ ...tab, label: t(`tabs.${tab.name}`) })), [t]);
+  const selectedRoute = state.routes[state.index];
   const selectTab = useLatestCallback((name: string) => {
     const route = state.routes.find((candidate) => candidate.name === name);
-    if (route) navigateToTab(route.key);
+    const navigation = selectedRoute && descriptors[selectedRoute.key]?.navigation;
+    // `navigateToTab` queues its action, which would render the switch in a later task than the touch.
+    navigation?.dispatchSync(CommonActions.navigate(name, route?.params));
   });
-  return <TabBar tabs={tabs} selectedName={state.routes[state.index]?.name} onSelect={selectTab} />;
+  return <TabBar tabs={tabs} selectedName={selectedRoute?.name} onSelect={selectTab} />;
 }
 
 function AppTabs(): ReactElement {
   const { t } = useTranslation(['common', 'cvStudio']);
   // One more tab mounts in each idle period, so that the first switch to it has nothing to mount.
   const [preloadedTabCount, setPreloadedTabCount] = useState(0);
+  // Each change of the navigation state renders every navigator, so all routes are added to it at once.
+  const isLazy = preloadedTabCount === 0;
   // The first tab mounts with the navigator, so that a launch does not start with a skeleton.
   const isMounted = useRef(false);
   useEffect(() => {
@@ -44,18 +50,22 @@ function AppTabs(): ReactElement {
     <>
       <Tabs
         screenOptions={{ headerShown: false }}
-        screenLayout={({ options, children }) => (
-          <DeferredTab title={options.title} shouldDefer={() => isMounted.current}>
+        screenLayout={({ route, options, children }) => (
+          <DeferredTab
+            title={options.title}
+            shouldPreload={TABS.findIndex(({ name }) => name === route.name) < preloadedTabCount}
+            shouldDefer={() => isMounted.current}
+          >
             {renderScreenScope({ children })}
           </DeferredTab>
         )}
         tabBar={(props) => <AppTabBar {...props} />}
       >
-        {TABS.map(({ name }, index) => (
+        {TABS.map(({ name }) => (
           <Tabs.Screen
             key={name}
             name={name}
-            options={{ title: t(name === 'cv' ? 'cvStudio:title' : `tabs.${name}`), lazy: index >= preloadedTabCount }}
+            options={{ title: t(name === 'cv' ? 'cvStudio:title' : `tabs.${name}`), lazy: isLazy }}
           />
         ))}
       </Tabs>
@@ -69,7 +79,9 @@ function AppTabs(): ReactElement {
 export function TabsLayout(): ReactElement {
   return (
     <OnboardingGate>
-      <AppTabs />
+      <ShouldAnimateOnMountContext value={false}>
+        <AppTabs />
+      </ShouldAnimateOnMountContext>
     </OnboardingGate>
   );
 }

@@ -36,8 +36,30 @@ it('mounts a tab that is selected before it was preloaded', async () => {
   expect(await screen.findByText('Logbook')).toBeOnTheScreen();
 });
 
+it('keeps the parameters of a tab that is selected again', async () => {
+  const app = await createTestApp();
+  const router = await app.launch('/cv?tab=versions');
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Me' }));
+  await screen.findByText('Logbook');
+
+  await fireEvent.press(screen.getByRole('tab', { name: 'CV' }));
+
+  expect(router.getPathnameWithParams()).toBe('/cv?tab=versions');
+});
+
 if (Platform.OS === 'android') {
   describe('Android back', () => {
+    it('opens Home from another tab', async () => {
+      const app = await createTestApp();
+      await app.launch();
+      await fireEvent.press(await screen.findByRole('tab', { name: 'Me' }));
+      await screen.findByText('Logbook');
+
+      await pressHardwareBack();
+
+      expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+    });
+
     it('opens Home from a deep link on a cold start', async () => {
       const app = await createTestApp();
       await app.launch('/settings');
