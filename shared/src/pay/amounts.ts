@@ -18,7 +18,7 @@ const UNIT_MULTIPLIERS: Record<string, number> = {
 const CURRENCY_PATTERN = /^(?:₺|tl|try) ?|(?:[.,]-)? ?(?:₺|tl\.?|try|lira|turk lirasi)?$/g;
 /** Zero-width and directional marks, which pasted text often contains. */
 const FORMAT_CHARACTER_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
-const TERM_PATTERN = /(\d(?:[\d., ]*\d)?) ?(thousand|milyon|million|bin|mn|k|m)?(?: |$)/g;
+const TERM_PATTERN = /(\d(?:[\d., ]*\d)?) ?(thousand|milyon|million|bin|mn|k|m)?(?: |$)/gy;
 const UNGROUPED_PATTERN = /^(?<integer>\d+)(?:[.,](?<fraction>\d{1,2}))?$/;
 const GROUPED_PATTERN =
   /^(?<integer>[1-9]\d{0,2}(?<separator>[., ])\d{3}(?:\k<separator>\d{3})*)(?:(?!\k<separator>)[.,](?<fraction>\d{1,2}))?$/;
