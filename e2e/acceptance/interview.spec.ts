@@ -3,6 +3,8 @@ import { startSpeechServer } from '../../backend/test/speechServer.ts';
 import { test as baseTest, expect } from '../support/fixtures.ts';
 import { startRecording } from '../support/interviewDriver.ts';
 
+const NEXT_QUESTION_LIMIT_MS = 2000;
+
 /** The speech server answers no request until this resolves. */
 let transcriptionGate = Promise.resolve();
 
@@ -20,6 +22,14 @@ const test = baseTest.extend({
     { scope: 'worker' },
   ],
 });
+
+/** Runs in the page, so that the time holds none of Playwright's own delays. */
+async function measureClickToText(button: HTMLElement, text: string): Promise<number> {
+  const startTime = performance.now();
+  button.click();
+  while (!document.body.textContent?.includes(text)) await new Promise(requestAnimationFrame);
+  return Math.round(performance.now() - startTime);
+}
 
 test.beforeEach(async ({ app, page, createUser }) => {
   await app.open('/interview', await createUser({ plan: 'pro', usage: { voiceMocks: 3 } }));
@@ -55,8 +65,10 @@ test('a voice interview advances before transcription and ends in a verdict that
 
   for (const nextTitle of ['Question 2', 'Question 3', 'Question 4', 'Question 5', 'Verdict']) {
     await startRecording(page, 'en');
-    await page.getByRole('button', { name: 'Finish' }).click();
-    await expect(page.getByText(nextTitle).first()).toBeVisible();
+    const delayMs = await page.getByRole('button', { name: 'Finish' }).evaluate(measureClickToText, nextTitle);
+    test.info().annotations.push({ type: nextTitle, description: `${delayMs} ms` });
+
+    expect(delayMs).toBeLessThan(NEXT_QUESTION_LIMIT_MS);
   }
   allowTranscription();
   await expect(page.getByText('long pauses')).toBeVisible();

@@ -42,6 +42,16 @@ it('returns valid lines for a fragment that is repeated up to the line limit', a
   );
 });
 
+it('scores a fragment that is repeated up to the line limit from 0 to 100', async () => {
+  await fc.assert(
+    fc.property(repeatedCvText, (input) => {
+      const { lines } = parseCvText(buildRepeatedText(input, MAX_CV_LINE_LENGTH));
+
+      expect(analyzeCv(lines, { adviceLanguage: 'tr' }).atsScore).toSatisfy((score) => score >= 0 && score <= 100);
+    }),
+  );
+});
+
 it('scores any mixture of CV words and noise from 0 to 100', async () => {
   const word = fc.oneof(
     { arbitrary: fc.constantFrom(...`${CV_TEXTS.tr} ${CV_TEXTS.en}`.split(' '), '\n• ', '(', ')', '$&'), weight: 9 },
