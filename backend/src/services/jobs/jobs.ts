@@ -1,8 +1,8 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { CreateJobRequest, Job, JobDetail, JobKeyword } from '@kerteriz/shared/jobs';
-import { desc } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
-import { combineUserQueries, defineUserQuery, selectJson } from '../../db/batchedQuery.ts';
+import { combineUserQueries, defineUserQuery } from '../../db/batchedQuery.ts';
 import { getOnlyRow } from '../../db/connection.ts';
 import { jobs } from '../../db/schema/jobs.ts';
 import type { UserContext } from '../../dependencies.ts';
@@ -10,7 +10,7 @@ import { requireFound } from '../../errors.ts';
 import { loadCvLines } from '../coach/activeCv.ts';
 import { selectActiveContent } from '../cv-studio/versionQueries.ts';
 import { assertCanCreateRecord } from '../sync/recordLimit.ts';
-import { buildOwnerFilter, getRecordQueries } from '../sync/records.ts';
+import { buildRecordQuery, getRecordQueries } from '../sync/records.ts';
 import { analyzePosting } from './analyzePosting.ts';
 import { checkConditions } from './checkConditions.ts';
 import { calculateMatchScore, createEvidenceFinder, type KeywordEvidence } from './keywordMatch.ts';
@@ -24,10 +24,7 @@ export type JobRow = typeof jobs.$inferSelect;
 type MatchedJob = Job & { keywords: JobKeyword[] };
 
 const selectSummaries = defineUserQuery('list_job_summaries', {}, (parameters) =>
-  selectJson(pick(jobs, [...SUMMARY_FIELDS, 'facts', 'keywords']))
-    .from(jobs)
-    .where(buildOwnerFilter(parameters, jobs))
-    .orderBy(desc(jobs.createdAt), jobs.id),
+  buildRecordQuery(jobs, pick(getTableColumns(jobs), [...SUMMARY_FIELDS, 'facts', 'keywords']), parameters),
 );
 
 const selectListRows = combineUserQueries('load_job_list', {}, { rows: selectSummaries, cvs: selectActiveContent });

@@ -9,7 +9,7 @@ import { companyFollows, signals } from '../../db/schema/signals.ts';
 import { applications } from '../../db/schema/tracker.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { SIGNAL_MESSAGES } from '../../locales/signals.ts';
-import { buildOwnerFilter } from '../sync/records.ts';
+import { buildOwnerFilter, buildRecordQuery } from '../sync/records.ts';
 import { getSignalType, RISK_TOPICS } from './classifyTitle.ts';
 import { identifyCompany } from './listedCompanies.ts';
 import { findSectorIds, findSectorLabel, getSectorKey } from './sectors.ts';
@@ -31,10 +31,7 @@ type WatchList = Record<'follows' | 'openApplications', WatchedCompany[]>;
 type SignalRow = Omit<typeof signals.$inferSelect, 'contentHash' | 'linkHash'>;
 
 const selectFollows = defineUserQuery('list_followed_companies', {}, (parameters) =>
-  selectJson(pick(companyFollows, 'id', 'company', 'tickerCode'))
-    .from(companyFollows)
-    .where(buildOwnerFilter(parameters, companyFollows))
-    .orderBy(desc(companyFollows.createdAt), companyFollows.id),
+  buildRecordQuery(companyFollows, pick(companyFollows, 'id', 'company', 'tickerCode'), parameters),
 );
 
 const selectTrackedCompanies = defineUserQuery('list_tracked_companies', {}, (parameters) =>
