@@ -6,6 +6,7 @@ import {
   jobFunctionSchema,
   provinceSchema,
   type Grade,
+  type JobFunction,
 } from '../career/index.ts';
 import { payBandSchema, type BandQuery } from '../pay/index.ts';
 
@@ -58,12 +59,17 @@ export const onboardingProfileSchema = onboardingAnswersSchema.extend({
 });
 export type OnboardingProfile = z.infer<typeof onboardingProfileSchema>;
 
+/** Returns the function that a switcher is moving to, or else the current one. */
+export function getTargetFunction(answers: OnboardingAnswers): JobFunction {
+  return answers.targetFunction ?? answers.function;
+}
+
 /** Returns the function and grade that the user aims for. A promotion is one grade up and a switch one grade down. */
 export function getTargetBandQuery(answers: OnboardingAnswers): BandQuery {
   const current = buildBandQuery(answers);
   if (answers.target === 'promotion') return { ...current, grade: shiftGrade(current.grade, 1) };
   if (answers.target !== 'switch') return current;
-  return { ...current, function: answers.targetFunction ?? current.function, grade: shiftGrade(current.grade, -1) };
+  return { ...current, function: getTargetFunction(answers), grade: shiftGrade(current.grade, -1) };
 }
 
 /** Returns the band that a lookup or an offer starts from. */

@@ -1,11 +1,13 @@
 import type { CvLine } from '@kerteriz/shared/cv';
 import type { UserContext } from '../../dependencies.ts';
 import { ApiError } from '../../errors.ts';
-import { findActiveCvContent, findLatestVersionRow, type VersionRow } from '../cv-studio/versions.ts';
+import { selectActiveContent } from '../cv-studio/versionQueries.ts';
+import { findLatestVersionRow, type VersionRow } from '../cv-studio/versions.ts';
 
 /** Returns the lines of the active CV, or no lines when the user has none. */
 export async function loadCvLines(context: UserContext): Promise<CvLine[]> {
-  return (await findActiveCvContent(context))?.lines ?? [];
+  const [cv] = await selectActiveContent(context);
+  return cv?.lines ?? [];
 }
 
 export async function requireActiveCv(context: UserContext): Promise<VersionRow> {

@@ -7,7 +7,7 @@ import {
   type CvVersion,
   type CvVersionSummary,
 } from '@kerteriz/shared/cv-studio';
-import type { OnboardingAnswers } from '@kerteriz/shared/onboarding';
+import { getTargetFunction, type OnboardingAnswers } from '@kerteriz/shared/onboarding';
 import { and, eq, isNull } from 'drizzle-orm';
 import pick from 'lodash/pick.js';
 import { getOnlyRow } from '../../db/connection.ts';
@@ -23,7 +23,6 @@ import { deleteObsoleteFixes, resolveDismissals, saveFixes, toCvFix, type Resolv
 import { composeVerdict } from './verdict.ts';
 import {
   NEWEST_FIRST,
-  selectActiveContent,
   selectActiveCvRows,
   selectSummaryRows,
   selectVersionRows,
@@ -54,24 +53,17 @@ function toCvVersion(row: Omit<CvVersion, 'fixes'>, fixes: CvFix[]): CvVersion {
   return { ...pick(row, SUMMARY_FIELDS), lines: row.lines, report: row.report, fixes };
 }
 
-/** A switcher's CV is measured against the function that they are moving to. */
-function getTargetFunction(profile: OnboardingAnswers | undefined): JobFunction | undefined {
-  return profile?.targetFunction ?? profile?.function;
-}
-
 function isReviewCurrent(
   { user }: UserContext,
   { adviceLanguage, report }: ReviewSettings,
   profile: OnboardingAnswers | undefined,
 ): boolean {
-  return adviceLanguage === user.language && report.jobFunction === (getTargetFunction(profile) ?? report.jobFunction);
+  return adviceLanguage === user.language && (!profile || report.jobFunction === getTargetFunction(profile));
 }
 
 export async function getAnalysisOptions(context: UserContext): Promise<AnalysisOptions> {
-  return {
-    jobFunction: getTargetFunction(await findOnboardingAnswers(context)),
-    adviceLanguage: context.user.language,
-  };
+  const profile = await findOnboardingAnswers(context);
+  return { jobFunction: profile && getTargetFunction(profile), adviceLanguage: context.user.language };
 }
 
 /** Analyzes `lines` for this user: against their function, in their language, and with their dismissals. */
@@ -118,14 +110,6 @@ export async function findLatestVersionRow(
     .where(and(buildOwnerFilter(context, cvVersions), isForJob))
     .orderBy(...NEWEST_FIRST)
     .limit(1);
-  return row;
-}
-
-/** Returns the text of the active CV without its review, for features that only read it. */
-export async function findActiveCvContent(
-  context: UserContext,
-): Promise<Pick<VersionRow, 'lines' | 'language'> | undefined> {
-  const [row] = await selectActiveContent(context);
   return row;
 }
 

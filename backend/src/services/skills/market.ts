@@ -1,5 +1,6 @@
 import type { JobFunction } from '@kerteriz/shared/career';
 import type { Language, Localized } from '@kerteriz/shared/locale';
+import { getTargetFunction } from '@kerteriz/shared/onboarding';
 import type { MarketSkill, SkillMarket } from '@kerteriz/shared/skills';
 import { desc, eq } from 'drizzle-orm';
 import uniqBy from 'lodash/uniqBy.js';
@@ -8,7 +9,6 @@ import { skillTrends } from '../../db/schema/skills.ts';
 import type { UserContext } from '../../dependencies.ts';
 import { requireFound } from '../../errors.ts';
 import { getKeyword, type Keyword } from '../keywords/index.ts';
-import { getPersonas } from '../onboarding/persona.ts';
 import { findOnboardingAnswers } from '../onboarding/profiles.ts';
 import { MARKET, MARKET_SOURCE_IDS } from './content.ts';
 import { estimateGapFactors } from './estimates.ts';
@@ -43,14 +43,11 @@ async function listTrendingSkills({ db, user }: UserContext, jobFunction: JobFun
     .map(({ keyword, date }) => toMarketSkill(keyword, { ...MARKET.trendSource, date }, user.language));
 }
 
-async function getPersonaFunction(context: UserContext): Promise<JobFunction> {
-  const profile = requireFound(await findOnboardingAnswers(context), 'The onboarding profile');
-  return getPersonas(profile, context.user.language).target.function;
-}
-
 /** Returns the rising skills of `requestedFunction`, by default the function of the user's target persona. */
 export async function getSkillMarket(context: UserContext, requestedFunction?: JobFunction): Promise<SkillMarket> {
-  const jobFunction = requestedFunction ?? (await getPersonaFunction(context));
+  const jobFunction =
+    requestedFunction ??
+    getTargetFunction(requireFound(await findOnboardingAnswers(context), 'The onboarding profile'));
   const curatedSkills = MARKET_SOURCE_IDS.flatMap((sourceId) =>
     (MARKET.functions[jobFunction][sourceId] ?? []).map((keyword) =>
       toMarketSkill(keyword, MARKET.sources[sourceId], context.user.language),

@@ -1,5 +1,6 @@
 import { POSTING_SET_ID, type QuestionSet } from '@kerteriz/shared/interview';
 import type { Application } from '@kerteriz/shared/tracker';
+import { getTargetFunction } from '@kerteriz/shared/onboarding';
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import type { Choice } from '../../components/ui';
@@ -14,7 +15,7 @@ export function useQuestionSetChoices(
   const { t } = useTranslation('interview');
   const language = useLanguage();
   const profile = useOnboardingProfile().data;
-  const ownFunction = profile?.targetFunction ?? profile?.function;
+  const ownFunction = profile && getTargetFunction(profile);
   const choices = sortBy(sets, (set) => set.function !== null && set.function !== ownFunction).map(({ id, title }) => ({
     value: id,
     label: title[language],
