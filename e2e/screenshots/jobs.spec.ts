@@ -94,7 +94,7 @@ test('list and long content', async ({ app, page, language, capture, createUser 
   await capture('jobs/list');
 
   await page.getByText(job.role).click();
-  await expect(page.getByText(jobs.keywords.title, { exact: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: jobs.keywords.title, exact: true })).toBeVisible();
   await capture('jobs/result-long');
 
   await app.setOffline(true);
