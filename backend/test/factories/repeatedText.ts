@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-/** A text that consists of `prefix` and then `fragment` over and over, which is the worst case of most patterns. */
+/** A text that consists of `prefix` followed by repetitions of `fragment`, which is the worst case of most patterns. */
 export interface RepeatedText {
   prefix: string;
   fragment: string;

@@ -2,7 +2,7 @@ import { createContext, use, useEffect } from 'react';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { MOTION } from '../../theme';
 
-/** False where figures can mount out of sight, and so must not spend frames on filling up. */
+/** False where a component can mount hidden, so that it runs no animation on mount. */
 export const ShouldAnimateOnMountContext = createContext(true);
 
 /** Returns a value that moves from 0 to `target` on mount, and then to each new `target`. */
